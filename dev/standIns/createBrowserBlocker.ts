@@ -1,0 +1,5 @@
+import type { Blocker } from '@/services/blocker/Blocker';
+
+export function createBrowserBlocker(): Blocker {
+  return {};
+}

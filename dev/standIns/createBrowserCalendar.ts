@@ -1,0 +1,5 @@
+import type { Calendar } from '@/services/calendar/Calendar';
+
+export function createBrowserCalendar(): Calendar {
+  return {};
+}

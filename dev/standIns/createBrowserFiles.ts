@@ -1,0 +1,5 @@
+import type { Files } from '@/services/files/Files';
+
+export function createBrowserFiles(): Files {
+  return {};
+}

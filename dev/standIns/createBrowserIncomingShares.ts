@@ -1,0 +1,5 @@
+import type { IncomingShares } from '@/services/incomingShares/IncomingShares';
+
+export function createBrowserIncomingShares(): IncomingShares {
+  return {};
+}

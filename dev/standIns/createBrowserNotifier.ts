@@ -1,0 +1,5 @@
+import type { Notifier } from '@/services/notifier/Notifier';
+
+export function createBrowserNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/sharing/Sharing';
+
+export function createBrowserSharing(): Sharing {
+  return {};
+}

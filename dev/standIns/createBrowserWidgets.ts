@@ -1,0 +1,5 @@
+import type { Widgets } from '@/services/widgets/Widgets';
+
+export function createBrowserWidgets(): Widgets {
+  return {};
+}

@@ -1,0 +1,51 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'firebase',
+  '@firebase',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+};
+
+/** Runs `*.test.tsx` under one phone's preset; `*.android.test.tsx` and `*.ios.test.tsx` run under one only. */
+function createPhoneProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`, '<rootDir>/test/e2e/'],
+    testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/setUpPhone.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/(src|test|firebase|modules|plugins|dev)/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(backend|e2e)/'],
+    },
+    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/test/backend/**/*.test.ts'] },
+    createPhoneProject('android', 'ios'),
+    createPhoneProject('ios', 'android'),
+  ],
+};

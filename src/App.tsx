@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from '@/components/ui';
+import { useAccountManager, useAccountState } from '@/context/AccountContext';
+import { AppProviders } from '@/context/AppProviders';
+import { useIsDarkScheme } from '@/context/ThemeContext';
+import { SignedOutNavigation, WorkspaceNavigation } from '@/navigation/AppNavigation';
+import { RecoveryScreen } from '@/screens/RecoveryScreen/RecoveryScreen';
+import type { AppServices } from '@/services/AppServices';
+import { fontAssets } from '@/theme/fontAssets';
+
+void SplashScreen.preventAutoHideAsync();
+
+function AppContent(): ReactElement | null {
+  const accountManager = useAccountManager();
+  const account = useAccountState();
+  const isDarkScheme = useIsDarkScheme();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isLoading = account.status === 'loading' || (!areFontsLoaded && fontError === null);
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <RecoveryScreen reason="crashed" onRetry={() => resetErrorBoundary()} />
+      )}
+    >
+      <StatusBar style={isDarkScheme ? 'light' : 'dark'} />
+      {account.status === 'loadFailed' && (
+        <RecoveryScreen reason={account.reason} onRetry={() => void accountManager.launch()} />
+      )}
+      {account.status === 'signedOut' && <SignedOutNavigation />}
+      {account.status === 'ready' && <WorkspaceNavigation workspace={account.workspace} />}
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <AppProviders services={services}>
+            <AppContent />
+          </AppProviders>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,52 @@
+import type { StoreApi } from 'zustand';
+
+import type { AuthUser, Credentials } from '@/services/auth/Auth';
+import type { LocalValueStore } from '@/storage/LocalValueStore';
+import type { RecordStore } from '@/storage/RecordStore';
+
+/** The data of the guest or of one account. It is replaced by sign-in, sign-out and Delete data. */
+export interface Workspace {
+  records: RecordStore;
+  localValues: LocalValueStore;
+}
+
+export type AccountState =
+  | { status: 'loading' }
+  | { status: 'loadFailed'; reason: 'readFailed' | 'newerFormat' }
+  | { status: 'signedOut' }
+  /** A null `user` is the guest. */
+  | { status: 'ready'; user: AuthUser | null; workspace: Workspace };
+
+export type ImportErrorCode = 'notTideboxFile' | 'damaged' | 'newerVersion' | 'tooLarge' | 'offline';
+
+export class ImportError extends Error {
+  constructor(
+    readonly code: ImportErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface AccountManager {
+  state: Pick<StoreApi<AccountState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Values that outlive every account, such as the appearance. Defaults until `launch` resolves. */
+  deviceValues: LocalValueStore;
+  /** Opens the last workspace without the network. Call it again to retry after `loadFailed`. */
+  launch(): Promise<void>;
+  /** Stops all timers and sync. */
+  dispose(): void;
+  continueAsGuest(): Promise<void>;
+  /** Rejects with AuthError, after 15 s at the latest. Also renews an expired sign-in. */
+  signIn(credentials: Credentials): Promise<{ movedRecordCount: number }>;
+  signUp(credentials: Credentials): Promise<{ movedRecordCount: number }>;
+  sendPasswordReset(email: string): Promise<void>;
+  /** Removes the device's copy if it is synced; otherwise keeps it for the account's next sign-in. */
+  signOut(): Promise<{ keptChangeCount: number }>;
+  deleteData(): Promise<void>;
+  deleteAccount(password: string): Promise<void>;
+  /** Returns the text of the export file. */
+  exportData(): Promise<string>;
+  /** Rejects with ImportError and changes nothing if `fileText` is not a valid export. */
+  importData(fileText: string): Promise<{ importedRecordCount: number }>;
+}

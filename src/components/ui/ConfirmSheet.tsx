@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Typography } from './Typography';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  error?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isLoading = false,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        tone={isDestructive ? 'priority' : 'accent'}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="text" onPress={onCancel} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onCancel} footer={footer}>
+      <Typography tone="secondary">{message}</Typography>
+      {children}
+      {error !== undefined && <Banner icon="alert-circle" tone="priority" message={error} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ToneName } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  tone?: ToneName;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconBadge name={icon} tone={tone} />}
+      <View style={styles.text}>
+        <Typography variant="bodyStrong">{title}</Typography>
+        {subtitle !== undefined && (
+          <Typography variant="caption" tone="secondary">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {value !== undefined && (
+        <Typography variant="callout" tone="secondary" style={styles.value}>
+          {value}
+        </Typography>
+      )}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="secondary" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <PressableArea
+      accessibilityLabel={value === undefined ? title : `${title}, ${value}`}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,35 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { spacing } from '@/theme';
+
+/** The primary action of a stacked screen, which rides above the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,98 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { radii, spacing, textStyles } from '@/theme';
+
+import { Typography } from './Typography';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isDarkScheme = useIsDarkScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Typography variant="captionStrong" tone="secondary" aria-hidden>
+          {label}
+        </Typography>
+      )}
+      <View
+        style={[styles.frame, isFocused && styles.frameFocused, error !== undefined && styles.frameInvalid]}
+      >
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <TextInput
+          accessibilityLabel={label}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.progress}
+          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+        />
+        {trailing}
+      </View>
+      {error !== undefined && (
+        <Typography variant="caption" tone="priority" role="alert">
+          {error}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  field: { gap: spacing.xs + 2 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceSunken,
+  },
+  frameFocused: { borderColor: colors.accent.base },
+  frameInvalid: { borderColor: colors.priority.base },
+  leading: { paddingLeft: spacing.md },
+  input: {
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: spacing.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { textAlignVertical: 'top' },
+}));

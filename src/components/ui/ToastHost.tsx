@@ -1,0 +1,87 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useColors } from '@/context/ThemeContext';
+import { useToastStore } from '@/context/ToastContext';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing } from '@/theme';
+
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+/** Draws the current toast at the bottom, or at the top when a sheet or the keyboard is in the way. */
+export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): ReactElement | null {
+  const styles = useStyles();
+  const { inverse } = useColors();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const store = useToastStore();
+  const hostId = useId();
+  const toast = useStore(store, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const clearance = useStore(store, (state) =>
+    Math.max(insets.bottom + spacing.sm, ...Object.values(state.clearances)),
+  );
+
+  useEffect(() => {
+    store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () => store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [store, hostId]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timeout = setTimeout(() => store.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timeout);
+  }, [store, toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  const position =
+    isOverSheet || isKeyboardVisible ? { top: insets.top + spacing.sm } : { bottom: clearance };
+  return (
+    <View style={[styles.anchor, position]}>
+      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
+        <Typography variant="callout" color={inverse.text} numberOfLines={3} style={styles.message}>
+          {message}
+        </Typography>
+        {action && (
+          <PressableArea
+            accessibilityLabel={action.label}
+            onPress={() => {
+              store.setState({ toast: null });
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Typography variant="calloutStrong" color={inverse.accent}>
+              {action.label}
+            </Typography>
+          </PressableArea>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  anchor: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.inverse.surface,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+}));

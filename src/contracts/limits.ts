@@ -1,0 +1,25 @@
+/** Text limits count UTF-16 code units, as `String.length` does. */
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 4000;
+export const MAX_NAME_LENGTH = 80;
+/** Three reflections of 3-byte characters must fit in MAX_RECORD_BYTES. */
+export const MAX_REFLECTION_LENGTH = 1500;
+export const MAX_WEEKLY_TITLE_LENGTH = 40;
+
+export const MAX_PRIORITY_COUNT = 3;
+export const MIN_ESTIMATE_MIN = 5;
+export const MAX_ESTIMATE_MIN = 480;
+export const DEFAULT_ESTIMATE_MIN = 30;
+export const MIN_TIMEBOX_MIN = 15;
+export const MAX_TIMEBOX_MIN = 1440;
+export const MIN_FOCUS_MIN = 5;
+export const MAX_FOCUS_MIN = 180;
+export const MAX_ROUTINE_STEP_COUNT = 30;
+export const MAX_ROUTINE_STEP_MIN = 120;
+
+export const MAX_RECORD_BYTES = 16_000;
+export const MAX_PUSH_RECORD_COUNT = 250;
+export const MAX_PULL_RECORD_COUNT = 500;
+/** Bounds the serialized records of one push batch or one pull page. */
+export const MAX_BATCH_BYTES = 1_000_000;
+export const MAX_ACCOUNT_RECORD_COUNT = 500_000;

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { MAX_TITLE_LENGTH } from '../limits';
+import { countSchema, instantSchema, recordIdSchema } from './primitives';
+
+export const focusSessionFieldsSchema = z.object({
+  taskId: recordIdSchema.nullish(),
+  timeboxId: recordIdSchema.nullish(),
+  /** The title when the session started; usual durations are matched on it. */
+  title: z.string().max(MAX_TITLE_LENGTH).nullish(),
+  plannedMin: countSchema,
+  /** Excludes pauses and breaks. */
+  actualMin: countSchema,
+  mode: z.enum(['single', 'pomodoro', 'sleep']),
+  blockEnabled: z.boolean(),
+  blockedAttempts: countSchema,
+  startedAt: instantSchema,
+  endedAt: instantSchema.nullish(),
+  /** The finished periods of focus, in order. */
+  focusIntervals: z.array(z.object({ start: instantSchema, end: instantSchema })),
+  state: z.enum(['running', 'paused', 'completed', 'abandoned']),
+});

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MIN } from '../limits';
+import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
+
+const routineStepSchema = z.object({
+  id: recordIdSchema,
+  title: z.string().min(1).max(MAX_NAME_LENGTH),
+  minutes: z.int().min(1).max(MAX_ROUTINE_STEP_MIN),
+});
+
+export const routineFieldsSchema = z.object({
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  startTime: localTimeSchema.nullish(),
+  isReminderOn: z.boolean(),
+  /** 0 is Sunday. */
+  days: z.array(z.int().min(0).max(6)).max(7),
+  steps: z.array(routineStepSchema).min(1).max(MAX_ROUTINE_STEP_COUNT),
+  createdAt: instantSchema,
+});
+
+export const routineRunFieldsSchema = z.object({
+  routineId: recordIdSchema,
+  date: localDateSchema,
+  completedSteps: countSchema,
+  totalSteps: countSchema,
+  endedAt: instantSchema,
+});

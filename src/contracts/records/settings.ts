@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '../limits';
+import { localTimeSchema } from './primitives';
+
+export const SETTINGS_ID = 'settings';
+
+const settingsSchema = z.object({
+  planReminderOn: z.boolean(),
+  planReminderTime: localTimeSchema,
+  timeboxReminderOn: z.boolean(),
+  timeboxReminderLeadMin: z.int().min(0).max(60),
+  defaultFocusMin: z.int().min(MIN_FOCUS_MIN).max(MAX_FOCUS_MIN),
+  pomodoro: z.object({
+    work: z.int().min(MIN_FOCUS_MIN).max(90),
+    break: z.int().min(1).max(30),
+    cycles: z.int().min(1).max(8),
+  }),
+  /** An `end` at or before `start` is on the next day. */
+  workingHours: z.object({ start: localTimeSchema, end: localTimeSchema }),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Defaults are never stored, so that a new install cannot overwrite the account's settings. */
+export const settingsFieldsSchema = settingsSchema.partial();
+
+export const DEFAULT_SETTINGS: Settings = {
+  planReminderOn: false,
+  planReminderTime: '08:00',
+  timeboxReminderOn: false,
+  timeboxReminderLeadMin: 0,
+  defaultFocusMin: 25,
+  pomodoro: { work: 25, break: 5, cycles: 4 },
+  workingHours: { start: '08:00', end: '22:00' },
+};

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import {
+  MAX_ESTIMATE_MIN,
+  MAX_NOTES_LENGTH,
+  MAX_PRIORITY_COUNT,
+  MAX_TITLE_LENGTH,
+  MIN_ESTIMATE_MIN,
+} from '../limits';
+import { instantSchema, localDateSchema } from './primitives';
+
+export const taskFieldsSchema = z.object({
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  notes: z.string().max(MAX_NOTES_LENGTH).nullish(),
+  /** Null is the Later list. */
+  date: localDateSchema.nullable(),
+  priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
+  order: z.int(),
+  estimateMin: z.int().min(MIN_ESTIMATE_MIN).max(MAX_ESTIMATE_MIN),
+  status: z.enum(['open', 'done', 'dropped']),
+  createdAt: instantSchema,
+});

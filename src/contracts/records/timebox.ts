@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { MAX_TIMEBOX_MIN, MAX_TITLE_LENGTH, MIN_TIMEBOX_MIN } from '../limits';
+import { instantSchema, recordIdSchema } from './primitives';
+
+export const timeboxFieldsSchema = z
+  .object({
+    taskId: recordIdSchema.nullish(),
+    /** Set only without a task: a task's timebox shows the task's current title. */
+    title: z.string().min(1).max(MAX_TITLE_LENGTH).nullish(),
+    start: instantSchema,
+    end: instantSchema,
+    source: z.enum(['manual', 'ai']),
+    /** `active` and `missed` are computed, because a synced `missed` would overwrite `done`. */
+    status: z.enum(['planned', 'done']),
+    isFixed: z.boolean(),
+  })
+  .refine(
+    ({ start, end }) => end - start >= MIN_TIMEBOX_MIN * 60_000 && end - start <= MAX_TIMEBOX_MIN * 60_000,
+    {
+      path: ['end'],
+      error: `end must be ${MIN_TIMEBOX_MIN} to ${MAX_TIMEBOX_MIN} minutes after start`,
+    },
+  );

@@ -1,0 +1,2 @@
+export function useBlockerEffect(): void {}
+export function useClearBlockerEffect(): void {}

@@ -1,0 +1,2 @@
+export function useNotificationsEffect(): void {}
+export function useClearNotificationsEffect(): void {}

@@ -1,0 +1,2 @@
+export function useWidgetsEffect(): void {}
+export function useClearWidgetsEffect(): void {}

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HabitsScreen } from '@/screens/HabitsScreen/HabitsScreen';
+import { InsightsScreen } from '@/screens/InsightsScreen/InsightsScreen';
+import { PlanScreen } from '@/screens/PlanScreen/PlanScreen';
+import { RoutinesScreen } from '@/screens/RoutinesScreen/RoutinesScreen';
+import { TodayScreen } from '@/screens/TodayScreen/TodayScreen';
+
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Plan" component={PlanScreen} />
+      <Tabs.Screen name="Routines" component={RoutinesScreen} />
+      <Tabs.Screen name="Habits" component={HabitsScreen} />
+      <Tabs.Screen name="Insights" component={InsightsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,41 @@
+export interface AuthUser {
+  uid: string;
+  email: string;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export type AuthErrorCode =
+  | 'invalidCredentials'
+  | 'invalidEmail'
+  | 'emailInUse'
+  | 'weakPassword'
+  | 'userDisabled'
+  | 'tooManyRequests'
+  | 'network'
+  | 'timeout'
+  | 'unknown';
+
+export class AuthError extends Error {
+  constructor(
+    readonly code: AuthErrorCode,
+    options?: ErrorOptions,
+  ) {
+    super(`Authentication failed with code "${code}"`, options);
+  }
+}
+
+/** Firebase is initialized by the first call, so a guest makes none. Methods reject with AuthError. */
+export interface Auth {
+  signIn(credentials: Credentials): Promise<AuthUser>;
+  signUp(credentials: Credentials): Promise<AuthUser>;
+  signOut(): Promise<void>;
+  sendPasswordReset(email: string): Promise<void>;
+  reauthenticate(credentials: Credentials): Promise<void>;
+  deleteUser(): Promise<void>;
+  /** Reports null when the sign-in has expired or was revoked. */
+  subscribe(listener: (user: AuthUser | null) => void): () => void;
+}

@@ -1,0 +1,5 @@
+import type { Blocker } from './Blocker';
+
+export function createDeviceBlocker(): Blocker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Calendar } from './Calendar';
+
+export function createDeviceCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,17 @@
+import { format } from 'date-fns';
+import { getTimezoneOffset } from 'date-fns-tz';
+import { getCalendars } from 'expo-localization';
+
+import type { Clock } from './Clock';
+
+export const deviceClock: Clock = {
+  getNow: () => Date.now(),
+  getTimeZone: () => {
+    // Hermes caches the zone of Date, so the system's zone is read each time.
+    const { timeZone } = getCalendars()[0];
+    // Intl on iOS rejects some valid names, such as Asia/Kolkata.
+    const isSupported = timeZone !== null && !Number.isNaN(getTimezoneOffset(timeZone));
+    return isSupported ? timeZone : format(new Date(), 'xxx');
+  },
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+};

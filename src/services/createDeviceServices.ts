@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import type { AppServices } from './AppServices';
+import { createDeviceBilling } from './billing/createDeviceBilling';
+import { createDeviceBlocker } from './blocker/createDeviceBlocker';
+import { createDeviceCalendar } from './calendar/createDeviceCalendar';
+import { deviceClock } from './clock/deviceClock';
+import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
+import { createDeviceFiles } from './files/createDeviceFiles';
+import { createDeviceIncomingShares } from './incomingShares/createDeviceIncomingShares';
+import { createDeviceNotifier } from './notifier/createDeviceNotifier';
+import { createDeviceSharing } from './sharing/createDeviceSharing';
+import { createDeviceWidgets } from './widgets/createDeviceWidgets';
+
+export function createDeviceServices({
+  auth,
+  functions,
+}: Pick<AppServices, 'auth' | 'functions'>): AppServices {
+  return {
+    storage: AsyncStorage,
+    clock: deviceClock,
+    createId: randomUUID,
+    connectivity: createDeviceConnectivity(),
+    auth,
+    functions,
+    notifier: createDeviceNotifier(),
+    billing: createDeviceBilling(functions),
+    calendar: createDeviceCalendar(),
+    blocker: createDeviceBlocker(),
+    widgets: createDeviceWidgets(),
+    sharing: createDeviceSharing(),
+    incomingShares: createDeviceIncomingShares(),
+    files: createDeviceFiles(),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

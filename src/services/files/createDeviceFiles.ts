@@ -1,0 +1,5 @@
+import type { Files } from './Files';
+
+export function createDeviceFiles(): Files {
+  return {};
+}

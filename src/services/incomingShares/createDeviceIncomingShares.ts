@@ -1,0 +1,5 @@
+import type { IncomingShares } from './IncomingShares';
+
+export function createDeviceIncomingShares(): IncomingShares {
+  return {};
+}

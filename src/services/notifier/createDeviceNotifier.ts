@@ -1,0 +1,5 @@
+import type { Notifier } from './Notifier';
+
+export function createDeviceNotifier(): Notifier {
+  return {};
+}

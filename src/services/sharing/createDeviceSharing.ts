@@ -1,0 +1,5 @@
+import type { Sharing } from './Sharing';
+
+export function createDeviceSharing(): Sharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Widgets } from './Widgets';
+
+export function createDeviceWidgets(): Widgets {
+  return {};
+}

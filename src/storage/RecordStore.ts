@@ -1,0 +1,56 @@
+import type { Entity, LocalDate, RecordFields, RecordType, WritableRecordType } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+
+/** Types that have a `date` field. */
+export type DatedRecordType = 'task' | 'routineRun' | 'habitCheck' | 'dayPlan';
+/** Types that are positioned by an instant: `start` and `startedAt`. */
+export type TimedRecordType = 'timebox' | 'focusSession';
+
+export type RecordChange = {
+  [Type in WritableRecordType]:
+    | { operation: 'upsert'; type: Type; id: string; fields: RecordFields<Type> }
+    | { operation: 'update'; type: Type; id: string; fields: Partial<RecordFields<Type>> }
+    | { operation: 'delete'; type: Type; id: string };
+}[WritableRecordType];
+
+/** Reverts one write with a later write, so it also works after a sync. */
+export type Undo = () => void;
+
+/**
+ * A secondary in-memory index. Declare it as a module constant: the store builds it on first use and then
+ * maintains it on each write. A null key leaves the record out.
+ */
+export interface RecordIndex<Type extends RecordType> {
+  type: Type;
+  getKey: (entity: Entity<Type>) => string | null;
+}
+
+/** Reads are synchronous, hide deleted records and have no defined order. */
+export interface RecordReader {
+  getRecord<Type extends RecordType>(type: Type, id: string): Entity<Type> | undefined;
+  /** A null `date` lists the Later tasks. */
+  listByDate<Type extends DatedRecordType>(type: Type, date: LocalDate | null): readonly Entity<Type>[];
+  /** Lists the records that start inside `interval`. */
+  listByStart<Type extends TimedRecordType>(type: Type, interval: Interval): readonly Entity<Type>[];
+  listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
+  /** Linear in the history of `type`: for routines, habits and search. */
+  listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[];
+  /** True until the server has accepted the record's last change. */
+  isDirty(type: RecordType, id: string): boolean;
+  /** Today, yesterday and the undated records are loaded at launch; the history follows. */
+  isDayLoaded(date: LocalDate): boolean;
+  isHistoryLoaded(): boolean;
+}
+
+export interface RecordStore extends RecordReader {
+  /**
+   * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
+   * sets the given fields; `update` and `delete` skip a missing or deleted record.
+   */
+  write(changes: readonly RecordChange[]): Undo;
+  /** Loads one day ahead of the history. */
+  loadDay(date: LocalDate): Promise<void>;
+  /** Resolves when every earlier write is on the device, and rejects when storage fails. */
+  flush(): Promise<void>;
+  subscribe: (listener: () => void) => () => void;
+}

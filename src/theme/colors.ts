@@ -1,0 +1,76 @@
+export type ToneName = 'accent' | 'priority' | 'event' | 'routine';
+
+/** `base` has a 4.5:1 contrast on `tint`, on the surface and on the background; `onBase` has it on `base`. */
+export interface Tone {
+  base: string;
+  tint: string;
+  onBase: string;
+}
+
+export interface Colors extends Record<ToneName, Tone> {
+  gradient: readonly [string, string, string];
+  background: string;
+  surface: string;
+  surfaceBorder: string;
+  /** Controls that sit directly on the gradient. */
+  surfaceTranslucent: string;
+  /** Inputs and wells inside a surface. */
+  surfaceSunken: string;
+  text: string;
+  textSecondary: string;
+  divider: string;
+  /** The unfilled part of a progress bar, ring or switch. */
+  track: string;
+  progress: string;
+  scrim: string;
+  shadow: string;
+  inverse: { surface: string; text: string; accent: string };
+  /** For feature cards, which look the same in both schemes. */
+  highlight: { gradient: readonly [string, string]; text: string };
+}
+
+const highlight = { gradient: ['#096965', '#1F66A8'], text: '#FFFFFF' } as const;
+
+export const lightColors: Colors = {
+  gradient: ['#A9E8E4', '#D3E8E8', '#EEF1F2'],
+  background: '#EEF1F2',
+  surface: '#FFFFFF',
+  surfaceBorder: '#FFFFFF',
+  surfaceTranslucent: 'rgba(255, 255, 255, 0.68)',
+  surfaceSunken: '#F1F5F5',
+  text: '#14201F',
+  textSecondary: '#4A5B5B',
+  divider: 'rgba(20, 32, 31, 0.09)',
+  track: 'rgba(20, 32, 31, 0.11)',
+  progress: '#14A398',
+  scrim: 'rgba(8, 24, 24, 0.45)',
+  shadow: 'rgba(20, 32, 31, 0.14)',
+  accent: { base: '#096965', tint: '#D5F0ED', onBase: '#FFFFFF' },
+  priority: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
+  event: { base: '#1F66A8', tint: '#DDECFA', onBase: '#FFFFFF' },
+  routine: { base: '#6247B5', tint: '#E9E3FA', onBase: '#FFFFFF' },
+  inverse: { surface: '#14201F', text: '#EDF3F3', accent: '#5FD4CB' },
+  highlight,
+};
+
+export const darkColors: Colors = {
+  gradient: ['#15383A', '#122728', '#0E1819'],
+  background: '#0E1819',
+  surface: '#1A2A2B',
+  surfaceBorder: 'rgba(237, 243, 243, 0.1)',
+  surfaceTranslucent: 'rgba(237, 243, 243, 0.09)',
+  surfaceSunken: '#122021',
+  text: '#EDF3F3',
+  textSecondary: '#A9BDBD',
+  divider: 'rgba(237, 243, 243, 0.1)',
+  track: 'rgba(237, 243, 243, 0.14)',
+  progress: '#5FD4CB',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+  accent: { base: '#5FD4CB', tint: '#17403E', onBase: '#06201E' },
+  priority: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
+  event: { base: '#8CC2F5', tint: '#1B3247', onBase: '#06201E' },
+  routine: { base: '#BBA8F7', tint: '#2F2949', onBase: '#06201E' },
+  inverse: { surface: '#EDF3F3', text: '#14201F', accent: '#096965' },
+  highlight,
+};
