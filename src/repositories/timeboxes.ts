@@ -1,0 +1,113 @@
+import { MAX_TIMEBOX_MIN } from '@/contracts/limits';
+import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
+import { isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getDayInterval, MINUTE_MS } from '@/domain/dates/wallClock';
+import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getPlanningInterval } from '@/domain/scheduling/workingHours';
+import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
+import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
+import type { RecordChange, RecordIndex, RecordReader } from '@/storage/RecordStore';
+
+import { getSettings } from './settings';
+import type { WriteContext } from './WriteContext';
+
+const timeboxesByTask: RecordIndex<'timebox'> = { type: 'timebox', getKey: ({ taskId }) => taskId ?? null };
+
+export function getTimeboxTask(records: RecordReader, { taskId }: Timebox): Task | undefined {
+  return taskId ? records.getRecord('task', taskId) : undefined;
+}
+
+/** Empty only for a timebox whose task another device deleted, which the lists below hide. */
+export function getTimeboxTitle(records: RecordReader, timebox: Timebox): string {
+  return getTimeboxTask(records, timebox)?.title ?? timebox.title ?? '';
+}
+
+/** The timeboxes that overlap `interval`, in order. */
+export function listTimeboxes(records: RecordReader, interval: Interval): Timebox[] {
+  return records
+    .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MIN * MINUTE_MS, end: interval.end })
+    .filter((timebox) => isOverlapping(timebox, interval) && getTimeboxTitle(records, timebox) !== '')
+    .sort(compareTimeboxes);
+}
+
+/** A timebox that crosses midnight is listed on both days. */
+export function listDayTimeboxes(records: RecordReader, date: LocalDate, timeZone: string): Timebox[] {
+  return listTimeboxes(records, getDayInterval(date, timeZone));
+}
+
+export function listTaskTimeboxes(records: RecordReader, taskId: string): Timebox[] {
+  return [...records.listByIndex(timeboxesByTask, taskId)].sort(compareTimeboxes);
+}
+
+/** The open tasks of `date` that have no current or future timebox: priorities first, then in list order. */
+export function listUnplacedTasks(records: RecordReader, date: LocalDate, now: Instant): Task[] {
+  return records
+    .listByDate('task', date)
+    .filter(
+      ({ id, status }) =>
+        status === 'open' &&
+        !records.listByIndex(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
+    );
+}
+
+export interface NewTimebox {
+  taskId?: string;
+  /** For a timebox with no task. */
+  title?: string;
+  start: Instant;
+  /** Rounded up to the 15-minute grid. */
+  durationMin: number;
+  isFixed: boolean;
+  source: Timebox['source'];
+}
+
+export function getCreateTimeboxChange(
+  { createId }: WriteContext,
+  { taskId, title, start, durationMin, isFixed, source }: NewTimebox,
+): RecordChange {
+  const end = start + roundUpDuration(durationMin) * MINUTE_MS;
+  return {
+    operation: 'upsert',
+    type: 'timebox',
+    id: createId(),
+    fields: { taskId: taskId ?? null, title: title ?? null, start, end, source, status: 'planned', isFixed },
+  };
+}
+
+/** For a task that is moved or dropped. Its past timeboxes stay as history. */
+export function getRemoveFutureTimeboxChanges(
+  { records, clock }: WriteContext,
+  taskId: string,
+): RecordChange[] {
+  const now = clock.getNow();
+  return listTaskTimeboxes(records, taskId)
+    .filter(({ end }) => end > now)
+    .map(({ id }) => ({ operation: 'delete', type: 'timebox', id }));
+}
+
+/** For a task that is deleted. Its past timeboxes take over its title, because the deletion clears it. */
+export function getDeleteTaskTimeboxChanges({ records, clock }: WriteContext, task: Task): RecordChange[] {
+  const now = clock.getNow();
+  return listTaskTimeboxes(records, task.id).map(({ id, end }) =>
+    end > now
+      ? { operation: 'delete', type: 'timebox', id }
+      : { operation: 'update', type: 'timebox', id, fields: { title: task.title } },
+  );
+}
+
+/** Checking or unchecking a task changes only the timeboxes of its own day; dropping it removes future ones. */
+export function getTaskStatusTimeboxChanges(
+  context: WriteContext,
+  task: Task,
+  status: Task['status'],
+): RecordChange[] {
+  if (status === 'dropped') return getRemoveFutureTimeboxChanges(context, task.id);
+  const { records, clock } = context;
+  const timeboxStatus = status === 'done' ? 'done' : 'planned';
+  const timeboxes = listTaskTimeboxes(records, task.id).filter((timebox) => timebox.status !== timeboxStatus);
+  if (task.date === null || timeboxes.length === 0) return [];
+  const taskDay = getPlanningInterval(task.date, getSettings(records).workingHours, clock.getTimeZone());
+  return timeboxes
+    .filter((timebox) => isOverlapping(timebox, taskDay))
+    .map(({ id }) => ({ operation: 'update', type: 'timebox', id, fields: { status: timeboxStatus } }));
+}
