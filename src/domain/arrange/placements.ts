@@ -1,0 +1,60 @@
+import type { ScheduleTask } from '@/contracts/aiSchedule';
+import { MAX_TIMEBOX_MIN, MIN_TIMEBOX_MIN } from '@/contracts/limits';
+
+import { isOverlapping, type Interval } from '../dates/intervals';
+import { MINUTE_MS } from '../dates/wallClock';
+import { fillFreeWindows } from '../scheduling/fillFreeWindows';
+import { ceilToGrid } from '../scheduling/grid';
+
+export interface Placement extends Interval {
+  taskId: string;
+}
+
+function hasValidDuration({ start, end }: Interval): boolean {
+  return end - start >= MIN_TIMEBOX_MIN * MINUTE_MS && end - start <= MAX_TIMEBOX_MIN * MINUTE_MS;
+}
+
+/** A timebox is stored on the grid, so the interval that must be free is the one that it will cover. */
+function snapToGrid({ taskId, start, end }: Placement): Placement {
+  const gridStart = ceilToGrid(start);
+  return { taskId, start: gridStart, end: gridStart + ceilToGrid(end - start) };
+}
+
+function isInsideWindow(placement: Placement, freeWindows: readonly Interval[]): boolean {
+  return freeWindows.some(({ start, end }) => start <= placement.start && placement.end <= end);
+}
+
+/** Drops each of `placements` that is invalid or conflicts with an earlier valid one, and sorts the rest. */
+export function selectValidPlacements(
+  placements: readonly Placement[],
+  taskIds: readonly string[],
+  freeWindows: readonly Interval[],
+): Placement[] {
+  const remainingTaskIds = new Set(taskIds);
+  const validPlacements: Placement[] = [];
+  for (const proposed of placements) {
+    const placement = snapToGrid(proposed);
+    const isValid =
+      remainingTaskIds.has(placement.taskId) &&
+      hasValidDuration(proposed) &&
+      isInsideWindow(proposed, freeWindows) &&
+      isInsideWindow(placement, freeWindows) &&
+      !validPlacements.some((other) => isOverlapping(other, placement));
+    if (isValid) {
+      validPlacements.push(placement);
+      remainingTaskIds.delete(placement.taskId);
+    }
+  }
+  return validPlacements.sort((first, second) => first.start - second.start);
+}
+
+export function arrangeLocally(
+  tasks: readonly Pick<ScheduleTask, 'id' | 'durationMin'>[],
+  freeWindows: readonly Interval[],
+): Placement[] {
+  return fillFreeWindows(tasks, freeWindows).placements.map(({ id, start, end }) => ({
+    taskId: id,
+    start,
+    end,
+  }));
+}

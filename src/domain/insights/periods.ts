@@ -1,0 +1,43 @@
+import type { Insight, LocalDate } from '@/contracts/records';
+
+import { addDaysToDate, countDaysBetween, getWeekStart } from '../dates/calendarDates';
+import { formatDate, formatLongDate, formatRelativeDate } from '../dates/formatting';
+
+export type PeriodUnit = Insight['period'];
+
+export interface Period {
+  unit: PeriodUnit;
+  start: LocalDate;
+}
+
+const DAY_COUNTS: Record<PeriodUnit, number> = { day: 1, week: 7 };
+
+/** The period of `unit` that contains `date`. */
+export function getPeriod(unit: PeriodUnit, date: LocalDate): Period {
+  return { unit, start: unit === 'week' ? getWeekStart(date) : date };
+}
+
+export function addPeriods({ unit, start }: Period, periodCount: number): Period {
+  return { unit, start: addDaysToDate(start, periodCount * DAY_COUNTS[unit]) };
+}
+
+/** Counts the days of `period` up to and including `today`, and at least one. */
+export function countElapsedDays({ unit, start }: Period, today: LocalDate): number {
+  return Math.max(1, Math.min(DAY_COUNTS[unit], countDaysBetween(start, today) + 1));
+}
+
+/** "Tuesday, 12 January", "4 – 10 January" or "28 Dec – 3 Jan". */
+export function formatPeriodDates({ unit, start }: Period): string {
+  if (unit === 'day') return formatLongDate(start);
+  const lastDate = addDaysToDate(start, 6);
+  return formatDate(start, 'M') === formatDate(lastDate, 'M')
+    ? `${formatDate(start, 'd')} – ${formatDate(lastDate, 'd MMMM')}`
+    : `${formatDate(start, 'd MMM')} – ${formatDate(lastDate, 'd MMM')}`;
+}
+
+/** "Today", "Fri 8 Jan", "This week", "Last week" or "3 weeks ago". */
+export function formatRelativePeriod({ unit, start }: Period, today: LocalDate): string {
+  if (unit === 'day') return formatRelativeDate(start, today);
+  const weekCount = Math.floor(countDaysBetween(start, today) / 7);
+  return ['This week', 'Last week'][weekCount] ?? `${weekCount} weeks ago`;
+}
