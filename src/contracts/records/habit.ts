@@ -3,15 +3,23 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
 import { instantSchema, localDateSchema, recordIdSchema } from './primitives';
 
+export const MAX_ARCHIVED_PERIOD_COUNT = 100;
+
+/** `endDate` is the day of the restore, which is excluded. It is null while the habit is archived. */
+const archivedPeriodSchema = z.object({ startDate: localDateSchema, endDate: localDateSchema.nullable() });
+
 export const habitFieldsSchema = z.object({
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   /** A palette key, so that each theme draws its own shade. */
   color: z.string().min(1).max(20),
   archived: z.boolean(),
+  /** The days in these periods are not misses. */
+  archivedPeriods: z.array(archivedPeriodSchema).max(MAX_ARCHIVED_PERIOD_COUNT).nullish(),
   createdDate: localDateSchema,
   createdAt: instantSchema,
 });
 
+/** The record id is `<habitId>_<date>`, so two devices that tick the same day write one record. */
 export const habitCheckFieldsSchema = z.object({
   habitId: recordIdSchema,
   date: localDateSchema,

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+
+/** Renders nothing while notifications are allowed. */
+export function NotificationsOffBanner({
+  message = 'Notifications are off',
+}: {
+  message?: string;
+}): ReactElement | null {
+  const { openSystemSettings } = useServices();
+  const { status } = useNotificationPermission();
+  if (status === undefined || status === 'granted') return null;
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      tone="priority"
+      message={message}
+      action={{ label: 'Open settings', onPress: () => void openSystemSettings() }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Typography } from '@/components/ui';
+import { useSettings } from '@/hooks/useSettings';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { updateSettings } from '@/repositories/settings';
+import { spacing } from '@/theme';
+
+import { ReminderSwitchRow } from './ReminderSwitchRow';
+
+const LEAD_OPTIONS_MIN = [0, 5, 10, 30];
+
+/** The timebox reminder's switch and lead time, for a ListGroup. */
+export function TimeboxReminderRows(): ReactElement {
+  const context = useWriteContext();
+  const { timeboxReminderOn, timeboxReminderLeadMin } = useSettings();
+  return (
+    <ReminderSwitchRow
+      icon="notifications-outline"
+      title="Remind me when a box starts"
+      isOn={timeboxReminderOn}
+      onChange={(isOn) => updateSettings(context, { timeboxReminderOn: isOn })}
+    >
+      <View style={styles.lead}>
+        <Typography variant="caption" tone="secondary">
+          How long before
+        </Typography>
+        <View style={styles.options}>
+          {LEAD_OPTIONS_MIN.map((leadMin) => (
+            <Chip
+              key={leadMin}
+              label={leadMin === 0 ? 'At start' : `${leadMin} min`}
+              accessibilityLabel={leadMin === 0 ? 'At the start' : `${leadMin} minutes before`}
+              isSelected={leadMin === timeboxReminderLeadMin}
+              onPress={() => updateSettings(context, { timeboxReminderLeadMin: leadMin })}
+            />
+          ))}
+        </View>
+      </View>
+    </ReminderSwitchRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

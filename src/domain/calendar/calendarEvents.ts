@@ -1,0 +1,45 @@
+import type { LocalDate } from '@/contracts/records';
+
+import { isOverlapping, type Interval } from '../dates/intervals';
+import { getDayInterval } from '../dates/wallClock';
+
+interface EventBase {
+  /** Unique for each occurrence of a recurring event. */
+  id: string;
+  calendarId: string;
+  title: string;
+}
+
+export interface TimedEvent extends EventBase, Interval {
+  isAllDay: false;
+  /** False for an event that its calendar shows as free. */
+  isBusy: boolean;
+}
+
+/** It has dates instead of instants, and never takes free time. */
+export interface AllDayEvent extends EventBase {
+  isAllDay: true;
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+export type CalendarEvent = TimedEvent | AllDayEvent;
+
+export interface DayEvents {
+  /** In order of start. An event that crosses midnight is on both days, with its whole interval. */
+  timedEvents: readonly TimedEvent[];
+  allDayEvents: readonly AllDayEvent[];
+}
+
+export function getDayEvents(events: readonly CalendarEvent[], date: LocalDate, timeZone: string): DayEvents {
+  const day = getDayInterval(date, timeZone);
+  return {
+    timedEvents: events
+      .filter((event) => !event.isAllDay)
+      .filter((event) => isOverlapping(event, day))
+      .sort((first, second) => first.start - second.start),
+    allDayEvents: events
+      .filter((event) => event.isAllDay)
+      .filter(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate),
+  };
+}

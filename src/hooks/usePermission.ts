@@ -1,0 +1,30 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import type { PermissionStatus } from '@/services/permissions/Permission';
+
+export interface PermissionState {
+  /** Undefined until the system has answered. */
+  status: PermissionStatus | undefined;
+  /** Shows the system's dialog if it can still be shown, and resolves to true when the permission is granted. */
+  requestPermission: () => Promise<boolean>;
+}
+
+/** The status is read again on each resume, because the user can change it in the system settings. */
+export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionState {
+  const service = useServices()[serviceName];
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: ['permission', serviceName],
+    queryFn: () => service.getPermissionStatus(),
+    networkMode: 'always',
+    refetchOnMount: false,
+  });
+  const requestPermission = useCallback(async () => {
+    const nextStatus = await service.requestPermission();
+    queryClient.setQueryData(['permission', serviceName], nextStatus);
+    return nextStatus === 'granted';
+  }, [service, serviceName, queryClient]);
+  return { status, requestPermission };
+}

@@ -1,0 +1,71 @@
+import type { Habit, LocalDate } from '@/contracts/records';
+import { MAX_ARCHIVED_PERIOD_COUNT } from '@/contracts/records/habit';
+import { isDateEditable } from '@/domain/habits/editableDays';
+import { getLocalDate } from '@/domain/dates/wallClock';
+import type { RecordReader, Undo } from '@/storage/RecordStore';
+
+import type { WriteContext } from './WriteContext';
+
+export type HabitDetails = Pick<Habit, 'name' | 'color'>;
+
+function getToday({ clock }: WriteContext): LocalDate {
+  return getLocalDate(clock.getNow(), clock.getTimeZone());
+}
+
+function getCheckId(habitId: string, date: LocalDate): string {
+  return `${habitId}_${date}`;
+}
+
+/** Oldest first, including the archived habits. */
+export function listHabits(records: RecordReader): Habit[] {
+  return [...records.listAll('habit')].sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
+}
+
+export function listActiveHabits(records: RecordReader): Habit[] {
+  return listHabits(records).filter((habit) => !habit.archived);
+}
+
+export function isHabitChecked(records: RecordReader, habitId: string, date: LocalDate): boolean {
+  return records.getRecord('habitCheck', getCheckId(habitId, date))?.checked ?? false;
+}
+
+export function createHabit(context: WriteContext, details: HabitDetails): Undo {
+  const { records, clock, createId } = context;
+  const fields = { ...details, archived: false, createdDate: getToday(context), createdAt: clock.getNow() };
+  return records.write([{ operation: 'upsert', type: 'habit', id: createId(), fields }]);
+}
+
+export function updateHabit({ records }: WriteContext, habitId: string, fields: Partial<HabitDetails>): Undo {
+  return records.write([{ operation: 'update', type: 'habit', id: habitId, fields }]);
+}
+
+export function archiveHabit(context: WriteContext, habit: Habit): Undo {
+  const period = { startDate: getToday(context), endDate: null };
+  const archivedPeriods = [...(habit.archivedPeriods ?? []), period].slice(-MAX_ARCHIVED_PERIOD_COUNT);
+  const fields = { archived: true, archivedPeriods };
+  return context.records.write([{ operation: 'update', type: 'habit', id: habit.id, fields }]);
+}
+
+export function restoreHabit(context: WriteContext, habit: Habit): Undo {
+  const today = getToday(context);
+  const archivedPeriods = (habit.archivedPeriods ?? []).map(({ startDate, endDate }) => ({
+    startDate,
+    endDate: endDate ?? today,
+  }));
+  const fields = { archived: false, archivedPeriods };
+  return context.records.write([{ operation: 'update', type: 'habit', id: habit.id, fields }]);
+}
+
+/** Unchecking keeps the record, so that a later check can win the merge. Skips a `date` that is not editable. */
+export function setHabitChecked(
+  context: WriteContext,
+  habitId: string,
+  date: LocalDate,
+  checked: boolean,
+): void {
+  if (!isDateEditable(date, getToday(context))) return;
+  const fields = { habitId, date, checked };
+  context.records.write([{ operation: 'upsert', type: 'habitCheck', id: getCheckId(habitId, date), fields }]);
+}
