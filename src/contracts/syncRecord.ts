@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantSchema, recordIdSchema } from './records/primitives';
+import { instantSchema, recordIdSchema, type Instant } from './records/primitives';
 
 /** The envelope only. `type` is open, so that the types of newer versions are preserved. */
 export const syncRecordSchema = z.object({
@@ -13,3 +13,24 @@ export const syncRecordSchema = z.object({
 });
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
+
+/** Unique within an account, and valid as a Firestore document id. */
+export function getRecordKey({ type, id }: Pick<SyncRecord, 'type' | 'id'>): string {
+  return `${type}:${id}`;
+}
+
+export function isDeleted(record: SyncRecord): boolean {
+  return record.fields.deleted === true;
+}
+
+/** The earliest field timestamp. */
+export function getCreationTime(record: SyncRecord): Instant {
+  return Math.min(record.updatedAt, ...Object.values(record.fieldUpdatedAt));
+}
+
+const textEncoder = new TextEncoder();
+
+/** The UTF-8 length of the JSON of `value`. */
+export function countJsonBytes(value: unknown): number {
+  return textEncoder.encode(JSON.stringify(value)).length;
+}

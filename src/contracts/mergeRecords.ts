@@ -1,0 +1,31 @@
+import { listMergeUnitFields } from './recordRules';
+import type { SyncRecord } from './syncRecord';
+
+function serializeUnit(record: SyncRecord, unitFields: readonly string[]): string {
+  return JSON.stringify(unitFields.map((field) => record.fields[field]));
+}
+
+function isFieldNewer(candidate: SyncRecord, current: SyncRecord, field: string): boolean {
+  if (!Object.hasOwn(current.fields, field)) return true;
+  const ageDifference = (candidate.fieldUpdatedAt[field] ?? 0) - (current.fieldUpdatedAt[field] ?? 0);
+  if (ageDifference !== 0) return ageDifference > 0;
+  const unitFields = listMergeUnitFields(current.type, field);
+  return serializeUnit(candidate, unitFields) > serializeUnit(current, unitFields);
+}
+
+/**
+ * Merges two versions of one record: the last write wins per field, and the serialized values break a tie.
+ * Commutative, associative and idempotent. Returns `current` itself if `incoming` has nothing newer.
+ */
+export function mergeRecords(current: SyncRecord, incoming: SyncRecord): SyncRecord {
+  const newerFields = Object.keys(incoming.fields).filter((field) => isFieldNewer(incoming, current, field));
+  if (newerFields.length === 0) return current;
+
+  const fields = { ...current.fields };
+  const fieldUpdatedAt = { ...current.fieldUpdatedAt };
+  for (const field of newerFields) {
+    fields[field] = incoming.fields[field];
+    fieldUpdatedAt[field] = incoming.fieldUpdatedAt[field] ?? 0;
+  }
+  return { ...current, updatedAt: Math.max(current.updatedAt, incoming.updatedAt), fields, fieldUpdatedAt };
+}

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+
+import { MAX_ACCOUNT_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_RECORD_BYTES } from './limits';
+import { mergeRecords } from './mergeRecords';
+import type { Instant } from './records';
+import type { PullResponse, RejectedRecord, StaleEpochDetails } from './syncProtocol';
+import { countJsonBytes, getRecordKey, type SyncRecord } from './syncRecord';
+import { takeBatch } from './takeBatch';
+import { validateRecord } from './validateRecord';
+
+/** What the server stores per account, beside its records. */
+export interface AccountSyncState {
+  dataEpoch: number;
+  dataDeletedAt: Instant;
+  /** The revision of the last changed record. */
+  revision: number;
+  recordCount: number;
+}
+
+export interface ServerRecord {
+  revision: number;
+  record: SyncRecord;
+}
+
+export interface ValidatedBatch {
+  records: SyncRecord[];
+  rejectedRecords: RejectedRecord[];
+}
+
+export interface AppliedBatch {
+  state: AccountSyncState;
+  changedRecords: ServerRecord[];
+  rejectedRecords: RejectedRecord[];
+}
+
+export const INITIAL_ACCOUNT_SYNC_STATE: AccountSyncState = {
+  dataEpoch: 0,
+  dataDeletedAt: 0,
+  revision: 0,
+  recordCount: 0,
+};
+
+/** One more than a page, so that `createPullPage` can tell whether another page follows. */
+export const PULL_QUERY_LIMIT = MAX_PULL_RECORD_COUNT + 1;
+
+export class StaleEpochError extends Error {
+  constructor(readonly details: StaleEpochDetails) {
+    super(`dataEpoch is stale: the current dataEpoch is ${details.dataEpoch}`);
+  }
+}
+
+const labelSchema = z.string().max(100).catch('');
+const recordLabelSchema = z.object({ type: labelSchema, id: labelSchema }).catch({ type: '', id: '' });
+
+/** A null `requestEpoch` adopts the server's. */
+export function assertCurrentEpoch(state: AccountSyncState, requestEpoch: number | null): void {
+  if (requestEpoch === null || requestEpoch === state.dataEpoch) return;
+  throw new StaleEpochError({ dataEpoch: state.dataEpoch, dataDeletedAt: state.dataDeletedAt });
+}
+
+/** Validates each pushed value separately, and merges the duplicates. */
+export function validateBatch(values: readonly unknown[]): ValidatedBatch {
+  const recordsByKey = new Map<string, SyncRecord>();
+  const rejectedRecords: RejectedRecord[] = [];
+  for (const value of values) {
+    const validation = validateRecord(value);
+    if (validation.isValid) {
+      const key = getRecordKey(validation.record);
+      const duplicate = recordsByKey.get(key);
+      recordsByKey.set(key, duplicate ? mergeRecords(duplicate, validation.record) : validation.record);
+    } else {
+      rejectedRecords.push({ ...recordLabelSchema.parse(value), reason: validation.reason });
+    }
+  }
+  return { records: [...recordsByKey.values()], rejectedRecords };
+}
+
+/** Merges `records` into `storedRecords`, their stored versions, and gives each change the next revision. */
+export function applyBatch(
+  state: AccountSyncState,
+  records: readonly SyncRecord[],
+  storedRecords: readonly SyncRecord[],
+): AppliedBatch {
+  const storedRecordsByKey = new Map(storedRecords.map((record) => [getRecordKey(record), record]));
+  const changedRecords: ServerRecord[] = [];
+  const rejectedRecords: RejectedRecord[] = [];
+  let { revision, recordCount } = state;
+
+  for (const record of records) {
+    const storedRecord = storedRecordsByKey.get(getRecordKey(record));
+    const mergedRecord = storedRecord ? mergeRecords(storedRecord, record) : record;
+    if (mergedRecord === storedRecord) continue;
+
+    if (!storedRecord && recordCount >= MAX_ACCOUNT_RECORD_COUNT) {
+      rejectedRecords.push({ type: record.type, id: record.id, reason: 'accountFull' });
+    } else if (countJsonBytes(mergedRecord) > MAX_RECORD_BYTES) {
+      rejectedRecords.push({ type: record.type, id: record.id, reason: 'tooLarge' });
+    } else {
+      revision += 1;
+      if (!storedRecord) recordCount += 1;
+      changedRecords.push({ revision, record: mergedRecord });
+    }
+  }
+  return { state: { ...state, revision, recordCount }, changedRecords, rejectedRecords };
+}
+
+/** `candidates` are the first PULL_QUERY_LIMIT records after `sinceRevision`, in revision order. */
+export function createPullPage(
+  candidates: readonly ServerRecord[],
+  sinceRevision: number,
+): Pick<PullResponse, 'records' | 'cursor' | 'hasMore'> {
+  const records = takeBatch(
+    candidates.map(({ record }) => record),
+    MAX_PULL_RECORD_COUNT,
+  );
+  return {
+    records,
+    cursor: candidates[records.length - 1]?.revision ?? sinceRevision,
+    hasMore: records.length < candidates.length,
+  };
+}
+
+/** The state after Delete data. The revision keeps counting. */
+export function startNextEpoch(state: AccountSyncState, now: Instant): AccountSyncState {
+  return { ...state, dataEpoch: state.dataEpoch + 1, dataDeletedAt: now, recordCount: 0 };
+}
+
+/** A record that the server writes itself, such as an insight. */
+export function createSyncRecord(
+  type: string,
+  id: string,
+  fields: Record<string, unknown>,
+  updatedAt: Instant,
+): SyncRecord {
+  const fieldUpdatedAt = Object.fromEntries(Object.keys(fields).map((field) => [field, updatedAt]));
+  return { type, id, updatedAt, fields, fieldUpdatedAt };
+}
