@@ -16,6 +16,8 @@ export const focusSessionFieldsSchema = z.object({
   blockedAttempts: countSchema,
   startedAt: instantSchema,
   endedAt: instantSchema.nullish(),
+  /** When the timer ends without further input. Other devices stop showing it as in progress then. */
+  autoEndAt: instantSchema.nullish(),
   /** The finished periods of focus, in order. */
   focusIntervals: z.array(z.object({ start: instantSchema, end: instantSchema })),
   state: z.enum(['running', 'paused', 'completed', 'abandoned']),

@@ -16,6 +16,8 @@ export const routineFieldsSchema = z.object({
   /** 0 is Sunday. */
   days: z.array(z.int().min(0).max(6)).max(7),
   steps: z.array(routineStepSchema).min(1).max(MAX_ROUTINE_STEP_COUNT),
+  /** The date of the latest run, kept here so that the list reads no history. */
+  lastRunDate: localDateSchema.nullish(),
   createdAt: instantSchema,
 });
 

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup, ListRow, Stepper } from '@/components/ui';
+import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
+import { formatMinutes } from '@/domain/timers/formatting';
+import { useSettings } from '@/hooks/useSettings';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { updateSettings } from '@/repositories/settings';
+
+const POMODORO_STEPPERS = [
+  { name: 'work', label: 'Pomodoro focus', min: MIN_FOCUS_MIN, max: 90, step: 5, formatValue: formatMinutes },
+  { name: 'break', label: 'Pomodoro break', min: 1, max: 30, step: 1, formatValue: formatMinutes },
+  { name: 'cycles', label: 'Pomodoro rounds', min: 1, max: 8, step: 1, formatValue: String },
+] as const;
+
+export function FocusSettingsGroup(): ReactElement {
+  const context = useWriteContext();
+  const { defaultFocusMin, pomodoro } = useSettings();
+  return (
+    <ListGroup title="Focus">
+      <ListRow
+        title="Session length"
+        trailing={
+          <Stepper
+            label="Session length"
+            value={defaultFocusMin}
+            min={MIN_FOCUS_MIN}
+            max={MAX_FOCUS_MIN}
+            step={5}
+            formatValue={formatMinutes}
+            onChange={(minutes) => updateSettings(context, { defaultFocusMin: minutes })}
+          />
+        }
+      />
+      {POMODORO_STEPPERS.map(({ name, ...stepperProps }) => (
+        <ListRow
+          key={name}
+          title={stepperProps.label}
+          trailing={
+            <Stepper
+              {...stepperProps}
+              value={pomodoro[name]}
+              onChange={(value) => updateSettings(context, { pomodoro: { ...pomodoro, [name]: value } })}
+            />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

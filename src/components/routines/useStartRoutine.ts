@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useStartTimer } from '@/components/timers/useStartTimer';
+import type { Routine } from '@/contracts/records';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { startRoutineRun } from '@/repositories/timers';
+
+interface RoutineStarter {
+  /** Opens the runner. A routine that is already running continues. */
+  startRoutine: (routine: Routine) => void;
+  /** The caller renders it. */
+  confirmationSheet: ReactElement | null;
+}
+
+export function useStartRoutine(): RoutineStarter {
+  const navigation = useNavigation();
+  const context = useWriteContext();
+  const activeTimer = useActiveTimer();
+  const { requestStart, confirmationSheet } = useStartTimer();
+
+  function startRoutine(routine: Routine): void {
+    if (activeTimer?.kind === 'routine' && activeTimer.routineId === routine.id) {
+      navigation.navigate('RoutineRunner');
+      return;
+    }
+    requestStart(() => {
+      startRoutineRun(context, routine);
+      navigation.navigate('RoutineRunner');
+    });
+  }
+
+  return { startRoutine, confirmationSheet };
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { RingGauge, Typography } from '@/components/ui';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getPosition } from '@/domain/timers/countdown';
+import type { Countdown, Phase } from '@/domain/timers/timer';
+import { useCountdownValue } from '@/hooks/useCountdownValue';
+
+import { CARD_RING_SIZE } from './TimerCardLayout';
+import { usePhaseColor } from './usePhaseColor';
+
+/** The most that fits inside the ring. */
+const MAX_SHOWN_MIN = 99;
+
+/** Shows whole minutes, so it re-renders once a minute. */
+export function CompactCountdownRing({
+  countdown,
+  phase,
+}: {
+  countdown: Countdown;
+  phase: Phase;
+}): ReactElement {
+  const color = usePhaseColor(phase.kind);
+  const remainingMin = useCountdownValue(countdown, (now) =>
+    Math.ceil(getPosition(countdown, now).remainingMs / MINUTE_MS),
+  );
+  const fraction = (remainingMin * MINUTE_MS) / phase.durationMs;
+  return (
+    <RingGauge fraction={fraction} size={CARD_RING_SIZE} strokeWidth={6} color={color}>
+      <Typography variant="calloutStrong" allowFontScaling={false}>
+        {remainingMin > MAX_SHOWN_MIN ? `${Math.round(remainingMin / 60)}h` : `${remainingMin}m`}
+      </Typography>
+    </RingGauge>
+  );
+}

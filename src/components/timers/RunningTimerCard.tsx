@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui';
+import { getPhaseEndAt, isPaused } from '@/domain/timers/countdown';
+import { getTimerTitle } from '@/domain/timers/formatting';
+import type { Timer } from '@/domain/timers/timer';
+import { pauseTimer, resumeTimer } from '@/domain/timers/transitions';
+import { useCurrentPhase } from '@/hooks/useCountdownValue';
+import { useFormatTime } from '@/hooks/useFormatTime';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { updateTimer } from '@/repositories/timers';
+
+import { CompactCountdownRing } from './CompactCountdownRing';
+import { TimerCardLayout } from './TimerCardLayout';
+import { TIMER_ROUTES } from './timerRoutes';
+import { PHASE_TONES } from './usePhaseColor';
+
+export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel?: string }): ReactElement {
+  const navigation = useNavigation();
+  const context = useWriteContext();
+  const formatTime = useFormatTime();
+  const { phase, phaseIndex } = useCurrentPhase(timer);
+  const phaseEndAt = getPhaseEndAt(timer, phaseIndex);
+  const activity = {
+    focus: 'Focusing',
+    break: 'On a break',
+    sleep: 'Resting',
+    step: `Step ${phaseIndex + 1} of ${timer.phases.length}`,
+  }[phase.kind];
+  const isRoutine = timer.kind === 'routine';
+  return (
+    <TimerCardLayout
+      leading={<CompactCountdownRing countdown={timer} phase={phase} />}
+      status={phaseEndAt === null ? 'Paused' : `${activity} until ${formatTime(phaseEndAt)}`}
+      title={isRoutine ? phase.title : getTimerTitle(timer)}
+      detail={isRoutine ? timer.title : nextLabel}
+      tone={PHASE_TONES[phase.kind]}
+      onPress={() => navigation.navigate(TIMER_ROUTES[timer.kind])}
+    >
+      {phase.kind !== 'sleep' && (
+        <IconButton
+          variant="tinted"
+          icon={isPaused(timer) ? 'play' : 'pause'}
+          accessibilityLabel={isPaused(timer) ? 'Resume' : 'Pause'}
+          onPress={() => updateTimer(context, isPaused(timer) ? resumeTimer : pauseTimer)}
+        />
+      )}
+    </TimerCardLayout>
+  );
+}

@@ -1,0 +1,1 @@
+export const TIMER_ROUTES = { focus: 'FocusSession', routine: 'RoutineRunner' } as const;

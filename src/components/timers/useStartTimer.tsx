@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui';
+import { getTimerTitle } from '@/domain/timers/formatting';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+
+interface TimerStarter {
+  /** Calls `start` at once, or after the user agrees to end the active timer. */
+  requestStart: (start: () => void) => void;
+  /** The caller renders it. */
+  confirmationSheet: ReactElement | null;
+}
+
+export function useStartTimer(): TimerStarter {
+  const activeTimer = useActiveTimer();
+  const [pendingStart, setPendingStart] = useState<{ start: () => void; activeTitle: string } | null>(null);
+
+  function requestStart(start: () => void): void {
+    if (activeTimer) setPendingStart({ start, activeTitle: getTimerTitle(activeTimer) });
+    else start();
+  }
+
+  const confirmationSheet = pendingStart && (
+    <ConfirmSheet
+      title="One timer at a time"
+      message={`“${pendingStart.activeTitle}” is still going. End it and start this one? What you’ve done so far is kept.`}
+      confirmLabel="End it and start"
+      cancelLabel="Keep it going"
+      onConfirm={() => {
+        setPendingStart(null);
+        pendingStart.start();
+      }}
+      onCancel={() => setPendingStart(null)}
+    />
+  );
+  return { requestStart, confirmationSheet };
+}

@@ -1,0 +1,19 @@
+import type { FocusSession, Instant } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+
+/** A session counts wholly in the interval in which it started, so the days of a week add up to the week. */
+export function sumFocusMinutes(sessions: readonly FocusSession[], { start, end }: Interval): number {
+  return sessions
+    .filter(({ mode, startedAt }) => mode !== 'sleep' && startedAt >= start && startedAt < end)
+    .reduce((total, session) => total + session.actualMin, 0);
+}
+
+export function getSessionAutoEndAt(session: FocusSession): Instant {
+  return session.autoEndAt ?? session.startedAt + session.plannedMin * MINUTE_MS;
+}
+
+/** The stored state is not enough: the device that runs the timer may be off or offline when it ends. */
+export function isSessionInProgress(session: FocusSession, now: Instant): boolean {
+  return (session.state === 'running' || session.state === 'paused') && now < getSessionAutoEndAt(session);
+}

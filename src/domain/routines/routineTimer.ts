@@ -1,0 +1,34 @@
+import type { Instant, RecordFields, Routine } from '@/contracts/records';
+import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
+import { listEndedPhases } from '@/domain/timers/countdown';
+import type { RoutineTimer } from '@/domain/timers/timer';
+import { createCountdown, createPhase } from '@/domain/timers/transitions';
+
+/** The timer copies the steps, so editing or deleting the routine does not affect a run. */
+export function createRoutineTimer(
+  id: string,
+  routine: Routine,
+  now: Instant,
+  timeZone: string,
+): RoutineTimer {
+  const phases = routine.steps.map((step) => createPhase('step', step.title, step.minutes * MINUTE_MS));
+  return {
+    ...createCountdown(phases, now),
+    id,
+    kind: 'routine',
+    routineId: routine.id,
+    title: routine.name,
+    date: getLocalDate(now, timeZone),
+    isSummaryDismissed: false,
+  };
+}
+
+export function getRunFields(timer: RoutineTimer, endedAt: Instant): RecordFields<'routineRun'> {
+  return {
+    routineId: timer.routineId,
+    date: timer.date,
+    completedSteps: listEndedPhases(timer, endedAt).filter((phase) => !phase.isSkipped).length,
+    totalSteps: timer.phases.length,
+    endedAt,
+  };
+}

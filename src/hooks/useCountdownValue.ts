@@ -1,0 +1,50 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+import type { Instant } from '@/contracts/records';
+import { getPosition, getTickDelayMs } from '@/domain/timers/countdown';
+import type { Countdown, Phase } from '@/domain/timers/timer';
+import type { Clock } from '@/services/clock/Clock';
+
+function subscribeToTicks(countdown: Countdown, clock: Clock, listener: () => void): () => void {
+  let timeout: ReturnType<typeof setTimeout>;
+  function scheduleTick(): void {
+    timeout = setTimeout(emitTick, getTickDelayMs(countdown, clock.getNow()));
+  }
+  function emitTick(): void {
+    clearTimeout(timeout);
+    scheduleTick();
+    listener();
+  }
+  scheduleTick();
+  // Timeouts do not run in the background.
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') emitTick();
+  });
+  return () => {
+    clearTimeout(timeout);
+    subscription.remove();
+  };
+}
+
+/** Evaluates `select` on each tick of `countdown`, and re-renders only when its result changes. */
+export function useCountdownValue<Value extends number | boolean>(
+  countdown: Countdown | null,
+  select: (now: Instant) => Value,
+): Value {
+  const { clock } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => (countdown ? subscribeToTicks(countdown, clock, listener) : () => {}),
+    [countdown, clock],
+  );
+  return useSyncExternalStore(subscribe, () => select(clock.getNow()));
+}
+
+/** Re-renders when the phase changes. */
+export function useCurrentPhase(countdown: Countdown): { phase: Phase; phaseIndex: number } {
+  const phaseIndex = useCountdownValue(countdown, (now) => getPosition(countdown, now).phaseIndex);
+  const phase = countdown.phases[phaseIndex];
+  if (!phase) throw new RangeError(`phaseIndex ${phaseIndex} is outside the countdown's phases`);
+  return { phase, phaseIndex };
+}
