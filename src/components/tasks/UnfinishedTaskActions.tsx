@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate, Task } from '@/contracts/records';
+import { formatListName, formatTaskNames } from '@/domain/tasks/taskMessages';
+import { useTaskActions } from '@/hooks/useTaskActions';
+import { spacing } from '@/theme';
+
+interface UnfinishedTaskActionsProps {
+  tasks: readonly Task[];
+  targetDate: LocalDate;
+}
+
+/** The four choices for unfinished `tasks`, applied in one write. */
+export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActionsProps): ReactElement {
+  const actions = useTaskActions();
+  const dayName = formatListName(targetDate, useToday());
+  const names = formatTaskNames(tasks);
+  return (
+    <View style={styles.actions}>
+      <Chip
+        label={dayName}
+        icon="arrow-redo"
+        accessibilityLabel={`Move ${names} to ${dayName}`}
+        onPress={() => actions.carryOver(tasks, targetDate)}
+      />
+      <Chip
+        label="Later"
+        accessibilityLabel={`Move ${names} to Later`}
+        onPress={() => actions.carryOver(tasks, null)}
+      />
+      <Chip
+        label="Done"
+        accessibilityLabel={`Mark ${names} done`}
+        onPress={() => actions.setStatus(tasks, 'done')}
+      />
+      <Chip
+        label="Drop"
+        tone="priority"
+        accessibilityLabel={`Drop ${names}`}
+        onPress={() => actions.setStatus(tasks, 'dropped')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+});

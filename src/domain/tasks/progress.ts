@@ -1,0 +1,22 @@
+import type { Task } from '@/contracts/records';
+
+export interface Progress {
+  plannedCount: number;
+  doneCount: number;
+}
+
+/** A dropped task is no longer part of the plan. */
+export function listPlannedTasks(dayTasks: readonly Task[]): Task[] {
+  return dayTasks.filter((task) => task.status !== 'dropped');
+}
+
+export function countProgress(dayTasks: readonly Task[]): Progress {
+  return {
+    plannedCount: listPlannedTasks(dayTasks).length,
+    doneCount: dayTasks.filter((task) => task.status === 'done').length,
+  };
+}
+
+export function sumEstimateMin(tasks: readonly Task[]): number {
+  return tasks.reduce((totalMin, task) => totalMin + task.estimateMin, 0);
+}

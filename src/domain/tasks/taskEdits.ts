@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
+import { taskFieldsSchema } from '@/contracts/records/task';
+import { formatCount } from '@/domain/text/formatCount';
+
+/** The fields of the task sheet. */
+export const taskEditsSchema = taskFieldsSchema.pick({ date: true, estimateMin: true, status: true }).extend({
+  title: z
+    .string()
+    .overwrite((title) => title.replace(/\s+/g, ' ').trim())
+    .min(1, 'Give the task a title.')
+    .max(
+      MAX_TITLE_LENGTH,
+      `A title holds ${formatCount(MAX_TITLE_LENGTH, 'character')}. Put the rest in the notes.`,
+    ),
+  notes: z
+    .string()
+    .trim()
+    .max(MAX_NOTES_LENGTH, `Notes hold ${formatCount(MAX_NOTES_LENGTH, 'character')}.`),
+});
+
+export type TaskEdits = z.infer<typeof taskEditsSchema>;

@@ -1,0 +1,135 @@
+import type { LocalDate, RecordFields, Task } from '@/contracts/records';
+import { getLocalDate } from '@/domain/dates/wallClock';
+import { listFoldedWords } from '@/domain/tasks/foldText';
+import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
+import { listFreePriorities } from '@/domain/tasks/priorities';
+import type { TaskEdits } from '@/domain/tasks/taskEdits';
+import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/RecordStore';
+
+import { getFreezeCountsChanges } from './dayPlans';
+import {
+  getDeleteTaskTimeboxChanges,
+  getRemoveFutureTimeboxChanges,
+  getTaskStatusTimeboxChanges,
+} from './timeboxes';
+import type { WriteContext } from './WriteContext';
+
+const openDatedTasksIndex: RecordIndex<'task'> = {
+  type: 'task',
+  getKey: (task) => (task.status === 'open' && task.date !== null ? 'open' : null),
+};
+
+const openTitlesIndex: RecordIndex<'task'> = {
+  type: 'task',
+  getKey: (task) => (task.status === 'open' ? getTitleKey(task.title) : null),
+};
+
+function getTitleKey(title: string): string {
+  return listFoldedWords(title).join(' ');
+}
+
+/** Every task of the day, or of Later, whatever its status, in list order. */
+export function listDayTasks(records: RecordReader, date: LocalDate | null): Task[] {
+  return sortTasksByOrder(records.listByDate('task', date));
+}
+
+/** The open tasks dated before both `date` and `today`, in no defined order. */
+export function listUnfinishedTasks(records: RecordReader, date: LocalDate, today: LocalDate): Task[] {
+  return records
+    .listByIndex(openDatedTasksIndex, 'open')
+    .filter((task) => task.date !== null && task.date < date && task.date < today);
+}
+
+export function findOpenTaskByTitle(records: RecordReader, title: string): Task | undefined {
+  return records.listByIndex(openTitlesIndex, getTitleKey(title))[0];
+}
+
+export function getTaskChange(id: string, fields: Partial<RecordFields<'task'>>): RecordChange {
+  return { operation: 'update', type: 'task', id, fields };
+}
+
+function listTasksById(records: RecordReader, taskIds: readonly string[]): Task[] {
+  return taskIds.flatMap((id) => records.getRecord('task', id) ?? []);
+}
+
+function getStatusChanges(context: WriteContext, task: Task, status: Task['status']): RecordChange[] {
+  if (task.status === status) return [];
+  const losesStar = status === 'dropped' && Boolean(task.priority);
+  return [
+    getTaskChange(task.id, losesStar ? { status, priority: null } : { status }),
+    ...getTaskStatusTimeboxChanges(context, task, status),
+  ];
+}
+
+/** `shouldFreezeDay` selects the source days whose planned count keeps the moved tasks. */
+function getMoveChanges(
+  context: WriteContext,
+  tasks: readonly Task[],
+  date: LocalDate | null,
+  shouldFreezeDay: (sourceDate: LocalDate) => boolean,
+): RecordChange[] {
+  const { records } = context;
+  const movedTasks = tasks.filter((task) => task.date !== date);
+  const targetTasks = records.listByDate('task', date);
+  const firstOrder = getNextOrder(targetTasks);
+  const freePriorities = listFreePriorities(targetTasks);
+  const sourceDates = new Set(movedTasks.flatMap((task) => task.date ?? []));
+  return [
+    ...[...sourceDates].filter(shouldFreezeDay).flatMap((source) => getFreezeCountsChanges(records, source)),
+    ...movedTasks.flatMap((task, index) => [
+      getTaskChange(task.id, {
+        date,
+        order: firstOrder + index * ORDER_STEP,
+        ...(task.priority ? { priority: freePriorities.shift() ?? null } : {}),
+      }),
+      ...getRemoveFutureTimeboxChanges(context, task.id),
+    ]),
+  ];
+}
+
+function createIsPastDay({ clock }: WriteContext): (date: LocalDate) => boolean {
+  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  return (date) => date < today;
+}
+
+export function setTaskStatus(
+  context: WriteContext,
+  taskIds: readonly string[],
+  status: Task['status'],
+): Undo {
+  const tasks = listTasksById(context.records, taskIds);
+  return context.records.write(tasks.flatMap((task) => getStatusChanges(context, task, status)));
+}
+
+/** Appends the tasks to the list of `date`. Only a day that is over still counts them as planned. */
+export function moveTasks(context: WriteContext, taskIds: readonly string[], date: LocalDate | null): Undo {
+  const tasks = listTasksById(context.records, taskIds);
+  return context.records.write(getMoveChanges(context, tasks, date, createIsPastDay(context)));
+}
+
+/** Like `moveTasks`, for unfinished tasks: their day still counts them as planned, even if it is today. */
+export function carryOverTasks(
+  context: WriteContext,
+  taskIds: readonly string[],
+  date: LocalDate | null,
+): Undo {
+  const tasks = listTasksById(context.records, taskIds);
+  return context.records.write(getMoveChanges(context, tasks, date, () => true));
+}
+
+/** `edits` holds only the changed fields, so that another device's edits of the others survive. */
+export function editTask(context: WriteContext, task: Task, edits: Partial<TaskEdits>): Undo {
+  const { date = task.date, status = task.status, notes, ...fields } = edits;
+  return context.records.write([
+    getTaskChange(task.id, notes === undefined ? fields : { ...fields, notes: notes || null }),
+    ...getMoveChanges(context, [task], date, createIsPastDay(context)),
+    ...getStatusChanges(context, { ...task, date }, status),
+  ]);
+}
+
+export function deleteTask(context: WriteContext, taskId: string): Undo {
+  return context.records.write([
+    ...listTasksById(context.records, [taskId]).flatMap((task) => getDeleteTaskTimeboxChanges(context, task)),
+    { operation: 'delete', type: 'task', id: taskId },
+  ]);
+}
