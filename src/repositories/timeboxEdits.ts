@@ -1,17 +1,27 @@
 import type { Timebox } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
-import type { Undo } from '@/storage/RecordStore';
+import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
+import type { RecordChange, Undo } from '@/storage/RecordStore';
 
 import { getCreateTimeboxChange, type NewTimebox } from './timeboxes';
 import type { WriteContext } from './WriteContext';
+
+/** `start` and `end` are always written together, because they merge as one unit. */
+function getMoveChange(id: string, { start, end }: Interval): RecordChange {
+  return { operation: 'update', type: 'timebox', id, fields: { start, end } };
+}
+
+function getRemoveChange(id: string): RecordChange {
+  return { operation: 'delete', type: 'timebox', id };
+}
 
 export function createTimebox(context: WriteContext, newTimebox: NewTimebox): Undo {
   return context.records.write([getCreateTimeboxChange(context, newTimebox)]);
 }
 
-/** Moves or resizes. `start` and `end` are always written together, because they merge as one unit. */
-export function moveTimebox({ records }: WriteContext, id: string, { start, end }: Interval): Undo {
-  return records.write([{ operation: 'update', type: 'timebox', id, fields: { start, end } }]);
+/** Moves or resizes. */
+export function moveTimebox({ records }: WriteContext, id: string, interval: Interval): Undo {
+  return records.write([getMoveChange(id, interval)]);
 }
 
 export function updateTimebox(
@@ -23,5 +33,13 @@ export function updateTimebox(
 }
 
 export function removeTimebox({ records }: WriteContext, id: string): Undo {
-  return records.write([{ operation: 'delete', type: 'timebox', id }]);
+  return records.write([getRemoveChange(id)]);
+}
+
+/** A task whose timebox no longer fits becomes unplaced. */
+export function applyDayShift({ records }: WriteContext, { moves, removals }: ShiftPlan): Undo {
+  return records.write([
+    ...moves.map(({ entry, ...interval }) => getMoveChange(entry.id, interval)),
+    ...removals.map(({ id }) => getRemoveChange(id)),
+  ]);
 }

@@ -4,6 +4,7 @@ import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { getDayInterval, MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPlanningInterval } from '@/domain/scheduling/workingHours';
+import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { RecordChange, RecordIndex, RecordReader } from '@/storage/RecordStore';
@@ -41,13 +42,11 @@ export function listTaskTimeboxes(records: RecordReader, taskId: string): Timebo
 
 /** The open tasks of `date` that have no current or future timebox: priorities first, then in list order. */
 export function listUnplacedTasks(records: RecordReader, date: LocalDate, now: Instant): Task[] {
-  return records
-    .listByDate('task', date)
-    .filter(
-      ({ id, status }) =>
-        status === 'open' &&
-        !records.listByIndex(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
-    );
+  return sortTasksByPriority(records.listByDate('task', date)).filter(
+    ({ id, status }) =>
+      status === 'open' &&
+      !records.listByIndex(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
+  );
 }
 
 export interface NewTimebox {

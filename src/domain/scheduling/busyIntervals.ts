@@ -7,11 +7,16 @@ export interface BusyInterval extends Interval {
   title: string;
 }
 
-/** `ignoredId` is the timebox that is being moved. */
+/**
+ * The overlaps that the user has to confirm. `movedTimebox` is the timebox at its current time: it does not
+ * overlap itself, and the overlaps that it already has are not confirmed again.
+ */
 export function listOverlaps(
   interval: Interval,
   busyIntervals: readonly BusyInterval[],
-  ignoredId?: string,
+  movedTimebox?: Interval,
 ): BusyInterval[] {
-  return busyIntervals.filter((busy) => busy.id !== ignoredId && isOverlapping(busy, interval));
+  return busyIntervals.filter(
+    (busy) => isOverlapping(busy, interval) && !(movedTimebox && isOverlapping(busy, movedTimebox)),
+  );
 }

@@ -1,4 +1,5 @@
 import type { FocusSession, Instant, Task, Timebox } from '@/contracts/records';
+import { isSessionInProgress } from '@/domain/focus/focusSessions';
 
 export type TimeboxStatus = 'planned' | 'active' | 'done' | 'missed';
 
@@ -11,8 +12,8 @@ export interface TimeboxDetails {
 
 /** Only `done` is stored. A timebox whose session was abandoned stays `planned`. */
 export function getTimeboxStatus({ timebox, task, sessions }: TimeboxDetails, now: Instant): TimeboxStatus {
+  if (sessions.some((session) => isSessionInProgress(session, now))) return 'active';
   if (timebox.status === 'done') return 'done';
-  if (sessions.some(({ state }) => state === 'running' || state === 'paused')) return 'active';
   if (timebox.end <= now && sessions.length === 0 && task?.status === 'open') return 'missed';
   return 'planned';
 }
@@ -20,4 +21,9 @@ export function getTimeboxStatus({ timebox, task, sessions }: TimeboxDetails, no
 /** True for a current or future timebox that is not done. */
 export function isTimeboxPending(timebox: Timebox, now: Instant): boolean {
   return timebox.status === 'planned' && timebox.end > now;
+}
+
+/** A task's timebox is checked with its task, so a completed session alone leaves it unchecked. */
+export function isTimeboxChecked({ timebox, task }: Pick<TimeboxDetails, 'timebox' | 'task'>): boolean {
+  return (task ?? timebox).status === 'done';
 }

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
+import { useIs24HourClock } from '@/context/TimeContext';
+import { getDurationMin } from '@/domain/dates/intervals';
+import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
+import { formatMinuteRange } from '@/domain/timeline/formatting';
+import { getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
+import type { DaySchedule } from '@/hooks/useDaySchedule';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { moveTimebox, updateTimebox } from '@/repositories/timeboxEdits';
+
+import { LengthRow } from './LengthRow';
+import { RenameTimeboxSheet } from './RenameTimeboxSheet';
+import { TimeboxTimeSheet } from './TimeboxTimeSheet';
+import { useOverlapGuard } from './useOverlapGuard';
+import { useTimeboxEdits } from './useTimeboxEdits';
+
+interface TimeboxActionRowsProps {
+  entry: TimeboxEntry;
+  schedule: DaySchedule;
+  onRemoved: () => void;
+}
+
+export function TimeboxActionRows({ entry, schedule, onRemoved }: TimeboxActionRowsProps): ReactElement {
+  const { id, title, task, timebox } = entry;
+  const context = useWriteContext();
+  const edits = useTimeboxEdits();
+  const is24HourClock = useIs24HourClock();
+  const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
+  const [openSheet, setOpenSheet] = useState<'move' | 'secondTimebox' | 'edit' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const timeSheetProps = { title, schedule, durationMin: getDurationMin(entry), onClose: closeSheet };
+
+  function resizeTimebox(durationMin: number): void {
+    const interval = getTimeboxInterval(entry.start, durationMin);
+    requestPlacement({
+      title,
+      interval,
+      movedTimebox: entry,
+      save: () => moveTimebox(context, id, interval),
+    });
+  }
+
+  return (
+    <View>
+      <ListGroup>
+        <ListRow
+          icon="time"
+          title="Move"
+          value={formatMinuteRange(getMinuteRange(schedule.axis, entry), is24HourClock)}
+          onPress={() => setOpenSheet('move')}
+        />
+        <LengthRow icon="resize" durationMin={getDurationMin(entry)} onChange={resizeTimebox} />
+        <SwitchRow
+          icon="pin"
+          title="Fixed time"
+          subtitle="Stays put when the day shifts"
+          isOn={timebox.isFixed}
+          onChange={(isFixed) => updateTimebox(context, id, { isFixed })}
+        />
+        <SwitchRow
+          icon="checkmark"
+          title="Done"
+          isOn={isTimeboxChecked(entry)}
+          onChange={() => edits.toggleChecked(entry)}
+        />
+        {task?.status === 'open' && (
+          <ListRow
+            icon="duplicate"
+            title="Add another timebox"
+            onPress={() => setOpenSheet('secondTimebox')}
+          />
+        )}
+        <ListRow icon="pencil" title={task ? 'Edit task' : 'Rename'} onPress={() => setOpenSheet('edit')} />
+        <ListRow
+          icon="trash"
+          tone="priority"
+          title="Remove from timeline"
+          subtitle={task ? 'The task stays on your list' : undefined}
+          onPress={() => {
+            edits.remove(entry);
+            onRemoved();
+          }}
+        />
+      </ListGroup>
+      {overlapSheet}
+      {openSheet === 'move' && (
+        <TimeboxTimeSheet
+          {...timeSheetProps}
+          movedTimebox={entry}
+          onSave={(interval) => {
+            closeSheet();
+            edits.move(entry, interval);
+          }}
+        />
+      )}
+      {openSheet === 'secondTimebox' && task && (
+        <TimeboxTimeSheet
+          {...timeSheetProps}
+          onSave={(interval) => {
+            closeSheet();
+            edits.placeTask(task, interval);
+          }}
+        />
+      )}
+      {openSheet === 'edit' && task && <TaskSheet taskId={task.id} onClose={closeSheet} />}
+      {openSheet === 'edit' && !task && (
+        <RenameTimeboxSheet
+          title={title}
+          onClose={closeSheet}
+          onSave={(nextTitle) => {
+            closeSheet();
+            updateTimebox(context, id, { title: nextTitle });
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Interval } from '@/domain/dates/intervals';
+import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
+
+import { OverlapSheet } from './OverlapSheet';
+
+interface Placement {
+  title: string;
+  interval: Interval;
+  /** The timebox at its current time, when it is moved or resized. */
+  movedTimebox?: Interval;
+  save: () => void;
+}
+
+interface OverlapGuard {
+  /** Saves at once, or after the user confirms the overlap. */
+  requestPlacement: (placement: Placement) => void;
+  /** The caller renders it. */
+  overlapSheet: ReactElement | null;
+}
+
+export function useOverlapGuard(busyIntervals: readonly BusyInterval[]): OverlapGuard {
+  const [pending, setPending] = useState<(Placement & { overlaps: BusyInterval[] }) | null>(null);
+
+  function requestPlacement(placement: Placement): void {
+    const overlaps = listOverlaps(placement.interval, busyIntervals, placement.movedTimebox);
+    if (overlaps.length === 0) placement.save();
+    else setPending({ ...placement, overlaps });
+  }
+
+  const overlapSheet = pending && (
+    <OverlapSheet
+      title={pending.title}
+      overlaps={pending.overlaps}
+      onConfirm={() => {
+        setPending(null);
+        pending.save();
+      }}
+      onCancel={() => setPending(null)}
+    />
+  );
+  return { requestPlacement, overlapSheet };
+}

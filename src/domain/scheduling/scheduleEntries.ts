@@ -1,0 +1,31 @@
+import type { Routine } from '@/contracts/records';
+import type { TimeboxDetails, TimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
+
+import type { BusyInterval } from './busyIntervals';
+
+interface EntryBase extends BusyInterval {
+  /** False for what is done, and for an event that its calendar marks as free. */
+  isBusy: boolean;
+}
+
+export interface TimeboxEntry extends EntryBase, TimeboxDetails {
+  kind: 'timebox';
+  status: TimeboxStatus;
+  isPriority: boolean;
+}
+
+export interface RoutineEntry extends EntryBase {
+  kind: 'routine';
+  routine: Routine;
+  isDone: boolean;
+}
+
+export interface EventEntry extends EntryBase {
+  kind: 'event';
+}
+
+export type ScheduleEntry = TimeboxEntry | RoutineEntry | EventEntry;
+
+export function listTimeboxEntries(entries: readonly ScheduleEntry[]): TimeboxEntry[] {
+  return entries.filter((entry) => entry.kind === 'timebox');
+}

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { MAX_TITLE_LENGTH } from '@/contracts/limits';
+
+/** A title as the user types it on the timeline. */
+export const timeboxTitleSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give it a name.')
+  .max(MAX_TITLE_LENGTH, `A name holds up to ${MAX_TITLE_LENGTH} characters.`);

@@ -1,0 +1,34 @@
+import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
+
+import { getAxisTime, type MinuteRange } from './timeAxis';
+
+const MERIDIEM_LENGTH = ' AM'.length;
+
+export function formatMinute(minute: number, uses24HourClock: boolean): string {
+  return formatLocalTime(getAxisTime(minute), uses24HourClock);
+}
+
+/** "15:30" or "3:30", for the gutter, where the hour labels give AM and PM. */
+export function formatShortMinute(minute: number, uses24HourClock: boolean): string {
+  const time = formatMinute(minute, uses24HourClock);
+  return uses24HourClock ? time : time.slice(0, -MERIDIEM_LENGTH);
+}
+
+/** "15:00" or "3 PM". */
+export function formatHour(minute: number, uses24HourClock: boolean): string {
+  const time = formatMinute(minute, uses24HourClock);
+  return uses24HourClock ? time : time.replace(':00', '');
+}
+
+/** "09:30 – 10:45", "9:30 – 10:45 AM" or "11:30 AM – 12:15 PM". */
+export function formatMinuteRange({ startMinute, endMinute }: MinuteRange, uses24HourClock: boolean): string {
+  const start = formatMinute(startMinute, uses24HourClock);
+  const end = formatMinute(endMinute, uses24HourClock);
+  const sharesMeridiem = start.slice(-MERIDIEM_LENGTH) === end.slice(-MERIDIEM_LENGTH);
+  return `${sharesMeridiem ? formatShortMinute(startMinute, uses24HourClock) : start} – ${end}`;
+}
+
+/** "30 min" or "1h 15m". */
+export function formatLength(minutes: number): string {
+  return minutes < 60 ? `${minutes} min` : formatDuration(minutes);
+}

@@ -1,0 +1,61 @@
+import { isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { GRID_MIN } from '@/domain/scheduling/grid';
+import type { ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
+
+import { getMinuteRange, type MinuteRange, type TimeAxis } from './timeAxis';
+
+/** Where an item is drawn: clipped to the axis, and at least one grid step tall. */
+export interface Slot extends MinuteRange {
+  columnIndex: number;
+  columnCount: number;
+}
+
+function getDrawnRange(axis: TimeAxis, interval: Interval): MinuteRange {
+  const range = getMinuteRange(axis, interval);
+  const startMinute = Math.max(range.startMinute, 0);
+  return {
+    startMinute,
+    endMinute: Math.max(Math.min(range.endMinute, axis.endMinute), startMinute + GRID_MIN),
+  };
+}
+
+/** Items that overlap, directly or through others, share the width in equal columns. */
+export function layOutItems<Item extends Interval>(
+  axis: TimeAxis,
+  items: readonly Item[],
+): { item: Item; slot: Slot }[] {
+  const placedItems = items
+    .map((item) => ({ item, slot: { ...getDrawnRange(axis, item), columnIndex: 0, columnCount: 1 } }))
+    .sort((first, second) => first.slot.startMinute - second.slot.startMinute);
+  let clusterSlots: Slot[] = [];
+  let columnEnds: number[] = [];
+  for (const { slot } of placedItems) {
+    if (columnEnds.every((endMinute) => endMinute <= slot.startMinute)) {
+      clusterSlots = [];
+      columnEnds = [];
+    }
+    const freeIndex = columnEnds.findIndex((endMinute) => endMinute <= slot.startMinute);
+    slot.columnIndex = freeIndex === -1 ? columnEnds.length : freeIndex;
+    columnEnds[slot.columnIndex] = slot.endMinute;
+    clusterSlots.push(slot);
+    for (const clusterSlot of clusterSlots) clusterSlot.columnCount = columnEnds.length;
+  }
+  return placedItems;
+}
+
+/** The parts of `entry` that are striped, merged and in order. Only an overlap with a timebox counts. */
+export function listStripedIntervals(entry: ScheduleEntry, entries: readonly ScheduleEntry[]): Interval[] {
+  const stripedIntervals: Interval[] = [];
+  const otherEntries = entries
+    .filter((other) => other !== entry && entry.isBusy && other.isBusy && isOverlapping(entry, other))
+    .filter((other) => entry.kind === 'timebox' || other.kind === 'timebox')
+    .sort((first, second) => first.start - second.start);
+  for (const other of otherEntries) {
+    const start = Math.max(entry.start, other.start);
+    const end = Math.min(entry.end, other.end);
+    const lastInterval = stripedIntervals.at(-1);
+    if (lastInterval && lastInterval.end >= start) lastInterval.end = Math.max(lastInterval.end, end);
+    else stripedIntervals.push({ start, end });
+  }
+  return stripedIntervals;
+}

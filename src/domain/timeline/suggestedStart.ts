@@ -1,0 +1,18 @@
+import type { Instant } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
+import { ceilToGrid } from '@/domain/scheduling/grid';
+
+import type { TimeAxis } from './timeAxis';
+
+/** The earliest free time that fits, else the next grid step on today, else the start of the working hours. */
+export function getSuggestedStart(
+  { axis, freeWindows }: { axis: TimeAxis; freeWindows: readonly Interval[] },
+  durationMin: number,
+  now: Instant,
+): Instant {
+  const [placement] = fillFreeWindows([{ durationMin }], freeWindows).placements;
+  if (placement) return placement.start;
+  const nextStep = ceilToGrid(now);
+  return nextStep >= axis.start && nextStep < axis.end ? nextStep : ceilToGrid(axis.workingInterval.start);
+}
