@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+
+import { functionsBuildOptions } from './buildOptions';
+
+buildSync(functionsBuildOptions);

@@ -1,0 +1,72 @@
+import { getFirestore, type DocumentData } from 'firebase-admin/firestore';
+
+import type { RecordType } from '@/contracts/records';
+import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import {
+  applyBatch,
+  assertCurrentEpoch,
+  createSyncRecord,
+  PULL_QUERY_LIMIT,
+  type AppliedBatch,
+  type ServerRecord,
+} from '@/contracts/syncServer';
+
+import { getRecordsCollection, getUserDocument } from './references';
+import { readSyncState } from './syncState';
+
+/** Firestore rejects nested arrays and reserved keys, so the record is stored as one JSON string. */
+function toDocumentData({ revision, record }: ServerRecord): DocumentData {
+  return { revision, payload: JSON.stringify(record) };
+}
+
+function toServerRecord({ revision, payload }: DocumentData): ServerRecord {
+  return { revision, record: JSON.parse(payload) };
+}
+
+/** Merges valid `records` into the account in one transaction. Throws StaleEpochError. */
+export function mergeIntoAccount(
+  uid: string,
+  dataEpoch: number | null,
+  records: readonly SyncRecord[],
+): Promise<AppliedBatch> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const state = await readSyncState(uid, transaction);
+    assertCurrentEpoch(state, dataEpoch);
+    const collection = getRecordsCollection(uid, state.dataEpoch);
+    const documents = records.map((record) => collection.doc(getRecordKey(record)));
+    const snapshots = documents.length > 0 ? await transaction.getAll(...documents) : [];
+    const storedRecords = snapshots.flatMap((snapshot) => {
+      const data = snapshot.data();
+      return data ? [toServerRecord(data).record] : [];
+    });
+
+    const batch = applyBatch(state, records, storedRecords);
+    for (const changedRecord of batch.changedRecords) {
+      transaction.set(collection.doc(getRecordKey(changedRecord.record)), toDocumentData(changedRecord));
+    }
+    if (batch.changedRecords.length > 0) transaction.set(getUserDocument(uid), batch.state);
+    return batch;
+  });
+}
+
+/** Writes a record that only the server may write. Throws StaleEpochError if Delete data ended `dataEpoch`. */
+export async function writeServerRecord(
+  uid: string,
+  dataEpoch: number,
+  { type, id, fields }: { type: RecordType; id: string; fields: Record<string, unknown> },
+): Promise<void> {
+  await mergeIntoAccount(uid, dataEpoch, [createSyncRecord(type, id, fields, Date.now())]);
+}
+
+export async function listRecordsAfter(
+  uid: string,
+  dataEpoch: number,
+  revision: number,
+): Promise<ServerRecord[]> {
+  const { docs } = await getRecordsCollection(uid, dataEpoch)
+    .where('revision', '>', revision)
+    .orderBy('revision')
+    .limit(PULL_QUERY_LIMIT)
+    .get();
+  return docs.map((snapshot) => toServerRecord(snapshot.data()));
+}

@@ -1,0 +1,19 @@
+import { getFirestore, type CollectionReference, type DocumentReference } from 'firebase-admin/firestore';
+
+/** Holds the AccountSyncState. Everything else of the user's is below it. */
+export function getUserDocument(uid: string): DocumentReference {
+  return getFirestore().collection('users').doc(uid);
+}
+
+export function getEpochsCollection(uid: string): CollectionReference {
+  return getUserDocument(uid).collection('epochs');
+}
+
+export function getRecordsCollection(uid: string, dataEpoch: number): CollectionReference {
+  return getEpochsCollection(uid).doc(String(dataEpoch)).collection('records');
+}
+
+/** These documents outlive Delete data. */
+export function getPrivateDocument(uid: string, name: 'entitlement' | 'aiUsage'): DocumentReference {
+  return getUserDocument(uid).collection('private').doc(name);
+}
