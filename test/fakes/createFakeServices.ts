@@ -31,7 +31,7 @@ export function createFakeServices({
     notifier: createFakeNotifier(),
     billing: createFakeBilling({ backend, functions, clock, connectivity }),
     calendar: createFakeCalendar(),
-    blocker: createFakeBlocker(),
+    blocker: createFakeBlocker({ clock }),
     widgets: createFakeWidgets(),
     sharing: createFakeSharing(),
     incomingShares: createFakeIncomingShares(),

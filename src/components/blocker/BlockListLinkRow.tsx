@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui';
+import { formatCount } from '@/domain/text/formatCount';
+import { useIsPro } from '@/hooks/useEntitlement';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { blockRulesValue } from '@/repositories/blockList';
+
+import { ProLockChip } from './ProLockChip';
+
+export function BlockListLinkRow(): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const [rules] = useLocalValue(blockRulesValue);
+  const summary = rules.length === 0 ? 'Choose apps' : formatCount(rules.length, 'app');
+  return (
+    <ListRow
+      icon="apps"
+      title="Block list"
+      value={isPro ? summary : undefined}
+      trailing={isPro ? undefined : <ProLockChip />}
+      onPress={() => navigation.navigate('BlockList')}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useIsBlockerServiceEnabled, useIsBlockingEnabled } from '@/hooks/useBlocking';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { useProGate } from '@/hooks/useProGate';
+import { blockingSwitchValue } from '@/repositories/blockList';
+
+import { BlockingOffBanner } from './BlockingOffBanner';
+import { BlockListLinkRow } from './BlockListLinkRow';
+import { ProLockChip } from './ProLockChip';
+
+const SWITCH_ROW = { icon: 'shield-checkmark', title: 'Block distracting apps' } as const;
+
+/** The blocking section of Focus set-up. */
+export function BlockingRows(): ReactElement | null {
+  const { blocker } = useServices();
+  const { isPro, runWithPro } = useProGate('blocking');
+  const isBlockingEnabled = useIsBlockingEnabled();
+  const isServiceEnabled = useIsBlockerServiceEnabled();
+  const [, setIsSwitchOn] = useLocalValue(blockingSwitchValue);
+
+  // A guest's purchase replaces the workspace, so the deferred action needs the latest setter.
+  const latestSetIsSwitchOn = useRef(setIsSwitchOn);
+  useEffect(() => {
+    latestSetIsSwitchOn.current = setIsSwitchOn;
+  }, [setIsSwitchOn]);
+
+  if (!blocker.isSupported) return null;
+  return (
+    <>
+      <ListGroup>
+        {isPro ? (
+          <SwitchRow {...SWITCH_ROW} isOn={isBlockingEnabled} onChange={setIsSwitchOn} />
+        ) : (
+          <ListRow
+            {...SWITCH_ROW}
+            trailing={<ProLockChip />}
+            onPress={() => runWithPro(() => latestSetIsSwitchOn.current(true))}
+          />
+        )}
+        {isBlockingEnabled && <BlockListLinkRow />}
+      </ListGroup>
+      {isBlockingEnabled && isServiceEnabled === false && <BlockingOffBanner />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { isProActive, type Entitlement } from '@/contracts/entitlement';
+import type { Habit, Instant, LocalDate, Timebox } from '@/contracts/records';
+import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
+import { formatDate, formatLocalTime } from '@/domain/dates/formatting';
+import { isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getDayInterval, getInstant, getLocalTime } from '@/domain/dates/wallClock';
+import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
+
+import { LOCKED_NOTICE, OPEN_APP_NOTICE } from './widgetNotices';
+import type { DayContent, WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
+
+/** The number of days for which the widget is correct without the app being opened. */
+const SNAPSHOT_DAY_COUNT = 3;
+
+type TitledTimebox = Timebox & { title: string };
+
+export interface WidgetSnapshotInput {
+  today: LocalDate;
+  timeZone: string;
+  uses24HourClock: boolean;
+  entitlement: Entitlement | null;
+  /** Those that overlap `getSnapshotInterval`. */
+  timeboxes: readonly TitledTimebox[];
+  habits: readonly Habit[];
+  /** The habits that are checked on `today`. */
+  checkedHabitIds: readonly string[];
+}
+
+export function getSnapshotInterval(today: LocalDate, timeZone: string): Interval {
+  const end = getInstant(addDaysToDate(today, SNAPSHOT_DAY_COUNT), 0, timeZone);
+  return { start: getInstant(today, 0, timeZone), end };
+}
+
+export function buildWidgetSnapshot(input: WidgetSnapshotInput): WidgetSnapshot {
+  const { today, timeZone, entitlement } = input;
+  const { start, end } = getSnapshotInterval(today, timeZone);
+  const entries = [
+    ...listDates(today, SNAPSHOT_DAY_COUNT).flatMap((date) => buildDayEntries(date, input)),
+    { start: end, content: OPEN_APP_NOTICE },
+  ];
+  const [firstEntry, ...laterEntries] = entries.filter((entry) => isProActive(entitlement, entry.start));
+  if (!firstEntry) return [{ start, content: LOCKED_NOTICE }];
+  const expiryEntries = entitlement?.expiresAt
+    ? [{ start: entitlement.expiresAt, content: LOCKED_NOTICE }]
+    : [];
+  return [firstEntry, ...laterEntries, ...expiryEntries];
+}
+
+/** One entry at midnight, and one wherever a timebox starts or ends. */
+function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEntry[] {
+  const day = getDayInterval(date, input.timeZone);
+  const timeboxes = input.timeboxes.filter((timebox) => isOverlapping(timebox, day));
+  const boundaries = timeboxes
+    .flatMap(({ start, end }) => [start, end])
+    .filter((instant) => instant > day.start && instant < day.end);
+
+  const checkedHabitIds = date === input.today ? input.checkedHabitIds : [];
+  const habits = input.habits.map(({ id, name, color }) => ({
+    name,
+    color,
+    isChecked: checkedHabitIds.includes(id),
+  }));
+  const checkedHabits = habits.filter(({ isChecked }) => isChecked);
+  const sharedContent = {
+    kind: 'day' as const,
+    dateLabel: formatDate(date, 'EEE d MMM'),
+    habitSummary:
+      habits.length === 0 ? 'No habits yet' : `Habits · ${checkedHabits.length} of ${habits.length}`,
+    habitHint: 'Add your first habit',
+    // A small widget has room for only the first few.
+    habits: [...habits.filter(({ isChecked }) => !isChecked), ...checkedHabits],
+    habitsUrl: 'tidebox://habits',
+    captureUrl: 'tidebox://capture',
+  };
+
+  return [...new Set([day.start, ...boundaries])]
+    .sort((first, second) => first - second)
+    .map((start) => ({
+      start,
+      content: { ...sharedContent, headline: buildHeadline(timeboxes, start, input) },
+    }));
+}
+
+/** Uses clock times, because a widget cannot keep a countdown current. */
+function buildHeadline(
+  dayTimeboxes: readonly TitledTimebox[],
+  now: Instant,
+  { timeZone, uses24HourClock }: WidgetSnapshotInput,
+): DayContent['headline'] {
+  if (dayTimeboxes.length === 0) {
+    return { label: 'Nothing planned', title: 'Plan your day', url: 'tidebox://plan' };
+  }
+  const timebox = getCurrentOrNextTimebox(dayTimeboxes, now);
+  if (!timebox)
+    return { label: 'Nothing more planned', title: 'Reflect on your day', url: 'tidebox://retrospect' };
+
+  const isCurrent = timebox.start <= now;
+  const time = formatLocalTime(
+    getLocalTime(isCurrent ? timebox.end : timebox.start, timeZone),
+    uses24HourClock,
+  );
+  return {
+    label: isCurrent ? `Now, until ${time}` : `Next, at ${time}`,
+    title: timebox.title,
+    url: `tidebox://today?timeboxId=${timebox.id}`,
+  };
+}

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Divider, EmptyState, Typography } from '@/components/ui';
+import {
+  hasBlockRule,
+  listBlockListItems,
+  toggleBlockRule,
+  type InstalledApp,
+} from '@/domain/blocking/blockList';
+import { foldText } from '@/domain/tasks/foldText';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { blockRulesValue } from '@/repositories/blockList';
+import { spacing } from '@/theme';
+
+import { AppRow } from './AppRow';
+
+interface AppListProps {
+  apps: readonly InstalledApp[];
+  query: string;
+}
+
+export function AppList({ apps, query }: AppListProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [rules, setRules] = useLocalValue(blockRulesValue);
+  // The order comes from the rules at mount, so that a row does not move when it is tapped.
+  const [initialRules] = useState(rules);
+  const items = useMemo(() => listBlockListItems(apps, initialRules), [apps, initialRules]);
+  const matchingItems = useMemo(() => {
+    const foldedQuery = foldText(query.trim());
+    return items.filter(({ label }) => foldText(label).includes(foldedQuery));
+  }, [items, query]);
+
+  return (
+    <FlashList
+      data={matchingItems}
+      extraData={rules}
+      keyExtractor={({ packageName }) => packageName}
+      renderItem={({ item }) => (
+        <AppRow
+          app={item}
+          isBlocked={hasBlockRule(rules, item.packageName)}
+          onToggle={() => setRules(toggleBlockRule(rules, item))}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No apps found"
+          message={items.length === 0 ? 'Apps that you install appear here.' : 'Try a different name.'}
+        />
+      }
+      ListFooterComponent={
+        <Typography variant="caption" tone="secondary" isCentered style={styles.footer}>
+          Calls, Settings, your keyboard and your home screen are never blocked.
+        </Typography>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: spacing.gutter } });

@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Button, EmptyState, Icon, IconButton, SkeletonRows, TextField, Typography } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { formatCount } from '@/domain/text/formatCount';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { DEVICE_QUERY_OPTIONS } from '@/hooks/useBlocking';
+import { useLocalValue } from '@/hooks/useLocalValue';
+import { blockRulesValue } from '@/repositories/blockList';
+import { radii, spacing } from '@/theme';
+
+import { AppList } from './AppList';
+
+export function AppPicker(): ReactElement {
+  const styles = useStyles();
+  const { blocker } = useServices();
+  const [rules] = useLocalValue(blockRulesValue);
+  const [query, setQuery] = useState('');
+  const appsQuery = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
+    queryKey: ['blocker', 'installedApps'],
+    queryFn: () => blocker.listInstalledApps(),
+  });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
+      <View style={styles.header}>
+        <Typography variant="heading" role="heading" aria-live="polite">
+          {rules.length === 0 ? 'What pulls you away?' : `${formatCount(rules.length, 'app')} chosen`}
+        </Typography>
+        <TextField
+          label="Search apps"
+          isLabelHidden
+          placeholder="Search apps"
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          leading={<Icon name="search" tone="secondary" />}
+          trailing={
+            query !== '' && (
+              <IconButton
+                icon="close"
+                variant="plain"
+                accessibilityLabel="Clear search"
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+      </View>
+      {appsQuery.isPending && (
+        <View style={styles.skeleton}>
+          <SkeletonRows rowCount={6} />
+        </View>
+      )}
+      {appsQuery.isLoadingError && (
+        <ScrollView>
+          <EmptyState icon="apps" title="Couldn’t list your apps" message="Your block list hasn’t changed.">
+            <Button label="Try again" onPress={() => void appsQuery.refetch()} />
+          </EmptyState>
+        </ScrollView>
+      )}
+      {appsQuery.data && <AppList apps={appsQuery.data} query={query} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  skeleton: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+}));

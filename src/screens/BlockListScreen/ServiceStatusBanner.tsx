@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { BlockingOffBanner } from '@/components/blocker/BlockingOffBanner';
+import { Banner } from '@/components/ui';
+import { useIsBlockerServiceEnabled, useOpenAccessibilitySettings } from '@/hooks/useBlocking';
+
+export function ServiceStatusBanner(): ReactElement {
+  const isServiceEnabled = useIsBlockerServiceEnabled();
+  const openSettings = useOpenAccessibilitySettings();
+  if (isServiceEnabled === undefined)
+    return <Banner icon="shield-outline" message="Checking Accessibility…" />;
+  if (!isServiceEnabled) return <BlockingOffBanner />;
+  return (
+    <Banner
+      icon="shield-checkmark"
+      message="Accessibility is on. Blocking is ready."
+      action={{ label: 'Settings', onPress: openSettings }}
+    />
+  );
+}

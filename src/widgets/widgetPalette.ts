@@ -1,0 +1,33 @@
+import { darkColors, lightColors } from '@/theme';
+import { getHabitTone, HABIT_COLORS } from '@/theme/habitColors';
+
+type HexColor = `#${string}`;
+
+/** Plain data, because the iOS widget receives it as props. */
+export interface WidgetPalette {
+  gradientStart: HexColor;
+  gradientEnd: HexColor;
+  surface: HexColor;
+  text: HexColor;
+  textSecondary: HexColor;
+  accent: HexColor;
+  onAccent: HexColor;
+  /** By habit colour key. */
+  habits: Record<string, HexColor>;
+}
+
+export function getWidgetPalette(isDarkScheme: boolean): WidgetPalette {
+  const colors = isDarkScheme ? darkColors : lightColors;
+  const habitEntries = HABIT_COLORS.map((color) => [color, getHabitTone(color, isDarkScheme).base]);
+  // The theme types every token as a string; these ones are hexadecimal.
+  return {
+    gradientStart: colors.gradient[0],
+    gradientEnd: colors.gradient[2],
+    surface: colors.surface,
+    text: colors.text,
+    textSecondary: colors.textSecondary,
+    accent: colors.accent.base,
+    onAccent: colors.accent.onBase,
+    habits: Object.fromEntries(habitEntries),
+  } as WidgetPalette;
+}
