@@ -1,12 +1,10 @@
 import type { Habit, LocalDate } from '@/contracts/records';
-import { MAX_ARCHIVED_PERIOD_COUNT } from '@/contracts/records/habit';
+import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
 import { isDateEditable } from '@/domain/habits/editableDays';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import type { RecordReader, Undo } from '@/storage/RecordStore';
 
 import type { WriteContext } from './WriteContext';
-
-export type HabitDetails = Pick<Habit, 'name' | 'color'>;
 
 function getToday({ clock }: WriteContext): LocalDate {
   return getLocalDate(clock.getNow(), clock.getTimeZone());

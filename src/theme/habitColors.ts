@@ -32,3 +32,9 @@ export function getHabitTone(color: string, isDarkScheme: boolean): Tone {
   const knownColor = HABIT_COLORS.find((habitColor) => habitColor === color) ?? 'teal';
   return (isDarkScheme ? DARK_TONES : LIGHT_TONES)[knownColor];
 }
+
+/** The first of the colours that `usedColors` holds least often. */
+export function getLeastUsedColor(usedColors: readonly string[]): HabitColor {
+  const countUses = (color: HabitColor): number => usedColors.filter((used) => used === color).length;
+  return HABIT_COLORS.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
+}

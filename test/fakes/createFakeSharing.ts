@@ -1,3 +1,4 @@
+/** A cancelled share also resolves. For a failure, use `shareView.mockRejectedValueOnce`. */
 export function createFakeSharing() {
-  return {};
+  return { shareView: jest.fn(async () => {}) };
 }

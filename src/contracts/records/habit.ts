@@ -8,10 +8,20 @@ export const MAX_ARCHIVED_PERIOD_COUNT = 100;
 /** `endDate` is the day of the restore, which is excluded. It is null while the habit is archived. */
 const archivedPeriodSchema = z.object({ startDate: localDateSchema, endDate: localDateSchema.nullable() });
 
-export const habitFieldsSchema = z.object({
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+/** The fields that the habit form edits. */
+export const habitDetailsSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give your habit a name')
+    .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters`),
   /** A palette key, so that each theme draws its own shade. */
   color: z.string().min(1).max(20),
+});
+
+export type HabitDetails = z.infer<typeof habitDetailsSchema>;
+
+export const habitFieldsSchema = habitDetailsSchema.extend({
   archived: z.boolean(),
   /** The days in these periods are not misses. */
   archivedPeriods: z.array(archivedPeriodSchema).max(MAX_ARCHIVED_PERIOD_COUNT).nullish(),

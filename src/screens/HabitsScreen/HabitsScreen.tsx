@@ -1,11 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { HabitSheet } from '@/components/habits/HabitSheet';
+import { ListGroup, Screen, ScreenScrollView } from '@/components/ui';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { createHabit, listActiveHabits } from '@/repositories/habits';
+import { getLeastUsedColor } from '@/theme/habitColors';
+
+import { ArchivedHabits } from './ArchivedHabits';
+import { HabitCheckRow } from './HabitCheckRow';
+import { HabitsHeader } from './HabitsHeader';
+import { MonthBoard } from './MonthBoard';
+import { NoHabitsCard } from './NoHabitsCard';
 
 export function HabitsScreen(): ReactElement {
+  const context = useWriteContext();
+  const habits = useRecords(listActiveHabits);
+  const hasAnyHabit = useRecords((records) => records.listAll('habit').length > 0);
+  /** The initial name in the new habit's sheet, or null while the sheet is closed. */
+  const [newHabitName, setNewHabitName] = useState<string | null>(null);
+
   return (
     <Screen>
-      <TabHeader title="Habits" subtitle="" />
+      <HabitsHeader habits={habits} onAdd={() => setNewHabitName('')} />
+      <ScreenScrollView>
+        {habits.length === 0 ? (
+          <NoHabitsCard onAdd={setNewHabitName} />
+        ) : (
+          <ListGroup>
+            {habits.map((habit) => (
+              <HabitCheckRow key={habit.id} habit={habit} />
+            ))}
+          </ListGroup>
+        )}
+        {hasAnyHabit && <MonthBoard />}
+        <ArchivedHabits />
+      </ScreenScrollView>
+      {newHabitName !== null && (
+        <HabitSheet
+          title="New habit"
+          submitLabel="Add habit"
+          defaultValues={{ name: newHabitName, color: getLeastUsedColor(habits.map(({ color }) => color)) }}
+          onSubmit={(details) => {
+            createHabit(context, details);
+            setNewHabitName(null);
+          }}
+          onClose={() => setNewHabitName(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,114 @@
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { Screen, StackHeader } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenFooter,
+  SkeletonRows,
+  StackHeader,
+} from '@/components/ui';
+import { formatDate } from '@/domain/dates/formatting';
+import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
-export function MonthRecapScreen(): ReactElement {
+import { createTextDrawer } from './poster/createTextDrawer';
+import { loadPosterFonts } from './poster/loadPosterFonts';
+import { POSTER_HEIGHT, POSTER_WIDTH } from './poster/PosterContext';
+import { RecapCapture } from './RecapCapture';
+import { RecapReplay } from './RecapReplay';
+import { useMonthRecap } from './useMonthRecap';
+import { useShareRecap } from './useShareRecap';
+
+export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): ReactElement {
+  const { monthStart } = route.params;
+  const recap = useMonthRecap(monthStart);
+  const isMotionReduced = useReducedMotion();
+  const { state, startSharing, shareView, reportFailure } = useShareRecap(
+    `Tidebox ${formatDate(monthStart, 'MMMM yyyy')}`,
+  );
+  const {
+    data: drawText,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['posterFonts'],
+    queryFn: loadPosterFonts,
+    select: createTextDrawer,
+    networkMode: 'always',
+    staleTime: Infinity,
+    structuralSharing: false,
+    retry: false,
+  });
+  const [replayCount, setReplayCount] = useState(0);
+  const [posterWidth, setPosterWidth] = useState(POSTER_WIDTH);
+
+  function fitPoster({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setPosterWidth(Math.floor(Math.min(layout.width, (layout.height * POSTER_WIDTH) / POSTER_HEIGHT)));
+  }
+
   return (
-    <Screen>
-      <StackHeader title="MonthRecap" />
-    </Screen>
+    <View style={styles.root}>
+      {/* The opaque screen covers it. */}
+      {state.status === 'sharing' && (
+        <RecapCapture imageUri={state.imageUri} onReady={shareView} onError={reportFailure} />
+      )}
+      <Screen>
+        <StackHeader title={`${formatDate(monthStart, 'MMMM')} recap`} backButton="close">
+          {!isMotionReduced && (
+            <IconButton
+              icon="refresh"
+              accessibilityLabel="Replay again"
+              onPress={() => setReplayCount(replayCount + 1)}
+            />
+          )}
+        </StackHeader>
+        <View onLayout={fitPoster} style={styles.stage}>
+          {isError ? (
+            <EmptyState
+              icon="image-outline"
+              title="The recap couldn’t be drawn"
+              message="Your ticks are safe."
+            >
+              <Button label="Try again" variant="tinted" onPress={() => void refetch()} />
+            </EmptyState>
+          ) : recap && drawText ? (
+            <RecapReplay key={replayCount} recap={recap} drawText={drawText} width={posterWidth} />
+          ) : (
+            <View style={{ width: posterWidth }}>
+              <SkeletonRows rowCount={1} rowHeight={(posterWidth * POSTER_HEIGHT) / POSTER_WIDTH} />
+            </View>
+          )}
+        </View>
+        <ScreenFooter>
+          {state.status === 'failed' && (
+            <Banner icon="alert-circle" tone="priority" message="The image couldn’t be shared. Try again." />
+          )}
+          <Button
+            label="Share image"
+            icon="share-outline"
+            isDisabled={!recap || !drawText}
+            isLoading={state.status === 'sharing'}
+            onPress={() => recap && drawText && startSharing(recap, drawText)}
+          />
+        </ScreenFooter>
+      </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.md,
+  },
+});

@@ -1,0 +1,56 @@
+import { getDaysInMonth } from 'date-fns';
+
+import type { Habit, LocalDate } from '@/contracts/records';
+
+import { listDates, parseLocalDate } from '../dates/calendarDates';
+
+/** An `untracked` day is before the habit was created or while it was archived, and is not a miss. */
+export type DayState = 'checked' | 'unchecked' | 'untracked' | 'future';
+
+export interface MonthSummary {
+  checkedCount: number;
+  /** The checked and unchecked days. */
+  trackedCount: number;
+  longestStreak: number;
+}
+
+type HabitLifetime = Pick<Habit, 'createdDate' | 'archivedPeriods'>;
+
+export function listMonthDates(monthStart: LocalDate): LocalDate[] {
+  return listDates(monthStart, getDaysInMonth(parseLocalDate(monthStart)));
+}
+
+export function isDateTracked({ createdDate, archivedPeriods }: HabitLifetime, date: LocalDate): boolean {
+  const isArchived = archivedPeriods?.some(
+    ({ startDate, endDate }) => startDate <= date && (endDate === null || date < endDate),
+  );
+  return createdDate <= date && !isArchived;
+}
+
+/** A check is always drawn, also on a day before the habit was created. */
+export function getDayState(
+  habit: HabitLifetime,
+  date: LocalDate,
+  isChecked: boolean,
+  today: LocalDate,
+): DayState {
+  if (isChecked) return 'checked';
+  if (date > today) return 'future';
+  return isDateTracked(habit, date) ? 'unchecked' : 'untracked';
+}
+
+export function summarizeMonth(dayStates: readonly DayState[]): MonthSummary {
+  const summary = { checkedCount: 0, trackedCount: 0, longestStreak: 0 };
+  let streak = 0;
+  for (const state of dayStates) {
+    streak = state === 'checked' ? streak + 1 : 0;
+    summary.longestStreak = Math.max(summary.longestStreak, streak);
+    if (state === 'checked') summary.checkedCount += 1;
+    if (state === 'checked' || state === 'unchecked') summary.trackedCount += 1;
+  }
+  return summary;
+}
+
+export function getCheckedFraction({ checkedCount, trackedCount }: MonthSummary): number {
+  return trackedCount === 0 ? 0 : checkedCount / trackedCount;
+}

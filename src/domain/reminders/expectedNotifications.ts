@@ -1,0 +1,83 @@
+import type { Instant, LocalDate, Routine } from '@/contracts/records';
+import type { Settings } from '@/contracts/records/settings';
+
+import { addDaysToDate, listDates } from '../dates/calendarDates';
+import { getLocalDate } from '../dates/wallClock';
+import { listRoutineOccurrences } from '../routines/routineOccurrences';
+import type { Timer } from '../timers/timer';
+import { listTimerAlerts } from '../timers/timerAlerts';
+import type { LocalNotification } from './LocalNotification';
+import {
+  createPlanReminder,
+  createRoutineReminder,
+  createTimeboxReminder,
+  type TitledTimebox,
+} from './reminderNotifications';
+
+/** iOS holds 64 pending notifications, and can lose even the earliest beyond that. */
+export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+/** A repeating trigger cannot skip a day, so each reminder is scheduled by date for this many days. */
+export const REMINDER_DAY_COUNT = 14;
+
+export interface NotificationSources {
+  settings: Pick<
+    Settings,
+    'planReminderOn' | 'planReminderTime' | 'timeboxReminderOn' | 'timeboxReminderLeadMin'
+  >;
+  timer: Timer | null;
+  /** The timeboxes that are neither done nor dropped. */
+  openTimeboxes: readonly TitledTimebox[];
+  routines: readonly Routine[];
+  /** The routines that have already run today. */
+  doneRoutineIds: readonly string[];
+  plannedDates: readonly LocalDate[];
+  timeZone: string;
+  uses24HourClock: boolean;
+}
+
+function listPlanReminders(sources: NotificationSources, dates: LocalDate[]): LocalNotification[] {
+  const { settings, plannedDates, timeZone } = sources;
+  if (!settings.planReminderOn) return [];
+  return dates
+    .filter((date) => !plannedDates.includes(addDaysToDate(date, 1)))
+    .map((date) => createPlanReminder(date, settings.planReminderTime, timeZone));
+}
+
+function listTimeboxReminders(sources: NotificationSources, now: Instant): LocalNotification[] {
+  const { settings, timer, openTimeboxes, timeZone, uses24HourClock } = sources;
+  if (!settings.timeboxReminderOn) return [];
+  const runningTimeboxId = timer?.kind === 'focus' ? timer.timeboxId : null;
+  return openTimeboxes
+    .filter(({ id, start }) => start > now && id !== runningTimeboxId)
+    .map((timebox) =>
+      createTimeboxReminder(timebox, settings.timeboxReminderLeadMin, timeZone, uses24HourClock),
+    );
+}
+
+function listRoutineReminders(sources: NotificationSources, dates: LocalDate[]): LocalNotification[] {
+  const { timer, doneRoutineIds, timeZone } = sources;
+  const routines = sources.routines.filter(({ isReminderOn }) => isReminderOn);
+  if (routines.length === 0) return [];
+  const runningRoutineId = timer?.kind === 'routine' ? timer.routineId : null;
+  const todayRoutines = routines.filter(({ id }) => id !== runningRoutineId && !doneRoutineIds.includes(id));
+  return dates
+    .flatMap((date, index) => listRoutineOccurrences(index === 0 ? todayRoutines : routines, date, timeZone))
+    .map(createRoutineReminder);
+}
+
+/** The notifications that should be pending at `now`: every timer alert, then the soonest reminders. */
+export function listExpectedNotifications(sources: NotificationSources, now: Instant): LocalNotification[] {
+  const dates = listDates(getLocalDate(now, sources.timeZone), REMINDER_DAY_COUNT);
+  const alerts = listTimerAlerts(sources.timer, now).map((alert): LocalNotification => ({
+    ...alert,
+    channel: 'timers',
+  }));
+  const reminders = [
+    ...listTimeboxReminders(sources, now),
+    ...listRoutineReminders(sources, dates),
+    ...listPlanReminders(sources, dates),
+  ]
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((first, second) => first.fireAt - second.fireAt);
+  return [...alerts, ...reminders].slice(0, MAX_PENDING_NOTIFICATION_COUNT);
+}

@@ -1,0 +1,55 @@
+import type { Instant, LocalDate, LocalTime, Timebox } from '@/contracts/records';
+
+import { addDaysToDate } from '../dates/calendarDates';
+import { formatDuration, formatLocalTime } from '../dates/formatting';
+import { getDurationMin } from '../dates/intervals';
+import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, toMinuteOfDay } from '../dates/wallClock';
+import type { RoutineOccurrence } from '../routines/routineOccurrences';
+import { formatCount } from '../text/formatCount';
+import type { LocalNotification } from './LocalNotification';
+
+export type TitledTimebox = Pick<Timebox, 'id' | 'start' | 'end'> & { title: string };
+
+/** It fires on `date` and opens the plan of the following day. */
+export function createPlanReminder(date: LocalDate, time: LocalTime, timeZone: string): LocalNotification {
+  return {
+    id: `plan-${date}`,
+    channel: 'reminders',
+    fireAt: getInstant(date, toMinuteOfDay(time), timeZone),
+    title: 'Plan tomorrow',
+    body: 'A few minutes now, and tomorrow starts with a plan.',
+    link: `plan?date=${addDaysToDate(date, 1)}`,
+  };
+}
+
+export function createTimeboxReminder(
+  timebox: TitledTimebox,
+  leadMin: number,
+  timeZone: string,
+  uses24HourClock: boolean,
+): LocalNotification {
+  const formatTime = (instant: Instant): string =>
+    formatLocalTime(getLocalTime(instant, timeZone), uses24HourClock);
+  const leadText = leadMin === 0 ? 'Starts now' : `Starts in ${formatCount(leadMin, 'minute')}`;
+  return {
+    id: `timebox-${timebox.id}`,
+    channel: 'reminders',
+    fireAt: timebox.start - leadMin * MINUTE_MS,
+    title: timebox.title,
+    body: `${leadText} · ${formatTime(timebox.start)} – ${formatTime(timebox.end)}`,
+    link: `today?date=${getLocalDate(timebox.start, timeZone)}&timeboxId=${timebox.id}`,
+  };
+}
+
+export function createRoutineReminder(occurrence: RoutineOccurrence): LocalNotification {
+  const { routine, date, start } = occurrence;
+  const duration = formatDuration(getDurationMin(occurrence));
+  return {
+    id: `routine-${routine.id}-${date}`,
+    channel: 'reminders',
+    fireAt: start,
+    title: routine.name,
+    body: `Time to start · ${formatCount(routine.steps.length, 'step')}, ${duration}`,
+    link: 'routines',
+  };
+}

@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+
+import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { listDates } from '@/domain/dates/calendarDates';
+import { getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
+import { REMINDER_DAY_COUNT, type NotificationSources } from '@/domain/reminders/expectedNotifications';
+import type { TitledTimebox } from '@/domain/reminders/reminderNotifications';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
+import { useRecords } from '@/hooks/useRecords';
+import { useSettings } from '@/hooks/useSettings';
+import { getStepReached } from '@/repositories/dayPlans';
+import { isRoutineDone, listRoutines } from '@/repositories/routines';
+import { getTimeboxTask, getTimeboxTitle, listTimeboxes } from '@/repositories/timeboxes';
+
+function useOpenTimeboxes(today: LocalDate, timeZone: string, isEnabled: boolean): TitledTimebox[] {
+  const interval = useMemo(
+    () => ({
+      start: getInstant(today, 0, timeZone),
+      end: getInstant(today, REMINDER_DAY_COUNT * MINUTES_PER_DAY, timeZone),
+    }),
+    [today, timeZone],
+  );
+  const timeboxes = useRecords((records) =>
+    (isEnabled ? listTimeboxes(records, interval) : []).filter(
+      (timebox) =>
+        timebox.status === 'planned' && (getTimeboxTask(records, timebox)?.status ?? 'open') === 'open',
+    ),
+  );
+  const titles = useRecords((records) => timeboxes.map((timebox) => getTimeboxTitle(records, timebox)));
+  return useMemo(
+    () => timeboxes.map(({ id, start, end }, index) => ({ id, start, end, title: titles[index] ?? '' })),
+    [timeboxes, titles],
+  );
+}
+
+/** Null until the coming days are loaded, because their reminders would be cancelled as unexpected. */
+export function useNotificationSources(): NotificationSources | null {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const uses24HourClock = useIs24HourClock();
+  const settings = useSettings();
+  const timer = useActiveTimer();
+  // The last plan reminder depends on the day after it.
+  const dates = useMemo(() => listDates(today, REMINDER_DAY_COUNT + 1), [today]);
+  const isLoaded = useAreDaysLoaded(dates);
+  const openTimeboxes = useOpenTimeboxes(today, timeZone, settings.timeboxReminderOn);
+  const routines = useRecords(listRoutines);
+  const doneRoutineIds = useRecords((records) =>
+    routines.map(({ id }) => id).filter((id) => isRoutineDone(records, id, today)),
+  );
+  const plannedDates = useRecords((records) =>
+    dates.filter((date) => getStepReached(records, date) === 'done'),
+  );
+  return useMemo(
+    () =>
+      isLoaded
+        ? {
+            settings,
+            timer,
+            openTimeboxes,
+            routines,
+            doneRoutineIds,
+            plannedDates,
+            timeZone,
+            uses24HourClock,
+          }
+        : null,
+    [
+      isLoaded,
+      settings,
+      timer,
+      openTimeboxes,
+      routines,
+      doneRoutineIds,
+      plannedDates,
+      timeZone,
+      uses24HourClock,
+    ],
+  );
+}

@@ -1,0 +1,38 @@
+import type { Habit, LocalDate } from '@/contracts/records';
+import { getDayState, isDateTracked, type DayState } from '@/domain/habits/monthBoard';
+import { countStreak } from '@/domain/habits/streaks';
+import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+
+import { isHabitChecked, listHabits } from './habits';
+
+const checksByHabitMonth: RecordIndex<'habitCheck'> = {
+  type: 'habitCheck',
+  getKey: ({ habitId, date, checked }) => (checked ? `${habitId}_${date.slice(0, 7)}` : null),
+};
+
+/** Exact once the history is loaded. */
+export function getHabitStreak(records: RecordReader, habitId: string, today: LocalDate): number {
+  return countStreak((month) => records.listByIndex(checksByHabitMonth, `${habitId}_${month}`), today);
+}
+
+export function listDayStates(
+  records: RecordReader,
+  habit: Habit,
+  dates: readonly LocalDate[],
+  today: LocalDate,
+): DayState[] {
+  return dates.map((date) => getDayState(habit, date, isHabitChecked(records, habit.id, date), today));
+}
+
+/** The habits with a check on one of `dates`, and the active habits that were tracked on one. */
+export function listBoardHabits(records: RecordReader, dates: readonly LocalDate[]): Habit[] {
+  return listHabits(records).filter((habit) =>
+    dates.some(
+      (date) => (!habit.archived && isDateTracked(habit, date)) || isHabitChecked(records, habit.id, date),
+    ),
+  );
+}
+
+export function hasHabitChecks(records: RecordReader, dates: readonly LocalDate[]): boolean {
+  return dates.some((date) => records.listByDate('habitCheck', date).some(({ checked }) => checked));
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PressableArea, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { Habit, LocalDate } from '@/contracts/records';
+import { summarizeMonth } from '@/domain/habits/monthBoard';
+import { useHabitTone } from '@/hooks/useHabitTone';
+import { useRecords } from '@/hooks/useRecords';
+import { listDayStates } from '@/repositories/habitHistory';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { DayStrip } from './DayStrip';
+
+interface BoardRowProps {
+  habit: Habit;
+  /** Every date of one month. */
+  dates: readonly LocalDate[];
+}
+
+export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const tone = useHabitTone(habit.color);
+  const dayStates = useRecords((records) => listDayStates(records, habit, dates, today));
+  const { checkedCount, trackedCount } = summarizeMonth(dayStates);
+  const name = habit.archived ? `${habit.name} (archived)` : habit.name;
+  return (
+    <PressableArea
+      accessibilityLabel={`${name}, ${checkedCount} of ${trackedCount} days`}
+      accessibilityHint="Opens its calendar"
+      onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id, monthStart: dates[0] })}
+      style={styles.row}
+    >
+      <View style={styles.labels}>
+        <Typography variant="caption" numberOfLines={1} style={styles.name}>
+          {name}
+        </Typography>
+        <Typography variant="caption" tone="secondary">
+          {checkedCount} of {trackedCount}
+        </Typography>
+      </View>
+      <DayStrip dayStates={dayStates} tone={tone} />
+    </PressableArea>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingVertical: spacing.xs },
+  labels: { flexDirection: 'row', gap: spacing.md },
+  name: { flex: 1 },
+});

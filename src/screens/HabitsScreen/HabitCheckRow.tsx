@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CheckCircle, Icon, PressableArea, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { Habit } from '@/contracts/records';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { useHabitStreak } from '@/hooks/useHabitStreak';
+import { useHabitTone } from '@/hooks/useHabitTone';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
+import { radii, spacing } from '@/theme';
+
+function formatStreak(streak: number, isNew: boolean): string {
+  if (streak > 0) return `${streak.toLocaleString('en-US')}-day streak`;
+  return isNew ? 'Start today' : 'Start again today';
+}
+
+export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Habit }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const context = useWriteContext();
+  const today = useToday();
+  const tone = useHabitTone(habit.color);
+  const streak = useHabitStreak(habit.id);
+  const isChecked = useRecords((records) => isHabitChecked(records, habit.id, today));
+  const streakText = streak === null ? null : formatStreak(streak, habit.createdDate >= today);
+
+  return (
+    <View style={styles.row}>
+      <PressableArea
+        accessibilityLabel={streakText === null ? habit.name : `${habit.name}, ${streakText}`}
+        accessibilityHint="Opens its calendar"
+        onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
+        style={styles.text}
+      >
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {habit.name}
+        </Typography>
+        {streak === null ? (
+          <View style={styles.streakSkeleton} />
+        ) : (
+          <View style={styles.streak}>
+            {streak > 0 && <Icon name={isChecked ? 'flame' : 'flame-outline'} size={13} color={tone.base} />}
+            <Typography variant="caption" tone="secondary">
+              {streakText}
+            </Typography>
+          </View>
+        )}
+      </PressableArea>
+      <CheckCircle
+        accessibilityLabel={`${habit.name} today`}
+        size={40}
+        color={tone.base}
+        isChecked={isChecked}
+        onToggle={() => setHabitChecked(context, habit.id, today, !isChecked)}
+      />
+    </View>
+  );
+});
+
+const useStyles = createUseStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, minHeight: 60, justifyContent: 'center', paddingVertical: spacing.sm },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  streakSkeleton: {
+    width: 88,
+    height: 10,
+    marginVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MonthSwitcher } from '@/components/habits/MonthSwitcher';
+import { Button, Card, SkeletonRows, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { getMonthStart } from '@/domain/dates/calendarDates';
+import { listMonthDates } from '@/domain/habits/monthBoard';
+import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
+import { useRecords } from '@/hooks/useRecords';
+import { hasHabitChecks, listBoardHabits } from '@/repositories/habitHistory';
+import { spacing } from '@/theme';
+
+import { BoardRow } from './BoardRow';
+import { DayAxis } from './DayAxis';
+
+export function MonthBoard(): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [selectedMonthStart, setSelectedMonthStart] = useState<LocalDate | null>(null);
+  const monthStart = selectedMonthStart ?? getMonthStart(today);
+  const dates = useMemo(() => listMonthDates(monthStart), [monthStart]);
+  const isLoaded = useAreDaysLoaded(dates);
+  const habits = useRecords((records) => listBoardHabits(records, dates));
+  const hasChecks = useRecords((records) => hasHabitChecks(records, dates));
+
+  return (
+    <Card style={styles.card}>
+      <MonthSwitcher monthStart={monthStart} onChange={setSelectedMonthStart} />
+      {!isLoaded && <SkeletonRows rowCount={Math.max(habits.length, 1)} rowHeight={40} />}
+      {isLoaded && habits.length === 0 && (
+        <Typography variant="callout" tone="secondary" isCentered style={styles.emptyText}>
+          You had no habits in this month.
+        </Typography>
+      )}
+      {isLoaded && habits.length > 0 && (
+        <>
+          {habits.map((habit) => (
+            <BoardRow key={habit.id} habit={habit} dates={dates} />
+          ))}
+          <DayAxis dayCount={dates.length} />
+          <Button
+            label="Replay month"
+            icon="play"
+            variant="tinted"
+            size="small"
+            isDisabled={!hasChecks}
+            onPress={() => navigation.navigate('MonthRecap', { monthStart })}
+            style={styles.replay}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+  emptyText: { paddingVertical: spacing.xl },
+  replay: { marginTop: spacing.md },
+});

@@ -1,0 +1,15 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { DrawText } from './createTextDrawer';
+
+/** The poster's coordinate space: 9:16, the format of a story. */
+export const POSTER_WIDTH = 360;
+export const POSTER_HEIGHT = 640;
+export const POSTER_MARGIN = 22;
+
+export interface PosterContext {
+  canvas: SkCanvas;
+  drawText: DrawText;
+  /** The number of days that the replay has reached. A fraction is a day in the course of appearing. */
+  progress: number;
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import type { View } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+import type { MonthRecap } from '@/domain/habits/MonthRecap';
+
+import type { DrawText } from './poster/createTextDrawer';
+import { renderPosterImage } from './poster/renderPosterImage';
+
+type ShareState = { status: 'idle' | 'failed' } | { status: 'sharing'; imageUri: string };
+
+interface RecapSharing {
+  state: ShareState;
+  /** Renders the image. The screen then shows it in a RecapCapture, whose view goes to `shareView`. */
+  startSharing: (recap: MonthRecap, drawText: DrawText) => void;
+  shareView: (view: View) => void;
+  reportFailure: () => void;
+}
+
+export function useShareRecap(title: string): RecapSharing {
+  const { sharing } = useServices();
+  const [state, setState] = useState<ShareState>({ status: 'idle' });
+  const reportFailure = (): void => setState({ status: 'failed' });
+
+  function startSharing(recap: MonthRecap, drawText: DrawText): void {
+    try {
+      setState({ status: 'sharing', imageUri: renderPosterImage(recap, drawText) });
+    } catch {
+      reportFailure();
+    }
+  }
+
+  function shareView(view: View): void {
+    sharing.shareView(view, title).then(() => setState({ status: 'idle' }), reportFailure);
+  }
+
+  return { state, startSharing, shareView, reportFailure };
+}

@@ -1,0 +1,40 @@
+import { diffNotifications } from '@/domain/reminders/diffNotifications';
+import type { LocalNotification } from '@/domain/reminders/LocalNotification';
+
+import type { Clock } from '../clock/Clock';
+import type { Notifier } from './Notifier';
+
+const lastPasses = new WeakMap<Notifier, Promise<void>>();
+
+/** Runs the passes of `notifier` one at a time, so that an older pass cannot undo a newer one. */
+function enqueuePass(notifier: Notifier, runPass: () => Promise<void>): Promise<void> {
+  const pass = (lastPasses.get(notifier) ?? Promise.resolve()).then(runPass, runPass);
+  lastPasses.set(notifier, pass);
+  return pass;
+}
+
+/** Makes the pending notifications equal to `expected`, and touches only those that differ. */
+export function reconcileNotifications(
+  notifier: Notifier,
+  clock: Clock,
+  expected: readonly LocalNotification[],
+): Promise<void> {
+  return enqueuePass(notifier, async () => {
+    const pending = await notifier.listPendingNotifications();
+    const { idsToCancel, notificationsToSchedule } = diffNotifications(pending, expected, clock.getNow());
+    // Cancelling first keeps the count within iOS's limit.
+    await Promise.all(idsToCancel.map((id) => notifier.cancelNotification(id)));
+    await Promise.all(
+      notificationsToSchedule.map((notification) => notifier.scheduleNotification(notification)),
+    );
+  });
+}
+
+/** Also removes the delivered notifications, which show the titles of the account's tasks. */
+export function clearNotifications(notifier: Notifier): Promise<void> {
+  return enqueuePass(notifier, async () => {
+    const pending = await notifier.listPendingNotifications();
+    await Promise.all(pending.map(({ id }) => notifier.cancelNotification(id)));
+    await notifier.dismissDeliveredNotifications();
+  });
+}
