@@ -1,3 +1,13 @@
 export function createFakeIncomingShares() {
-  return {};
+  let sharedText = null;
+  return {
+    shareText(text) {
+      sharedText = text;
+    },
+    takeSharedText() {
+      const text = sharedText;
+      sharedText = null;
+      return text;
+    },
+  };
 }

@@ -16,18 +16,30 @@ export function getNextOrder(tasks: readonly Task[]): number {
   return tasks.reduce((maxOrder, task) => Math.max(maxOrder, task.order), 0) + ORDER_STEP;
 }
 
+export function moveToIndex(tasks: readonly Task[], task: Task, toIndex: number): Task[] {
+  const otherTasks = tasks.filter(({ id }) => id !== task.id);
+  return [...otherTasks.slice(0, toIndex), task, ...otherTasks.slice(toIndex)];
+}
+
 /** Returns the new `order` values, by task id, that move `task` to `toIndex` of `sortedTasks`. */
 export function getReorderedValues(
   sortedTasks: readonly Task[],
   task: Task,
   toIndex: number,
 ): Map<string, number> {
-  const otherTasks = sortedTasks.filter(({ id }) => id !== task.id);
-  const nextOrder = otherTasks[toIndex]?.order ?? getNextOrder(otherTasks) + ORDER_STEP;
-  const previousOrder = otherTasks[toIndex - 1]?.order ?? nextOrder - 2 * ORDER_STEP;
+  const reorderedTasks = moveToIndex(sortedTasks, task, toIndex);
+  const nextOrder = reorderedTasks[toIndex + 1]?.order ?? getNextOrder(sortedTasks) + ORDER_STEP;
+  const previousOrder = reorderedTasks[toIndex - 1]?.order ?? nextOrder - 2 * ORDER_STEP;
   if (nextOrder - previousOrder >= 2) {
     return new Map([[task.id, Math.floor((previousOrder + nextOrder) / 2)]]);
   }
-  const reorderedTasks = [...otherTasks.slice(0, toIndex), task, ...otherTasks.slice(toIndex)];
   return new Map(reorderedTasks.map(({ id }, index) => [id, (index + 1) * ORDER_STEP]));
+}
+
+/** The latest day first, and each day in list order. */
+export function sortTasksByLatestDay(tasks: readonly Task[]): Task[] {
+  return sortTasksByOrder(tasks).sort((first, second) => {
+    if (first.date === second.date) return 0;
+    return (first.date ?? '') < (second.date ?? '') ? 1 : -1;
+  });
 }

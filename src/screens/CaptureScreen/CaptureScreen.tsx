@@ -1,11 +1,42 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { CaptureList } from '@/components/capture/CaptureList';
+import { DayListActions } from '@/components/capture/DayListActions';
+import { EmptyState, Screen, StackHeader } from '@/components/ui';
+import { useWorkspace } from '@/context/AccountContext';
+import { useToday } from '@/context/TimeContext';
+import { formatRelativeDate } from '@/domain/dates/formatting';
+import { useIsDayLoaded } from '@/hooks/useRecords';
+import type { RootScreenProps } from '@/navigation/routes';
+import { appendCaptureText } from '@/repositories/taskDraft';
 
-export function CaptureScreen(): ReactElement {
+export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>): ReactElement {
+  const { localValues } = useWorkspace();
+  const today = useToday();
+  const { date = today, text } = route.params ?? {};
+  const isDayLoaded = useIsDayLoaded(date);
+
+  // Text from a link or another app only fills the input.
+  useEffect(() => {
+    if (!text) return;
+    // A link that repeats the parameter delivers an array.
+    appendCaptureText(localValues, [text].flat().join('\n'));
+    navigation.setParams({ text: undefined });
+  }, [text, localValues, navigation]);
+
   return (
     <Screen>
-      <StackHeader title="Capture" />
+      <StackHeader title={`Add to ${formatRelativeDate(date, today)}`} backButton="close" />
+      <CaptureList
+        listDate={date}
+        moveDate={null}
+        autoFocus
+        isLoading={!isDayLoaded}
+        summaryActions={<DayListActions date={date} />}
+        emptyState={
+          <EmptyState icon="bulb" title="Catch the thought" message="Type it, press Return, and carry on." />
+        }
+      />
     </Screen>
   );
 }

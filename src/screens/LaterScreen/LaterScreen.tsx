@@ -1,11 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { CaptureList } from '@/components/capture/CaptureList';
+import { EmptyState, Screen, StackHeader } from '@/components/ui';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function LaterScreen(): ReactElement {
+export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {
   return (
     <Screen>
       <StackHeader title="Later" />
+      <CaptureList
+        listDate={null}
+        moveDate={route.params.date}
+        placeholder="Add a thought for later"
+        emptyState={
+          <EmptyState
+            icon="file-tray"
+            title="Nothing waiting"
+            message="Keep thoughts here until they have a day. One tap brings them into your plan."
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,11 +1,112 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import {
+  EmptyState,
+  Icon,
+  IconButton,
+  Screen,
+  SkeletonRows,
+  StackHeader,
+  TextField,
+  Typography,
+} from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
+import { formatListName } from '@/domain/tasks/taskMessages';
+import { formatCount } from '@/domain/text/formatCount';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme';
 
 export function SearchScreen(): ReactElement {
+  const today = useToday();
+  const { bottom } = useSafeAreaInsets();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const [text, setText] = useState('');
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
+  const query = useDeferredValue(text.trim());
+  const allTasks = useRecords((records) => (query === '' || !isHistoryLoaded ? [] : records.listAll('task')));
+  const tasks = useMemo(() => searchTasks(allTasks, query), [allTasks, query]);
+
+  function renderEmptyState(): ReactElement {
+    if (query === '') {
+      return (
+        <EmptyState icon="search" title="Find any task" message="Search the titles and notes of every day." />
+      );
+    }
+    if (!isHistoryLoaded) return <SkeletonRows />;
+    return (
+      <EmptyState icon="search" title="No matches" message="Try fewer words, or just the start of one." />
+    );
+  }
+
   return (
     <Screen>
       <StackHeader title="Search" />
+      <View style={styles.field}>
+        <TextField
+          label="Search titles and notes"
+          placeholder="Search titles and notes"
+          isLabelHidden
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={text}
+          onChangeText={setText}
+          leading={<Icon name="search-outline" tone="secondary" />}
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon="close"
+                variant="plain"
+                accessibilityLabel="Clear search"
+                onPress={() => setText('')}
+              />
+            )
+          }
+        />
+        {tasks.length > 0 && (
+          <Typography variant="captionStrong" tone="secondary" aria-live="polite">
+            {formatCount(tasks.length, 'task')} found
+          </Typography>
+        )}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <FlashList
+          data={tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={({ item, index }) => (
+            <TaskRow
+              task={item}
+              listName={formatListName(item.date, today)}
+              excerpt={findMatchingNotesLine(item, query)}
+              isFirst={index === 0}
+              isLast={index === tasks.length - 1}
+              onEdit={setEditedTaskId}
+            />
+          )}
+          ListEmptyComponent={renderEmptyState()}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            paddingHorizontal: spacing.gutter,
+            paddingBottom: bottom + spacing.gutter,
+          }}
+        />
+      </KeyboardAvoidingView>
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  results: { flex: 1 },
+});

@@ -1,11 +1,92 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { GroupedRow } from '@/components/tasks/GroupedRow';
+import { UnfinishedTaskActions } from '@/components/tasks/UnfinishedTaskActions';
+import { UnfinishedTaskRow } from '@/components/tasks/UnfinishedTaskRow';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenFooter,
+  SkeletonRows,
+  StackHeader,
+  Typography,
+} from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { sortTasksByLatestDay } from '@/domain/tasks/order';
+import { formatCount } from '@/domain/text/formatCount';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import type { RootScreenProps } from '@/navigation/routes';
+import { listUnfinishedTasks } from '@/repositories/tasks';
+import { spacing } from '@/theme';
 
-export function UnfinishedTasksScreen(): ReactElement {
+export function UnfinishedTasksScreen({
+  navigation,
+  route,
+}: RootScreenProps<'UnfinishedTasks'>): ReactElement {
+  const { date } = route.params;
+  const today = useToday();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const unsortedTasks = useRecords((records) => listUnfinishedTasks(records, date, today));
+  const tasks = useMemo(() => sortTasksByLatestDay(unsortedTasks), [unsortedTasks]);
+
+  const header = (
+    <View style={styles.header}>
+      <Typography variant="callout" tone="secondary">
+        Plans change. Nothing moves until you choose.
+      </Typography>
+      {tasks.length > 1 && (
+        <Card style={styles.allTasksCard}>
+          <Typography variant="heading">All {formatCount(tasks.length, 'task')} at once</Typography>
+          <UnfinishedTaskActions tasks={tasks} targetDate={date} />
+        </Card>
+      )}
+    </View>
+  );
+  const emptyState = isHistoryLoaded ? (
+    <EmptyState
+      icon="checkmark-done"
+      title="All caught up"
+      message="Nothing is left over from earlier days."
+    />
+  ) : (
+    <SkeletonRows rowHeight={96} />
+  );
   return (
     <Screen>
-      <StackHeader title="UnfinishedTasks" />
+      <StackHeader title="Unfinished" />
+      <FlashList
+        data={tasks}
+        keyExtractor={(task) => task.id}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === tasks.length - 1}>
+            <View style={styles.row}>
+              <UnfinishedTaskRow task={item} targetDate={date} />
+            </View>
+          </GroupedRow>
+        )}
+        ListHeaderComponent={tasks.length > 0 ? header : null}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      <ScreenFooter>
+        <Button
+          label="Back to planning"
+          variant={tasks.length === 0 ? 'solid' : 'tinted'}
+          onPress={() => navigation.goBack()}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  allTasksCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: spacing.lg },
+});

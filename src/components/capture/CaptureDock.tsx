@@ -1,0 +1,38 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { spacing } from '@/theme';
+
+interface CaptureDockProps {
+  /** The distance from the bottom of the window while the keyboard is down. Defaults to the safe area. */
+  bottomInset?: number;
+  children: ReactNode;
+}
+
+/** Rides on the keyboard by growing a spacer, so that the list above shrinks instead of being covered. */
+export function CaptureDock({ bottomInset, children }: CaptureDockProps): ReactElement {
+  const safeArea = useSafeAreaInsets();
+  const restingInset = bottomInset ?? safeArea.bottom + spacing.md;
+  const [dockHeight, setDockHeight] = useState(0);
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const spacerStyle = useAnimatedStyle(() => ({
+    height: Math.max(restingInset, spacing.sm - keyboardOffset.get()),
+  }));
+  useToastClearance(restingInset + dockHeight);
+  return (
+    <>
+      <View onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} style={styles.dock}>
+        {children}
+      </View>
+      <Animated.View style={spacerStyle} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flexShrink: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+});

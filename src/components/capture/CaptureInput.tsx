@@ -1,0 +1,146 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+
+import { OverlapSheet } from '@/components/timeline/OverlapSheet';
+import { Button, Card, IconButton, Typography } from '@/components/ui';
+import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { describeRefusal } from '@/domain/capture/captureMessages';
+import { listTimedDates, summarizeConflicts } from '@/domain/capture/draftSchedule';
+import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { formatCount } from '@/domain/text/formatCount';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
+
+import { BusyIntervalsReader } from './BusyIntervalsReader';
+import { PastePreview } from './PastePreview';
+import { ShorthandChips } from './ShorthandChips';
+import { useCapture } from './useCapture';
+
+const MAX_VISIBLE_LINE_COUNT = 3;
+const INPUT_PADDING = (MIN_TOUCH_SIZE - textStyles.body.lineHeight) / 2;
+
+interface CaptureInputProps {
+  /** The list that receives a line with no day. Null is Later. */
+  listDate: LocalDate | null;
+  placeholder: string;
+  autoFocus: boolean;
+  onAdded: () => void;
+}
+
+/** Owns the draft, so that a keystroke re-renders nothing outside it. */
+export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: CaptureInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isDarkScheme = useIsDarkScheme();
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [busyIntervalsByDate] = useState(() => new Map<LocalDate, readonly BusyInterval[]>());
+  const listBusyIntervals = (): BusyInterval[] => [...busyIntervalsByDate.values()].flat();
+  const { text, capture, hint, conflicts, ...actions } = useCapture({ listDate, listBusyIntervals, onAdded });
+
+  const { drafts, draftParts, skippedHeadings, refusal } = capture;
+  const hasPreview = drafts.length > 1 || skippedHeadings.length > 0 || drafts[0]?.notes !== undefined;
+  const parts = hasPreview ? [] : (draftParts[0] ?? []);
+  const isHintVisible = hint !== null && !hasPreview && !refusal && parts.length === 0;
+  const visibleLineCount = hasPreview ? 2 : MAX_VISIBLE_LINE_COUNT;
+  const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
+
+  function keepAsText(id: string): void {
+    actions.keepAsText(id);
+    if (!hasPreview) inputRef.current?.focus();
+  }
+
+  return (
+    <Card isFloating style={[styles.card, isFocused && styles.focusedCard, refusal && styles.refusedCard]}>
+      {hasPreview && <PastePreview capture={capture} onKeepAsText={keepAsText} onClear={actions.clearText} />}
+      {refusal && (
+        <View style={styles.refusal}>
+          <Typography variant="caption" tone="priority" role="alert" style={styles.refusalText}>
+            {describeRefusal(refusal)}
+          </Typography>
+          <Button label="Clear" variant="text" size="small" onPress={actions.clearText} />
+        </View>
+      )}
+      <View style={styles.inputRow}>
+        <TextInput
+          ref={inputRef}
+          accessibilityLabel="Add a task"
+          placeholder={placeholder}
+          // A single-line input would flatten the line breaks of a pasted list.
+          multiline
+          submitBehavior="submit"
+          returnKeyType="next"
+          autoFocus={autoFocus}
+          value={text}
+          onChangeText={actions.changeText}
+          onSubmitEditing={actions.submit}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.progress}
+          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+          style={[styles.input, { maxHeight }]}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="solid"
+          accessibilityLabel={drafts.length > 1 ? `Add ${formatCount(drafts.length, 'task')}` : 'Add task'}
+          isDisabled={drafts.length === 0}
+          onPress={() => {
+            inputRef.current?.focus();
+            actions.submit();
+          }}
+        />
+      </View>
+      {parts.length > 0 && (
+        <View style={styles.chips}>
+          <ShorthandChips parts={parts} onKeepAsText={keepAsText} />
+        </View>
+      )}
+      {isHintVisible && (
+        <Typography variant="micro" tone="secondary" aria-live="polite" style={styles.hint}>
+          {hint}
+        </Typography>
+      )}
+      {listTimedDates(drafts, listDate ?? today).map((date) => (
+        <BusyIntervalsReader key={date} date={date} busyIntervalsByDate={busyIntervalsByDate} />
+      ))}
+      {conflicts.length > 0 && (
+        <OverlapSheet
+          {...summarizeConflicts(conflicts)}
+          cancelLabel="Add without a timebox"
+          onConfirm={actions.addWithOverlap}
+          onCancel={actions.addWithoutConflictingTimes}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  card: { flexShrink: 1, padding: 0, borderWidth: 1.5, borderRadius: radii.xl },
+  focusedCard: { borderColor: colors.accent.base },
+  refusedCard: { borderColor: colors.priority.base },
+  refusal: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg },
+  refusalText: { flex: 1 },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, padding: spacing.xs },
+  input: {
+    ...textStyles.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
+    paddingLeft: spacing.md,
+    color: colors.text,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  chips: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+  hint: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },
+}));

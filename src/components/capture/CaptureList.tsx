@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { TaskListSummary } from '@/components/tasks/TaskListSummary';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { SkeletonRows } from '@/components/ui';
+import type { LocalDate, Task } from '@/contracts/records';
+import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { useRecords } from '@/hooks/useRecords';
+import { listDayTasks } from '@/repositories/tasks';
+import { spacing } from '@/theme';
+
+import { CaptureDock } from './CaptureDock';
+import { CaptureInput } from './CaptureInput';
+
+interface CaptureListProps {
+  /** Null is Later. */
+  listDate: LocalDate | null;
+  /** The list that each row's button moves its task to. */
+  moveDate: LocalDate | null;
+  bottomInset?: number;
+  emptyState: ReactElement;
+  placeholder?: string;
+  isLoading?: boolean;
+  autoFocus?: boolean;
+  summaryActions?: ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A list of tasks with its summary above and the input below. With the keyboard up it shows only rows. */
+export function CaptureList({
+  listDate,
+  moveDate,
+  bottomInset,
+  emptyState,
+  placeholder = 'Add a task or paste a list',
+  isLoading = false,
+  autoFocus = false,
+  summaryActions,
+  header,
+  footer,
+}: CaptureListProps): ReactElement {
+  const tasks = useRecords((records) => listDayTasks(records, listDate));
+  const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
+  const listRef = useRef<FlashListRef<Task>>(null);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
+  const [submitCount, setSubmitCount] = useState(0);
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null;
+
+  useEffect(() => {
+    if (submitCount > 0) listRef.current?.scrollToEnd({ animated: true });
+  }, [submitCount]);
+
+  function keepNewestRowsVisible(): void {
+    if (isTyping) listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  return (
+    <View style={styles.fill}>
+      <TaskListSummary tasks={tasks}>{summaryActions}</TaskListSummary>
+      <View onLayout={keepNewestRowsVisible} style={styles.fill}>
+        <FlashList
+          ref={listRef}
+          data={tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={({ item, index }) => (
+            <TaskRow
+              task={item}
+              isStarred={priorityTaskIds.includes(item.id)}
+              isFirst={index === 0}
+              isLast={index === tasks.length - 1}
+              moveDate={moveDate}
+              onEdit={setEditedTaskId}
+            />
+          )}
+          ListHeaderComponent={isTyping ? null : header}
+          ListEmptyComponent={isLoading ? <SkeletonRows /> : isTyping ? null : emptyState}
+          ListFooterComponent={isTyping || tasks.length === 0 ? null : footer}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          contentContainerStyle={styles.content}
+        />
+      </View>
+      <CaptureDock bottomInset={bottomInset}>
+        <CaptureInput
+          listDate={listDate}
+          placeholder={placeholder}
+          autoFocus={autoFocus}
+          onAdded={() => setSubmitCount((count) => count + 1)}
+        />
+      </CaptureDock>
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { radii, spacing } from '@/theme';
+
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One slice of a card, for virtualized lists whose rows share no parent view. */
+export function GroupedRow({
+  isFirst,
+  isLast,
+  children,
+}: RowPosition & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {children}
+      {!isLast && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  row: {
+    overflow: 'hidden',
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.surfaceBorder,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  lastRow: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.divider },
+}));

@@ -1,0 +1,57 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import ReanimatedSwipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { SwipeActionPanel } from './SwipeActionPanel';
+
+const SWIPE_THRESHOLD = 96;
+
+interface SwipeableTaskProps {
+  isDone: boolean;
+  onToggleDone: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** A swipe to the right completes or reopens the task, and a swipe to the left deletes it. */
+export function SwipeableTask({
+  isDone,
+  onToggleDone,
+  onDelete,
+  children,
+}: SwipeableTaskProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function runAction(direction: SwipeDirection): void {
+    if (direction === SwipeDirection.RIGHT) {
+      swipeableRef.current?.close();
+      onToggleDone();
+    } else {
+      // The list recycles this view for another task, so it closes without an animation.
+      swipeableRef.current?.reset();
+      onDelete();
+    }
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      leftThreshold={SWIPE_THRESHOLD}
+      rightThreshold={SWIPE_THRESHOLD}
+      onSwipeableWillOpen={runAction}
+      renderLeftActions={() => (
+        <SwipeActionPanel
+          side="left"
+          tone="accent"
+          icon={isDone ? 'arrow-undo' : 'checkmark'}
+          label={isDone ? 'Reopen' : 'Done'}
+        />
+      )}
+      renderRightActions={() => <SwipeActionPanel side="right" tone="priority" icon="trash" label="Delete" />}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ShorthandKind } from './shorthand';
+
+/** Words that need what follows them. Particles that can end a task, such as "up" and "out", are absent. */
+const DANGLING_WORDS = new Set(
+  `a an the my our your their this that these those each every next last past previous following coming other
+  about after approx approximately around at before between by circa during except for from in into of on
+  per since than through thru til till to towards under until upon via vs with within without
+  and but nor or plus minus & + × = < > ~ if unless not is are was were be
+  due starting starts ends ending expires closes opens deadline least most max only just`.split(/\s+/),
+);
+
+/** Words that need a following day, as in "Black Friday" and "first Monday". */
+const DAY_QUALIFIERS = new Set(
+  'ash black casual cyber easter good holy maundy palm shrove first second third fourth early late'.split(
+    ' ',
+  ),
+);
+
+/** Words that need a following duration, as in "over 2 hours". */
+const DURATION_QUALIFIERS = new Set('over takes took lasts another extra first final'.split(' '));
+
+/** `word` is lower case. Nothing needs a following star. */
+export function needsFollowingPhrase(word: string, kind: ShorthandKind): boolean {
+  if (kind === 'star') return false;
+  return (
+    DANGLING_WORDS.has(word) ||
+    (kind === 'day' && DAY_QUALIFIERS.has(word)) ||
+    (kind === 'duration' && DURATION_QUALIFIERS.has(word))
+  );
+}

@@ -1,0 +1,64 @@
+import { DEFAULT_ESTIMATE_MIN, MAX_TITLE_LENGTH } from '@/contracts/limits';
+import type { LocalDate } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+import { getInstant, MINUTE_MS, toMinuteOfDay } from '@/domain/dates/wallClock';
+import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { roundUpDuration } from '@/domain/scheduling/grid';
+import { truncateText } from '@/domain/tasks/truncateText';
+
+import type { Capture, TaskDraft } from './parseCapture';
+
+/** A time needs a day, so a timed draft typed into Later goes to `today`. */
+export function getDraftDate(
+  draft: TaskDraft,
+  listDate: LocalDate | null,
+  today: LocalDate,
+): LocalDate | null {
+  return draft.date ?? listDate ?? (draft.startTime ? today : null);
+}
+
+export function getDraftInterval(draft: TaskDraft, date: LocalDate, timeZone: string): Interval | null {
+  if (!draft.startTime) return null;
+  const start = getInstant(date, toMinuteOfDay(draft.startTime), timeZone);
+  return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MIN) * MINUTE_MS };
+}
+
+/** The days on which `drafts` create timeboxes. */
+export function listTimedDates(drafts: readonly TaskDraft[], defaultDate: LocalDate): LocalDate[] {
+  return [...new Set(drafts.filter((draft) => draft.startTime).map((draft) => draft.date ?? defaultDate))];
+}
+
+export interface TimeConflict {
+  title: string;
+  /** The id of the draft's time part. */
+  partId: string;
+  overlaps: BusyInterval[];
+}
+
+/** Lists the open drafts whose time overlaps `busyIntervals` or an earlier draft that fits. */
+export function listTimeConflicts(
+  { drafts, draftParts }: Capture,
+  busyIntervals: readonly BusyInterval[],
+  defaultDate: LocalDate,
+  timeZone: string,
+): TimeConflict[] {
+  const takenIntervals = [...busyIntervals];
+  return drafts.flatMap((draft, index) => {
+    const partId = draftParts[index]?.find(({ kind }) => kind === 'time')?.id;
+    const interval = getDraftInterval(draft, draft.date ?? defaultDate, timeZone);
+    if (!partId || !interval || draft.isDone) return [];
+    const overlaps = listOverlaps(interval, takenIntervals);
+    if (overlaps.length > 0) return { title: draft.title, partId, overlaps };
+    takenIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });
+    return [];
+  });
+}
+
+/** Joins the conflicts of one paste into one question. */
+export function summarizeConflicts(conflicts: readonly TimeConflict[]): Omit<TimeConflict, 'partId'> {
+  const overlapsById = new Map(conflicts.flatMap(({ overlaps }) => overlaps.map((busy) => [busy.id, busy])));
+  return {
+    title: truncateText(conflicts.map(({ title }) => title).join(', '), MAX_TITLE_LENGTH),
+    overlaps: [...overlapsById.values()],
+  };
+}

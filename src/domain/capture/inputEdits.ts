@@ -1,0 +1,17 @@
+function countLineFeeds(text: string): number {
+  return text.split('\n').length - 1;
+}
+
+/** Some keyboards deliver Return to a multiline input as a line feed instead of a submit action. */
+export function isReturnKeystroke(previousText: string, text: string): boolean {
+  return text.length === previousText.length + 1 && countLineFeeds(text) === countLineFeeds(previousText) + 1;
+}
+
+/**
+ * A native input ignores a clear that arrives after the next keystroke, and reports the submitted text again
+ * with that keystroke appended. `typedText` is what the user has typed since the submit.
+ */
+export function isKeystrokeAfterMissedClear(submittedText: string, typedText: string, text: string): boolean {
+  const unclearedText = submittedText + typedText;
+  return submittedText !== '' && text.length === unclearedText.length + 1 && text.startsWith(unclearedText);
+}

@@ -1,0 +1,98 @@
+import { MINUTES_PER_DAY, toLocalTime } from '@/domain/dates/wallClock';
+
+import { isValidEstimate } from './matchDuration';
+import type { ShorthandMatch } from './shorthand';
+
+const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+/** "3:30" usually means the afternoon but may not, so a shorter hour needs "am", "pm" or a leading zero. */
+const MIN_UNAMBIGUOUS_HOUR = 6;
+
+const CLOCK_TIME = /^(\d\d?)(?:([:.])([0-5]\d))?(?: ?([ap])\.?m\.?)?$/i;
+const AT_PREFIX = /^(?:at |@ ?)/i;
+const RANGE = /^(?:from )?(.+?)(?: ?[-–—~] ?| to | until )(.+)$/i;
+
+interface ClockTime {
+  hourText: string;
+  minute: number;
+  hasColon: boolean;
+  meridiem: string | undefined;
+}
+
+function parseClockTime(text: string): ClockTime | null {
+  const clockText = text.toLowerCase() === 'noon' ? '12pm' : text;
+  const [, hourText, separator, minute = '0', meridiem] = CLOCK_TIME.exec(clockText) ?? [];
+  if (hourText === undefined) return null;
+  return { hourText, minute: Number(minute), hasColon: separator === ':', meridiem: meridiem?.toLowerCase() };
+}
+
+/** Null when the hour is out of range or ambiguous. */
+function toMinuteOfDay({ hourText, minute, meridiem }: ClockTime): number | null {
+  const hour = Number(hourText);
+  if (meridiem) {
+    if (hour < 1 || hour > 12) return null;
+    return (hour % 12) * 60 + minute + (meridiem === 'p' ? HALF_DAY_MIN : 0);
+  }
+  const isAmbiguous = hourText.length === 1 && hour < MIN_UNAMBIGUOUS_HOUR;
+  return hour > 23 || isAmbiguous ? null : hour * 60 + minute;
+}
+
+function getElapsedMin(fromMinute: number, toMinute: number, periodMin: number): number {
+  return (toMinute - fromMinute + MINUTES_PER_DAY) % periodMin;
+}
+
+function toTimeMatch(time: ClockTime): ShorthandMatch {
+  const minuteOfDay = toMinuteOfDay(time);
+  return { kind: 'time', fields: minuteOfDay === null ? null : { startTime: toLocalTime(minuteOfDay) } };
+}
+
+/** A side without "am" or "pm" takes the reading closest to the other side, as in "11-1pm" or "12:30-1:30". */
+function resolveRange(start: ClockTime, end: ClockTime): { startMinute: number; durationMin: number } | null {
+  const getFaceMinute = ({ hourText, minute }: ClockTime): number => Number(hourText) * 60 + minute;
+  const startMinute = toMinuteOfDay(start);
+  const endMinute = toMinuteOfDay(end);
+  if (end.meridiem && !start.meridiem && Number(start.hourText) <= 12) {
+    if (endMinute === null) return null;
+    const durationMin = getElapsedMin(getFaceMinute(start), endMinute, HALF_DAY_MIN);
+    return { startMinute: getElapsedMin(durationMin, endMinute, MINUTES_PER_DAY), durationMin };
+  }
+  if (startMinute === null) return null;
+  if (!end.meridiem && (end.hourText.length === 1 || (start.meridiem && Number(end.hourText) <= 12))) {
+    return { startMinute, durationMin: getElapsedMin(startMinute, getFaceMinute(end), HALF_DAY_MIN) };
+  }
+  if (endMinute === null) return null;
+  return { startMinute, durationMin: getElapsedMin(startMinute, endMinute, MINUTES_PER_DAY) };
+}
+
+function isExplicitTime(time: ClockTime): boolean {
+  return time.hasColon || time.meridiem !== undefined;
+}
+
+function matchRange(phrase: string): ShorthandMatch | null {
+  const [, startText = '', endText = ''] = RANGE.exec(phrase) ?? [];
+  const start = parseClockTime(startText);
+  const end = parseClockTime(endText);
+  // In "9:00 - 2 eggs" the number belongs to the title.
+  if (!start || !end || !isExplicitTime(end)) return null;
+  const range = resolveRange(start, end);
+  if (!range || !isValidEstimate(range.durationMin)) return { kind: 'time', fields: null };
+  return {
+    kind: 'time',
+    fields: { startTime: toLocalTime(range.startMinute), estimateMin: range.durationMin },
+  };
+}
+
+/** At the end of a line a time needs "at" and a colon, or "am" or "pm": "John 3:16" and "at 5" are text. */
+export function matchTrailingTime(phrase: string): ShorthandMatch | null {
+  const timeText = phrase.replace(AT_PREFIX, '');
+  const time = parseClockTime(timeText);
+  if (!time) return null;
+  const isMarked =
+    timeText === phrase ? time.meridiem !== undefined && /^\d/.test(phrase) : isExplicitTime(time);
+  return isMarked ? toTimeMatch(time) : null;
+}
+
+export function matchLeadingTime(phrase: string): ShorthandMatch | null {
+  if (!/\d/.test(phrase)) return null;
+  const time = parseClockTime(phrase.replace(AT_PREFIX, ''));
+  return time && isExplicitTime(time) ? toTimeMatch(time) : matchRange(phrase);
+}

@@ -1,0 +1,82 @@
+import { DEFAULT_ESTIMATE_MIN } from '@/contracts/limits';
+import type { LocalDate, RecordFields } from '@/contracts/records';
+import type { AddedTask } from '@/domain/capture/captureMessages';
+import { getDraftDate, getDraftInterval } from '@/domain/capture/draftSchedule';
+import type { TaskDraft } from '@/domain/capture/parseCapture';
+import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getLocalDate } from '@/domain/dates/wallClock';
+import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
+import { listFreePriorities } from '@/domain/tasks/priorities';
+import type { RecordChange, Undo } from '@/storage/RecordStore';
+
+import { findOpenTaskByTitle } from './tasks';
+import { getCreateTimeboxChange } from './timeboxes';
+import type { WriteContext } from './WriteContext';
+
+/** What the next task added to a list receives. */
+interface ListCursor {
+  order: number;
+  freePriorities: number[];
+}
+
+function getTimeboxChanges(
+  context: WriteContext,
+  taskId: string,
+  interval: Interval,
+  isDone: boolean,
+): RecordChange[] {
+  const change = getCreateTimeboxChange(context, {
+    taskId,
+    start: interval.start,
+    durationMin: getDurationMin(interval),
+    isFixed: true,
+    source: 'manual',
+  });
+  if (!isDone) return [change];
+  return [change, { operation: 'update', type: 'timebox', id: change.id, fields: { status: 'done' } }];
+}
+
+/** Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. */
+export function createTasks(
+  context: WriteContext,
+  drafts: readonly TaskDraft[],
+  listDate: LocalDate | null,
+): { addedTasks: AddedTask[]; undo: Undo } {
+  const { records, clock, createId } = context;
+  const createdAt = clock.getNow();
+  const timeZone = clock.getTimeZone();
+  const today = getLocalDate(createdAt, timeZone);
+  const cursors = new Map<LocalDate | null, ListCursor>();
+
+  function advanceCursor(date: LocalDate | null): ListCursor {
+    const cursor = cursors.get(date);
+    if (cursor) {
+      cursor.order += ORDER_STEP;
+      return cursor;
+    }
+    const tasks = records.listByDate('task', date);
+    const firstCursor = { order: getNextOrder(tasks), freePriorities: listFreePriorities(tasks) };
+    cursors.set(date, firstCursor);
+    return firstCursor;
+  }
+
+  const changes: RecordChange[] = [];
+  const addedTasks = drafts.map((draft): AddedTask => {
+    const { title, notes, isStarred = false, isDone = false, estimateMin = DEFAULT_ESTIMATE_MIN } = draft;
+    const id = createId();
+    const date = getDraftDate(draft, listDate, today);
+    const { order, freePriorities } = advanceCursor(date);
+    const priority = isStarred ? freePriorities.shift() : undefined;
+    const status = isDone ? 'done' : 'open';
+    const fields: RecordFields<'task'> = { title, date, order, estimateMin, status, createdAt };
+    if (notes) fields.notes = notes;
+    if (priority) fields.priority = priority;
+    changes.push({ operation: 'upsert', type: 'task', id, fields });
+
+    const interval = getDraftInterval(draft, date ?? today, timeZone);
+    if (interval) changes.push(...getTimeboxChanges(context, id, interval, isDone));
+    const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
+    return { id, title, date, isStarRefused: isStarred && !priority, duplicate };
+  });
+  return { addedTasks, undo: records.write(changes) };
+}

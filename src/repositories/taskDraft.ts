@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import type { LocalValue, LocalValueStore } from '@/storage/LocalValueStore';
+
+/** The unsent text, which every capture input shares. */
+export const captureTextValue: LocalValue<string> = {
+  key: 'captureText',
+  schema: z.string(),
+  defaultValue: '',
+};
+
+/** Adds `text` on a new line, so that outside text never replaces what the user typed. */
+export function appendCaptureText(localValues: LocalValueStore, text: string): void {
+  const currentText = localValues.getValue(captureTextValue).trimEnd();
+  const isAlreadyAppended = `\n${currentText}`.endsWith(`\n${text.trimEnd()}`);
+  if (isAlreadyAppended) return;
+  localValues.setValue(captureTextValue, currentText === '' ? text : `${currentText}\n${text}`);
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { CaptureList } from '@/components/capture/CaptureList';
+import { DayListActions } from '@/components/capture/DayListActions';
+import { Banner, Button, EmptyState } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { listUnfinishedTasks } from '@/repositories/tasks';
+import { spacing } from '@/theme';
+
+/** In a shorter window, or with larger text, the banner scrolls with the rows instead of taking their space. */
+const MIN_FIXED_BANNER_WINDOW_HEIGHT = 700;
+
+interface BrainstormStepProps {
+  date: LocalDate;
+  onNext: () => void;
+}
+
+export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const bottomInset = useTabBarInset();
+  const isDayLoaded = useIsDayLoaded(date);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { height, fontScale } = useWindowDimensions();
+  const isBannerFixed = height / fontScale >= MIN_FIXED_BANNER_WINDOW_HEIGHT;
+  const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
+
+  const banner = unfinishedCount > 0 && (
+    <View style={[styles.banner, isBannerFixed && styles.fixedBanner]}>
+      <Banner
+        icon="arrow-redo"
+        tone="priority"
+        message={`${unfinishedCount} unfinished from earlier`}
+        action={{ label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) }}
+      />
+    </View>
+  );
+  return (
+    <>
+      {isBannerFixed && !isKeyboardVisible && banner}
+      <CaptureList
+        listDate={date}
+        moveDate={null}
+        bottomInset={bottomInset}
+        isLoading={!isDayLoaded}
+        summaryActions={<DayListActions date={date} />}
+        header={!isBannerFixed && banner ? banner : undefined}
+        emptyState={
+          <EmptyState
+            icon="bulb"
+            title="What’s on your mind?"
+            message="Type a task and press Return, then the next. Don’t sort yet, just get it all out."
+          />
+        }
+        footer={
+          <Button
+            label="Next: Prioritize"
+            trailingIcon="arrow-forward"
+            variant="tinted"
+            onPress={onNext}
+            style={styles.nextButton}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: spacing.sm },
+  fixedBanner: { paddingHorizontal: spacing.gutter },
+  nextButton: { marginTop: spacing.md },
+});

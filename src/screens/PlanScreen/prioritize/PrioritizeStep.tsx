@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button, EmptyState, ScreenScrollView, SkeletonRows } from '@/components/ui';
+import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
+import type { LocalDate, Task } from '@/contracts/records';
+import { useIsDayLoaded } from '@/hooks/useRecords';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { spacing } from '@/theme';
+
+import { FreePrioritySlot } from './FreePrioritySlot';
+import { RANKED_ROW_GAP, RankedTaskRow } from './RankedTaskRow';
+import { ReorderSheet } from './ReorderSheet';
+import { SectionHeading } from './SectionHeading';
+import { SortableTasks } from './SortableTasks';
+import { useRanking } from './useRanking';
+
+/** Sortable.Grid mounts every row. The rows after these are virtualized, and move through ReorderSheet. */
+const MAX_DRAGGABLE_COUNT = 30;
+
+interface PrioritizeStepProps {
+  date: LocalDate;
+  onNext: () => void;
+}
+
+export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElement {
+  const navigation = useNavigation();
+  const isDayLoaded = useIsDayLoaded(date);
+  const tabBarInset = useTabBarInset();
+  const listRef = useAnimatedRef<FlatList<Task>>();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [reorderedTaskId, setReorderedTaskId] = useState<string | null>(null);
+  const { priorities, others, onToggleStar } = useRanking(date);
+  useToastClearance(footerHeight);
+
+  const renderRow = useCallback(
+    (task: Task, isStarred: boolean, isDraggable: boolean) => (
+      <RankedTaskRow
+        task={task}
+        isStarred={isStarred}
+        isDraggable={isDraggable}
+        onToggleStar={onToggleStar}
+        onReorder={setReorderedTaskId}
+      />
+    ),
+    [onToggleStar],
+  );
+
+  if (priorities.tasks.length + others.tasks.length === 0) {
+    return (
+      <ScreenScrollView>
+        {isDayLoaded ? (
+          <EmptyState
+            icon="star"
+            tone="priority"
+            title="Nothing to rank yet"
+            message="Add a few tasks first, then star the ones that matter most."
+          >
+            <Button label="Add tasks" onPress={() => navigation.navigate('Capture', { date })} />
+            <Button label="Next: Timebox" variant="text" onPress={onNext} />
+          </EmptyState>
+        ) : (
+          <SkeletonRows />
+        )}
+      </ScreenScrollView>
+    );
+  }
+
+  const header = (
+    <>
+      <SectionHeading title="Top priorities" detail={`${priorities.tasks.length} of ${MAX_PRIORITY_COUNT}`} />
+      <View style={styles.priorities}>
+        {priorities.tasks.length > 0 && (
+          <SortableTasks
+            {...priorities}
+            scrollableRef={listRef}
+            renderItem={({ item }) => renderRow(item, true, true)}
+          />
+        )}
+        {priorities.tasks.length < MAX_PRIORITY_COUNT && others.tasks.length > 0 && (
+          <FreePrioritySlot priorityCount={priorities.tasks.length} />
+        )}
+      </View>
+      {others.tasks.length > 0 && (
+        <>
+          <SectionHeading title="The rest" detail="Drag or tap to reorder" />
+          <SortableTasks
+            tasks={others.tasks.slice(0, MAX_DRAGGABLE_COUNT)}
+            onMove={others.onMove}
+            scrollableRef={listRef}
+            renderItem={({ item }) => renderRow(item, false, true)}
+          />
+        </>
+      )}
+    </>
+  );
+  return (
+    <>
+      <Animated.FlatList
+        ref={listRef}
+        data={others.tasks.slice(MAX_DRAGGABLE_COUNT)}
+        renderItem={({ item }) => <View style={styles.virtualizedRow}>{renderRow(item, false, false)}</View>}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+      />
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: tabBarInset }]}
+      >
+        <Button label="Next: Timebox" trailingIcon="arrow-forward" onPress={onNext} />
+      </View>
+      {reorderedTaskId !== null && (
+        <ReorderSheet
+          {...(priorities.tasks.some(({ id }) => id === reorderedTaskId) ? priorities : others)}
+          taskId={reorderedTaskId}
+          onClose={() => setReorderedTaskId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  priorities: { gap: RANKED_ROW_GAP, marginBottom: spacing.sm },
+  virtualizedRow: { paddingTop: RANKED_ROW_GAP },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,62 @@
+import { useCallback, useMemo } from 'react';
+
+import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
+import type { LocalDate, Task } from '@/contracts/records';
+import { moveToIndex } from '@/domain/tasks/order';
+import { listPriorityTasks, PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
+import { formatTaskNames } from '@/domain/tasks/taskMessages';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { reorderTask, setPriorities, toggleStar } from '@/repositories/taskRanking';
+import { listDayTasks } from '@/repositories/tasks';
+
+interface RankedSection {
+  tasks: Task[];
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+interface Ranking {
+  priorities: RankedSection;
+  /** The open tasks with no star. */
+  others: RankedSection;
+  onToggleStar: (task: Task) => void;
+}
+
+export function useRanking(date: LocalDate): Ranking {
+  const context = useWriteContext();
+  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
+  const dayTasks = useRecords((records) => listDayTasks(records, date));
+  const priorityTasks = useMemo(() => listPriorityTasks(dayTasks), [dayTasks]);
+  const otherTasks = useMemo(
+    () => dayTasks.filter((task) => task.status === 'open' && !priorityTasks.includes(task)),
+    [dayTasks, priorityTasks],
+  );
+
+  const onToggleStar = useCallback(
+    (task: Task) => {
+      if (!toggleStar(context, task)) showToast({ message: PRIORITY_LIMIT_MESSAGE });
+    },
+    [context, showToast],
+  );
+
+  function movePriority(fromIndex: number, toIndex: number): void {
+    const task = priorityTasks[fromIndex];
+    if (!task || fromIndex === toIndex) return;
+    const taskIds = moveToIndex(priorityTasks, task, toIndex).map(({ id }) => id);
+    showUndoToast(`Moved ${formatTaskNames([task])}`, setPriorities(context, date, taskIds));
+  }
+
+  function moveOther(fromIndex: number, toIndex: number): void {
+    const task = otherTasks[fromIndex];
+    const targetTask = otherTasks[toIndex];
+    if (!task || !targetTask || fromIndex === toIndex) return;
+    showUndoToast(`Moved ${formatTaskNames([task])}`, reorderTask(context, task, targetTask));
+  }
+
+  return {
+    priorities: { tasks: priorityTasks, onMove: movePriority },
+    others: { tasks: otherTasks, onMove: moveOther },
+    onToggleStar,
+  };
+}
