@@ -1,9 +1,8 @@
-import type { LocalDate, RecordFields, Routine } from '@/contracts/records';
+import type { LocalDate, Routine } from '@/contracts/records';
+import type { RoutineForm } from '@/domain/routines/routineForm';
 import type { RecordReader, Undo } from '@/storage/RecordStore';
 
 import type { WriteContext } from './WriteContext';
-
-export type RoutineDetails = Omit<RecordFields<'routine'>, 'createdAt' | 'lastRunDate'>;
 
 /** Sorts after every start time. */
 const NO_START_TIME = '24:00';
@@ -24,12 +23,12 @@ export function isRoutineDone(records: RecordReader, routineId: string, date: Lo
     .some((run) => run.routineId === routineId && run.completedSteps > 0);
 }
 
-export function createRoutine({ records, clock, createId }: WriteContext, details: RoutineDetails): Undo {
+export function createRoutine({ records, clock, createId }: WriteContext, details: RoutineForm): Undo {
   const fields = { ...details, createdAt: clock.getNow() };
   return records.write([{ operation: 'upsert', type: 'routine', id: createId(), fields }]);
 }
 
-export function updateRoutine({ records }: WriteContext, id: string, fields: Partial<RoutineDetails>): Undo {
+export function updateRoutine({ records }: WriteContext, id: string, fields: Partial<RoutineForm>): Undo {
   return records.write([{ operation: 'update', type: 'routine', id, fields }]);
 }
 

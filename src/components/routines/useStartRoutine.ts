@@ -25,10 +25,11 @@ export function useStartRoutine(): RoutineStarter {
       navigation.navigate('RoutineRunner');
       return;
     }
-    requestStart(() => {
+    function startRun(): void {
       startRoutineRun(context, routine);
       navigation.navigate('RoutineRunner');
-    });
+    }
+    requestStart(startRun, { hasAlerts: true });
   }
 
   return { startRoutine, confirmationSheet };

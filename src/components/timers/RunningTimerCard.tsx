@@ -2,23 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { getPhaseEndAt, isPaused } from '@/domain/timers/countdown';
+import { getPhaseEndAt } from '@/domain/timers/countdown';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import type { Timer } from '@/domain/timers/timer';
-import { pauseTimer, resumeTimer } from '@/domain/timers/transitions';
 import { useCurrentPhase } from '@/hooks/useCountdownValue';
 import { useFormatTime } from '@/hooks/useFormatTime';
-import { useWriteContext } from '@/hooks/useWriteContext';
-import { updateTimer } from '@/repositories/timers';
 
 import { CompactCountdownRing } from './CompactCountdownRing';
 import { TimerCardLayout } from './TimerCardLayout';
 import { TIMER_ROUTES } from './timerRoutes';
+import { usePauseAction } from './usePauseAction';
 import { PHASE_TONES } from './usePhaseColor';
 
 export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel?: string }): ReactElement {
   const navigation = useNavigation();
-  const context = useWriteContext();
+  const { icon, label, onPress } = usePauseAction(timer);
   const formatTime = useFormatTime();
   const { phase, phaseIndex } = useCurrentPhase(timer);
   const phaseEndAt = getPhaseEndAt(timer, phaseIndex);
@@ -39,12 +37,7 @@ export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel
       onPress={() => navigation.navigate(TIMER_ROUTES[timer.kind])}
     >
       {phase.kind !== 'sleep' && (
-        <IconButton
-          variant="tinted"
-          icon={isPaused(timer) ? 'play' : 'pause'}
-          accessibilityLabel={isPaused(timer) ? 'Resume' : 'Pause'}
-          onPress={() => updateTimer(context, isPaused(timer) ? resumeTimer : pauseTimer)}
-        />
+        <IconButton variant="tinted" icon={icon} accessibilityLabel={label} onPress={onPress} />
       )}
     </TimerCardLayout>
   );

@@ -3,21 +3,27 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 interface TimerStarter {
   /** Calls `start` at once, or after the user agrees to end the active timer. */
-  requestStart: (start: () => void) => void;
+  requestStart: (start: () => void, options: { hasAlerts: boolean }) => void;
   /** The caller renders it. */
   confirmationSheet: ReactElement | null;
 }
 
 export function useStartTimer(): TimerStarter {
   const activeTimer = useActiveTimer();
+  const { status, requestPermission } = useNotificationPermission();
   const [pendingStart, setPendingStart] = useState<{ start: () => void; activeTitle: string } | null>(null);
 
-  function requestStart(start: () => void): void {
-    if (activeTimer) setPendingStart({ start, activeTitle: getTimerTitle(activeTimer) });
-    else start();
+  function requestStart(start: () => void, { hasAlerts }: { hasAlerts: boolean }): void {
+    function startWithAlerts(): void {
+      start();
+      if (hasAlerts && status === 'undetermined') void requestPermission();
+    }
+    if (activeTimer) setPendingStart({ start: startWithAlerts, activeTitle: getTimerTitle(activeTimer) });
+    else startWithAlerts();
   }
 
   const confirmationSheet = pendingStart && (

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MIN } from '../limits';
 import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
-const routineStepSchema = z.object({
+export const routineStepSchema = z.object({
   id: recordIdSchema,
   title: z.string().min(1).max(MAX_NAME_LENGTH),
   minutes: z.int().min(1).max(MAX_ROUTINE_STEP_MIN),

@@ -1,5 +1,8 @@
 import { formatDuration } from '@/domain/dates/formatting';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { formatCount } from '@/domain/text/formatCount';
 
+import { SECOND_MS } from './countdown';
 import type { Timer } from './timer';
 
 /** "04:09" or "1:04:09". */
@@ -11,9 +14,20 @@ export function formatCountdown(totalSeconds: number): string {
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
+/** "4 minutes 9 seconds left": screen readers would announce "04:09" as a time of day. */
+export function formatSpokenCountdown(totalSeconds: number): string {
+  return `${formatCount(Math.floor(totalSeconds / 60), 'minute')} ${formatCount(totalSeconds % 60, 'second')} left`;
+}
+
 /** "45 min" or "1h 15m". */
 export function formatMinutes(minutes: number): string {
   return minutes < 60 ? `${minutes} min` : formatDuration(minutes);
+}
+
+/** Rounded to minutes; "40 sec" below one minute. */
+export function formatLength(durationMs: number): string {
+  if (durationMs < MINUTE_MS) return `${Math.floor(durationMs / SECOND_MS)} sec`;
+  return formatMinutes(Math.round(durationMs / MINUTE_MS));
 }
 
 export function getSessionTitle({ title, mode }: { title?: string | null; mode: string }): string {

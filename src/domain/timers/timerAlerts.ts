@@ -13,7 +13,7 @@ export interface TimerAlert {
   link: string;
 }
 
-const TIMER_LINKS = { focus: 'tidebox://focus', routine: 'tidebox://routine-runner' } as const;
+const TIMER_LINKS = { focus: 'focus', routine: 'routine-runner' } as const;
 
 function getAlertText(timer: Timer, nextPhase: Phase | undefined): Pick<TimerAlert, 'title' | 'body'> {
   if (!nextPhase) {

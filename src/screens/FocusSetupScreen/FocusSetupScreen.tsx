@@ -1,11 +1,112 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { BlockingRows } from '@/components/blocker/BlockingRows';
+import { TimeboxActions } from '@/components/timeline/TimeboxActions';
+import { useStartTimer } from '@/components/timers/useStartTimer';
+import {
+  Button,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  SegmentedControl,
+  StackHeader,
+} from '@/components/ui';
+import { useNow } from '@/context/TimeContext';
+import { getTimeboxFocusMinutes } from '@/domain/focus/focusSetup';
+import type { FocusPlan } from '@/domain/focus/focusTimer';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+import { useIsBlockingEnabled } from '@/hooks/useBlocking';
+import { useSettings } from '@/hooks/useSettings';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import type { RootScreenProps } from '@/navigation/routes';
+import { startFocusSession } from '@/repositories/timers';
 
-export function FocusSetupScreen(): ReactElement {
+import { LengthCard } from './LengthCard';
+import { PomodoroCard } from './PomodoroCard';
+import { SetupNotices } from './SetupNotices';
+import { SleepCard } from './SleepCard';
+import { TaskCard } from './TaskCard';
+import { TimeboxCard } from './TimeboxCard';
+import { useFocusTarget } from './useFocusTarget';
+import { useWakeTime } from './useWakeTime';
+
+const FOCUS_MODES = [
+  { value: 'single', label: 'Timer' },
+  { value: 'pomodoro', label: 'Pomodoro' },
+] as const;
+const ALL_MODES = [...FOCUS_MODES, { value: 'sleep', label: 'Sleep' }] as const;
+
+export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSetup'>): ReactElement {
+  const context = useWriteContext();
+  const now = useNow();
+  const { defaultFocusMin, pomodoro } = useSettings();
+  const blockEnabled = useIsBlockingEnabled();
+  const activeTimer = useActiveTimer();
+  const { requestStart, confirmationSheet } = useStartTimer();
+  const [mode, setMode] = useState<FocusPlan['mode']>('single');
+  const [taskId, setTaskId] = useState(route.params?.taskId);
+  const [chosenMin, setChosenMin] = useState<number | null>(null);
+  const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
+  const { task, timebox, title } = useFocusTarget(route.params?.timeboxId, taskId);
+
+  const openedTimebox = timebox?.id === route.params?.timeboxId ? timebox : undefined;
+  const isTimeboxRunning =
+    openedTimebox && activeTimer?.kind === 'focus' && activeTimer.timeboxId === openedTimebox.id;
+  const minutes = chosenMin ?? (timebox ? getTimeboxFocusMinutes(timebox, now) : defaultFocusMin);
+  const isSleep = mode === 'sleep';
+
+  function getPlan(): FocusPlan | null {
+    if (mode === 'sleep') return wakeAt === null ? null : { mode, wakeAt };
+    return mode === 'pomodoro' ? { mode, pomodoro } : { mode, minutes };
+  }
+  const plan = getPlan();
+
+  function startSession(): void {
+    if (!plan) return;
+    const target = isSleep ? {} : { taskId: task?.id, timeboxId: timebox?.id, title };
+    startFocusSession(context, { ...target, plan, blockEnabled });
+    navigation.replace('FocusSession');
+  }
+
   return (
     <Screen>
-      <StackHeader title="FocusSetup" />
+      <StackHeader title="Focus" backButton="close" />
+      <ScreenScrollView>
+        {openedTimebox && <TimeboxCard timebox={openedTimebox} title={title ?? ''} />}
+        {!isTimeboxRunning && (
+          <>
+            <SegmentedControl
+              options={openedTimebox ? FOCUS_MODES : ALL_MODES}
+              value={mode}
+              onChange={setMode}
+            />
+            {mode === 'single' && <LengthCard minutes={minutes} onChange={setChosenMin} />}
+            {mode === 'pomodoro' && <PomodoroCard pomodoro={pomodoro} />}
+            {isSleep && <SleepCard wakeTime={wakeTime} wakeAt={wakeAt} onChange={setWakeTime} />}
+            {!openedTimebox && !isSleep && <TaskCard task={task} onChange={setTaskId} />}
+            <BlockingRows />
+            <SetupNotices hasAlerts={!isSleep} />
+          </>
+        )}
+        {openedTimebox && <TimeboxActions timeboxId={openedTimebox.id} onRemoved={navigation.goBack} />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {isTimeboxRunning ? (
+          <Button
+            label="Back to the session"
+            icon="timer-outline"
+            onPress={() => navigation.replace('FocusSession')}
+          />
+        ) : (
+          <Button
+            label="Start"
+            icon={isSleep ? 'moon' : 'play'}
+            isDisabled={plan === null}
+            onPress={() => requestStart(startSession, { hasAlerts: !isSleep })}
+          />
+        )}
+      </ScreenFooter>
+      {confirmationSheet}
     </Screen>
   );
 }

@@ -1,11 +1,106 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 
-import { Screen, StackHeader } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+  TextField,
+  Typography,
+} from '@/components/ui';
+import { useShowUndoToast } from '@/context/ToastContext';
+import { routineFormSchema, type RoutineForm } from '@/domain/routines/routineForm';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import type { RootScreenProps } from '@/navigation/routes';
+import { createRoutine, deleteRoutine, updateRoutine } from '@/repositories/routines';
 
-export function RoutineEditorScreen(): ReactElement {
+import { getInitialValues } from './getInitialValues';
+import { ScheduleGroup } from './ScheduleGroup';
+import { StepList } from './StepList';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>): ReactElement {
+  const { routineId, starterId } = route.params ?? {};
+  const context = useWriteContext();
+  const showUndoToast = useShowUndoToast();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const routine = useRecords((records) => (routineId ? records.getRecord('routine', routineId) : undefined));
+  const [defaultValues] = useState(() => getInitialValues(routine, starterId, context.createId));
+  const form = useForm<RoutineForm>({ defaultValues, resolver: zodResolver(routineFormSchema) });
+  const { isDirty, dirtyFields, errors, isSubmitSuccessful } = form.formState;
+  const { leaveScreen, confirmationSheet } = useLeaveGuard(isDirty);
+
+  function saveRoutine(values: RoutineForm): void {
+    // A routine that another device deleted meanwhile is saved as a new one, so the edits are not lost.
+    if (!routine) {
+      createRoutine(context, values);
+    } else {
+      // Only the edited fields are written, so another device's edits of the others survive.
+      const editedEntries = Object.entries(values).filter(([name]) => name in dirtyFields);
+      updateRoutine(context, routine.id, Object.fromEntries(editedEntries));
+    }
+    leaveScreen();
+  }
+
+  function removeRoutine(id: string, name: string): void {
+    showUndoToast(`Deleted “${name}”`, deleteRoutine(context, id));
+    leaveScreen();
+  }
+
   return (
     <Screen>
-      <StackHeader title="RoutineEditor" />
+      <StackHeader title={routineId ? 'Edit routine' : 'New routine'} />
+      <ScreenScrollView ref={scrollRef}>
+        <Card>
+          <Controller
+            control={form.control}
+            name="name"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label="Name"
+                placeholder="Morning reset"
+                returnKeyType="done"
+                value={field.value}
+                error={fieldState.error?.message}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+              />
+            )}
+          />
+        </Card>
+        <StepList form={form} scrollRef={scrollRef} />
+        <ScheduleGroup control={form.control} />
+        {routine && (
+          <Button
+            label="Delete routine"
+            icon="trash-outline"
+            variant="text"
+            tone="priority"
+            onPress={() => removeRoutine(routine.id, routine.name)}
+          />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {Object.keys(errors).length > 0 && (
+          <Typography variant="caption" tone="priority" isCentered>
+            A few details above need a look first.
+          </Typography>
+        )}
+        <Button
+          label="Save routine"
+          isDisabled={isSubmitSuccessful}
+          onPress={() => void form.handleSubmit(saveRoutine)()}
+        />
+      </ScreenFooter>
+      {confirmationSheet}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { useScreenTimer } from '@/components/timers/useScreenTimer';
 
-export function RoutineRunnerScreen(): ReactElement {
-  return (
-    <Screen>
-      <StackHeader title="RoutineRunner" />
-    </Screen>
-  );
+import { RunningRoutine } from './RunningRoutine';
+import { RunSummary } from './RunSummary';
+
+export function RoutineRunnerScreen(): ReactElement | null {
+  const timer = useScreenTimer('routine');
+  if (timer === null) return null;
+  if (timer.endedAt === null) return <RunningRoutine timer={timer} />;
+  return <RunSummary timer={timer} endedAt={timer.endedAt} />;
 }

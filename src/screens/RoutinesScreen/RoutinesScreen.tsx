@@ -1,11 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { useStartRoutine } from '@/components/routines/useStartRoutine';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Button, EmptyState, IconButton, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { getWeekday } from '@/domain/dates/calendarDates';
+import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
+import { useRecords } from '@/hooks/useRecords';
+import { isRoutineDone, listRoutines } from '@/repositories/routines';
+
+import { RoutineCard } from './RoutineCard';
+import { StarterGroup } from './StarterGroup';
 
 export function RoutinesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const routines = useRecords(listRoutines);
+  const { startRoutine, confirmationSheet } = useStartRoutine();
+  const todayRoutines = routines.filter(({ days }) => days.includes(getWeekday(today)));
+  const otherRoutines = routines.filter((routine) => !todayRoutines.includes(routine));
+  const doneCount = useRecords(
+    (records) => todayRoutines.filter(({ id }) => isRoutineDone(records, id, today)).length,
+  );
+  const unusedStarters = STARTER_ROUTINES.filter((starter) =>
+    routines.every(({ name }) => name !== starter.name),
+  );
+  const openNewRoutine = (): void => navigation.navigate('RoutineEditor');
+
   return (
     <Screen>
-      <TabHeader title="Routines" subtitle="" />
+      <TabHeader
+        title="Routines"
+        subtitle={
+          todayRoutines.length > 0 ? `${doneCount} of ${todayRoutines.length} today` : 'One step at a time'
+        }
+      >
+        <IconButton icon="add" variant="solid" accessibilityLabel="New routine" onPress={openNewRoutine} />
+      </TabHeader>
+      <ScreenScrollView>
+        <SyncBanner />
+        {routines.length === 0 && (
+          <EmptyState
+            icon="repeat"
+            tone="routine"
+            title="Let a routine lead"
+            message="List the steps once. A timer then walks you through them, one at a time."
+          >
+            <Button label="Create a routine" onPress={openNewRoutine} />
+          </EmptyState>
+        )}
+        {[...todayRoutines, ...otherRoutines].map((routine) => (
+          <RoutineCard key={routine.id} routine={routine} onStart={startRoutine} />
+        ))}
+        {routines.length < STARTER_ROUTINES.length && <StarterGroup starters={unusedStarters} />}
+      </ScreenScrollView>
+      {confirmationSheet}
     </Screen>
   );
 }

@@ -1,0 +1,115 @@
+import { MAX_RECORD_BYTES } from '@/contracts/limits';
+import { getDayInterval } from '@/domain/dates/wallClock';
+import { isSessionInProgress, sumFocusMinutes } from '@/domain/focus/focusSessions';
+import { getTimeboxFocusMinutes, getWakeAt, suggestWakeTime } from '@/domain/focus/focusSetup';
+import { createFocusTimer, getSessionFields } from '@/domain/focus/focusTimer';
+import { endTimer, endTimerIfDue, pauseTimer, resumeTimer } from '@/domain/timers/transitions';
+
+import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+
+const toInstant = (minute) => TEST_NOW + minute * 60_000;
+const createTimer = (plan) => createFocusTimer('timer', { plan, blockEnabled: false }, TEST_NOW);
+const POMODORO = { mode: 'pomodoro', pomodoro: { work: 25, break: 5, cycles: 4 } };
+
+describe('session record', () => {
+  test('a completed pomodoro excludes its breaks', () => {
+    const timer = endTimerIfDue(createTimer(POMODORO), toInstant(200));
+    expect(getSessionFields(timer, toInstant(200))).toMatchObject({
+      state: 'completed',
+      plannedMin: 100,
+      actualMin: 100,
+      endedAt: toInstant(115),
+    });
+  });
+
+  test('a session ended early is abandoned and excludes its pauses', () => {
+    const resumedTimer = resumeTimer(pauseTimer(createTimer(POMODORO), toInstant(10)), toInstant(20));
+    expect(getSessionFields(endTimer(resumedTimer, toInstant(23)), toInstant(23))).toMatchObject({
+      state: 'abandoned',
+      actualMin: 13,
+      focusIntervals: [
+        { start: TEST_NOW, end: toInstant(10) },
+        { start: toInstant(20), end: toInstant(23) },
+      ],
+    });
+  });
+
+  test('a running session counts only its finished rounds', () => {
+    expect(getSessionFields(createTimer(POMODORO), toInstant(40))).toMatchObject({
+      state: 'running',
+      actualMin: 25,
+    });
+  });
+
+  test('a sleep session has no focus minutes', () => {
+    const timer = endTimerIfDue(createTimer({ mode: 'sleep', wakeAt: toInstant(480) }), toInstant(500));
+    expect(getSessionFields(timer, toInstant(500))).toMatchObject({ state: 'completed', actualMin: 0 });
+  });
+
+  test('a session with 1,000 pauses still fits in a record', () => {
+    let timer = createTimer(POMODORO);
+    for (let index = 0; index < 1000; index += 1) {
+      timer = resumeTimer(pauseTimer(timer, TEST_NOW + index * 2000 + 1000), TEST_NOW + index * 2000 + 2000);
+    }
+    expect(JSON.stringify(getSessionFields(timer, toInstant(60))).length).toBeLessThan(
+      MAX_RECORD_BYTES - 2000,
+    );
+  });
+
+  test('a running session is no longer in progress after its end, although its device never reported it', () => {
+    const session = getSessionFields(createTimer(POMODORO), TEST_NOW);
+    expect([114, 115].map((minute) => isSessionInProgress(session, toInstant(minute)))).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+describe('focus minutes', () => {
+  const sunday = getDayInterval('2027-01-10', 'Europe/London');
+  const monday = getDayInterval('2027-01-11', 'Europe/London');
+  const session = { mode: 'single', startedAt: Date.parse('2027-01-10T23:00:00Z'), actualMin: 90 };
+
+  test('a session that crosses midnight counts on the day it started', () => {
+    expect([sunday, monday].map((day) => sumFocusMinutes([session], day))).toEqual([90, 0]);
+  });
+
+  test('sleep is left out', () => {
+    expect(sumFocusMinutes([{ ...session, mode: 'sleep' }], sunday)).toBe(0);
+  });
+});
+
+test.each([
+  ['running', -17, 28, 28],
+  ['not started', 60, 105, 45],
+  ['over', -60, -30, 30],
+  ['almost over', -28, 2, 5],
+  ['longer than 180 minutes', 0, 240, 180],
+])('a timebox that is %s fills in its minutes', (_name, startMinute, endMinute, expected) => {
+  expect(getTimeboxFocusMinutes({ start: toInstant(startMinute), end: toInstant(endMinute) }, TEST_NOW)).toBe(
+    expected,
+  );
+});
+
+describe('wake time', () => {
+  test.each([
+    ['21:00', toInstant(720)],
+    ['21:01', null],
+    ['09:00', null],
+  ])('%s seen from 09:00 is %s', (wakeTime, expected) => {
+    expect(getWakeAt(wakeTime, TEST_NOW, 'Europe/London')).toBe(expected);
+  });
+
+  test('follows the wall clock over a daylight saving change', () => {
+    const evening = Date.parse('2027-03-13T23:00:00-05:00');
+    expect(getWakeAt('07:00', evening, 'America/New_York')).toBe(Date.parse('2027-03-14T07:00:00-04:00'));
+  });
+
+  test('the last wake time is suggested while it is within 12 hours', () => {
+    expect(suggestWakeTime('06:45', Date.parse('2027-01-12T22:00:00Z'), 'Europe/London')).toBe('06:45');
+  });
+
+  test('otherwise 8 hours from now is suggested', () => {
+    expect(suggestWakeTime('06:45', toInstant(7), 'Europe/London')).toBe('17:15');
+  });
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getPosition } from '@/domain/timers/countdown';
+import type { Countdown, Phase } from '@/domain/timers/timer';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { useCountdownValue, useCurrentPhase } from '@/hooks/useCountdownValue';
+import { radii, spacing } from '@/theme';
+
+import { usePhaseColor } from './usePhaseColor';
+
+/** One bar for each phase of `kind`. It advances by the minute; the header carries the position as text. */
+export function PhaseSegments({
+  countdown,
+  kind,
+}: {
+  countdown: Countdown;
+  kind: Phase['kind'];
+}): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = usePhaseColor(kind);
+  const { phase, phaseIndex } = useCurrentPhase(countdown);
+  const remainingMin = useCountdownValue(countdown, (now) =>
+    Math.ceil(getPosition(countdown, now).remainingMs / MINUTE_MS),
+  );
+
+  function getFraction(index: number): number {
+    if (index === phaseIndex) return Math.max(0, 1 - (remainingMin * MINUTE_MS) / phase.durationMs);
+    return index < phaseIndex ? 1 : 0;
+  }
+
+  return (
+    <View aria-hidden style={styles.segments}>
+      {countdown.phases.map(
+        (segmentPhase, index) =>
+          segmentPhase.kind === kind && (
+            <View key={index} style={styles.track}>
+              {index <= phaseIndex && (
+                <View style={[styles.fill, { backgroundColor, width: `${getFraction(index) * 100}%` }]} />
+              )}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  segments: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs + 2 },
+  track: {
+    flex: 1,
+    maxWidth: 44,
+    height: 6,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+  fill: { height: '100%', minWidth: 6, borderRadius: radii.pill },
+}));

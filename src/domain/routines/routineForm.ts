@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MIN } from '@/contracts/limits';
+import { routineFieldsSchema, routineStepSchema } from '@/contracts/records/routine';
+
+const TOO_LONG_MESSAGE = `Keep it to ${MAX_NAME_LENGTH} characters.`;
+const MINUTES_MESSAGE = `A step takes 1 to ${MAX_ROUTINE_STEP_MIN} minutes.`;
+
+/** The record's fields that the editor sets, with the messages that it shows. */
+export const routineFormSchema = routineFieldsSchema
+  .pick({ startTime: true, isReminderOn: true, days: true })
+  .extend({
+    name: z.string().trim().min(1, 'Give the routine a name.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
+    steps: z
+      .array(
+        routineStepSchema.extend({
+          title: z.string().trim().min(1, 'Name this step.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
+          minutes: z.int(MINUTES_MESSAGE).min(1, MINUTES_MESSAGE).max(MAX_ROUTINE_STEP_MIN, MINUTES_MESSAGE),
+        }),
+      )
+      .min(1)
+      .max(MAX_ROUTINE_STEP_COUNT),
+  })
+  .refine(({ startTime, days }) => !startTime || days.length > 0, {
+    path: ['days'],
+    error: 'Pick at least one day for the start time.',
+  });
+
+export type RoutineForm = z.infer<typeof routineFormSchema>;
+export type RoutineStep = RoutineForm['steps'][number];
+
+export const DEFAULT_STEP_MIN = 5;
+
+/** Returns a copy of `steps` with the step at `fromIndex` moved to `toIndex`. */
+export function moveStep(steps: readonly RoutineStep[], fromIndex: number, toIndex: number): RoutineStep[] {
+  const movedSteps = [...steps];
+  movedSteps.splice(toIndex, 0, ...movedSteps.splice(fromIndex, 1));
+  return movedSteps;
+}

@@ -1,0 +1,21 @@
+import type { LocalDate } from '@/contracts/records';
+import { countDaysBetween } from '@/domain/dates/calendarDates';
+import { formatDate } from '@/domain/dates/formatting';
+import { formatCount } from '@/domain/text/formatCount';
+import { formatMinutes } from '@/domain/timers/formatting';
+
+import { sumStepMinutes } from './routineOccurrences';
+
+/** "25 min · 4 steps". */
+export function formatStepTotals(steps: readonly { minutes: number }[]): string {
+  return `${formatMinutes(sumStepMinutes(steps))} · ${formatCount(steps.length, 'step')}`;
+}
+
+export function formatLastRun(lastRunDate: LocalDate | null | undefined, today: LocalDate): string {
+  if (!lastRunDate) return 'Not run yet';
+  const dayCount = countDaysBetween(lastRunDate, today);
+  if (dayCount <= 0) return 'Last run today';
+  if (dayCount === 1) return 'Last run yesterday';
+  if (dayCount < 7) return `Last run ${dayCount} days ago`;
+  return `Last run ${formatDate(lastRunDate, 'd MMM yyyy')}`;
+}

@@ -1,0 +1,20 @@
+import type { FocusSession } from '@/contracts/records';
+import type { RecordChange, Undo } from '@/storage/RecordStore';
+
+import { setTaskStatus } from './tasks';
+import type { WriteContext } from './WriteContext';
+
+/** Marks the session's task and timebox done, which also completes a session that was ended early. */
+export function completeSessionWork(context: WriteContext, { id, taskId, timeboxId }: FocusSession): Undo {
+  const changes: RecordChange[] = [
+    { operation: 'update', type: 'focusSession', id, fields: { state: 'completed' } },
+  ];
+  if (timeboxId)
+    changes.push({ operation: 'update', type: 'timebox', id: timeboxId, fields: { status: 'done' } });
+  const undoSession = context.records.write(changes);
+  const undoTask = setTaskStatus(context, taskId ? [taskId] : [], 'done');
+  return () => {
+    undoTask();
+    undoSession();
+  };
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SummaryHeading } from '@/components/timers/SummaryHeading';
+import {
+  Banner,
+  Button,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+  StatTiles,
+} from '@/components/ui';
+import { useTimeZone, useToday } from '@/context/TimeContext';
+import { useShowUndoToast } from '@/context/ToastContext';
+import type { FocusSession } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
+import { getDayInterval } from '@/domain/dates/wallClock';
+import { sumFocusMinutes } from '@/domain/focus/focusSessions';
+import { formatCount } from '@/domain/text/formatCount';
+import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
+import { formatLength, formatMinutes, getTimerTitle } from '@/domain/timers/formatting';
+import type { FocusTimer } from '@/domain/timers/timer';
+import { useFormatTime } from '@/hooks/useFormatTime';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { completeSessionWork } from '@/repositories/focusCompletion';
+import { listSessions } from '@/repositories/focusSessions';
+import type { RecordReader } from '@/storage/RecordStore';
+
+/** True while the session's task, or its timebox if it has no task, can still be marked done. */
+function hasOpenWork(records: RecordReader, { taskId, timeboxId }: FocusSession): boolean {
+  if (taskId) return records.getRecord('task', taskId)?.status === 'open';
+  return timeboxId ? records.getRecord('timebox', timeboxId)?.status === 'planned' : false;
+}
+
+export function SessionSummary({
+  timer,
+  session,
+}: {
+  timer: FocusTimer;
+  session: FocusSession;
+}): ReactElement {
+  const navigation = useNavigation();
+  const context = useWriteContext();
+  const showUndoToast = useShowUndoToast();
+  const formatTime = useFormatTime();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
+  const todayMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const canMarkDone = useRecords((records) => hasOpenWork(records, session));
+  const elapsedMs = sumIntervalsMs(timer.pastIntervals);
+  const fraction = elapsedMs / sumPhasesMs(timer.phases);
+
+  function returnToToday(): void {
+    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  }
+
+  function markDone(): void {
+    showUndoToast(`Marked “${getTimerTitle(timer)}” done`, completeSessionWork(context, session));
+    returnToToday();
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={isCompleted(timer) ? 'Session complete' : 'Session ended'} backButton="close" />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {timer.mode === 'sleep' ? (
+          <SummaryHeading
+            icon="moon"
+            phaseKind="sleep"
+            fraction={fraction}
+            title={`${formatLength(elapsedMs)} of rest`}
+            message="Sleep stays out of your focus totals."
+          />
+        ) : (
+          <>
+            <SummaryHeading
+              icon={isCompleted(timer) ? 'checkmark' : 'flag'}
+              phaseKind="focus"
+              fraction={fraction}
+              title={`${formatMinutes(session.actualMin)} focused`}
+              message={timer.title ?? (isCompleted(timer) ? 'You saw it through.' : 'Every minute counts.')}
+            />
+            <StatTiles
+              stats={[
+                { value: formatTime(session.startedAt), label: 'Started' },
+                { value: formatDuration(session.plannedMin), label: 'Planned' },
+                { value: formatDuration(todayMin), label: 'Today’s total' },
+              ]}
+            />
+          </>
+        )}
+        {session.blockEnabled && (
+          <Banner
+            icon="shield-checkmark"
+            tone="accent"
+            message={
+              session.blockedAttempts === 0
+                ? 'No distractions to block'
+                : `${formatCount(session.blockedAttempts, 'distraction')} blocked`
+            }
+          />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {canMarkDone ? (
+          <>
+            <Button
+              label={session.taskId ? 'Mark task done' : 'Mark done'}
+              icon="checkmark"
+              onPress={markDone}
+            />
+            <Button label="Continue later" variant="text" onPress={returnToToday} />
+          </>
+        ) : (
+          <Button label="Back to Today" onPress={returnToToday} />
+        )}
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { Icon, ListRow, Sheet, TextField, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { formatDuration } from '@/domain/dates/formatting';
+import { foldText } from '@/domain/tasks/foldText';
+import { sortTasksByPriority } from '@/domain/tasks/priorities';
+import { useRecords } from '@/hooks/useRecords';
+import { listDayTasks } from '@/repositories/tasks';
+
+/** A longer list gets a search field instead of more rows. */
+const MAX_ROW_COUNT = 12;
+
+interface TaskPickerSheetProps {
+  selectedTaskId: string | undefined;
+  onSelect: (taskId: string | undefined) => void;
+  onClose: () => void;
+}
+
+export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPickerSheetProps): ReactElement {
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const tasks = useRecords((records) =>
+    sortTasksByPriority(listDayTasks(records, today)).filter((task) => task.status === 'open'),
+  );
+  const foldedQuery = foldText(query.trim());
+  const matches =
+    foldedQuery === '' ? tasks : tasks.filter((task) => foldText(task.title).includes(foldedQuery));
+
+  function renderSelection(taskId: string | undefined): ReactElement {
+    const isSelected = taskId === selectedTaskId;
+    return (
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        tone={isSelected ? 'accent' : 'secondary'}
+      />
+    );
+  }
+
+  return (
+    <Sheet title="What will you focus on?" subtitle="Today’s open tasks" onClose={onClose}>
+      {tasks.length > MAX_ROW_COUNT && (
+        <TextField
+          label="Find a task"
+          isLabelHidden
+          placeholder="Find a task"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <View>
+        {matches.slice(0, MAX_ROW_COUNT).map((task) => (
+          <ListRow
+            key={task.id}
+            icon={getTitleIcon(task.title)}
+            title={task.title}
+            subtitle={formatDuration(task.estimateMin)}
+            trailing={renderSelection(task.id)}
+            onPress={() => onSelect(task.id)}
+          />
+        ))}
+        <ListRow
+          icon="timer-outline"
+          title="No task"
+          subtitle="Just run the timer"
+          trailing={renderSelection(undefined)}
+          onPress={() => onSelect(undefined)}
+        />
+      </View>
+      {matches.length === 0 && (
+        <Typography variant="callout" tone="secondary">
+          {tasks.length === 0 ? 'Tasks you add for today will appear here.' : 'No open task matches that.'}
+        </Typography>
+      )}
+      {matches.length > MAX_ROW_COUNT && (
+        <Typography variant="callout" tone="secondary">
+          Search to find the other {matches.length - MAX_ROW_COUNT}.
+        </Typography>
+      )}
+    </Sheet>
+  );
+}

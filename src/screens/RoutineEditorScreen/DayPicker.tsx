@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PressableArea, Typography } from '@/components/ui';
+import { useColors } from '@/context/ThemeContext';
+import { formatDays, toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+interface DayPickerProps {
+  days: readonly number[];
+  error: string | undefined;
+  onChange: (days: number[]) => void;
+}
+
+export function DayPicker({ days, error, onChange }: DayPickerProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.picker}>
+      <Typography variant="bodyStrong">{formatDays(days)}</Typography>
+      <View style={styles.days}>
+        {WEEKDAYS.map(({ day, name }) => {
+          const isSelected = days.includes(day);
+          return (
+            <PressableArea
+              key={day}
+              role="checkbox"
+              aria-checked={isSelected}
+              accessibilityLabel={name}
+              onPress={() => onChange(toggleDay(days, day))}
+              style={styles.target}
+            >
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <Typography
+                  variant="calloutStrong"
+                  color={isSelected ? colors.routine.onBase : colors.textSecondary}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                >
+                  {name.charAt(0)}
+                </Typography>
+              </View>
+            </PressableArea>
+          );
+        })}
+      </View>
+      {error !== undefined && (
+        <Typography variant="caption" tone="priority" role="alert">
+          {error}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  picker: { gap: spacing.sm, paddingVertical: spacing.md },
+  days: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  day: {
+    width: '86%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceSunken,
+  },
+  selectedDay: { backgroundColor: colors.routine.base },
+}));

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { Button, Card, Typography } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useShowUndoToast } from '@/context/ToastContext';
+import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
+import {
+  DEFAULT_STEP_MIN,
+  moveStep,
+  type RoutineForm,
+  type RoutineStep,
+} from '@/domain/routines/routineForm';
+import { formatStepTotals } from '@/domain/routines/routineLabels';
+import { spacing } from '@/theme';
+
+import { StepOptionsSheet } from './StepOptionsSheet';
+import { StepRow } from './StepRow';
+
+interface StepListProps {
+  form: UseFormReturn<RoutineForm>;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+export function StepList({ form, scrollRef }: StepListProps): ReactElement {
+  const { createId } = useServices();
+  const showUndoToast = useShowUndoToast();
+  // One field holds the whole array: the grid keeps removed rows mounted, which a field array would re-register.
+  const { field, formState } = useController({ control: form.control, name: 'steps' });
+  const [addedStepId, setAddedStepId] = useState<string | null>(null);
+  const [openStepId, setOpenStepId] = useState<string | null>(null);
+  const steps = field.value;
+  const openIndex = steps.findIndex(({ id }) => id === openStepId);
+  const openStep = steps[openIndex];
+
+  function updateSteps(update: (currentSteps: RoutineStep[]) => RoutineStep[]): void {
+    field.onChange(update(form.getValues('steps')));
+  }
+
+  function updateStep(id: string, fields: Partial<RoutineStep>): void {
+    updateSteps((current) => current.map((step) => (step.id === id ? { ...step, ...fields } : step)));
+  }
+
+  function addStep(): void {
+    const step = { id: createId(), title: '', minutes: DEFAULT_STEP_MIN };
+    updateSteps((current) => [...current, step]);
+    setAddedStepId(step.id);
+  }
+
+  function removeStep(step: RoutineStep, index: number): void {
+    setOpenStepId(null);
+    updateSteps((current) => current.filter(({ id }) => id !== step.id));
+    showUndoToast('Step removed', () => updateSteps((current) => moveStep([step, ...current], 0, index)));
+  }
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <Typography variant="captionStrong" tone="secondary" role="heading">
+          Steps
+        </Typography>
+        <Typography variant="captionStrong" tone="secondary">
+          {formatStepTotals(steps)}
+        </Typography>
+      </View>
+      <Card style={styles.card}>
+        <Sortable.Grid
+          data={steps}
+          keyExtractor={(step) => step.id}
+          rowGap={spacing.sm}
+          customHandle
+          overDrag="vertical"
+          activeItemScale={1.03}
+          dragActivationDelay={0}
+          scrollableRef={scrollRef}
+          onDragEnd={({ fromIndex, toIndex }) =>
+            updateSteps((current) => moveStep(current, fromIndex, toIndex))
+          }
+          renderItem={({ item: step, index }) => (
+            <StepRow
+              step={step}
+              index={index}
+              error={formState.errors.steps?.[index]?.title?.message}
+              shouldFocus={step.id === addedStepId}
+              onChangeTitle={(title) => updateStep(step.id, { title })}
+              onOpenOptions={() => {
+                Keyboard.dismiss();
+                setOpenStepId(step.id);
+              }}
+            />
+          )}
+        />
+        {steps.length < MAX_ROUTINE_STEP_COUNT ? (
+          <Button
+            label="Add a step"
+            icon="add"
+            variant="text"
+            tone="routine"
+            size="small"
+            onPress={addStep}
+          />
+        ) : (
+          <Typography variant="caption" tone="secondary" isCentered>
+            A routine holds up to {MAX_ROUTINE_STEP_COUNT} steps.
+          </Typography>
+        )}
+      </Card>
+      {openStep && (
+        <StepOptionsSheet
+          step={openStep}
+          index={openIndex}
+          stepCount={steps.length}
+          onChangeMinutes={(minutes) => updateStep(openStep.id, { minutes })}
+          onMove={(toIndex) => updateSteps((current) => moveStep(current, openIndex, toIndex))}
+          onRemove={() => removeStep(openStep, openIndex)}
+          onClose={() => setOpenStepId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  header: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  card: { gap: spacing.sm, paddingLeft: 0, paddingRight: spacing.md, paddingBottom: spacing.sm },
+});

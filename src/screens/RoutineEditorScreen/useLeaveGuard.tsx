@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui';
+
+interface LeaveGuard {
+  /** Goes back without the question, after a save or a delete. */
+  leaveScreen: () => void;
+  /** The caller renders it. */
+  confirmationSheet: ReactElement | null;
+}
+
+export function useLeaveGuard(hasEdits: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasEdits, ({ data: { action } }) => {
+    if (isLeaveAllowed.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  function leaveScreen(): void {
+    isLeaveAllowed.current = true;
+    navigation.goBack();
+  }
+
+  const confirmationSheet = blockedAction && (
+    <ConfirmSheet
+      title="Discard your changes?"
+      message="They haven’t been saved yet."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+  return { leaveScreen, confirmationSheet };
+}

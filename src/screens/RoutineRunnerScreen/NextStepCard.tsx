@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
+import { Card, IconBadge, Typography } from '@/components/ui';
+import { formatLength } from '@/domain/timers/formatting';
+import type { Phase } from '@/domain/timers/timer';
+import { spacing } from '@/theme';
+
+export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): ReactElement {
+  const isShort = useIsShortWindow();
+  return (
+    <Card accessible style={[styles.card, { paddingVertical: isShort ? spacing.sm : spacing.md }]}>
+      <IconBadge name={nextPhase ? 'arrow-forward' : 'flag'} tone="routine" />
+      <View style={styles.text}>
+        <Typography variant="micro" tone="secondary">
+          {nextPhase ? 'Up next' : 'Last step'}
+        </Typography>
+        <Typography variant="bodyStrong" numberOfLines={1}>
+          {nextPhase?.title ?? 'Then you’re done'}
+        </Typography>
+      </View>
+      {nextPhase && (
+        <Typography variant="callout" tone="secondary">
+          {formatLength(nextPhase.durationMs)}
+        </Typography>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SummaryHeading } from '@/components/timers/SummaryHeading';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+} from '@/components/ui';
+import type { Instant } from '@/contracts/records';
+import { getRunFields } from '@/domain/routines/routineTimer';
+import { formatCount } from '@/domain/text/formatCount';
+import { isCompleted, listEndedPhases, sumIntervalsMs } from '@/domain/timers/countdown';
+import { formatLength } from '@/domain/timers/formatting';
+import type { RoutineTimer } from '@/domain/timers/timer';
+
+export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: Instant }): ReactElement {
+  const navigation = useNavigation();
+  const { completedSteps, totalSteps } = getRunFields(timer, endedAt);
+  const endedCount = listEndedPhases(timer, endedAt).length;
+  return (
+    <Screen>
+      <StackHeader title={isCompleted(timer) ? 'Routine complete' : 'Routine ended'} backButton="close" />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <SummaryHeading
+          icon={isCompleted(timer) ? 'checkmark' : 'flag'}
+          phaseKind="step"
+          fraction={completedSteps / totalSteps}
+          title={`${completedSteps} of ${formatCount(totalSteps, 'step')} done`}
+          message={`${timer.title} · ${formatLength(sumIntervalsMs(timer.pastIntervals))}`}
+        />
+        <ListGroup>
+          {timer.phases.map(({ title, durationMs, isSkipped }, index) => {
+            if (index >= endedCount)
+              return <ListRow key={index} icon="remove" tone="routine" title={title} value="Not done" />;
+            if (isSkipped)
+              return (
+                <ListRow
+                  key={index}
+                  icon="play-skip-forward-outline"
+                  tone="routine"
+                  title={title}
+                  value="Skipped"
+                />
+              );
+            return <ListRow key={index} icon="checkmark" title={title} value={formatLength(durationMs)} />;
+          })}
+        </ListGroup>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label="Finish" tone="routine" onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

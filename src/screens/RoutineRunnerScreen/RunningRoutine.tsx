@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+
+import { CountdownRing } from '@/components/timers/CountdownRing';
+import { EndTimerSheet } from '@/components/timers/EndTimerSheet';
+import { PhaseSegments } from '@/components/timers/PhaseSegments';
+import { TimerControl } from '@/components/timers/TimerControl';
+import { TimerLayout } from '@/components/timers/TimerLayout';
+import { usePauseAction } from '@/components/timers/usePauseAction';
+import { IconButton } from '@/components/ui';
+import { getAutoEndAt, isPaused } from '@/domain/timers/countdown';
+import type { RoutineTimer } from '@/domain/timers/timer';
+import { endPhase, extendPhase } from '@/domain/timers/transitions';
+import { useCurrentPhase } from '@/hooks/useCountdownValue';
+import { useFormatTime } from '@/hooks/useFormatTime';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { updateTimer } from '@/repositories/timers';
+
+import { NextStepCard } from './NextStepCard';
+
+export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement {
+  const context = useWriteContext();
+  const formatTime = useFormatTime();
+  const pauseAction = usePauseAction(timer);
+  const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
+  const { phase, phaseIndex } = useCurrentPhase(timer);
+  const endLabel = `${isPaused(timer) ? 'Resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
+
+  function endStep({ isSkipped }: { isSkipped: boolean }): void {
+    updateTimer(context, (current, now) => endPhase(current, now, { phaseIndex, isSkipped }));
+  }
+
+  const controls = (
+    <>
+      <TimerControl {...pauseAction} />
+      <TimerControl
+        icon="add"
+        label="1 min"
+        accessibilityLabel="Add a minute"
+        onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, 1))}
+      />
+      <TimerControl
+        icon="play-skip-forward"
+        label="Skip"
+        accessibilityLabel="Skip step"
+        onPress={() => endStep({ isSkipped: true })}
+      />
+      <TimerControl
+        icon="checkmark"
+        label="Done"
+        accessibilityLabel="Step done"
+        tone="routine"
+        onPress={() => endStep({ isSkipped: false })}
+      />
+    </>
+  );
+
+  return (
+    <TimerLayout
+      headerTitle={timer.title}
+      headerAction={
+        <IconButton icon="stop" accessibilityLabel="End" onPress={() => setIsEndSheetOpen(true)} />
+      }
+      title={phase.title}
+      subtitle={`Step ${phaseIndex + 1} of ${timer.phases.length} · ${endLabel}`}
+      controls={controls}
+    >
+      <CountdownRing countdown={timer} phase={phase} />
+      {timer.phases.length > 1 && <PhaseSegments countdown={timer} kind="step" />}
+      <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} />
+      {isEndSheetOpen && (
+        <EndTimerSheet
+          noun="routine"
+          message="The steps you’ve done so far are logged."
+          onClose={() => setIsEndSheetOpen(false)}
+        />
+      )}
+    </TimerLayout>
+  );
+}

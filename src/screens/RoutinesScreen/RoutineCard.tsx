@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, Icon, IconBadge, PressableArea, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { Routine } from '@/contracts/records';
+import { formatDays } from '@/domain/routines/routineDays';
+import { formatLastRun, formatStepTotals } from '@/domain/routines/routineLabels';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+import { useFormatTime } from '@/hooks/useFormatTime';
+import { useRecords } from '@/hooks/useRecords';
+import { isRoutineDone } from '@/repositories/routines';
+import { radii, spacing } from '@/theme';
+
+import { getRoutineIcon } from './getRoutineIcon';
+
+interface RoutineCardProps {
+  routine: Routine;
+  onStart: (routine: Routine) => void;
+}
+
+export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const formatTime = useFormatTime();
+  const today = useToday();
+  const activeTimer = useActiveTimer();
+  const isDone = useRecords((records) => isRoutineDone(records, routine.id, today));
+  const isRunning = activeTimer?.kind === 'routine' && activeTimer.routineId === routine.id;
+  const { name, steps, days, startTime } = routine;
+  const schedule = startTime ? `${formatDays(days)} at ${formatTime(startTime)}` : formatDays(days);
+  const lastRun = isDone ? 'Done today' : formatLastRun(routine.lastRunDate, today);
+  const actionLabel = isRunning ? 'Continue' : 'Start';
+  return (
+    <Card style={styles.card}>
+      <PressableArea
+        accessibilityLabel={`Edit ${name}`}
+        accessibilityHint={schedule}
+        onPress={() => navigation.navigate('RoutineEditor', { routineId: routine.id })}
+        style={styles.details}
+      >
+        <View style={styles.row}>
+          <IconBadge name={getRoutineIcon(startTime)} tone="routine" size={44} />
+          <View style={styles.text}>
+            <Typography variant="heading" numberOfLines={2}>
+              {name}
+            </Typography>
+            <Typography variant="caption" tone="secondary">
+              {schedule}
+            </Typography>
+          </View>
+          <Icon name="chevron-forward" size={18} tone="secondary" />
+        </View>
+        <View style={styles.bar}>
+          {steps.map((step) => (
+            <View
+              key={step.id}
+              style={[styles.segment, isDone && styles.doneSegment, { flex: step.minutes }]}
+            />
+          ))}
+        </View>
+        <Typography variant="caption" tone="secondary" numberOfLines={2}>
+          {steps.map((step) => step.title).join('  ›  ')}
+        </Typography>
+      </PressableArea>
+      <View style={styles.row}>
+        <View accessible style={styles.text}>
+          <Typography variant="calloutStrong">{formatStepTotals(steps)}</Typography>
+          <Typography variant="caption" tone={isDone || isRunning ? 'routine' : 'secondary'}>
+            {isRunning ? 'In progress' : lastRun}
+          </Typography>
+        </View>
+        <Button
+          label={actionLabel}
+          accessibilityLabel={`${actionLabel} ${name}`}
+          icon="play"
+          size="small"
+          tone="routine"
+          variant={isDone && !isRunning ? 'tinted' : 'solid'}
+          onPress={() => onStart(routine)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  card: { gap: spacing.md },
+  details: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  bar: { flexDirection: 'row', gap: 3, paddingTop: spacing.xs },
+  segment: {
+    minWidth: 4,
+    height: 6,
+    borderRadius: radii.pill,
+    opacity: 0.3,
+    backgroundColor: colors.routine.base,
+  },
+  doneSegment: { opacity: 1 },
+}));
