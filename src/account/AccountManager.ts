@@ -1,8 +1,19 @@
 import type { StoreApi } from 'zustand';
 
+import type { Entitlement } from '@/contracts/entitlement';
+import type { SyncRecord } from '@/contracts/syncRecord';
+import type { AppServices } from '@/services/AppServices';
 import type { AuthUser, Credentials } from '@/services/auth/Auth';
 import type { LocalValueStore } from '@/storage/LocalValueStore';
 import type { RecordStore } from '@/storage/RecordStore';
+import type { SyncStatus } from '@/sync/SyncStatus';
+
+export type AccountServices = Pick<
+  AppServices,
+  'storage' | 'clock' | 'createId' | 'connectivity' | 'auth' | 'functions'
+>;
+
+type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 /** The data of the guest or of one account. It is replaced by sign-in, sign-out and Delete data. */
 export interface Workspace {
@@ -29,7 +40,10 @@ export class ImportError extends Error {
 }
 
 export interface AccountManager {
-  state: Pick<StoreApi<AccountState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  state: ReadonlyStore<AccountState>;
+  syncStatus: ReadonlyStore<SyncStatus>;
+  /** The last one that the server reported, also offline. Null for the guest. */
+  entitlement: ReadonlyStore<Entitlement | null>;
   /** Values that outlive every account, such as the appearance. Defaults until `launch` resolves. */
   deviceValues: LocalValueStore;
   /** Opens the last workspace without the network. Call it again to retry after `loadFailed`. */
@@ -49,4 +63,12 @@ export interface AccountManager {
   exportData(): Promise<string>;
   /** Rejects with ImportError and changes nothing if `fileText` is not a valid export. */
   importData(fileText: string): Promise<{ importedRecordCount: number }>;
+  /** Resolves after a sync pass. It never rejects: `syncStatus` shows the outcome. */
+  syncNow: () => Promise<void>;
+  /** The dirty records, oldest first, tombstones included and rejected records excluded. */
+  listPendingRecords: () => SyncRecord[];
+  retryRejected: (type: string, id: string) => void;
+  dismissDamagedDataNotice: () => void;
+  /** Stores the result of a purchase ahead of the next pull, which replaces it with the server's. */
+  setEntitlement(entitlement: Entitlement | null): Promise<void>;
 }

@@ -1,0 +1,225 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { isDeleted } from '@/contracts/syncRecord';
+import type { AuthUser } from '@/services/auth/Auth';
+import { FunctionError } from '@/services/functions/FunctionsClient';
+import { createDeviceValueStore } from '@/storage/createDeviceValueStore';
+import { createTaskQueue } from '@/storage/createTaskQueue';
+import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
+import { saveInSlices } from '@/storage/saveInSlices';
+import { createSyncApi } from '@/sync/createSyncApi';
+import { deleteServerData } from '@/sync/deleteServerData';
+
+import { ImportError, type AccountManager, type AccountServices } from './AccountManager';
+import { AUTH_TIMEOUT_MS, toAuthError, withAuthTimeout } from './authRequests';
+import { createSessionController, type Session } from './createSessionController';
+import { confirmEpoch, enterAccount, restoreSession } from './enterAccount';
+import { parseExportFile, serializeExportFile } from './exportFile';
+import {
+  adoptEpoch,
+  clearSession,
+  discardSession,
+  leaveSession,
+  openSession,
+  registerSession,
+  type TransitionContext,
+} from './sessionTransitions';
+
+export function createAccountManager(services: AccountServices, queryClient: QueryClient): AccountManager {
+  const { auth, clock, functions } = services;
+  // Operations that replace the session run one at a time.
+  const { enqueue } = createTaskQueue();
+  const deviceValues = createDeviceValueStore(services.storage);
+  const controller = createSessionController({
+    services,
+    queryClient,
+    onStaleEpoch: (session, details) =>
+      enqueue(async () => {
+        if (session === controller.getSession())
+          await switchSession(await adoptEpoch(getContext(), session, details));
+      }),
+  });
+  let context: TransitionContext | undefined;
+  let isDisposed = false;
+
+  function getContext(): TransitionContext {
+    if (!context) throw new Error('launch() has not succeeded');
+    return context;
+  }
+
+  function getSession(): Session {
+    const session = controller.getSession();
+    if (!session) throw new Error('No workspace is open');
+    return session;
+  }
+
+  function publishSession(session: Session | null): void {
+    if (isDisposed) session?.namespace.stopRetrying();
+    else controller.setSession(session);
+  }
+
+  /** A namespace that cannot be erased now is already unreachable, and the next launch erases it. */
+  async function tryEraseDiscarded(): Promise<void> {
+    await context?.registry.eraseDiscardedNamespaces().catch(() => {});
+  }
+
+  async function switchSession(session: Session | null): Promise<void> {
+    publishSession(session);
+    await tryEraseDiscarded();
+  }
+
+  async function launch(): Promise<void> {
+    if (controller.getSession()) return;
+    try {
+      await deviceValues.load();
+      context = { services, registry: await openRegistry(services) };
+      publishSession(await restoreSession(context));
+      void enqueue(tryEraseDiscarded);
+    } catch (error) {
+      const reason = error instanceof NewerFormatError ? 'newerFormat' : 'readFailed';
+      controller.state.setState({ status: 'loadFailed', reason }, true);
+    }
+  }
+
+  async function leaveCurrentSession(): Promise<number> {
+    const keptChangeCount = await leaveSession(getContext(), getSession());
+    await switchSession(null);
+    return keptChangeCount;
+  }
+
+  async function openAccount(user: AuthUser, timeoutMs: number): Promise<number> {
+    const currentUser = controller.getSession()?.user;
+    if (currentUser?.uid === user.uid) {
+      controller.startSync();
+      return 0;
+    }
+    if (currentUser) await leaveCurrentSession();
+    const { session, movedRecordCount } = await enterAccount(getContext(), {
+      user,
+      guest: controller.getSession()?.namespace ?? null,
+      api: createSyncApi(functions, user.uid, timeoutMs),
+    });
+    await switchSession(session);
+    return movedRecordCount;
+  }
+
+  async function authenticate(request: () => Promise<AuthUser>): Promise<{ movedRecordCount: number }> {
+    const deadline = clock.getNow() + AUTH_TIMEOUT_MS;
+    try {
+      const user = await withAuthTimeout(request());
+      return {
+        movedRecordCount: await enqueue(() => openAccount(user, Math.max(deadline - clock.getNow(), 1))),
+      };
+    } catch (error) {
+      throw toAuthError(error);
+    }
+  }
+
+  async function deleteData(): Promise<void> {
+    const session = getSession();
+    const { dataEpoch } = session.namespace.syncState.getState();
+    const nextEpoch =
+      session.user && (await deleteServerData(createSyncApi(functions, session.user.uid), dataEpoch));
+    publishSession(await clearSession(getContext(), session, nextEpoch));
+    await getContext().registry.eraseDiscardedNamespaces();
+  }
+
+  async function deleteAccount(password: string): Promise<void> {
+    const session = getSession();
+    const { user, namespace } = session;
+    if (!user) throw new Error('deleteAccount() needs a signed-in user');
+    await withAuthTimeout(auth.reauthenticate({ email: user.email, password }));
+    // A push between the two deletions would leave records without an owner.
+    controller.stopSync();
+    try {
+      await deleteServerData(createSyncApi(functions, user.uid), namespace.syncState.getState().dataEpoch);
+      await withAuthTimeout(auth.deleteUser());
+      await discardSession(getContext(), session);
+    } catch (error) {
+      controller.startSync();
+      throw error;
+    }
+    await switchSession(null);
+  }
+
+  /** Under a stale epoch, imported records would count as deleted at the next sync. */
+  async function confirmCurrentEpoch(): Promise<void> {
+    const session = getSession();
+    if (!session.user) return;
+    try {
+      const confirmedSession = await confirmEpoch(
+        getContext(),
+        session,
+        createSyncApi(functions, session.user.uid),
+      );
+      if (confirmedSession !== session) await switchSession(confirmedSession);
+    } catch (error) {
+      throw error instanceof FunctionError ? new ImportError('offline', error.message) : error;
+    }
+  }
+
+  async function importData(fileText: string): Promise<{ importedRecordCount: number }> {
+    const records = parseExportFile(fileText);
+    await confirmCurrentEpoch();
+    const { namespace } = getSession();
+    await namespace.loadHistory();
+    await saveInSlices(namespace.records, records, namespace.replica.mergeUnsyncedRecords);
+    return { importedRecordCount: records.filter((record) => !isDeleted(record)).length };
+  }
+
+  async function exportData(): Promise<string> {
+    const { namespace } = getSession();
+    await namespace.loadHistory();
+    const records = namespace.replica
+      .listStoredRecords()
+      .flatMap(({ record, isInvalid }) => (isInvalid ? [] : record));
+    return serializeExportFile(records, clock.getNow());
+  }
+
+  return {
+    state: controller.state,
+    syncStatus: controller.syncStatus,
+    entitlement: controller.entitlement,
+    deviceValues: deviceValues.values,
+    launch() {
+      isDisposed = false;
+      return enqueue(launch);
+    },
+    dispose() {
+      isDisposed = true;
+      controller.releaseSession();
+      deviceValues.stopRetrying();
+    },
+    continueAsGuest: () =>
+      enqueue(async () => {
+        if (controller.getSession()) return;
+        const session = await openSession(getContext(), null);
+        await registerSession(getContext(), session);
+        publishSession(session);
+      }),
+    signIn: (credentials) => authenticate(() => auth.signIn(credentials)),
+    signUp: (credentials) => authenticate(() => auth.signUp(credentials)),
+    sendPasswordReset: (email) => withAuthTimeout(auth.sendPasswordReset(email)),
+    signOut: () =>
+      enqueue(async () => {
+        const { user } = getSession();
+        const keptChangeCount = await leaveCurrentSession();
+        if (user) await auth.signOut();
+        return { keptChangeCount };
+      }),
+    deleteData: () => enqueue(deleteData),
+    deleteAccount: (password) => enqueue(() => deleteAccount(password)),
+    exportData: () => enqueue(exportData),
+    importData: (fileText) => enqueue(() => importData(fileText)),
+    syncNow: controller.syncNow,
+    listPendingRecords: () => controller.getSession()?.namespace.replica.listPendingRecords() ?? [],
+    retryRejected: (type, id) => getSession().namespace.replica.retryRejected(type, id),
+    dismissDamagedDataNotice() {
+      // If the write fails the notice stays, which is all that the user needs to see.
+      getSession()
+        .namespace.syncState.updateState({ hasDamagedData: false })
+        .catch(() => {});
+    },
+    setEntitlement: (entitlement) => getSession().namespace.syncState.updateState({ entitlement }),
+  };
+}

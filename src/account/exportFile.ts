@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { MAX_ACCOUNT_RECORD_COUNT, MAX_IMPORT_LENGTH, MAX_RECORD_BYTES } from '@/contracts/limits';
+import { isWritableRecordType } from '@/contracts/recordRules';
+import type { Instant } from '@/contracts/records';
+import { countJsonBytes, type SyncRecord } from '@/contracts/syncRecord';
+import { findFieldError, parseEnvelope } from '@/contracts/validateRecord';
+import { parseJson } from '@/storage/parseJson';
+
+import { ImportError } from './AccountManager';
+
+const FILE_FORMAT = 'tidebox-export';
+const FILE_VERSION = 1;
+/** An export includes a record that the server rejected as too large. */
+const MAX_IMPORTED_RECORD_BYTES = 2 * MAX_RECORD_BYTES;
+
+const headerSchema = z.looseObject({ format: z.literal(FILE_FORMAT) });
+const versionSchema = z.object({ version: z.int().min(1) });
+const contentSchema = z.object({ records: z.array(z.unknown()) });
+
+export function serializeExportFile(records: readonly SyncRecord[], exportedAt: Instant): string {
+  return JSON.stringify({
+    format: FILE_FORMAT,
+    version: FILE_VERSION,
+    exportedAt: new Date(exportedAt).toISOString(),
+    records,
+  });
+}
+
+function parseRecord(value: unknown, index: number): SyncRecord {
+  const record = parseEnvelope(value);
+  if (record === null) throw new ImportError('damaged', `records[${index}] is not a well-formed record`);
+  const fieldError = findFieldError(record);
+  if (fieldError !== null) throw new ImportError('damaged', `records[${index}] is invalid: ${fieldError}`);
+  if (countJsonBytes(record) > MAX_IMPORTED_RECORD_BYTES) {
+    throw new ImportError('damaged', `records[${index}] exceeds ${MAX_IMPORTED_RECORD_BYTES} bytes`);
+  }
+  return record;
+}
+
+/** Returns the records that a client may write, or throws ImportError. The server keeps the others. */
+export function parseExportFile(fileText: string): SyncRecord[] {
+  if (fileText.length > MAX_IMPORT_LENGTH) {
+    throw new ImportError('tooLarge', `fileText exceeds ${MAX_IMPORT_LENGTH} characters`);
+  }
+  // `trim` also removes a byte order mark.
+  const json = parseJson(fileText.trim(), z.unknown());
+  if (json === undefined && fileText.includes(`"${FILE_FORMAT}"`)) {
+    throw new ImportError('damaged', 'fileText is not valid JSON');
+  }
+  if (!headerSchema.safeParse(json).success) {
+    throw new ImportError('notTideboxFile', `format is not "${FILE_FORMAT}"`);
+  }
+
+  const version = versionSchema.safeParse(json).data?.version;
+  if (version === undefined) throw new ImportError('damaged', 'version is not a positive integer');
+  if (version > FILE_VERSION)
+    throw new ImportError('newerVersion', `version ${version} is above ${FILE_VERSION}`);
+
+  const records = contentSchema.safeParse(json).data?.records;
+  if (!records) throw new ImportError('damaged', 'records is not an array');
+  if (records.length > MAX_ACCOUNT_RECORD_COUNT) {
+    throw new ImportError('tooLarge', `records has more than ${MAX_ACCOUNT_RECORD_COUNT} entries`);
+  }
+  return records.map(parseRecord).filter((record) => isWritableRecordType(record.type));
+}

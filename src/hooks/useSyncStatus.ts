@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+
+import type { AccountManager } from '@/account/AccountManager';
+import { useAccountManager } from '@/context/AccountContext';
+import type { SyncStatus } from '@/sync/SyncStatus';
+
+type SyncActions = Pick<
+  AccountManager,
+  'syncNow' | 'retryRejected' | 'dismissDamagedDataNotice' | 'listPendingRecords'
+>;
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useAccountManager().syncStatus);
+}
+
+/** The object and its functions are stable. */
+export function useSyncActions(): SyncActions {
+  return useAccountManager();
+}

@@ -1,0 +1,80 @@
+import { mergeRecords } from '@/contracts/mergeRecords';
+import type { Instant } from '@/contracts/records';
+import type { RejectedRecord } from '@/contracts/syncProtocol';
+import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { findFieldError } from '@/contracts/validateRecord';
+
+import type { RecordTable } from './createRecordTable';
+import type { StoredRecord } from './StoredRecord';
+
+/** The records as sync and the account see them, tombstones included. Load the history before using it. */
+export interface RecordReplica {
+  listStoredRecords(): StoredRecord[];
+  countPendingRecords(): number;
+  /** Oldest first. */
+  listPendingRecords(): SyncRecord[];
+  listRejectedRecords(): RejectedRecord[];
+  /** Keeps each dirty flag as it is. */
+  mergePulledRecords(records: readonly SyncRecord[], pulledAt: Instant): void;
+  /** Merges records that the server may lack, and marks those that changed as dirty. */
+  mergeUnsyncedRecords(records: readonly SyncRecord[]): void;
+  markPushed(sentRecords: readonly SyncRecord[], rejectedRecords: readonly RejectedRecord[]): void;
+  retryRejected(type: string, id: string): void;
+}
+
+export function createRecordReplica(
+  table: RecordTable,
+  commit: (storedRecords: readonly StoredRecord[]) => void,
+): RecordReplica {
+  function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): void {
+    const mergedRecords = new Map<string, StoredRecord>();
+    for (const incoming of records) {
+      const key = getRecordKey(incoming);
+      const current = mergedRecords.get(key) ?? table.getRow(incoming.type, incoming.id)?.stored;
+      const record = current ? mergeRecords(current.record, incoming) : incoming;
+      if (record === current?.record) continue;
+      mergedRecords.set(key, {
+        record,
+        isDirty: current?.isDirty ?? false,
+        lastPulledAt: current?.lastPulledAt ?? null,
+        rejectionReason: null,
+        isInvalid: findFieldError(record) !== null,
+        ...metadata,
+      });
+    }
+    commit([...mergedRecords.values()]);
+  }
+
+  return {
+    listStoredRecords: () => table.listRows().map((row) => row.stored),
+    countPendingRecords: () => table.pendingRows.size,
+    listPendingRecords: () =>
+      Array.from(table.pendingRows, (row) => row.stored.record).sort((a, b) => a.updatedAt - b.updatedAt),
+    listRejectedRecords: () =>
+      [...table.rejectedRows].flatMap(({ stored: { record, rejectionReason } }) =>
+        rejectionReason === null ? [] : { type: record.type, id: record.id, reason: rejectionReason },
+      ),
+    mergePulledRecords: (records, pulledAt) => mergeIntoTable(records, { lastPulledAt: pulledAt }),
+    mergeUnsyncedRecords: (records) => mergeIntoTable(records, { isDirty: true }),
+
+    markPushed(sentRecords, rejectedRecords) {
+      const reasonsByKey = new Map(
+        rejectedRecords.map((rejected) => [getRecordKey(rejected), rejected.reason]),
+      );
+      commit(
+        sentRecords.flatMap((sent) => {
+          const stored = table.getRow(sent.type, sent.id)?.stored;
+          // A record that changed during the request stays dirty.
+          if (stored?.record !== sent) return [];
+          const rejectionReason = reasonsByKey.get(getRecordKey(sent)) ?? null;
+          return { ...stored, isDirty: rejectionReason !== null, rejectionReason };
+        }),
+      );
+    },
+
+    retryRejected(type, id) {
+      const stored = table.getRow(type, id)?.stored;
+      if (stored) commit([{ ...stored, rejectionReason: null }]);
+    },
+  };
+}

@@ -1,0 +1,135 @@
+import type { Entity, RecordType } from '@/contracts/records';
+import { isDeleted } from '@/contracts/syncRecord';
+
+import type { RecordIndex } from './RecordStore';
+import type { StoredRecord } from './StoredRecord';
+
+type AnyEntity = Entity<RecordType>;
+type AnyIndex = RecordIndex<RecordType>;
+
+/** One record in memory. The object lives as long as the table, so sets and segments refer to it. */
+export interface Row {
+  stored: StoredRecord;
+  /** Undefined for a deleted or invalid record. */
+  entity: AnyEntity | undefined;
+  /** Null until the first save. */
+  segmentId: string | null;
+}
+
+interface Bucket {
+  entities: Set<AnyEntity>;
+  cachedList: AnyEntity[] | null;
+}
+
+interface TypeTable {
+  rowsById: Map<string, Row>;
+  bucketsByIndex: Map<AnyIndex, Map<string, Bucket>>;
+}
+
+export interface RecordTable {
+  getRow(type: string, id: string): Row | undefined;
+  /** Inserts or replaces a record, and updates the indexes. */
+  setRecord(stored: StoredRecord): Row;
+  listRows(): Row[];
+  listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
+  /** Dirty and not rejected. */
+  readonly pendingRows: ReadonlySet<Row>;
+  readonly rejectedRows: ReadonlySet<Row>;
+}
+
+const EMPTY_LIST: readonly never[] = [];
+
+function toEntity({ record, isInvalid }: StoredRecord): AnyEntity | undefined {
+  if (isInvalid || isDeleted(record)) return undefined;
+  const { deleted: _deleted, ...fields } = record.fields;
+  return { ...fields, id: record.id };
+}
+
+function setMembership<Member>(set: Set<Member>, member: Member, isMember: boolean): void {
+  if (isMember) set.add(member);
+  else set.delete(member);
+}
+
+function setIndexed(
+  index: AnyIndex,
+  buckets: Map<string, Bucket>,
+  entity: AnyEntity | undefined,
+  isIndexed: boolean,
+): void {
+  const key = entity ? index.getKey(entity) : null;
+  if (!entity || key === null) return;
+  const bucket = buckets.get(key) ?? { entities: new Set(), cachedList: null };
+  setMembership(bucket.entities, entity, isIndexed);
+  bucket.cachedList = null;
+  if (bucket.entities.size > 0) buckets.set(key, bucket);
+  else buckets.delete(key);
+}
+
+/** `eagerIndexes` are maintained from the start; any other index is built on its first use. */
+export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTable {
+  const tablesByType = new Map<string, TypeTable>();
+  const pendingRows = new Set<Row>();
+  const rejectedRows = new Set<Row>();
+
+  function getTypeTable(type: string): TypeTable {
+    let table = tablesByType.get(type);
+    if (!table) {
+      table = { rowsById: new Map(), bucketsByIndex: new Map() };
+      tablesByType.set(type, table);
+    }
+    return table;
+  }
+
+  function getBuckets(index: AnyIndex): Map<string, Bucket> {
+    const { rowsById, bucketsByIndex } = getTypeTable(index.type);
+    let buckets = bucketsByIndex.get(index);
+    if (!buckets) {
+      buckets = new Map();
+      for (const { entity } of rowsById.values()) setIndexed(index, buckets, entity, true);
+      bucketsByIndex.set(index, buckets);
+    }
+    return buckets;
+  }
+
+  function setRecord(stored: StoredRecord): Row {
+    const { rowsById, bucketsByIndex } = getTypeTable(stored.record.type);
+    const existingRow = rowsById.get(stored.record.id);
+    const row = existingRow ?? { stored, entity: undefined, segmentId: null };
+    if (!existingRow) rowsById.set(stored.record.id, row);
+
+    // A change of metadata keeps the entity, so that nothing renders again.
+    if (existingRow?.stored.record !== stored.record) {
+      const entity = toEntity(stored);
+      bucketsByIndex.forEach((buckets, index) => {
+        setIndexed(index, buckets, row.entity, false);
+        setIndexed(index, buckets, entity, true);
+      });
+      row.entity = entity;
+    }
+    row.stored = stored;
+    setMembership(pendingRows, row, stored.isDirty && stored.rejectionReason === null);
+    setMembership(rejectedRows, row, stored.rejectionReason !== null);
+    return row;
+  }
+
+  function listByIndex<Type extends RecordType>(
+    index: RecordIndex<Type>,
+    key: string,
+  ): readonly Entity<Type>[] {
+    // An index only ever receives the entities of its own type.
+    const bucket = getBuckets(index as unknown as AnyIndex).get(key);
+    if (!bucket) return EMPTY_LIST;
+    bucket.cachedList ??= [...bucket.entities];
+    return bucket.cachedList as Entity<Type>[];
+  }
+
+  eagerIndexes.forEach(getBuckets);
+  return {
+    getRow: (type, id) => tablesByType.get(type)?.rowsById.get(id),
+    listRows: () => [...tablesByType.values()].flatMap(({ rowsById }) => [...rowsById.values()]),
+    setRecord,
+    listByIndex,
+    pendingRows,
+    rejectedRows,
+  };
+}

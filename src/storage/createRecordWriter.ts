@@ -1,0 +1,51 @@
+import type { Instant } from '@/contracts/records';
+import { recordIdSchema } from '@/contracts/records/primitives';
+import { getRecordKey } from '@/contracts/syncRecord';
+import { findFieldError } from '@/contracts/validateRecord';
+
+import type { RecordTable } from './createRecordTable';
+import { applyChange, getInverseChange, type Change } from './recordChanges';
+import type { Undo } from './RecordStore';
+import type { StoredRecord } from './StoredRecord';
+
+interface RecordWriterOptions {
+  table: RecordTable;
+  /** The device's time, corrected by the server's. */
+  getNow: () => Instant;
+  commit: (storedRecords: readonly StoredRecord[]) => void;
+}
+
+/** The returned function throws, and applies none of `changes`, if one would leave an invalid record. */
+export function createRecordWriter({
+  table,
+  getNow,
+  commit,
+}: RecordWriterOptions): (changes: readonly Change[]) => Undo {
+  return function write(changes) {
+    const now = getNow();
+    const stagedRecords = new Map<string, StoredRecord>();
+    const inverseChanges: Change[] = [];
+
+    for (const change of changes) {
+      const key = getRecordKey(change);
+      const before = stagedRecords.get(key) ?? table.getRow(change.type, change.id)?.stored;
+      const record = applyChange(before?.record, change, now);
+      if (!record || record === before?.record) continue;
+
+      const error = recordIdSchema.safeParse(record.id).success ? findFieldError(record) : 'id is malformed';
+      if (error !== null && !before?.isInvalid) throw new Error(`Cannot write record ${key}: ${error}`);
+      stagedRecords.set(key, {
+        record,
+        isDirty: true,
+        lastPulledAt: before?.lastPulledAt ?? null,
+        rejectionReason: null,
+        isInvalid: error !== null,
+      });
+      inverseChanges.push(getInverseChange(change, before?.record, record));
+    }
+
+    commit([...stagedRecords.values()]);
+    inverseChanges.reverse();
+    return () => void write(inverseChanges);
+  };
+}

@@ -1,0 +1,48 @@
+export const STORAGE_RETRY_DELAY_MS = 3000;
+
+export interface RetryingTask {
+  /** Rejects if this attempt fails. The retry is scheduled either way. */
+  run: () => Promise<void>;
+  /** Like `run`, but reports a failure only through `hasFailed`. */
+  start: () => void;
+  hasFailed(): boolean;
+  stopRetrying(): void;
+}
+
+export function createRetryingTask(task: () => Promise<void>, onFailureChange?: () => void): RetryingTask {
+  let hasFailed = false;
+  let isRetryEnabled = true;
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function recordOutcome(isFailure: boolean): void {
+    clearTimeout(retryTimeout);
+    retryTimeout = isFailure && isRetryEnabled ? setTimeout(start, STORAGE_RETRY_DELAY_MS) : undefined;
+    if (hasFailed === isFailure) return;
+    hasFailed = isFailure;
+    onFailureChange?.();
+  }
+
+  async function run(): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      recordOutcome(true);
+      throw error;
+    }
+    recordOutcome(false);
+  }
+
+  function start(): void {
+    run().catch(() => {});
+  }
+
+  return {
+    run,
+    start,
+    hasFailed: () => hasFailed,
+    stopRetrying() {
+      isRetryEnabled = false;
+      clearTimeout(retryTimeout);
+    },
+  };
+}

@@ -1,0 +1,160 @@
+import type { LocalDate } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { getLocalDate } from '@/domain/dates/wallClock';
+import type { AppServices } from '@/services/AppServices';
+import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
+
+import { createEmitter } from './createEmitter';
+import { createLocalValueStore, type PersistentValueStore } from './createLocalValueStore';
+import { createRecordReplica, type RecordReplica } from './createRecordReplica';
+import { createRecordTable } from './createRecordTable';
+import { createRecordWriter } from './createRecordWriter';
+import { createRetryingTask } from './createRetryingTask';
+import { createTaskQueue, type TaskQueue } from './createTaskQueue';
+import { setAsideSegment } from './damagedSegments';
+import { openSegmentStore } from './openSegmentStore';
+import { openSyncState, type SyncStateStore } from './openSyncState';
+import { listDayPartitions } from './partitions';
+import { createRecordQueries, PARTITION_INDEXES } from './recordQueries';
+import type { RecordStore } from './RecordStore';
+import { scopeStorage } from './scopeStorage';
+import type { StoredRecord } from './StoredRecord';
+
+/** Everything that the device stores for the guest or for one account. */
+export interface Namespace {
+  name: string;
+  storage: KeyValueStorage;
+  /** Its listeners also learn of a change of `syncState` or of the storage failure. */
+  records: RecordStore;
+  replica: RecordReplica;
+  localValues: PersistentValueStore;
+  syncState: SyncStateStore;
+  /** Rejects if a read fails; the load is then retried in the background. */
+  loadHistory(): Promise<void>;
+  startHistoryLoad(): void;
+  getStorageFailure(): 'write' | 'read' | null;
+  /** Holds back every load and save while `task` runs. */
+  runExclusive: TaskQueue['enqueue'];
+  /** Clears the timers. Saves that are already queued still run. */
+  stopRetrying(): void;
+  /** Nothing is read or written after this. */
+  close(): void;
+}
+
+export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId'>;
+
+/** Resolves when the first screen's records are loaded, and rejects if a read fails. */
+export async function openNamespace(services: StorageServices, name: string): Promise<Namespace> {
+  const { clock, createId } = services;
+  const storage = scopeStorage(services.storage, name);
+  const queue = createTaskQueue();
+  const emitter = createEmitter();
+  const table = createRecordTable(PARTITION_INDEXES);
+  const saveTask = createRetryingTask(() => queue.enqueue(save), emitter.emit);
+  const historyTask = createRetryingTask(loadHistory, emitter.emit);
+  const localValues = createLocalValueStore(storage, saveTask.start);
+  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const loadedDates = new Set([today, addDaysToDate(today, -1)]);
+  let isHistoryLoaded = false;
+
+  const syncState = await openSyncState(storage, emitter.emit);
+  const segments = await openSegmentStore({
+    storage,
+    table,
+    setAsideSegment: (segmentId, text) =>
+      setAsideSegment(storage, syncState, { segmentId, text, copyId: createId() }),
+  });
+  await segments.loadLaunchSegments([...loadedDates, ...listDayPartitions(today, clock.getTimeZone())]);
+  await localValues.load();
+
+  async function save(): Promise<void> {
+    // A cleared draft must never be stored before the tasks that were made from it.
+    const saveLocalValues = localValues.prepareSave();
+    await segments.save();
+    await saveLocalValues();
+  }
+
+  function commit(storedRecords: readonly StoredRecord[]): void {
+    if (storedRecords.length === 0) return;
+    for (const stored of storedRecords) segments.markUnsaved(table.setRecord(stored));
+    saveTask.start();
+    emitter.emit();
+  }
+
+  async function loadHistory(): Promise<void> {
+    while (!isHistoryLoaded) {
+      const isComplete = await queue.enqueue(segments.loadHistorySlice);
+      if (!isComplete || isHistoryLoaded) continue;
+      isHistoryLoaded = true;
+      // Stores the repaired indexes.
+      saveTask.start();
+      emitter.emit();
+    }
+  }
+
+  function isDayLoaded(date: LocalDate): boolean {
+    return isHistoryLoaded || loadedDates.has(date);
+  }
+
+  function waitUntilDayIsLoaded(date: LocalDate): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = emitter.subscribe(() => {
+        if (!isDayLoaded(date)) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  async function loadDay(date: LocalDate): Promise<void> {
+    if (isDayLoaded(date)) return;
+    const partitions = listDayPartitions(date, clock.getTimeZone());
+    queue
+      .enqueue(() => segments.loadPartitions(partitions))
+      .then(() => {
+        loadedDates.add(date);
+        emitter.emit();
+        // After a failed read the day arrives with the history, which reports the failure and retries.
+      }, historyTask.start);
+    await waitUntilDayIsLoaded(date);
+  }
+
+  function stopRetrying(): void {
+    saveTask.stopRetrying();
+    historyTask.stopRetrying();
+  }
+
+  return {
+    name,
+    storage,
+    localValues,
+    syncState,
+    replica: createRecordReplica(table, commit),
+    records: {
+      ...createRecordQueries(table),
+      write: createRecordWriter({
+        table,
+        commit,
+        getNow: () => Math.round(clock.getNow() + syncState.getState().serverTimeOffsetMs),
+      }),
+      isDayLoaded,
+      isHistoryLoaded: () => isHistoryLoaded,
+      loadDay,
+      flush: saveTask.run,
+      subscribe: emitter.subscribe,
+    },
+    loadHistory: historyTask.run,
+    startHistoryLoad: historyTask.start,
+    getStorageFailure() {
+      if (saveTask.hasFailed()) return 'write';
+      return historyTask.hasFailed() ? 'read' : null;
+    },
+    runExclusive: queue.enqueue,
+    stopRetrying,
+    close() {
+      stopRetrying();
+      queue.close();
+      syncState.close();
+    },
+  };
+}

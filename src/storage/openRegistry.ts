@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import type { AuthUser } from '@/services/auth/Auth';
+
+import type { StorageServices } from './openNamespace';
+import { parseJson } from './parseJson';
+
+export const FORMAT_VERSION = 1;
+const REGISTRY_KEY = 'tidebox-registry';
+/** Captures the namespace, `tidebox/<owner>/<id>`, and its owner. */
+const NAMESPACE_KEY_PATTERN = /^(tidebox\/([^/]+)\/[^/]+)\//;
+
+const userSchema = z.object({ uid: z.string(), email: z.string() });
+const versionSchema = z.object({ formatVersion: z.int() });
+const registryStateSchema = z.object({
+  /** Null when signed out. A null `user` is the guest. */
+  session: z.object({ user: userSchema.nullable() }).nullable(),
+  /** The account into which the guest's records are being moved. */
+  guestTarget: userSchema.nullable(),
+  namespacesByOwner: z.record(z.string(), z.string()),
+});
+
+type RegistryState = z.infer<typeof registryStateSchema>;
+
+interface RegistryChanges extends Partial<Pick<RegistryState, 'session' | 'guestTarget'>> {
+  /** A null name discards the owner's namespace. */
+  namespaces?: [owner: AuthUser | null, name: string | null][];
+}
+
+/** The one stored value that names the current user and each owner's namespace. A null owner is the guest. */
+export interface Registry {
+  getState(): RegistryState;
+  getNamespaceName(owner: AuthUser | null): string | undefined;
+  createNamespaceName(owner: AuthUser | null): string;
+  /** Applies all of `changes` in one write. */
+  update(changes: RegistryChanges): Promise<void>;
+  /** Erases every namespace that the registry does not name. */
+  eraseDiscardedNamespaces(): Promise<void>;
+}
+
+export class NewerFormatError extends Error {
+  constructor(formatVersion: number) {
+    super(`Storage has formatVersion ${formatVersion}, but this version reads up to ${FORMAT_VERSION}`);
+  }
+}
+
+function getOwnerKey(owner: AuthUser | null): string {
+  return owner ? `user-${encodeURIComponent(owner.uid)}` : 'guest';
+}
+
+/** Without a readable registry the user signs in again, and finds their data. */
+function recoverState(keys: readonly string[]): RegistryState {
+  const namespacesByOwner: Record<string, string> = {};
+  for (const key of keys) {
+    const [, name, ownerKey] = NAMESPACE_KEY_PATTERN.exec(key) ?? [];
+    if (name && ownerKey) namespacesByOwner[ownerKey] = name;
+  }
+  return { session: null, guestTarget: null, namespacesByOwner };
+}
+
+export async function openRegistry({ storage, createId }: StorageServices): Promise<Registry> {
+  const text = await storage.getItem(REGISTRY_KEY);
+  const formatVersion = parseJson(text, versionSchema)?.formatVersion ?? FORMAT_VERSION;
+  if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
+  let state = parseJson(text, registryStateSchema) ?? recoverState(await storage.getAllKeys());
+
+  return {
+    getState: () => state,
+    getNamespaceName: (owner) => state.namespacesByOwner[getOwnerKey(owner)],
+    createNamespaceName: (owner) => `tidebox/${getOwnerKey(owner)}/${createId()}`,
+
+    async update({ namespaces = [], ...changes }) {
+      const namespacesByOwner = { ...state.namespacesByOwner };
+      for (const [owner, name] of namespaces) {
+        if (name === null) delete namespacesByOwner[getOwnerKey(owner)];
+        else namespacesByOwner[getOwnerKey(owner)] = name;
+      }
+      const nextState = { ...state, ...changes, namespacesByOwner };
+      await storage.setItem(REGISTRY_KEY, JSON.stringify({ formatVersion: FORMAT_VERSION, ...nextState }));
+      state = nextState;
+    },
+
+    async eraseDiscardedNamespaces() {
+      const names = Object.values(state.namespacesByOwner);
+      const discardedKeys = (await storage.getAllKeys()).filter((key) => {
+        const name = NAMESPACE_KEY_PATTERN.exec(key)?.[1];
+        return name !== undefined && !names.includes(name);
+      });
+      if (discardedKeys.length > 0) await storage.multiRemove(discardedKeys);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { entitlementSchema } from '@/contracts/entitlement';
+import { countSchema, instantSchema } from '@/contracts/records/primitives';
+import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
+
+import { createTaskQueue } from './createTaskQueue';
+import { parseJson } from './parseJson';
+
+const SYNC_STATE_KEY = 'sync';
+
+const syncStateSchema = z.object({
+  /** Null until the server has named it. */
+  dataEpoch: countSchema.nullable(),
+  /** The revision up to which every pulled record is stored. */
+  cursor: countSchema,
+  /** Server time minus device time. */
+  serverTimeOffsetMs: z.int(),
+  lastSyncedAt: instantSchema.nullable(),
+  entitlement: entitlementSchema.nullable(),
+  hasDamagedData: z.boolean(),
+});
+
+export type SyncState = z.infer<typeof syncStateSchema>;
+
+const INITIAL_SYNC_STATE: SyncState = {
+  dataEpoch: null,
+  cursor: 0,
+  serverTimeOffsetMs: 0,
+  lastSyncedAt: null,
+  entitlement: null,
+  hasDamagedData: false,
+};
+
+export interface SyncStateStore {
+  getState(): SyncState;
+  /** The state changes only after it is stored. */
+  updateState(changes: Partial<SyncState>): Promise<void>;
+  close(): void;
+}
+
+export async function openSyncState(storage: KeyValueStorage, onChange: () => void): Promise<SyncStateStore> {
+  const queue = createTaskQueue();
+  let state = parseJson(await storage.getItem(SYNC_STATE_KEY), syncStateSchema) ?? INITIAL_SYNC_STATE;
+  return {
+    getState: () => state,
+    close: queue.close,
+    updateState: (changes) =>
+      queue.enqueue(async () => {
+        const nextState = { ...state, ...changes };
+        await storage.setItem(SYNC_STATE_KEY, JSON.stringify(nextState));
+        state = nextState;
+        onChange();
+      }),
+  };
+}

@@ -1,0 +1,62 @@
+import { recordFieldsSchemas, type Entity, type Instant, type RecordType } from '@/contracts/records';
+
+import type { RecordTable } from './createRecordTable';
+import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
+import type { RecordIndex, RecordReader } from './RecordStore';
+
+type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
+
+/** A longer interval filters the whole type, since it may be unbounded. */
+const MAX_PARTITIONED_INTERVAL_MS = 400 * DAY_MS;
+const SINGLE_BUCKET_KEY = 'all';
+
+const RECORD_TYPES = Object.keys(recordFieldsSchemas) as RecordType[];
+
+function createIndexes(getKey: (type: RecordType, entity: Entity<RecordType>) => string): IndexByType {
+  return Object.fromEntries(
+    RECORD_TYPES.map((type) => [
+      type,
+      { type, getKey: (entity: Entity<RecordType>) => getKey(type, entity) },
+    ]),
+  ) as IndexByType;
+}
+
+const partitionIndexes = createIndexes(getFieldsPartition);
+const singleBucketIndexes = createIndexes(() => SINGLE_BUCKET_KEY);
+
+export const PARTITION_INDEXES = Object.values(partitionIndexes) as RecordIndex<RecordType>[];
+
+function getStart(entity: Entity<'timebox'> | Entity<'focusSession'>): Instant {
+  return 'startedAt' in entity ? entity.startedAt : entity.start;
+}
+
+export function createRecordQueries(
+  table: RecordTable,
+): Omit<RecordReader, 'isDayLoaded' | 'isHistoryLoaded'> {
+  function listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[] {
+    return table.listByIndex<Type>(singleBucketIndexes[type], SINGLE_BUCKET_KEY);
+  }
+
+  function listByPartition<Type extends RecordType>(type: Type, partition: string): readonly Entity<Type>[] {
+    return table.listByIndex<Type>(partitionIndexes[type], partition);
+  }
+
+  return {
+    getRecord: <Type extends RecordType>(type: Type, id: string) =>
+      table.getRow(type, id)?.entity as Entity<Type> | undefined,
+    isDirty: (type, id) => table.getRow(type, id)?.stored.isDirty ?? false,
+    listAll,
+    listByIndex: table.listByIndex,
+    listByDate: (type, date) => listByPartition(type, date ?? LATER_PARTITION),
+    listByStart(type, interval) {
+      const candidates =
+        interval.end - interval.start > MAX_PARTITIONED_INTERVAL_MS
+          ? listAll(type)
+          : listIntervalPartitions(interval).flatMap((partition) => listByPartition(type, partition));
+      return candidates.filter((entity) => {
+        const start = getStart(entity as Entity<'timebox'> | Entity<'focusSession'>);
+        return start >= interval.start && start < interval.end;
+      });
+    },
+  };
+}

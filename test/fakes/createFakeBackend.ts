@@ -1,0 +1,134 @@
+import { z } from 'zod';
+
+import { StaleEpochError } from '@/contracts/syncServer';
+import { withTimeout } from '@/domain/async/withTimeout';
+import { AuthError } from '@/services/auth/Auth';
+import { FunctionError } from '@/services/functions/FunctionsClient';
+
+import { createFakeSyncServer } from './createFakeSyncServer';
+
+const MIN_PASSWORD_LENGTH = 6;
+
+const copyThroughJson = (value) => JSON.parse(JSON.stringify(value ?? null));
+
+function toFunctionError(error) {
+  if (error instanceof FunctionError) return error;
+  if (error instanceof StaleEpochError)
+    return new FunctionError('failed-precondition', error.message, error.details);
+  return new FunctionError(error instanceof z.ZodError ? 'invalid-argument' : 'internal', error.message);
+}
+
+/** Firebase Auth and the callable functions in memory. Each phone gets its own client. */
+export function createFakeBackend({ clock }) {
+  const { handlers: syncHandlers, ...syncServer } = createFakeSyncServer(clock);
+  const handlers = new Map(Object.entries(syncHandlers));
+  const accountsByEmail = new Map();
+  /** `{ name, request }` for every auth and function call, also one that fails. */
+  const calls = [];
+  let createdUserCount = 0;
+
+  const findAccount = (uid) => [...accountsByEmail.values()].find(({ user }) => user.uid === uid);
+
+  function createUser({ email, password }) {
+    if (!z.email().safeParse(email).success) throw new AuthError('invalidEmail');
+    if (accountsByEmail.has(email)) throw new AuthError('emailInUse');
+    if (password.length < MIN_PASSWORD_LENGTH) throw new AuthError('weakPassword');
+    createdUserCount += 1;
+    const user = { uid: `uid${createdUserCount}`, email };
+    accountsByEmail.set(email, { user, password, tokenVersion: 0 });
+    return user;
+  }
+
+  function createToken({ email, password }) {
+    const account = accountsByEmail.get(email);
+    if (!account || account.password !== password) throw new AuthError('invalidCredentials');
+    return { user: account.user, version: account.tokenVersion };
+  }
+
+  function createClient({ connectivity }) {
+    const listeners = new Set();
+    let token = null;
+
+    const isTokenValid = () => token !== null && findAccount(token.user.uid)?.tokenVersion === token.version;
+
+    function setToken(nextToken) {
+      token = nextToken;
+      listeners.forEach((listener) => listener(token?.user ?? null));
+      return token?.user;
+    }
+
+    const createAuthRequest = (name, handle) => async (request) => {
+      calls.push({ name, request });
+      if (!connectivity.isOnline()) throw new AuthError('network');
+      return handle(request);
+    };
+
+    const auth = {
+      signIn: createAuthRequest('signIn', (credentials) => setToken(createToken(credentials))),
+      signUp: createAuthRequest('signUp', (credentials) => {
+        createUser(credentials);
+        return setToken(createToken(credentials));
+      }),
+      sendPasswordReset: createAuthRequest('sendPasswordReset', () => {}),
+      reauthenticate: createAuthRequest(
+        'reauthenticate',
+        (credentials) => void setToken(createToken(credentials)),
+      ),
+      deleteUser: createAuthRequest('deleteUser', () => {
+        if (!isTokenValid()) throw new AuthError('invalidCredentials');
+        accountsByEmail.delete(token.user.email);
+        setToken(null);
+      }),
+      async signOut() {
+        calls.push({ name: 'signOut' });
+        setToken(null);
+      },
+      subscribe(listener) {
+        calls.push({ name: 'subscribe' });
+        listeners.add(listener);
+        listener(token?.user ?? null);
+        return () => listeners.delete(listener);
+      },
+    };
+
+    const functions = {
+      async callFunction(name, request, { uid, timeoutMs }) {
+        calls.push({ name, request });
+        if (token?.user.uid !== uid)
+          throw new FunctionError('unauthenticated', `User ${uid} is not signed in`);
+        if (!connectivity.isOnline()) throw new FunctionError('unavailable', 'The network is offline');
+        if (!isTokenValid()) throw new FunctionError('unauthenticated', 'The token was revoked');
+        if (!handlers.has(name))
+          throw new FunctionError('unavailable', `Function "${name}" is not registered`);
+        try {
+          const response = Promise.resolve(handlers.get(name)(uid, copyThroughJson(request)));
+          const createTimeoutError = () =>
+            new FunctionError('deadline-exceeded', `No response in ${timeoutMs} ms`);
+          return copyThroughJson(await withTimeout(response, timeoutMs, createTimeoutError));
+        } catch (error) {
+          throw toFunctionError(error);
+        }
+      },
+    };
+
+    return { auth, functions };
+  }
+
+  return {
+    ...syncServer,
+    calls,
+    createClient,
+    createUser,
+    hasUser: (uid) => findAccount(uid) !== undefined,
+    /** Invalidates the user's tokens. Signing in again works. */
+    revokeUser(uid) {
+      findAccount(uid).tokenVersion += 1;
+    },
+    /** Adds or replaces a function, and returns the handler that it replaces. */
+    registerFunction(name, handler) {
+      const previousHandler = handlers.get(name);
+      handlers.set(name, handler);
+      return previousHandler;
+    },
+  };
+}
