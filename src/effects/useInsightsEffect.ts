@@ -1,1 +1,68 @@
-export function useInsightsEffect(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { useWorkspace } from '@/context/AccountContext';
+import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
+import type { Instant } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { getInstant } from '@/domain/dates/wallClock';
+import { createInsightRequest, shouldGenerateInsight } from '@/domain/insights/insightRequests';
+import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
+import { useIsPro } from '@/hooks/useEntitlement';
+import { useInsightQueryOptions } from '@/hooks/useInsightQueryOptions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { getInsight } from '@/repositories/insights';
+import { getStatistics } from '@/repositories/statistics';
+
+/** Generates the insight of a day that has been closed, and last week's from Monday on. */
+export function useInsightsEffect(): void {
+  const { records } = useWorkspace();
+  const queryClient = useQueryClient();
+  const getQueryOptions = useInsightQueryOptions();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const is24HourClock = useIs24HourClock();
+  const isPro = useIsPro();
+  const isOnline = useIsOnline();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const { lastSyncedAt } = useSyncStatus();
+
+  const yesterday = addDaysToDate(today, -1);
+  const todayClosedAt = useRecords((reader) => reader.getRecord('dayPlan', today)?.closedAt);
+  const yesterdayClosedAt = useRecords((reader) => reader.getRecord('dayPlan', yesterday)?.closedAt);
+  // Before the day's first sync, this device may lack another's sessions and insights.
+  const midnight = useMemo(() => getInstant(today, 0, timeZone), [today, timeZone]);
+  const canGenerate = isPro && isOnline && isHistoryLoaded && (lastSyncedAt ?? 0) >= midnight;
+
+  /** An insight from after `endedAt` is left alone; opening its period updates it. */
+  const generateInsight = useEffectEvent((period: Period, endedAt: Instant) => {
+    const insight = getInsight(records, period);
+    if (insight && insight.createdAt >= endedAt) return;
+    const { range, previousRange } = getComparedRanges(period, today, timeZone);
+    const statistics = getStatistics(records, range);
+    const request = createInsightRequest(
+      period,
+      statistics,
+      getStatistics(records, previousRange),
+      is24HourClock,
+    );
+    if (shouldGenerateInsight(insight, request.figures))
+      void queryClient.prefetchQuery(getQueryOptions(request));
+  });
+
+  useEffect(() => {
+    if (canGenerate && todayClosedAt) generateInsight(getPeriod('day', today), todayClosedAt);
+  }, [canGenerate, records, today, todayClosedAt]);
+
+  useEffect(() => {
+    if (canGenerate && yesterdayClosedAt) generateInsight(getPeriod('day', yesterday), yesterdayClosedAt);
+  }, [canGenerate, records, yesterday, yesterdayClosedAt]);
+
+  useEffect(() => {
+    if (!canGenerate) return;
+    const thisWeek = getPeriod('week', today);
+    generateInsight(addPeriods(thisWeek, -1), getInstant(thisWeek.start, 0, timeZone));
+  }, [canGenerate, records, today, timeZone]);
+}

@@ -1,5 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
+export { aiSchedule } from './ai/aiSchedule';
+export { generateInsight } from './ai/generateInsight';
 export { deleteAccountData } from './sync/deleteAccountData';
 export { eraseDeletedUser } from './sync/eraseDeletedUser';
 export { pullChanges } from './sync/pullChanges';

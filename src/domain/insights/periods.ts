@@ -2,6 +2,7 @@ import type { Insight, LocalDate } from '@/contracts/records';
 
 import { addDaysToDate, countDaysBetween, getWeekStart } from '../dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '../dates/formatting';
+import { getDayRange, type DayRange } from '../statistics/dayRange';
 
 export type PeriodUnit = Insight['period'];
 
@@ -21,9 +22,17 @@ export function addPeriods({ unit, start }: Period, periodCount: number): Period
   return { unit, start: addDaysToDate(start, periodCount * DAY_COUNTS[unit]) };
 }
 
-/** Counts the days of `period` up to and including `today`, and at least one. */
-export function countElapsedDays({ unit, start }: Period, today: LocalDate): number {
-  return Math.max(1, Math.min(DAY_COUNTS[unit], countDaysBetween(start, today) + 1));
+/** The elapsed days of `period`, and the same days of the one before, so that a week in progress compares fairly. */
+export function getComparedRanges(
+  period: Period,
+  today: LocalDate,
+  timeZone: string,
+): { range: DayRange; previousRange: DayRange } {
+  const dayCount = Math.max(1, Math.min(DAY_COUNTS[period.unit], countDaysBetween(period.start, today) + 1));
+  return {
+    range: getDayRange(period.start, dayCount, timeZone),
+    previousRange: getDayRange(addPeriods(period, -1).start, dayCount, timeZone),
+  };
 }
 
 /** "Tuesday, 12 January", "4 – 10 January" or "28 Dec – 3 Jan". */

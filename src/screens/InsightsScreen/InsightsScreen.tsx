@@ -1,11 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { Screen, ScreenScrollView, SkeletonRows, TabHeader } from '@/components/ui';
+import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
+
+import { FreeInsights } from './FreeInsights';
+import { ProInsights } from './ProInsights';
 
 export function InsightsScreen(): ReactElement {
+  const isPro = useIsPro();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  if (isHistoryLoaded) return <Screen>{isPro ? <ProInsights /> : <FreeInsights />}</Screen>;
   return (
     <Screen>
-      <TabHeader title="Insights" subtitle="" />
+      <TabHeader title="Insights" subtitle="Adding up your focus" />
+      <ScreenScrollView>
+        <SkeletonRows rowHeight={140} />
+      </ScreenScrollView>
     </Screen>
   );
 }

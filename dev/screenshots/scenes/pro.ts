@@ -1,0 +1,107 @@
+import type { Page } from 'playwright-core';
+
+import { BILLING_PORT } from '../../servers/ports';
+import type { Scene } from '../Scene';
+
+const INSIGHTS = { account: 'pro', hasHistory: true, link: 'insights' } as const;
+const PAYWALL = { account: 'free', link: 'pro?feature=aiArrange' } as const;
+
+function waitForInsight(page: Page): Promise<void> {
+  return page.getByText(/^You focused for/).waitFor();
+}
+
+function waitForPlans(page: Page): Promise<void> {
+  return page.getByText('Yearly').waitFor();
+}
+
+async function openEarlierWeek(page: Page, expectedText: RegExp): Promise<void> {
+  await page.getByLabel('Previous week').click();
+  await page.getByText(expectedText).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'insights-week', ...INSIGHTS, isMain: true, prepare: waitForInsight },
+  {
+    name: 'insights-week-end',
+    ...INSIGHTS,
+    isMain: true,
+    async prepare(page) {
+      await waitForInsight(page);
+      await page.getByText(/blocked attempt/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'insights-day',
+    ...INSIGHTS,
+    async prepare(page) {
+      await page.getByLabel('Day', { exact: true }).click();
+      await page.getByLabel('Previous day').click();
+      await waitForInsight(page);
+    },
+  },
+  {
+    name: 'insights-writing',
+    ...INSIGHTS,
+    async prepare(page) {
+      await waitForInsight(page);
+      await page.route('**/generateInsight', () => {});
+      await openEarlierWeek(page, /Looking for patterns/);
+    },
+  },
+  {
+    name: 'insights-failed',
+    ...INSIGHTS,
+    async prepare(page) {
+      await waitForInsight(page);
+      await page.route('**/generateInsight', (route) => route.abort());
+      await openEarlierWeek(page, /couldn’t be written/);
+    },
+  },
+  {
+    name: 'insights-offline-list',
+    ...INSIGHTS,
+    async prepare(page) {
+      await waitForInsight(page);
+      await page.context().setOffline(true);
+      await openEarlierWeek(page, /when you reconnect/);
+      await page.getByLabel('Show focus by hour as a list').click();
+    },
+  },
+  {
+    name: 'insights-empty',
+    account: 'pro',
+    link: 'insights',
+    prepare: (page) => page.getByText('Not enough data').waitFor(),
+  },
+  {
+    name: 'insights-free',
+    hasHistory: true,
+    link: 'insights',
+    isMain: true,
+    prepare: (page) => page.getByText('Unlock details').waitFor(),
+  },
+  { name: 'paywall', ...PAYWALL, isMain: true, prepare: waitForPlans },
+  { name: 'paywall-guest', link: 'pro', prepare: waitForPlans },
+  {
+    name: 'paywall-purchase-failed',
+    ...PAYWALL,
+    async prepare(page) {
+      await page.route(`**:${BILLING_PORT}/purchase`, (route) =>
+        route.fulfill({ json: { outcome: 'failed' } }),
+      );
+      await page.getByText(/^Subscribe for/).click();
+      await page.getByText(/didn’t go through/).waitFor();
+    },
+  },
+  {
+    name: 'paywall-offline',
+    link: 'insights',
+    async prepare(page) {
+      await page.context().setOffline(true);
+      await page.getByText('Unlock details').click();
+      await page.getByText(/Plans appear/).waitFor();
+    },
+  },
+  { name: 'paywall-active', account: 'pro', link: 'pro' },
+  { name: 'legal-privacy', link: 'pro', prepare: (page) => page.getByLabel('Privacy').click() },
+];

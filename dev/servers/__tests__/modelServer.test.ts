@@ -1,0 +1,32 @@
+import { composeInsight } from '../../../firebase/functions/src/ai/composeInsight';
+import { createChatCompletionsModel } from '../../../firebase/functions/src/ai/createChatCompletionsModel';
+import { proposeSchedule } from '../../../firebase/functions/src/ai/proposeSchedule';
+import { createInsightRequest, createScheduleRequest, getTestTime } from '../../../test/fixtures/aiRequests';
+import { startModelServer } from '../modelServer';
+
+let server, model;
+
+beforeAll(async () => {
+  server = await startModelServer({ port: 0 });
+  const url = `http://127.0.0.1:${server.address().port}/v1/chat/completions`;
+  model = createChatCompletionsModel({ url, modelName: 'stand-in', apiKey: 'unused', timeoutMs: 30_000 });
+});
+
+afterAll(() => {
+  server.close();
+  server.closeAllConnections();
+});
+
+test('the stand-in places the tasks of the request in its windows', async () => {
+  expect(await proposeSchedule(model, createScheduleRequest())).toEqual([
+    { taskId: 'task-a', start: getTestTime('09:00'), end: getTestTime('10:00') },
+    { taskId: 'task-b', start: getTestTime('11:00'), end: getTestTime('11:30') },
+  ]);
+});
+
+test('the stand-in writes a week from the figures of the request', async () => {
+  expect(await composeInsight(model, createInsightRequest())).toEqual({
+    title: 'The Morning Finisher',
+    text: expect.stringContaining('1h 15m, most of all around 10:00'),
+  });
+});

@@ -1,0 +1,54 @@
+import type { InsightFigures, InsightRequest, InsightResponse } from '@/contracts/insightProtocol';
+import type { Insight, Instant, RecordFields } from '@/contracts/records';
+
+import type { Statistics } from '../statistics/statistics';
+import type { Period } from './periods';
+
+export function getInsightId({ unit, start }: Period): string {
+  return `${unit}_${start}`;
+}
+
+/** Covers the totals only, so that a change of time zone, which shifts the hours, outdates no insight. */
+export function getFiguresKey(figures: InsightFigures): string {
+  const { focusMin, sessionCount, plannedCount, doneCount, estimatedMin, actualMin } = figures;
+  return [focusMin, sessionCount, plannedCount, doneCount, estimatedMin, actualMin].join(':');
+}
+
+/** Leaves out `taskTimes`, which holds task titles. */
+export function createInsightRequest(
+  period: Period,
+  { taskTimes: _taskTimes, ...figures }: Statistics,
+  previousStatistics: Statistics,
+  uses24HourClock: boolean,
+): InsightRequest {
+  return {
+    period: period.unit,
+    periodStart: period.start,
+    figures: { ...figures, previousFocusMin: previousStatistics.focusMin },
+    uses24HourClock,
+  };
+}
+
+/** True if the period has a session and its stored `insight` is missing or outdated. */
+export function shouldGenerateInsight(insight: Insight | undefined, figures: InsightFigures): boolean {
+  return figures.sessionCount > 0 && insight?.figuresKey !== getFiguresKey(figures);
+}
+
+export function createInsightRecord(
+  { period, periodStart, figures }: InsightRequest,
+  { text, title }: InsightResponse,
+  createdAt: Instant,
+): { type: 'insight'; id: string; fields: RecordFields<'insight'> } {
+  return {
+    type: 'insight',
+    id: getInsightId({ unit: period, start: periodStart }),
+    fields: {
+      period,
+      periodStart,
+      text,
+      title: title ?? null,
+      figuresKey: getFiguresKey(figures),
+      createdAt,
+    },
+  };
+}

@@ -1,0 +1,22 @@
+const FIRST_SHOWN_HOUR = 6;
+const LAST_SHOWN_HOUR = 21;
+
+/** The index of the first maximum. */
+export function getPeakIndex(values: readonly number[]): number {
+  return values.indexOf(Math.max(...values));
+}
+
+/** The daytime hours, extended to every hour that has focus. */
+export function listChartHours(focusMinByHour: readonly number[]): number[] {
+  const focusedHours = focusMinByHour.flatMap((focusMin, hour) => (focusMin > 0 ? [hour] : []));
+  const firstHour = Math.min(FIRST_SHOWN_HOUR, ...focusedHours);
+  const lastHour = Math.max(LAST_SHOWN_HOUR, ...focusedHours);
+  return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => firstHour + index);
+}
+
+/** The top of a minutes axis: the next half hour, or the next hour above 60, so that its middle is round too. */
+export function getAxisMaximumMin(values: readonly number[]): number {
+  const maximum = Math.max(1, ...values);
+  const stepMin = maximum > 60 ? 60 : 30;
+  return Math.ceil(maximum / stepMin) * stepMin;
+}

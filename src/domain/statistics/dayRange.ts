@@ -1,0 +1,39 @@
+import type { Instant, LocalDate } from '@/contracts/records';
+
+import { listDates } from '../dates/calendarDates';
+import type { Interval } from '../dates/intervals';
+import { getInstant, MINUTE_MS } from '../dates/wallClock';
+
+export const HOURS_PER_DAY = 24;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Consecutive days with their time zone resolved, so that statistics make no `Intl` call for a record. */
+export interface DayRange extends Interval {
+  days: (Interval & { date: LocalDate })[];
+  /**
+   * The start of each wall-clock hour, 24 a day; an hour that a clock change skips is empty. It covers one
+   * more day than `days`, for the sessions that run past the last midnight.
+   */
+  hourStarts: Instant[];
+}
+
+function listHourStarts({ date, start, end }: DayRange['days'][number], timeZone: string): Instant[] {
+  const hasClockChange = end - start !== HOURS_PER_DAY * HOUR_MS;
+  return Array.from({ length: HOURS_PER_DAY }, (_, hour) =>
+    hasClockChange ? getInstant(date, hour * 60, timeZone) : start + hour * HOUR_MS,
+  );
+}
+
+export function getDayRange(firstDate: LocalDate, dayCount: number, timeZone: string): DayRange {
+  const dates = listDates(firstDate, dayCount + 2);
+  const midnights = dates.map((date) => getInstant(date, 0, timeZone));
+  const days = dates
+    .slice(0, -1)
+    .map((date, index) => ({ date, start: midnights[index]!, end: midnights[index + 1]! }));
+  return {
+    start: midnights[0]!,
+    end: midnights[dayCount]!,
+    days: days.slice(0, -1),
+    hourStarts: days.flatMap((day) => listHourStarts(day, timeZone)),
+  };
+}

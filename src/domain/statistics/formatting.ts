@@ -1,0 +1,20 @@
+import { formatDuration } from '../dates/formatting';
+
+/** "+1h 5m", "−3" or "No change". */
+export function formatChange(change: number, formatAmount: (amount: number) => string = String): string {
+  if (change === 0) return 'No change';
+  return `${change > 0 ? '+' : '−'}${formatAmount(Math.abs(change))}`;
+}
+
+/** "09" or "9am", for a chart axis. */
+export function formatAxisHour(hour: number, uses24HourClock: boolean): string {
+  return uses24HourClock ? String(hour).padStart(2, '0') : `${hour % 12 || 12}${hour < 12 ? 'am' : 'pm'}`;
+}
+
+const ESTIMATE_TOLERANCE = 0.05;
+
+export function describeEstimateError(estimatedMin: number, actualMin: number): string {
+  const errorMin = Math.abs(actualMin - estimatedMin);
+  if (errorMin <= estimatedMin * ESTIMATE_TOLERANCE) return 'Your estimates were spot on';
+  return `Tasks took ${formatDuration(errorMin)} ${actualMin > estimatedMin ? 'longer' : 'less'} than you estimated`;
+}

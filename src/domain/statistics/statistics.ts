@@ -1,0 +1,64 @@
+import type { FocusSession } from '@/contracts/records';
+
+import type { Interval } from '../dates/intervals';
+import { MINUTE_MS } from '../dates/wallClock';
+import { sumFocusMinutes } from '../focus/focusSessions';
+import type { Progress } from '../tasks/progress';
+import { HOURS_PER_DAY, type DayRange } from './dayRange';
+
+export interface FocusStatistics {
+  focusMin: number;
+  sessionCount: number;
+  focusMinByHour: number[];
+  focusMinByDay: number[];
+  blockedAttempts: number;
+}
+
+export interface TaskTime {
+  taskId: string;
+  title: string;
+  estimatedMin: number;
+  actualMin: number;
+}
+
+export interface Statistics extends FocusStatistics, Progress {
+  /** The done tasks that were timed, the furthest from its estimate first. */
+  taskTimes: TaskTime[];
+  estimatedMin: number;
+  actualMin: number;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+function splitByHour(intervals: readonly Interval[], { hourStarts }: DayRange): number[] {
+  const focusMsByHour = new Array<number>(HOURS_PER_DAY).fill(0);
+  for (const { start, end } of intervals) {
+    for (let index = 0; index + 1 < hourStarts.length && hourStarts[index]! < end; index++) {
+      const overlapMs = Math.min(end, hourStarts[index + 1]!) - Math.max(start, hourStarts[index]!);
+      if (overlapMs > 0) focusMsByHour[index % HOURS_PER_DAY]! += overlapMs;
+    }
+  }
+  return focusMsByHour.map((focusMs) => Math.round(focusMs / MINUTE_MS));
+}
+
+/** `sessions` start inside `range`. Sleep is not focus, but its blocked attempts count. */
+export function computeFocusStatistics(sessions: readonly FocusSession[], range: DayRange): FocusStatistics {
+  const focusSessions = sessions.filter(({ mode, actualMin }) => mode !== 'sleep' && actualMin > 0);
+  return {
+    focusMin: sumFocusMinutes(focusSessions, range),
+    sessionCount: focusSessions.length,
+    focusMinByHour: splitByHour(
+      focusSessions.flatMap(({ focusIntervals }) => focusIntervals),
+      range,
+    ),
+    focusMinByDay: range.days.map((day) => sumFocusMinutes(focusSessions, day)),
+    blockedAttempts: sumBy(sessions, ({ blockedAttempts }) => blockedAttempts),
+  };
+}
+
+/** Null when nothing was planned. */
+export function getCompletionPercent({ plannedCount, doneCount }: Progress): number | null {
+  return plannedCount === 0 ? null : Math.round((doneCount / plannedCount) * 100);
+}

@@ -1,0 +1,48 @@
+import type { DayRange } from '@/domain/statistics/dayRange';
+import {
+  computeFocusStatistics,
+  sumBy,
+  type Statistics,
+  type TaskTime,
+} from '@/domain/statistics/statistics';
+import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+
+import { getDayCounts } from './dayPlans';
+import { listSessions } from './focusSessions';
+
+const focusSessionsByTask: RecordIndex<'focusSession'> = {
+  type: 'focusSession',
+  getKey: ({ mode, taskId }) => (mode === 'sleep' ? null : (taskId ?? null)),
+};
+
+function getEstimateErrorMin({ estimatedMin, actualMin }: TaskTime): number {
+  return Math.abs(actualMin - estimatedMin);
+}
+
+/** A task's actual time includes its sessions outside `range`, because its estimate covers all of its work. */
+function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
+  return range.days
+    .flatMap(({ date }) => records.listByDate('task', date))
+    .filter(({ status }) => status === 'done')
+    .map(({ id, title, estimateMin }) => ({
+      taskId: id,
+      title,
+      estimatedMin: estimateMin,
+      actualMin: sumBy(records.listByIndex(focusSessionsByTask, id), ({ actualMin }) => actualMin),
+    }))
+    .filter(({ actualMin }) => actualMin > 0)
+    .sort((first, second) => getEstimateErrorMin(second) - getEstimateErrorMin(first));
+}
+
+export function getStatistics(records: RecordReader, range: DayRange): Statistics {
+  const dayCounts = range.days.map(({ date }) => getDayCounts(records, date));
+  const taskTimes = listTaskTimes(records, range);
+  return {
+    ...computeFocusStatistics(listSessions(records, range), range),
+    plannedCount: sumBy(dayCounts, ({ plannedCount }) => plannedCount),
+    doneCount: sumBy(dayCounts, ({ doneCount }) => doneCount),
+    taskTimes,
+    estimatedMin: sumBy(taskTimes, ({ estimatedMin }) => estimatedMin),
+    actualMin: sumBy(taskTimes, ({ actualMin }) => actualMin),
+  };
+}

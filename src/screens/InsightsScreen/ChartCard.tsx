@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconButton, Typography } from '@/components/ui';
+import { formatDuration } from '@/domain/dates/formatting';
+import { getPeakIndex } from '@/domain/statistics/chartValues';
+import { spacing } from '@/theme';
+
+import { BarChart, type Bar } from './BarChart';
+import { DurationBar } from './DurationBar';
+
+interface ChartCardProps {
+  title: string;
+  /** Introduces the tallest bar: "Best hour". */
+  peakLabel: string;
+  bars: readonly Bar[];
+}
+
+/** A bar chart with two text alternatives: a label for screen readers, and a list that replaces it. */
+export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElement {
+  const [isListShown, setIsListShown] = useState(false);
+  const peak = bars[getPeakIndex(bars.map(({ minutes }) => minutes))]!;
+  const filledBars = bars.filter(({ minutes }) => minutes > 0);
+  const description = filledBars.map(({ name, minutes }) => `${name}, ${minutes} minutes`).join('; ');
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Typography variant="heading" role="heading">
+            {title}
+          </Typography>
+          <Typography variant="caption" tone="secondary">
+            {`${peakLabel}: ${peak.name}, ${formatDuration(peak.minutes)}`}
+          </Typography>
+        </View>
+        <IconButton
+          icon={isListShown ? 'stats-chart-outline' : 'list-outline'}
+          variant="plain"
+          accessibilityLabel={`Show ${title.toLowerCase()} as a ${isListShown ? 'chart' : 'list'}`}
+          onPress={() => setIsListShown(!isListShown)}
+        />
+      </View>
+      {isListShown ? (
+        filledBars.map(({ name, minutes }) => (
+          <DurationBar key={name} label={name} minutes={minutes} maximumMin={peak.minutes} />
+        ))
+      ) : (
+        <View accessible role="img" accessibilityLabel={`${title}: ${description}`}>
+          <BarChart bars={bars} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  titles: { flex: 1 },
+});

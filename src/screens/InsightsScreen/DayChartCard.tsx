@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { LocalDate } from '@/contracts/records';
+import { listDates } from '@/domain/dates/calendarDates';
+import { formatDate } from '@/domain/dates/formatting';
+
+import { ChartCard } from './ChartCard';
+
+interface DayChartCardProps {
+  weekStart: LocalDate;
+  /** Shorter than seven for the week in progress. */
+  focusMinByDay: readonly number[];
+}
+
+export function DayChartCard({ weekStart, focusMinByDay }: DayChartCardProps): ReactElement {
+  const bars = listDates(weekStart, 7).map((date, index) => ({
+    name: formatDate(date, 'EEEE'),
+    axisLabel: formatDate(date, 'EEE'),
+    minutes: focusMinByDay[index] ?? 0,
+  }));
+  return <ChartCard title="Focus by day" peakLabel="Best day" bars={bars} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar, Typography } from '@/components/ui';
+import { formatDuration } from '@/domain/dates/formatting';
+import { spacing } from '@/theme';
+
+interface DurationBarProps {
+  label: string;
+  minutes: number;
+  maximumMin: number;
+}
+
+export function DurationBar({ label, minutes, maximumMin }: DurationBarProps): ReactElement {
+  return (
+    <View accessible style={styles.bar}>
+      <View style={styles.labels}>
+        <Typography variant="caption" tone="secondary">
+          {label}
+        </Typography>
+        <Typography variant="calloutStrong">{formatDuration(minutes)}</Typography>
+      </View>
+      <ProgressBar fraction={minutes / maximumMin} style={styles.track} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  track: { height: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, Typography } from '@/components/ui';
+import { formatDuration } from '@/domain/dates/formatting';
+import { describeEstimateError } from '@/domain/statistics/formatting';
+import type { Statistics } from '@/domain/statistics/statistics';
+import { spacing } from '@/theme';
+
+import { DurationBar } from './DurationBar';
+
+const SHOWN_TASK_COUNT = 3;
+
+export function EstimateCard({ statistics }: { statistics: Statistics }): ReactElement {
+  const { taskTimes, estimatedMin, actualMin } = statistics;
+  const maximumMin = Math.max(estimatedMin, actualMin);
+  const hasTasks = taskTimes.length > 0;
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Typography variant="heading" role="heading">
+          Estimated and actual
+        </Typography>
+        <Typography variant="caption" tone="secondary">
+          {hasTasks
+            ? describeEstimateError(estimatedMin, actualMin)
+            : 'Focus on a task and tick it off to see how close your estimate was.'}
+        </Typography>
+      </View>
+      {hasTasks && (
+        <>
+          <DurationBar label="Estimated" minutes={estimatedMin} maximumMin={maximumMin} />
+          <DurationBar label="Actual" minutes={actualMin} maximumMin={maximumMin} />
+          <View style={styles.divider}>
+            <Divider />
+          </View>
+        </>
+      )}
+      {taskTimes.slice(0, SHOWN_TASK_COUNT).map((task) => {
+        const [estimated, actual] = [formatDuration(task.estimatedMin), formatDuration(task.actualMin)];
+        return (
+          <View
+            key={task.taskId}
+            accessible
+            accessibilityLabel={`${task.title}: estimated ${estimated}, took ${actual}`}
+            style={styles.task}
+          >
+            <Typography variant="callout" numberOfLines={1} style={styles.taskTitle}>
+              {task.title}
+            </Typography>
+            <Typography variant="caption" tone="secondary">
+              {`${estimated} → `}
+              <Typography variant="captionStrong">{actual}</Typography>
+            </Typography>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  divider: { marginTop: spacing.xs },
+  task: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  taskTitle: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { Button, Card, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
+import { createInsightRequest } from '@/domain/insights/insightRequests';
+import { getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
+import { formatCount } from '@/domain/text/formatCount';
+
+import { DayChartCard } from './DayChartCard';
+import { EstimateCard } from './EstimateCard';
+import { HourChartCard } from './HourChartCard';
+import { InsightCard } from './InsightCard';
+import { TotalTiles } from './TotalTiles';
+import { useStatistics } from './useStatistics';
+
+export function PeriodDetails({ unit, start }: Period): ReactElement {
+  const navigation = useNavigation();
+  const { blocker } = useServices();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const is24HourClock = useIs24HourClock();
+  const { range, previousRange } = useMemo(
+    () => getComparedRanges({ unit, start }, today, timeZone),
+    [unit, start, today, timeZone],
+  );
+  const statistics = useStatistics(range);
+  const previousStatistics = useStatistics(previousRange);
+  const hasSessions = statistics.sessionCount > 0;
+  const isCurrent = start === getPeriod(unit, today).start;
+  const isPartialWeek = unit === 'week' && range.days.length < 7;
+
+  return (
+    <>
+      {hasSessions ? (
+        <InsightCard
+          request={createInsightRequest({ unit, start }, statistics, previousStatistics, is24HourClock)}
+        />
+      ) : (
+        <Card>
+          <EmptyState
+            icon="stats-chart"
+            title="Not enough data"
+            message={
+              isCurrent
+                ? 'One focus session is all it takes to start.'
+                : `There was no focus session that ${unit}.`
+            }
+          >
+            {isCurrent && (
+              <Button label="Start focus" icon="play" onPress={() => navigation.navigate('FocusSetup')} />
+            )}
+          </EmptyState>
+        </Card>
+      )}
+      {(hasSessions || statistics.plannedCount > 0) && (
+        <TotalTiles
+          statistics={statistics}
+          comparison={{
+            statistics: previousStatistics,
+            name: isPartialWeek ? 'the same days last week' : `the ${unit} before`,
+          }}
+        />
+      )}
+      {hasSessions && <HourChartCard focusMinByHour={statistics.focusMinByHour} />}
+      {hasSessions && unit === 'week' && (
+        <DayChartCard weekStart={start} focusMinByDay={statistics.focusMinByDay} />
+      )}
+      {hasSessions && <EstimateCard statistics={statistics} />}
+      {(statistics.blockedAttempts > 0 || (hasSessions && blocker.isSupported)) && (
+        <ListGroup>
+          <ListRow
+            icon="shield-checkmark"
+            title={formatCount(statistics.blockedAttempts, 'blocked attempt')}
+            subtitle="Times Tidebox kept a distracting app shut"
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

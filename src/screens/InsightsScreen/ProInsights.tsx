@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PeriodSwitcher, ScreenScrollView, SegmentedControl, TabHeader } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import {
+  addPeriods,
+  formatPeriodDates,
+  formatRelativePeriod,
+  getPeriod,
+  type Period,
+  type PeriodUnit,
+} from '@/domain/insights/periods';
+import { spacing } from '@/theme';
+
+import { PeriodDetails } from './PeriodDetails';
+import { useOpeningWeek } from './useOpeningWeek';
+
+const UNIT_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
+
+export function ProInsights(): ReactElement {
+  const today = useToday();
+  const openingWeek = useOpeningWeek();
+  const [unit, setUnit] = useState<PeriodUnit>('week');
+  const [steppedPeriod, setSteppedPeriod] = useState<Period | null>(null);
+  const period = steppedPeriod ?? (unit === 'week' ? openingWeek : getPeriod('day', today));
+
+  function selectUnit(nextUnit: PeriodUnit): void {
+    setUnit(nextUnit);
+    setSteppedPeriod(null);
+  }
+
+  return (
+    <>
+      <TabHeader title="Insights" subtitle={formatPeriodDates(period)} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <SegmentedControl options={UNIT_OPTIONS} value={unit} onChange={selectUnit} />
+        <View style={styles.switcher}>
+          <PeriodSwitcher
+            title={formatRelativePeriod(period, today)}
+            unit={unit}
+            hasNext={addPeriods(period, 1).start <= today}
+            onStep={(direction) => setSteppedPeriod(addPeriods(period, direction))}
+          />
+        </View>
+        <PeriodDetails unit={period.unit} start={period.start} />
+      </ScreenScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  switcher: { marginVertical: -spacing.sm, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StatTiles, Typography } from '@/components/ui';
+import { formatDuration } from '@/domain/dates/formatting';
+import { formatChange } from '@/domain/statistics/formatting';
+import { getCompletionPercent, type Statistics } from '@/domain/statistics/statistics';
+import { spacing } from '@/theme';
+
+interface TotalTilesProps {
+  statistics: Statistics;
+  comparison?: { statistics: Statistics; name: string };
+}
+
+export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactElement {
+  const { focusMin, sessionCount } = statistics;
+  const previous = comparison?.statistics;
+  const percent = getCompletionPercent(statistics);
+  const previousPercent = previous ? getCompletionPercent(previous) : null;
+  return (
+    <View style={styles.totals}>
+      <StatTiles
+        stats={[
+          {
+            label: 'Focused',
+            value: formatDuration(focusMin),
+            detail: previous && formatChange(focusMin - previous.focusMin, formatDuration),
+          },
+          {
+            label: 'Completed',
+            value: percent === null ? '–' : `${percent}%`,
+            detail:
+              percent === null || previousPercent === null
+                ? undefined
+                : formatChange(percent - previousPercent, (points) => `${points} pts`),
+          },
+          {
+            label: sessionCount === 1 ? 'Session' : 'Sessions',
+            value: String(sessionCount),
+            detail: previous && formatChange(sessionCount - previous.sessionCount),
+          },
+        ]}
+      />
+      {comparison && (
+        <Typography variant="micro" tone="secondary" isCentered>
+          Compared with {comparison.name}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { gap: spacing.sm } });

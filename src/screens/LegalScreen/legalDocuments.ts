@@ -1,0 +1,63 @@
+import type { RootParams } from '@/navigation/routes';
+
+interface LegalDocument {
+  title: string;
+  sections: readonly { heading: string; text: string }[];
+}
+
+export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocument> = {
+  terms: {
+    title: 'Terms of use',
+    sections: [
+      {
+        heading: 'Your plans are yours',
+        text: 'What you write in Tidebox belongs to you. You can export it or delete it in Settings at any time. Without an account it exists only on this phone, so keep an export if it matters to you.',
+      },
+      {
+        heading: 'Tidebox Pro',
+        text: 'Pro belongs to your account and works on each phone that you sign in on. Where subscriptions are offered, you see the price and period before you pay. A subscription renews automatically until you cancel it in the store where you bought it. Deleting the app or your account doesn’t cancel it.',
+      },
+      {
+        heading: 'When Pro ends',
+        text: 'Pro features lock and nothing is deleted. The insights already written for you stay readable.',
+      },
+      {
+        heading: 'AI suggestions',
+        text: 'Arrangements and insights are suggestions and can be wrong. Your timeline changes only when you accept one. Each account has a daily limit on AI requests.',
+      },
+      {
+        heading: 'What to rely on',
+        text: 'Your phone can delay reminders or switch off app blocking, so don’t rely on Tidebox for anything critical, such as medication. It gives no medical advice.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy',
+    sections: [
+      {
+        heading: 'Without an account',
+        text: 'Your data stays on this phone, and in its backup if you back up an iPhone. Tidebox has no adverts, analytics or tracking.',
+      },
+      {
+        heading: 'With an account',
+        text: 'Your email address, tasks, timeboxes, focus sessions, routines, habits, reflections, settings, insights and Pro status are stored with Google Firebase, so that they reach your other phones. Other users can’t read them. They are encrypted in transit, but not end to end.',
+      },
+      {
+        heading: 'AI arrange',
+        text: 'When you tap AI arrange, the titles, priorities and durations of your unplaced tasks go to a language model provider, with your free times and working hours. Your email address, notes, reflections and calendar titles never do.',
+      },
+      {
+        heading: 'Insights',
+        text: 'With Pro, the same provider receives figures only, such as minutes focused in each hour and the number of tasks done. It receives nothing that you wrote.',
+      },
+      {
+        heading: 'Calendar and app blocking',
+        text: 'Calendar events and your block list never leave this phone. The Android blocker checks only which app is in front, and never reads your screen or what you type. A session keeps a count of blocked attempts, without app names.',
+      },
+      {
+        heading: 'Deleting your data',
+        text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account also removes your sign-in.',
+      },
+    ],
+  },
+};

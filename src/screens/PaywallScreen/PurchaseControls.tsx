@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Banner, Button, Typography } from '@/components/ui';
+import { useUser } from '@/context/AccountContext';
+import { formatPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/theme';
+
+import { formatRenewalTerms, OUTCOME_MESSAGES } from './billingMessages';
+import type { BillingActions } from './useBillingActions';
+
+interface PurchaseControlsProps extends BillingActions {
+  /** Without a plan to buy, restoring is the primary action. */
+  plan: SubscriptionPlan | undefined;
+  isLoadingPlans: boolean;
+}
+
+export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
+  const { plan, isLoadingPlans, runAction, pendingType, outcome } = props;
+  const isGuest = useUser() === null;
+  const isFailure = outcome === 'failed' || outcome === 'offline';
+  return (
+    <>
+      {outcome && (
+        <Banner
+          icon={isFailure ? 'alert-circle' : 'information-circle'}
+          tone={isFailure ? 'priority' : 'event'}
+          message={OUTCOME_MESSAGES[outcome]}
+        />
+      )}
+      {plan ? (
+        <>
+          <Button
+            label={
+              isGuest
+                ? 'Sign in to subscribe'
+                : `Subscribe for ${formatPrice(plan.price, plan.currencyCode)} a ${plan.period}`
+            }
+            isLoading={pendingType === 'purchase'}
+            onPress={() => runAction({ type: 'purchase', productId: plan.productId })}
+          />
+          <Typography
+            variant="micro"
+            tone="secondary"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {formatRenewalTerms(plan)}
+          </Typography>
+        </>
+      ) : (
+        <Button
+          label={isGuest ? 'Sign in to restore Pro' : 'Restore purchases'}
+          isDisabled={isLoadingPlans}
+          isLoading={pendingType === 'restore'}
+          onPress={() => runAction({ type: 'restore' })}
+        />
+      )}
+    </>
+  );
+}

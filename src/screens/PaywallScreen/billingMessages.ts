@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+
+import { formatPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import { BillingError, type BillingErrorCode } from '@/services/billing/Billing';
+
+export type BillingOutcome = BillingErrorCode | 'granted' | 'nothingToRestore';
+
+export const OUTCOME_MESSAGES: Record<BillingOutcome, string> = {
+  granted: 'Your account has Pro. It unlocks here as soon as this phone syncs.',
+  nothingToRestore: 'This account has no active subscription to restore.',
+  cancelled: 'Purchase cancelled. You weren’t charged.',
+  failed: 'That didn’t go through. Please try again.',
+  offline: 'You’re offline. Reconnect and try again.',
+  unavailable: 'Purchases aren’t available in this version of Tidebox.',
+};
+
+export function getBillingErrorCode(error: unknown): BillingErrorCode {
+  return error instanceof BillingError ? error.code : 'failed';
+}
+
+export function formatRenewalTerms({ price, currencyCode, period }: SubscriptionPlan): string {
+  const storeName = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
+  return `Renews automatically at ${formatPrice(price, currencyCode)} a ${period}. Cancel any time in ${storeName}.`;
+}
