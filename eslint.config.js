@@ -32,7 +32,17 @@ const productZone = { target: ['./src', './firebase', './modules', './index.ts']
 const functionsZone = { target: './firebase', from: './src', except: ['./contracts', './domain'] };
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', '{,dev/}{android,ios}/', 'firebase/functions/lib/', 'dev/public/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '{,dev/}{android,ios}/',
+      'firebase/functions/lib/',
+      'dev/public/',
+      '.dev-data/',
+      'screenshots/',
+    ],
+  },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },

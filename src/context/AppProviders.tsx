@@ -11,13 +11,18 @@ import { TimeProvider } from './TimeContext';
 import { createToastStore, ToastContext } from './ToastContext';
 import { useQueryManagers } from './useQueryManagers';
 
+/** React Query pauses mutations while offline by default; a user's action must succeed or fail at once. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+}
+
 interface AppProvidersProps {
   services: AppServices;
   children: ReactNode;
 }
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createQueryClient);
   const [accountManager] = useState(() => createAccountManager(services, queryClient));
   const [toastStore] = useState(createToastStore);
 

@@ -35,7 +35,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={route.name}
-            onPress={() => navigation.navigate(route.name)}
+            // A second tap clears the params, which returns the tab to today.
+            onPress={() => navigation.navigate(route.name, isSelected ? undefined : route.params)}
             style={styles.tab}
           >
             <View style={[styles.iconField, isSelected && styles.selectedIconField]}>

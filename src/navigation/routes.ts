@@ -30,7 +30,7 @@ export type RootParams = {
   Reflections: undefined;
   RoutineEditor: { routineId?: string; starterId?: string } | undefined;
   RoutineRunner: undefined;
-  HabitDetail: { habitId: string };
+  HabitDetail: { habitId: string; monthStart?: LocalDate };
   MonthRecap: { monthStart: LocalDate };
   Paywall: { feature?: ProFeature } | undefined;
   Legal: { document: 'terms' | 'privacy' };

@@ -1,3 +1,3 @@
 export function createFakeFiles() {
-  return {};
+  return { shareJsonFile: jest.fn(async () => {}), pickTextFile: jest.fn(async () => null) };
 }

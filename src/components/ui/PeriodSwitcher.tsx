@@ -7,7 +7,7 @@ import { Typography } from './Typography';
 interface PeriodSwitcherProps {
   title: string;
   /** Names the buttons: "Previous <unit>" and "Next <unit>". */
-  unit: 'day' | 'week' | 'month';
+  unit: string;
   onStep: (direction: -1 | 1) => void;
   hasPrevious?: boolean;
   hasNext?: boolean;

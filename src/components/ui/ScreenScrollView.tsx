@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { useContext, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,10 @@ import { spacing } from '@/theme';
 const KEYBOARD_CLEARANCE = 96;
 
 /** Scrolling content with the gutter, kept clear of the keyboard, the tab bar and the home indicator. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollProps }: ScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollProps
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const tabBarInset = useTabBarInset();
   const { bottom } = useSafeAreaInsets();

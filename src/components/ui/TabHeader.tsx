@@ -4,29 +4,57 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
+
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
 
 interface TabHeaderProps {
   title: string;
   subtitle: string;
+  /** Makes the title a button that opens a day picker. */
+  onPressTitle?: () => void;
   /** Actions, shown before the Settings button. */
   children?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, subtitle, onPressTitle, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
-  return (
-    <View style={styles.header}>
-      <View style={styles.text}>
-        <Typography variant="caption" tone="secondary" {...textProps}>
-          {subtitle}
-        </Typography>
-        <Typography variant="display" role="heading" adjustsFontSizeToFit {...textProps}>
+  const text = (
+    <>
+      <Typography variant="caption" tone="secondary" {...TEXT_PROPS}>
+        {subtitle}
+      </Typography>
+      <View style={styles.titleRow}>
+        <Typography
+          variant="display"
+          role="heading"
+          adjustsFontSizeToFit
+          style={styles.title}
+          {...TEXT_PROPS}
+        >
           {title}
         </Typography>
+        {onPressTitle && <Icon name="chevron-down" size={18} tone="secondary" />}
       </View>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {onPressTitle ? (
+        <PressableArea
+          accessibilityLabel="Choose a day"
+          accessibilityHint={subtitle}
+          onPress={onPressTitle}
+          style={styles.text}
+        >
+          {text}
+        </PressableArea>
+      ) : (
+        <View style={styles.text}>{text}</View>
+      )}
       {children}
       <IconButton
         icon="settings-outline"
@@ -46,4 +74,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
 });

@@ -31,12 +31,24 @@ export function getMinuteOfDay(instant: Instant, timeZone: string): number {
   return toMinuteOfDay(getLocalTime(instant, timeZone));
 }
 
-/** A `minuteOfDay` of 1440 or more is on a following day. */
+/** A `minuteOfDay` of 1440 or more is on a following day. A time that the clocks skip moves forward. */
 export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
   const targetDate = addDaysToDate(date, Math.floor(minuteOfDay / MINUTES_PER_DAY));
-  return fromZonedTime(`${targetDate}T${toLocalTime(minuteOfDay)}:00`, timeZone).getTime();
+  const instant = fromZonedTime(`${targetDate}T${toLocalTime(minuteOfDay)}:00`, timeZone).getTime();
+  // date-fns-tz resolves a skipped time backward, which can land on the previous day.
+  const skippedMin = (minuteOfDay - getMinuteOfDay(instant, timeZone) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return instant + skippedMin * MINUTE_MS;
 }
 
+/** Selectors ask for the same few days on every write, and Intl is slow in Hermes. */
+const dayIntervalCache = new Map<string, Interval>();
+
 export function getDayInterval(date: LocalDate, timeZone: string): Interval {
-  return { start: getInstant(date, 0, timeZone), end: getInstant(date, MINUTES_PER_DAY, timeZone) };
+  const key = `${date} ${timeZone}`;
+  const interval = dayIntervalCache.get(key) ?? {
+    start: getInstant(date, 0, timeZone),
+    end: getInstant(date, MINUTES_PER_DAY, timeZone),
+  };
+  dayIntervalCache.set(key, interval);
+  return interval;
 }

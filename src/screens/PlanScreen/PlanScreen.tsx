@@ -1,11 +1,93 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
+import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import type { TabScreenProps } from '@/navigation/routes';
+import { getStepReached, recordStepReached } from '@/repositories/dayPlans';
+import { spacing } from '@/theme';
 
-export function PlanScreen(): ReactElement {
+import { BrainstormStep } from './brainstorm/BrainstormStep';
+import { FinishStep } from './finish/FinishStep';
+import { PlanDateButton } from './PlanDateButton';
+import { PrioritizeStep } from './prioritize/PrioritizeStep';
+import { StepBar } from './StepBar';
+import { TimeboxStep } from './timebox/TimeboxStep';
+
+const STEPS = {
+  brainstorm: { subtitle: 'Get it all out', Step: BrainstormStep },
+  prioritize: { subtitle: 'Pick what matters', Step: PrioritizeStep },
+  timebox: { subtitle: 'Give each task a time', Step: TimeboxStep },
+  done: { subtitle: 'Ready to go', Step: FinishStep },
+};
+
+export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
+  const context = useWriteContext();
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const isDayLoaded = useIsDayLoaded(date);
+  const stepReached = useRecords((records) => getStepReached(records, date));
+  const step = route.params?.step ?? stepReached;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { subtitle, Step } = STEPS[step];
+  const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
+  const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];
+
+  function openStep(targetStep: PlanStep): void {
+    // A look at the steps of an empty day must not mark it as planned.
+    if (context.records.listByDate('task', date).length > 0) recordStepReached(context, date, targetStep);
+    navigation.setParams({ step: targetStep });
+  }
+
+  function completeStep(): void {
+    if (nextStep) return openStep(nextStep);
+    recordStepReached(context, date, 'done');
+    navigation.setParams({ date: undefined, step: undefined });
+    navigation.navigate('Today');
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!previousStep) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigation.setParams({ step: previousStep });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [navigation, previousStep]),
+  );
+
   return (
     <Screen>
-      <TabHeader title="Plan" subtitle="" />
+      <View style={isKeyboardVisible && step === 'brainstorm' && styles.collapsed}>
+        <TabHeader title="Plan" subtitle={subtitle}>
+          <PlanDateButton
+            date={date}
+            // Today is left unset, so that the screen follows the date past midnight.
+            onChange={(nextDate) =>
+              navigation.setParams({ date: nextDate === today ? undefined : nextDate, step: undefined })
+            }
+          />
+        </TabHeader>
+      </View>
+      <StepBar currentStep={step} onSelect={openStep} />
+      {isDayLoaded ? (
+        <Step key={date} date={date} onNext={completeStep} />
+      ) : (
+        <View style={styles.skeleton}>
+          <SkeletonRows rowCount={5} />
+        </View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  collapsed: { display: 'none' },
+  skeleton: { paddingHorizontal: spacing.gutter },
+});

@@ -1,11 +1,48 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { Button, EmptyState, Screen, SkeletonRows, StackHeader } from '@/components/ui';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import type { RootScreenProps } from '@/navigation/routes';
+import { listClosedDayPlans } from '@/repositories/reflections';
+import { spacing } from '@/theme';
 
-export function ReflectionsScreen(): ReactElement {
+import { ReflectionCard } from './ReflectionCard';
+
+export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const plans = useRecords(listClosedDayPlans);
+  const newestFirst = useMemo(
+    () => [...plans].sort((first, second) => (first.date < second.date ? 1 : -1)),
+    [plans],
+  );
+  const emptyState = (
+    <EmptyState
+      icon="moon"
+      tone="routine"
+      title="No reflections yet"
+      message="Take two minutes at the end of a day, and it will be kept here."
+    >
+      <Button
+        label="Reflect on today"
+        onPress={() => navigation.navigate('Retrospect', undefined, { pop: true })}
+      />
+    </EmptyState>
+  );
   return (
     <Screen>
       <StackHeader title="Reflections" />
+      <FlashList
+        data={isHistoryLoaded ? newestFirst : []}
+        keyExtractor={(plan) => plan.id}
+        renderItem={({ item }) => (
+          <ReflectionCard plan={item} onPress={() => navigation.push('Retrospect', { date: item.date })} />
+        )}
+        ListEmptyComponent={isHistoryLoaded ? emptyState : <SkeletonRows rowHeight={112} />}
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + spacing.gutter }}
+      />
     </Screen>
   );
 }

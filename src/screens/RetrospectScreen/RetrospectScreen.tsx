@@ -1,11 +1,103 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import {
+  Banner,
+  IconButton,
+  Screen,
+  ScreenScrollView,
+  SkeletonRows,
+  StackHeader,
+  Typography,
+} from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import { useShowToast } from '@/context/ToastContext';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { formatLongDate } from '@/domain/dates/formatting';
+import { getMinuteOfDay } from '@/domain/dates/wallClock';
+import { getDefaultReflectionDate } from '@/domain/planning/reflectionDate';
+import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import type { RootScreenProps } from '@/navigation/routes';
+import { getDayCounts } from '@/repositories/dayPlans';
+import { isDayClosed } from '@/repositories/reflections';
 
-export function RetrospectScreen(): ReactElement {
+import { DayOutcome } from './DayOutcome';
+import { ReflectionForm } from './ReflectionForm';
+import { UnfinishedGroup } from './UnfinishedGroup';
+
+export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrospect'>): ReactElement {
+  const { records, clock } = useWriteContext();
+  const showToast = useShowToast();
+  const today = useToday();
+  const yesterday = addDaysToDate(today, -1);
+  // Chosen once, so that midnight does not change the day under an open form.
+  const [defaultDate] = useState(() =>
+    getDefaultReflectionDate({
+      today,
+      minuteOfDay: getMinuteOfDay(clock.getNow(), clock.getTimeZone()),
+      isYesterdayClosed: isDayClosed(records, yesterday),
+    }),
+  );
+  const date = route.params?.date ?? defaultDate;
+  const isDayLoaded = useIsDayLoaded(date);
+  const isYesterdayOpen = useRecords(
+    (reader) => !isDayClosed(reader, yesterday) && getDayCounts(reader, yesterday).plannedCount > 0,
+  );
+
+  function leaveScreen(): void {
+    navigation.goBack();
+    if (date !== today) return showToast({ message: 'Reflection saved.' });
+    const planTomorrow = (): void =>
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Plan', params: { date: addDaysToDate(today, 1) } },
+        { pop: true },
+      );
+    showToast({
+      message: 'Day closed. Rest well.',
+      action: { label: 'Plan tomorrow', onPress: planTomorrow },
+    });
+  }
+
+  const header = (
+    <>
+      <Typography variant="title" role="heading">
+        {formatLongDate(date)}
+      </Typography>
+      {date === today && isYesterdayOpen && (
+        <Banner
+          icon="moon"
+          tone="routine"
+          message="Yesterday is still open"
+          action={{ label: 'Reflect', onPress: () => navigation.setParams({ date: yesterday }) }}
+        />
+      )}
+      <DayOutcome date={date} />
+    </>
+  );
+
   return (
     <Screen>
-      <StackHeader title="Retrospect" />
+      <StackHeader title="Retrospect">
+        <IconButton
+          icon="book-outline"
+          accessibilityLabel="Earlier reflections"
+          onPress={() => navigation.navigate('Reflections', undefined, { pop: true })}
+        />
+      </StackHeader>
+      {isDayLoaded ? (
+        <ReflectionForm
+          key={date}
+          date={date}
+          header={header}
+          footer={<UnfinishedGroup date={date} />}
+          onSaved={leaveScreen}
+        />
+      ) : (
+        <ScreenScrollView>
+          <SkeletonRows rowHeight={112} />
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,45 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { BlockingAndWidgetsGroup } from '@/components/blocker/BlockingAndWidgetsGroup';
+import { CalendarSettingsRow } from '@/components/calendar/CalendarSettingsRow';
+import { FocusSettingsGroup } from '@/components/focus/FocusSettingsGroup';
+import { SubscriptionGroup } from '@/components/pro/SubscriptionGroup';
+import { ReminderSettingsGroup } from '@/components/reminders/ReminderSettingsGroup';
+import { ListGroup, ListRow, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
+import type { RootScreenProps } from '@/navigation/routes';
 
-export function SettingsScreen(): ReactElement {
+import { AccountGroup } from './AccountGroup';
+import { AppearanceGroup } from './AppearanceGroup';
+import { DataGroup } from './DataGroup';
+import { WorkingHoursRows } from './WorkingHoursRows';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   return (
     <Screen>
       <StackHeader title="Settings" />
+      <ScreenScrollView>
+        <AccountGroup />
+        <SubscriptionGroup />
+        <ListGroup
+          title="Your day"
+          footer="Free time is counted, and tasks are arranged, within these working hours."
+        >
+          <WorkingHoursRows />
+          <CalendarSettingsRow />
+          <ListRow icon="book" title="Reflections" onPress={() => navigation.navigate('Reflections')} />
+        </ListGroup>
+        <ReminderSettingsGroup />
+        <FocusSettingsGroup />
+        <BlockingAndWidgetsGroup />
+        <AppearanceGroup />
+        <DataGroup />
+        <ListGroup title="About">
+          <ListRow title="Privacy" onPress={() => navigation.navigate('Legal', { document: 'privacy' })} />
+          <ListRow title="Terms" onPress={() => navigation.navigate('Legal', { document: 'terms' })} />
+          <ListRow title="Version" value={Constants.expoConfig?.version} />
+        </ListGroup>
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,1 +1,11 @@
-export type Files = object;
+export interface TextFile {
+  name: string;
+  text: string;
+}
+
+export interface Files {
+  /** Opens the share sheet for a JSON file. Cancelling the sheet is not an error. */
+  shareJsonFile(file: TextFile): Promise<void>;
+  /** Opens the system's file picker, and returns the file's text, or null if the user cancels. */
+  pickTextFile(): Promise<string | null>;
+}

@@ -1,5 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
 import type { Files } from './Files';
 
 export function createDeviceFiles(): Files {
-  return {};
+  return {
+    async shareJsonFile({ name, text }) {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(text);
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    async pickTextFile() {
+      // No type filter: Android providers often report a JSON file as application/octet-stream.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      const uri = assets?.[0]?.uri;
+      return uri === undefined ? null : new File(uri).text();
+    },
+  };
 }

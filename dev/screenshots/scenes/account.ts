@@ -1,0 +1,94 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+
+async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function scrollTo(page: Page, text: string): Promise<void> {
+  await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+}
+
+export const scenes: Scene[] = [
+  { name: 'welcome', account: 'none', isMain: true },
+  { name: 'sign-in', account: 'none', isMain: true, prepare: (page) => pressButtons(page, 'Sign in') },
+  {
+    name: 'sign-up-invalid',
+    account: 'none',
+    prepare: (page) => pressButtons(page, 'Create account', 'Create account'),
+  },
+  {
+    name: 'sign-in-offline',
+    account: 'none',
+    prepare: async (page) => {
+      await pressButtons(page, 'Sign in');
+      await page.getByLabel('Email').fill('planner@example.com');
+      await page.getByLabel('Password', { exact: true }).fill('a-password');
+      await page.context().setOffline(true);
+      await pressButtons(page, 'Sign in');
+      await page.getByText('Can’t connect').waitFor();
+    },
+  },
+  {
+    name: 'password-reset',
+    account: 'none',
+    prepare: (page) => pressButtons(page, 'Sign in', 'Forgot password?'),
+  },
+  {
+    name: 'sign-in-guest',
+    link: 'settings',
+    prepare: (page) => pressButtons(page, 'Sign in or create an account'),
+  },
+  { name: 'settings-guest', link: 'settings', isMain: true },
+  { name: 'settings-account', account: 'pro', link: 'settings' },
+  { name: 'settings-reminders', link: 'settings', prepare: (page) => scrollTo(page, 'Reminders') },
+  {
+    name: 'settings-data',
+    account: 'free',
+    link: 'settings',
+    prepare: (page) => scrollTo(page, 'Appearance'),
+  },
+  {
+    name: 'time-picker',
+    link: 'settings',
+    isMain: true,
+    prepare: (page) => pressButtons(page, 'Day starts, 08:00'),
+  },
+  { name: 'sign-out', account: 'free', link: 'settings', prepare: (page) => pressButtons(page, 'Sign out') },
+  { name: 'delete-data', link: 'settings', prepare: (page) => pressButtons(page, 'Delete data') },
+  {
+    name: 'delete-account',
+    account: 'free',
+    link: 'settings',
+    prepare: (page) => pressButtons(page, 'Delete account'),
+  },
+  { name: 'sync-guest', link: 'settings', prepare: (page) => pressButtons(page, 'Sync') },
+  { name: 'sync-synced', account: 'free', link: 'settings', prepare: (page) => pressButtons(page, 'Sync') },
+  {
+    name: 'sync-offline',
+    account: 'free',
+    link: 'plan',
+    prepare: async (page) => {
+      await page.context().setOffline(true);
+      await page.getByLabel('Add a task').fill('Book dentist');
+      await page.keyboard.press('Enter');
+      await pressButtons(page, 'Settings', 'Sync');
+    },
+  },
+  {
+    name: 'sync-rejected',
+    account: 'free',
+    link: 'plan',
+    prepare: async (page) => {
+      await page.route('**/pushChanges', async (route) => {
+        const { dataEpoch, records } = route.request().postDataJSON().data;
+        const rejectedRecords = [{ type: records[0].type, id: records[0].id, reason: 'tooLarge' }];
+        await route.fulfill({ json: { result: { dataEpoch, serverTime: Date.now(), rejectedRecords } } });
+      });
+      await page.getByLabel('Add a task').fill('Book dentist');
+      await page.keyboard.press('Enter');
+      await pressButtons(page, '1 item couldn’t sync. Details');
+    },
+  },
+];

@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { enterText, pressControl } from '../../../test/support/interactions';
+import {
+  advanceTime,
+  readStoredRecords,
+  relaunchApp,
+  renderApp,
+  settleApp,
+  TEST_CREDENTIALS,
+} from '../../../test/support/renderApp';
+import { seedTask } from '../../../test/support/seeds';
+
+async function openSignInForm() {
+  const services = createFakeServices();
+  services.backend.createUser(TEST_CREDENTIALS);
+  await renderApp({ services, account: 'none' });
+  await pressControl('Sign in');
+  return services;
+}
+
+async function submitCredentials(submitLabel, { email, password } = TEST_CREDENTIALS) {
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressControl(submitLabel);
+}
+
+function queryTodayTab() {
+  return screen.queryByRole('tab', { name: 'Today', selected: true });
+}
+
+describe('continuing without an account', () => {
+  it('opens Today with no call to Firebase', async () => {
+    const { backend } = await renderApp({ account: 'none' });
+    await pressControl('Continue without account');
+    expect(queryTodayTab()).toBeOnTheScreen();
+    expect(backend.calls).toEqual([]);
+  });
+
+  it('is remembered at the next launch', async () => {
+    const services = await renderApp({ account: 'none' });
+    await pressControl('Continue without account');
+    await relaunchApp(services);
+    expect(queryTodayTab()).toBeOnTheScreen();
+  });
+
+  it('is offered after a failed sign-in', async () => {
+    const { connectivity } = await openSignInForm();
+    connectivity.setOnline(false);
+    await submitCredentials('Sign in');
+    await pressControl('Continue without account');
+    expect(queryTodayTab()).toBeOnTheScreen();
+  });
+});
+
+describe('signing in', () => {
+  it('opens Today', async () => {
+    await openSignInForm();
+    await submitCredentials('Sign in');
+    expect(queryTodayTab()).toBeOnTheScreen();
+  });
+
+  it('accepts an email with capitals, spaces and invisible characters', async () => {
+    await openSignInForm();
+    await submitCredentials('Sign in', { ...TEST_CREDENTIALS, email: '\u200b Planner@Example.com\u00a0' });
+    expect(queryTodayTab()).toBeOnTheScreen();
+  });
+
+  it('shows an error beside a malformed email', async () => {
+    await openSignInForm();
+    await submitCredentials('Sign in', { ...TEST_CREDENTIALS, email: 'planner' });
+    expect(screen.getByText('That doesn’t look like an email address.')).toBeOnTheScreen();
+  });
+
+  it('reports a wrong password', async () => {
+    await openSignInForm();
+    await submitCredentials('Sign in', { ...TEST_CREDENTIALS, password: 'incorrect' });
+    expect(screen.getByText('That email and password don’t match.')).toBeOnTheScreen();
+  });
+
+  it('shows progress until it times out after 15 seconds', async () => {
+    const services = await openSignInForm();
+    jest.spyOn(services.auth, 'signIn').mockReturnValue(new Promise(() => {}));
+    await submitCredentials('Sign in');
+    await advanceTime(services, 13_000);
+    expect(screen.getByLabelText('Sign in')).toBeBusy();
+    await advanceTime(services, 2000);
+    expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
+  });
+
+  it('sends a password reset link', async () => {
+    const { auth } = await openSignInForm();
+    const sendPasswordReset = jest.spyOn(auth, 'sendPasswordReset');
+    await pressControl('Forgot password?');
+    await enterText('Email', TEST_CREDENTIALS.email);
+    await pressControl('Send reset link');
+    expect(sendPasswordReset).toHaveBeenCalledWith(TEST_CREDENTIALS.email);
+    expect(screen.getByText(/a reset link is on its way/)).toBeOnTheScreen();
+  });
+});
+
+describe('creating an account', () => {
+  it('refuses a short password', async () => {
+    await renderApp({ account: 'none' });
+    await pressControl('Create account');
+    await submitCredentials('Create account', { ...TEST_CREDENTIALS, password: 'short' });
+    expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  it('moves a guest’s tasks into the account and says so', async () => {
+    const services = await renderApp({
+      link: 'settings',
+      seed: (context) => seedTask(context, { title: 'Book dentist' }),
+    });
+    await pressControl('Sign in or create an account');
+    await pressControl('New here? Create an account');
+    await submitCredentials('Create account');
+    await settleApp(1000);
+    expect(screen.getByText('Everything from this phone is now in your account.')).toBeOnTheScreen();
+    expect(screen.getByText(TEST_CREDENTIALS.email)).toBeOnTheScreen();
+    expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
+  });
+});

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { pressControl } from '../../../test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp } from '../../../test/support/renderApp';
+import { seedTask, seedTimebox } from '../../../test/support/seeds';
+
+function seedDay(context) {
+  const taskId = seedTask(context, { title: 'Write intro', priority: 1 });
+  seedTimebox(context, { taskId, time: '10:00', durationMin: 75 });
+  seedTask(context, { title: 'Book dentist' });
+}
+
+function querySelectedTab(name) {
+  return screen.queryByRole('tab', { name, selected: true });
+}
+
+it('resumes at the step reached after a relaunch', async () => {
+  const services = await renderApp({ link: 'plan', seed: seedDay });
+  await pressControl('Step 3: Timebox');
+  await relaunchApp(services, { link: 'plan' });
+  expect(querySelectedTab('Step 3: Timebox')).toBeOnTheScreen();
+});
+
+it('does not mark an empty day as planned by a look at Finish', async () => {
+  const services = await renderApp({ link: 'plan' });
+  await pressControl('Step 4: Finish');
+  expect((await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY)).toBeUndefined();
+});
+
+it('starts another day at its own step', async () => {
+  await renderApp({ link: 'plan?step=timebox', seed: seedDay });
+  await pressControl('Day to plan: Today');
+  await pressControl('Friday, 15 January');
+  expect(querySelectedTab('Step 1: Brainstorm')).toBeOnTheScreen();
+});
+
+it('keeps the chosen day across a visit to another tab', async () => {
+  await renderApp({ link: 'plan?date=2027-01-13' });
+  await pressControl('Habits');
+  await pressControl('Plan');
+  expect(screen.getByLabelText('Day to plan: Tomorrow')).toBeOnTheScreen();
+});
+
+it('ignores a malformed date in a link', async () => {
+  await renderApp({ link: 'plan?date=2027-13-45' });
+  expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+});
+
+describe('Finish', () => {
+  it('summarizes the day', async () => {
+    await renderApp({ link: 'plan?step=done', seed: seedDay });
+    expect(screen.getByText('10:00 · 1h 15m · Priority')).toBeOnTheScreen();
+    expect(screen.getByText('1 task without a time')).toBeOnTheScreen();
+  });
+
+  it('leads to Today', async () => {
+    await renderApp({ link: 'plan?step=done', seed: seedDay });
+    await pressControl('Start my day');
+    expect(querySelectedTab('Today')).toBeOnTheScreen();
+  });
+
+  it('names another planned day and links to it', async () => {
+    await renderApp({ link: 'plan?step=done&date=2027-01-13' });
+    await pressControl('Finish planning');
+    expect(screen.getByText('Tomorrow is planned.')).toBeOnTheScreen();
+    await pressControl('View');
+    expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { enterText, pressControl } from '../../../test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { seedRecord, seedTask } from '../../../test/support/seeds';
+
+const HOUR_MS = 3_600_000;
+
+function seedDay(context) {
+  seedTask(context, { title: 'Write intro', status: 'done' });
+  seedTask(context, { title: 'Book dentist' });
+  seedTask(context, { title: 'Read chapter 4' });
+}
+
+function seedClosedDay(context) {
+  const date = '2027-01-05';
+  seedRecord(context, 'dayPlan', {
+    id: date,
+    date,
+    retroWell: 'Started early',
+    closedAt: TEST_NOW - 156 * HOUR_MS,
+  });
+}
+
+async function readDayPlan(services, date = TEST_TODAY) {
+  return (await readStoredRecords(services)).getRecord('dayPlan', date);
+}
+
+it('shows planned against done', async () => {
+  await renderApp({ link: 'retrospect', seed: seedDay });
+  expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+});
+
+it('ends the day with the answers and the counts', async () => {
+  const services = await renderApp({ link: 'retrospect', seed: seedDay });
+  await enterText('What went well?', ' The intro ');
+  await pressControl('Save and end the day');
+  expect(await readDayPlan(services)).toMatchObject({
+    retroWell: 'The intro',
+    plannedCount: 3,
+    doneCount: 1,
+    closedAt: TEST_NOW,
+  });
+});
+
+it('omits an untouched answer, which would erase another device’s', async () => {
+  const services = await renderApp({ link: 'retrospect' });
+  await pressControl('Save and end the day');
+  expect(await readDayPlan(services)).not.toHaveProperty('retroNote');
+});
+
+it('keeps a draft through process death', async () => {
+  const services = await renderApp({ link: 'retrospect' });
+  await enterText('A note for yourself', 'Half a thought');
+  await relaunchApp(services, { link: 'retrospect' });
+  expect(screen.getByLabelText('A note for yourself')).toHaveDisplayValue('Half a thought');
+});
+
+it('refuses an answer that is too long and keeps its text', async () => {
+  const services = await renderApp({ link: 'retrospect' });
+  await enterText('What went well?', 'a'.repeat(1501));
+  await pressControl('Save and end the day');
+  expect(screen.getByText('Keep this within 1,500 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('What went well?')).toHaveDisplayValue('a'.repeat(1501));
+  expect(await readDayPlan(services)).toBeUndefined();
+});
+
+it('still counts tasks as planned after they move to tomorrow', async () => {
+  const services = await renderApp({ link: 'retrospect', seed: seedDay });
+  await pressControl('Move all to tomorrow');
+  expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+  expect((await readStoredRecords(services)).listByDate('task', '2027-01-13')).toHaveLength(2);
+});
+
+it('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
+  const services = createFakeServices({
+    clock: createFakeClock({ now: Date.parse('2027-01-13T00:40:00Z') }),
+  });
+  await renderApp({ services, link: 'retrospect', seed: seedDay });
+  await pressControl('Save and end the day');
+  expect(await readDayPlan(services, '2027-01-12')).toHaveProperty('closedAt');
+  expect(await readDayPlan(services, '2027-01-13')).toBeUndefined();
+});
+
+it('keeps its day when midnight passes', async () => {
+  const services = await renderApp({ link: 'retrospect' });
+  await suspendApp(services, 22 * HOUR_MS);
+  expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+});
+
+it('edits an earlier reflection', async () => {
+  const services = await renderApp({ link: 'retrospect', seed: seedClosedDay });
+  await pressControl('Earlier reflections');
+  await pressControl('Reflection for Tuesday, 5 Jan');
+  await enterText('What could go better?', 'Fewer tabs');
+  await pressControl('Save reflection');
+  expect(await readDayPlan(services, '2027-01-05')).toMatchObject({
+    retroWell: 'Started early',
+    retroImprove: 'Fewer tabs',
+  });
+});

@@ -1,0 +1,45 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { createDeviceFiles } from '@/services/files/createDeviceFiles';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class MemoryFile {
+    constructor(...segments) {
+      this.uri = segments.join('/');
+    }
+    create({ overwrite = false } = {}) {
+      if (contents.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
+    }
+    write(text) {
+      contents.set(this.uri, text);
+    }
+    async text() {
+      return contents.get(this.uri);
+    }
+  }
+  return { File: MemoryFile, Paths: { cache: 'file:///cache' } };
+});
+
+it('shares the latest text when a file name is reused', async () => {
+  await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'first' });
+  await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'second' });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(await new File(uri).text()).toBe('second');
+  expect(options.mimeType).toBe('application/json');
+});
+
+it('reads the picked file', async () => {
+  new File('file:///cache/picked.json').write('picked');
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/picked.json' }] });
+  expect(await createDeviceFiles().pickTextFile()).toBe('picked');
+});
+
+it('returns null when the picker is cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await createDeviceFiles().pickTextFile()).toBeNull();
+});

@@ -1,0 +1,17 @@
+import { AuthError, type AuthErrorCode } from '@/services/auth/Auth';
+
+const MESSAGES: Record<AuthErrorCode, string> = {
+  invalidCredentials: 'That email and password don’t match.',
+  invalidEmail: 'That doesn’t look like an email address.',
+  emailInUse: 'This email already has an account. Sign in instead.',
+  weakPassword: 'Choose a longer or less common password.',
+  userDisabled: 'This account has been switched off.',
+  tooManyRequests: 'Too many tries. Wait a few minutes, then try again.',
+  network: 'Can’t connect. Check your connection and try again.',
+  timeout: 'This is taking too long. Check your connection and try again.',
+  unknown: 'That didn’t work. Please try again.',
+};
+
+export function getAuthErrorMessage(error: Error): string {
+  return MESSAGES[error instanceof AuthError ? error.code : 'unknown'];
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui';
+import { useUser } from '@/context/AccountContext';
+import type { RecordType } from '@/contracts/records';
+import { useRecords } from '@/hooks/useRecords';
+
+/** Marks a record that the server does not have yet. A guest's records wait for nothing. */
+export function PendingMark({ type, id }: { type: RecordType; id: string }): ReactElement | null {
+  const isSignedIn = useUser() !== null;
+  const isPending = useRecords((records) => isSignedIn && records.isDirty(type, id));
+  if (!isPending) return null;
+  return (
+    <View accessible role="img" accessibilityLabel="Waiting to sync">
+      <Icon name="cloud-upload-outline" size={14} tone="secondary" />
+    </View>
+  );
+}

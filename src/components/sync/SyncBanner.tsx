@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { describeSyncStatus } from './describeSyncStatus';
+
+export function SyncBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const { icon, message, severity } = describeSyncStatus(useSyncStatus());
+  if (severity === 'quiet') return null;
+  if (severity === 'notice') return <Banner icon={icon} message={message} />;
+  const action = { label: 'Details', onPress: () => navigation.navigate('SyncSettings') };
+  return <Banner icon={icon} message={message} tone="priority" action={action} />;
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import type { DayPlan, LocalDate } from '@/contracts/records';
+import type { LocalValue } from '@/storage/LocalValueStore';
+import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+
+import { getDayCounts, getDayPlanChange } from './dayPlans';
+import type { WriteContext } from './WriteContext';
+
+const ANSWER_NAMES = ['retroWell', 'retroImprove', 'retroNote'] as const;
+
+export type Reflection = Record<(typeof ANSWER_NAMES)[number], string>;
+
+/** A draft holds only the answers that the user edited, so it never reverts another device's. */
+const draftsValue: LocalValue<Record<LocalDate, Partial<Reflection>>> = {
+  key: 'reflectionDrafts',
+  schema: z.record(z.string(), z.partialRecord(z.enum(ANSWER_NAMES), z.string())),
+  defaultValue: {},
+};
+
+const closedPlansIndex: RecordIndex<'dayPlan'> = {
+  type: 'dayPlan',
+  getKey: (plan) => (plan.closedAt ? 'closed' : null),
+};
+
+export function listClosedDayPlans(records: RecordReader): readonly DayPlan[] {
+  return records.listByIndex(closedPlansIndex, 'closed');
+}
+
+export function isDayClosed(records: RecordReader, date: LocalDate): boolean {
+  return Boolean(records.getRecord('dayPlan', date)?.closedAt);
+}
+
+/** The saved answers, with any draft applied. */
+export function getReflection({ records, localValues }: WriteContext, date: LocalDate): Reflection {
+  const plan = records.getRecord('dayPlan', date);
+  return {
+    retroWell: plan?.retroWell ?? '',
+    retroImprove: plan?.retroImprove ?? '',
+    retroNote: plan?.retroNote ?? '',
+    ...localValues.getValue(draftsValue)[date],
+  };
+}
+
+export function saveReflectionDraft(
+  { localValues }: WriteContext,
+  date: LocalDate,
+  answers: Partial<Reflection>,
+): void {
+  const drafts = localValues.getValue(draftsValue);
+  localValues.setValue(draftsValue, { ...drafts, [date]: { ...drafts[date], ...answers } });
+}
+
+/** Saves the draft into the day's plan, and discards it only once the plan is on the device. */
+export async function closeDay(
+  { records, localValues, clock }: WriteContext,
+  date: LocalDate,
+): Promise<void> {
+  const draft = localValues.getValue(draftsValue)[date] ?? {};
+  const answers = Object.fromEntries(
+    Object.entries(draft).map(([name, answer]) => [name, answer.trim() || null]),
+  );
+  const closedAt = records.getRecord('dayPlan', date)?.closedAt ?? clock.getNow();
+  records.write([getDayPlanChange(date, { ...answers, ...getDayCounts(records, date), closedAt })]);
+  await records.flush();
+  const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(draftsValue);
+  localValues.setValue(draftsValue, otherDrafts);
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
+import { Banner, Button, EmptyState, ListGroup, StatTiles, Typography } from '@/components/ui';
+import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
+import { useShowToast } from '@/context/ToastContext';
+import type { LocalDate } from '@/contracts/records';
+import { formatDuration, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
+import { getDurationMin } from '@/domain/dates/intervals';
+import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { countProgress } from '@/domain/tasks/progress';
+import { formatCount } from '@/domain/text/formatCount';
+import { useRecords } from '@/hooks/useRecords';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { listDayTimeboxes, listUnplacedTasks } from '@/repositories/timeboxes';
+import { spacing } from '@/theme';
+
+import { DayAgenda } from './DayAgenda';
+
+const FOOTER_HEIGHT = 64;
+
+export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const today = useToday();
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const tabBarInset = useTabBarInset();
+  useToastClearance(tabBarInset + FOOTER_HEIGHT);
+  const tasks = useRecords((records) => records.listByDate('task', date));
+  const timeboxes = useRecords((records) => listDayTimeboxes(records, date, timeZone));
+  const unplacedCount = useRecords((records) => listUnplacedTasks(records, date, now).length);
+  const priorityTaskIds = getPriorityTaskIds(tasks);
+  const { plannedCount } = countProgress(tasks);
+  const isEmpty = plannedCount === 0 && timeboxes.length === 0;
+  const plannedMin = timeboxes.reduce((totalMin, timebox) => totalMin + getDurationMin(timebox), 0);
+  const dayName = formatRelativeDate(date, today);
+
+  function openStep(step: 'brainstorm' | 'timebox'): void {
+    navigation.navigate('Tabs', {
+      screen: 'Plan',
+      params: { date: date === today ? undefined : date, step },
+    });
+  }
+
+  function finishPlanning(): void {
+    onNext();
+    if (date === today) return;
+    const viewDay = (): void =>
+      navigation.navigate('Tabs', { screen: 'Today', params: { date } }, { pop: true });
+    showToast({ message: `${dayName} is planned.`, action: { label: 'View', onPress: viewDay } });
+  }
+
+  return (
+    <>
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        {isEmpty ? (
+          <EmptyState
+            icon="leaf"
+            title="Nothing planned yet"
+            message="Add a few tasks, or finish and keep the day free."
+          >
+            <Button label="Add tasks" variant="tinted" onPress={() => openStep('brainstorm')} />
+          </EmptyState>
+        ) : (
+          <>
+            <View>
+              <Typography variant="title" role="heading">{`${dayName} has a plan`}</Typography>
+              <Typography variant="callout" tone="secondary">
+                {formatLongDate(date)}
+              </Typography>
+            </View>
+            <StatTiles
+              stats={[
+                { value: String(plannedCount), label: plannedCount === 1 ? 'Task' : 'Tasks' },
+                {
+                  value: String(priorityTaskIds.length),
+                  label: priorityTaskIds.length === 1 ? 'Priority' : 'Priorities',
+                },
+                { value: formatDuration(plannedMin), label: 'Timeboxed' },
+              ]}
+            />
+          </>
+        )}
+        {unplacedCount > 0 && (
+          <Banner
+            icon="time"
+            tone="accent"
+            message={`${formatCount(unplacedCount, 'task')} without a time`}
+            action={{ label: 'Place', onPress: () => openStep('timebox') }}
+          />
+        )}
+        <ListGroup>
+          <PlanReminderRows />
+        </ListGroup>
+        {timeboxes.length > 0 && <DayAgenda timeboxes={timeboxes} priorityTaskIds={priorityTaskIds} />}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
+        <Button
+          label={date === today ? 'Start my day' : 'Finish planning'}
+          trailingIcon="arrow-forward"
+          onPress={finishPlanning}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { DayPlan } from '@/contracts/records';
+import { formatDate } from '@/domain/dates/formatting';
+import { spacing } from '@/theme';
+
+const ANSWER_ICONS = [
+  { name: 'retroWell', icon: 'sunny', tone: 'accent' },
+  { name: 'retroImprove', icon: 'trending-up', tone: 'routine' },
+  { name: 'retroNote', icon: 'document-text', tone: 'event' },
+] as const;
+
+export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () => void }): ReactElement {
+  const isThisYear = plan.date.slice(0, 4) === useToday().slice(0, 4);
+  const title = formatDate(plan.date, isThisYear ? 'EEEE, d MMM' : 'EEE, d MMM yyyy');
+  const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
+  return (
+    <PressableArea
+      accessibilityLabel={`Reflection for ${title}`}
+      accessibilityHint={plan.retroWell ?? undefined}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Typography variant="bodyStrong" style={styles.text}>
+            {title}
+          </Typography>
+          {Boolean(plan.plannedCount) && (
+            <Chip label={`${plan.doneCount ?? 0} of ${plan.plannedCount} done`} />
+          )}
+        </View>
+        {answers.map(({ name, icon, tone }) => (
+          <View key={name} style={styles.answer}>
+            <View style={styles.icon}>
+              <Icon name={icon} size={16} tone={tone} />
+            </View>
+            <Typography variant="callout" tone="secondary" numberOfLines={3} style={styles.text}>
+              {plan[name]}
+            </Typography>
+          </View>
+        ))}
+        {answers.length === 0 && (
+          <Typography variant="callout" tone="secondary">
+            Closed without notes. Tap to add some.
+          </Typography>
+        )}
+      </Card>
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { marginBottom: spacing.md },
+  card: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  answer: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, RingGauge, Typography } from '@/components/ui';
+import { useTimeZone } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
+import { getDayInterval } from '@/domain/dates/wallClock';
+import { sumFocusMinutes } from '@/domain/focus/focusSessions';
+import { useRecords } from '@/hooks/useRecords';
+import { getDayCounts } from '@/repositories/dayPlans';
+import { listSessions } from '@/repositories/focusSessions';
+import { spacing } from '@/theme';
+
+function getEncouragement(doneCount: number, plannedCount: number): string {
+  if (plannedCount === 0) return 'An unplanned day counts too.';
+  if (doneCount === plannedCount) return 'You did everything you planned.';
+  return doneCount === 0 ? 'Some days go differently. That’s fine.' : 'That’s real progress.';
+}
+
+export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
+  const day = getDayInterval(date, useTimeZone());
+  const { plannedCount, doneCount } = useRecords((records) => getDayCounts(records, date));
+  const focusMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
+  return (
+    <Card accessible style={styles.card}>
+      <RingGauge fraction={fraction} size={84} strokeWidth={9}>
+        <Icon name={fraction === 1 ? 'checkmark-done' : 'moon'} size={28} tone="accent" />
+      </RingGauge>
+      <View style={styles.text}>
+        <Typography variant="title">
+          {plannedCount === 0 ? 'No tasks planned' : `${doneCount} of ${plannedCount} done`}
+        </Typography>
+        <Typography variant="calloutStrong" tone="accent">{`${formatDuration(focusMin)} focused`}</Typography>
+        <Typography variant="caption" tone="secondary">
+          {getEncouragement(doneCount, plannedCount)}
+        </Typography>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: 2 },
+});

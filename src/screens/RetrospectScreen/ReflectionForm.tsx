@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
+import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
+import type { LocalDate } from '@/contracts/records';
+import { formatCount } from '@/domain/text/formatCount';
+import { useRecords } from '@/hooks/useRecords';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import {
+  closeDay,
+  getReflection,
+  isDayClosed,
+  saveReflectionDraft,
+  type Reflection,
+} from '@/repositories/reflections';
+import { spacing } from '@/theme';
+
+const PROMPTS: { name: keyof Reflection; label: string; placeholder: string }[] = [
+  { name: 'retroWell', label: 'What went well?', placeholder: 'Small wins count' },
+  { name: 'retroImprove', label: 'What could go better?', placeholder: 'One thing to try next time' },
+  { name: 'retroNote', label: 'A note for yourself', placeholder: 'Anything else on your mind' },
+];
+
+const answerSchema = z
+  .string()
+  .max(MAX_REFLECTION_LENGTH, `Keep this within ${formatCount(MAX_REFLECTION_LENGTH, 'character')}.`);
+const reflectionSchema = z.object({
+  retroWell: answerSchema,
+  retroImprove: answerSchema,
+  retroNote: answerSchema,
+});
+
+interface ReflectionFormProps {
+  date: LocalDate;
+  header: ReactNode;
+  footer: ReactNode;
+  onSaved: () => void;
+}
+
+export function ReflectionForm({ date, header, footer, onSaved }: ReflectionFormProps): ReactElement {
+  const context = useWriteContext();
+  const isClosed = useRecords((records) => isDayClosed(records, date));
+  const form = useForm<Reflection>({
+    resolver: zodResolver(reflectionSchema),
+    mode: 'onChange',
+    defaultValues: getReflection(context, date),
+  });
+  const saving = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
+  return (
+    <>
+      <ScreenScrollView>
+        {header}
+        <Card style={styles.prompts}>
+          {PROMPTS.map(({ name, label, placeholder }) => (
+            <Controller
+              key={name}
+              control={form.control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  label={label}
+                  placeholder={placeholder}
+                  multiline
+                  value={field.value}
+                  error={fieldState.error?.message}
+                  style={styles.answer}
+                  onChangeText={(answer) => {
+                    field.onChange(answer);
+                    saveReflectionDraft(context, date, { [name]: answer });
+                  }}
+                />
+              )}
+            />
+          ))}
+        </Card>
+        {footer}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {saving.isError && (
+          <Banner
+            icon="alert-circle"
+            tone="priority"
+            message="Couldn’t save on this phone. Free up some space and try again."
+          />
+        )}
+        <Button
+          label={isClosed && !saving.isPending ? 'Save reflection' : 'Save and end the day'}
+          isLoading={saving.isPending}
+          onPress={() => void form.handleSubmit(() => saving.mutate())()}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompts: { gap: spacing.lg },
+  answer: { minHeight: 72 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { UnfinishedTaskRow } from '@/components/tasks/UnfinishedTaskRow';
+import { Button, ListGroup } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { useRecords } from '@/hooks/useRecords';
+import { useTaskActions } from '@/hooks/useTaskActions';
+import { listDayTasks } from '@/repositories/tasks';
+
+/** The list is not virtualized; deciding on a row reveals the next. */
+const MAX_ROW_COUNT = 20;
+
+export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement | null {
+  const today = useToday();
+  const taskActions = useTaskActions();
+  const tasks = useRecords((records) => listDayTasks(records, date).filter((task) => task.status === 'open'));
+  if (tasks.length === 0) return null;
+  const targetDate = date < today ? today : addDaysToDate(date, 1);
+  return (
+    <>
+      <ListGroup
+        title={`Still open · ${tasks.length}`}
+        footer="Anything you leave is offered again when you next plan."
+      >
+        {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
+          <UnfinishedTaskRow key={task.id} task={task} targetDate={targetDate} />
+        ))}
+      </ListGroup>
+      {tasks.length > 1 && (
+        <Button
+          label={`Move all to ${targetDate === today ? 'today' : 'tomorrow'}`}
+          variant="tinted"
+          onPress={() => taskActions.move(tasks, targetDate)}
+        />
+      )}
+    </>
+  );
+}

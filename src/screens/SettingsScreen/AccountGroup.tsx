@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { describeSyncStatus } from '@/components/sync/describeSyncStatus';
+import { ListGroup, ListRow } from '@/components/ui';
+import { useUser } from '@/context/AccountContext';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { SignOutSheet } from './SignOutSheet';
+
+export function AccountGroup(): ReactElement {
+  const navigation = useNavigation();
+  const user = useUser();
+  const sync = describeSyncStatus(useSyncStatus());
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <>
+      <ListGroup title="Account">
+        {user ? (
+          <ListRow icon="person" title={user.email} subtitle="Signed in" />
+        ) : (
+          <ListRow
+            icon="person"
+            title="Sign in or create an account"
+            subtitle="Back up your plans and use them on other phones"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+        <ListRow
+          icon={sync.icon}
+          tone={sync.severity === 'attention' ? 'priority' : 'event'}
+          title="Sync"
+          subtitle={sync.message}
+          onPress={() => navigation.navigate('SyncSettings')}
+        />
+        {user && (
+          <ListRow
+            icon="log-out-outline"
+            tone="routine"
+            title="Sign out"
+            onPress={() => setIsSigningOut(true)}
+          />
+        )}
+      </ListGroup>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup, SegmentedControl } from '@/components/ui';
+import { appearanceValue, type Appearance } from '@/context/ThemeContext';
+import { useDeviceValue } from '@/hooks/useLocalValue';
+import { spacing } from '@/theme';
+
+const OPTIONS: { value: Appearance; label: string }[] = [
+  { value: 'system', label: 'Automatic' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function AppearanceGroup(): ReactElement {
+  const [appearance, setAppearance] = useDeviceValue(appearanceValue);
+  return (
+    <ListGroup title="Appearance">
+      <View style={styles.row}>
+        <SegmentedControl isOnSurface options={OPTIONS} value={appearance} onChange={setAppearance} />
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { Divider, ListRow, TimePickerSheet } from '@/components/ui';
+import { useFormatTime } from '@/hooks/useFormatTime';
+import { useSettings } from '@/hooks/useSettings';
+import { useWriteContext } from '@/hooks/useWriteContext';
+import { updateSettings } from '@/repositories/settings';
+
+const TITLES = { start: 'Day starts', end: 'Day ends' };
+
+export function WorkingHoursRows(): ReactElement {
+  const context = useWriteContext();
+  const { workingHours } = useSettings();
+  const formatTime = useFormatTime();
+  const [editedBound, setEditedBound] = useState<'start' | 'end' | null>(null);
+  return (
+    <>
+      <ListRow
+        icon="sunny"
+        tone="priority"
+        title={TITLES.start}
+        value={formatTime(workingHours.start)}
+        onPress={() => setEditedBound('start')}
+      />
+      <Divider />
+      <ListRow
+        icon="moon"
+        tone="routine"
+        title={TITLES.end}
+        subtitle={workingHours.end <= workingHours.start ? 'The next day' : undefined}
+        value={formatTime(workingHours.end)}
+        onPress={() => setEditedBound('end')}
+      />
+      {editedBound && (
+        <TimePickerSheet
+          title={TITLES[editedBound]}
+          value={workingHours[editedBound]}
+          onSelect={(time) => {
+            updateSettings(context, { workingHours: { ...workingHours, [editedBound]: time } });
+            setEditedBound(null);
+          }}
+          onClose={() => setEditedBound(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup, ListRow } from '@/components/ui';
+import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+
+import { describeRecord } from './describeRecord';
+
+const MAX_ROW_COUNT = 20;
+
+export function PendingGroup({ records }: { records: readonly SyncRecord[] }): ReactElement {
+  const hiddenCount = records.length - MAX_ROW_COUNT;
+  return (
+    <ListGroup
+      title="Waiting to sync"
+      footer={hiddenCount > 0 ? `And ${hiddenCount.toLocaleString('en-US')} more.` : undefined}
+    >
+      {records.slice(0, MAX_ROW_COUNT).map((record) => (
+        <ListRow key={getRecordKey(record)} {...describeRecord(record.type, record.fields)} />
+      ))}
+    </ListGroup>
+  );
+}
