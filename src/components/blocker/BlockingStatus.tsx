@@ -5,12 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Chip } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { formatCount } from '@/domain/text/formatCount';
+import { getBlockingIntervals } from '@/domain/timers/blockingIntervals';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useIsBlockerServiceEnabled } from '@/hooks/useBlocking';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 
 import { BlockingOffBanner } from './BlockingOffBanner';
+
+function getStatusLabel(appCount: number, isPaused: boolean): string {
+  if (appCount === 0) return 'Choose apps to block';
+  return isPaused ? 'Blocking paused' : `Blocking ${formatCount(appCount, 'app')}`;
+}
 
 /** What the blocker is doing, for a session with `blockEnabled`. */
 export function BlockingStatus(): ReactElement | null {
@@ -19,6 +26,7 @@ export function BlockingStatus(): ReactElement | null {
   const isPro = useIsPro();
   const isServiceEnabled = useIsBlockerServiceEnabled();
   const [rules] = useLocalValue(blockRulesValue);
+  const isPaused = getBlockingIntervals(useActiveTimer()).length === 0;
 
   if (!blocker.isSupported || isServiceEnabled === undefined) return null;
   if (!isPro) return <Banner icon="shield-outline" message="Blocking has stopped because Pro has ended" />;
@@ -27,7 +35,7 @@ export function BlockingStatus(): ReactElement | null {
     <View style={styles.chip}>
       <Chip
         icon="shield-checkmark"
-        label={rules.length === 0 ? 'Choose apps to block' : `Blocking ${formatCount(rules.length, 'app')}`}
+        label={getStatusLabel(rules.length, isPaused)}
         onPress={() => navigation.navigate('BlockList')}
       />
     </View>

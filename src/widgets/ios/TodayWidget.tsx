@@ -92,7 +92,7 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
   );
   // A tinted home screen draws every opaque colour in one tint, which would hide the card's text.
   const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
-  const cardBackground = background(isFullColor ? palette.surface : 'clear');
+  const cardBackground = background(isFullColor ? palette.surface : 'transparent');
   const habitsCard = (
     <Link destination={content.habitsUrl}>
       <VStack

@@ -1,0 +1,129 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { blockRulesValue } from '@/repositories/blockList';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { enterText, pressControl } from '../../../test/support/interactions';
+import { relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { seedBlockList } from './blockingSeeds';
+
+const OFF_MESSAGE = /Blocking is off — turn on in Accessibility settings/;
+
+async function openBlockList(options) {
+  const services = await renderApp({ account: 'pro', link: 'settings', ...options });
+  await pressControl(/^Block list/);
+  return services;
+}
+
+function openWithAccessibilityOff() {
+  const services = createFakeServices();
+  services.blocker.setServiceEnabled(false);
+  return openBlockList({ services });
+}
+
+function listAppLabels() {
+  return screen.queryAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
+}
+
+test('chosen apps come first, and a row stays where it is when tapped', async () => {
+  await openBlockList({ seed: seedBlockList });
+
+  await pressControl('Chat');
+
+  expect(listAppLabels()).toEqual(['Videos', 'Café', 'Chat']);
+  expect(screen.getByText('2 apps chosen')).toBeOnTheScreen();
+});
+
+test('a choice survives a relaunch', async () => {
+  const services = await openBlockList();
+  await pressControl('Chat');
+
+  await relaunchApp(services, { link: 'settings' });
+  await pressControl('Block list, 1 app');
+
+  expect(screen.getByRole('checkbox', { name: 'Chat' })).toBeChecked();
+});
+
+test('search ignores case and accents', async () => {
+  await openBlockList();
+
+  await enterText('Search apps', ' CAFE');
+
+  expect(listAppLabels()).toEqual(['Café']);
+});
+
+test('a search without matches says what to do', async () => {
+  await openBlockList();
+
+  await enterText('Search apps', 'zzz');
+
+  expect(screen.getByText('Try a different name.')).toBeOnTheScreen();
+});
+
+test('an app that was uninstalled can be removed from the list', async () => {
+  const rules = [{ packageName: 'example.old', label: 'Old game' }];
+  await openBlockList({ seed: ({ localValues }) => localValues.setValue(blockRulesValue, rules) });
+  expect(screen.getByText('No longer available to block')).toBeOnTheScreen();
+
+  await pressControl('Old game');
+
+  expect(screen.getByText('What pulls you away?')).toBeOnTheScreen();
+});
+
+test('the apps load offline', async () => {
+  const { connectivity } = await renderApp({ account: 'pro', link: 'settings' });
+  await act(async () => connectivity.setOnline(false));
+
+  await pressControl(/^Block list/);
+
+  expect(listAppLabels()).toHaveLength(3);
+});
+
+test('a failure to list the apps offers a retry', async () => {
+  const services = createFakeServices();
+  services.blocker.listInstalledApps.mockRejectedValueOnce(new Error('PackageManager has died'));
+  await openBlockList({ services });
+
+  await pressControl('Try again');
+
+  expect(listAppLabels()).toHaveLength(3);
+});
+
+test('system settings open only after the disclosure is accepted', async () => {
+  const { blocker } = await openWithAccessibilityOff();
+  await pressControl(OFF_MESSAGE);
+  expect(blocker.openAccessibilitySettings).not.toHaveBeenCalled();
+
+  await pressControl('Agree and open settings');
+
+  expect(blocker.openAccessibilitySettings).toHaveBeenCalledTimes(1);
+});
+
+test('declining the disclosure opens nothing', async () => {
+  const { blocker } = await openWithAccessibilityOff();
+  await pressControl(OFF_MESSAGE);
+
+  await pressControl('No thanks');
+
+  expect(blocker.openAccessibilitySettings).not.toHaveBeenCalled();
+  expect(screen.queryByText('Allow app blocking?')).not.toBeOnTheScreen();
+});
+
+test('the banner is refreshed on return from system settings', async () => {
+  const services = await openWithAccessibilityOff();
+  services.blocker.setServiceEnabled(true);
+
+  await suspendApp(services, 5000);
+
+  expect(screen.getByText('Accessibility is on. Blocking is ready.')).toBeOnTheScreen();
+});
+
+test('without Pro the saved list is readable and the button opens the Paywall', async () => {
+  await openBlockList({ account: 'free', seed: seedBlockList });
+  expect(screen.getByText('Videos')).toBeOnTheScreen();
+  expect(listAppLabels()).toEqual([]);
+
+  await pressControl('Unlock with Pro');
+
+  expect(screen.getByRole('heading', { name: 'Tidebox Pro' })).toBeOnTheScreen();
+});

@@ -1,0 +1,112 @@
+import { createWidget } from 'expo-widgets';
+
+import { createDeviceWidgets } from '@/services/widgets/createDeviceWidgets';
+import { darkColors, lightColors } from '@/theme';
+
+import { createSnapshot, toInstant } from './snapshotFixtures';
+
+jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));
+
+// The widget extension's runtime, with the stubs that expo-widgets bundles into it.
+jest.mock('expo', () => require('expo-widgets/bundle/expo-stub'));
+jest.mock('react/jsx-runtime', () => require('expo-widgets/bundle/jsx-runtime-stub'));
+require('expo-widgets/bundle');
+
+const widgets = createDeviceWidgets();
+const [widgetName, layoutSource] = createWidget.mock.lastCall;
+const { updateTimeline } = createWidget.mock.results[0].value;
+
+// As in the extension, the layout sees only globals, so a reference to its module throws.
+globalThis.__expoWidgetLayout = new Function(`return ${layoutSource}`)();
+
+function listNodes(node) {
+  return [node, ...[node.props.children].flat().filter(Boolean).flatMap(listNodes)];
+}
+
+function renderProps(props, environment) {
+  const defaults = { widgetFamily: 'systemMedium', colorScheme: 'light' };
+  return listNodes(globalThis.__expoWidgetRender(props, { ...defaults, ...environment }));
+}
+
+async function publishTimeline(overrides) {
+  await widgets.updateSnapshot(createSnapshot(overrides));
+  return updateTimeline.mock.lastCall[0];
+}
+
+async function renderAtTen(overrides, environment) {
+  const entries = await publishTimeline(overrides);
+  return renderProps(entries.findLast(({ date }) => date <= toInstant('12T10:00')).props, environment);
+}
+
+const listTexts = (nodes) => nodes.flatMap(({ props }) => props.text ?? []);
+const getWidgetUrl = ([root]) => root.props.modifiers.find(({ $type }) => $type === 'widgetURL').url;
+
+test('the widget has the name that app.json declares', () => {
+  const [, options] = require('../../../app.json').expo.plugins.find(([name]) => name === 'expo-widgets');
+
+  expect(options.widgets.map(({ name }) => name)).toEqual([widgetName]);
+});
+
+test('the timeline has an entry at each boundary, at midnight and at the expiry of Pro', async () => {
+  const entitlement = { pro: true, productId: 'pro_monthly', expiresAt: toInstant('13T08:00') };
+
+  const entries = await publishTimeline({ entitlement });
+
+  expect(entries.map(({ date }) => date.getTime())).toEqual(
+    ['12T00:00', '12T09:30', '12T10:45', '12T13:00', '12T13:30', '13T00:00', '13T08:00'].map(toInstant),
+  );
+});
+
+test('the props hold no null, which a property list cannot store', async () => {
+  expect(JSON.stringify(await publishTimeline())).not.toContain('null');
+});
+
+test('the medium widget shows the current timebox and the habits', async () => {
+  expect(listTexts(await renderAtTen())).toEqual([
+    'Tue 12 Jan',
+    'Now, until 10:45',
+    'Write',
+    'Habits · 1 of 2',
+    'Read',
+    'Drink water',
+  ]);
+});
+
+test('the timebox, the add button and the habits each open their screen', async () => {
+  const nodes = await renderAtTen();
+
+  expect(getWidgetUrl(nodes)).toBe('tidebox://today?timeboxId=write');
+  expect(nodes.flatMap(({ props }) => props.destination ?? [])).toEqual([
+    'tidebox://capture',
+    'tidebox://habits',
+  ]);
+});
+
+test('the small widget summarises the habits', async () => {
+  const nodes = await renderAtTen({}, { widgetFamily: 'systemSmall' });
+
+  expect(listTexts(nodes)).toEqual(['Tue 12 Jan', 'Now, until 10:45', 'Write', 'Habits · 1 of 2']);
+});
+
+test.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('the %s view uses its theme', async (colorScheme, colors) => {
+  const title = (await renderAtTen({}, { colorScheme })).find(({ props }) => props.text === 'Write');
+
+  expect(JSON.stringify(title.props.modifiers)).toContain(colors.text);
+});
+
+test('an empty day offers to plan it and to add a habit', async () => {
+  const nodes = await renderAtTen({ timeboxes: [], habits: [] });
+
+  expect(listTexts(nodes)).toEqual(expect.arrayContaining(['Plan your day', 'Add your first habit']));
+});
+
+test('the locked widget opens the Paywall', async () => {
+  expect(getWidgetUrl(await renderAtTen({ entitlement: null }))).toBe('tidebox://pro?feature=widgets');
+});
+
+test('the placeholder renders without props', () => {
+  expect(listTexts(renderProps({}))).toEqual(['Open Tidebox']);
+});

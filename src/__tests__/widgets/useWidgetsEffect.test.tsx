@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { LOCKED_NOTICE } from '@/domain/widgets/widgetNotices';
+import { createHabit } from '@/repositories/habits';
+
+import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { pressControl } from '../../../test/support/interactions';
+import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
+import { seedTask, seedTimebox } from '../../../test/support/seeds';
+
+const HOUR_MS = 3_600_000;
+
+function seedDay(context) {
+  seedTimebox(context, { taskId: seedTask(context, { title: 'Write thesis intro' }), time: '10:00' });
+  seedTimebox(context, { title: 'Dentist', date: '2027-01-13', time: '08:00' });
+  createHabit(context, { name: 'Stretch', color: 'teal' });
+}
+
+function renderDay(options) {
+  return renderApp({ account: 'pro', seed: seedDay, ...options });
+}
+
+test('the widget shows the next timebox with the title of its task', async () => {
+  const { widgets } = await renderDay();
+
+  expect(widgets.getContent(TEST_NOW).headline).toMatchObject({
+    label: 'Next, at 10:00',
+    title: 'Write thesis intro',
+  });
+});
+
+test('the widget shows tomorrow without the app being opened again', async () => {
+  const { widgets } = await renderDay();
+
+  expect(widgets.getContent(TEST_NOW + 16 * HOUR_MS).headline.title).toBe('Dentist');
+});
+
+test('checking a habit updates the widget', async () => {
+  const { widgets } = await renderDay({ link: 'habits' });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /Stretch/ }));
+  await settleApp();
+
+  expect(widgets.getContent(TEST_NOW).habitSummary).toBe('Habits · 1 of 1');
+});
+
+test('minutes that change nothing cause no update', async () => {
+  const services = await renderDay();
+  services.widgets.updateSnapshot.mockClear();
+
+  await advanceTime(services, 3 * 60_000);
+
+  expect(services.widgets.updateSnapshot).not.toHaveBeenCalled();
+});
+
+test('resuming after midnight publishes the new day', async () => {
+  const services = await renderDay();
+
+  await suspendApp(services, 15 * HOUR_MS + 120_000);
+
+  expect(services.widgets.updateSnapshot.mock.lastCall[0][0].content.dateLabel).toBe('Wed 13 Jan');
+});
+
+test('a free user’s widget is locked, and a tap opens the Paywall', async () => {
+  const { widgets } = await renderDay({ account: 'free' });
+  expect(widgets.getContent(TEST_NOW)).toEqual(LOCKED_NOTICE);
+
+  await openLink(LOCKED_NOTICE.url.replace('tidebox://', ''));
+  await settleApp(1000);
+
+  expect(screen.getByRole('heading', { name: 'Tidebox Pro' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Sign out', 'Sign out'],
+  ['Delete data', 'Delete everything'],
+])('%s removes the user’s text from the widget', async (rowLabel, confirmLabel) => {
+  const { widgets } = await renderDay({ link: 'settings' });
+
+  await pressControl(rowLabel);
+  fireEvent.press(screen.getAllByLabelText(confirmLabel).at(-1));
+  await settleApp(2000);
+
+  expect(JSON.stringify(widgets.updateSnapshot.mock.lastCall)).not.toMatch(/thesis|Dentist|Stretch/);
+});
