@@ -1,9 +1,11 @@
-import type { Timebox } from '@/contracts/records';
-import type { Interval } from '@/domain/dates/intervals';
+import { MAX_ESTIMATE_MIN } from '@/contracts/limits';
+import type { LocalDate, Timebox } from '@/contracts/records';
+import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import type { RecordChange, Undo } from '@/storage/RecordStore';
 
-import { getCreateTimeboxChange, type NewTimebox } from './timeboxes';
+import { createTasks } from './taskCapture';
+import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** `start` and `end` are always written together, because they merge as one unit. */
@@ -15,8 +17,32 @@ function getRemoveChange(id: string): RecordChange {
   return { operation: 'delete', type: 'timebox', id };
 }
 
-export function createTimebox(context: WriteContext, newTimebox: NewTimebox): Undo {
-  return context.records.write([getCreateTimeboxChange(context, newTimebox)]);
+/** A timebox with no task is fixed. */
+export function createTimebox(
+  context: WriteContext,
+  owner: { taskId: string } | { title: string },
+  interval: Interval,
+): Undo {
+  const placement = {
+    start: interval.start,
+    durationMin: getDurationMin(interval),
+    isFixed: 'title' in owner,
+  };
+  return context.records.write([
+    getCreateTimeboxChange(context, { ...owner, ...placement, source: 'manual' }),
+  ]);
+}
+
+export function createTaskWithTimebox(
+  context: WriteContext,
+  title: string,
+  date: LocalDate,
+  interval: Interval,
+): Undo {
+  const estimateMin = Math.min(getDurationMin(interval), MAX_ESTIMATE_MIN);
+  const { addedTasks, undo: undoTask } = createTasks(context, [{ title, estimateMin }], date);
+  const timeboxUndos = addedTasks.map(({ id }) => createTimebox(context, { taskId: id }, interval));
+  return () => [...timeboxUndos, undoTask].forEach((undo) => undo());
 }
 
 /** Moves or resizes. */

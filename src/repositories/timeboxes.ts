@@ -49,7 +49,7 @@ export function listUnplacedTasks(records: RecordReader, date: LocalDate, now: I
   );
 }
 
-export interface NewTimebox {
+interface NewTimebox {
   taskId?: string;
   /** For a timebox with no task. */
   title?: string;

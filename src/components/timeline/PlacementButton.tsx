@@ -7,18 +7,28 @@ import { formatTaskNames } from '@/domain/tasks/taskMessages';
 interface PlacementButtonProps {
   label: string;
   overlaps: readonly BusyInterval[];
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A sheet's save button, which doubles as the overlap confirmation. */
-export function PlacementButton({ label, overlaps, onPress }: PlacementButtonProps): ReactElement {
+export function PlacementButton({
+  label,
+  overlaps,
+  isDisabled,
+  onPress,
+}: PlacementButtonProps): ReactElement {
   const overlapNames = overlaps.map((busy) => formatTaskNames([busy]));
   const [firstName, ...otherNames] = overlapNames;
   const message = `Overlaps ${firstName}${otherNames.length > 0 ? ` and ${otherNames.length} more` : ''}`;
   return (
     <>
       {overlaps.length > 0 && <Banner icon="layers-outline" tone="priority" message={message} />}
-      <Button label={overlaps.length > 0 ? 'Overlap anyway' : label} onPress={onPress} />
+      <Button
+        label={overlaps.length > 0 ? 'Overlap anyway' : label}
+        isDisabled={isDisabled}
+        onPress={onPress}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useShowUndoToast } from '@/context/ToastContext';
-import type { Task } from '@/contracts/records';
+import type { LocalDate, Task } from '@/contracts/records';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
@@ -9,11 +9,17 @@ import { formatLength } from '@/domain/timeline/formatting';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { useWriteContext } from '@/hooks/useWriteContext';
-import { createTimebox, moveTimebox, removeTimebox, updateTimebox } from '@/repositories/timeboxEdits';
-import type { Undo } from '@/storage/RecordStore';
+import {
+  createTaskWithTimebox,
+  createTimebox,
+  moveTimebox,
+  removeTimebox,
+  updateTimebox,
+} from '@/repositories/timeboxEdits';
 
 interface TimeboxEdits {
   placeTask(task: Task, interval: Interval): void;
+  placeNewTask(title: string, date: LocalDate, interval: Interval): void;
   /** Adds a fixed timebox with no task. */
   reserveTime(title: string, interval: Interval): void;
   move(entry: TimeboxEntry, interval: Interval): void;
@@ -29,20 +35,20 @@ export function useTimeboxEdits(): TimeboxEdits {
   const formatTime = useFormatTime();
 
   return useMemo(() => {
-    function create(owner: { taskId: string } | { title: string }, interval: Interval): Undo {
-      const placement = { start: interval.start, durationMin: getDurationMin(interval) };
-      return createTimebox(context, { ...owner, ...placement, isFixed: 'title' in owner, source: 'manual' });
+    function formatPlacement(title: string, { start, end }: Interval): string {
+      const note = end <= context.clock.getNow() ? ', which has passed' : '';
+      return `Placed ${formatTaskNames([{ title }])} at ${formatTime(start)}${note}`;
     }
     return {
-      placeTask(task, interval) {
-        const note = interval.end <= context.clock.getNow() ? ', which has passed' : '';
-        const message = `Placed ${formatTaskNames([task])} at ${formatTime(interval.start)}${note}`;
-        showUndoToast(message, create({ taskId: task.id }, interval));
-      },
-      reserveTime(title, interval) {
-        const message = `Added ${formatTaskNames([{ title }])} at ${formatTime(interval.start)}`;
-        showUndoToast(message, create({ title }, interval));
-      },
+      placeTask: ({ id, title }, interval) =>
+        showUndoToast(formatPlacement(title, interval), createTimebox(context, { taskId: id }, interval)),
+      placeNewTask: (title, date, interval) =>
+        showUndoToast(
+          formatPlacement(title, interval),
+          createTaskWithTimebox(context, title, date, interval),
+        ),
+      reserveTime: (title, interval) =>
+        showUndoToast(formatPlacement(title, interval), createTimebox(context, { title }, interval)),
       move(entry, interval) {
         if (interval.start === entry.start && interval.end === entry.end) return;
         const message =

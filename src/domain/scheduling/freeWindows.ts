@@ -19,7 +19,6 @@ export function getFreeWindows(range: Interval, busyIntervals: readonly Interval
     .filter(({ start, end }) => start < end);
 }
 
-/** `intervals` must not overlap. */
 export function sumDurationMin(intervals: readonly Interval[]): number {
   return intervals.reduce((totalMin, interval) => totalMin + getDurationMin(interval), 0);
 }

@@ -1,7 +1,9 @@
 import type { Routine } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
 import type { TimeboxDetails, TimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 
 import type { BusyInterval } from './busyIntervals';
+import { sumDurationMin } from './freeWindows';
 
 interface EntryBase extends BusyInterval {
   /** False for what is done, and for an event that its calendar marks as free. */
@@ -28,4 +30,14 @@ export type ScheduleEntry = TimeboxEntry | RoutineEntry | EventEntry;
 
 export function listTimeboxEntries(entries: readonly ScheduleEntry[]): TimeboxEntry[] {
   return entries.filter((entry) => entry.kind === 'timebox');
+}
+
+/** The minutes of the timeboxes that fall inside `day`. */
+export function sumPlannedMin(entries: readonly ScheduleEntry[], day: Interval): number {
+  return sumDurationMin(
+    listTimeboxEntries(entries).map(({ start, end }) => ({
+      start: Math.max(start, day.start),
+      end: Math.min(end, day.end),
+    })),
+  );
 }

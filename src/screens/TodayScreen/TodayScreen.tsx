@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { Screen } from '@/components/ui';
+import type { TabScreenProps } from '@/navigation/routes';
 
-export function TodayScreen(): ReactElement {
+import { DayView } from './DayView';
+import { useLinkedTimebox } from './useLinkedTimebox';
+import { useViewedDate } from './useViewedDate';
+
+export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement {
+  const [date, setDate] = useViewedDate(screenProps);
+  useLinkedTimebox(screenProps);
   return (
     <Screen>
-      <TabHeader title="Today" subtitle="" />
+      <DayView key={date} date={date} onSelectDate={setDate} />
     </Screen>
   );
 }

@@ -1,0 +1,117 @@
+import type { Page } from 'playwright-core';
+
+import type { LocalTime } from '@/contracts/records';
+
+import type { PreviewDay } from '../../playwright/PreviewOptions';
+import type { SampleRecord } from '../../seed/SampleRecord';
+import type { Scene } from '../Scene';
+
+const LONG_PRESS_WAIT_MS = 500;
+
+const withCalendar = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
+const timeboxStep = { ...withCalendar, link: 'plan?step=timebox' };
+
+function createBoxedTask(
+  day: PreviewDay,
+  title: string,
+  time: LocalTime,
+  estimateMin: number,
+): SampleRecord[] {
+  const id = `task-${time.replace(':', '')}`;
+  const start = day.toInstant(time);
+  const end = start + estimateMin * 60_000;
+  return [
+    {
+      type: 'task',
+      id,
+      fields: { title, date: day.today, order: 0, estimateMin, status: 'open', createdAt: day.now },
+    },
+    {
+      type: 'timebox',
+      id: `box-${id}`,
+      fields: { taskId: id, start, end, source: 'manual', status: 'planned', isFixed: false },
+    },
+  ];
+}
+
+function createSlippedDay(day: PreviewDay): SampleRecord[] {
+  return [
+    ...createBoxedTask(day, 'Reply to landlord', '08:45', 30),
+    ...createBoxedTask(day, 'Write thesis intro', '09:45', 60),
+    ...createBoxedTask(day, 'Call the bank', '10:45', 15),
+  ];
+}
+
+function createCrowdedDay(day: PreviewDay): SampleRecord[] {
+  return [
+    ...createBoxedTask(
+      day,
+      'Prepare the slides for Friday’s review with the whole research group 🎓',
+      '09:30',
+      75,
+    ),
+    ...createBoxedTask(day, 'Call the bank', '10:15', 45),
+    ...createBoxedTask(day, 'مراجعة الفصل الرابع', '11:00', 15),
+    ...createBoxedTask(day, 'Water the plants', '12:00', 15),
+  ];
+}
+
+/** Leaves the mouse button down, so that the image shows the drag in progress. */
+async function liftTask(page: Page): Promise<void> {
+  await page.getByLabel(/^Place Read chapter 4/).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+  await page.mouse.move(220, 445, { steps: 8 });
+}
+
+function clickLabel(label: string | RegExp): Scene['prepare'] {
+  return (page) => page.getByLabel(label, { exact: true }).first().click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'today', ...withCalendar, time: '10:17', isMain: true },
+  { name: 'today-empty', isMain: true },
+  { name: 'today-events-only', localStorage: withCalendar.localStorage, date: '2026-10-20' },
+  { name: 'today-evening', ...withCalendar, time: '21:10' },
+  { name: 'today-tomorrow', ...withCalendar, link: 'today?date=2026-10-23' },
+  {
+    name: 'today-overlaps',
+    ...withCalendar,
+    hasHistory: false,
+    createRecords: createCrowdedDay,
+    isMain: true,
+  },
+  { name: 'today-slipped', createRecords: createSlippedDay },
+  {
+    name: 'today-shift-preview',
+    createRecords: createSlippedDay,
+    isMain: true,
+    prepare: clickLabel(/^Shift the rest of my day/),
+  },
+  { name: 'today-menu', ...withCalendar, isMain: true, prepare: clickLabel('More') },
+  { name: 'today-tasks', ...withCalendar, prepare: clickLabel(/without a time/) },
+  { name: 'timebox', hasHistory: true, link: timeboxStep.link, isMain: true },
+  { name: 'timebox-dragging', ...timeboxStep, time: '11:40', prepare: liftTask },
+  { name: 'timebox-pick-time', ...timeboxStep, isMain: true, prepare: clickLabel(/^Place Book dentist/) },
+  { name: 'timebox-actions', ...timeboxStep, isMain: true, prepare: clickLabel(/^Write thesis intro, \d/) },
+  { name: 'timebox-add', ...timeboxStep, prepare: clickLabel(/^Add at/) },
+  {
+    name: 'timebox-overlap-confirmation',
+    ...timeboxStep,
+    prepare: async (page) => {
+      await liftTask(page);
+      await page.mouse.up();
+      await page.getByText('That time is taken').waitFor();
+    },
+  },
+  {
+    name: 'timebox-ai-proposal',
+    ...timeboxStep,
+    account: 'pro',
+    isMain: true,
+    prepare: async (page) => {
+      await page.getByLabel('AI arrange', { exact: true }).click();
+      await page.getByLabel('Accept').waitFor();
+    },
+  },
+];

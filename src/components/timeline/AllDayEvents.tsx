@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui';
+import type { LocalDate } from '@/contracts/records';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { useCalendarEvents } from '@/hooks/useCalendarEvents';
+import { spacing } from '@/theme';
+
+import { TimelineText } from './TimelineText';
+import { useTimelineMetrics } from './useTimelineMetrics';
+
+export function AllDayEvents({ date }: { date: LocalDate }): ReactElement | null {
+  const styles = useStyles();
+  const { inset, columnLeft } = useTimelineMetrics();
+  const { allDayEvents } = useCalendarEvents(date);
+  if (allDayEvents.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      <TimelineText variant="micro" tone="secondary" style={{ width: columnLeft, paddingLeft: inset }}>
+        All day
+      </TimelineText>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.events}>
+        {allDayEvents.map(({ id, title }) => (
+          <Chip key={id} label={title} icon="calendar" tone="event" />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  events: { gap: spacing.sm, paddingRight: spacing.gutter },
+}));

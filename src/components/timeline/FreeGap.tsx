@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { Icon, PressableArea } from '@/components/ui';
+import { useIs24HourClock } from '@/context/TimeContext';
+import { formatLength, formatMinute } from '@/domain/timeline/formatting';
+import type { MinuteRange } from '@/domain/timeline/timeAxis';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { radii, spacing } from '@/theme';
+
+import { getSlotFrame } from './slotFrame';
+import { TimelineText } from './TimelineText';
+import { useTimelineMetrics } from './useTimelineMetrics';
+
+/** The drawn length of a gap's button. A shorter gap has none, because it would be too small to tap. */
+export const GAP_BUTTON_MIN = 30;
+
+export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const metrics = useTimelineMetrics();
+  const { startMinute, endMinute } = range;
+  const label = `${formatLength(endMinute - startMinute)} free`;
+  const slot = { startMinute, endMinute: startMinute + GAP_BUTTON_MIN, columnIndex: 0, columnCount: 1 };
+  const frame = getSlotFrame(slot, metrics);
+  return (
+    <PressableArea
+      accessibilityLabel={`Add at ${formatMinute(startMinute, useIs24HourClock())}, ${label}`}
+      onPress={onPress}
+      style={[frame, styles.gap, { top: frame.top + 1, height: frame.height - 2 }]}
+    >
+      <Icon name="add" size={16} tone="accent" />
+      <TimelineText variant="captionStrong" tone="accent">
+        {label}
+      </TimelineText>
+    </PressableArea>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  gap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.track,
+  },
+}));

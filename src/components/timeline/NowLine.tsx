@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useIs24HourClock } from '@/context/TimeContext';
+import { formatMinute } from '@/domain/timeline/formatting';
+import { createUseStyles } from '@/hooks/createUseStyles';
+import { spacing } from '@/theme';
+
+import { getMinuteY } from './slotFrame';
+import { TimeMarker } from './TimeMarker';
+import { useTimelineMetrics } from './useTimelineMetrics';
+
+const LINE_HEIGHT = 1.5;
+
+export function NowLine({ minute }: { minute: number }): ReactElement {
+  const styles = useStyles();
+  const { minuteHeight, inset, columnLeft } = useTimelineMetrics();
+  return (
+    <View
+      accessible
+      accessibilityLabel={`Now, ${formatMinute(minute, useIs24HourClock())}`}
+      style={[styles.anchor, { top: getMinuteY(minute, minuteHeight) }]}
+    >
+      <View style={[styles.line, { marginLeft: columnLeft - spacing.sm, marginRight: inset }]} />
+      <TimeMarker minute={minute} tone="priority" />
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  anchor: { position: 'absolute', left: 0, right: 0, height: LINE_HEIGHT, pointerEvents: 'none' },
+  line: { top: -LINE_HEIGHT / 2, height: LINE_HEIGHT, backgroundColor: colors.priority.base },
+}));

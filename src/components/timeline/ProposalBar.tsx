@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { TimelineText } from './TimelineText';
+
+interface ProposalBarProps {
+  title: string;
+  notes: readonly string[];
+  acceptLabel: string;
+  rejectLabel: string;
+  canAccept: boolean;
+  onAccept: () => void;
+  onReject: () => void;
+}
+
+/** Accepts or rejects the outlined timeboxes of AI arrange and of a shifted day. */
+export function ProposalBar({
+  title,
+  notes,
+  acceptLabel,
+  rejectLabel,
+  canAccept,
+  onAccept,
+  onReject,
+}: ProposalBarProps): ReactElement {
+  return (
+    <Card isFloating style={styles.bar}>
+      <View aria-live="polite">
+        <TimelineText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </TimelineText>
+        {notes.map((note) => (
+          <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={2}>
+            {note}
+          </TimelineText>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button label={rejectLabel} variant="tinted" size="small" onPress={onReject} style={styles.action} />
+        <Button
+          label={acceptLabel}
+          size="small"
+          isDisabled={!canAccept}
+          onPress={onAccept}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.sm, paddingVertical: spacing.md },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

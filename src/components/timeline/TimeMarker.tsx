@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/context/ThemeContext';
+import { useIs24HourClock } from '@/context/TimeContext';
+import { formatShortMinute } from '@/domain/timeline/formatting';
+import { radii, spacing, type ToneName } from '@/theme';
+
+import { TimelineText } from './TimelineText';
+import { useTimelineMetrics } from './useTimelineMetrics';
+
+export const MARKER_HEIGHT = 20;
+
+/** A time in the gutter, centred on the top edge of a parent that spans the timeline's width. */
+export function TimeMarker({ minute, tone }: { minute: number; tone: ToneName }): ReactElement {
+  const { base, onBase } = useColors()[tone];
+  const { scale, inset, columnLeft } = useTimelineMetrics();
+  const height = MARKER_HEIGHT * scale;
+  const left = inset - spacing.sm + 2;
+  const width = columnLeft - left - spacing.sm;
+  return (
+    <View style={[styles.marker, { top: -height / 2, left, width, height, backgroundColor: base }]}>
+      <TimelineText variant="microStrong" color={onBase}>
+        {formatShortMinute(minute, useIs24HourClock())}
+      </TimelineText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

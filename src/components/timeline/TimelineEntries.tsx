@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { useStartRoutine } from '@/components/routines/useStartRoutine';
+import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { getDropInterval } from '@/domain/timeline/dropInterval';
+import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/layout';
+import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
+import type { DaySchedule } from '@/hooks/useDaySchedule';
+
+import type { Stripe } from './BoxSurface';
+import { EventBox } from './EventBox';
+import { ProposalBox, type ProposedTimebox } from './ProposalBox';
+import { RoutineBox } from './RoutineBox';
+import { getSlotFrame } from './slotFrame';
+import { TimeboxBox } from './TimeboxBox';
+import { useOverlapGuard } from './useOverlapGuard';
+import { useTimeboxEdits } from './useTimeboxEdits';
+import { useTimelineMetrics } from './useTimelineMetrics';
+
+export type TimelineItem = ScheduleEntry | ProposedTimebox;
+
+interface TimelineEntriesProps {
+  schedule: DaySchedule;
+  items: readonly TimelineItem[];
+  onPressTimebox: (timeboxId: string) => void;
+}
+
+export function TimelineEntries({ schedule, items, onPressTimebox }: TimelineEntriesProps): ReactElement {
+  const { axis, busyIntervals } = schedule;
+  const metrics = useTimelineMetrics();
+  const edits = useTimeboxEdits();
+  const { requestPlacement, overlapSheet } = useOverlapGuard(busyIntervals);
+  const { startRoutine, confirmationSheet } = useStartRoutine();
+  const entries = items.filter((item) => item.kind !== 'proposal');
+
+  function dropTimebox(entry: TimeboxEntry, range: MinuteRange): void {
+    const interval = getDropInterval(axis, range, entry);
+    const save = (): void => edits.move(entry, interval);
+    if (entry.isBusy) requestPlacement({ title: entry.title, interval, movedTimebox: entry, save });
+    else save();
+  }
+
+  function listStripes(entry: ScheduleEntry, slot: Slot): Stripe[] {
+    return listStripedIntervals(entry, entries).map((interval) => {
+      const { startMinute, endMinute } = getMinuteRange(axis, interval);
+      return {
+        top: (startMinute - slot.startMinute) * metrics.minuteHeight,
+        height: Math.max(endMinute - startMinute, 0) * metrics.minuteHeight,
+      };
+    });
+  }
+
+  function renderItem({ item, slot }: { item: TimelineItem; slot: Slot }): ReactElement {
+    const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics) };
+    if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
+    const boxProps = { ...position, stripes: listStripes(item, slot) };
+    if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
+    if (item.kind === 'routine') {
+      return (
+        <RoutineBox key={item.id} entry={item} {...boxProps} onPress={() => startRoutine(item.routine)} />
+      );
+    }
+    return (
+      <TimeboxBox
+        key={item.id}
+        entry={item}
+        {...boxProps}
+        onPress={() => onPressTimebox(item.id)}
+        onToggle={() => edits.toggleChecked(item)}
+        onDrop={(range) => dropTimebox(item, range)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {layOutItems(axis, items).map(renderItem)}
+      {overlapSheet}
+      {confirmationSheet}
+    </>
+  );
+}

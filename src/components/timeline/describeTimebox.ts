@@ -1,0 +1,44 @@
+import { formatDuration } from '@/domain/dates/formatting';
+import { getDurationMin } from '@/domain/dates/intervals';
+import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
+import { formatLength, formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
+import type { MinuteRange } from '@/domain/timeline/timeAxis';
+
+interface TimeboxDescription {
+  /** The line under the title. */
+  detail: string;
+  accessibilityLabel: string;
+}
+
+function getProgressNote(entry: TimeboxEntry): string | undefined {
+  if (entry.status === 'active') return 'In focus';
+  if (entry.status === 'missed') return 'Missed';
+  const focusedMin = entry.sessions.reduce((totalMin, { actualMin }) => totalMin + actualMin, 0);
+  if (focusedMin > 0) return `${formatDuration(focusedMin)} focused`;
+  return entry.status === 'done' && !isTimeboxChecked(entry) ? 'Session done' : undefined;
+}
+
+export function describeTimebox(
+  entry: TimeboxEntry,
+  range: MinuteRange,
+  { is24HourClock, isOverlapping }: { is24HourClock: boolean; isOverlapping: boolean },
+): TimeboxDescription {
+  const note = getProgressNote(entry);
+  const durationMin = getDurationMin(entry);
+  const times = formatMinuteRange(range, is24HourClock);
+  const startTime = formatMinute(range.startMinute, is24HourClock);
+  const plainDetail = durationMin < 60 ? `${startTime} · ${formatLength(durationMin)}` : times;
+  const labelParts = [
+    entry.title,
+    times,
+    entry.status,
+    entry.isPriority && 'priority',
+    entry.timebox.isFixed && 'fixed time',
+    isOverlapping && 'overlapping',
+  ];
+  return {
+    detail: note === undefined ? plainDetail : `${startTime} · ${note}`,
+    accessibilityLabel: labelParts.filter(Boolean).join(', '),
+  };
+}

@@ -1,0 +1,66 @@
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore, type StoreApi } from 'zustand';
+
+import { createRequiredContext } from '@/context/createRequiredContext';
+import type { Instant } from '@/contracts/records';
+import type { DragMode, DragOrigin } from '@/domain/timeline/dragGeometry';
+import type { MinuteRange } from '@/domain/timeline/timeAxis';
+import type { ToneName } from '@/theme';
+
+/** A timebox, or a task from the tray, whose range then starts at minute 0. Worklets copy it: keep it plain. */
+export interface DragSubject extends MinuteRange {
+  id: string;
+  title: string;
+  tone: ToneName;
+}
+
+/** The drag as React sees it. It changes when the snapped time does, never on each frame. */
+export interface DragState {
+  subject: (DragSubject & { mode: DragMode }) | null;
+  /** Null while a drop would cancel the drag. */
+  snappedRange: MinuteRange | null;
+}
+
+export const NO_DRAG: DragState = { subject: null, snappedRange: null };
+
+/** The drag as the UI thread sees it. Y values are in the timeline's viewport unless they say otherwise. */
+export interface DragSession extends DragOrigin {
+  id: string;
+  /** `settling` is the short animation from the finger to the snapped time. */
+  phase: 'dragging' | 'settling' | 'ended';
+  /** The point of the scrolling content that the finger holds. */
+  grabContentY: number;
+  /** Converts a gesture's `absoluteY`. */
+  viewportTop: number;
+  pointerY: number;
+  minPointerY: number;
+  maxPointerY: number;
+}
+
+/** Everything that the worklets read. */
+export interface DragValues {
+  session: SharedValue<DragSession>;
+  settleProgress: SharedValue<number>;
+  scrollY: SharedValue<number>;
+  /** The height of the viewport above the dock. */
+  visibleHeight: SharedValue<number>;
+  minuteHeight: number;
+  axisEndMinute: number;
+}
+
+export interface DragController {
+  values: DragValues;
+  store: StoreApi<DragState>;
+  /** Scrolls `instant` into view if it is outside. */
+  revealInstant: (instant: Instant) => void;
+}
+
+export const [DragContext, useDragController] = createRequiredContext<DragController>('DragContext');
+
+export function useIsDragged(id: string): boolean {
+  return useStore(useDragController().store, ({ subject }) => subject?.id === id);
+}
+
+export function useDragState(): DragState {
+  return useStore(useDragController().store);
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import type Animated from 'react-native-reanimated';
+import { scrollTo, useFrameCallback, type AnimatedRef } from 'react-native-reanimated';
+
+import { getAutoScrollSpeed } from '@/domain/timeline/dragGeometry';
+
+import { getMinuteY } from '../slotFrame';
+import { GRID_PADDING } from '../useTimelineMetrics';
+import type { DragController } from './DragContext';
+
+/** The finger must head for an edge, so that lifting a box there or leaving the tray does not scroll. */
+const MIN_APPROACH_DISTANCE = 12;
+/** A dropped frame must not become a jump. */
+const MAX_FRAME_MS = 50;
+
+/** Scrolls on the UI thread while a drag is near the top or bottom of the visible timeline. */
+export function useAutoScroll(
+  scrollRef: AnimatedRef<Animated.ScrollView>,
+  { values, store }: DragController,
+): void {
+  const { session, scrollY, visibleHeight, minuteHeight, axisEndMinute } = values;
+  const contentHeight = getMinuteY(axisEndMinute, minuteHeight) + GRID_PADDING;
+
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const { phase, mode, pointerY, minPointerY, maxPointerY } = session.get();
+    const height = visibleHeight.get();
+    if (phase !== 'dragging' || (mode === 'place' && pointerY > height)) return;
+    const speed = getAutoScrollSpeed(pointerY, height);
+    const approachDistance = speed < 0 ? maxPointerY - pointerY : pointerY - minPointerY;
+    if (speed === 0 || approachDistance < MIN_APPROACH_DISTANCE) return;
+    const distance = speed * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+    const nextScrollY = Math.min(Math.max(scrollY.get() + distance, 0), contentHeight - height);
+    scrollY.set(nextScrollY);
+    scrollTo(scrollRef, 0, nextScrollY, false);
+  }, false);
+
+  useEffect(
+    () => store.subscribe(({ subject }) => frameCallback.setActive(subject !== null)),
+    [store, frameCallback],
+  );
+}

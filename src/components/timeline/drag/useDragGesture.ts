@@ -1,0 +1,107 @@
+import { useEffect } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useToastStore } from '@/context/ToastContext';
+import type { DragMode } from '@/domain/timeline/dragGeometry';
+import type { MinuteRange } from '@/domain/timeline/timeAxis';
+
+import { NO_DRAG, useDragController, type DragSubject } from './DragContext';
+import { getDropRange } from './dragRanges';
+
+/** A shorter touch is a tap, and a finger that moves earlier scrolls. */
+export const LONG_PRESS_MS = 250;
+
+const SETTLE_DURATION_MS = 120;
+
+export interface Grab {
+  mode: DragMode;
+  pointerY: number;
+  grabContentY: number;
+}
+
+interface DragOptions {
+  /** A worklet. `touchY` is relative to the dragged view. */
+  getGrab: (touchY: number) => Grab;
+  onDrop: (range: MinuteRange) => void;
+}
+
+/** Returns a factory of pan gestures that drag `subject`; the caller adds the condition that activates them. */
+export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOptions): () => PanGesture {
+  const { values, store } = useDragController();
+  const { session, settleProgress } = values;
+  const toastStore = useToastStore();
+  const { id, startMinute, endMinute } = subject;
+
+  // Sync can remove the dragged view, and its gesture then never ends.
+  useEffect(
+    () => () => {
+      if (store.getState().subject?.id !== id) return;
+      session.set((current) => {
+        'worklet';
+        return { ...current, phase: 'ended' };
+      });
+      store.setState(NO_DRAG);
+    },
+    [store, session, id],
+  );
+
+  function showDrag(mode: DragMode): void {
+    toastStore.setState({ toast: null });
+    store.setState({ subject: { ...subject, mode } });
+  }
+
+  function finishDrag(range: MinuteRange | null): void {
+    if (range) onDrop(range);
+    store.setState(NO_DRAG);
+  }
+
+  return () =>
+    Gesture.Pan()
+      .maxPointers(1)
+      .onStart(({ y, absoluteY }) => {
+        'worklet';
+        if (session.get().phase !== 'ended') return;
+        const grab = getGrab(y);
+        const { pointerY } = grab;
+        settleProgress.set(0);
+        session.set({
+          ...grab,
+          id,
+          startMinute,
+          endMinute,
+          phase: 'dragging',
+          viewportTop: absoluteY - pointerY,
+          minPointerY: pointerY,
+          maxPointerY: pointerY,
+        });
+        scheduleOnRN(showDrag, grab.mode);
+      })
+      .onUpdate(({ absoluteY }) => {
+        'worklet';
+        const current = session.get();
+        if (current.id !== id || current.phase !== 'dragging') return;
+        const pointerY = absoluteY - current.viewportTop;
+        session.set({
+          ...current,
+          pointerY,
+          minPointerY: Math.min(current.minPointerY, pointerY),
+          maxPointerY: Math.max(current.maxPointerY, pointerY),
+        });
+      })
+      .onEnd((_event, isCompleted) => {
+        'worklet';
+        const current = session.get();
+        if (current.id !== id || current.phase !== 'dragging') return;
+        const range = isCompleted ? getDropRange(values) : null;
+        session.set({ ...current, phase: 'settling' });
+        settleProgress.set(
+          withTiming(1, { duration: SETTLE_DURATION_MS }, () => {
+            'worklet';
+            session.set({ ...current, phase: 'ended' });
+            scheduleOnRN(finishDrag, range);
+          }),
+        );
+      });
+}

@@ -1,0 +1,42 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+
+import type { MinuteRange } from '@/domain/timeline/timeAxis';
+
+import { GRID_PADDING } from '../useTimelineMetrics';
+import { useDragController, type DragSubject } from './DragContext';
+import { LONG_PRESS_MS, useDragGesture, type Grab } from './useDragGesture';
+
+/** The finger holds the new box this far below its top, so the box starts on the line at the fingertip. */
+const GRAB_OFFSET = 8;
+const ACTIVATION_DISTANCE = 10;
+
+interface TrayGestureOptions {
+  /** The distance from the top of the dock to the top of the chip. */
+  chipTop: number;
+  onDrop: (range: MinuteRange) => void;
+}
+
+/** A task leaves the tray after a long press or an upward pull. A sideways swipe scrolls the tray. */
+export function useTrayGesture(
+  subject: DragSubject,
+  { chipTop, onDrop }: TrayGestureOptions,
+): ComposedGesture {
+  const { visibleHeight } = useDragController().values;
+
+  function getGrab(touchY: number): Grab {
+    'worklet';
+    return {
+      mode: 'place',
+      grabContentY: GRID_PADDING + GRAB_OFFSET,
+      pointerY: visibleHeight.get() + chipTop + touchY,
+    };
+  }
+
+  const createGesture = useDragGesture(subject, { getGrab, onDrop });
+  return Gesture.Race(
+    createGesture().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${subject.id}`),
+    createGesture()
+      .activeOffsetY(-ACTIVATION_DISTANCE)
+      .failOffsetX([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE]),
+  );
+}

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { spacing } from '@/theme';
+
+/** Height is duration, so text on the timeline grows only as far as the timeline does. */
+export const TIMELINE_FONT_SCALE_LIMIT = 1.5;
+/** The space above 00:00 and below 24:00. */
+export const GRID_PADDING = spacing.xl;
+
+const HOUR_HEIGHT = 96;
+const LABEL_WIDTH = 48;
+const NARROW_WINDOW_WIDTH = 360;
+const SHORT_WINDOW_HEIGHT = 700;
+
+export interface TimelineMetrics {
+  scale: number;
+  minuteHeight: number;
+  /** The margin on each side of the sheet. */
+  inset: number;
+  /** Where the boxes begin, after the hour labels. */
+  columnLeft: number;
+  columnWidth: number;
+}
+
+export function useTimelineMetrics(): TimelineMetrics {
+  const { width, fontScale } = useWindowDimensions();
+  return useMemo(() => {
+    const scale = Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
+    const inset = width < NARROW_WINDOW_WIDTH ? spacing.md : spacing.gutter;
+    const columnLeft = inset + LABEL_WIDTH * scale;
+    const minuteHeight = (HOUR_HEIGHT * scale) / 60;
+    return { scale, minuteHeight, inset, columnLeft, columnWidth: width - columnLeft - inset };
+  }, [width, fontScale]);
+}
+
+/** True when the window, measured in lines of text, leaves little room around a timeline. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT) < SHORT_WINDOW_HEIGHT;
+}
+
+/** In the dark scheme the sheet is darker than the cards that float on it. */
+export function useSheetColor(): string {
+  const colors = useColors();
+  return useIsDarkScheme() ? colors.surfaceSunken : colors.surface;
+}

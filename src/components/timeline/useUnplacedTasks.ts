@@ -1,0 +1,9 @@
+import { useNow } from '@/context/TimeContext';
+import type { LocalDate, Task } from '@/contracts/records';
+import { useRecords } from '@/hooks/useRecords';
+import { listUnplacedTasks } from '@/repositories/timeboxes';
+
+export function useUnplacedTasks(date: LocalDate): Task[] {
+  const now = useNow();
+  return useRecords((records) => listUnplacedTasks(records, date, now));
+}

@@ -1,0 +1,38 @@
+import type { Instant } from '@/contracts/records';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import type { Progress } from '@/domain/tasks/progress';
+
+import { getAxisMinute, type TimeAxis } from './timeAxis';
+
+export type DayPrompt = 'shift' | 'unplaced' | 'reflect' | 'planTomorrow';
+
+const EVENING_START_MINUTE = 18 * 60;
+const WIND_DOWN_MS = 60 * MINUTE_MS;
+
+export interface DayState extends Progress {
+  axis: TimeAxis;
+  now: Instant;
+  isClosed: boolean;
+  /** True when shifting the day would move at least one timebox. */
+  canShift: boolean;
+  hasPendingTimeboxes: boolean;
+  unplacedCount: number;
+}
+
+/** The one thing that Today offers under its top card. */
+export function getDayPrompt(state: DayState): DayPrompt | null {
+  const { axis, now, isClosed, canShift, hasPendingTimeboxes, unplacedCount, plannedCount, doneCount } =
+    state;
+  if (now < axis.start) return unplacedCount > 0 ? 'unplaced' : null;
+  if (now >= axis.end) return !isClosed && plannedCount > 0 ? 'reflect' : null;
+  if (isClosed) return 'planTomorrow';
+
+  const { workingInterval } = axis;
+  if (now >= workingInterval.end - WIND_DOWN_MS) return 'reflect';
+  if (canShift) return 'shift';
+  const isEvening = now >= workingInterval.start && getAxisMinute(axis, now) >= EVENING_START_MINUTE;
+  const isEverythingDone = plannedCount > 0 && doneCount === plannedCount;
+  if (isEverythingDone || (isEvening && !hasPendingTimeboxes)) return 'reflect';
+  if (unplacedCount > 0) return 'unplaced';
+  return isEvening ? 'reflect' : null;
+}

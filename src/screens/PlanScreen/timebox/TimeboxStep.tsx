@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CalendarPrompt } from '@/components/calendar/CalendarPrompt';
+import { ProposalBar } from '@/components/timeline/ProposalBar';
+import type { ProposedTimebox } from '@/components/timeline/ProposalBox';
+import { Timeline } from '@/components/timeline/Timeline';
+import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
+import { Button } from '@/components/ui';
+import type { LocalDate } from '@/contracts/records';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { formatCount } from '@/domain/text/formatCount';
+import { useAiArrange, type ArrangeProposal } from '@/hooks/useAiArrange';
+import { useDaySchedule } from '@/hooks/useDaySchedule';
+import { useIsPro } from '@/hooks/useEntitlement';
+import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme';
+
+import { PlannedTime } from './PlannedTime';
+import { TaskTray } from './TaskTray';
+import { TimeboxSheet } from './TimeboxSheet';
+
+/** Planning looks ahead, so the current time opens near the top. */
+const NOW_VIEW_FRACTION = 0.1;
+
+function listProposalNotes({ isOffline, unplacedCount }: ArrangeProposal): string[] {
+  return [
+    ...(isOffline ? ['Arranged offline'] : []),
+    ...(unplacedCount > 0 ? [`${formatCount(unplacedCount, 'task')} did not fit`] : []),
+  ];
+}
+
+export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
+  const schedule = useDaySchedule(date);
+  const unplacedTasks = useUnplacedTasks(date);
+  const priorityTaskIds = useRecords((records) => getPriorityTaskIds(records.listByDate('task', date)));
+  const isPro = useIsPro();
+  const { arrange, isArranging, proposal, accept, reject } = useAiArrange(date);
+  const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
+  const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
+
+  const proposedTimeboxes = (proposal?.placements ?? [])
+    .map(({ taskId, start, end }): ProposedTimebox => {
+      const title = unplacedTasks.find(({ id }) => id === taskId)?.title ?? '';
+      return {
+        kind: 'proposal',
+        id: taskId,
+        title,
+        start,
+        end,
+        isPriority: priorityTaskIds.includes(taskId),
+      };
+    })
+    .sort((first, second) => first.start - second.start);
+
+  const dock = proposal ? (
+    <ProposalBar
+      title={`${formatCount(proposedTimeboxes.length, 'task')} arranged`}
+      notes={listProposalNotes(proposal)}
+      acceptLabel="Accept"
+      rejectLabel="Reject"
+      canAccept={proposedTimeboxes.length > 0}
+      onAccept={accept}
+      onReject={reject}
+    />
+  ) : (
+    <TaskTray schedule={schedule} tasks={unplacedTasks} priorityTaskIds={priorityTaskIds} onFinish={onNext} />
+  );
+
+  return (
+    <View style={styles.step}>
+      <View style={styles.top}>
+        <View style={styles.summary}>
+          <PlannedTime schedule={schedule} />
+          <Button
+            label="AI arrange"
+            accessibilityLabel={isPro ? 'AI arrange' : 'AI arrange, Pro'}
+            icon={isPro ? 'sparkles' : 'lock-closed'}
+            variant="surface"
+            size="small"
+            isLoading={isArranging}
+            isDisabled={proposal !== null}
+            onPress={arrange}
+          />
+        </View>
+        <CalendarPrompt />
+      </View>
+      <Timeline
+        key={date}
+        schedule={schedule}
+        nowViewFraction={NOW_VIEW_FRACTION}
+        proposal={proposal && { timeboxes: proposedTimeboxes, replacedIds: [] }}
+        dock={dock}
+        onPressTimebox={setOpenTimeboxId}
+      />
+      {openEntry && (
+        <TimeboxSheet entry={openEntry} schedule={schedule} onClose={() => setOpenTimeboxId(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PressableArea, ProgressBar, Typography } from '@/components/ui';
+import { useTimeZone } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
+import { getDayInterval } from '@/domain/dates/wallClock';
+import { sumFocusMinutes } from '@/domain/focus/focusSessions';
+import type { Progress } from '@/domain/tasks/progress';
+import { useRecords } from '@/hooks/useRecords';
+import { listSessions } from '@/repositories/focusSessions';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
+
+/** Extends the row's 18 points of text to a full touch target. */
+const HIT_SLOP = { top: 8, bottom: 10 };
+
+interface DayProgressProps extends Progress {
+  date: LocalDate;
+  onPress: () => void;
+}
+
+export function DayProgress({
+  date,
+  plannedCount,
+  doneCount,
+  onPress,
+}: DayProgressProps): ReactElement | null {
+  const timeZone = useTimeZone();
+  const day = useMemo(() => getDayInterval(date, timeZone), [date, timeZone]);
+  const focusedMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  if (plannedCount === 0 && focusedMin === 0) return null;
+
+  const doneText = `${doneCount} of ${plannedCount} done`;
+  const focusText = `${formatDuration(focusedMin)} focused`;
+  const textProps = {
+    variant: 'caption',
+    tone: 'secondary',
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
+  } as const;
+  return (
+    <PressableArea
+      accessibilityLabel={`${doneText}, ${focusText}`}
+      accessibilityHint="Lists the day’s tasks"
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Typography {...textProps}>{doneText}</Typography>
+      <ProgressBar fraction={doneCount / Math.max(plannedCount, 1)} style={styles.bar} />
+      {focusedMin > 0 && <Typography {...textProps}>{focusText}</Typography>}
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  bar: { flex: 1 },
+});

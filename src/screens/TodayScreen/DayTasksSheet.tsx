@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { TimeboxTimeSheet } from '@/components/timeline/TimeboxTimeSheet';
+import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
+import { Button, Sheet, Typography } from '@/components/ui';
+import type { Task } from '@/contracts/records';
+import { formatLongDate } from '@/domain/dates/formatting';
+import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { listPlannedTasks } from '@/domain/tasks/progress';
+import { formatCount } from '@/domain/text/formatCount';
+import type { DaySchedule } from '@/hooks/useDaySchedule';
+import { useRecords } from '@/hooks/useRecords';
+import { listDayTasks } from '@/repositories/tasks';
+
+import { DayTaskRow } from './DayTaskRow';
+
+/** A sheet is not a virtualized list, so Plan shows the rest. */
+const MAX_SECTION_ROW_COUNT = 30;
+
+interface DayTasksSheetProps {
+  schedule: DaySchedule;
+  unplacedTasks: readonly Task[];
+  onClose: () => void;
+}
+
+export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksSheetProps): ReactElement {
+  const { date } = schedule.axis;
+  const navigation = useNavigation();
+  const edits = useTimeboxEdits();
+  const dayTasks = useRecords((records) => listPlannedTasks(listDayTasks(records, date)));
+  const [pickedTask, setPickedTask] = useState<Task | null>(null);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
+  const priorityTaskIds = getPriorityTaskIds(dayTasks);
+  const sections = [
+    { title: 'Without a time', tasks: unplacedTasks },
+    {
+      title: 'On the timeline',
+      tasks: dayTasks.filter((task) => task.status === 'open' && !unplacedTasks.includes(task)),
+    },
+    { title: 'Done', tasks: dayTasks.filter(({ status }) => status === 'done') },
+  ].filter(({ tasks }) => tasks.length > 0);
+
+  function openPlan(): void {
+    onClose();
+    const step = dayTasks.length > 0 ? 'timebox' : 'brainstorm';
+    navigation.navigate('Tabs', { screen: 'Plan', params: { date, step } });
+  }
+
+  return (
+    <Sheet
+      title="Tasks"
+      subtitle={formatLongDate(date)}
+      onClose={onClose}
+      footer={<Button label="Open in Plan" variant="tinted" onPress={openPlan} />}
+    >
+      {sections.length === 0 && <Typography tone="secondary">This day has no tasks yet.</Typography>}
+      {sections.map(({ title, tasks }) => (
+        <View key={title}>
+          <Typography variant="captionStrong" tone="secondary" role="heading">
+            {title}
+          </Typography>
+          {tasks.slice(0, MAX_SECTION_ROW_COUNT).map((task) => (
+            <DayTaskRow
+              key={task.id}
+              task={task}
+              isPriority={priorityTaskIds.includes(task.id)}
+              onEdit={() => setEditedTaskId(task.id)}
+              onPlace={tasks === unplacedTasks ? () => setPickedTask(task) : undefined}
+            />
+          ))}
+          {tasks.length > MAX_SECTION_ROW_COUNT && (
+            <Typography variant="caption" tone="secondary">
+              {formatCount(tasks.length - MAX_SECTION_ROW_COUNT, 'more task')} in Plan
+            </Typography>
+          )}
+        </View>
+      ))}
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
+      {pickedTask && (
+        <TimeboxTimeSheet
+          title={pickedTask.title}
+          schedule={schedule}
+          durationMin={roundUpDuration(pickedTask.estimateMin)}
+          onClose={() => setPickedTask(null)}
+          onSave={(interval) => {
+            setPickedTask(null);
+            edits.placeTask(pickedTask, interval);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
+import { useIsShortWindow } from '@/components/timeline/useTimelineMetrics';
+import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
+import { Button } from '@/components/ui';
+import { useNow, useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
+import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
+import { getDayPrompt } from '@/domain/timeline/dayPrompt';
+import { useDaySchedule } from '@/hooks/useDaySchedule';
+import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { getDayCounts } from '@/repositories/dayPlans';
+import { isDayClosed } from '@/repositories/reflections';
+import { spacing } from '@/theme';
+
+import { DayMenuSheet } from './DayMenuSheet';
+import { DayProgress } from './DayProgress';
+import { DayPromptRow } from './DayPromptRow';
+import { DaySwitcher } from './DaySwitcher';
+import { DayTasksSheet } from './DayTasksSheet';
+import { EmptyDay } from './EmptyDay';
+import { NowCard } from './NowCard';
+import { ShiftBar } from './ShiftBar';
+import { TodayHeader } from './TodayHeader';
+import { useDayShift } from './useDayShift';
+import { useSyncRefreshControl } from './useSyncRefreshControl';
+
+const NOW_VIEW_FRACTION = 0.38;
+
+interface DayViewProps {
+  date: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+function getShiftProposal({ moves, removals }: ShiftPlan): TimelineProposal {
+  return {
+    timeboxes: moves.map(({ entry: { id, title, isPriority }, start, end }) => ({
+      kind: 'proposal',
+      id,
+      title,
+      isPriority,
+      start,
+      end,
+    })),
+    replacedIds: [...moves.map(({ entry }) => entry.id), ...removals.map(({ id }) => id)],
+  };
+}
+
+export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const today = useToday();
+  const isShortWindow = useIsShortWindow();
+  const isLoaded = useIsDayLoaded(date);
+  const schedule = useDaySchedule(date);
+  const unplacedTasks = useUnplacedTasks(date);
+  const counts = useRecords((records) => getDayCounts(records, date));
+  const isClosed = useRecords((records) => isDayClosed(records, date));
+  const shiftPlan = useDayShift(schedule, unplacedTasks);
+  const summaryRefreshControl = useSyncRefreshControl();
+  const timelineRefreshControl = useSyncRefreshControl();
+  const [isShifting, setIsShifting] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'tasks' | null>(null);
+
+  const timeboxEntries = listTimeboxEntries(schedule.entries);
+  const isEmpty = isLoaded && schedule.entries.length === 0 && counts.plannedCount === 0 && !isShifting;
+  const needsPlan = date >= today && timeboxEntries.length === 0 && !isClosed;
+  const prompt = getDayPrompt({
+    ...counts,
+    axis: schedule.axis,
+    now,
+    isClosed,
+    canShift: shiftPlan.moves.length > 0,
+    hasPendingTimeboxes: timeboxEntries.some(({ timebox }) => isTimeboxPending(timebox, now)),
+    unplacedCount: unplacedTasks.length,
+  });
+  const dayActions = { onShift: () => setIsShifting(true), onShowTasks: () => setOpenSheet('tasks') };
+  const closeSheet = (): void => setOpenSheet(null);
+  const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
+  const planButton = needsPlan && <Button label="Plan your day" icon="create-outline" onPress={openPlan} />;
+
+  return (
+    <>
+      <TodayHeader date={date} onOpenMenu={() => setOpenSheet('menu')} />
+      {!(isShifting && isShortWindow) && (
+        <ScrollView
+          testID="day-summary"
+          refreshControl={summaryRefreshControl}
+          showsVerticalScrollIndicator={false}
+          style={styles.summary}
+          contentContainerStyle={styles.summaryContent}
+        >
+          {date === today ? (
+            <NowCard entries={schedule.entries} />
+          ) : (
+            <DaySwitcher date={date} onSelect={onSelectDate} />
+          )}
+          {prompt && !isShifting && (
+            <DayPromptRow prompt={prompt} date={date} unplacedCount={unplacedTasks.length} {...dayActions} />
+          )}
+          <SyncBanner />
+          <DayProgress date={date} {...counts} onPress={dayActions.onShowTasks} />
+        </ScrollView>
+      )}
+      {isEmpty ? (
+        <EmptyDay date={date} onPlan={openPlan} />
+      ) : (
+        <Timeline
+          schedule={schedule}
+          nowViewFraction={NOW_VIEW_FRACTION}
+          proposal={isShifting ? getShiftProposal(shiftPlan) : null}
+          dock={isShifting ? <ShiftBar plan={shiftPlan} onClose={() => setIsShifting(false)} /> : planButton}
+          refreshControl={timelineRefreshControl}
+          onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
+        />
+      )}
+      {openSheet === 'menu' && (
+        <DayMenuSheet date={date} onSelectDate={onSelectDate} {...dayActions} onClose={closeSheet} />
+      )}
+      {openSheet === 'tasks' && (
+        <DayTasksSheet schedule={schedule} unplacedTasks={unplacedTasks} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text the summary scrolls, so that the timeline keeps its share of the screen.
+  summary: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm + 2 },
+});

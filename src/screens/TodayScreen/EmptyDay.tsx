@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AllDayEvents } from '@/components/timeline/AllDayEvents';
+import { TimelineSheet } from '@/components/timeline/TimelineSheet';
+import { Button, EmptyState } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+
+import { useSyncRefreshControl } from './useSyncRefreshControl';
+
+export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void }): ReactElement {
+  const isPast = date < useToday();
+  const paddingBottom = useTabBarInset();
+  const refreshControl = useSyncRefreshControl();
+  return (
+    <TimelineSheet>
+      <AllDayEvents date={date} />
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {isPast ? (
+          <EmptyState icon="moon" title="Nothing was planned" message="This day has no tasks or timeboxes." />
+        ) : (
+          <EmptyState
+            icon="sunny"
+            title="A clear day"
+            message="Get your tasks out of your head, pick what matters and give each one a time."
+          >
+            <Button label="Plan your day" onPress={onPlan} />
+          </EmptyState>
+        )}
+      </ScrollView>
+    </TimelineSheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,22 @@
+import { useNow } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
+import { planDayShift, type ShiftPlan } from '@/domain/scheduling/shiftDay';
+import { getRemainingMs, isPaused } from '@/domain/timers/countdown';
+import { useActiveTimer } from '@/hooks/useActiveTimer';
+import type { DaySchedule } from '@/hooks/useDaySchedule';
+
+/** What "Shift the rest of my day" would do now. It follows the clock and the schedule, so it is never stale. */
+export function useDayShift({ axis, entries }: DaySchedule, unplacedTasks: readonly Task[]): ShiftPlan {
+  const now = useNow();
+  const timer = useActiveTimer();
+  if (now < axis.start || now >= axis.end) return { moves: [], removals: [] };
+
+  const focusedTaskId = timer?.kind === 'focus' ? timer.taskId : undefined;
+  return planDayShift({
+    entries,
+    unplacedTaskIds: unplacedTasks.map(({ id }) => id).filter((id) => id !== focusedTaskId),
+    now,
+    dayEnd: axis.workingInterval.end,
+    timerInterval: timer && !isPaused(timer) ? { start: now, end: now + getRemainingMs(timer, now) } : null,
+  });
+}
