@@ -4,6 +4,8 @@ const path = require('node:path');
 const config = getDefaultConfig(__dirname);
 
 // The app's source is outside this project's root.
-config.watchFolders.push(...['src', 'modules'].map((directory) => path.join(__dirname, '..', directory)));
+config.watchFolders.push(
+  ...['assets', 'modules', 'src'].map((directory) => path.join(__dirname, '..', directory)),
+);
 
 module.exports = config;

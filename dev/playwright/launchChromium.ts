@@ -5,7 +5,7 @@ import { chromium, type Browser } from 'playwright-core';
 export function findChromium(): string {
   const searchPaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .map((entry) => path.join(entry, 'chromium'));
+    .map((entry: string) => path.join(entry, 'chromium'));
   const executablePath = process.env.CHROMIUM_PATH ?? searchPaths.find(existsSync);
   if (!executablePath) throw new Error('Command "chromium" is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
@@ -19,7 +19,8 @@ export function launchChromium(): Promise<Browser> {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
-      // Skia needs WebGL, also on a machine without a GPU.
+      '--disable-gpu',
+      // Skia needs WebGL, which then runs in software.
       '--enable-unsafe-swiftshader',
     ],
   });

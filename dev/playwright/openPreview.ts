@@ -38,6 +38,8 @@ export async function openPreview(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  // Metro would reload the page when a source file changes.
+  await context.routeWebSocket(/\/(hot|message)/, () => {});
   await context.clock.install({ time: day.now });
 
   const page = await context.newPage();

@@ -12,7 +12,7 @@ export function startProcess(
   context: ScriptContext,
   command: string,
   commandArguments: string[],
-  options: SpawnOptions = {},
+  options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> },
 ): RunningProcess {
   const child = spawn(command, commandArguments, {
     stdio: 'inherit',

@@ -1,0 +1,99 @@
+import { StaleEpochError } from '@/contracts/syncServer';
+
+import { writeEntitlement } from '../../firebase/functions/src/store/entitlements';
+import { writeServerRecord } from '../../firebase/functions/src/store/records';
+import { getPrivateDocument, getUserDocument } from '../../firebase/functions/src/store/references';
+import { createTestUser } from './support/createTestUser';
+import { listFirestoreDocuments } from './support/listFirestoreDocuments';
+import { createTaskRecord, createTaskRecords, PRO_ENTITLEMENT } from './support/syncRecords';
+import { waitUntil } from './support/waitUntil';
+
+let user: Awaited<ReturnType<typeof createTestUser>>;
+
+function deleteData(dataEpoch = 0) {
+  return user.callFunction('deleteAccountData', { dataEpoch });
+}
+
+beforeEach(async () => {
+  user = await createTestUser();
+  await user.pushRecords(createTaskRecords(3));
+});
+
+test('erases the records from Firestore before it returns', async () => {
+  expect(await listFirestoreDocuments(user.uid)).toHaveLength(3);
+
+  expect(await deleteData()).toEqual({ dataEpoch: 1 });
+
+  expect(await listFirestoreDocuments(user.uid)).toEqual([]);
+});
+
+test('keeps the entitlement and the AI usage count', async () => {
+  await writeEntitlement(user.uid, PRO_ENTITLEMENT);
+  await getPrivateDocument(user.uid, 'aiUsage').set({ count: 3 });
+
+  await deleteData();
+
+  const documents = await listFirestoreDocuments(user.uid);
+  expect(documents.map(({ path }) => path)).toEqual(['private/aiUsage', 'private/entitlement']);
+});
+
+test('keeps another user’s records', async () => {
+  const otherUser = await createTestUser();
+  await otherUser.pushRecords([createTaskRecord('a')]);
+
+  await user.callFunction('deleteAccountData', { dataEpoch: 0, uid: otherUser.uid });
+
+  expect((await otherUser.pullRecords()).records).toHaveLength(1);
+});
+
+test.each([
+  ['pushChanges', { records: [createTaskRecord('a')] }],
+  ['pullChanges', { sinceRevision: 0 }],
+  ['deleteAccountData', {}],
+] as const)('makes %s refuse the old epoch and report the new one', async (name, request) => {
+  await deleteData();
+
+  await expect(user.callFunction(name, { dataEpoch: 0, ...request })).rejects.toMatchObject({
+    code: 'failed-precondition',
+    details: { dataEpoch: 1, dataDeletedAt: expect.any(Number) },
+  });
+});
+
+test('refuses a server record that was computed from the deleted data', async () => {
+  await deleteData();
+
+  const write = writeServerRecord(user.uid, 0, { type: 'insight', id: 'a', fields: { text: 'Stale' } });
+
+  await expect(write).rejects.toBeInstanceOf(StaleEpochError);
+});
+
+test('accepts records in the new epoch', async () => {
+  await deleteData();
+
+  await user.pushRecords([createTaskRecord('new')], 1);
+
+  expect((await user.pullRecords()).records).toEqual([createTaskRecord('new')]);
+});
+
+describe('after a call that stopped before erasing', () => {
+  beforeEach(() => getUserDocument(user.uid).update({ dataEpoch: 1, recordCount: 0 }));
+
+  test('hides the old records', async () => {
+    expect((await user.pullRecords()).records).toEqual([]);
+  });
+
+  test('erases them on the retry', async () => {
+    await deleteData(1);
+
+    expect(await listFirestoreDocuments(user.uid)).toEqual([]);
+  });
+});
+
+test('deleting the user erases everything that was kept', async () => {
+  await writeEntitlement(user.uid, PRO_ENTITLEMENT);
+
+  await user.auth.deleteUser();
+
+  await waitUntil(async () => !(await getUserDocument(user.uid).get()).exists);
+  expect(await listFirestoreDocuments(user.uid)).toEqual([]);
+});

@@ -1,0 +1,138 @@
+import { MAX_ACCOUNT_RECORD_COUNT, MAX_PUSH_RECORD_COUNT, MAX_RECORD_BYTES } from '@/contracts/limits';
+import { createSyncRecord } from '@/contracts/syncServer';
+
+import { getUserDocument } from '../../firebase/functions/src/store/references';
+import { createTestUser } from './support/createTestUser';
+import { listFirestoreDocuments } from './support/listFirestoreDocuments';
+import { createTaskRecord, createTaskRecords, editRecord } from './support/syncRecords';
+
+let user: Awaited<ReturnType<typeof createTestUser>>;
+
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+test('stores a record with its timestamps unchanged', async () => {
+  const task = createTaskRecord('a', { title: '<b>שלום</b> 🌊 "quoted"' });
+
+  await user.pushRecords([task]);
+
+  expect((await user.pullRecords()).records).toEqual([task]);
+});
+
+test('answers an empty push with the epoch and writes nothing', async () => {
+  expect(await user.pushRecords([])).toEqual({
+    dataEpoch: 0,
+    serverTime: expect.any(Number),
+    rejectedRecords: [],
+  });
+  expect((await getUserDocument(user.uid).get()).exists).toBe(false);
+});
+
+test('merges edits of different fields', async () => {
+  const task = createTaskRecord('a');
+
+  await user.pushRecords([editRecord(task, { status: 'done' }, 3000)]);
+  await user.pushRecords([editRecord(task, { title: 'Renamed' }, 2000)]);
+
+  expect((await user.pullRecords()).records[0].fields).toMatchObject({ title: 'Renamed', status: 'done' });
+});
+
+test('merges duplicates within a batch', async () => {
+  const task = createTaskRecord('a');
+
+  await user.pushRecords([editRecord(task, { title: 'Renamed' }, 2000), task]);
+
+  expect((await user.pullRecords()).records).toEqual([editRecord(task, { title: 'Renamed' }, 2000)]);
+});
+
+test('gives a repeated push no new revision', async () => {
+  await user.pushRecords([createTaskRecord('a')]);
+  const { cursor } = await user.pullRecords();
+
+  await user.pushRecords([createTaskRecord('a')]);
+
+  expect(await user.pullRecords(cursor)).toMatchObject({ records: [], cursor });
+});
+
+test('keeps a tombstone when an older version arrives', async () => {
+  const task = createTaskRecord('a');
+  const tombstone = editRecord(task, { deleted: true, title: null }, 2000);
+
+  await user.pushRecords([tombstone]);
+  await user.pushRecords([task]);
+
+  expect((await user.pullRecords()).records).toEqual([tombstone]);
+});
+
+test('preserves unknown fields that Firestore could not store as a map', async () => {
+  const task = createTaskRecord('a', { grid: [[1, 2], [3]], __name__: 'reserved' });
+
+  await user.pushRecords([task]);
+
+  expect((await user.pullRecords()).records).toEqual([task]);
+});
+
+test.each([
+  ['invalid', createTaskRecord('b', { title: '' })],
+  ['invalid', createTaskRecord('../b')],
+  ['tooLarge', createTaskRecord('b', { attachment: 'x'.repeat(MAX_RECORD_BYTES) })],
+])('rejects a record as %s and stores the rest of its batch (%#)', async (reason, record) => {
+  const { rejectedRecords } = await user.pushRecords([record, createTaskRecord('a')]);
+
+  expect(rejectedRecords).toEqual([{ type: 'task', id: record.id, reason }]);
+  expect((await user.pullRecords()).records).toEqual([createTaskRecord('a')]);
+});
+
+test.each([
+  [
+    'insight',
+    'readOnlyType',
+    { period: 'day', periodStart: '2027-01-12', text: 'Great day', createdAt: 1000 },
+  ],
+  ['entitlement', 'invalid', { pro: true, productId: 'pro_yearly', expiresAt: null }],
+  ['role', 'invalid', { admin: true }],
+])('refuses a client’s %s record', async (type, reason, fields) => {
+  const { rejectedRecords } = await user.pushRecords([createSyncRecord(type, type, fields, 1000)]);
+
+  expect(rejectedRecords).toEqual([{ type, id: type, reason }]);
+  expect(await listFirestoreDocuments(user.uid)).toEqual([]);
+});
+
+test('ignores an entitlement in the request or in a record’s fields', async () => {
+  const entitlement = { pro: true, productId: 'pro_yearly', expiresAt: null };
+  const records = [createSyncRecord('settings', 'settings', { entitlement }, 1000)];
+
+  await user.callFunction('pushChanges', { dataEpoch: null, records, entitlement });
+
+  expect((await user.pullRecords()).entitlement).toBeNull();
+});
+
+test('refuses new records in a full account, and accepts edits', async () => {
+  const task = createTaskRecord('a');
+  await user.pushRecords([task]);
+  await getUserDocument(user.uid).update({ recordCount: MAX_ACCOUNT_RECORD_COUNT });
+
+  const { rejectedRecords } = await user.pushRecords([
+    editRecord(task, { status: 'done' }, 2000),
+    createTaskRecord('b'),
+  ]);
+
+  expect(rejectedRecords).toEqual([{ type: 'task', id: 'b', reason: 'accountFull' }]);
+});
+
+test('refuses a batch over the record limit, and names the limit', async () => {
+  await expect(user.pushRecords(createTaskRecords(MAX_PUSH_RECORD_COUNT + 1))).rejects.toMatchObject({
+    code: 'invalid-argument',
+    message: expect.stringContaining(String(MAX_PUSH_RECORD_COUNT)),
+  });
+});
+
+test('refuses a request over the byte limit, and names the limit', async () => {
+  const records = createTaskRecords(MAX_PUSH_RECORD_COUNT, 0, { notes: 'x'.repeat(4000) });
+
+  await expect(user.pushRecords(records)).rejects.toMatchObject({
+    code: 'invalid-argument',
+    message: expect.stringMatching(/bytes; the limit is \d+/),
+  });
+});
