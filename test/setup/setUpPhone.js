@@ -13,3 +13,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// The preset reports version 1000.0, so @react-navigation/stack reads this deprecated export, which warns.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
