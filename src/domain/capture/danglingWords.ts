@@ -19,9 +19,10 @@ const DAY_QUALIFIERS = new Set(
 /** Words that need a following duration, as in "over 2 hours". */
 const DURATION_QUALIFIERS = new Set('over takes took lasts another extra first final'.split(' '));
 
-/** `word` is lower case. Nothing needs a following star. */
-export function needsFollowingPhrase(word: string, kind: ShorthandKind): boolean {
+/** Nothing needs a following star. */
+export function needsFollowingPhrase(typedWord: string, kind: ShorthandKind): boolean {
   if (kind === 'star') return false;
+  const word = (typedWord.endsWith(':') ? typedWord.slice(0, -1) : typedWord).toLowerCase();
   return (
     DANGLING_WORDS.has(word) ||
     (kind === 'day' && DAY_QUALIFIERS.has(word)) ||

@@ -1,17 +1,17 @@
-import type { LocalDate } from '@/contracts/records';
-
 import { needsFollowingPhrase } from './danglingWords';
 import { endsWithDayReference } from './matchDay';
-import { matchDuration } from './matchDuration';
-import { matchLeadingTime, matchTrailingTime } from './matchTime';
+import { trimPhrase, type PhraseMatcher } from './matchPhrase';
+import { matchLeadingTime } from './matchTime';
 import type { ShorthandFields, ShorthandKind, ShorthandMatch } from './shorthand';
 
 /** "for 1 hour and 30 minutes" and "from 9 am to 10 am". */
 const MAX_PHRASE_WORD_COUNT = 6;
-const SEPARATOR_WORD = /^[-–—|·:,]$/;
+/** Spares most words the matchers: no other word opens a leading time or a phrase of several words. */
+const OPENING_WORD = /^\(?(?:[\d@]|(?:for|half|on|at|from) )/i;
+const SEPARATORS = new Set('-–—|·:,');
 const FULL_WIDTH_ASCII = /[！-～]/g;
 
-/** A recognised phrase, as the word indexes from `start` up to and excluding `end`. */
+/** A recognised phrase with the space and separator that join it to the title, as offsets into the line. */
 export interface ShorthandSpan {
   kind: ShorthandKind;
   fields: ShorthandFields;
@@ -19,106 +19,94 @@ export interface ShorthandSpan {
   end: number;
 }
 
-type DayPhrases = ReadonlyMap<string, LocalDate>;
-
-/** Drops what may surround a phrase: "(45m)", "tomorrow," and the full stop that dictation adds. */
-function getPhrase(words: readonly string[], start: number, end: number): string {
-  return words
-    .slice(start, end)
-    .join(' ')
-    .replace(/(.)[.,;:]$/, '$1')
-    .replace(/^\((.+)\)$/, '$1');
+function getWordBefore(line: string, end: number): string {
+  return line.slice(line.lastIndexOf(' ', end - 1) + 1, end);
 }
 
-function matchTrailingPhrase(phrase: string, dayPhrases: DayPhrases): ShorthandMatch | null {
-  if (phrase === '!') return { kind: 'star', fields: { isStarred: true } };
-  const date = dayPhrases.get(phrase.toLowerCase());
-  if (date) return { kind: 'day', fields: { date } };
-  return matchDuration(phrase) ?? matchTrailingTime(phrase);
-}
-
-/** Only the longest match counts, so that "9h 30m" is refused whole and never read as "30m". */
+/**
+ * Only the longest match counts, so that "9h 30m" is refused whole and never read as "30m". `start` is the
+ * offset of the space before the phrase, or -1 at the start of the line.
+ */
 function findLongestSuffix(
-  words: readonly string[],
-  titleStart: number,
+  line: string,
   end: number,
-  dayPhrases: DayPhrases,
-): (ShorthandMatch & { start: number }) | null {
-  for (let start = Math.max(titleStart, end - MAX_PHRASE_WORD_COUNT); start < end; start += 1) {
-    const match = matchTrailingPhrase(getPhrase(words, start, end), dayPhrases);
-    if (match) return { ...match, start };
+  matchPhrase: PhraseMatcher,
+): { match: ShorthandMatch; start: number } | null {
+  let suffix = null;
+  let start = end;
+  for (let wordCount = 1; wordCount <= MAX_PHRASE_WORD_COUNT && start > 0; wordCount += 1) {
+    start = line.lastIndexOf(' ', start - 1);
+    const phrase = line.slice(start + 1, end);
+    const match = wordCount === 1 || OPENING_WORD.test(phrase) ? matchPhrase(phrase) : null;
+    if (match) suffix = { match, start };
   }
-  return null;
+  return suffix;
 }
 
-function findLeadingTime(words: readonly string[]): ShorthandSpan | null {
-  for (let end = Math.min(words.length, MAX_PHRASE_WORD_COUNT); end > 0; end -= 1) {
-    const match = matchLeadingTime(getPhrase(words, 0, end));
+function findLeadingTime(line: string): ShorthandSpan | null {
+  if (!OPENING_WORD.test(line)) return null;
+  const words = line.split(' ', MAX_PHRASE_WORD_COUNT + 1);
+  for (let wordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT); wordCount > 0; wordCount -= 1) {
+    const phrase = words.slice(0, wordCount).join(' ');
+    const match = matchLeadingTime(trimPhrase(phrase));
     if (!match) continue;
-    const titleStart = SEPARATOR_WORD.test(words[end] ?? '') ? end + 1 : end;
-    const { kind, fields } = match;
-    return fields && titleStart < words.length ? { kind, fields, start: 0, end: titleStart } : null;
+    const end = phrase.length + (SEPARATORS.has(words[wordCount] ?? '') ? ' - ' : ' ').length;
+    return match.fields && end < line.length ? { kind: 'time', fields: match.fields, start: 0, end } : null;
   }
   return null;
 }
 
 /** True for the last phrase of "Monday, Friday", "2pm - 3pm" and "20 - 30 min". */
-function continuesSeries(
-  words: readonly string[],
-  kind: ShorthandKind,
-  start: number,
-  dayPhrases: DayPhrases,
-): boolean {
-  const followsSeparator = SEPARATOR_WORD.test(words[start] ?? '');
-  const previousWord = words[start - 1] ?? '';
-  if (!followsSeparator && !previousWord.endsWith(',')) return false;
-  if (followsSeparator && kind !== 'day' && kind !== 'star' && /^[\d:]+$/.test(previousWord)) return true;
-  return findLongestSuffix(words, 0, start, dayPhrases)?.kind === kind;
+function continuesSeries(line: string, span: ShorthandSpan, matchPhrase: PhraseMatcher): boolean {
+  const followsSeparator = SEPARATORS.has(line.charAt(span.start + 1));
+  if (!followsSeparator && line[span.start - 1] !== ',') return false;
+  const isNumeric = span.kind === 'duration' || span.kind === 'time';
+  if (followsSeparator && isNumeric && /^[\d:]+$/.test(getWordBefore(line, span.start))) return true;
+  return findLongestSuffix(line, span.start, matchPhrase)?.match.kind === span.kind;
 }
 
 function findTrailingSpan(
-  words: readonly string[],
+  line: string,
   titleStart: number,
   end: number,
-  dayPhrases: DayPhrases,
+  matchPhrase: PhraseMatcher,
 ): ShorthandSpan | null {
-  const match = findLongestSuffix(words, titleStart, end, dayPhrases);
-  if (!match?.fields) return null;
-  const { kind, fields } = match;
-  const start = SEPARATOR_WORD.test(words[match.start - 1] ?? '') ? match.start - 1 : match.start;
-  const previousWord = (words[start - 1] ?? '').toLowerCase().replace(/:$/, '');
+  const suffix = findLongestSuffix(line, end, matchPhrase);
+  if (!suffix?.match.fields) return null;
+  const followsSeparator = SEPARATORS.has(getWordBefore(line, suffix.start));
+  const start = followsSeparator ? suffix.start - ' -'.length : suffix.start;
+  const span = { kind: suffix.match.kind, fields: suffix.match.fields, start, end };
   const isDoubtful =
     start <= titleStart ||
-    needsFollowingPhrase(previousWord, kind) ||
-    continuesSeries(words, kind, start, dayPhrases);
-  return isDoubtful ? null : { kind, fields, start, end };
+    needsFollowingPhrase(getWordBefore(line, start), span.kind) ||
+    continuesSeries(line, span, matchPhrase);
+  return isDoubtful ? null : span;
 }
 
-function setsSameField(first: ShorthandSpan, second: ShorthandSpan): boolean {
-  return Object.keys(first.fields).some((name) => name in second.fields);
-}
-
-/** Lists the shorthand at the start and at the end of a line, in reading order. */
-export function findShorthand(typedWords: readonly string[], dayPhrases: DayPhrases): ShorthandSpan[] {
-  const words = typedWords.map((word) =>
-    word.replace(FULL_WIDTH_ASCII, (letter) => letter.normalize('NFKC')),
-  );
-  const leadingTime = findLeadingTime(words);
-  const spans = leadingTime ? [leadingTime] : [];
+/** Lists the shorthand at the start and at the end of `text`, whose words are separated by single spaces. */
+export function findShorthand(text: string, matchPhrase: PhraseMatcher): ShorthandSpan[] {
+  const line = text.replace(FULL_WIDTH_ASCII, (character) => character.normalize('NFKC'));
+  const leadingTime = findLeadingTime(line);
   const titleStart = leadingTime?.end ?? 0;
-  let titleEnd = words.length;
+  const takenKinds = new Set<ShorthandKind>();
+  if (leadingTime) takenKinds.add('time');
+  if (leadingTime?.fields.estimateMin) takenKinds.add('duration');
+
+  const spans: ShorthandSpan[] = [];
+  let titleEnd = line.length;
   for (;;) {
-    const span = findTrailingSpan(words, titleStart, titleEnd, dayPhrases);
-    if (!span || spans.some((other) => setsSameField(span, other))) break;
-    spans.push(span);
+    const span = findTrailingSpan(line, titleStart, titleEnd, matchPhrase);
+    if (!span || takenKinds.has(span.kind)) break;
+    takenKinds.add(span.kind);
+    spans.unshift(span);
     titleEnd = span.start;
   }
+  if (leadingTime) spans.unshift(leadingTime);
+
   // The time in "Dentist next Friday at 3pm" would otherwise land on the day being planned.
   const isDayUnresolved =
-    spans.some(({ kind }) => kind === 'time') &&
-    !spans.some(({ kind }) => kind === 'day') &&
-    endsWithDayReference(getPhrase(words, titleStart, titleEnd));
-  return spans
-    .filter(({ kind }) => !(isDayUnresolved && kind === 'time'))
-    .sort((first, second) => first.start - second.start);
+    takenKinds.has('time') &&
+    !takenKinds.has('day') &&
+    endsWithDayReference(trimPhrase(line.slice(titleStart, titleEnd)));
+  return isDayUnresolved ? spans.filter(({ kind }) => kind !== 'time') : spans;
 }

@@ -11,18 +11,18 @@ const CHAT_HEADERS = [
 ];
 
 const TICKED_BOXES = [
-  /^\[ ?[xXvV✓✔√-] ?\](?!\()/,
-  /^[☑☒✅✓✔🗹][\ufe0e\ufe0f]?/u,
+  /^\[\s?[xXvV✓✔√-]\s?\](?!\()/,
+  /^(?:[☑☒✅✓✔]|🗹)[\ufe0e\ufe0f]?/,
   /^:(?:white_check_mark|heavy_check_mark|ballot_box_with_check):/,
 ];
 
 const OPEN_MARKERS = [
   // Empty checkboxes, with Obsidian's variants for tasks in progress.
-  /^\[(?: {0,2}|[/>!?])\](?!\()/,
-  /^[☐□▢❏❑◻◽▫⬜🔲🔳][\ufe0e\ufe0f]?/u,
+  /^\[(?:\s{0,2}|[/>!?])\](?!\()/,
+  /^(?:[☐□▢❏❑◻◽▫⬜]|🔲|🔳)[\ufe0e\ufe0f]?/,
   /^:(?:white_(?:large_|medium_|small_)?square|black_square_button):/,
   // Bullets that mean nothing else. U+F0xx are the glyphs of Word's symbol fonts.
-  /^[•◦‣⁃∙⦁·・･●○◯▪■◾◆◇❖▸►➢➤🔹🔸\uf000-\uf0ff][\ufe0e\ufe0f]?/u,
+  /^(?:[•◦‣⁃∙⦁·・･●○◯▪■◾◆◇❖▸►➢➤\uf000-\uf0ff]|🔹|🔸)[\ufe0e\ufe0f]?/,
   // Characters that are bullets only before a space, or, in Word's lists, before a tab.
   /^(?:[-*+>‐‑‒–—−－＊→]|->)(?=\s|$|\[[ xX]?\])/,
   /^(?:[o§Øüv]|[A-Z]\.|[a-z]\.|[IVX]{1,4}\.|\d+(?:\.\d+)+\.?)\t/,
@@ -43,29 +43,31 @@ export interface ListLine extends SourceLine {
   isDone: boolean;
 }
 
-function removePrefix(text: string, patterns: readonly RegExp[]): string | null {
-  const pattern = patterns.find((candidate) => candidate.test(text));
-  return pattern ? text.replace(pattern, '').trimStart() : null;
+/** Joins anchored patterns, because one alternation is several times faster than a loop over them. */
+function joinPatterns(patterns: readonly RegExp[], flags = ''): RegExp {
+  return new RegExp(`^(?:${patterns.map(({ source }) => source.slice('^'.length)).join('|')})\\s*`, flags);
 }
 
-function parseListLine({ lineNumber, text }: SourceLine, openMarkers: readonly RegExp[]): ListLine {
+const CHAT_HEADER = joinPatterns(CHAT_HEADERS, 'i');
+const TICKED_BOX = joinPatterns(TICKED_BOXES);
+
+function parseListLine({ lineNumber, text }: SourceLine, markerPattern: RegExp): ListLine {
   const unindentedText = text.trimStart();
   const indentWidth = text.slice(0, -unindentedText.length).replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
-  let content = removePrefix(unindentedText, CHAT_HEADERS) ?? unindentedText;
+  let content = unindentedText.replace(CHAT_HEADER, '');
   let isDone = false;
   let markerCount = 0;
   while (markerCount < MAX_MARKER_COUNT) {
-    const afterTickedBox = removePrefix(content, TICKED_BOXES);
-    const afterMarker = afterTickedBox ?? removePrefix(content, openMarkers);
-    if (afterMarker === null) break;
-    isDone ||= afterTickedBox !== null;
-    content = afterMarker;
+    const marker = markerPattern.exec(content)?.[0];
+    if (marker === undefined) break;
+    isDone ||= TICKED_BOX.test(marker);
+    content = content.slice(marker.length);
     markerCount += 1;
   }
   const struckText = STRIKETHROUGH.exec(content)?.[2];
   return {
     lineNumber,
-    text: (struckText ?? content).replace(/\s+/g, ' ').trim(),
+    text: (struckText ?? content).replace(/\s\s+|\t/g, ' ').trim(),
     indentWidth,
     hasMarker: markerCount > 0,
     isDone: isDone || struckText !== undefined,
@@ -74,9 +76,10 @@ function parseListLine({ lineNumber, text }: SourceLine, openMarkers: readonly R
 
 /** Separates each line's text from its indentation, bullet, number and checkbox. */
 export function parseListLines(lines: readonly SourceLine[]): ListLine[] {
+  const unindentedTexts = lines.map((line) => line.text.trimStart());
   const repeatedMarkers = REPEATED_MARKERS.filter(
-    (pattern) => lines.filter((line) => pattern.test(line.text.trimStart())).length > 1,
+    (pattern) => unindentedTexts.filter((text) => pattern.test(text)).length > 1,
   );
-  const openMarkers = [...OPEN_MARKERS, ...repeatedMarkers];
-  return lines.map((line) => parseListLine(line, openMarkers));
+  const markerPattern = joinPatterns([...TICKED_BOXES, ...OPEN_MARKERS, ...repeatedMarkers]);
+  return lines.map((line) => parseListLine(line, markerPattern));
 }

@@ -5,13 +5,16 @@ import { truncateText } from '@/domain/tasks/truncateText';
 import { findShorthand } from './findShorthand';
 import { groupLines, type ListItem } from './groupLines';
 import { parseListLines } from './listMarkers';
-import { createDayPhrases } from './matchDay';
+import { createPhraseMatcher, type PhraseMatcher } from './matchPhrase';
 import type { ShorthandFields, ShorthandKind } from './shorthand';
 import { splitLines, type SourceLine } from './splitLines';
 
 export const MAX_CAPTURE_LINE_COUNT = 1000;
 /** A long line is kept whole in the notes. */
 export const MAX_CAPTURE_LINE_LENGTH = MAX_NOTES_LENGTH;
+
+/** The comma of "Call the bank, 20m" leaves with the shorthand. */
+const FINAL_COMMA = /(\S)[,;，]$/;
 
 export interface TaskDraft extends ShorthandFields {
   title: string;
@@ -58,25 +61,29 @@ function findRefusal(lines: readonly SourceLine[]): CaptureRefusal | undefined {
 
 function parseItem(
   item: ListItem,
-  dayPhrases: ReadonlyMap<string, LocalDate>,
+  matchPhrase: PhraseMatcher,
   literalIds: ReadonlySet<string>,
 ): { draft: TaskDraft; parts: ShorthandPart[] } {
-  const words = item.text.split(' ');
-  const spans = findShorthand(words, dayPhrases)
-    .map((span) => ({ ...span, id: `${item.lineNumber}:${words.slice(span.start, span.end).join(' ')}` }))
-    .filter(({ id }) => !literalIds.has(id));
-  const titleText = words
-    .filter((_, index) => !spans.some(({ start, end }) => index >= start && index < end))
-    .join(' ');
-  const hasTrailingPart = spans.some(({ end }) => end === words.length);
-  const fullTitle = hasTrailingPart ? titleText.replace(/(.)[,;，]$/, '$1').trimEnd() : titleText;
+  const text = item.heading ?? item.text;
+  const draft: TaskDraft = { title: '' };
+  const parts: ShorthandPart[] = [];
+  let title = '';
+  let offset = 0;
+  for (const { kind, fields, start, end } of findShorthand(text, matchPhrase)) {
+    const id = `${item.lineNumber}:${text.slice(start, end)}`;
+    if (literalIds.has(id)) continue;
+    parts.push({ id, kind, fields });
+    Object.assign(draft, fields);
+    title += text.slice(offset, start);
+    offset = end;
+  }
+  title = offset === text.length ? title.replace(FINAL_COMMA, '$1') : title + text.slice(offset);
 
-  const draft: TaskDraft = { title: truncateText(fullTitle, MAX_TITLE_LENGTH) };
-  const notes = [draft.title === fullTitle ? undefined : item.text, item.notes].filter(Boolean).join('\n');
-  if (notes) draft.notes = notes;
+  draft.title = truncateText(title, MAX_TITLE_LENGTH);
+  if (draft.title !== title) draft.notes = item.notes ? `${text}\n${item.notes}` : text;
+  else if (item.notes) draft.notes = item.notes;
   if (item.isDone) draft.isDone = true;
-  for (const { fields } of spans) Object.assign(draft, fields);
-  return { draft, parts: spans.map(({ id, kind, fields }) => ({ id, kind, fields })) };
+  return { draft, parts };
 }
 
 /** Turns typed or pasted text into one draft for each task. It is pure, and linear in the length of `text`. */
@@ -86,18 +93,14 @@ export function parseCapture(text: string, { today, literalIds = [] }: CaptureOp
   const refusal = findRefusal(lines);
   if (refusal) return { ...capture, refusal };
 
-  const dayPhrases = createDayPhrases(today);
+  const matchPhrase = createPhraseMatcher(today);
   const literalIdSet = new Set(literalIds);
   for (const item of groupLines(parseListLines(lines))) {
     const headingId = `${item.lineNumber}:heading`;
     if (item.heading !== undefined && !literalIdSet.has(headingId)) {
       capture.skippedHeadings.push({ id: headingId, text: item.heading });
     } else {
-      const { draft, parts } = parseItem(
-        { ...item, text: item.heading ?? item.text },
-        dayPhrases,
-        literalIdSet,
-      );
+      const { draft, parts } = parseItem(item, matchPhrase, literalIdSet);
       capture.drafts.push(draft);
       capture.draftParts.push(parts);
     }

@@ -1,8 +1,10 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const ELLIPSIS = '…';
+/** A longer final word, such as a link, is cut instead of dropped. */
+const MAX_DROPPED_WORD_LENGTH = 20;
 
-/** Limits `text` to `maxLength` UTF-16 code units, ellipsis included, without splitting a grapheme. */
+/** Limits `text` to `maxLength` UTF-16 code units, ellipsis included, at a word or grapheme boundary. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   let length = 0;
@@ -10,5 +12,7 @@ export function truncateText(text: string, maxLength: number): string {
     if (length + grapheme.length + ELLIPSIS.length > maxLength) break;
     length += grapheme.length;
   }
-  return text.slice(0, length).trimEnd() + ELLIPSIS;
+  const spaceIndex = text.lastIndexOf(' ', length);
+  const endsAtWord = spaceIndex > 0 && length - spaceIndex <= MAX_DROPPED_WORD_LENGTH;
+  return text.slice(0, endsAtWord ? spaceIndex : length) + ELLIPSIS;
 }

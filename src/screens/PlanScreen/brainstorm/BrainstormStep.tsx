@@ -5,15 +5,16 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner, Button, EmptyState } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/useRecords';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
-/** In a shorter window, or with larger text, the banner scrolls with the rows instead of taking their space. */
+/** In a shorter window, or with larger text, the banners scroll with the rows and leave them space. */
 const MIN_FIXED_BANNER_WINDOW_HEIGHT = 700;
 
 interface BrainstormStepProps {
@@ -25,32 +26,41 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const navigation = useNavigation();
   const today = useToday();
   const bottomInset = useTabBarInset();
-  const isDayLoaded = useIsDayLoaded(date);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
-  const isBannerFixed = height / fontScale >= MIN_FIXED_BANNER_WINDOW_HEIGHT;
+  const areBannersFixed = height / fontScale >= MIN_FIXED_BANNER_WINDOW_HEIGHT;
   const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
 
-  const banner = unfinishedCount > 0 && (
-    <View style={[styles.banner, isBannerFixed && styles.fixedBanner]}>
-      <Banner
-        icon="arrow-redo"
-        tone="priority"
-        message={`${unfinishedCount} unfinished from earlier`}
-        action={{ label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) }}
-      />
-    </View>
+  const banners = (
+    <>
+      <SyncBanner />
+      {unfinishedCount > 0 && (
+        <Banner
+          icon="arrow-redo"
+          tone="priority"
+          message={`${unfinishedCount} unfinished from earlier`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) }}
+        />
+      )}
+    </>
   );
   return (
     <>
-      {isBannerFixed && !isKeyboardVisible && banner}
+      {areBannersFixed && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
       <CaptureList
         listDate={date}
         moveDate={null}
         bottomInset={bottomInset}
-        isLoading={!isDayLoaded}
         summaryActions={<DayListActions date={date} />}
-        header={!isBannerFixed && banner ? banner : undefined}
+        header={
+          areBannersFixed ? undefined : (
+            <View style={styles.scrollingBanners}>
+              {banners}
+              {/* Adds a gap above the first row only when a banner shows. */}
+              <View />
+            </View>
+          )
+        }
         emptyState={
           <EmptyState
             icon="bulb"
@@ -73,7 +83,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingBottom: spacing.sm },
-  fixedBanner: { paddingHorizontal: spacing.gutter },
+  fixedBanners: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  scrollingBanners: { gap: spacing.sm },
   nextButton: { marginTop: spacing.md },
 });

@@ -3,10 +3,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button, EmptyState, ScreenScrollView, SkeletonRows } from '@/components/ui';
+import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
 import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
-import { useIsDayLoaded } from '@/hooks/useRecords';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { spacing } from '@/theme';
@@ -28,7 +27,6 @@ interface PrioritizeStepProps {
 
 export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElement {
   const navigation = useNavigation();
-  const isDayLoaded = useIsDayLoaded(date);
   const tabBarInset = useTabBarInset();
   const listRef = useAnimatedRef<FlatList<Task>>();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -52,19 +50,15 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   if (priorities.tasks.length + others.tasks.length === 0) {
     return (
       <ScreenScrollView>
-        {isDayLoaded ? (
-          <EmptyState
-            icon="star"
-            tone="priority"
-            title="Nothing to rank yet"
-            message="Add a few tasks first, then star the ones that matter most."
-          >
-            <Button label="Add tasks" onPress={() => navigation.navigate('Capture', { date })} />
-            <Button label="Next: Timebox" variant="text" onPress={onNext} />
-          </EmptyState>
-        ) : (
-          <SkeletonRows />
-        )}
+        <EmptyState
+          icon="star"
+          tone="priority"
+          title="Nothing to rank yet"
+          message="Add a few tasks first, then star the ones that matter most."
+        >
+          <Button label="Add tasks" onPress={() => navigation.navigate('Capture', { date })} />
+          <Button label="Next: Timebox" variant="text" onPress={onNext} />
+        </EmptyState>
       </ScreenScrollView>
     );
   }

@@ -1,0 +1,116 @@
+import type { Page } from 'playwright-core';
+
+import type { RecordFields } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+
+import type { PreviewDay } from '../../playwright/PreviewOptions';
+import type { SampleRecord } from '../../seed/SampleRecord';
+import type { Scene } from '../Scene';
+
+const BRAINSTORM = 'plan?step=brainstorm';
+const PRIORITIZE = 'plan?step=prioritize';
+const PASTED_LIST = [
+  'Errands:',
+  '- [ ] Stamps',
+  '- [x] Bin bags',
+  '- [ ] Ring the vet tomorrow 10m',
+  '  ask about the booster',
+  '- [ ] Collect the parcel',
+].join('\n');
+
+type TaskFields = Partial<RecordFields<'task'>> & { title: string };
+
+function toTaskRecords({ today, now }: PreviewDay, tasks: TaskFields[]): SampleRecord[] {
+  return tasks.map((fields, order) => ({
+    type: 'task',
+    id: `task-${order}`,
+    fields: { date: today, order, estimateMin: 30, status: 'open', createdAt: now, ...fields },
+  }));
+}
+
+function createRecords(day: PreviewDay): SampleRecord[] {
+  return toTaskRecords(day, [
+    { title: 'Write thesis intro', estimateMin: 75, priority: 1 },
+    { title: 'Reply to landlord', status: 'done' },
+    { title: 'Lunch walk', estimateMin: 45 },
+    { title: 'Book dentist', estimateMin: 15, notes: 'Ask for a morning slot.\nBring the referral letter.' },
+    { title: 'Read chapter 4' },
+    { title: 'Return the library books', date: addDaysToDate(day.today, -1), estimateMin: 20 },
+    { title: 'Email Priya about the reading group', date: addDaysToDate(day.today, -3), estimateMin: 10 },
+    { title: 'Learn to make bread', date: null, estimateMin: 120 },
+    { title: 'Renew passport', date: null },
+  ]);
+}
+
+function createAwkwardRecords(day: PreviewDay): SampleRecord[] {
+  return toTaskRecords(day, [
+    {
+      title: 'Go through every comment on the second draft and answer each one, '.repeat(3).trim(),
+      priority: 1,
+    },
+    { title: '👩‍👩‍👧 Photo day', priority: 2 },
+    { title: 'לקנות חלב היום', priority: 3 },
+    { title: 'Sort the garage', status: 'dropped' },
+    { title: 'Water the plants' },
+  ]);
+}
+
+function createTextScene(name: string, text: string): Scene {
+  return {
+    name,
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => page.getByLabel('Add a task').fill(text),
+  };
+}
+
+function createPressScene(name: string, link: string, label: string | RegExp): Scene {
+  return { name, link, createRecords, prepare: (page) => page.getByLabel(label).click() };
+}
+
+async function submitLines(page: Page, lines: string[]): Promise<void> {
+  for (const line of lines) {
+    await page.getByLabel('Add a task').fill(line);
+    await page.keyboard.press('Enter');
+  }
+}
+
+async function searchFor(page: Page, query: string): Promise<void> {
+  await page.getByLabel('Search tasks').click();
+  await page.getByLabel('Search titles and notes').fill(query);
+}
+
+export const scenes: Scene[] = [
+  { name: 'brainstorm-empty', link: BRAINSTORM, isMain: true },
+  { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
+  { ...createTextScene('brainstorm-paste', PASTED_LIST), isMain: true },
+  createTextScene('brainstorm-refused', 'Task\n'.repeat(1200)),
+  { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createAwkwardRecords },
+  {
+    name: 'brainstorm-duplicate',
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => submitLines(page, ['renew passport']),
+  },
+  {
+    name: 'brainstorm-overlap',
+    link: BRAINSTORM,
+    prepare: (page) => submitLines(page, ['Gym 3pm 1h', 'Dentist at 15:30']),
+  },
+  { ...createPressScene('task-sheet', BRAINSTORM, 'Edit Book dentist'), isMain: true },
+  { name: 'capture', link: 'capture?text=Pick%20up%20the%20parcel%20at%205pm', createRecords },
+  createPressScene('later', BRAINSTORM, /^Later,/),
+  { name: 'later-empty', link: BRAINSTORM, prepare: (page) => page.getByLabel(/^Later,/).click() },
+  { ...createPressScene('unfinished', BRAINSTORM, /unfinished from earlier/), isMain: true },
+  { name: 'search', link: BRAINSTORM, createRecords, prepare: (page) => searchFor(page, 'let') },
+  { name: 'search-no-matches', link: BRAINSTORM, createRecords, prepare: (page) => searchFor(page, 'zebra') },
+  { name: 'prioritize', link: PRIORITIZE, createRecords, isMain: true },
+  { name: 'prioritize-empty', link: PRIORITIZE },
+  createPressScene('prioritize-reorder', PRIORITIZE, 'Reorder Book dentist'),
+  {
+    name: 'prioritize-limit',
+    link: PRIORITIZE,
+    createRecords: createAwkwardRecords,
+    prepare: (page) => page.getByLabel('Star Water the plants').click(),
+  },
+];
