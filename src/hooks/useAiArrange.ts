@@ -103,10 +103,17 @@ export function useAiArrange(date: LocalDate): AiArrange {
   }, [data, taskIds, freeWindows]);
 
   function accept(): void {
-    const placements = (proposal?.placements ?? []).filter(({ start }) => start >= clock.getNow());
+    const shownPlacements = proposal?.placements ?? [];
+    const placements = shownPlacements.filter(({ start }) => start >= clock.getNow());
     reset();
     if (placements.length === 0) return showToast({ message: 'Those times are no longer free' });
-    showUndoToast(`${formatCount(placements.length, 'task')} placed`, acceptPlacements(context, placements));
+    const droppedCount = shownPlacements.length - placements.length;
+    const droppedNote =
+      droppedCount > 0 ? `, ${droppedCount} no longer ${droppedCount === 1 ? 'fits' : 'fit'}` : '';
+    showUndoToast(
+      `${formatCount(placements.length, 'task')} placed${droppedNote}`,
+      acceptPlacements(context, placements),
+    );
   }
 
   return { arrange: () => runWithPro(mutate), isArranging: isPending, proposal, accept, reject: reset };

@@ -5,7 +5,7 @@ import type { Interval } from '../dates/intervals';
 import { getInstant, MINUTE_MS } from '../dates/wallClock';
 
 export const HOURS_PER_DAY = 24;
-const HOUR_MS = 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Consecutive days with their time zone resolved, so that statistics make no `Intl` call for a record. */
 export interface DayRange extends Interval {

@@ -4,7 +4,7 @@ import type { Interval } from '../dates/intervals';
 import { MINUTE_MS } from '../dates/wallClock';
 import { sumFocusMinutes } from '../focus/focusSessions';
 import type { Progress } from '../tasks/progress';
-import { HOURS_PER_DAY, type DayRange } from './dayRange';
+import { HOUR_MS, HOURS_PER_DAY, type DayRange } from './dayRange';
 
 export interface FocusStatistics {
   focusMin: number;
@@ -35,7 +35,9 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 function splitByHour(intervals: readonly Interval[], { hourStarts }: DayRange): number[] {
   const focusMsByHour = new Array<number>(HOURS_PER_DAY).fill(0);
   for (const { start, end } of intervals) {
-    for (let index = 0; index + 1 < hourStarts.length && hourStarts[index]! < end; index++) {
+    // A clock change shifts the index from the elapsed hours by at most two.
+    const firstIndex = Math.max(0, Math.floor((start - hourStarts[0]!) / HOUR_MS) - 2);
+    for (let index = firstIndex; index + 1 < hourStarts.length && hourStarts[index]! < end; index++) {
       const overlapMs = Math.min(end, hourStarts[index + 1]!) - Math.max(start, hourStarts[index]!);
       if (overlapMs > 0) focusMsByHour[index % HOURS_PER_DAY]! += overlapMs;
     }

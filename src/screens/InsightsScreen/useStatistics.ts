@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
 
@@ -6,11 +7,15 @@ import type { Statistics } from '@/domain/statistics/statistics';
 import { useRecords } from '@/hooks/useRecords';
 import { getStatistics } from '@/repositories/statistics';
 
-/** Keeps the previous arrays while their values are equal, as `useRecords` requires. */
+/** Updates only while the screen is focused: the tab stays mounted, and would slow every write elsewhere. */
 export function useStatistics(range: DayRange): Statistics {
+  const isFocused = useIsFocused();
   const statistics = useRef<Statistics>(undefined);
   return useRecords((records) => {
-    statistics.current = replaceEqualDeep(statistics.current, getStatistics(records, range));
+    if (isFocused || !statistics.current) {
+      // useRecords compares shallowly, so equal arrays must keep their references.
+      statistics.current = replaceEqualDeep(statistics.current, getStatistics(records, range));
+    }
     return statistics.current;
   });
 }

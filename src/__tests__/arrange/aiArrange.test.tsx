@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeClock } from '../../../test/fakes/createFakeClock';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import {
+  getTodayTime,
+  listProposedTimeboxes,
+  registerScheduleReply,
+  TIMEBOX_STEP_LINK,
+} from '../../../test/support/arrangeSteps';
+import { enterText, pressControl } from '../../../test/support/interactions';
+import { listRequests, seedSession } from '../../../test/support/proSeeds';
+import {
+  advanceTime,
+  readStoredRecords,
+  renderApp,
+  settleApp,
+  TEST_CREDENTIALS,
+} from '../../../test/support/renderApp';
+import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
+
+const REPLY = [
+  ['Write', '09:00', '09:30'],
+  ['Read', '14:00', '14:30'],
+];
+
+function renderStep({ account = 'pro', time = '09:00', reply = REPLY, seed } = {}) {
+  const services = createFakeServices({ clock: createFakeClock({ now: getTodayTime(time) }) });
+  registerScheduleReply(services, reply);
+  return renderApp({
+    services,
+    account,
+    link: TIMEBOX_STEP_LINK,
+    seed(context) {
+      seedTask(context, { id: 'write', title: 'Write' });
+      seedTask(context, { id: 'read', title: 'Read' });
+      seed?.(context);
+    },
+  });
+}
+
+async function readTimeboxes(services) {
+  return (await readStoredRecords(services)).listAll('timebox');
+}
+
+test('accepting stores the proposed timeboxes', async () => {
+  const services = await renderStep();
+  await pressControl('AI arrange');
+  await pressControl('Accept');
+  expect(await readTimeboxes(services)).toMatchObject([
+    { taskId: 'write', start: getTodayTime('09:00'), end: getTodayTime('09:30'), source: 'ai' },
+    { taskId: 'read', start: getTodayTime('14:00'), end: getTodayTime('14:30'), source: 'ai' },
+  ]);
+});
+
+test('Undo removes the accepted timeboxes', async () => {
+  const services = await renderStep();
+  await pressControl('AI arrange');
+  await pressControl('Accept');
+  await pressControl('Undo');
+  expect(await readTimeboxes(services)).toEqual([]);
+});
+
+test('rejecting stores nothing', async () => {
+  const services = await renderStep();
+  await pressControl('AI arrange');
+  await pressControl('Reject');
+  expect(listProposedTimeboxes()).toEqual([]);
+  expect(await readTimeboxes(services)).toEqual([]);
+});
+
+test('the request has the unplaced open tasks, with their usual durations', async () => {
+  const services = await renderStep({
+    seed(context) {
+      seedTask(context, { title: 'Done', status: 'done' });
+      seedTimebox(context, { taskId: seedTask(context, { title: 'Placed' }), time: '16:00' });
+      seedSession(context, '2026-12-01T09:00', 75, { taskId: 'earlier', title: 'write a letter' });
+    },
+  });
+  await pressControl('AI arrange');
+  expect(listRequests(services, 'aiSchedule')[0].tasks).toEqual([
+    { id: 'write', title: 'Write', priority: null, durationMin: 75 },
+    { id: 'read', title: 'Read', priority: null, durationMin: 30 },
+  ]);
+});
+
+test('a task that the reply omits is counted as not fitting', async () => {
+  await renderStep({ reply: REPLY.slice(1) });
+  await pressControl('AI arrange');
+  expect(screen.getByText('1 task did not fit')).toBeOnTheScreen();
+});
+
+test('a placement in the past is dropped', async () => {
+  await renderStep({ time: '11:05' });
+  await pressControl('AI arrange');
+  expect(listProposedTimeboxes()).toEqual(['Read, 14:00 – 14:30']);
+});
+
+test('a placement whose start passes before Accept is not stored, and the user is told', async () => {
+  const services = await renderStep();
+  await pressControl('AI arrange');
+  services.clock.setNow(getTodayTime('09:05'));
+  await pressControl('Accept');
+  expect(screen.getByText('1 task placed, 1 no longer fits')).toBeOnTheScreen();
+  expect(await readTimeboxes(services)).toMatchObject([{ taskId: 'read' }]);
+});
+
+test('a placement that a synced timebox takes leaves the proposal', async () => {
+  const services = await renderStep({ time: '08:00' });
+  await pressControl('AI arrange');
+  services.backend.writeServerRecord('uid1', 'timebox', 'remote', {
+    title: 'Dentist',
+    start: getTodayTime('14:15'),
+    end: getTodayTime('15:00'),
+    source: 'manual',
+    status: 'planned',
+    isFixed: true,
+  });
+  await advanceTime(services, 65_000);
+  expect(listProposedTimeboxes()).toEqual(['Write, 09:00 – 09:30']);
+});
+
+test('working hours of 21:00-02:00 are offered whole at 20:00', async () => {
+  const workingHours = { start: '21:00', end: '02:00' };
+  const services = await renderStep({
+    time: '20:00',
+    seed: (context) => seedRecord(context, 'settings', { id: 'settings', workingHours }),
+  });
+  services.backend.registerFunction('aiSchedule', () => Promise.reject(new Error('Model failure')));
+  await pressControl('AI arrange');
+  expect(listRequests(services, 'aiSchedule')[0].freeWindows).toEqual([
+    { start: getTodayTime('21:00'), end: Date.parse('2027-01-13T02:00Z') },
+  ]);
+  expect(listProposedTimeboxes()).toEqual(['Write, 21:00 – 21:30', 'Read, 21:30 – 22:00']);
+});
+
+test('after the working hours it explains and makes no request', async () => {
+  const services = await renderStep({ time: '22:30' });
+  await pressControl('AI arrange');
+  expect(screen.getByText('No free time left in your working hours')).toBeOnTheScreen();
+  expect(listRequests(services, 'aiSchedule')).toEqual([]);
+});
+
+test('a guest signs in, subscribes and lands on the proposal', async () => {
+  const { backend } = await renderStep({ account: 'guest' });
+  backend.createUser(TEST_CREDENTIALS);
+  await pressControl('AI arrange, Pro');
+  await pressControl('Sign in to subscribe');
+  await enterText('Email', TEST_CREDENTIALS.email);
+  await enterText('Password', TEST_CREDENTIALS.password);
+  await pressControl('Sign in');
+  await settleApp(1500);
+  await pressControl(/^Subscribe for/);
+  await settleApp();
+  expect(listProposedTimeboxes()).toHaveLength(2);
+});
+
+test('closing the Paywall without Pro arranges nothing', async () => {
+  const services = await renderStep({ account: 'free' });
+  await pressControl('AI arrange, Pro');
+  await pressControl('Close');
+  expect(listRequests(services, 'aiSchedule')).toEqual([]);
+  expect(listProposedTimeboxes()).toEqual([]);
+});

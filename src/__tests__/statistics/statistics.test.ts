@@ -1,0 +1,110 @@
+import { getDayRange } from '@/domain/statistics/dayRange';
+import { getCompletionPercent } from '@/domain/statistics/statistics';
+import { moveTasks } from '@/repositories/tasks';
+import { getStatistics } from '@/repositories/statistics';
+
+import { createGuestPhone, disposePhones } from '../../../test/support/phones';
+import { seedSession } from '../../../test/support/proSeeds';
+import { seedTask } from '../../../test/support/seeds';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createGuestPhone();
+});
+
+afterEach(disposePhones);
+
+function readStatistics(firstDate, dayCount = 1, timeZone = 'Europe/London') {
+  return getStatistics(phone.records, getDayRange(firstDate, dayCount, timeZone));
+}
+
+function getFocusedHours({ focusMinByHour }) {
+  return Object.fromEntries(Object.entries(focusMinByHour).filter(([, focusMin]) => focusMin > 0));
+}
+
+describe('focus by hour', () => {
+  test('splits a session over the hours that it spans', () => {
+    seedSession(phone, '2027-01-11T09:40', 100);
+    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 9: 20, 10: 60, 11: 20 });
+  });
+
+  test('leaves out a pause', () => {
+    const getTime = (time) => Date.parse(`2027-01-11T${time}Z`);
+    const focusIntervals = [
+      { start: getTime('09:00'), end: getTime('09:10') },
+      { start: getTime('10:30'), end: getTime('10:45') },
+    ];
+    seedSession(phone, '2027-01-11T09:00', 25, { focusIntervals });
+    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 9: 10, 10: 15 });
+  });
+
+  test('keeps the minutes after the last midnight of the period', () => {
+    seedSession(phone, '2027-01-11T23:30', 50);
+    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 23: 30, 0: 20 });
+  });
+
+  test.each([
+    ['Asia/Kolkata', '2027-01-11T09:45+05:30', { 9: 15, 10: 15 }],
+    ['America/New_York', '2027-03-14T01:45-05:00', { 1: 15, 3: 15 }],
+    ['America/New_York', '2027-03-14T15:00-04:00', { 15: 30 }],
+    ['America/New_York', '2027-11-07T01:45-04:00', { 1: 30 }],
+    ['America/New_York', '2027-11-07T15:00-05:00', { 15: 30 }],
+    ['Europe/Berlin', '2027-03-28T01:45+01:00', { 1: 15, 3: 15 }],
+  ])('follows the wall clock in %s from %s', (timeZone, startTime, expectedHours) => {
+    seedSession(phone, startTime, 30);
+    expect(getFocusedHours(readStatistics(startTime.slice(0, 10), 1, timeZone))).toEqual(expectedHours);
+  });
+});
+
+test.each([
+  ['Europe/London', '+00:00'],
+  ['America/Los_Angeles', '-08:00'],
+  ['Asia/Tokyo', '+09:00'],
+])('a session on Sunday 10 January at 23:00 in %s counts in 4-10 January only', (timeZone, offset) => {
+  seedSession(phone, `2027-01-10T23:00${offset}`, 90);
+  expect(readStatistics('2027-01-04', 7, timeZone)).toMatchObject({
+    focusMin: 90,
+    sessionCount: 1,
+    focusMinByDay: [0, 0, 0, 0, 0, 0, 90],
+  });
+  expect(readStatistics('2027-01-11', 7, timeZone)).toMatchObject({ focusMin: 0, sessionCount: 0 });
+});
+
+test('an abandoned session counts as focus', () => {
+  seedSession(phone, '2027-01-11T09:00', 12, { state: 'abandoned' });
+  expect(readStatistics('2027-01-11')).toMatchObject({ focusMin: 12, sessionCount: 1 });
+});
+
+test('a sleep session adds blocked attempts but no focus', () => {
+  seedSession(phone, '2027-01-11T09:00', 25, { blockedAttempts: 2 });
+  seedSession(phone, '2027-01-11T22:00', 480, { mode: 'sleep', blockedAttempts: 3 });
+  expect(readStatistics('2027-01-11')).toMatchObject({ focusMin: 25, sessionCount: 1, blockedAttempts: 5 });
+});
+
+test('a task that is carried over still lowers the completion rate of its first day', () => {
+  seedTask(phone, { title: 'Done', date: '2027-01-11', status: 'done' });
+  moveTasks(phone, [seedTask(phone, { title: 'Carried', date: '2027-01-11' })], '2027-01-12');
+  expect(getCompletionPercent(readStatistics('2027-01-11'))).toBe(50);
+});
+
+test('a day without tasks has no completion rate', () => {
+  expect(getCompletionPercent(readStatistics('2027-01-11'))).toBeNull();
+});
+
+describe('estimated and actual time', () => {
+  test('includes the sessions of a done task from earlier days', () => {
+    const taskId = seedTask(phone, { title: 'Essay', date: '2027-01-11', status: 'done', estimateMin: 60 });
+    seedSession(phone, '2027-01-08T09:00', 50, { taskId });
+    seedSession(phone, '2027-01-11T09:00', 30, { taskId });
+    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMin: 60, actualMin: 80 });
+  });
+
+  test('leaves out open tasks and tasks that were not timed', () => {
+    seedSession(phone, '2027-01-11T09:00', 10, {
+      taskId: seedTask(phone, { title: 'Open', date: '2027-01-11' }),
+    });
+    seedTask(phone, { title: 'Not timed', date: '2027-01-11', status: 'done' });
+    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMin: 0, actualMin: 0, taskTimes: [] });
+  });
+});
