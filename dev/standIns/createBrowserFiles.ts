@@ -10,9 +10,10 @@ export function createBrowserFiles(): Files {
       link.download = name;
       link.click();
     },
-    async pickTextFile() {
+    async pickFile() {
       const { assets } = await getDocumentAsync({ base64: false });
-      return assets?.[0]?.file?.text() ?? null;
+      const file = assets?.[0]?.file;
+      return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
     },
   };
 }

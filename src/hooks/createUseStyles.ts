@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsDarkScheme } from '@/context/ThemeContext';
 import { darkColors, lightColors, type Colors } from '@/theme';
@@ -7,8 +7,8 @@ import { darkColors, lightColors, type Colors } from '@/theme';
 export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const lightStyles = buildStyles(lightColors);
-  const darkStyles = buildStyles(darkColors);
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles(): Styles {
     return useIsDarkScheme() ? darkStyles : lightStyles;
   };

@@ -1,3 +1,10 @@
 export function createFakeFiles() {
-  return { shareJsonFile: jest.fn(async () => {}), pickTextFile: jest.fn(async () => null) };
+  let pickedFile = null;
+  return {
+    shareJsonFile: jest.fn(async () => {}),
+    pickFile: async () => pickedFile,
+    setPickedText(text) {
+      pickedFile = { sizeBytes: Buffer.byteLength(text), readText: async () => text };
+    },
+  };
 }

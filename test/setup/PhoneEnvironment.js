@@ -6,5 +6,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initCanvasKit();
+    // CanvasKit checks colours with instanceof, which fails for the test realm's own Float32Array.
+    this.global.Float32Array = Float32Array;
   }
 };

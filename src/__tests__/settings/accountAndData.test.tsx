@@ -116,7 +116,7 @@ describe('export and import', () => {
     const [{ text }] = files.shareJsonFile.mock.lastCall;
     screen.unmount();
     const newPhone = createFakeServices();
-    newPhone.files.pickTextFile.mockResolvedValue(text);
+    newPhone.files.setPickedText(text);
     await renderApp({ services: newPhone, link: 'settings' });
     await pressControl('Import');
     expect(await readTaskTitles(newPhone)).toEqual(['Book dentist']);
@@ -124,7 +124,7 @@ describe('export and import', () => {
 
   it('names the cause when the file is not an export', async () => {
     const { files } = await openSettings('guest');
-    files.pickTextFile.mockResolvedValue('{"name":"another app"}');
+    files.setPickedText('{"name":"another app"}');
     await pressControl('Import');
     expect(screen.getByText('That file isn’t a Tidebox export. Nothing was changed.')).toBeOnTheScreen();
   });

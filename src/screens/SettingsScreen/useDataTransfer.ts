@@ -5,13 +5,14 @@ import { useAccountManager } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
+import { MAX_IMPORT_LENGTH } from '@/contracts/limits';
 import { formatCount } from '@/domain/text/formatCount';
 
 const IMPORT_ERROR_MESSAGES: Record<ImportErrorCode, string> = {
   notTideboxFile: 'That file isn’t a Tidebox export. Nothing was changed.',
   damaged: 'That export is damaged or incomplete. Nothing was changed.',
   newerVersion: 'That export is from a newer Tidebox. Update the app first. Nothing was changed.',
-  tooLarge: 'That export holds more than one account can. Nothing was changed.',
+  tooLarge: 'That file is too large to import. Nothing was changed.',
   offline: 'Importing into an account needs a connection. Nothing was changed.',
 };
 
@@ -42,9 +43,12 @@ export function useDataTransfer(): DataTransfer {
   });
   const importing = useMutation({
     mutationFn: async () => {
-      const text = await files.pickTextFile();
-      if (text === null) return;
-      const { importedRecordCount } = await accountManager.importData(text);
+      const file = await files.pickFile();
+      if (file === null) return;
+      // Reading a picked video, for example, would exhaust the memory.
+      if (file.sizeBytes > MAX_IMPORT_LENGTH)
+        throw new ImportError('tooLarge', `sizeBytes ${file.sizeBytes} exceeds ${MAX_IMPORT_LENGTH}`);
+      const { importedRecordCount } = await accountManager.importData(await file.readText());
       showToast({
         message:
           importedRecordCount === 0

@@ -23,7 +23,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           <Typography variant="display" role="heading">
             Plan a day you’ll actually follow
           </Typography>
-          <Typography tone="secondary">A few minutes of planning, then one thing at a time.</Typography>
+          <Typography tone="secondary">Plan in minutes, then do one thing at a time.</Typography>
         </View>
         <DayPreview />
       </ScreenScrollView>

@@ -3,9 +3,14 @@ export interface TextFile {
   text: string;
 }
 
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
 export interface Files {
   /** Opens the share sheet for a JSON file. Cancelling the sheet is not an error. */
   shareJsonFile(file: TextFile): Promise<void>;
-  /** Opens the system's file picker, and returns the file's text, or null if the user cancels. */
-  pickTextFile(): Promise<string | null>;
+  /** Opens the system's file picker, and returns null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
 }

@@ -12,11 +12,13 @@ export function createDeviceFiles(): Files {
       file.write(text);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     },
-    async pickTextFile() {
+    async pickFile() {
       // No type filter: Android providers often report a JSON file as application/octet-stream.
       const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
       const uri = assets?.[0]?.uri;
-      return uri === undefined ? null : new File(uri).text();
+      if (uri === undefined) return null;
+      const file = new File(uri);
+      return { sizeBytes: file.size, readText: () => file.text() };
     },
   };
 }
