@@ -7,8 +7,8 @@ import { useShowToast } from '@/context/ToastContext';
 import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOnForeground } from '@/hooks/useOnForeground';
-import { clearNotifications, reconcileNotifications } from '@/services/notifier/reconcileNotifications';
 
+import { clearNotifications, reconcileNotifications } from './reconcileNotifications';
 import { useNotificationSources } from './useNotificationSources';
 
 const FAILURE_TOAST = { message: 'Your reminders couldn’t be updated' };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider, SwitchRow, type IconName } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { spacing } from '@/theme';
+import { spacing, type ToneName } from '@/theme';
 
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 
@@ -11,6 +11,7 @@ interface ReminderSwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  tone?: ToneName;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   /** The reminder's options, shown while it is on. */

@@ -64,7 +64,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
         <Typography variant="caption" tone="secondary" isCentered style={styles.hint}>
           {habit.archived
             ? 'Restore this habit to tick it again.'
-            : `You can change today and the last ${EDITABLE_PAST_DAY_COUNT} days.`}
+            : `Tap to change the last ${EDITABLE_PAST_DAY_COUNT} days.`}
         </Typography>
       </Card>
       {isLoaded && summary.trackedCount > 0 && (

@@ -19,7 +19,7 @@ export function HabitSummaryCard({ habit }: { habit: Habit }): ReactElement {
           {habit.name}
         </Typography>
         <Typography variant="caption" color={onBase}>
-          {habit.archived ? 'Archived' : `Since ${formatDate(habit.createdDate, 'd MMMM yyyy')}`}
+          {habit.archived ? 'Archived' : `Since ${formatDate(habit.createdDate, 'd MMM yyyy')}`}
         </Typography>
       </View>
       {!habit.archived && (

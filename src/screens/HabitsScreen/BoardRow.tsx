@@ -6,6 +6,7 @@ import { PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit, LocalDate } from '@/contracts/records';
 import { summarizeMonth } from '@/domain/habits/monthBoard';
+import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/useHabitTone';
 import { useRecords } from '@/hooks/useRecords';
 import { listDayStates } from '@/repositories/habitHistory';
@@ -28,7 +29,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
   const name = habit.archived ? `${habit.name} (archived)` : habit.name;
   return (
     <PressableArea
-      accessibilityLabel={`${name}, ${checkedCount} of ${trackedCount} days`}
+      accessibilityLabel={`${name}, ${checkedCount} of ${formatCount(trackedCount, 'day')}`}
       accessibilityHint="Opens its calendar"
       onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id, monthStart: dates[0] })}
       style={styles.row}
@@ -47,7 +48,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingVertical: spacing.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs / 2, paddingBottom: spacing.xs },
   labels: { flexDirection: 'row', gap: spacing.md },
   name: { flex: 1 },
 });

@@ -63,7 +63,7 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
 
 const useStyles = createUseStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, minHeight: 60, justifyContent: 'center', paddingVertical: spacing.sm },
+  text: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: spacing.sm },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   streakSkeleton: {
     width: 88,

@@ -57,7 +57,7 @@ export function MonthBoard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
+  card: { paddingTop: spacing.xs },
   emptyText: { paddingVertical: spacing.xl },
-  replay: { marginTop: spacing.md },
+  replay: { marginTop: spacing.sm },
 });

@@ -18,14 +18,14 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
       <EmptyState
         icon="checkmark"
         title="Start with one small habit"
-        message="Tick it once a day and watch your month fill in."
+        message="Tick it daily and see your month fill in."
       >
+        <Button label="Add a habit" icon="add" onPress={() => onAdd('')} />
         <View style={styles.suggestions}>
           {SUGGESTIONS.map(({ name, icon }) => (
             <Chip key={name} label={name} icon={icon} onPress={() => onAdd(name)} />
           ))}
         </View>
-        <Button label="Add a habit" icon="add" onPress={() => onAdd('')} />
       </EmptyState>
     </Card>
   );

@@ -17,8 +17,7 @@ import { formatDate } from '@/domain/dates/formatting';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { createTextDrawer } from './poster/createTextDrawer';
-import { loadPosterFonts } from './poster/loadPosterFonts';
+import { loadPosterAssets } from './poster/loadPosterAssets';
 import { POSTER_HEIGHT, POSTER_WIDTH } from './poster/PosterContext';
 import { RecapCapture } from './RecapCapture';
 import { RecapReplay } from './RecapReplay';
@@ -33,13 +32,12 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
     `Tidebox ${formatDate(monthStart, 'MMMM yyyy')}`,
   );
   const {
-    data: drawText,
+    data: assets,
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['posterFonts'],
-    queryFn: loadPosterFonts,
-    select: createTextDrawer,
+    queryKey: ['posterAssets'],
+    queryFn: loadPosterAssets,
     networkMode: 'always',
     staleTime: Infinity,
     structuralSharing: false,
@@ -77,8 +75,8 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
             >
               <Button label="Try again" variant="tinted" onPress={() => void refetch()} />
             </EmptyState>
-          ) : recap && drawText ? (
-            <RecapReplay key={replayCount} recap={recap} drawText={drawText} width={posterWidth} />
+          ) : recap && assets ? (
+            <RecapReplay key={replayCount} recap={recap} assets={assets} width={posterWidth} />
           ) : (
             <View style={{ width: posterWidth }}>
               <SkeletonRows rowCount={1} rowHeight={(posterWidth * POSTER_HEIGHT) / POSTER_WIDTH} />
@@ -92,9 +90,9 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
           <Button
             label="Share image"
             icon="share-outline"
-            isDisabled={!recap || !drawText}
+            isDisabled={!recap || !assets}
             isLoading={state.status === 'sharing'}
-            onPress={() => recap && drawText && startSharing(recap, drawText)}
+            onPress={() => recap && assets && startSharing(recap, assets)}
           />
         </ScreenFooter>
       </Screen>

@@ -4,41 +4,37 @@ import { View } from 'react-native';
 
 import { formatDate } from '@/domain/dates/formatting';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
-import { sumRecapTotals } from '@/domain/habits/recapTotals';
+import { listRecapFigures } from '@/domain/habits/recapFigures';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { radii } from '@/theme';
 
-import type { DrawText } from './poster/createTextDrawer';
 import { drawPoster } from './poster/drawPoster';
-import { POSTER_HEIGHT, POSTER_WIDTH } from './poster/PosterContext';
+import { POSTER_HEIGHT, POSTER_WIDTH, type PosterAssets } from './poster/PosterContext';
 import { useReplayProgress } from './useReplayProgress';
 
 interface RecapReplayProps {
   recap: MonthRecap;
-  drawText: DrawText;
+  assets: PosterAssets;
   width: number;
 }
 
-function describeRecap({ monthStart, habits, elapsedDayCount }: MonthRecap): string {
-  const { checkedCount, longestStreak, perfectDayCount } = sumRecapTotals(habits, elapsedDayCount);
-  const figures = [
-    formatCount(habits.length, 'habit'),
-    formatCount(checkedCount, 'tick'),
-    `best run ${formatCount(longestStreak, 'day')}`,
-    formatCount(perfectDayCount, 'perfect day'),
-  ];
-  return `${formatDate(monthStart, 'MMMM yyyy')}: ${figures.join(', ')}`;
+function describeRecap(recap: MonthRecap): string {
+  const figures = listRecapFigures(recap, recap.elapsedDayCount).map(
+    ({ value, label }) => `${value} ${label}`,
+  );
+  const details = [formatCount(recap.habits.length, 'habit'), ...figures];
+  return `${formatDate(recap.monthStart, 'MMMM yyyy')}: ${details.join(', ')}`;
 }
 
 /** Plays the poster once after mounting. */
-export function RecapReplay({ recap, drawText, width }: RecapReplayProps): ReactElement {
+export function RecapReplay({ recap, assets, width }: RecapReplayProps): ReactElement {
   const styles = useStyles();
   const progress = useReplayProgress(recap.elapsedDayCount);
   const description = useMemo(() => describeRecap(recap), [recap]);
   const picture = useMemo(
-    () => createPicture((canvas) => drawPoster({ canvas, drawText, progress }, recap, width)),
-    [recap, drawText, progress, width],
+    () => createPicture((canvas) => drawPoster({ ...assets, canvas, progress }, recap, width)),
+    [recap, assets, progress, width],
   );
   return (
     <View

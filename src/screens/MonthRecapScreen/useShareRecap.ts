@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
 
-import type { DrawText } from './poster/createTextDrawer';
+import type { PosterAssets } from './poster/PosterContext';
 import { renderPosterImage } from './poster/renderPosterImage';
 
 type ShareState = { status: 'idle' | 'failed' } | { status: 'sharing'; imageUri: string };
@@ -12,7 +12,7 @@ type ShareState = { status: 'idle' | 'failed' } | { status: 'sharing'; imageUri:
 interface RecapSharing {
   state: ShareState;
   /** Renders the image. The screen then shows it in a RecapCapture, whose view goes to `shareView`. */
-  startSharing: (recap: MonthRecap, drawText: DrawText) => void;
+  startSharing: (recap: MonthRecap, assets: PosterAssets) => void;
   shareView: (view: View) => void;
   reportFailure: () => void;
 }
@@ -22,9 +22,9 @@ export function useShareRecap(title: string): RecapSharing {
   const [state, setState] = useState<ShareState>({ status: 'idle' });
   const reportFailure = (): void => setState({ status: 'failed' });
 
-  function startSharing(recap: MonthRecap, drawText: DrawText): void {
+  function startSharing(recap: MonthRecap, assets: PosterAssets): void {
     try {
-      setState({ status: 'sharing', imageUri: renderPosterImage(recap, drawText) });
+      setState({ status: 'sharing', imageUri: renderPosterImage(recap, assets) });
     } catch {
       reportFailure();
     }

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { DrawText } from './createTextDrawer';
 
@@ -7,9 +7,13 @@ export const POSTER_WIDTH = 360;
 export const POSTER_HEIGHT = 640;
 export const POSTER_MARGIN = 22;
 
-export interface PosterContext {
-  canvas: SkCanvas;
+export interface PosterAssets {
   drawText: DrawText;
+  appIcon: SkImage;
+}
+
+export interface PosterContext extends PosterAssets {
+  canvas: SkCanvas;
   /** The number of days that the replay has reached. A fraction is a day in the course of appearing. */
   progress: number;
 }

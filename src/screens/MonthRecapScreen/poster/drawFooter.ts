@@ -1,17 +1,18 @@
-import { Skia } from '@shopify/react-native-skia';
+import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 
-import type { RecapTotals } from '@/domain/habits/recapTotals';
+import type { RecapFigure } from '@/domain/habits/recapFigures';
 import { recapColors } from '@/theme/recapColors';
 
-import { createFill, createStroke } from './paints';
+import { createFill } from './paints';
 import { POSTER_HEIGHT, POSTER_MARGIN, POSTER_WIDTH, type PosterContext } from './PosterContext';
 
 const WAVE_TOP = 490;
 const WAVE_LENGTH = 240;
 const WAVE_AMPLITUDE = 13;
-const TOTALS_Y = 549;
+const FIGURES_Y = 545;
 const BRAND_Y = 606;
-const BRAND_X = 142;
+const BRAND_X = 138;
+const ICON_SIZE = 22;
 
 /** Each layer drifts at its own speed while the replay runs. */
 export function drawWaves({ canvas, progress }: PosterContext): void {
@@ -27,24 +28,18 @@ export function drawWaves({ canvas, progress }: PosterContext): void {
   });
 }
 
-export function drawTotals({ canvas, drawText }: PosterContext, totals: RecapTotals): void {
-  const { checkedCount, longestStreak, perfectDayCount } = totals;
-  const figures = [
-    { count: checkedCount, label: checkedCount === 1 ? 'tick' : 'ticks' },
-    { count: longestStreak, label: 'day best run' },
-    { count: perfectDayCount, label: perfectDayCount === 1 ? 'perfect day' : 'perfect days' },
-  ];
+export function drawFigures({ canvas, drawText }: PosterContext, figures: readonly RecapFigure[]): void {
   const width = (POSTER_WIDTH - 2 * POSTER_MARGIN) / figures.length;
-  figures.forEach(({ count, label }, index) => {
+  const column = { width, align: 'Center' } as const;
+  figures.forEach(({ value, label }, index) => {
     const x = POSTER_MARGIN + index * width;
-    const column = { width, align: 'Center' } as const;
-    drawText(canvas, String(count), x, TOTALS_Y - 4, {
+    drawText(canvas, value, x, FIGURES_Y, {
       ...column,
       size: 32,
       color: recapColors.shoreText,
       weight: 'extraBold',
     });
-    drawText(canvas, label, x, TOTALS_Y + 21, {
+    drawText(canvas, label, x, FIGURES_Y + 25, {
       ...column,
       size: 11.5,
       color: recapColors.shoreTextSecondary,
@@ -52,15 +47,16 @@ export function drawTotals({ canvas, drawText }: PosterContext, totals: RecapTot
   });
 }
 
-export function drawBrand({ canvas, drawText }: PosterContext): void {
-  const mark = Skia.RRectXY(Skia.XYWHRect(BRAND_X, BRAND_Y - 9, 18, 18), 5.5, 5.5);
-  canvas.drawRRect(mark, createFill(recapColors.brand));
-  canvas.drawCircle(BRAND_X + 9, BRAND_Y - 2.8, 2.6, createFill(recapColors.sun[0]));
-  const wave = Skia.Path.MakeFromSVGString(`M${BRAND_X + 3.5} ${BRAND_Y + 3.5}q2.75 -2.6 5.5 0t5.5 0`);
-  if (wave) canvas.drawPath(wave, createStroke(recapColors.text, 1.6));
-  drawText(canvas, 'Tidebox', BRAND_X + 23, BRAND_Y + 0.5, {
+export function drawBrand({ canvas, drawText, appIcon }: PosterContext): void {
+  const source = Skia.XYWHRect(0, 0, appIcon.width(), appIcon.height());
+  const frame = Skia.XYWHRect(BRAND_X, BRAND_Y - ICON_SIZE / 2, ICON_SIZE, ICON_SIZE);
+  canvas.save();
+  canvas.clipRRect(Skia.RRectXY(frame, ICON_SIZE / 4, ICON_SIZE / 4), ClipOp.Intersect, true);
+  canvas.drawImageRectOptions(appIcon, source, frame, FilterMode.Linear, MipmapMode.Linear);
+  canvas.restore();
+  drawText(canvas, 'Tidebox', BRAND_X + ICON_SIZE + 6, BRAND_Y + 0.5, {
     width: 80,
-    size: 14,
+    size: 15,
     color: recapColors.brand,
     weight: 'extraBold',
   });

@@ -12,7 +12,7 @@ const RING_RADIUS = 37;
 const RING_WIDTH = 8;
 const RING_X = POSTER_WIDTH - POSTER_MARGIN - RING_RADIUS - RING_WIDTH / 2;
 const RING_Y = 88;
-const GLOW_RADIUS = 190;
+const GLOW_RADIUS = 240;
 const TITLE_WIDTH = RING_X - RING_RADIUS - RING_WIDTH - POSTER_MARGIN;
 
 export function drawSky({ canvas }: PosterContext): void {

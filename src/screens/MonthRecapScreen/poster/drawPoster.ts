@@ -1,10 +1,11 @@
 import { countDaysBetween, getWeekStart } from '@/domain/dates/calendarDates';
 import { getCheckedFraction } from '@/domain/habits/monthBoard';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
+import { listRecapFigures } from '@/domain/habits/recapFigures';
 import { sumRecapTotals } from '@/domain/habits/recapTotals';
 import { layOutTiles } from '@/domain/habits/tileGrid';
 
-import { drawBrand, drawTotals, drawWaves } from './drawFooter';
+import { drawBrand, drawFigures, drawWaves } from './drawFooter';
 import { DAYS_PER_WEEK, drawHabitTile } from './drawHabitTile';
 import { drawRing, drawSky, drawTitle } from './drawHeader';
 import { POSTER_MARGIN, POSTER_WIDTH, type PosterContext } from './PosterContext';
@@ -26,7 +27,8 @@ function drawBoard(context: PosterContext, { monthStart, habits, dayCount }: Mon
 
 /** Draws one frame of the replay, `width` wide. The shared image is its last frame. */
 export function drawPoster(context: PosterContext, recap: MonthRecap, width: number): void {
-  const totals = sumRecapTotals(recap.habits, Math.ceil(context.progress));
+  const dayCount = Math.ceil(context.progress);
+  const totals = sumRecapTotals(recap.habits, dayCount);
   const { trackedCount } = sumRecapTotals(recap.habits, recap.elapsedDayCount);
   context.canvas.scale(width / POSTER_WIDTH, width / POSTER_WIDTH);
   drawSky(context);
@@ -34,6 +36,6 @@ export function drawPoster(context: PosterContext, recap: MonthRecap, width: num
   drawRing(context, getCheckedFraction({ ...totals, trackedCount }));
   drawBoard(context, recap);
   drawWaves(context);
-  drawTotals(context, totals);
+  drawFigures(context, listRecapFigures(recap, dayCount));
   drawBrand(context);
 }

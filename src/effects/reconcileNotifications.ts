@@ -1,16 +1,16 @@
 import { diffNotifications } from '@/domain/reminders/diffNotifications';
 import type { LocalNotification } from '@/domain/reminders/LocalNotification';
+import type { Clock } from '@/services/clock/Clock';
+import type { Notifier } from '@/services/notifier/Notifier';
+import { createTaskQueue, type TaskQueue } from '@/storage/createTaskQueue';
 
-import type { Clock } from '../clock/Clock';
-import type { Notifier } from './Notifier';
-
-const lastPasses = new WeakMap<Notifier, Promise<void>>();
+const queues = new WeakMap<Notifier, TaskQueue>();
 
 /** Runs the passes of `notifier` one at a time, so that an older pass cannot undo a newer one. */
 function enqueuePass(notifier: Notifier, runPass: () => Promise<void>): Promise<void> {
-  const pass = (lastPasses.get(notifier) ?? Promise.resolve()).then(runPass, runPass);
-  lastPasses.set(notifier, pass);
-  return pass;
+  const queue = queues.get(notifier) ?? createTaskQueue();
+  queues.set(notifier, queue);
+  return queue.enqueue(runPass);
 }
 
 /** Makes the pending notifications equal to `expected`, and touches only those that differ. */

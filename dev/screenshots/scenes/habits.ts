@@ -1,0 +1,95 @@
+import type { Page } from 'playwright-core';
+
+import type { LocalDate } from '@/contracts/records';
+import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
+import { HABIT_COLORS } from '@/theme/habitColors';
+
+import type { PreviewDay } from '../../playwright/PreviewOptions';
+import { hashToFraction } from '../../seed/hashToFraction';
+import type { SampleRecord } from '../../seed/SampleRecord';
+import type { Scene } from '../Scene';
+
+const HABIT_NAMES = [
+  'Meditate',
+  'Walk outside before looking at any screen, even when it is raining',
+  'Journal',
+  'Spanish',
+  'Floss',
+  'Vitamins',
+  'Make the bed',
+  'Piano',
+  'No sugar',
+  'Push-ups',
+  'Inbox zero',
+  'Call home',
+  'Tidy desk',
+  'Sketch',
+  'Yoga',
+  'Cook',
+  'Flashcards',
+  'Water plants',
+  'Bed by 11',
+  'Gratitude',
+];
+
+/** Each habit is one day younger than the one before it. */
+function createHabits(habitCount: number, ageInDays: number): (day: PreviewDay) => SampleRecord[] {
+  return ({ today, now }) =>
+    HABIT_NAMES.slice(0, habitCount).flatMap((name, index): SampleRecord[] => {
+      const id = `habit-${index}`;
+      const dayCount = Math.max(ageInDays - index, 0);
+      const createdDate = addDaysToDate(today, -dayCount);
+      const color = HABIT_COLORS[index % HABIT_COLORS.length] ?? 'teal';
+      const isChecked = (date: LocalDate): boolean =>
+        hashToFraction(`${id} ${date}`) < 0.85 - (index % 4) / 10;
+      return [
+        { type: 'habit', id, fields: { name, color, archived: false, createdDate, createdAt: now + index } },
+        ...listDates(createdDate, dayCount)
+          .filter(isChecked)
+          .map((date): SampleRecord => ({
+            type: 'habitCheck',
+            id: `${id}_${date}`,
+            fields: { habitId: id, date, checked: true },
+          })),
+      ];
+    });
+}
+
+async function pressControl(page: Page, label: string | RegExp): Promise<void> {
+  await page.getByLabel(label, { exact: true }).last().click();
+}
+
+async function openRecap(page: Page): Promise<void> {
+  await pressControl(page, 'Replay month');
+  await page.locator('[role="img"][aria-busy="false"]').waitFor();
+}
+
+async function openPreviousRecap(page: Page): Promise<void> {
+  await pressControl(page, 'Previous month');
+  await openRecap(page);
+}
+
+const link = 'habits';
+
+export const scenes: Scene[] = [
+  { name: 'habits', link, hasHistory: true, isMain: true },
+  { name: 'habits-empty', link, isMain: true },
+  { name: 'habits-new', link, prepare: (page) => pressControl(page, 'Stretch'), isMain: true },
+  { name: 'habits-started-this-month', link, createRecords: createHabits(3, 9) },
+  {
+    name: 'habits-archived',
+    link,
+    hasHistory: true,
+    prepare: (page) => pressControl(page, /^Archived habits/),
+  },
+  {
+    name: 'habit-detail',
+    link,
+    hasHistory: true,
+    isMain: true,
+    prepare: (page) => pressControl(page, /^Stretch, .* days$/),
+  },
+  { name: 'recap', link, hasHistory: true, isMain: true, prepare: openRecap },
+  { name: 'recap-1-habit', link, createRecords: createHabits(1, 80), prepare: openPreviousRecap },
+  { name: 'recap-20-habits', link, createRecords: createHabits(20, 80), prepare: openPreviousRecap },
+];

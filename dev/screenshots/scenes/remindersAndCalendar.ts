@@ -1,0 +1,47 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+
+const PLAN_REMINDER = 'Remind me each morning to plan tomorrow';
+const TIMEBOX_REMINDER = 'Remind me when a box starts';
+
+async function openCalendarSettings(page: Page): Promise<void> {
+  await page.getByLabel(/^Calendar, /).click();
+}
+
+const link = 'settings';
+
+export const scenes: Scene[] = [
+  {
+    name: 'reminders-on',
+    link,
+    isMain: true,
+    prepare: async (page) => {
+      await page.getByLabel(PLAN_REMINDER).click();
+      await page.getByLabel(TIMEBOX_REMINDER).click();
+      await page.getByLabel('10 minutes before').click();
+    },
+  },
+  {
+    name: 'reminders-denied',
+    link,
+    localStorage: { 'permission.notifications': 'denied' },
+    prepare: (page) => page.getByLabel(PLAN_REMINDER).click(),
+  },
+  { name: 'calendar-ask', link, prepare: openCalendarSettings },
+  {
+    name: 'calendar-denied',
+    link,
+    localStorage: { 'permission.calendar': 'denied' },
+    prepare: openCalendarSettings,
+  },
+  {
+    name: 'calendar-choice',
+    link,
+    localStorage: { 'permission.calendar': 'granted' },
+    prepare: async (page) => {
+      await openCalendarSettings(page);
+      await page.getByLabel('Show Household').click();
+    },
+  },
+];

@@ -1,0 +1,23 @@
+import { Skia } from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
+
+import { createTextDrawer } from '@/screens/MonthRecapScreen/poster/createTextDrawer';
+
+const FONT_PATHS = {
+  Nunito_700Bold: 'node_modules/@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf',
+  Nunito_800ExtraBold: 'node_modules/@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
+};
+
+const readData = (path) => Skia.Data.fromBytes(new Uint8Array(readFileSync(path)));
+
+/** Jest replaces asset modules with numbers, so the poster's files are read from disk. */
+export function readPosterAssets() {
+  const fonts = Skia.TypefaceFontProvider.Make();
+  for (const [family, path] of Object.entries(FONT_PATHS)) {
+    fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(readData(path)), family);
+  }
+  return {
+    drawText: createTextDrawer(fonts),
+    appIcon: Skia.Image.MakeImageFromEncoded(readData('assets/icon.png')),
+  };
+}

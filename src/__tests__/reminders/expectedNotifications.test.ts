@@ -1,0 +1,148 @@
+import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
+
+const toInstant = (dateTime) => Date.parse(`${dateTime}:00Z`);
+const NOW = toInstant('2027-01-12T07:00');
+const MINUTE_MS = 60_000;
+
+function listExpected({ settings, ...sources }, now = NOW) {
+  const defaults = {
+    timer: null,
+    openTimeboxes: [],
+    routines: [],
+    doneRoutineIds: [],
+    plannedDates: [],
+    timeZone: 'Europe/London',
+    uses24HourClock: true,
+  };
+  return listExpectedNotifications(
+    { ...defaults, ...sources, settings: { ...DEFAULT_SETTINGS, ...settings } },
+    now,
+  );
+}
+
+function createTimebox(id, start) {
+  return { id, title: 'Write intro', start, end: start + 30 * MINUTE_MS };
+}
+
+function createRunningTimer(fields) {
+  const phase = { kind: 'focus', title: 'Focus', durationMs: 180 * MINUTE_MS, isSkipped: false };
+  const countdown = { phases: [phase], startedAt: NOW, pastIntervals: [], resumedAt: NOW, endedAt: null };
+  return { id: 'timer', kind: 'focus', ...countdown, ...fields };
+}
+
+describe('plan reminder', () => {
+  const settings = { planReminderOn: true, planReminderTime: '08:00' };
+
+  test('is scheduled for 14 days, each opening the plan of its next day', () => {
+    const notifications = listExpected({ settings });
+    expect(notifications).toHaveLength(14);
+    expect(notifications[0]).toMatchObject({
+      fireAt: toInstant('2027-01-12T08:00'),
+      link: 'plan?date=2027-01-13',
+    });
+    expect(notifications[13]).toMatchObject({
+      fireAt: toInstant('2027-01-25T08:00'),
+      link: 'plan?date=2027-01-26',
+    });
+  });
+
+  test('is skipped only on the day before a planned day', () => {
+    const ids = listExpected({ settings, plannedDates: ['2027-01-14'] }).map(({ id }) => id);
+    expect(ids.slice(0, 3)).toEqual(['plan-2027-01-12', 'plan-2027-01-14', 'plan-2027-01-15']);
+  });
+
+  test('starts tomorrow once its time has passed', () => {
+    expect(listExpected({ settings }, toInstant('2027-01-12T08:00'))[0].id).toBe('plan-2027-01-13');
+  });
+
+  test('keeps its wall-clock time across a daylight saving change', () => {
+    const [saturday, sunday] = listExpected(
+      { settings, timeZone: 'America/New_York' },
+      toInstant('2027-03-13T12:00'),
+    );
+    expect([saturday.fireAt, sunday.fireAt]).toEqual([
+      toInstant('2027-03-13T13:00'),
+      toInstant('2027-03-14T12:00'),
+    ]);
+  });
+});
+
+describe('timebox reminder', () => {
+  const openTimeboxes = [createTimebox('box', toInstant('2027-01-12T14:00'))];
+
+  test('is off by default', () => {
+    expect(listExpected({ openTimeboxes })).toEqual([]);
+  });
+
+  test('fires the lead time before the start and links to the timebox', () => {
+    const settings = { timeboxReminderOn: true, timeboxReminderLeadMin: 10 };
+    expect(listExpected({ settings, openTimeboxes, uses24HourClock: false })).toEqual([
+      {
+        id: 'timebox-box',
+        channel: 'reminders',
+        fireAt: toInstant('2027-01-12T13:50'),
+        title: 'Write intro',
+        body: 'Starts in 10 minutes · 2:00 PM – 2:30 PM',
+        link: 'today?date=2027-01-12&timeboxId=box',
+      },
+    ]);
+  });
+
+  test('is left out while the timebox has a session', () => {
+    const timer = createRunningTimer({ timeboxId: 'box' });
+    const notifications = listExpected({ settings: { timeboxReminderOn: true }, openTimeboxes, timer });
+    expect(notifications.map(({ channel }) => channel)).toEqual(['timers']);
+  });
+});
+
+describe('routine reminder', () => {
+  const routine = {
+    id: 'morning',
+    name: 'Morning',
+    startTime: '07:30',
+    isReminderOn: true,
+    days: [2],
+    steps: [{ id: 'step', title: 'Shower', minutes: 10 }],
+    createdAt: 0,
+  };
+  const listRoutineTimes = (sources) =>
+    listExpected({ routines: [routine], ...sources })
+      .filter(({ link }) => link === 'routines')
+      .map(({ fireAt }) => fireAt);
+
+  test('fires at the start time on the routine’s days', () => {
+    expect(listRoutineTimes()).toEqual([toInstant('2027-01-12T07:30'), toInstant('2027-01-19T07:30')]);
+  });
+
+  test('needs the routine’s own switch', () => {
+    expect(listRoutineTimes({ routines: [{ ...routine, isReminderOn: false }] })).toEqual([]);
+  });
+
+  test('is skipped today after an early run', () => {
+    expect(listRoutineTimes({ doneRoutineIds: ['morning'] })).toEqual([toInstant('2027-01-19T07:30')]);
+  });
+
+  test('is skipped today while the routine runs', () => {
+    const timer = createRunningTimer({ kind: 'routine', routineId: 'morning', title: 'Morning' });
+    expect(listRoutineTimes({ timer })).toEqual([toInstant('2027-01-19T07:30')]);
+  });
+});
+
+describe('with more than 60 candidates', () => {
+  const openTimeboxes = Array.from({ length: 100 }, (_, index) =>
+    createTimebox(`box-${index}`, NOW + (index + 1) * MINUTE_MS),
+  ).reverse();
+  const sources = { settings: { timeboxReminderOn: true }, openTimeboxes };
+
+  test('keeps the 60 soonest reminders', () => {
+    const expectedIds = Array.from({ length: 60 }, (_, index) => `timebox-box-${index}`);
+    expect(listExpected(sources).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('keeps a timer alert that fires after all of them', () => {
+    const notifications = listExpected({ ...sources, timer: createRunningTimer() });
+    expect(notifications).toHaveLength(60);
+    expect(notifications[0]).toMatchObject({ channel: 'timers', fireAt: NOW + 180 * MINUTE_MS });
+  });
+});

@@ -1,0 +1,200 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { recordStepReached } from '@/repositories/dayPlans';
+import { updateSettings } from '@/repositories/settings';
+import { setTaskStatus } from '@/repositories/tasks';
+import { moveTimebox } from '@/repositories/timeboxEdits';
+import * as writeContextModule from '@/hooks/useWriteContext';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { pressControl } from '../../../test/support/interactions';
+import {
+  readStoredRecords,
+  relaunchApp,
+  renderApp,
+  settleApp,
+  suspendApp,
+} from '../../../test/support/renderApp';
+import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import { tapNotification } from '../../../test/support/tapNotification';
+
+const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
+const TIMEBOX_SWITCH = 'Remind me when a box starts';
+const SETTINGS_LINK = 'Notifications are off. Open settings';
+const HOUR_MS = 3_600_000;
+
+const useWriteContext = jest.spyOn(writeContextModule, 'useWriteContext');
+
+/** Writes to the running app's store, as any screen or a sync would. */
+async function writeInApp(write) {
+  act(() => void write(useWriteContext.mock.results.at(-1).value));
+  await settleApp();
+}
+
+function renderReminders({ permission = 'granted', settings, seed, link = 'settings', account } = {}) {
+  const services = createFakeServices();
+  services.notifier.setPermissionStatus(permission);
+  return renderApp({
+    services,
+    account,
+    link,
+    seed: (context) => {
+      if (settings) updateSettings(context, settings);
+      seed?.(context);
+    },
+  });
+}
+
+function seedAfternoonTask(context) {
+  seedTask(context, { id: 'task', title: 'Write intro' });
+  seedTimebox(context, { id: 'box', taskId: 'task', time: '14:00' });
+}
+
+const formatFireTimes = (notifications) =>
+  notifications.map(({ fireAt }) => new Date(fireAt).toISOString().slice(0, 16));
+const listPendingTimes = ({ notifier }) => formatFireTimes(notifier.getPendingNotifications());
+
+describe('permission', () => {
+  test('is not requested at launch', async () => {
+    const { notifier } = await renderReminders({ permission: 'undetermined', link: 'today' });
+    expect(notifier.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('is requested by the switch, which then schedules the reminders', async () => {
+    const services = await renderReminders({ permission: 'undetermined' });
+    await pressControl(PLAN_SWITCH);
+    expect(screen.getByLabelText(PLAN_SWITCH)).toBeChecked();
+    expect(listPendingTimes(services)[0]).toBe('2027-01-13T08:00');
+  });
+
+  test.each([PLAN_SWITCH, TIMEBOX_SWITCH])(
+    'a refusal reverts "%s" and links to the system settings',
+    async (label) => {
+      const services = await renderReminders({ permission: 'undetermined' });
+      services.notifier.setPermissionAnswer('denied');
+      await pressControl(label);
+      await pressControl(SETTINGS_LINK);
+      expect(screen.getByLabelText(label)).not.toBeChecked();
+      expect(services.openSystemSettings).toHaveBeenCalled();
+      expect((await readStoredRecords(services)).listAll('settings')).toEqual([]);
+    },
+  );
+
+  test('revoking it in the system settings shows the reminder as off', async () => {
+    const services = await renderReminders({ settings: { planReminderOn: true } });
+    services.notifier.setPermissionStatus('denied');
+    await suspendApp(services, 1000);
+    expect(screen.getByLabelText(PLAN_SWITCH)).not.toBeChecked();
+    expect(screen.getByLabelText(SETTINGS_LINK)).toBeOnTheScreen();
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+
+  test('allowing it in the system settings schedules the reminders on resume', async () => {
+    const services = await renderReminders({ permission: 'denied', settings: { planReminderOn: true } });
+    services.notifier.setPermissionStatus('granted');
+    await suspendApp(services, 1000);
+    expect(listPendingTimes(services)).toHaveLength(13);
+  });
+});
+
+describe('plan reminder', () => {
+  const settings = { planReminderOn: true, planReminderTime: '08:00' };
+
+  test('arrives once a day while the app stays closed for three days', async () => {
+    const { notifier, clock } = await renderReminders({ settings });
+    screen.unmount();
+    const delivered = notifier.deliverNotifications(clock.getNow() + 72 * HOUR_MS);
+    expect(formatFireTimes(delivered)).toEqual(['2027-01-13T08:00', '2027-01-14T08:00', '2027-01-15T08:00']);
+  });
+
+  test('set in London moves to 08:00 Tokyo time when the app opens there', async () => {
+    const services = await renderReminders({ settings });
+    services.clock.setTimeZone('Asia/Tokyo');
+    await suspendApp(services, HOUR_MS);
+    const delivered = services.notifier.deliverNotifications(Date.parse('2027-01-13T23:59+09:00'));
+    expect(delivered.map(({ fireAt }) => fireAt)).toEqual([Date.parse('2027-01-13T08:00+09:00')]);
+  });
+
+  test('is cancelled for today once tomorrow is planned', async () => {
+    const services = await renderReminders({ settings: { ...settings, planReminderTime: '10:00' } });
+    expect(listPendingTimes(services)[0]).toBe('2027-01-12T10:00');
+    await writeInApp((context) => recordStepReached(context, '2027-01-13', 'done'));
+    expect(listPendingTimes(services)[0]).toBe('2027-01-13T10:00');
+  });
+
+  test('is cancelled by its switch', async () => {
+    const services = await renderReminders({ settings });
+    await pressControl(PLAN_SWITCH);
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+});
+
+describe('timebox reminder', () => {
+  const options = { settings: { timeboxReminderOn: true }, seed: seedAfternoonTask };
+
+  test('stays a single notification through relaunches and a move, and ends with the task', async () => {
+    const services = await renderReminders(options);
+    await relaunchApp(services);
+    await relaunchApp(services, { link: 'settings' });
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
+
+    const start = Date.parse('2027-01-12T15:00Z');
+    await writeInApp((context) => moveTimebox(context, 'box', { start, end: start + HOUR_MS }));
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T15:00']);
+
+    await suspendApp(services, 4 * HOUR_MS);
+    await writeInApp((context) => setTaskStatus(context, ['task'], 'done'));
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+
+  test('of a later day is not cancelled while a relaunch loads that day', async () => {
+    const seed = (context) => seedTimebox(context, { title: 'Dentist', date: '2027-01-20', time: '14:00' });
+    const services = await renderReminders({ ...options, seed });
+    await relaunchApp(services);
+    expect(services.notifier.scheduleNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test('follows the chosen lead time', async () => {
+    const services = await renderReminders(options);
+    await pressControl('10 minutes before');
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T13:50']);
+  });
+
+  test('opens its timebox when tapped on another screen', async () => {
+    const services = await renderReminders(options);
+    await tapNotification(services, services.notifier.getPendingNotifications()[0]);
+    expect(screen.queryByLabelText(PLAN_SWITCH)).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+    expect(screen.getByText('Write intro')).toBeOnTheScreen();
+  });
+
+  test('that cannot be scheduled is reported, and scheduled on the next resume', async () => {
+    const services = await renderReminders({ seed: seedAfternoonTask });
+    services.notifier.scheduleNotification.mockRejectedValueOnce(new Error('alarm limit'));
+    await pressControl(TIMEBOX_SWITCH);
+    expect(screen.getByText('Your reminders couldn’t be updated')).toBeOnTheScreen();
+    await suspendApp(services, 1000);
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
+  });
+});
+
+describe('leaving the account', () => {
+  const options = { settings: { planReminderOn: true, timeboxReminderOn: true }, seed: seedAfternoonTask };
+
+  test('sign-out removes the pending and the delivered notifications', async () => {
+    const services = await renderReminders({ ...options, account: 'free' });
+    expect(services.notifier.deliverNotifications(Date.parse('2027-01-12T14:00Z'))).toHaveLength(1);
+    await pressControl('Sign out');
+    await pressControl('Sign out');
+    expect(listPendingTimes(services)).toEqual([]);
+    expect(services.notifier.getDeliveredNotifications()).toEqual([]);
+  });
+
+  test('Delete data removes the pending notifications', async () => {
+    const services = await renderReminders(options);
+    expect(listPendingTimes(services)).toHaveLength(14);
+    await pressControl('Delete data');
+    await pressControl('Delete everything');
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+});

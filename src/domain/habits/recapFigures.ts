@@ -1,0 +1,38 @@
+import { addDaysToDate } from '../dates/calendarDates';
+import { formatDate } from '../dates/formatting';
+import type { MonthRecap } from './MonthRecap';
+import { sumRecapTotals } from './recapTotals';
+
+export interface RecapFigure {
+  value: string;
+  label: string;
+}
+
+/** The weekday with the most checks in the first `dayCount` days, such as "Fri". */
+function getBestWeekday({ monthStart, habits }: MonthRecap, dayCount: number): string {
+  const checkedOffsets = habits.flatMap(({ dayStates }) =>
+    dayStates.slice(0, dayCount).flatMap((state, index) => (state === 'checked' ? index % 7 : [])),
+  );
+  const counts = Array.from(
+    { length: 7 },
+    (_, offset) => checkedOffsets.filter((other) => other === offset).length,
+  );
+  return formatDate(addDaysToDate(monthStart, counts.indexOf(Math.max(...counts))), 'EEE');
+}
+
+/**
+ * The three figures of the first `dayCount` days. The best weekday replaces perfect days where those would
+ * repeat a single habit's ticks or show a zero.
+ */
+export function listRecapFigures(recap: MonthRecap, dayCount: number): RecapFigure[] {
+  const { habits, elapsedDayCount } = recap;
+  const { checkedCount, longestStreak, perfectDayCount } = sumRecapTotals(habits, dayCount);
+  const hasPerfectDays = habits.length > 1 && sumRecapTotals(habits, elapsedDayCount).perfectDayCount > 0;
+  return [
+    { value: String(checkedCount), label: checkedCount === 1 ? 'tick' : 'ticks' },
+    { value: String(longestStreak), label: longestStreak === 1 ? 'day in a row' : 'days in a row' },
+    hasPerfectDays
+      ? { value: String(perfectDayCount), label: perfectDayCount === 1 ? 'perfect day' : 'perfect days' }
+      : { value: getBestWeekday(recap, dayCount), label: 'best day' },
+  ];
+}
