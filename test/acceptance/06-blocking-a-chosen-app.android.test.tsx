@@ -5,7 +5,7 @@ import { openLink, readStoredRecords, renderApp, setAppState, settleApp } from '
 
 test('opening a chosen app during a 25-minute session shows the reminder and counts one attempt', async () => {
   const services = await renderApp({ account: 'pro' });
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
   await pressControl('Block distracting apps');
   await pressControl('Block list, Choose apps');
   await pressControl('Videos');

@@ -11,7 +11,7 @@ test('with accessibility off, the timer runs and a banner offers to turn blockin
   services.blocker.setServiceEnabled(false);
   await renderApp({ services, account: 'pro', seed: seedBlockList });
 
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
   await pressControl('Start');
   await advanceTime(services, 5000);
 

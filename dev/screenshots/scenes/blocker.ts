@@ -48,14 +48,14 @@ export const scenes: Scene[] = [
     isMain: true,
     prepare: pressControls(/^Block list/, /^Blocking is off/),
   },
-  { name: 'blocking-setup', ...blocking, prepare: pressControls(/Start focus/) },
+  { name: 'blocking-setup', ...blocking, prepare: pressControls('Start focus') },
   {
     name: 'blocking-session',
     ...blocking,
     localStorage: SERVICE_ENABLED,
-    prepare: pressControls(/Start focus/, 'Start'),
+    prepare: pressControls('Start focus', 'Start'),
   },
-  { name: 'blocking-session-off', ...blocking, isMain: true, prepare: pressControls(/Start focus/, 'Start') },
+  { name: 'blocking-session-off', ...blocking, isMain: true, prepare: pressControls('Start focus', 'Start') },
   {
     name: 'widget-sheet',
     ...settings,

@@ -6,18 +6,18 @@ import { seedBlockList } from './blockingSeeds';
 
 test('the switch remembers its last value', async () => {
   const services = await renderApp({ account: 'pro' });
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
   await pressControl('Block distracting apps');
 
   await relaunchApp(services);
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
 
   expect(screen.getByRole('switch', { name: 'Block distracting apps' })).toBeChecked();
 });
 
 test('without Pro a session does not block, although the switch was left on', async () => {
   const services = await renderApp({ account: 'free', seed: seedBlockList });
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
 
   await pressControl('Start');
 
@@ -28,7 +28,7 @@ test('without Pro a session does not block, although the switch was left on', as
 
 test('buying Pro from the locked row switches blocking on', async () => {
   await renderApp({ account: 'free' });
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
   await pressControl('Block distracting apps');
 
   await pressControl(/^Subscribe/);

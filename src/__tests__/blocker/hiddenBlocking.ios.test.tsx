@@ -7,7 +7,7 @@ import { seedBlockList } from './blockingSeeds';
 test('Focus set-up does not mention blocking', async () => {
   await renderApp({ account: 'pro', seed: seedBlockList });
 
-  await pressControl(/Start focus/);
+  await pressControl('Start focus');
 
   expect(screen.getByLabelText('Start')).toBeOnTheScreen();
   expect(screen.queryByText(/\bblock/i)).not.toBeOnTheScreen();

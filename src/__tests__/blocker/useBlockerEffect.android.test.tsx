@@ -1,14 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { pressControl } from '../../../test/support/interactions';
-import {
-  readStoredRecords,
-  relaunchApp,
-  renderApp,
-  settleApp,
-  suspendApp,
-} from '../../../test/support/renderApp';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { BLOCKED_PACKAGE, seedBlockingSession } from './blockingSeeds';
 
 const MINUTE_MS = 60_000;
@@ -132,15 +126,14 @@ test('no package name or app label is sent to the server', async () => {
 });
 
 test.each([
-  ['Sign out', 'Sign out'],
+  ['Sign out', 'Sign out of this phone'],
   ['Delete data', 'Delete everything'],
 ])('%s clears the session and the attempts', async (rowLabel, confirmLabel) => {
   const { blocker } = await renderSession({}, 'settings');
   blocker.openApp(BLOCKED_PACKAGE);
 
   await pressControl(rowLabel);
-  fireEvent.press(screen.getAllByLabelText(confirmLabel).at(-1));
-  await settleApp(2000);
+  await pressControl(confirmLabel);
 
   expect(blocker.getSession()).toBeNull();
   expect(await blocker.getAttempts()).toBeNull();

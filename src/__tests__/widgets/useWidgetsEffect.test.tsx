@@ -72,14 +72,13 @@ test('a free user’s widget is locked, and a tap opens the Paywall', async () =
 });
 
 test.each([
-  ['Sign out', 'Sign out'],
+  ['Sign out', 'Sign out of this phone'],
   ['Delete data', 'Delete everything'],
 ])('%s removes the user’s text from the widget', async (rowLabel, confirmLabel) => {
   const { widgets } = await renderDay({ link: 'settings' });
 
   await pressControl(rowLabel);
-  fireEvent.press(screen.getAllByLabelText(confirmLabel).at(-1));
-  await settleApp(2000);
+  await pressControl(confirmLabel);
 
   expect(JSON.stringify(widgets.updateSnapshot.mock.lastCall)).not.toMatch(/thesis|Dentist|Stretch/);
 });
