@@ -11,6 +11,6 @@ import { createDevServices } from './createDevServices';
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 const services = createDevServices(createDeviceServices, hostname, createDevicePersistence());
 
-export default function DeviceApp(): ReactElement {
+export function DeviceApp(): ReactElement {
   return <App services={services} />;
 }

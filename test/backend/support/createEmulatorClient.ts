@@ -11,11 +11,18 @@ export function createCredentials() {
 }
 
 /** The app's real `auth` and `functions` services for one device, connected to the test emulators. */
-export function createEmulatorClient(project = TEST_PROJECT) {
-  const clients = initializeEmulatorClients(project, {
+export function createEmulatorClient() {
+  const clients = initializeEmulatorClients(TEST_PROJECT, {
     host: LOOPBACK_HOST,
     persistence: inMemoryPersistence,
     appName: randomUUID(),
   });
   return { ...createFirebaseServices(() => clients), firebaseAuth: clients.auth };
+}
+
+/** Signs up on a device that the test does not use again. */
+export async function createEmulatorAccount() {
+  const credentials = createCredentials();
+  const { uid } = await createEmulatorClient().auth.signUp(credentials);
+  return { uid, credentials };
 }

@@ -1,0 +1,6 @@
+import type { Page } from 'playwright-core';
+
+/** Presses each control in turn, by label. Covered screens stay in the page, and the top one comes last. */
+export async function pressControls(page: Page, ...labels: (string | RegExp)[]): Promise<void> {
+  for (const label of labels) await page.getByLabel(label, { exact: true }).last().click();
+}

@@ -1,0 +1,21 @@
+import { readFirebaseSettings } from '@/services/firebase/readFirebaseSettings';
+
+const VARIABLES = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
+};
+
+beforeEach(() => {
+  Object.assign(process.env, VARIABLES);
+});
+
+test('reads the settings from the environment', () => {
+  expect(readFirebaseSettings()).toEqual({ apiKey: 'key', projectId: 'project', appId: 'app' });
+});
+
+test.each(Object.keys(VARIABLES))('names %s when it is missing', (name) => {
+  delete process.env[name];
+
+  expect(readFirebaseSettings).toThrow(`${name} is not set`);
+});

@@ -1,0 +1,9 @@
+const PhoneEnvironment = require('../../setup/PhoneEnvironment');
+
+/** The phone presets replace `fetch` with a stub, so this passes Node's in for requests to the emulators. */
+module.exports = class EmulatorPhoneEnvironment extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.nodeFetch = fetch;
+  }
+};

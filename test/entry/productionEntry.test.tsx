@@ -1,0 +1,42 @@
+import './mockNativeLibraries';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { getApps } from 'firebase/app';
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+import { mockSystemEvents } from '../support/appState';
+import { pressControl } from '../support/interactions';
+import { settleApp } from '../support/time';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+Object.assign(process.env, parseEnv(readFileSync('.env.example', 'utf8')));
+require('../../index');
+const [Root] = jest.mocked(registerRootComponent).mock.lastCall;
+
+async function launchApp() {
+  jest.useFakeTimers();
+  mockSystemEvents();
+  await AsyncStorage.clear();
+  render(<Root />);
+  await settleApp();
+}
+
+test('opens on the welcome screen', async () => {
+  await launchApp();
+
+  expect(screen.getByLabelText('Continue without account')).toBeOnTheScreen();
+});
+
+test('a guest opens every tab without starting Firebase', async () => {
+  await launchApp();
+
+  await pressControl('Continue without account');
+  for (const tab of ['Plan', 'Routines', 'Habits', 'Insights', 'Today']) await pressControl(tab);
+
+  expect(screen.getByLabelText('Plan your day')).toBeOnTheScreen();
+  expect(getApps()).toEqual([]);
+});
