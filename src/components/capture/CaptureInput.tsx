@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { OverlapSheet } from '@/components/timeline/OverlapSheet';
@@ -19,6 +19,7 @@ import { ShorthandChips } from './ShorthandChips';
 import { useCapture } from './useCapture';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
+const PASTE_VISIBLE_LINE_COUNT = 2;
 const INPUT_PADDING = (MIN_TOUCH_SIZE - textStyles.body.lineHeight) / 2;
 
 interface CaptureInputProps {
@@ -46,8 +47,15 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
   const hasPreview = drafts.length > 1 || skippedHeadings.length > 0 || drafts[0]?.notes !== undefined;
   const parts = hasPreview ? [] : (draftParts[0] ?? []);
   const isHintVisible = hint !== null && !hasPreview && !refusal && parts.length === 0;
-  const visibleLineCount = hasPreview ? 2 : MAX_VISIBLE_LINE_COUNT;
+  const visibleLineCount = drafts.length > 1 ? PASTE_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
   const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
+
+  // The overlap sheet takes the focus, so the input takes it back when the sheet closes.
+  const hasConflicts = conflicts.length > 0;
+  useEffect(() => {
+    const input = inputRef.current;
+    return hasConflicts ? () => input?.focus() : undefined;
+  }, [hasConflicts]);
 
   function keepAsText(id: string): void {
     actions.keepAsText(id);
@@ -109,7 +117,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
       {listTimedDates(drafts, listDate ?? today).map((date) => (
         <BusyIntervalsReader key={date} date={date} busyIntervalsByDate={busyIntervalsByDate} />
       ))}
-      {conflicts.length > 0 && (
+      {hasConflicts && (
         <OverlapSheet
           {...summarizeConflicts(conflicts)}
           cancelLabel="Add without a timebox"
@@ -122,7 +130,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
 }
 
 const useStyles = createUseStyles((colors) => ({
-  card: { flexShrink: 1, padding: 0, borderWidth: 1.5, borderRadius: radii.xl },
+  card: { flexShrink: 1, padding: 0, borderWidth: 2, borderRadius: radii.xl },
   focusedCard: { borderColor: colors.accent.base },
   refusedCard: { borderColor: colors.priority.base },
   refusal: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg },

@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TaskListSummary } from '@/components/tasks/TaskListSummary';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { SkeletonRows } from '@/components/ui';
+import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { useRecords } from '@/hooks/useRecords';
@@ -61,7 +61,18 @@ export function CaptureList({
 
   return (
     <View style={styles.fill}>
-      <TaskListSummary tasks={tasks}>{summaryActions}</TaskListSummary>
+      <TaskListSummary tasks={tasks}>
+        {isTyping ? (
+          <Chip
+            label="Done"
+            icon="chevron-down"
+            accessibilityLabel="Hide the keyboard"
+            onPress={() => Keyboard.dismiss()}
+          />
+        ) : (
+          summaryActions
+        )}
+      </TaskListSummary>
       <View onLayout={keepNewestRowsVisible} style={styles.fill}>
         <FlashList
           ref={listRef}

@@ -25,7 +25,9 @@ export function TaskListSummary({ tasks, children }: TaskListSummaryProps): Reac
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.text}
       >
-        {plannedTasks.length === 0 ? count : `${count} · ${formatDuration(sumEstimateMin(plannedTasks))}`}
+        {plannedTasks.length === 0
+          ? 'No tasks yet'
+          : `${count} · ${formatDuration(sumEstimateMin(plannedTasks))}`}
       </Typography>
       {children}
     </View>

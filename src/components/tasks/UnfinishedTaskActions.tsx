@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName, formatTaskNames } from '@/domain/tasks/taskMessages';
@@ -18,25 +18,29 @@ export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActio
   const actions = useTaskActions();
   const dayName = formatListName(targetDate, useToday());
   const names = formatTaskNames(tasks);
+  const buttonProps = { variant: 'tinted', size: 'small', style: styles.button } as const;
   return (
     <View style={styles.actions}>
-      <Chip
+      <Button
+        {...buttonProps}
         label={dayName}
-        icon="arrow-redo"
         accessibilityLabel={`Move ${names} to ${dayName}`}
         onPress={() => actions.carryOver(tasks, targetDate)}
       />
-      <Chip
+      <Button
+        {...buttonProps}
         label="Later"
         accessibilityLabel={`Move ${names} to Later`}
         onPress={() => actions.carryOver(tasks, null)}
       />
-      <Chip
+      <Button
+        {...buttonProps}
         label="Done"
         accessibilityLabel={`Mark ${names} done`}
         onPress={() => actions.setStatus(tasks, 'done')}
       />
-      <Chip
+      <Button
+        {...buttonProps}
         label="Drop"
         tone="priority"
         accessibilityLabel={`Drop ${names}`}
@@ -47,5 +51,6 @@ export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActio
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
 });

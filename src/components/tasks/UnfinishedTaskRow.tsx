@@ -31,4 +31,4 @@ export function UnfinishedTaskRow({ task, targetDate }: UnfinishedTaskRowProps):
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: spacing.md, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ row: { paddingTop: spacing.md, paddingBottom: spacing.xs } });

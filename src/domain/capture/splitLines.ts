@@ -25,3 +25,10 @@ export function splitLines(text: string): SourceLine[] {
     .map((line, index) => ({ lineNumber: index + 1, text: removeInvisibleCharacters(line).trimEnd() }))
     .filter((line) => line.text !== '');
 }
+
+/** The visible words of `text`, separated by single spaces. */
+export function toSingleLine(text: string): string {
+  return splitLines(text)
+    .flatMap((line) => line.text.trim().split(/\s+/))
+    .join(' ');
+}

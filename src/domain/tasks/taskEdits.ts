@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import { taskFieldsSchema } from '@/contracts/records/task';
+import { toSingleLine } from '@/domain/capture/splitLines';
 import { formatCount } from '@/domain/text/formatCount';
 
 /** The fields of the task sheet. */
 export const taskEditsSchema = taskFieldsSchema.pick({ date: true, estimateMin: true, status: true }).extend({
   title: z
     .string()
-    .overwrite((title) => title.replace(/\s+/g, ' ').trim())
+    .overwrite(toSingleLine)
     .min(1, 'Give the task a title.')
     .max(
       MAX_TITLE_LENGTH,

@@ -40,7 +40,7 @@ export function UnfinishedTasksScreen({
       </Typography>
       {tasks.length > 1 && (
         <Card style={styles.allTasksCard}>
-          <Typography variant="heading">All {formatCount(tasks.length, 'task')} at once</Typography>
+          <Typography variant="heading">{formatCount(tasks.length, 'task')}, all at once</Typography>
           <UnfinishedTaskActions tasks={tasks} targetDate={date} />
         </Card>
       )}

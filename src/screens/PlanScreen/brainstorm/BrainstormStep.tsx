@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, Button, EmptyState } from '@/components/ui';
+import { Banner, Button, EmptyState, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { useRecords } from '@/hooks/useRecords';
@@ -14,8 +14,9 @@ import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
-/** In a shorter window, or with larger text, the banners scroll with the rows and leave them space. */
-const MIN_FIXED_BANNER_WINDOW_HEIGHT = 700;
+/** In a shorter window, or with larger text, the banners scroll with the rows and the illustration is left out. */
+const MAX_COMPACT_WINDOW_HEIGHT = 660;
+const EMPTY_MESSAGE = 'Type a task and press Return, then the next. Don’t sort yet, just get it all out.';
 
 interface BrainstormStepProps {
   date: LocalDate;
@@ -28,7 +29,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const bottomInset = useTabBarInset();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
-  const areBannersFixed = height / fontScale >= MIN_FIXED_BANNER_WINDOW_HEIGHT;
+  const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
   const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
 
   const banners = (
@@ -46,14 +47,14 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   );
   return (
     <>
-      {areBannersFixed && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
+      {!isCompact && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
       <CaptureList
         listDate={date}
         moveDate={null}
         bottomInset={bottomInset}
         summaryActions={<DayListActions date={date} />}
         header={
-          areBannersFixed ? undefined : (
+          !isCompact ? undefined : (
             <View style={styles.scrollingBanners}>
               {banners}
               {/* Adds a gap above the first row only when a banner shows. */}
@@ -62,11 +63,13 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
           )
         }
         emptyState={
-          <EmptyState
-            icon="bulb"
-            title="What’s on your mind?"
-            message="Type a task and press Return, then the next. Don’t sort yet, just get it all out."
-          />
+          isCompact ? (
+            <Typography variant="callout" tone="secondary">
+              {EMPTY_MESSAGE}
+            </Typography>
+          ) : (
+            <EmptyState icon="bulb" title="What’s on your mind?" message={EMPTY_MESSAGE} />
+          )
         }
         footer={
           <Button

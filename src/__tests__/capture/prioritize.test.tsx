@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { listDayTasks } from '@/repositories/tasks';
+
+import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { pressControl } from '../../../test/support/interactions';
+import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
+import { seedTask } from '../../../test/support/seeds';
+
+function openPrioritize(tasks) {
+  return renderApp({
+    link: 'plan?step=prioritize',
+    seed: (context) => tasks.forEach((task) => seedTask(context, task)),
+  });
+}
+
+const listStoredTasks = async (services) => listDayTasks(await readStoredRecords(services), TEST_TODAY);
+
+test('a star makes the task a priority', async () => {
+  await openPrioritize([{ title: 'Essay' }, { title: 'Gym' }]);
+  await pressControl('Star Gym');
+  expect(screen.getByLabelText('Star Gym')).toBeChecked();
+  expect(screen.getByText('1 of 3')).toBeVisible();
+});
+
+test('taps reorder the rest', async () => {
+  const services = await openPrioritize([{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
+  await pressControl('Reorder C');
+  await pressControl('Move to top');
+  await pressControl('Move down');
+  expect((await listStoredTasks(services)).map((task) => task.title)).toEqual(['A', 'C', 'B']);
+});
+
+test('taps reorder the priorities', async () => {
+  const services = await openPrioritize([
+    { title: 'A', priority: 1 },
+    { title: 'B', priority: 2 },
+  ]);
+  await pressControl('Reorder B');
+  await pressControl('Move up');
+  expect((await listStoredTasks(services)).map((task) => task.priority)).toEqual([2, 1]);
+});
+
+test('a list of 1,000 mounts only its first rows', async () => {
+  await openPrioritize(Array.from({ length: 1000 }, (_, index) => ({ title: `Task ${index}` })));
+  expect(screen.getAllByLabelText(/^Star /).length).toBeLessThan(60);
+});
+
+test('an empty day leads to the input', async () => {
+  await openPrioritize([]);
+  await pressControl('Add tasks');
+  expect(screen.getByLabelText('Add a task')).toBeOnTheScreen();
+});

@@ -1,0 +1,78 @@
+import { openApp } from './support/openApp';
+
+function openBrainstorm(titles = []) {
+  return openApp({
+    link: 'plan?step=brainstorm',
+    createRecords: ({ today, now }) =>
+      titles.map((title, order) => ({
+        type: 'task',
+        id: `task-${order}`,
+        fields: { title, date: today, order, estimateMin: 30, status: 'open', createdAt: now },
+      })),
+  });
+}
+
+async function swipeRow(page, title, distance) {
+  const row = page.getByLabel(`Edit ${title}`);
+  await row.click({ trial: true });
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 15 });
+  await page.mouse.up();
+}
+
+test('one tap and fast typing add five whole tasks', async () => {
+  const titles = ['Stamps', 'Bin bags', 'Ring vet', 'Pay rent', 'Tea'];
+  const page = await openBrainstorm();
+  await page.getByLabel('Add a task').click();
+  await page.keyboard.type(`${titles.join('\n')}\n`);
+
+  await page.getByText('5 tasks · 2h 30m').waitFor();
+  for (const title of titles) await page.getByLabel(`Edit ${title}`, { exact: true }).waitFor();
+  expect(await page.getByLabel('Add a task').inputValue()).toBe('');
+});
+
+test('a new row at the end of a long list scrolls into view', async () => {
+  const page = await openBrainstorm(Array.from({ length: 300 }, (_, index) => `Task ${index}`));
+  await page.getByLabel('Add a task').click();
+  await page.keyboard.type('Newest\n');
+
+  const row = await page.getByLabel('Edit Newest').elementHandle();
+  const { y: inputY } = await page.getByLabel('Add a task').boundingBox();
+  await page.waitForFunction(([element, y]) => element.getBoundingClientRect().bottom < y, [row, inputY]);
+  expect((await row.boundingBox()).y).toBeGreaterThan(0);
+});
+
+test('confirming a Japanese conversion adds no task and duplicates no text', async () => {
+  const page = await openBrainstorm();
+  await page.getByLabel('Add a task').click();
+  const session = await page.context().newCDPSession(page);
+  for (const text of ['ぎゅう', 'ぎゅうにゅう', '牛乳']) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await session.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await session.send('Input.insertText', { text: '牛乳' });
+
+  expect(await page.getByLabel('Add a task').inputValue()).toBe('牛乳');
+  expect(await page.getByText('No tasks yet').isVisible()).toBe(true);
+});
+
+test.each([
+  [140, 'Completed “Stamps”'],
+  [-140, 'Deleted “Stamps”'],
+])('a swipe of %i pt shows %s and opens no sheet', async (distance, message) => {
+  const page = await openBrainstorm(['Stamps', 'Tea']);
+  await swipeRow(page, 'Stamps', distance);
+
+  await page.getByText(message).waitFor();
+  expect(await page.getByText('Edit task').count()).toBe(0);
+});

@@ -1,0 +1,60 @@
+import { openApp } from './support/openApp';
+
+function openPrioritize(titles) {
+  return openApp({
+    link: 'plan?step=prioritize',
+    createRecords: ({ today, now }) =>
+      titles.map((title, order) => ({
+        type: 'task',
+        id: `task-${order}`,
+        fields: { title, date: today, order, estimateMin: 30, status: 'open', createdAt: now },
+      })),
+  });
+}
+
+/** The handle is the 44 pt column to the right of the row's text. */
+async function getHandlePoint(page, title) {
+  await page.getByLabel(`Star ${title}`, { exact: true }).click({ trial: true });
+  const { x, y, width, height } = await page.getByLabel(`Reorder ${title}`, { exact: true }).boundingBox();
+  return { x: x + width + 22, y: y + height / 2 };
+}
+
+async function readPosition(page, title) {
+  await page.getByLabel(`Reorder ${title}`, { exact: true }).click();
+  return page.getByText(/^Number \d+ of/).textContent();
+}
+
+test('a drag by the handle reorders the rest', async () => {
+  const page = await openPrioritize(['Essay', 'Gym', 'Rent', 'Stamps']);
+  const target = await getHandlePoint(page, 'Rent');
+  const start = await getHandlePoint(page, 'Essay');
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(300);
+  await page.mouse.move(target.x, target.y + 10, { steps: 20 });
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+
+  await page.getByText('Moved “Essay”').waitFor();
+  expect(await readPosition(page, 'Essay')).toBe('Number 3 of 4');
+});
+
+test('a drag to the bottom edge scrolls a long list', async () => {
+  const page = await openPrioritize(Array.from({ length: 200 }, (_, index) => `Task ${index}`));
+  const start = await getHandlePoint(page, 'Task 0');
+  const { y: footerY } = await page.getByLabel('Next: Timebox').boundingBox();
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(300);
+  await page.mouse.move(start.x, footerY - 20, { steps: 20 });
+  const distantRow = await page.getByLabel('Reorder Task 15', { exact: true }).elementHandle();
+  await page.waitForFunction(
+    ([row, y]) => row.getBoundingClientRect().bottom < y - 120,
+    [distantRow, footerY],
+  );
+  await page.mouse.up();
+
+  await page.getByText('Moved “Task 0”').waitFor();
+  const [position] = (await readPosition(page, 'Task 0')).match(/\d+/);
+  expect(Number(position)).toBeGreaterThan(15);
+});
