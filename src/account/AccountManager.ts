@@ -28,7 +28,8 @@ export type AccountState =
   /** A null `user` is the guest. */
   | { status: 'ready'; user: AuthUser | null; workspace: Workspace };
 
-export type ImportErrorCode = 'notTideboxFile' | 'damaged' | 'newerVersion' | 'tooLarge' | 'offline';
+export type ImportErrorCode =
+  'notTideboxFile' | 'damaged' | 'newerVersion' | 'tooLarge' | 'offline' | 'signInRequired';
 
 export class ImportError extends Error {
   constructor(

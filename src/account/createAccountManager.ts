@@ -154,7 +154,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       );
       if (confirmedSession !== session) await switchSession(confirmedSession);
     } catch (error) {
-      throw error instanceof FunctionError ? new ImportError('offline', error.message) : error;
+      if (!(error instanceof FunctionError)) throw error;
+      throw new ImportError(error.code === 'unauthenticated' ? 'signInRequired' : 'offline', error.message);
     }
   }
 

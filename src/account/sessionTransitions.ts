@@ -84,8 +84,9 @@ export async function adoptEpoch(
     moveNamespace({
       source: session.namespace,
       target,
-      selectRecord: ({ record, isDirty }) =>
-        isDirty && getCreationTime(record) > dataDeletedAt ? record : null,
+      // A record that was ever pulled existed before the deletion, even if a fast clock dates it later.
+      selectRecord: ({ record, isDirty, lastPulledAt }) =>
+        isDirty && lastPulledAt === null && getCreationTime(record) > dataDeletedAt ? record : null,
       commit: () => context.registry.update({ namespaces: [[session.user, target.name]] }),
     }),
   );

@@ -6,7 +6,7 @@ import type { SyncRecord } from '@/contracts/syncRecord';
 export interface StoredRecord {
   readonly record: SyncRecord;
   readonly isDirty: boolean;
-  /** When a pull last changed the record. */
+  /** Null until a pull has delivered the record. */
   readonly lastPulledAt: Instant | null;
   /** A rejected record is dirty, but is not pushed until it is edited or retried. */
   readonly rejectionReason: RejectionReason | null;

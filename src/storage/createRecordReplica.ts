@@ -32,7 +32,8 @@ export function createRecordReplica(
       const key = getRecordKey(incoming);
       const current = mergedRecords.get(key) ?? table.getRow(incoming.type, incoming.id)?.stored;
       const record = current ? mergeRecords(current.record, incoming) : incoming;
-      if (record === current?.record) continue;
+      const isFirstPull = metadata.lastPulledAt !== undefined && current?.lastPulledAt === null;
+      if (record === current?.record && !isFirstPull) continue;
       mergedRecords.set(key, {
         record,
         isDirty: current?.isDirty ?? false,

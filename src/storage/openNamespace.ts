@@ -64,7 +64,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
     setAsideSegment: (segmentId, text) =>
       setAsideSegment(storage, syncState, { segmentId, text, copyId: createId() }),
   });
-  await segments.loadLaunchSegments([...loadedDates, ...listDayPartitions(today, clock.getTimeZone())]);
+  await segments.loadLaunchSegments(listDayPartitions(today, clock.getTimeZone()));
   await localValues.load();
 
   async function save(): Promise<void> {

@@ -17,7 +17,7 @@ const syncStateSchema = z.object({
   /** Server time minus device time. */
   serverTimeOffsetMs: z.int(),
   lastSyncedAt: instantSchema.nullable(),
-  entitlement: entitlementSchema.nullable(),
+  entitlement: entitlementSchema.nullable().catch(null),
   hasDamagedData: z.boolean(),
 });
 
@@ -36,21 +36,26 @@ export interface SyncStateStore {
   getState(): SyncState;
   /** The state changes only after it is stored. */
   updateState(changes: Partial<SyncState>): Promise<void>;
+  /** Does nothing if an epoch is stored: a namespace never changes its epoch. */
+  initializeEpoch(dataEpoch: number): Promise<void>;
   close(): void;
 }
 
 export async function openSyncState(storage: KeyValueStorage, onChange: () => void): Promise<SyncStateStore> {
   const queue = createTaskQueue();
   let state = parseJson(await storage.getItem(SYNC_STATE_KEY), syncStateSchema) ?? INITIAL_SYNC_STATE;
+
+  async function saveState(nextState: SyncState): Promise<void> {
+    await storage.setItem(SYNC_STATE_KEY, JSON.stringify(nextState));
+    state = nextState;
+    onChange();
+  }
+
   return {
     getState: () => state,
+    updateState: (changes) => queue.enqueue(() => saveState({ ...state, ...changes })),
+    initializeEpoch: (dataEpoch) =>
+      queue.enqueue(() => saveState({ ...state, dataEpoch: state.dataEpoch ?? dataEpoch })),
     close: queue.close,
-    updateState: (changes) =>
-      queue.enqueue(async () => {
-        const nextState = { ...state, ...changes };
-        await storage.setItem(SYNC_STATE_KEY, JSON.stringify(nextState));
-        state = nextState;
-        onChange();
-      }),
   };
 }

@@ -13,7 +13,8 @@ export const LATER_PARTITION = 'later';
 export const UNDATED_PARTITION = 'undated';
 export const DAY_MS = 86_400_000;
 
-const POSITION_FIELDS: Record<RecordType, string | null> = {
+/** The field that positions each type in time. */
+export const POSITION_FIELDS = {
   task: 'date',
   timebox: 'start',
   focusSession: 'startedAt',
@@ -24,7 +25,7 @@ const POSITION_FIELDS: Record<RecordType, string | null> = {
   dayPlan: 'date',
   settings: null,
   insight: 'periodStart',
-};
+} as const satisfies Record<RecordType, string | null>;
 
 function getUtcDate(instant: Instant): string {
   return new Date(instant).toISOString().slice(0, 10);

@@ -1,8 +1,14 @@
 import { recordFieldsSchemas, type Entity, type Instant, type RecordType } from '@/contracts/records';
 
 import type { RecordTable } from './createRecordTable';
-import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
-import type { RecordIndex, RecordReader } from './RecordStore';
+import {
+  DAY_MS,
+  getFieldsPartition,
+  LATER_PARTITION,
+  listIntervalPartitions,
+  POSITION_FIELDS,
+} from './partitions';
+import type { RecordIndex, RecordReader, TimedRecordType } from './RecordStore';
 
 type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
 
@@ -26,8 +32,8 @@ const singleBucketIndexes = createIndexes(() => SINGLE_BUCKET_KEY);
 
 export const PARTITION_INDEXES = Object.values(partitionIndexes) as RecordIndex<RecordType>[];
 
-function getStart(entity: Entity<'timebox'> | Entity<'focusSession'>): Instant {
-  return 'startedAt' in entity ? entity.startedAt : entity.start;
+function getStart(type: TimedRecordType, fields: Readonly<Record<string, unknown>>): Instant {
+  return Number(fields[POSITION_FIELDS[type]]);
 }
 
 export function createRecordQueries(
@@ -54,7 +60,7 @@ export function createRecordQueries(
           ? listAll(type)
           : listIntervalPartitions(interval).flatMap((partition) => listByPartition(type, partition));
       return candidates.filter((entity) => {
-        const start = getStart(entity as Entity<'timebox'> | Entity<'focusSession'>);
+        const start = getStart(type, entity);
         return start >= interval.start && start < interval.end;
       });
     },

@@ -21,12 +21,20 @@ interface SyncPassContext extends EpochContext {
 }
 
 /** Stores the server's epoch by an empty push. Rejects with StaleEpochError if another is already stored. */
-export async function learnEpoch({ namespace: { syncState }, api, clock }: EpochContext): Promise<void> {
+export async function learnEpoch(context: EpochContext): Promise<void> {
+  const {
+    namespace: { syncState },
+    api,
+    clock,
+  } = context;
   const { dataEpoch, serverTime } = await api.pushChanges({
     dataEpoch: syncState.getState().dataEpoch,
     records: [],
   });
-  await syncState.updateState({ dataEpoch, serverTimeOffsetMs: Math.round(serverTime - clock.getNow()) });
+  await syncState.updateState({ serverTimeOffsetMs: Math.round(serverTime - clock.getNow()) });
+  await syncState.initializeEpoch(dataEpoch);
+  // A concurrent request stored a different epoch, so the server has to judge that one.
+  if (syncState.getState().dataEpoch !== dataEpoch) await learnEpoch(context);
 }
 
 function assertNotAborted(signal: AbortSignal): void {

@@ -1,0 +1,150 @@
+import { createFakeClock, TEST_NOW } from '../../../test/fakes/createFakeClock';
+import {
+  createAccountPhones,
+  createGuestPhone,
+  CREDENTIALS,
+  deleteTask,
+  disposePhones,
+  isTextStored,
+  listTaskTitles,
+  syncPhones,
+  updateTask,
+} from '../../../test/support/phones';
+import { seedTask } from '../../../test/support/seeds';
+
+let clock, backend, uid, phones, phone, otherPhone, taskId;
+
+beforeEach(async () => {
+  ({ clock, backend, uid, phones } = await createAccountPhones(2));
+  [phone, otherPhone] = phones;
+  taskId = seedTask(phone, { title: 'Private' });
+  await syncPhones(phones);
+  clock.setNow(TEST_NOW + 1000);
+});
+afterEach(disposePhones);
+
+describe('Delete data', () => {
+  test('erases the records on the server and on every phone', async () => {
+    await phone.manager.deleteData();
+    await otherPhone.syncNow();
+
+    expect(backend.listRecords(uid)).toEqual([]);
+    expect(phones.map(listTaskTitles)).toEqual([[], []]);
+    expect(phones.some((candidate) => isTextStored(candidate, 'Private'))).toBe(false);
+  });
+
+  test('keeps the entitlement', async () => {
+    backend.setEntitlement(uid, { pro: true, productId: 'pro_monthly', expiresAt: null });
+    await phone.syncNow();
+    backend.registerFunction('pullChanges', () => Promise.reject(new Error('The server is down')));
+    await phone.manager.deleteData();
+
+    expect(phone.manager.entitlement.getState().pro).toBe(true);
+  });
+
+  test('works offline for a guest', async () => {
+    const guest = await createGuestPhone();
+    guest.connectivity.setOnline(false);
+    seedTask(guest, { title: 'Private' });
+    await guest.manager.deleteData();
+
+    expect(listTaskTitles(guest)).toEqual([]);
+    expect(isTextStored(guest, 'Private')).toBe(false);
+  });
+
+  test('fails offline for an account, and changes nothing', async () => {
+    phone.connectivity.setOnline(false);
+
+    await expect(phone.manager.deleteData()).rejects.toMatchObject({ code: 'unavailable' });
+    expect(listTaskTitles(phone)).toEqual(['Private']);
+  });
+
+  test('can be retried after its response was lost', async () => {
+    const deleteAccountData = backend.registerFunction('deleteAccountData', (...args) => {
+      backend.registerFunction('deleteAccountData', deleteAccountData);
+      deleteAccountData(...args);
+      throw new Error('The response was lost');
+    });
+    await expect(phone.manager.deleteData()).rejects.toThrow();
+    await phone.manager.deleteData();
+
+    expect(isTextStored(phone, 'Private')).toBe(false);
+  });
+
+  test('from a phone with a stale epoch also erases what was added since', async () => {
+    await phone.manager.deleteData();
+    seedTask(phone, { title: 'Added since' });
+    await phone.syncNow();
+    await otherPhone.manager.deleteData();
+
+    expect(backend.listRecords(uid)).toEqual([]);
+  });
+
+  test('cannot be reversed by an earlier undo', async () => {
+    const undo = deleteTask(phone, taskId);
+    await phone.manager.deleteData();
+    undo();
+    await phone.syncNow();
+
+    expect(backend.listRecords(uid)).toEqual([]);
+    expect(isTextStored(phone, 'Private')).toBe(false);
+  });
+
+  test('on another phone spares only the unsynced records that were created afterwards', async () => {
+    seedTask(otherPhone, { title: 'Created before' });
+    await phone.manager.deleteData();
+    clock.setNow(TEST_NOW + 2000);
+    seedTask(otherPhone, { title: 'Created after' });
+    updateTask(otherPhone, taskId, { title: 'Edited after' });
+    await syncPhones(phones);
+
+    expect(phones.map(listTaskTitles)).toEqual([['Created after'], ['Created after']]);
+  });
+
+  test('does not spare a synced record that a fast clock dated after the deletion', async () => {
+    const fastPhone = await createGuestPhone({
+      backend,
+      clock: createFakeClock({ now: TEST_NOW + 3_600_000 }),
+    });
+    const id = seedTask(fastPhone, { title: 'From the future' });
+    await fastPhone.manager.signIn(CREDENTIALS);
+    await fastPhone.syncNow();
+    await phone.manager.deleteData();
+    updateTask(fastPhone, id, { status: 'done' });
+    await fastPhone.syncNow();
+
+    expect(backend.listRecords(uid)).toEqual([]);
+  });
+});
+
+describe('Delete account', () => {
+  test('reauthenticates, deletes the data, then the user', async () => {
+    backend.calls.length = 0;
+    await phone.manager.deleteAccount(CREDENTIALS.password);
+
+    expect(backend.calls.map(({ name }) => name)).toEqual([
+      'reauthenticate',
+      'deleteAccountData',
+      'deleteUser',
+    ]);
+    expect(phone.manager.state.getState()).toEqual({ status: 'signedOut' });
+    expect(isTextStored(phone, 'Private')).toBe(false);
+  });
+
+  test('deletes nothing with a wrong password', async () => {
+    await expect(phone.manager.deleteAccount('wrong')).rejects.toMatchObject({ code: 'invalidCredentials' });
+
+    expect(backend.listRecords(uid)).toHaveLength(1);
+  });
+
+  test('keeps the user and the sync if the data cannot be deleted', async () => {
+    backend.registerFunction('deleteAccountData', () => Promise.reject(new Error('The server is down')));
+    await expect(phone.manager.deleteAccount(CREDENTIALS.password)).rejects.toMatchObject({
+      code: 'internal',
+    });
+    seedTask(phone, { title: 'Still here' });
+    await phone.syncNow();
+
+    expect(backend.listRecords(uid)).toHaveLength(2);
+  });
+});

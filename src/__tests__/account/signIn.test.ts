@@ -1,0 +1,165 @@
+import { z } from 'zod';
+
+import { AUTH_TIMEOUT_MS } from '@/account/authRequests';
+
+import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import {
+  createAccountPhones,
+  createGuestPhone,
+  createPhone,
+  CREDENTIALS,
+  deleteTask,
+  disposePhones,
+  findStorageKeys,
+  listTaskTitles,
+  relaunchPhone,
+  syncPhones,
+} from '../../../test/support/phones';
+import { seedRecord, seedTask } from '../../../test/support/seeds';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+
+const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
+
+let clock, backend, accountPhone, guest;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({
+    clock,
+    backend,
+    phones: [accountPhone],
+  } = await createAccountPhones());
+  seedTask(accountPhone, { title: 'Account task' });
+  await accountPhone.syncNow();
+  backend.calls.length = 0;
+  guest = await createGuestPhone({ clock, backend });
+  seedTask(guest, { title: 'Guest task' });
+  await guest.records.flush();
+});
+afterEach(disposePhones);
+
+test('a guest makes no auth or function call', async () => {
+  await relaunchPhone(guest);
+  await guest.syncNow();
+  await guest.manager.importData(await guest.manager.exportData());
+  await guest.manager.deleteData();
+
+  expect(backend.calls).toEqual([]);
+  expect(guest.getStatus().phase).toBe('localOnly');
+});
+
+test('a launch does not wait for the network', async () => {
+  backend.registerFunction('pullChanges', () => new Promise(() => {}));
+  await accountPhone.launch();
+
+  expect(listTaskTitles(accountPhone)).toEqual(['Account task']);
+});
+
+test('sign-in moves the guest’s records into the account and counts the live ones', async () => {
+  deleteTask(guest, seedTask(guest, { title: 'Deleted' }));
+
+  expect(await guest.manager.signIn(CREDENTIALS)).toEqual({ movedRecordCount: 1 });
+  await syncPhones([guest, accountPhone]);
+  expect(listTaskTitles(accountPhone)).toEqual(['Account task', 'Guest task']);
+  expect(findStorageKeys(guest, /\/guest\//)).toEqual([]);
+});
+
+test('the guest’s local values follow them', async () => {
+  guest.localValues.setValue(draftValue, 'Half a thought');
+  await guest.manager.signIn(CREDENTIALS);
+  await relaunchPhone(guest);
+
+  expect(guest.localValues.getValue(draftValue)).toBe('Half a thought');
+});
+
+test('the account’s settings win over the guest’s later ones', async () => {
+  seedRecord(accountPhone, 'settings', { id: 'settings', defaultFocusMin: 50 });
+  clock.setNow(TEST_NOW + 60_000);
+  seedRecord(guest, 'settings', { id: 'settings', defaultFocusMin: 10, planReminderOn: true });
+  await guest.manager.signIn(CREDENTIALS);
+  await syncPhones([guest, accountPhone]);
+
+  expect(guest.records.getRecord('settings', 'settings')).toMatchObject({
+    defaultFocusMin: 50,
+    planReminderOn: true,
+  });
+});
+
+test('an edit made during the move follows the guest', async () => {
+  const { records } = guest;
+  guest.storage.setWritesFailing((key) => {
+    if (/user-.*segment/.test(key)) seedTask({ records }, { id: 'late', title: 'Late task', order: 1 });
+  });
+  await guest.manager.signIn(CREDENTIALS);
+
+  expect(listTaskTitles(guest)).toContain('Late task');
+});
+
+test('the guest’s unparsable bytes are kept', async () => {
+  await guest.storage.setItem(findStorageKeys(guest, /segment/)[0], 'not JSON');
+  await guest.launch();
+  await guest.manager.signIn(CREDENTIALS);
+
+  expect(findStorageKeys(guest, /user-.*damaged/).map((key) => guest.storage.values.get(key))).toEqual([
+    'not JSON',
+  ]);
+});
+
+test('a crash at any write of the move loses nothing, and the launch finishes the move offline', async () => {
+  const snapshots = [];
+  guest.storage.setWritesFailing(() => void snapshots.push(Object.fromEntries(guest.storage.values)));
+  await guest.manager.signIn(CREDENTIALS);
+  const [_beforeFirstWrite, ...crashSnapshots] = snapshots;
+  expect(crashSnapshots.length).toBeGreaterThan(3);
+
+  for (const snapshot of crashSnapshots) {
+    const phone = createPhone({ clock, backend, storage: createFakeStorage(snapshot) });
+    phone.connectivity.setOnline(false);
+    await phone.launch();
+    expect(phone.manager.state.getState().user.email).toBe(CREDENTIALS.email);
+    expect(listTaskTitles(phone).filter((title) => title === 'Guest task')).toHaveLength(1);
+  }
+});
+
+test('a full disk fails the sign-in and leaves the guest as they were', async () => {
+  guest.storage.setWritesFailing((key) => key.includes('user-'));
+  await expect(guest.manager.signIn(CREDENTIALS)).rejects.toMatchObject({ code: 'unknown' });
+  await relaunchPhone(guest);
+
+  expect(guest.manager.state.getState().user).toBeNull();
+  expect(listTaskTitles(guest)).toEqual(['Guest task']);
+});
+
+test('a guest’s records survive joining an account whose kept copy predates Delete data', async () => {
+  seedTask(accountPhone, { title: 'Kept change' });
+  await accountPhone.manager.signOut();
+  await accountPhone.manager.continueAsGuest();
+  seedTask(accountPhone, { title: 'Made as a guest' });
+  clock.setNow(TEST_NOW + 60_000);
+  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.deleteData();
+
+  await accountPhone.manager.signIn(CREDENTIALS);
+  await accountPhone.syncNow();
+  expect(listTaskTitles(accountPhone)).toEqual(['Made as a guest']);
+});
+
+test('wrong credentials leave the guest as they were', async () => {
+  await expect(guest.manager.signIn({ ...CREDENTIALS, password: 'wrong' })).rejects.toMatchObject({
+    code: 'invalidCredentials',
+  });
+
+  expect(listTaskTitles(guest)).toEqual(['Guest task']);
+});
+
+test('sign-in times out after 15 seconds, and a late success changes nothing', async () => {
+  const { signIn } = guest.auth;
+  guest.auth.signIn = (credentials) =>
+    new Promise((resolve) => setTimeout(() => resolve(signIn(credentials)), 20_000));
+  const outcome = guest.manager.signIn(CREDENTIALS).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(AUTH_TIMEOUT_MS);
+  expect(await outcome).toMatchObject({ code: 'timeout' });
+
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(guest.manager.state.getState().user).toBeNull();
+});

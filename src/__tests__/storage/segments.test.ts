@@ -1,0 +1,168 @@
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import {
+  createGuestPhone,
+  disposePhones,
+  findStorageKeys,
+  relaunchPhone,
+  updateTask,
+  waitForHistory,
+} from '../../../test/support/phones';
+import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
+import { seedTasks } from '../../../test/support/seedTasks';
+
+const OLD_DATE = '2026-06-01';
+
+let phone, storage;
+
+beforeEach(async () => {
+  phone = await createGuestPhone();
+  ({ storage } = phone);
+});
+afterEach(disposePhones);
+
+/** Buries what is already written under ten segments of another old day. */
+function seedHistory() {
+  seedTasks(phone, 320, { date: '2026-07-01' });
+}
+
+/** Relaunches with a history that cannot be read. The returned function lets it load. */
+async function launchWithoutHistory() {
+  await phone.records.flush();
+  storage.setReadsFailing((key) => key.endsWith('dated-8'));
+  await phone.launch();
+  return async () => {
+    storage.setReadsFailing(false);
+    await phone.manager.exportData();
+  };
+}
+
+async function listWrittenKeys(write) {
+  await phone.records.flush();
+  const writtenKeys = [];
+  storage.setWritesFailing((key) => void writtenKeys.push(key.split('/').slice(3).join('/')));
+  await write();
+  await phone.records.flush();
+  return writtenKeys;
+}
+
+test('a segment holds 32 records', async () => {
+  seedTasks(phone, 65);
+  await phone.records.flush();
+
+  const segmentSizes = findStorageKeys(phone, /segment/).map(
+    (key) => JSON.parse(storage.values.get(key)).length,
+  );
+  expect(segmentSizes).toEqual([32, 32, 1]);
+});
+
+test('an edit rewrites only the segment of its record', async () => {
+  const taskId = seedTask(phone, { title: 'First' });
+  seedHistory();
+
+  expect(await listWrittenKeys(() => updateTask(phone, taskId, { status: 'done' }))).toEqual([
+    'segment/dated-0',
+  ]);
+});
+
+test('the manifest and the index are written before the segment', async () => {
+  expect(await listWrittenKeys(() => seedTask(phone, { title: 'First' }))).toEqual([
+    'manifest',
+    `index/${TEST_TODAY}`,
+    'segment/dated-0',
+  ]);
+});
+
+test('a launch writes nothing', async () => {
+  seedHistory();
+
+  expect(await listWrittenKeys(() => relaunchPhone(phone))).toEqual([]);
+});
+
+test('the first screen has today, yesterday and the undated records, but not the history', async () => {
+  seedTask(phone, { title: 'Today' });
+  seedTask(phone, { title: 'Yesterday', date: '2027-01-11' });
+  seedTask(phone, { title: 'Later', date: null });
+  seedRecord(phone, 'settings', { id: 'settings', defaultFocusMin: 50 });
+  seedHistory();
+  await launchWithoutHistory();
+
+  const { records } = phone;
+  expect([TEST_TODAY, '2027-01-11', null].map((date) => records.listByDate('task', date).length)).toEqual([
+    1, 1, 1,
+  ]);
+  expect(records.getRecord('settings', 'settings')).toBeDefined();
+  expect(records.isDayLoaded('2026-07-01')).toBe(false);
+});
+
+test.each([
+  ['Pacific/Kiritimati', '2027-01-11', '10:00'],
+  ['America/Los_Angeles', '2027-01-13', '07:30'],
+])('the first screen in %s has the timeboxes of the local day', async (timeZone, date, time) => {
+  phone = await createGuestPhone({ storage, clock: createFakeClock({ timeZone }) });
+  const id = seedTimebox(phone, { title: 'Edge of the day', date, time });
+  seedHistory();
+  await launchWithoutHistory();
+
+  expect(phone.records.getRecord('timebox', id)).toBeDefined();
+});
+
+test('loadDay loads a day ahead of the history', async () => {
+  seedTask(phone, { title: 'Old', date: OLD_DATE });
+  seedHistory();
+  await launchWithoutHistory();
+  await phone.records.loadDay(OLD_DATE);
+
+  expect(phone.records.listByDate('task', OLD_DATE)).toMatchObject([{ title: 'Old' }]);
+});
+
+test('a write to a deterministic id before its segment is loaded updates the stored record', async () => {
+  seedRecord(phone, 'dayPlan', { id: OLD_DATE, date: OLD_DATE, retroWell: 'Kept', retroNote: 'Old' });
+  seedHistory();
+  const loadHistory = await launchWithoutHistory();
+
+  phone.clock.setNow(TEST_NOW - 60_000);
+  seedRecord(phone, 'dayPlan', { id: OLD_DATE, date: OLD_DATE, retroNote: 'New' });
+  await phone.records.flush();
+  await loadHistory();
+  await relaunchPhone(phone);
+
+  expect(phone.records.listAll('dayPlan')).toMatchObject([{ retroWell: 'Kept', retroNote: 'New' }]);
+  expect(
+    findStorageKeys(phone, /segment/).filter((key) => storage.values.get(key).includes('dayPlan')),
+  ).toHaveLength(1);
+});
+
+test('the history load restores a missing index', async () => {
+  seedTask(phone, { title: 'Today' });
+  seedHistory();
+  await phone.records.flush();
+  await storage.multiRemove(findStorageKeys(phone, /index\/2027-01-12/));
+  await relaunchPhone(phone);
+  await launchWithoutHistory();
+
+  expect(phone.records.listByDate('task', TEST_TODAY)).toHaveLength(1);
+});
+
+test('the history load removes a segment from the index of a day that it has left', async () => {
+  const taskId = seedTask(phone, { title: 'Moved' });
+  await phone.records.flush();
+  updateTask(phone, taskId, { date: OLD_DATE });
+  await relaunchPhone(phone);
+  await phone.records.flush();
+
+  expect(storage.values.get(findStorageKeys(phone, /index\/2027-01-12/)[0])).toBe('[]');
+});
+
+test.each(['manifest', 'index/2027-01-12'])('an unparsable %s loses no record', async (keySuffix) => {
+  seedTask(phone, { title: 'Today' });
+  seedHistory();
+  await phone.records.flush();
+  await storage.setItem(findStorageKeys(phone, new RegExp(keySuffix))[0], '{"trunc');
+  await phone.launch();
+  expect(phone.records.listByDate('task', TEST_TODAY)).toHaveLength(1);
+
+  seedTask(phone, { title: 'Added' });
+  await waitForHistory(phone);
+  await relaunchPhone(phone);
+  expect(phone.records.listAll('task')).toHaveLength(322);
+});

@@ -1,0 +1,127 @@
+import { environmentManager, focusManager } from '@tanstack/react-query';
+
+import { getRetryDelayMs } from '@/sync/syncSchedule';
+
+import { createAccountPhones, disposePhones } from '../../../test/support/phones';
+import { seedTask } from '../../../test/support/seeds';
+
+let backend, uid, phone;
+
+// React Query runs no intervals where it finds no `window`.
+beforeAll(() => environmentManager.setIsServer(() => false));
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  focusManager.setFocused(true);
+  ({
+    backend,
+    uid,
+    phones: [phone],
+  } = await createAccountPhones());
+  backend.calls.length = 0;
+});
+afterEach(() => {
+  disposePhones();
+  jest.restoreAllMocks();
+});
+
+const listCallNames = () => backend.calls.map(({ name }) => name);
+
+function failPulls() {
+  return backend.registerFunction('pullChanges', () => {
+    throw new Error('The server is down');
+  });
+}
+
+test('writes are pushed together a second after the first', async () => {
+  seedTask(phone, { title: 'First' });
+  await jest.advanceTimersByTimeAsync(900);
+  seedTask(phone, { title: 'Second' });
+  expect(phone.getStatus()).toMatchObject({ phase: 'pending', pendingCount: 2 });
+
+  await jest.advanceTimersByTimeAsync(100);
+  expect(listCallNames()).toEqual(['pushChanges', 'pullChanges']);
+  expect(phone.getStatus()).toMatchObject({ phase: 'synced', pendingCount: 0 });
+});
+
+test('an idle app syncs every minute', async () => {
+  await jest.advanceTimersByTimeAsync(179_000);
+
+  expect(listCallNames()).toEqual(['pullChanges', 'pullChanges']);
+});
+
+test('an app in the background waits, and syncs on its return', async () => {
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(300_000);
+  expect(listCallNames()).toEqual([]);
+
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listCallNames()).toEqual(['pullChanges']);
+});
+
+test('a write just before the app leaves the foreground is still pushed', async () => {
+  seedTask(phone, { title: 'Last thought' });
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(backend.listRecords(uid)).toHaveLength(1);
+});
+
+test('offline changes wait without a request, and go out on reconnect', async () => {
+  phone.connectivity.setOnline(false);
+  seedTask(phone, { title: 'Offline' });
+  await jest.advanceTimersByTimeAsync(120_000);
+  await phone.syncNow();
+  expect(listCallNames()).toEqual([]);
+  expect(phone.getStatus()).toMatchObject({ phase: 'offline', pendingCount: 1 });
+
+  phone.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(backend.listRecords(uid)).toHaveLength(1);
+});
+
+test('failures back off exponentially', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  failPulls();
+  await phone.syncNow();
+  await jest.advanceTimersByTimeAsync(2000 + 4000 + 8000 + 15_999);
+
+  expect(listCallNames()).toHaveLength(4);
+  expect(phone.getStatus().phase).toBe('retrying');
+});
+
+test('the retry delay has jitter and stops growing at a minute', () => {
+  expect([getRetryDelayMs(50, 0), getRetryDelayMs(50, 1)]).toEqual([30_000, 60_000]);
+});
+
+test('Sync now does not wait for the backoff', async () => {
+  const pullChanges = failPulls();
+  await phone.syncNow();
+  backend.registerFunction('pullChanges', pullChanges);
+  await phone.syncNow();
+
+  expect(phone.getStatus().phase).toBe('synced');
+});
+
+test('a request without a response is the only one until it times out after 30 seconds', async () => {
+  backend.registerFunction('pushChanges', () => new Promise(() => {}));
+  seedTask(phone, { title: 'First' });
+  await jest.advanceTimersByTimeAsync(1000);
+  seedTask(phone, { title: 'Second' });
+  void phone.syncNow();
+  await jest.advanceTimersByTimeAsync(29_999);
+  expect(listCallNames()).toEqual(['pushChanges']);
+  expect(phone.getStatus().phase).toBe('syncing');
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(phone.getStatus().phase).toBe('retrying');
+});
+
+test('dispose leaves no timer running', async () => {
+  failPulls();
+  await phone.syncNow();
+  phone.dispose();
+
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,0 +1,66 @@
+import { isWritableRecordType } from '@/contracts/recordRules';
+
+function isInjectedFailure(error) {
+  if (error.cause) return isInjectedFailure(error.cause);
+  return /Injected|offline|not signed in|revoked|"network"|dataEpoch is stale/.test(error.message);
+}
+
+/** The screens allow one account operation at a time. Only an injected fault may fail it. */
+const createAccountAction = (run) => async (world, device) => {
+  const { appProcess } = device;
+  if (appProcess.isBusy) return;
+  appProcess.isBusy = true;
+  try {
+    await run(world, device, appProcess);
+  } catch (error) {
+    if (!isInjectedFailure(error)) throw error;
+  } finally {
+    appProcess.isBusy = false;
+    appProcess.isDeletingData = false;
+  }
+};
+
+export function signInDevice({ backend }, device, { uid, credentials }) {
+  device.signInEpoch = backend.getSyncState(uid).dataEpoch;
+  return device.appProcess.manager.signIn(credentials);
+}
+
+export const accountActions = {
+  continueAsGuest: createAccountAction((_world, _device, { manager }) => manager.continueAsGuest()),
+
+  signIn: createAccountAction((world, device) =>
+    signInDevice(world, device, world.accounts[world.random.getBoolean(0.9) ? 0 : 1]),
+  ),
+
+  signOut: createAccountAction((_world, _device, { manager }) => manager.signOut()),
+
+  deleteData: createAccountAction((_world, device, appProcess) => {
+    appProcess.isDeletingData = true;
+    device.guestEdits.length = 0;
+    return appProcess.manager.deleteData();
+  }),
+
+  exportData: createAccountAction(async (world, device, { manager }) => {
+    const { user } = device.getState();
+    world.exportFiles.push({ uid: user?.uid, text: await manager.exportData() });
+  }),
+
+  importData: createAccountAction(async ({ backend, exportFiles, ledger, random }, device, { manager }) => {
+    const uid = device.getState().user?.uid;
+    const file = random.pickItem(exportFiles.filter((candidate) => [uid, undefined].includes(candidate.uid)));
+    if (!file) return;
+    const records = JSON.parse(file.text).records.filter(({ type }) => isWritableRecordType(type));
+    const dataEpoch = uid ? backend.getSyncState(uid).dataEpoch : null;
+    ledger.addImport(records);
+    const edits = records.flatMap((record) =>
+      ledger.addEdits(record, Object.keys(record.fields), {
+        uid,
+        dataEpoch,
+        isOrdered: uid !== undefined || record.type !== 'settings',
+      }),
+    );
+    if (!uid) device.guestEdits.push(...edits);
+    await manager.importData(file.text);
+    edits.forEach((edit) => Object.assign(edit, { isSaved: true }));
+  }),
+};

@@ -1,0 +1,74 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createAccountManager } from '@/account/createAccountManager';
+
+import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
+import { createFakeStorage } from '../fakes/createFakeStorage';
+import { createFaultyFunctions, createFaultyStorage } from './faultyServices';
+
+const MAX_CLOCK_SKEW_MS = 3_600_000;
+
+/** A phone with a skewed clock that runs the real account manager, and that can crash and relaunch. */
+export function createDevice(world, name: string) {
+  const storage = createFakeStorage();
+  const connectivity = createFakeConnectivity();
+  const { auth, functions } = world.backend.createClient({ connectivity });
+  const clockSkewMs = world.random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
+  const clock = { ...world.clock, getNow: () => world.clock.getNow() + clockSkewMs };
+
+  const device = {
+    name,
+    storage,
+    connectivity,
+    appProcess: undefined,
+    /** The ledger entries that move into an account with the guest's records. */
+    guestEdits: [],
+    /** The account's epoch when the last sign-in started. */
+    signInEpoch: 0,
+    getState: () => device.appProcess.manager.state.getState(),
+    launch,
+  };
+
+  function launch() {
+    device.appProcess?.crash();
+    const appProcess = {
+      isAlive: true,
+      isBusy: false,
+      isDeletingData: false,
+      /** The epoch of the open workspace, once a pull has shown it. */
+      pulledEpoch: null,
+      undoStack: [],
+      manager: undefined,
+      crash() {
+        appProcess.isAlive = false;
+        appProcess.manager.dispose();
+      },
+    };
+    const faultyFunctions = createFaultyFunctions(world, functions, appProcess);
+    const services = {
+      auth,
+      clock,
+      connectivity,
+      createId: world.createId,
+      storage: createFaultyStorage(world, storage, appProcess),
+      functions: {
+        callFunction(functionName, request, options) {
+          if (functionName === 'pullChanges') appProcess.pulledEpoch = request.dataEpoch;
+          return faultyFunctions.callFunction(functionName, request, options);
+        },
+      },
+    };
+    appProcess.manager = createAccountManager(services, new QueryClient());
+    appProcess.manager.state.subscribe(({ user }) => {
+      appProcess.pulledEpoch = null;
+      if (!user) return;
+      for (const edit of device.guestEdits.splice(0)) {
+        Object.assign(edit, { uid: user.uid, dataEpoch: device.signInEpoch });
+      }
+    });
+    device.appProcess = appProcess;
+    return appProcess.manager.launch();
+  }
+
+  return device;
+}
