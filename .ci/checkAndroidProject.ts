@@ -4,7 +4,6 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { WIDGET_NAME } from '../src/domain/widgets/widgetSnapshot';

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Scene } from '../Scene';
 
+const TRANSITION_DURATION_MS = 1500;
 const SERVICE_ENABLED = { 'standIn.blocker.isServiceEnabled': 'true' };
 
 function createBlockList(): Record<string, unknown> {
@@ -17,7 +18,10 @@ function createBlockList(): Record<string, unknown> {
 
 function pressControls(...labels: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
-    for (const label of labels) await page.getByLabel(label, { exact: true }).last().click();
+    for (const label of labels) {
+      await page.getByLabel(label, { exact: true }).last().click();
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+    }
   };
 }
 

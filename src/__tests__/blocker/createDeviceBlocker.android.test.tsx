@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { requireNativeModule } from 'expo';
 
 import { createDeviceBlocker } from '@/services/blocker/createDeviceBlocker';

@@ -7,7 +7,7 @@ import { darkColors, lightColors } from '@/theme';
 import { createSnapshot, toInstant } from './snapshotFixtures';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 const WIDGET_INFO = { widgetName: 'TodayWidget', widgetId: 7, width: 320, height: 170 };
@@ -19,7 +19,7 @@ const nativeModule = {
   requestPinWidget: jest.fn(async () => true),
 };
 NativeModules.AndroidWidget = nativeModule;
-const { createDeviceWidgets } = require('@/services/widgets/createDeviceWidgets');
+const { createDeviceWidgets } = jest.requireActual('@/services/widgets/createDeviceWidgets');
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
 const widgets = createDeviceWidgets();

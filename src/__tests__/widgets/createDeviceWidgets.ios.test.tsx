@@ -8,9 +8,9 @@ import { createSnapshot, toInstant } from './snapshotFixtures';
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateTimeline: jest.fn() })) }));
 
 // The widget extension's runtime, with the stubs that expo-widgets bundles into it.
-jest.mock('expo', () => require('expo-widgets/bundle/expo-stub'));
-jest.mock('react/jsx-runtime', () => require('expo-widgets/bundle/jsx-runtime-stub'));
-require('expo-widgets/bundle');
+jest.mock('expo', () => jest.requireActual('expo-widgets/bundle/expo-stub'));
+jest.mock('react/jsx-runtime', () => jest.requireActual('expo-widgets/bundle/jsx-runtime-stub'));
+jest.requireActual('expo-widgets/bundle');
 
 const widgets = createDeviceWidgets();
 const [widgetName, layoutSource] = createWidget.mock.lastCall;

@@ -47,7 +47,7 @@ export function WidgetsSheet({ onUnlock, onClose }: WidgetsSheetProps): ReactEle
     <Sheet title="Home screen widget" onClose={onClose} footer={renderAction()}>
       {content.kind === 'day' && <WidgetPreview content={content} />}
       <Typography tone="secondary">
-        See what’s on now and which habits are left, without opening anything. Tap + to catch a thought.
+        See what’s on now and which habits are left at a glance, and catch a thought with one tap.
       </Typography>
       {isPro && !canRequestPin && <Banner icon="hand-left" tone="accent" message={INSTRUCTIONS} />}
     </Sheet>

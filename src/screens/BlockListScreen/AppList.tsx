@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider, EmptyState, Typography } from '@/components/ui';
@@ -16,6 +15,8 @@ import { blockRulesValue } from '@/repositories/blockList';
 import { spacing } from '@/theme';
 
 import { AppRow } from './AppRow';
+
+const INITIAL_ROW_COUNT = 14;
 
 interface AppListProps {
   apps: readonly InstalledApp[];
@@ -34,7 +35,7 @@ export function AppList({ apps, query }: AppListProps): ReactElement {
   }, [items, query]);
 
   return (
-    <FlashList
+    <FlatList
       data={matchingItems}
       extraData={rules}
       keyExtractor={({ packageName }) => packageName}
@@ -58,7 +59,7 @@ export function AppList({ apps, query }: AppListProps): ReactElement {
           Calls, Settings, your keyboard and your home screen are never blocked.
         </Typography>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom }}
