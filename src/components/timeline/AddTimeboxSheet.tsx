@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Chip, ListRow, SegmentedControl, Sheet, Stepper, TextField } from '@/components/ui';
+import { Chip, SegmentedControl, Sheet, TextField } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { DEFAULT_ESTIMATE_MIN } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
@@ -19,6 +19,7 @@ import { spacing } from '@/theme';
 import { getTitleIcon } from './getTitleIcon';
 import { LengthRow } from './LengthRow';
 import { PlacementButton } from './PlacementButton';
+import { StepperRow } from './StepperRow';
 import { TaskChoices } from './TaskChoices';
 import { useTimeboxEdits } from './useTimeboxEdits';
 
@@ -78,18 +79,6 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
     onClose();
   }
 
-  const startStepper = (
-    <Stepper
-      label="start time"
-      value={startMinute}
-      min={0}
-      max={axis.endMinute - GRID_MIN}
-      step={GRID_MIN}
-      formatValue={(minute) => formatMinute(minute, is24HourClock)}
-      onChange={setStartMinute}
-    />
-  );
-
   return (
     <Sheet
       title="Add a timebox"
@@ -129,7 +118,16 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
         onChangeText={editTitle}
       />
       <View>
-        <ListRow title="Start" trailing={startStepper} />
+        <StepperRow
+          title="Start"
+          label="start time"
+          value={startMinute}
+          min={0}
+          max={axis.endMinute - GRID_MIN}
+          step={GRID_MIN}
+          formatValue={(minute) => formatMinute(minute, is24HourClock)}
+          onChange={setStartMinute}
+        />
         <LengthRow durationMin={durationMin} onChange={setDurationMin} />
       </View>
     </Sheet>

@@ -6,7 +6,8 @@ import { useColors } from '@/context/ThemeContext';
 import { radii, type ToneName } from '@/theme';
 
 import { BOX_ROW_HEIGHT } from './BoxContent';
-import { useSheetColor } from './useTimelineMetrics';
+import { NOW_LINE_HEIGHT } from './NowLine';
+import { useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
 
 /** A striped band, in points from the top of the box. */
 export interface Stripe {
@@ -14,14 +15,22 @@ export interface Stripe {
   height: number;
 }
 
-interface BoxSurfaceProps {
+/** What the schedule draws on a box. */
+export interface BoxMarks {
+  stripes: readonly Stripe[];
+  /** Points from the top of the box to the current time, while that time is inside it. */
+  elapsedHeight: number | null;
+}
+
+interface BoxSurfaceProps extends Partial<BoxMarks> {
   tone: ToneName;
   height: number;
   variant?: 'filled' | 'current' | 'missed' | 'proposed' | 'dropTarget';
-  stripes?: readonly Stripe[];
 }
 
 const STRIPE_PERIOD = 9;
+/** Above this the now line would strike through the title, as if the task were done. */
+const TEXT_CLEARANCE = 70;
 
 export function getBoxRadius(height: number): number {
   return height < BOX_ROW_HEIGHT ? radii.sm - 4 : radii.md;
@@ -33,9 +42,11 @@ export function BoxSurface({
   height,
   variant = 'filled',
   stripes = [],
+  elapsedHeight = null,
 }: BoxSurfaceProps): ReactElement {
   const colors = useColors();
   const sheetColor = useSheetColor();
+  const { scale } = useTimelineMetrics();
   const patternId = useId();
   const { base, tint } = colors[tone];
   const borderRadius = getBoxRadius(height);
@@ -48,6 +59,17 @@ export function BoxSurface({
   }[variant];
   return (
     <View style={[StyleSheet.absoluteFill, styles.surface, { borderRadius, backgroundColor }]}>
+      {elapsedHeight !== null && (
+        <View style={[styles.elapsed, { height: elapsedHeight, backgroundColor: base }]} />
+      )}
+      {elapsedHeight !== null && elapsedHeight > TEXT_CLEARANCE * scale && (
+        <View
+          style={[
+            styles.nowLine,
+            { top: elapsedHeight - NOW_LINE_HEIGHT / 2, backgroundColor: colors.priority.base },
+          ]}
+        />
+      )}
       {stripes.length > 0 && (
         <Svg testID="overlap-stripes" width="100%" height={height}>
           <Defs>
@@ -79,6 +101,8 @@ export function BoxSurface({
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', pointerEvents: 'none' },
+  elapsed: { position: 'absolute', left: 0, right: 0, opacity: 0.1 },
+  nowLine: { position: 'absolute', left: 0, right: 0, height: NOW_LINE_HEIGHT },
   solidOutline: { borderWidth: 2 },
   dashedOutline: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

@@ -7,9 +7,10 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { radii, spacing } from '@/theme';
 
+import { useIsDragging } from './drag/DragContext';
 import { getSlotFrame } from './slotFrame';
 import { TimelineText } from './TimelineText';
-import { useTimelineMetrics } from './useTimelineMetrics';
+import { useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
 
 /** The drawn length of a gap's button. A shorter gap has none, because it would be too small to tap. */
 export const GAP_BUTTON_MIN = 30;
@@ -17,6 +18,8 @@ export const GAP_BUTTON_MIN = 30;
 export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const metrics = useTimelineMetrics();
+  const isDragging = useIsDragging();
+  const backgroundColor = useSheetColor();
   const { startMinute, endMinute } = range;
   const label = `${formatLength(endMinute - startMinute)} free`;
   const slot = { startMinute, endMinute: startMinute + GAP_BUTTON_MIN, columnIndex: 0, columnCount: 1 };
@@ -25,7 +28,12 @@ export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () =>
     <PressableArea
       accessibilityLabel={`Add at ${formatMinute(startMinute, useIs24HourClock())}, ${label}`}
       onPress={onPress}
-      style={[frame, styles.gap, { top: frame.top + 1, height: frame.height - 2 }]}
+      style={[
+        frame,
+        styles.gap,
+        { top: frame.top + 1, height: frame.height - 2, backgroundColor },
+        isDragging && styles.hidden,
+      ]}
     >
       <Icon name="add" size={16} tone="accent" />
       <TimelineText variant="captionStrong" tone="accent">
@@ -46,4 +54,5 @@ const useStyles = createUseStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.track,
   },
+  hidden: { opacity: 0 },
 }));

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ListRow, Stepper, type IconName } from '@/components/ui';
+import type { IconName } from '@/components/ui';
 import { MAX_TIMEBOX_MIN, MIN_TIMEBOX_MIN } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import { GRID_MIN } from '@/domain/scheduling/grid';
+
+import { StepperRow } from './StepperRow';
 
 interface LengthRowProps {
   durationMin: number;
@@ -12,8 +14,10 @@ interface LengthRowProps {
 }
 
 export function LengthRow({ durationMin, icon, onChange }: LengthRowProps): ReactElement {
-  const stepper = (
-    <Stepper
+  return (
+    <StepperRow
+      title="Length"
+      icon={icon}
       label="timebox length"
       value={durationMin}
       min={MIN_TIMEBOX_MIN}
@@ -23,5 +27,4 @@ export function LengthRow({ durationMin, icon, onChange }: LengthRowProps): Reac
       onChange={onChange}
     />
   );
-  return <ListRow icon={icon} title="Length" trailing={stepper} />;
 }

@@ -10,8 +10,9 @@ import { getMinuteY } from './slotFrame';
 import { TimeMarker } from './TimeMarker';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-const LINE_HEIGHT = 1.5;
+export const NOW_LINE_HEIGHT = 1.5;
 
+/** Drawn under the boxes, which mark the current time themselves. */
 export function NowLine({ minute }: { minute: number }): ReactElement {
   const styles = useStyles();
   const { minuteHeight, inset, columnLeft } = useTimelineMetrics();
@@ -28,6 +29,6 @@ export function NowLine({ minute }: { minute: number }): ReactElement {
 }
 
 const useStyles = createUseStyles((colors) => ({
-  anchor: { position: 'absolute', left: 0, right: 0, height: LINE_HEIGHT, pointerEvents: 'none' },
-  line: { top: -LINE_HEIGHT / 2, height: LINE_HEIGHT, backgroundColor: colors.priority.base },
+  anchor: { position: 'absolute', left: 0, right: 0, height: NOW_LINE_HEIGHT, pointerEvents: 'none' },
+  line: { top: -NOW_LINE_HEIGHT / 2, height: NOW_LINE_HEIGHT, backgroundColor: colors.priority.base },
 }));

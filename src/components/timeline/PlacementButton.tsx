@@ -25,7 +25,7 @@ export function PlacementButton({
     <>
       {overlaps.length > 0 && <Banner icon="layers-outline" tone="priority" message={message} />}
       <Button
-        label={overlaps.length > 0 ? 'Overlap anyway' : label}
+        label={overlaps.length > 0 && !isDisabled ? 'Overlap anyway' : label}
         isDisabled={isDisabled}
         onPress={onPress}
       />

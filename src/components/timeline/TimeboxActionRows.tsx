@@ -22,16 +22,24 @@ import { useTimeboxEdits } from './useTimeboxEdits';
 interface TimeboxActionRowsProps {
   entry: TimeboxEntry;
   schedule: DaySchedule;
+  /** True inside a sheet, where the rows need no card. */
+  isOnSurface?: boolean;
   onRemoved: () => void;
 }
 
-export function TimeboxActionRows({ entry, schedule, onRemoved }: TimeboxActionRowsProps): ReactElement {
+export function TimeboxActionRows({
+  entry,
+  schedule,
+  isOnSurface = false,
+  onRemoved,
+}: TimeboxActionRowsProps): ReactElement {
   const { id, title, task, timebox } = entry;
   const context = useWriteContext();
   const edits = useTimeboxEdits();
   const is24HourClock = useIs24HourClock();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
   const [openSheet, setOpenSheet] = useState<'move' | 'secondTimebox' | 'edit' | null>(null);
+  const Group = isOnSurface ? View : ListGroup;
   const closeSheet = (): void => setOpenSheet(null);
   const timeSheetProps = { title, schedule, durationMin: getDurationMin(entry), onClose: closeSheet };
 
@@ -47,7 +55,7 @@ export function TimeboxActionRows({ entry, schedule, onRemoved }: TimeboxActionR
 
   return (
     <View>
-      <ListGroup>
+      <Group>
         <ListRow
           icon="time"
           title="Move"
@@ -86,7 +94,7 @@ export function TimeboxActionRows({ entry, schedule, onRemoved }: TimeboxActionR
             onRemoved();
           }}
         />
-      </ListGroup>
+      </Group>
       {overlapSheet}
       {openSheet === 'move' && (
         <TimeboxTimeSheet

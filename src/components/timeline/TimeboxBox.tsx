@@ -4,14 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CheckCircle, PressableArea } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { useIs24HourClock, useNow } from '@/context/TimeContext';
+import { useIs24HourClock } from '@/context/TimeContext';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { BoxContent, getRowHeight } from './BoxContent';
-import { BoxSurface, type Stripe } from './BoxSurface';
+import { BoxSurface, type BoxMarks } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from './drag/DragContext';
 import { useBoxGesture } from './drag/useBoxGesture';
@@ -27,7 +27,7 @@ interface TimeboxBoxProps {
   /** Not clipped to the day. */
   range: MinuteRange;
   frame: Frame;
-  stripes: readonly Stripe[];
+  marks: BoxMarks;
   onPress: () => void;
   onToggle: () => void;
   onDrop: (range: MinuteRange) => void;
@@ -37,14 +37,13 @@ export function TimeboxBox({
   entry,
   range,
   frame,
-  stripes,
+  marks,
   onPress,
   onToggle,
   onDrop,
 }: TimeboxBoxProps): ReactElement {
   const { id, title, status, isPriority } = entry;
   const colors = useColors();
-  const now = useNow();
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
   const isDragged = useIsDragged(id);
@@ -54,11 +53,11 @@ export function TimeboxBox({
 
   const isChecked = isTimeboxChecked(entry);
   const hasCheck = isTouchSized && frame.width >= MIN_CHECK_WIDTH;
-  const isCurrent = status === 'active' || (status === 'planned' && entry.start <= now && now < entry.end);
+  const isCurrent = status === 'active' || (status === 'planned' && marks.elapsedHeight !== null);
   const restingVariant = status === 'missed' ? 'missed' : 'filled';
   const { detail, accessibilityLabel } = describeTimebox(entry, range, {
     is24HourClock,
-    isOverlapping: stripes.length > 0,
+    isOverlapping: marks.stripes.length > 0,
   });
 
   return (
@@ -73,7 +72,7 @@ export function TimeboxBox({
             tone={tone}
             height={frame.height}
             variant={isCurrent ? 'current' : restingVariant}
-            stripes={stripes}
+            {...marks}
           />
           <BoxContent
             title={title}

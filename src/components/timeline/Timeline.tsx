@@ -8,7 +8,7 @@ import type { Instant } from '@/contracts/records';
 import { getDurationMin } from '@/domain/dates/intervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import { getRemainingInterval } from '@/domain/scheduling/workingHours';
-import { getAxisMinute, getMinuteRange } from '@/domain/timeline/timeAxis';
+import { getAxisMinute, getMinuteRange, isOnAxis } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useIsDayLoaded } from '@/hooks/useRecords';
@@ -49,7 +49,7 @@ function getCoveredHourMinute(nowMinute: number): number | null {
   return Math.abs(hourMinute - nowMinute) <= LABEL_CLEARANCE_MIN ? hourMinute : null;
 }
 
-/** One day, for Today and the Timebox step. Key it by date, so that each day opens at its own position. */
+/** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
 export function Timeline({
   schedule,
   nowViewFraction,
@@ -64,7 +64,10 @@ export function Timeline({
   const isLoaded = useIsDayLoaded(axis.date);
   const [addedMinute, setAddedMinute] = useState<number | null>(null);
   const [resumedAt, setResumedAt] = useState<Instant>();
-  useOnForeground(() => setResumedAt(clock.getNow()));
+  useOnForeground(() => {
+    const instant = clock.getNow();
+    if (isOnAxis(axis, instant)) setResumedAt(instant);
+  });
 
   if (!isLoaded) {
     return (
@@ -80,7 +83,7 @@ export function Timeline({
     ...entries.filter(({ id }) => !proposal?.replacedIds.includes(id)),
     ...(proposal?.timeboxes ?? []),
   ];
-  const nowMinute = now >= axis.start && now < axis.end ? getAxisMinute(axis, now) : null;
+  const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
   const gaps = proposal ? [] : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const initialAnchor =
@@ -94,7 +97,7 @@ export function Timeline({
       <TimelineViewport
         axis={axis}
         initialAnchor={initialAnchor}
-        revealedInstant={proposal ? proposal.timeboxes[0]?.start : nowMinute === null ? undefined : resumedAt}
+        revealedInstant={proposal ? proposal.timeboxes[0]?.start : resumedAt}
         dock={dock}
         refreshControl={refreshControl}
       >
@@ -113,8 +116,13 @@ export function Timeline({
               onPress={() => setAddedMinute(range.startMinute)}
             />
           ))}
-        <TimelineEntries schedule={schedule} items={items} onPressTimebox={onPressTimebox} />
         {nowMinute !== null && <NowLine minute={nowMinute} />}
+        <TimelineEntries
+          schedule={schedule}
+          items={items}
+          nowMinute={nowMinute}
+          onPressTimebox={onPressTimebox}
+        />
       </TimelineViewport>
       {addedMinute !== null && (
         <AddTimeboxSheet

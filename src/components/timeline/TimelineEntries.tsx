@@ -7,11 +7,11 @@ import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/
 import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
 
-import type { Stripe } from './BoxSurface';
+import type { BoxMarks } from './BoxSurface';
 import { EventBox } from './EventBox';
 import { ProposalBox, type ProposedTimebox } from './ProposalBox';
 import { RoutineBox } from './RoutineBox';
-import { getSlotFrame } from './slotFrame';
+import { BOX_GAP, getSlotFrame } from './slotFrame';
 import { TimeboxBox } from './TimeboxBox';
 import { useOverlapGuard } from './useOverlapGuard';
 import { useTimeboxEdits } from './useTimeboxEdits';
@@ -22,10 +22,17 @@ export type TimelineItem = ScheduleEntry | ProposedTimebox;
 interface TimelineEntriesProps {
   schedule: DaySchedule;
   items: readonly TimelineItem[];
+  /** Null on any day but today. */
+  nowMinute: number | null;
   onPressTimebox: (timeboxId: string) => void;
 }
 
-export function TimelineEntries({ schedule, items, onPressTimebox }: TimelineEntriesProps): ReactElement {
+export function TimelineEntries({
+  schedule,
+  items,
+  nowMinute,
+  onPressTimebox,
+}: TimelineEntriesProps): ReactElement {
   const { axis, busyIntervals } = schedule;
   const metrics = useTimelineMetrics();
   const edits = useTimeboxEdits();
@@ -40,20 +47,25 @@ export function TimelineEntries({ schedule, items, onPressTimebox }: TimelineEnt
     else save();
   }
 
-  function listStripes(entry: ScheduleEntry, slot: Slot): Stripe[] {
-    return listStripedIntervals(entry, entries).map((interval) => {
+  function getMarks(entry: ScheduleEntry, slot: Slot): BoxMarks {
+    const stripes = listStripedIntervals(entry, entries).map((interval) => {
       const { startMinute, endMinute } = getMinuteRange(axis, interval);
       return {
         top: (startMinute - slot.startMinute) * metrics.minuteHeight,
         height: Math.max(endMinute - startMinute, 0) * metrics.minuteHeight,
       };
     });
+    const isCurrent = nowMinute !== null && nowMinute >= slot.startMinute && nowMinute < slot.endMinute;
+    const elapsedHeight = isCurrent
+      ? Math.max((nowMinute - slot.startMinute) * metrics.minuteHeight - BOX_GAP / 2, 0)
+      : null;
+    return { stripes, elapsedHeight };
   }
 
   function renderItem({ item, slot }: { item: TimelineItem; slot: Slot }): ReactElement {
     const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics) };
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
-    const boxProps = { ...position, stripes: listStripes(item, slot) };
+    const boxProps = { ...position, marks: getMarks(item, slot) };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
     if (item.kind === 'routine') {
       return (

@@ -17,7 +17,11 @@ import { useCreateDragController } from './drag/useCreateDragController';
 import { getMinuteY } from './slotFrame';
 import { GRID_PADDING, useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
 
-export interface ScrollAnchor {
+/** The timeline fades out behind the dock and the tab bar. */
+const FADE_HEIGHT = 48;
+const FADE_OVERHANG = spacing.md;
+
+interface ScrollAnchor {
   instant: Instant;
   /** Where `instant` appears: 0 is the top of the visible area and 1 its bottom. */
   viewFraction: number;
@@ -91,8 +95,8 @@ export function TimelineViewport({
         </View>
         <LinearGradient
           colors={[`${sheetColor}00`, sheetColor]}
-          locations={[0, 0.45]}
-          style={[styles.fade, { height: tabBarInset + spacing.md }]}
+          locations={[0, FADE_HEIGHT / (dockHeight + FADE_OVERHANG)]}
+          style={[styles.fade, { height: dockHeight + FADE_OVERHANG }]}
         />
         <View testID="timeline-visible-area" onLayout={measureVisibleArea} style={styles.visibleArea} />
         <View

@@ -24,10 +24,14 @@ export interface TimelineMetrics {
   columnWidth: number;
 }
 
+function getScale(fontScale: number): number {
+  return Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
+}
+
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
-    const scale = Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
+    const scale = getScale(fontScale);
     const inset = width < NARROW_WINDOW_WIDTH ? spacing.md : spacing.gutter;
     const columnLeft = inset + LABEL_WIDTH * scale;
     const minuteHeight = (HOUR_HEIGHT * scale) / 60;
@@ -35,10 +39,14 @@ export function useTimelineMetrics(): TimelineMetrics {
   }, [width, fontScale]);
 }
 
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}
+
 /** True when the window, measured in lines of text, leaves little room around a timeline. */
 export function useIsShortWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height / Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT) < SHORT_WINDOW_HEIGHT;
+  return height / getScale(fontScale) < SHORT_WINDOW_HEIGHT;
 }
 
 /** In the dark scheme the sheet is darker than the cards that float on it. */

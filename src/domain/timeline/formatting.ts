@@ -1,4 +1,5 @@
 import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
+import { MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 
 import { getAxisTime, type MinuteRange } from './timeAxis';
 
@@ -17,7 +18,8 @@ export function formatShortMinute(minute: number, uses24HourClock: boolean): str
 /** "15:00" or "3 PM". */
 export function formatHour(minute: number, uses24HourClock: boolean): string {
   const time = formatMinute(minute, uses24HourClock);
-  return uses24HourClock ? time : time.replace(':00', '');
+  if (!uses24HourClock) return time.replace(':00', '');
+  return minute === MINUTES_PER_DAY ? '24:00' : time;
 }
 
 /** "09:30 – 10:45", "9:30 – 10:45 AM" or "11:30 AM – 12:15 PM". */

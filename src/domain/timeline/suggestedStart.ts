@@ -3,7 +3,7 @@ import type { Interval } from '@/domain/dates/intervals';
 import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
 import { ceilToGrid } from '@/domain/scheduling/grid';
 
-import type { TimeAxis } from './timeAxis';
+import { isOnAxis, type TimeAxis } from './timeAxis';
 
 /** The earliest free time that fits, else the next grid step on today, else the start of the working hours. */
 export function getSuggestedStart(
@@ -14,5 +14,5 @@ export function getSuggestedStart(
   const [placement] = fillFreeWindows([{ durationMin }], freeWindows).placements;
   if (placement) return placement.start;
   const nextStep = ceilToGrid(now);
-  return nextStep >= axis.start && nextStep < axis.end ? nextStep : ceilToGrid(axis.workingInterval.start);
+  return isOnAxis(axis, nextStep) ? nextStep : ceilToGrid(axis.workingInterval.start);
 }

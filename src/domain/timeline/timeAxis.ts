@@ -43,6 +43,10 @@ export function createTimeAxis(date: LocalDate, workingHours: WorkingHours, time
   };
 }
 
+export function isOnAxis(axis: TimeAxis, instant: Instant): boolean {
+  return instant >= axis.start && instant < axis.end;
+}
+
 export function getAxisMinute(axis: TimeAxis, instant: Instant): number {
   // Time zone lookups are slow on Hermes, and only a day with a clock change needs them.
   const isLinear = getDurationMin(axis) === axis.endMinute && instant >= axis.start && instant <= axis.end;

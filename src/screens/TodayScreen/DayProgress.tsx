@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PressableArea, ProgressBar, Typography } from '@/components/ui';
+import { Icon, PressableArea, ProgressBar, Typography } from '@/components/ui';
 import { useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
@@ -49,11 +49,12 @@ export function DayProgress({
       <Typography {...textProps}>{doneText}</Typography>
       <ProgressBar fraction={doneCount / Math.max(plannedCount, 1)} style={styles.bar} />
       {focusedMin > 0 && <Typography {...textProps}>{focusText}</Typography>}
+      <Icon name="chevron-forward" size={14} tone="secondary" />
     </PressableArea>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   bar: { flex: 1 },
 });

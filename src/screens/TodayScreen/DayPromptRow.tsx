@@ -8,6 +8,8 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DayPrompt } from '@/domain/timeline/dayPrompt';
 
+import { useOpenRetrospect } from './useOpenRetrospect';
+
 interface DayPromptRowProps {
   prompt: DayPrompt;
   date: LocalDate;
@@ -25,6 +27,7 @@ export function DayPromptRow({
 }: DayPromptRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const openRetrospect = useOpenRetrospect();
   const planTomorrow = (): void =>
     navigation.navigate('Tabs', { screen: 'Plan', params: { date: addDaysToDate(today, 1) } });
   const banners: Record<DayPrompt, ComponentProps<typeof Banner>> = {
@@ -42,8 +45,8 @@ export function DayPromptRow({
     reflect: {
       icon: 'moon',
       tone: 'routine',
-      message: date === today ? 'How did today go?' : 'How did this day go?',
-      action: { label: 'Reflect', onPress: () => navigation.navigate('Retrospect', { date }) },
+      message: date === today ? 'Look back on today' : 'Look back on this day',
+      action: { label: 'Reflect', onPress: () => openRetrospect(date) },
     },
     planTomorrow: {
       icon: 'checkmark-done',

@@ -19,7 +19,6 @@ import { getDayCounts } from '@/repositories/dayPlans';
 import { isDayClosed } from '@/repositories/reflections';
 import { spacing } from '@/theme';
 
-import { DayMenuSheet } from './DayMenuSheet';
 import { DayProgress } from './DayProgress';
 import { DayPromptRow } from './DayPromptRow';
 import { DaySwitcher } from './DaySwitcher';
@@ -66,7 +65,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
   const summaryRefreshControl = useSyncRefreshControl();
   const timelineRefreshControl = useSyncRefreshControl();
   const [isShifting, setIsShifting] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'tasks' | null>(null);
+  const [isTaskListOpen, setIsTaskListOpen] = useState(false);
 
   const timeboxEntries = listTimeboxEntries(schedule.entries);
   const isEmpty = isLoaded && schedule.entries.length === 0 && counts.plannedCount === 0 && !isShifting;
@@ -80,14 +79,13 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
     hasPendingTimeboxes: timeboxEntries.some(({ timebox }) => isTimeboxPending(timebox, now)),
     unplacedCount: unplacedTasks.length,
   });
-  const dayActions = { onShift: () => setIsShifting(true), onShowTasks: () => setOpenSheet('tasks') };
-  const closeSheet = (): void => setOpenSheet(null);
+  const dayActions = { onShift: () => setIsShifting(true), onShowTasks: () => setIsTaskListOpen(true) };
   const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
   const planButton = needsPlan && <Button label="Plan your day" icon="create-outline" onPress={openPlan} />;
 
   return (
     <>
-      <TodayHeader date={date} onOpenMenu={() => setOpenSheet('menu')} />
+      <TodayHeader date={date} onSelectDate={onSelectDate} onShift={dayActions.onShift} />
       {!(isShifting && isShortWindow) && (
         <ScrollView
           testID="day-summary"
@@ -120,11 +118,12 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
           onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
         />
       )}
-      {openSheet === 'menu' && (
-        <DayMenuSheet date={date} onSelectDate={onSelectDate} {...dayActions} onClose={closeSheet} />
-      )}
-      {openSheet === 'tasks' && (
-        <DayTasksSheet schedule={schedule} unplacedTasks={unplacedTasks} onClose={closeSheet} />
+      {isTaskListOpen && (
+        <DayTasksSheet
+          schedule={schedule}
+          unplacedTasks={unplacedTasks}
+          onClose={() => setIsTaskListOpen(false)}
+        />
       )}
     </>
   );

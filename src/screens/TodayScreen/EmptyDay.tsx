@@ -21,11 +21,7 @@ export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void
         {isPast ? (
           <EmptyState icon="moon" title="Nothing was planned" message="This day has no tasks or timeboxes." />
         ) : (
-          <EmptyState
-            icon="sunny"
-            title="A clear day"
-            message="Get your tasks out of your head, pick what matters and give each one a time."
-          >
+          <EmptyState icon="sunny" title="A clear day" message="Pick what matters and give it a time.">
             <Button label="Plan your day" onPress={onPlan} />
           </EmptyState>
         )}

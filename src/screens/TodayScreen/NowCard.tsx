@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
 import { ActiveTimerCard } from '@/components/timers/ActiveTimerCard';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { IconBadge, IconButton } from '@/components/ui';
@@ -20,6 +21,7 @@ const BADGE_SIZE = 48;
 export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrowWindow = useIsNarrowWindow();
   const formatTime = useFormatTime();
   const timeboxEntries = listTimeboxEntries(entries);
   const timebox = getCurrentOrNextTimebox(
@@ -47,7 +49,13 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
   const idleCard = (
     <TimerCardLayout
       leading={
-        <IconBadge name={entry ? getTitleIcon(entry.title) : 'timer-outline'} tone={tone} size={BADGE_SIZE} />
+        !isNarrowWindow && (
+          <IconBadge
+            name={entry ? getTitleIcon(entry.title) : 'timer-outline'}
+            tone={tone}
+            size={BADGE_SIZE}
+          />
+        )
       }
       status={timeboxStatus ?? 'No timebox ahead'}
       title={entry?.title ?? 'Start focus'}

@@ -1,34 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
-import { IconButton, TabHeader } from '@/components/ui';
+import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
+import { DatePickerSheet, IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
 
-/** Below this width, the longest date does not fit beside the three buttons. */
-const LONG_DATE_MIN_WIDTH = 375;
+import { DayMenuSheet } from './DayMenuSheet';
 
-export function TodayHeader({ date, onOpenMenu }: { date: LocalDate; onOpenMenu: () => void }): ReactElement {
+interface TodayHeaderProps {
+  date: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+  onShift: () => void;
+}
+
+/** On a narrow window, only short names fit beside the three buttons. */
+function getHeading(
+  date: LocalDate,
+  today: LocalDate,
+  isNarrow: boolean,
+): { title: string; subtitle: string } {
+  const isNamedDay = Math.abs(countDaysBetween(today, date)) <= (isNarrow ? 0 : 1);
+  if (!isNamedDay) return { title: formatDate(date, 'd MMM'), subtitle: formatDate(date, 'EEEE') };
+  const subtitle = isNarrow ? formatDate(date, 'EEE, d MMM') : formatLongDate(date);
+  return { title: formatRelativeDate(date, today), subtitle };
+}
+
+export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
-  const { width } = useWindowDimensions();
-  const isNamedDay = Math.abs(countDaysBetween(today, date)) <= 1;
-  const fullDate = width < LONG_DATE_MIN_WIDTH ? formatDate(date, 'EEE, d MMM') : formatLongDate(date);
+  const heading = getHeading(date, useToday(), useIsNarrowWindow());
+  const [openSheet, setOpenSheet] = useState<'menu' | 'datePicker' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   return (
-    <TabHeader
-      title={isNamedDay ? formatRelativeDate(date, today) : formatDate(date, 'd MMM')}
-      subtitle={isNamedDay ? fullDate : formatDate(date, 'EEEE')}
-    >
-      <IconButton
-        icon="add"
-        variant="solid"
-        accessibilityLabel="Quick capture"
-        onPress={() => navigation.navigate('Capture', { date })}
-      />
-      <IconButton icon="ellipsis-horizontal" accessibilityLabel="More" onPress={onOpenMenu} />
-    </TabHeader>
+    <>
+      <TabHeader {...heading} onPressTitle={() => setOpenSheet('datePicker')}>
+        <IconButton
+          icon="add"
+          variant="solid"
+          accessibilityLabel="Quick capture"
+          onPress={() => navigation.navigate('Capture', { date })}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          accessibilityLabel="More"
+          onPress={() => setOpenSheet('menu')}
+        />
+      </TabHeader>
+      {openSheet === 'menu' && <DayMenuSheet date={date} onShift={onShift} onClose={closeSheet} />}
+      {openSheet === 'datePicker' && (
+        <DatePickerSheet
+          title="Go to a day"
+          value={date}
+          onClose={closeSheet}
+          onSelect={(nextDate) => {
+            closeSheet();
+            onSelectDate(nextDate);
+          }}
+        />
+      )}
+    </>
   );
 }

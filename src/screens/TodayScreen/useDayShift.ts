@@ -1,6 +1,7 @@
 import { useNow } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { planDayShift, type ShiftPlan } from '@/domain/scheduling/shiftDay';
+import { isOnAxis } from '@/domain/timeline/timeAxis';
 import { getRemainingMs, isPaused } from '@/domain/timers/countdown';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
@@ -9,7 +10,7 @@ import type { DaySchedule } from '@/hooks/useDaySchedule';
 export function useDayShift({ axis, entries }: DaySchedule, unplacedTasks: readonly Task[]): ShiftPlan {
   const now = useNow();
   const timer = useActiveTimer();
-  if (now < axis.start || now >= axis.end) return { moves: [], removals: [] };
+  if (!isOnAxis(axis, now)) return { moves: [], removals: [] };
 
   const focusedTaskId = timer?.kind === 'focus' ? timer.taskId : undefined;
   return planDayShift({

@@ -57,6 +57,10 @@ export interface DragController {
 
 export const [DragContext, useDragController] = createRequiredContext<DragController>('DragContext');
 
+export function useIsDragging(): boolean {
+  return useStore(useDragController().store, ({ subject }) => subject !== null);
+}
+
 export function useIsDragged(id: string): boolean {
   return useStore(useDragController().store, ({ subject }) => subject?.id === id);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
 import { ProgressBar, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { sumDurationMin } from '@/domain/scheduling/freeWindows';
@@ -13,12 +14,14 @@ export function PlannedTime({
 }: {
   schedule: DaySchedule;
 }): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const plannedMin = sumPlannedMin(entries, axis);
   const freeMin = sumDurationMin(freeWindows);
   return (
     <View style={styles.summary}>
       <Typography variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {formatDuration(plannedMin)} planned · {formatDuration(freeMin)} free
+        {formatDuration(plannedMin)} planned{isNarrowWindow ? '\n' : ' · '}
+        {formatDuration(freeMin)} free
       </Typography>
       <ProgressBar fraction={plannedMin / Math.max(plannedMin + freeMin, 1)} />
     </View>

@@ -14,7 +14,7 @@ interface TimeboxSheetProps {
 export function TimeboxSheet({ entry, schedule, onClose }: TimeboxSheetProps): ReactElement {
   return (
     <Sheet title={entry.title} onClose={onClose}>
-      <TimeboxActionRows entry={entry} schedule={schedule} onRemoved={onClose} />
+      <TimeboxActionRows entry={entry} schedule={schedule} isOnSurface onRemoved={onClose} />
     </Sheet>
   );
 }

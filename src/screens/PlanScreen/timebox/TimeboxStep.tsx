@@ -56,7 +56,11 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
 
   const dock = proposal ? (
     <ProposalBar
-      title={`${formatCount(proposedTimeboxes.length, 'task')} arranged`}
+      title={
+        proposedTimeboxes.length > 0
+          ? `${formatCount(proposedTimeboxes.length, 'task')} arranged`
+          : 'No room found'
+      }
       notes={listProposalNotes(proposal)}
       acceptLabel="Accept"
       rejectLabel="Reject"
@@ -84,10 +88,9 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
             onPress={arrange}
           />
         </View>
-        <CalendarPrompt />
+        {!proposal && <CalendarPrompt />}
       </View>
       <Timeline
-        key={date}
         schedule={schedule}
         nowViewFraction={NOW_VIEW_FRACTION}
         proposal={proposal && { timeboxes: proposedTimeboxes, replacedIds: [] }}

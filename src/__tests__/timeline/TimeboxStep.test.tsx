@@ -1,0 +1,213 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { enterText, pressControl } from '../../../test/support/interactions';
+import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
+import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import {
+  dragTaskFromTray,
+  dragTimebox,
+  listTimeboxLabels,
+  resizeTimebox,
+  seedBoxedTask,
+} from '../../../test/support/timeline';
+
+const renderStep = (seed) => renderApp({ link: 'plan?step=timebox', seed });
+const seedTrayTask = (context) => seedTask(context, { id: 'call', title: 'Call', estimateMin: 20 });
+const seedReport = (context) => seedBoxedTask(context, 'Report', '10:00', { durationMin: 60 });
+
+function seedReportAndTrayTask(context) {
+  seedReport(context);
+  seedTrayTask(context);
+}
+
+describe('the tray', () => {
+  test('a dropped task snaps to the grid, rounds its length up and leaves the tray', async () => {
+    await renderStep(seedTrayTask);
+    await dragTaskFromTray('call', '14:20');
+    expect(listTimeboxLabels()).toEqual(['Call, 14:15 – 14:45, planned']);
+    expect(screen.getByText('Everything has a time')).toBeOnTheScreen();
+  });
+
+  test('a task that is dropped back on the tray stays there', async () => {
+    await renderStep(seedTrayTask);
+    await dragTaskFromTray('call', null);
+    expect(listTimeboxLabels()).toEqual([]);
+    expect(screen.getByText('1 left to place')).toBeOnTheScreen();
+  });
+
+  test('a tap suggests the first free time', async () => {
+    await renderStep((context) => {
+      seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 });
+      seedTrayTask(context);
+    });
+    await pressControl('Place Call, 20m');
+    await pressControl('Place at 10:00');
+    expect(listTimeboxLabels()).toContain('Call, 10:00 – 10:30, planned');
+  });
+
+  test('a tap lets the user pick any time and length', async () => {
+    await renderStep(seedTrayTask);
+    await pressControl('Place Call, 20m');
+    await pressControl('Hour 16');
+    await pressControl('Minute 45');
+    await pressControl('Increase timebox length');
+    await pressControl('Place at 16:45');
+    expect(listTimeboxLabels()).toEqual(['Call, 16:45 – 17:30, planned']);
+  });
+});
+
+describe('a timebox', () => {
+  test('moves by a drag, which Undo reverts', async () => {
+    await renderStep(seedReport);
+    await dragTimebox('Report', 95);
+    expect(listTimeboxLabels()).toEqual(['Report, 11:30 – 12:30, planned']);
+    await pressControl('Undo');
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned']);
+  });
+
+  test('stays where it was when the system cancels the drag', async () => {
+    await renderStep(seedReport);
+    await dragTimebox('Report', 95, { finalState: State.CANCELLED });
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned']);
+  });
+
+  test('grows by a drag of its bottom edge', async () => {
+    await renderStep(seedReport);
+    await resizeTimebox('Report', { fromMin: 60, toMin: 92 });
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:30, planned']);
+  });
+
+  test('moves and resizes by taps in its sheet', async () => {
+    await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Decrease timebox length');
+    await pressControl('Move, 10:00 – 10:45');
+    await pressControl('Hour 13');
+    await pressControl('Move to 13:00');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Report, 13:00 – 13:45, planned']);
+  });
+
+  test('returns its task to the tray when it is removed', async () => {
+    await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Remove from timeline');
+    expect(listTimeboxLabels()).toEqual([]);
+    expect(screen.getByLabelText('Place Report, 1h')).toBeOnTheScreen();
+  });
+
+  test('gives its task a second timebox', async () => {
+    await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Add another timebox');
+    await pressControl('Hour 15');
+    await pressControl('Place at 15:00');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned', 'Report, 15:00 – 16:00, planned']);
+  });
+
+  test('can be switched to a fixed time', async () => {
+    const services = await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Fixed time');
+    expect((await readStoredRecords(services)).getRecord('timebox', 'Report').isFixed).toBe(true);
+  });
+
+  test('with no task can be renamed', async () => {
+    await renderStep((context) => seedTimebox(context, { title: 'Lunch', time: '12:00' }));
+    await pressControl(/^Lunch, 12:00/);
+    await pressControl('Rename');
+    await enterText('Name', 'Lunch with Sam');
+    await pressControl('Save');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Lunch with Sam, 12:00 – 12:30, planned']);
+  });
+});
+
+describe('an overlap', () => {
+  test('is not stored when the user cancels', async () => {
+    await renderStep(seedReportAndTrayTask);
+    await dragTaskFromTray('call', '10:30');
+    await pressControl('Cancel');
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned']);
+  });
+
+  test('is striped on both timeboxes once the user confirms', async () => {
+    await renderStep(seedReportAndTrayTask);
+    await dragTaskFromTray('call', '10:30');
+    await pressControl('Overlap anyway');
+    expect(listTimeboxLabels()).toEqual([
+      'Report, 10:00 – 11:00, planned, overlapping',
+      'Call, 10:30 – 11:00, planned, overlapping',
+    ]);
+    expect(screen.getAllByTestId('overlap-stripes')).toHaveLength(2);
+  });
+
+  test('is named in the time picker, whose button then confirms it', async () => {
+    await renderStep(seedReportAndTrayTask);
+    await pressControl('Place Call, 20m');
+    await pressControl('Hour 10');
+    expect(screen.getByText('Overlaps “Report”')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Overlap anyway')).toBeOnTheScreen();
+  });
+
+  test('with a done timebox needs no confirmation', async () => {
+    await renderStep((context) => {
+      seedBoxedTask(context, 'Report', '10:00', { status: 'done' });
+      seedTrayTask(context);
+    });
+    await dragTaskFromTray('call', '10:00');
+    expect(listTimeboxLabels()).toContain('Call, 10:00 – 10:30, planned');
+  });
+});
+
+describe('free time', () => {
+  test('is counted from now to the end of the working hours', async () => {
+    await renderStep(seedReport);
+    expect(screen.getByText('1h planned · 12h free')).toBeOnTheScreen();
+  });
+
+  test('takes a fixed timebox with no task', async () => {
+    await renderStep(seedReport);
+    await pressControl('Add at 11:00, 11h free');
+    await pressControl('Break or other');
+    await pressControl('Lunch');
+    await pressControl('Add timebox');
+    expect(listTimeboxLabels()).toContain('Lunch, 11:00 – 11:30, planned, fixed time');
+  });
+
+  test('takes an unplaced task', async () => {
+    await renderStep(seedReportAndTrayTask);
+    await pressControl('Add at 11:00, 11h free');
+    await pressControl('Call');
+    await pressControl('Add timebox');
+    expect(listTimeboxLabels()).toContain('Call, 11:00 – 11:30, planned');
+  });
+
+  test('takes a new task at the tapped time', async () => {
+    const services = await renderStep();
+    fireEvent.press(screen.getByTestId('timeline-cell-930', { includeHiddenElements: true }));
+    await enterText('New task', 'Book dentist');
+    await pressControl('Add timebox');
+    expect(listTimeboxLabels()).toEqual(['Book dentist, 15:30 – 16:00, planned']);
+    expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
+  });
+
+  test('keeps a typed name when its sheet is closed', async () => {
+    await renderStep();
+    await pressControl(/^Add at 09:00/);
+    await enterText('New task', 'Book dentist');
+    await pressControl('Close');
+    await pressControl(/^Add at 09:00/);
+    expect(screen.getByLabelText('New task')).toHaveDisplayValue('Book dentist');
+  });
+
+  test('refuses a name that is too long, and keeps it', async () => {
+    await renderStep();
+    await pressControl(/^Add at 09:00/);
+    await enterText('New task', 'a'.repeat(201));
+    expect(screen.getByText('A name holds up to 200 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add timebox')).toBeDisabled();
+  });
+});

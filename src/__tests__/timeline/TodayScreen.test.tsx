@@ -1,0 +1,255 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { pressControl } from '../../../test/support/interactions';
+import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
+import { seedRecord, seedTask } from '../../../test/support/seeds';
+import { dragTimebox, listTimeboxLabels, seedBoxedTask } from '../../../test/support/timeline';
+import { toInterval } from './fixtures';
+
+const MINUTE_MS = 60_000;
+
+const seedReport = (context) => seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 });
+
+function createServicesWithCalendar() {
+  const services = createFakeServices();
+  services.calendar.setPermissionStatus('granted');
+  return services;
+}
+
+describe('an empty day', () => {
+  test('leads to Plan', async () => {
+    await renderApp();
+    await pressControl('Plan your day');
+    expect(screen.getByLabelText('Add a task')).toBeOnTheScreen();
+  });
+
+  test('that has only events shows them and still leads to Plan', async () => {
+    const services = createServicesWithCalendar();
+    services.calendar.addTimedEvent({ title: 'Seminar', ...toInterval('11:00-12:00') });
+    await renderApp({ services });
+    expect(screen.getByLabelText('Seminar, 11:00 – 12:00, calendar event')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plan your day')).toBeOnTheScreen();
+  });
+});
+
+describe('the top card', () => {
+  test('shows the current timebox and what follows it', async () => {
+    await renderApp({
+      seed: (context) => {
+        seedReport(context);
+        seedBoxedTask(context, 'Call', '11:00');
+      },
+    });
+    expect(screen.getByLabelText('Report, Now, until 10:00')).toBeOnTheScreen();
+    expect(screen.getByText('Next: Call, 11:00')).toBeOnTheScreen();
+  });
+
+  test('shows the next timebox when none is on', async () => {
+    await renderApp({ seed: (context) => seedBoxedTask(context, 'Call', '11:00') });
+    expect(screen.getByLabelText('Call, Next at 11:00')).toBeOnTheScreen();
+  });
+
+  test('offers focus when no timebox is left', async () => {
+    await renderApp();
+    expect(screen.getByLabelText('Start focus')).toBeOnTheScreen();
+  });
+});
+
+describe('a timebox', () => {
+  test('becomes missed when it ends', async () => {
+    const services = await renderApp({ seed: seedReport });
+    await suspendApp(services, 60 * MINUTE_MS);
+    expect(listTimeboxLabels()).toEqual(['Report, 09:00 – 10:00, missed']);
+  });
+
+  test('is checked off with its task', async () => {
+    await renderApp({ seed: seedReport });
+    await pressControl('Done: Report');
+    expect(listTimeboxLabels()).toEqual(['Report, 09:00 – 10:00, done']);
+    expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+  });
+
+  test('shows the minutes of an abandoned session, and stays planned', async () => {
+    const { start, end } = toInterval('08:00-08:12');
+    await renderApp({
+      seed: (context) =>
+        seedRecord(context, 'focusSession', {
+          taskId: seedBoxedTask(context, 'Email', '08:00'),
+          timeboxId: 'Email',
+          plannedMin: 30,
+          actualMin: 12,
+          mode: 'single',
+          blockEnabled: false,
+          blockedAttempts: 0,
+          startedAt: start,
+          focusIntervals: [{ start, end }],
+          state: 'abandoned',
+        }),
+    });
+    expect(listTimeboxLabels()).toEqual(['Email, 08:00 – 08:30, planned']);
+    expect(screen.getByText('08:00 · 12m focused')).toBeOnTheScreen();
+  });
+
+  test('moves by a drag', async () => {
+    await renderApp({ seed: seedReport });
+    await dragTimebox('Report', 120);
+    expect(listTimeboxLabels()).toEqual(['Report, 11:00 – 12:00, planned']);
+  });
+
+  test('opens focus set-up with its actions on a tap', async () => {
+    await renderApp({ seed: seedReport });
+    await pressControl('Report, 09:00 – 10:00, planned');
+    expect(screen.getByLabelText('Move, 09:00 – 10:00')).toBeOnTheScreen();
+  });
+
+  test('opens from a link at launch', async () => {
+    await renderApp({ seed: seedReport, link: 'today?timeboxId=Report' });
+    expect(screen.getByLabelText('Move, 09:00 – 10:00')).toBeOnTheScreen();
+  });
+
+  test('that a link names but that is gone is reported', async () => {
+    await renderApp({ seed: seedReport });
+    await openLink('today?timeboxId=removed');
+    await settleApp();
+    expect(screen.getByText('That timebox is no longer on your timeline')).toBeOnTheScreen();
+  });
+});
+
+describe('the tasks without a time', () => {
+  const seedCall = (context) => seedTask(context, { title: 'Call' });
+
+  test('can be placed', async () => {
+    await renderApp({ seed: seedCall });
+    await pressControl('1 task without a time. Place');
+    await pressControl('Place Call');
+    await pressControl('Place at 09:00');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Call, 09:00 – 09:30, planned']);
+  });
+
+  test('can be checked off', async () => {
+    await renderApp({ seed: seedCall });
+    await pressControl('1 task without a time. Place');
+    await pressControl('Done: Call');
+    await pressControl('Close');
+    expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+  });
+});
+
+describe('"Shift the rest of my day"', () => {
+  async function previewShift() {
+    await renderApp({
+      seed: (context) => {
+        seedBoxedTask(context, 'Email', '08:00');
+        seedBoxedTask(context, 'Report', '09:15');
+      },
+    });
+    await pressControl('Shift the rest of my day. Preview');
+  }
+  const slippedLabels = ['Email, 08:00 – 08:30, missed', 'Report, 09:15 – 09:45, planned'];
+
+  test('previews the result as outlines', async () => {
+    await previewShift();
+    expect(screen.getAllByLabelText(/, proposed$/).map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Email, 09:00 – 09:30, proposed',
+      'Report, 09:30 – 10:00, proposed',
+    ]);
+  });
+
+  test('changes nothing when it is declined', async () => {
+    await previewShift();
+    await pressControl('Not now');
+    expect(listTimeboxLabels()).toEqual(slippedLabels);
+  });
+
+  test('moves the timeboxes, and Undo moves them back', async () => {
+    await previewShift();
+    await pressControl('Shift');
+    expect(listTimeboxLabels()).toEqual(['Email, 09:00 – 09:30, planned', 'Report, 09:30 – 10:00, planned']);
+    await pressControl('Undo');
+    expect(listTimeboxLabels()).toEqual(slippedLabels);
+  });
+
+  test('returns what no longer fits to the unplaced tasks', async () => {
+    await renderApp({
+      seed: (context) => {
+        seedBoxedTask(context, 'Email', '08:00');
+        seedBoxedTask(context, 'Thesis', '09:00', { durationMin: 60 });
+        seedRecord(context, 'settings', { id: 'settings', workingHours: { start: '08:00', end: '10:15' } });
+      },
+    });
+    await pressControl('Shift the rest of my day. Preview');
+    expect(screen.getByText('No room for “Thesis”: back to your unplaced tasks')).toBeOnTheScreen();
+    await pressControl('Shift');
+    expect(screen.getByText('1 task without a time')).toBeOnTheScreen();
+  });
+});
+
+test('an all-day event sits above the timeline and takes no free time', async () => {
+  const services = createServicesWithCalendar();
+  services.calendar.addAllDayEvent({ title: 'Bin day', firstDate: TEST_TODAY });
+  await renderApp({ services, seed: seedReport });
+  expect(screen.getByText('Bin day')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add at 10:00, 12h free')).toBeOnTheScreen();
+});
+
+test('a routine starts with a tap', async () => {
+  const steps = [{ id: 'step', title: 'Drink water', minutes: 30 }];
+  const routine = { name: 'Reset', startTime: '11:00', isReminderOn: false, days: [2], steps, createdAt: 0 };
+  await renderApp({ seed: (context) => seedRecord(context, 'routine', routine) });
+  await pressControl('Reset, 11:00 – 11:30, routine');
+  expect(screen.getByText('Drink water')).toBeOnTheScreen();
+});
+
+test('the now line follows the clock', async () => {
+  const services = await renderApp({ seed: seedReport });
+  await advanceTime(services, 2 * MINUTE_MS);
+  expect(screen.getByLabelText('Now, 09:02')).toBeOnTheScreen();
+});
+
+test('another day can be viewed, and left again', async () => {
+  await renderApp({ seed: (context) => seedBoxedTask(context, 'Gym', '17:00', { date: '2027-01-13' }) });
+  await pressControl('Choose a day');
+  await pressControl('Tomorrow');
+  expect(listTimeboxLabels()).toEqual(['Gym, 17:00 – 17:30, planned']);
+  await pressControl('Back to today');
+  expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+});
+
+test('the evening offers the reflection', async () => {
+  const services = await renderApp({ seed: seedReport });
+  await suspendApp(services, 12 * 60 * MINUTE_MS);
+  await pressControl('Look back on today. Reflect');
+  expect(screen.getByRole('heading', { name: 'Retrospect' })).toBeOnTheScreen();
+});
+
+test('the menu reaches Retrospect at any hour', async () => {
+  await renderApp({ seed: seedReport });
+  await pressControl('More');
+  await pressControl('Retrospect');
+  expect(screen.getByRole('heading', { name: 'Retrospect' })).toBeOnTheScreen();
+});
+
+test('the menu reaches focus without a task while a timebox is on', async () => {
+  await renderApp({ seed: seedReport });
+  await pressControl('More');
+  await pressControl('Focus without a task');
+  expect(screen.getByLabelText(/^Start/)).toBeOnTheScreen();
+  expect(screen.queryByText('Report')).toBeNull();
+});
+
+test('the + button opens quick capture', async () => {
+  await renderApp();
+  await pressControl('Quick capture');
+  expect(screen.getByLabelText('Add a task')).toBeOnTheScreen();
+});
+
+test('pulling down syncs', async () => {
+  const { backend } = await renderApp({ account: 'free', seed: seedReport });
+  const callCount = backend.calls.length;
+  await act(async () => screen.getByTestId('timeline').props.refreshControl.props.onRefresh());
+  await settleApp();
+  expect(backend.calls.slice(callCount)).toMatchObject([{ name: 'pullChanges' }]);
+});

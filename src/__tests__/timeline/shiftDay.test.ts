@@ -1,0 +1,108 @@
+import { planDayShift } from '@/domain/scheduling/shiftDay';
+
+import {
+  createEvent,
+  createSession,
+  createTimeboxEntry,
+  formatInterval,
+  toInstant,
+  toInterval,
+} from './fixtures';
+
+const missedEmail = createTimeboxEntry('Email', '09:00-09:30', { status: 'missed' });
+
+/** Shifts at 10:05. Every task whose timeboxes have ended is unplaced. */
+function shiftDay(entries, options = {}) {
+  const now = toInstant('10:05');
+  const unplacedTaskIds = entries
+    .filter(({ title }) => entries.every((other) => other.title !== title || other.end <= now))
+    .map(({ title }) => title);
+  const input = {
+    entries,
+    unplacedTaskIds,
+    now,
+    dayEnd: toInstant('22:00'),
+    timerInterval: null,
+    ...options,
+  };
+  const { moves, removals } = planDayShift(input);
+  return {
+    moves: moves.map((move) => `${move.entry.title} ${formatInterval(move)}`),
+    removals: removals.map(({ title }) => title),
+  };
+}
+
+test('moves a missed timebox to the next grid step', () => {
+  expect(shiftDay([missedEmail]).moves).toEqual(['Email 10:15-10:45']);
+});
+
+test('pushes displaced timeboxes later, in order', () => {
+  const entries = [
+    missedEmail,
+    createTimeboxEntry('Report', '10:30-11:30'),
+    createTimeboxEntry('Call', '11:30-11:45'),
+  ];
+  expect(shiftDay(entries).moves).toEqual(['Email 10:15-10:45', 'Report 10:45-11:45', 'Call 11:45-12:00']);
+});
+
+test('leaves a later timebox that nothing displaces', () => {
+  expect(shiftDay([missedEmail, createTimeboxEntry('Report', '14:00-15:00')]).moves).toEqual([
+    'Email 10:15-10:45',
+  ]);
+});
+
+test('goes around events, routines and fixed timeboxes', () => {
+  const entries = [
+    missedEmail,
+    createEvent('Meeting', '10:15-11:00'),
+    createEvent('Stretch', '11:00-11:20', { kind: 'routine' }),
+    createTimeboxEntry('Dentist', '11:45-12:30', { isFixed: true }),
+  ];
+  expect(shiftDay(entries).moves).toEqual(['Email 12:30-13:00']);
+});
+
+test('uses the time of a done timebox', () => {
+  const entries = [missedEmail, createTimeboxEntry('Report', '10:15-11:00', { status: 'done' })];
+  expect(shiftDay(entries).moves).toEqual(['Email 10:15-10:45']);
+});
+
+test('never moves a fixed timebox, even a missed one', () => {
+  expect(
+    shiftDay([createTimeboxEntry('Dentist', '09:00-09:30', { status: 'missed', isFixed: true })]),
+  ).toEqual({
+    moves: [],
+    removals: [],
+  });
+});
+
+test('gives an interrupted timebox the time that it still needs', () => {
+  const interrupted = createTimeboxEntry('Report', '09:00-10:00', {
+    sessions: [createSession('09:00-09:35')],
+  });
+  expect(shiftDay([interrupted]).moves).toEqual(['Report 10:15-10:45']);
+});
+
+test('leaves a missed timebox whose task has been given another time', () => {
+  expect(shiftDay([missedEmail, createTimeboxEntry('Email', '15:00-15:30')]).moves).toEqual([]);
+});
+
+test('moves a timebox out of the way of a timer that overruns', () => {
+  const entries = [
+    createTimeboxEntry('Report', '09:00-10:00', { status: 'active' }),
+    createTimeboxEntry('Call', '10:15-10:45'),
+  ];
+  expect(shiftDay(entries, { timerInterval: toInterval('10:05-10:25') }).moves).toEqual(['Call 10:30-11:00']);
+});
+
+test('removes what no longer fits in the working hours', () => {
+  const entries = [missedEmail, createTimeboxEntry('Report', '10:30-11:30')];
+  expect(shiftDay(entries, { dayEnd: toInstant('11:30') })).toEqual({
+    moves: ['Email 10:15-10:45'],
+    removals: ['Report'],
+  });
+});
+
+test('keeps a confirmed overlap when nothing has slipped', () => {
+  const entries = [createEvent('Meeting', '11:00-12:00'), createTimeboxEntry('Notes', '11:30-12:00')];
+  expect(shiftDay(entries).moves).toEqual([]);
+});

@@ -1,0 +1,69 @@
+import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { getDurationMin } from '@/domain/dates/intervals';
+import { getDropInterval } from '@/domain/timeline/dropInterval';
+import { formatHour, formatMinuteRange } from '@/domain/timeline/formatting';
+import { createTimeAxis, getAxisInstant, getAxisMinute, getNearestMinute } from '@/domain/timeline/timeAxis';
+
+import { axis, toInstant } from './fixtures';
+
+const createNewYorkAxis = (date) => createTimeAxis(date, DEFAULT_SETTINGS.workingHours, 'America/New_York');
+
+describe.each([
+  ['2027-03-14', '19:00'],
+  ['2027-11-07', '20:00'],
+])('New York on %s', (date, utcTime) => {
+  test('the 15:00 label is the instant of 15:00', () => {
+    expect(getAxisInstant(createNewYorkAxis(date), 900)).toBe(toInstant(utcTime, date));
+  });
+
+  test('the instant of 15:00 is drawn on the 15:00 label', () => {
+    expect(getAxisMinute(createNewYorkAxis(date), toInstant(utcTime, date))).toBe(900);
+  });
+});
+
+test('a timebox that is moved across a clock change keeps its length', () => {
+  const timebox = { start: toInstant('14:00', '2027-03-14'), end: toInstant('16:00', '2027-03-14') };
+  const interval = getDropInterval(
+    createNewYorkAxis('2027-03-14'),
+    { startMinute: 60, endMinute: 180 },
+    timebox,
+  );
+  expect(getDurationMin(interval)).toBe(120);
+});
+
+test('an instant of the day before has a negative minute, which converts back', () => {
+  const instant = toInstant('23:30', '2027-01-11');
+  expect(getAxisMinute(axis, instant)).toBe(-30);
+  expect(getAxisInstant(axis, -30)).toBe(instant);
+});
+
+describe('working hours of 21:00-02:00', () => {
+  const nightAxis = createTimeAxis('2027-01-12', { start: '21:00', end: '02:00' }, 'Europe/London');
+
+  test('extend the axis to 02:00 of the next day', () => {
+    expect(nightAxis.endMinute).toBe(26 * 60);
+  });
+
+  test('put 01:00 after midnight when it is picked from the evening', () => {
+    expect(getNearestMinute(nightAxis, '01:00', 21 * 60)).toBe(25 * 60);
+  });
+});
+
+test.each([
+  [570, 645, true, '09:30 – 10:45'],
+  [570, 645, false, '9:30 – 10:45 AM'],
+  [690, 735, false, '11:30 AM – 12:15 PM'],
+  [1410, 1470, true, '23:30 – 00:30'],
+])(
+  'formats minutes %i to %i (24-hour clock: %s) as %s',
+  (startMinute, endMinute, is24HourClock, expected) => {
+    expect(formatMinuteRange({ startMinute, endMinute }, is24HourClock)).toBe(expected);
+  },
+);
+
+test.each([
+  [1440, true, '24:00'],
+  [900, false, '3 PM'],
+])('labels minute %i (24-hour clock: %s) as %s', (minute, is24HourClock, expected) => {
+  expect(formatHour(minute, is24HourClock)).toBe(expected);
+});

@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge, Stepper, Typography, type IconName } from '@/components/ui';
+import { spacing } from '@/theme';
+
+interface StepperRowProps extends ComponentProps<typeof Stepper> {
+  title: string;
+  icon?: IconName;
+}
+
+/** The stepper takes its own line when the title needs the room. */
+export function StepperRow({ title, icon, ...stepperProps }: StepperRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <IconBadge name={icon} />}
+      <Typography variant="bodyStrong">{title}</Typography>
+      <View style={styles.stepper}>
+        <Stepper {...stepperProps} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  stepper: { marginLeft: 'auto' },
+});

@@ -1,0 +1,77 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { toMinuteOfDay } from '@/domain/dates/wallClock';
+
+import { seedTask, seedTimebox } from './seeds';
+import { settleApp } from './time';
+
+/** Tall enough to show the whole day, so that no drag has to scroll. */
+const VISIBLE_HEIGHT = 10_000;
+const DROP_DURATION_MS = 300;
+
+/** Seeds a task and its timebox. The timebox's id is the task's title without spaces. */
+export function seedBoxedTask(context, title, time, { durationMin = 30, ...timeboxFields } = {}) {
+  const { date } = timeboxFields;
+  const taskId = seedTask(context, { title, estimateMin: durationMin, ...(date && { date }) });
+  seedTimebox(context, { id: title.replaceAll(' ', ''), taskId, time, durationMin, ...timeboxFields });
+  return taskId;
+}
+
+/** The accessibility label of each timebox, such as "Report, 10:00 – 10:30, planned". */
+export function listTimeboxLabels() {
+  return screen
+    .queryAllByLabelText(/ – .*, (planned|active|done|missed)/)
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+function getCellStyle(minute) {
+  return StyleSheet.flatten(
+    screen.getByTestId(`timeline-cell-${minute}`, { includeHiddenElements: true }).props.style,
+  );
+}
+
+/** The y of `time`'s line in the timeline's content. */
+export function getTimeY(time) {
+  const { top, height } = getCellStyle(0);
+  return top + (toMinuteOfDay(time) * height) / 30;
+}
+
+export function getTop(element) {
+  return StyleSheet.flatten(element.props.style).top ?? getTop(element.parent);
+}
+
+async function dragView(id, { touchY, distance, finalState = State.END }) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`drag-${id}`), [
+      { state: State.BEGAN, y: touchY, absoluteY: 0 },
+      { state: State.ACTIVE, y: touchY, absoluteY: 0 },
+      { absoluteY: distance },
+      { state: finalState, absoluteY: distance },
+    ]),
+  );
+  await settleApp(DROP_DURATION_MS);
+}
+
+function getDistance(minutes) {
+  return (minutes * getCellStyle(0).height) / 30;
+}
+
+export function dragTimebox(id, minutes, { finalState } = {}) {
+  return dragView(id, { touchY: 1, distance: getDistance(minutes), finalState });
+}
+
+/** Drags the bottom edge of a timebox that is `fromMin` long. */
+export function resizeTimebox(id, { fromMin, toMin }) {
+  return dragView(id, { touchY: getDistance(fromMin) - 4, distance: getDistance(toMin - fromMin) });
+}
+
+/** Drops a task from the tray on `time`, or back on the tray when `time` is null. */
+export function dragTaskFromTray(taskId, time) {
+  fireEvent(screen.getByTestId('timeline-visible-area'), 'layout', {
+    nativeEvent: { layout: { height: VISIBLE_HEIGHT } },
+  });
+  return dragView(taskId, { touchY: 0, distance: time === null ? 20 : getTimeY(time) - VISIBLE_HEIGHT });
+}
