@@ -13,15 +13,17 @@ function enqueuePass(notifier: Notifier, runPass: () => Promise<void>): Promise<
   return queue.enqueue(runPass);
 }
 
-/** Makes the pending notifications equal to `expected`, and touches only those that differ. */
+/** Makes the pending notifications equal to `expected`. By default it touches only those that differ. */
 export function reconcileNotifications(
   notifier: Notifier,
   clock: Clock,
   expected: readonly LocalNotification[],
+  { shouldRescheduleAll = false } = {},
 ): Promise<void> {
   return enqueuePass(notifier, async () => {
     const pending = await notifier.listPendingNotifications();
-    const { idsToCancel, notificationsToSchedule } = diffNotifications(pending, expected, clock.getNow());
+    const { idsToCancel, changed, unchanged } = diffNotifications(pending, expected, clock.getNow());
+    const notificationsToSchedule = shouldRescheduleAll ? [...changed, ...unchanged] : changed;
     // Cancelling first keeps the count within iOS's limit.
     await Promise.all(idsToCancel.map((id) => notifier.cancelNotification(id)));
     await Promise.all(

@@ -19,9 +19,9 @@ export function createFakeNotifier() {
       }
       pending.set(notification.id, notification);
     }),
-    async cancelNotification(id) {
+    cancelNotification: jest.fn(async (id) => {
       pending.delete(id);
-    },
+    }),
     listPendingNotifications: async () => getPendingNotifications(),
     async dismissDeliveredNotifications() {
       delivered = [];

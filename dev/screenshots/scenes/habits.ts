@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { HABIT_COLORS } from '@/theme/habitColors';

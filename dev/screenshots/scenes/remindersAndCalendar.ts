@@ -26,7 +26,10 @@ export const scenes: Scene[] = [
     name: 'reminders-denied',
     link,
     localStorage: { 'permission.notifications': 'denied' },
-    prepare: (page) => page.getByLabel(PLAN_REMINDER).click(),
+    prepare: async (page) => {
+      await page.getByLabel(PLAN_REMINDER).click();
+      await page.getByLabel(TIMEBOX_REMINDER).scrollIntoViewIfNeeded();
+    },
   },
   { name: 'calendar-ask', link, prepare: openCalendarSettings },
   {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
@@ -61,7 +61,7 @@ describe('beside the timeline', () => {
 
   test('an event from another app appears on resume, also offline', async () => {
     const services = await renderCalendar('granted');
-    services.connectivity.setOnline(false);
+    act(() => services.connectivity.setOnline(false));
     services.calendar.addTimedEvent({ ...MEETING, title: 'Dentist' });
     await suspendApp(services, 1000);
     expect(screen.getByText('Dentist')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('beside the timeline', () => {
 describe('in Settings', () => {
   test('connecting lists the calendars, all shown', async () => {
     await renderCalendar('undetermined', 'settings');
-    await pressControl('Calendar, Not connected');
+    await pressControl('Calendar, Off');
     await pressControl('Connect calendar');
     expect(screen.getByLabelText('Show Personal')).toBeChecked();
     expect(screen.getByLabelText('Show Work')).toBeChecked();
@@ -96,7 +96,7 @@ describe('in Settings', () => {
 
   test('a hidden calendar’s events stay off the timeline after a relaunch', async () => {
     const services = await renderCalendar('granted', 'settings');
-    await pressControl('Calendar, Connected');
+    await pressControl('Calendar, On');
     await pressControl('Show Work');
     await relaunchApp(services, { link: TIMELINE_LINK });
     expect(queryMeeting()).not.toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('in Settings', () => {
 
   test('denied access links to the system settings', async () => {
     const services = await renderCalendar('denied', 'settings');
-    await pressControl('Calendar, Access off');
+    await pressControl('Calendar, Off');
     await pressControl('Open settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
@@ -113,7 +113,7 @@ describe('in Settings', () => {
   test('a failed list of calendars offers a retry', async () => {
     const services = await renderCalendar('granted', 'settings');
     services.calendar.listCalendars.mockRejectedValueOnce(new Error('provider unavailable'));
-    await pressControl('Calendar, Connected');
+    await pressControl('Calendar, On');
     await pressControl('Try again');
     expect(screen.getByLabelText('Show Work')).toBeOnTheScreen();
   });

@@ -46,6 +46,13 @@ async function shareImage() {
   return uri;
 }
 
+// CanvasKit rejects an Array from Jest's realm as a gradient's colours, but accepts one flat Float32Array.
+for (const name of ['MakeLinearGradient', 'MakeRadialGradient']) {
+  const makeGradient = global.CanvasKit.Shader[name];
+  global.CanvasKit.Shader[name] = (origin, extent, colors, ...options) =>
+    makeGradient(origin, extent, Float32Array.from(colors.flatMap((color) => [...color])), ...options);
+}
+
 beforeEach(() => {
   loadPosterAssets.mockImplementation(async () => readPosterAssets());
   useReducedMotion.mockReturnValue(false);

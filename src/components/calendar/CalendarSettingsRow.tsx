@@ -4,17 +4,15 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 
-const STATUS_LABELS = { granted: 'Connected', undetermined: 'Not connected', denied: 'Access off' };
-
 export function CalendarSettingsRow(): ReactElement {
   const navigation = useNavigation();
   const { status } = usePermission('calendar');
   return (
     <ListRow
-      icon="calendar-outline"
+      icon="calendar"
       tone="event"
       title="Calendar"
-      value={status && STATUS_LABELS[status]}
+      value={status && (status === 'granted' ? 'On' : 'Off')}
       onPress={() => navigation.navigate('CalendarSettings')}
     />
   );

@@ -16,13 +16,13 @@ export function PlanReminderRows(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <ReminderSwitchRow
-      icon="sunny-outline"
+      icon="sunny"
       title="Remind me each morning to plan tomorrow"
       isOn={planReminderOn}
       onChange={(isOn) => updateSettings(context, { planReminderOn: isOn })}
     >
       <ListRow
-        icon="time-outline"
+        icon="time"
         title="Reminder time"
         subtitle="Skipped when tomorrow is planned"
         value={formatTime(planReminderTime)}

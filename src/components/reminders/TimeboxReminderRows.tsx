@@ -17,7 +17,7 @@ export function TimeboxReminderRows(): ReactElement {
   const { timeboxReminderOn, timeboxReminderLeadMin } = useSettings();
   return (
     <ReminderSwitchRow
-      icon="notifications-outline"
+      icon="notifications"
       title="Remind me when a box starts"
       isOn={timeboxReminderOn}
       onChange={(isOn) => updateSettings(context, { timeboxReminderOn: isOn })}

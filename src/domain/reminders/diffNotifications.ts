@@ -7,7 +7,9 @@ const MIN_LEAD_MS = 1000;
 
 export interface NotificationChanges {
   idsToCancel: string[];
-  notificationsToSchedule: LocalNotification[];
+  /** The expected notifications that are not pending in the same form. */
+  changed: LocalNotification[];
+  unchanged: LocalNotification[];
 }
 
 function isSameNotification(first: LocalNotification, second: LocalNotification): boolean {
@@ -26,12 +28,13 @@ export function diffNotifications(
   const isUpcoming = ({ fireAt }: LocalNotification): boolean => fireAt > now + MIN_LEAD_MS;
   const upcoming = expected.filter(isUpcoming);
   const upcomingIds = new Set(upcoming.map(({ id }) => id));
+  const isPending = (notification: LocalNotification): boolean =>
+    pending.some((other) => isSameNotification(notification, other));
   return {
     idsToCancel: pending
       .filter((notification) => isUpcoming(notification) && !upcomingIds.has(notification.id))
       .map(({ id }) => id),
-    notificationsToSchedule: upcoming.filter(
-      (notification) => !pending.some((other) => isSameNotification(notification, other)),
-    ),
+    changed: upcoming.filter((notification) => !isPending(notification)),
+    unchanged: upcoming.filter(isPending),
   };
 }
