@@ -40,7 +40,7 @@ export function getTimeY(time) {
 }
 
 export function getTop(element) {
-  return StyleSheet.flatten(element.props.style).top ?? getTop(element.parent);
+  return StyleSheet.flatten(element.props.style)?.top ?? getTop(element.parent);
 }
 
 async function dragView(id, { touchY, distance, finalState = State.END }) {

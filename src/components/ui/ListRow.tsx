@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '38%', textAlign: 'right' },
 });

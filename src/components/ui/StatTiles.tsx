@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Typography } from './Typography';
 
-export interface Stat {
+const NARROW_WINDOW_WIDTH = 360;
+
+interface Stat {
   value: string;
   label: string;
   detail?: string;
@@ -14,11 +16,12 @@ export interface Stat {
 
 /** A row of figures that wraps at large font sizes. */
 export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, detail }) => (
-        <Card key={label} accessible style={styles.tile}>
-          <Typography variant="title">{value}</Typography>
+        <Card key={label} accessible style={[styles.tile, isNarrow && styles.narrowTile]}>
+          <Typography variant={isNarrow ? 'heading' : 'title'}>{value}</Typography>
           <Typography variant="caption" tone="secondary">
             {label}
           </Typography>
@@ -36,4 +39,5 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
+  narrowTile: { paddingHorizontal: spacing.sm },
 });

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '../limits';
+import { POMODORO_LIMITS } from './focusSession';
 import { localTimeSchema } from './primitives';
 
 export const SETTINGS_ID = 'settings';
+
+function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+  return z.int().min(min).max(max);
+}
 
 const settingsSchema = z.object({
   planReminderOn: z.boolean(),
@@ -12,9 +17,9 @@ const settingsSchema = z.object({
   timeboxReminderLeadMin: z.int().min(0).max(60),
   defaultFocusMin: z.int().min(MIN_FOCUS_MIN).max(MAX_FOCUS_MIN),
   pomodoro: z.object({
-    work: z.int().min(MIN_FOCUS_MIN).max(90),
-    break: z.int().min(1).max(30),
-    cycles: z.int().min(1).max(8),
+    work: createRangeSchema(POMODORO_LIMITS.work),
+    break: createRangeSchema(POMODORO_LIMITS.break),
+    cycles: createRangeSchema(POMODORO_LIMITS.cycles),
   }),
   /** An `end` at or before `start` is on the next day. */
   workingHours: z.object({ start: localTimeSchema, end: localTimeSchema }),

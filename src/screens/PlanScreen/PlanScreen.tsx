@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
@@ -22,7 +22,7 @@ import { TimeboxStep } from './timebox/TimeboxStep';
 const STEPS = {
   brainstorm: { subtitle: 'Get it all out', Step: BrainstormStep },
   prioritize: { subtitle: 'Pick what matters', Step: PrioritizeStep },
-  timebox: { subtitle: 'Give each task a time', Step: TimeboxStep },
+  timebox: { subtitle: 'Give it a time', Step: TimeboxStep },
   done: { subtitle: 'Ready to go', Step: FinishStep },
 };
 
@@ -53,7 +53,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
 
   useFocusEffect(
     useCallback(() => {
-      if (!previousStep) return;
+      if (!previousStep || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         navigation.setParams({ step: previousStep });
         return true;

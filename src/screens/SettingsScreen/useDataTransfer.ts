@@ -13,6 +13,7 @@ const IMPORT_ERROR_MESSAGES: Record<ImportErrorCode, string> = {
   damaged: 'That export is damaged or incomplete. Nothing was changed.',
   newerVersion: 'That export is from a newer Tidebox. Update the app first. Nothing was changed.',
   tooLarge: 'That file is too large to import. Nothing was changed.',
+  signInRequired: 'Sign in again to import into your account. Nothing was changed.',
   offline: 'Importing into an account needs a connection. Nothing was changed.',
 };
 
