@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, Stepper } from '@/components/ui';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
+import { POMODORO_LIMITS } from '@/contracts/records/focusSession';
 import { formatMinutes } from '@/domain/timers/formatting';
 import { useSettings } from '@/hooks/useSettings';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
 
 const POMODORO_STEPPERS = [
-  { name: 'work', label: 'Pomodoro focus', min: MIN_FOCUS_MIN, max: 90, step: 5, formatValue: formatMinutes },
-  { name: 'break', label: 'Pomodoro break', min: 1, max: 30, step: 1, formatValue: formatMinutes },
-  { name: 'cycles', label: 'Pomodoro rounds', min: 1, max: 8, step: 1, formatValue: String },
+  { name: 'work', label: 'Pomodoro focus', step: 5, formatValue: formatMinutes },
+  { name: 'break', label: 'Pomodoro break', step: 1, formatValue: formatMinutes },
+  { name: 'cycles', label: 'Pomodoro rounds', step: 1, formatValue: String },
 ] as const;
 
 export function FocusSettingsGroup(): ReactElement {
@@ -39,6 +40,7 @@ export function FocusSettingsGroup(): ReactElement {
           trailing={
             <Stepper
               {...stepperProps}
+              {...POMODORO_LIMITS[name]}
               value={pomodoro[name]}
               onChange={(value) => updateSettings(context, { pomodoro: { ...pomodoro, [name]: value } })}
             />

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { MAX_TITLE_LENGTH } from '../limits';
+import { MAX_TITLE_LENGTH, MIN_FOCUS_MIN } from '../limits';
 import { countSchema, instantSchema, recordIdSchema } from './primitives';
+
+export const POMODORO_LIMITS = {
+  work: { min: MIN_FOCUS_MIN, max: 90 },
+  break: { min: 1, max: 30 },
+  cycles: { min: 1, max: 8 },
+} as const;
 
 export const focusSessionFieldsSchema = z.object({
   taskId: recordIdSchema.nullish(),

@@ -17,9 +17,9 @@ export const STARTER_ROUTINES: readonly StarterRoutine[] = [
     startTime: '07:30',
     days: EVERY_DAY,
     steps: [
-      { title: 'Drink a glass of water', minutes: 1 },
+      { title: 'Drink water', minutes: 1 },
       { title: 'Stretch', minutes: 5 },
-      { title: 'Wash and get dressed', minutes: 15 },
+      { title: 'Wash and dress', minutes: 15 },
       { title: 'Plan the day', minutes: 4 },
     ],
   },
@@ -30,9 +30,9 @@ export const STARTER_ROUTINES: readonly StarterRoutine[] = [
     days: MONDAY_TO_FRIDAY,
     steps: [
       { title: 'Tidy the desk', minutes: 3 },
-      { title: 'Put the phone out of reach', minutes: 1 },
+      { title: 'Put the phone away', minutes: 1 },
       { title: 'Read your last notes', minutes: 4 },
-      { title: 'Write down the first small step', minutes: 2 },
+      { title: 'Pick a first small step', minutes: 2 },
     ],
   },
   {

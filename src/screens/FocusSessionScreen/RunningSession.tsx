@@ -35,8 +35,9 @@ export function RunningSession({ timer }: { timer: FocusTimer }): ReactElement {
     const phaseEndAt = getPhaseEndAt(timer, phaseIndex);
     if (phaseEndAt === null) return `Resume by ${formatTime(getAutoEndAt(timer))} to keep this session`;
     if (isSleep) return `Ends silently at ${formatTime(phaseEndAt)}`;
-    const nextPhase = timer.phases[phaseIndex + 1];
-    return `${nextPhase?.title ?? 'Ends'} at ${formatTime(phaseEndAt)}`;
+    if (phase.kind === 'break') return `Back to focus at ${formatTime(phaseEndAt)}`;
+    const isLastPhase = phaseIndex === timer.phases.length - 1;
+    return `${isLastPhase ? 'Ends' : 'Break'} at ${formatTime(phaseEndAt)}`;
   }
 
   const endControl = (

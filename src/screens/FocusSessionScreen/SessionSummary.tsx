@@ -88,7 +88,7 @@ export function SessionSummary({
               stats={[
                 { value: formatTime(session.startedAt), label: 'Started' },
                 { value: formatDuration(session.plannedMin), label: 'Planned' },
-                { value: formatDuration(todayMin), label: 'Today’s total' },
+                { value: formatDuration(todayMin), label: 'Today' },
               ]}
             />
           </>

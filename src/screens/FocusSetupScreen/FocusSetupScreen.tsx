@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BlockingRows } from '@/components/blocker/BlockingRows';
 import { TimeboxActions } from '@/components/timeline/TimeboxActions';
@@ -10,6 +11,7 @@ import {
   ScreenScrollView,
   SegmentedControl,
   StackHeader,
+  Typography,
 } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
 import { getTimeboxFocusMinutes } from '@/domain/focus/focusSetup';
@@ -20,6 +22,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { startFocusSession } from '@/repositories/timers';
+import { spacing } from '@/theme';
 
 import { LengthCard } from './LengthCard';
 import { PomodoroCard } from './PomodoroCard';
@@ -88,7 +91,14 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
             <SetupNotices hasAlerts={!isSleep} />
           </>
         )}
-        {openedTimebox && <TimeboxActions timeboxId={openedTimebox.id} onRemoved={navigation.goBack} />}
+        {openedTimebox && (
+          <View style={styles.actions}>
+            <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.actionsTitle}>
+              This timebox
+            </Typography>
+            <TimeboxActions timeboxId={openedTimebox.id} onRemoved={navigation.goBack} />
+          </View>
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         {isTimeboxRunning ? (
@@ -110,3 +120,8 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  actionsTitle: { paddingHorizontal: spacing.lg },
+});

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type Animated from 'react-native-reanimated';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import {
@@ -30,7 +30,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   const { routineId, starterId } = route.params ?? {};
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const routine = useRecords((records) => (routineId ? records.getRecord('routine', routineId) : undefined));
   const [defaultValues] = useState(() => getInitialValues(routine, starterId, context.createId));
   const form = useForm<RoutineForm>({ defaultValues, resolver: zodResolver(routineFormSchema) });
@@ -66,7 +66,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
               <TextField
                 ref={field.ref}
                 label="Name"
-                placeholder="Morning reset"
+                placeholder="What do you call it?"
                 returnKeyType="done"
                 value={field.value}
                 error={fieldState.error?.message}

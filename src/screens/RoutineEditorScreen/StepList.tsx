@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type Animated from 'react-native-reanimated';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -23,7 +23,7 @@ import { StepRow } from './StepRow';
 
 interface StepListProps {
   form: UseFormReturn<RoutineForm>;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
 }
 
 export function StepList({ form, scrollRef }: StepListProps): ReactElement {
@@ -76,6 +76,9 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
           overDrag="vertical"
           activeItemScale={1.03}
           dragActivationDelay={0}
+          // A drag from the handle starts at once, so early movement must not cancel it.
+          dragActivationFailOffset={Infinity}
+          enableActiveItemSnap={false}
           scrollableRef={scrollRef}
           onDragEnd={({ fromIndex, toIndex }) =>
             updateSteps((current) => moveStep(current, fromIndex, toIndex))

@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Chip, Icon, TextField } from '@/components/ui';
+import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
-import { formatMinutes } from '@/domain/timers/formatting';
+import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+/** The height of a TextField without its error. */
+const HANDLE_HEIGHT = 51;
 
 interface StepRowProps {
   step: RoutineStep;
@@ -27,7 +31,17 @@ export function StepRow({
 }: StepRowProps): ReactElement {
   const styles = useStyles();
   const label = `Step ${index + 1}`;
-  const length = formatMinutes(step.minutes);
+  const optionsChip = (
+    <View style={styles.options}>
+      <Chip
+        label={formatDuration(step.minutes)}
+        trailingIcon="chevron-down"
+        tone="routine"
+        accessibilityLabel={`${label} options, ${formatCount(step.minutes, 'minute')}`}
+        onPress={onOpenOptions}
+      />
+    </View>
+  );
   return (
     <View style={styles.row}>
       <Sortable.Handle>
@@ -45,23 +59,14 @@ export function StepRow({
           autoFocus={shouldFocus}
           returnKeyType="done"
           error={error}
+          trailing={optionsChip}
           onChangeText={onChangeTitle}
-        />
-      </View>
-      <View style={styles.options}>
-        <Chip
-          label={length}
-          trailingIcon="chevron-down"
-          tone="routine"
-          accessibilityLabel={`${label} options, ${length}`}
-          onPress={onOpenOptions}
+          style={styles.input}
         />
       </View>
     </View>
   );
 }
-
-const ROW_HEIGHT = 51;
 
 const useStyles = createUseStyles((colors) => ({
   row: {
@@ -70,7 +75,8 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: MIN_TOUCH_SIZE, height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1 },
-  options: { minWidth: 96, minHeight: ROW_HEIGHT, justifyContent: 'center', paddingLeft: spacing.sm },
+  input: { paddingRight: spacing.xs },
+  options: { paddingRight: spacing.xs + 2 },
 }));

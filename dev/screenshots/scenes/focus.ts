@@ -1,0 +1,93 @@
+import { createFocusTimer, getSessionFields, type FocusOptions } from '@/domain/focus/focusTimer';
+
+import { pressControls } from '../../playwright/pressControls';
+import type { Scene } from '../Scene';
+
+const TITLE = 'Write thesis intro';
+const SINGLE = { mode: 'single', minutes: 45 } as const;
+const POMODORO = { mode: 'pomodoro', pomodoro: { work: 25, break: 5, cycles: 4 } } as const;
+
+/** A scene on the session screen, `elapsedMin` after the start. */
+function createSessionScene(name: string, elapsedMin: number, options: Partial<FocusOptions>): Scene {
+  return {
+    name,
+    link: 'focus',
+    createRecords: ({ today, now }) => [
+      {
+        type: 'task',
+        id: 'thesis',
+        fields: { title: TITLE, date: today, order: 0, estimateMin: 45, status: 'open', createdAt: now },
+      },
+    ],
+    createLocalValues: ({ now }) => ({
+      timer: createFocusTimer(
+        'session',
+        { plan: SINGLE, taskId: 'thesis', title: TITLE, blockEnabled: false, ...options },
+        now - elapsedMin * 60_000,
+      ),
+      blockRules: ['Chatter', 'Clips', 'Forums', 'Photo Feed'].map((label) => ({
+        packageName: label,
+        label,
+      })),
+    }),
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'focus-setup', isMain: true, prepare: (page) => pressControls(page, 'Start focus') },
+  {
+    name: 'focus-setup-timebox',
+    hasHistory: true,
+    isMain: true,
+    prepare: (page) => pressControls(page, `Start ${TITLE}`),
+  },
+  {
+    name: 'focus-task-picker',
+    hasHistory: true,
+    prepare: (page) => pressControls(page, 'More', 'Focus without a task', 'Choose a task'),
+  },
+  { ...createSessionScene('focus-long-title', 3, { title: `${TITLE} 📚 `.repeat(9) }), isMain: true },
+  {
+    name: 'focus-card-other-device',
+    createRecords: ({ now }) => {
+      const timer = createFocusTimer('remote', { plan: SINGLE, title: TITLE, blockEnabled: false }, now);
+      return [
+        {
+          type: 'focusSession',
+          id: timer.id,
+          fields: { ...getSessionFields(timer, now), blockedAttempts: 0 },
+        },
+      ];
+    },
+  },
+  { name: 'focus-setup-pomodoro', prepare: (page) => pressControls(page, 'Start focus', 'Pomodoro') },
+  {
+    name: 'focus-setup-sleep',
+    time: '22:40',
+    prepare: (page) => pressControls(page, 'Start focus', 'Sleep'),
+  },
+  {
+    ...createSessionScene('focus-session', 38.6, { plan: POMODORO, blockEnabled: true }),
+    isMain: true,
+    account: 'pro',
+    localStorage: { 'standIn.blocker.isServiceEnabled': 'true' },
+  },
+  createSessionScene('focus-break', 26.5, { plan: POMODORO }),
+  { ...createSessionScene('focus-paused', 12, {}), prepare: (page) => pressControls(page, 'Pause') },
+  { ...createSessionScene('focus-end-question', 12, {}), prepare: (page) => pressControls(page, 'End') },
+  { ...createSessionScene('focus-summary', 50, { blockEnabled: true }), isMain: true },
+  { ...createSessionScene('focus-card', 17, {}), link: 'today' },
+  { ...createSessionScene('focus-card-ended', 50, {}), link: 'today' },
+  {
+    name: 'focus-sleep',
+    link: 'focus',
+    time: '23:40',
+    createLocalValues: ({ now }) => ({
+      timer: createFocusTimer(
+        'session',
+        { plan: { mode: 'sleep', wakeAt: now + 440 * 60_000 }, blockEnabled: false },
+        now - 40 * 60_000,
+      ),
+    }),
+  },
+];

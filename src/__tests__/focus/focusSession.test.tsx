@@ -1,0 +1,207 @@
+import { screen } from '@testing-library/react-native';
+
+import { RingGauge } from '@/components/ui';
+import { createFocusTimer, getSessionFields } from '@/domain/focus/focusTimer';
+
+import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { enterText, pressControl } from '../../../test/support/interactions';
+import {
+  advanceTime,
+  readStoredRecords,
+  relaunchApp,
+  renderApp,
+  suspendApp,
+} from '../../../test/support/renderApp';
+import { seedRecord } from '../../../test/support/seeds';
+import { listStoredSessions, MINUTE_MS, POMODORO, renderSession } from './focusSupport';
+
+describe('time away from the app', () => {
+  test('after 10 suspended minutes the digits and the ring both show 15:00', async () => {
+    const services = await renderSession();
+    await suspendApp(services, 10 * MINUTE_MS);
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+    expect(screen.getByRole('timer').findByType(RingGauge).props.fraction).toBeCloseTo(15 / 25);
+  });
+
+  test('a relaunch continues in the right pomodoro round', async () => {
+    const services = await renderSession({ session: { plan: POMODORO } });
+    await relaunchApp(services, { afterMs: 40 * MINUTE_MS, link: 'focus' });
+    expect(screen.getByText('Focus 2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['35 minutes', 35 * MINUTE_MS],
+    ['a week', 7 * 1440 * MINUTE_MS],
+  ])(
+    'killed at minute 5 and relaunched %s later, it is one completed session of 25 minutes',
+    async (_name, afterMs) => {
+      const services = await renderSession();
+      await suspendApp(services, 5 * MINUTE_MS);
+      await relaunchApp(services, { afterMs });
+      const records = await readStoredRecords(services);
+      expect(records.listAll('focusSession')).toMatchObject([
+        { state: 'completed', actualMin: 25, endedAt: TEST_NOW + 25 * MINUTE_MS },
+      ]);
+      expect(records.getRecord('timebox', 'box').status).toBe('done');
+    },
+  );
+
+  test('a session left paused for 2 hours is abandoned with its minutes', async () => {
+    const services = await renderSession();
+    await suspendApp(services, 10 * MINUTE_MS);
+    await pressControl('Pause');
+    await advanceTime(services, 120 * MINUTE_MS);
+    expect(await listStoredSessions(services)).toMatchObject([{ state: 'abandoned', actualMin: 10 }]);
+  });
+});
+
+describe('controls', () => {
+  test('pause holds the countdown until it is resumed', async () => {
+    const services = await renderSession();
+    await pressControl('Pause');
+    await suspendApp(services, 10 * MINUTE_MS);
+    await pressControl('Resume');
+    await advanceTime(services, 2000);
+    expect(screen.getByText('24:58')).toBeOnTheScreen();
+  });
+
+  test('adding 5 minutes moves the end', async () => {
+    await renderSession();
+    await pressControl('Add 5 minutes');
+    expect(screen.getByText('Ends at 09:30')).toBeOnTheScreen();
+  });
+
+  test('skipping a break starts the next round', async () => {
+    const services = await renderSession({ session: { plan: POMODORO } });
+    await suspendApp(services, 26 * MINUTE_MS);
+    await pressControl('Skip break');
+    expect(screen.getByText('Focus 2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('Break at 09:51')).toBeOnTheScreen();
+  });
+
+  test('declining to end keeps the session running', async () => {
+    const services = await renderSession();
+    await pressControl('End');
+    await pressControl('Keep going');
+    expect(await listStoredSessions(services)).toMatchObject([{ state: 'running' }]);
+  });
+
+  test('a stray thought is captured while the session runs on', async () => {
+    const services = await renderSession();
+    await pressControl('Capture a thought');
+    await enterText('Add a task', 'Buy stamps');
+    await pressControl('Add task');
+    const records = await readStoredRecords(services);
+    expect(records.listAll('task').map(({ title }) => title)).toContain('Buy stamps');
+    expect(records.listAll('focusSession')).toMatchObject([{ state: 'running' }]);
+  });
+});
+
+describe('summary', () => {
+  async function endAfterTenMinutes() {
+    const services = await renderSession();
+    await suspendApp(services, 10 * MINUTE_MS);
+    await pressControl('End');
+    await pressControl('End session');
+    return services;
+  }
+
+  async function readStatuses(services) {
+    const records = await readStoredRecords(services);
+    return {
+      session: records.listAll('focusSession')[0].state,
+      task: records.getRecord('task', 'essay').status,
+      timebox: records.getRecord('timebox', 'box').status,
+    };
+  }
+
+  test('shows the minutes focused', async () => {
+    await endAfterTenMinutes();
+    expect(screen.getByText('10 min focused')).toBeOnTheScreen();
+  });
+
+  test('marking the task done completes the session and the timebox', async () => {
+    const services = await endAfterTenMinutes();
+    await pressControl('Mark task done');
+    expect(await readStatuses(services)).toEqual({ session: 'completed', task: 'done', timebox: 'done' });
+  });
+
+  test('Undo reopens the task and the timebox', async () => {
+    const services = await endAfterTenMinutes();
+    await pressControl('Mark task done');
+    await pressControl('Undo');
+    expect(await readStatuses(services)).toEqual({ session: 'abandoned', task: 'open', timebox: 'planned' });
+  });
+
+  test('continuing later keeps the work open and returns to Today', async () => {
+    const services = await endAfterTenMinutes();
+    await pressControl('Continue later');
+    expect(await readStatuses(services)).toEqual({ session: 'abandoned', task: 'open', timebox: 'planned' });
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.queryByText('Session ended')).toBeNull();
+  });
+
+  test('a session without a task offers only the way back', async () => {
+    const services = await renderSession({ session: { taskId: null, timeboxId: null, title: null } });
+    await suspendApp(services, 25 * MINUTE_MS);
+    expect(screen.getByLabelText('Back to Today')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Mark task done')).toBeNull();
+  });
+});
+
+describe('Today’s card', () => {
+  test('shows the minimised session and reopens it', async () => {
+    await renderSession();
+    await pressControl('Minimise');
+    await pressControl('Essay, Focusing until 09:25');
+    expect(screen.getByText('25:00')).toBeOnTheScreen();
+  });
+
+  test('leads to the summary of a session that ended while minimised', async () => {
+    const services = await renderSession({ link: 'today' });
+    await suspendApp(services, 30 * MINUTE_MS);
+    await pressControl('Essay, Session complete');
+    expect(screen.getByText('25 min focused')).toBeOnTheScreen();
+  });
+
+  describe('on a second device', () => {
+    function renderSecondDevice() {
+      const timer = createFocusTimer(
+        'remote',
+        { plan: { mode: 'single', minutes: 25 }, blockEnabled: false },
+        TEST_NOW,
+      );
+      const session = { ...getSessionFields(timer, TEST_NOW), blockedAttempts: 0 };
+      return renderApp({ seed: (context) => seedRecord(context, 'focusSession', session) });
+    }
+
+    test('shows the session without controls', async () => {
+      await renderSecondDevice();
+      expect(screen.getByText('Running on another device')).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Pause')).toBeNull();
+    });
+
+    test('stops showing the session at its end, and leaves the record to the first device', async () => {
+      const services = await renderSecondDevice();
+      await suspendApp(services, 25 * MINUTE_MS);
+      expect(screen.queryByText('Running on another device')).toBeNull();
+      expect(await listStoredSessions(services)).toMatchObject([{ state: 'running' }]);
+    });
+  });
+});
+
+describe('the link tidebox://focus on a cold start', () => {
+  test('lands on Today when no timer has run', async () => {
+    await renderApp({ link: 'focus' });
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('lands on Today when the summary has been read', async () => {
+    const services = await renderSession();
+    await suspendApp(services, 25 * MINUTE_MS);
+    await pressControl('Continue later');
+    await relaunchApp(services, { link: 'focus' });
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+});
