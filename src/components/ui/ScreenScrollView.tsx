@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { spacing } from '@/theme';
 
+import { TabBarFade } from './TabBarFade';
+
 /** Leaves room for a ScreenFooter between the focused input and the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
 
@@ -20,13 +22,16 @@ export function ScreenScrollView({
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = isInTab ? tabBarInset : bottom + spacing.gutter;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      {...scrollProps}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
-    />
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        {...scrollProps}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      />
+      {isInTab && <TabBarFade />}
+    </>
   );
 }
 
