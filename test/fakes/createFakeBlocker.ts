@@ -1,4 +1,4 @@
-export const INSTALLED_APPS = [
+const INSTALLED_APPS = [
   { packageName: 'example.videos', label: 'Videos', iconUri: 'data:image/png;base64,' },
   { packageName: 'example.chat', label: 'Chat', iconUri: 'data:image/png;base64,' },
   { packageName: 'example.cafe', label: 'Café', iconUri: 'data:image/png;base64,' },
