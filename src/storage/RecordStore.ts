@@ -28,7 +28,7 @@ export interface RecordIndex<Type extends RecordType> {
 /** Reads are synchronous, hide deleted records and have no defined order. */
 export interface RecordReader {
   getRecord<Type extends RecordType>(type: Type, id: string): Entity<Type> | undefined;
-  /** A null `date` lists the Later tasks. */
+  /** A null `date` lists the Later tasks. A long Later list is complete only with the history. */
   listByDate<Type extends DatedRecordType>(type: Type, date: LocalDate | null): readonly Entity<Type>[];
   /** Lists the records that start inside `interval`. */
   listByStart<Type extends TimedRecordType>(type: Type, interval: Interval): readonly Entity<Type>[];
@@ -45,12 +45,13 @@ export interface RecordReader {
 export interface RecordStore extends RecordReader {
   /**
    * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
-   * sets the given fields; `update` and `delete` skip a missing or deleted record.
+   * sets the given fields; `update` and `delete` skip a missing or deleted record. Throws, and applies
+   * nothing, if a record would fail its schema.
    */
   write(changes: readonly RecordChange[]): Undo;
   /** Loads one day ahead of the history. */
   loadDay(date: LocalDate): Promise<void>;
-  /** Resolves when every earlier write is on the device, and rejects when storage fails. */
+  /** Resolves when every earlier write and local value is stored, and rejects when storage fails. */
   flush(): Promise<void>;
   subscribe: (listener: () => void) => () => void;
 }

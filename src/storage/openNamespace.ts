@@ -98,25 +98,27 @@ export async function openNamespace(services: StorageServices, name: string): Pr
 
   function waitUntilDayIsLoaded(date: LocalDate): Promise<void> {
     return new Promise((resolve) => {
-      const unsubscribe = emitter.subscribe(() => {
+      const unsubscribe = emitter.subscribe(resolveIfLoaded);
+      function resolveIfLoaded(): void {
         if (!isDayLoaded(date)) return;
         unsubscribe();
         resolve();
-      });
+      }
+      resolveIfLoaded();
     });
   }
 
   async function loadDay(date: LocalDate): Promise<void> {
     if (isDayLoaded(date)) return;
-    const partitions = listDayPartitions(date, clock.getTimeZone());
-    queue
-      .enqueue(() => segments.loadPartitions(partitions))
-      .then(() => {
-        loadedDates.add(date);
-        emitter.emit();
-        // After a failed read the day arrives with the history, which reports the failure and retries.
-      }, historyTask.start);
-    await waitUntilDayIsLoaded(date);
+    try {
+      await queue.enqueue(() => segments.loadPartitions(listDayPartitions(date, clock.getTimeZone())));
+      loadedDates.add(date);
+      emitter.emit();
+    } catch {
+      // The day then arrives with the history, whose load reports the failure and is retried.
+      historyTask.start();
+      await waitUntilDayIsLoaded(date);
+    }
   }
 
   function stopRetrying(): void {

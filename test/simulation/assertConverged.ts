@@ -46,7 +46,7 @@ async function assertDeviceMatches(device, serverRecords) {
   device.connectivity.setOnline(true);
 }
 
-export async function assertConverged({ accounts, backend, ledger }, devices, uid) {
+export async function assertConverged({ accounts, backend, devices, ledger }, uid) {
   const serverRecords = backend.listRecords(uid);
   const otherUids = accounts.map((account) => account.uid).filter((otherUid) => otherUid !== uid);
   for (const record of serverRecords) {

@@ -10,7 +10,7 @@ export function createScheduler(random) {
       isFaultInjectionOn
         ? new Promise<void>((resolve) => waitingOperations.push(resolve))
         : Promise.resolve(),
-    shouldFail: (probability: number) => isFaultInjectionOn && random.getBoolean(probability),
+    shouldInjectFault: (probability: number) => isFaultInjectionOn && random.getBoolean(probability),
     hasWaitingOperations: () => waitingOperations.length > 0,
     resumeRandomOperation() {
       const [resume] = waitingOperations.splice(random.getInteger(0, waitingOperations.length - 1), 1);

@@ -74,7 +74,29 @@ function pickRecord(random, records, type) {
   return random.pickItem(random.getBoolean(0.7) ? sortedRecords.slice(0, 3) : sortedRecords);
 }
 
+const editSettings = createEditAction((random) => [
+  {
+    operation: 'upsert',
+    type: 'settings',
+    id: 'settings',
+    fields: { defaultFocusMin: random.getInteger(5, 180) },
+  },
+]);
+
 export const editActions = {
+  // Each device edits one field just after it has started to sync, so pulls meet dirty records.
+  editConcurrently: (world) =>
+    Promise.all(
+      world.devices.map(async (device) => {
+        const { manager } = device.appProcess;
+        void manager.syncNow();
+        await world.scheduler.waitForTurn();
+        if (!device.appProcess.isAlive || device.getState().status !== 'ready') return;
+        await editSettings(world, device);
+        if (world.random.getBoolean()) await manager.syncNow();
+      }),
+    ),
+
   addTask: createEditAction((random, _records, createId) => createTasks(random, createId, 1)),
 
   // The long paste needs several batches and several pages.

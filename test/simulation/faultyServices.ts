@@ -6,6 +6,9 @@ const CRASH_PROBABILITY = 0.02;
 /** Applies to the request and again to the response. */
 const MESSAGE_LOSS_PROBABILITY = 0.08;
 
+const SLOW_REQUEST_PROBABILITY = 0.2;
+const SLOW_REQUEST_TURN_COUNT = 10;
+
 const waitForever = () => new Promise<never>(() => {});
 
 /** A process that has crashed never sees an operation finish. */
@@ -17,18 +20,18 @@ async function waitWhileAlive(scheduler, appProcess) {
 export function createFaultyStorage({ scheduler, random }, storage, appProcess) {
   const createRead = (read) => async (keys) => {
     await waitWhileAlive(scheduler, appProcess);
-    if (scheduler.shouldFail(READ_FAILURE_PROBABILITY)) throw new Error('Injected read failure');
+    if (scheduler.shouldInjectFault(READ_FAILURE_PROBABILITY)) throw new Error('Injected read failure');
     return read(keys);
   };
 
   const createWrite = (write) => async (items) => {
     await waitWhileAlive(scheduler, appProcess);
-    if (scheduler.shouldFail(CRASH_PROBABILITY)) {
+    if (scheduler.shouldInjectFault(CRASH_PROBABILITY)) {
       await write(items.filter(() => random.getBoolean()));
       appProcess.crash();
       await waitForever();
     }
-    if (scheduler.shouldFail(WRITE_FAILURE_PROBABILITY)) {
+    if (scheduler.shouldInjectFault(WRITE_FAILURE_PROBABILITY)) {
       await write(items.slice(1).filter(() => random.getBoolean()));
       throw new Error('Injected write failure');
     }
@@ -48,14 +51,15 @@ export function createFaultyStorage({ scheduler, random }, storage, appProcess) 
 
 export function createFaultyFunctions({ scheduler }, functions, appProcess) {
   function dropSometimes() {
-    if (scheduler.shouldFail(MESSAGE_LOSS_PROBABILITY))
+    if (scheduler.shouldInjectFault(MESSAGE_LOSS_PROBABILITY))
       throw new FunctionError('unavailable', 'Injected loss');
   }
 
   return {
     async callFunction(name, request, options) {
       // A request that is under way reaches the server even if its sender crashes.
-      await scheduler.waitForTurn();
+      const turnCount = scheduler.shouldInjectFault(SLOW_REQUEST_PROBABILITY) ? SLOW_REQUEST_TURN_COUNT : 1;
+      for (let turn = 0; turn < turnCount; turn += 1) await scheduler.waitForTurn();
       dropSometimes();
       const response = functions.callFunction(name, request, options);
       await Promise.allSettled([response]);

@@ -34,6 +34,7 @@ const EDIT_WEIGHTS = {
   deleteRecord: 14,
   editTimebox: 20,
   editDeterministicRecord: 20,
+  editConcurrently: 12,
   undo: 14,
 };
 const SHARED_WEIGHTS = {
@@ -88,13 +89,14 @@ function createWorld(seed) {
     ledger,
     accounts,
     createId,
+    devices: [],
     exportFiles: [],
     scheduler: createScheduler(random),
   };
 }
 
-async function runSteps(world, devices) {
-  const { random, clock, scheduler } = world;
+async function runSteps(world) {
+  const { devices, random, clock, scheduler } = world;
   const errors = [];
   for (let step = 0; step < STEP_COUNT && errors.length === 0; step += 1) {
     // A clock that often stands still produces equal timestamps.
@@ -112,7 +114,8 @@ async function runSteps(world, devices) {
   if (errors.length > 0) throw errors[0];
 }
 
-async function syncAllDevices(world, devices, account) {
+async function syncAllDevices(world, account) {
+  const { devices } = world;
   for (const device of devices) {
     device.connectivity.setOnline(true);
     await device.launch();
@@ -124,13 +127,14 @@ async function syncAllDevices(world, devices, account) {
 /** Runs three devices under faults, lets them sync without faults, and throws if an invariant is broken. */
 export async function runSimulation(seed: number): Promise<void> {
   const world = createWorld(seed);
-  const devices = ['Device A', 'Device B', 'Device C'].map((name) => createDevice(world, name));
+  const { devices } = world;
+  devices.push(...['Device A', 'Device B', 'Device C'].map((name) => createDevice(world, name)));
   try {
     devices.forEach((device) => void device.launch());
-    await runSteps(world, devices);
+    await runSteps(world);
     for (const account of world.accounts) {
-      await syncAllDevices(world, devices, account);
-      await assertConverged(world, devices, account.uid);
+      await syncAllDevices(world, account);
+      await assertConverged(world, account.uid);
     }
   } catch (error) {
     throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });
