@@ -1,7 +1,6 @@
 import { addMonths } from 'date-fns';
 import type { Server } from 'node:http';
 import { z } from 'zod';
-
 import type { Entitlement } from '@/contracts/entitlement';
 import type { SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 

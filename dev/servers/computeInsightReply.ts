@@ -24,7 +24,7 @@ export function computeInsightReply(data: unknown): object {
   const suggestion =
     overrunMin > 0
       ? `Tasks ran ${formatDuration(overrunMin)} past their estimates, so leave them a little more room.`
-      : 'Try keeping that hour for your hardest task.';
+      : 'Keep that hour for hard tasks.';
   const text = `You focused for ${formatDuration(figures.focusMin)}, most of all around ${peakTime}. ${suggestion}`;
   return period === 'week' ? { text, title: `The ${getDayPart(peakHour)} ${getRole(figures)}` } : { text };
 }

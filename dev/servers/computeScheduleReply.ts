@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
 
 const instantSchema = z.string().transform(Date.parse);

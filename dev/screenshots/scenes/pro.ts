@@ -80,6 +80,25 @@ export const scenes: Scene[] = [
     isMain: true,
     prepare: (page) => page.getByText('Unlock details').waitFor(),
   },
+  {
+    name: 'insights-expired',
+    account: 'free',
+    link: 'insights',
+    createRecords: ({ now }) => [
+      {
+        type: 'insight',
+        id: 'week_2026-10-05',
+        fields: {
+          period: 'week',
+          periodStart: '2026-10-05',
+          title: 'The Morning Finisher',
+          text: 'Half of your focus came before noon. Keep 10:00 for your hardest task.',
+          createdAt: now,
+        },
+      },
+    ],
+    prepare: (page) => page.getByText('Your saved insights').waitFor(),
+  },
   { name: 'paywall', ...PAYWALL, isMain: true, prepare: waitForPlans },
   { name: 'paywall-guest', link: 'pro', prepare: waitForPlans },
   {

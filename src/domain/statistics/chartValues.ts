@@ -14,9 +14,9 @@ export function listChartHours(focusMinByHour: readonly number[]): number[] {
   return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => firstHour + index);
 }
 
-/** The top of a minutes axis: the next half hour, or the next hour above 60, so that its middle is round too. */
+/** The top of a minutes axis: 30 minutes, an hour or an even number of hours, so that its middle is round too. */
 export function getAxisMaximumMin(values: readonly number[]): number {
   const maximum = Math.max(1, ...values);
-  const stepMin = maximum > 60 ? 60 : 30;
+  const stepMin = maximum > 60 ? 120 : 30;
   return Math.ceil(maximum / stepMin) * stepMin;
 }

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow, type Benefit } from '@/components/pro/BenefitRow';
+import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
 import { Button, Card, ScreenScrollView, TabHeader, TideIllustration, Typography } from '@/components/ui';
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
@@ -38,6 +39,7 @@ const DETAILS: readonly Benefit[] = [
 
 export function FreeInsights(): ReactElement {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const today = useToday();
   const timeZone = useTimeZone();
   const range = useMemo(
@@ -45,6 +47,13 @@ export function FreeInsights(): ReactElement {
     [today, timeZone],
   );
   const statistics = useStatistics(range);
+  const unlockButton = (
+    <Button
+      label="Unlock details"
+      icon="lock-closed"
+      onPress={() => navigation.navigate('Paywall', { feature: 'insights' })}
+    />
+  );
   return (
     <>
       <TabHeader title="Insights" subtitle={`Last ${FREE_DAY_COUNT} days`} />
@@ -52,7 +61,7 @@ export function FreeInsights(): ReactElement {
         <TotalTiles statistics={statistics} />
         <StoredInsights />
         <Card style={styles.card}>
-          <TideIllustration icon="stats-chart" />
+          {!isShortWindow && <TideIllustration icon="stats-chart" />}
           <View>
             <Typography variant="title" role="heading" isCentered>
               See when you focus best
@@ -61,16 +70,13 @@ export function FreeInsights(): ReactElement {
               The details are part of Tidebox Pro.
             </Typography>
           </View>
+          {isShortWindow && unlockButton}
           <View style={styles.details}>
             {DETAILS.map((detail) => (
               <BenefitRow key={detail.title} benefit={detail} />
             ))}
           </View>
-          <Button
-            label="Unlock details"
-            icon="lock-closed"
-            onPress={() => navigation.navigate('Paywall', { feature: 'insights' })}
-          />
+          {!isShortWindow && unlockButton}
         </Card>
       </ScreenScrollView>
     </>

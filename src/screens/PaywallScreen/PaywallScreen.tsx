@@ -4,14 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow } from '@/components/pro/BenefitRow';
 import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary';
-import { Button, Card, Screen, ScreenFooter, ScreenScrollView, StackHeader } from '@/components/ui';
+import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
+import {
+  Button,
+  Card,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  StackHeader,
+  Typography,
+} from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useIsPro } from '@/hooks/useEntitlement';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
 import { LinkButton } from './LinkButton';
-import { PaywallHero } from './PaywallHero';
+import { PaywallIllustration } from './PaywallIllustration';
 import { PlanPicker } from './PlanPicker';
 import { getHeadline, listProBenefits } from './proBenefits';
 import { PurchaseControls } from './PurchaseControls';
@@ -33,28 +42,38 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const [selectedPeriod, setSelectedPeriod] = useState('year');
   const selectedPlan =
     plansQuery.data?.find(({ period }) => period === selectedPeriod) ?? plansQuery.data?.[0];
+  const isShortWindow = useIsShortWindow();
   useCloseOnUnlock();
+
+  const planPicker = !isPro && (
+    <PlanPicker
+      plansQuery={plansQuery}
+      selectedPlan={selectedPlan}
+      onSelect={({ period }) => setSelectedPeriod(period)}
+    />
+  );
 
   return (
     <Screen>
       <StackHeader title="Tidebox Pro" backButton="close" />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <PaywallHero
-          title={isPro ? 'You have Pro' : getHeadline(tappedFeature)}
-          message={summary ?? 'Planning, timers and habits stay free.'}
-        />
+        {!isShortWindow && <PaywallIllustration />}
+        <View style={styles.titles}>
+          <Typography variant="title" role="heading" isCentered>
+            {isPro ? 'You have Pro' : getHeadline(tappedFeature)}
+          </Typography>
+          <Typography variant="callout" tone="secondary" isCentered>
+            {summary ?? 'Planning, timers and habits stay free.'}
+          </Typography>
+        </View>
+        {/* On a small phone the choice of plan must be visible beside the button that buys it. */}
+        {isShortWindow && planPicker}
         <Card style={styles.benefits}>
           {listProBenefits(blocker.isSupported, tappedFeature).map((benefit) => (
             <BenefitRow key={benefit.feature} benefit={benefit} />
           ))}
         </Card>
-        {!isPro && (
-          <PlanPicker
-            plansQuery={plansQuery}
-            selectedPlan={selectedPlan}
-            onSelect={({ period }) => setSelectedPeriod(period)}
-          />
-        )}
+        {!isShortWindow && planPicker}
         <View style={styles.links}>
           {!isPro && selectedPlan && (
             <LinkButton
@@ -79,6 +98,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
+  titles: { gap: spacing.xs },
   benefits: { gap: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -spacing.md },
 });

@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import { formatPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 import { BillingError, type BillingErrorCode } from '@/services/billing/Billing';
 
-export type BillingOutcome = BillingErrorCode | 'granted' | 'nothingToRestore';
+export type BillingOutcome = BillingErrorCode | 'pending' | 'nothingToRestore';
 
 export const OUTCOME_MESSAGES: Record<BillingOutcome, string> = {
-  granted: 'Your account has Pro. It unlocks here as soon as this phone syncs.',
+  pending: 'Your purchase is being confirmed. Pro unlocks as soon as it is.',
   nothingToRestore: 'This account has no active subscription to restore.',
   cancelled: 'Purchase cancelled. You weren’t charged.',
   failed: 'That didn’t go through. Please try again.',

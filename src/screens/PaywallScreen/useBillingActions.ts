@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { useUser } from '@/context/AccountContext';
+import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { isProActive } from '@/contracts/entitlement';
-import { useSyncActions } from '@/hooks/useSyncStatus';
+import { isProActive, type Entitlement } from '@/contracts/entitlement';
 
 import { getBillingErrorCode, type BillingOutcome } from './billingMessages';
 
@@ -20,21 +19,27 @@ export interface BillingActions {
 export function useBillingActions(): BillingActions {
   const navigation = useNavigation();
   const { billing, clock } = useServices();
-  const { syncNow } = useSyncActions();
+  const accountManager = useAccountManager();
   const user = useUser();
+
+  async function purchaseProduct(productId: string, uid: string): Promise<Entitlement | null> {
+    // Prevents a second charge for Pro that this device has not pulled yet.
+    const entitlement = await billing.getEntitlement(uid);
+    if (isProActive(entitlement, clock.getNow())) return entitlement;
+    await billing.purchaseProduct(productId, uid);
+    // The user has paid, so a failed read is not a failed purchase: a later pull brings the entitlement.
+    return billing.getEntitlement(uid).catch(() => null);
+  }
 
   const { mutate, data, error, isPending, variables } = useMutation({
     networkMode: 'always',
-    async mutationFn(action: BillingAction & { uid: string }): Promise<BillingOutcome> {
-      if (action.type === 'restore') {
-        const entitlement = await billing.restorePurchases(action.uid);
-        if (!isProActive(entitlement, clock.getNow())) return 'nothingToRestore';
-      } else if (!isProActive(await billing.getEntitlement(action.uid), clock.getNow())) {
-        // The check prevents a second charge for Pro that this device has not pulled yet.
-        await billing.purchaseProduct(action.productId, action.uid);
-      }
-      await syncNow();
-      return 'granted';
+    async mutationFn(action: BillingAction & { uid: string }): Promise<BillingOutcome | undefined> {
+      const isPurchase = action.type === 'purchase';
+      const entitlement = isPurchase
+        ? await purchaseProduct(action.productId, action.uid)
+        : await billing.restorePurchases(action.uid);
+      if (!isProActive(entitlement, clock.getNow())) return isPurchase ? 'pending' : 'nothingToRestore';
+      await accountManager.setEntitlement(entitlement);
     },
   });
 

@@ -12,7 +12,7 @@ export class BillingError extends Error {
   }
 }
 
-/** Methods reject with BillingError. None of them unlocks Pro: the app trusts only the pulled entitlement. */
+/** Methods reject with BillingError. Every entitlement that they return is the server's. */
 export interface Billing {
   getPlans(): Promise<readonly SubscriptionPlan[]>;
   /** Resolves once the server has written the entitlement of `uid`. */

@@ -1,6 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
-
 import { isProActive } from '@/contracts/entitlement';
 
 import { readEntitlement } from '../store/entitlements';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { InsightRequest, InsightResponse } from '@/contracts/insightProtocol';
 import { MAX_WEEKLY_TITLE_LENGTH } from '@/contracts/limits';
 import { MAX_INSIGHT_TEXT_LENGTH } from '@/contracts/records/insight';

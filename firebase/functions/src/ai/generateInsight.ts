@@ -1,5 +1,4 @@
 import { HttpsError } from 'firebase-functions/https';
-
 import { insightRequestSchema, type InsightResponse } from '@/contracts/insightProtocol';
 import { createInsightRecord } from '@/domain/insights/insightRequests';
 

@@ -1,6 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
 import { defineSecret, defineString } from 'firebase-functions/params';
-
 import { AI_TIMEOUT_MS } from '@/contracts/aiSchedule';
 
 import { createChatCompletionsModel } from './createChatCompletionsModel';

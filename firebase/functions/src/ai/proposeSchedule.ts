@@ -1,6 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { z } from 'zod';
-
 import type { ScheduleRequest, ScheduleResponse } from '@/contracts/aiSchedule';
 import type { Interval } from '@/domain/dates/intervals';
 
