@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { LocalTime } from '@/contracts/records';
 
+import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
 import type { Scene } from '../Scene';
@@ -64,10 +65,6 @@ async function liftTask(page: Page): Promise<void> {
   await page.mouse.move(220, 445, { steps: 8 });
 }
 
-function clickLabel(label: string | RegExp): Scene['prepare'] {
-  return (page) => page.getByLabel(label, { exact: true }).first().click();
-}
-
 export const scenes: Scene[] = [
   { name: 'today', ...withCalendar, time: '10:17', isMain: true },
   { name: 'today-empty', isMain: true },
@@ -86,15 +83,25 @@ export const scenes: Scene[] = [
     name: 'today-shift-preview',
     createRecords: createSlippedDay,
     isMain: true,
-    prepare: clickLabel(/^Shift the rest of my day/),
+    prepare: (page) => pressControls(page, /^Shift the rest of my day/),
   },
-  { name: 'today-menu', ...withCalendar, isMain: true, prepare: clickLabel('More') },
-  { name: 'today-tasks', ...withCalendar, prepare: clickLabel(/without a time/) },
+  { name: 'today-menu', ...withCalendar, isMain: true, prepare: (page) => pressControls(page, 'More') },
+  { name: 'today-tasks', ...withCalendar, prepare: (page) => pressControls(page, /without a time/) },
   { name: 'timebox', hasHistory: true, link: timeboxStep.link, isMain: true },
   { name: 'timebox-dragging', ...timeboxStep, time: '11:40', prepare: liftTask },
-  { name: 'timebox-pick-time', ...timeboxStep, isMain: true, prepare: clickLabel(/^Place Book dentist/) },
-  { name: 'timebox-actions', ...timeboxStep, isMain: true, prepare: clickLabel(/^Write thesis intro, \d/) },
-  { name: 'timebox-add', ...timeboxStep, prepare: clickLabel(/^Add at/) },
+  {
+    name: 'timebox-pick-time',
+    ...timeboxStep,
+    isMain: true,
+    prepare: (page) => pressControls(page, /^Place Book dentist/),
+  },
+  {
+    name: 'timebox-actions',
+    ...timeboxStep,
+    isMain: true,
+    prepare: (page) => pressControls(page, /^Write thesis intro, \d/),
+  },
+  { name: 'timebox-add', ...timeboxStep, prepare: (page) => pressControls(page, /^Add at 12:00/) },
   {
     name: 'timebox-overlap-confirmation',
     ...timeboxStep,
@@ -110,6 +117,7 @@ export const scenes: Scene[] = [
     account: 'pro',
     isMain: true,
     prepare: async (page) => {
+      await page.getByText('Research seminar').waitFor();
       await page.getByLabel('AI arrange', { exact: true }).click();
       await page.getByLabel('Accept').waitFor();
     },

@@ -35,7 +35,10 @@ export function useAutoScroll(
   }, false);
 
   useEffect(
-    () => store.subscribe(({ subject }) => frameCallback.setActive(subject !== null)),
+    () =>
+      store.subscribe(({ subject }, previous) => {
+        if (subject !== previous.subject) frameCallback.setActive(subject !== null);
+      }),
     [store, frameCallback],
   );
 }

@@ -38,10 +38,7 @@ export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOp
   useEffect(
     () => () => {
       if (store.getState().subject?.id !== id) return;
-      session.set((current) => {
-        'worklet';
-        return { ...current, phase: 'ended' };
-      });
+      session.set({ ...session.get(), phase: 'ended' });
       store.setState(NO_DRAG);
     },
     [store, session, id],
