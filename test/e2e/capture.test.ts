@@ -1,16 +1,6 @@
-import { openApp } from './support/openApp';
+import { openPlanStep } from './support/openPlanStep';
 
-function openBrainstorm(titles = []) {
-  return openApp({
-    link: 'plan?step=brainstorm',
-    createRecords: ({ today, now }) =>
-      titles.map((title, order) => ({
-        type: 'task',
-        id: `task-${order}`,
-        fields: { title, date: today, order, estimateMin: 30, status: 'open', createdAt: now },
-      })),
-  });
-}
+const openBrainstorm = (titles = []) => openPlanStep('brainstorm', titles);
 
 async function swipeRow(page, title, distance) {
   const row = page.getByLabel(`Edit ${title}`);
@@ -40,7 +30,10 @@ test('a new row at the end of a long list scrolls into view', async () => {
 
   const row = await page.getByLabel('Edit Newest').elementHandle();
   const { y: inputY } = await page.getByLabel('Add a task').boundingBox();
-  await page.waitForFunction(([element, y]) => element.getBoundingClientRect().bottom < y, [row, inputY]);
+  await page.waitForFunction((limit) => limit.row.getBoundingClientRect().bottom < limit.y, {
+    row,
+    y: inputY,
+  });
   expect((await row.boundingBox()).y).toBeGreaterThan(0);
 });
 
@@ -75,4 +68,14 @@ test.each([
 
   await page.getByText(message).waitFor();
   expect(await page.getByText('Edit task').count()).toBe(0);
+});
+
+test('the rows that remain after swipes open on a tap', async () => {
+  const page = await openBrainstorm(['Stamps', 'Tea']);
+  await swipeRow(page, 'Stamps', -140);
+  await swipeRow(page, 'Tea', 140);
+  await page.getByText('Completed “Tea”').waitFor();
+  await page.getByLabel('Edit Tea').click();
+
+  expect(await page.getByLabel('Title').inputValue()).toBe('Tea');
 });

@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-
 import type { RecordFields } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 

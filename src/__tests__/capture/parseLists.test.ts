@@ -39,6 +39,7 @@ describe('list markers', () => {
     ['full-width markers and spaces', '・stamps\n２．\u3000bin\u3000bags'],
     ['non-breaking spaces', '\ufeff•\u00a0stamps\n\u2981\tbin\u00a0 bags'],
     ['zero-width characters', '\u200b- sta\u00admps\u200b\n\u200d- bin bags\u200d'],
+    ['terminal colours', '\x1b[32m- stamps\x1b[0m\nbin bags'],
     ['empty items', '- stamps\n-\n- [ ]\n3.\n- bin bags'],
   ])('reads %s', (_name, text) => {
     expect(parseText(text).drafts).toEqual([{ title: 'stamps' }, { title: 'bin bags' }]);

@@ -51,6 +51,13 @@ describe('day', () => {
     expect(parseDrafts(`Dentist ${phrase}`)).toEqual([{ title: 'Dentist', date }]);
   });
 
+  test.each(['Call Max', 'Email Ash', 'Leave early', 'Do the laundry first'])(
+    'takes the day after %j',
+    (title) => {
+      expect(parseDrafts(`${title} tomorrow`)).toEqual([{ title, date: '2027-01-13' }]);
+    },
+  );
+
   test('crosses the end of a year', () => {
     expect(parseCapture('Dentist tomorrow', { today: '2026-12-31' }).drafts[0].date).toBe('2027-01-01');
   });

@@ -12,6 +12,8 @@ interface SwipeableTaskProps {
   isDone: boolean;
   onToggleDone: () => void;
   onDelete: () => void;
+  /** True from the start of a drag until the row is back at rest. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function SwipeableTask({
   isDone,
   onToggleDone,
   onDelete,
+  onSwipingChange,
   children,
 }: SwipeableTaskProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -31,6 +34,7 @@ export function SwipeableTask({
     } else {
       // The list recycles this view for another task, so it closes without an animation.
       swipeableRef.current?.reset();
+      onSwipingChange(false);
       onDelete();
     }
   }
@@ -40,7 +44,9 @@ export function SwipeableTask({
       ref={swipeableRef}
       leftThreshold={SWIPE_THRESHOLD}
       rightThreshold={SWIPE_THRESHOLD}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={runAction}
+      onSwipeableClose={() => onSwipingChange(false)}
       renderLeftActions={() => (
         <SwipeActionPanel
           side="left"

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CheckCircle, Chip, Icon, PressableArea } from '@/components/ui';
@@ -35,7 +35,12 @@ export const TaskRow = memo(function TaskRow({
   const styles = useStyles();
   const actions = useTaskActions();
   const today = useToday();
+  const isSwipingRef = useRef(false);
   const isDone = task.status === 'done';
+
+  function editUnlessSwiping(): void {
+    if (!isSwipingRef.current) onEdit(task.id);
+  }
 
   function renderMoveButton(date: LocalDate | null): ReactElement {
     const listName = formatListName(date, today);
@@ -58,6 +63,9 @@ export const TaskRow = memo(function TaskRow({
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <SwipeableTask
         isDone={isDone}
+        onSwipingChange={(isSwiping) => {
+          isSwipingRef.current = isSwiping;
+        }}
         onToggleDone={() => actions.toggleDone(task)}
         onDelete={() => actions.remove(task)}
       >
@@ -71,7 +79,7 @@ export const TaskRow = memo(function TaskRow({
             {...textProps}
             task={task}
             accessibilityLabel={`Edit ${task.title}`}
-            onPress={() => onEdit(task.id)}
+            onPress={editUnlessSwiping}
           />
           {moveDate !== undefined && task.status === 'open' && renderMoveButton(moveDate)}
         </View>

@@ -6,26 +6,23 @@ const DANGLING_WORDS = new Set(
   about after approx approximately around at before between by circa during except for from in into of on
   per since than through thru til till to towards under until upon via vs with within without
   and but nor or plus minus & + × = < > ~ if unless not is are was were be
-  due starting starts ends ending expires closes opens deadline least most max only just`.split(/\s+/),
+  due starting starts ends ending expires closes opens deadline least most only just`.split(/\s+/),
 );
 
-/** Words that need a following day, as in "Black Friday" and "first Monday". */
-const DAY_QUALIFIERS = new Set(
-  'ash black casual cyber easter good holy maundy palm shrove first second third fourth early late'.split(
-    ' ',
-  ),
-);
+/** A word and a weekday that form a name. */
+const NAMED_DAY =
+  /^(?:(?:black|good|casual|cyber|easter|palm|ash|shrove|maundy|holy|first|second|third|fourth) (?!today)\w+day)/i;
 
 /** Words that need a following duration, as in "over 2 hours". */
 const DURATION_QUALIFIERS = new Set('over takes took lasts another extra first final'.split(' '));
 
-/** Nothing needs a following star. */
-export function needsFollowingPhrase(typedWord: string, kind: ShorthandKind): boolean {
+/** `phrase` starts with its space. Nothing needs a following star. */
+export function needsFollowingPhrase(typedWord: string, phrase: string, kind: ShorthandKind): boolean {
   if (kind === 'star') return false;
   const word = (typedWord.endsWith(':') ? typedWord.slice(0, -1) : typedWord).toLowerCase();
   return (
     DANGLING_WORDS.has(word) ||
-    (kind === 'day' && DAY_QUALIFIERS.has(word)) ||
+    (kind === 'day' && NAMED_DAY.test(word + phrase)) ||
     (kind === 'duration' && DURATION_QUALIFIERS.has(word))
   );
 }

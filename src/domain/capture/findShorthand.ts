@@ -78,7 +78,7 @@ function findTrailingSpan(
   const span = { kind: suffix.match.kind, fields: suffix.match.fields, start, end };
   const isDoubtful =
     start <= titleStart ||
-    needsFollowingPhrase(getWordBefore(line, start), span.kind) ||
+    needsFollowingPhrase(getWordBefore(line, start), line.slice(start, end), span.kind) ||
     continuesSeries(line, span, matchPhrase);
   return isDoubtful ? null : span;
 }

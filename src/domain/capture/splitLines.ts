@@ -1,8 +1,8 @@
 /** Word ends a soft line with U+000B, and Apple Notes with U+2028. */
 const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-/** Controls, soft hyphens, zero-width spaces, direction marks, word joiners and attachment placeholders. */
+/** Terminal colour codes, controls, soft hyphens, zero-width spaces, direction marks and attachment placeholders. */
 const INVISIBLE_CHARACTERS =
-  /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+  /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 const SPACE_VARIANTS = /[\u00a0\u1680\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]/g;
 /** U+200C and U+200D shape emoji, Persian and Indic text, and have no effect after ASCII. */
 const STRAY_JOINERS = /(^|[\t -~])[\u200c\u200d]+/g;

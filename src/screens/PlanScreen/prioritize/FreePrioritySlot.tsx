@@ -11,9 +11,7 @@ export function FreePrioritySlot({ priorityCount }: { priorityCount: number }): 
     <View style={styles.slot}>
       <Icon name="star-outline" size={24} tone="priority" />
       <Typography variant="caption" style={styles.text}>
-        {priorityCount === 0
-          ? 'Star the task that would make the day a good one'
-          : 'Star another, or stop here'}
+        {priorityCount === 0 ? 'Star the task that matters most' : 'Star another, or stop here'}
       </Typography>
     </View>
   );

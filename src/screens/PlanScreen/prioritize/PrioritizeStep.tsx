@@ -98,6 +98,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
         data={others.tasks.slice(MAX_DRAGGABLE_COUNT)}
         renderItem={({ item }) => <View style={styles.virtualizedRow}>{renderRow(item, false, false)}</View>}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.content}
       />
       <View
@@ -119,6 +120,8 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  // A dragged row stays above the virtualized rows.
+  header: { zIndex: 1 },
   priorities: { gap: RANKED_ROW_GAP, marginBottom: spacing.sm },
   virtualizedRow: { paddingTop: RANKED_ROW_GAP },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
