@@ -1,5 +1,5 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -10,6 +10,7 @@ import {
   MAX_SCHEDULE_ITEM_COUNT,
   scheduleResponseSchema,
   type ScheduleRequest,
+  type ScheduleTask,
 } from '@/contracts/aiSchedule';
 import type { LocalDate } from '@/contracts/records';
 import { arrangeLocally, selectValidPlacements, type Placement } from '@/domain/arrange/placements';
@@ -19,20 +20,25 @@ import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import type { FunctionsClient } from '@/services/functions/FunctionsClient';
 
+import { useCalendarEventsQuery } from './useCalendarEvents';
 import { useFreeWindows } from './useDaySchedule';
+import { usePermission } from './usePermission';
 import { useProGate } from './useProGate';
-import { useRecords } from './useRecords';
+import { useIsHistoryLoaded, useRecords } from './useRecords';
 import { useSettings } from './useSettings';
 import { useWriteContext } from './useWriteContext';
 
 interface Arrangement {
-  placements: Placement[];
-  /** True when the local fill made the placements. */
-  isOffline: boolean;
+  tasks: ScheduleTask[];
+  /** Null when the model could not be used. */
+  modelPlacements: Placement[] | null;
 }
 
-export interface ArrangeProposal extends Arrangement {
+export interface ArrangeProposal {
+  placements: Placement[];
   unplacedCount: number;
+  /** True when the local fill made the placements. */
+  isOffline: boolean;
 }
 
 interface AiArrange {
@@ -43,26 +49,33 @@ interface AiArrange {
   reject: () => void;
 }
 
-/** Never rejects: without a network, and on any failure, the local fill answers. */
-async function requestArrangement(
+/** Resolves with null without a network, and on any failure. */
+async function requestPlacements(
   functions: FunctionsClient,
   uid: string | undefined,
   request: ScheduleRequest,
-): Promise<Arrangement> {
-  const fallback = { placements: arrangeLocally(request.tasks, request.freeWindows), isOffline: true };
-  if (uid === undefined || !onlineManager.isOnline()) return fallback;
+): Promise<Placement[] | null> {
+  if (uid === undefined || !onlineManager.isOnline()) return null;
   try {
     const tasks = request.tasks.slice(0, MAX_SCHEDULE_ITEM_COUNT);
     const options = { uid, timeoutMs: AI_TIMEOUT_MS };
     const response = await functions.callFunction('aiSchedule', { ...request, tasks }, options);
-    return { placements: scheduleResponseSchema.parse(response), isOffline: false };
+    return scheduleResponseSchema.parse(response);
   } catch {
-    return fallback;
+    return null;
   }
 }
 
+/** Until then the free windows and the usual durations are incomplete. */
+function useIsScheduleLoaded(date: LocalDate): boolean {
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const { status } = usePermission('calendar');
+  const { isLoading: isLoadingEvents } = useCalendarEventsQuery(date);
+  return isHistoryLoaded && status !== undefined && !isLoadingEvents;
+}
+
 export function useAiArrange(date: LocalDate): AiArrange {
-  const { functions, clock } = useServices();
+  const { functions, clock, createId } = useServices();
   const context = useWriteContext();
   const uid = useUser()?.uid;
   const now = useNow();
@@ -73,9 +86,19 @@ export function useAiArrange(date: LocalDate): AiArrange {
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
 
-  const { mutate, reset, data, isPending } = useMutation({
+  const { runWithPro } = useProGate('aiArrange');
+  const isScheduleLoaded = useIsScheduleLoaded(date);
+  const [requestId, setRequestId] = useState<string | null>(null);
+  const reject = useCallback(() => setRequestId(null), []);
+  useEffect(() => reject, [reject, date, context]);
+
+  const { data, isPending } = useQuery({
+    queryKey: ['arrangement', requestId],
+    enabled: requestId !== null && isScheduleLoaded,
     networkMode: 'always',
-    async mutationFn(): Promise<Arrangement | null> {
+    staleTime: 'static',
+    gcTime: 0,
+    async queryFn(): Promise<Arrangement | null> {
       const tasks = listScheduleTasks(context.records, date, clock.getNow());
       if (tasks.length === 0 || freeWindows.length === 0) {
         const message =
@@ -84,28 +107,28 @@ export function useAiArrange(date: LocalDate): AiArrange {
         return null;
       }
       const workingInterval = getWorkingInterval(date, workingHours, timeZone);
-      return requestArrangement(functions, uid, {
-        tasks,
-        freeWindows,
-        workingHours: workingInterval,
-        timeZone,
-      });
+      const request = { tasks, freeWindows, workingHours: workingInterval, timeZone };
+      return { tasks, modelPlacements: await requestPlacements(functions, uid, request) };
     },
   });
-  const { runWithPro } = useProGate('aiArrange');
-  useEffect(() => reset, [reset, date, context]);
 
-  // Validated against the current schedule, because time passes and sync adds timeboxes while it is shown.
+  // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
   const proposal = useMemo(() => {
     if (!data) return null;
-    const placements = selectValidPlacements(data.placements, taskIds, freeWindows);
-    return { placements, unplacedCount: taskIds.length - placements.length, isOffline: data.isOffline };
+    const tasks = data.tasks.filter(({ id }) => taskIds.includes(id));
+    const proposedPlacements = data.modelPlacements ?? arrangeLocally(tasks, freeWindows);
+    const placements = selectValidPlacements(proposedPlacements, taskIds, freeWindows);
+    return {
+      placements,
+      unplacedCount: tasks.length - placements.length,
+      isOffline: data.modelPlacements === null,
+    };
   }, [data, taskIds, freeWindows]);
 
   function accept(): void {
     const shownPlacements = proposal?.placements ?? [];
     const placements = shownPlacements.filter(({ start }) => start >= clock.getNow());
-    reset();
+    reject();
     if (placements.length === 0) return showToast({ message: 'Those times are no longer free' });
     const droppedCount = shownPlacements.length - placements.length;
     const droppedNote =
@@ -116,5 +139,11 @@ export function useAiArrange(date: LocalDate): AiArrange {
     );
   }
 
-  return { arrange: () => runWithPro(mutate), isArranging: isPending, proposal, accept, reject: reset };
+  return {
+    arrange: () => runWithPro(() => setRequestId(createId())),
+    isArranging: requestId !== null && isPending,
+    proposal,
+    accept,
+    reject,
+  };
 }
