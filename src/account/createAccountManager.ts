@@ -35,8 +35,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     queryClient,
     onStaleEpoch: (session, details) =>
       enqueue(async () => {
-        if (session === controller.getSession())
-          await switchSession(await adoptEpoch(getContext(), session, details));
+        if (session !== controller.getSession()) return;
+        await switchSession(await adoptEpoch(getContext(), session, details));
       }),
   });
   let context: TransitionContext | undefined;
@@ -147,11 +147,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     const session = getSession();
     if (!session.user) return;
     try {
-      const confirmedSession = await confirmEpoch(
-        getContext(),
-        session,
-        createSyncApi(functions, session.user.uid),
-      );
+      const api = createSyncApi(functions, session.user.uid);
+      const confirmedSession = await confirmEpoch(getContext(), session, api);
       if (confirmedSession !== session) await switchSession(confirmedSession);
     } catch (error) {
       if (!(error instanceof FunctionError)) throw error;
@@ -171,10 +168,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
   async function exportData(): Promise<string> {
     const { namespace } = getSession();
     await namespace.loadHistory();
-    const records = namespace.replica
-      .listStoredRecords()
-      .flatMap(({ record, isInvalid }) => (isInvalid ? [] : record));
-    return serializeExportFile(records, clock.getNow());
+    return serializeExportFile(namespace.replica.listStoredRecords(), clock.getNow());
   }
 
   return {
@@ -216,10 +210,9 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     listPendingRecords: () => controller.getSession()?.namespace.replica.listPendingRecords() ?? [],
     retryRejected: (type, id) => getSession().namespace.replica.retryRejected(type, id),
     dismissDamagedDataNotice() {
-      // If the write fails the notice stays, which is all that the user needs to see.
-      getSession()
-        .namespace.syncState.updateState({ hasDamagedData: false })
-        .catch(() => {});
+      const { syncState } = getSession().namespace;
+      // If the write fails, the notice stays and can be dismissed again.
+      syncState.updateState({ hasDamagedData: false }).catch(() => {});
     },
     setEntitlement: (entitlement) => getSession().namespace.syncState.updateState({ entitlement }),
   };

@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_IMPORT_LENGTH, MAX_RECORD_BYTES } from '@/contracts/limits';
-import { isWritableRecordType } from '@/contracts/recordRules';
+import { isRecordType, isWritableRecordType } from '@/contracts/recordRules';
 import type { Instant } from '@/contracts/records';
 import { countJsonBytes, type SyncRecord } from '@/contracts/syncRecord';
 import { findFieldError, parseEnvelope } from '@/contracts/validateRecord';
 import { parseJson } from '@/storage/parseJson';
+import type { StoredRecord } from '@/storage/StoredRecord';
 
 import { ImportError } from './AccountManager';
 
 const FILE_FORMAT = 'tidebox-export';
+/** Raise it for a new record type, which an older version would report as damage. */
 const FILE_VERSION = 1;
 /** An export includes a record that the server rejected as too large. */
 const MAX_IMPORTED_RECORD_BYTES = 2 * MAX_RECORD_BYTES;
@@ -18,7 +20,11 @@ const headerSchema = z.looseObject({ format: z.literal(FILE_FORMAT) });
 const versionSchema = z.object({ version: z.int().min(1) });
 const contentSchema = z.object({ records: z.array(z.unknown()) });
 
-export function serializeExportFile(records: readonly SyncRecord[], exportedAt: Instant): string {
+/** Leaves out the records that only a newer version can read. The server keeps those. */
+export function serializeExportFile(storedRecords: readonly StoredRecord[], exportedAt: Instant): string {
+  const records = storedRecords.flatMap(({ record, isInvalid }) =>
+    isRecordType(record.type) && !isInvalid ? record : [],
+  );
   return JSON.stringify({
     format: FILE_FORMAT,
     version: FILE_VERSION,
@@ -30,7 +36,7 @@ export function serializeExportFile(records: readonly SyncRecord[], exportedAt: 
 function parseRecord(value: unknown, index: number): SyncRecord {
   const record = parseEnvelope(value);
   if (record === null) throw new ImportError('damaged', `records[${index}] is not a well-formed record`);
-  const fieldError = findFieldError(record);
+  const fieldError = isRecordType(record.type) ? findFieldError(record) : `unknown type "${record.type}"`;
   if (fieldError !== null) throw new ImportError('damaged', `records[${index}] is invalid: ${fieldError}`);
   if (countJsonBytes(record) > MAX_IMPORTED_RECORD_BYTES) {
     throw new ImportError('damaged', `records[${index}] exceeds ${MAX_IMPORTED_RECORD_BYTES} bytes`);
@@ -38,7 +44,7 @@ function parseRecord(value: unknown, index: number): SyncRecord {
   return record;
 }
 
-/** Returns the records that a client may write, or throws ImportError. The server keeps the others. */
+/** Returns the records apart from the insights, which only the server writes, or throws ImportError. */
 export function parseExportFile(fileText: string): SyncRecord[] {
   if (fileText.length > MAX_IMPORT_LENGTH) {
     throw new ImportError('tooLarge', `fileText exceeds ${MAX_IMPORT_LENGTH} characters`);

@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { z } from 'zod';
 
 import { runSimulation } from './runSimulation';

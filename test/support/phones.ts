@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { QueryClient } from '@tanstack/react-query';
 
 import { createAccountManager } from '@/account/createAccountManager';

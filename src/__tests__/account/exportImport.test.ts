@@ -87,6 +87,7 @@ test.each([
     'damaged',
     () => appendRecord((record) => ({ ...record, fields: { ...record.fields, date: '12/01/2027' } })),
   ],
+  ['an unknown type', 'damaged', () => appendRecord((record) => ({ ...record, type: 'Task' }))],
   ['a newer export', 'newerVersion', () => changeFile({ version: 2, records: 'another layout' })],
   ['a huge file', 'tooLarge', () => ' '.repeat(MAX_IMPORT_LENGTH + 1)],
 ])('%s is refused as %s and changes nothing', async (_description, code, createText) => {

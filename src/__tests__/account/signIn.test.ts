@@ -109,7 +109,8 @@ test('a crash at any write of the move loses nothing, and the launch finishes th
   const snapshots = [];
   guest.storage.setWritesFailing(() => void snapshots.push(Object.fromEntries(guest.storage.values)));
   await guest.manager.signIn(CREDENTIALS);
-  const [_beforeFirstWrite, ...crashSnapshots] = snapshots;
+  // The first write stores the target account.
+  const crashSnapshots = snapshots.slice(1);
   expect(crashSnapshots.length).toBeGreaterThan(3);
 
   for (const snapshot of crashSnapshots) {

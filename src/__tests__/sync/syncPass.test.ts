@@ -160,12 +160,14 @@ describe('data from a newer version', () => {
     expect(isTextStored(phone, 'delegated')).toBe(true);
   });
 
-  test('an unknown type is stored', async () => {
+  test('an unknown type survives a rewrite of its segment', async () => {
     backend.writeServerRecord(uid, 'project', 'garden', { name: 'Allotment' });
     await phone.syncNow();
     await relaunchPhone(phone);
+    seedTask(phone, { title: 'Shares the segment' });
+    await phone.records.flush();
 
-    expect(await phone.manager.exportData()).toContain('Allotment');
+    expect(isTextStored(phone, 'Allotment')).toBe(true);
   });
 });
 
