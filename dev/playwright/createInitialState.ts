@@ -43,7 +43,7 @@ export async function createInitialState(
     return { credentials: null, changes, localValues };
   }
 
-  const credentials = { email: `sam.${randomUUID().slice(0, 6)}@example.com`, password: TEST_PASSWORD };
+  const credentials = { email: `planner.${randomUUID().slice(0, 6)}@example.com`, password: TEST_PASSWORD };
   await seedAccount({ credentials, isPro, records });
   return { credentials, changes: [], localValues };
 }

@@ -8,16 +8,21 @@ import type { SampleContext } from './SampleContext';
 import type { SampleRecord } from './SampleRecord';
 import { SAMPLE_LATER_TASKS } from './sampleWeek';
 
-const PAST_DAY_COUNT = 42;
+const DEFAULT_PAST_DAY_COUNT = 42;
 
-/** Six weeks of records, and a plan for today that is done up to `now`. */
-export function createSampleHistory(
-  options: Pick<SampleContext, 'now' | 'timeZone' | 'isPro'>,
-): SampleRecord[] {
+interface SampleOptions extends Pick<SampleContext, 'now' | 'timeZone' | 'isPro'> {
+  pastDayCount?: number;
+}
+
+/** The records of the past days, and a plan for today that is done up to `now`. */
+export function createSampleHistory({
+  pastDayCount = DEFAULT_PAST_DAY_COUNT,
+  ...options
+}: SampleOptions): SampleRecord[] {
   const today = getLocalDate(options.now, options.timeZone);
-  const firstDate = addDaysToDate(today, -PAST_DAY_COUNT);
+  const firstDate = addDaysToDate(today, -pastDayCount);
   const startedAt = getInstant(firstDate, 0, options.timeZone);
-  const context = { ...options, today, startedAt, dates: listDates(firstDate, PAST_DAY_COUNT + 1) };
+  const context = { ...options, today, startedAt, dates: listDates(firstDate, pastDayCount + 1) };
 
   const laterTasks = SAMPLE_LATER_TASKS.map((task, order): SampleRecord => ({
     type: 'task',

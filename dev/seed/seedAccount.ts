@@ -21,7 +21,7 @@ async function findOrCreateUid(credentials: Credentials): Promise<string> {
 }
 
 /** Requires `initializeEmulatorAdmin`. An existing account keeps the records that `records` lacks. */
-export async function seedAccount({ credentials, isPro, records }: AccountSeed): Promise<string> {
+export async function seedAccount({ credentials, isPro, records }: AccountSeed): Promise<void> {
   const uid = await findOrCreateUid(credentials);
   const now = Date.now();
   // A later entry replaces an earlier one with the same id.
@@ -37,5 +37,4 @@ export async function seedAccount({ credentials, isPro, records }: AccountSeed):
       expiresAt: addYears(now, 1).getTime(),
     });
   }
-  return uid;
 }

@@ -12,9 +12,9 @@ jest.mock('firebase/auth', () => {
 
 const fetchMock = jest.mocked(fetch);
 const SETTINGS = { apiKey: 'key', projectId: 'demo-unit', appId: 'app' };
-const CREDENTIALS = { email: 'sam@example.com', password: 'secret' };
+const CREDENTIALS = { email: 'planner@example.com', password: 'secret' };
 const TOKEN_LIFETIME_SECONDS = 3600;
-const CALL_OPTIONS = { uid: 'sam', timeoutMs: 10_000 };
+const CALL_OPTIONS = { uid: 'planner', timeoutMs: 10_000 };
 
 function createServices() {
   return createFirebaseServices(() => initializeFirebase(SETTINGS, inMemoryPersistence, randomUUID()));
@@ -24,13 +24,13 @@ async function createSignedInServices({ isTokenExpired = false } = {}) {
   fetchMock
     .mockResolvedValueOnce(
       Response.json({
-        localId: 'sam',
+        localId: 'planner',
         idToken: 'id',
         refreshToken: 'refresh',
         expiresIn: TOKEN_LIFETIME_SECONDS,
       }),
     )
-    .mockResolvedValueOnce(Response.json({ users: [{ localId: 'sam', email: CREDENTIALS.email }] }));
+    .mockResolvedValueOnce(Response.json({ users: [{ localId: 'planner', email: CREDENTIALS.email }] }));
   const services = createServices();
   await services.auth.signIn(CREDENTIALS);
   if (isTokenExpired) jest.setSystemTime(Date.now() + TOKEN_LIFETIME_SECONDS * 1000);
