@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-
 import type { LocalTime } from '@/contracts/records';
 
 import { pressControls } from '../../playwright/pressControls';

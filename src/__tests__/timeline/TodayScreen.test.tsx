@@ -172,6 +172,14 @@ describe('"Shift the rest of my day"', () => {
     expect(listTimeboxLabels()).toEqual(slippedLabels);
   });
 
+  test('says so when nothing has slipped', async () => {
+    await renderApp({ seed: seedReport });
+    await pressControl('More');
+    await pressControl('Shift the rest of my day');
+    expect(screen.getByText('Nothing to move')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Shift')).toBeNull();
+  });
+
   test('returns what no longer fits to the unplaced tasks', async () => {
     await renderApp({
       seed: (context) => {

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 
-import { useColors } from '@/context/ThemeContext';
+import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { radii, type ToneName } from '@/theme';
 
 import { BOX_ROW_HEIGHT } from './BoxContent';
@@ -47,13 +47,14 @@ export function BoxSurface({
   const colors = useColors();
   const sheetColor = useSheetColor();
   const { scale } = useTimelineMetrics();
+  const missedColor = useIsDarkScheme() ? colors.surface : colors.surfaceSunken;
   const patternId = useId();
   const { base, tint } = colors[tone];
   const borderRadius = getBoxRadius(height);
   const { backgroundColor, outline } = {
     filled: { backgroundColor: tint, outline: null },
     current: { backgroundColor: tint, outline: styles.solidOutline },
-    missed: { backgroundColor: colors.divider, outline: null },
+    missed: { backgroundColor: missedColor, outline: null },
     proposed: { backgroundColor: sheetColor, outline: styles.dashedOutline },
     dropTarget: { backgroundColor: 'transparent', outline: styles.dashedOutline },
   }[variant];

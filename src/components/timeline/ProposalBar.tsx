@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card } from '@/components/ui';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { spacing } from '@/theme';
 
 import { TimelineText } from './TimelineText';
@@ -26,6 +27,7 @@ export function ProposalBar({
   onAccept,
   onReject,
 }: ProposalBarProps): ReactElement {
+  useHardwareBack(onReject);
   return (
     <Card isFloating style={styles.bar}>
       <View aria-live="polite">
@@ -38,16 +40,20 @@ export function ProposalBar({
           </TimelineText>
         ))}
       </View>
-      <View style={styles.actions}>
-        <Button label={rejectLabel} variant="tinted" size="small" onPress={onReject} style={styles.action} />
-        <Button
-          label={acceptLabel}
-          size="small"
-          isDisabled={!canAccept}
-          onPress={onAccept}
-          style={styles.action}
-        />
-      </View>
+      {canAccept ? (
+        <View style={styles.actions}>
+          <Button
+            label={rejectLabel}
+            variant="tinted"
+            size="small"
+            onPress={onReject}
+            style={styles.action}
+          />
+          <Button label={acceptLabel} size="small" onPress={onAccept} style={styles.action} />
+        </View>
+      ) : (
+        <Button label="OK" variant="tinted" size="small" onPress={onReject} />
+      )}
     </Card>
   );
 }

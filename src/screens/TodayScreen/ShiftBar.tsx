@@ -21,7 +21,7 @@ export function ShiftBar({ plan, onClose }: { plan: ShiftPlan; onClose: () => vo
   if (removals.length > 0) {
     notes.push(`No room for ${formatTaskNames(removals)}: back to your unplaced tasks`);
   }
-  if (!hasChanges) notes.push('No movable timebox has slipped');
+  if (!hasChanges) notes.push('Missed and interrupted timeboxes move. Fixed times stay put.');
   const movedTitle = moves.length === 1 ? '1 timebox moves' : `${moves.length} timeboxes move`;
 
   return (

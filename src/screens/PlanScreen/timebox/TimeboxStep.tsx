@@ -24,10 +24,11 @@ import { TimeboxSheet } from './TimeboxSheet';
 /** Planning looks ahead, so the current time opens near the top. */
 const NOW_VIEW_FRACTION = 0.1;
 
-function listProposalNotes({ isOffline, unplacedCount }: ArrangeProposal): string[] {
+function listProposalNotes({ placements, isOffline, unplacedCount }: ArrangeProposal): string[] {
   return [
     ...(isOffline ? ['Arranged offline'] : []),
     ...(unplacedCount > 0 ? [`${formatCount(unplacedCount, 'task')} did not fit`] : []),
+    ...(placements.length === 0 ? ['Shorten a task, or extend your working hours in Settings'] : []),
   ];
 }
 
