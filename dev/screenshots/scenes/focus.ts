@@ -75,7 +75,7 @@ export const scenes: Scene[] = [
   createSessionScene('focus-break', 26.5, { plan: POMODORO }),
   { ...createSessionScene('focus-paused', 12, {}), prepare: (page) => pressControls(page, 'Pause') },
   { ...createSessionScene('focus-end-question', 12, {}), prepare: (page) => pressControls(page, 'End') },
-  { ...createSessionScene('focus-summary', 50, { blockEnabled: true }), isMain: true },
+  { ...createSessionScene('focus-summary', 50, {}), isMain: true },
   { ...createSessionScene('focus-card', 17, {}), link: 'today' },
   { ...createSessionScene('focus-card-ended', 50, {}), link: 'today' },
   {

@@ -47,7 +47,7 @@ export const scenes: Scene[] = [
     ...listScene,
     name: 'routine-summary',
     // The last alert would cover the header.
-    localStorage: { 'permission.notifier': 'denied' },
+    localStorage: { 'permission.notifications': 'denied' },
     prepare: async (page) => {
       await openRunner(page);
       await pressControls(page, 'Skip step');

@@ -93,15 +93,11 @@ export function SessionSummary({
             />
           </>
         )}
-        {session.blockEnabled && (
+        {session.blockedAttempts > 0 && (
           <Banner
             icon="shield-checkmark"
             tone="accent"
-            message={
-              session.blockedAttempts === 0
-                ? 'No distractions to block'
-                : `${formatCount(session.blockedAttempts, 'distraction')} blocked`
-            }
+            message={`${formatCount(session.blockedAttempts, 'distraction')} blocked`}
           />
         )}
       </ScreenScrollView>
