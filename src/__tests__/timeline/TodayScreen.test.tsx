@@ -43,7 +43,7 @@ describe('the top card', () => {
       },
     });
     expect(screen.getByLabelText('Report, Now, until 10:00')).toBeOnTheScreen();
-    expect(screen.getByText('Next: Call, 11:00')).toBeOnTheScreen();
+    expect(screen.getByText('Next at 11:00: Call')).toBeOnTheScreen();
   });
 
   test('shows the next timebox when none is on', async () => {

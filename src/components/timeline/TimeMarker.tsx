@@ -9,7 +9,7 @@ import { radii, spacing, type ToneName } from '@/theme';
 import { TimelineText } from './TimelineText';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-export const MARKER_HEIGHT = 20;
+const MARKER_HEIGHT = 20;
 
 /** A time in the gutter, centred on the top edge of a parent that spans the timeline's width. */
 export function TimeMarker({ minute, tone }: { minute: number; tone: ToneName }): ReactElement {

@@ -37,8 +37,10 @@ export function describeTimebox(
     entry.timebox.isFixed && 'fixed time',
     isOverlapping && 'overlapping',
   ];
+  const fullDetail = note === undefined ? plainDetail : `${startTime} · ${note}`;
   return {
-    detail: note === undefined ? plainDetail : `${startTime} · ${note}`,
+    // A one-line box leaves most of its width to the title.
+    detail: durationMin < 30 ? (note ?? startTime) : fullDetail,
     accessibilityLabel: labelParts.filter(Boolean).join(', '),
   };
 }

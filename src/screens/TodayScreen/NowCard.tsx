@@ -7,12 +7,9 @@ import { ActiveTimerCard } from '@/components/timers/ActiveTimerCard';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { IconBadge, IconButton } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import {
-  listTimeboxEntries,
-  type ScheduleEntry,
-  type TimeboxEntry,
-} from '@/domain/scheduling/scheduleEntries';
+import { listTimeboxEntries, type ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
+import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
 import { useFormatTime } from '@/hooks/useFormatTime';
 
 const BADGE_SIZE = 48;
@@ -30,16 +27,6 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
   );
   const entry = timeboxEntries.find(({ id }) => id === timebox?.id);
   const activeEntry = timeboxEntries.find(({ status }) => status === 'active');
-
-  function formatNeighbour(shownEntry: TimeboxEntry | undefined): string | undefined {
-    const neighbour = entries.find((other) => other !== shownEntry && other.isBusy && other.end > now);
-    if (!neighbour) return undefined;
-    if (neighbour.start <= now) return `Now: ${neighbour.title}, until ${formatTime(neighbour.end)}`;
-    const isFirst =
-      shownEntry !== undefined && shownEntry.status !== 'active' && neighbour.start < shownEntry.start;
-    const followingWord = shownEntry && shownEntry.start > now ? 'Then' : 'Next';
-    return `${isFirst ? 'First' : followingWord}: ${neighbour.title}, ${formatTime(neighbour.start)}`;
-  }
 
   const openSetup = (): void => navigation.navigate('FocusSetup', entry && { timeboxId: entry.id });
   const tone = entry?.isPriority ? 'priority' : 'accent';
@@ -59,7 +46,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
       }
       status={timeboxStatus ?? 'No timebox ahead'}
       title={entry?.title ?? 'Start focus'}
-      detail={formatNeighbour(entry)}
+      detail={getNextEntryLabel(entries, entry, now, formatTime)}
       tone={tone}
       onPress={openSetup}
     >
@@ -71,5 +58,10 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
       />
     </TimerCardLayout>
   );
-  return <ActiveTimerCard nextLabel={formatNeighbour(activeEntry)} fallback={idleCard} />;
+  return (
+    <ActiveTimerCard
+      nextLabel={getNextEntryLabel(entries, activeEntry, now, formatTime)}
+      fallback={idleCard}
+    />
+  );
 }
