@@ -5,8 +5,7 @@ import { Icon, PressableArea, Typography, type IconName } from '@/components/ui'
 import { useColors } from '@/context/ThemeContext';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface TimerControlProps {
   icon: IconName;

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, StackHeader, Typography } from '@/components/ui';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { spacing } from '@/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface TimerLayoutProps {
   headerTitle: string;

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow, type Benefit } from '@/components/pro/BenefitRow';
-import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Button, Card, ScreenScrollView, TabHeader, TideIllustration, Typography } from '@/components/ui';
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addDaysToDate } from '@/domain/dates/calendarDates';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow } from '@/components/pro/BenefitRow';
 import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary';
-import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
   Button,
   Card,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsShortWindow } from '@/components/timers/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Card, IconBadge, Typography } from '@/components/ui';
 import { formatLength } from '@/domain/timers/formatting';
 import type { Phase } from '@/domain/timers/timer';
