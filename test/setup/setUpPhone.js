@@ -21,3 +21,6 @@ Object.defineProperty(require('react-native'), 'InteractionManager', { value: un
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// The preset's scroll views have no native tag, which Reanimated warns about.
+require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);

@@ -1,11 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import type { TabScreenProps } from '@/navigation/routes';
@@ -51,16 +51,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
     navigation.navigate('Today');
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!previousStep || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigation.setParams({ step: previousStep });
-        return true;
-      });
-      return () => subscription.remove();
-    }, [navigation, previousStep]),
-  );
+  useHardwareBack(previousStep && (() => navigation.setParams({ step: previousStep })));
 
   return (
     <Screen>
@@ -74,8 +65,8 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
             }
           />
         </TabHeader>
+        <StepBar currentStep={step} onSelect={openStep} />
       </View>
-      <StepBar currentStep={step} onSelect={openStep} />
       {isDayLoaded ? (
         <Step key={date} date={date} onNext={completeStep} />
       ) : (
