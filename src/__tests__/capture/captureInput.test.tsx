@@ -80,6 +80,14 @@ describe('typing', () => {
     expect(getInput()).toHaveDisplayValue('Half a thou');
   });
 
+  test('a signed-in user adds a task offline', async () => {
+    const services = await openBrainstorm({ account: 'free' });
+    act(() => services.connectivity.setOnline(false));
+    await addTask('Stamps');
+    expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
+    expect(await listStored(services, 'task')).toMatchObject([{ title: 'Stamps' }]);
+  });
+
   test('the hint shows until shorthand is used', async () => {
     await openBrainstorm();
     expect(screen.getByText(/^Try ending with/)).toBeVisible();

@@ -78,6 +78,13 @@ describe('a row', () => {
     expect(listRowTitles()).toEqual(['Stamps']);
   });
 
+  test('leaves Later when it is completed', async () => {
+    await openBrainstorm([{ title: 'Stamps', date: null }]);
+    await pressControl('Later, 1 task');
+    await pressControl('Complete Stamps');
+    expect(listRowTitles()).toEqual([]);
+  });
+
   test('a thought typed into Later has no day', async () => {
     const services = await openBrainstorm([]);
     await pressControl('Later, 0 tasks');

@@ -44,7 +44,10 @@ export function CaptureList({
   header,
   footer,
 }: CaptureListProps): ReactElement {
-  const tasks = useRecords((records) => listDayTasks(records, listDate));
+  // Later never ends as a day does, so its finished tasks leave the list.
+  const tasks = useRecords((records) =>
+    listDayTasks(records, listDate).filter((task) => listDate !== null || task.status === 'open'),
+  );
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
   const listRef = useRef<FlashListRef<Task>>(null);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
