@@ -15,7 +15,7 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
-export function toLocalDate(date: Date): LocalDate {
+function toLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 

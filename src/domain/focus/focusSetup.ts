@@ -14,7 +14,7 @@ export const MAX_SLEEP_HOURS = 12;
 const SUGGESTED_SLEEP_MS = 480 * MINUTE_MS;
 const WAKE_TIME_STEP_MS = 15 * MINUTE_MS;
 
-export function clampFocusMinutes(minutes: number): number {
+function clampFocusMinutes(minutes: number): number {
   return Math.min(Math.max(minutes, MIN_FOCUS_MIN), MAX_FOCUS_MIN);
 }
 

@@ -4,7 +4,7 @@ import { addDaysToDate } from '../dates/calendarDates';
 
 export const EDITABLE_PAST_DAY_COUNT = 7;
 
-export function getFirstEditableDate(today: LocalDate): LocalDate {
+function getFirstEditableDate(today: LocalDate): LocalDate {
   return addDaysToDate(today, -EDITABLE_PAST_DAY_COUNT);
 }
 

@@ -15,7 +15,7 @@ import {
 } from './reminderNotifications';
 
 /** iOS holds 64 pending notifications, and can lose even the earliest beyond that. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+const MAX_PENDING_NOTIFICATION_COUNT = 60;
 /** A repeating trigger cannot skip a day, so each reminder is scheduled by date for this many days. */
 export const REMINDER_DAY_COUNT = 14;
 

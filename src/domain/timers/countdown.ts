@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from './timer';
 
 export const SECOND_MS = 1000;
-export const MAX_PAUSE_MS = 120 * MINUTE_MS;
+const MAX_PAUSE_MS = 120 * MINUTE_MS;
 
 /** A phase, with its offsets in the countdown's running time. */
 interface PhaseRange {
