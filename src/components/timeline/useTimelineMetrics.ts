@@ -12,7 +12,6 @@ export const GRID_PADDING = spacing.xl;
 const HOUR_HEIGHT = 96;
 const LABEL_WIDTH = 48;
 const NARROW_WINDOW_WIDTH = 360;
-const SHORT_WINDOW_HEIGHT = 700;
 
 export interface TimelineMetrics {
   scale: number;
@@ -24,14 +23,10 @@ export interface TimelineMetrics {
   columnWidth: number;
 }
 
-function getScale(fontScale: number): number {
-  return Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
-}
-
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
-    const scale = getScale(fontScale);
+    const scale = Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
     const inset = width < NARROW_WINDOW_WIDTH ? spacing.md : spacing.gutter;
     const columnLeft = inset + LABEL_WIDTH * scale;
     const minuteHeight = (HOUR_HEIGHT * scale) / 60;
@@ -41,12 +36,6 @@ export function useTimelineMetrics(): TimelineMetrics {
 
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-}
-
-/** True when the window, measured in lines of text, leaves little room around a timeline. */
-export function useIsShortWindow(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / getScale(fontScale) < SHORT_WINDOW_HEIGHT;
 }
 
 /** In the dark scheme the sheet is darker than the cards that float on it. */

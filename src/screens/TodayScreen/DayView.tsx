@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
-import { useIsShortWindow } from '@/components/timeline/useTimelineMetrics';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
@@ -14,6 +13,7 @@ import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import { getDayPrompt } from '@/domain/timeline/dayPrompt';
 import { useDaySchedule } from '@/hooks/useDaySchedule';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { isDayClosed } from '@/repositories/reflections';

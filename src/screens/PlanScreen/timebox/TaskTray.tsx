@@ -6,12 +6,12 @@ import { TimeboxTimeSheet } from '@/components/timeline/TimeboxTimeSheet';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { useOverlapGuard } from '@/components/timeline/useOverlapGuard';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
-import { useIsShortWindow } from '@/components/timeline/useTimelineMetrics';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { TrayChip } from './TrayChip';
