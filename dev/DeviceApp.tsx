@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-
 import { App } from '@/App';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDevicePersistence } from '@/services/firebase/createDevicePersistence';

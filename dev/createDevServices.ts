@@ -1,5 +1,4 @@
 import type { Persistence } from 'firebase/auth';
-
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 

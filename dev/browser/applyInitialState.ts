@@ -1,6 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
-
 import { createAccountManager } from '@/account/createAccountManager';
 import type { AppServices } from '@/services/AppServices';
 

@@ -1,6 +1,5 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
-
 import { App } from '@/App';
 
 import { createBrowserServices } from '../createBrowserServices';

@@ -1,6 +1,5 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
-
 import type { FirebaseClients } from '@/services/firebase/FirebaseClients';
 import { initializeFirebase } from '@/services/firebase/initializeFirebase';
 

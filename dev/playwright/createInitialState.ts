@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { getInstant, toMinuteOfDay } from '@/domain/dates/wallClock';
 import type { RecordChange } from '@/storage/RecordStore';
 

@@ -1,6 +1,5 @@
 import { addYears } from 'date-fns';
 import { getAuth } from 'firebase-admin/auth';
-
 import { getRecordKey } from '@/contracts/syncRecord';
 import { createSyncRecord } from '@/contracts/syncServer';
 import type { Credentials } from '@/services/auth/Auth';

@@ -1,4 +1,4 @@
-/** @jest-environment <rootDir>/test/backend/support/EmulatorPhoneEnvironment.js */
+/** @jest-environment ./test/backend/support/EmulatorPhoneEnvironment.js */
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEmulatorAccount } from '../backend/support/createEmulatorClient';

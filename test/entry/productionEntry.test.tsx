@@ -1,11 +1,11 @@
+import './loadExampleEnvironment';
 import './mockNativeLibraries';
+import '../../index';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getApps } from 'firebase/app';
-import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 
 import { mockSystemEvents } from '../support/appState';
 import { pressControl } from '../support/interactions';
@@ -13,8 +13,6 @@ import { settleApp } from '../support/time';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
-Object.assign(process.env, parseEnv(readFileSync('.env.example', 'utf8')));
-require('../../index');
 const [Root] = jest.mocked(registerRootComponent).mock.lastCall;
 
 async function launchApp() {

@@ -7,7 +7,6 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import { z } from 'zod';
-
 import { MAX_BATCH_BYTES } from '@/contracts/limits';
 import { StaleEpochError } from '@/contracts/syncServer';
 

@@ -1,5 +1,4 @@
 import { getFirestore, type DocumentData } from 'firebase-admin/firestore';
-
 import type { RecordType } from '@/contracts/records';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
 import {

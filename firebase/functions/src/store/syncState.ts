@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-
 import { INITIAL_ACCOUNT_SYNC_STATE, type AccountSyncState } from '@/contracts/syncServer';
 
 import { getUserDocument } from './references';

@@ -1,5 +1,4 @@
 import { getFirestore } from 'firebase-admin/firestore';
-
 import { deleteDataRequestSchema, type DeleteDataResponse } from '@/contracts/syncProtocol';
 import { assertCurrentEpoch, startNextEpoch } from '@/contracts/syncServer';
 
