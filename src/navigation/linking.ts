@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { LocalDate } from '@/contracts/records';
 import { localDateSchema } from '@/contracts/records/primitives';
@@ -17,6 +18,19 @@ function parseStep(value: string): PlanStep | undefined {
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['tidebox://'],
+  // React Native drops an Android intent that arrives before JavaScript is ready; expo-linking stores it.
+  getInitialURL() {
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
+  subscribe(listener) {
+    const subscription = addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      listener(url);
+    });
+    return () => subscription.remove();
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {

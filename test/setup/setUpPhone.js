@@ -1,5 +1,10 @@
 require('react-native-reanimated').setUpTests();
 
+jest.mock('expo-linking', () => ({
+  addEventListener: (type, listener) => require('react-native').Linking.addEventListener(type, listener),
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 
 const appStateListeners = new Set();
@@ -16,7 +17,8 @@ export function mockSystemEvents(link) {
     addListener(type === 'change' ? appStateListeners : new Set(), listener),
   );
   Linking.addEventListener.mockImplementation((_type, listener) => addListener(linkListeners, listener));
-  Linking.getInitialURL.mockResolvedValue(link ? `tidebox://${link}` : null);
+  getLinkingURL.mockReturnValue(link ? `tidebox://${link}` : null);
+  clearInitialURL.mockImplementation(() => getLinkingURL.mockReturnValue(null));
 }
 
 export async function setAppState(status) {
