@@ -2,8 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { OverlapSheet } from '@/components/timeline/OverlapSheet';
-import { Button, Card, IconButton, Typography } from '@/components/ui';
-import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { Button, Card, FieldError, IconButton, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeRefusal } from '@/domain/capture/captureMessages';
@@ -11,6 +10,7 @@ import { listTimedDates, summarizeConflicts } from '@/domain/capture/draftSchedu
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/createUseStyles';
+import { useInputColors } from '@/hooks/useInputColors';
 import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { BusyIntervalsReader } from './BusyIntervalsReader';
@@ -33,8 +33,7 @@ interface CaptureInputProps {
 /** Owns the draft, so that a keystroke re-renders nothing outside it. */
 export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: CaptureInputProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
-  const isDarkScheme = useIsDarkScheme();
+  const inputColors = useInputColors();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
@@ -67,9 +66,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
       {hasPreview && <PastePreview capture={capture} onKeepAsText={keepAsText} onClear={actions.clearText} />}
       {refusal && (
         <View style={styles.refusal}>
-          <Typography variant="caption" tone="priority" role="alert" style={styles.refusalText}>
-            {describeRefusal(refusal)}
-          </Typography>
+          <FieldError message={describeRefusal(refusal)} style={styles.refusalText} />
           <Button label="Clear" variant="text" size="small" onPress={actions.clearText} />
         </View>
       )}
@@ -88,9 +85,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           onSubmitEditing={actions.submit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.progress}
-          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+          {...inputColors}
           style={[styles.input, { maxHeight }]}
         />
         <IconButton

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TaskListSummary } from '@/components/tasks/TaskListSummary';
@@ -50,6 +50,7 @@ export function CaptureList({
   );
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
   const listRef = useRef<FlashListRef<Task>>(null);
+  const listHeightRef = useRef(0);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [submitCount, setSubmitCount] = useState(0);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null;
@@ -58,8 +59,11 @@ export function CaptureList({
     if (submitCount > 0) listRef.current?.scrollToEnd({ animated: true });
   }, [submitCount]);
 
-  function keepNewestRowsVisible(): void {
-    if (isTyping) listRef.current?.scrollToEnd({ animated: false });
+  // The list grows while the user drags the keyboard down, and must not scroll against the finger.
+  function keepNewestRowsVisible({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hasShrunk = layout.height < listHeightRef.current;
+    listHeightRef.current = layout.height;
+    if (isTyping && hasShrunk) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return (

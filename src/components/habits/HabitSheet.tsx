@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Button, ConfirmSheet, Sheet, TextField } from '@/components/ui';
+import { Button, Sheet, TextField, Typography } from '@/components/ui';
 import { habitDetailsSchema, type HabitDetails } from '@/contracts/records/habit';
 
 import { HabitColorPicker } from './HabitColorPicker';
@@ -30,11 +30,23 @@ export function HabitSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submitForm = (): void => void handleSubmit((details) => onSubmit(details))();
 
+  const footer = isConfirmingDiscard ? (
+    <>
+      <Typography variant="bodyStrong" role="alert" isCentered>
+        Discard your changes?
+      </Typography>
+      <Button label="Discard" tone="priority" onPress={onClose} />
+      <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
+    </>
+  ) : (
+    <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+  );
+
   return (
     <Sheet
       title={title}
       onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={footer}
     >
       <Controller
         control={control}
@@ -59,17 +71,6 @@ export function HabitSheet({
         name="color"
         render={({ field }) => <HabitColorPicker value={field.value} onChange={field.onChange} />}
       />
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="They haven’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -34,6 +34,8 @@ export function SwipeableTask({
     } else {
       // The list recycles this view for another task, so it closes without an animation.
       swipeableRef.current?.reset();
+      // reset() leaves the library's tap gesture enabled, which would cancel presses on the recycled row.
+      swipeableRef.current?.close();
       onSwipingChange(false);
       onDelete();
     }

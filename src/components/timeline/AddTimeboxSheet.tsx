@@ -94,6 +94,14 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
       }
     >
       <SegmentedControl isOnSurface options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <TextField
+        label={kind === 'task' ? 'New task' : 'Name'}
+        placeholder={kind === 'task' ? 'What needs doing?' : 'What is this time for?'}
+        value={selectedTask ? '' : text}
+        error={text.trim() === '' ? undefined : error?.issues[0]?.message}
+        returnKeyType="done"
+        onChangeText={editTitle}
+      />
       {kind === 'task' ? (
         <TaskChoices date={axis.date} selectedTaskId={task?.id} onSelect={selectTask} />
       ) : (
@@ -109,14 +117,6 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
           ))}
         </View>
       )}
-      <TextField
-        label={kind === 'task' ? 'New task' : 'Name'}
-        placeholder={kind === 'task' ? 'What needs doing?' : 'What is this time for?'}
-        value={selectedTask ? '' : text}
-        error={text.trim() === '' ? undefined : error?.issues[0]?.message}
-        returnKeyType="done"
-        onChangeText={editTitle}
-      />
       <View>
         <StepperRow
           title="Start"

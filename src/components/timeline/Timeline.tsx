@@ -95,6 +95,8 @@ export function Timeline({
     <TimelineSheet>
       <AllDayEvents date={axis.date} />
       <TimelineViewport
+        // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.
+        key={refreshControl ? 'refreshable' : 'static'}
         axis={axis}
         initialAnchor={initialAnchor}
         revealedInstant={proposal ? proposal.timeboxes[0]?.start : resumedAt}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createUseStyles } from '@/hooks/createUseStyles';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
@@ -36,7 +36,14 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Typography variant="calloutStrong" tone={isSelected ? 'accent' : 'secondary'} isCentered>
+              <Typography
+                variant="calloutStrong"
+                tone={isSelected ? 'accent' : 'secondary'}
+                isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
                 {option.label}
               </Typography>
             </View>

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -23,13 +24,21 @@ interface SheetProps {
 
 /**
  * A bottom sheet, open while it is mounted. Render a second sheet inside the first one's `children`, because
- * iOS cannot present two sibling modals.
+ * iOS cannot present two sibling modals, and never unmount both in one render.
  */
 export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A link can cover this screen. Android then dismisses the dialog, and would not restore it on return.
+  const isVisible = useIsFocused() || Platform.OS !== 'android';
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
         <Animated.View
           entering={FadeIn.duration(MOTION_DURATION_MS)}

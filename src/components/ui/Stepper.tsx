@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -35,7 +35,13 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Typography variant="bodyStrong" isCentered aria-live="polite" style={styles.value}>
+      <Typography
+        variant="bodyStrong"
+        isCentered
+        aria-live="polite"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.value}
+      >
         {formatValue(value)}
       </Typography>
       <IconButton

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { createUseStyles } from '@/hooks/createUseStyles';
+import { useInputColors } from '@/hooks/useInputColors';
 import { radii, spacing, textStyles } from '@/theme';
 
+import { FieldError } from './FieldError';
 import { Typography } from './Typography';
 
 interface TextFieldProps extends TextInputProps {
@@ -29,8 +30,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
-  const isDarkScheme = useIsDarkScheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -45,9 +45,7 @@ export function TextField({
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           accessibilityLabel={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.progress}
-          keyboardAppearance={isDarkScheme ? 'dark' : 'light'}
+          {...inputColors}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -61,11 +59,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error !== undefined && (
-        <Typography variant="caption" tone="priority" role="alert">
-          {error}
-        </Typography>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { DatePickerSheet } from './DatePickerSheet';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { FieldError } from './FieldError';
 export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PressableArea, Typography } from '@/components/ui';
+import { FieldError, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { formatDays, toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
 import { createUseStyles } from '@/hooks/createUseStyles';
@@ -44,11 +44,7 @@ export function DayPicker({ days, error, onChange }: DayPickerProps): ReactEleme
           );
         })}
       </View>
-      {error !== undefined && (
-        <Typography variant="caption" tone="priority" role="alert">
-          {error}
-        </Typography>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -98,7 +98,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
         dock={dock}
         onPressTimebox={setOpenTimeboxId}
       />
-      {openEntry && (
+      {openTimeboxId !== null && (
         <TimeboxSheet entry={openEntry} schedule={schedule} onClose={() => setOpenTimeboxId(null)} />
       )}
     </View>
