@@ -62,7 +62,10 @@ export interface AccountManager {
   deleteAccount(password: string): Promise<void>;
   /** Returns the text of the export file. */
   exportData(): Promise<string>;
-  /** Rejects with ImportError and changes nothing if `fileText` is not a valid export. */
+  /**
+   * Counts the live records that were added or changed. Rejects with ImportError and changes nothing if
+   * `fileText` is not a valid export.
+   */
   importData(fileText: string): Promise<{ importedRecordCount: number }>;
   /** Resolves after a sync pass. It never rejects: `syncStatus` shows the outcome. */
   syncNow: () => Promise<void>;
@@ -70,6 +73,6 @@ export interface AccountManager {
   listPendingRecords: () => SyncRecord[];
   retryRejected: (type: string, id: string) => void;
   dismissDamagedDataNotice: () => void;
-  /** Stores the result of a purchase ahead of the next pull, which replaces it with the server's. */
-  setEntitlement(entitlement: Entitlement | null): Promise<void>;
+  /** Stores the result of a purchase ahead of the next pull. Does nothing unless `uid` is signed in. */
+  setEntitlement(uid: string, entitlement: Entitlement | null): Promise<void>;
 }

@@ -9,7 +9,7 @@ export function withAuthTimeout<Result>(request: Promise<Result>): Promise<Resul
   return withTimeout(request, AUTH_TIMEOUT_MS, () => new AuthError('timeout'));
 }
 
-export function toAuthError(error: unknown): AuthError {
+export function toSignInError(error: unknown): AuthError {
   if (error instanceof AuthError) return error;
   return new AuthError(error instanceof FunctionError ? 'network' : 'unknown', { cause: error });
 }

@@ -11,7 +11,7 @@ import { createSyncApi } from '@/sync/createSyncApi';
 import { deleteServerData } from '@/sync/deleteServerData';
 
 import { ImportError, type AccountManager, type AccountServices } from './AccountManager';
-import { AUTH_TIMEOUT_MS, toAuthError, withAuthTimeout } from './authRequests';
+import { AUTH_TIMEOUT_MS, toSignInError, withAuthTimeout } from './authRequests';
 import { createSessionController, type Session } from './createSessionController';
 import { confirmEpoch, enterAccount, restoreSession } from './enterAccount';
 import { parseExportFile, serializeExportFile } from './exportFile';
@@ -68,7 +68,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     await tryEraseDiscarded();
   }
 
-  async function launch(): Promise<void> {
+  async function openLastSession(): Promise<void> {
     if (controller.getSession()) return;
     try {
       await deviceValues.load();
@@ -103,7 +103,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     return movedRecordCount;
   }
 
-  async function authenticate(request: () => Promise<AuthUser>): Promise<{ movedRecordCount: number }> {
+  async function authenticateUser(request: () => Promise<AuthUser>): Promise<{ movedRecordCount: number }> {
     const deadline = clock.getNow() + AUTH_TIMEOUT_MS;
     try {
       const user = await withAuthTimeout(request());
@@ -111,7 +111,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
         movedRecordCount: await enqueue(() => openAccount(user, Math.max(deadline - clock.getNow(), 1))),
       };
     } catch (error) {
-      throw toAuthError(error);
+      throw toSignInError(error);
     }
   }
 
@@ -161,8 +161,12 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     await confirmCurrentEpoch();
     const { namespace } = getSession();
     await namespace.loadHistory();
-    await saveInSlices(namespace.records, records, namespace.replica.mergeUnsyncedRecords);
-    return { importedRecordCount: records.filter((record) => !isDeleted(record)).length };
+    let importedRecordCount = 0;
+    await saveInSlices(namespace.records, records, (slice) => {
+      const changedRecords = namespace.replica.mergeUnsyncedRecords(slice);
+      importedRecordCount += changedRecords.filter((record) => !isDeleted(record)).length;
+    });
+    return { importedRecordCount };
   }
 
   async function exportData(): Promise<string> {
@@ -178,7 +182,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     deviceValues: deviceValues.values,
     launch() {
       isDisposed = false;
-      return enqueue(launch);
+      return enqueue(openLastSession);
     },
     dispose() {
       isDisposed = true;
@@ -192,8 +196,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
         await registerSession(getContext(), session);
         publishSession(session);
       }),
-    signIn: (credentials) => authenticate(() => auth.signIn(credentials)),
-    signUp: (credentials) => authenticate(() => auth.signUp(credentials)),
+    signIn: (credentials) => authenticateUser(() => auth.signIn(credentials)),
+    signUp: (credentials) => authenticateUser(() => auth.signUp(credentials)),
     sendPasswordReset: (email) => withAuthTimeout(auth.sendPasswordReset(email)),
     signOut: () =>
       enqueue(async () => {
@@ -214,6 +218,9 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       // If the write fails, the notice stays and can be dismissed again.
       syncState.updateState({ hasDamagedData: false }).catch(() => {});
     },
-    setEntitlement: (entitlement) => getSession().namespace.syncState.updateState({ entitlement }),
+    async setEntitlement(uid, entitlement) {
+      const session = controller.getSession();
+      if (session?.user?.uid === uid) await session.namespace.syncState.updateState({ entitlement });
+    },
   };
 }

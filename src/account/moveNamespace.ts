@@ -1,4 +1,5 @@
 import type { SyncRecord } from '@/contracts/syncRecord';
+import type { LocalValueEntries } from '@/storage/createLocalValueStore';
 import type { Namespace } from '@/storage/openNamespace';
 import { saveInSlices } from '@/storage/saveInSlices';
 import type { StoredRecord } from '@/storage/StoredRecord';
@@ -8,8 +9,10 @@ interface MoveOptions {
   target: Namespace;
   /** Returns the record to merge into `target`, or null to leave it behind. */
   selectRecord: (stored: StoredRecord) => SyncRecord | null;
+  /** Returns the local values for `target`. */
+  listValues: () => LocalValueEntries;
   /** The registry write that switches from `source` to `target`. */
-  commit: () => Promise<void>;
+  commitSwitch: () => Promise<void>;
 }
 
 /**
@@ -20,7 +23,8 @@ export async function moveNamespace({
   source,
   target,
   selectRecord,
-  commit,
+  listValues,
+  commitSwitch,
 }: MoveOptions): Promise<SyncRecord[]> {
   const copiedRecords = new Set<StoredRecord>();
 
@@ -34,16 +38,16 @@ export async function moveNamespace({
   await target.loadHistory();
   // No edit is reported as saved in `source` between the copy and the commit.
   return source.runExclusive(async () => {
-    const values = source.localValues.listEntries();
+    const values = listValues();
     const records = takeUncopiedRecords();
     await saveInSlices(target.records, records, target.replica.mergeUnsyncedRecords);
     target.localValues.replaceEntries(values);
     await target.records.flush();
-    await commit();
+    await commitSwitch();
 
     // The screens kept writing to `source` in memory during the copy.
     target.replica.mergeUnsyncedRecords(takeUncopiedRecords());
-    target.localValues.replaceEntries(source.localValues.listEntries());
+    target.localValues.replaceEntries(listValues());
     source.close();
     return records;
   });

@@ -8,6 +8,7 @@ import type { Registry } from '@/storage/openRegistry';
 import type { StoredRecord } from '@/storage/StoredRecord';
 
 import type { Session } from './createSessionController';
+import { listValuesAfterDeletion } from './listValuesAfterDeletion';
 import { moveNamespace } from './moveNamespace';
 
 /** Each transition takes effect with one registry write. If it rejects, the old session is still usable. */
@@ -79,6 +80,8 @@ export async function adoptEpoch(
   session: Session,
   { dataEpoch, dataDeletedAt }: StaleEpochDetails,
 ): Promise<Session> {
+  const { localValues, syncState } = session.namespace;
+  const deviceDeletedAt = dataDeletedAt - syncState.getState().serverTimeOffsetMs;
   const target = await openNextEpoch(context, session, dataEpoch);
   await closeOnFailure(target, () =>
     moveNamespace({
@@ -87,7 +90,9 @@ export async function adoptEpoch(
       // A record that was ever pulled existed before the deletion, even if a fast clock dates it later.
       selectRecord: ({ record, isDirty, lastPulledAt }) =>
         isDirty && lastPulledAt === null && getCreationTime(record) > dataDeletedAt ? record : null,
-      commit: () => context.registry.update({ namespaces: [[session.user, target.name]] }),
+      listValues: () =>
+        listValuesAfterDeletion(localValues, deviceDeletedAt, context.services.clock.getTimeZone()),
+      commitSwitch: () => context.registry.update({ namespaces: [[session.user, target.name]] }),
     }),
   );
   return { ...session, namespace: target };
@@ -111,7 +116,8 @@ export async function moveGuest(
       source: guest,
       target,
       selectRecord: selectGuestRecord,
-      async commit() {
+      listValues: guest.localValues.listEntries,
+      async commitSwitch() {
         await copyDamagedSegments(guest.storage, target.storage);
         if (guest.syncState.getState().hasDamagedData)
           await target.syncState.updateState({ hasDamagedData: true });

@@ -12,7 +12,7 @@ const ANSWER_NAMES = ['retroWell', 'retroImprove', 'retroNote'] as const;
 export type Reflection = Record<(typeof ANSWER_NAMES)[number], string>;
 
 /** A draft holds only the answers that the user edited, so it never reverts another device's. */
-const draftsValue: LocalValue<Record<LocalDate, Partial<Reflection>>> = {
+export const reflectionDraftsValue: LocalValue<Record<LocalDate, Partial<Reflection>>> = {
   key: 'reflectionDrafts',
   schema: z.record(z.string(), z.partialRecord(z.enum(ANSWER_NAMES), z.string())),
   defaultValue: {},
@@ -31,6 +31,12 @@ export function isDayClosed(records: RecordReader, date: LocalDate): boolean {
   return Boolean(records.getRecord('dayPlan', date)?.closedAt);
 }
 
+export function hasReflectionDraft({ localValues }: WriteContext): boolean {
+  return Object.values(localValues.getValue(reflectionDraftsValue)).some((draft) =>
+    Object.values(draft).some(Boolean),
+  );
+}
+
 /** The saved answers, with any draft applied. */
 export function getReflection({ records, localValues }: WriteContext, date: LocalDate): Reflection {
   const plan = records.getRecord('dayPlan', date);
@@ -38,7 +44,7 @@ export function getReflection({ records, localValues }: WriteContext, date: Loca
     retroWell: plan?.retroWell ?? '',
     retroImprove: plan?.retroImprove ?? '',
     retroNote: plan?.retroNote ?? '',
-    ...localValues.getValue(draftsValue)[date],
+    ...localValues.getValue(reflectionDraftsValue)[date],
   };
 }
 
@@ -47,8 +53,8 @@ export function saveReflectionDraft(
   date: LocalDate,
   answers: Partial<Reflection>,
 ): void {
-  const drafts = localValues.getValue(draftsValue);
-  localValues.setValue(draftsValue, { ...drafts, [date]: { ...drafts[date], ...answers } });
+  const drafts = localValues.getValue(reflectionDraftsValue);
+  localValues.setValue(reflectionDraftsValue, { ...drafts, [date]: { ...drafts[date], ...answers } });
 }
 
 /** Saves the draft into the day's plan, and discards it only once the plan is on the device. */
@@ -56,13 +62,13 @@ export async function closeDay(
   { records, localValues, clock }: WriteContext,
   date: LocalDate,
 ): Promise<void> {
-  const draft = localValues.getValue(draftsValue)[date] ?? {};
+  const draft = localValues.getValue(reflectionDraftsValue)[date] ?? {};
   const answers = Object.fromEntries(
     Object.entries(draft).map(([name, answer]) => [name, answer.trim() || null]),
   );
   const closedAt = records.getRecord('dayPlan', date)?.closedAt ?? clock.getNow();
   records.write([getDayPlanChange(date, { ...answers, ...getDayCounts(records, date), closedAt })]);
   await records.flush();
-  const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(draftsValue);
-  localValues.setValue(draftsValue, otherDrafts);
+  const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);
+  localValues.setValue(reflectionDraftsValue, otherDrafts);
 }

@@ -17,7 +17,7 @@ export interface DeviceValueStore {
 /** The local values that belong to no account. */
 export function createDeviceValueStore(storage: KeyValueStorage): DeviceValueStore {
   const { enqueue } = createTaskQueue();
-  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), () => saveTask.start());
+  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), () => saveTask.startTask());
   const saveTask = createRetryingTask(() =>
     enqueue(async () => {
       await values.load();

@@ -19,8 +19,8 @@ export interface PartitionIndex {
   addSavedSegment(partition: Partition, segmentId: SegmentId): void;
   listPartitions(): Partition[];
   /** Replaces each list with what the segments hold. Every segment must be loaded. */
-  repair(partitions: readonly Partition[]): Promise<void>;
-  save(): Promise<void>;
+  repairLists(partitions: readonly Partition[]): Promise<void>;
+  saveLists(): Promise<void>;
 }
 
 /** `listAllSegmentIds` replaces an unparsable list. */
@@ -63,7 +63,7 @@ export function createPartitionIndex(
       if (!segmentIds.includes(segmentId)) setList(partition, [...segmentIds, segmentId]);
     },
 
-    async repair(partitions) {
+    async repairLists(partitions) {
       await readSegmentIds(partitions);
       for (const partition of partitions) {
         const observed = observedSets.get(partition) ?? new Set();
@@ -74,7 +74,7 @@ export function createPartitionIndex(
       }
     },
 
-    async save() {
+    async saveLists() {
       if (unsavedPartitions.size === 0) return;
       await storage.multiSet(
         Array.from(unsavedPartitions, (partition) => [

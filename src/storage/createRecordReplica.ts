@@ -16,17 +16,17 @@ export interface RecordReplica {
   listRejectedRecords(): RejectedRecord[];
   /** Keeps each dirty flag as it is. */
   mergePulledRecords(records: readonly SyncRecord[], pulledAt: Instant): void;
-  /** Merges records that the server may lack, and marks those that changed as dirty. */
-  mergeUnsyncedRecords(records: readonly SyncRecord[]): void;
+  /** Merges records that the server may lack, and returns those that changed, which are now dirty. */
+  mergeUnsyncedRecords(records: readonly SyncRecord[]): SyncRecord[];
   markPushed(sentRecords: readonly SyncRecord[], rejectedRecords: readonly RejectedRecord[]): void;
   retryRejected(type: string, id: string): void;
 }
 
 export function createRecordReplica(
   table: RecordTable,
-  commit: (storedRecords: readonly StoredRecord[]) => void,
+  commitRecords: (storedRecords: readonly StoredRecord[]) => void,
 ): RecordReplica {
-  function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): void {
+  function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): SyncRecord[] {
     const mergedRecords = new Map<string, StoredRecord>();
     for (const incoming of records) {
       const key = getRecordKey(incoming);
@@ -43,7 +43,8 @@ export function createRecordReplica(
         ...metadata,
       });
     }
-    commit([...mergedRecords.values()]);
+    commitRecords([...mergedRecords.values()]);
+    return Array.from(mergedRecords.values(), ({ record }) => record);
   }
 
   return {
@@ -62,7 +63,7 @@ export function createRecordReplica(
       const reasonsByKey = new Map(
         rejectedRecords.map((rejected) => [getRecordKey(rejected), rejected.reason]),
       );
-      commit(
+      commitRecords(
         sentRecords.flatMap((sent) => {
           const stored = table.getRow(sent.type, sent.id)?.stored;
           // A record that changed during the request stays dirty.
@@ -75,7 +76,7 @@ export function createRecordReplica(
 
     retryRejected(type, id) {
       const stored = table.getRow(type, id)?.stored;
-      if (stored) commit([{ ...stored, rejectionReason: null }]);
+      if (stored) commitRecords([{ ...stored, rejectionReason: null }]);
     },
   };
 }

@@ -12,16 +12,16 @@ interface RecordWriterOptions {
   table: RecordTable;
   /** The device's time, corrected by the server's. */
   getNow: () => Instant;
-  commit: (storedRecords: readonly StoredRecord[]) => void;
+  commitRecords: (storedRecords: readonly StoredRecord[]) => void;
 }
 
 /** The returned function throws, and applies none of `changes`, if one would leave an invalid record. */
 export function createRecordWriter({
   table,
   getNow,
-  commit,
+  commitRecords,
 }: RecordWriterOptions): (changes: readonly Change[]) => Undo {
-  return function write(changes) {
+  return function writeChanges(changes) {
     const now = getNow();
     const stagedRecords = new Map<string, StoredRecord>();
     const inverseChanges: Change[] = [];
@@ -44,8 +44,8 @@ export function createRecordWriter({
       inverseChanges.push(getInverseChange(change, before?.record, record));
     }
 
-    commit([...stagedRecords.values()]);
+    commitRecords([...stagedRecords.values()]);
     inverseChanges.reverse();
-    return () => void write(inverseChanges);
+    return () => void writeChanges(inverseChanges);
   };
 }

@@ -2,9 +2,9 @@ export const STORAGE_RETRY_DELAY_MS = 3000;
 
 export interface RetryingTask {
   /** Rejects if this attempt fails. The retry is scheduled either way. */
-  run: () => Promise<void>;
-  /** Like `run`, but reports a failure only through `hasFailed`. */
-  start: () => void;
+  runTask: () => Promise<void>;
+  /** Like `runTask`, but reports a failure only through `hasFailed`. */
+  startTask: () => void;
   hasFailed(): boolean;
   stopRetrying(): void;
 }
@@ -16,13 +16,13 @@ export function createRetryingTask(task: () => Promise<void>, onFailureChange?: 
 
   function recordOutcome(isFailure: boolean): void {
     clearTimeout(retryTimeout);
-    retryTimeout = isFailure && isRetryEnabled ? setTimeout(start, STORAGE_RETRY_DELAY_MS) : undefined;
+    retryTimeout = isFailure && isRetryEnabled ? setTimeout(startTask, STORAGE_RETRY_DELAY_MS) : undefined;
     if (hasFailed === isFailure) return;
     hasFailed = isFailure;
     onFailureChange?.();
   }
 
-  async function run(): Promise<void> {
+  async function runTask(): Promise<void> {
     try {
       await task();
     } catch (error) {
@@ -32,13 +32,13 @@ export function createRetryingTask(task: () => Promise<void>, onFailureChange?: 
     recordOutcome(false);
   }
 
-  function start(): void {
-    run().catch(() => {});
+  function startTask(): void {
+    runTask().catch(() => {});
   }
 
   return {
-    run,
-    start,
+    runTask,
+    startTask,
     hasFailed: () => hasFailed,
     stopRetrying() {
       isRetryEnabled = false;

@@ -50,9 +50,9 @@ export async function openNamespace(services: StorageServices, name: string): Pr
   const queue = createTaskQueue();
   const emitter = createEmitter();
   const table = createRecordTable(PARTITION_INDEXES);
-  const saveTask = createRetryingTask(() => queue.enqueue(save), emitter.emit);
+  const saveTask = createRetryingTask(() => queue.enqueue(saveChanges), emitter.emit);
   const historyTask = createRetryingTask(loadHistory, emitter.emit);
-  const localValues = createLocalValueStore(storage, saveTask.start);
+  const localValues = createLocalValueStore(storage, saveTask.startTask);
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
   let isHistoryLoaded = false;
@@ -67,17 +67,17 @@ export async function openNamespace(services: StorageServices, name: string): Pr
   await segments.loadLaunchSegments(listDayPartitions(today, clock.getTimeZone()));
   await localValues.load();
 
-  async function save(): Promise<void> {
+  async function saveChanges(): Promise<void> {
     // A cleared draft must never be stored before the tasks that were made from it.
     const saveLocalValues = localValues.prepareSave();
-    await segments.save();
+    await segments.saveSegments();
     await saveLocalValues();
   }
 
-  function commit(storedRecords: readonly StoredRecord[]): void {
+  function commitRecords(storedRecords: readonly StoredRecord[]): void {
     if (storedRecords.length === 0) return;
     for (const stored of storedRecords) segments.markUnsaved(table.setRecord(stored));
-    saveTask.start();
+    saveTask.startTask();
     emitter.emit();
   }
 
@@ -87,7 +87,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       if (!isComplete || isHistoryLoaded) continue;
       isHistoryLoaded = true;
       // Stores the repaired indexes.
-      saveTask.start();
+      saveTask.startTask();
       emitter.emit();
     }
   }
@@ -116,7 +116,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       emitter.emit();
     } catch {
       // The day then arrives with the history, whose load reports the failure and is retried.
-      historyTask.start();
+      historyTask.startTask();
       await waitUntilDayIsLoaded(date);
     }
   }
@@ -131,22 +131,22 @@ export async function openNamespace(services: StorageServices, name: string): Pr
     storage,
     localValues,
     syncState,
-    replica: createRecordReplica(table, commit),
+    replica: createRecordReplica(table, commitRecords),
     records: {
       ...createRecordQueries(table),
       write: createRecordWriter({
         table,
-        commit,
+        commitRecords,
         getNow: () => Math.round(clock.getNow() + syncState.getState().serverTimeOffsetMs),
       }),
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,
       loadDay,
-      flush: saveTask.run,
+      flush: saveTask.runTask,
       subscribe: emitter.subscribe,
     },
-    loadHistory: historyTask.run,
-    startHistoryLoad: historyTask.start,
+    loadHistory: historyTask.runTask,
+    startHistoryLoad: historyTask.startTask,
     getStorageFailure() {
       if (saveTask.hasFailed()) return 'write';
       return historyTask.hasFailed() ? 'read' : null;

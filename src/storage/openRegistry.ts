@@ -5,7 +5,7 @@ import type { AuthUser } from '@/services/auth/Auth';
 import type { StorageServices } from './openNamespace';
 import { parseJson } from './parseJson';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const REGISTRY_KEY = 'tidebox-registry';
 /** Captures the namespace, `tidebox/<owner>/<id>`, and its owner. */
 const NAMESPACE_KEY_PATTERN = /^(tidebox\/([^/]+)\/[^/]+)\//;

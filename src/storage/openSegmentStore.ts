@@ -18,7 +18,7 @@ import {
 } from './segmentIds';
 import type { StoredRecord } from './StoredRecord';
 
-export const SEGMENT_SIZE = 32;
+const SEGMENT_SIZE = 32;
 /** Each slice is one storage read, after which the JavaScript thread is free again. */
 const HISTORY_SLICE_SEGMENT_COUNT = 8;
 const REPAIR_SLICE_PARTITION_COUNT = 200;
@@ -39,7 +39,7 @@ export interface SegmentStore {
   /** Loads some segments, newest first, or repairs some indexes. Resolves to true when nothing remains. */
   loadHistorySlice(): Promise<boolean>;
   markUnsaved(row: Row): void;
-  save(): Promise<void>;
+  saveSegments(): Promise<void>;
 }
 
 /** Combines a loaded record with the row that memory already has for its id. */
@@ -110,7 +110,7 @@ export async function openSegmentStore({
       return false;
     }
     unrepairedPartitions ??= index.listPartitions();
-    await index.repair(unrepairedPartitions.slice(-REPAIR_SLICE_PARTITION_COUNT));
+    await index.repairLists(unrepairedPartitions.slice(-REPAIR_SLICE_PARTITION_COUNT));
     unrepairedPartitions.splice(-REPAIR_SLICE_PARTITION_COUNT);
     return unrepairedPartitions.length === 0;
   }
@@ -151,7 +151,7 @@ export async function openSegmentStore({
     ]);
   }
 
-  async function save(): Promise<void> {
+  async function saveSegments(): Promise<void> {
     // Loading a record's partition finds a stored record with the same id. More writes can arrive meanwhile.
     for (
       let partitions = listUnloadedPartitions();
@@ -165,7 +165,7 @@ export async function openSegmentStore({
     // What points to a segment is written first, so that a crash never leaves a record unreachable.
     if (isManifestUnsaved) await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
     isManifestUnsaved = false;
-    await index.save();
+    await index.saveLists();
     if (segmentEntries.length > 0) await storage.multiSet(segmentEntries);
     unsavedSegmentIds.clear();
   }
@@ -175,6 +175,6 @@ export async function openSegmentStore({
     loadPartitions,
     loadHistorySlice,
     markUnsaved: (row) => unsavedRows.add(row),
-    save,
+    saveSegments,
   };
 }

@@ -10,7 +10,7 @@ import {
 import { StaleEpochError } from '@/contracts/syncServer';
 import { FunctionError, type FunctionName, type FunctionsClient } from '@/services/functions/FunctionsClient';
 
-export const SYNC_TIMEOUT_MS = 30_000;
+const SYNC_TIMEOUT_MS = 30_000;
 
 /** The sync functions of one account. A stale `dataEpoch` rejects with StaleEpochError. */
 export interface SyncApi {

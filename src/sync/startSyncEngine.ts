@@ -1,4 +1,9 @@
-import { QueryObserver, type QueryClient, type QueryObserverOptions } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryObserver,
+  type QueryClient,
+  type QueryObserverOptions,
+} from '@tanstack/react-query';
 
 import type { StaleEpochDetails } from '@/contracts/syncProtocol';
 import { StaleEpochError } from '@/contracts/syncServer';
@@ -69,7 +74,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       enabled: isOnline,
       networkMode: 'always',
       refetchInterval: getIntervalMs,
-      // A change made just before the user leaves the app is still pushed.
+      // Pushes a write that comes after the app has lost focus, where timers still run.
       refetchIntervalInBackground: failureCount === 0 && hasPendingRecords(),
       refetchOnWindowFocus: 'always',
       // The backoff is an interval, because a retry delay would outlive `stop` and hold up "Sync now".
@@ -118,6 +123,12 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     reportProgress();
   }
 
+  async function syncNow(): Promise<void> {
+    // Joins the pass in flight, which may have read the pending records before the caller's write.
+    if (observer.getCurrentResult().isFetching) await observer.refetch({ cancelRefetch: false });
+    if (isOnline && !isStopped) await observer.refetch({ cancelRefetch: false });
+  }
+
   const observer = new QueryObserver(queryClient, getQueryOptions());
   const unsubscribers = [
     services.connectivity.subscribe((nextIsOnline) => {
@@ -130,16 +141,16 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       reportProgress();
     }),
     namespace.records.subscribe(updateSchedule),
+    // Android stops timers in the background, so pending records are pushed without the delay.
+    focusManager.subscribe((isFocused) => {
+      if (!isFocused && hasPendingRecords()) void syncNow();
+    }),
     observer.subscribe(() => {}),
   ];
   reportProgress();
 
   return {
-    async syncNow() {
-      // Joins the pass in flight, which may have read the pending records before the caller's write.
-      if (observer.getCurrentResult().isFetching) await observer.refetch({ cancelRefetch: false });
-      if (isOnline && !isStopped) await observer.refetch({ cancelRefetch: false });
-    },
+    syncNow,
     stop() {
       isStopped = true;
       unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,4 +1,8 @@
-import { createFakeClock, TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { getReflection, saveReflectionDraft } from '@/repositories/reflections';
+import { captureTextValue } from '@/repositories/taskDraft';
+import { recordTimerProgress, startFocusSession, timerValue } from '@/repositories/timers';
+
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -114,6 +118,52 @@ describe('Delete data', () => {
     await fastPhone.syncNow();
 
     expect(backend.listRecords(uid)).toEqual([]);
+  });
+});
+
+describe('the local values of another phone', () => {
+  const FOCUS_OPTIONS = { title: 'Private', plan: { mode: 'single', minutes: 25 }, blockEnabled: false };
+
+  async function deleteDataOnFirstPhone() {
+    clock.setNow(TEST_NOW + 2000);
+    await phone.manager.deleteData();
+    clock.setNow(TEST_NOW + 3000);
+  }
+
+  test('a timer from before the deletion does not write its session again', async () => {
+    startFocusSession(otherPhone, FOCUS_OPTIONS);
+    await deleteDataOnFirstPhone();
+    await otherPhone.syncNow();
+    recordTimerProgress(otherPhone);
+    await otherPhone.syncNow();
+
+    expect(backend.listRecords(uid)).toEqual([]);
+    expect(isTextStored(otherPhone, 'Private')).toBe(false);
+  });
+
+  test('a timer that started after the deletion keeps running', async () => {
+    await deleteDataOnFirstPhone();
+    startFocusSession(otherPhone, FOCUS_OPTIONS);
+    await otherPhone.syncNow();
+
+    expect(otherPhone.localValues.getValue(timerValue)).toMatchObject({ endedAt: null });
+  });
+
+  test('a reflection draft survives only for a day after the deletion', async () => {
+    const dates = [TEST_TODAY, '2027-01-13'];
+    dates.forEach((date) => saveReflectionDraft(otherPhone, date, { retroNote: 'Draft' }));
+    await deleteDataOnFirstPhone();
+    await otherPhone.syncNow();
+
+    expect(dates.map((date) => getReflection(otherPhone, date).retroNote)).toEqual(['', 'Draft']);
+  });
+
+  test('unsent capture text is kept', async () => {
+    await deleteDataOnFirstPhone();
+    otherPhone.localValues.setValue(captureTextValue, 'Half a thought');
+    await otherPhone.syncNow();
+
+    expect(otherPhone.localValues.getValue(captureTextValue)).toBe('Half a thought');
   });
 });
 

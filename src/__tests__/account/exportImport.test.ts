@@ -60,6 +60,21 @@ test('importing an older file does not resurrect a deleted task', async () => {
   expect(listTaskTitles(oldPhone)).toEqual([]);
 });
 
+test('an import counts only the records that it adds or changes', async () => {
+  await newPhone.manager.importData(fileText);
+  seedTask(oldPhone, { title: 'Added since' });
+
+  expect(await newPhone.manager.importData(await oldPhone.manager.exportData())).toEqual({
+    importedRecordCount: 1,
+  });
+});
+
+test('an import does not count a task that stays deleted', async () => {
+  deleteTask(oldPhone, taskId);
+
+  expect(await oldPhone.manager.importData(fileText)).toEqual({ importedRecordCount: 0 });
+});
+
 test('a file that an editor saved with a byte order mark and CRLF is accepted', async () => {
   const savedText = `\uFEFF${JSON.stringify(JSON.parse(fileText), null, 2).replaceAll('\n', '\r\n')}`;
 

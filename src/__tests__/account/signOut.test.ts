@@ -87,6 +87,14 @@ test('a response that arrives after an account change is discarded', async () =>
   expect(isTextStored(phone, 'In flight')).toBe(false);
 });
 
+test('a purchase that finishes after the sign-out does not unlock Pro for the guest', async () => {
+  await phone.manager.signOut();
+  await phone.manager.continueAsGuest();
+  await phone.manager.setEntitlement(uid, { pro: true, productId: 'pro_monthly', expiresAt: null });
+
+  expect(phone.manager.entitlement.getState()).toBeNull();
+});
+
 describe('a revoked sign-in', () => {
   beforeEach(async () => {
     backend.revokeUser(uid);

@@ -60,9 +60,17 @@ test('an app in the background waits, and syncs on its return', async () => {
   expect(listCallNames()).toEqual(['pullChanges']);
 });
 
-test('a write just before the app leaves the foreground is still pushed', async () => {
+test('a waiting write is pushed at once when the app leaves the foreground', async () => {
   seedTask(phone, { title: 'Last thought' });
   focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(backend.listRecords(uid)).toHaveLength(1);
+});
+
+test('a write in the background is pushed', async () => {
+  focusManager.setFocused(false);
+  seedTask(phone, { title: 'Last thought' });
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(backend.listRecords(uid)).toHaveLength(1);

@@ -39,7 +39,7 @@ export function useBillingActions(): BillingActions {
         ? await purchaseProduct(action.productId, action.uid)
         : await billing.restorePurchases(action.uid);
       if (!isProActive(entitlement, clock.getNow())) return isPurchase ? 'pending' : 'nothingToRestore';
-      await accountManager.setEntitlement(entitlement);
+      await accountManager.setEntitlement(action.uid, entitlement);
     },
   });
 
