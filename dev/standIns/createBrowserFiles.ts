@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-
 import type { Files } from '@/services/files/Files';
 
 export function createBrowserFiles(): Files {
@@ -10,6 +9,8 @@ export function createBrowserFiles(): Files {
       link.download = name;
       link.click();
     },
+    // A download belongs to the user.
+    async deleteSharedFiles() {},
     async pickFile() {
       const { assets } = await getDocumentAsync({ base64: false });
       const file = assets?.[0]?.file;

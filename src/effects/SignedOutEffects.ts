@@ -1,4 +1,5 @@
 import { useClearBlockerEffect } from './useBlockerEffect';
+import { useDeleteExportsEffect } from './useDeleteExportsEffect';
 import { useClearNotificationsEffect } from './useNotificationsEffect';
 import { useClearWidgetsEffect } from './useWidgetsEffect';
 
@@ -7,5 +8,6 @@ export function SignedOutEffects(): null {
   useClearNotificationsEffect();
   useClearBlockerEffect();
   useClearWidgetsEffect();
+  useDeleteExportsEffect();
   return null;
 }

@@ -1,4 +1,5 @@
 import { useBlockerEffect } from './useBlockerEffect';
+import { useDeleteExportsEffect } from './useDeleteExportsEffect';
 import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
 import { useNotificationsEffect } from './useNotificationsEffect';
@@ -17,5 +18,6 @@ export function WorkspaceEffects(): null {
   useWidgetsEffect();
   useInsightsEffect();
   useIncomingShareEffect();
+  useDeleteExportsEffect();
   return null;
 }

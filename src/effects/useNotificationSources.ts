@@ -5,14 +5,14 @@ import type { LocalDate } from '@/contracts/records';
 import { listDates } from '@/domain/dates/calendarDates';
 import { getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { REMINDER_DAY_COUNT, type NotificationSources } from '@/domain/reminders/expectedNotifications';
-import type { TitledTimebox } from '@/domain/reminders/reminderNotifications';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
 import { useRecords } from '@/hooks/useRecords';
 import { useSettings } from '@/hooks/useSettings';
+import { useTitledTimeboxes } from '@/hooks/useTitledTimeboxes';
 import { getStepReached } from '@/repositories/dayPlans';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
-import { getTimeboxTask, getTimeboxTitle, listTimeboxes } from '@/repositories/timeboxes';
 
 function useOpenTimeboxes(today: LocalDate, timeZone: string, isEnabled: boolean): TitledTimebox[] {
   const interval = useMemo(
@@ -22,16 +22,10 @@ function useOpenTimeboxes(today: LocalDate, timeZone: string, isEnabled: boolean
     }),
     [today, timeZone],
   );
-  const timeboxes = useRecords((records) =>
-    (isEnabled ? listTimeboxes(records, interval) : []).filter(
-      (timebox) =>
-        timebox.status === 'planned' && (getTimeboxTask(records, timebox)?.status ?? 'open') === 'open',
-    ),
-  );
-  const titles = useRecords((records) => timeboxes.map((timebox) => getTimeboxTitle(records, timebox)));
+  const timeboxes = useTitledTimeboxes(interval);
   return useMemo(
-    () => timeboxes.map(({ id, start, end }, index) => ({ id, start, end, title: titles[index] ?? '' })),
-    [timeboxes, titles],
+    () => (isEnabled ? timeboxes.filter(({ status }) => status === 'planned') : []),
+    [timeboxes, isEnabled],
   );
 }
 

@@ -42,11 +42,11 @@ export interface ArrangeProposal {
 }
 
 interface AiArrange {
-  arrange: () => void;
+  arrangeTasks: () => void;
   isArranging: boolean;
   proposal: ArrangeProposal | null;
-  accept: () => void;
-  reject: () => void;
+  acceptProposal: () => void;
+  rejectProposal: () => void;
 }
 
 /** Resolves with null without a network, and on any failure. */
@@ -89,8 +89,8 @@ export function useAiArrange(date: LocalDate): AiArrange {
   const { runWithPro } = useProGate('aiArrange');
   const isScheduleLoaded = useIsScheduleLoaded(date);
   const [requestId, setRequestId] = useState<string | null>(null);
-  const reject = useCallback(() => setRequestId(null), []);
-  useEffect(() => reject, [reject, date, context]);
+  const rejectProposal = useCallback(() => setRequestId(null), []);
+  useEffect(() => rejectProposal, [rejectProposal, date, context]);
 
   const { data, isPending } = useQuery({
     queryKey: ['arrangement', requestId],
@@ -125,10 +125,10 @@ export function useAiArrange(date: LocalDate): AiArrange {
     };
   }, [data, taskIds, freeWindows]);
 
-  function accept(): void {
+  function acceptProposal(): void {
     const shownPlacements = proposal?.placements ?? [];
     const placements = shownPlacements.filter(({ start }) => start >= clock.getNow());
-    reject();
+    rejectProposal();
     if (placements.length === 0) return showToast({ message: 'Those times are no longer free' });
     const droppedCount = shownPlacements.length - placements.length;
     const droppedNote =
@@ -140,10 +140,10 @@ export function useAiArrange(date: LocalDate): AiArrange {
   }
 
   return {
-    arrange: () => runWithPro(() => setRequestId(createId())),
+    arrangeTasks: () => runWithPro(() => setRequestId(createId())),
     isArranging: requestId !== null && isPending,
     proposal,
-    accept,
-    reject,
+    acceptProposal,
+    rejectProposal,
   };
 }

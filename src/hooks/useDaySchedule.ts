@@ -41,7 +41,12 @@ function useTimeboxEntries(axis: TimeAxis): TimeboxEntry[] {
       timeboxes.map((timebox, index) => {
         const { id, start, end } = timebox;
         const task = tasks[index];
-        const details = { timebox, task, sessions: sessions.filter(({ timeboxId }) => timeboxId === id) };
+        const details = {
+          timebox,
+          task,
+          isOnTaskDay: task?.date === axis.date,
+          sessions: sessions.filter(({ timeboxId }) => timeboxId === id),
+        };
         const status = getTimeboxStatus(details, now);
         const isPriority = task !== undefined && priorityTaskIds.includes(task.id);
         const title = titles[index] ?? '';
@@ -57,7 +62,7 @@ function useTimeboxEntries(axis: TimeAxis): TimeboxEntry[] {
           isBusy: status !== 'done',
         };
       }),
-    [timeboxes, tasks, titles, sessions, priorityTaskIds, now],
+    [timeboxes, tasks, titles, sessions, priorityTaskIds, axis.date, now],
   );
 }
 

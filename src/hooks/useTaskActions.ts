@@ -12,10 +12,10 @@ import { useWriteContext } from './useWriteContext';
 export interface TaskActions {
   setStatus(tasks: readonly Task[], status: Task['status']): void;
   toggleDone(task: Task): void;
-  move(tasks: readonly Task[], date: LocalDate | null): void;
-  carryOver(tasks: readonly Task[], date: LocalDate | null): void;
-  edit(task: Task, edits: Partial<TaskEdits>): void;
-  remove(task: Task): void;
+  moveTasks(tasks: readonly Task[], date: LocalDate | null): void;
+  carryOverTasks(tasks: readonly Task[], date: LocalDate | null): void;
+  editTask(task: Task, edits: Partial<TaskEdits>): void;
+  deleteTask(task: Task): void;
 }
 
 function listIds(tasks: readonly Task[]): string[] {
@@ -39,10 +39,11 @@ export function useTaskActions(): TaskActions {
     return {
       setStatus,
       toggleDone: (task) => setStatus([task], task.status === 'done' ? 'open' : 'done'),
-      move: (tasks, date) => showUndoToast(formatMove(tasks, date), moveTasks(context, listIds(tasks), date)),
-      carryOver: (tasks, date) =>
+      moveTasks: (tasks, date) =>
+        showUndoToast(formatMove(tasks, date), moveTasks(context, listIds(tasks), date)),
+      carryOverTasks: (tasks, date) =>
         showUndoToast(formatMove(tasks, date), carryOverTasks(context, listIds(tasks), date)),
-      edit: (task, edits) => {
+      editTask: (task, edits) => {
         const editedTasks = [{ ...task, ...edits }];
         const message =
           edits.date === undefined
@@ -50,7 +51,7 @@ export function useTaskActions(): TaskActions {
             : formatMove(editedTasks, edits.date);
         showUndoToast(message, editTask(context, task, edits));
       },
-      remove: (task) => showUndoToast(`Deleted ${formatTaskNames([task])}`, deleteTask(context, task.id)),
+      deleteTask: (task) => showUndoToast(`Deleted ${formatTaskNames([task])}`, deleteTask(context, task.id)),
     };
   }, [context, today, showUndoToast]);
 }

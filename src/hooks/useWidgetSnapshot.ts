@@ -5,9 +5,9 @@ import type { Entitlement } from '@/contracts/entitlement';
 import { buildWidgetSnapshot, getSnapshotInterval } from '@/domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { isHabitChecked, listActiveHabits } from '@/repositories/habits';
-import { getTimeboxTitle, listTimeboxes } from '@/repositories/timeboxes';
 
 import { useRecords } from './useRecords';
+import { useTitledTimeboxes } from './useTitledTimeboxes';
 
 /** Keeps its reference until something that the widget shows changes. */
 export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapshot {
@@ -15,8 +15,7 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
   const timeZone = useTimeZone();
   const uses24HourClock = useIs24HourClock();
   const interval = useMemo(() => getSnapshotInterval(today, timeZone), [today, timeZone]);
-  const timeboxes = useRecords((records) => listTimeboxes(records, interval));
-  const titles = useRecords((records) => timeboxes.map((timebox) => getTimeboxTitle(records, timebox)));
+  const timeboxes = useTitledTimeboxes(interval);
   const habits = useRecords(listActiveHabits);
   const checkedHabitIds = useRecords((records) =>
     habits.map(({ id }) => id).filter((habitId) => isHabitChecked(records, habitId, today)),
@@ -29,10 +28,10 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
         timeZone,
         uses24HourClock,
         entitlement,
-        timeboxes: timeboxes.map((timebox, index) => ({ ...timebox, title: titles[index] ?? '' })),
+        timeboxes,
         habits,
         checkedHabitIds,
       }),
-    [today, timeZone, uses24HourClock, entitlement, timeboxes, titles, habits, checkedHabitIds],
+    [today, timeZone, uses24HourClock, entitlement, timeboxes, habits, checkedHabitIds],
   );
 }

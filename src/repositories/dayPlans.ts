@@ -23,14 +23,23 @@ export function recordStepReached({ records }: WriteContext, date: LocalDate, st
   }
 }
 
-/** Tasks that left the day after its counts were frozen still count as planned. */
+/** Tasks that left the day after its counts were frozen still count. */
 export function getDayCounts(
   records: RecordReader,
   date: LocalDate,
 ): { plannedCount: number; doneCount: number } {
   const plan = records.getRecord('dayPlan', date);
   const { plannedCount, doneCount } = countProgress(records.listByDate('task', date));
-  return { plannedCount: Math.max(plannedCount, plan?.plannedCount ?? 0), doneCount };
+  return {
+    plannedCount: Math.max(plannedCount, plan?.plannedCount ?? 0),
+    doneCount: Math.max(doneCount, plan?.doneCount ?? 0),
+  };
+}
+
+/** Include it in a write that reopens or drops a done task of `date`, so that a frozen count follows. */
+export function getUndoneTaskChanges(records: RecordReader, date: LocalDate): RecordChange[] {
+  const doneCount = records.getRecord('dayPlan', date)?.doneCount;
+  return doneCount ? [getDayPlanChange(date, { doneCount: doneCount - 1 })] : [];
 }
 
 /** Include it in a write that carries tasks over from `date`, or the day would read as fully done. */

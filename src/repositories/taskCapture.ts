@@ -1,7 +1,7 @@
 import { DEFAULT_ESTIMATE_MIN } from '@/contracts/limits';
 import type { LocalDate, RecordFields } from '@/contracts/records';
 import type { AddedTask } from '@/domain/capture/captureMessages';
-import { getDraftDate, getDraftInterval } from '@/domain/capture/draftSchedule';
+import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
 import type { TaskDraft } from '@/domain/capture/parseCapture';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import { getLocalDate } from '@/domain/dates/wallClock';
@@ -9,6 +9,7 @@ import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { RecordChange, Undo } from '@/storage/RecordStore';
 
+import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
 import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
@@ -36,16 +37,24 @@ function getTimeboxChanges(
   return [change, { operation: 'update', type: 'timebox', id: change.id, fields: { status: 'done' } }];
 }
 
+export function getDraftTiming({ records, clock }: WriteContext): DraftTiming {
+  return {
+    now: clock.getNow(),
+    timeZone: clock.getTimeZone(),
+    workingHours: getSettings(records).workingHours,
+  };
+}
+
 /** Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. */
 export function createTasks(
   context: WriteContext,
   drafts: readonly TaskDraft[],
   listDate: LocalDate | null,
 ): { addedTasks: AddedTask[]; undo: Undo } {
-  const { records, clock, createId } = context;
-  const createdAt = clock.getNow();
-  const timeZone = clock.getTimeZone();
-  const today = getLocalDate(createdAt, timeZone);
+  const { records, createId } = context;
+  const timing = getDraftTiming(context);
+  const createdAt = timing.now;
+  const today = getLocalDate(createdAt, timing.timeZone);
   const cursors = new Map<LocalDate | null, ListCursor>();
 
   function advanceCursor(date: LocalDate | null): ListCursor {
@@ -73,7 +82,7 @@ export function createTasks(
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
 
-    const interval = getDraftInterval(draft, date ?? today, timeZone);
+    const interval = getDraftInterval(draft, date ?? today, timing);
     if (interval) changes.push(...getTimeboxChanges(context, id, interval, isDone));
     const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
     return { id, title, date, isStarRefused: isStarred && !priority, duplicate };

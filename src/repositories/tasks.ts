@@ -6,7 +6,7 @@ import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/RecordStore';
 
-import { getFreezeCountsChanges } from './dayPlans';
+import { getFreezeCountsChanges, getUndoneTaskChanges } from './dayPlans';
 import {
   getDeleteTaskTimeboxChanges,
   getRemoveFutureTimeboxChanges,
@@ -58,6 +58,7 @@ function getStatusChanges(context: WriteContext, task: Task, status: Task['statu
   return [
     getTaskChange(task.id, losesStar ? { status, priority: null } : { status }),
     ...getTaskStatusTimeboxChanges(context, task, status),
+    ...(task.status === 'done' && task.date ? getUndoneTaskChanges(context.records, task.date) : []),
   ];
 }
 

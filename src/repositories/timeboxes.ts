@@ -1,7 +1,7 @@
 import { MAX_TIMEBOX_MIN } from '@/contracts/limits';
 import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
-import { getDayInterval, MINUTE_MS } from '@/domain/dates/wallClock';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPlanningInterval } from '@/domain/scheduling/workingHours';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
@@ -9,6 +9,7 @@ import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { RecordChange, RecordIndex, RecordReader } from '@/storage/RecordStore';
 
+import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
@@ -29,11 +30,6 @@ export function listTimeboxes(records: RecordReader, interval: Interval): Timebo
     .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MIN * MINUTE_MS, end: interval.end })
     .filter((timebox) => isOverlapping(timebox, interval) && getTimeboxTitle(records, timebox) !== '')
     .sort(compareTimeboxes);
-}
-
-/** A timebox that crosses midnight is listed on both days. */
-export function listDayTimeboxes(records: RecordReader, date: LocalDate, timeZone: string): Timebox[] {
-  return listTimeboxes(records, getDayInterval(date, timeZone));
 }
 
 export function listTaskTimeboxes(records: RecordReader, taskId: string): Timebox[] {
@@ -73,24 +69,33 @@ export function getCreateTimeboxChange(
   };
 }
 
-/** For a task that is moved or dropped. Its past timeboxes stay as history. */
+/** False for a past timebox, and for a current one that was worked on: both stay as history. */
+function isUpcoming(records: RecordReader, { id, start, end, status }: Timebox, now: Instant): boolean {
+  return start > now || (end > now && status !== 'done' && listTimeboxSessions(records, id).length === 0);
+}
+
+function hasCompletedSession(records: RecordReader, { id }: Timebox): boolean {
+  return listTimeboxSessions(records, id).some(({ state }) => state === 'completed');
+}
+
+/** For a task that is moved or dropped. */
 export function getRemoveFutureTimeboxChanges(
   { records, clock }: WriteContext,
   taskId: string,
 ): RecordChange[] {
   const now = clock.getNow();
   return listTaskTimeboxes(records, taskId)
-    .filter(({ end }) => end > now)
+    .filter((timebox) => isUpcoming(records, timebox, now))
     .map(({ id }) => ({ operation: 'delete', type: 'timebox', id }));
 }
 
 /** For a task that is deleted. Its past timeboxes take over its title, because the deletion clears it. */
 export function getDeleteTaskTimeboxChanges({ records, clock }: WriteContext, task: Task): RecordChange[] {
   const now = clock.getNow();
-  return listTaskTimeboxes(records, task.id).map(({ id, end }) =>
-    end > now
-      ? { operation: 'delete', type: 'timebox', id }
-      : { operation: 'update', type: 'timebox', id, fields: { title: task.title } },
+  return listTaskTimeboxes(records, task.id).map((timebox) =>
+    isUpcoming(records, timebox, now)
+      ? { operation: 'delete', type: 'timebox', id: timebox.id }
+      : { operation: 'update', type: 'timebox', id: timebox.id, fields: { title: task.title } },
   );
 }
 
@@ -108,5 +113,6 @@ export function getTaskStatusTimeboxChanges(
   const taskDay = getPlanningInterval(task.date, getSettings(records).workingHours, clock.getTimeZone());
   return timeboxes
     .filter((timebox) => isOverlapping(timebox, taskDay))
+    .filter((timebox) => timeboxStatus === 'done' || !hasCompletedSession(records, timebox))
     .map(({ id }) => ({ operation: 'update', type: 'timebox', id, fields: { status: timeboxStatus } }));
 }

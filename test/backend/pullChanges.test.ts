@@ -64,6 +64,12 @@ test('returns the entitlement that the server wrote', async () => {
   expect((await user.pullRecords()).entitlement).toEqual(PRO_ENTITLEMENT);
 });
 
+test('ignores a malformed entitlement instead of failing', async () => {
+  await writeEntitlement(user.uid, { pro: 'yes' });
+
+  expect((await user.pullRecords()).entitlement).toBeNull();
+});
+
 test('returns a record that the server wrote', async () => {
   const insight = { type: 'insight', id: 'day_2027-01-12', fields: { text: 'A steady morning.' } } as const;
 

@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { addTask } from '../../../test/support/addTask';
 import { pressControl } from '../../../test/support/interactions';
 import {
+  advanceTime,
   openLink,
   readStoredRecords,
   relaunchApp,
@@ -33,6 +34,14 @@ describe('typing', () => {
     await typeText('Stamps\n');
     expect(listRowTitles()).toEqual(['Stamps']);
     expect(getInput()).toHaveDisplayValue('');
+  });
+
+  test('a later paste that extends the last task stays whole', async () => {
+    const services = await openBrainstorm();
+    await addTask('Read chapter 1');
+    await advanceTime(services, 2000);
+    await typeText('Read chapter 10');
+    expect(getInput()).toHaveDisplayValue('Read chapter 10');
   });
 
   test('keystrokes that outrun the clear go into the next task', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp } from '../../../test/support/renderApp';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
 
 function seedDay(context) {
@@ -45,6 +45,22 @@ it('keeps the chosen day across a visit to another tab', async () => {
 it('ignores a malformed date in a link', async () => {
   await renderApp({ link: 'plan?date=2027-13-45' });
   expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+});
+
+describe('after midnight', () => {
+  const DAY_MS = 24 * 3_600_000;
+
+  it('follows the date, also when it was opened with an explicit one', async () => {
+    const services = await renderApp({ link: `plan?date=${TEST_TODAY}` });
+    await suspendApp(services, DAY_MS);
+    expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+  });
+
+  it('starts the new day at Brainstorm', async () => {
+    const services = await renderApp({ link: 'plan?step=prioritize', seed: seedDay });
+    await suspendApp(services, DAY_MS);
+    expect(querySelectedTab('Step 1: Brainstorm')).toBeOnTheScreen();
+  });
 });
 
 describe('Finish', () => {

@@ -3,9 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { enterText, pressControl } from '../../../test/support/interactions';
 import {
   advanceTime,
+  openLink,
   readStoredRecords,
   relaunchApp,
   renderApp,
+  suspendApp,
   TEST_CREDENTIALS,
 } from '../../../test/support/renderApp';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -60,6 +62,34 @@ describe('signing out', () => {
     expect([...services.storage.values.values()].join()).not.toContain('Book dentist');
   });
 
+  it('ends a running session and syncs its minutes first', async () => {
+    const services = await renderApp({ account: 'free' });
+    await pressControl('Start focus');
+    await pressControl('Start');
+    await suspendApp(services, 20 * 60_000);
+    await openLink('settings');
+    await pressControl('Sign out');
+    await pressControl('Sign out of this phone');
+    expect(services.backend.listRecords(UID)).toMatchObject([
+      { fields: { state: 'abandoned', actualMin: 20 } },
+    ]);
+  });
+
+  it('warns about an unsaved draft', async () => {
+    await renderApp({ account: 'free', link: 'capture?text=Half%20a%20thought' });
+    await openLink('settings');
+    await pressControl('Sign out');
+    expect(screen.getByText(/its text will be lost/)).toBeOnTheScreen();
+  });
+
+  it('does not replay the launch link for the next user', async () => {
+    await renderApp({ account: 'free', link: 'settings' });
+    await pressControl('Sign out');
+    await pressControl('Sign out of this phone');
+    await pressControl('Continue without account');
+    expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  });
+
   it('says that waiting changes are kept', async () => {
     const services = await openSettings('free');
     await goOffline(services);
@@ -79,6 +109,14 @@ describe('deleting', () => {
     await pressControl('Delete data');
     await pressControl('Delete everything');
     expect(await readTaskTitles(services)).toEqual([]);
+  });
+
+  it('deletes the phone’s copy of an export', async () => {
+    const { files } = await openSettings('guest');
+    await pressControl('Delete data');
+    files.deleteSharedFiles.mockClear();
+    await pressControl('Delete everything');
+    expect(files.deleteSharedFiles).toHaveBeenCalled();
   });
 
   it('reports a failure for an account and keeps its data', async () => {

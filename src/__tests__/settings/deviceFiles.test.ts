@@ -10,10 +10,16 @@ jest.mock('expo-file-system', () => {
   const contents = new Map();
   class MemoryFile {
     constructor(...segments) {
-      this.uri = segments.join('/');
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     create({ overwrite = false } = {}) {
       if (contents.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
+    }
+    get exists() {
+      return [...contents.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+    delete() {
+      [...contents.keys()].filter((uri) => uri.startsWith(this.uri)).forEach((uri) => contents.delete(uri));
     }
     write(text) {
       contents.set(this.uri, text);
@@ -22,7 +28,7 @@ jest.mock('expo-file-system', () => {
       return contents.get(this.uri);
     }
   }
-  return { File: MemoryFile, Paths: { cache: 'file:///cache' } };
+  return { File: MemoryFile, Directory: MemoryFile, Paths: { cache: 'file:///cache' } };
 });
 
 it('shares the latest text when a file name is reused', async () => {
@@ -33,11 +39,18 @@ it('shares the latest text when a file name is reused', async () => {
   expect(options.mimeType).toBe('application/json');
 });
 
-it('reads the picked file', async () => {
+it('deletes the shared files', async () => {
+  await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'private' });
+  await createDeviceFiles().deleteSharedFiles();
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+it('reads the picked file and deletes the picker’s copy', async () => {
   new File('file:///cache/picked.json').write('picked');
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/picked.json' }] });
   const file = await createDeviceFiles().pickFile();
   expect(await file.readText()).toBe('picked');
+  expect(new File('file:///cache/picked.json').exists).toBe(false);
 });
 
 it('returns null when the picker is cancelled', async () => {

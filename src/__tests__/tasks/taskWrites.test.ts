@@ -1,6 +1,8 @@
 import { parseCapture } from '@/domain/capture/parseCapture';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { getDayCounts } from '@/repositories/dayPlans';
+import { closeDay } from '@/repositories/reflections';
+import { updateSettings } from '@/repositories/settings';
 import { createTasks } from '@/repositories/taskCapture';
 import { reorderTask, toggleStar } from '@/repositories/taskRanking';
 import {
@@ -199,4 +201,32 @@ describe('on two devices', () => {
     await syncPhones(phones);
     expect(getTask(phones[1], task).notes).toHaveLength(4000);
   });
+});
+
+describe('the counts of a closed day', () => {
+  let task;
+  beforeEach(async () => {
+    [task] = addTasks(phone, '[x] Stamps');
+    await closeDay(phone, TEST_TODAY);
+  });
+
+  test('survive deleting a done task', () => {
+    deleteTask(phone, task.id);
+    expect(getDayCounts(phone.records, TEST_TODAY)).toEqual({ plannedCount: 1, doneCount: 1 });
+  });
+
+  test('follow reopening a done task', () => {
+    setTaskStatus(phone, [task.id], 'open');
+    expect(getDayCounts(phone.records, TEST_TODAY)).toEqual({ plannedCount: 1, doneCount: 0 });
+  });
+});
+
+test.each([
+  ['2027-01-12T20:00:00Z', '2027-01-13T01:00:00Z'],
+  ['2027-01-12T00:30:00Z', '2027-01-12T01:00:00Z'],
+])('in working hours of 21:00-02:00, "1am" typed at %s starts at %s', (typedAt, expectedStart) => {
+  updateSettings(phone, { workingHours: { start: '21:00', end: '02:00' } });
+  phone.clock.setNow(Date.parse(typedAt));
+  const [task] = addTasks(phone, 'Read at 1am');
+  expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ start: Date.parse(expectedStart) }]);
 });

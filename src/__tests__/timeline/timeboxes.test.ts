@@ -1,8 +1,9 @@
+import { getDayInterval } from '@/domain/dates/wallClock';
 import { deleteTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { createTaskWithTimebox, createTimebox, moveTimebox } from '@/repositories/timeboxEdits';
 import {
   getTimeboxTitle,
-  listDayTimeboxes,
+  listTimeboxes as listIntervalTimeboxes,
   listTaskTimeboxes,
   listUnplacedTasks,
 } from '@/repositories/timeboxes';
@@ -14,6 +15,7 @@ import {
   disposePhones,
   syncPhones,
 } from '../../../test/support/phones';
+import { seedSession } from '../../../test/support/proSeeds';
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { formatInterval, toInterval } from './fixtures';
 
@@ -28,7 +30,8 @@ beforeEach(async () => {
 });
 afterEach(disposePhones);
 
-const listTimeboxes = ({ records }, date = TEST_TODAY) => listDayTimeboxes(records, date, 'Europe/London');
+const listTimeboxes = ({ records }, date = TEST_TODAY) =>
+  listIntervalTimeboxes(records, getDayInterval(date, 'Europe/London'));
 const listUnplacedTitles = () =>
   listUnplacedTasks(phone.records, TEST_TODAY, TEST_NOW).map(({ title }) => title);
 
@@ -118,4 +121,19 @@ describe('on two phones', () => {
       '12:00-13:00',
     ]);
   });
+});
+
+test('moving a task keeps its current timebox once that has a session', () => {
+  const timeboxId = seedTimebox(phone, { taskId, time: '08:30', durationMin: 120 });
+  seedSession(phone, '2027-01-12T08:30:00Z', 25, { taskId, timeboxId });
+  moveTasks(phone, [taskId], TOMORROW);
+  expect(listTimeboxes(phone)).toMatchObject([{ id: timeboxId }]);
+});
+
+test('unchecking a task leaves a timebox done if its session completed', () => {
+  const timeboxId = seedTimebox(phone, { taskId, time: '08:00', status: 'done' });
+  seedSession(phone, '2027-01-12T08:00:00Z', 30, { taskId, timeboxId });
+  setTaskStatus(phone, [taskId], 'done');
+  setTaskStatus(phone, [taskId], 'open');
+  expect(listTimeboxes(phone)).toMatchObject([{ status: 'done' }]);
 });

@@ -82,7 +82,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           autoFocus={autoFocus}
           value={text}
           onChangeText={actions.changeText}
-          onSubmitEditing={actions.submit}
+          onSubmitEditing={actions.submitText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputColors}
@@ -95,7 +95,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           isDisabled={drafts.length === 0}
           onPress={() => {
             inputRef.current?.focus();
-            actions.submit();
+            actions.submitText();
           }}
         />
       </View>

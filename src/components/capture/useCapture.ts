@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
-import { useTimeZone, useToday } from '@/context/TimeContext';
+import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeAddedTasks, describeDuplicates } from '@/domain/capture/captureMessages';
@@ -12,7 +12,7 @@ import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useWriteContext } from '@/hooks/useWriteContext';
-import { createTasks } from '@/repositories/taskCapture';
+import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/taskDraft';
 import type { LocalValue } from '@/storage/LocalValueStore';
 
@@ -44,7 +44,7 @@ interface CaptureState {
   changeText: (text: string) => void;
   clearText: () => void;
   keepAsText: (id: string) => void;
-  submit: () => void;
+  submitText: () => void;
   addWithOverlap: () => void;
   addWithoutConflictingTimes: () => void;
 }
@@ -52,7 +52,6 @@ interface CaptureState {
 export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOptions): CaptureState {
   const context = useWriteContext();
   const today = useToday();
-  const timeZone = useTimeZone();
   const showUndoToast = useShowUndoToast();
   const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
   const [literalIds, setLiteralIds] = useLocalValue(literalIdsValue);
@@ -85,16 +84,21 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOpti
     if (addedTasks.some((task) => task.date === listDate)) onAdded();
   }
 
-  function submit(): void {
+  function submitText(): void {
     const latestCapture = parseCapture(getText(), { today, literalIds });
-    const timeConflicts = listTimeConflicts(latestCapture, listBusyIntervals(), listDate ?? today, timeZone);
+    const timeConflicts = listTimeConflicts(
+      latestCapture,
+      listBusyIntervals(),
+      listDate ?? today,
+      getDraftTiming(context),
+    );
     if (timeConflicts.length > 0) setConflicts(timeConflicts);
     else addTasks();
   }
 
   function changeText(inputText: string): void {
     setDuplicateHint(null);
-    if (applyInputChange(inputText) === 'return') submit();
+    if (applyInputChange(inputText) === 'return') submitText();
     else if (inputText === '') resetLiteralIds();
   }
 
@@ -112,7 +116,7 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOpti
     changeText,
     clearText,
     keepAsText: (id) => setLiteralIds([...literalIds, id]),
-    submit,
+    submitText,
     addWithOverlap: () => addTasks(),
     addWithoutConflictingTimes: () => addTasks(conflicts.map(({ partId }) => partId)),
   };

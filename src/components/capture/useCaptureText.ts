@@ -1,9 +1,13 @@
 import { useRef } from 'react';
 
 import { useWorkspace } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
 import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { captureTextValue } from '@/repositories/taskDraft';
+
+/** After this long the input has applied the clear, so text that repeats the last task is the user's own. */
+const MISSED_CLEAR_TIMEOUT_MS = 1000;
 
 interface CaptureText {
   text: string;
@@ -19,14 +23,18 @@ interface CaptureText {
 export function useCaptureText(): CaptureText {
   const { localValues } = useWorkspace();
   const [text, setText] = useLocalValue(captureTextValue);
+  const { clock } = useServices();
   const submittedTextRef = useRef('');
+  const lastEventAtRef = useRef(0);
 
   function getText(): string {
     return localValues.getValue(captureTextValue);
   }
 
   function applyInputChange(inputText: string): 'changed' | 'return' {
-    if (!isKeystrokeAfterMissedClear(submittedTextRef.current, getText(), inputText)) {
+    const isRecent = clock.getNow() - lastEventAtRef.current < MISSED_CLEAR_TIMEOUT_MS;
+    lastEventAtRef.current = clock.getNow();
+    if (!isRecent || !isKeystrokeAfterMissedClear(submittedTextRef.current, getText(), inputText)) {
       submittedTextRef.current = '';
     }
     const nextText = inputText.slice(submittedTextRef.current.length);
@@ -36,6 +44,7 @@ export function useCaptureText(): CaptureText {
   }
 
   function clearSubmittedText(): void {
+    lastEventAtRef.current = clock.getNow();
     submittedTextRef.current += getText();
     setText('');
   }

@@ -33,12 +33,12 @@ export function TaskForm({ task, onClose }: { task: Task; onClose: () => void })
 
   const saveAndClose = handleSubmit((values) => {
     const edits = Object.entries(values).filter(([name]) => dirtyFields[name as keyof TaskEdits]);
-    if (edits.length > 0) actions.edit(task, Object.fromEntries(edits));
+    if (edits.length > 0) actions.editTask(task, Object.fromEntries(edits));
     onClose();
   });
 
   function deleteAndClose(): void {
-    actions.remove(task);
+    actions.deleteTask(task);
     onClose();
   }
 

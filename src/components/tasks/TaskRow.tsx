@@ -46,7 +46,7 @@ export const TaskRow = memo(function TaskRow({
     const listName = formatListName(date, today);
     const buttonProps = {
       accessibilityLabel: `Move ${task.title} to ${listName}`,
-      onPress: () => actions.move([task], date),
+      onPress: () => actions.moveTasks([task], date),
     };
     return date === null ? (
       <PressableArea {...buttonProps} style={styles.laterButton}>
@@ -67,7 +67,7 @@ export const TaskRow = memo(function TaskRow({
           isSwipingRef.current = isSwiping;
         }}
         onToggleDone={() => actions.toggleDone(task)}
-        onDelete={() => actions.remove(task)}
+        onDelete={() => actions.deleteTask(task)}
       >
         <View style={styles.row}>
           <CheckCircle

@@ -25,13 +25,13 @@ export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActio
         {...buttonProps}
         label={dayName}
         accessibilityLabel={`Move ${names} to ${dayName}`}
-        onPress={() => actions.carryOver(tasks, targetDate)}
+        onPress={() => actions.carryOverTasks(tasks, targetDate)}
       />
       <Button
         {...buttonProps}
         label="Later"
         accessibilityLabel={`Move ${names} to Later`}
-        onPress={() => actions.carryOver(tasks, null)}
+        onPress={() => actions.carryOverTasks(tasks, null)}
       />
       <Button
         {...buttonProps}

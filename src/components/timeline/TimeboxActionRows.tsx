@@ -90,7 +90,7 @@ export function TimeboxActionRows({
           title="Remove from timeline"
           subtitle={task ? 'The task stays on your list' : undefined}
           onPress={() => {
-            edits.remove(entry);
+            edits.removeTimebox(entry);
             onRemoved();
           }}
         />
@@ -102,7 +102,7 @@ export function TimeboxActionRows({
           movedTimebox={entry}
           onSave={(interval) => {
             closeSheet();
-            edits.move(entry, interval);
+            edits.moveTimebox(entry, interval);
           }}
         />
       )}

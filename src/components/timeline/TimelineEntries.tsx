@@ -42,7 +42,7 @@ export function TimelineEntries({
 
   function dropTimebox(entry: TimeboxEntry, range: MinuteRange): void {
     const interval = getDropInterval(axis, range, entry);
-    const save = (): void => edits.move(entry, interval);
+    const save = (): void => edits.moveTimebox(entry, interval);
     if (entry.isBusy) requestPlacement({ title: entry.title, interval, movedTimebox: entry, save });
     else save();
   }

@@ -5,7 +5,7 @@ import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyInterva
 
 import { OverlapSheet } from './OverlapSheet';
 
-interface Placement {
+interface PlacementRequest {
   title: string;
   interval: Interval;
   /** The timebox at its current time, when it is moved or resized. */
@@ -15,15 +15,15 @@ interface Placement {
 
 interface OverlapGuard {
   /** Saves at once, or after the user confirms the overlap. */
-  requestPlacement: (placement: Placement) => void;
+  requestPlacement: (placement: PlacementRequest) => void;
   /** The caller renders it. */
   overlapSheet: ReactElement | null;
 }
 
 export function useOverlapGuard(busyIntervals: readonly BusyInterval[]): OverlapGuard {
-  const [pending, setPending] = useState<(Placement & { overlaps: BusyInterval[] }) | null>(null);
+  const [pending, setPending] = useState<(PlacementRequest & { overlaps: BusyInterval[] }) | null>(null);
 
-  function requestPlacement(placement: Placement): void {
+  function requestPlacement(placement: PlacementRequest): void {
     const overlaps = listOverlaps(placement.interval, busyIntervals, placement.movedTimebox);
     if (overlaps.length === 0) placement.save();
     else setPending({ ...placement, overlaps });

@@ -22,9 +22,9 @@ interface TimeboxEdits {
   placeNewTask(title: string, date: LocalDate, interval: Interval): void;
   /** Adds a fixed timebox with no task. */
   reserveTime(title: string, interval: Interval): void;
-  move(entry: TimeboxEntry, interval: Interval): void;
+  moveTimebox(entry: TimeboxEntry, interval: Interval): void;
   toggleChecked(entry: TimeboxEntry): void;
-  remove(entry: TimeboxEntry): void;
+  removeTimebox(entry: TimeboxEntry): void;
 }
 
 /** The timebox writes, each with an Undo toast. */
@@ -49,7 +49,7 @@ export function useTimeboxEdits(): TimeboxEdits {
         ),
       reserveTime: (title, interval) =>
         showUndoToast(formatPlacement(title, interval), createTimebox(context, { title }, interval)),
-      move(entry, interval) {
+      moveTimebox(entry, interval) {
         if (interval.start === entry.start && interval.end === entry.end) return;
         const message =
           interval.start === entry.start
@@ -58,12 +58,12 @@ export function useTimeboxEdits(): TimeboxEdits {
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },
       toggleChecked(entry) {
-        if (entry.task) return taskActions.toggleDone(entry.task);
+        if (entry.task && entry.isOnTaskDay) return taskActions.toggleDone(entry.task);
         const isDone = entry.timebox.status === 'done';
         const undo = updateTimebox(context, entry.id, { status: isDone ? 'planned' : 'done' });
         showUndoToast(`${STATUS_VERBS[isDone ? 'open' : 'done']} ${formatTaskNames([entry])}`, undo);
       },
-      remove(entry) {
+      removeTimebox(entry) {
         const message = `Removed ${formatTaskNames([entry])} from the timeline`;
         showUndoToast(message, removeTimebox(context, entry.id));
       },

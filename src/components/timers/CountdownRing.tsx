@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RingGauge, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { getPosition, isPaused, SECOND_MS } from '@/domain/timers/countdown';
-import { formatCountdown, formatLength, formatSpokenCountdown } from '@/domain/timers/formatting';
+import { formatCountdown, formatDurationMs, formatSpokenCountdown } from '@/domain/timers/formatting';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { useCountdownValue } from '@/hooks/useCountdownValue';
 import { COMPACT_FONT_SCALE_LIMIT, spacing, textStyles } from '@/theme';
@@ -56,7 +56,7 @@ export function CountdownRing({ countdown, phase }: { countdown: Countdown; phas
           {digits}
         </Typography>
         <Typography variant="callout" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-          {isPaused(countdown) ? 'Paused' : `of ${formatLength(phase.durationMs)}`}
+          {isPaused(countdown) ? 'Paused' : `of ${formatDurationMs(phase.durationMs)}`}
         </Typography>
       </RingGauge>
     </View>

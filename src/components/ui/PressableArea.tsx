@@ -1,18 +1,34 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 interface PressableAreaProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: it requires a label, and shows the pressed and disabled states. */
-export function PressableArea({ style, disabled, ...pressableProps }: PressableAreaProps): ReactElement {
+export function PressableArea({
+  style,
+  disabled,
+  onPress,
+  onPressIn,
+  ...pressableProps
+}: PressableAreaProps): ReactElement {
+  const { recordTap, consumeStrayTap } = useDoubleTapGuard(pressableProps.accessibilityLabel);
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
+      onPressIn={(event) => {
+        recordTap(event);
+        onPressIn?.(event);
+      }}
+      onPress={(event) => {
+        if (!consumeStrayTap()) onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -1,9 +1,16 @@
 import { DEFAULT_ESTIMATE_MIN, MAX_TITLE_LENGTH } from '@/contracts/limits';
-import type { LocalDate } from '@/contracts/records';
+import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
-import { getInstant, MINUTE_MS, toMinuteOfDay } from '@/domain/dates/wallClock';
+import {
+  getInstant,
+  getLocalDate,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+} from '@/domain/dates/wallClock';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
+import type { WorkingHours } from '@/domain/scheduling/workingHours';
 import { truncateText } from '@/domain/tasks/truncateText';
 
 import type { Capture, TaskDraft } from './parseCapture';
@@ -17,9 +24,29 @@ export function getDraftDate(
   return draft.date ?? listDate ?? (draft.startTime ? today : null);
 }
 
-export function getDraftInterval(draft: TaskDraft, date: LocalDate, timeZone: string): Interval | null {
+export interface DraftTiming {
+  now: Instant;
+  timeZone: string;
+  workingHours: WorkingHours;
+}
+
+/** In working hours that cross midnight, a time before their end means the coming night. */
+function getDraftStart(
+  date: LocalDate,
+  time: LocalTime,
+  { now, timeZone, workingHours }: DraftTiming,
+): Instant {
+  const start = getInstant(date, toMinuteOfDay(time), timeZone);
+  const isNightTime = workingHours.end <= workingHours.start && time < workingHours.end;
+  const isLaterTonight = start >= now && date === getLocalDate(now, timeZone);
+  return isNightTime && !isLaterTonight
+    ? getInstant(date, toMinuteOfDay(time) + MINUTES_PER_DAY, timeZone)
+    : start;
+}
+
+export function getDraftInterval(draft: TaskDraft, date: LocalDate, timing: DraftTiming): Interval | null {
   if (!draft.startTime) return null;
-  const start = getInstant(date, toMinuteOfDay(draft.startTime), timeZone);
+  const start = getDraftStart(date, draft.startTime, timing);
   return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MIN) * MINUTE_MS };
 }
 
@@ -40,12 +67,12 @@ export function listTimeConflicts(
   { drafts, draftParts }: Capture,
   busyIntervals: readonly BusyInterval[],
   defaultDate: LocalDate,
-  timeZone: string,
+  timing: DraftTiming,
 ): TimeConflict[] {
   const takenIntervals = [...busyIntervals];
   return drafts.flatMap((draft, index) => {
     const partId = draftParts[index]?.find(({ kind }) => kind === 'time')?.id;
-    const interval = getDraftInterval(draft, draft.date ?? defaultDate, timeZone);
+    const interval = getDraftInterval(draft, draft.date ?? defaultDate, timing);
     if (!partId || !interval || draft.isDone) return [];
     const overlaps = listOverlaps(interval, takenIntervals);
     if (overlaps.length > 0) return { title: draft.title, partId, overlaps };

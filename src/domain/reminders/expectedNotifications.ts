@@ -1,5 +1,6 @@
 import type { Instant, LocalDate, Routine } from '@/contracts/records';
 import type { Settings } from '@/contracts/records/settings';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { addDaysToDate, listDates } from '../dates/calendarDates';
 import { getLocalDate } from '../dates/wallClock';
@@ -7,12 +8,7 @@ import { listRoutineOccurrences } from '../routines/routineOccurrences';
 import type { Timer } from '../timers/timer';
 import { listTimerAlerts } from '../timers/timerAlerts';
 import type { LocalNotification } from './LocalNotification';
-import {
-  createPlanReminder,
-  createRoutineReminder,
-  createTimeboxReminder,
-  type TitledTimebox,
-} from './reminderNotifications';
+import { createPlanReminder, createRoutineReminder, createTimeboxReminder } from './reminderNotifications';
 
 /** iOS holds 64 pending notifications, and can lose even the earliest beyond that. */
 const MAX_PENDING_NOTIFICATION_COUNT = 60;

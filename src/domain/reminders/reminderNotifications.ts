@@ -1,4 +1,5 @@
-import type { Instant, LocalDate, LocalTime, Timebox } from '@/contracts/records';
+import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { addDaysToDate } from '../dates/calendarDates';
 import { formatDuration, formatLocalTime } from '../dates/formatting';
@@ -7,8 +8,6 @@ import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, toMinuteOfDay } from
 import type { RoutineOccurrence } from '../routines/routineOccurrences';
 import { formatCount } from '../text/formatCount';
 import type { LocalNotification } from './LocalNotification';
-
-export type TitledTimebox = Pick<Timebox, 'id' | 'start' | 'end'> & { title: string };
 
 /** It fires on `date` and opens the plan of the following day. */
 export function createPlanReminder(date: LocalDate, time: LocalTime, timeZone: string): LocalNotification {

@@ -32,8 +32,3 @@ export type RoutineStep = RoutineForm['steps'][number];
 export const DEFAULT_STEP_MIN = 5;
 
 /** Returns a copy of `steps` with the step at `fromIndex` moved to `toIndex`. */
-export function moveStep(steps: readonly RoutineStep[], fromIndex: number, toIndex: number): RoutineStep[] {
-  const movedSteps = [...steps];
-  movedSteps.splice(toIndex, 0, ...movedSteps.splice(fromIndex, 1));
-  return movedSteps;
-}

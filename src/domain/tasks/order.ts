@@ -1,4 +1,5 @@
 import type { Task } from '@/contracts/records';
+import { moveItem } from '@/domain/collections/moveItem';
 
 /** The gap between consecutive `order` values, so that most reorders write one task. */
 export const ORDER_STEP = 1024;
@@ -16,18 +17,17 @@ export function getNextOrder(tasks: readonly Task[]): number {
   return tasks.reduce((maxOrder, task) => Math.max(maxOrder, task.order), 0) + ORDER_STEP;
 }
 
-export function moveToIndex(tasks: readonly Task[], task: Task, toIndex: number): Task[] {
-  const otherTasks = tasks.filter(({ id }) => id !== task.id);
-  return [...otherTasks.slice(0, toIndex), task, ...otherTasks.slice(toIndex)];
-}
-
 /** Returns the new `order` values, by task id, that move `task` to `toIndex` of `sortedTasks`. */
 export function getReorderedValues(
   sortedTasks: readonly Task[],
   task: Task,
   toIndex: number,
 ): Map<string, number> {
-  const reorderedTasks = moveToIndex(sortedTasks, task, toIndex);
+  const reorderedTasks = moveItem(
+    sortedTasks,
+    sortedTasks.findIndex(({ id }) => id === task.id),
+    toIndex,
+  );
   const nextOrder = reorderedTasks[toIndex + 1]?.order ?? getNextOrder(sortedTasks) + ORDER_STEP;
   const previousOrder = reorderedTasks[toIndex - 1]?.order ?? nextOrder - 2 * ORDER_STEP;
   if (nextOrder - previousOrder >= 2) {

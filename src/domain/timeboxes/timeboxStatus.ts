@@ -6,14 +6,17 @@ export type TimeboxStatus = 'planned' | 'active' | 'done' | 'missed';
 export interface TimeboxDetails {
   timebox: Timebox;
   task: Task | undefined;
+  /** False without a task, and for a timebox that its task left behind on another day. */
+  isOnTaskDay: boolean;
   /** The sessions that were started on this timebox. */
   sessions: readonly FocusSession[];
 }
 
 /** Only `done` is stored. A timebox whose session was abandoned stays `planned`. */
-export function getTimeboxStatus({ timebox, task, sessions }: TimeboxDetails, now: Instant): TimeboxStatus {
+export function getTimeboxStatus(details: TimeboxDetails, now: Instant): TimeboxStatus {
+  const { timebox, task, sessions } = details;
   if (sessions.some((session) => isSessionInProgress(session, now))) return 'active';
-  if (timebox.status === 'done') return 'done';
+  if (timebox.status === 'done' || isTimeboxChecked(details)) return 'done';
   if (timebox.end <= now && sessions.length === 0 && task?.status === 'open') return 'missed';
   return 'planned';
 }
@@ -23,7 +26,7 @@ export function isTimeboxPending(timebox: Timebox, now: Instant): boolean {
   return timebox.status === 'planned' && timebox.end > now;
 }
 
-/** A task's timebox is checked with its task, so a completed session alone leaves it unchecked. */
-export function isTimeboxChecked({ timebox, task }: Pick<TimeboxDetails, 'timebox' | 'task'>): boolean {
-  return (task ?? timebox).status === 'done';
+/** On its task's day a timebox is checked with the task, so a completed session alone leaves it unchecked. */
+export function isTimeboxChecked({ timebox, task, isOnTaskDay }: TimeboxDetails): boolean {
+  return (isOnTaskDay ? task : timebox)?.status === 'done';
 }

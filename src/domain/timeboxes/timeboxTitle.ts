@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TITLE_LENGTH } from '@/contracts/limits';
+import type { Timebox } from '@/contracts/records';
 
 /** A title as the user types it on the timeline. */
 export const timeboxTitleSchema = z
@@ -8,3 +9,6 @@ export const timeboxTitleSchema = z
   .trim()
   .min(1, 'Give it a name.')
   .max(MAX_TITLE_LENGTH, `A name holds up to ${MAX_TITLE_LENGTH} characters.`);
+
+/** A timebox with the title that it shows, which is usually its task's. */
+export type TitledTimebox = Timebox & { title: string };

@@ -19,7 +19,7 @@ export interface DayState extends Progress {
   unplacedCount: number;
 }
 
-/** The one thing that Today offers under its top card. */
+/** The single prompt that Today shows under its top card. */
 export function getDayPrompt(state: DayState): DayPrompt | null {
   const { axis, now, isClosed, canShift, hasPendingTimeboxes, unplacedCount, plannedCount, doneCount } =
     state;

@@ -25,7 +25,7 @@ export function formatMinutes(minutes: number): string {
 }
 
 /** Rounded to minutes; "40 sec" below one minute. */
-export function formatLength(durationMs: number): string {
+export function formatDurationMs(durationMs: number): string {
   if (durationMs < MINUTE_MS) return `${Math.floor(durationMs / SECOND_MS)} sec`;
   return formatMinutes(Math.round(durationMs / MINUTE_MS));
 }

@@ -1,18 +1,17 @@
 import { isProActive, type Entitlement } from '@/contracts/entitlement';
-import type { Habit, Instant, LocalDate, Timebox } from '@/contracts/records';
+import type { Habit, Instant, LocalDate } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { formatDate, formatLocalTime } from '@/domain/dates/formatting';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { getDayInterval, getInstant, getLocalTime } from '@/domain/dates/wallClock';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { LOCKED_NOTICE, OPEN_APP_NOTICE } from './widgetNotices';
 import type { DayContent, WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
 
 /** The number of days for which the widget is correct without the app being opened. */
 const SNAPSHOT_DAY_COUNT = 3;
-
-type TitledTimebox = Timebox & { title: string };
 
 export interface WidgetSnapshotInput {
   today: LocalDate;

@@ -20,7 +20,7 @@ import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
-import { formatLength, formatMinutes, getTimerTitle } from '@/domain/timers/formatting';
+import { formatDurationMs, formatMinutes, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useRecords } from '@/hooks/useRecords';
@@ -72,7 +72,7 @@ export function SessionSummary({
             icon="moon"
             phaseKind="sleep"
             fraction={fraction}
-            title={`${formatLength(elapsedMs)} of rest`}
+            title={`${formatDurationMs(elapsedMs)} of rest`}
             message="Sleep stays out of your focus totals."
           />
         ) : (

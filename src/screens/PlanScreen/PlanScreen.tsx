@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -7,6 +7,7 @@ import { useToday } from '@/context/TimeContext';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
+import { useViewedDate } from '@/hooks/useViewedDate';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import type { TabScreenProps } from '@/navigation/routes';
 import { getStepReached, recordStepReached } from '@/repositories/dayPlans';
@@ -29,7 +30,8 @@ const STEPS = {
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
   const context = useWriteContext();
   const today = useToday();
-  const date = route.params?.date ?? today;
+  const previousTodayRef = useRef(today);
+  const date = useViewedDate();
   const isDayLoaded = useIsDayLoaded(date);
   const stepReached = useRecords((records) => getStepReached(records, date));
   const step = route.params?.step ?? stepReached;
@@ -51,6 +53,12 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
     navigation.navigate('Today');
   }
 
+  // A new day starts at its own step.
+  useEffect(() => {
+    if (today !== previousTodayRef.current && date === today) navigation.setParams({ step: undefined });
+    previousTodayRef.current = today;
+  }, [navigation, date, today]);
+
   useHardwareBack(previousStep && (() => navigation.setParams({ step: previousStep })));
 
   return (
@@ -59,10 +67,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
         <TabHeader title="Plan" subtitle={subtitle}>
           <PlanDateButton
             date={date}
-            // Today is left unset, so that the screen follows the date past midnight.
-            onChange={(nextDate) =>
-              navigation.setParams({ date: nextDate === today ? undefined : nextDate, step: undefined })
-            }
+            onChange={(nextDate) => navigation.setParams({ date: nextDate, step: undefined })}
           />
         </TabHeader>
         <StepBar currentStep={step} onSelect={openStep} />

@@ -5,6 +5,8 @@ import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
+import { useRecords } from '@/hooks/useRecords';
+import { getDayCounts } from '@/repositories/dayPlans';
 import { spacing } from '@/theme';
 
 const ANSWER_ICONS = [
@@ -16,6 +18,7 @@ const ANSWER_ICONS = [
 export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () => void }): ReactElement {
   const isThisYear = plan.date.slice(0, 4) === useToday().slice(0, 4);
   const title = formatDate(plan.date, isThisYear ? 'EEEE, d MMM' : 'EEE, d MMM yyyy');
+  const { plannedCount, doneCount } = useRecords((records) => getDayCounts(records, plan.date));
   const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
   return (
     <PressableArea
@@ -29,9 +32,7 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
           <Typography variant="bodyStrong" style={styles.text}>
             {title}
           </Typography>
-          {Boolean(plan.plannedCount) && (
-            <Chip label={`${plan.doneCount ?? 0} of ${plan.plannedCount} done`} />
-          )}
+          {plannedCount > 0 && <Chip label={`${doneCount} of ${plannedCount} done`} />}
         </View>
         {answers.map(({ name, icon, tone }) => (
           <View key={name} style={styles.answer}>

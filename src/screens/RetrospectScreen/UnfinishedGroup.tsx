@@ -32,7 +32,7 @@ export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement | n
         <Button
           label={`Move all to ${targetDate === today ? 'today' : 'tomorrow'}`}
           variant="tinted"
-          onPress={() => taskActions.carryOver(tasks, targetDate)}
+          onPress={() => taskActions.carryOverTasks(tasks, targetDate)}
         />
       )}
     </>

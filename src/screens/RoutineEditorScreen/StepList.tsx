@@ -9,12 +9,8 @@ import { Button, Card, Typography } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
-import {
-  DEFAULT_STEP_MIN,
-  moveStep,
-  type RoutineForm,
-  type RoutineStep,
-} from '@/domain/routines/routineForm';
+import { moveItem } from '@/domain/collections/moveItem';
+import { DEFAULT_STEP_MIN, type RoutineForm, type RoutineStep } from '@/domain/routines/routineForm';
 import { formatStepTotals } from '@/domain/routines/routineLabels';
 import { spacing } from '@/theme';
 
@@ -54,7 +50,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
   function removeStep(step: RoutineStep, index: number): void {
     setOpenStepId(null);
     updateSteps((current) => current.filter(({ id }) => id !== step.id));
-    showUndoToast('Step removed', () => updateSteps((current) => moveStep([step, ...current], 0, index)));
+    showUndoToast('Step removed', () => updateSteps((current) => moveItem([step, ...current], 0, index)));
   }
 
   return (
@@ -81,7 +77,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
           enableActiveItemSnap={false}
           scrollableRef={scrollRef}
           onDragEnd={({ fromIndex, toIndex }) =>
-            updateSteps((current) => moveStep(current, fromIndex, toIndex))
+            updateSteps((current) => moveItem(current, fromIndex, toIndex))
           }
           renderItem={({ item: step, index }) => (
             <StepRow
@@ -118,7 +114,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
           index={openIndex}
           stepCount={steps.length}
           onChangeMinutes={(minutes) => updateStep(openStep.id, { minutes })}
-          onMove={(toIndex) => updateSteps((current) => moveStep(current, openIndex, toIndex))}
+          onMove={(toIndex) => updateSteps((current) => moveItem(current, openIndex, toIndex))}
           onRemove={() => removeStep(openStep, openIndex)}
           onClose={() => setOpenStepId(null)}
         />

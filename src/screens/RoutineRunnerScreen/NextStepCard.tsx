@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Card, IconBadge, Typography } from '@/components/ui';
-import { formatLength } from '@/domain/timers/formatting';
+import { formatDurationMs } from '@/domain/timers/formatting';
 import type { Phase } from '@/domain/timers/timer';
 import { spacing } from '@/theme';
 
@@ -22,7 +22,7 @@ export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): R
       </View>
       {nextPhase && (
         <Typography variant="callout" tone="secondary">
-          {formatLength(nextPhase.durationMs)}
+          {formatDurationMs(nextPhase.durationMs)}
         </Typography>
       )}
     </Card>

@@ -16,7 +16,7 @@ import type { Instant } from '@/contracts/records';
 import { getRunFields } from '@/domain/routines/routineTimer';
 import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, listEndedPhases, sumIntervalsMs } from '@/domain/timers/countdown';
-import { formatLength } from '@/domain/timers/formatting';
+import { formatDurationMs } from '@/domain/timers/formatting';
 import type { RoutineTimer } from '@/domain/timers/timer';
 
 export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: Instant }): ReactElement {
@@ -32,7 +32,7 @@ export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: I
           phaseKind="step"
           fraction={completedSteps / totalSteps}
           title={`${completedSteps} of ${formatCount(totalSteps, 'step')} done`}
-          message={`${timer.title} · ${formatLength(sumIntervalsMs(timer.pastIntervals))}`}
+          message={`${timer.title} · ${formatDurationMs(sumIntervalsMs(timer.pastIntervals))}`}
         />
         <ListGroup>
           {timer.phases.map(({ title, durationMs, isSkipped }, index) => {
@@ -48,7 +48,9 @@ export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: I
                   value="Skipped"
                 />
               );
-            return <ListRow key={index} icon="checkmark" title={title} value={formatLength(durationMs)} />;
+            return (
+              <ListRow key={index} icon="checkmark" title={title} value={formatDurationMs(durationMs)} />
+            );
           })}
         </ListGroup>
       </ScreenScrollView>

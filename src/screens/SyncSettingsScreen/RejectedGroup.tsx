@@ -18,6 +18,16 @@ import { describeRecord } from './describeRecord';
 
 const MAX_ROW_COUNT = 20;
 
+/** Records that other devices also write to, such as the settings, are left out. */
+const DELETABLE_TYPES: readonly string[] = [
+  'task',
+  'timebox',
+  'focusSession',
+  'routine',
+  'routineRun',
+  'habit',
+];
+
 const REASONS: Record<RejectionReason, string> = {
   invalid: 'The server couldn’t accept one of its details.',
   tooLarge: 'It’s too long. Shorten its text.',
@@ -60,7 +70,7 @@ function RejectedRow({ record }: { record: RejectedRecord }): ReactElement {
           accessibilityLabel={`Try again: ${title}`}
           onPress={() => retryRejected(type, id)}
         />
-        {entity && (
+        {entity && reason !== 'accountFull' && DELETABLE_TYPES.includes(type) && (
           <Chip
             label="Delete"
             tone="priority"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
@@ -31,6 +31,8 @@ import { useDayShift } from './useDayShift';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 const NOW_VIEW_FRACTION = 0.38;
+/** With large text the summary scrolls, so that the timeline keeps its share of the screen. */
+const SUMMARY_HEIGHT_FRACTION = 0.38;
 
 interface DayViewProps {
   date: LocalDate;
@@ -56,6 +58,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
   const now = useNow();
   const today = useToday();
   const isShortWindow = useIsShortWindow();
+  const windowHeight = useWindowDimensions().height;
   const isLoaded = useIsDayLoaded(date);
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
@@ -91,7 +94,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
           testID="day-summary"
           refreshControl={summaryRefreshControl}
           showsVerticalScrollIndicator={false}
-          style={styles.summary}
+          style={[styles.summary, { maxHeight: windowHeight * SUMMARY_HEIGHT_FRACTION }]}
           contentContainerStyle={styles.summaryContent}
         >
           {date === today ? (
@@ -130,7 +133,6 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // With large text the summary scrolls, so that the timeline keeps its share of the screen.
-  summary: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  summary: { flexGrow: 0, flexShrink: 0 },
   summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm + 2 },
 });

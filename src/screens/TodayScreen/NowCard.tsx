@@ -22,7 +22,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
   const formatTime = useFormatTime();
   const timeboxEntries = listTimeboxEntries(entries);
   const timebox = getCurrentOrNextTimebox(
-    timeboxEntries.map((entry) => entry.timebox),
+    timeboxEntries.filter(({ status }) => status !== 'done').map((entry) => entry.timebox),
     now,
   );
   const entry = timeboxEntries.find(({ id }) => id === timebox?.id);

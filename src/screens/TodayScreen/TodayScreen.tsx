@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui';
+import { useViewedDate } from '@/hooks/useViewedDate';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { DayView } from './DayView';
 import { useLinkedTimebox } from './useLinkedTimebox';
-import { useViewedDate } from './useViewedDate';
 
 export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement {
-  const [date, setDate] = useViewedDate(screenProps);
+  const date = useViewedDate();
   useLinkedTimebox(screenProps);
   return (
     <Screen>
-      <DayView key={date} date={date} onSelectDate={setDate} />
+      <DayView
+        key={date}
+        date={date}
+        onSelectDate={(nextDate) => screenProps.navigation.setParams({ date: nextDate })}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ export interface PickedFile {
 export interface Files {
   /** Opens the share sheet for a JSON file. Cancelling the sheet is not an error. */
   shareJsonFile(file: TextFile): Promise<void>;
+  /** Deletes the phone's copies of the shared files. */
+  deleteSharedFiles(): Promise<void>;
   /** Opens the system's file picker, and returns null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -1,24 +1,33 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files } from './Files';
 
+function getExportsDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
 export function createDeviceFiles(): Files {
   return {
     async shareJsonFile({ name, text }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      const file = new File(getExportsDirectory(), name);
+      file.create({ overwrite: true, intermediates: true });
       file.write(text);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    async deleteSharedFiles() {
+      const directory = getExportsDirectory();
+      if (directory.exists) directory.delete();
     },
     async pickFile() {
       // No type filter: Android providers often report a JSON file as application/octet-stream.
       const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
       const uri = assets?.[0]?.uri;
       if (uri === undefined) return null;
+      // The picker's copy in the cache, not the user's own file.
       const file = new File(uri);
-      return { sizeBytes: file.size, readText: () => file.text() };
+      return { sizeBytes: file.size, readText: () => file.text().finally(() => file.delete()) };
     },
   };
 }

@@ -1,10 +1,16 @@
+import { warn } from 'firebase-functions/logger';
+import { z } from 'zod';
 import { entitlementSchema, type Entitlement } from '@/contracts/entitlement';
 
 import { getPrivateDocument } from './references';
 
+/** An operator types this document, and a mistake in it must not stop the user's sync. */
 export async function readEntitlement(uid: string): Promise<Entitlement | null> {
   const snapshot = await getPrivateDocument(uid, 'entitlement').get();
-  return snapshot.exists ? entitlementSchema.parse(snapshot.data()) : null;
+  if (!snapshot.exists) return null;
+  const { data, error } = entitlementSchema.safeParse(snapshot.data());
+  if (error) warn(`Ignoring the invalid entitlement of user ${uid}: ${z.prettifyError(error)}`);
+  return data ?? null;
 }
 
 /** For the code that has verified a purchase. No callable function reaches it. */

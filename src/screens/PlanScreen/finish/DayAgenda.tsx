@@ -2,51 +2,33 @@ import type { ReactElement } from 'react';
 
 import { getTitleIcon } from '@/components/timeline/getTitleIcon';
 import { Icon, ListGroup, ListRow } from '@/components/ui';
-import type { Timebox } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMin } from '@/domain/dates/intervals';
+import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { useFormatTime } from '@/hooks/useFormatTime';
-import { useRecords } from '@/hooks/useRecords';
-import { getTimeboxTitle } from '@/repositories/timeboxes';
 
-interface AgendaRowProps {
-  timebox: Timebox;
-  isPriority: boolean;
-}
-
-function AgendaRow({ timebox, isPriority }: AgendaRowProps): ReactElement {
+export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] }): ReactElement {
   const formatTime = useFormatTime();
-  const title = useRecords((records) => getTimeboxTitle(records, timebox));
-  return (
-    <ListRow
-      icon={getTitleIcon(title)}
-      tone={isPriority ? 'priority' : 'accent'}
-      title={title}
-      subtitle={[
-        formatTime(timebox.start),
-        formatDuration(getDurationMin(timebox)),
-        ...(isPriority ? ['Priority'] : []),
-      ].join(' · ')}
-      trailing={isPriority && <Icon name="star" size={16} tone="priority" />}
-    />
-  );
-}
-
-interface DayAgendaProps {
-  timeboxes: readonly Timebox[];
-  priorityTaskIds: readonly string[];
-}
-
-export function DayAgenda({ timeboxes, priorityTaskIds }: DayAgendaProps): ReactElement {
   return (
     <ListGroup title="Your schedule">
-      {timeboxes.map((timebox) => (
-        <AgendaRow
-          key={timebox.id}
-          timebox={timebox}
-          isPriority={priorityTaskIds.includes(timebox.taskId ?? '')}
-        />
-      ))}
+      {timeboxes.map((timebox) => {
+        const { id, title, start, isPriority } = timebox;
+        const details = [
+          formatTime(start),
+          formatDuration(getDurationMin(timebox)),
+          isPriority && 'Priority',
+        ];
+        return (
+          <ListRow
+            key={id}
+            icon={getTitleIcon(title)}
+            tone={isPriority ? 'priority' : 'accent'}
+            title={title}
+            subtitle={details.filter(Boolean).join(' · ')}
+            trailing={isPriority && <Icon name="star" size={16} tone="priority" />}
+          />
+        );
+      })}
     </ListGroup>
   );
 }

@@ -4,18 +4,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
 import { Banner, Button, EmptyState, ListGroup, StatTiles, Typography } from '@/components/ui';
-import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
+import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { listTimeboxEntries, sumPlannedMin } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { countProgress } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
+import { useDaySchedule } from '@/hooks/useDaySchedule';
 import { useRecords } from '@/hooks/useRecords';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { useToastClearance } from '@/hooks/useToastClearance';
-import { listDayTimeboxes, listUnplacedTasks } from '@/repositories/timeboxes';
+import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
 import { DayAgenda } from './DayAgenda';
@@ -27,22 +28,22 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const showToast = useShowToast();
   const today = useToday();
   const now = useNow();
-  const timeZone = useTimeZone();
   const tabBarInset = useTabBarInset();
   useToastClearance(tabBarInset + FOOTER_HEIGHT);
   const tasks = useRecords((records) => records.listByDate('task', date));
-  const timeboxes = useRecords((records) => listDayTimeboxes(records, date, timeZone));
+  const { entries, axis } = useDaySchedule(date);
+  const timeboxes = listTimeboxEntries(entries);
   const unplacedCount = useRecords((records) => listUnplacedTasks(records, date, now).length);
-  const priorityTaskIds = getPriorityTaskIds(tasks);
+  const priorityCount = getPriorityTaskIds(tasks).length;
   const { plannedCount } = countProgress(tasks);
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
-  const plannedMin = timeboxes.reduce((totalMin, timebox) => totalMin + getDurationMin(timebox), 0);
+  const plannedMin = sumPlannedMin(entries, axis);
   const dayName = formatRelativeDate(date, today);
 
   function openStep(step: 'brainstorm' | 'timebox'): void {
     navigation.navigate('Tabs', {
       screen: 'Plan',
-      params: { date: date === today ? undefined : date, step },
+      params: { date, step },
     });
   }
 
@@ -77,8 +78,8 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
               stats={[
                 { value: String(plannedCount), label: plannedCount === 1 ? 'Task' : 'Tasks' },
                 {
-                  value: String(priorityTaskIds.length),
-                  label: priorityTaskIds.length === 1 ? 'Priority' : 'Priorities',
+                  value: String(priorityCount),
+                  label: priorityCount === 1 ? 'Priority' : 'Priorities',
                 },
                 { value: formatDuration(plannedMin), label: 'Timeboxed' },
               ]}
@@ -96,7 +97,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
         <ListGroup>
           <PlanReminderRows />
         </ListGroup>
-        {timeboxes.length > 0 && <DayAgenda timeboxes={timeboxes} priorityTaskIds={priorityTaskIds} />}
+        {timeboxes.length > 0 && <DayAgenda timeboxes={timeboxes} />}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         <Button

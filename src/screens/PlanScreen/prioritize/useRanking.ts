@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
-import { moveToIndex } from '@/domain/tasks/order';
+import { moveItem } from '@/domain/collections/moveItem';
 import { listPriorityTasks, PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useRecords } from '@/hooks/useRecords';
@@ -35,15 +35,18 @@ export function useRanking(date: LocalDate): Ranking {
 
   const onToggleStar = useCallback(
     (task: Task) => {
-      if (!toggleStar(context, task)) showToast({ message: PRIORITY_LIMIT_MESSAGE });
+      const undo = toggleStar(context, task);
+      if (!undo) showToast({ message: PRIORITY_LIMIT_MESSAGE });
+      // Starring again would not restore the task's rank.
+      else if (task.priority) showUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
     },
-    [context, showToast],
+    [context, showToast, showUndoToast],
   );
 
   function movePriority(fromIndex: number, toIndex: number): void {
     const task = priorityTasks[fromIndex];
     if (!task || fromIndex === toIndex) return;
-    const taskIds = moveToIndex(priorityTasks, task, toIndex).map(({ id }) => id);
+    const taskIds = moveItem(priorityTasks, fromIndex, toIndex).map(({ id }) => id);
     showUndoToast(`Moved ${formatTaskNames([task])}`, setPriorities(context, date, taskIds));
   }
 

@@ -37,7 +37,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const unplacedTasks = useUnplacedTasks(date);
   const priorityTaskIds = useRecords((records) => getPriorityTaskIds(records.listByDate('task', date)));
   const isPro = useIsPro();
-  const { arrange, isArranging, proposal, accept, reject } = useAiArrange(date);
+  const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(date);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
 
@@ -66,8 +66,8 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
       acceptLabel="Accept"
       rejectLabel="Reject"
       canAccept={proposedTimeboxes.length > 0}
-      onAccept={accept}
-      onReject={reject}
+      onAccept={acceptProposal}
+      onReject={rejectProposal}
     />
   ) : (
     <TaskTray schedule={schedule} tasks={unplacedTasks} priorityTaskIds={priorityTaskIds} onFinish={onNext} />
@@ -86,7 +86,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
             size="small"
             isLoading={isArranging}
             isDisabled={proposal !== null}
-            onPress={arrange}
+            onPress={arrangeTasks}
           />
         </View>
         {!proposal && <CalendarPrompt />}

@@ -1,0 +1,39 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { PressableArea } from '@/components/ui';
+
+function renderControls() {
+  const onPress = jest.fn();
+  render(
+    ['Finish', 'Undo'].map((label) => (
+      <PressableArea key={label} accessibilityLabel={label} onPress={() => onPress(label)} />
+    )),
+  );
+  return onPress;
+}
+
+function tapControl(label, timestamp, pageY = 600) {
+  fireEvent(screen.getByLabelText(label), 'pressIn', { nativeEvent: { pageX: 200, pageY, timestamp } });
+  fireEvent.press(screen.getByLabelText(label));
+}
+
+it('ignores a second tap that lands on the control that replaced the first', () => {
+  const onPress = renderControls();
+  tapControl('Finish', 10_000);
+  tapControl('Undo', 10_150);
+  expect(onPress.mock.calls).toEqual([['Finish']]);
+});
+
+it('accepts fast taps on one control', () => {
+  const onPress = renderControls();
+  tapControl('Finish', 20_000);
+  tapControl('Finish', 20_150);
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+it('accepts a fast tap on a control elsewhere', () => {
+  const onPress = renderControls();
+  tapControl('Finish', 30_000);
+  tapControl('Undo', 30_150, 300);
+  expect(onPress).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,33 @@
+import { useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_RADIUS = 16;
+
+/** Shared by all controls, because the second tap lands on a different one. */
+let lastTap = { label: '', pageX: 0, pageY: 0, timestamp: -Infinity };
+
+interface DoubleTapGuard {
+  recordTap: (event: GestureResponderEvent) => void;
+  /** True once after the second tap of a double tap that began on another control. */
+  consumeStrayTap: () => boolean;
+}
+
+/** A press can move another control under the finger, such as a toast's Undo or the next row's Drop. */
+export function useDoubleTapGuard(label: string): DoubleTapGuard {
+  const isStrayTapRef = useRef(false);
+  return {
+    recordTap({ nativeEvent: { pageX, pageY, timestamp } }) {
+      isStrayTapRef.current =
+        label !== lastTap.label &&
+        timestamp - lastTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
+        Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_RADIUS;
+      lastTap = { label, pageX, pageY, timestamp };
+    },
+    consumeStrayTap() {
+      const isStrayTap = isStrayTapRef.current;
+      isStrayTapRef.current = false;
+      return isStrayTap;
+    },
+  };
+}
