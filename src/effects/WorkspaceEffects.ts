@@ -1,4 +1,5 @@
 import { useBlockerEffect } from './useBlockerEffect';
+import { useDataDeletedEffect } from './useDataDeletedEffect';
 import { useDeleteExportsEffect } from './useDeleteExportsEffect';
 import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
@@ -19,5 +20,6 @@ export function WorkspaceEffects(): null {
   useInsightsEffect();
   useIncomingShareEffect();
   useDeleteExportsEffect();
+  useDataDeletedEffect();
   return null;
 }

@@ -1,4 +1,5 @@
 import type { LocalDate, RecordFields, Task } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { listFoldedWords } from '@/domain/tasks/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
@@ -7,6 +8,7 @@ import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/RecordStore';
 
 import { getFreezeCountsChanges, getUndoneTaskChanges } from './dayPlans';
+import { isDayClosed } from './reflections';
 import {
   getDeleteTaskTimeboxChanges,
   getRemoveFutureTimeboxChanges,
@@ -33,11 +35,12 @@ export function listDayTasks(records: RecordReader, date: LocalDate | null): Tas
   return sortTasksByOrder(records.listByDate('task', date));
 }
 
-/** The open tasks dated before both `date` and `today`, in no defined order. */
+/** The open tasks of the days before `date` that are over, in no defined order. A closed today is over. */
 export function listUnfinishedTasks(records: RecordReader, date: LocalDate, today: LocalDate): Task[] {
+  const firstOpenDate = isDayClosed(records, today) ? addDaysToDate(today, 1) : today;
   return records
     .listByIndex(openDatedTasksIndex, 'open')
-    .filter((task) => task.date !== null && task.date < date && task.date < today);
+    .filter((task) => task.date !== null && task.date < date && task.date < firstOpenDate);
 }
 
 export function findOpenTaskByTitle(records: RecordReader, title: string): Task | undefined {

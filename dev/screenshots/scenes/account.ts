@@ -77,6 +77,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'sync-storage-full',
+    link: 'plan',
+    prepare: async (page) => {
+      await page.evaluate(`Storage.prototype.setItem = () => { throw new Error('The disk is full'); }`);
+      await page.getByLabel('Add a task').fill('Book dentist');
+      await page.keyboard.press('Enter');
+      await page.getByText('Couldn’t save on this phone').waitFor();
+    },
+  },
+  {
+    name: 'recovery',
+    prepare: async (page) => {
+      await page.evaluate(`localStorage.setItem('tidebox-registry', '{"formatVersion":999}')`);
+      await page.reload();
+      await page.getByText('Update Tidebox').waitFor();
+    },
+  },
+  {
     name: 'sync-rejected',
     account: 'free',
     link: 'plan',

@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
     ...settings,
     hasHistory: true,
     isMain: true,
-    prepare: pressControls('Home screen widget', 'Add to home screen'),
+    prepare: pressControls('Home-screen widget', 'Add to home screen'),
   },
-  { name: 'widget-sheet-locked', link: 'settings', prepare: pressControls('Home screen widget') },
+  { name: 'widget-sheet-locked', link: 'settings', prepare: pressControls('Home-screen widget') },
 ];

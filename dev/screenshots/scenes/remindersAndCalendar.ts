@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Scene } from '../Scene';
 
 const PLAN_REMINDER = 'Remind me each morning to plan tomorrow';
-const TIMEBOX_REMINDER = 'Remind me when a box starts';
+const TIMEBOX_REMINDER = 'Remind me when a timebox starts';
 
 async function openCalendarSettings(page: Page): Promise<void> {
   await page.getByLabel(/^Calendar, /).click();

@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
     prepare: (page) => pressControls(page, /^Shift the rest of my day/),
   },
   { name: 'today-menu', ...withCalendar, isMain: true, prepare: (page) => pressControls(page, 'More') },
-  { name: 'today-tasks', ...withCalendar, prepare: (page) => pressControls(page, /without a time/) },
+  { name: 'today-tasks', ...withCalendar, prepare: (page) => pressControls(page, /needs? a time/) },
   { name: 'timebox', hasHistory: true, link: timeboxStep.link, isMain: true },
   { name: 'timebox-dragging', ...timeboxStep, time: '11:40', prepare: liftTask },
   {

@@ -16,6 +16,6 @@ test('Focus set-up does not mention blocking', async () => {
 test('Settings offers the widget and does not mention blocking', async () => {
   await renderApp({ account: 'pro', link: 'settings' });
 
-  expect(screen.getByText('Home screen widget')).toBeOnTheScreen();
+  expect(screen.getByText('Home-screen widget')).toBeOnTheScreen();
   expect(screen.queryByText(/\bblock/i)).not.toBeOnTheScreen();
 });

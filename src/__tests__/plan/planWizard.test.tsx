@@ -56,6 +56,12 @@ describe('after midnight', () => {
     expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
   });
 
+  it('leaves a planned day that has passed', async () => {
+    const services = await renderApp({ link: 'plan?date=2027-01-13' });
+    await suspendApp(services, 2 * DAY_MS);
+    expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+  });
+
   it('starts the new day at Brainstorm', async () => {
     const services = await renderApp({ link: 'plan?step=prioritize', seed: seedDay });
     await suspendApp(services, DAY_MS);
@@ -67,7 +73,7 @@ describe('Finish', () => {
   it('summarizes the day', async () => {
     await renderApp({ link: 'plan?step=done', seed: seedDay });
     expect(screen.getByText('10:00 · 1h 15m · Priority')).toBeOnTheScreen();
-    expect(screen.getByText('1 task without a time')).toBeOnTheScreen();
+    expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
   });
 
   it('leads to Today', async () => {

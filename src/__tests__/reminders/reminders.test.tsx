@@ -19,7 +19,7 @@ import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { tapNotification } from '../../../test/support/tapNotification';
 
 const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
-const TIMEBOX_SWITCH = 'Remind me when a box starts';
+const TIMEBOX_SWITCH = 'Remind me when a timebox starts';
 const SETTINGS_LINK = 'Notifications are off. Open settings';
 const HOUR_MS = 3_600_000;
 

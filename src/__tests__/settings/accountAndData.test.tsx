@@ -128,6 +128,13 @@ describe('deleting', () => {
     expect(await readTaskTitles(services)).toEqual(['Book dentist']);
   });
 
+  it('says so when another phone has deleted the data', async () => {
+    const services = await openSettings('free');
+    await services.functions.callFunction('deleteAccountData', { dataEpoch: 0 }, { uid: UID });
+    await suspendApp(services, 1000);
+    expect(screen.getByText('Your account’s data has been deleted.')).toBeOnTheScreen();
+  });
+
   it('keeps the account when the password is wrong', async () => {
     const { backend } = await openSettings('free');
     await pressControl('Delete account');

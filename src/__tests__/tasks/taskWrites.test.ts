@@ -230,3 +230,10 @@ test.each([
   const [task] = addTasks(phone, 'Read at 1am');
   expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ start: Date.parse(expectedStart) }]);
 });
+
+test('tomorrow’s plan offers today’s open tasks once today is closed', async () => {
+  addTasks(phone, 'Stamps');
+  expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toEqual([]);
+  await closeDay(phone, TEST_TODAY);
+  expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toMatchObject([{ title: 'Stamps' }]);
+});

@@ -122,7 +122,7 @@ describe('the tasks without a time', () => {
 
   test('can be placed', async () => {
     await renderApp({ seed: seedCall });
-    await pressControl('1 task without a time. Place');
+    await pressControl('1 task needs a time. Place');
     await pressControl('Place Call');
     await pressControl('Place at 09:00');
     await pressControl('Close');
@@ -131,7 +131,7 @@ describe('the tasks without a time', () => {
 
   test('can be checked off', async () => {
     await renderApp({ seed: seedCall });
-    await pressControl('1 task without a time. Place');
+    await pressControl('1 task needs a time. Place');
     await pressControl('Done: Call');
     await pressControl('Close');
     expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
@@ -191,7 +191,7 @@ describe('"Shift the rest of my day"', () => {
     await pressControl('Shift the rest of my day. Preview');
     expect(screen.getByText('No room for “Thesis”: back to your unplaced tasks')).toBeOnTheScreen();
     await pressControl('Shift');
-    expect(screen.getByText('1 task without a time')).toBeOnTheScreen();
+    expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
   });
 });
 

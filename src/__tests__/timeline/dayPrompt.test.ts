@@ -9,6 +9,7 @@ const dayOnTrack = {
   canShift: false,
   hasPendingTimeboxes: true,
   unplacedCount: 0,
+  unfinishedCount: 0,
   plannedCount: 3,
   doneCount: 1,
 };
@@ -16,6 +17,7 @@ const dayOnTrack = {
 test.each([
   ['nothing on a day that is on track', {}, null],
   ['the unplaced tasks', { unplacedCount: 2 }, 'unplaced'],
+  ['the unfinished tasks of earlier days', { unfinishedCount: 2 }, 'unfinished'],
   ['the shift before the unplaced tasks', { unplacedCount: 2, canShift: true }, 'shift'],
   ['the reflection in the evening', { now: toInstant('19:00') }, 'reflect'],
   [

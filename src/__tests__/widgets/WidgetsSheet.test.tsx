@@ -8,7 +8,7 @@ import { seedTimebox } from '../../../test/support/seeds';
 async function openSheet(account) {
   const seed = (context) => seedTimebox(context, { title: 'Dentist', time: '10:00' });
   const services = await renderApp({ account, seed, link: 'settings' });
-  await pressControl('Home screen widget');
+  await pressControl('Home-screen widget');
   return services;
 }
 

@@ -25,7 +25,7 @@ export function BlockingAndWidgetsGroup(): ReactElement {
         {blocker.isSupported && <BlockListLinkRow />}
         <ListRow
           icon="grid"
-          title="Home screen widget"
+          title="Home-screen widget"
           trailing={isPro ? undefined : <ProLockChip />}
           onPress={() => setIsSheetOpen(true)}
         />

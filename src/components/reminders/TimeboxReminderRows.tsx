@@ -18,7 +18,7 @@ export function TimeboxReminderRows(): ReactElement {
   return (
     <ReminderSwitchRow
       icon="notifications"
-      title="Remind me when a box starts"
+      title="Remind me when a timebox starts"
       isOn={timeboxReminderOn}
       onChange={(isOn) => updateSettings(context, { timeboxReminderOn: isOn })}
     >

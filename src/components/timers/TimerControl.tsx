@@ -11,6 +11,7 @@ interface TimerControlProps {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   /** Makes it the screen's primary control. */
   tone?: ToneName;
   onPress: () => void;
@@ -20,6 +21,7 @@ export function TimerControl({
   icon,
   label,
   accessibilityLabel = label,
+  accessibilityHint,
   tone,
   onPress,
 }: TimerControlProps): ReactElement {
@@ -29,7 +31,12 @@ export function TimerControl({
   const size = tone ? sizes.primary : sizes.secondary;
   const backgroundColor = tone ? colors[tone].base : colors.surface;
   return (
-    <PressableArea accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.control}>
+    <PressableArea
+      accessibilityLabel={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={styles.control}
+    >
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon name={icon} size={Math.round(size * 0.42)} color={tone ? colors[tone].onBase : colors.text} />
       </View>

@@ -16,7 +16,8 @@ export function PressableArea({
   onPressIn,
   ...pressableProps
 }: PressableAreaProps): ReactElement {
-  const { recordTap, consumeStrayTap } = useDoubleTapGuard(pressableProps.accessibilityLabel);
+  const { accessibilityLabel, accessibilityHint } = pressableProps;
+  const { recordTap, consumeStrayTap } = useDoubleTapGuard(`${accessibilityLabel} ${accessibilityHint}`);
   return (
     <Pressable
       role="button"

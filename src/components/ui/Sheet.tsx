@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { createUseStyles } from '@/hooks/createUseStyles';
 import { MOTION_DURATION_MS, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { PressableArea } from './PressableArea';
 import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
@@ -44,7 +45,13 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
           entering={FadeIn.duration(MOTION_DURATION_MS)}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         >
-          <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <PressableArea
+            accessibilityLabel="Dismiss"
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"

@@ -5,7 +5,7 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_RADIUS = 16;
 
 /** Shared by all controls, because the second tap lands on a different one. */
-let lastTap = { label: '', pageX: 0, pageY: 0, timestamp: -Infinity };
+let lastTap = { controlKey: '', pageX: 0, pageY: 0, timestamp: -Infinity };
 
 interface DoubleTapGuard {
   recordTap: (event: GestureResponderEvent) => void;
@@ -14,15 +14,15 @@ interface DoubleTapGuard {
 }
 
 /** A press can move another control under the finger, such as a toast's Undo or the next row's Drop. */
-export function useDoubleTapGuard(label: string): DoubleTapGuard {
+export function useDoubleTapGuard(controlKey: string): DoubleTapGuard {
   const isStrayTapRef = useRef(false);
   return {
     recordTap({ nativeEvent: { pageX, pageY, timestamp } }) {
       isStrayTapRef.current =
-        label !== lastTap.label &&
+        controlKey !== lastTap.controlKey &&
         timestamp - lastTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
         Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_RADIUS;
-      lastTap = { label, pageX, pageY, timestamp };
+      lastTap = { controlKey, pageX, pageY, timestamp };
     },
     consumeStrayTap() {
       const isStrayTap = isStrayTapRef.current;

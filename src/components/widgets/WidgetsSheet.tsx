@@ -44,7 +44,7 @@ export function WidgetsSheet({ onUnlock, onClose }: WidgetsSheetProps): ReactEle
   }
 
   return (
-    <Sheet title="Home screen widget" onClose={onClose} footer={renderAction()}>
+    <Sheet title="Home-screen widget" onClose={onClose} footer={renderAction()}>
       {content.kind === 'day' && <WidgetPreview content={content} />}
       <Typography tone="secondary">
         See what’s on now and which habits are left at a glance, and catch a thought with one tap.

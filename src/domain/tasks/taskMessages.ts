@@ -24,3 +24,7 @@ export function formatTaskNames(tasks: readonly { title: string }[]): string {
 export function formatListName(date: LocalDate | null, today: LocalDate): string {
   return date === null ? 'Later' : formatRelativeDate(date, today);
 }
+
+export function describeUnplacedCount(unplacedCount: number): string {
+  return `${formatCount(unplacedCount, 'task')} ${unplacedCount === 1 ? 'needs' : 'need'} a time`;
+}

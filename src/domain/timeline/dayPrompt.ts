@@ -4,7 +4,7 @@ import type { Progress } from '@/domain/tasks/progress';
 
 import { getAxisMinute, type TimeAxis } from './timeAxis';
 
-export type DayPrompt = 'shift' | 'unplaced' | 'reflect' | 'planTomorrow';
+export type DayPrompt = 'shift' | 'unplaced' | 'unfinished' | 'reflect' | 'planTomorrow';
 
 const EVENING_START_MINUTE = 18 * 60;
 const WIND_DOWN_MS = 60 * MINUTE_MS;
@@ -17,6 +17,8 @@ export interface DayState extends Progress {
   canShift: boolean;
   hasPendingTimeboxes: boolean;
   unplacedCount: number;
+  /** The open tasks of earlier days. */
+  unfinishedCount: number;
 }
 
 /** The single prompt that Today shows under its top card. */
@@ -34,5 +36,6 @@ export function getDayPrompt(state: DayState): DayPrompt | null {
   const isEverythingDone = plannedCount > 0 && doneCount === plannedCount;
   if (isEverythingDone || (isEvening && !hasPendingTimeboxes)) return 'reflect';
   if (unplacedCount > 0) return 'unplaced';
-  return isEvening ? 'reflect' : null;
+  if (isEvening) return 'reflect';
+  return state.unfinishedCount > 0 ? 'unfinished' : null;
 }

@@ -59,7 +59,7 @@ export function SessionSummary({
   }
 
   function markDone(): void {
-    showUndoToast(`Marked “${getTimerTitle(timer)}” done`, completeSessionWork(context, session));
+    showUndoToast(`Completed “${getTimerTitle(timer)}”`, completeSessionWork(context, session));
     returnToToday();
   }
 

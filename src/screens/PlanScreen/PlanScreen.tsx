@@ -55,7 +55,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
 
   // A new day starts at its own step.
   useEffect(() => {
-    if (today !== previousTodayRef.current && date === today) navigation.setParams({ step: undefined });
+    if (today !== previousTodayRef.current && date <= today) navigation.setParams({ step: undefined });
     previousTodayRef.current = today;
   }, [navigation, date, today]);
 

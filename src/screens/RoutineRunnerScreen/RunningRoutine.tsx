@@ -23,6 +23,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   const pauseAction = usePauseAction(timer);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
   const { phase, phaseIndex } = useCurrentPhase(timer);
+  const stepLabel = `Step ${phaseIndex + 1}`;
   const endLabel = `${isPaused(timer) ? 'Resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
 
   function endStep({ isSkipped }: { isSkipped: boolean }): void {

@@ -27,8 +27,8 @@ import { useSubmitCredentials } from './useSubmitCredentials';
 
 const TEXTS = {
   signIn: {
-    title: 'Welcome back',
-    message: 'Sign in to find your plans on this phone.',
+    title: 'Sign in',
+    message: 'Your plans follow you to every phone that you sign in on.',
     submitLabel: 'Sign in',
   },
   signUp: {

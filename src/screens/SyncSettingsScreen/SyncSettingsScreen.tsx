@@ -32,7 +32,8 @@ const PHASE_EXPLANATIONS: Record<SyncPhase, string> = {
   syncing: 'You can keep working while this runs.',
   offline: 'Keep planning. Sync picks up again when you’re back online.',
   retrying: 'The server isn’t answering. Your changes are saved on this phone.',
-  signInRequired: 'Your sign-in has expired. Everything is still on this phone.',
+  signInRequired:
+    'You’ve been signed out, and everything is still on this phone. If the account was deleted, export your data in Settings before you sign out.',
 };
 
 function getExplanation({ phase, storageFailure, hasDamagedData, rejectedRecords }: SyncStatus): string {

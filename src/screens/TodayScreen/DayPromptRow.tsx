@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { formatCount } from '@/domain/text/formatCount';
+import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
 import type { DayPrompt } from '@/domain/timeline/dayPrompt';
 
 import { useOpenRetrospect } from './useOpenRetrospect';
@@ -14,6 +14,7 @@ interface DayPromptRowProps {
   prompt: DayPrompt;
   date: LocalDate;
   unplacedCount: number;
+  unfinishedCount: number;
   onShift: () => void;
   onShowTasks: () => void;
 }
@@ -22,6 +23,7 @@ export function DayPromptRow({
   prompt,
   date,
   unplacedCount,
+  unfinishedCount,
   onShift,
   onShowTasks,
 }: DayPromptRowProps): ReactElement {
@@ -39,8 +41,13 @@ export function DayPromptRow({
     },
     unplaced: {
       icon: 'file-tray-outline',
-      message: `${formatCount(unplacedCount, 'task')} without a time`,
+      message: describeUnplacedCount(unplacedCount),
       action: { label: 'Place', onPress: onShowTasks },
+    },
+    unfinished: {
+      icon: 'arrow-redo-outline',
+      message: `${unfinishedCount} unfinished from earlier`,
+      action: { label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) },
     },
     reflect: {
       icon: 'moon',

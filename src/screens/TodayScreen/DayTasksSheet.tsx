@@ -36,7 +36,7 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const priorityTaskIds = getPriorityTaskIds(dayTasks);
   const sections = [
-    { title: 'Without a time', tasks: unplacedTasks },
+    { title: 'Needs a time', tasks: unplacedTasks },
     {
       title: 'On the timeline',
       tasks: dayTasks.filter((task) => task.status === 'open' && !unplacedTasks.includes(task)),

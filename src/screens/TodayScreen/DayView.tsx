@@ -17,6 +17,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsDayLoaded, useRecords } from '@/hooks/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { isDayClosed } from '@/repositories/reflections';
+import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { DayProgress } from './DayProgress';
@@ -64,6 +65,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
   const unplacedTasks = useUnplacedTasks(date);
   const counts = useRecords((records) => getDayCounts(records, date));
   const isClosed = useRecords((records) => isDayClosed(records, date));
+  const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
   const shiftPlan = useDayShift(schedule, unplacedTasks);
   const summaryRefreshControl = useSyncRefreshControl();
   const timelineRefreshControl = useSyncRefreshControl();
@@ -81,6 +83,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
     canShift: shiftPlan.moves.length > 0,
     hasPendingTimeboxes: timeboxEntries.some(({ timebox }) => isTimeboxPending(timebox, now)),
     unplacedCount: unplacedTasks.length,
+    unfinishedCount,
   });
   const dayActions = { onShift: () => setIsShifting(true), onShowTasks: () => setIsTaskListOpen(true) };
   const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
@@ -103,7 +106,13 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
             <DaySwitcher date={date} onSelect={onSelectDate} />
           )}
           {prompt && !isShifting && (
-            <DayPromptRow prompt={prompt} date={date} unplacedCount={unplacedTasks.length} {...dayActions} />
+            <DayPromptRow
+              prompt={prompt}
+              date={date}
+              unplacedCount={unplacedTasks.length}
+              unfinishedCount={unfinishedCount}
+              {...dayActions}
+            />
           )}
           <SyncBanner />
           <DayProgress date={date} {...counts} onPress={dayActions.onShowTasks} />

@@ -10,7 +10,7 @@ const STEPS: { title: string; caption: string; icon: IconName; tone: ToneName }[
   { title: 'Brainstorm', caption: 'Get it all out of your head', icon: 'bulb', tone: 'routine' },
   { title: 'Prioritize', caption: 'Star the three that matter', icon: 'star', tone: 'priority' },
   { title: 'Timebox', caption: 'Give each a time, then focus', icon: 'timer', tone: 'accent' },
-  { title: 'Reflect', caption: 'Close the day kindly', icon: 'moon', tone: 'event' },
+  { title: 'Retrospect', caption: 'Close the day kindly', icon: 'moon', tone: 'event' },
 ];
 
 /** The four planning steps, drawn as boxes on a day. */

@@ -10,7 +10,7 @@ import { useFormatTime } from '@/hooks/useFormatTime';
 export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] }): ReactElement {
   const formatTime = useFormatTime();
   return (
-    <ListGroup title="Your schedule">
+    <ListGroup title="Your timeboxes">
       {timeboxes.map((timebox) => {
         const { id, title, start, isPriority } = timebox;
         const details = [

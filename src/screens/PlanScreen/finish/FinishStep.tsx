@@ -11,7 +11,7 @@ import { formatDuration, formatLongDate, formatRelativeDate } from '@/domain/dat
 import { listTimeboxEntries, sumPlannedMin } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { countProgress } from '@/domain/tasks/progress';
-import { formatCount } from '@/domain/text/formatCount';
+import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
 import { useDaySchedule } from '@/hooks/useDaySchedule';
 import { useRecords } from '@/hooks/useRecords';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
@@ -90,7 +90,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
           <Banner
             icon="time"
             tone="accent"
-            message={`${formatCount(unplacedCount, 'task')} without a time`}
+            message={describeUnplacedCount(unplacedCount)}
             action={{ label: 'Place', onPress: () => openStep('timebox') }}
           />
         )}

@@ -27,7 +27,7 @@ function describeTray(taskCount: number, hasTimeboxes: boolean): { title: string
   if (taskCount > 0)
     return { title: `${taskCount} left to place`, hint: 'Drag one up, or tap to pick a time' };
   if (hasTimeboxes)
-    return { title: 'Everything has a time', hint: 'Hold a box to move it, or its edge to resize' };
+    return { title: 'Everything has a time', hint: 'Hold a timebox to move it, or its edge to resize' };
   return { title: 'No tasks to place', hint: 'Tap a free time to add one' };
 }
 
