@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-
 import type { AppServices } from '@/services/AppServices';
 import { deviceClock } from '@/services/clock/deviceClock';
 

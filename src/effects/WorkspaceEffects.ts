@@ -5,13 +5,13 @@ import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
 import { useNotificationsEffect } from './useNotificationsEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
-import { useStreakIndexEffect } from './useStreakIndexEffect';
+import { useIndexesEffect } from './useIndexesEffect';
 import { useTimerEffect } from './useTimerEffect';
 import { useWidgetsEffect } from './useWidgetsEffect';
 
 /** Keeps the device equal to the stored state. It is mounted once navigation is ready. */
 export function WorkspaceEffects(): null {
-  useStreakIndexEffect();
+  useIndexesEffect();
   useStorageFailureEffect();
   useTimerEffect();
   useNotificationsEffect();

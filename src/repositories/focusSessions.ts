@@ -6,7 +6,7 @@ import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
-const sessionsByTimebox: RecordIndex<'focusSession'> = {
+export const sessionsByTimebox: RecordIndex<'focusSession'> = {
   type: 'focusSession',
   getKey: (session) => session.timeboxId ?? null,
 };

@@ -5,18 +5,10 @@ import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
 
 import { isHabitChecked, listHabits } from './habits';
 
-const checksByHabitMonth: RecordIndex<'habitCheck'> = {
+export const checksByHabitMonth: RecordIndex<'habitCheck'> = {
   type: 'habitCheck',
   getKey: ({ habitId, date, checked }) => (checked ? `${habitId}_${date.slice(0, 7)}` : null),
 };
-
-/**
- * The store builds an index on its first use. Called at launch, this makes the index grow with the history as
- * it loads, instead of in one long block when Habits opens.
- */
-export function registerStreakIndex(records: RecordReader): void {
-  records.listByIndex(checksByHabitMonth, '');
-}
 
 /** Exact once the history is loaded. */
 export function getHabitStreak(records: RecordReader, habitId: string, today: LocalDate): number {

@@ -10,7 +10,7 @@ import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
 import { getDayCounts } from './dayPlans';
 import { listSessions } from './focusSessions';
 
-const focusSessionsByTask: RecordIndex<'focusSession'> = {
+export const focusSessionsByTask: RecordIndex<'focusSession'> = {
   type: 'focusSession',
   getKey: ({ mode, taskId }) => (mode === 'sleep' ? null : (taskId ?? null)),
 };

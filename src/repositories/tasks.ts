@@ -16,12 +16,12 @@ import {
 } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
-const openDatedTasksIndex: RecordIndex<'task'> = {
+export const openDatedTasksIndex: RecordIndex<'task'> = {
   type: 'task',
   getKey: (task) => (task.status === 'open' && task.date !== null ? 'open' : null),
 };
 
-const openTitlesIndex: RecordIndex<'task'> = {
+export const openTitlesIndex: RecordIndex<'task'> = {
   type: 'task',
   getKey: (task) => (task.status === 'open' ? getTitleKey(task.title) : null),
 };

@@ -13,7 +13,10 @@ import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
-const timeboxesByTask: RecordIndex<'timebox'> = { type: 'timebox', getKey: ({ taskId }) => taskId ?? null };
+export const timeboxesByTask: RecordIndex<'timebox'> = {
+  type: 'timebox',
+  getKey: ({ taskId }) => taskId ?? null,
+};
 
 export function getTimeboxTask(records: RecordReader, { taskId }: Timebox): Task | undefined {
   return taskId ? records.getRecord('task', taskId) : undefined;

@@ -2,7 +2,7 @@ import type { Task } from '@/contracts/records';
 import { getSimilarityKey, getUsualDurationMin } from '@/domain/arrange/usualDuration';
 import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
 
-const completedSessionsByTitle: RecordIndex<'focusSession'> = {
+export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
   type: 'focusSession',
   getKey: ({ state, mode, taskId, title }) =>
     state === 'completed' && mode !== 'sleep' && taskId && title ? getSimilarityKey(title) : null,

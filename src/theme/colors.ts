@@ -14,6 +14,8 @@ export interface Colors extends Record<ToneName, Tone> {
   surfaceBorder: string;
   /** Controls that sit directly on the gradient. */
   surfaceTranslucent: string;
+  /** A control that stands out from the gradient or from a well. */
+  surfaceRaised: string;
   /** Inputs and wells inside a surface. */
   surfaceSunken: string;
   text: string;
@@ -37,6 +39,7 @@ export const lightColors: Colors = {
   surface: '#FFFFFF',
   surfaceBorder: '#FFFFFF',
   surfaceTranslucent: 'rgba(255, 255, 255, 0.68)',
+  surfaceRaised: '#FFFFFF',
   surfaceSunken: '#F1F5F5',
   text: '#14201F',
   textSecondary: '#4A5B5B',
@@ -59,6 +62,7 @@ export const darkColors: Colors = {
   surface: '#1A2A2B',
   surfaceBorder: 'rgba(237, 243, 243, 0.1)',
   surfaceTranslucent: 'rgba(237, 243, 243, 0.09)',
+  surfaceRaised: '#2C4445',
   surfaceSunken: '#122021',
   text: '#EDF3F3',
   textSecondary: '#A9BDBD',

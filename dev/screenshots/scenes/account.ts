@@ -1,10 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { pressControls } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function scrollTo(page: Page, text: string): Promise<void> {
   await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
@@ -12,33 +9,33 @@ async function scrollTo(page: Page, text: string): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'welcome', account: 'none', isMain: true },
-  { name: 'sign-in', account: 'none', isMain: true, prepare: (page) => pressButtons(page, 'Sign in') },
+  { name: 'sign-in', account: 'none', isMain: true, prepare: (page) => pressControls(page, 'Sign in') },
   {
     name: 'sign-up-invalid',
     account: 'none',
-    prepare: (page) => pressButtons(page, 'Create account', 'Create account'),
+    prepare: (page) => pressControls(page, 'Create account', 'Create account'),
   },
   {
     name: 'sign-in-offline',
     account: 'none',
     prepare: async (page) => {
-      await pressButtons(page, 'Sign in');
+      await pressControls(page, 'Sign in');
       await page.getByLabel('Email').fill('planner@example.com');
       await page.getByLabel('Password', { exact: true }).fill('a-password');
       await page.context().setOffline(true);
-      await pressButtons(page, 'Sign in');
+      await pressControls(page, 'Sign in');
       await page.getByText('Can’t connect').waitFor();
     },
   },
   {
     name: 'password-reset',
     account: 'none',
-    prepare: (page) => pressButtons(page, 'Sign in', 'Forgot password?'),
+    prepare: (page) => pressControls(page, 'Sign in', 'Forgot password?'),
   },
   {
     name: 'sign-in-guest',
     link: 'settings',
-    prepare: (page) => pressButtons(page, 'Sign in or create an account'),
+    prepare: (page) => pressControls(page, 'Sign in or create an account'),
   },
   { name: 'settings-guest', link: 'settings', isMain: true },
   { name: 'settings-account', account: 'pro', link: 'settings' },
@@ -53,18 +50,18 @@ export const scenes: Scene[] = [
     name: 'time-picker',
     link: 'settings',
     isMain: true,
-    prepare: (page) => pressButtons(page, 'Day starts, 08:00'),
+    prepare: (page) => pressControls(page, 'Day starts, 08:00'),
   },
-  { name: 'sign-out', account: 'free', link: 'settings', prepare: (page) => pressButtons(page, 'Sign out') },
-  { name: 'delete-data', link: 'settings', prepare: (page) => pressButtons(page, 'Delete data') },
+  { name: 'sign-out', account: 'free', link: 'settings', prepare: (page) => pressControls(page, 'Sign out') },
+  { name: 'delete-data', link: 'settings', prepare: (page) => pressControls(page, 'Delete data') },
   {
     name: 'delete-account',
     account: 'free',
     link: 'settings',
-    prepare: (page) => pressButtons(page, 'Delete account'),
+    prepare: (page) => pressControls(page, 'Delete account'),
   },
-  { name: 'sync-guest', link: 'settings', prepare: (page) => pressButtons(page, 'Sync') },
-  { name: 'sync-synced', account: 'free', link: 'settings', prepare: (page) => pressButtons(page, 'Sync') },
+  { name: 'sync-guest', link: 'settings', prepare: (page) => pressControls(page, 'Sync') },
+  { name: 'sync-synced', account: 'free', link: 'settings', prepare: (page) => pressControls(page, 'Sync') },
   {
     name: 'sync-offline',
     account: 'free',
@@ -73,7 +70,7 @@ export const scenes: Scene[] = [
       await page.context().setOffline(true);
       await page.getByLabel('Add a task').fill('Book dentist');
       await page.keyboard.press('Enter');
-      await pressButtons(page, 'Settings', 'Sync');
+      await pressControls(page, 'Settings', 'Sync');
     },
   },
   {
@@ -106,7 +103,7 @@ export const scenes: Scene[] = [
       });
       await page.getByLabel('Add a task').fill('Book dentist');
       await page.keyboard.press('Enter');
-      await pressButtons(page, '1 item couldn’t sync. Details');
+      await pressControls(page, '1 item couldn’t sync. Details');
     },
   },
 ];

@@ -35,7 +35,7 @@ function createRecords(day: PreviewDay): SampleRecord[] {
     { title: 'Book dentist', estimateMin: 15, notes: 'Ask for a morning slot.\nBring the referral letter.' },
     { title: 'Read chapter 4' },
     { title: 'Return the library books', date: addDaysToDate(day.today, -1), estimateMin: 20 },
-    { title: 'Email Priya about the reading group', date: addDaysToDate(day.today, -3), estimateMin: 10 },
+    { title: 'Email the reading group', date: addDaysToDate(day.today, -3), estimateMin: 10 },
     { title: 'Learn to make bread', date: null, estimateMin: 120 },
     { title: 'Renew passport', date: null },
   ]);

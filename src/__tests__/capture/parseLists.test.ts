@@ -24,11 +24,14 @@ describe('list markers', () => {
     ['WhatsApp numbers', ' 1.\u2060 \u2060stamps\n 2.\u2060 \u2060bin bags'],
     [
       'WhatsApp messages on iOS',
-      '\u200e[12/01/2027, 9:15:02\u202fAM] Sam: stamps\n[12/01/2027, 9:16:40\u202fAM] Sam: - bin bags',
+      '\u200e[12/01/2027, 9:15:02\u202fAM] Me: stamps\n[12/01/2027, 9:16:40\u202fAM] Me: - bin bags',
     ],
-    ['WhatsApp messages on Android', '[12/01, 09:15] Sam Li: stamps\n[12/01, 09:16] Sam Li: bin bags'],
-    ['WhatsApp Web messages', '[09:15, 12/01/2027] Sam: stamps\nbin bags'],
-    ['a WhatsApp export', '12/01/2027, 09:15 - Sam: stamps\n12/01/2027, 09:16 - Sam: bin bags'],
+    [
+      'WhatsApp messages on Android',
+      '[12/01, 09:15] Study group: stamps\n[12/01, 09:16] Study group: bin bags',
+    ],
+    ['WhatsApp Web messages', '[09:15, 12/01/2027] Me: stamps\nbin bags'],
+    ['a WhatsApp export', '12/01/2027, 09:15 - Me: stamps\n12/01/2027, 09:16 - Me: bin bags'],
     ['Word bullets', '\uf0b7\tstamps\r\no\tbin bags'],
     ['a Word outline', 'A.\tstamps\v1.1\tbin bags'],
     ['letters', 'a. stamps\nb. bin bags'],

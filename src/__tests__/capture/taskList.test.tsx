@@ -183,10 +183,10 @@ describe('unfinished tasks', () => {
 test('search covers the titles and notes of every day', async () => {
   await openBrainstorm([
     { title: 'Café rota', date: '2026-03-02', status: 'done' },
-    { title: 'Meet Sam', date: null, notes: 'At the CAFE' },
+    { title: 'Meet the tutor', date: null, notes: 'At the CAFE' },
     { title: 'Stamps' },
   ]);
   await pressControl('Search tasks');
   await enterText('Search titles and notes', 'cafe');
-  expect(listRowTitles()).toEqual(['Café rota', 'Meet Sam']);
+  expect(listRowTitles()).toEqual(['Café rota', 'Meet the tutor']);
 });

@@ -39,9 +39,9 @@ describe.each([
     expect(listLowContrastPairs(pairs)).toEqual([]);
   });
 
-  it('keeps each tone readable on its tint, the surface and the background', () => {
+  it('keeps each tone readable on its tint, the surfaces and the background', () => {
     const pairs = tones.flatMap(({ base, tint }) =>
-      [tint, colors.surface, colors.background].map((background) => [base, background]),
+      [tint, colors.surface, colors.surfaceRaised, colors.background].map((background) => [base, background]),
     );
     expect(listLowContrastPairs(pairs)).toEqual([]);
   });

@@ -118,10 +118,10 @@ describe('a timebox', () => {
     await renderStep((context) => seedTimebox(context, { title: 'Lunch', time: '12:00' }));
     await pressControl(/^Lunch, 12:00/);
     await pressControl('Rename');
-    await enterText('Name', 'Lunch with Sam');
+    await enterText('Name', 'Team lunch');
     await pressControl('Save');
     await pressControl('Close');
-    expect(listTimeboxLabels()).toEqual(['Lunch with Sam, 12:00 – 12:30, planned']);
+    expect(listTimeboxLabels()).toEqual(['Team lunch, 12:00 – 12:30, planned']);
   });
 });
 

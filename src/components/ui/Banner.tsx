@@ -8,6 +8,9 @@ import { Icon, type IconName } from './Icon';
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
 
+/** Banners sit above the timeline and the task list, and must leave room for them. */
+const FONT_SCALE_LIMIT = 1.5;
+
 interface BannerProps {
   icon: IconName;
   message: string;
@@ -26,6 +29,7 @@ export function Banner({ icon, message, tone, action }: BannerProps): ReactEleme
       <Typography
         variant={tone ? 'captionStrong' : 'caption'}
         tone={tone ? 'primary' : 'secondary'}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         style={styles.message}
       >
         {message}
@@ -42,7 +46,7 @@ export function Banner({ icon, message, tone, action }: BannerProps): ReactEleme
   return (
     <PressableArea accessibilityLabel={`${message}. ${action.label}`} onPress={action.onPress} style={style}>
       {content}
-      <Typography variant="captionStrong" tone={tone ?? 'accent'}>
+      <Typography variant="captionStrong" tone={tone ?? 'accent'} maxFontSizeMultiplier={FONT_SCALE_LIMIT}>
         {action.label}
       </Typography>
     </PressableArea>

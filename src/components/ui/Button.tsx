@@ -38,7 +38,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { base, tint, onBase } = colors[tone];
-  const backgroundColor = { solid: base, tinted: tint, surface: colors.surface, text: 'transparent' }[
+  const backgroundColor = { solid: base, tinted: tint, surface: colors.surfaceRaised, text: 'transparent' }[
     variant
   ];
   const color = variant === 'solid' ? onBase : base;

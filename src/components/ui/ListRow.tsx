@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type ToneName } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing, type ToneName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
+
+const MIN_TEXT_WIDTH = 80;
 
 interface ListRowProps {
   title: string;
@@ -28,10 +30,13 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // With large text a wide control moves under the title, which would otherwise break inside a word.
+  const isWrapping = !onPress && fontScale > COMPACT_FONT_SCALE_LIMIT;
   const content = (
     <>
       {icon && <IconBadge name={icon} tone={tone} />}
-      <View style={styles.text}>
+      <View style={[styles.text, isWrapping && { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <Typography variant="bodyStrong">{title}</Typography>
         {subtitle !== undefined && (
           <Typography variant="caption" tone="secondary">
@@ -47,7 +52,7 @@ export function ListRow({
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="secondary" />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, isWrapping && styles.wrappingRow]}>{content}</View>;
   return (
     <PressableArea
       accessibilityLabel={value === undefined ? title : `${title}, ${value}`}
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   text: { flex: 1 },
   value: { maxWidth: '38%', textAlign: 'right' },
 });

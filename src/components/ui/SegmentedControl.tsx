@@ -59,5 +59,5 @@ const useStyles = createUseStyles((colors) => ({
   controlOnSurface: { backgroundColor: colors.surfaceSunken },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.xl },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

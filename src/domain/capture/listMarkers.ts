@@ -4,7 +4,7 @@ const TAB_WIDTH = 4;
 /** Such as a quote, a bullet, a number and a checkbox. */
 const MAX_MARKER_COUNT = 4;
 
-/** WhatsApp puts "[12/01, 09:15] Sam: " before each copied message, and "12/01/27, 09:15 - Sam: " in exports. */
+/** WhatsApp puts "[12/01, 09:15] Me: " before each copied message, and "12/01/27, 09:15 - Me: " in exports. */
 const CHAT_HEADERS = [
   /^\[(?=[^\]]{0,20}\d:\d\d)(?=[^\]]{0,20}\d[/.-]\d)[\d/.,: apm-]{9,28}\] [^:]{1,40}: /i,
   /^\d{1,4}[/.-]\d\d?[/.-]\d{1,4},? \d\d?:\d\d(?: [ap]m)? - [^:]{1,40}: /i,
