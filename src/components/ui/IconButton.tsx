@@ -29,7 +29,7 @@ export function IconButton({
     solid: { backgroundColor: colors.accent.base, color: colors.accent.onBase },
     tinted: { backgroundColor: colors.accent.tint, color: colors.accent.base },
     translucent: { backgroundColor: colors.surfaceTranslucent, color: colors.text },
-    surface: { backgroundColor: colors.surface, color: colors.text },
+    surface: { backgroundColor: colors.surfaceRaised, color: colors.text },
     plain: { backgroundColor: 'transparent', color: colors.text },
   }[variant];
   return (

@@ -43,12 +43,14 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
         icon="play-skip-forward"
         label="Skip"
         accessibilityLabel="Skip step"
+        accessibilityHint={stepLabel}
         onPress={() => endStep({ isSkipped: true })}
       />
       <TimerControl
         icon="checkmark"
         label="Done"
         accessibilityLabel="Step done"
+        accessibilityHint={stepLabel}
         tone="routine"
         onPress={() => endStep({ isSkipped: false })}
       />
