@@ -132,7 +132,7 @@ describe('deleting', () => {
     const services = await openSettings('free');
     await services.functions.callFunction('deleteAccountData', { dataEpoch: 0 }, { uid: UID });
     await suspendApp(services, 1000);
-    expect(screen.getByText('Your account’s data has been deleted.')).toBeOnTheScreen();
+    expect(screen.getByText('Your data has been deleted.')).toBeOnTheScreen();
   });
 
   it('keeps the account when the password is wrong', async () => {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui';
 import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
+import { DATA_DELETED_MESSAGE } from '@/effects/useDataDeletedEffect';
 
 const TEXTS = {
   guest: {
@@ -29,7 +30,7 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
     onSuccess: () => {
       onClose();
       navigation.reset({ routes: [{ name: 'Tabs' }] });
-      showToast({ message: 'Your data has been deleted.' });
+      showToast({ message: DATA_DELETED_MESSAGE });
     },
   });
   return (
