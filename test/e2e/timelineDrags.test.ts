@@ -24,7 +24,7 @@ function createRecords({ today, now, toInstant }) {
 }
 
 const openTimeboxStep = () => openApp({ link: 'plan?step=timebox', createRecords });
-const getTrayPoint = (page) => getCentre(page.getByLabel('Place Call, 30m'));
+const getTrayPoint = (page) => getCentre(page.getByLabel('Place Call, 30 min'));
 const getReportPoint = (page) => getCentre(page.getByLabel(REPORT_LABEL));
 const offsetPoint = ({ x, y }, minutes) => ({ x, y: y + minutes * MINUTE_HEIGHT });
 const getScrollTop = (page) => page.getByTestId('timeline').evaluate((element) => element.scrollTop);
@@ -78,7 +78,7 @@ test('a task leaves the tray on an upward pull, and shows the snapped time', asy
   const page = await openTimeboxStep();
   const mouse = createMouse(page);
   await mouse.press(await getTrayPoint(page));
-  await mouse.moveTo({ x: (await page.getByLabel('Place Call, 30m').boundingBox()).x + 40, y: 600 });
+  await mouse.moveTo({ x: (await page.getByLabel('Place Call, 30 min').boundingBox()).x + 40, y: 600 });
   await mouse.moveTo(await getTimePoint(page, '11:50'));
   await page.getByTestId('drag-preview').getByText('11:45 – 12:15').waitFor();
   await endDrag(page, mouse);

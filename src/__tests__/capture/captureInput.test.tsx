@@ -119,7 +119,7 @@ describe('shorthand', () => {
     await pressControl('Today. Keep as text');
     await pressControl('Add task');
     expect(listRowTitles()).toEqual(['Read USA Today']);
-    expect(screen.getByText('1 task · 20m')).toBeVisible();
+    expect(screen.getByText('1 task · 20 min')).toBeVisible();
   });
 
   test('a line with no day goes to the day being planned, and "today" to the real one', async () => {

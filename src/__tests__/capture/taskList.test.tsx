@@ -102,7 +102,7 @@ describe('the task sheet', () => {
 
   test('saves notes, estimate, day and status', async () => {
     await enterText('Notes', '');
-    await pressControl('45m');
+    await pressControl('45 min');
     await pressControl('Tomorrow');
     await pressControl('Dropped');
     await pressControl('Save');

@@ -43,7 +43,7 @@ it.each([
 });
 
 it.each([
-  [45, '45m'],
+  [45, '45 min'],
   [120, '2h'],
   [75, '1h 15m'],
 ])('formats %d minutes as %s', (minutes, expected) => {

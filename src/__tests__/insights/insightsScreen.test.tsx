@@ -52,10 +52,10 @@ describe('with Pro', () => {
     await renderInsights();
     for (const text of [
       '2h 15m',
-      '+35m',
+      '+35 min',
       '50%',
       '3 blocked attempts',
-      'Tasks took 30m longer than you estimated',
+      'Tasks took 30 min longer than you estimated',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }

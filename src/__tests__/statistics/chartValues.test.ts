@@ -26,7 +26,7 @@ test('axis hours follow the 12-hour setting', () => {
 test.each([
   [104, 'Your estimates were spot on'],
   [175, 'Tasks took 1h 15m longer than you estimated'],
-  [80, 'Tasks took 20m less than you estimated'],
+  [80, 'Tasks took 20 min less than you estimated'],
 ])('%i minutes against an estimate of 100 read "%s"', (actualMin, expectedText) => {
   expect(describeEstimateError(100, actualMin)).toBe(expectedText);
 });

@@ -41,14 +41,14 @@ describe('the tray', () => {
       seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 });
       seedTrayTask(context);
     });
-    await pressControl('Place Call, 20m');
+    await pressControl('Place Call, 20 min');
     await pressControl('Place at 10:00');
     expect(listTimeboxLabels()).toContain('Call, 10:00 – 10:30, planned');
   });
 
   test('a tap lets the user pick any time and length', async () => {
     await renderStep(seedTrayTask);
-    await pressControl('Place Call, 20m');
+    await pressControl('Place Call, 20 min');
     await pressControl('Hour 16');
     await pressControl('Minute 45');
     await pressControl('Increase timebox length');
@@ -146,7 +146,7 @@ describe('an overlap', () => {
 
   test('is named in the time picker, whose button then confirms it', async () => {
     await renderStep(seedReportAndTrayTask);
-    await pressControl('Place Call, 20m');
+    await pressControl('Place Call, 20 min');
     await pressControl('Hour 10');
     expect(screen.getByText('Overlaps “Report”')).toBeOnTheScreen();
     expect(screen.getByLabelText('Overlap anyway')).toBeOnTheScreen();

@@ -89,7 +89,7 @@ describe('a timebox', () => {
         }),
     });
     expect(listTimeboxLabels()).toEqual(['Email, 08:00 – 08:30, planned']);
-    expect(screen.getByText('08:00 · 12m focused')).toBeOnTheScreen();
+    expect(screen.getByText('08:00 · 12 min focused')).toBeOnTheScreen();
   });
 
   test('moves by a drag', async () => {

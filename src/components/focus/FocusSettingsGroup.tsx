@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { ListGroup, ListRow, Stepper } from '@/components/ui';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
 import { POMODORO_LIMITS } from '@/contracts/records/focusSession';
-import { formatMinutes } from '@/domain/timers/formatting';
+import { formatDuration } from '@/domain/dates/formatting';
 import { useSettings } from '@/hooks/useSettings';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
 
 const POMODORO_STEPPERS = [
-  { name: 'work', label: 'Pomodoro focus', step: 5, formatValue: formatMinutes },
-  { name: 'break', label: 'Pomodoro break', step: 1, formatValue: formatMinutes },
+  { name: 'work', label: 'Pomodoro focus', step: 5, formatValue: formatDuration },
+  { name: 'break', label: 'Pomodoro break', step: 1, formatValue: formatDuration },
   { name: 'cycles', label: 'Pomodoro rounds', step: 1, formatValue: String },
 ] as const;
 
@@ -28,7 +28,7 @@ export function FocusSettingsGroup(): ReactElement {
             min={MIN_FOCUS_MIN}
             max={MAX_FOCUS_MIN}
             step={5}
-            formatValue={formatMinutes}
+            formatValue={formatDuration}
             onChange={(minutes) => updateSettings(context, { defaultFocusMin: minutes })}
           />
         }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Icon, PressableArea } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
-import { formatLength, formatMinute } from '@/domain/timeline/formatting';
+import { formatDuration } from '@/domain/dates/formatting';
+import { formatMinute } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { radii, spacing } from '@/theme';
@@ -21,7 +22,7 @@ export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () =>
   const isDragging = useIsDragging();
   const backgroundColor = useSheetColor();
   const { startMinute, endMinute } = range;
-  const label = `${formatLength(endMinute - startMinute)} free`;
+  const label = `${formatDuration(endMinute - startMinute)} free`;
   const slot = { startMinute, endMinute: startMinute + GAP_BUTTON_MIN, columnIndex: 0, columnCount: 1 };
   const frame = getSlotFrame(slot, metrics);
   return (

@@ -2,7 +2,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMin } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
-import { formatLength, formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
+import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 interface TimeboxDescription {
@@ -28,7 +28,7 @@ export function describeTimebox(
   const durationMin = getDurationMin(entry);
   const times = formatMinuteRange(range, is24HourClock);
   const startTime = formatMinute(range.startMinute, is24HourClock);
-  const plainDetail = durationMin < 60 ? `${startTime} · ${formatLength(durationMin)}` : times;
+  const plainDetail = durationMin < 60 ? `${startTime} · ${formatDuration(durationMin)}` : times;
   const labelParts = [
     entry.title,
     times,

@@ -5,7 +5,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
-import { formatLength } from '@/domain/timeline/formatting';
+import { formatDuration } from '@/domain/dates/formatting';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { useWriteContext } from '@/hooks/useWriteContext';
@@ -53,7 +53,7 @@ export function useTimeboxEdits(): TimeboxEdits {
         if (interval.start === entry.start && interval.end === entry.end) return;
         const message =
           interval.start === entry.start
-            ? `${formatTaskNames([entry])} now takes ${formatLength(getDurationMin(interval))}`
+            ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMin(interval))}`
             : `Moved ${formatTaskNames([entry])} to ${formatTime(interval.start)}`;
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },

@@ -13,11 +13,11 @@ export function formatLocalTime(time: LocalTime, uses24HourClock: boolean): stri
   return `${hours % 12 || 12}${time.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
-/** "45m", "2h" or "1h 15m". */
+/** "45 min", "2h" or "1h 15m". */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes}m`;
+  if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
 }
 

@@ -1,14 +1,13 @@
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
-import { formatDate } from '@/domain/dates/formatting';
+import { formatDate, formatDuration } from '@/domain/dates/formatting';
 import { formatCount } from '@/domain/text/formatCount';
-import { formatMinutes } from '@/domain/timers/formatting';
 
 import { sumStepMinutes } from './routineOccurrences';
 
 /** "25 min · 4 steps". */
 export function formatStepTotals(steps: readonly { minutes: number }[]): string {
-  return `${formatMinutes(sumStepMinutes(steps))} · ${formatCount(steps.length, 'step')}`;
+  return `${formatDuration(sumStepMinutes(steps))} · ${formatCount(steps.length, 'step')}`;
 }
 
 export function formatLastRun(lastRunDate: LocalDate | null | undefined, today: LocalDate): string {

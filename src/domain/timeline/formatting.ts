@@ -1,4 +1,4 @@
-import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
+import { formatLocalTime } from '@/domain/dates/formatting';
 import { MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 
 import { getAxisTime, type MinuteRange } from './timeAxis';
@@ -28,9 +28,4 @@ export function formatMinuteRange({ startMinute, endMinute }: MinuteRange, uses2
   const end = formatMinute(endMinute, uses24HourClock);
   const sharesMeridiem = start.slice(-MERIDIEM_LENGTH) === end.slice(-MERIDIEM_LENGTH);
   return `${sharesMeridiem ? formatShortMinute(startMinute, uses24HourClock) : start} – ${end}`;
-}
-
-/** "30 min" or "1h 15m". */
-export function formatLength(minutes: number): string {
-  return minutes < 60 ? `${minutes} min` : formatDuration(minutes);
 }

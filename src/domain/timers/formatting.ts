@@ -19,15 +19,10 @@ export function formatSpokenCountdown(totalSeconds: number): string {
   return `${formatCount(Math.floor(totalSeconds / 60), 'minute')} ${formatCount(totalSeconds % 60, 'second')} left`;
 }
 
-/** "45 min" or "1h 15m". */
-export function formatMinutes(minutes: number): string {
-  return minutes < 60 ? `${minutes} min` : formatDuration(minutes);
-}
-
 /** Rounded to minutes; "40 sec" below one minute. */
 export function formatDurationMs(durationMs: number): string {
   if (durationMs < MINUTE_MS) return `${Math.floor(durationMs / SECOND_MS)} sec`;
-  return formatMinutes(Math.round(durationMs / MINUTE_MS));
+  return formatDuration(Math.round(durationMs / MINUTE_MS));
 }
 
 export function getSessionTitle({ title, mode }: { title?: string | null; mode: string }): string {

@@ -20,7 +20,7 @@ import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
-import { formatDurationMs, formatMinutes, getTimerTitle } from '@/domain/timers/formatting';
+import { formatDurationMs, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useRecords } from '@/hooks/useRecords';
@@ -81,7 +81,7 @@ export function SessionSummary({
               icon={isCompleted(timer) ? 'checkmark' : 'flag'}
               phaseKind="focus"
               fraction={fraction}
-              title={`${formatMinutes(session.actualMin)} focused`}
+              title={`${formatDuration(session.actualMin)} focused`}
               message={timer.title ?? (isCompleted(timer) ? 'You saw it through.' : 'Every minute counts.')}
             />
             <StatTiles

@@ -6,7 +6,7 @@ import { useNow } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
 import { getDurationMin } from '@/domain/dates/intervals';
 import { MAX_SLEEP_HOURS } from '@/domain/focus/focusSetup';
-import { formatMinutes } from '@/domain/timers/formatting';
+import { formatDuration } from '@/domain/dates/formatting';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { spacing } from '@/theme';
 
@@ -30,7 +30,7 @@ export function SleepCard({ wakeTime, wakeAt, onChange }: SleepCardProps): React
         caption={
           wakeAt === null
             ? 'Wake time'
-            : `Wake time, in ${formatMinutes(getDurationMin({ start: now, end: wakeAt }))}`
+            : `Wake time, in ${formatDuration(getDurationMin({ start: now, end: wakeAt }))}`
         }
       />
       {wakeAt === null && (

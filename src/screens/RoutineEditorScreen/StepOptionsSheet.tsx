@@ -6,7 +6,6 @@ import { MAX_ROUTINE_STEP_MIN } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
 import { formatCount } from '@/domain/text/formatCount';
-import { formatMinutes } from '@/domain/timers/formatting';
 import { spacing } from '@/theme';
 
 const PRESETS_MIN = [1, 2, 5, 10, 15, 20, 30, 45, 60, 90, MAX_ROUTINE_STEP_MIN];
@@ -47,7 +46,7 @@ export function StepOptionsSheet({
               value={step.minutes}
               min={1}
               max={MAX_ROUTINE_STEP_MIN}
-              formatValue={formatMinutes}
+              formatValue={formatDuration}
               onChange={onChangeMinutes}
             />
           }
