@@ -17,7 +17,7 @@ export function PressableArea({
   ...pressableProps
 }: PressableAreaProps): ReactElement {
   const { accessibilityLabel, accessibilityHint } = pressableProps;
-  const { recordTap, consumeStrayTap } = useDoubleTapGuard(`${accessibilityLabel} ${accessibilityHint}`);
+  const { recordTap, consumeUnintendedTap } = useDoubleTapGuard(`${accessibilityLabel} ${accessibilityHint}`);
   return (
     <Pressable
       role="button"
@@ -28,7 +28,7 @@ export function PressableArea({
         onPressIn?.(event);
       }}
       onPress={(event) => {
-        if (!consumeStrayTap()) onPress?.(event);
+        if (!consumeUnintendedTap()) onPress?.(event);
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />

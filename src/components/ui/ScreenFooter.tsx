@@ -7,7 +7,7 @@ import { createUseStyles } from '@/hooks/createUseStyles';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { spacing } from '@/theme';
 
-/** The primary action of a stacked screen, which rides above the keyboard. */
+/** The primary action of a stacked screen, which stays above the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Typography } from './Typography';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface Stat {
   value: string;
@@ -16,7 +15,7 @@ interface Stat {
 
 /** A row of figures that wraps at large font sizes. */
 export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, detail }) => (

@@ -10,24 +10,24 @@ let lastTap = { controlKey: '', pageX: 0, pageY: 0, timestamp: -Infinity };
 interface DoubleTapGuard {
   recordTap: (event: GestureResponderEvent) => void;
   /** True once after the second tap of a double tap that began on another control. */
-  consumeStrayTap: () => boolean;
+  consumeUnintendedTap: () => boolean;
 }
 
 /** A press can move another control under the finger, such as a toast's Undo or the next row's Drop. */
 export function useDoubleTapGuard(controlKey: string): DoubleTapGuard {
-  const isStrayTapRef = useRef(false);
+  const isUnintendedTapRef = useRef(false);
   return {
     recordTap({ nativeEvent: { pageX, pageY, timestamp } }) {
-      isStrayTapRef.current =
+      isUnintendedTapRef.current =
         controlKey !== lastTap.controlKey &&
         timestamp - lastTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
         Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_RADIUS;
       lastTap = { controlKey, pageX, pageY, timestamp };
     },
-    consumeStrayTap() {
-      const isStrayTap = isStrayTapRef.current;
-      isStrayTapRef.current = false;
-      return isStrayTap;
+    consumeUnintendedTap() {
+      const isUnintendedTap = isUnintendedTapRef.current;
+      isUnintendedTapRef.current = false;
+      return isUnintendedTap;
     },
   };
 }

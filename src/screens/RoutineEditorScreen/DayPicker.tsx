@@ -5,6 +5,7 @@ import { FieldError, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { formatDays, toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
 import { createUseStyles } from '@/hooks/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 interface DayPickerProps {
@@ -16,6 +17,7 @@ interface DayPickerProps {
 export function DayPicker({ days, error, onChange }: DayPickerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.picker}>
       <Typography variant="bodyStrong">{formatDays(days)}</Typography>
@@ -29,7 +31,7 @@ export function DayPicker({ days, error, onChange }: DayPickerProps): ReactEleme
               aria-checked={isSelected}
               accessibilityLabel={name}
               onPress={() => onChange(toggleDay(days, day))}
-              style={styles.target}
+              style={[styles.target, isNarrow ? styles.wrappedTarget : styles.flexibleTarget]}
             >
               <View style={[styles.day, isSelected && styles.selectedDay]}>
                 <Typography
@@ -51,11 +53,14 @@ export function DayPicker({ days, error, onChange }: DayPickerProps): ReactEleme
 
 const useStyles = createUseStyles((colors) => ({
   picker: { gap: spacing.sm, paddingVertical: spacing.md },
-  days: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
+  target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  flexibleTarget: { flex: 1 },
+  // Seven touch targets do not fit in one row, so the weekend takes a second one.
+  wrappedTarget: { width: '20%', paddingVertical: spacing.xs },
   day: {
-    width: '86%',
-    aspectRatio: 1,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
