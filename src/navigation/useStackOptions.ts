@@ -1,4 +1,5 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 export function useStackOptions(): StackNavigationOptions {
@@ -7,5 +8,7 @@ export function useStackOptions(): StackNavigationOptions {
     headerShown: false,
     cardStyle: { flex: 1 },
     animation: isMotionReduced ? 'none' : 'slide_from_right',
+    // The default turns off iOS's swipe back when there is no animation.
+    gestureEnabled: Platform.OS === 'ios',
   };
 }
