@@ -6,6 +6,8 @@ import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
 import type { PurchaseOutcome } from '../servers/billingServer';
 import { BILLING_PORT } from '../servers/ports';
 
+const HTTP_NOT_IMPLEMENTED = 501;
+
 /** Buys from the dev billing server, and reads the entitlement as the production implementation does. */
 export function createDevBilling(
   { functions }: Pick<AppServices, 'functions'>,
@@ -17,6 +19,7 @@ export function createDevBilling(
     const response = await fetch(`http://${host}:${port}${path}`, init).catch((error: unknown) => {
       throw new BillingError('offline', { cause: error });
     });
+    if (response.status === HTTP_NOT_IMPLEMENTED) throw new BillingError('unavailable');
     if (!response.ok) throw new BillingError('failed', { cause: await response.text() });
     return (await response.json()) as Body;
   }

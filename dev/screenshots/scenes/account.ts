@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { pressControls } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
-async function scrollTo(page: Page, text: string): Promise<void> {
+async function scrollToText(page: Page, text: string): Promise<void> {
   await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
@@ -39,12 +39,12 @@ export const scenes: Scene[] = [
   },
   { name: 'settings-guest', link: 'settings', isMain: true },
   { name: 'settings-account', account: 'pro', link: 'settings' },
-  { name: 'settings-reminders', link: 'settings', prepare: (page) => scrollTo(page, 'Reminders') },
+  { name: 'settings-reminders', link: 'settings', prepare: (page) => scrollToText(page, 'Reminders') },
   {
     name: 'settings-data',
     account: 'free',
     link: 'settings',
-    prepare: (page) => scrollTo(page, 'Appearance'),
+    prepare: (page) => scrollToText(page, 'Appearance'),
   },
   {
     name: 'time-picker',
@@ -62,48 +62,4 @@ export const scenes: Scene[] = [
   },
   { name: 'sync-guest', link: 'settings', prepare: (page) => pressControls(page, 'Sync') },
   { name: 'sync-synced', account: 'free', link: 'settings', prepare: (page) => pressControls(page, 'Sync') },
-  {
-    name: 'sync-offline',
-    account: 'free',
-    link: 'plan',
-    prepare: async (page) => {
-      await page.context().setOffline(true);
-      await page.getByLabel('Add a task').fill('Book dentist');
-      await page.keyboard.press('Enter');
-      await pressControls(page, 'Settings', 'Sync');
-    },
-  },
-  {
-    name: 'sync-storage-full',
-    link: 'plan',
-    prepare: async (page) => {
-      await page.evaluate(`Storage.prototype.setItem = () => { throw new Error('The disk is full'); }`);
-      await page.getByLabel('Add a task').fill('Book dentist');
-      await page.keyboard.press('Enter');
-      await page.getByText('Couldn’t save on this phone').waitFor();
-    },
-  },
-  {
-    name: 'recovery',
-    prepare: async (page) => {
-      await page.evaluate(`localStorage.setItem('tidebox-registry', '{"formatVersion":999}')`);
-      await page.reload();
-      await page.getByText('Update Tidebox').waitFor();
-    },
-  },
-  {
-    name: 'sync-rejected',
-    account: 'free',
-    link: 'plan',
-    prepare: async (page) => {
-      await page.route('**/pushChanges', async (route) => {
-        const { dataEpoch, records } = route.request().postDataJSON().data;
-        const rejectedRecords = [{ type: records[0].type, id: records[0].id, reason: 'tooLarge' }];
-        await route.fulfill({ json: { result: { dataEpoch, serverTime: Date.now(), rejectedRecords } } });
-      });
-      await page.getByLabel('Add a task').fill('Book dentist');
-      await page.keyboard.press('Enter');
-      await pressControls(page, '1 item couldn’t sync. Details');
-    },
-  },
 ];

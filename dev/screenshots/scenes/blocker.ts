@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { pressControls } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
 const TRANSITION_DURATION_MS = 1500;
@@ -16,56 +17,62 @@ function createBlockList(): Record<string, unknown> {
   };
 }
 
-function pressControls(...labels: (string | RegExp)[]): (page: Page) => Promise<void> {
+/** Waits after each press, because a control of the covered screen can have the next label. */
+function createPressSequence(...labels: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
     for (const label of labels) {
-      await page.getByLabel(label, { exact: true }).last().click();
+      await pressControls(page, label);
       await page.waitForTimeout(TRANSITION_DURATION_MS);
     }
   };
 }
 
-const settings = { account: 'pro', link: 'settings' } as const;
-const blocking = { account: 'pro', createLocalValues: createBlockList } as const;
+const settingsScene = { account: 'pro', link: 'settings' } as const;
+const blockingScene = { account: 'pro', createLocalValues: createBlockList } as const;
 
 export const scenes: Scene[] = [
   {
     name: 'block-list',
-    ...settings,
-    ...blocking,
+    ...settingsScene,
+    ...blockingScene,
     localStorage: SERVICE_ENABLED,
     isMain: true,
-    prepare: pressControls(/^Block list/),
+    prepare: createPressSequence(/^Block list/),
   },
   {
     name: 'block-list-no-match',
-    ...settings,
+    ...settingsScene,
     prepare: async (page) => {
-      await pressControls(/^Block list/)(page);
+      await createPressSequence(/^Block list/)(page);
       await page.getByLabel('Search apps').fill('Radio');
     },
   },
-  { name: 'block-list-locked', link: 'settings', prepare: pressControls(/^Block list/) },
+  { name: 'block-list-locked', link: 'settings', prepare: createPressSequence(/^Block list/) },
   {
     name: 'blocking-disclosure',
-    ...settings,
+    ...settingsScene,
     isMain: true,
-    prepare: pressControls(/^Block list/, /^Blocking is off/),
+    prepare: createPressSequence(/^Block list/, /^Blocking is off/),
   },
-  { name: 'blocking-setup', ...blocking, prepare: pressControls('Start focus') },
+  { name: 'blocking-setup', ...blockingScene, prepare: createPressSequence('Start focus') },
   {
     name: 'blocking-session',
-    ...blocking,
+    ...blockingScene,
     localStorage: SERVICE_ENABLED,
-    prepare: pressControls('Start focus', 'Start'),
+    prepare: createPressSequence('Start focus', 'Start'),
   },
-  { name: 'blocking-session-off', ...blocking, isMain: true, prepare: pressControls('Start focus', 'Start') },
+  {
+    name: 'blocking-session-off',
+    ...blockingScene,
+    isMain: true,
+    prepare: createPressSequence('Start focus', 'Start'),
+  },
   {
     name: 'widget-sheet',
-    ...settings,
+    ...settingsScene,
     hasHistory: true,
     isMain: true,
-    prepare: pressControls('Home-screen widget', 'Add to home screen'),
+    prepare: createPressSequence('Home-screen widget', 'Add to home screen'),
   },
-  { name: 'widget-sheet-locked', link: 'settings', prepare: pressControls('Home-screen widget') },
+  { name: 'widget-sheet-locked', link: 'settings', prepare: createPressSequence('Home-screen widget') },
 ];

@@ -41,7 +41,7 @@ function createRecords(day: PreviewDay): SampleRecord[] {
   ]);
 }
 
-function createAwkwardRecords(day: PreviewDay): SampleRecord[] {
+function createEdgeCaseRecords(day: PreviewDay): SampleRecord[] {
   return toTaskRecords(day, [
     {
       title: 'Go through every comment on the second draft and answer each one, '.repeat(3).trim(),
@@ -74,7 +74,7 @@ async function submitLines(page: Page, lines: string[]): Promise<void> {
   }
 }
 
-async function searchFor(page: Page, query: string): Promise<void> {
+async function searchTasks(page: Page, query: string): Promise<void> {
   await page.getByLabel('Search tasks').click();
   await page.getByLabel('Search titles and notes').fill(query);
 }
@@ -84,7 +84,7 @@ export const scenes: Scene[] = [
   { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
   { ...createTextScene('brainstorm-paste', PASTED_LIST), isMain: true },
   createTextScene('brainstorm-refused', 'Task\n'.repeat(1200)),
-  { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createAwkwardRecords },
+  { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
   {
     name: 'brainstorm-duplicate',
     link: BRAINSTORM,
@@ -101,15 +101,20 @@ export const scenes: Scene[] = [
   createPressScene('later', BRAINSTORM, /^Later,/),
   { name: 'later-empty', link: BRAINSTORM, prepare: (page) => page.getByLabel(/^Later,/).click() },
   { ...createPressScene('unfinished', BRAINSTORM, /unfinished from earlier/), isMain: true },
-  { name: 'search', link: BRAINSTORM, createRecords, prepare: (page) => searchFor(page, 'let') },
-  { name: 'search-no-matches', link: BRAINSTORM, createRecords, prepare: (page) => searchFor(page, 'zebra') },
+  { name: 'search', link: BRAINSTORM, createRecords, prepare: (page) => searchTasks(page, 'let') },
+  {
+    name: 'search-no-matches',
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => searchTasks(page, 'zebra'),
+  },
   { name: 'prioritize', link: PRIORITIZE, createRecords, isMain: true },
   { name: 'prioritize-empty', link: PRIORITIZE },
   createPressScene('prioritize-reorder', PRIORITIZE, 'Reorder Book dentist'),
   {
     name: 'prioritize-limit',
     link: PRIORITIZE,
-    createRecords: createAwkwardRecords,
+    createRecords: createEdgeCaseRecords,
     prepare: (page) => page.getByLabel('Star Water the plants').click(),
   },
 ];

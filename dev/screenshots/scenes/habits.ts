@@ -3,6 +3,7 @@ import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { HABIT_COLORS } from '@/theme/habitColors';
 
+import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import { hashToFraction } from '../../seed/hashToFraction';
 import type { SampleRecord } from '../../seed/SampleRecord';
@@ -54,17 +55,18 @@ function createHabits(habitCount: number, ageInDays: number): (day: PreviewDay) 
     });
 }
 
-async function pressControl(page: Page, label: string | RegExp): Promise<void> {
-  await page.getByLabel(label, { exact: true }).last().click();
+async function enterHabitName(page: Page, name: string): Promise<void> {
+  await pressControls(page, 'New habit');
+  await page.getByLabel('Name', { exact: true }).fill(name);
 }
 
 async function openRecap(page: Page): Promise<void> {
-  await pressControl(page, 'Replay month');
+  await pressControls(page, 'Replay month');
   await page.locator('[role="img"][aria-busy="false"]').waitFor();
 }
 
 async function openPreviousRecap(page: Page): Promise<void> {
-  await pressControl(page, 'Previous month');
+  await pressControls(page, 'Previous month');
   await openRecap(page);
 }
 
@@ -73,20 +75,39 @@ const link = 'habits';
 export const scenes: Scene[] = [
   { name: 'habits', link, hasHistory: true, isMain: true },
   { name: 'habits-empty', link, isMain: true },
-  { name: 'habits-new', link, prepare: (page) => pressControl(page, 'Stretch'), isMain: true },
+  { name: 'habits-new', link, prepare: (page) => pressControls(page, 'Stretch'), isMain: true },
   { name: 'habits-started-this-month', link, createRecords: createHabits(3, 9) },
   {
     name: 'habits-archived',
     link,
     hasHistory: true,
-    prepare: (page) => pressControl(page, /^Archived habits/),
+    prepare: (page) => pressControls(page, /^Archived habits/),
   },
   {
     name: 'habit-detail',
     link,
     hasHistory: true,
     isMain: true,
-    prepare: (page) => pressControl(page, /^Stretch, .* days$/),
+    prepare: (page) => pressControls(page, /^Stretch, .* days$/),
+  },
+  {
+    name: 'habit-name-taken',
+    link,
+    hasHistory: true,
+    isMain: true,
+    async prepare(page) {
+      await enterHabitName(page, 'stretch');
+      await page.keyboard.press('Enter');
+    },
+  },
+  {
+    name: 'habit-discard',
+    link,
+    hasHistory: true,
+    async prepare(page) {
+      await enterHabitName(page, 'Practise piano');
+      await pressControls(page, 'Close');
+    },
   },
   { name: 'recap', link, hasHistory: true, isMain: true, prepare: openRecap },
   { name: 'recap-1-habit', link, createRecords: createHabits(1, 80), prepare: openPreviousRecap },

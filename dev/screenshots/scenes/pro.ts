@@ -19,6 +19,19 @@ async function openEarlierWeek(page: Page, expectedText: RegExp): Promise<void> 
   await page.getByText(expectedText).waitFor();
 }
 
+function createPlansFailureScene(name: string, status: number, expectedText: RegExp): Scene {
+  return {
+    name,
+    account: 'free',
+    link: 'insights',
+    async prepare(page) {
+      await page.route(`**:${BILLING_PORT}/plans`, (route) => route.fulfill({ status }));
+      await page.getByText('Unlock details').click();
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
 export const scenes: Scene[] = [
   { name: 'insights-week', ...INSIGHTS, isMain: true, prepare: waitForInsight },
   {
@@ -121,6 +134,9 @@ export const scenes: Scene[] = [
       await page.getByText(/Plans appear/).waitFor();
     },
   },
+  { ...createPlansFailureScene('paywall-unavailable', 501, /aren’t available/), isMain: true },
+  createPlansFailureScene('paywall-plans-failed', 500, /didn’t load/),
   { name: 'paywall-active', account: 'pro', link: 'pro' },
   { name: 'legal-privacy', link: 'pro', prepare: (page) => page.getByLabel('Privacy').click() },
+  { name: 'legal-terms', link: 'pro', prepare: (page) => page.getByLabel('Terms').click() },
 ];

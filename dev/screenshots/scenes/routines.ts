@@ -22,6 +22,7 @@ export const scenes: Scene[] = [
   {
     ...listScene,
     name: 'routine-editor-schedule',
+    isMain: true,
     prepare: async (page) => {
       await pressControls(page, 'Edit Wind down');
       await page.getByLabel('Delete routine').scrollIntoViewIfNeeded();
@@ -36,6 +37,11 @@ export const scenes: Scene[] = [
     name: 'routine-editor-errors',
     link: 'routines',
     prepare: (page) => pressControls(page, 'New routine', 'Save routine'),
+  },
+  {
+    name: 'routine-editor-discard',
+    link: 'routines',
+    prepare: (page) => pressControls(page, 'Morning reset', 'Saturday', 'Back'),
   },
   {
     name: 'routine-step-options',

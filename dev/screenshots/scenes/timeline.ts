@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { LocalTime } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
 
 import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
@@ -8,8 +9,8 @@ import type { Scene } from '../Scene';
 
 const LONG_PRESS_WAIT_MS = 500;
 
-const withCalendar = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
-const timeboxStep = { ...withCalendar, link: 'plan?step=timebox' };
+const calendarScene = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
+const timeboxStepScene = { ...calendarScene, link: 'plan?step=timebox' };
 
 function createBoxedTask(
   day: PreviewDay,
@@ -34,7 +35,7 @@ function createBoxedTask(
   ];
 }
 
-function createSlippedDay(day: PreviewDay): SampleRecord[] {
+function createMissedTimeboxRecords(day: PreviewDay): SampleRecord[] {
   return [
     ...createBoxedTask(day, 'Reply to landlord', '08:45', 30),
     ...createBoxedTask(day, 'Write thesis intro', '09:45', 60),
@@ -42,7 +43,7 @@ function createSlippedDay(day: PreviewDay): SampleRecord[] {
   ];
 }
 
-function createCrowdedDay(day: PreviewDay): SampleRecord[] {
+function createOverlappingRecords(day: PreviewDay): SampleRecord[] {
   return [
     ...createBoxedTask(
       day,
@@ -57,7 +58,7 @@ function createCrowdedDay(day: PreviewDay): SampleRecord[] {
 }
 
 /** Leaves the mouse button down, so that the image shows the drag in progress. */
-async function liftTask(page: Page): Promise<void> {
+async function startTaskDrag(page: Page): Promise<void> {
   await page.getByLabel(/^Place Read chapter 4/).hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_WAIT_MS);
@@ -65,54 +66,72 @@ async function liftTask(page: Page): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'today', ...withCalendar, time: '10:17', isMain: true },
+  { name: 'today', ...calendarScene, time: '10:17', isMain: true },
   { name: 'today-empty', isMain: true },
-  { name: 'today-events-only', localStorage: withCalendar.localStorage, date: '2026-10-20' },
-  { name: 'today-evening', ...withCalendar, time: '21:10' },
-  { name: 'today-tomorrow', ...withCalendar, link: 'today?date=2026-10-23' },
+  { name: 'today-events-only', localStorage: calendarScene.localStorage, date: '2026-10-20' },
+  { name: 'today-evening', ...calendarScene, time: '21:10' },
+  { name: 'today-tomorrow', ...calendarScene, link: 'today?date=2026-10-23' },
   {
     name: 'today-overlaps',
-    ...withCalendar,
+    ...calendarScene,
     hasHistory: false,
-    createRecords: createCrowdedDay,
+    createRecords: createOverlappingRecords,
     isMain: true,
   },
-  { name: 'today-slipped', createRecords: createSlippedDay },
+  {
+    name: 'today-unfinished',
+    createRecords: (day) => [
+      ...createBoxedTask(day, 'Write thesis intro', '10:00', 60),
+      {
+        type: 'task',
+        id: 'unfinished',
+        fields: {
+          title: 'Call the bank',
+          date: addDaysToDate(day.today, -1),
+          order: 0,
+          estimateMin: 15,
+          status: 'open',
+          createdAt: day.now,
+        },
+      },
+    ],
+  },
+  { name: 'today-missed', createRecords: createMissedTimeboxRecords },
   {
     name: 'today-shift-preview',
-    createRecords: createSlippedDay,
+    createRecords: createMissedTimeboxRecords,
     isMain: true,
     prepare: (page) => pressControls(page, /^Shift the rest of my day/),
   },
-  { name: 'today-menu', ...withCalendar, isMain: true, prepare: (page) => pressControls(page, 'More') },
-  { name: 'today-tasks', ...withCalendar, prepare: (page) => pressControls(page, /needs? a time/) },
-  { name: 'timebox', hasHistory: true, link: timeboxStep.link, isMain: true },
-  { name: 'timebox-dragging', ...timeboxStep, time: '11:40', prepare: liftTask },
+  { name: 'today-menu', ...calendarScene, isMain: true, prepare: (page) => pressControls(page, 'More') },
+  { name: 'today-tasks', ...calendarScene, prepare: (page) => pressControls(page, /needs? a time/) },
+  { name: 'timebox', hasHistory: true, link: timeboxStepScene.link, isMain: true },
+  { name: 'timebox-dragging', ...timeboxStepScene, time: '11:40', prepare: startTaskDrag },
   {
     name: 'timebox-pick-time',
-    ...timeboxStep,
+    ...timeboxStepScene,
     isMain: true,
     prepare: (page) => pressControls(page, /^Place Book dentist/),
   },
   {
     name: 'timebox-actions',
-    ...timeboxStep,
+    ...timeboxStepScene,
     isMain: true,
     prepare: (page) => pressControls(page, /^Write thesis intro, \d/),
   },
-  { name: 'timebox-add', ...timeboxStep, prepare: (page) => pressControls(page, /^Add at 12:00/) },
+  { name: 'timebox-add', ...timeboxStepScene, prepare: (page) => pressControls(page, /^Add at 12:00/) },
   {
     name: 'timebox-overlap-confirmation',
-    ...timeboxStep,
+    ...timeboxStepScene,
     prepare: async (page) => {
-      await liftTask(page);
+      await startTaskDrag(page);
       await page.mouse.up();
       await page.getByText('That time is taken').waitFor();
     },
   },
   {
     name: 'timebox-ai-proposal',
-    ...timeboxStep,
+    ...timeboxStepScene,
     account: 'pro',
     isMain: true,
     prepare: async (page) => {
