@@ -2,7 +2,7 @@
 export const TEST_NOW = Date.parse('2027-01-12T09:00:00Z');
 export const TEST_TODAY = '2027-01-12';
 
-/** Stands still until a test moves it. */
+/** Advances only through `setNow`. */
 export function createFakeClock({ now = TEST_NOW, timeZone = 'Europe/London', is24HourClock = true } = {}) {
   return {
     getNow: () => now,

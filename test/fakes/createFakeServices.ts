@@ -29,7 +29,7 @@ export function createFakeServices({
     auth,
     functions,
     notifier: createFakeNotifier(),
-    billing: createFakeBilling({ backend, functions, clock, connectivity }),
+    billing: createFakeBilling({ backend, functions, clock }),
     calendar: createFakeCalendar(),
     blocker: createFakeBlocker({ clock }),
     widgets: createFakeWidgets(),

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { settleApp } from './time';
 
 /** Long enough for a screen transition to finish. */
-const TRANSITION_DURATION_MS = 700;
+export const TRANSITION_DURATION_MS = 700;
 
 /** Presses the control with this accessibility label (a string or a RegExp). */
 export async function pressControl(label) {

@@ -1,8 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { TRANSITION_DURATION_MS } from './interactions';
 import { settleApp } from './time';
-
-const TRANSITION_DURATION_MS = 700;
 
 /** Taps a notification while the app runs. */
 export async function tapNotification({ notifier }, notification) {

@@ -18,7 +18,7 @@ async function runWithFakeTimers(work) {
   return result;
 }
 
-async function withAccountManager(services, work) {
+async function runWithAccountManager(services, work) {
   const queryClient = new QueryClient();
   const accountManager = createAccountManager(services, queryClient);
   try {
@@ -39,7 +39,7 @@ async function getLoadedWorkspace(accountManager) {
 /** Leaves in storage what an earlier launch would have: the account and the records that `seed` writes. */
 export function prepareWorkspace(services, account, seed) {
   return runWithFakeTimers(() =>
-    withAccountManager(services, async (accountManager) => {
+    runWithAccountManager(services, async (accountManager) => {
       if (account === 'guest') {
         await accountManager.continueAsGuest();
       } else {
@@ -63,6 +63,6 @@ export async function readStoredRecords({ storage, clock }) {
   const copy = createFakeServices({ clock });
   copy.connectivity.setOnline(false);
   await copy.storage.multiSet(await storage.multiGet(await storage.getAllKeys()));
-  const { records } = await runWithFakeTimers(() => withAccountManager(copy, getLoadedWorkspace));
+  const { records } = await runWithFakeTimers(() => runWithAccountManager(copy, getLoadedWorkspace));
   return records;
 }
