@@ -2,7 +2,7 @@ import { StaleEpochError } from '@/contracts/syncServer';
 import type { AuthUser } from '@/services/auth/Auth';
 import type { Namespace } from '@/storage/openNamespace';
 import type { SyncApi } from '@/sync/createSyncApi';
-import { learnEpoch } from '@/sync/runSyncPass';
+import { fetchEpoch } from '@/sync/fetchEpoch';
 
 import type { Session } from './createSessionController';
 import {
@@ -21,7 +21,7 @@ export async function confirmEpoch(
   api: SyncApi,
 ): Promise<Session> {
   try {
-    await learnEpoch({ namespace: session.namespace, api, clock: context.services.clock });
+    await fetchEpoch({ namespace: session.namespace, api, clock: context.services.clock });
     return session;
   } catch (error) {
     if (error instanceof StaleEpochError) return adoptEpoch(context, session, error.details);

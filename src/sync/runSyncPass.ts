@@ -1,40 +1,17 @@
 import { MAX_PUSH_RECORD_COUNT } from '@/contracts/limits';
+import type { PullResponse } from '@/contracts/syncProtocol';
 import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
-import type { Clock } from '@/services/clock/Clock';
-import type { Namespace } from '@/storage/openNamespace';
 import { saveInSlices } from '@/storage/saveInSlices';
 
-import type { SyncApi } from './createSyncApi';
+import { fetchEpoch, type SyncContext } from './fetchEpoch';
+import { getServerTimeOffsetMs } from './getServerTimeOffsetMs';
 
-interface EpochContext {
-  namespace: Namespace;
-  api: SyncApi;
-  clock: Clock;
-}
-
-interface SyncPassContext extends EpochContext {
+interface SyncPassContext extends SyncContext {
   /** Aborted by an account change. */
   signal: AbortSignal;
   /** Called after each page that is not the last. */
   onPullProgress: (pulledRecordCount: number) => void;
-}
-
-/** Stores the server's epoch by an empty push. Rejects with StaleEpochError if another is already stored. */
-export async function learnEpoch(context: EpochContext): Promise<void> {
-  const {
-    namespace: { syncState },
-    api,
-    clock,
-  } = context;
-  const { dataEpoch, serverTime } = await api.pushChanges({
-    dataEpoch: syncState.getState().dataEpoch,
-    records: [],
-  });
-  await syncState.updateState({ serverTimeOffsetMs: Math.round(serverTime - clock.getNow()) });
-  await syncState.initializeEpoch(dataEpoch);
-  // A concurrent request stored a different epoch, so the server has to judge that one.
-  if (syncState.getState().dataEpoch !== dataEpoch) await learnEpoch(context);
 }
 
 function assertNotAborted(signal: AbortSignal): void {
@@ -54,32 +31,41 @@ async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): 
   }
 }
 
-async function pullPages({ namespace, api, clock, signal, onPullProgress }: SyncPassContext): Promise<void> {
+async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Promise<PullResponse> {
   const { records, replica, syncState } = namespace;
-  let pulledRecordCount = 0;
-  for (;;) {
-    assertNotAborted(signal);
-    const { dataEpoch, cursor } = syncState.getState();
-    const page = await api.pullChanges({ dataEpoch, sinceRevision: cursor });
-    assertNotAborted(signal);
-    const receivedAt = clock.getNow();
+  assertNotAborted(signal);
+  const { dataEpoch, cursor, entitlement, serverTimeOffsetMs } = syncState.getState();
+  const sentAt = clock.getNow();
+  const page = await api.pullChanges({ dataEpoch, sinceRevision: cursor });
+  assertNotAborted(signal);
+  const receivedAt = clock.getNow();
+  const { serverTime } = page;
 
-    await saveInSlices(records, page.records, (slice) =>
-      replica.mergePulledRecords(
-        slice.flatMap((value) => parseEnvelope(value) ?? []),
-        page.serverTime,
-      ),
-    );
-    // The cursor follows the stored page, so that a crash repeats a page and never skips one.
-    await syncState.updateState({
-      cursor: page.cursor,
-      entitlement: page.entitlement,
-      serverTimeOffsetMs: Math.round(page.serverTime - receivedAt),
-      ...(!page.hasMore && { lastSyncedAt: receivedAt }),
-    });
-    if (!page.hasMore) return;
+  await saveInSlices(records, page.records, (slice) =>
+    replica.mergePulledRecords(
+      slice.flatMap((value) => parseEnvelope(value) ?? []),
+      serverTime,
+    ),
+  );
+  // A purchase during the request stored an entitlement that the page may predate.
+  const hasEntitlementChanged = syncState.getState().entitlement !== entitlement;
+  // The cursor follows the stored page, so that a crash repeats a page and never skips one.
+  await syncState.updateState({
+    cursor: page.cursor,
+    serverTimeOffsetMs: getServerTimeOffsetMs(serverTimeOffsetMs, { sentAt, receivedAt, serverTime }),
+    ...(!hasEntitlementChanged && { entitlement: page.entitlement }),
+    ...(!page.hasMore && { lastSyncedAt: receivedAt }),
+  });
+  return page;
+}
+
+async function pullPages(context: SyncPassContext): Promise<void> {
+  let pulledRecordCount = 0;
+  let page = await pullPage(context);
+  while (page.hasMore) {
     pulledRecordCount += page.records.length;
-    onPullProgress(pulledRecordCount);
+    context.onPullProgress(pulledRecordCount);
+    page = await pullPage(context);
   }
 }
 
@@ -87,7 +73,7 @@ async function pullPages({ namespace, api, clock, signal, onPullProgress }: Sync
 export async function runSyncPass(context: SyncPassContext): Promise<void> {
   await context.namespace.loadHistory();
   assertNotAborted(context.signal);
-  if (context.namespace.syncState.getState().dataEpoch === null) await learnEpoch(context);
+  if (context.namespace.syncState.getState().dataEpoch === null) await fetchEpoch(context);
   await pushPendingRecords(context);
   await pullPages(context);
 }
