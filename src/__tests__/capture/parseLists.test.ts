@@ -35,6 +35,9 @@ describe('list markers', () => {
     ['Word bullets', '\uf0b7\tstamps\r\no\tbin bags'],
     ['a Word outline', 'A.\tstamps\v1.1\tbin bags'],
     ['letters', 'a. stamps\nb. bin bags'],
+    ['capital letters', 'A) stamps\nB) bin bags'],
+    ['emoji arrows', '👉 stamps\n➡\ufe0f bin bags'],
+    ['bold items', '1. **stamps**\n2. **bin** bags'],
     ['numbers in brackets', '(1) stamps\n2)bin bags'],
     ['keycap numbers', '1\ufe0f\u20e3 stamps\n② bin bags'],
     ['hyphens with no space', '-stamps\n-bin bags'],
@@ -60,7 +63,7 @@ describe('list markers', () => {
     ':white_check_mark: a',
     '- [x] ~~a~~',
     '~a~',
-  ])('a ticked item arrives done: %j', (text) => {
+  ])('a checked item is done: %j', (text) => {
     expect(parseText(text).drafts).toEqual([{ title: 'a', isDone: true }]);
   });
 
@@ -74,6 +77,8 @@ describe('list markers', () => {
     '3.x upgrade',
     '#42 needs a review',
     '*urgent* call back',
+    'Check 2**3**4',
+    'Ignore **/*.log and **/tmp',
     'e. coli results',
     'J. Smith contract',
     'o ring for the tap',
@@ -93,8 +98,15 @@ describe('list markers', () => {
   });
 });
 
+test('reads the shorthand inside bold markup', () => {
+  expect(parseText('1. **7:00 AM – 7:30 AM**: Run\n2. **Breakfast** (20 min)').drafts).toEqual([
+    { title: 'Run', startTime: '07:00', estimateMin: 30 },
+    { title: 'Breakfast', estimateMin: 20 },
+  ]);
+});
+
 describe('headings', () => {
-  test.each(['## Errands', 'Errands:', '*Errands*', '**Errands:**', 'Errands：'])(
+  test.each(['## Errands', '## **Errands**', 'Errands:', '*Errands*', '**Errands:**', 'Errands：'])(
     'skips and reports %j',
     (heading) => {
       const { drafts, skippedHeadings } = parseText(`${heading}\n- stamps`);

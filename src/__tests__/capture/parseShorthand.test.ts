@@ -21,10 +21,12 @@ describe('duration', () => {
     ['for 1 hour and 30 minutes', 90],
     ['for half an hour', 30],
     ['(45m)', 45],
+    ['~45m', 45],
+    ['(~45 min)', 45],
     ['- 45m', 45],
     ['４５ｍ', 45],
     ['45\u00a0min.', 45],
-  ])('takes %j', (phrase, estimateMin) => {
+  ])('parses %j', (phrase, estimateMin) => {
     expect(parseDrafts(`Revise ${phrase}`)).toEqual([{ title: 'Revise', estimateMin }]);
   });
 
@@ -32,7 +34,7 @@ describe('duration', () => {
     expect(parseDrafts('Work out 30m')).toEqual([{ title: 'Work out', estimateMin: 30 }]);
   });
 
-  test('takes only the last of two', () => {
+  test('parses only the last of two', () => {
     expect(parseDrafts('Watch 60 Minutes 1h')).toEqual([{ title: 'Watch 60 Minutes', estimateMin: 60 }]);
   });
 });
@@ -42,19 +44,36 @@ describe('day', () => {
     ['today', '2027-01-12'],
     ['Tomorrow', '2027-01-13'],
     ['tomorrow.', '2027-01-13'],
+    ['tmrw', '2027-01-13'],
+    ['tmr', '2027-01-13'],
     ['Friday', '2027-01-15'],
     ['on fri', '2027-01-15'],
     ['on Thurs.', '2027-01-14'],
     ['on Sun', '2027-01-17'],
     ['on Tuesday', '2027-01-19'],
-  ])('takes %j', (phrase, date) => {
+  ])('parses %j', (phrase, date) => {
     expect(parseDrafts(`Dentist ${phrase}`)).toEqual([{ title: 'Dentist', date }]);
   });
 
-  test.each(['Call Max', 'Email Ash', 'Leave early', 'Do the laundry first'])(
-    'takes the day after %j',
-    (title) => {
-      expect(parseDrafts(`${title} tomorrow`)).toEqual([{ title, date: '2027-01-13' }]);
+  test.each([
+    'Call Max',
+    'Email Ash',
+    'Leave early',
+    'Do the laundry first',
+    'Buy vitamin A',
+    'Plan next week',
+  ])('parses the day after %j', (title) => {
+    expect(parseDrafts(`${title} tomorrow`)).toEqual([{ title, date: '2027-01-13' }]);
+  });
+
+  test('parses a weekday after "the week"', () => {
+    expect(parseDrafts('Plan the week on Sunday')).toEqual([{ title: 'Plan the week', date: '2027-01-17' }]);
+  });
+
+  test.each(['Dentist next week on Friday', 'Dentist a week on Friday', 'Dentist 22 Jan, Friday'])(
+    'leaves a weekday of another week in the title: %j',
+    (text) => {
+      expect(parseDrafts(text)).toEqual([{ title: text }]);
     },
   );
 
@@ -77,7 +96,7 @@ describe('time', () => {
     ['12pm', '12:00'],
     ['at noon', '12:00'],
     ['@ 3pm', '15:00'],
-  ])('takes %j at the end', (phrase, startTime) => {
+  ])('parses %j at the end', (phrase, startTime) => {
     expect(parseDrafts(`Dentist ${phrase}`)).toEqual([{ title: 'Dentist', startTime }]);
   });
 
@@ -92,8 +111,38 @@ describe('time', () => {
     ['12:30-1:30', '12:30', 60],
     ['23:00-01:00', '23:00', 120],
     ['１４：００～１５：００', '14:00', 60],
-  ])('takes %j at the start', (phrase, startTime, estimateMin) => {
+  ])('parses %j at the start', (phrase, startTime, estimateMin) => {
     expect(parseDrafts(`${phrase} Email`)).toEqual([{ title: 'Email', startTime, estimateMin }]);
+  });
+
+  test.each([
+    'Dentist next Friday at 3pm',
+    'Dentist 15 Jan at 3pm',
+    'Dentist fri 3pm',
+    'Gym tomorrow morning at 7am',
+    'Dinner Friday night 8pm',
+    'Tomorrow: dentist 3pm',
+    'Friday dentist at 3pm',
+    'Dentist on Friday with Sam at 3pm',
+    'Dentist in 2 weeks at 3pm',
+    'Dentist this weekend at 3pm',
+    'Dentist 2027-01-15 at 3pm',
+    'Dentist 15.01. at 15:00',
+    'Dentist Jan 15, 2027 at 3pm',
+    'Dentist 22 Jan, Friday 3pm',
+  ])('leaves the time in a title that names an unresolved day: %j', (text) => {
+    expect(parseDrafts(text)).toEqual([{ title: text }]);
+  });
+
+  test.each([
+    'Plan tomorrow’s lesson',
+    'Rehearse the Friday demo',
+    'Revise SAT maths',
+    'Buy 1/2 inch screws',
+    'Work on monthly figures',
+    'Do 20 marketing calls',
+  ])('parses the time after %j, which schedules no day', (title) => {
+    expect(parseDrafts(`${title} at 3pm`)).toEqual([{ title, startTime: '15:00' }]);
   });
 });
 
@@ -103,7 +152,7 @@ describe('combinations', () => {
     '! 45m 3pm tomorrow',
     'at 3pm ! tomorrow for 45 min',
     '45m, tomorrow, 3pm !',
-  ])('takes the parts in any order: %j', (phrase) => {
+  ])('parses the parts in any order: %j', (phrase) => {
     expect(parseDrafts(`Dentist ${phrase}`)).toEqual([
       { title: 'Dentist', date: '2027-01-13', startTime: '15:00', estimateMin: 45, isStarred: true },
     ]);
@@ -113,7 +162,7 @@ describe('combinations', () => {
     expect(parseDrafts('Call the bank, 20m')).toEqual([{ title: 'Call the bank', estimateMin: 20 }]);
   });
 
-  test('stops at the first doubtful part', () => {
+  test('stops at the first ambiguous part', () => {
     expect(parseDrafts('Submit report by Friday 30m')).toEqual([
       { title: 'Submit report by Friday', estimateMin: 30 },
     ]);
@@ -132,7 +181,7 @@ describe('combinations', () => {
   });
 });
 
-describe('when in doubt, the words stay in the title', () => {
+describe('an ambiguous phrase stays in the title', () => {
   test.each([
     'Worksheet 4H',
     'Buy 3M tape',
@@ -143,6 +192,7 @@ describe('when in doubt, the words stay in the title', () => {
     'Plank 4 min',
     'Fast 9h 30m',
     'Rope 1.5m',
+    'Revise 2 x 25 min',
     'Revise 20-30 min',
     'Revise 20 - 30 min',
     'Check the oven in 20 min',
@@ -172,9 +222,6 @@ describe('when in doubt, the words stay in the title', () => {
     'Gym Monday - Friday',
     'Turn the heating on tomorrow',
     'Is it tomorrow?',
-    'Dentist next Friday at 3pm',
-    'Dentist 15 Jan at 3pm',
-    'Dentist fri 3pm',
     'Finish by 5pm',
     'Shop opens 9am - 5pm',
     'Call mum!',

@@ -35,7 +35,7 @@ function describeDestinations(
   return `: ${counts.join(', ')}`;
 }
 
-/** Null for one task added to the visible list as typed, because its new row says it all. */
+/** Null for one task added to the visible list as typed, because its new row is the confirmation. */
 export function describeAddedTasks(
   tasks: readonly AddedTask[],
   listDate: LocalDate | null,

@@ -13,12 +13,15 @@ const DANGLING_WORDS = new Set(
 const NAMED_DAY =
   /^(?:(?:black|good|casual|cyber|easter|palm|ash|shrove|maundy|holy|first|second|third|fourth) (?!today)\w+day)/i;
 
-/** Words that need a following duration, as in "over 2 hours". */
-const DURATION_QUALIFIERS = new Set('over takes took lasts another extra first final'.split(' '));
+/** Words that need a following duration, as in "over 2 hours" and "2 x 25 min". */
+const DURATION_QUALIFIERS = new Set('over takes took lasts another extra first final x'.split(' '));
+
+/** A label, as in "vitamin A", and never the article. */
+const SINGLE_CAPITAL = /^[A-Z]$/;
 
 /** `phrase` starts with its space. Nothing needs a following star. */
 export function needsFollowingPhrase(typedWord: string, phrase: string, kind: ShorthandKind): boolean {
-  if (kind === 'star') return false;
+  if (kind === 'star' || SINGLE_CAPITAL.test(typedWord)) return false;
   const word = (typedWord.endsWith(':') ? typedWord.slice(0, -1) : typedWord).toLowerCase();
   return (
     DANGLING_WORDS.has(word) ||

@@ -69,19 +69,19 @@ export function listTimeConflicts(
   defaultDate: LocalDate,
   timing: DraftTiming,
 ): TimeConflict[] {
-  const takenIntervals = [...busyIntervals];
+  const occupiedIntervals = [...busyIntervals];
   return drafts.flatMap((draft, index) => {
     const partId = draftParts[index]?.find(({ kind }) => kind === 'time')?.id;
     const interval = getDraftInterval(draft, draft.date ?? defaultDate, timing);
     if (!partId || !interval || draft.isDone) return [];
-    const overlaps = listOverlaps(interval, takenIntervals);
+    const overlaps = listOverlaps(interval, occupiedIntervals);
     if (overlaps.length > 0) return { title: draft.title, partId, overlaps };
-    takenIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });
+    occupiedIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });
     return [];
   });
 }
 
-/** Joins the conflicts of one paste into one question. */
+/** Merges `conflicts`, so that one paste needs one confirmation. */
 export function summarizeConflicts(conflicts: readonly TimeConflict[]): Omit<TimeConflict, 'partId'> {
   const overlapsById = new Map(conflicts.flatMap(({ overlaps }) => overlaps.map((busy) => [busy.id, busy])));
   return {

@@ -1,13 +1,13 @@
 import { needsFollowingPhrase } from './danglingWords';
-import { endsWithDayReference } from './matchDay';
+import { hasDayReference, isWeekdayOfNamedWeek } from './dayReferences';
 import { trimPhrase, type PhraseMatcher } from './matchPhrase';
 import { matchLeadingTime } from './matchTime';
 import type { ShorthandFields, ShorthandKind, ShorthandMatch } from './shorthand';
 
 /** "for 1 hour and 30 minutes" and "from 9 am to 10 am". */
 const MAX_PHRASE_WORD_COUNT = 6;
-/** Spares most words the matchers: no other word opens a leading time or a phrase of several words. */
-const OPENING_WORD = /^\(?(?:[\d@]|(?:for|half|on|at|from) )/i;
+/** A fast precondition: every leading time and every phrase of several words starts with one of these. */
+const PHRASE_PREFIX = /^\(?(?:[\d@~]|(?:for|half|on|at|from) )/i;
 const SEPARATORS = new Set('-–—|·:,');
 const FULL_WIDTH_ASCII = /[！-～]/g;
 
@@ -37,14 +37,14 @@ function findLongestSuffix(
   for (let wordCount = 1; wordCount <= MAX_PHRASE_WORD_COUNT && start > 0; wordCount += 1) {
     start = line.lastIndexOf(' ', start - 1);
     const phrase = line.slice(start + 1, end);
-    const match = wordCount === 1 || OPENING_WORD.test(phrase) ? matchPhrase(phrase) : null;
+    const match = wordCount === 1 || PHRASE_PREFIX.test(phrase) ? matchPhrase(phrase) : null;
     if (match) suffix = { match, start };
   }
   return suffix;
 }
 
 function findLeadingTime(line: string): ShorthandSpan | null {
-  if (!OPENING_WORD.test(line)) return null;
+  if (!PHRASE_PREFIX.test(line)) return null;
   const words = line.split(' ', MAX_PHRASE_WORD_COUNT + 1);
   for (let wordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT); wordCount > 0; wordCount -= 1) {
     const phrase = words.slice(0, wordCount).join(' ');
@@ -76,11 +76,13 @@ function findTrailingSpan(
   const followsSeparator = SEPARATORS.has(getWordBefore(line, suffix.start));
   const start = followsSeparator ? suffix.start - ' -'.length : suffix.start;
   const span = { kind: suffix.match.kind, fields: suffix.match.fields, start, end };
-  const isDoubtful =
+  const phrase = line.slice(start, end);
+  const isAmbiguous =
     start <= titleStart ||
-    needsFollowingPhrase(getWordBefore(line, start), line.slice(start, end), span.kind) ||
+    needsFollowingPhrase(getWordBefore(line, start), phrase, span.kind) ||
+    isWeekdayOfNamedWeek(line.slice(titleStart, start), phrase) ||
     continuesSeries(line, span, matchPhrase);
-  return isDoubtful ? null : span;
+  return isAmbiguous ? null : span;
 }
 
 /** Lists the shorthand at the start and at the end of `text`, whose words are separated by single spaces. */
@@ -88,16 +90,16 @@ export function findShorthand(text: string, matchPhrase: PhraseMatcher): Shortha
   const line = text.replace(FULL_WIDTH_ASCII, (character) => character.normalize('NFKC'));
   const leadingTime = findLeadingTime(line);
   const titleStart = leadingTime?.end ?? 0;
-  const takenKinds = new Set<ShorthandKind>();
-  if (leadingTime) takenKinds.add('time');
-  if (leadingTime?.fields.estimateMin) takenKinds.add('duration');
+  const matchedKinds = new Set<ShorthandKind>();
+  if (leadingTime) matchedKinds.add('time');
+  if (leadingTime?.fields.estimateMin) matchedKinds.add('duration');
 
   const spans: ShorthandSpan[] = [];
   let titleEnd = line.length;
   for (;;) {
     const span = findTrailingSpan(line, titleStart, titleEnd, matchPhrase);
-    if (!span || takenKinds.has(span.kind)) break;
-    takenKinds.add(span.kind);
+    if (!span || matchedKinds.has(span.kind)) break;
+    matchedKinds.add(span.kind);
     spans.unshift(span);
     titleEnd = span.start;
   }
@@ -105,8 +107,6 @@ export function findShorthand(text: string, matchPhrase: PhraseMatcher): Shortha
 
   // The time in "Dentist next Friday at 3pm" would otherwise land on the day being planned.
   const isDayUnresolved =
-    takenKinds.has('time') &&
-    !takenKinds.has('day') &&
-    endsWithDayReference(trimPhrase(line.slice(titleStart, titleEnd)));
+    matchedKinds.has('time') && !matchedKinds.has('day') && hasDayReference(line.slice(titleStart, titleEnd));
   return isDayUnresolved ? spans.filter(({ kind }) => kind !== 'time') : spans;
 }

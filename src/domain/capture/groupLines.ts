@@ -2,16 +2,21 @@ import { MAX_NOTES_LENGTH } from '@/contracts/limits';
 
 import type { ListLine } from './listMarkers';
 
-/** Nothing, a horizontal rule or a code fence. */
-const WORDLESS_LINE = /^[-*_=—–─⸻` ]*$/;
+/** An empty line, a horizontal rule or a code fence. */
+const NON_CONTENT_LINE = /^[-*_=—–─⸻` ]*$/;
 const MARKDOWN_HEADING = /^#{1,6} (.+)$/;
 const COLON_HEADING = /^[*_]{0,2}(.{1,60}?)[*_]{0,2}[:：][*_]{0,2}$/;
 const BOLD_HEADING = /^\*{1,2}([^*]{1,60})\*{1,2}$/;
+const BOLD_MARKUP = /(^|\s)\*\*([^*\s/](?:[^*]*[^*\s])?)\*\*/g;
 
 export interface ListItem extends ListLine {
   notes?: string;
   /** Set when the line reads as a heading: its text without the markup. */
   heading?: string;
+}
+
+function removeBoldMarkup(text: string): string {
+  return text.replace(BOLD_MARKUP, '$1$2');
 }
 
 function getHeading(line: ListLine, nextLine: ListLine | undefined): string | undefined {
@@ -20,7 +25,7 @@ function getHeading(line: ListLine, nextLine: ListLine | undefined): string | un
     MARKDOWN_HEADING.exec(line.text) ??
     (nextLine ? COLON_HEADING.exec(line.text) : null) ??
     (nextLine?.hasMarker ? BOLD_HEADING.exec(line.text) : null);
-  return match?.[1];
+  return match?.[1] && removeBoldMarkup(match[1]);
 }
 
 /** A long item's own text also goes into its notes. A line that does not fit becomes an item instead. */
@@ -33,14 +38,14 @@ function canAppendToNotes(item: ListItem, line: ListLine): boolean {
 
 /** Folds each indented line with no marker into the notes of the marked item above it, and finds the headings. */
 export function groupLines(allLines: readonly ListLine[]): ListItem[] {
-  const lines = allLines.filter((line) => !WORDLESS_LINE.test(line.text));
+  const lines = allLines.filter((line) => !NON_CONTENT_LINE.test(line.text));
   const items: ListItem[] = [];
   lines.forEach((line, index) => {
     const item = items.at(-1);
     if (item && canAppendToNotes(item, line)) {
       item.notes = item.notes === undefined ? line.text : `${item.notes}\n${line.text}`;
     } else {
-      items.push({ ...line, heading: getHeading(line, lines[index + 1]) });
+      items.push({ ...line, text: removeBoldMarkup(line.text), heading: getHeading(line, lines[index + 1]) });
     }
   });
   // With no task under it, a heading is what the user meant to add.

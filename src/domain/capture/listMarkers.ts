@@ -10,7 +10,7 @@ const CHAT_HEADERS = [
   /^\d{1,4}[/.-]\d\d?[/.-]\d{1,4},? \d\d?:\d\d(?: [ap]m)? - [^:]{1,40}: /i,
 ];
 
-const TICKED_BOXES = [
+const CHECKED_BOXES = [
   /^\[\s?[xXvV✓✔√-]\s?\](?!\()/,
   /^(?:[☑☒✅✓✔]|🗹)[\ufe0e\ufe0f]?/,
   /^:(?:white_check_mark|heavy_check_mark|ballot_box_with_check):/,
@@ -22,13 +22,13 @@ const OPEN_MARKERS = [
   /^(?:[☐□▢❏❑◻◽▫⬜]|🔲|🔳)[\ufe0e\ufe0f]?/,
   /^:(?:white_(?:large_|medium_|small_)?square|black_square_button):/,
   // Bullets that mean nothing else. U+F0xx are the glyphs of Word's symbol fonts.
-  /^(?:[•◦‣⁃∙⦁·・･●○◯▪■◾◆◇❖▸►➢➤\uf000-\uf0ff]|🔹|🔸)[\ufe0e\ufe0f]?/,
+  /^(?:[•◦‣⁃∙⦁·・･●○◯▪■◾◆◇❖▸►▶➡➢➤\uf000-\uf0ff]|🔹|🔸|👉)[\ufe0e\ufe0f]?/,
   // Characters that are bullets only before a space, or, in Word's lists, before a tab.
   /^(?:[-*+>‐‑‒–—−－＊→]|->)(?=\s|$|\[[ xX]?\])/,
   /^(?:[o§Øüv]|[A-Z]\.|[a-z]\.|[IVX]{1,4}\.|\d+(?:\.\d+)+\.?)\t/,
   // Numbers and letters: "1. ", "1- ", "1.Stamps", "1)", "(1)", "a) ", "１．", "①" and keycaps.
   /^(?:\d{1,3}|1000)(?:[.-](?=\s|$)|\.(?=[A-Za-z]{4}))/,
-  /^(?:\d{1,3}\)|\(\d{1,2}\)(?=\s)|\(?(?:[a-z]|[ivx]{2,4})\)(?=\s))/,
+  /^(?:\d{1,3}\)|\(\d{1,2}\)(?=\s)|\(?(?:[A-Za-z]|[ivx]{2,4})\)(?=\s))/,
   /^(?:（?[\d０-９]{1,3}(?:）|[．、](?![\d０-９]))|[①-⑳]|\d\ufe0f?\u20e3)/,
 ];
 
@@ -49,7 +49,7 @@ function joinPatterns(patterns: readonly RegExp[], flags = ''): RegExp {
 }
 
 const CHAT_HEADER = joinPatterns(CHAT_HEADERS, 'i');
-const TICKED_BOX = joinPatterns(TICKED_BOXES);
+const CHECKED_BOX = joinPatterns(CHECKED_BOXES);
 
 function parseListLine({ lineNumber, text }: SourceLine, markerPattern: RegExp): ListLine {
   const unindentedText = text.trimStart();
@@ -60,7 +60,7 @@ function parseListLine({ lineNumber, text }: SourceLine, markerPattern: RegExp):
   while (markerCount < MAX_MARKER_COUNT) {
     const marker = markerPattern.exec(content)?.[0];
     if (marker === undefined) break;
-    isDone ||= TICKED_BOX.test(marker);
+    isDone ||= CHECKED_BOX.test(marker);
     content = content.slice(marker.length);
     markerCount += 1;
   }
@@ -80,6 +80,6 @@ export function parseListLines(lines: readonly SourceLine[]): ListLine[] {
   const repeatedMarkers = REPEATED_MARKERS.filter(
     (pattern) => unindentedTexts.filter((text) => pattern.test(text)).length > 1,
   );
-  const markerPattern = joinPatterns([...TICKED_BOXES, ...OPEN_MARKERS, ...repeatedMarkers]);
+  const markerPattern = joinPatterns([...CHECKED_BOXES, ...OPEN_MARKERS, ...repeatedMarkers]);
   return lines.map((line) => parseListLine(line, markerPattern));
 }

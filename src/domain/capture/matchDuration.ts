@@ -5,10 +5,10 @@ import type { ShorthandMatch } from './shorthand';
 /** Above it, "400m" is more likely a distance. */
 const MAX_BARE_MINUTES = 90;
 
-const MINUTES = /^(?:for )?(\d{1,4}) ?(m|mins?|minutes?)$/i;
-const HOURS = /^(?:for )?(\d{1,2}(?:[.,]\d\d?)?) ?(?:h|hrs?|hours?)$/i;
+const MINUTES = /^(?:for |~)?(\d{1,4}) ?(m|mins?|minutes?)$/i;
+const HOURS = /^(?:for |~)?(\d{1,2}(?:[.,]\d\d?)?) ?(?:h|hrs?|hours?)$/i;
 const HOURS_AND_MINUTES =
-  /^(?:for )?(\d{1,2}) ?(?:h|hrs?|hours?)(?:(\d\d)|,? ?(?:and )?(\d\d?) ?(?:m|mins?|minutes?))$/i;
+  /^(?:for |~)?(\d{1,2}) ?(?:h|hrs?|hours?)(?:(\d\d)|,? ?(?:and )?(\d\d?) ?(?:m|mins?|minutes?))$/i;
 /** "4H" and "3M" are names. */
 const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
 const WRITTEN_DURATIONS = new Map([
@@ -21,7 +21,7 @@ export function isValidEstimate(totalMin: number): boolean {
   return totalMin >= MIN_ESTIMATE_MIN && totalMin <= MAX_ESTIMATE_MIN;
 }
 
-/** Returns undefined when `phrase` is no duration, and NaN when it is an implausible one. */
+/** Returns undefined when `phrase` is not a duration, and NaN when it is an implausible one. */
 function parseMinutes(phrase: string): number | undefined {
   const [, minutes, unit] = MINUTES.exec(phrase) ?? [];
   if (minutes) return unit === 'm' && Number(minutes) > MAX_BARE_MINUTES ? NaN : Number(minutes);

@@ -26,7 +26,7 @@ function parseClockTime(text: string): ClockTime | null {
 }
 
 /** Null when the hour is out of range or ambiguous. */
-function toMinuteOfDay({ hourText, minute, meridiem }: ClockTime): number | null {
+function resolveMinuteOfDay({ hourText, minute, meridiem }: ClockTime): number | null {
   const hour = Number(hourText);
   if (meridiem) {
     if (hour < 1 || hour > 12) return null;
@@ -36,28 +36,34 @@ function toMinuteOfDay({ hourText, minute, meridiem }: ClockTime): number | null
   return hour > 23 || isAmbiguous ? null : hour * 60 + minute;
 }
 
+function getMinuteIgnoringMeridiem({ hourText, minute }: ClockTime): number {
+  return Number(hourText) * 60 + minute;
+}
+
 function getElapsedMin(fromMinute: number, toMinute: number, periodMin: number): number {
   return (toMinute - fromMinute + MINUTES_PER_DAY) % periodMin;
 }
 
 function toTimeMatch(time: ClockTime): ShorthandMatch {
-  const minuteOfDay = toMinuteOfDay(time);
+  const minuteOfDay = resolveMinuteOfDay(time);
   return { kind: 'time', fields: minuteOfDay === null ? null : { startTime: toLocalTime(minuteOfDay) } };
 }
 
 /** A side without "am" or "pm" takes the reading closest to the other side, as in "11-1pm" or "12:30-1:30". */
 function resolveRange(start: ClockTime, end: ClockTime): { startMinute: number; durationMin: number } | null {
-  const getFaceMinute = ({ hourText, minute }: ClockTime): number => Number(hourText) * 60 + minute;
-  const startMinute = toMinuteOfDay(start);
-  const endMinute = toMinuteOfDay(end);
+  const startMinute = resolveMinuteOfDay(start);
+  const endMinute = resolveMinuteOfDay(end);
   if (end.meridiem && !start.meridiem && Number(start.hourText) <= 12) {
     if (endMinute === null) return null;
-    const durationMin = getElapsedMin(getFaceMinute(start), endMinute, HALF_DAY_MIN);
+    const durationMin = getElapsedMin(getMinuteIgnoringMeridiem(start), endMinute, HALF_DAY_MIN);
     return { startMinute: getElapsedMin(durationMin, endMinute, MINUTES_PER_DAY), durationMin };
   }
   if (startMinute === null) return null;
   if (!end.meridiem && (end.hourText.length === 1 || (start.meridiem && Number(end.hourText) <= 12))) {
-    return { startMinute, durationMin: getElapsedMin(startMinute, getFaceMinute(end), HALF_DAY_MIN) };
+    return {
+      startMinute,
+      durationMin: getElapsedMin(startMinute, getMinuteIgnoringMeridiem(end), HALF_DAY_MIN),
+    };
   }
   if (endMinute === null) return null;
   return { startMinute, durationMin: getElapsedMin(startMinute, endMinute, MINUTES_PER_DAY) };

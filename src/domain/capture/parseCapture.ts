@@ -13,7 +13,7 @@ export const MAX_CAPTURE_LINE_COUNT = 1000;
 /** A long line is kept whole in the notes. */
 export const MAX_CAPTURE_LINE_LENGTH = MAX_NOTES_LENGTH;
 
-/** The comma of "Call the bank, 20m" leaves with the shorthand. */
+/** The comma of "Call the bank, 20m" is removed with the shorthand. */
 const FINAL_COMMA = /(\S)[,;，]$/;
 
 export interface TaskDraft extends ShorthandFields {
@@ -22,7 +22,7 @@ export interface TaskDraft extends ShorthandFields {
   isDone?: boolean;
 }
 
-/** A phrase that left the title. */
+/** A phrase that was removed from the title. */
 export interface ShorthandPart {
   id: string;
   kind: ShorthandKind;

@@ -5,7 +5,7 @@ const INVISIBLE_CHARACTERS =
   /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 const SPACE_VARIANTS = /[\u00a0\u1680\u2000-\u200a\u202f\u205f\u2800\u3000\u3164]/g;
 /** U+200C and U+200D shape emoji, Persian and Indic text, and have no effect after ASCII. */
-const STRAY_JOINERS = /(^|[\t -~])[\u200c\u200d]+/g;
+const REDUNDANT_JOINERS = /(^|[\t -~])[\u200c\u200d]+/g;
 
 export interface SourceLine {
   /** Counts from 1, blank lines included. */
@@ -15,7 +15,7 @@ export interface SourceLine {
 }
 
 function removeInvisibleCharacters(line: string): string {
-  return line.replace(INVISIBLE_CHARACTERS, '').replace(SPACE_VARIANTS, ' ').replace(STRAY_JOINERS, '$1');
+  return line.replace(INVISIBLE_CHARACTERS, '').replace(SPACE_VARIANTS, ' ').replace(REDUNDANT_JOINERS, '$1');
 }
 
 /** Lists the lines that hold visible text. */
