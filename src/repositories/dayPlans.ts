@@ -1,6 +1,6 @@
 import type { LocalDate, RecordFields } from '@/contracts/records';
 import { isStepAfter, type PlanStep } from '@/domain/planning/planSteps';
-import { countProgress } from '@/domain/tasks/progress';
+import { countProgress, type Progress } from '@/domain/tasks/progress';
 import type { RecordChange, RecordReader } from '@/storage/RecordStore';
 
 import type { WriteContext } from './WriteContext';
@@ -24,10 +24,7 @@ export function recordStepReached({ records }: WriteContext, date: LocalDate, st
 }
 
 /** Tasks that left the day after its counts were frozen still count. */
-export function getDayCounts(
-  records: RecordReader,
-  date: LocalDate,
-): { plannedCount: number; doneCount: number } {
+export function getDayCounts(records: RecordReader, date: LocalDate): Progress {
   const plan = records.getRecord('dayPlan', date);
   const { plannedCount, doneCount } = countProgress(records.listByDate('task', date));
   return {
@@ -36,9 +33,17 @@ export function getDayCounts(
   };
 }
 
-/** Include it in a write that reopens or drops a done task of `date`, so that a frozen count follows. */
-export function getUndoneTaskChanges(records: RecordReader, date: LocalDate): RecordChange[] {
-  const doneCount = records.getRecord('dayPlan', date)?.doneCount;
+/**
+ * Include it in a write that reopens or drops a done task of `date`, so that a frozen count follows.
+ * `isFrozenBySameWrite` is true when an earlier change of that write freezes the counts.
+ */
+export function getUndoneTaskChanges(
+  records: RecordReader,
+  date: LocalDate,
+  isFrozenBySameWrite: boolean,
+): RecordChange[] {
+  const counts = isFrozenBySameWrite ? getDayCounts(records, date) : records.getRecord('dayPlan', date);
+  const doneCount = counts?.doneCount;
   return doneCount ? [getDayPlanChange(date, { doneCount: doneCount - 1 })] : [];
 }
 

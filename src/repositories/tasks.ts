@@ -35,6 +35,10 @@ export function listDayTasks(records: RecordReader, date: LocalDate | null): Tas
   return sortTasksByOrder(records.listByDate('task', date));
 }
 
+export function listOpenTasks(records: RecordReader, date: LocalDate | null): Task[] {
+  return listDayTasks(records, date).filter((task) => task.status === 'open');
+}
+
 /** The open tasks of the days before `date` that are over, in no defined order. A closed today is over. */
 export function listUnfinishedTasks(records: RecordReader, date: LocalDate, today: LocalDate): Task[] {
   const firstOpenDate = isDayClosed(records, today) ? addDaysToDate(today, 1) : today;
@@ -57,12 +61,21 @@ function listTasksById(records: RecordReader, taskIds: readonly string[]): Task[
 
 function getStatusChanges(context: WriteContext, task: Task, status: Task['status']): RecordChange[] {
   if (task.status === status) return [];
-  const losesStar = status === 'dropped' && Boolean(task.priority);
+  const shouldClearPriority = status === 'dropped' && Boolean(task.priority);
   return [
-    getTaskChange(task.id, losesStar ? { status, priority: null } : { status }),
+    getTaskChange(task.id, shouldClearPriority ? { status, priority: null } : { status }),
     ...getTaskStatusTimeboxChanges(context, task, status),
-    ...(task.status === 'done' && task.date ? getUndoneTaskChanges(context.records, task.date) : []),
   ];
+}
+
+function getDoneCountChanges(
+  { records }: WriteContext,
+  task: Task,
+  status: Task['status'],
+  isFrozenBySameWrite = false,
+): RecordChange[] {
+  const isUndone = task.status === 'done' && status !== 'done';
+  return isUndone && task.date ? getUndoneTaskChanges(records, task.date, isFrozenBySameWrite) : [];
 }
 
 /** `shouldFreezeDay` selects the source days whose planned count keeps the moved tasks. */
@@ -91,9 +104,8 @@ function getMoveChanges(
   ];
 }
 
-function createIsPastDay({ clock }: WriteContext): (date: LocalDate) => boolean {
-  const today = getLocalDate(clock.getNow(), clock.getTimeZone());
-  return (date) => date < today;
+function isPastDay({ clock }: WriteContext, date: LocalDate | null): boolean {
+  return date !== null && date < getLocalDate(clock.getNow(), clock.getTimeZone());
 }
 
 export function setTaskStatus(
@@ -102,13 +114,20 @@ export function setTaskStatus(
   status: Task['status'],
 ): Undo {
   const tasks = listTasksById(context.records, taskIds);
-  return context.records.write(tasks.flatMap((task) => getStatusChanges(context, task, status)));
+  return context.records.write(
+    tasks.flatMap((task) => [
+      ...getStatusChanges(context, task, status),
+      ...getDoneCountChanges(context, task, status),
+    ]),
+  );
 }
 
 /** Appends the tasks to the list of `date`. Only a day that is over still counts them as planned. */
 export function moveTasks(context: WriteContext, taskIds: readonly string[], date: LocalDate | null): Undo {
   const tasks = listTasksById(context.records, taskIds);
-  return context.records.write(getMoveChanges(context, tasks, date, createIsPastDay(context)));
+  return context.records.write(
+    getMoveChanges(context, tasks, date, (sourceDate) => isPastDay(context, sourceDate)),
+  );
 }
 
 /** Like `moveTasks`, for unfinished tasks: their day still counts them as planned, even if it is today. */
@@ -124,10 +143,12 @@ export function carryOverTasks(
 /** `edits` holds only the changed fields, so that another device's edits of the others survive. */
 export function editTask(context: WriteContext, task: Task, edits: Partial<TaskEdits>): Undo {
   const { date = task.date, status = task.status, notes, ...fields } = edits;
+  const isLeavingPastDay = date !== task.date && isPastDay(context, task.date);
   return context.records.write([
     getTaskChange(task.id, notes === undefined ? fields : { ...fields, notes: notes || null }),
-    ...getMoveChanges(context, [task], date, createIsPastDay(context)),
+    ...getMoveChanges(context, [task], date, () => isLeavingPastDay),
     ...getStatusChanges(context, { ...task, date }, status),
+    ...getDoneCountChanges(context, task, status, isLeavingPastDay),
   ]);
 }
 

@@ -76,6 +76,13 @@ describe('adding', () => {
     expect(listStarredTitles(phone)).toEqual(['a', 'b', 'c']);
     expect(listStarredTitles(phone, TOMORROW)).toEqual(['e']);
   });
+
+  test('the completed tasks of Later, which it hides, do not count toward its three stars', () => {
+    const taskIds = addTasks(phone, 'a !\nb !\nc !', null).map(({ id }) => id);
+    setTaskStatus(phone, taskIds, 'done');
+    addTasks(phone, 'd !', null);
+    expect(listStarredTitles(phone, null)).toEqual(['d']);
+  });
 });
 
 describe('moving', () => {
@@ -97,6 +104,12 @@ describe('moving', () => {
     const [task] = addTasks(phone, 'left\n[x] finished', YESTERDAY);
     moveTasks(phone, [task.id], TEST_TODAY);
     expect(getDayCounts(phone.records, YESTERDAY)).toEqual({ plannedCount: 2, doneCount: 1 });
+  });
+
+  test('a past day does not count a task as done that one edit reopens and moves', () => {
+    const [task] = addTasks(phone, '[x] Stamps', YESTERDAY);
+    editTask(phone, task, { date: TEST_TODAY, status: 'open' });
+    expect(getDayCounts(phone.records, YESTERDAY)).toEqual({ plannedCount: 1, doneCount: 0 });
   });
 
   test.each([
@@ -213,6 +226,11 @@ describe('the counts of a closed day', () => {
   test('survive deleting a done task', () => {
     deleteTask(phone, task.id);
     expect(getDayCounts(phone.records, TEST_TODAY)).toEqual({ plannedCount: 1, doneCount: 1 });
+  });
+
+  test('follow an edit that reopens and moves a done task', () => {
+    editTask(phone, task, { date: TOMORROW, status: 'open' });
+    expect(getDayCounts(phone.records, TEST_TODAY)).toEqual({ plannedCount: 1, doneCount: 0 });
   });
 
   test('follow reopening a done task', () => {

@@ -7,10 +7,15 @@ export const PRIORITY_LIMIT_MESSAGE = `Up to ${MAX_PRIORITY_COUNT} priorities`;
 
 const PRIORITY_VALUES = Array.from({ length: MAX_PRIORITY_COUNT }, (_, index) => index + 1);
 
+/** Later hides its done tasks, so the user could not unstar them. */
+function canHoldPriority({ status, date }: Task): boolean {
+  return date === null ? status === 'open' : status !== 'dropped';
+}
+
 /** Two offline devices can star more than three tasks; every device then selects the same three. */
 export function listPriorityTasks(dayTasks: readonly Task[]): Task[] {
   return dayTasks
-    .filter((task) => task.priority && task.status !== 'dropped')
+    .filter((task) => task.priority && canHoldPriority(task))
     .sort(
       (first, second) => (first.priority ?? 0) - (second.priority ?? 0) || compareByCreation(first, second),
     )
