@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDates } from '@/domain/dates/calendarDates';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { listHabits } from '@/repositories/habits';
 
 import { createFakeClock } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl } from '../../../test/support/interactions';
-import { advanceTime, readStoredRecords, renderApp, suspendApp } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  readStoredRecords,
+  renderApp,
+  settleApp,
+  suspendApp,
+} from '../../../test/support/renderApp';
 import { seedHabit } from './seedHabit';
-
-const MINUTE_MS = 60_000;
 
 function renderHabits(habits, { dateTime, timeZone } = {}) {
   const clock = createFakeClock({ now: dateTime && Date.parse(dateTime), timeZone });
@@ -17,6 +23,10 @@ function renderHabits(habits, { dateTime, timeZone } = {}) {
     link: 'habits',
     seed: (context) => habits.forEach((habit) => seedHabit(context, habit)),
   });
+}
+
+async function readHabits(services) {
+  return listHabits(await readStoredRecords(services));
 }
 
 async function readCheckedDates(services) {
@@ -32,9 +42,7 @@ describe('adding a habit', () => {
     await pressControl('pink');
     await pressControl('Add habit');
     expect(screen.getByLabelText('Floss, Start today')).toBeOnTheScreen();
-    expect((await readStoredRecords(services)).listAll('habit')).toMatchObject([
-      { name: 'Floss', color: 'pink' },
-    ]);
+    expect(await readHabits(services)).toMatchObject([{ name: 'Floss', color: 'pink' }]);
   });
 
   test('a suggestion fills in the name', async () => {
@@ -83,7 +91,21 @@ describe('editing a habit', () => {
     await pressControl('Save');
     await pressControl('Back');
     expect(screen.getByLabelText('Read a chapter, 1-day streak')).toBeOnTheScreen();
-    expect((await readStoredRecords(services)).listAll('habit')).toMatchObject([{ color: 'green' }]);
+    expect(await readHabits(services)).toMatchObject([{ color: 'green' }]);
+  });
+
+  test('a new colour keeps a name that another device saved while the sheet was open', async () => {
+    const seed = (context) => seedHabit(context, habit);
+    const services = await renderApp({ account: 'free', link: 'habits', seed });
+    await pressControl('Read, 1-day streak');
+    await pressControl('Edit habit');
+    const [{ id, ...fields }] = await readHabits(services);
+    services.backend.writeServerRecord('uid1', 'habit', id, { ...fields, name: 'Study' });
+    await suspendApp(services, MINUTE_MS);
+    await settleApp(2000);
+    await pressControl('green');
+    await pressControl('Save');
+    expect(await readHabits(services)).toMatchObject([{ name: 'Study', color: 'green' }]);
   });
 
   test('archiving removes the check row and keeps the history on the board', async () => {
@@ -109,6 +131,54 @@ describe('editing a habit', () => {
     await pressControl('Restore Read');
     expect(screen.getByLabelText('Read today')).not.toBeChecked();
     expect(screen.getByLabelText('Read, 1 of 3 days')).toBeOnTheScreen();
+  });
+});
+
+describe('a name that another habit has', () => {
+  const TAKEN_MESSAGE = 'You already have a habit with this name';
+  const habitsWithOneName = [{ name: 'Read' }, { name: 'Read', checkedDates: ['2027-01-11'] }];
+
+  test('is refused for a new habit', async () => {
+    const services = await renderHabits([{ name: 'Read' }]);
+    await pressControl('New habit');
+    await enterText('Name', 'read ');
+    await pressControl('Add habit');
+    expect(screen.getByText(TAKEN_MESSAGE)).toBeOnTheScreen();
+    expect(await readHabits(services)).toHaveLength(1);
+  });
+
+  test('is refused as a new name', async () => {
+    await renderHabits([{ name: 'Read' }, { name: 'Floss' }]);
+    await pressControl('Floss, Start again today');
+    await pressControl('Edit habit');
+    await enterText('Name', 'Read');
+    await pressControl('Save');
+    expect(screen.getByText(TAKEN_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('points to restoring when a suggestion names an archived habit', async () => {
+    await renderHabits([{ name: 'Stretch', archived: true }]);
+    await pressControl('Stretch');
+    await pressControl('Add habit');
+    expect(screen.getByText(/Restore it from Archived habits/)).toBeOnTheScreen();
+  });
+
+  test('does not prevent editing a habit that already shares it', async () => {
+    const services = await renderHabits(habitsWithOneName);
+    await pressControl('Read, 1-day streak');
+    await pressControl('Edit habit');
+    await pressControl('green');
+    await pressControl('Save');
+    expect(await readHabits(services)).toMatchObject([{ color: 'blue' }, { color: 'green' }]);
+  });
+
+  test('leaves the checks of the two habits separate', async () => {
+    await renderHabits(habitsWithOneName);
+    await pressControl('Read, 1-day streak');
+    await pressControl('Tuesday, 12 January');
+    await pressControl('Back');
+    expect(screen.getByLabelText('Read, 2-day streak')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, Start again today')).toBeOnTheScreen();
   });
 });
 

@@ -3,32 +3,45 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button, Sheet, TextField, Typography } from '@/components/ui';
-import { habitDetailsSchema, type HabitDetails } from '@/contracts/records/habit';
+import type { HabitDetails } from '@/contracts/records/habit';
+import { createHabitFormSchema } from '@/domain/habits/habitForm';
+import { useRecords } from '@/hooks/useRecords';
+import { listHabits } from '@/repositories/habits';
 
 import { HabitColorPicker } from './HabitColorPicker';
 
 interface HabitSheetProps {
   title: string;
   submitLabel: string;
+  /** Undefined for a new habit. */
+  habitId?: string;
   defaultValues: HabitDetails;
-  /** The caller closes the sheet. */
-  onSubmit: (details: HabitDetails) => void;
+  /** `editedDetails` has only the fields that the user changed. The caller closes the sheet. */
+  onSubmit: (details: HabitDetails, editedDetails: Partial<HabitDetails>) => void;
   onClose: () => void;
 }
 
 export function HabitSheet({
   title,
   submitLabel,
+  habitId,
   defaultValues,
   onSubmit,
   onClose,
 }: HabitSheetProps): ReactElement {
+  const habits = useRecords(listHabits);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(habitDetailsSchema),
+    resolver: zodResolver(createHabitFormSchema(habits, habitId)),
     defaultValues,
   });
+  const { isDirty, dirtyFields, isSubmitting } = formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const submitForm = (): void => void handleSubmit((details) => onSubmit(details))();
+
+  function submitDetails(details: HabitDetails): void {
+    const editedEntries = Object.entries(details).filter(([name]) => name in dirtyFields);
+    onSubmit(details, Object.fromEntries(editedEntries));
+  }
+  const submitForm = (): void => void handleSubmit(submitDetails)();
 
   const footer = isConfirmingDiscard ? (
     <>
@@ -39,15 +52,11 @@ export function HabitSheet({
       <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
     </>
   ) : (
-    <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+    <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
   );
 
   return (
-    <Sheet
-      title={title}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={footer}
-    >
+    <Sheet title={title} onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose} footer={footer}>
       <Controller
         control={control}
         name="name"

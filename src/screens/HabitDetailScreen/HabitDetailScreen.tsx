@@ -60,9 +60,11 @@ export function HabitDetailScreen({ navigation, route }: RootScreenProps<'HabitD
         <HabitSheet
           title="Edit habit"
           submitLabel="Save"
+          habitId={habit.id}
           defaultValues={{ name: habit.name, color: habit.color }}
-          onSubmit={(details) => {
-            updateHabit(context, habit.id, details);
+          onSubmit={(_details, editedDetails) => {
+            // Another device's edit of the other field survives.
+            updateHabit(context, habit.id, editedDetails);
             setIsEditing(false);
           }}
           onClose={() => setIsEditing(false)}
