@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { useNow, useTimeZone } from '@/context/TimeContext';
+import { useNow } from '@/context/TimeContext';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import {
   AI_TIMEOUT_MS,
@@ -14,18 +14,17 @@ import {
 } from '@/contracts/aiSchedule';
 import type { LocalDate } from '@/contracts/records';
 import { arrangeLocally, selectValidPlacements, type Placement } from '@/domain/arrange/placements';
-import { getWorkingInterval } from '@/domain/scheduling/workingHours';
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import type { FunctionsClient } from '@/services/functions/FunctionsClient';
 
 import { useCalendarEventsQuery } from './useCalendarEvents';
-import { useFreeWindows } from './useDaySchedule';
+import type { DaySchedule } from './useDaySchedule';
 import { usePermission } from './usePermission';
 import { useProGate } from './useProGate';
 import { useIsHistoryLoaded, useRecords } from './useRecords';
-import { useSettings } from './useSettings';
+import { useSyncStatus } from './useSyncStatus';
 import { useWriteContext } from './useWriteContext';
 
 interface Arrangement {
@@ -39,6 +38,8 @@ export interface ArrangeProposal {
   unplacedCount: number;
   /** True when the local fill made the placements. */
   isOffline: boolean;
+  /** True when the placements can overlap events that could not be read. */
+  hasCalendarError: boolean;
 }
 
 interface AiArrange {
@@ -66,35 +67,46 @@ async function requestPlacements(
   }
 }
 
-/** Until then the free windows and the usual durations are incomplete. */
-function useIsScheduleLoaded(date: LocalDate): boolean {
+/** The request waits for the history and the calendar, and is made without either if its read fails. */
+function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError: boolean } {
   const isHistoryLoaded = useIsHistoryLoaded();
-  const { status } = usePermission('calendar');
-  const { isLoading: isLoadingEvents } = useCalendarEventsQuery(date);
-  return isHistoryLoaded && status !== undefined && !isLoadingEvents;
+  const { storageFailure } = useSyncStatus();
+  const permission = usePermission('calendar');
+  const eventsQuery = useCalendarEventsQuery(date);
+  const isLoadingHistory = !isHistoryLoaded && storageFailure === null;
+  const isLoadingPermission = permission.status === undefined && !permission.isLoadingError;
+  return {
+    isLoading: isLoadingHistory || isLoadingPermission || eventsQuery.isLoading,
+    hasCalendarError: permission.isLoadingError || eventsQuery.isError,
+  };
 }
 
-export function useAiArrange(date: LocalDate): AiArrange {
+function formatAcceptMessage(placedCount: number, droppedCount: number): string {
+  const placedText = `${formatCount(placedCount, 'task')} placed`;
+  if (droppedCount === 0) return placedText;
+  return `${placedText}, ${droppedCount} no longer ${droppedCount === 1 ? 'fits' : 'fit'}`;
+}
+
+export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
+  const { date, timeZone, workingInterval } = axis;
   const { functions, clock, createId } = useServices();
   const context = useWriteContext();
   const uid = useUser()?.uid;
   const now = useNow();
-  const timeZone = useTimeZone();
-  const { workingHours } = useSettings();
-  const freeWindows = useFreeWindows(date);
   const taskIds = useRecords((records) => listUnplacedTasks(records, date, now).map(({ id }) => id));
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
 
   const { runWithPro } = useProGate('aiArrange');
-  const isScheduleLoaded = useIsScheduleLoaded(date);
+  const { isLoading: isLoadingInputs, hasCalendarError } = useInputStatus(date);
   const [requestId, setRequestId] = useState<string | null>(null);
   const rejectProposal = useCallback(() => setRequestId(null), []);
+  // A proposal belongs to one day and one workspace, so the cleanup discards it.
   useEffect(() => rejectProposal, [rejectProposal, date, context]);
 
-  const { data, isPending } = useQuery({
+  const { data: arrangement, isPending } = useQuery({
     queryKey: ['arrangement', requestId],
-    enabled: requestId !== null && isScheduleLoaded,
+    enabled: requestId !== null && !isLoadingInputs,
     networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
@@ -106,7 +118,6 @@ export function useAiArrange(date: LocalDate): AiArrange {
         showToast({ message });
         return null;
       }
-      const workingInterval = getWorkingInterval(date, workingHours, timeZone);
       const request = { tasks, freeWindows, workingHours: workingInterval, timeZone };
       return { tasks, modelPlacements: await requestPlacements(functions, uid, request) };
     },
@@ -114,29 +125,25 @@ export function useAiArrange(date: LocalDate): AiArrange {
 
   // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
   const proposal = useMemo(() => {
-    if (!data) return null;
-    const tasks = data.tasks.filter(({ id }) => taskIds.includes(id));
-    const proposedPlacements = data.modelPlacements ?? arrangeLocally(tasks, freeWindows);
+    if (!arrangement) return null;
+    const tasks = arrangement.tasks.filter(({ id }) => taskIds.includes(id));
+    const proposedPlacements = arrangement.modelPlacements ?? arrangeLocally(tasks, freeWindows);
     const placements = selectValidPlacements(proposedPlacements, taskIds, freeWindows);
     return {
       placements,
       unplacedCount: tasks.length - placements.length,
-      isOffline: data.modelPlacements === null,
+      isOffline: arrangement.modelPlacements === null,
+      hasCalendarError,
     };
-  }, [data, taskIds, freeWindows]);
+  }, [arrangement, taskIds, freeWindows, hasCalendarError]);
 
   function acceptProposal(): void {
     const shownPlacements = proposal?.placements ?? [];
     const placements = shownPlacements.filter(({ start }) => start >= clock.getNow());
     rejectProposal();
     if (placements.length === 0) return showToast({ message: 'Those times are no longer free' });
-    const droppedCount = shownPlacements.length - placements.length;
-    const droppedNote =
-      droppedCount > 0 ? `, ${droppedCount} no longer ${droppedCount === 1 ? 'fits' : 'fit'}` : '';
-    showUndoToast(
-      `${formatCount(placements.length, 'task')} placed${droppedNote}`,
-      acceptPlacements(context, placements),
-    );
+    const message = formatAcceptMessage(placements.length, shownPlacements.length - placements.length);
+    showUndoToast(message, acceptPlacements(context, placements));
   }
 
   return {

@@ -7,6 +7,8 @@ import type { PermissionStatus } from '@/services/permissions/Permission';
 export interface PermissionState {
   /** Undefined until the system has answered. */
   status: PermissionStatus | undefined;
+  /** True when `status` is undefined because its read and the retries failed. */
+  isLoadingError: boolean;
   /** Shows the system's dialog if it can still be shown, and resolves to true when the permission is granted. */
   requestPermission: () => Promise<boolean>;
 }
@@ -15,7 +17,7 @@ export interface PermissionState {
 export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionState {
   const service = useServices()[serviceName];
   const queryClient = useQueryClient();
-  const { data: status } = useQuery({
+  const { data: status, isLoadingError } = useQuery({
     queryKey: ['permission', serviceName],
     queryFn: () => service.getPermissionStatus(),
     networkMode: 'always',
@@ -26,5 +28,5 @@ export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionS
     queryClient.setQueryData(['permission', serviceName], nextStatus);
     return nextStatus === 'granted';
   }, [service, serviceName, queryClient]);
-  return { status, requestPermission };
+  return { status, isLoadingError, requestPermission };
 }

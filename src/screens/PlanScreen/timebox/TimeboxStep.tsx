@@ -24,12 +24,14 @@ import { TimeboxSheet } from './TimeboxSheet';
 /** Planning looks ahead, so the current time opens near the top. */
 const NOW_VIEW_FRACTION = 0.1;
 
-function listProposalNotes({ placements, isOffline, unplacedCount }: ArrangeProposal): string[] {
-  return [
-    ...(isOffline ? ['Arranged offline'] : []),
-    ...(unplacedCount > 0 ? [`${formatCount(unplacedCount, 'task')} did not fit`] : []),
-    ...(placements.length === 0 ? ['Shorten a task, or extend your working hours in Settings'] : []),
-  ];
+function listProposalNotes(proposal: ArrangeProposal): string[] {
+  const { placements, unplacedCount, isOffline, hasCalendarError } = proposal;
+  const notes: string[] = [];
+  if (isOffline) notes.push('Arranged offline');
+  if (hasCalendarError) notes.push('Your calendar couldn’t be read, so check for clashes');
+  if (unplacedCount > 0) notes.push(`${formatCount(unplacedCount, 'task')} did not fit`);
+  if (placements.length === 0) notes.push('Shorten a task, or extend your working hours in Settings');
+  return notes;
 }
 
 export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
@@ -37,23 +39,18 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const unplacedTasks = useUnplacedTasks(date);
   const priorityTaskIds = useRecords((records) => getPriorityTaskIds(records.listByDate('task', date)));
   const isPro = useIsPro();
-  const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(date);
+  const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(schedule);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
 
-  const proposedTimeboxes = (proposal?.placements ?? [])
-    .map(({ taskId, start, end }): ProposedTimebox => {
-      const title = unplacedTasks.find(({ id }) => id === taskId)?.title ?? '';
-      return {
-        kind: 'proposal',
-        id: taskId,
-        title,
-        start,
-        end,
-        isPriority: priorityTaskIds.includes(taskId),
-      };
-    })
-    .sort((first, second) => first.start - second.start);
+  const proposedTimeboxes = (proposal?.placements ?? []).map(({ taskId, start, end }): ProposedTimebox => ({
+    kind: 'proposal',
+    id: taskId,
+    title: unplacedTasks.find(({ id }) => id === taskId)?.title ?? '',
+    start,
+    end,
+    isPriority: priorityTaskIds.includes(taskId),
+  }));
 
   const dock = proposal ? (
     <ProposalBar
