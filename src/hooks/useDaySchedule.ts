@@ -10,6 +10,7 @@ import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { getRemainingInterval } from '@/domain/scheduling/workingHours';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
 import { getTimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 import { createTimeAxis, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { listTimeboxSessions } from '@/repositories/focusSessions';
@@ -31,6 +32,7 @@ export interface DaySchedule {
 
 function useTimeboxEntries(axis: TimeAxis): TimeboxEntry[] {
   const now = useNow();
+  const { workingHours } = useSettings();
   const timeboxes = useRecords((records) => listTimeboxes(records, axis));
   const tasks = useRecords((records) => timeboxes.map((timebox) => getTimeboxTask(records, timebox)));
   const titles = useRecords((records) => timeboxes.map((timebox) => getTimeboxTitle(records, timebox)));
@@ -44,7 +46,8 @@ function useTimeboxEntries(axis: TimeAxis): TimeboxEntry[] {
         const details = {
           timebox,
           task,
-          isOnTaskDay: task?.date === axis.date,
+          // Comparing the dates first avoids a time zone lookup, which is slow on Hermes.
+          isOnTaskDay: task?.date === axis.date || isOnTaskDay(timebox, task, workingHours, axis.timeZone),
           sessions: sessions.filter(({ timeboxId }) => timeboxId === id),
         };
         const status = getTimeboxStatus(details, now);
@@ -62,7 +65,7 @@ function useTimeboxEntries(axis: TimeAxis): TimeboxEntry[] {
           isBusy: status !== 'done',
         };
       }),
-    [timeboxes, tasks, titles, sessions, priorityTaskIds, axis.date, now],
+    [timeboxes, tasks, titles, sessions, priorityTaskIds, axis, workingHours, now],
   );
 }
 
@@ -107,8 +110,4 @@ export function useDaySchedule(date: LocalDate): DaySchedule {
 
 export function useBusyIntervals(date: LocalDate): readonly BusyInterval[] {
   return useDaySchedule(date).busyIntervals;
-}
-
-export function useFreeWindows(date: LocalDate): Interval[] {
-  return useDaySchedule(date).freeWindows;
 }

@@ -3,9 +3,9 @@ import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { getPlanningInterval } from '@/domain/scheduling/workingHours';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
+import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { RecordChange, RecordIndex, RecordReader } from '@/storage/RecordStore';
 
@@ -111,11 +111,10 @@ export function getTaskStatusTimeboxChanges(
   if (status === 'dropped') return getRemoveFutureTimeboxChanges(context, task.id);
   const { records, clock } = context;
   const timeboxStatus = status === 'done' ? 'done' : 'planned';
-  const timeboxes = listTaskTimeboxes(records, task.id).filter((timebox) => timebox.status !== timeboxStatus);
-  if (task.date === null || timeboxes.length === 0) return [];
-  const taskDay = getPlanningInterval(task.date, getSettings(records).workingHours, clock.getTimeZone());
-  return timeboxes
-    .filter((timebox) => isOverlapping(timebox, taskDay))
+  const { workingHours } = getSettings(records);
+  return listTaskTimeboxes(records, task.id)
+    .filter((timebox) => timebox.status !== timeboxStatus)
+    .filter((timebox) => isOnTaskDay(timebox, task, workingHours, clock.getTimeZone()))
     .filter((timebox) => timeboxStatus === 'done' || !hasCompletedSession(records, timebox))
     .map(({ id }) => ({ operation: 'update', type: 'timebox', id, fields: { status: timeboxStatus } }));
 }

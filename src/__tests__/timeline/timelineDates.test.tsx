@@ -4,7 +4,7 @@ import { createFakeClock } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
 import { advanceTime, readStoredRecords, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord, seedTask } from '../../../test/support/seeds';
+import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
 import {
   dragTaskFromTray,
   getTimeY,
@@ -91,4 +91,20 @@ test('times follow a 12-hour clock', async () => {
   });
   expect(listTimeboxLabels()).toEqual(['Lunch, 11:30 AM – 12:30 PM, planned']);
   expect(screen.getByText('3 PM')).toBeOnTheScreen();
+});
+
+test.each([
+  ['crosses midnight', { start: '08:00', end: '22:00' }, { time: '23:30', durationMin: 90 }],
+  ['is in overnight working hours', { start: '21:00', end: '02:00' }, { date: '2027-01-13', time: '00:15' }],
+])('after midnight, checking a timebox that %s completes its task', async (_name, workingHours, timebox) => {
+  const services = await renderApp({
+    services: createServices({ now: toInstant('00:30', '2027-01-13') }),
+    seed(context) {
+      seedRecord(context, 'settings', { id: 'settings', workingHours });
+      seedTask(context, { id: 'essay', title: 'Essay', date: '2027-01-12' });
+      seedTimebox(context, { taskId: 'essay', ...timebox });
+    },
+  });
+  await pressControl('Done: Essay');
+  expect((await readStoredRecords(services)).getRecord('task', 'essay').status).toBe('done');
 });
