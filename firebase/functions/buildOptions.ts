@@ -11,5 +11,6 @@ export const functionsBuildOptions: BuildOptions = {
   bundle: true,
   platform: 'node',
   format: 'cjs',
+  // The emulator runs the bundle on the developer's Node.js, which can be older than the deployed one.
   target: 'node20',
 };

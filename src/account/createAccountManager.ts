@@ -1,27 +1,26 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { isDeleted } from '@/contracts/syncRecord';
 import type { AuthUser } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 import { createDeviceValueStore } from '@/storage/createDeviceValueStore';
 import { createTaskQueue } from '@/storage/createTaskQueue';
 import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
-import { saveInSlices } from '@/storage/saveInSlices';
 import { createSyncApi } from '@/sync/createSyncApi';
 import { deleteServerData } from '@/sync/deleteServerData';
 
 import { ImportError, type AccountManager, type AccountServices } from './AccountManager';
 import { AUTH_TIMEOUT_MS, toSignInError, withAuthTimeout } from './authRequests';
 import { createSessionController, type Session } from './createSessionController';
-import { confirmEpoch, enterAccount, restoreSession } from './enterAccount';
+import { clearSession, confirmEpoch, migrateToEpoch } from './epochTransitions';
 import { parseExportFile, serializeExportFile } from './exportFile';
+import { importRecords } from './importRecords';
+import { openAccountSession } from './openAccountSession';
+import { restoreSession } from './restoreSession';
 import {
-  adoptEpoch,
-  clearSession,
   discardSession,
-  leaveSession,
   openSession,
   registerSession,
+  signOutSession,
   type TransitionContext,
 } from './sessionTransitions';
 
@@ -36,7 +35,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     onStaleEpoch: (session, details) =>
       enqueue(async () => {
         if (session !== controller.getSession()) return;
-        await switchSession(await adoptEpoch(getContext(), session, details));
+        await switchSession(await migrateToEpoch(getContext(), session, details));
       }),
   });
   let context: TransitionContext | undefined;
@@ -59,13 +58,13 @@ export function createAccountManager(services: AccountServices, queryClient: Que
   }
 
   /** A namespace that cannot be erased now is already unreachable, and the next launch erases it. */
-  async function tryEraseDiscarded(): Promise<void> {
+  async function tryEraseDiscardedNamespaces(): Promise<void> {
     await context?.registry.eraseDiscardedNamespaces().catch(() => {});
   }
 
   async function switchSession(session: Session | null): Promise<void> {
     publishSession(session);
-    await tryEraseDiscarded();
+    await tryEraseDiscardedNamespaces();
   }
 
   async function openLastSession(): Promise<void> {
@@ -74,27 +73,27 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       await deviceValues.load();
       context = { services, registry: await openRegistry(services) };
       publishSession(await restoreSession(context));
-      void enqueue(tryEraseDiscarded);
+      void enqueue(tryEraseDiscardedNamespaces);
     } catch (error) {
       const reason = error instanceof NewerFormatError ? 'newerFormat' : 'readFailed';
       controller.state.setState({ status: 'loadFailed', reason }, true);
     }
   }
 
-  async function leaveCurrentSession(): Promise<number> {
-    const keptChangeCount = await leaveSession(getContext(), getSession());
+  async function signOutCurrentSession(): Promise<number> {
+    const keptChangeCount = await signOutSession(getContext(), getSession());
     await switchSession(null);
     return keptChangeCount;
   }
 
-  async function openAccount(user: AuthUser, timeoutMs: number): Promise<number> {
+  async function switchToAccount(user: AuthUser, timeoutMs: number): Promise<number> {
     const currentUser = controller.getSession()?.user;
     if (currentUser?.uid === user.uid) {
       controller.startSync();
       return 0;
     }
-    if (currentUser) await leaveCurrentSession();
-    const { session, movedRecordCount } = await enterAccount(getContext(), {
+    if (currentUser) await signOutCurrentSession();
+    const { session, movedRecordCount } = await openAccountSession(getContext(), {
       user,
       guest: controller.getSession()?.namespace ?? null,
       api: createSyncApi(functions, user.uid, timeoutMs),
@@ -108,7 +107,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     try {
       const user = await withAuthTimeout(request());
       return {
-        movedRecordCount: await enqueue(() => openAccount(user, Math.max(deadline - clock.getNow(), 1))),
+        movedRecordCount: await enqueue(() => switchToAccount(user, Math.max(deadline - clock.getNow(), 1))),
       };
     } catch (error) {
       throw toSignInError(error);
@@ -118,8 +117,9 @@ export function createAccountManager(services: AccountServices, queryClient: Que
   async function deleteData(): Promise<void> {
     const session = getSession();
     const { dataEpoch } = session.namespace.syncState.getState();
-    const nextEpoch =
-      session.user && (await deleteServerData(createSyncApi(functions, session.user.uid), dataEpoch));
+    const nextEpoch = session.user
+      ? await deleteServerData(createSyncApi(functions, session.user.uid), dataEpoch)
+      : null;
     publishSession(await clearSession(getContext(), session, nextEpoch));
     await getContext().registry.eraseDiscardedNamespaces();
   }
@@ -159,14 +159,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
   async function importData(fileText: string): Promise<{ importedRecordCount: number }> {
     const records = parseExportFile(fileText);
     await confirmCurrentEpoch();
-    const { namespace } = getSession();
-    await namespace.loadHistory();
-    let importedRecordCount = 0;
-    await saveInSlices(namespace.records, records, (slice) => {
-      const changedRecords = namespace.replica.mergeUnsyncedRecords(slice);
-      importedRecordCount += changedRecords.filter((record) => !isDeleted(record)).length;
-    });
-    return { importedRecordCount };
+    return { importedRecordCount: await importRecords(getSession().namespace, records) };
   }
 
   async function exportData(): Promise<string> {
@@ -202,7 +195,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     signOut: () =>
       enqueue(async () => {
         const { user } = getSession();
-        const keptChangeCount = await leaveCurrentSession();
+        const keptChangeCount = await signOutCurrentSession();
         if (user) await auth.signOut();
         return { keptChangeCount };
       }),
@@ -212,7 +205,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     importData: (fileText) => enqueue(() => importData(fileText)),
     syncNow: controller.syncNow,
     listPendingRecords: () => controller.getSession()?.namespace.replica.listPendingRecords() ?? [],
-    retryRejected: (type, id) => getSession().namespace.replica.retryRejected(type, id),
+    retryRejected: (type, id) => getSession().namespace.replica.retryRejectedRecord(type, id),
     dismissDamagedDataNotice() {
       const { syncState } = getSession().namespace;
       // If the write fails, the notice stays and can be dismissed again.

@@ -111,7 +111,10 @@ export function createSessionController({
     unsubscribe = session?.namespace.records.subscribe(publishStatus);
     startSync();
     publishStatus();
-    if (!session) return state.setState({ status: 'signedOut' }, true);
+    if (!session) {
+      state.setState({ status: 'signedOut' }, true);
+      return;
+    }
 
     const { user, namespace } = session;
     const workspace = { records: namespace.records, localValues: namespace.localValues };

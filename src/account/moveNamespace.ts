@@ -7,7 +7,7 @@ import type { StoredRecord } from '@/storage/StoredRecord';
 interface MoveOptions {
   source: Namespace;
   target: Namespace;
-  /** Returns the record to merge into `target`, or null to leave it behind. */
+  /** Returns the record to merge into `target`, or null to skip it. */
   selectRecord: (stored: StoredRecord) => SyncRecord | null;
   /** Returns the local values for `target`. */
   listValues: () => LocalValueEntries;
@@ -16,7 +16,7 @@ interface MoveOptions {
 }
 
 /**
- * Copies records and local values, commits, and closes `source`. Until the commit `source` is whole and in
+ * Copies records and local values, commits, and closes `source`. Until the commit `source` is intact and in
  * use, so a failure or a crash loses nothing. Resolves to the copied records.
  */
 export async function moveNamespace({

@@ -7,8 +7,8 @@ function serializeUnit(record: SyncRecord, unitFields: readonly string[]): strin
 
 function isFieldNewer(candidate: SyncRecord, current: SyncRecord, field: string): boolean {
   if (!Object.hasOwn(current.fields, field)) return true;
-  const ageDifference = (candidate.fieldUpdatedAt[field] ?? 0) - (current.fieldUpdatedAt[field] ?? 0);
-  if (ageDifference !== 0) return ageDifference > 0;
+  const timestampDifference = (candidate.fieldUpdatedAt[field] ?? 0) - (current.fieldUpdatedAt[field] ?? 0);
+  if (timestampDifference !== 0) return timestampDifference > 0;
   const unitFields = listMergeUnitFields(current.type, field);
   return serializeUnit(candidate, unitFields) > serializeUnit(current, unitFields);
 }

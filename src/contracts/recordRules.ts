@@ -1,6 +1,6 @@
 import { recordFieldsSchemas, type RecordType, type WritableRecordType } from './records';
 
-/** The fields that hold the user's words. A delete sets them to null. */
+/** The fields that hold user-entered text. A delete sets them to null. */
 const TEXT_FIELDS: Record<WritableRecordType, readonly string[]> = {
   task: ['title', 'notes'],
   timebox: ['title'],

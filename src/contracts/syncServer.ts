@@ -49,10 +49,13 @@ export class StaleEpochError extends Error {
   }
 }
 
-const labelSchema = z.string().max(100).catch('');
-const recordLabelSchema = z.object({ type: labelSchema, id: labelSchema }).catch({ type: '', id: '' });
+const identifierSchema = z.string().max(100).catch('');
+/** Identifies a rejected value in the response, however malformed the value is. */
+const recordIdentitySchema = z
+  .object({ type: identifierSchema, id: identifierSchema })
+  .catch({ type: '', id: '' });
 
-/** A null `requestEpoch` adopts the server's. */
+/** A null `requestEpoch` accepts the server's epoch. */
 export function assertCurrentEpoch(state: AccountSyncState, requestEpoch: number | null): void {
   if (requestEpoch === null || requestEpoch === state.dataEpoch) return;
   throw new StaleEpochError({ dataEpoch: state.dataEpoch, dataDeletedAt: state.dataDeletedAt });
@@ -69,7 +72,7 @@ export function validateBatch(values: readonly unknown[]): ValidatedBatch {
       const duplicate = recordsByKey.get(key);
       recordsByKey.set(key, duplicate ? mergeRecords(duplicate, validation.record) : validation.record);
     } else {
-      rejectedRecords.push({ ...recordLabelSchema.parse(value), reason: validation.reason });
+      rejectedRecords.push({ ...recordIdentitySchema.parse(value), reason: validation.reason });
     }
   }
   return { records: [...recordsByKey.values()], rejectedRecords };
@@ -125,7 +128,7 @@ export function startNextEpoch(state: AccountSyncState, now: Instant): AccountSy
   return { ...state, dataEpoch: state.dataEpoch + 1, dataDeletedAt: now, recordCount: 0 };
 }
 
-/** A record that the server writes itself, such as an insight. */
+/** A record whose `fields` all have the timestamp `updatedAt`. */
 export function createSyncRecord(
   type: string,
   id: string,

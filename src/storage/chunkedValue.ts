@@ -7,7 +7,7 @@ import { parseJson } from './parseJson';
 /** At most 300 KB in UTF-8, well below the 2 MB that Android can read from one row. */
 const MAX_CHUNK_LENGTH = 100_000;
 
-/** Stored in place of a long text. Writes alternate between two slots, so a crash leaves the old text whole. */
+/** Stored in place of a long text. Writes alternate between two slots, so a crash leaves the old text intact. */
 const headerSchema = z.strictObject({ slot: z.literal([0, 1]), chunkCount: z.int().min(1) });
 
 type Header = z.infer<typeof headerSchema>;
@@ -24,11 +24,13 @@ function isLowSurrogate(codeUnit: number): boolean {
 
 function splitText(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0, end = 0; start < text.length; start = end) {
-    end = start + MAX_CHUNK_LENGTH;
+  let start = 0;
+  while (start < text.length) {
+    let end = start + MAX_CHUNK_LENGTH;
     // Native storage encodes each chunk as UTF-8, which destroys half of a surrogate pair.
     if (isLowSurrogate(text.charCodeAt(end))) end -= 1;
     chunks.push(text.slice(start, end));
+    start = end;
   }
   return chunks;
 }

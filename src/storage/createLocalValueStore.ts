@@ -33,7 +33,7 @@ export function createLocalValueStore(
   let changeCount = 0;
   let savedChangeCount = 0;
 
-  function recordChange(): void {
+  function handleChange(): void {
     changeCount += 1;
     requestSave();
     emitter.emit();
@@ -56,13 +56,13 @@ export function createLocalValueStore(
       if (isLoaded && Object.is(getValue(localValue), value)) return;
       rawValues.set(localValue.key, value);
       parsedValues.set(localValue.key, value);
-      recordChange();
+      handleChange();
     },
 
     replaceEntries(entries) {
       rawValues = new Map(entries);
       parsedValues.clear();
-      recordChange();
+      handleChange();
     },
 
     async load() {

@@ -13,9 +13,9 @@ const segmentIdsSchema = z.array(z.string());
 export interface PartitionIndex {
   /** Returns the stored lists of `partitions`, joined. */
   readSegmentIds(partitions: readonly Partition[]): Promise<SegmentId[]>;
-  /** Notes that a loaded segment holds a record of `partition`. */
+  /** Registers that a loaded segment holds a record of `partition`. */
   addLoadedSegment(partition: Partition, segmentId: SegmentId): void;
-  /** Notes that a save puts a record of `partition` in the segment. Read the partition's list first. */
+  /** Registers that a save puts a record of `partition` in the segment. Read the partition's list first. */
   addSavedSegment(partition: Partition, segmentId: SegmentId): void;
   listPartitions(): Partition[];
   /** Replaces each list with what the segments hold. Every segment must be loaded. */
@@ -36,7 +36,8 @@ export function createPartitionIndex(
     const unreadKeys = partitions
       .filter((partition) => !storedLists.has(partition))
       .map((partition) => INDEX_KEY_PREFIX + partition);
-    for (const [key, text] of unreadKeys.length > 0 ? await storage.multiGet(unreadKeys) : []) {
+    const entries = unreadKeys.length > 0 ? await storage.multiGet(unreadKeys) : [];
+    for (const [key, text] of entries) {
       const segmentIds = text === null ? [] : (parseJson(text, segmentIdsSchema) ?? listAllSegmentIds());
       storedLists.set(key.slice(INDEX_KEY_PREFIX.length), segmentIds);
     }
@@ -66,11 +67,11 @@ export function createPartitionIndex(
     async repairLists(partitions) {
       await readSegmentIds(partitions);
       for (const partition of partitions) {
-        const observed = observedSets.get(partition) ?? new Set();
-        const retained = (storedLists.get(partition) ?? []).filter((segmentId) => observed.has(segmentId));
-        const isExact =
-          retained.length === observed.size && retained.length === storedLists.get(partition)?.length;
-        if (!isExact) setList(partition, [...new Set([...retained, ...observed])]);
+        const storedIds = storedLists.get(partition) ?? [];
+        const observedIds = observedSets.get(partition) ?? new Set();
+        const retainedIds = storedIds.filter((segmentId) => observedIds.has(segmentId));
+        const isExact = retainedIds.length === observedIds.size && retainedIds.length === storedIds.length;
+        if (!isExact) setList(partition, [...new Set([...retainedIds, ...observedIds])]);
       }
     },
 

@@ -18,8 +18,8 @@ export interface RecordReplica {
   mergePulledRecords(records: readonly SyncRecord[], pulledAt: Instant): void;
   /** Merges records that the server may lack, and returns those that changed, which are now dirty. */
   mergeUnsyncedRecords(records: readonly SyncRecord[]): SyncRecord[];
-  markPushed(sentRecords: readonly SyncRecord[], rejectedRecords: readonly RejectedRecord[]): void;
-  retryRejected(type: string, id: string): void;
+  markRecordsPushed(sentRecords: readonly SyncRecord[], rejectedRecords: readonly RejectedRecord[]): void;
+  retryRejectedRecord(type: string, id: string): void;
 }
 
 export function createRecordReplica(
@@ -59,7 +59,7 @@ export function createRecordReplica(
     mergePulledRecords: (records, pulledAt) => mergeIntoTable(records, { lastPulledAt: pulledAt }),
     mergeUnsyncedRecords: (records) => mergeIntoTable(records, { isDirty: true }),
 
-    markPushed(sentRecords, rejectedRecords) {
+    markRecordsPushed(sentRecords, rejectedRecords) {
       const reasonsByKey = new Map(
         rejectedRecords.map((rejected) => [getRecordKey(rejected), rejected.reason]),
       );
@@ -74,7 +74,7 @@ export function createRecordReplica(
       );
     },
 
-    retryRejected(type, id) {
+    retryRejectedRecord(type, id) {
       const stored = table.getRow(type, id)?.stored;
       if (stored) commitRecords([{ ...stored, rejectionReason: null }]);
     },

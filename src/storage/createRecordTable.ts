@@ -50,7 +50,7 @@ function setMembership<Member>(set: Set<Member>, member: Member, isMember: boole
   else set.delete(member);
 }
 
-function setIndexed(
+function updateIndexEntry(
   index: AnyIndex,
   buckets: Map<string, Bucket>,
   entity: AnyEntity | undefined,
@@ -85,7 +85,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     let buckets = bucketsByIndex.get(index);
     if (!buckets) {
       buckets = new Map();
-      for (const { entity } of rowsById.values()) setIndexed(index, buckets, entity, true);
+      for (const { entity } of rowsById.values()) updateIndexEntry(index, buckets, entity, true);
       bucketsByIndex.set(index, buckets);
     }
     return buckets;
@@ -101,8 +101,8 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     if (existingRow?.stored.record !== stored.record) {
       const entity = toEntity(stored);
       bucketsByIndex.forEach((buckets, index) => {
-        setIndexed(index, buckets, row.entity, false);
-        setIndexed(index, buckets, entity, true);
+        updateIndexEntry(index, buckets, row.entity, false);
+        updateIndexEntry(index, buckets, entity, true);
       });
       row.entity = entity;
     }

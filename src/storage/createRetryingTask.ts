@@ -14,7 +14,7 @@ export function createRetryingTask(task: () => Promise<void>, onFailureChange?: 
   let isRetryEnabled = true;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function recordOutcome(isFailure: boolean): void {
+  function handleAttemptResult(isFailure: boolean): void {
     clearTimeout(retryTimeout);
     retryTimeout = isFailure && isRetryEnabled ? setTimeout(startTask, STORAGE_RETRY_DELAY_MS) : undefined;
     if (hasFailed === isFailure) return;
@@ -26,10 +26,10 @@ export function createRetryingTask(task: () => Promise<void>, onFailureChange?: 
     try {
       await task();
     } catch (error) {
-      recordOutcome(true);
+      handleAttemptResult(true);
       throw error;
     }
-    recordOutcome(false);
+    handleAttemptResult(false);
   }
 
   function startTask(): void {

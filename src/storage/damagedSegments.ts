@@ -14,7 +14,7 @@ interface DamagedSegment {
 }
 
 /** The cursor is reset first: after a crash at any later step, the next pull still restores the records. */
-export async function setAsideSegment(
+export async function replaceDamagedSegment(
   storage: KeyValueStorage,
   syncState: SyncStateStore,
   { segmentId, text, copyId }: DamagedSegment,

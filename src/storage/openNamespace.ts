@@ -11,7 +11,7 @@ import { createRecordTable } from './createRecordTable';
 import { createRecordWriter } from './createRecordWriter';
 import { createRetryingTask } from './createRetryingTask';
 import { createTaskQueue, type TaskQueue } from './createTaskQueue';
-import { setAsideSegment } from './damagedSegments';
+import { replaceDamagedSegment } from './damagedSegments';
 import { openSegmentStore } from './openSegmentStore';
 import { openSyncState, type SyncStateStore } from './openSyncState';
 import { listDayPartitions } from './partitions';
@@ -24,7 +24,7 @@ import type { StoredRecord } from './StoredRecord';
 export interface Namespace {
   name: string;
   storage: KeyValueStorage;
-  /** Its listeners also learn of a change of `syncState` or of the storage failure. */
+  /** Its listeners are also called on a change of `syncState` or of the storage failure. */
   records: RecordStore;
   replica: RecordReplica;
   localValues: PersistentValueStore;
@@ -33,7 +33,7 @@ export interface Namespace {
   loadHistory(): Promise<void>;
   startHistoryLoad(): void;
   getStorageFailure(): 'write' | 'read' | null;
-  /** Holds back every load and save while `task` runs. */
+  /** Blocks every load and save while `task` runs. */
   runExclusive: TaskQueue['enqueue'];
   /** Clears the timers. Saves that are already queued still run. */
   stopRetrying(): void;
@@ -61,8 +61,8 @@ export async function openNamespace(services: StorageServices, name: string): Pr
   const segments = await openSegmentStore({
     storage,
     table,
-    setAsideSegment: (segmentId, text) =>
-      setAsideSegment(storage, syncState, { segmentId, text, copyId: createId() }),
+    replaceDamagedSegment: (segmentId, text) =>
+      replaceDamagedSegment(storage, syncState, { segmentId, text, copyId: createId() }),
   });
   await segments.loadLaunchSegments(listDayPartitions(today, clock.getTimeZone()));
   await localValues.load();
@@ -76,7 +76,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
 
   function commitRecords(storedRecords: readonly StoredRecord[]): void {
     if (storedRecords.length === 0) return;
-    for (const stored of storedRecords) segments.markUnsaved(table.setRecord(stored));
+    for (const stored of storedRecords) segments.markRowUnsaved(table.setRecord(stored));
     saveTask.startTask();
     emitter.emit();
   }

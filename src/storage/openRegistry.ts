@@ -48,7 +48,7 @@ function getOwnerKey(owner: AuthUser | null): string {
   return owner ? `user-${encodeURIComponent(owner.uid)}` : 'guest';
 }
 
-/** Without a readable registry the user signs in again, and finds their data. */
+/** Rebuilds the namespace names from `keys`, so that signing in again opens the user's data. */
 function recoverState(keys: readonly string[]): RegistryState {
   const namespacesByOwner: Record<string, string> = {};
   for (const key of keys) {

@@ -8,6 +8,7 @@ import { setFields } from './recordChanges';
 import { parseSegment, serializeSegment } from './segmentFormat';
 import {
   getLastSegmentId,
+  getSegmentId,
   getSegmentKey,
   getSeries,
   listSegmentIds,
@@ -29,7 +30,7 @@ interface SegmentStoreOptions {
   storage: KeyValueStorage;
   table: RecordTable;
   /** Must replace the segment's value with an empty segment. */
-  setAsideSegment: (segmentId: SegmentId, text: string) => Promise<void>;
+  replaceDamagedSegment: (segmentId: SegmentId, text: string) => Promise<void>;
 }
 
 /** Moves records between the table and storage. Run its asynchronous methods one at a time. */
@@ -38,7 +39,7 @@ export interface SegmentStore {
   loadPartitions(partitions: readonly Partition[]): Promise<void>;
   /** Loads some segments, newest first, or repairs some indexes. Resolves to true when nothing remains. */
   loadHistorySlice(): Promise<boolean>;
-  markUnsaved(row: Row): void;
+  markRowUnsaved(row: Row): void;
   saveSegments(): Promise<void>;
 }
 
@@ -56,7 +57,7 @@ function reconcileRecord(loaded: StoredRecord, row: Row): StoredRecord {
 export async function openSegmentStore({
   storage,
   table,
-  setAsideSegment,
+  replaceDamagedSegment,
 }: SegmentStoreOptions): Promise<SegmentStore> {
   const manifest = await readManifest(storage);
   const index = createPartitionIndex(storage, () => listSegmentIds(manifest));
@@ -86,7 +87,7 @@ export async function openSegmentStore({
       // A crash between the manifest and the segment leaves no value.
       const text = textsByKey.get(getSegmentKey(segmentId)) ?? serializeSegment([]);
       const storedRecords = parseSegment(text);
-      if (!storedRecords) await setAsideSegment(segmentId, text);
+      if (!storedRecords) await replaceDamagedSegment(segmentId, text);
       loadedSegments.set(segmentId, storedRecords?.map((stored) => addLoadedRecord(stored, segmentId)) ?? []);
     }
   }
@@ -130,7 +131,7 @@ export async function openSegmentStore({
       lastSegment.push(row);
       return lastSegmentId;
     }
-    const segmentId = `${series}-${manifest[series]}`;
+    const segmentId = getSegmentId(series, manifest[series]);
     manifest[series] += 1;
     isManifestUnsaved = true;
     loadedSegments.set(segmentId, [row]);
@@ -153,16 +154,14 @@ export async function openSegmentStore({
 
   async function saveSegments(): Promise<void> {
     // Loading a record's partition finds a stored record with the same id. More writes can arrive meanwhile.
-    for (
-      let partitions = listUnloadedPartitions();
-      partitions.length > 0;
-      partitions = listUnloadedPartitions()
-    ) {
-      await loadPartitions(partitions);
+    let unloadedPartitions = listUnloadedPartitions();
+    while (unloadedPartitions.length > 0) {
+      await loadPartitions(unloadedPartitions);
+      unloadedPartitions = listUnloadedPartitions();
     }
     const segmentEntries = serializeUnsavedSegments();
 
-    // What points to a segment is written first, so that a crash never leaves a record unreachable.
+    // The manifest and the indexes are written first, so that a crash never leaves a record unreachable.
     if (isManifestUnsaved) await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
     isManifestUnsaved = false;
     await index.saveLists();
@@ -174,7 +173,7 @@ export async function openSegmentStore({
     loadLaunchSegments,
     loadPartitions,
     loadHistorySlice,
-    markUnsaved: (row) => unsavedRows.add(row),
+    markRowUnsaved: (row) => unsavedRows.add(row),
     saveSegments,
   };
 }

@@ -10,7 +10,7 @@ import { parseJson } from './parseJson';
 const SYNC_STATE_KEY = 'sync';
 
 const syncStateSchema = z.object({
-  /** Null until the server has named it. */
+  /** Null until the first response from the server. */
   dataEpoch: countSchema.nullable(),
   /** The revision up to which every pulled record is stored. */
   cursor: countSchema,

@@ -31,7 +31,7 @@ function getUtcDate(instant: Instant): string {
   return new Date(instant).toISOString().slice(0, 10);
 }
 
-/** An instant belongs to its UTC date, which a change of time zone leaves alone. */
+/** An instant belongs to its UTC date, which does not depend on the time zone. */
 export function getFieldsPartition(type: RecordType, fields: Readonly<Record<string, unknown>>): Partition {
   const positionField = POSITION_FIELDS[type];
   if (positionField === null) return UNDATED_PARTITION;

@@ -67,8 +67,8 @@ export function applyChange(
       : undefined;
   }
   if (isDeleted(record)) {
-    const isRevived = change.operation === 'upsert' || change.operation === 'restore';
-    return isRevived ? setFields(record, { ...change.fields, deleted: false }, now) : record;
+    const isRestored = change.operation === 'upsert' || change.operation === 'restore';
+    return isRestored ? setFields(record, { ...change.fields, deleted: false }, now) : record;
   }
   if (change.operation === 'restore') return record;
   return change.operation === 'delete' ? deleteRecord(record, now) : setFields(record, change.fields, now);

@@ -25,18 +25,22 @@ export function getSeries(partition: Partition | null): Series {
   return partition === LATER_PARTITION || partition === UNDATED_PARTITION ? partition : 'dated';
 }
 
+export function getSegmentId(series: Series, segmentIndex: number): SegmentId {
+  return `${series}-${segmentIndex}`;
+}
+
 export function getSegmentKey(segmentId: SegmentId): string {
   return SEGMENT_KEY_PREFIX + segmentId;
 }
 
 export function getLastSegmentId(manifest: Manifest, series: Series): SegmentId | null {
-  return manifest[series] > 0 ? `${series}-${manifest[series] - 1}` : null;
+  return manifest[series] > 0 ? getSegmentId(series, manifest[series] - 1) : null;
 }
 
 /** Oldest first within each series. */
 export function listSegmentIds(manifest: Manifest): SegmentId[] {
   return SERIES.flatMap((series) =>
-    Array.from({ length: manifest[series] }, (_, index) => `${series}-${index}`),
+    Array.from({ length: manifest[series] }, (_, index) => getSegmentId(series, index)),
   );
 }
 

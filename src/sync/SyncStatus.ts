@@ -21,6 +21,6 @@ export interface SyncStatus {
   pulledRecordCount: number | null;
   /** A failed write keeps the edits in memory and a failed read keeps the history unloaded; both are retried. */
   storageFailure: 'write' | 'read' | null;
-  /** An unparsable segment was set aside, and the user has not dismissed the notice. */
+  /** An unparsable segment was replaced, and the user has not dismissed the notice. */
   hasDamagedData: boolean;
 }

@@ -26,7 +26,7 @@ async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): 
     const { dataEpoch } = namespace.syncState.getState();
     const { rejectedRecords } = await api.pushChanges({ dataEpoch, records });
     assertNotAborted(signal);
-    namespace.replica.markPushed(records, rejectedRecords);
+    namespace.replica.markRecordsPushed(records, rejectedRecords);
     pendingRecords.splice(0, records.length);
   }
 }

@@ -77,7 +77,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       // Pushes a write that comes after the app has lost focus, where timers still run.
       refetchIntervalInBackground: failureCount === 0 && hasPendingRecords(),
       refetchOnWindowFocus: 'always',
-      // The backoff is an interval, because a retry delay would outlive `stop` and hold up "Sync now".
+      // The backoff is an interval, because a retry delay would outlive `stop` and delay "Sync now".
       retry: false,
       gcTime: Infinity,
     };
@@ -93,16 +93,20 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     reportProgress();
   }
 
+  async function syncOrMigrateEpoch(signal: AbortSignal): Promise<void> {
+    try {
+      await runSyncPass({ namespace, api, clock: services.clock, signal, onPullProgress });
+    } catch (error) {
+      if (!(error instanceof StaleEpochError) || signal.aborted) throw error;
+      await onStaleEpoch(error.details);
+    }
+  }
+
   async function runPass(signal: AbortSignal): Promise<null> {
     isSyncing = true;
     reportProgress();
     try {
-      await runSyncPass({ namespace, api, clock: services.clock, signal, onPullProgress }).catch(
-        (error: unknown) => {
-          if (!(error instanceof StaleEpochError) || signal.aborted) throw error;
-          return onStaleEpoch(error.details);
-        },
-      );
+      await syncOrMigrateEpoch(signal);
       failureCount = 0;
       isSignInRequired = false;
       return null;
@@ -145,6 +149,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     focusManager.subscribe((isFocused) => {
       if (!isFocused && hasPendingRecords()) void syncNow();
     }),
+    // An observer fetches only while it has a listener.
     observer.subscribe(() => {}),
   ];
   reportProgress();

@@ -4,7 +4,7 @@ import { entitlementSchema, type Entitlement } from '@/contracts/entitlement';
 
 import { getPrivateDocument } from './references';
 
-/** An operator types this document, and a mistake in it must not stop the user's sync. */
+/** An operator can edit this document manually, and an invalid value must not stop the user's sync. */
 export async function readEntitlement(uid: string): Promise<Entitlement | null> {
   const snapshot = await getPrivateDocument(uid, 'entitlement').get();
   if (!snapshot.exists) return null;

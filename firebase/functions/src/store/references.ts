@@ -1,6 +1,6 @@
 import { getFirestore, type CollectionReference, type DocumentReference } from 'firebase-admin/firestore';
 
-/** Holds the AccountSyncState. Everything else of the user's is below it. */
+/** Holds the AccountSyncState. The user's other documents are in its subcollections. */
 export function getUserDocument(uid: string): DocumentReference {
   return getFirestore().collection('users').doc(uid);
 }

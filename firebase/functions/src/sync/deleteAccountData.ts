@@ -17,7 +17,7 @@ function advanceEpoch(uid: string, dataEpoch: number): Promise<number> {
   });
 }
 
-/** Also erases what an interrupted earlier call left. */
+/** Also erases the epochs that an interrupted call did not erase. */
 async function eraseEpochsBefore(uid: string, dataEpoch: number): Promise<void> {
   for (const epochDocument of await getEpochsCollection(uid).listDocuments()) {
     if (Number(epochDocument.id) < dataEpoch) await getFirestore().recursiveDelete(epochDocument);

@@ -1,0 +1,52 @@
+import { isDeleted, type SyncRecord } from '@/contracts/syncRecord';
+import { createSyncRecord } from '@/contracts/syncServer';
+import { copyDamagedSegments } from '@/storage/damagedSegments';
+import type { Namespace } from '@/storage/openNamespace';
+import type { StoredRecord } from '@/storage/StoredRecord';
+
+import type { Session } from './createSessionController';
+import { moveNamespace } from './moveNamespace';
+import type { TransitionContext } from './sessionTransitions';
+
+/** Older than any real write, so that the account's settings win. */
+const GUEST_SETTINGS_TIMESTAMP = 1;
+
+function selectGuestRecord({ record }: StoredRecord): SyncRecord {
+  const { type, id, fields } = record;
+  return type === 'settings' ? createSyncRecord(type, id, fields, GUEST_SETTINGS_TIMESTAMP) : record;
+}
+
+/** Moves the guest's data into `account` and signs it in. Resolves to the number of live records moved. */
+export async function moveGuestData(
+  { registry }: TransitionContext,
+  guest: Namespace,
+  { user, namespace: target }: Session,
+): Promise<number> {
+  // A launch that finds the target runs the move again.
+  await registry.update({ guestTarget: user });
+  try {
+    const movedRecords = await moveNamespace({
+      source: guest,
+      target,
+      selectRecord: selectGuestRecord,
+      listValues: guest.localValues.listEntries,
+      async commitSwitch() {
+        await copyDamagedSegments(guest.storage, target.storage);
+        if (guest.syncState.getState().hasDamagedData)
+          await target.syncState.updateState({ hasDamagedData: true });
+        await registry.update({
+          session: { user },
+          guestTarget: null,
+          namespaces: [
+            [user, target.name],
+            [null, null],
+          ],
+        });
+      },
+    });
+    return movedRecords.filter((record) => !isDeleted(record)).length;
+  } catch (error) {
+    await registry.update({ guestTarget: null });
+    throw error;
+  }
+}
