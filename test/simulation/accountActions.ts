@@ -6,12 +6,12 @@ function isInjectedFailure(error) {
 }
 
 /** The screens allow one account operation at a time. Only an injected fault may fail it. */
-const createAccountAction = (run) => async (world, device) => {
+const createAccountAction = (runOperation) => async (simulation, device) => {
   const { appProcess } = device;
   if (appProcess.isBusy) return;
   appProcess.isBusy = true;
   try {
-    await run(world, device, appProcess);
+    await runOperation(simulation, device, appProcess);
   } catch (error) {
     if (!isInjectedFailure(error)) throw error;
   } finally {
@@ -26,34 +26,34 @@ export function signInDevice({ backend }, device, { uid, credentials }) {
 }
 
 export const accountActions = {
-  continueAsGuest: createAccountAction((_world, _device, { manager }) => manager.continueAsGuest()),
+  continueAsGuest: createAccountAction((_simulation, _device, { manager }) => manager.continueAsGuest()),
 
-  signIn: createAccountAction((world, device) =>
-    signInDevice(world, device, world.accounts[world.random.getBoolean(0.9) ? 0 : 1]),
+  signIn: createAccountAction((simulation, device) =>
+    signInDevice(simulation, device, simulation.accounts[simulation.random.getBoolean(0.9) ? 0 : 1]),
   ),
 
-  signOut: createAccountAction((_world, _device, { manager }) => manager.signOut()),
+  signOut: createAccountAction((_simulation, _device, { manager }) => manager.signOut()),
 
-  deleteData: createAccountAction((_world, device, appProcess) => {
+  deleteData: createAccountAction((_simulation, device, appProcess) => {
     appProcess.isDeletingData = true;
     device.guestEdits.length = 0;
     return appProcess.manager.deleteData();
   }),
 
-  exportData: createAccountAction(async (world, device, { manager }) => {
+  exportData: createAccountAction(async (simulation, device, { manager }) => {
     const { user } = device.getState();
-    world.exportFiles.push({ uid: user?.uid, text: await manager.exportData() });
+    simulation.exportFiles.push({ uid: user?.uid, text: await manager.exportData() });
   }),
 
-  importData: createAccountAction(async ({ backend, exportFiles, ledger, random }, device, { manager }) => {
+  importData: createAccountAction(async ({ backend, exportFiles, editLog, random }, device, { manager }) => {
     const uid = device.getState().user?.uid;
     const file = random.pickItem(exportFiles.filter((candidate) => [uid, undefined].includes(candidate.uid)));
     if (!file) return;
     const records = JSON.parse(file.text).records.filter(({ type }) => isWritableRecordType(type));
     const dataEpoch = uid ? backend.getSyncState(uid).dataEpoch : null;
-    ledger.addImport(records);
+    editLog.addImport(records);
     const edits = records.flatMap((record) =>
-      ledger.addEdits(record, Object.keys(record.fields), {
+      editLog.addEdits(record, Object.keys(record.fields), {
         uid,
         dataEpoch,
         isOrdered: uid !== undefined || record.type !== 'settings',

@@ -5,7 +5,8 @@ import { validateRecord } from '@/contracts/validateRecord';
 
 import { TEST_TODAY } from '../fakes/createFakeClock';
 
-const indexByKey = (records) => Object.fromEntries(records.map((record) => [getRecordKey(record), record]));
+const indexRecordsByKey = (records) =>
+  Object.fromEntries(records.map((record) => [getRecordKey(record), record]));
 const listSortedIds = (records) => records.map(({ id }) => id).sort();
 
 function assertNoDuplicates({ name, storage }) {
@@ -32,8 +33,8 @@ async function assertDeviceMatches(device, serverRecords) {
   // Comparing JSON copies keeps Jest's realms out of the comparison.
   const expectedRecords = JSON.parse(JSON.stringify(serverRecords));
   assert.deepEqual(
-    indexByKey(records),
-    indexByKey(expectedRecords),
+    indexRecordsByKey(records),
+    indexRecordsByKey(expectedRecords),
     `${device.name} differs from the server`,
   );
   assert.deepEqual(
@@ -46,13 +47,13 @@ async function assertDeviceMatches(device, serverRecords) {
   device.connectivity.setOnline(true);
 }
 
-export async function assertConverged({ accounts, backend, devices, ledger }, uid) {
+export async function assertConverged({ accounts, backend, devices, editLog }, uid) {
   const serverRecords = backend.listRecords(uid);
   const otherUids = accounts.map((account) => account.uid).filter((otherUid) => otherUid !== uid);
   for (const record of serverRecords) {
     assert(validateRecord(record).isValid, `A merge made an invalid record: ${JSON.stringify(record)}`);
     assert(!otherUids.some((otherUid) => record.id.startsWith(otherUid)), `${record.id} crossed accounts`);
   }
-  ledger.assertAccount(uid, backend.getSyncState(uid).dataEpoch, serverRecords);
+  editLog.assertAccount(uid, backend.getSyncState(uid).dataEpoch, serverRecords);
   for (const device of devices) await assertDeviceMatches(device, serverRecords);
 }

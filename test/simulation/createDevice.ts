@@ -9,19 +9,19 @@ import { createFaultyFunctions, createFaultyStorage } from './faultyServices';
 const MAX_CLOCK_SKEW_MS = 3_600_000;
 
 /** A phone with a skewed clock that runs the real account manager, and that can crash and relaunch. */
-export function createDevice(world, name: string) {
+export function createDevice(simulation, name: string) {
   const storage = createFakeStorage();
   const connectivity = createFakeConnectivity();
-  const { auth, functions } = world.backend.createClient({ connectivity });
-  const clockSkewMs = world.random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
-  const clock = { ...world.clock, getNow: () => world.clock.getNow() + clockSkewMs };
+  const { auth, functions } = simulation.backend.createClient({ connectivity });
+  const clockSkewMs = simulation.random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
+  const clock = { ...simulation.clock, getNow: () => simulation.clock.getNow() + clockSkewMs };
 
   const device = {
     name,
     storage,
     connectivity,
     appProcess: undefined,
-    /** The ledger entries that move into an account with the guest's records. */
+    /** The edit log entries that move into an account with the guest's records. */
     guestEdits: [],
     /** The account's epoch when the last sign-in started. */
     signInEpoch: 0,
@@ -44,13 +44,13 @@ export function createDevice(world, name: string) {
         appProcess.manager.dispose();
       },
     };
-    const faultyFunctions = createFaultyFunctions(world, functions, appProcess);
+    const faultyFunctions = createFaultyFunctions(simulation, functions, appProcess);
     const services = {
       auth,
       clock,
       connectivity,
-      createId: world.createId,
-      storage: createFaultyStorage(world, storage, appProcess),
+      createId: simulation.createId,
+      storage: createFaultyStorage(simulation, storage, appProcess),
       functions: {
         callFunction(functionName, request, options) {
           if (functionName === 'pullChanges') appProcess.pulledEpoch = request.dataEpoch;

@@ -2,24 +2,24 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 /** Holds each storage and network operation until the simulation picks it, so the seed decides their order. */
 export function createScheduler(random) {
-  const waitingOperations: (() => void)[] = [];
+  const pendingOperations: (() => void)[] = [];
   let isFaultInjectionOn = true;
 
   return {
     waitForTurn: () =>
       isFaultInjectionOn
-        ? new Promise<void>((resolve) => waitingOperations.push(resolve))
+        ? new Promise<void>((resolve) => pendingOperations.push(resolve))
         : Promise.resolve(),
     shouldInjectFault: (probability: number) => isFaultInjectionOn && random.getBoolean(probability),
-    hasWaitingOperations: () => waitingOperations.length > 0,
+    hasPendingOperations: () => pendingOperations.length > 0,
     resumeRandomOperation() {
-      const [resume] = waitingOperations.splice(random.getInteger(0, waitingOperations.length - 1), 1);
+      const [resume] = pendingOperations.splice(random.getInteger(0, pendingOperations.length - 1), 1);
       resume();
     },
     /** From here on every operation succeeds at once. */
-    async stopFaults() {
+    async stopFaultInjection() {
       isFaultInjectionOn = false;
-      waitingOperations.splice(0).forEach((resume) => resume());
+      pendingOperations.splice(0).forEach((resume) => resume());
       await waitForNextTurn();
     },
   };

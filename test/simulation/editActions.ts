@@ -1,22 +1,22 @@
 import { getCreationTime } from '@/contracts/syncRecord';
 
 import { TEST_NOW, TEST_TODAY } from '../fakes/createFakeClock';
-import { hasDeterministicId } from './createLedger';
+import { hasDeterministicId } from './createEditLog';
 
 const DATES = [TEST_TODAY, '2027-01-11', '2027-01-13', '2026-12-01', '2026-11-01'];
 const QUARTER_HOUR_MS = 900_000;
 
-/** The epoch in which an edit of `record` must survive, or null if Delete data may take it. */
-function getGuaranteedEpoch({ backend, ledger }, appProcess, user, record) {
+/** The epoch in which an edit of `record` must survive, or null if Delete data may erase it. */
+function getGuaranteedEpoch({ backend, editLog }, appProcess, user, record) {
   if (!user || appProcess.isDeletingData) return null;
   const { dataEpoch, dataDeletedAt } = backend.getSyncState(user.uid);
   const isCreatedSince =
-    !hasDeterministicId(record) && !ledger.wasErased(record) && getCreationTime(record) > dataDeletedAt;
+    !hasDeterministicId(record) && !editLog.wasErased(record) && getCreationTime(record) > dataDeletedAt;
   return dataEpoch === 0 || appProcess.pulledEpoch === dataEpoch || isCreatedSince ? dataEpoch : null;
 }
 
-/** Runs `write`, and enters in the ledger each field that it stamped. */
-async function recordEdits(world, device, write) {
+/** Runs `write`, and adds each field that it timestamped to the edit log. */
+async function logEdits(simulation, device, write) {
   const { appProcess } = device;
   const { user, workspace } = device.getState();
   const recordsBefore = new Set(appProcess.manager.listPendingRecords());
@@ -29,11 +29,15 @@ async function recordEdits(world, device, write) {
     const fields = Object.keys(record.fields).filter(
       (field) => record.fieldUpdatedAt[field] === record.updatedAt,
     );
-    const isRestamped =
+    const isTimestampReplaced =
       (hasDeterministicId(record) && !workspace.records.isHistoryLoaded()) ||
       (record.type === 'settings' && !user);
-    const dataEpoch = getGuaranteedEpoch(world, appProcess, user, record);
-    return world.ledger.addEdits(record, fields, { uid: user?.uid, dataEpoch, isOrdered: !isRestamped });
+    const dataEpoch = getGuaranteedEpoch(simulation, appProcess, user, record);
+    return simulation.editLog.addEdits(record, fields, {
+      uid: user?.uid,
+      dataEpoch,
+      isOrdered: !isTimestampReplaced,
+    });
   });
   if (!user && !appProcess.isDeletingData) device.guestEdits.push(...edits);
 
@@ -45,11 +49,13 @@ async function recordEdits(world, device, write) {
 }
 
 /** `getChanges` receives the random source, the records and a function that creates ids named for their owner. */
-const createEditAction = (getChanges) => (world, device) => {
+const createEditAction = (getChanges) => (simulation, device) => {
   const { user, workspace } = device.getState();
-  const createId = () => `${user?.uid ?? 'guest'}-${world.createId()}`;
-  const changes = getChanges(world.random, workspace.records, createId);
-  return recordEdits(world, device, () => device.appProcess.undoStack.push(workspace.records.write(changes)));
+  const createId = () => `${user?.uid ?? 'guest'}-${simulation.createId()}`;
+  const changes = getChanges(simulation.random, workspace.records, createId);
+  return logEdits(simulation, device, () =>
+    device.appProcess.undoStack.push(workspace.records.write(changes)),
+  );
 };
 
 const createText = (random) => `Text ${random.getInteger(0, 9999)}`;
@@ -84,16 +90,16 @@ const editSettings = createEditAction((random) => [
 ]);
 
 export const editActions = {
-  // Each device edits one field just after it has started to sync, so pulls meet dirty records.
-  editConcurrently: (world) =>
+  // Each device edits one field just after it has started to sync, so that pulls merge into dirty records.
+  editConcurrently: (simulation) =>
     Promise.all(
-      world.devices.map(async (device) => {
+      simulation.devices.map(async (device) => {
         const { manager } = device.appProcess;
         void manager.syncNow();
-        await world.scheduler.waitForTurn();
+        await simulation.scheduler.waitForTurn();
         if (!device.appProcess.isAlive || device.getState().status !== 'ready') return;
-        await editSettings(world, device);
-        if (world.random.getBoolean()) await manager.syncNow();
+        await editSettings(simulation, device);
+        if (simulation.random.getBoolean()) await manager.syncNow();
       }),
     ),
 
@@ -155,5 +161,5 @@ export const editActions = {
     return [{ operation: 'upsert', ...change }];
   }),
 
-  undo: (world, device) => recordEdits(world, device, () => device.appProcess.undoStack.pop()?.()),
+  undo: (simulation, device) => logEdits(simulation, device, () => device.appProcess.undoStack.pop()?.()),
 };

@@ -12,20 +12,20 @@ const SLOW_REQUEST_TURN_COUNT = 10;
 const waitForever = () => new Promise<never>(() => {});
 
 /** A process that has crashed never sees an operation finish. */
-async function waitWhileAlive(scheduler, appProcess) {
+async function waitForTurnUnlessCrashed(scheduler, appProcess) {
   await scheduler.waitForTurn();
   if (!appProcess.isAlive) await waitForever();
 }
 
 export function createFaultyStorage({ scheduler, random }, storage, appProcess) {
   const createRead = (read) => async (keys) => {
-    await waitWhileAlive(scheduler, appProcess);
+    await waitForTurnUnlessCrashed(scheduler, appProcess);
     if (scheduler.shouldInjectFault(READ_FAILURE_PROBABILITY)) throw new Error('Injected read failure');
     return read(keys);
   };
 
   const createWrite = (write) => async (items) => {
-    await waitWhileAlive(scheduler, appProcess);
+    await waitForTurnUnlessCrashed(scheduler, appProcess);
     if (scheduler.shouldInjectFault(CRASH_PROBABILITY)) {
       await write(items.filter(() => random.getBoolean()));
       appProcess.crash();
@@ -50,21 +50,21 @@ export function createFaultyStorage({ scheduler, random }, storage, appProcess) 
 }
 
 export function createFaultyFunctions({ scheduler }, functions, appProcess) {
-  function dropSometimes() {
+  function injectMessageLoss() {
     if (scheduler.shouldInjectFault(MESSAGE_LOSS_PROBABILITY))
       throw new FunctionError('unavailable', 'Injected loss');
   }
 
   return {
     async callFunction(name, request, options) {
-      // A request that is under way reaches the server even if its sender crashes.
+      // A request that is in flight reaches the server even if its sender crashes.
       const turnCount = scheduler.shouldInjectFault(SLOW_REQUEST_PROBABILITY) ? SLOW_REQUEST_TURN_COUNT : 1;
       for (let turn = 0; turn < turnCount; turn += 1) await scheduler.waitForTurn();
-      dropSometimes();
+      injectMessageLoss();
       const response = functions.callFunction(name, request, options);
       await Promise.allSettled([response]);
-      await waitWhileAlive(scheduler, appProcess);
-      dropSometimes();
+      await waitForTurnUnlessCrashed(scheduler, appProcess);
+      injectMessageLoss();
       return response;
     },
   };

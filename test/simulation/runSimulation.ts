@@ -6,20 +6,20 @@ import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phones';
 import { accountActions, signInDevice } from './accountActions';
 import { assertConverged } from './assertConverged';
 import { createDevice } from './createDevice';
-import { createLedger } from './createLedger';
+import { createEditLog } from './createEditLog';
 import { createRandom } from './createRandom';
 import { createScheduler } from './createScheduler';
 import { editActions } from './editActions';
 
 const STEP_COUNT = 600;
-/** The share of steps that let a waiting storage or network operation finish. */
+/** The share of steps that let a pending storage or network operation finish. */
 const RESUME_PROBABILITY = 0.85;
 
 const actions = {
   ...editActions,
   ...accountActions,
-  sync: (_world, device) => device.appProcess.manager.syncNow(),
-  relaunch: (_world, device) => device.launch(),
+  sync: (_simulation, device) => device.appProcess.manager.syncNow(),
+  relaunch: (_simulation, device) => device.launch(),
   setConnectivity: ({ random }, device) => device.connectivity.setOnline(random.getBoolean(0.7)),
   revokeSignIn: ({ backend }, device) => backend.revokeUser(device.getState().user.uid),
 };
@@ -65,11 +65,11 @@ function listAvailableActions(device) {
   return isSignInRequired ? ['signIn', 'editTask', 'setConnectivity'] : ACCOUNT_ACTIONS;
 }
 
-function createWorld(seed) {
+function createSimulation(seed) {
   const random = createRandom(seed);
   const clock = createFakeClock();
   const backend = createFakeBackend({ clock });
-  const ledger = createLedger();
+  const editLog = createEditLog();
   const accounts = [CREDENTIALS, OTHER_CREDENTIALS].map((credentials) => ({
     credentials,
     uid: backend.createUser(credentials).uid,
@@ -77,7 +77,7 @@ function createWorld(seed) {
   const deleteAccountData = backend.registerFunction('deleteAccountData', (uid, request) => {
     const records = backend.listRecords(uid);
     const response = deleteAccountData(uid, request);
-    ledger.addDeletion(uid, records, clock.getNow());
+    editLog.addDeletion(uid, records, clock.getNow());
     return response;
   });
   let idCount = 0;
@@ -86,7 +86,7 @@ function createWorld(seed) {
     random,
     clock,
     backend,
-    ledger,
+    editLog,
     accounts,
     createId,
     devices: [],
@@ -95,46 +95,46 @@ function createWorld(seed) {
   };
 }
 
-async function runSteps(world) {
-  const { devices, random, clock, scheduler } = world;
+async function runSteps(simulation) {
+  const { devices, random, clock, scheduler } = simulation;
   const errors = [];
   for (let step = 0; step < STEP_COUNT && errors.length === 0; step += 1) {
-    // A clock that often stands still produces equal timestamps.
+    // A step of 0 ms produces equal timestamps.
     clock.setNow(clock.getNow() + random.pickItem([0, 0, 1, 50, 5000]));
-    if (scheduler.hasWaitingOperations() && random.getBoolean(RESUME_PROBABILITY)) {
+    if (scheduler.hasPendingOperations() && random.getBoolean(RESUME_PROBABILITY)) {
       scheduler.resumeRandomOperation();
     } else {
       const device = random.pickItem(devices);
       const action = actions[random.pickItem(listAvailableActions(device))];
-      Promise.resolve(action?.(world, device)).catch((error) => errors.push(error));
+      Promise.resolve(action?.(simulation, device)).catch((error) => errors.push(error));
     }
     await waitForNextTurn();
   }
-  await scheduler.stopFaults();
+  await scheduler.stopFaultInjection();
   if (errors.length > 0) throw errors[0];
 }
 
-async function syncAllDevices(world, account) {
-  const { devices } = world;
+async function syncAllDevices(simulation, account) {
+  const { devices } = simulation;
   for (const device of devices) {
     device.connectivity.setOnline(true);
     await device.launch();
-    await signInDevice(world, device, account);
+    await signInDevice(simulation, device, account);
   }
   for (const device of [...devices, ...devices]) await device.appProcess.manager.syncNow();
 }
 
 /** Runs three devices under faults, lets them sync without faults, and throws if an invariant is broken. */
 export async function runSimulation(seed: number): Promise<void> {
-  const world = createWorld(seed);
-  const { devices } = world;
-  devices.push(...['Device A', 'Device B', 'Device C'].map((name) => createDevice(world, name)));
+  const simulation = createSimulation(seed);
+  const { devices } = simulation;
+  devices.push(...['Device A', 'Device B', 'Device C'].map((name) => createDevice(simulation, name)));
   try {
     devices.forEach((device) => void device.launch());
-    await runSteps(world);
-    for (const account of world.accounts) {
-      await syncAllDevices(world, account);
-      await assertConverged(world, account.uid);
+    await runSteps(simulation);
+    for (const account of simulation.accounts) {
+      await syncAllDevices(simulation, account);
+      await assertConverged(simulation, account.uid);
     }
   } catch (error) {
     throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });

@@ -9,7 +9,7 @@ export const hasDeterministicId = ({ type }) => ['dayPlan', 'habitCheck', 'setti
  * Lists every edit that a device makes, and derives from them what the server must hold in the end. It
  * shares no merge code with the app.
  */
-export function createLedger() {
+export function createEditLog() {
   const editsByField = new Map();
   const erasedRecords = [];
   const erasedKeys = new Set();
