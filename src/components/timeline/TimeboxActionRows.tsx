@@ -14,6 +14,7 @@ import { useWriteContext } from '@/hooks/useWriteContext';
 import { moveTimebox, updateTimebox } from '@/repositories/timeboxEdits';
 
 import { LengthRow } from './LengthRow';
+import { PlaceTaskSheet } from './PlaceTaskSheet';
 import { RenameTimeboxSheet } from './RenameTimeboxSheet';
 import { TimeboxTimeSheet } from './TimeboxTimeSheet';
 import { useOverlapGuard } from './useOverlapGuard';
@@ -39,12 +40,12 @@ export function TimeboxActionRows({
   const is24HourClock = useIs24HourClock();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
   const [openSheet, setOpenSheet] = useState<'move' | 'secondTimebox' | 'edit' | null>(null);
+  const durationMin = getDurationMin(entry);
   const Group = isOnSurface ? View : ListGroup;
   const closeSheet = (): void => setOpenSheet(null);
-  const timeSheetProps = { title, schedule, durationMin: getDurationMin(entry), onClose: closeSheet };
 
-  function resizeTimebox(durationMin: number): void {
-    const interval = getTimeboxInterval(entry.start, durationMin);
+  function resizeTimebox(nextDurationMin: number): void {
+    const interval = getTimeboxInterval(entry.start, nextDurationMin);
     requestPlacement({
       title,
       interval,
@@ -62,7 +63,7 @@ export function TimeboxActionRows({
           value={formatMinuteRange(getMinuteRange(schedule.axis, entry), is24HourClock)}
           onPress={() => setOpenSheet('move')}
         />
-        <LengthRow icon="resize" durationMin={getDurationMin(entry)} onChange={resizeTimebox} />
+        <LengthRow icon="resize" durationMin={durationMin} onChange={resizeTimebox} />
         <SwitchRow
           icon="pin"
           title="Fixed time"
@@ -98,8 +99,11 @@ export function TimeboxActionRows({
       {overlapSheet}
       {openSheet === 'move' && (
         <TimeboxTimeSheet
-          {...timeSheetProps}
+          title={title}
+          schedule={schedule}
+          durationMin={durationMin}
           movedTimebox={entry}
+          onClose={closeSheet}
           onSave={(interval) => {
             closeSheet();
             edits.moveTimebox(entry, interval);
@@ -107,13 +111,7 @@ export function TimeboxActionRows({
         />
       )}
       {openSheet === 'secondTimebox' && task && (
-        <TimeboxTimeSheet
-          {...timeSheetProps}
-          onSave={(interval) => {
-            closeSheet();
-            edits.placeTask(task, interval);
-          }}
-        />
+        <PlaceTaskSheet task={task} schedule={schedule} durationMin={durationMin} onClose={closeSheet} />
       )}
       {openSheet === 'edit' && task && <TaskSheet taskId={task.id} onClose={closeSheet} />}
       {openSheet === 'edit' && !task && (

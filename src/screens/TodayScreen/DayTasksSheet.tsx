@@ -3,12 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { TimeboxTimeSheet } from '@/components/timeline/TimeboxTimeSheet';
-import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
+import { PlaceTaskSheet } from '@/components/timeline/PlaceTaskSheet';
 import { Button, Sheet, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatLongDate } from '@/domain/dates/formatting';
-import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
@@ -30,7 +28,6 @@ interface DayTasksSheetProps {
 export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksSheetProps): ReactElement {
   const { date } = schedule.axis;
   const navigation = useNavigation();
-  const edits = useTimeboxEdits();
   const dayTasks = useRecords((records) => listPlannedTasks(listDayTasks(records, date)));
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
@@ -69,7 +66,7 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
               task={task}
               isPriority={priorityTaskIds.includes(task.id)}
               onEdit={() => setEditedTaskId(task.id)}
-              onPlace={tasks === unplacedTasks ? () => setPickedTask(task) : undefined}
+              onPlace={unplacedTasks.includes(task) ? () => setPickedTask(task) : undefined}
             />
           ))}
           {tasks.length > MAX_SECTION_ROW_COUNT && (
@@ -81,16 +78,7 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
       ))}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
       {pickedTask && (
-        <TimeboxTimeSheet
-          title={pickedTask.title}
-          schedule={schedule}
-          durationMin={roundUpDuration(pickedTask.estimateMin)}
-          onClose={() => setPickedTask(null)}
-          onSave={(interval) => {
-            setPickedTask(null);
-            edits.placeTask(pickedTask, interval);
-          }}
-        />
+        <PlaceTaskSheet task={pickedTask} schedule={schedule} onClose={() => setPickedTask(null)} />
       )}
     </Sheet>
   );

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useDragController } from '@/components/timeline/drag/DragContext';
-import { TimeboxTimeSheet } from '@/components/timeline/TimeboxTimeSheet';
+import { PlaceTaskSheet } from '@/components/timeline/PlaceTaskSheet';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { useOverlapGuard } from '@/components/timeline/useOverlapGuard';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
-import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -86,16 +85,11 @@ export function TaskTray({ schedule, tasks, priorityTaskIds, onFinish }: TaskTra
       )}
       {overlapSheet}
       {pickedTask && (
-        <TimeboxTimeSheet
-          title={pickedTask.title}
+        <PlaceTaskSheet
+          task={pickedTask}
           schedule={schedule}
-          durationMin={roundUpDuration(pickedTask.estimateMin)}
+          onPlaced={({ start }) => revealInstant(start)}
           onClose={() => setPickedTask(null)}
-          onSave={(interval) => {
-            setPickedTask(null);
-            edits.placeTask(pickedTask, interval);
-            revealInstant(interval.start);
-          }}
         />
       )}
     </Card>
