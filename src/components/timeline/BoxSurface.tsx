@@ -7,7 +7,8 @@ import { radii, type ToneName } from '@/theme';
 
 import { BOX_ROW_HEIGHT } from './BoxContent';
 import { NOW_LINE_HEIGHT } from './NowLine';
-import { useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
+import { useSheetColor } from './useSheetColor';
+import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** A striped band, in points from the top of the box. */
 export interface Stripe {

@@ -11,7 +11,8 @@ import { radii, spacing } from '@/theme';
 import { useIsDragging } from './drag/DragContext';
 import { getSlotFrame } from './slotFrame';
 import { TimelineText } from './TimelineText';
-import { useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
+import { useSheetColor } from './useSheetColor';
+import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** The drawn length of a gap's button. A shorter gap has none, because it would be too small to tap. */
 export const GAP_BUTTON_MIN = 30;

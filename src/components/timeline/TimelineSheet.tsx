@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { radii } from '@/theme';
 
-import { useSheetColor } from './useTimelineMetrics';
+import { useSheetColor } from './useSheetColor';
 
 /** The solid sheet that fills the rest of a screen. */
 export function TimelineSheet({ children }: { children: ReactNode }): ReactElement {

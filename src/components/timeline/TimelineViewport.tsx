@@ -15,7 +15,8 @@ import { DropOutline } from './drag/DropOutline';
 import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
 import { getMinuteY } from './slotFrame';
-import { GRID_PADDING, useSheetColor, useTimelineMetrics } from './useTimelineMetrics';
+import { useSheetColor } from './useSheetColor';
+import { GRID_PADDING, useTimelineMetrics } from './useTimelineMetrics';
 
 /** The timeline fades out behind the dock and the tab bar. */
 const FADE_HEIGHT = 48;

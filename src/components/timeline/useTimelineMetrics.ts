@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 /** Height is duration, so text on the timeline grows only as far as the timeline does. */
@@ -11,9 +11,9 @@ export const GRID_PADDING = spacing.xl;
 
 const HOUR_HEIGHT = 96;
 const LABEL_WIDTH = 48;
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface TimelineMetrics {
+  /** The system's font scale, from 1 to TIMELINE_FONT_SCALE_LIMIT. */
   scale: number;
   minuteHeight: number;
   /** The margin on each side of the sheet. */
@@ -25,21 +25,12 @@ export interface TimelineMetrics {
 
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   return useMemo(() => {
     const scale = Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
-    const inset = width < NARROW_WINDOW_WIDTH ? spacing.md : spacing.gutter;
+    const inset = isNarrowWindow ? spacing.md : spacing.gutter;
     const columnLeft = inset + LABEL_WIDTH * scale;
     const minuteHeight = (HOUR_HEIGHT * scale) / 60;
     return { scale, minuteHeight, inset, columnLeft, columnWidth: width - columnLeft - inset };
-  }, [width, fontScale]);
-}
-
-export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-}
-
-/** In the dark scheme the sheet is darker than the cards that float on it. */
-export function useSheetColor(): string {
-  const colors = useColors();
-  return useIsDarkScheme() ? colors.surfaceSunken : colors.surface;
+  }, [width, fontScale, isNarrowWindow]);
 }

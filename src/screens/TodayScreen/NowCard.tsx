@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { getTitleIcon } from '@/components/timeline/getTitleIcon';
-import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
 import { ActiveTimerCard } from '@/components/timers/ActiveTimerCard';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { IconBadge, IconButton } from '@/components/ui';
@@ -11,6 +10,7 @@ import { listTimeboxEntries, type ScheduleEntry } from '@/domain/scheduling/sche
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
 import { useFormatTime } from '@/hooks/useFormatTime';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 const BADGE_SIZE = 48;
 

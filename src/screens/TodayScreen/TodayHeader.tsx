@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
 import { DatePickerSheet, IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { DayMenuSheet } from './DayMenuSheet';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowWindow } from '@/components/timeline/useTimelineMetrics';
 import { ProgressBar, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { sumDurationMin } from '@/domain/scheduling/freeWindows';
 import { sumPlannedMin } from '@/domain/scheduling/scheduleEntries';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 export function PlannedTime({
