@@ -18,7 +18,7 @@ export interface TaskActions {
   deleteTask(task: Task): void;
 }
 
-function listIds(tasks: readonly Task[]): string[] {
+function listTaskIds(tasks: readonly Task[]): string[] {
   return tasks.map((task) => task.id);
 }
 
@@ -34,15 +34,15 @@ export function useTaskActions(): TaskActions {
     }
     function setStatus(tasks: readonly Task[], status: Task['status']): void {
       const message = `${STATUS_VERBS[status]} ${formatTaskNames(tasks)}`;
-      showUndoToast(message, setTaskStatus(context, listIds(tasks), status));
+      showUndoToast(message, setTaskStatus(context, listTaskIds(tasks), status));
     }
     return {
       setStatus,
       toggleDone: (task) => setStatus([task], task.status === 'done' ? 'open' : 'done'),
       moveTasks: (tasks, date) =>
-        showUndoToast(formatMove(tasks, date), moveTasks(context, listIds(tasks), date)),
+        showUndoToast(formatMove(tasks, date), moveTasks(context, listTaskIds(tasks), date)),
       carryOverTasks: (tasks, date) =>
-        showUndoToast(formatMove(tasks, date), carryOverTasks(context, listIds(tasks), date)),
+        showUndoToast(formatMove(tasks, date), carryOverTasks(context, listTaskIds(tasks), date)),
       editTask: (task, edits) => {
         const editedTasks = [{ ...task, ...edits }];
         const message =

@@ -14,7 +14,7 @@ import { findOpenTaskByTitle } from './tasks';
 import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
-/** What the next task added to a list receives. */
+/** The `order` and the free `priority` values for the next task of a list. */
 interface ListCursor {
   order: number;
   freePriorities: number[];

@@ -1,6 +1,6 @@
 import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
-import { getReorderedValues } from '@/domain/tasks/order';
+import { getOrderUpdates } from '@/domain/tasks/order';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import type { Undo } from '@/storage/RecordStore';
 
@@ -40,6 +40,6 @@ export function toggleStar(context: WriteContext, task: Task): Undo | null {
 export function reorderTask({ records }: WriteContext, task: Task, targetTask: Task): Undo {
   const dayTasks = listDayTasks(records, task.date);
   const toIndex = dayTasks.findIndex(({ id }) => id === targetTask.id);
-  const orders = getReorderedValues(dayTasks, task, toIndex);
+  const orders = getOrderUpdates(dayTasks, task, toIndex);
   return records.write([...orders].map(([id, order]) => getTaskChange(id, { order })));
 }

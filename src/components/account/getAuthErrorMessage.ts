@@ -1,6 +1,6 @@
 import { AuthError, type AuthErrorCode } from '@/services/auth/Auth';
 
-const MESSAGES: Record<AuthErrorCode, string> = {
+const AUTH_ERROR_MESSAGES: Record<AuthErrorCode, string> = {
   invalidCredentials: 'That email and password don’t match.',
   invalidEmail: 'That doesn’t look like an email address.',
   emailInUse: 'This email already has an account. Sign in instead.',
@@ -13,5 +13,5 @@ const MESSAGES: Record<AuthErrorCode, string> = {
 };
 
 export function getAuthErrorMessage(error: Error): string {
-  return MESSAGES[error instanceof AuthError ? error.code : 'unknown'];
+  return AUTH_ERROR_MESSAGES[error instanceof AuthError ? error.code : 'unknown'];
 }

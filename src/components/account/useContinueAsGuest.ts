@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
 import { useAccountManager } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
 
@@ -8,7 +9,7 @@ export function useContinueAsGuest(): () => void {
   const showToast = useShowToast();
   const { mutate } = useMutation({
     mutationFn: () => accountManager.continueAsGuest(),
-    onError: () => showToast({ message: 'Couldn’t save on this phone. Free up some space and try again.' }),
+    onError: () => showToast({ message: SAVE_FAILED_MESSAGE }),
   });
   return () => mutate();
 }

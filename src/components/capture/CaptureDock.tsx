@@ -13,16 +13,16 @@ interface CaptureDockProps {
   children: ReactNode;
 }
 
-/** Rides on the keyboard by growing a spacer, so that the list above shrinks instead of being covered. */
+/** Stays above the keyboard by growing a spacer, so that the list above shrinks instead of being covered. */
 export function CaptureDock({ bottomInset, children }: CaptureDockProps): ReactElement {
   const safeArea = useSafeAreaInsets();
-  const restingInset = bottomInset ?? safeArea.bottom + spacing.md;
+  const minBottomInset = bottomInset ?? safeArea.bottom + spacing.md;
   const [dockHeight, setDockHeight] = useState(0);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const spacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(restingInset, spacing.sm - keyboardOffset.get()),
+    height: Math.max(minBottomInset, spacing.sm - keyboardOffset.get()),
   }));
-  useToastClearance(restingInset + dockHeight);
+  useToastClearance(minBottomInset + dockHeight);
   return (
     <>
       <View onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} style={styles.dock}>

@@ -49,7 +49,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
   const visibleLineCount = drafts.length > 1 ? PASTE_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
   const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
-  // The overlap sheet takes the focus, so the input takes it back when the sheet closes.
+  // OverlapSheet blurs the input, so the cleanup restores the focus when the sheet closes.
   const hasConflicts = conflicts.length > 0;
   useEffect(() => {
     const input = inputRef.current;
@@ -116,8 +116,8 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
         <OverlapSheet
           {...summarizeConflicts(conflicts)}
           cancelLabel="Add without a timebox"
-          onConfirm={actions.addWithOverlap}
-          onCancel={actions.addWithoutConflictingTimes}
+          onConfirm={actions.addTasksWithOverlap}
+          onCancel={actions.addTasksWithoutConflictingTimes}
         />
       )}
     </Card>

@@ -10,7 +10,7 @@ import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { useRecords } from '@/hooks/useRecords';
-import { listDayTasks } from '@/repositories/tasks';
+import { listDayTasks, listOpenTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { CaptureDock } from './CaptureDock';
@@ -44,9 +44,9 @@ export function CaptureList({
   header,
   footer,
 }: CaptureListProps): ReactElement {
-  // Later never ends as a day does, so its finished tasks leave the list.
+  // Later has no end date, so its finished tasks would accumulate.
   const tasks = useRecords((records) =>
-    listDayTasks(records, listDate).filter((task) => listDate !== null || task.status === 'open'),
+    listDate === null ? listOpenTasks(records, null) : listDayTasks(records, listDate),
   );
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
   const listRef = useRef<FlashListRef<Task>>(null);
@@ -59,11 +59,16 @@ export function CaptureList({
     if (submitCount > 0) listRef.current?.scrollToEnd({ animated: true });
   }, [submitCount]);
 
-  // The list grows while the user drags the keyboard down, and must not scroll against the finger.
+  // The list grows while the user drags the keyboard down, and must not scroll during that gesture.
   function keepNewestRowsVisible({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const hasShrunk = layout.height < listHeightRef.current;
     listHeightRef.current = layout.height;
     if (isTyping && hasShrunk) listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function renderEmptyState(): ReactElement | null {
+    if (isLoading) return <SkeletonRows />;
+    return isTyping ? null : emptyState;
   }
 
   return (
@@ -96,7 +101,7 @@ export function CaptureList({
             />
           )}
           ListHeaderComponent={isTyping ? null : header}
-          ListEmptyComponent={isLoading ? <SkeletonRows /> : isTyping ? null : emptyState}
+          ListEmptyComponent={renderEmptyState()}
           ListFooterComponent={isTyping || tasks.length === 0 ? null : footer}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ import { formatDuration, formatRelativeDate } from '@/domain/dates/formatting';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { spacing } from '@/theme';
 
-const ICONS: Record<ShorthandKind, IconName> = {
+const SHORTHAND_ICONS: Record<ShorthandKind, IconName> = {
   duration: 'hourglass-outline',
   day: 'calendar-outline',
   time: 'time-outline',
@@ -47,7 +47,7 @@ export function ShorthandChips({ parts, onKeepAsText }: ShorthandChipsProps): Re
       {parts.map((part) => (
         <Chip
           key={part.id}
-          icon={ICONS[part.kind]}
+          icon={SHORTHAND_ICONS[part.kind]}
           trailingIcon="close"
           tone={part.kind === 'star' ? 'priority' : 'accent'}
           label={formatPart(part)}

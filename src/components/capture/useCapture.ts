@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
-import { describeAddedTasks, describeDuplicates } from '@/domain/capture/captureMessages';
+import { describeAddedTasks } from '@/domain/capture/captureMessages';
 import { listTimeConflicts, type TimeConflict } from '@/domain/capture/draftSchedule';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
@@ -16,19 +16,16 @@ import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/taskDraft';
 import type { LocalValue } from '@/storage/LocalValueStore';
 
+import { useCaptureHint } from './useCaptureHint';
 import { useCaptureText } from './useCaptureText';
 
-const SHORTHAND_HINT = 'Try ending with 20m, tomorrow, 3pm or !';
-/** The hint stays until the user has used shorthand or added this many times without it. */
-const MAX_HINT_COUNT = 5;
-const hintCountValue: LocalValue<number> = { key: 'captureHintCount', schema: z.int(), defaultValue: 0 };
 const literalIdsValue: LocalValue<string[]> = {
   key: 'captureLiteralIds',
   schema: z.array(z.string()),
   defaultValue: [],
 };
 
-interface CaptureOptions {
+interface UseCaptureOptions {
   listDate: LocalDate | null;
   listBusyIntervals: () => BusyInterval[];
   /** Called when the list of `listDate` has received a task. */
@@ -45,18 +42,17 @@ interface CaptureState {
   clearText: () => void;
   keepAsText: (id: string) => void;
   submitText: () => void;
-  addWithOverlap: () => void;
-  addWithoutConflictingTimes: () => void;
+  addTasksWithOverlap: () => void;
+  addTasksWithoutConflictingTimes: () => void;
 }
 
-export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOptions): CaptureState {
+export function useCapture({ listDate, listBusyIntervals, onAdded }: UseCaptureOptions): CaptureState {
   const context = useWriteContext();
   const today = useToday();
   const showUndoToast = useShowUndoToast();
   const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
   const [literalIds, setLiteralIds] = useLocalValue(literalIdsValue);
-  const [hintCount, setHintCount] = useLocalValue(hintCountValue);
-  const [duplicateHint, setDuplicateHint] = useState<string | null>(null);
+  const { hint, updateHint, clearDuplicateHint } = useCaptureHint();
   const [conflicts, setConflicts] = useState<TimeConflict[]>([]);
   const capture = useMemo(() => parseCapture(text, { today, literalIds }), [text, today, literalIds]);
 
@@ -74,9 +70,7 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOpti
     const { addedTasks, undo } = createTasks(context, drafts, listDate);
     clearSubmittedText();
     resetLiteralIds();
-    setDuplicateHint(describeDuplicates(addedTasks, today));
-    if (hintCount < MAX_HINT_COUNT)
-      setHintCount(draftParts.flat().length > 0 ? MAX_HINT_COUNT : hintCount + 1);
+    updateHint(addedTasks, draftParts.flat().length > 0);
 
     const message = describeAddedTasks(addedTasks, listDate, today);
     if (message) showUndoToast(message, undo);
@@ -97,7 +91,7 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOpti
   }
 
   function changeText(inputText: string): void {
-    setDuplicateHint(null);
+    clearDuplicateHint();
     if (applyInputChange(inputText) === 'return') submitText();
     else if (inputText === '') resetLiteralIds();
   }
@@ -111,13 +105,13 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: CaptureOpti
   return {
     text,
     capture,
-    hint: duplicateHint ?? (hintCount < MAX_HINT_COUNT ? SHORTHAND_HINT : null),
+    hint,
     conflicts,
     changeText,
     clearText,
     keepAsText: (id) => setLiteralIds([...literalIds, id]),
     submitText,
-    addWithOverlap: () => addTasks(),
-    addWithoutConflictingTimes: () => addTasks(conflicts.map(({ partId }) => partId)),
+    addTasksWithOverlap: () => addTasks(),
+    addTasksWithoutConflictingTimes: () => addTasks(conflicts.map(({ partId }) => partId)),
   };
 }

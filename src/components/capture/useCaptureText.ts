@@ -11,7 +11,7 @@ const MISSED_CLEAR_TIMEOUT_MS = 1000;
 
 interface CaptureText {
   text: string;
-  /** Reads the text as of the last event, which a handler's closure may not have seen yet. */
+  /** Reads the text as of the last event, because a handler's closure can be stale. */
   getText: () => string;
   setText: (text: string) => void;
   /** Stores what the input reports, unless the change is a Return keystroke. */
@@ -19,7 +19,7 @@ interface CaptureText {
   clearSubmittedText: () => void;
 }
 
-/** The stored draft, kept consistent with a native input that can run ahead of JavaScript. */
+/** The stored draft, kept consistent with a native input whose state can be newer than JavaScript's. */
 export function useCaptureText(): CaptureText {
   const { localValues } = useWorkspace();
   const [text, setText] = useLocalValue(captureTextValue);

@@ -6,7 +6,7 @@ import { useUser } from '@/context/AccountContext';
 import type { RecordType } from '@/contracts/records';
 import { useRecords } from '@/hooks/useRecords';
 
-/** Marks a record that the server does not have yet. A guest's records wait for nothing. */
+/** Marks a record that the server does not have yet. A guest's records never sync, so they have no mark. */
 export function PendingMark({ type, id }: { type: RecordType; id: string }): ReactElement | null {
   const isSignedIn = useUser() !== null;
   const isPending = useRecords((records) => isSignedIn && records.isDirty(type, id));

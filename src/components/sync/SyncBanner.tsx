@@ -9,8 +9,8 @@ import { describeSyncStatus } from './describeSyncStatus';
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const { icon, message, severity } = describeSyncStatus(useSyncStatus());
-  if (severity === 'quiet') return null;
-  if (severity === 'notice') return <Banner icon={icon} message={message} />;
+  if (severity === 'info') return null;
+  if (severity === 'warning') return <Banner icon={icon} message={message} />;
   const action = { label: 'Details', onPress: () => navigation.navigate('SyncSettings') };
   return <Banner icon={icon} message={message} tone="priority" action={action} />;
 }

@@ -9,7 +9,7 @@ export interface RowPosition {
   isLast: boolean;
 }
 
-/** One slice of a card, for virtualized lists whose rows share no parent view. */
+/** One segment of a card, for virtualized lists whose rows share no parent view. */
 export function GroupedRow({
   isFirst,
   isLast,

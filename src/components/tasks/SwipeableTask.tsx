@@ -12,7 +12,7 @@ interface SwipeableTaskProps {
   isDone: boolean;
   onToggleDone: () => void;
   onDelete: () => void;
-  /** True from the start of a drag until the row is back at rest. */
+  /** True from the start of a drag until the row has closed. */
   onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
@@ -27,7 +27,7 @@ export function SwipeableTask({
 }: SwipeableTaskProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  function runAction(direction: SwipeDirection): void {
+  function runSwipeAction(direction: SwipeDirection): void {
     if (direction === SwipeDirection.RIGHT) {
       swipeableRef.current?.close();
       onToggleDone();
@@ -47,7 +47,7 @@ export function SwipeableTask({
       leftThreshold={SWIPE_THRESHOLD}
       rightThreshold={SWIPE_THRESHOLD}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableWillOpen={runAction}
+      onSwipeableWillOpen={runSwipeAction}
       onSwipeableClose={() => onSwipingChange(false)}
       renderLeftActions={() => (
         <SwipeActionPanel

@@ -18,7 +18,7 @@ const STATUS_OPTIONS = [
   { value: 'dropped', label: 'Dropped' },
 ] as const;
 
-/** Closing the sheet saves, so that no way out of it loses typed text. */
+/** Closing the sheet saves, so that no dismissal loses typed text. */
 export function TaskForm({ task, onClose }: { task: Task; onClose: () => void }): ReactElement {
   const actions = useTaskActions();
   const { title, notes, estimateMin, date, status } = task;
@@ -31,25 +31,31 @@ export function TaskForm({ task, onClose }: { task: Task; onClose: () => void })
     defaultValues: { title, notes: notes ?? '', estimateMin, date, status },
   });
 
-  const saveAndClose = handleSubmit((values) => {
+  const saveTaskAndClose = handleSubmit((values) => {
     const edits = Object.entries(values).filter(([name]) => dirtyFields[name as keyof TaskEdits]);
     if (edits.length > 0) actions.editTask(task, Object.fromEntries(edits));
     onClose();
   });
 
-  function deleteAndClose(): void {
+  function deleteTaskAndClose(): void {
     actions.deleteTask(task);
     onClose();
   }
 
   const footer = (
     <View style={styles.footer}>
-      <Button label="Delete" icon="trash-outline" variant="tinted" tone="priority" onPress={deleteAndClose} />
-      <Button label="Save" onPress={() => void saveAndClose()} style={styles.saveButton} />
+      <Button
+        label="Delete"
+        icon="trash-outline"
+        variant="tinted"
+        tone="priority"
+        onPress={deleteTaskAndClose}
+      />
+      <Button label="Save" onPress={() => void saveTaskAndClose()} style={styles.saveButton} />
     </View>
   );
   return (
-    <Sheet title="Edit task" onClose={() => void saveAndClose()} footer={footer}>
+    <Sheet title="Edit task" onClose={() => void saveTaskAndClose()} footer={footer}>
       <Controller
         control={control}
         name="title"

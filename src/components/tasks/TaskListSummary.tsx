@@ -16,7 +16,7 @@ interface TaskListSummaryProps {
 
 export function TaskListSummary({ tasks, children }: TaskListSummaryProps): ReactElement {
   const plannedTasks = listPlannedTasks(tasks);
-  const count = formatCount(plannedTasks.length, 'task');
+  const countLabel = formatCount(plannedTasks.length, 'task');
   return (
     <View style={styles.summary}>
       <Typography
@@ -27,7 +27,7 @@ export function TaskListSummary({ tasks, children }: TaskListSummaryProps): Reac
       >
         {plannedTasks.length === 0
           ? 'No tasks yet'
-          : `${count} · ${formatDuration(sumEstimateMin(plannedTasks))}`}
+          : `${countLabel} · ${formatDuration(sumEstimateMin(plannedTasks))}`}
       </Typography>
       {children}
     </View>

@@ -38,7 +38,7 @@ export const TaskRow = memo(function TaskRow({
   const isSwipingRef = useRef(false);
   const isDone = task.status === 'done';
 
-  function editUnlessSwiping(): void {
+  function editTaskUnlessSwiping(): void {
     if (!isSwipingRef.current) onEdit(task.id);
   }
 
@@ -79,7 +79,7 @@ export const TaskRow = memo(function TaskRow({
             {...textProps}
             task={task}
             accessibilityLabel={`Edit ${task.title}`}
-            onPress={editUnlessSwiping}
+            onPress={editTaskUnlessSwiping}
           />
           {moveDate !== undefined && task.status === 'open' && renderMoveButton(moveDate)}
         </View>

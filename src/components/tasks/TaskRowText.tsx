@@ -40,11 +40,13 @@ export function TaskRowText({
     listName ?? (timebox && formatTime(timebox.start)),
     formatDuration(task.estimateMin),
   ].filter(Boolean);
-  const spokenDetails = [isStarred && 'Priority', ...details, task.notes && 'Has notes'].filter(Boolean);
+  const accessibilityDetails = [isStarred && 'Priority', ...details, task.notes && 'Has notes'].filter(
+    Boolean,
+  );
   return (
     <PressableArea
       accessibilityLabel={accessibilityLabel}
-      accessibilityHint={spokenDetails.join(', ')}
+      accessibilityHint={accessibilityDetails.join(', ')}
       onPress={onPress}
       style={styles.text}
     >

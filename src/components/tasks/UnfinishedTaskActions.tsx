@@ -17,33 +17,33 @@ interface UnfinishedTaskActionsProps {
 export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActionsProps): ReactElement {
   const actions = useTaskActions();
   const dayName = formatListName(targetDate, useToday());
-  const names = formatTaskNames(tasks);
+  const taskNames = formatTaskNames(tasks);
   const buttonProps = { variant: 'tinted', size: 'small', style: styles.button } as const;
   return (
     <View style={styles.actions}>
       <Button
         {...buttonProps}
         label={dayName}
-        accessibilityLabel={`Move ${names} to ${dayName}`}
+        accessibilityLabel={`Move ${taskNames} to ${dayName}`}
         onPress={() => actions.carryOverTasks(tasks, targetDate)}
       />
       <Button
         {...buttonProps}
         label="Later"
-        accessibilityLabel={`Move ${names} to Later`}
+        accessibilityLabel={`Move ${taskNames} to Later`}
         onPress={() => actions.carryOverTasks(tasks, null)}
       />
       <Button
         {...buttonProps}
         label="Done"
-        accessibilityLabel={`Mark ${names} done`}
+        accessibilityLabel={`Mark ${taskNames} done`}
         onPress={() => actions.setStatus(tasks, 'done')}
       />
       <Button
         {...buttonProps}
         label="Drop"
         tone="priority"
-        accessibilityLabel={`Drop ${names}`}
+        accessibilityLabel={`Drop ${taskNames}`}
         onPress={() => actions.setStatus(tasks, 'dropped')}
       />
     </View>

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/contracts/records';
 
 import { addDaysToDate } from '../dates/calendarDates';
 
-/** Before this time, "the day" still means the one that ended at midnight. */
+/** Before this minute of the day, Retrospect defaults to the previous date. */
 const DAY_ROLLOVER_MINUTE = 5 * 60;
 
 interface ReflectionDateInput {

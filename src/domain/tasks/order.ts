@@ -18,7 +18,7 @@ export function getNextOrder(tasks: readonly Task[]): number {
 }
 
 /** Returns the new `order` values, by task id, that move `task` to `toIndex` of `sortedTasks`. */
-export function getReorderedValues(
+export function getOrderUpdates(
   sortedTasks: readonly Task[],
   task: Task,
   toIndex: number,

@@ -41,7 +41,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];
 
   function openStep(targetStep: PlanStep): void {
-    // A look at the steps of an empty day must not mark it as planned.
+    // Viewing the steps of an empty day must not mark it as planned.
     if (context.records.listByDate('task', date).length > 0) recordStepReached(context, date, targetStep);
     navigation.setParams({ step: targetStep });
   }
@@ -53,7 +53,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
     navigation.navigate('Today');
   }
 
-  // A new day starts at its own step.
+  // After midnight the route's step is stale, so the new day's `stepReached` applies.
   useEffect(() => {
     if (today !== previousTodayRef.current && date <= today) navigation.setParams({ step: undefined });
     previousTodayRef.current = today;

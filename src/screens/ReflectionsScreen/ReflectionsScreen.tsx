@@ -14,7 +14,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
   const { bottom } = useSafeAreaInsets();
   const isHistoryLoaded = useIsHistoryLoaded();
   const plans = useRecords(listClosedDayPlans);
-  const newestFirst = useMemo(
+  const sortedPlans = useMemo(
     () => [...plans].sort((first, second) => (first.date < second.date ? 1 : -1)),
     [plans],
   );
@@ -35,7 +35,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
     <Screen>
       <StackHeader title="Reflections" />
       <FlashList
-        data={isHistoryLoaded ? newestFirst : []}
+        data={isHistoryLoaded ? sortedPlans : []}
         keyExtractor={(plan) => plan.id}
         renderItem={({ item }) => (
           <ReflectionCard plan={item} onPress={() => navigation.push('Retrospect', { date: item.date })} />

@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
 import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
@@ -50,7 +51,8 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
     mode: 'onChange',
     defaultValues: getReflection(context, date),
   });
-  const saving = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
+  const saveMutation = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
+  const submitForm = form.handleSubmit(() => saveMutation.mutate());
   return (
     <>
       <ScreenScrollView>
@@ -82,17 +84,11 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
         {footer}
       </ScreenScrollView>
       <ScreenFooter>
-        {saving.isError && (
-          <Banner
-            icon="alert-circle"
-            tone="priority"
-            message="Couldn’t save on this phone. Free up some space and try again."
-          />
-        )}
+        {saveMutation.isError && <Banner icon="alert-circle" tone="priority" message={SAVE_FAILED_MESSAGE} />}
         <Button
-          label={isClosed && !saving.isPending ? 'Save reflection' : 'Save and end the day'}
-          isLoading={saving.isPending}
-          onPress={() => void form.handleSubmit(() => saving.mutate())()}
+          label={isClosed && !saveMutation.isPending ? 'Save reflection' : 'Save and end the day'}
+          isLoading={saveMutation.isPending}
+          onPress={() => void submitForm()}
         />
       </ScreenFooter>
     </>

@@ -44,10 +44,10 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
     (reader) => !isDayClosed(reader, yesterday) && getDayCounts(reader, yesterday).plannedCount > 0,
   );
 
-  function leaveScreen(): void {
+  function closeScreen(): void {
     navigation.goBack();
     if (date !== today) return showToast({ message: 'Reflection saved.' });
-    const planTomorrow = (): void =>
+    const openTomorrowPlan = (): void =>
       navigation.navigate(
         'Tabs',
         { screen: 'Plan', params: { date: addDaysToDate(today, 1) } },
@@ -55,7 +55,7 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
       );
     showToast({
       message: 'Day closed. Rest well.',
-      action: { label: 'Plan tomorrow', onPress: planTomorrow },
+      action: { label: 'Plan tomorrow', onPress: openTomorrowPlan },
     });
   }
 
@@ -91,7 +91,7 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
           date={date}
           header={header}
           footer={<UnfinishedGroup date={date} />}
-          onSaved={leaveScreen}
+          onSaved={closeScreen}
         />
       ) : (
         <ScreenScrollView>

@@ -7,15 +7,15 @@ import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { useRecords } from '@/hooks/useRecords';
 import { useTaskActions } from '@/hooks/useTaskActions';
-import { listDayTasks } from '@/repositories/tasks';
+import { listOpenTasks } from '@/repositories/tasks';
 
-/** The list is not virtualized; deciding on a row reveals the next. */
+/** The list is not virtualized; the next task appears when a row is removed. */
 const MAX_ROW_COUNT = 20;
 
 export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement | null {
   const today = useToday();
   const taskActions = useTaskActions();
-  const tasks = useRecords((records) => listDayTasks(records, date).filter((task) => task.status === 'open'));
+  const tasks = useRecords((records) => listOpenTasks(records, date));
   if (tasks.length === 0) return null;
   const targetDate = date < today ? today : addDaysToDate(date, 1);
   return (

@@ -11,8 +11,8 @@ import { SignOutSheet } from './SignOutSheet';
 export function AccountGroup(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
-  const sync = describeSyncStatus(useSyncStatus());
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const syncDescription = describeSyncStatus(useSyncStatus());
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
   return (
     <>
       <ListGroup title="Account">
@@ -27,10 +27,10 @@ export function AccountGroup(): ReactElement {
           />
         )}
         <ListRow
-          icon={sync.icon}
-          tone={sync.severity === 'attention' ? 'priority' : 'event'}
+          icon={syncDescription.icon}
+          tone={syncDescription.severity === 'error' ? 'priority' : 'event'}
           title="Sync"
-          subtitle={sync.message}
+          subtitle={syncDescription.message}
           onPress={() => navigation.navigate('SyncSettings')}
         />
         {user && (
@@ -38,11 +38,11 @@ export function AccountGroup(): ReactElement {
             icon="log-out-outline"
             tone="routine"
             title="Sign out"
-            onPress={() => setIsSigningOut(true)}
+            onPress={() => setIsSignOutSheetOpen(true)}
           />
         )}
       </ListGroup>
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { appearanceValue, type Appearance } from '@/context/ThemeContext';
 import { useDeviceValue } from '@/hooks/useLocalValue';
 import { spacing } from '@/theme';
 
-const OPTIONS: { value: Appearance; label: string }[] = [
+const APPEARANCE_OPTIONS: { value: Appearance; label: string }[] = [
   { value: 'system', label: 'Automatic' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
@@ -17,7 +17,12 @@ export function AppearanceGroup(): ReactElement {
   return (
     <ListGroup title="Appearance">
       <View style={styles.row}>
-        <SegmentedControl isOnSurface options={OPTIONS} value={appearance} onChange={setAppearance} />
+        <SegmentedControl
+          isOnSurface
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={setAppearance}
+        />
       </View>
     </ListGroup>
   );

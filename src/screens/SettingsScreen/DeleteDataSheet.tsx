@@ -7,7 +7,7 @@ import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
 import { DATA_DELETED_MESSAGE } from '@/effects/useDataDeletedEffect';
 
-const TEXTS = {
+const TEXTS_BY_USER_KIND = {
   guest: {
     message:
       'This erases every task, plan, session, routine, habit and reflection on this phone. It can’t be undone.',
@@ -24,7 +24,7 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
   const navigation = useNavigation();
   const accountManager = useAccountManager();
   const showToast = useShowToast();
-  const { message, error } = TEXTS[useUser() ? 'account' : 'guest'];
+  const { message, error } = TEXTS_BY_USER_KIND[useUser() ? 'account' : 'guest'];
   const deletion = useMutation({
     mutationFn: () => accountManager.deleteData(),
     onSuccess: () => {

@@ -29,7 +29,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     hasTimer && 'Your timer will end.',
     hasDraft && 'You have a task or reflection that you haven’t saved, and its text will be lost.',
   ];
-  const signOut = useMutation({
+  const signOutMutation = useMutation({
     mutationFn: async () => {
       updateTimer(context, endTimer);
       if (hasTimer) await accountManager.syncNow();
@@ -47,9 +47,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       title="Sign out?"
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel="Sign out of this phone"
-      isLoading={signOut.isPending}
-      error={signOut.isError ? 'Couldn’t sign out. Please try again.' : undefined}
-      onConfirm={() => signOut.mutate()}
+      isLoading={signOutMutation.isPending}
+      error={signOutMutation.isError ? 'Couldn’t sign out. Please try again.' : undefined}
+      onConfirm={() => signOutMutation.mutate()}
       onCancel={onClose}
     />
   );

@@ -6,7 +6,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
 
-const TITLES = { start: 'Day starts', end: 'Day ends' };
+const BOUND_TITLES = { start: 'Day starts', end: 'Day ends' };
 
 export function WorkingHoursRows(): ReactElement {
   const context = useWriteContext();
@@ -18,7 +18,7 @@ export function WorkingHoursRows(): ReactElement {
       <ListRow
         icon="sunny"
         tone="priority"
-        title={TITLES.start}
+        title={BOUND_TITLES.start}
         value={formatTime(workingHours.start)}
         onPress={() => setEditedBound('start')}
       />
@@ -26,14 +26,14 @@ export function WorkingHoursRows(): ReactElement {
       <ListRow
         icon="moon"
         tone="routine"
-        title={TITLES.end}
+        title={BOUND_TITLES.end}
         subtitle={workingHours.end <= workingHours.start ? 'The next day' : undefined}
         value={formatTime(workingHours.end)}
         onPress={() => setEditedBound('end')}
       />
       {editedBound && (
         <TimePickerSheet
-          title={TITLES[editedBound]}
+          title={BOUND_TITLES[editedBound]}
           value={workingHours[editedBound]}
           onSelect={(time) => {
             updateSettings(context, { workingHours: { ...workingHours, [editedBound]: time } });

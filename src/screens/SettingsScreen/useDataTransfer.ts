@@ -37,12 +37,12 @@ export function useDataTransfer(): DataTransfer {
   const showToast = useShowToast();
   const today = useToday();
 
-  const exporting = useMutation({
+  const exportMutation = useMutation({
     mutationFn: async () =>
       files.shareJsonFile({ name: `tidebox-${today}.json`, text: await accountManager.exportData() }),
     onError: () => showToast({ message: 'Couldn’t create the export. Please try again.' }),
   });
-  const importing = useMutation({
+  const importMutation = useMutation({
     mutationFn: async () => {
       const file = await files.pickFile();
       if (file === null) return;
@@ -60,10 +60,10 @@ export function useDataTransfer(): DataTransfer {
   });
 
   return {
-    exportData: () => exporting.mutate(),
-    importData: () => importing.mutate(),
-    isExporting: exporting.isPending,
-    isImporting: importing.isPending,
-    importError: importing.error ? getImportErrorMessage(importing.error) : undefined,
+    exportData: () => exportMutation.mutate(),
+    importData: () => importMutation.mutate(),
+    isExporting: exportMutation.isPending,
+    isImporting: importMutation.isPending,
+    importError: importMutation.error ? getImportErrorMessage(importMutation.error) : undefined,
   };
 }

@@ -25,7 +25,7 @@ import { spacing } from '@/theme';
 import { credentialsSchemas, MIN_PASSWORD_LENGTH, type SignInMode } from './credentialsSchemas';
 import { useSubmitCredentials } from './useSubmitCredentials';
 
-const TEXTS = {
+const TEXTS_BY_MODE = {
   signIn: {
     title: 'Sign in',
     message: 'Your plans follow you to every phone that you sign in on.',
@@ -54,7 +54,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     resolver: zodResolver(credentialsSchemas[mode]),
     defaultValues: { email: user?.email ?? '', password: '' },
   });
-  const { title, message, submitLabel } = TEXTS[mode];
+  const { title, message, submitLabel } = TEXTS_BY_MODE[mode];
   const isReset = mode === 'resetPassword';
 
   function submitForm(): void {

@@ -31,11 +31,11 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   const listRef = useAnimatedRef<FlatList<Task>>();
   const [footerHeight, setFooterHeight] = useState(0);
   const [reorderedTaskId, setReorderedTaskId] = useState<string | null>(null);
-  const { priorities, others, onToggleStar } = useRanking(date);
+  const { priorities, unstarred, onToggleStar } = useRanking(date);
   useToastClearance(footerHeight);
 
   const renderRow = useCallback(
-    (task: Task, isStarred: boolean, isDraggable: boolean) => (
+    (task: Task, { isStarred = false, isDraggable = false } = {}) => (
       <RankedTaskRow
         task={task}
         isStarred={isStarred}
@@ -47,7 +47,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
     [onToggleStar],
   );
 
-  if (priorities.tasks.length + others.tasks.length === 0) {
+  if (priorities.tasks.length + unstarred.tasks.length === 0) {
     return (
       <ScreenScrollView>
         <EmptyState
@@ -71,21 +71,21 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
           <SortableTasks
             {...priorities}
             scrollableRef={listRef}
-            renderItem={({ item }) => renderRow(item, true, true)}
+            renderItem={({ item }) => renderRow(item, { isStarred: true, isDraggable: true })}
           />
         )}
-        {priorities.tasks.length < MAX_PRIORITY_COUNT && others.tasks.length > 0 && (
+        {priorities.tasks.length < MAX_PRIORITY_COUNT && unstarred.tasks.length > 0 && (
           <FreePrioritySlot priorityCount={priorities.tasks.length} />
         )}
       </View>
-      {others.tasks.length > 0 && (
+      {unstarred.tasks.length > 0 && (
         <>
           <SectionHeading title="The rest" detail="Drag or tap to reorder" />
           <SortableTasks
-            tasks={others.tasks.slice(0, MAX_DRAGGABLE_COUNT)}
-            onMove={others.onMove}
+            tasks={unstarred.tasks.slice(0, MAX_DRAGGABLE_COUNT)}
+            onMove={unstarred.onMove}
             scrollableRef={listRef}
-            renderItem={({ item }) => renderRow(item, false, true)}
+            renderItem={({ item }) => renderRow(item, { isDraggable: true })}
           />
         </>
       )}
@@ -95,8 +95,8 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
     <>
       <Animated.FlatList
         ref={listRef}
-        data={others.tasks.slice(MAX_DRAGGABLE_COUNT)}
-        renderItem={({ item }) => <View style={styles.virtualizedRow}>{renderRow(item, false, false)}</View>}
+        data={unstarred.tasks.slice(MAX_DRAGGABLE_COUNT)}
+        renderItem={({ item }) => <View style={styles.virtualizedRow}>{renderRow(item)}</View>}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.content}
@@ -109,7 +109,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
       </View>
       {reorderedTaskId !== null && (
         <ReorderSheet
-          {...(priorities.tasks.some(({ id }) => id === reorderedTaskId) ? priorities : others)}
+          {...(priorities.tasks.some(({ id }) => id === reorderedTaskId) ? priorities : unstarred)}
           taskId={reorderedTaskId}
           onClose={() => setReorderedTaskId(null)}
         />

@@ -18,7 +18,7 @@ interface RankedSection {
 interface Ranking {
   priorities: RankedSection;
   /** The open tasks with no star. */
-  others: RankedSection;
+  unstarred: RankedSection;
   onToggleStar: (task: Task) => void;
 }
 
@@ -28,7 +28,7 @@ export function useRanking(date: LocalDate): Ranking {
   const showUndoToast = useShowUndoToast();
   const dayTasks = useRecords((records) => listDayTasks(records, date));
   const priorityTasks = useMemo(() => listPriorityTasks(dayTasks), [dayTasks]);
-  const otherTasks = useMemo(
+  const unstarredTasks = useMemo(
     () => dayTasks.filter((task) => task.status === 'open' && !priorityTasks.includes(task)),
     [dayTasks, priorityTasks],
   );
@@ -43,23 +43,23 @@ export function useRanking(date: LocalDate): Ranking {
     [context, showToast, showUndoToast],
   );
 
-  function movePriority(fromIndex: number, toIndex: number): void {
+  function movePriorityTask(fromIndex: number, toIndex: number): void {
     const task = priorityTasks[fromIndex];
     if (!task || fromIndex === toIndex) return;
     const taskIds = moveItem(priorityTasks, fromIndex, toIndex).map(({ id }) => id);
     showUndoToast(`Moved ${formatTaskNames([task])}`, setPriorities(context, date, taskIds));
   }
 
-  function moveOther(fromIndex: number, toIndex: number): void {
-    const task = otherTasks[fromIndex];
-    const targetTask = otherTasks[toIndex];
+  function moveUnstarredTask(fromIndex: number, toIndex: number): void {
+    const task = unstarredTasks[fromIndex];
+    const targetTask = unstarredTasks[toIndex];
     if (!task || !targetTask || fromIndex === toIndex) return;
     showUndoToast(`Moved ${formatTaskNames([task])}`, reorderTask(context, task, targetTask));
   }
 
   return {
-    priorities: { tasks: priorityTasks, onMove: movePriority },
-    others: { tasks: otherTasks, onMove: moveOther },
+    priorities: { tasks: priorityTasks, onMove: movePriorityTask },
+    unstarred: { tasks: unstarredTasks, onMove: moveUnstarredTask },
     onToggleStar,
   };
 }
