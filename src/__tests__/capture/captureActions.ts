@@ -1,8 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText } from '../../../test/support/interactions';
+import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
+import { seedTask } from '../../../test/support/seeds';
 
 export const BRAINSTORM_LINK = 'plan?step=brainstorm';
+
+export function openBrainstormWithTasks(tasks, account = 'guest') {
+  return renderApp({
+    link: BRAINSTORM_LINK,
+    account,
+    seed: (context) => tasks.forEach((task) => seedTask(context, task)),
+  });
+}
+
+export async function listStoredTasks(services) {
+  return (await readStoredRecords(services)).listAll('task');
+}
 
 export const getInput = () => screen.getByLabelText('Add a task');
 

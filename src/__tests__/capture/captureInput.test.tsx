@@ -16,15 +16,20 @@ import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { BRAINSTORM_LINK, getInput, listRowTitles, typeText } from './captureActions';
 
 const openBrainstorm = (options = {}) => renderApp({ link: BRAINSTORM_LINK, ...options });
-const listStored = async (services, type) => (await readStoredRecords(services)).listAll(type);
+const listStoredRecords = async (services, type) => (await readStoredRecords(services)).listAll(type);
 
 describe('typing', () => {
-  test('Return adds the task, clears the input and keeps the keyboard', async () => {
+  test('Return adds the task', async () => {
     await openBrainstorm();
     await addTask('Stamps');
     await addTask('Bin bags 45m');
     expect(listRowTitles()).toEqual(['Bin bags', 'Stamps']);
     expect(screen.getByText('2 tasks · 1h 15m')).toBeVisible();
+  });
+
+  test('Return clears the input and keeps the keyboard', async () => {
+    await openBrainstorm();
+    await addTask('Stamps');
     expect(getInput().props).toMatchObject({ value: '', submitBehavior: 'submit' });
   });
 
@@ -36,7 +41,7 @@ describe('typing', () => {
     expect(getInput()).toHaveDisplayValue('');
   });
 
-  test('a later paste that extends the last task stays whole', async () => {
+  test('a later paste that starts with the last title is not trimmed', async () => {
     const services = await openBrainstorm();
     await addTask('Read chapter 1');
     await advanceTime(services, 2000);
@@ -44,7 +49,7 @@ describe('typing', () => {
     expect(getInput()).toHaveDisplayValue('Read chapter 10');
   });
 
-  test('keystrokes that outrun the clear go into the next task', async () => {
+  test('keystrokes that arrive before the native clear go into the next task', async () => {
     await openBrainstorm();
     const { onChangeText, onSubmitEditing } = getInput().props;
     act(() => {
@@ -94,13 +99,19 @@ describe('typing', () => {
     act(() => services.connectivity.setOnline(false));
     await addTask('Stamps');
     expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
-    expect(await listStored(services, 'task')).toMatchObject([{ title: 'Stamps' }]);
+    expect(await listStoredRecords(services, 'task')).toMatchObject([{ title: 'Stamps' }]);
   });
 
   test('the hint shows until shorthand is used', async () => {
     await openBrainstorm();
     expect(screen.getByText(/^Try ending with/)).toBeVisible();
     await addTask('Revise 45m');
+    expect(screen.queryByText(/^Try ending with/)).toBeNull();
+  });
+
+  test('the hint hides after five tasks without shorthand', async () => {
+    await openBrainstorm();
+    for (const title of ['A1', 'B2', 'C3', 'D4', 'E5']) await addTask(title);
     expect(screen.queryByText(/^Try ending with/)).toBeNull();
   });
 
@@ -122,11 +133,16 @@ describe('shorthand', () => {
     expect(screen.getByText('1 task · 20 min')).toBeVisible();
   });
 
-  test('a line with no day goes to the day being planned, and "today" to the real one', async () => {
-    const services = await openBrainstorm({ link: `${BRAINSTORM_LINK}&date=2027-01-20` });
+  test('a line with no day goes to the day being planned', async () => {
+    await openBrainstorm({ link: `${BRAINSTORM_LINK}&date=2027-01-20` });
     await addTask('Pack');
-    await addTask('Pay rent today');
     expect(listRowTitles()).toEqual(['Pack']);
+  });
+
+  test('"today" is the current date while another day is being planned', async () => {
+    const services = await openBrainstorm({ link: `${BRAINSTORM_LINK}&date=2027-01-20` });
+    await addTask('Pay rent today');
+    expect(listRowTitles()).toEqual([]);
     expect((await readStoredRecords(services)).listByDate('task', '2027-01-12')).toMatchObject([
       { title: 'Pay rent' },
     ]);
@@ -155,19 +171,19 @@ describe('shorthand', () => {
     test('creates the timebox after a confirmation', async () => {
       const services = await openBrainstorm({ seed });
       await addTask('Dentist tomorrow at 12:30');
-      expect(await listStored(services, 'timebox')).toHaveLength(1);
+      expect(await listStoredRecords(services, 'timebox')).toHaveLength(1);
       await pressControl('Overlap anyway');
-      expect(await listStored(services, 'timebox')).toHaveLength(2);
+      expect(await listStoredRecords(services, 'timebox')).toHaveLength(2);
     });
 
     test('stays in the title when the overlap is declined', async () => {
       const services = await openBrainstorm({ seed });
       await addTask('Dentist tomorrow at 12:30');
       await pressControl('Add without a timebox');
-      expect(await listStored(services, 'task')).toMatchObject([
+      expect(await listStoredRecords(services, 'task')).toMatchObject([
         { title: 'Dentist at 12:30', date: '2027-01-13' },
       ]);
-      expect(await listStored(services, 'timebox')).toHaveLength(1);
+      expect(await listStoredRecords(services, 'timebox')).toHaveLength(1);
     });
   });
 
@@ -197,12 +213,17 @@ describe('pasting', () => {
     expect(listRowTitles()).toEqual(['Bin bags', 'Errands', 'Stamps']);
   });
 
+  test('the toast names each day that received a task', async () => {
+    await openBrainstorm();
+    await addTask(LIST);
+    expect(screen.getByText('Added 3 tasks: 2 to Today, 1 to Tomorrow')).toBeVisible();
+  });
+
   test('one Undo removes the whole list', async () => {
     const services = await openBrainstorm();
     await addTask(LIST);
-    expect(screen.getByText('Added 3 tasks: 2 to Today, 1 to Tomorrow')).toBeVisible();
     await pressControl('Undo');
-    expect(await listStored(services, 'task')).toEqual([]);
+    expect(await listStoredRecords(services, 'task')).toEqual([]);
   });
 
   test('Clear can be undone', async () => {
@@ -225,11 +246,11 @@ describe('pasting', () => {
   });
 });
 
-describe('outside text', () => {
+describe('text from a link or another app', () => {
   test('a link only fills the input', async () => {
     const services = await renderApp({ link: 'capture?text=Buy%2050%25%20%26%20more' });
     expect(getInput()).toHaveDisplayValue('Buy 50% & more');
-    expect(await listStored(services, 'task')).toEqual([]);
+    expect(await listStoredRecords(services, 'task')).toEqual([]);
   });
 
   test('a link adds a line to an unsent draft', async () => {
@@ -252,6 +273,6 @@ describe('outside text', () => {
     services.incomingShares.shareText('Read this');
     await suspendApp(services, 1000);
     expect(getInput()).toHaveDisplayValue('Read this');
-    expect(await listStored(services, 'task')).toEqual([]);
+    expect(await listStoredRecords(services, 'task')).toEqual([]);
   });
 });

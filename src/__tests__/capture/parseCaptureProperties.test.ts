@@ -5,9 +5,9 @@ import { taskFieldsSchema } from '@/contracts/records/task';
 import { parseCapture } from '@/domain/capture/parseCapture';
 
 const today = '2027-01-12';
-const PARAMETERS = { seed: 20270112, numRuns: 2000 };
+const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 2000 };
 
-const SHORTHAND = [
+const SHORTHAND_TOKENS = [
   '45m',
   '1h',
   '9h',
@@ -25,7 +25,7 @@ const SHORTHAND = [
   'to',
   '!',
 ];
-const MARKUP = [
+const MARKUP_TOKENS = [
   '-',
   '- [x]',
   '1.',
@@ -49,8 +49,8 @@ const MARKUP = [
 const anyText = fc
   .array(
     fc.oneof(
-      { weight: 4, arbitrary: fc.constantFrom(...SHORTHAND) },
-      { weight: 4, arbitrary: fc.constantFrom(...MARKUP) },
+      { weight: 4, arbitrary: fc.constantFrom(...SHORTHAND_TOKENS) },
+      { weight: 4, arbitrary: fc.constantFrom(...MARKUP_TOKENS) },
       { weight: 2, arbitrary: fc.string({ unit: 'binary' }) },
       {
         weight: 1,
@@ -81,20 +81,20 @@ test('any text gives valid tasks without throwing', () => {
         expect(title.isWellFormed()).toBe(true);
       }
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
 test('keeping every part as text restores the line', () => {
   const line = fc
-    .tuple(plainLine, fc.array(fc.constantFrom(...SHORTHAND), { maxLength: 6 }))
+    .tuple(plainLine, fc.array(fc.constantFrom(...SHORTHAND_TOKENS), { maxLength: 6 }))
     .map((words) => words.flat().join(' '));
   fc.assert(
     fc.property(line, (text) => {
       const literalIds = parseCapture(text, { today }).draftParts[0].map((part) => part.id);
       expect(parseCapture(text, { today, literalIds }).drafts).toEqual([{ title: text }]);
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -109,7 +109,7 @@ test('markers, line endings and space variants never change the tasks', () => {
         titles.map((title) => ({ title, estimateMin: 45 })),
       );
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -136,7 +136,10 @@ test.each([
   ['list', '\n'],
   ['line', ' '],
 ])('the work is linear in the length of the %s', (_name, separator) => {
-  const tokens = fc.array(fc.constantFrom('word', ...SHORTHAND, '-', ','), { minLength: 1, maxLength: 6 });
+  const tokens = fc.array(fc.constantFrom('word', ...SHORTHAND_TOKENS, '-', ','), {
+    minLength: 1,
+    maxLength: 6,
+  });
   fc.assert(
     fc.property(tokens, (words) => {
       const repeatText = (count) => `${words.join(' ')}${separator}`.repeat(count);
@@ -144,6 +147,6 @@ test.each([
         4.2 * countScannedCharacters(repeatText(15)),
       );
     }),
-    { ...PARAMETERS, numRuns: 20 },
+    { ...PROPERTY_OPTIONS, numRuns: 20 },
   );
 });

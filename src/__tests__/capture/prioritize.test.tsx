@@ -23,7 +23,17 @@ test('a star makes the task a priority', async () => {
   expect(screen.getByText('1 of 3')).toBeVisible();
 });
 
-test('taps reorder the rest', async () => {
+test('Undo of an unstar restores the rank', async () => {
+  const services = await openPrioritize([
+    { title: 'A', priority: 1 },
+    { title: 'B', priority: 2 },
+  ]);
+  await pressControl('Star A');
+  await pressControl('Undo');
+  expect((await listStoredTasks(services)).map((task) => task.priority)).toEqual([1, 2]);
+});
+
+test('taps reorder the unstarred tasks', async () => {
   const services = await openPrioritize([{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
   await pressControl('Reorder C');
   await pressControl('Move to top');

@@ -15,6 +15,15 @@ function querySelectedTab(name) {
   return screen.queryByRole('tab', { name, selected: true });
 }
 
+it.each([
+  ['brainstorm', 'Next: Prioritize', 'Step 2: Prioritize'],
+  ['prioritize', 'Next: Timebox', 'Step 3: Timebox'],
+])('advances from %s with "%s"', async (step, buttonLabel, expectedTabName) => {
+  await renderApp({ link: `plan?step=${step}`, seed: seedDay });
+  await pressControl(buttonLabel);
+  expect(querySelectedTab(expectedTabName)).toBeOnTheScreen();
+});
+
 it('resumes at the step reached after a relaunch', async () => {
   const services = await renderApp({ link: 'plan', seed: seedDay });
   await pressControl('Step 3: Timebox');
@@ -22,7 +31,7 @@ it('resumes at the step reached after a relaunch', async () => {
   expect(querySelectedTab('Step 3: Timebox')).toBeOnTheScreen();
 });
 
-it('does not mark an empty day as planned by a look at Finish', async () => {
+it('does not mark an empty day as planned when Finish is only viewed', async () => {
   const services = await renderApp({ link: 'plan' });
   await pressControl('Step 4: Finish');
   expect((await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY)).toBeUndefined();
@@ -76,16 +85,27 @@ describe('Finish', () => {
     expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
   });
 
+  it('records the day as planned', async () => {
+    const services = await renderApp({ link: 'plan?step=done', seed: seedDay });
+    await pressControl('Start my day');
+    expect((await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY).stepReached).toBe('done');
+  });
+
   it('leads to Today', async () => {
     await renderApp({ link: 'plan?step=done', seed: seedDay });
     await pressControl('Start my day');
     expect(querySelectedTab('Today')).toBeOnTheScreen();
   });
 
-  it('names another planned day and links to it', async () => {
+  it('names another planned day', async () => {
     await renderApp({ link: 'plan?step=done&date=2027-01-13' });
     await pressControl('Finish planning');
     expect(screen.getByText('Tomorrow is planned.')).toBeOnTheScreen();
+  });
+
+  it('links to another planned day', async () => {
+    await renderApp({ link: 'plan?step=done&date=2027-01-13' });
+    await pressControl('Finish planning');
     await pressControl('View');
     expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
   });

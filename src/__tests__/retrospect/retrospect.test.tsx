@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl } from '../../../test/support/interactions';
+import { seedSession } from '../../../test/support/proSeeds';
 import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord, seedTask } from '../../../test/support/seeds';
 
@@ -31,6 +32,48 @@ async function readDayPlan(services, date = TEST_TODAY) {
 it('shows planned against done', async () => {
   await renderApp({ link: 'retrospect', seed: seedDay });
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+});
+
+it('shows the focus minutes of its day only', async () => {
+  await renderApp({
+    link: 'retrospect',
+    seed: (context) => {
+      seedSession(context, '2027-01-11T15:00', 50);
+      seedSession(context, '2027-01-12T08:00', 25);
+    },
+  });
+  expect(screen.getByText('25 min focused')).toBeOnTheScreen();
+});
+
+it.each([
+  ['What went well?', 'retroWell'],
+  ['What could go better?', 'retroImprove'],
+  ['A note for yourself', 'retroNote'],
+])('stores the answer to "%s" in %s', async (label, fieldName) => {
+  const services = await renderApp({ link: 'retrospect' });
+  await enterText(label, 'An answer');
+  await pressControl('Save and end the day');
+  expect(await readDayPlan(services)).toHaveProperty(fieldName, 'An answer');
+});
+
+it('reports a failed save and keeps the answer', async () => {
+  const services = await renderApp({ link: 'retrospect' });
+  await enterText('What went well?', 'The intro');
+  services.storage.setWritesFailing(true);
+  await pressControl('Save and end the day');
+  expect(
+    screen.getByText('Couldn’t save on this phone. Free up some space and try again.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('What went well?')).toHaveDisplayValue('The intro');
+});
+
+it('links to yesterday while it is open and has tasks', async () => {
+  await renderApp({
+    link: 'retrospect',
+    seed: (context) => seedTask(context, { title: 'Library', date: '2027-01-11' }),
+  });
+  await pressControl(/Yesterday is still open/);
+  expect(screen.getByText('Monday, 11 January')).toBeOnTheScreen();
 });
 
 it('ends the day with the answers and the counts', async () => {

@@ -34,8 +34,13 @@ jest.mock('expo-file-system', () => {
 it('shares the latest text when a file name is reused', async () => {
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'first' });
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'second' });
-  const [uri, options] = shareAsync.mock.lastCall;
+  const [uri] = shareAsync.mock.lastCall;
   expect(await new File(uri).text()).toBe('second');
+});
+
+it('shares with the JSON MIME type', async () => {
+  await createDeviceFiles().shareJsonFile({ name: 'export.json', text: '{}' });
+  const [, options] = shareAsync.mock.lastCall;
   expect(options.mimeType).toBe('application/json');
 });
 
@@ -45,12 +50,24 @@ it('deletes the shared files', async () => {
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
 });
 
-it('reads the picked file and deletes the picker’s copy', async () => {
-  new File('file:///cache/picked.json').write('picked');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/picked.json' }] });
-  const file = await createDeviceFiles().pickFile();
-  expect(await file.readText()).toBe('picked');
-  expect(new File('file:///cache/picked.json').exists).toBe(false);
+describe('a picked file', () => {
+  const PICKED_URI = 'file:///cache/picked.json';
+
+  async function readPickedText() {
+    new File(PICKED_URI).write('picked');
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: PICKED_URI }] });
+    const file = await createDeviceFiles().pickFile();
+    return file.readText();
+  }
+
+  it('returns its text', async () => {
+    expect(await readPickedText()).toBe('picked');
+  });
+
+  it('is deleted from the cache once read', async () => {
+    await readPickedText();
+    expect(new File(PICKED_URI).exists).toBe(false);
+  });
 });
 
 it('returns null when the picker is cancelled', async () => {

@@ -13,8 +13,7 @@ import {
   settleApp,
   TEST_CREDENTIALS,
 } from '../../../test/support/renderApp';
-
-const UID = 'uid1';
+import { setOffline, TEST_UID } from './settingsActions';
 
 async function openSyncScreen() {
   await openLink('settings');
@@ -24,7 +23,7 @@ async function openSyncScreen() {
 
 async function addTaskOffline(title) {
   const services = await renderApp({ account: 'free', link: 'plan' });
-  await act(async () => services.connectivity.setOnline(false));
+  await setOffline(services);
   await addTask(title);
   return services;
 }
@@ -41,13 +40,13 @@ it('shows the last sync', async () => {
   expect(screen.getByText('Today, 09:00')).toBeOnTheScreen();
 });
 
-it('counts and marks the changes that wait offline', async () => {
+it('counts and marks the pending changes offline', async () => {
   await addTaskOffline('Book dentist');
   expect(screen.getByText('Offline · 1 change saved on this phone')).toBeOnTheScreen();
   expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
 });
 
-it('goes quiet once the changes have synced', async () => {
+it('hides the banner and the mark once the changes have synced', async () => {
   const services = await addTaskOffline('Book dentist');
   await act(async () => services.connectivity.setOnline(true));
   await advanceTime(services, 3000);
@@ -55,7 +54,7 @@ it('goes quiet once the changes have synced', async () => {
   expect(screen.queryByLabelText('Waiting to sync')).toBeNull();
 });
 
-it('lists what is waiting', async () => {
+it('lists the pending records', async () => {
   await addTaskOffline('Book dentist');
   await openSyncScreen();
   expect(screen.getByText('Book dentist')).toBeOnTheScreen();
@@ -64,7 +63,7 @@ it('lists what is waiting', async () => {
 it('fetches another device’s changes on Sync now', async () => {
   const services = await renderApp({ account: 'free' });
   await openSyncScreen();
-  services.backend.writeServerRecord(UID, 'settings', 'settings', { defaultFocusMin: 50 });
+  services.backend.writeServerRecord(TEST_UID, 'settings', 'settings', { defaultFocusMin: 50 });
   await pressControl('Sync now');
   expect((await readStoredRecords(services)).getRecord('settings', 'settings')).toMatchObject({
     defaultFocusMin: 50,
@@ -88,22 +87,31 @@ it('tells the user when a write fails', async () => {
   expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
 });
 
-it('syncs a rejected task on Try again', async () => {
-  const services = await renderApp({ account: 'free', link: 'plan' });
-  services.backend.setRecordCount(UID, MAX_ACCOUNT_RECORD_COUNT);
-  await addTask('Book dentist');
-  await advanceTime(services, 3000);
-  await pressControl('1 item couldn’t sync. Details');
-  expect(screen.getByText(/Your account is full/)).toBeOnTheScreen();
-  services.backend.setRecordCount(UID, 0);
-  await pressControl('Try again: Book dentist');
-  await advanceTime(services, 3000);
-  expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+describe('a rejected task', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp({ account: 'free', link: 'plan' });
+    services.backend.setRecordCount(TEST_UID, MAX_ACCOUNT_RECORD_COUNT);
+    await addTask('Book dentist');
+    await advanceTime(services, 3000);
+    await pressControl('1 item couldn’t sync. Details');
+  });
+
+  it('shows the reason', () => {
+    expect(screen.getByText(/Your account is full/)).toBeOnTheScreen();
+  });
+
+  it('syncs on Try again', async () => {
+    services.backend.setRecordCount(TEST_UID, 0);
+    await pressControl('Try again: Book dentist');
+    await advanceTime(services, 3000);
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
 });
 
 it('keeps the changes of a revoked sign-in and syncs them after signing in again', async () => {
   const services = await renderApp({ account: 'free', link: 'plan' });
-  services.backend.revokeUser(UID);
+  services.backend.revokeUser(TEST_UID);
   await addTask('Book dentist');
   await advanceTime(services, 3000);
   await pressControl('Sign in again to keep syncing. Details');
@@ -111,5 +119,5 @@ it('keeps the changes of a revoked sign-in and syncs them after signing in again
   await enterText('Password', TEST_CREDENTIALS.password);
   await pressControl('Sign in');
   await advanceTime(services, 3000);
-  expect(services.backend.listRecords(UID)).toMatchObject([{ fields: { title: 'Book dentist' } }]);
+  expect(services.backend.listRecords(TEST_UID)).toMatchObject([{ fields: { title: 'Book dentist' } }]);
 });

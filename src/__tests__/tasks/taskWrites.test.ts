@@ -45,13 +45,21 @@ beforeEach(async () => {
 afterEach(disposePhones);
 
 describe('adding', () => {
-  test('a list is appended in order by one write', () => {
+  test('a list is appended in order', () => {
     addTasks(phone, 'first');
+    addTasks(phone, 'c\nb at 3pm\na');
+    expect(listTitles(phone)).toEqual(['first', 'c', 'b', 'a']);
+  });
+
+  test('a list and its timeboxes are one write', () => {
     const listener = jest.fn();
     phone.records.subscribe(listener);
     addTasks(phone, 'c\nb at 3pm\na');
-    expect(listTitles(phone)).toEqual(['first', 'c', 'b', 'a']);
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('a task with no duration has an estimate of 30 minutes', () => {
+    expect(addTasks(phone, 'Stamps')).toMatchObject([{ estimateMin: 30 }]);
   });
 
   test('a time creates a fixed timebox, rounded up to the grid', () => {
@@ -61,13 +69,23 @@ describe('adding', () => {
     ]);
   });
 
-  test('a ticked item with a time has a done timebox', () => {
+  test('a checked item with a time has a done timebox', () => {
     const [task] = addTasks(phone, '- [x] 08:00 - 08:30 Email');
     expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ status: 'done' }]);
   });
 
   test('a time typed into Later gives the task today', () => {
     expect(addTasks(phone, 'Dentist 3pm', null)).toMatchObject([{ date: TEST_TODAY }]);
+  });
+
+  test.each([
+    ['2027-01-12T20:00:00Z', '2027-01-13T01:00:00Z'],
+    ['2027-01-12T00:30:00Z', '2027-01-12T01:00:00Z'],
+  ])('in working hours of 21:00-02:00, "1am" typed at %s starts at %s', (typedAt, expectedStart) => {
+    updateSettings(phone, { workingHours: { start: '21:00', end: '02:00' } });
+    phone.clock.setNow(Date.parse(typedAt));
+    const [task] = addTasks(phone, 'Read at 1am');
+    expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ start: Date.parse(expectedStart) }]);
   });
 
   test('each day takes three stars, and a fourth task is added without one', () => {
@@ -115,32 +133,32 @@ describe('moving', () => {
   test.each([
     ['replanned', moveTasks, 0],
     ['carried over', carryOverTasks, 1],
-  ])('today’s planned count after a task is %s', (_name, move, plannedCount) => {
+  ])('today’s planned count after a task is %s', (_name, moveTaskIds, expectedCount) => {
     const [task] = addTasks(phone, 'left');
-    move(phone, [task.id], TOMORROW);
-    expect(getDayCounts(phone.records, TEST_TODAY).plannedCount).toBe(plannedCount);
-  });
-
-  test('only open tasks of days that are over are unfinished', () => {
-    addTasks(phone, 'open\n[x] done', YESTERDAY);
-    addTasks(phone, 'current');
-    addTasks(phone, 'undated', null);
-    expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toMatchObject([{ title: 'open' }]);
+    moveTaskIds(phone, [task.id], TOMORROW);
+    expect(getDayCounts(phone.records, TEST_TODAY).plannedCount).toBe(expectedCount);
   });
 });
 
-test.each([
+describe.each([
   ['moving', (task) => moveTasks(phone, [task.id], null)],
   ['dropping', (task) => setTaskStatus(phone, [task.id], 'dropped')],
   ['deleting', (task) => deleteTask(phone, task.id)],
   ['editing the day and status of', (task) => editTask(phone, task, { date: TOMORROW, status: 'dropped' })],
-])('%s a task removes its future timebox, and Undo restores both', (_name, change) => {
-  const [task] = addTasks(phone, 'Dentist 3pm !');
-  const undo = change(task);
-  expect(listTaskTimeboxes(phone.records, task.id)).toEqual([]);
-  undo();
-  expect(listTaskTimeboxes(phone.records, task.id)).toHaveLength(1);
-  expect(getTask(phone, task)).toMatchObject(task);
+])('%s a task with a future timebox', (_name, changeTask) => {
+  test('removes the timebox', () => {
+    const [task] = addTasks(phone, 'Dentist 3pm !');
+    changeTask(task);
+    expect(listTaskTimeboxes(phone.records, task.id)).toEqual([]);
+  });
+
+  test('is reverted by Undo, timebox included', () => {
+    const [task] = addTasks(phone, 'Dentist 3pm !');
+    const undo = changeTask(task);
+    undo();
+    expect(listTaskTimeboxes(phone.records, task.id)).toHaveLength(1);
+    expect(getTask(phone, task)).toMatchObject(task);
+  });
 });
 
 describe('reordering', () => {
@@ -239,19 +257,18 @@ describe('the counts of a closed day', () => {
   });
 });
 
-test.each([
-  ['2027-01-12T20:00:00Z', '2027-01-13T01:00:00Z'],
-  ['2027-01-12T00:30:00Z', '2027-01-12T01:00:00Z'],
-])('in working hours of 21:00-02:00, "1am" typed at %s starts at %s', (typedAt, expectedStart) => {
-  updateSettings(phone, { workingHours: { start: '21:00', end: '02:00' } });
-  phone.clock.setNow(Date.parse(typedAt));
-  const [task] = addTasks(phone, 'Read at 1am');
-  expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ start: Date.parse(expectedStart) }]);
-});
+describe('unfinished tasks', () => {
+  test('only open tasks of days that are over are unfinished', () => {
+    addTasks(phone, 'open\n[x] done', YESTERDAY);
+    addTasks(phone, 'current');
+    addTasks(phone, 'undated', null);
+    expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toMatchObject([{ title: 'open' }]);
+  });
 
-test('tomorrow’s plan offers today’s open tasks once today is closed', async () => {
-  addTasks(phone, 'Stamps');
-  expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toEqual([]);
-  await closeDay(phone, TEST_TODAY);
-  expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toMatchObject([{ title: 'Stamps' }]);
+  test('tomorrow’s plan offers today’s open tasks once today is closed', async () => {
+    addTasks(phone, 'Stamps');
+    expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toEqual([]);
+    await closeDay(phone, TEST_TODAY);
+    expect(listUnfinishedTasks(phone.records, TOMORROW, TEST_TODAY)).toMatchObject([{ title: 'Stamps' }]);
+  });
 });

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '../../../test/support/interactions';
+import { suspendApp, TEST_CREDENTIALS } from '../../../test/support/renderApp';
+import { openSettings, readTaskTitles, setOffline, TEST_UID } from './settingsActions';
+
+it('erases a guest’s data offline', async () => {
+  const services = await openSettings('guest');
+  await setOffline(services);
+  await pressControl('Delete data');
+  await pressControl('Delete everything');
+  expect(await readTaskTitles(services)).toEqual([]);
+});
+
+it('deletes the phone’s copy of an export', async () => {
+  const { files } = await openSettings('guest');
+  await pressControl('Delete data');
+  files.deleteSharedFiles.mockClear();
+  await pressControl('Delete everything');
+  expect(files.deleteSharedFiles).toHaveBeenCalled();
+});
+
+it('reports a failure for an account and keeps its data', async () => {
+  const services = await openSettings('free');
+  await setOffline(services);
+  await pressControl('Delete data');
+  await pressControl('Delete everything');
+  expect(screen.getByText(/Couldn’t finish deleting/)).toBeOnTheScreen();
+  expect(await readTaskTitles(services)).toEqual(['Book dentist']);
+});
+
+it('says so when another phone has deleted the data', async () => {
+  const services = await openSettings('free');
+  await services.functions.callFunction('deleteAccountData', { dataEpoch: 0 }, { uid: TEST_UID });
+  await suspendApp(services, 1000);
+  expect(screen.getByText('Your data has been deleted.')).toBeOnTheScreen();
+});
+
+it('keeps the account when the password is wrong', async () => {
+  const { backend } = await openSettings('free');
+  await pressControl('Delete account');
+  await enterText('Password', 'incorrect');
+  await pressControl('Delete my account');
+  expect(screen.getByText('Enter this account’s password.')).toBeOnTheScreen();
+  expect(backend.hasUser(TEST_UID)).toBe(true);
+});
+
+it('deletes the records and the user', async () => {
+  const { backend } = await openSettings('free');
+  await pressControl('Delete account');
+  await enterText('Password', TEST_CREDENTIALS.password);
+  await pressControl('Delete my account');
+  expect(backend.listRecords(TEST_UID)).toEqual([]);
+  expect(backend.hasUser(TEST_UID)).toBe(false);
+});

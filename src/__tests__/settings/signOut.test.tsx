@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../test/support/interactions';
+import { advanceTime, openLink, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { openSettings, setOffline, TEST_UID } from './settingsActions';
+
+it('removes the synced copy from the phone', async () => {
+  const services = await openSettings('free');
+  await advanceTime(services, 3000);
+  await pressControl('Sign out');
+  await pressControl('Sign out of this phone');
+  expect(screen.getByLabelText('Continue without account')).toBeOnTheScreen();
+  expect([...services.storage.values.values()].join()).not.toContain('Book dentist');
+});
+
+it('ends a running session and syncs its minutes first', async () => {
+  const services = await renderApp({ account: 'free' });
+  await pressControl('Start focus');
+  await pressControl('Start');
+  await suspendApp(services, 20 * 60_000);
+  await openLink('settings');
+  await pressControl('Sign out');
+  await pressControl('Sign out of this phone');
+  expect(services.backend.listRecords(TEST_UID)).toMatchObject([
+    { fields: { state: 'abandoned', actualMin: 20 } },
+  ]);
+});
+
+it('warns about an unsaved draft', async () => {
+  await renderApp({ account: 'free', link: 'capture?text=Half%20a%20thought' });
+  await openLink('settings');
+  await pressControl('Sign out');
+  expect(screen.getByText(/its text will be lost/)).toBeOnTheScreen();
+});
+
+it('does not replay the launch link for the next user', async () => {
+  await renderApp({ account: 'free', link: 'settings' });
+  await pressControl('Sign out');
+  await pressControl('Sign out of this phone');
+  await pressControl('Continue without account');
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+});
+
+it('says that pending changes are kept', async () => {
+  const services = await openSettings('free');
+  await setOffline(services);
+  await pressControl('Day starts, 08:00');
+  await pressControl('Hour 07');
+  await pressControl('Set time');
+  await pressControl('Sign out');
+  await pressControl('Sign out of this phone');
+  expect(screen.getByText('1 change kept for your next sign-in on this phone.')).toBeOnTheScreen();
+});
