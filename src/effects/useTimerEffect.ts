@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { getAutoEndAt, getPosition } from '@/domain/timers/countdown';
+import { getAutoEndAt, getCountdownPosition } from '@/domain/timers/countdown';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useCountdownValue } from '@/hooks/useCountdownValue';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
@@ -11,7 +11,9 @@ import { recordTimerProgress } from '@/repositories/timers';
 export function useTimerEffect(): void {
   const context = useWriteContext();
   const timer = useActiveTimer();
-  const phaseIndex = useCountdownValue(timer, (now) => (timer ? getPosition(timer, now).phaseIndex : 0));
+  const phaseIndex = useCountdownValue(timer, (now) =>
+    timer ? getCountdownPosition(timer, now).phaseIndex : 0,
+  );
   const isDue = useCountdownValue(timer, (now) => timer !== null && now >= getAutoEndAt(timer));
   // After days away, the session and its timebox are outside the records that load first.
   const isHistoryLoaded = useIsHistoryLoaded();

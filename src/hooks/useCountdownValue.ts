@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Instant } from '@/contracts/records';
-import { getPosition, getTickDelayMs } from '@/domain/timers/countdown';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getCountdownPosition, getTickDelayMs } from '@/domain/timers/countdown';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import type { Clock } from '@/services/clock/Clock';
 
@@ -43,8 +44,15 @@ export function useCountdownValue<Value extends number | boolean>(
 
 /** Re-renders when the phase changes. */
 export function useCurrentPhase(countdown: Countdown): { phase: Phase; phaseIndex: number } {
-  const phaseIndex = useCountdownValue(countdown, (now) => getPosition(countdown, now).phaseIndex);
+  const phaseIndex = useCountdownValue(countdown, (now) => getCountdownPosition(countdown, now).phaseIndex);
   const phase = countdown.phases[phaseIndex];
   if (!phase) throw new RangeError(`phaseIndex ${phaseIndex} is outside the countdown's phases`);
   return { phase, phaseIndex };
+}
+
+/** The minutes left in the current phase, rounded up. Re-renders once a minute. */
+export function useRemainingMinutes(countdown: Countdown): number {
+  return useCountdownValue(countdown, (now) =>
+    Math.ceil(getCountdownPosition(countdown, now).remainingMs / MINUTE_MS),
+  );
 }

@@ -1,8 +1,14 @@
 import type { FocusSession } from '@/contracts/records';
-import type { RecordChange, Undo } from '@/storage/RecordStore';
+import type { RecordChange, RecordReader, Undo } from '@/storage/RecordStore';
 
 import { setTaskStatus } from './tasks';
 import type { WriteContext } from './WriteContext';
+
+/** True while the session's task, or its timebox if it has no task, can still be marked done. */
+export function hasOpenWork(records: RecordReader, { taskId, timeboxId }: FocusSession): boolean {
+  if (taskId) return records.getRecord('task', taskId)?.status === 'open';
+  return timeboxId ? records.getRecord('timebox', timeboxId)?.status === 'planned' : false;
+}
 
 /** Marks the session's task and timebox done, which also completes a session that was ended early. */
 export function completeSessionWork(context: WriteContext, { id, taskId, timeboxId }: FocusSession): Undo {

@@ -1,7 +1,7 @@
 import type { Habit, LocalDate } from '@/contracts/records';
 import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
-import { isDateEditable } from '@/domain/habits/editableDays';
 import { getLocalDate } from '@/domain/dates/wallClock';
+import { isDateEditable } from '@/domain/habits/editableDays';
 import type { RecordReader, Undo } from '@/storage/RecordStore';
 
 import type { WriteContext } from './WriteContext';

@@ -52,7 +52,7 @@ describe('beside the timeline', () => {
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
-  test('a dismissed prompt stays away after a relaunch', async () => {
+  test('a dismissed prompt stays hidden after a relaunch', async () => {
     const services = await renderCalendar('undetermined');
     await pressControl('Dismiss calendar suggestion');
     await relaunchApp(services, { link: TIMELINE_LINK });
@@ -94,7 +94,7 @@ describe('in Settings', () => {
     expect(screen.getByLabelText('Show Work')).toBeChecked();
   });
 
-  test('a hidden calendar’s events stay off the timeline after a relaunch', async () => {
+  test('a hidden calendar’s events are absent from the timeline after a relaunch', async () => {
     const services = await renderCalendar('granted', 'settings');
     await pressControl('Calendar, On');
     await pressControl('Show Work');
@@ -108,6 +108,13 @@ describe('in Settings', () => {
     await pressControl('Calendar, Off');
     await pressControl('Open settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('a phone without calendars shows how to add one', async () => {
+    const services = await renderCalendar('granted', 'settings');
+    services.calendar.listCalendars.mockResolvedValue([]);
+    await pressControl('Calendar, On');
+    expect(screen.getByText('No calendars on this phone')).toBeOnTheScreen();
   });
 
   test('a failed list of calendars offers a retry', async () => {

@@ -35,12 +35,12 @@ function createNativeAllDayEvent(firstDate, lastDate, timeZone) {
   return { allDay: true, startDate: new Date(start).toISOString(), endDate };
 }
 
-async function readDay(date, timeZone = 'UTC') {
+async function readDayEvents(date, timeZone = 'UTC') {
   return getDayEvents(await createDeviceCalendar().listEvents(date, timeZone), date, timeZone);
 }
 
 async function countAllDayEvents(dates, timeZone) {
-  const days = await Promise.all(dates.map((date) => readDay(date, timeZone)));
+  const days = await Promise.all(dates.map((date) => readDayEvents(date, timeZone)));
   return days.map(({ allDayEvents }) => allDayEvents.length);
 }
 
@@ -65,19 +65,21 @@ describe.each(['America/Denver', 'Australia/Brisbane'])('in %s', (timeZone) => {
 
   test('an all-day event takes no time', async () => {
     setDeviceEvents([createNativeAllDayEvent('2027-05-12', '2027-05-12', timeZone)]);
-    expect((await readDay('2027-05-12', timeZone)).timedEvents).toEqual([]);
+    expect((await readDayEvents('2027-05-12', timeZone)).timedEvents).toEqual([]);
   });
 });
 
 test('an event that crosses midnight is on both days only', async () => {
   setDeviceEvents([{ startDate: '2027-05-12T23:00:00.000Z', endDate: '2027-05-13T01:00:00.000Z' }]);
-  const days = await Promise.all(['2027-05-11', '2027-05-12', '2027-05-13'].map((date) => readDay(date)));
+  const days = await Promise.all(
+    ['2027-05-11', '2027-05-12', '2027-05-13'].map((date) => readDayEvents(date)),
+  );
   expect(days.map(({ timedEvents }) => timedEvents.length)).toEqual([0, 1, 1]);
 });
 
 test('the occurrences of a recurring event have different ids', async () => {
   setDeviceEvents([MORNING, { startDate: '2027-05-12T15:00:00.000Z', endDate: '2027-05-12T16:00:00.000Z' }]);
-  const [first, second] = (await readDay('2027-05-12')).timedEvents;
+  const [first, second] = (await readDayEvents('2027-05-12')).timedEvents;
   expect(first.id).not.toBe(second.id);
 });
 
@@ -88,20 +90,20 @@ test.each([
   ['free', false],
 ])('an event with the availability %s has isBusy %s', async (availability, isBusy) => {
   setDeviceEvents([{ ...MORNING, availability }]);
-  expect((await readDay('2027-05-12')).timedEvents).toMatchObject([{ isBusy }]);
+  expect((await readDayEvents('2027-05-12')).timedEvents).toMatchObject([{ isBusy }]);
 });
 
 test('a cancelled event is left out', async () => {
   setDeviceEvents([{ ...MORNING, status: 'canceled' }]);
-  expect((await readDay('2027-05-12')).timedEvents).toEqual([]);
+  expect((await readDayEvents('2027-05-12')).timedEvents).toEqual([]);
 });
 
 test('an event without a title gets a neutral one', async () => {
   setDeviceEvents([{ ...MORNING, title: null }]);
-  expect((await readDay('2027-05-12')).timedEvents).toMatchObject([{ title: 'Event' }]);
+  expect((await readDayEvents('2027-05-12')).timedEvents).toMatchObject([{ title: 'Event' }]);
 });
 
-test('lists the visible event calendars', async () => {
+test('lists the visible calendars', async () => {
   ExpoCalendar.getCalendars.mockResolvedValue([
     WORK_CALENDAR,
     { ...WORK_CALENDAR, id: '2', isVisible: false },
@@ -109,6 +111,10 @@ test('lists the visible event calendars', async () => {
   expect(await createDeviceCalendar().listCalendars()).toEqual([
     { id: '1', title: 'Work', accountName: 'Exchange', color: '#CC73E1' },
   ]);
+});
+
+test('lists only calendars of events, which needs no access to Reminders on iOS', async () => {
+  await createDeviceCalendar().listCalendars();
   expect(ExpoCalendar.getCalendars).toHaveBeenLastCalledWith('event');
 });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { RingGauge } from '@/components/ui';
-import { createFocusTimer, getSessionFields } from '@/domain/focus/focusTimer';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getSessionFields } from '@/domain/focus/focusTimer';
 
 import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { enterText, pressControl } from '../../../test/support/interactions';
@@ -13,9 +14,15 @@ import {
   suspendApp,
 } from '../../../test/support/renderApp';
 import { seedRecord } from '../../../test/support/seeds';
-import { listStoredSessions, MINUTE_MS, POMODORO, renderSession } from './focusSupport';
+import { createTimer, POMODORO, SINGLE } from '../timers/timerFixtures';
+import { listStoredSessions, renderSession } from './focusSupport';
 
 describe('time away from the app', () => {
+  const RELAUNCH_DELAYS = [
+    ['35 minutes', 35 * MINUTE_MS],
+    ['a week', 7 * 1440 * MINUTE_MS],
+  ];
+
   test('after 10 suspended minutes the digits and the ring both show 15:00', async () => {
     const services = await renderSession();
     await suspendApp(services, 10 * MINUTE_MS);
@@ -30,20 +37,24 @@ describe('time away from the app', () => {
     expect(screen.getByText('15:00')).toBeOnTheScreen();
   });
 
-  test.each([
-    ['35 minutes', 35 * MINUTE_MS],
-    ['a week', 7 * 1440 * MINUTE_MS],
-  ])(
+  test.each(RELAUNCH_DELAYS)(
     'killed at minute 5 and relaunched %s later, it is one completed session of 25 minutes',
     async (_name, afterMs) => {
       const services = await renderSession();
       await suspendApp(services, 5 * MINUTE_MS);
       await relaunchApp(services, { afterMs });
-      const records = await readStoredRecords(services);
-      expect(records.listAll('focusSession')).toMatchObject([
+      expect(await listStoredSessions(services)).toMatchObject([
         { state: 'completed', actualMin: 25, endedAt: TEST_NOW + 25 * MINUTE_MS },
       ]);
-      expect(records.getRecord('timebox', 'box').status).toBe('done');
+    },
+  );
+
+  test.each(RELAUNCH_DELAYS)(
+    'a relaunch %s later marks the session’s timebox done',
+    async (_name, afterMs) => {
+      const services = await renderSession();
+      await relaunchApp(services, { afterMs });
+      expect((await readStoredRecords(services)).getRecord('timebox', 'box').status).toBe('done');
     },
   );
 
@@ -87,7 +98,7 @@ describe('controls', () => {
     expect(await listStoredSessions(services)).toMatchObject([{ state: 'running' }]);
   });
 
-  test('a stray thought is captured while the session runs on', async () => {
+  test('a task can be captured while the session keeps running', async () => {
     const services = await renderSession();
     await pressControl('Capture a thought');
     await enterText('Add a task', 'Buy stamps');
@@ -99,7 +110,7 @@ describe('controls', () => {
 });
 
 describe('summary', () => {
-  async function endAfterTenMinutes() {
+  async function endSessionAfterTenMinutes() {
     const services = await renderSession();
     await suspendApp(services, 10 * MINUTE_MS);
     await pressControl('End');
@@ -117,32 +128,37 @@ describe('summary', () => {
   }
 
   test('shows the minutes focused', async () => {
-    await endAfterTenMinutes();
+    await endSessionAfterTenMinutes();
     expect(screen.getByText('10 min focused')).toBeOnTheScreen();
   });
 
   test('marking the task done completes the session and the timebox', async () => {
-    const services = await endAfterTenMinutes();
+    const services = await endSessionAfterTenMinutes();
     await pressControl('Mark task done');
     expect(await readStatuses(services)).toEqual({ session: 'completed', task: 'done', timebox: 'done' });
   });
 
   test('Undo reopens the task and the timebox', async () => {
-    const services = await endAfterTenMinutes();
+    const services = await endSessionAfterTenMinutes();
     await pressControl('Mark task done');
     await pressControl('Undo');
     expect(await readStatuses(services)).toEqual({ session: 'abandoned', task: 'open', timebox: 'planned' });
   });
 
-  test('continuing later keeps the work open and returns to Today', async () => {
-    const services = await endAfterTenMinutes();
+  test('continuing later keeps the work open', async () => {
+    const services = await endSessionAfterTenMinutes();
     await pressControl('Continue later');
     expect(await readStatuses(services)).toEqual({ session: 'abandoned', task: 'open', timebox: 'planned' });
+  });
+
+  test('continuing later returns to Today', async () => {
+    await endSessionAfterTenMinutes();
+    await pressControl('Continue later');
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(screen.queryByText('Session ended')).toBeNull();
   });
 
-  test('a session without a task offers only the way back', async () => {
+  test('a session without a task offers only Back to Today', async () => {
     const services = await renderSession({ session: { taskId: null, timeboxId: null, title: null } });
     await suspendApp(services, 25 * MINUTE_MS);
     expect(screen.getByLabelText('Back to Today')).toBeOnTheScreen();
@@ -165,14 +181,22 @@ describe('Today’s card', () => {
     expect(screen.getByText('25 min focused')).toBeOnTheScreen();
   });
 
+  test('stops offering the summary 3 hours after the end', async () => {
+    const services = await renderSession({ link: 'today' });
+    await suspendApp(services, (25 + 180) * MINUTE_MS);
+    expect(screen.queryByLabelText('Essay, Session complete')).toBeNull();
+  });
+
+  test('stops offering a dismissed summary', async () => {
+    const services = await renderSession({ link: 'today' });
+    await suspendApp(services, 30 * MINUTE_MS);
+    await pressControl('Dismiss');
+    expect(screen.queryByLabelText('Essay, Session complete')).toBeNull();
+  });
+
   describe('on a second device', () => {
     function renderSecondDevice() {
-      const timer = createFocusTimer(
-        'remote',
-        { plan: { mode: 'single', minutes: 25 }, blockEnabled: false },
-        TEST_NOW,
-      );
-      const session = { ...getSessionFields(timer, TEST_NOW), blockedAttempts: 0 };
+      const session = { ...getSessionFields(createTimer(SINGLE), TEST_NOW), blockedAttempts: 0 };
       return renderApp({ seed: (context) => seedRecord(context, 'focusSession', session) });
     }
 
@@ -182,10 +206,15 @@ describe('Today’s card', () => {
       expect(screen.queryByLabelText('Pause')).toBeNull();
     });
 
-    test('stops showing the session at its end, and leaves the record to the first device', async () => {
+    test('stops showing the session at its end', async () => {
       const services = await renderSecondDevice();
       await suspendApp(services, 25 * MINUTE_MS);
       expect(screen.queryByText('Running on another device')).toBeNull();
+    });
+
+    test('leaves the session’s end to the first device', async () => {
+      const services = await renderSecondDevice();
+      await suspendApp(services, 25 * MINUTE_MS);
       expect(await listStoredSessions(services)).toMatchObject([{ state: 'running' }]);
     });
   });

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl } from '../../../test/support/interactions';
 import { renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
-import { listStoredSessions, MINUTE_MS, renderSession } from './focusSupport';
+import { toInstant } from '../timers/timerFixtures';
+import { listStoredSessions, renderSession } from './focusSupport';
 
 async function openSetup(options) {
   const services = await renderApp(options);
@@ -37,6 +40,33 @@ describe('without a timebox', () => {
     fireEvent(screen.getByLabelText('Session length in minutes'), 'valueChange', 180);
     await pressControl('Start');
     expect(screen.getByText('3:00:00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [5, 'Shorter'],
+    [180, 'Longer'],
+  ])('at %i minutes disables "%s"', async (minutes, label) => {
+    await openSetup();
+    fireEvent(screen.getByLabelText('Session length in minutes'), 'valueChange', minutes);
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  });
+
+  test('starts the session length from Settings', async () => {
+    const services = await renderApp({ link: 'settings' });
+    await pressControl('Increase Session length');
+    await pressControl('Back');
+    await pressControl('Start focus');
+    await pressControl('Start');
+    expect(await listStoredSessions(services)).toMatchObject([{ plannedMin: 30 }]);
+  });
+
+  test('starts a pomodoro of 4 rounds of 25 minutes with 5-minute breaks by default', async () => {
+    const services = await openSetup();
+    await pressControl('Pomodoro');
+    await pressControl('Start');
+    expect(await listStoredSessions(services)).toMatchObject([
+      { mode: 'pomodoro', plannedMin: 100, autoEndAt: toInstant(115) },
+    ]);
   });
 
   test('starts on the chosen task', async () => {
@@ -81,7 +111,7 @@ describe('without a timebox', () => {
     expect(await listStoredSessions(services)).toMatchObject([{ mode: 'pomodoro', plannedMin: 75 }]);
   });
 
-  test('says so when notifications are denied', async () => {
+  test('shows a warning when notifications are denied', async () => {
     const services = createFakeServices();
     services.notifier.setPermissionStatus('denied');
     await openSetup({ services });
@@ -90,11 +120,17 @@ describe('without a timebox', () => {
 });
 
 describe('sleep', () => {
-  test('runs until the wake time and adds no focus minutes', async () => {
-    const services = await openSetup();
+  test('shows the wake time as its end', async () => {
+    await openSetup();
     await pressControl('Sleep');
     await pressControl('Start');
     expect(screen.getByText('Ends silently at 17:00')).toBeOnTheScreen();
+  });
+
+  test('completes at the wake time with no focus minutes', async () => {
+    const services = await openSetup();
+    await pressControl('Sleep');
+    await pressControl('Start');
     await suspendApp(services, 480 * MINUTE_MS);
     expect(await listStoredSessions(services)).toMatchObject([
       { mode: 'sleep', state: 'completed', actualMin: 0 },

@@ -108,11 +108,17 @@ describe('editing a habit', () => {
     expect(await readHabits(services)).toMatchObject([{ name: 'Study', color: 'green' }]);
   });
 
-  test('archiving removes the check row and keeps the history on the board', async () => {
+  test('archiving removes the check row', async () => {
     await renderHabits([habit]);
     await pressControl('Read, 1-day streak');
     await pressControl('Archive habit');
     expect(screen.queryByLabelText('Read today')).not.toBeOnTheScreen();
+  });
+
+  test('archiving keeps the history on the board', async () => {
+    await renderHabits([habit]);
+    await pressControl('Read, 1-day streak');
+    await pressControl('Archive habit');
     expect(screen.getByLabelText('Read (archived), 1 of 11 days')).toBeOnTheScreen();
   });
 
@@ -263,9 +269,9 @@ describe('dates', () => {
   test.each([
     ['stays open', advanceTime],
     ['resumes', suspendApp],
-  ])('a check uses the new date when the app %s from 23:58 to 00:02', async (_, passTime) => {
+  ])('a check uses the new date when the app %s from 23:58 to 00:02', async (_, elapseTime) => {
     const services = await renderHabits([{ name: 'Read' }], { dateTime: '2027-01-31T23:58Z' });
-    await passTime(services, 4 * MINUTE_MS);
+    await elapseTime(services, 4 * MINUTE_MS);
     await pressControl('Read today');
     expect(screen.getByText('February')).toBeOnTheScreen();
     expect(await readCheckedDates(services)).toEqual(['2027-02-01']);

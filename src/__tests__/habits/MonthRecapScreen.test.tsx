@@ -87,12 +87,17 @@ test('shows the finished month at once with reduced motion', async () => {
 });
 
 test.each([1, 20])('shares a 1080 by 1920 image of %i habits', async (habitCount) => {
-  const { sharing } = await openRecap(habitCount);
+  await openRecap(habitCount);
   const uri = await shareImage();
   const image = Skia.Image.MakeImageFromEncoded(
     Skia.Data.fromBase64(uri.replace('data:image/png;base64,', '')),
   );
   expect([image.width(), image.height()]).toEqual([1080, 1920]);
+});
+
+test('opens the share sheet once, titled with the month', async () => {
+  const { sharing } = await openRecap();
+  await shareImage();
   expect(sharing.shareView.mock.calls.map(([, title]) => title)).toEqual(['Tidebox January 2027']);
 });
 
@@ -100,6 +105,7 @@ test('a share during the replay has the finished month', async () => {
   await openRecap();
   const uriDuringReplay = await shareImage();
   await settleApp(REPLAY_DURATION_MS);
+  // Comparing with toBe would print both data URIs on a failure.
   expect((await shareImage()) === uriDuringReplay).toBe(true);
 });
 

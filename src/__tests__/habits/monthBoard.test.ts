@@ -1,6 +1,4 @@
-import { isDateEditable } from '@/domain/habits/editableDays';
 import { getCheckedFraction, getDayState, summarizeMonth } from '@/domain/habits/monthBoard';
-import { sumRecapTotals } from '@/domain/habits/recapTotals';
 
 const TODAY = '2027-01-20';
 
@@ -34,28 +32,4 @@ describe('summarizeMonth', () => {
   test('a month without tracked days has a fraction of 0', () => {
     expect(getCheckedFraction(summarizeMonth(['untracked']))).toBe(0);
   });
-});
-
-describe('sumRecapTotals', () => {
-  const habits = [
-    { dayStates: ['untracked', 'checked', 'checked', 'checked'] },
-    { dayStates: ['untracked', 'untracked', 'unchecked', 'checked'] },
-  ];
-
-  test('a perfect day has a check for every habit that was tracked on it', () => {
-    expect(sumRecapTotals(habits, 4).perfectDayCount).toBe(2);
-  });
-
-  test('sums only the days that the replay has reached', () => {
-    expect(sumRecapTotals(habits, 3)).toMatchObject({ checkedCount: 2, trackedCount: 3, longestStreak: 2 });
-  });
-});
-
-test.each([
-  ['2027-01-12', false],
-  ['2027-01-13', true],
-  [TODAY, true],
-  ['2027-01-21', false],
-])('isDateEditable(%s) is %s on 20 January', (date, expected) => {
-  expect(isDateEditable(date, TODAY)).toBe(expected);
 });

@@ -82,7 +82,7 @@ test.each([
   ['allowed', { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
   ['not yet asked on iOS', { status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
   ['not yet asked on Android 13', { status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
-  ['refused for good', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  ['refused permanently', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
   ['switched off in Android’s settings', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('reads the permission when notifications are %s', async (_, response, expectedStatus) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
@@ -107,10 +107,15 @@ describe('taps', () => {
     expect(listener.mock.calls).toEqual([[NOTIFICATION.link]]);
   });
 
-  test('reports the tap that launched the app, and clears it', () => {
+  test('reports the tap that launched the app', () => {
     Notifications.getLastNotificationResponse.mockReturnValue(response);
     notifier.subscribeToTaps(listener);
     expect(listener.mock.calls).toEqual([[NOTIFICATION.link]]);
+  });
+
+  test('clears the tap that launched the app', () => {
+    Notifications.getLastNotificationResponse.mockReturnValue(response);
+    notifier.subscribeToTaps(listener);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 

@@ -1,11 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
 
 const toInstant = (dateTime) => Date.parse(`${dateTime}:00Z`);
 const NOW = toInstant('2027-01-12T07:00');
-const MINUTE_MS = 60_000;
 
-function listExpected({ settings, ...sources }, now = NOW) {
+function listNotifications({ settings, ...sources }, now = NOW) {
   const defaults = {
     timer: null,
     openTimeboxes: [],
@@ -35,7 +35,7 @@ describe('plan reminder', () => {
   const settings = { planReminderOn: true, planReminderTime: '08:00' };
 
   test('is scheduled for 14 days, each opening the plan of its next day', () => {
-    const notifications = listExpected({ settings });
+    const notifications = listNotifications({ settings });
     expect(notifications).toHaveLength(14);
     expect(notifications[0]).toMatchObject({
       fireAt: toInstant('2027-01-12T08:00'),
@@ -48,16 +48,16 @@ describe('plan reminder', () => {
   });
 
   test('is skipped only on the day before a planned day', () => {
-    const ids = listExpected({ settings, plannedDates: ['2027-01-14'] }).map(({ id }) => id);
+    const ids = listNotifications({ settings, plannedDates: ['2027-01-14'] }).map(({ id }) => id);
     expect(ids.slice(0, 3)).toEqual(['plan-2027-01-12', 'plan-2027-01-14', 'plan-2027-01-15']);
   });
 
   test('starts tomorrow once its time has passed', () => {
-    expect(listExpected({ settings }, toInstant('2027-01-12T08:00'))[0].id).toBe('plan-2027-01-13');
+    expect(listNotifications({ settings }, toInstant('2027-01-12T08:00'))[0].id).toBe('plan-2027-01-13');
   });
 
   test('keeps its wall-clock time across a daylight saving change', () => {
-    const [saturday, sunday] = listExpected(
+    const [saturday, sunday] = listNotifications(
       { settings, timeZone: 'America/New_York' },
       toInstant('2027-03-13T12:00'),
     );
@@ -72,12 +72,12 @@ describe('timebox reminder', () => {
   const openTimeboxes = [createTimebox('box', toInstant('2027-01-12T14:00'))];
 
   test('is off by default', () => {
-    expect(listExpected({ openTimeboxes })).toEqual([]);
+    expect(listNotifications({ openTimeboxes })).toEqual([]);
   });
 
   test('fires the lead time before the start and links to the timebox', () => {
     const settings = { timeboxReminderOn: true, timeboxReminderLeadMin: 10 };
-    expect(listExpected({ settings, openTimeboxes, uses24HourClock: false })).toEqual([
+    expect(listNotifications({ settings, openTimeboxes, uses24HourClock: false })).toEqual([
       {
         id: 'timebox-box',
         channel: 'reminders',
@@ -91,7 +91,7 @@ describe('timebox reminder', () => {
 
   test('is left out while the timebox has a session', () => {
     const timer = createRunningTimer({ timeboxId: 'box' });
-    const notifications = listExpected({ settings: { timeboxReminderOn: true }, openTimeboxes, timer });
+    const notifications = listNotifications({ settings: { timeboxReminderOn: true }, openTimeboxes, timer });
     expect(notifications.map(({ channel }) => channel)).toEqual(['timers']);
   });
 });
@@ -107,7 +107,7 @@ describe('routine reminder', () => {
     createdAt: 0,
   };
   const listRoutineTimes = (sources) =>
-    listExpected({ routines: [routine], ...sources })
+    listNotifications({ routines: [routine], ...sources })
       .filter(({ link }) => link === 'routines')
       .map(({ fireAt }) => fireAt);
 
@@ -137,11 +137,11 @@ describe('with more than 60 candidates', () => {
 
   test('keeps the 60 soonest reminders', () => {
     const expectedIds = Array.from({ length: 60 }, (_, index) => `timebox-box-${index}`);
-    expect(listExpected(sources).map(({ id }) => id)).toEqual(expectedIds);
+    expect(listNotifications(sources).map(({ id }) => id)).toEqual(expectedIds);
   });
 
   test('keeps a timer alert that fires after all of them', () => {
-    const notifications = listExpected({ ...sources, timer: createRunningTimer() });
+    const notifications = listNotifications({ ...sources, timer: createRunningTimer() });
     expect(notifications).toHaveLength(60);
     expect(notifications[0]).toMatchObject({ channel: 'timers', fireAt: NOW + 180 * MINUTE_MS });
   });

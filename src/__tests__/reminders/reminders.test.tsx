@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import * as writeContextModule from '@/hooks/useWriteContext';
 import { recordStepReached } from '@/repositories/dayPlans';
 import { updateSettings } from '@/repositories/settings';
 import { setTaskStatus } from '@/repositories/tasks';
 import { moveTimebox } from '@/repositories/timeboxEdits';
-import * as writeContextModule from '@/hooks/useWriteContext';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
@@ -80,12 +80,18 @@ describe('permission', () => {
     },
   );
 
-  test('revoking it in the system settings shows the reminder as off', async () => {
+  test('revoking it in the system settings shows the reminder as off, with a link to them', async () => {
     const services = await renderReminders({ settings: { planReminderOn: true } });
     services.notifier.setPermissionStatus('denied');
     await suspendApp(services, 1000);
     expect(screen.getByLabelText(PLAN_SWITCH)).not.toBeChecked();
     expect(screen.getByLabelText(SETTINGS_LINK)).toBeOnTheScreen();
+  });
+
+  test('revoking it in the system settings cancels the reminders', async () => {
+    const services = await renderReminders({ settings: { planReminderOn: true } });
+    services.notifier.setPermissionStatus('denied');
+    await suspendApp(services, 1000);
     expect(listPendingTimes(services)).toEqual([]);
   });
 
@@ -132,16 +138,31 @@ describe('plan reminder', () => {
 describe('timebox reminder', () => {
   const options = { settings: { timeboxReminderOn: true }, seed: seedAfternoonTask };
 
-  test('stays a single notification through relaunches and a move, and ends with the task', async () => {
-    const services = await renderReminders(options);
-    await relaunchApp(services);
-    await relaunchApp(services, { link: 'settings' });
-    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
-
+  async function moveTimeboxToThreePm() {
     const start = Date.parse('2027-01-12T15:00Z');
     await writeInApp((context) => moveTimebox(context, 'box', { start, end: start + HOUR_MS }));
-    expect(listPendingTimes(services)).toEqual(['2027-01-12T15:00']);
+  }
 
+  async function renderAndRelaunchTwice() {
+    const services = await renderReminders(options);
+    await relaunchApp(services);
+    return relaunchApp(services, { link: 'settings' });
+  }
+
+  test('stays a single notification through two relaunches', async () => {
+    const services = await renderAndRelaunchTwice();
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
+  });
+
+  test('moves with its timebox', async () => {
+    const services = await renderAndRelaunchTwice();
+    await moveTimeboxToThreePm();
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T15:00']);
+  });
+
+  test('is cancelled when its task is completed early', async () => {
+    const services = await renderAndRelaunchTwice();
+    await moveTimeboxToThreePm();
     await suspendApp(services, 4 * HOUR_MS);
     await writeInApp((context) => setTaskStatus(context, ['task'], 'done'));
     expect(listPendingTimes(services)).toEqual([]);
@@ -176,13 +197,24 @@ describe('timebox reminder', () => {
     expect(screen.getByText('Write intro')).toBeOnTheScreen();
   });
 
-  test('that cannot be scheduled is reported, and scheduled on the next resume', async () => {
-    const services = await renderReminders({ seed: seedAfternoonTask });
-    services.notifier.scheduleNotification.mockRejectedValueOnce(new Error('alarm limit'));
-    await pressControl(TIMEBOX_SWITCH);
-    expect(screen.getByText('Your reminders couldn’t be updated')).toBeOnTheScreen();
-    await suspendApp(services, 1000);
-    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
+  describe('that cannot be scheduled', () => {
+    async function turnOnWithSchedulingFailure() {
+      const services = await renderReminders({ seed: seedAfternoonTask });
+      services.notifier.scheduleNotification.mockRejectedValueOnce(new Error('alarm limit'));
+      await pressControl(TIMEBOX_SWITCH);
+      return services;
+    }
+
+    test('is reported', async () => {
+      await turnOnWithSchedulingFailure();
+      expect(screen.getByText('Your reminders couldn’t be updated')).toBeOnTheScreen();
+    });
+
+    test('is scheduled on the next resume', async () => {
+      const services = await turnOnWithSchedulingFailure();
+      await suspendApp(services, 1000);
+      expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00']);
+    });
   });
 });
 

@@ -80,12 +80,30 @@ describe('steps', () => {
   });
 
   test('take at most 120 minutes', async () => {
-    const services = await openEditor();
+    await openEditor();
     await pressControl(/^Step 1 options/);
     await pressControl('120 minutes');
     expect(screen.getByLabelText('Increase Length')).toBeDisabled();
+  });
+
+  test('are saved with the chosen length', async () => {
+    const services = await openEditor();
+    await pressControl(/^Step 1 options/);
+    await pressControl('120 minutes');
     await pressControl('Done');
     expect((await saveRoutine(services)).steps[0].minutes).toBe(120);
+  });
+
+  test('cannot be added beyond 30', async () => {
+    const steps = Array.from({ length: 29 }, (_, index) => ({
+      id: `step-${index}`,
+      title: 'Walk',
+      minutes: 1,
+    }));
+    await openEditor({ steps });
+    await pressControl('Add a step');
+    expect(screen.queryByLabelText('Add a step')).toBeNull();
+    expect(screen.getByText('A routine holds up to 30 steps.')).toBeOnTheScreen();
   });
 
   test('can be removed', async () => {

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { startFocusSession } from '@/repositories/timers';
 
 import { pressControl } from '../../../test/support/interactions';
 import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord } from '../../../test/support/seeds';
-import { listStoredSessions, MINUTE_MS } from '../focus/focusSupport';
+import { listStoredSessions } from '../focus/focusSupport';
 import { createRoutineFields } from './createRoutineFields';
 
 async function startRoutine() {
@@ -47,20 +49,57 @@ test('a paused step does not advance', async () => {
   expect(screen.getByText('01:00')).toBeOnTheScreen();
 });
 
-test('advances across the death of the process', async () => {
+test('advances across process death', async () => {
   const services = await startRoutine();
   await relaunchApp(services, { afterMs: 5 * MINUTE_MS, link: 'routine-runner' });
   expect(screen.getByText('Dress')).toBeOnTheScreen();
   expect(screen.getByText('08:00')).toBeOnTheScreen();
 });
 
-test('a run with a skipped step is logged', async () => {
+describe('a run with a skipped step', () => {
+  async function finishRunWithSkippedStep() {
+    const services = await startRoutine();
+    for (const label of ['Step done', 'Skip step', 'Step done']) await pressControl(label);
+    return services;
+  }
+
+  test('is logged', async () => {
+    const services = await finishRunWithSkippedStep();
+    expect(await listStoredRuns(services)).toMatchObject([{ completedSteps: 2, totalSteps: 3 }]);
+  });
+
+  test('shows that step as skipped', async () => {
+    await finishRunWithSkippedStep();
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+  });
+});
+
+describe('a run with every step skipped', () => {
+  async function skipEveryStep() {
+    const services = await startRoutine();
+    for (let index = 0; index < 3; index += 1) await pressControl('Skip step');
+    return services;
+  }
+
+  test('is logged', async () => {
+    const services = await skipEveryStep();
+    expect(await listStoredRuns(services)).toMatchObject([{ completedSteps: 0, totalSteps: 3 }]);
+  });
+
+  test('does not show the routine as done', async () => {
+    await skipEveryStep();
+    await pressControl('Finish');
+    expect(screen.getByText('0 of 1 today')).toBeOnTheScreen();
+  });
+});
+
+test('a run keeps its steps when the routine is deleted', async () => {
+  // The preset's ScrollView has no native node, which the editor's auto-scroll needs.
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   const services = await startRoutine();
-  await pressControl('Step done');
-  await pressControl('Skip step');
-  await pressControl('Step done');
-  expect(screen.getByText('Skipped')).toBeOnTheScreen();
-  expect(await listStoredRuns(services)).toMatchObject([{ completedSteps: 2, totalSteps: 3 }]);
+  for (const label of ['Minimise', 'Edit Morning', 'Delete routine']) await pressControl(label);
+  await suspendApp(services, 13 * MINUTE_MS);
+  expect(await listStoredRuns(services)).toMatchObject([{ completedSteps: 3, totalSteps: 3 }]);
 });
 
 test('a run that is ended early is logged with the steps done', async () => {

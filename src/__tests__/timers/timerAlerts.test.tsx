@@ -1,11 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
 import { relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord } from '../../../test/support/seeds';
-import { listAlertTimes, MINUTE_MS, POMODORO, renderSession } from '../focus/focusSupport';
+import { renderSession } from '../focus/focusSupport';
 import { createRoutineFields } from '../routines/createRoutineFields';
+import { POMODORO } from './timerFixtures';
+
+/** The UTC times of the pending notifications. */
+function listAlertTimes({ notifier }) {
+  return notifier.getPendingNotifications().map(({ fireAt }) => new Date(fireAt).toISOString().slice(11, 16));
+}
 
 function createPermittedServices() {
   const services = createFakeServices();
@@ -61,16 +69,26 @@ test('tapping the alert after the process died opens the summary', async () => {
   expect(screen.getByText('25 min focused')).toBeOnTheScreen();
 });
 
-test('a routine notifies at the end of each step', async () => {
-  const services = await renderApp({
-    services: createPermittedServices(),
-    link: 'routines',
-    seed: (context) => seedRecord(context, 'routine', createRoutineFields()),
+describe('a routine', () => {
+  async function startRoutine() {
+    const services = await renderApp({
+      services: createPermittedServices(),
+      link: 'routines',
+      seed: (context) => seedRecord(context, 'routine', createRoutineFields()),
+    });
+    await pressControl('Start Morning');
+    return services;
+  }
+
+  test('has an alert at the end of each step', async () => {
+    expect(listAlertTimes(await startRoutine())).toEqual(['09:01', '09:03', '09:13']);
   });
-  await pressControl('Start Morning');
-  expect(listAlertTimes(services)).toEqual(['09:01', '09:03', '09:13']);
-  expect(services.notifier.getPendingNotifications()[0]).toMatchObject({
-    title: 'Next: Stretch',
-    link: 'routine-runner',
+
+  test('has alerts that name the next step and open the runner', async () => {
+    const { notifier } = await startRoutine();
+    expect(notifier.getPendingNotifications()[0]).toMatchObject({
+      title: 'Next: Stretch',
+      link: 'routine-runner',
+    });
   });
 });

@@ -14,11 +14,17 @@ const SESSION = { plan: { mode: 'single', minutes: 25 }, title: 'Essay', blockEn
 
 afterEach(disposePhones);
 
-test('a session syncs from its start, but its timer stays on the starting device', async () => {
+test('a session syncs from its start', async () => {
   const { clock, phones } = await createAccountPhones(2);
   startFocusSession(phones[0], SESSION);
   await syncPhones(phones);
   expect(findRemoteSession(phones[1].records, clock.getNow(), undefined)).toMatchObject({ title: 'Essay' });
+});
+
+test('a timer stays on the device that started it', async () => {
+  const { phones } = await createAccountPhones(2);
+  startFocusSession(phones[0], SESSION);
+  await syncPhones(phones);
   expect(phones[1].localValues.getValue(timerValue)).toBeNull();
 });
 

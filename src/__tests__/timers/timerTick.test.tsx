@@ -1,7 +1,8 @@
 import { Typography } from '@/components/ui/Typography';
 
 import { advanceTime } from '../../../test/support/renderApp';
-import { POMODORO, renderSession } from '../focus/focusSupport';
+import { renderSession } from '../focus/focusSupport';
+import { POMODORO } from './timerFixtures';
 
 // Every screen and card draws its text with Typography, so its calls show what re-rendered.
 jest.mock('@/components/ui/Typography', () => {

@@ -52,8 +52,9 @@ export function CalendarPrompt(): ReactElement | null {
     );
   }
 
-  const isAsking = status === 'undetermined' && !isAnswered;
-  if (status === 'granted' || !(isAsking || wasRefused)) return null;
+  const isAwaitingAnswer = status === 'undetermined' && !isAnswered;
+  const isVisible = isAwaitingAnswer || (wasRefused && status !== 'granted');
+  if (!isVisible) return null;
   return (
     <View style={styles.prompt}>
       <View style={styles.banner}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import type { Routine } from '@/contracts/records';
+import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { startRoutineRun } from '@/repositories/timers';
@@ -21,7 +22,7 @@ export function useStartRoutine(): RoutineStarter {
   const { requestStart, confirmationSheet } = useStartTimer();
 
   function startRoutine(routine: Routine): void {
-    if (activeTimer?.kind === 'routine' && activeTimer.routineId === routine.id) {
+    if (isTimerOfRoutine(activeTimer, routine.id)) {
       navigation.navigate('RoutineRunner');
       return;
     }

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { RingGauge, Typography } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { getPosition } from '@/domain/timers/countdown';
 import type { Countdown, Phase } from '@/domain/timers/timer';
-import { useCountdownValue } from '@/hooks/useCountdownValue';
+import { useRemainingMinutes } from '@/hooks/useCountdownValue';
 
 import { CARD_RING_SIZE } from './TimerCardLayout';
 import { usePhaseColor } from './usePhaseColor';
 
-/** The most that fits inside the ring. */
+/** Three digits do not fit inside the ring. */
 const MAX_SHOWN_MIN = 99;
 
 /** Shows whole minutes, so it re-renders once a minute. */
@@ -21,9 +20,7 @@ export function CompactCountdownRing({
   phase: Phase;
 }): ReactElement {
   const color = usePhaseColor(phase.kind);
-  const remainingMin = useCountdownValue(countdown, (now) =>
-    Math.ceil(getPosition(countdown, now).remainingMs / MINUTE_MS),
-  );
+  const remainingMin = useRemainingMinutes(countdown);
   const fraction = (remainingMin * MINUTE_MS) / phase.durationMs;
   return (
     <RingGauge fraction={fraction} size={CARD_RING_SIZE} strokeWidth={6} color={color}>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RingGauge, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { getPosition, isPaused, SECOND_MS } from '@/domain/timers/countdown';
+import { getCountdownPosition, isPaused, SECOND_MS } from '@/domain/timers/countdown';
 import { formatCountdown, formatDurationMs, formatSpokenCountdown } from '@/domain/timers/formatting';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { useCountdownValue } from '@/hooks/useCountdownValue';
@@ -26,7 +26,7 @@ export function CountdownRing({ countdown, phase }: { countdown: Countdown; phas
   const phaseColor = usePhaseColor(phase.kind);
   const { width, height } = useWindowDimensions();
   const remainingSec = useCountdownValue(countdown, (now) =>
-    Math.ceil(getPosition(countdown, now).remainingMs / SECOND_MS),
+    Math.ceil(getCountdownPosition(countdown, now).remainingMs / SECOND_MS),
   );
   const size = Math.max(
     MIN_RING_SIZE,

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { getPosition } from '@/domain/timers/countdown';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { createUseStyles } from '@/hooks/createUseStyles';
-import { useCountdownValue, useCurrentPhase } from '@/hooks/useCountdownValue';
+import { useCurrentPhase, useRemainingMinutes } from '@/hooks/useCountdownValue';
 import { radii, spacing } from '@/theme';
 
 import { usePhaseColor } from './usePhaseColor';
@@ -21,11 +20,9 @@ export function PhaseSegments({
   const styles = useStyles();
   const backgroundColor = usePhaseColor(kind);
   const { phase, phaseIndex } = useCurrentPhase(countdown);
-  const remainingMin = useCountdownValue(countdown, (now) =>
-    Math.ceil(getPosition(countdown, now).remainingMs / MINUTE_MS),
-  );
+  const remainingMin = useRemainingMinutes(countdown);
 
-  function getFraction(index: number): number {
+  function getElapsedFraction(index: number): number {
     if (index === phaseIndex) return Math.max(0, 1 - (remainingMin * MINUTE_MS) / phase.durationMs);
     return index < phaseIndex ? 1 : 0;
   }
@@ -37,7 +34,9 @@ export function PhaseSegments({
           segmentPhase.kind === kind && (
             <View key={index} style={styles.track}>
               {index <= phaseIndex && (
-                <View style={[styles.fill, { backgroundColor, width: `${getFraction(index) * 100}%` }]} />
+                <View
+                  style={[styles.fill, { backgroundColor, width: `${getElapsedFraction(index) * 100}%` }]}
+                />
               )}
             </View>
           ),

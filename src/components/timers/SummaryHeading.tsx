@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconBadge, RingGauge, Typography, type IconName } from '@/components/ui';
 import type { Phase } from '@/domain/timers/timer';
-import { spacing } from '@/theme';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { spacing } from '@/theme';
 
 import { PHASE_TONES, usePhaseColor } from './usePhaseColor';
 

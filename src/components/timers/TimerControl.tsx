@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon, PressableArea, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { createUseStyles } from '@/hooks/createUseStyles';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
 
 interface TimerControlProps {
   icon: IconName;

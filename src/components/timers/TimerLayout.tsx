@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, StackHeader, Typography } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { spacing } from '@/theme';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface TimerLayoutProps {
   headerTitle: string;

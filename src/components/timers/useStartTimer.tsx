@@ -18,12 +18,13 @@ export function useStartTimer(): TimerStarter {
   const [pendingStart, setPendingStart] = useState<{ start: () => void; activeTitle: string } | null>(null);
 
   function requestStart(start: () => void, { hasAlerts }: { hasAlerts: boolean }): void {
-    function startWithAlerts(): void {
+    function startAndRequestPermission(): void {
       start();
       if (hasAlerts && status === 'undetermined') void requestPermission();
     }
-    if (activeTimer) setPendingStart({ start: startWithAlerts, activeTitle: getTimerTitle(activeTimer) });
-    else startWithAlerts();
+    if (activeTimer)
+      setPendingStart({ start: startAndRequestPermission, activeTitle: getTimerTitle(activeTimer) });
+    else startAndRequestPermission();
   }
 
   const confirmationSheet = pendingStart && (

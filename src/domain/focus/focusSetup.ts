@@ -1,18 +1,7 @@
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
-import type { Instant, LocalTime } from '@/contracts/records';
+import type { Instant } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
-import {
-  getInstant,
-  getLocalDate,
-  getLocalTime,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-  toMinuteOfDay,
-} from '@/domain/dates/wallClock';
-
-export const MAX_SLEEP_HOURS = 12;
-const SUGGESTED_SLEEP_MS = 480 * MINUTE_MS;
-const WAKE_TIME_STEP_MS = 15 * MINUTE_MS;
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 
 function clampFocusMinutes(minutes: number): number {
   return Math.min(Math.max(minutes, MIN_FOCUS_MIN), MAX_FOCUS_MIN);
@@ -20,24 +9,6 @@ function clampFocusMinutes(minutes: number): number {
 
 /** The time that `timebox` has left, or its whole length when it is not running at `now`. */
 export function getTimeboxFocusMinutes({ start, end }: Interval, now: Instant): number {
-  const from = start <= now && now < end ? now : start;
-  return clampFocusMinutes(Math.ceil((end - from) / MINUTE_MS));
-}
-
-/** The next `wakeTime` after `now`; null when it is more than MAX_SLEEP_HOURS away. */
-export function getWakeAt(wakeTime: LocalTime, now: Instant, timeZone: string): Instant | null {
-  const today = getLocalDate(now, timeZone);
-  const minuteOfDay = toMinuteOfDay(wakeTime);
-  const wakeToday = getInstant(today, minuteOfDay, timeZone);
-  const wakeAt = wakeToday > now ? wakeToday : getInstant(today, minuteOfDay + MINUTES_PER_DAY, timeZone);
-  return wakeAt - now <= MAX_SLEEP_HOURS * 60 * MINUTE_MS ? wakeAt : null;
-}
-
-/** `lastWakeTime` if it is within MAX_SLEEP_HOURS, else the quarter hour after 8 hours from `now`. */
-export function suggestWakeTime(lastWakeTime: LocalTime, now: Instant, timeZone: string): LocalTime {
-  if (getWakeAt(lastWakeTime, now, timeZone) !== null) return lastWakeTime;
-  return getLocalTime(
-    Math.ceil((now + SUGGESTED_SLEEP_MS) / WAKE_TIME_STEP_MS) * WAKE_TIME_STEP_MS,
-    timeZone,
-  );
+  const focusStart = start <= now && now < end ? now : start;
+  return clampFocusMinutes(Math.ceil((end - focusStart) / MINUTE_MS));
 }

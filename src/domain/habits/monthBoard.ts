@@ -4,6 +4,8 @@ import type { Habit, LocalDate } from '@/contracts/records';
 
 import { listDates, parseLocalDate } from '../dates/calendarDates';
 
+export const DAYS_PER_WEEK = 7;
+
 /** An `untracked` day is before the habit was created or while it was archived, and is not a miss. */
 export type DayState = 'checked' | 'unchecked' | 'untracked' | 'future';
 

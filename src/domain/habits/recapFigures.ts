@@ -1,5 +1,6 @@
 import { addDaysToDate } from '../dates/calendarDates';
 import { formatDate } from '../dates/formatting';
+import { DAYS_PER_WEEK } from './monthBoard';
 import type { MonthRecap } from './MonthRecap';
 import { sumRecapTotals } from './recapTotals';
 
@@ -10,14 +11,16 @@ export interface RecapFigure {
 
 /** The weekday with the most checks in the first `dayCount` days, such as "Fri". */
 function getBestWeekday({ monthStart, habits }: MonthRecap, dayCount: number): string {
-  const checkedOffsets = habits.flatMap(({ dayStates }) =>
-    dayStates.slice(0, dayCount).flatMap((state, index) => (state === 'checked' ? index % 7 : [])),
+  const checkedDayIndexes = habits.flatMap(({ dayStates }) =>
+    dayStates.slice(0, dayCount).flatMap((state, index) => (state === 'checked' ? index : [])),
   );
-  const counts = Array.from(
-    { length: 7 },
-    (_, offset) => checkedOffsets.filter((other) => other === offset).length,
+  // An offset of 0 is the weekday of `monthStart`.
+  const checkCounts = Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, offset) => checkedDayIndexes.filter((index) => index % DAYS_PER_WEEK === offset).length,
   );
-  return formatDate(addDaysToDate(monthStart, counts.indexOf(Math.max(...counts))), 'EEE');
+  const bestOffset = checkCounts.indexOf(Math.max(...checkCounts));
+  return formatDate(addDaysToDate(monthStart, bestOffset), 'EEE');
 }
 
 /**

@@ -4,11 +4,11 @@ import type { LocalDate } from '@/contracts/records';
 export type ListMonthChecks = (month: string) => readonly { date: LocalDate }[];
 
 /** Counts the consecutive checked days of one month, backwards from `lastDay`. */
-function countRun(checks: readonly { date: LocalDate }[], lastDay: number): number {
+function countTrailingChecks(checks: readonly { date: LocalDate }[], lastDay: number): number {
   const checkedDays = new Set(checks.map(({ date }) => Number(date.slice(8))));
-  let runLength = 0;
-  while (checkedDays.has(lastDay - runLength)) runLength += 1;
-  return runLength;
+  let checkCount = 0;
+  while (checkedDays.has(lastDay - checkCount)) checkCount += 1;
+  return checkCount;
 }
 
 /**
@@ -20,14 +20,15 @@ export function countStreak(listMonthChecks: ListMonthChecks, today: LocalDate):
   let month = Number(today.slice(5, 7));
   const currentChecks = listMonthChecks(today.slice(0, 7));
   const lastDay = Number(today.slice(8)) - (currentChecks.some(({ date }) => date === today) ? 0 : 1);
-  let streak = countRun(currentChecks, lastDay);
+  let streak = countTrailingChecks(currentChecks, lastDay);
   if (streak < lastDay) return streak;
 
+  // Months are stepped as numbers, because this runs for every habit on each write and date parsing is slow.
   while (true) {
     [year, month] = month === 1 ? [year - 1, 12] : [year, month - 1];
     const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
     const checks = listMonthChecks(`${year}-${String(month).padStart(2, '0')}`);
-    if (checks.length < dayCount) return streak + countRun(checks, dayCount);
+    if (checks.length < dayCount) return streak + countTrailingChecks(checks, dayCount);
     streak += dayCount;
   }
 }

@@ -5,6 +5,7 @@ import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 import { addDaysToDate, listDates } from '../dates/calendarDates';
 import { getLocalDate } from '../dates/wallClock';
 import { listRoutineOccurrences } from '../routines/routineOccurrences';
+import { isTimerOfRoutine } from '../routines/routineTimer';
 import type { Timer } from '../timers/timer';
 import { listTimerAlerts } from '../timers/timerAlerts';
 import type { LocalNotification } from './LocalNotification';
@@ -54,8 +55,9 @@ function listRoutineReminders(sources: NotificationSources, dates: LocalDate[]):
   const { timer, doneRoutineIds, timeZone } = sources;
   const routines = sources.routines.filter(({ isReminderOn }) => isReminderOn);
   if (routines.length === 0) return [];
-  const runningRoutineId = timer?.kind === 'routine' ? timer.routineId : null;
-  const todayRoutines = routines.filter(({ id }) => id !== runningRoutineId && !doneRoutineIds.includes(id));
+  const todayRoutines = routines.filter(
+    ({ id }) => !isTimerOfRoutine(timer, id) && !doneRoutineIds.includes(id),
+  );
   return dates
     .flatMap((date, index) => listRoutineOccurrences(index === 0 ? todayRoutines : routines, date, timeZone))
     .map(createRoutineReminder);

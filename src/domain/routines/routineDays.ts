@@ -12,6 +12,7 @@ export const WEEKDAYS = [
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
+/** Each key is a set's `day` values, joined in the order of WEEKDAYS. */
 const DAY_SET_NAMES: Record<string, string> = {
   '': 'Whenever you like',
   '1234560': 'Every day',
@@ -28,5 +29,5 @@ export function formatDays(days: readonly number[]): string {
 
 /** The result is sorted, so that toggling a day twice restores an equal array. */
 export function toggleDay(days: readonly number[], toggledDay: number): number[] {
-  return EVERY_DAY.filter((day) => days.includes(day) !== (day === toggledDay));
+  return EVERY_DAY.filter((day) => (day === toggledDay ? !days.includes(day) : days.includes(day)));
 }

@@ -30,5 +30,3 @@ export type RoutineForm = z.infer<typeof routineFormSchema>;
 export type RoutineStep = RoutineForm['steps'][number];
 
 export const DEFAULT_STEP_MIN = 5;
-
-/** Returns a copy of `steps` with the step at `fromIndex` moved to `toIndex`. */

@@ -1,7 +1,7 @@
 import type { Instant, RecordFields, Routine } from '@/contracts/records';
 import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
 import { listEndedPhases } from '@/domain/timers/countdown';
-import type { RoutineTimer } from '@/domain/timers/timer';
+import type { RoutineTimer, Timer } from '@/domain/timers/timer';
 import { createCountdown, createPhase } from '@/domain/timers/transitions';
 
 /** The timer copies the steps, so editing or deleting the routine does not affect a run. */
@@ -21,6 +21,10 @@ export function createRoutineTimer(
     date: getLocalDate(now, timeZone),
     isSummaryDismissed: false,
   };
+}
+
+export function isTimerOfRoutine(timer: Timer | null, routineId: string): boolean {
+  return timer?.kind === 'routine' && timer.routineId === routineId;
 }
 
 export function getRunFields(timer: RoutineTimer, endedAt: Instant): RecordFields<'routineRun'> {

@@ -55,7 +55,7 @@ export function getRemainingMs(countdown: Countdown, now: Instant): number {
 }
 
 /** After the last phase, returns that phase with a `remainingMs` of 0. */
-export function getPosition(countdown: Countdown, now: Instant): CountdownPosition {
+export function getCountdownPosition(countdown: Countdown, now: Instant): CountdownPosition {
   const elapsedMs = getElapsedMs(countdown, now);
   const { phase, phaseIndex, endMs } = listPhaseRanges(countdown).reduce((current, next) =>
     elapsedMs < current.endMs ? current : next,
@@ -65,7 +65,7 @@ export function getPosition(countdown: Countdown, now: Instant): CountdownPositi
 
 /** The phases that are over at `now`, skipped ones included. */
 export function listEndedPhases(countdown: Countdown, now: Instant): Phase[] {
-  const { phaseIndex, remainingMs } = getPosition(countdown, now);
+  const { phaseIndex, remainingMs } = getCountdownPosition(countdown, now);
   return remainingMs === 0 ? countdown.phases : countdown.phases.slice(0, phaseIndex);
 }
 
@@ -97,6 +97,7 @@ export function listPhaseIntervals(countdown: Countdown): PhaseInterval[] {
   const intervals = openInterval ? [...countdown.pastIntervals, openInterval] : countdown.pastIntervals;
   let elapsedMs = 0;
   return intervals.flatMap((interval) => {
+    // Adding an offset in running time to `origin` gives an instant, valid inside this interval.
     const origin = interval.start - elapsedMs;
     elapsedMs += interval.end - interval.start;
     return ranges
@@ -113,7 +114,7 @@ export function listPhaseIntervals(countdown: Countdown): PhaseInterval[] {
 /** The delay until the displayed second changes or, while paused, until the countdown ends by itself. */
 export function getTickDelayMs(countdown: Countdown, now: Instant): number {
   if (isPaused(countdown)) return Math.max(getAutoEndAt(countdown) - now, SECOND_MS);
-  return getPosition(countdown, now).remainingMs % SECOND_MS || SECOND_MS;
+  return getCountdownPosition(countdown, now).remainingMs % SECOND_MS || SECOND_MS;
 }
 
 /** When the phase at `phaseIndex` is due to end; null while the countdown is not running. */

@@ -1,3 +1,4 @@
+import type { FocusSession } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { formatCount } from '@/domain/text/formatCount';
@@ -25,7 +26,7 @@ export function formatDurationMs(durationMs: number): string {
   return formatDuration(Math.round(durationMs / MINUTE_MS));
 }
 
-export function getSessionTitle({ title, mode }: { title?: string | null; mode: string }): string {
+export function getSessionTitle({ title, mode }: Pick<FocusSession, 'title' | 'mode'>): string {
   return title ?? (mode === 'sleep' ? 'Sleep' : 'Focus time');
 }
 

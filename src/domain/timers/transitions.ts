@@ -1,7 +1,7 @@
 import type { Instant } from '@/contracts/records';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 
-import { getAutoEndAt, getPosition, isPaused } from './countdown';
+import { getAutoEndAt, getCountdownPosition, isPaused } from './countdown';
 import type { Countdown, Phase, Timer } from './timer';
 
 export function createPhase(kind: Phase['kind'], title: string, durationMs: number): Phase {
@@ -28,7 +28,7 @@ function updatePhase(timer: Timer, phaseIndex: number, fields: Partial<Phase>): 
 }
 
 export function extendPhase(timer: Timer, now: Instant, minutes: number): Timer {
-  const { phase, phaseIndex } = getPosition(timer, now);
+  const { phase, phaseIndex } = getCountdownPosition(timer, now);
   return updatePhase(timer, phaseIndex, { durationMs: phase.durationMs + minutes * MINUTE_MS });
 }
 
@@ -41,7 +41,7 @@ export function endPhase(
   now: Instant,
   { phaseIndex, isSkipped }: { phaseIndex: number; isSkipped: boolean },
 ): Timer {
-  const position = getPosition(timer, now);
+  const position = getCountdownPosition(timer, now);
   if (position.phaseIndex !== phaseIndex) return timer;
   const durationMs = position.phase.durationMs - position.remainingMs;
   return updatePhase(resumeTimer(timer, now), phaseIndex, { durationMs, isSkipped });

@@ -16,7 +16,7 @@ import { usePermission } from '@/hooks/usePermission';
 
 import { CalendarList } from './CalendarList';
 
-const ASK_TEXT = {
+const REQUEST_TEXT = {
   title: 'Plan around your events',
   message:
     'See classes and meetings on your timeline. Tidebox only reads them, and never uploads their details.',
@@ -53,7 +53,7 @@ export function CalendarSettingsScreen(): ReactElement {
         )}
         {isPermissionMissing && (
           <View style={styles.explanation}>
-            <EmptyState icon="calendar-outline" tone="event" {...(isDenied ? DENIED_TEXT : ASK_TEXT)} />
+            <EmptyState icon="calendar-outline" tone="event" {...(isDenied ? DENIED_TEXT : REQUEST_TEXT)} />
           </View>
         )}
       </ScreenScrollView>

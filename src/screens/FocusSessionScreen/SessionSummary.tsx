@@ -25,15 +25,8 @@ import type { FocusTimer } from '@/domain/timers/timer';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteContext } from '@/hooks/useWriteContext';
-import { completeSessionWork } from '@/repositories/focusCompletion';
+import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
 import { listSessions } from '@/repositories/focusSessions';
-import type { RecordReader } from '@/storage/RecordStore';
-
-/** True while the session's task, or its timebox if it has no task, can still be marked done. */
-function hasOpenWork(records: RecordReader, { taskId, timeboxId }: FocusSession): boolean {
-  if (taskId) return records.getRecord('task', taskId)?.status === 'open';
-  return timeboxId ? records.getRecord('timebox', timeboxId)?.status === 'planned' : false;
-}
 
 export function SessionSummary({
   timer,
@@ -48,8 +41,8 @@ export function SessionSummary({
   const formatTime = useFormatTime();
   const today = useToday();
   const timeZone = useTimeZone();
-  const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
-  const todayMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const dayInterval = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
+  const todayMin = useRecords((records) => sumFocusMinutes(listSessions(records, dayInterval), dayInterval));
   const canMarkDone = useRecords((records) => hasOpenWork(records, session));
   const elapsedMs = sumIntervalsMs(timer.pastIntervals);
   const fraction = elapsedMs / sumPhasesMs(timer.phases);
@@ -58,7 +51,7 @@ export function SessionSummary({
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
   }
 
-  function markDone(): void {
+  function markWorkDone(): void {
     showUndoToast(`Completed “${getTimerTitle(timer)}”`, completeSessionWork(context, session));
     returnToToday();
   }
@@ -107,7 +100,7 @@ export function SessionSummary({
             <Button
               label={session.taskId ? 'Mark task done' : 'Mark done'}
               icon="checkmark"
-              onPress={markDone}
+              onPress={markWorkDone}
             />
             <Button label="Continue later" variant="text" onPress={returnToToday} />
           </>

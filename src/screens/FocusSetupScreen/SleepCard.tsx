@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Card, TimePickerSheet, Typography } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
-import { getDurationMin } from '@/domain/dates/intervals';
-import { MAX_SLEEP_HOURS } from '@/domain/focus/focusSetup';
 import { formatDuration } from '@/domain/dates/formatting';
+import { getDurationMin } from '@/domain/dates/intervals';
+import { MAX_SLEEP_HOURS } from '@/domain/focus/wakeTime';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { spacing } from '@/theme';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useNow, useTimeZone } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
 import { localTimeSchema } from '@/contracts/records/primitives';
-import { getWakeAt, suggestWakeTime } from '@/domain/focus/focusSetup';
+import { getWakeAt, suggestWakeTime } from '@/domain/focus/wakeTime';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import type { LocalValue } from '@/storage/LocalValueStore';
 

@@ -1,15 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthSwitcher } from '@/components/habits/MonthSwitcher';
+import { useSelectedMonth } from '@/components/habits/useSelectedMonth';
 import { Card, MonthGrid, SkeletonRows, StatTiles, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit, LocalDate } from '@/contracts/records';
-import { getMonthStart } from '@/domain/dates/calendarDates';
 import { EDITABLE_PAST_DAY_COUNT, isDateEditable } from '@/domain/habits/editableDays';
-import { getCheckedFraction, listMonthDates, summarizeMonth } from '@/domain/habits/monthBoard';
+import { getCheckedFraction, summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
-import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
 import { useHabitTone } from '@/hooks/useHabitTone';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteContext } from '@/hooks/useWriteContext';
@@ -29,10 +28,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
   const context = useWriteContext();
   const today = useToday();
   const tone = useHabitTone(habit.color);
-  const [selectedMonthStart, setSelectedMonthStart] = useState(initialMonthStart);
-  const monthStart = selectedMonthStart ?? getMonthStart(today);
-  const dates = useMemo(() => listMonthDates(monthStart), [monthStart]);
-  const isLoaded = useAreDaysLoaded(dates);
+  const { monthStart, dates, isLoaded, selectMonth } = useSelectedMonth(initialMonthStart);
   const dayStates = useRecords((records) => listDayStates(records, habit, dates, today));
   const summary = summarizeMonth(dayStates);
 
@@ -54,7 +50,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
     <>
       <Card style={styles.card}>
         <View style={styles.switcher}>
-          <MonthSwitcher monthStart={monthStart} onChange={setSelectedMonthStart} />
+          <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
         </View>
         {isLoaded ? (
           <MonthGrid monthStart={monthStart} renderDay={renderDay} />

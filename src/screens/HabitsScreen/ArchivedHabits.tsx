@@ -15,7 +15,7 @@ export function ArchivedHabits(): ReactElement | null {
   const habits = useRecords((records) => listHabits(records).filter(({ archived }) => archived));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function restoreAndClose(habit: Habit): void {
+  function restoreArchivedHabit(habit: Habit): void {
     setIsSheetOpen(false);
     showUndoToast('Habit restored', restoreHabit(context, habit));
   }
@@ -48,7 +48,7 @@ export function ArchivedHabits(): ReactElement | null {
                     accessibilityLabel={`Restore ${habit.name}`}
                     variant="tinted"
                     size="small"
-                    onPress={() => restoreAndClose(habit)}
+                    onPress={() => restoreArchivedHabit(habit)}
                   />
                 }
               />

@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthSwitcher } from '@/components/habits/MonthSwitcher';
+import { useSelectedMonth } from '@/components/habits/useSelectedMonth';
 import { Button, Card, SkeletonRows, Typography } from '@/components/ui';
-import { useToday } from '@/context/TimeContext';
-import type { LocalDate } from '@/contracts/records';
-import { getMonthStart } from '@/domain/dates/calendarDates';
-import { listMonthDates } from '@/domain/habits/monthBoard';
-import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
 import { useRecords } from '@/hooks/useRecords';
 import { hasHabitChecks, listBoardHabits } from '@/repositories/habitHistory';
 import { spacing } from '@/theme';
@@ -18,17 +14,13 @@ import { DayAxis } from './DayAxis';
 
 export function MonthBoard(): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
-  const [selectedMonthStart, setSelectedMonthStart] = useState<LocalDate | null>(null);
-  const monthStart = selectedMonthStart ?? getMonthStart(today);
-  const dates = useMemo(() => listMonthDates(monthStart), [monthStart]);
-  const isLoaded = useAreDaysLoaded(dates);
+  const { monthStart, dates, isLoaded, selectMonth } = useSelectedMonth();
   const habits = useRecords((records) => listBoardHabits(records, dates));
   const hasChecks = useRecords((records) => hasHabitChecks(records, dates));
 
   return (
     <Card style={styles.card}>
-      <MonthSwitcher monthStart={monthStart} onChange={setSelectedMonthStart} />
+      <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
       {!isLoaded && <SkeletonRows rowCount={Math.max(habits.length, 1)} rowHeight={40} />}
       {isLoaded && habits.length === 0 && (
         <Typography variant="callout" tone="secondary" isCentered style={styles.emptyText}>

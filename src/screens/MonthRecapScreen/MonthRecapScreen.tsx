@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,11 +16,11 @@ import { formatDate } from '@/domain/dates/formatting';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { loadPosterAssets } from './poster/loadPosterAssets';
 import { POSTER_HEIGHT, POSTER_WIDTH } from './poster/PosterContext';
 import { RecapCapture } from './RecapCapture';
 import { RecapReplay } from './RecapReplay';
 import { useMonthRecap } from './useMonthRecap';
+import { usePosterAssetsQuery } from './usePosterAssetsQuery';
 import { useShareRecap } from './useShareRecap';
 
 export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): ReactElement {
@@ -31,18 +30,7 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
   const { state, startSharing, shareView, reportFailure } = useShareRecap(
     `Tidebox ${formatDate(monthStart, 'MMMM yyyy')}`,
   );
-  const {
-    data: assets,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['posterAssets'],
-    queryFn: loadPosterAssets,
-    networkMode: 'always',
-    staleTime: Infinity,
-    structuralSharing: false,
-    retry: false,
-  });
+  const { data: assets, isError, refetch } = usePosterAssetsQuery();
   const [replayCount, setReplayCount] = useState(0);
   const [posterWidth, setPosterWidth] = useState(POSTER_WIDTH);
 
@@ -50,9 +38,27 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
     setPosterWidth(Math.floor(Math.min(layout.width, (layout.height * POSTER_WIDTH) / POSTER_HEIGHT)));
   }
 
+  function renderPoster(): ReactElement {
+    if (isError) {
+      return (
+        <EmptyState icon="image-outline" title="The recap couldn’t be drawn" message="Your ticks are safe.">
+          <Button label="Try again" variant="tinted" onPress={() => void refetch()} />
+        </EmptyState>
+      );
+    }
+    if (!recap || !assets) {
+      return (
+        <View style={{ width: posterWidth }}>
+          <SkeletonRows rowCount={1} rowHeight={(posterWidth * POSTER_HEIGHT) / POSTER_WIDTH} />
+        </View>
+      );
+    }
+    return <RecapReplay key={replayCount} recap={recap} assets={assets} width={posterWidth} />;
+  }
+
   return (
     <View style={styles.root}>
-      {/* The opaque screen covers it. */}
+      {/* It must be drawn to be captured, so it lies behind the opaque screen. */}
       {state.status === 'sharing' && (
         <RecapCapture imageUri={state.imageUri} onReady={shareView} onError={reportFailure} />
       )}
@@ -66,22 +72,8 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
             />
           )}
         </StackHeader>
-        <View onLayout={fitPoster} style={styles.stage}>
-          {isError ? (
-            <EmptyState
-              icon="image-outline"
-              title="The recap couldn’t be drawn"
-              message="Your ticks are safe."
-            >
-              <Button label="Try again" variant="tinted" onPress={() => void refetch()} />
-            </EmptyState>
-          ) : recap && assets ? (
-            <RecapReplay key={replayCount} recap={recap} assets={assets} width={posterWidth} />
-          ) : (
-            <View style={{ width: posterWidth }}>
-              <SkeletonRows rowCount={1} rowHeight={(posterWidth * POSTER_HEIGHT) / POSTER_WIDTH} />
-            </View>
-          )}
+        <View onLayout={fitPoster} style={styles.posterArea}>
+          {renderPoster()}
         </View>
         <ScreenFooter>
           {state.status === 'failed' && (
@@ -102,7 +94,7 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
-  stage: {
+  posterArea: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

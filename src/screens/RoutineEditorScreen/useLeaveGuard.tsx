@@ -12,16 +12,16 @@ interface LeaveGuard {
 
 export function useLeaveGuard(hasEdits: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const isLeaveAllowed = useRef(false);
+  const isLeaveAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasEdits, ({ data: { action } }) => {
-    if (isLeaveAllowed.current) navigation.dispatch(action);
+    if (isLeaveAllowedRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
   function leaveScreen(): void {
-    isLeaveAllowed.current = true;
+    isLeaveAllowedRef.current = true;
     navigation.goBack();
   }
 

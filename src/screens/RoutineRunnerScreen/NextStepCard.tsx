@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Card, IconBadge, Typography } from '@/components/ui';
 import { formatDurationMs } from '@/domain/timers/formatting';
 import type { Phase } from '@/domain/timers/timer';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 
 export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): ReactElement {

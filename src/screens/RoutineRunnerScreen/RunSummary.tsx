@@ -17,12 +17,20 @@ import { getRunFields } from '@/domain/routines/routineTimer';
 import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, listEndedPhases, sumIntervalsMs } from '@/domain/timers/countdown';
 import { formatDurationMs } from '@/domain/timers/formatting';
-import type { RoutineTimer } from '@/domain/timers/timer';
+import type { Phase, RoutineTimer } from '@/domain/timers/timer';
+
+function StepResultRow({ phase, hasEnded }: { phase: Phase; hasEnded: boolean }): ReactElement {
+  const { title, durationMs, isSkipped } = phase;
+  if (!hasEnded) return <ListRow icon="remove" tone="routine" title={title} value="Not done" />;
+  if (isSkipped)
+    return <ListRow icon="play-skip-forward-outline" tone="routine" title={title} value="Skipped" />;
+  return <ListRow icon="checkmark" title={title} value={formatDurationMs(durationMs)} />;
+}
 
 export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: Instant }): ReactElement {
   const navigation = useNavigation();
   const { completedSteps, totalSteps } = getRunFields(timer, endedAt);
-  const endedCount = listEndedPhases(timer, endedAt).length;
+  const endedStepCount = listEndedPhases(timer, endedAt).length;
   return (
     <Screen>
       <StackHeader title={isCompleted(timer) ? 'Routine complete' : 'Routine ended'} backButton="close" />
@@ -35,23 +43,9 @@ export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: I
           message={`${timer.title} · ${formatDurationMs(sumIntervalsMs(timer.pastIntervals))}`}
         />
         <ListGroup>
-          {timer.phases.map(({ title, durationMs, isSkipped }, index) => {
-            if (index >= endedCount)
-              return <ListRow key={index} icon="remove" tone="routine" title={title} value="Not done" />;
-            if (isSkipped)
-              return (
-                <ListRow
-                  key={index}
-                  icon="play-skip-forward-outline"
-                  tone="routine"
-                  title={title}
-                  value="Skipped"
-                />
-              );
-            return (
-              <ListRow key={index} icon="checkmark" title={title} value={formatDurationMs(durationMs)} />
-            );
-          })}
+          {timer.phases.map((phase, index) => (
+            <StepResultRow key={index} phase={phase} hasEnded={index < endedStepCount} />
+          ))}
         </ListGroup>
       </ScreenScrollView>
       <ScreenFooter>

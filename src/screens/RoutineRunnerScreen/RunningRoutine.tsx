@@ -23,6 +23,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   const pauseAction = usePauseAction(timer);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
   const { phase, phaseIndex } = useCurrentPhase(timer);
+  // The hint changes with the step, so PressableArea's double-tap guard keeps one double tap from ending two.
   const stepLabel = `Step ${phaseIndex + 1}`;
   const endLabel = `${isPaused(timer) ? 'Resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
 
@@ -64,7 +65,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
         <IconButton icon="stop" accessibilityLabel="End" onPress={() => setIsEndSheetOpen(true)} />
       }
       title={phase.title}
-      subtitle={`Step ${phaseIndex + 1} of ${timer.phases.length} · ${endLabel}`}
+      subtitle={`${stepLabel} of ${timer.phases.length} · ${endLabel}`}
       controls={controls}
     >
       <CountdownRing countdown={timer} phase={phase} />

@@ -7,6 +7,7 @@ import { useToday } from '@/context/TimeContext';
 import type { Routine } from '@/contracts/records';
 import { formatDays } from '@/domain/routines/routineDays';
 import { formatLastRun, formatStepTotals } from '@/domain/routines/routineLabels';
+import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useFormatTime } from '@/hooks/useFormatTime';
@@ -28,7 +29,7 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
   const today = useToday();
   const activeTimer = useActiveTimer();
   const isDone = useRecords((records) => isRoutineDone(records, routine.id, today));
-  const isRunning = activeTimer?.kind === 'routine' && activeTimer.routineId === routine.id;
+  const isRunning = isTimerOfRoutine(activeTimer, routine.id);
   const { name, steps, days, startTime } = routine;
   const schedule = startTime ? `${formatDays(days)} at ${formatTime(startTime)}` : formatDays(days);
   const lastRun = isDone ? 'Done today' : formatLastRun(routine.lastRunDate, today);

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { summarizeMonth } from '@/domain/habits/monthBoard';
+import { DAYS_PER_WEEK, summarizeMonth } from '@/domain/habits/monthBoard';
 import type { RecapHabit } from '@/domain/habits/MonthRecap';
 import type { Frame } from '@/domain/habits/tileGrid';
 import { getHabitTone } from '@/theme/habitColors';
@@ -9,7 +9,6 @@ import { recapColors } from '@/theme/recapColors';
 import { createFill, createStroke } from './paints';
 import type { PosterContext } from './PosterContext';
 
-export const DAYS_PER_WEEK = 7;
 /** Smaller days have no room for their number. */
 const MIN_NUMBERED_DAY_SIZE = 16;
 

@@ -15,10 +15,16 @@ const RING_Y = 88;
 const GLOW_RADIUS = 240;
 const TITLE_WIDTH = RING_X - RING_RADIUS - RING_WIDTH - POSTER_MARGIN;
 
-export function drawSky({ canvas }: PosterContext): void {
+export function drawBackground({ canvas }: PosterContext): void {
   const bounds = Skia.XYWHRect(0, 0, POSTER_WIDTH, POSTER_HEIGHT);
-  const skyColors = toSkiaColors(recapColors.sky);
-  const sky = Skia.Shader.MakeLinearGradient(vec(0, 0), vec(60, 540), skyColors, null, TileMode.Clamp);
+  const backgroundColors = toSkiaColors(recapColors.sky);
+  const background = Skia.Shader.MakeLinearGradient(
+    vec(0, 0),
+    vec(60, 540),
+    backgroundColors,
+    null,
+    TileMode.Clamp,
+  );
   const glowColors = toSkiaColors(recapColors.glow);
   const glow = Skia.Shader.MakeRadialGradient(
     vec(RING_X, RING_Y),
@@ -27,7 +33,7 @@ export function drawSky({ canvas }: PosterContext): void {
     null,
     TileMode.Clamp,
   );
-  canvas.drawRect(bounds, createFill(sky));
+  canvas.drawRect(bounds, createFill(background));
   canvas.drawRect(bounds, createFill(glow));
 }
 
@@ -58,11 +64,11 @@ export function drawRing({ canvas, drawText }: PosterContext, fraction: number):
   const left = RING_X - RING_RADIUS;
   const top = RING_Y - RING_RADIUS;
   const size = 2 * RING_RADIUS;
-  const sunColors = toSkiaColors(recapColors.sun);
-  const sun = Skia.Shader.MakeLinearGradient(
+  const ringColors = toSkiaColors(recapColors.sun);
+  const ringGradient = Skia.Shader.MakeLinearGradient(
     vec(0, top),
     vec(0, top + size),
-    sunColors,
+    ringColors,
     null,
     TileMode.Clamp,
   );
@@ -72,7 +78,7 @@ export function drawRing({ canvas, drawText }: PosterContext, fraction: number):
     -90,
     360 * fraction,
     false,
-    createStroke(sun, RING_WIDTH),
+    createStroke(ringGradient, RING_WIDTH),
   );
   const centered = { width: size, align: 'Center', color: recapColors.text } as const;
   drawText(canvas, `${Math.round(fraction * 100)}%`, left, RING_Y - 4, {

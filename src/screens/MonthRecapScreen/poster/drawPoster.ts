@@ -1,13 +1,13 @@
 import { countDaysBetween, getWeekStart } from '@/domain/dates/calendarDates';
-import { getCheckedFraction } from '@/domain/habits/monthBoard';
+import { DAYS_PER_WEEK, getCheckedFraction } from '@/domain/habits/monthBoard';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
 import { listRecapFigures } from '@/domain/habits/recapFigures';
 import { sumRecapTotals } from '@/domain/habits/recapTotals';
 import { layOutTiles } from '@/domain/habits/tileGrid';
 
 import { drawBrand, drawFigures, drawWaves } from './drawFooter';
-import { DAYS_PER_WEEK, drawHabitTile } from './drawHabitTile';
-import { drawRing, drawSky, drawTitle } from './drawHeader';
+import { drawHabitTile } from './drawHabitTile';
+import { drawBackground, drawRing, drawTitle } from './drawHeader';
 import { POSTER_MARGIN, POSTER_WIDTH, type PosterContext } from './PosterContext';
 
 const BOARD_AREA = { x: POSTER_MARGIN, y: 148, width: POSTER_WIDTH - 2 * POSTER_MARGIN, height: 322 };
@@ -31,7 +31,7 @@ export function drawPoster(context: PosterContext, recap: MonthRecap, width: num
   const totals = sumRecapTotals(recap.habits, dayCount);
   const { trackedCount } = sumRecapTotals(recap.habits, recap.elapsedDayCount);
   context.canvas.scale(width / POSTER_WIDTH, width / POSTER_WIDTH);
-  drawSky(context);
+  drawBackground(context);
   drawTitle(context, recap);
   drawRing(context, getCheckedFraction({ ...totals, trackedCount }));
   drawBoard(context, recap);
