@@ -6,7 +6,7 @@ import { getTimeboxTask, getTimeboxTitle, listTimeboxes } from '@/repositories/t
 
 import { useRecords } from './useRecords';
 
-/** The timeboxes in `interval` with their titles. Each counts as done unless its task is still open. */
+/** The timeboxes in `interval` with their titles. One whose task is done or dropped counts as done. */
 export function useTitledTimeboxes(interval: Interval): TitledTimebox[] {
   const timeboxes = useRecords((records) => listTimeboxes(records, interval));
   const titles = useRecords((records) => timeboxes.map((timebox) => getTimeboxTitle(records, timebox)));

@@ -42,7 +42,10 @@ export function createTaskWithTimebox(
   const estimateMin = Math.min(getDurationMin(interval), MAX_ESTIMATE_MIN);
   const { addedTasks, undo: undoTask } = createTasks(context, [{ title, estimateMin }], date);
   const timeboxUndos = addedTasks.map(({ id }) => createTimebox(context, { taskId: id }, interval));
-  return () => [...timeboxUndos, undoTask].forEach((undo) => undo());
+  return () => {
+    timeboxUndos.forEach((undoTimebox) => undoTimebox());
+    undoTask();
+  };
 }
 
 /** Moves or resizes. */

@@ -13,7 +13,7 @@ export const BOX_ROW_HEIGHT = 46;
 const TALL_BOX_HEIGHT = 88;
 const MIN_BADGE_WIDTH = 190;
 
-export interface BoxContentProps {
+interface BoxContentProps {
   title: string;
   detail: string;
   icon: IconName;
@@ -23,7 +23,7 @@ export interface BoxContentProps {
   isPriority?: boolean;
   isChecked?: boolean;
   isMuted?: boolean;
-  /** Leaves room for a control at the right edge. */
+  /** Reserves width for a control at the right edge. */
   hasTrailingControl?: boolean;
 }
 

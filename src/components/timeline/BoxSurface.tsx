@@ -17,13 +17,13 @@ export interface Stripe {
 }
 
 /** What the schedule draws on a box. */
-export interface BoxMarks {
+export interface BoxOverlays {
   stripes: readonly Stripe[];
   /** Points from the top of the box to the current time, while that time is inside it. */
   elapsedHeight: number | null;
 }
 
-interface BoxSurfaceProps extends Partial<BoxMarks> {
+interface BoxSurfaceProps extends Partial<BoxOverlays> {
   tone: ToneName;
   height: number;
   variant?: 'filled' | 'current' | 'missed' | 'proposed' | 'dropTarget';

@@ -7,7 +7,7 @@ import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
-import { BoxSurface, type BoxMarks } from './BoxSurface';
+import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { EventSheet } from './EventSheet';
 import type { Frame } from './slotFrame';
 
@@ -15,10 +15,10 @@ interface EventBoxProps {
   entry: EventEntry;
   range: MinuteRange;
   frame: Frame;
-  marks: BoxMarks;
+  overlays: BoxOverlays;
 }
 
-export function EventBox({ entry: { title, isBusy }, range, frame, marks }: EventBoxProps): ReactElement {
+export function EventBox({ entry: { title, isBusy }, range, frame, overlays }: EventBoxProps): ReactElement {
   const is24HourClock = useIs24HourClock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const times = formatMinuteRange(range, is24HourClock);
@@ -29,7 +29,7 @@ export function EventBox({ entry: { title, isBusy }, range, frame, marks }: Even
         onPress={() => setIsSheetOpen(true)}
         style={frame}
       >
-        <BoxSurface tone="event" height={frame.height} {...marks} />
+        <BoxSurface tone="event" height={frame.height} {...overlays} />
         <BoxContent
           title={title}
           detail={`${formatMinute(range.startMinute, is24HourClock)} · Calendar`}

@@ -15,7 +15,7 @@ import { useSheetColor } from './useSheetColor';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** The drawn length of a gap's button. A shorter gap has none, because it would be too small to tap. */
-export const GAP_BUTTON_MIN = 30;
+export const GAP_BUTTON_DURATION_MIN = 30;
 
 export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () => void }): ReactElement {
   const styles = useStyles();
@@ -24,7 +24,12 @@ export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () =>
   const backgroundColor = useSheetColor();
   const { startMinute, endMinute } = range;
   const label = `${formatDuration(endMinute - startMinute)} free`;
-  const slot = { startMinute, endMinute: startMinute + GAP_BUTTON_MIN, columnIndex: 0, columnCount: 1 };
+  const slot = {
+    startMinute,
+    endMinute: startMinute + GAP_BUTTON_DURATION_MIN,
+    columnIndex: 0,
+    columnCount: 1,
+  };
   const frame = getSlotFrame(slot, metrics);
   return (
     <PressableArea

@@ -10,7 +10,7 @@ import { getMinuteY } from './slotFrame';
 import { TimelineText } from './TimelineText';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-const CELL_MIN = 30;
+const CELL_DURATION_MIN = 30;
 
 interface HourGridProps {
   endMinute: number;
@@ -53,7 +53,7 @@ export const HourGrid = memo(function HourGrid({
           <View style={styles.line} />
         </View>
       ))}
-      {listMinutes(CELL_MIN, Math.ceil(endMinute / CELL_MIN)).map((minute) => (
+      {listMinutes(CELL_DURATION_MIN, Math.ceil(endMinute / CELL_DURATION_MIN)).map((minute) => (
         <Pressable
           key={minute}
           testID={`timeline-cell-${minute}`}
@@ -64,7 +64,7 @@ export const HourGrid = memo(function HourGrid({
             styles.cell,
             {
               top: getMinuteY(minute, minuteHeight),
-              height: CELL_MIN * minuteHeight,
+              height: CELL_DURATION_MIN * minuteHeight,
               left: columnLeft,
               right: inset,
             },

@@ -11,6 +11,11 @@ interface PlacementButtonProps {
   onPress: () => void;
 }
 
+function formatOverlapMessage(overlaps: readonly BusyInterval[]): string {
+  const message = `Overlaps ${formatTaskNames(overlaps.slice(0, 1))}`;
+  return overlaps.length > 1 ? `${message} and ${overlaps.length - 1} more` : message;
+}
+
 /** A sheet's save button, which doubles as the overlap confirmation. */
 export function PlacementButton({
   label,
@@ -18,12 +23,11 @@ export function PlacementButton({
   isDisabled,
   onPress,
 }: PlacementButtonProps): ReactElement {
-  const overlapNames = overlaps.map((busy) => formatTaskNames([busy]));
-  const [firstName, ...otherNames] = overlapNames;
-  const message = `Overlaps ${firstName}${otherNames.length > 0 ? ` and ${otherNames.length} more` : ''}`;
   return (
     <>
-      {overlaps.length > 0 && <Banner icon="layers-outline" tone="priority" message={message} />}
+      {overlaps.length > 0 && (
+        <Banner icon="layers-outline" tone="priority" message={formatOverlapMessage(overlaps)} />
+      )}
       <Button
         label={overlaps.length > 0 && !isDisabled ? 'Overlap anyway' : label}
         isDisabled={isDisabled}

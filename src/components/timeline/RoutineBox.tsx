@@ -10,7 +10,7 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { BoxContent, getRowHeight } from './BoxContent';
-import { BoxSurface, type BoxMarks } from './BoxSurface';
+import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import type { Frame } from './slotFrame';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
@@ -18,11 +18,11 @@ interface RoutineBoxProps {
   entry: RoutineEntry;
   range: MinuteRange;
   frame: Frame;
-  marks: BoxMarks;
+  overlays: BoxOverlays;
   onPress: () => void;
 }
 
-export function RoutineBox({ entry, range, frame, marks, onPress }: RoutineBoxProps): ReactElement {
+export function RoutineBox({ entry, range, frame, overlays, onPress }: RoutineBoxProps): ReactElement {
   const { title, routine, isDone } = entry;
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
@@ -35,7 +35,7 @@ export function RoutineBox({ entry, range, frame, marks, onPress }: RoutineBoxPr
       onPress={onPress}
       style={frame}
     >
-      <BoxSurface tone="routine" height={frame.height} {...marks} />
+      <BoxSurface tone="routine" height={frame.height} {...overlays} />
       <BoxContent
         title={title}
         detail={`${formatMinute(range.startMinute, is24HourClock)} · ${formatCount(routine.steps.length, 'step')}`}

@@ -9,7 +9,7 @@ interface StepperRowProps extends ComponentProps<typeof Stepper> {
   icon?: IconName;
 }
 
-/** The stepper takes its own line when the title needs the room. */
+/** The stepper wraps to its own line when the row is too narrow, as with large text. */
 export function StepperRow({ title, icon, ...stepperProps }: StepperRowProps): ReactElement {
   return (
     <View style={styles.row}>

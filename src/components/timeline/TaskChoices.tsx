@@ -23,13 +23,13 @@ export function TaskChoices({ date, selectedTaskId, onSelect }: TaskChoicesProps
   const dayTasks = useRecords((records) => listDayTasks(records, date));
   const placedTasks = dayTasks.filter((task) => task.status === 'open' && !unplacedTasks.includes(task));
   // A second timebox is the rarer need, so it is offered once every task has a first.
-  const [heading, tasks] =
-    unplacedTasks.length > 0 ? ['Not placed yet', unplacedTasks] : ['More time for', placedTasks];
+  const hasUnplacedTasks = unplacedTasks.length > 0;
+  const tasks = hasUnplacedTasks ? unplacedTasks : placedTasks;
   if (tasks.length === 0) return null;
   return (
     <View>
       <Typography variant="captionStrong" tone="secondary">
-        {heading}
+        {hasUnplacedTasks ? 'Not placed yet' : 'More time for'}
       </Typography>
       <View style={styles.chips}>
         {tasks.slice(0, MAX_CHOICE_COUNT).map((task) => (

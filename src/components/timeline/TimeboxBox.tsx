@@ -11,7 +11,7 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { BoxContent, getRowHeight } from './BoxContent';
-import { BoxSurface, type BoxMarks } from './BoxSurface';
+import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from './drag/DragContext';
 import { useBoxGesture } from './drag/useBoxGesture';
@@ -19,7 +19,7 @@ import { getTitleIcon } from './getTitleIcon';
 import type { Frame } from './slotFrame';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-/** Narrower than this, the title needs the room of the check. */
+/** A narrower box omits the check, so that its title stays readable. */
 const MIN_CHECK_WIDTH = 128;
 
 interface TimeboxBoxProps {
@@ -27,7 +27,7 @@ interface TimeboxBoxProps {
   /** Not clipped to the day. */
   range: MinuteRange;
   frame: Frame;
-  marks: BoxMarks;
+  overlays: BoxOverlays;
   onPress: () => void;
   onToggle: () => void;
   onDrop: (range: MinuteRange) => void;
@@ -37,7 +37,7 @@ export function TimeboxBox({
   entry,
   range,
   frame,
-  marks,
+  overlays,
   onPress,
   onToggle,
   onDrop,
@@ -53,11 +53,11 @@ export function TimeboxBox({
 
   const isChecked = isTimeboxChecked(entry);
   const hasCheck = isTouchSized && frame.width >= MIN_CHECK_WIDTH;
-  const isCurrent = status === 'active' || (status === 'planned' && marks.elapsedHeight !== null);
-  const restingVariant = status === 'missed' ? 'missed' : 'filled';
+  const isCurrent = status === 'active' || (status === 'planned' && overlays.elapsedHeight !== null);
+  const inactiveVariant = status === 'missed' ? 'missed' : 'filled';
   const { detail, accessibilityLabel } = describeTimebox(entry, range, {
     is24HourClock,
-    isOverlapping: marks.stripes.length > 0,
+    isOverlapping: overlays.stripes.length > 0,
   });
 
   return (
@@ -71,8 +71,8 @@ export function TimeboxBox({
           <BoxSurface
             tone={tone}
             height={frame.height}
-            variant={isCurrent ? 'current' : restingVariant}
-            {...marks}
+            variant={isCurrent ? 'current' : inactiveVariant}
+            {...overlays}
           />
           <BoxContent
             title={title}

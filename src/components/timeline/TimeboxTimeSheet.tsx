@@ -8,6 +8,7 @@ import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MIN } from '@/domain/scheduling/grid';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
+import { getSuggestedStart } from '@/domain/timeline/suggestedStart';
 import {
   getAxisInstant,
   getAxisMinute,
@@ -16,7 +17,6 @@ import {
   getNearestMinute,
   getTimeboxInterval,
 } from '@/domain/timeline/timeAxis';
-import { getSuggestedStart } from '@/domain/timeline/suggestedStart';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
 import { spacing } from '@/theme';
 

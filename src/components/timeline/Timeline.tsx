@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 
 import { AddTimeboxSheet } from './AddTimeboxSheet';
 import { AllDayEvents } from './AllDayEvents';
-import { FreeGap, GAP_BUTTON_MIN } from './FreeGap';
+import { FreeGap, GAP_BUTTON_DURATION_MIN } from './FreeGap';
 import { HourGrid } from './HourGrid';
 import { NowLine } from './NowLine';
 import type { ProposedTimebox } from './ProposalBox';
@@ -62,7 +62,7 @@ export function Timeline({
   const { clock } = useServices();
   const now = useNow();
   const isLoaded = useIsDayLoaded(axis.date);
-  const [addedMinute, setAddedMinute] = useState<number | null>(null);
+  const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
   const [resumedAt, setResumedAt] = useState<Instant>();
   useOnForeground(() => {
     const instant = clock.getNow();
@@ -106,16 +106,16 @@ export function Timeline({
         <HourGrid
           endMinute={axis.endMinute}
           coveredMinute={nowMinute === null ? null : getCoveredHourMinute(nowMinute)}
-          onPressCell={setAddedMinute}
+          onPressCell={setNewTimeboxMinute}
         />
         {gaps
-          .filter((gap) => getDurationMin(gap) >= GAP_BUTTON_MIN)
+          .filter((gap) => getDurationMin(gap) >= GAP_BUTTON_DURATION_MIN)
           .map((gap) => getMinuteRange(axis, gap))
           .map((range) => (
             <FreeGap
               key={range.startMinute}
               range={range}
-              onPress={() => setAddedMinute(range.startMinute)}
+              onPress={() => setNewTimeboxMinute(range.startMinute)}
             />
           ))}
         {nowMinute !== null && <NowLine minute={nowMinute} />}
@@ -126,11 +126,11 @@ export function Timeline({
           onPressTimebox={onPressTimebox}
         />
       </TimelineViewport>
-      {addedMinute !== null && (
+      {newTimeboxMinute !== null && (
         <AddTimeboxSheet
           schedule={schedule}
-          initialMinute={addedMinute}
-          onClose={() => setAddedMinute(null)}
+          initialMinute={newTimeboxMinute}
+          onClose={() => setNewTimeboxMinute(null)}
         />
       )}
     </TimelineSheet>

@@ -7,7 +7,7 @@ import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/
 import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
 
-import type { BoxMarks } from './BoxSurface';
+import type { BoxOverlays } from './BoxSurface';
 import { EventBox } from './EventBox';
 import { ProposalBox, type ProposedTimebox } from './ProposalBox';
 import { RoutineBox } from './RoutineBox';
@@ -47,7 +47,7 @@ export function TimelineEntries({
     else save();
   }
 
-  function getMarks(entry: ScheduleEntry, slot: Slot): BoxMarks {
+  function getOverlays(entry: ScheduleEntry, slot: Slot): BoxOverlays {
     const stripes = listStripedIntervals(entry, entries).map((interval) => {
       const { startMinute, endMinute } = getMinuteRange(axis, interval);
       return {
@@ -65,7 +65,7 @@ export function TimelineEntries({
   function renderItem({ item, slot }: { item: TimelineItem; slot: Slot }): ReactElement {
     const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics) };
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
-    const boxProps = { ...position, marks: getMarks(item, slot) };
+    const boxProps = { ...position, overlays: getOverlays(item, slot) };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
     if (item.kind === 'routine') {
       return (

@@ -21,23 +21,25 @@ interface OverlapGuard {
 }
 
 export function useOverlapGuard(busyIntervals: readonly BusyInterval[]): OverlapGuard {
-  const [pending, setPending] = useState<(PlacementRequest & { overlaps: BusyInterval[] }) | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<
+    (PlacementRequest & { overlaps: BusyInterval[] }) | null
+  >(null);
 
   function requestPlacement(placement: PlacementRequest): void {
     const overlaps = listOverlaps(placement.interval, busyIntervals, placement.movedTimebox);
     if (overlaps.length === 0) placement.save();
-    else setPending({ ...placement, overlaps });
+    else setPendingRequest({ ...placement, overlaps });
   }
 
-  const overlapSheet = pending && (
+  const overlapSheet = pendingRequest && (
     <OverlapSheet
-      title={pending.title}
-      overlaps={pending.overlaps}
+      title={pendingRequest.title}
+      overlaps={pendingRequest.overlaps}
       onConfirm={() => {
-        setPending(null);
-        pending.save();
+        setPendingRequest(null);
+        pendingRequest.save();
       }}
-      onCancel={() => setPending(null)}
+      onCancel={() => setPendingRequest(null)}
     />
   );
   return { requestPlacement, overlapSheet };

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
-import { formatDuration } from '@/domain/dates/formatting';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { useWriteContext } from '@/hooks/useWriteContext';

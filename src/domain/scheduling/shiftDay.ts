@@ -28,8 +28,8 @@ function isMovable({ timebox, status }: TimeboxEntry): boolean {
   return !timebox.isFixed && (status === 'planned' || status === 'missed');
 }
 
-/** A timebox slipped if it ended, missed or interrupted, and its task has not been given another time. */
-function listSlippedEntries({ entries, unplacedTaskIds, now }: ShiftInput): TimeboxEntry[] {
+/** A timebox is overdue if it ended, missed or interrupted, and its task has not been given another time. */
+function listOverdueEntries({ entries, unplacedTaskIds, now }: ShiftInput): TimeboxEntry[] {
   const timeboxEntries = listTimeboxEntries(entries);
   const activeTaskIds = timeboxEntries
     .filter(({ status }) => status === 'active')
@@ -45,33 +45,33 @@ function listSlippedEntries({ entries, unplacedTaskIds, now }: ShiftInput): Time
 }
 
 /**
- * Moves the slipped timeboxes into the free time from now on. An upcoming timebox moves only when one before
+ * Moves the overdue timeboxes into the free time from now on. An upcoming timebox moves only when one before
  * it or the running timer takes its time, and never to an earlier time.
  */
 export function planDayShift(input: ShiftInput): ShiftPlan {
   const { entries, now, dayEnd, timerInterval } = input;
-  const slippedEntries = listSlippedEntries(input);
+  const overdueEntries = listOverdueEntries(input);
   const upcomingEntries = listTimeboxEntries(entries).filter((entry) => isMovable(entry) && entry.end > now);
   const upcomingIds = upcomingEntries.map(({ id }) => id);
   const stationaryIntervals: Interval[] = entries.filter(
     ({ id, isBusy }) => isBusy && !upcomingIds.includes(id),
   );
-  const claimedIntervals: Interval[] = timerInterval ? [timerInterval] : [];
+  const reservedIntervals: Interval[] = timerInterval ? [timerInterval] : [];
   const plan: ShiftPlan = { moves: [], removals: [] };
 
-  for (const entry of [...slippedEntries, ...upcomingEntries]) {
-    const isDisplaced = claimedIntervals.some((interval) => isOverlapping(interval, entry));
+  for (const entry of [...overdueEntries, ...upcomingEntries]) {
+    const isDisplaced = reservedIntervals.some((interval) => isOverlapping(interval, entry));
     if (entry.end > now && !isDisplaced) {
       stationaryIntervals.push(entry);
       continue;
     }
     const durationMin = getDurationMin(entry) - sumFocusMinutes(entry.sessions, entry);
     const range = { start: Math.max(now, entry.start), end: dayEnd };
-    const freeWindows = getFreeWindows(range, [...stationaryIntervals, ...claimedIntervals]);
+    const freeWindows = getFreeWindows(range, [...stationaryIntervals, ...reservedIntervals]);
     const [placement] = fillFreeWindows([{ durationMin }], freeWindows).placements;
     if (placement) {
       plan.moves.push({ entry, start: placement.start, end: placement.end });
-      claimedIntervals.push(placement);
+      reservedIntervals.push(placement);
     } else {
       plan.removals.push(entry);
     }

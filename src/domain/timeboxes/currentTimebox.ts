@@ -2,7 +2,7 @@ import type { Instant, Timebox } from '@/contracts/records';
 
 import { isTimeboxPending } from './timeboxStatus';
 
-/** The timebox that is on at `now`, else the next one. Done timeboxes are skipped. */
+/** The timebox that contains `now`, else the next one. Done timeboxes are skipped. */
 export function getCurrentOrNextTimebox<Item extends Timebox>(
   timeboxes: readonly Item[],
   now: Instant,

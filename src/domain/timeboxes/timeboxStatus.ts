@@ -6,7 +6,7 @@ export type TimeboxStatus = 'planned' | 'active' | 'done' | 'missed';
 export interface TimeboxDetails {
   timebox: Timebox;
   task: Task | undefined;
-  /** False without a task, and for a timebox that its task left behind on another day. */
+  /** False without a task, and when the timebox is outside its task's day. */
   isOnTaskDay: boolean;
   /** The sessions that were started on this timebox. */
   sessions: readonly FocusSession[];

@@ -7,7 +7,7 @@ import { getAxisMinute, type TimeAxis } from './timeAxis';
 export type DayPrompt = 'shift' | 'unplaced' | 'unfinished' | 'reflect' | 'planTomorrow';
 
 const EVENING_START_MINUTE = 18 * 60;
-const WIND_DOWN_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 
 export interface DayState extends Progress {
   axis: TimeAxis;
@@ -30,7 +30,8 @@ export function getDayPrompt(state: DayState): DayPrompt | null {
   if (isClosed) return 'planTomorrow';
 
   const { workingInterval } = axis;
-  if (now >= workingInterval.end - WIND_DOWN_MS) return 'reflect';
+  const hasLastWorkingHourBegun = now >= workingInterval.end - HOUR_MS;
+  if (hasLastWorkingHourBegun) return 'reflect';
   if (canShift) return 'shift';
   const isEvening = now >= workingInterval.start && getAxisMinute(axis, now) >= EVENING_START_MINUTE;
   const isEverythingDone = plannedCount > 0 && doneCount === plannedCount;

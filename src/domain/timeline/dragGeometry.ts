@@ -14,7 +14,9 @@ export interface DragOrigin extends MinuteRange {
 /** A resize follows the finger below the minimum length, so that the user sees it snap back. */
 const MIN_PREVIEW_MIN = 8;
 const MAX_EDGE_ZONE_HEIGHT = 64;
-/** Points a millisecond. */
+/** A shorter drag keeps its original range, on the grid or not. */
+const DRAG_THRESHOLD_MIN = GRID_MIN / 3;
+/** Points per millisecond. */
 const MIN_SCROLL_SPEED = 0.1;
 const MAX_SCROLL_SPEED = 0.6;
 
@@ -44,7 +46,7 @@ export function getDraggedRange(origin: DragOrigin, deltaMin: number, axisEndMin
 /** The range that a drop would store. A timebox with a typed time such as 14:10 keeps it until it is moved. */
 export function getSnappedRange(origin: DragOrigin, deltaMin: number, axisEndMinute: number): MinuteRange {
   'worklet';
-  if (Math.abs(deltaMin) < GRID_MIN / 3)
+  if (Math.abs(deltaMin) < DRAG_THRESHOLD_MIN)
     return { startMinute: origin.startMinute, endMinute: origin.endMinute };
   const { startMinute, endMinute } = getDraggedRange(origin, deltaMin, axisEndMinute);
   if (origin.mode === 'resize') {
@@ -57,7 +59,7 @@ export function getSnappedRange(origin: DragOrigin, deltaMin: number, axisEndMin
   };
 }
 
-/** Points a millisecond, negative upwards: faster the deeper `pointerY` is in an edge of the visible area. */
+/** Points per millisecond, negative upwards: faster the deeper `pointerY` is in an edge of the visible area. */
 export function getAutoScrollSpeed(pointerY: number, visibleHeight: number): number {
   'worklet';
   const zoneHeight = Math.min(MAX_EDGE_ZONE_HEIGHT, visibleHeight / 6);

@@ -5,27 +5,27 @@ import { getAxisTime, type MinuteRange } from './timeAxis';
 
 const MERIDIEM_LENGTH = ' AM'.length;
 
-export function formatMinute(minute: number, uses24HourClock: boolean): string {
-  return formatLocalTime(getAxisTime(minute), uses24HourClock);
+export function formatMinute(minute: number, is24HourClock: boolean): string {
+  return formatLocalTime(getAxisTime(minute), is24HourClock);
 }
 
 /** "15:30" or "3:30", for the gutter, where the hour labels give AM and PM. */
-export function formatShortMinute(minute: number, uses24HourClock: boolean): string {
-  const time = formatMinute(minute, uses24HourClock);
-  return uses24HourClock ? time : time.slice(0, -MERIDIEM_LENGTH);
+export function formatShortMinute(minute: number, is24HourClock: boolean): string {
+  const time = formatMinute(minute, is24HourClock);
+  return is24HourClock ? time : time.slice(0, -MERIDIEM_LENGTH);
 }
 
 /** "15:00" or "3 PM". */
-export function formatHour(minute: number, uses24HourClock: boolean): string {
-  const time = formatMinute(minute, uses24HourClock);
-  if (!uses24HourClock) return time.replace(':00', '');
+export function formatHour(minute: number, is24HourClock: boolean): string {
+  const time = formatMinute(minute, is24HourClock);
+  if (!is24HourClock) return time.replace(':00', '');
   return minute === MINUTES_PER_DAY ? '24:00' : time;
 }
 
 /** "09:30 – 10:45", "9:30 – 10:45 AM" or "11:30 AM – 12:15 PM". */
-export function formatMinuteRange({ startMinute, endMinute }: MinuteRange, uses24HourClock: boolean): string {
-  const start = formatMinute(startMinute, uses24HourClock);
-  const end = formatMinute(endMinute, uses24HourClock);
+export function formatMinuteRange({ startMinute, endMinute }: MinuteRange, is24HourClock: boolean): string {
+  const start = formatMinute(startMinute, is24HourClock);
+  const end = formatMinute(endMinute, is24HourClock);
   const sharesMeridiem = start.slice(-MERIDIEM_LENGTH) === end.slice(-MERIDIEM_LENGTH);
-  return `${sharesMeridiem ? formatShortMinute(startMinute, uses24HourClock) : start} – ${end}`;
+  return `${sharesMeridiem ? formatShortMinute(startMinute, is24HourClock) : start} – ${end}`;
 }

@@ -28,17 +28,17 @@ export function layOutItems<Item extends Interval>(
     .map((item) => ({ item, slot: { ...getDrawnRange(axis, item), columnIndex: 0, columnCount: 1 } }))
     .sort((first, second) => first.slot.startMinute - second.slot.startMinute);
   let clusterSlots: Slot[] = [];
-  let columnEnds: number[] = [];
+  let columnEndMinutes: number[] = [];
   for (const { slot } of placedItems) {
-    if (columnEnds.every((endMinute) => endMinute <= slot.startMinute)) {
+    if (columnEndMinutes.every((endMinute) => endMinute <= slot.startMinute)) {
       clusterSlots = [];
-      columnEnds = [];
+      columnEndMinutes = [];
     }
-    const freeIndex = columnEnds.findIndex((endMinute) => endMinute <= slot.startMinute);
-    slot.columnIndex = freeIndex === -1 ? columnEnds.length : freeIndex;
-    columnEnds[slot.columnIndex] = slot.endMinute;
+    const freeIndex = columnEndMinutes.findIndex((endMinute) => endMinute <= slot.startMinute);
+    slot.columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
+    columnEndMinutes[slot.columnIndex] = slot.endMinute;
     clusterSlots.push(slot);
-    for (const clusterSlot of clusterSlots) clusterSlot.columnCount = columnEnds.length;
+    for (const clusterSlot of clusterSlots) clusterSlot.columnCount = columnEndMinutes.length;
   }
   return placedItems;
 }

@@ -30,7 +30,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
 
   const openSetup = (): void => navigation.navigate('FocusSetup', entry && { timeboxId: entry.id });
   const tone = entry?.isPriority ? 'priority' : 'accent';
-  const timeboxStatus =
+  const timeboxTimeText =
     entry &&
     (entry.start <= now ? `Now, until ${formatTime(entry.end)}` : `Next at ${formatTime(entry.start)}`);
   const idleCard = (
@@ -44,7 +44,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
           />
         )
       }
-      status={timeboxStatus ?? 'No timebox ahead'}
+      status={timeboxTimeText ?? 'No timebox ahead'}
       title={entry?.title ?? 'Start focus'}
       detail={getNextEntryLabel(entries, entry, now, formatTime)}
       tone={tone}

@@ -25,11 +25,11 @@ export function DragPreview(): ReactElement | null {
   const { minuteHeight, columnLeft, columnWidth } = useTimelineMetrics();
   const positionStyle = useAnimatedStyle(() => {
     const { startMinute, endMinute } = getPreviewRange(values);
-    const lift = values.session.get().mode === 'resize' ? 0 : 1 - values.settleProgress.get();
+    const offsetFraction = values.session.get().mode === 'resize' ? 0 : 1 - values.settleProgress.get();
     return {
       height: (endMinute - startMinute) * minuteHeight - BOX_GAP,
       transform: [
-        { translateX: lift * spacing.sm },
+        { translateX: offsetFraction * spacing.sm },
         { translateY: getMinuteY(startMinute, minuteHeight) + BOX_GAP / 2 - values.scrollY.get() },
       ],
     };
@@ -45,13 +45,13 @@ export function DragPreview(): ReactElement | null {
     borderRadius: getBoxRadius(height),
     backgroundColor: colors[tone].tint,
   };
-  const restingDetail =
+  const unsnappedDetail =
     subject.mode === 'place' ? 'Drag up to a time' : formatMinuteRange(subject, is24HourClock);
   return (
     <Animated.View testID="drag-preview" style={[styles.preview, frameStyle, positionStyle]}>
       <BoxContent
         title={title}
-        detail={snappedRange ? formatMinuteRange(snappedRange, is24HourClock) : restingDetail}
+        detail={snappedRange ? formatMinuteRange(snappedRange, is24HourClock) : unsnappedDetail}
         icon={getTitleIcon(title)}
         tone={tone}
         width={columnWidth}

@@ -9,7 +9,7 @@ import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';
 import { getDropRange } from './dragRanges';
 
-/** Outlines where a drop would land, with the snapped time in the gutter. */
+/** Outlines the range that a drop would store, with the snapped time in the gutter. */
 export function DropOutline(): ReactElement | null {
   const { values } = useDragController();
   const { subject, snappedRange } = useDragState();

@@ -17,7 +17,7 @@ export function getDropRange(values: DragValues): MinuteRange | null {
   return getSnappedRange(session, getDeltaMin(values), values.axisEndMinute);
 }
 
-/** Follows the finger, then glides to the drop range. */
+/** Follows the finger, then animates to the drop range. */
 export function getPreviewRange(values: DragValues): MinuteRange {
   'worklet';
   const draggedRange = getDraggedRange(values.session.get(), getDeltaMin(values), values.axisEndMinute);

@@ -8,7 +8,7 @@ import { getMinuteY } from '../slotFrame';
 import { GRID_PADDING } from '../useTimelineMetrics';
 import type { DragController } from './DragContext';
 
-/** The finger must head for an edge, so that lifting a box there or leaving the tray does not scroll. */
+/** The finger must move this far towards an edge, so that a drag that starts near one does not scroll. */
 const MIN_APPROACH_DISTANCE = 12;
 /** A dropped frame must not become a jump. */
 const MAX_FRAME_MS = 50;

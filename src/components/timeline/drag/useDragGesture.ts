@@ -77,26 +77,26 @@ export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOp
       })
       .onUpdate(({ absoluteY }) => {
         'worklet';
-        const current = session.get();
-        if (current.id !== id || current.phase !== 'dragging') return;
-        const pointerY = absoluteY - current.viewportTop;
+        const currentSession = session.get();
+        if (currentSession.id !== id || currentSession.phase !== 'dragging') return;
+        const pointerY = absoluteY - currentSession.viewportTop;
         session.set({
-          ...current,
+          ...currentSession,
           pointerY,
-          minPointerY: Math.min(current.minPointerY, pointerY),
-          maxPointerY: Math.max(current.maxPointerY, pointerY),
+          minPointerY: Math.min(currentSession.minPointerY, pointerY),
+          maxPointerY: Math.max(currentSession.maxPointerY, pointerY),
         });
       })
       .onEnd((_event, isCompleted) => {
         'worklet';
-        const current = session.get();
-        if (current.id !== id || current.phase !== 'dragging') return;
+        const currentSession = session.get();
+        if (currentSession.id !== id || currentSession.phase !== 'dragging') return;
         const range = isCompleted ? getDropRange(values) : null;
-        session.set({ ...current, phase: 'settling' });
+        session.set({ ...currentSession, phase: 'settling' });
         settleProgress.set(
           withTiming(1, { duration: SETTLE_DURATION_MS }, () => {
             'worklet';
-            session.set({ ...current, phase: 'ended' });
+            session.set({ ...currentSession, phase: 'ended' });
             scheduleOnRN(finishDrag, range);
           }),
         );
