@@ -19,14 +19,14 @@ import {
 } from '../../../test/support/renderApp';
 import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
 
-const REPLY = [
+const RESPONSE_ROWS = [
   ['Write', '09:00', '09:30'],
   ['Read', '14:00', '14:30'],
 ];
 
-function renderStep({ account = 'pro', time = '09:00', reply = REPLY, seed } = {}) {
+function renderStep({ account = 'pro', time = '09:00', responseRows = RESPONSE_ROWS, seed } = {}) {
   const services = createFakeServices({ clock: createFakeClock({ now: getTodayTime(time) }) });
-  registerScheduleReply(services, reply);
+  registerScheduleReply(services, responseRows);
   return renderApp({
     services,
     account,
@@ -84,8 +84,8 @@ test('the request has the unplaced open tasks, with their usual durations', asyn
   ]);
 });
 
-test('a task that the reply omits is counted as not fitting', async () => {
-  await renderStep({ reply: REPLY.slice(1) });
+test('a task that the response omits is counted as not fitting', async () => {
+  await renderStep({ responseRows: RESPONSE_ROWS.slice(1) });
   await pressControl('AI arrange');
   expect(screen.getByText('1 task did not fit')).toBeOnTheScreen();
 });
@@ -120,7 +120,7 @@ test('a placement that a synced timebox takes leaves the proposal', async () => 
   expect(listProposedTimeboxes()).toEqual(['Write, 09:00 – 09:30']);
 });
 
-test('the local fill moves on with the time while it is shown', async () => {
+test('the local fill follows the clock while it is shown', async () => {
   const services = await renderStep();
   services.backend.registerFunction('aiSchedule', () => Promise.reject(new Error('Model failure')));
   await pressControl('AI arrange');
@@ -128,18 +128,49 @@ test('the local fill moves on with the time while it is shown', async () => {
   expect(listProposedTimeboxes()).toEqual(['Write, 09:15 – 09:45', 'Read, 09:45 – 10:15']);
 });
 
-test('working hours of 21:00-02:00 are offered whole at 20:00', async () => {
-  const workingHours = { start: '21:00', end: '02:00' };
-  const services = await renderStep({
-    time: '20:00',
-    seed: (context) => seedRecord(context, 'settings', { id: 'settings', workingHours }),
+describe('with working hours of 21:00-02:00, at 20:00', () => {
+  function renderOvernightStep() {
+    const workingHours = { start: '21:00', end: '02:00' };
+    return renderStep({
+      time: '20:00',
+      seed: (context) => seedRecord(context, 'settings', { id: 'settings', workingHours }),
+    });
+  }
+
+  test('the request has the whole working hours as one free window', async () => {
+    const services = await renderOvernightStep();
+    await pressControl('AI arrange');
+    const workingInterval = { start: getTodayTime('21:00'), end: Date.parse('2027-01-13T02:00Z') };
+    expect(listRequests(services, 'aiSchedule')).toMatchObject([
+      { freeWindows: [workingInterval], workingHours: workingInterval },
+    ]);
   });
-  services.backend.registerFunction('aiSchedule', () => Promise.reject(new Error('Model failure')));
+
+  test('the local fill starts at 21:00', async () => {
+    const services = await renderOvernightStep();
+    services.backend.registerFunction('aiSchedule', () => Promise.reject(new Error('Model failure')));
+    await pressControl('AI arrange');
+    expect(listProposedTimeboxes()).toEqual(['Write, 21:00 – 21:30', 'Read, 21:30 – 22:00']);
+  });
+});
+
+test('a proposal with no placement cannot be accepted', async () => {
+  await renderStep({ responseRows: [] });
   await pressControl('AI arrange');
-  expect(listRequests(services, 'aiSchedule')[0].freeWindows).toEqual([
-    { start: getTodayTime('21:00'), end: Date.parse('2027-01-13T02:00Z') },
-  ]);
-  expect(listProposedTimeboxes()).toEqual(['Write, 21:00 – 21:30', 'Read, 21:30 – 22:00']);
+  expect(screen.getByText('No room found')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Accept')).toBeNull();
+});
+
+test('with every task placed it explains and makes no request', async () => {
+  const services = await renderStep({
+    seed(context) {
+      seedTimebox(context, { taskId: 'write', time: '10:00' });
+      seedTimebox(context, { taskId: 'read', time: '11:00' });
+    },
+  });
+  await pressControl('AI arrange');
+  expect(screen.getByText('Every task already has a time')).toBeOnTheScreen();
+  expect(listRequests(services, 'aiSchedule')).toEqual([]);
 });
 
 test('after the working hours it explains and makes no request', async () => {
@@ -149,7 +180,7 @@ test('after the working hours it explains and makes no request', async () => {
   expect(listRequests(services, 'aiSchedule')).toEqual([]);
 });
 
-test('a guest signs in, subscribes and lands on the proposal', async () => {
+test('a guest signs in, subscribes and gets the proposal', async () => {
   const { backend } = await renderStep({ account: 'guest' });
   backend.createUser(TEST_CREDENTIALS);
   await pressControl('AI arrange, Pro');

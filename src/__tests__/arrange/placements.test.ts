@@ -67,37 +67,46 @@ test('arrangeLocally gives each task in order the earliest window that fits', ()
   ]);
 });
 
-test('no reply produces a clash, a repeated task or a timebox in the past', () => {
+test('no response produces an overlap, a repeated task or a timebox in the past', () => {
   const taskIds = ['a', 'b', 'c', 'd', 'e', 'f'];
   const workingInterval = createInterval('08:00', '22:00');
-  const instants = fc.integer({ min: 6 * 60, max: 24 * 60 }).map((minute) => MIDNIGHT + minute * MINUTE_MS);
-  const intervals = (minDurationMin) =>
+  const instantArbitrary = fc
+    .integer({ min: 6 * 60, max: 24 * 60 })
+    .map((minute) => MIDNIGHT + minute * MINUTE_MS);
+  const createIntervalArbitrary = (minDurationMin) =>
     fc
-      .tuple(instants, fc.integer({ min: minDurationMin, max: 150 }))
+      .tuple(instantArbitrary, fc.integer({ min: minDurationMin, max: 150 }))
       .map(([start, durationMin]) => ({ start, end: start + durationMin * MINUTE_MS }));
-  const replies = fc.array(
+  const responseArbitrary = fc.array(
     fc
-      .tuple(fc.constantFrom(...taskIds, 'unknown'), intervals(-30))
+      .tuple(fc.constantFrom(...taskIds, 'unknown'), createIntervalArbitrary(-30))
       .map(([taskId, interval]) => ({ taskId, ...interval })),
     { maxLength: 40, size: 'max' },
   );
   let keptCount = 0;
 
   fc.assert(
-    fc.property(fc.array(intervals(1), { maxLength: 6 }), instants, replies, (busyIntervals, now, reply) => {
-      const freeWindows = getFreeWindows(getRemainingInterval(workingInterval, now), busyIntervals);
-      const placements = selectValidPlacements(reply, taskIds, freeWindows);
-      keptCount += placements.length;
-      for (const placement of placements) {
-        const others = placements.filter((other) => other !== placement);
-        expect([...busyIntervals, ...others].filter((other) => isOverlapping(other, placement))).toEqual([]);
-        expect(others.map(({ taskId }) => taskId)).not.toContain(placement.taskId);
-        expect(taskIds).toContain(placement.taskId);
-        expect(placement.start).toBeGreaterThanOrEqual(Math.max(now, workingInterval.start));
-        expect(placement.end).toBeLessThanOrEqual(workingInterval.end);
-        expect(placement.end - placement.start).toBeGreaterThanOrEqual(15 * MINUTE_MS);
-      }
-    }),
+    fc.property(
+      fc.array(createIntervalArbitrary(1), { maxLength: 6 }),
+      instantArbitrary,
+      responseArbitrary,
+      (busyIntervals, now, response) => {
+        const freeWindows = getFreeWindows(getRemainingInterval(workingInterval, now), busyIntervals);
+        const placements = selectValidPlacements(response, taskIds, freeWindows);
+        keptCount += placements.length;
+        for (const placement of placements) {
+          const others = placements.filter((other) => other !== placement);
+          expect([...busyIntervals, ...others].filter((other) => isOverlapping(other, placement))).toEqual(
+            [],
+          );
+          expect(others.map(({ taskId }) => taskId)).not.toContain(placement.taskId);
+          expect(taskIds).toContain(placement.taskId);
+          expect(placement.start).toBeGreaterThanOrEqual(Math.max(now, workingInterval.start));
+          expect(placement.end).toBeLessThanOrEqual(workingInterval.end);
+          expect(placement.end - placement.start).toBeGreaterThanOrEqual(15 * MINUTE_MS);
+        }
+      },
+    ),
     { numRuns: 1000 },
   );
   // Dropping everything would satisfy the property too.

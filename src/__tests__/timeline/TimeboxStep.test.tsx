@@ -21,11 +21,21 @@ function seedReportAndTrayTask(context) {
   seedTrayTask(context);
 }
 
+function seedReportAndLunch(context) {
+  seedReport(context);
+  seedTimebox(context, { title: 'Lunch', time: '11:00' });
+}
+
 describe('the tray', () => {
-  test('a dropped task snaps to the grid, rounds its length up and leaves the tray', async () => {
+  test('a dropped task snaps to the grid, in start and in length', async () => {
     await renderStep(seedTrayTask);
     await dragTaskFromTray('call', '14:20');
     expect(listTimeboxLabels()).toEqual(['Call, 14:15 – 14:45, planned']);
+  });
+
+  test('a dropped task leaves the tray', async () => {
+    await renderStep(seedTrayTask);
+    await dragTaskFromTray('call', '14:20');
     expect(screen.getByText('Everything has a time')).toBeOnTheScreen();
   });
 
@@ -58,10 +68,15 @@ describe('the tray', () => {
 });
 
 describe('a timebox', () => {
-  test('moves by a drag, which Undo reverts', async () => {
+  test('moves by a drag', async () => {
     await renderStep(seedReport);
     await dragTimebox('Report', 95);
     expect(listTimeboxLabels()).toEqual(['Report, 11:30 – 12:30, planned']);
+  });
+
+  test('moves back on Undo', async () => {
+    await renderStep(seedReport);
+    await dragTimebox('Report', 95);
     await pressControl('Undo');
     expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned']);
   });
@@ -78,15 +93,28 @@ describe('a timebox', () => {
     expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:30, planned']);
   });
 
-  test('moves and resizes by taps in its sheet', async () => {
+  test('resizes by a tap in its sheet', async () => {
     await renderStep(seedReport);
     await pressControl(/^Report, 10:00/);
     await pressControl('Decrease timebox length');
-    await pressControl('Move, 10:00 – 10:45');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 10:45, planned']);
+  });
+
+  test('cannot be shortened below 15 minutes in its sheet', async () => {
+    await renderStep((context) => seedBoxedTask(context, 'Report', '10:00', { durationMin: 15 }));
+    await pressControl(/^Report, 10:00/);
+    expect(screen.getByLabelText('Decrease timebox length')).toBeDisabled();
+  });
+
+  test('moves by taps in its sheet', async () => {
+    await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Move, 10:00 – 11:00');
     await pressControl('Hour 13');
     await pressControl('Move to 13:00');
     await pressControl('Close');
-    expect(listTimeboxLabels()).toEqual(['Report, 13:00 – 13:45, planned']);
+    expect(listTimeboxLabels()).toEqual(['Report, 13:00 – 14:00, planned']);
   });
 
   test('returns its task to the tray when it is removed', async () => {
@@ -152,6 +180,29 @@ describe('an overlap', () => {
     expect(screen.getByLabelText('Overlap anyway')).toBeOnTheScreen();
   });
 
+  test('with several entries is counted in the time picker', async () => {
+    await renderStep((context) => {
+      seedReportAndTrayTask(context);
+      seedTimebox(context, { title: 'Coffee', time: '10:15' });
+    });
+    await pressControl('Place Call, 20 min');
+    await pressControl('Hour 10');
+    expect(screen.getByText('Overlaps “Report” and 1 more')).toBeOnTheScreen();
+  });
+
+  test('from a dragged timebox needs confirmation', async () => {
+    await renderStep(seedReportAndLunch);
+    await dragTimebox('Report', 30);
+    expect(screen.getByText('That time is taken')).toBeOnTheScreen();
+  });
+
+  test('from a longer length in the sheet needs confirmation', async () => {
+    await renderStep(seedReportAndLunch);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Increase timebox length');
+    expect(screen.getByText('That time is taken')).toBeOnTheScreen();
+  });
+
   test('with a done timebox needs no confirmation', async () => {
     await renderStep((context) => {
       seedBoxedTask(context, 'Report', '10:00', { status: 'done' });
@@ -183,6 +234,14 @@ describe('free time', () => {
     await pressControl('Call');
     await pressControl('Add timebox');
     expect(listTimeboxLabels()).toContain('Call, 11:00 – 11:30, planned');
+  });
+
+  test('takes a placed task once every task has a timebox', async () => {
+    await renderStep(seedReport);
+    await pressControl('Add at 11:00, 11h free');
+    await pressControl('Report');
+    await pressControl('Add timebox');
+    expect(listTimeboxLabels()).toContain('Report, 11:00 – 12:00, planned');
   });
 
   test('takes a new task at the tapped time', async () => {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
+import { pressControl, TRANSITION_DURATION_MS } from '../../../test/support/interactions';
 import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord, seedTask } from '../../../test/support/seeds';
 import { dragTimebox, listTimeboxLabels, seedBoxedTask } from '../../../test/support/timeline';
@@ -25,12 +25,33 @@ describe('an empty day', () => {
     expect(screen.getByLabelText('Add a task')).toBeOnTheScreen();
   });
 
-  test('that has only events shows them and still leads to Plan', async () => {
+  test('in the past does not offer planning', async () => {
+    await renderApp({ link: 'today?date=2027-01-11' });
+    expect(screen.getByText('Nothing was planned')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Plan your day')).toBeNull();
+  });
+});
+
+describe('a day with only a calendar event', () => {
+  const SEMINAR_LABEL = 'Seminar, 11:00 – 12:00, calendar event';
+
+  beforeEach(async () => {
     const services = createServicesWithCalendar();
     services.calendar.addTimedEvent({ title: 'Seminar', ...toInterval('11:00-12:00') });
     await renderApp({ services });
-    expect(screen.getByLabelText('Seminar, 11:00 – 12:00, calendar event')).toBeOnTheScreen();
+  });
+
+  test('shows the event', () => {
+    expect(screen.getByLabelText(SEMINAR_LABEL)).toBeOnTheScreen();
+  });
+
+  test('offers "Plan your day"', () => {
     expect(screen.getByLabelText('Plan your day')).toBeOnTheScreen();
+  });
+
+  test('explains on a tap that the event is read-only', async () => {
+    await pressControl(SEMINAR_LABEL);
+    expect(screen.getByText(/To change it, use your calendar app/)).toBeOnTheScreen();
   });
 });
 
@@ -46,7 +67,7 @@ describe('the top card', () => {
     expect(screen.getByText('Next at 11:00: Call')).toBeOnTheScreen();
   });
 
-  test('shows the next timebox when none is on', async () => {
+  test('shows the next timebox when none is current', async () => {
     await renderApp({ seed: (context) => seedBoxedTask(context, 'Call', '11:00') });
     expect(screen.getByLabelText('Call, Next at 11:00')).toBeOnTheScreen();
   });
@@ -62,6 +83,15 @@ describe('a timebox', () => {
     const services = await renderApp({ seed: seedReport });
     await suspendApp(services, 60 * MINUTE_MS);
     expect(listTimeboxLabels()).toEqual(['Report, 09:00 – 10:00, missed']);
+  });
+
+  test('becomes active when its session starts', async () => {
+    await renderApp({ seed: seedReport });
+    await pressControl('Report, 09:00 – 10:00, planned');
+    await pressControl(/^Start/);
+    await openLink('today');
+    await settleApp(TRANSITION_DURATION_MS);
+    expect(listTimeboxLabels()).toEqual(['Report, 09:00 – 10:00, active']);
   });
 
   test('is checked off with its task', async () => {
@@ -148,7 +178,7 @@ describe('"Shift the rest of my day"', () => {
     });
     await pressControl('Shift the rest of my day. Preview');
   }
-  const slippedLabels = ['Email, 08:00 – 08:30, missed', 'Report, 09:15 – 09:45, planned'];
+  const initialLabels = ['Email, 08:00 – 08:30, missed', 'Report, 09:15 – 09:45, planned'];
 
   test('previews the result as outlines', async () => {
     await previewShift();
@@ -161,18 +191,23 @@ describe('"Shift the rest of my day"', () => {
   test('changes nothing when it is declined', async () => {
     await previewShift();
     await pressControl('Not now');
-    expect(listTimeboxLabels()).toEqual(slippedLabels);
+    expect(listTimeboxLabels()).toEqual(initialLabels);
   });
 
-  test('moves the timeboxes, and Undo moves them back', async () => {
+  test('moves the timeboxes', async () => {
     await previewShift();
     await pressControl('Shift');
     expect(listTimeboxLabels()).toEqual(['Email, 09:00 – 09:30, planned', 'Report, 09:30 – 10:00, planned']);
-    await pressControl('Undo');
-    expect(listTimeboxLabels()).toEqual(slippedLabels);
   });
 
-  test('says so when nothing has slipped', async () => {
+  test('moves the timeboxes back on Undo', async () => {
+    await previewShift();
+    await pressControl('Shift');
+    await pressControl('Undo');
+    expect(listTimeboxLabels()).toEqual(initialLabels);
+  });
+
+  test('says so when no timebox is overdue', async () => {
     await renderApp({ seed: seedReport });
     await pressControl('More');
     await pressControl('Shift the rest of my day');
@@ -195,12 +230,26 @@ describe('"Shift the rest of my day"', () => {
   });
 });
 
-test('an all-day event sits above the timeline and takes no free time', async () => {
-  const services = createServicesWithCalendar();
-  services.calendar.addAllDayEvent({ title: 'Bin day', firstDate: TEST_TODAY });
-  await renderApp({ services, seed: seedReport });
-  expect(screen.getByText('Bin day')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Add at 10:00, 12h free')).toBeOnTheScreen();
+describe('an all-day event', () => {
+  beforeEach(async () => {
+    const services = createServicesWithCalendar();
+    services.calendar.addAllDayEvent({ title: 'Bin day', firstDate: TEST_TODAY });
+    await renderApp({ services, seed: seedReport });
+  });
+
+  test('is shown', () => {
+    expect(screen.getByText('Bin day')).toBeOnTheScreen();
+  });
+
+  test('takes no free time', () => {
+    expect(screen.getByLabelText('Add at 10:00, 12h free')).toBeOnTheScreen();
+  });
+});
+
+test('the timeline runs from 00:00 to 24:00', async () => {
+  await renderApp({ seed: seedReport });
+  expect(screen.getByText('00:00')).toBeOnTheScreen();
+  expect(screen.getByText('24:00')).toBeOnTheScreen();
 });
 
 test('a routine starts with a tap', async () => {
@@ -217,13 +266,26 @@ test('the now line follows the clock', async () => {
   expect(screen.getByLabelText('Now, 09:02')).toBeOnTheScreen();
 });
 
-test('another day can be viewed, and left again', async () => {
-  await renderApp({ seed: (context) => seedBoxedTask(context, 'Gym', '17:00', { date: '2027-01-13' }) });
-  await pressControl('Choose a day');
-  await pressControl('Tomorrow');
-  expect(listTimeboxLabels()).toEqual(['Gym, 17:00 – 17:30, planned']);
-  await pressControl('Back to today');
-  expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+describe('another day', () => {
+  beforeEach(async () => {
+    await renderApp({ seed: (context) => seedBoxedTask(context, 'Gym', '17:00', { date: '2027-01-13' }) });
+    await pressControl('Choose a day');
+    await pressControl('Tomorrow');
+  });
+
+  test('shows its own timeboxes', () => {
+    expect(listTimeboxLabels()).toEqual(['Gym, 17:00 – 17:30, planned']);
+  });
+
+  test('leads to the next day', async () => {
+    await pressControl('Next day');
+    expect(screen.getByText('14 Jan')).toBeOnTheScreen();
+  });
+
+  test('leads back to today', async () => {
+    await pressControl('Back to today');
+    expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+  });
 });
 
 test('the evening offers the reflection', async () => {
@@ -240,7 +302,7 @@ test('the menu reaches Retrospect at any hour', async () => {
   expect(screen.getByRole('heading', { name: 'Retrospect' })).toBeOnTheScreen();
 });
 
-test('the menu reaches focus without a task while a timebox is on', async () => {
+test('the menu reaches focus without a task during a timebox', async () => {
   await renderApp({ seed: seedReport });
   await pressControl('More');
   await pressControl('Focus without a task');

@@ -2,7 +2,7 @@ import { getDayPrompt } from '@/domain/timeline/dayPrompt';
 
 import { axis, toInstant } from './fixtures';
 
-const dayOnTrack = {
+const defaultState = {
   axis,
   now: toInstant('10:00'),
   isClosed: false,
@@ -15,7 +15,7 @@ const dayOnTrack = {
 };
 
 test.each([
-  ['nothing on a day that is on track', {}, null],
+  ['nothing while every open task has a pending timebox', {}, null],
   ['the unplaced tasks', { unplacedCount: 2 }, 'unplaced'],
   ['the unfinished tasks of earlier days', { unfinishedCount: 2 }, 'unfinished'],
   ['the shift before the unplaced tasks', { unplacedCount: 2, canShift: true }, 'shift'],
@@ -34,5 +34,5 @@ test.each([
   ],
   ['no reflection for a later day', { now: toInstant('21:30', '2027-01-11') }, null],
 ])('offers %s', (_name, overrides, expected) => {
-  expect(getDayPrompt({ ...dayOnTrack, ...overrides })).toBe(expected);
+  expect(getDayPrompt({ ...defaultState, ...overrides })).toBe(expected);
 });

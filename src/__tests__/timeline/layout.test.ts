@@ -12,7 +12,7 @@ test('items that follow each other take the full width', () => {
   expect(listColumns(['09:00-10:00', '10:00-11:00'])).toEqual(['1/1', '1/1']);
 });
 
-test('overlapping items sit side by side and reuse a column that is free again', () => {
+test('overlapping items take the first free column', () => {
   expect(listColumns(['09:00-10:00', '09:30-11:00', '10:00-10:30', '11:00-12:00'])).toEqual([
     '1/2',
     '2/2',

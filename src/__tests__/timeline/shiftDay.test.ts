@@ -51,7 +51,7 @@ test('leaves a later timebox that nothing displaces', () => {
   ]);
 });
 
-test('goes around events, routines and fixed timeboxes', () => {
+test('skips the time of events, routines and fixed timeboxes', () => {
   const entries = [
     missedEmail,
     createEvent('Meeting', '10:15-11:00'),
@@ -86,7 +86,7 @@ test('leaves a missed timebox whose task has been given another time', () => {
   expect(shiftDay([missedEmail, createTimeboxEntry('Email', '15:00-15:30')]).moves).toEqual([]);
 });
 
-test('moves a timebox out of the way of a timer that overruns', () => {
+test('moves a timebox that overlaps the running timer', () => {
   const entries = [
     createTimeboxEntry('Report', '09:00-10:00', { status: 'active' }),
     createTimeboxEntry('Call', '10:15-10:45'),
@@ -102,7 +102,7 @@ test('removes what no longer fits in the working hours', () => {
   });
 });
 
-test('keeps a confirmed overlap when nothing has slipped', () => {
+test('keeps a confirmed overlap when no timebox is overdue', () => {
   const entries = [createEvent('Meeting', '11:00-12:00'), createTimeboxEntry('Notes', '11:30-12:00')];
   expect(shiftDay(entries).moves).toEqual([]);
 });

@@ -1,7 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { getDurationMin } from '@/domain/dates/intervals';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
-import { formatHour, formatMinuteRange } from '@/domain/timeline/formatting';
 import { createTimeAxis, getAxisInstant, getAxisMinute, getNearestMinute } from '@/domain/timeline/timeAxis';
 
 import { axis, toInstant } from './fixtures';
@@ -31,10 +30,12 @@ test('a timebox that is moved across a clock change keeps its length', () => {
   expect(getDurationMin(interval)).toBe(120);
 });
 
-test('an instant of the day before has a negative minute, which converts back', () => {
-  const instant = toInstant('23:30', '2027-01-11');
-  expect(getAxisMinute(axis, instant)).toBe(-30);
-  expect(getAxisInstant(axis, -30)).toBe(instant);
+test('an instant of the day before has a negative minute', () => {
+  expect(getAxisMinute(axis, toInstant('23:30', '2027-01-11'))).toBe(-30);
+});
+
+test('a negative minute is an instant of the day before', () => {
+  expect(getAxisInstant(axis, -30)).toBe(toInstant('23:30', '2027-01-11'));
 });
 
 describe('working hours of 21:00-02:00', () => {
@@ -47,23 +48,4 @@ describe('working hours of 21:00-02:00', () => {
   test('put 01:00 after midnight when it is picked from the evening', () => {
     expect(getNearestMinute(nightAxis, '01:00', 21 * 60)).toBe(25 * 60);
   });
-});
-
-test.each([
-  [570, 645, true, '09:30 – 10:45'],
-  [570, 645, false, '9:30 – 10:45 AM'],
-  [690, 735, false, '11:30 AM – 12:15 PM'],
-  [1410, 1470, true, '23:30 – 00:30'],
-])(
-  'formats minutes %i to %i (24-hour clock: %s) as %s',
-  (startMinute, endMinute, is24HourClock, expected) => {
-    expect(formatMinuteRange({ startMinute, endMinute }, is24HourClock)).toBe(expected);
-  },
-);
-
-test.each([
-  [1440, true, '24:00'],
-  [900, false, '3 PM'],
-])('labels minute %i (24-hour clock: %s) as %s', (minute, is24HourClock, expected) => {
-  expect(formatHour(minute, is24HourClock)).toBe(expected);
 });

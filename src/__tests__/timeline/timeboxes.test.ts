@@ -86,6 +86,16 @@ test.each([
   expect(descriptions).toEqual(['Report 08:00-08:30']);
 });
 
+test.each([
+  ['ends before it starts', '11:00-10:00'],
+  ['is shorter than 15 minutes', '10:00-10:10'],
+])('an interval that %s is rejected', (_name, times) => {
+  const id = seedTimebox(phone, { taskId, time: '10:00' });
+  expect(() => moveTimebox(phone, id, toInterval(times))).toThrow(
+    'end must be 15 to 1440 minutes after start',
+  );
+});
+
 test('a timebox with no task is fixed', () => {
   createTimebox(phone, { title: 'Lunch' }, toInterval('12:00-13:00'));
   expect(listTimeboxes(phone)).toMatchObject([{ title: 'Lunch', isFixed: true }]);
@@ -94,7 +104,8 @@ test('a timebox with no task is fixed', () => {
 test('undoing a task added on the timeline removes the task and its timebox', () => {
   const undo = createTaskWithTimebox(phone, 'Call', TEST_TODAY, toInterval('12:00-12:30'));
   undo();
-  expect([listUnplacedTitles(), listTimeboxes(phone)]).toEqual([['Report'], []]);
+  expect(listUnplacedTitles()).toEqual(['Report']);
+  expect(listTimeboxes(phone)).toEqual([]);
 });
 
 describe('on two phones', () => {
@@ -105,7 +116,7 @@ describe('on two phones', () => {
     deleteTask(phones[0], sharedTaskId);
     createTimebox(phones[1], { taskId: sharedTaskId }, toInterval('12:00-13:00'));
     await syncPhones(phones);
-    expect(phones.map((each) => listTimeboxes(each))).toEqual([[], []]);
+    expect(phones.map((syncedPhone) => listTimeboxes(syncedPhone))).toEqual([[], []]);
   });
 
   test('a move and a later resize merge into the later interval', async () => {
@@ -116,7 +127,7 @@ describe('on two phones', () => {
     clock.setNow(TEST_NOW + 60_000);
     moveTimebox(phones[1], id, toInterval('12:00-13:00'));
     await syncPhones(phones);
-    expect(phones.flatMap((each) => listTimeboxes(each).map(formatInterval))).toEqual([
+    expect(phones.flatMap((syncedPhone) => listTimeboxes(syncedPhone).map(formatInterval))).toEqual([
       '12:00-13:00',
       '12:00-13:00',
     ]);

@@ -33,9 +33,9 @@ test.each([
   ['stays open', advanceTime, undefined],
   ['resumes', suspendApp, undefined],
   ['was opened by a link to today and resumes', suspendApp, 'today?date=2027-01-12'],
-])('Today shows the new date when the app %s across midnight', async (_name, passTime, link) => {
+])('Today shows the new date when the app %s across midnight', async (_name, advanceClock, link) => {
   const services = await renderBeforeMidnight(link);
-  await passTime(services, FOUR_MINUTES_MS);
+  await advanceClock(services, FOUR_MINUTES_MS);
   expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
   expect(listTimeboxLabels()).toEqual(['Gym, 07:00 – 07:30, planned']);
   expect(screen.getByLabelText('Now, 00:02')).toBeOnTheScreen();
