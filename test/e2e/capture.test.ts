@@ -30,9 +30,9 @@ test('a new row at the end of a long list scrolls into view', async () => {
 
   const row = await page.getByLabel('Edit Newest').elementHandle();
   const { y: inputY } = await page.getByLabel('Add a task').boundingBox();
-  await page.waitForFunction((limit) => limit.row.getBoundingClientRect().bottom < limit.y, {
-    row,
-    y: inputY,
+  await page.waitForFunction(({ element, maxY }) => element.getBoundingClientRect().bottom < maxY, {
+    element: row,
+    maxY: inputY,
   });
   expect((await row.boundingBox()).y).toBeGreaterThan(0);
 });

@@ -46,9 +46,9 @@ test('a drag to the bottom edge scrolls a long list', async () => {
   await page.waitForTimeout(300);
   await page.mouse.move(start.x, footerY - 20, { steps: 20 });
   const distantRow = await page.getByLabel('Reorder Task 15', { exact: true }).elementHandle();
-  await page.waitForFunction((limit) => limit.row.getBoundingClientRect().bottom < limit.y, {
-    row: distantRow,
-    y: footerY - 120,
+  await page.waitForFunction(({ element, maxY }) => element.getBoundingClientRect().bottom < maxY, {
+    element: distantRow,
+    maxY: footerY - 120,
   });
   await page.mouse.up();
 

@@ -1,13 +1,13 @@
 import { openApp } from './support/openApp';
 import {
-  createFinger,
-  createMouse,
-  dragBetween,
+  createMousePointer,
+  createTouchPointer,
   endDrag,
-  getCentre,
+  getCenterPoint,
   getTimePoint,
   listTimeboxLabels,
   MINUTE_HEIGHT,
+  performDrag,
   startDrag,
 } from './support/timelineDrags';
 
@@ -24,18 +24,18 @@ function createRecords({ today, now, toInstant }) {
 }
 
 const openTimeboxStep = () => openApp({ link: 'plan?step=timebox', createRecords });
-const getTrayPoint = (page) => getCentre(page.getByLabel('Place Call, 30 min'));
-const getReportPoint = (page) => getCentre(page.getByLabel(REPORT_LABEL));
+const getTrayPoint = (page) => getCenterPoint(page.getByLabel('Place Call, 30 min'));
+const getReportPoint = (page) => getCenterPoint(page.getByLabel(REPORT_LABEL));
 const offsetPoint = ({ x, y }, minutes) => ({ x, y: y + minutes * MINUTE_HEIGHT });
 const getScrollTop = (page) => page.getByTestId('timeline').evaluate((element) => element.scrollTop);
 
 describe.each([
-  ['a mouse', createMouse],
-  ['a finger', createFinger],
+  ['mouse input', createMousePointer],
+  ['touch input', createTouchPointer],
 ])('with %s', (_name, createPointer) => {
   test('a task is dragged from the tray onto the grid', async () => {
     const page = await openTimeboxStep();
-    await dragBetween(
+    await performDrag(
       page,
       await createPointer(page),
       await getTrayPoint(page),
@@ -47,7 +47,7 @@ describe.each([
   test('a long press moves a timebox on Today, and does not open it', async () => {
     const page = await openApp({ createRecords });
     const point = await getReportPoint(page);
-    await dragBetween(page, await createPointer(page), point, offsetPoint(point, 47));
+    await performDrag(page, await createPointer(page), point, offsetPoint(point, 47));
     expect(await listTimeboxLabels(page)).toEqual(['Report, 10:45 – 11:45, planned']);
     expect(await page.getByText('Fixed time').count()).toBe(0);
   });
@@ -55,7 +55,7 @@ describe.each([
   test('a timebox that is resized to 10 minutes snaps back to 15', async () => {
     const page = await openTimeboxStep();
     const edgePoint = offsetPoint(await getReportPoint(page), 26);
-    await dragBetween(page, await createPointer(page), edgePoint, offsetPoint(edgePoint, -50));
+    await performDrag(page, await createPointer(page), edgePoint, offsetPoint(edgePoint, -50));
     expect(await listTimeboxLabels(page)).toEqual(['Report, 10:00 – 10:15, planned']);
   });
 
@@ -76,7 +76,7 @@ describe.each([
 
 test('a task leaves the tray on an upward pull, and shows the snapped time', async () => {
   const page = await openTimeboxStep();
-  const mouse = createMouse(page);
+  const mouse = createMousePointer(page);
   await mouse.press(await getTrayPoint(page));
   await mouse.moveTo({ x: (await page.getByLabel('Place Call, 30 min').boundingBox()).x + 40, y: 600 });
   await mouse.moveTo(await getTimePoint(page, '11:50'));
@@ -87,7 +87,12 @@ test('a task leaves the tray on an upward pull, and shows the snapped time', asy
 
 test('a drop on a timebox asks before it overlaps', async () => {
   const page = await openTimeboxStep();
-  await dragBetween(page, createMouse(page), await getTrayPoint(page), await getTimePoint(page, '10:30'));
+  await performDrag(
+    page,
+    createMousePointer(page),
+    await getTrayPoint(page),
+    await getTimePoint(page, '10:30'),
+  );
   await page.getByLabel('Overlap anyway').click();
   await page.getByLabel('Call, 10:30 – 11:00, planned, overlapping').waitFor();
   expect(await page.getByTestId('overlap-stripes').count()).toBe(2);
@@ -98,7 +103,7 @@ test.each([
   ['bottom', 1, 'Report, 23:45 – 00:45, planned'],
 ])('holding a timebox at the %s edge scrolls to that end of the day', async (_edge, direction, expected) => {
   const page = await openTimeboxStep();
-  const mouse = createMouse(page);
+  const mouse = createMousePointer(page);
   const point = await getReportPoint(page);
   const area = await page.getByTestId('timeline-visible-area').boundingBox();
   const initialScrollTop = await getScrollTop(page);

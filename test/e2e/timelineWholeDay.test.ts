@@ -1,11 +1,11 @@
 import { pressControls } from '../../dev/playwright/pressControls';
 import { openApp } from './support/openApp';
 import {
-  createMouse,
-  dragBetween,
-  getCentre,
+  createMousePointer,
+  getCenterPoint,
   getTimePoint,
   listTimeboxLabels,
+  performDrag,
 } from './support/timelineDrags';
 
 const PLANNED_DAY = [
@@ -17,10 +17,10 @@ const PLANNED_DAY = [
 
 test('a day is planned from an empty app, and is still on Today after a relaunch', async () => {
   const page = await openApp();
-  const mouse = createMouse(page);
+  const mouse = createMousePointer(page);
   async function dragTask(title, time) {
-    const chipPoint = await getCentre(page.getByLabel(new RegExp(`^Place ${title}`)));
-    await dragBetween(page, mouse, chipPoint, await getTimePoint(page, time));
+    const chipPoint = await getCenterPoint(page.getByLabel(new RegExp(`^Place ${title}`)));
+    await performDrag(page, mouse, chipPoint, await getTimePoint(page, time));
   }
 
   await pressControls(page, 'Plan your day');

@@ -6,7 +6,7 @@ export const MINUTE_HEIGHT = 1.6;
 
 const MOVE_STEP_COUNT = 10;
 
-export function createMouse(page: Page) {
+export function createMousePointer(page: Page) {
   return {
     async press({ x, y }) {
       await page.mouse.move(x, y);
@@ -18,7 +18,7 @@ export function createMouse(page: Page) {
 }
 
 /** Sends touch events, which Playwright's own API offers only as taps. */
-export async function createFinger(page: Page) {
+export async function createTouchPointer(page: Page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setTouchEmulationEnabled', { enabled: true });
   const sendTouch = (type, touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -41,7 +41,7 @@ export async function createFinger(page: Page) {
   };
 }
 
-export async function getCentre(locator: Locator) {
+export async function getCenterPoint(locator: Locator) {
   await locator.hover({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -64,7 +64,7 @@ export async function endDrag(page: Page, pointer) {
 }
 
 /** A long press at `from`, a drag to `to` and a release. */
-export async function dragBetween(page: Page, pointer, from, to) {
+export async function performDrag(page: Page, pointer, from, to) {
   await startDrag(page, pointer, from);
   await pointer.moveTo(to);
   await endDrag(page, pointer);
