@@ -36,7 +36,7 @@ export function useInsightsEffect(): void {
   const midnight = useMemo(() => getInstant(today, 0, timeZone), [today, timeZone]);
   const canGenerate = isPro && isOnline && isHistoryLoaded && (lastSyncedAt ?? 0) >= midnight;
 
-  /** An insight from after `endedAt` is left alone; opening its period updates it. */
+  /** An insight from after `endedAt` is kept; InsightCard updates it when its period is opened. */
   const generateInsight = useEffectEvent((period: Period, endedAt: Instant) => {
     const insight = getInsight(records, period);
     if (insight && insight.createdAt >= endedAt) return;
@@ -48,8 +48,9 @@ export function useInsightsEffect(): void {
       getStatistics(records, previousRange),
       is24HourClock,
     );
-    if (shouldGenerateInsight(insight, request.figures))
+    if (shouldGenerateInsight(insight, request.figures)) {
       void queryClient.prefetchQuery(getQueryOptions(request));
+    }
   });
 
   useEffect(() => {

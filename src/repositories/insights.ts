@@ -12,11 +12,12 @@ export function getInsight(records: RecordReader, period: Period): Insight | und
   return records.getRecord('insight', getInsightId(period));
 }
 
-export function findLatestTitledWeekStart(records: RecordReader): LocalDate | null {
+/** Ignores a week after `today`, which a device in a later time zone can have reached. */
+export function findLatestTitledWeekStart(records: RecordReader, today: LocalDate): LocalDate | undefined {
   return records
     .listByIndex(titledInsights, 'week')
-    .reduce<LocalDate | null>(
-      (latest, { periodStart }) => (latest && latest > periodStart ? latest : periodStart),
-      null,
-    );
+    .map(({ periodStart }) => periodStart)
+    .filter((weekStart) => weekStart <= today)
+    .sort()
+    .at(-1);
 }

@@ -36,7 +36,12 @@ async function setOnline(services, isOnline) {
   await settleApp();
 }
 
-function failInsights({ backend }, code) {
+async function relaunchOffline(services, afterMs) {
+  await setOnline(services, false);
+  await relaunchApp(services, { afterMs, link: 'insights' });
+}
+
+function registerFailingInsightFunction({ backend }, code) {
   backend.registerFunction('generateInsight', () => Promise.reject(new FunctionError(code, 'Failed')));
 }
 
@@ -48,17 +53,48 @@ describe('with Pro', () => {
     expect(screen.getByText(LAST_WEEK_TEXT)).toBeOnTheScreen();
   });
 
-  test('a week shows its figures and their change from the week before', async () => {
+  test.each([
+    ['focus time', '2h 15m'],
+    ['change from the week before', '+35 min'],
+    ['completion rate', '50%'],
+    ['blocked attempts', '3 blocked attempts'],
+    ['estimate error', 'Tasks took 30 min longer than you estimated'],
+  ])('a week shows its %s', async (_name, expectedText) => {
     await renderInsights();
-    for (const text of [
-      '2h 15m',
-      '+35 min',
-      '50%',
-      '3 blocked attempts',
-      'Tasks took 30 min longer than you estimated',
-    ]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('Week does not open on a titled week that has not begun in this time zone', async () => {
+    const services = await renderInsights();
+    const { fields } = services.backend.listRecords('uid1').find(({ type }) => type === 'insight');
+    const nextWeekFields = { ...fields, periodStart: '2027-01-18' };
+    services.backend.writeServerRecord('uid1', 'insight', 'week_2027-01-18', nextWeekFields);
+    await relaunchApp(services, { link: 'insights' });
+    expect(screen.getByText('4 – 10 January')).toBeOnTheScreen();
+  });
+
+  test('a week has a chart by day', async () => {
+    await renderInsights();
+    expect(screen.getByLabelText('Focus by day: Tuesday, 90 minutes; Sunday, 45 minutes')).toBeOnTheScreen();
+  });
+
+  test('the chart label reads one minute in the singular', async () => {
+    await renderInsights({ seed: (context) => seedSession(context, '2027-01-05T09:59', 25) });
+    expect(screen.getByLabelText('Focus by hour: 09:00, 1 minute; 10:00, 24 minutes')).toBeOnTheScreen();
+  });
+
+  test('a change of one percentage point is in the singular', async () => {
+    function seedTasks(context, date, openCount) {
+      seedTask(context, { title: 'Done', date, status: 'done' });
+      for (let index = 0; index < openCount; index++) seedTask(context, { title: 'Open', date });
     }
+    await renderInsights({
+      seed(context) {
+        seedTasks(context, '2027-01-04', 9);
+        seedTasks(context, '2027-01-11', 8);
+      },
+    });
+    expect(screen.getByText('+1 pt')).toBeOnTheScreen();
   });
 
   test('the chart has a label that reads its values', async () => {
@@ -81,10 +117,15 @@ describe('with Pro', () => {
     expect(screen.getByText('day 2027-01-11 had 20 minutes')).toBeOnTheScreen();
   });
 
-  test('a day without a session has not enough data and makes no request', async () => {
-    const services = await renderInsights();
+  test('a day without a session has not enough data', async () => {
+    await renderInsights();
     await pressControl('Day');
     expect(screen.getByText('Not enough data')).toBeOnTheScreen();
+  });
+
+  test('a day without a session makes no request', async () => {
+    const services = await renderInsights();
+    await pressControl('Day');
     expect(listRequests(services, 'generateInsight').map(({ period }) => period)).toEqual(['week']);
   });
 
@@ -111,7 +152,7 @@ describe('with Pro', () => {
 
   test('a failure offers a retry, which writes the insight', async () => {
     const services = await renderInsights();
-    failInsights(services, 'unavailable');
+    registerFailingInsightFunction(services, 'unavailable');
     await pressControl('Previous week');
     registerInsightFunction(services);
     await pressControl('Your insight couldn’t be written. Try again');
@@ -119,17 +160,22 @@ describe('with Pro', () => {
   });
 
   test('the daily limit is explained', async () => {
-    failInsights(await renderInsights(), 'resource-exhausted');
+    registerFailingInsightFunction(await renderInsights(), 'resource-exhausted');
     await pressControl('Previous week');
     expect(screen.getByText(/daily limit/)).toBeOnTheScreen();
   });
 
-  test('offline, the figures and the chart show, and the insight follows on reconnect', async () => {
+  test('offline, the chart is shown', async () => {
+    await setOnline(await renderInsights(), false);
+    await pressControl('Previous week');
+    expect(screen.getByLabelText('Focus by hour: 09:00, 60 minutes; 10:00, 40 minutes')).toBeOnTheScreen();
+  });
+
+  test('offline, the insight is generated on reconnect', async () => {
     const services = await renderInsights();
     await setOnline(services, false);
     await pressControl('Previous week');
     expect(screen.getByText(/written when you reconnect/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Focus by hour: 09:00, 60 minutes; 10:00, 40 minutes')).toBeOnTheScreen();
     await setOnline(services, true);
     expect(screen.getByText('week 2026-12-28 had 100 minutes')).toBeOnTheScreen();
   });
@@ -141,25 +187,44 @@ describe('with Pro', () => {
     expect(JSON.stringify(request)).not.toContain('essay');
   });
 
-  test('the last known entitlement holds offline', async () => {
-    const services = await renderInsights();
-    await setOnline(services, false);
-    await relaunchApp(services, { afterMs: 29 * DAY_MS, link: 'insights' });
+  test('the last known entitlement applies offline', async () => {
+    await relaunchOffline(await renderInsights(), 29 * DAY_MS);
     expect(screen.getByText('Focus by hour')).toBeOnTheScreen();
-  });
-
-  test('on expiry the details lock, also offline, and stored insights stay readable', async () => {
-    const services = await renderInsights();
-    await setOnline(services, false);
-    await relaunchApp(services, { afterMs: 31 * DAY_MS, link: 'insights' });
-    expect(screen.queryByText('Focus by hour')).toBeNull();
-    expect(screen.getByText(LAST_WEEK_TEXT)).toBeOnTheScreen();
   });
 });
 
-test.each(['guest', 'free'])('a %s user sees only the totals of the last 7 days', async (account) => {
-  const services = await renderInsights({ account });
-  expect(screen.getByText('1h 5m')).toBeOnTheScreen();
-  expect(screen.queryByText('Focus by hour')).toBeNull();
-  expect(listRequests(services, 'generateInsight')).toEqual([]);
+describe('after Pro expires', () => {
+  test('the details lock, also offline', async () => {
+    await relaunchOffline(await renderInsights(), 31 * DAY_MS);
+    expect(screen.queryByText('Focus by hour')).toBeNull();
+  });
+
+  test('the latest stored insight stays readable', async () => {
+    await relaunchOffline(await renderInsights(), 31 * DAY_MS);
+    expect(screen.getByText(LAST_WEEK_TEXT)).toBeOnTheScreen();
+  });
+
+  test('an earlier stored insight can be opened', async () => {
+    const services = await renderInsights();
+    await pressControl('Previous week');
+    await relaunchOffline(services, 31 * DAY_MS);
+    await pressControl('Previous insight');
+    expect(screen.getByText('week 2026-12-28 had 100 minutes')).toBeOnTheScreen();
+  });
+});
+
+describe.each(['guest', 'free'])('a %s user', (account) => {
+  test('sees the totals of the last 7 days', async () => {
+    await renderInsights({ account });
+    expect(screen.getByText('1h 5m')).toBeOnTheScreen();
+  });
+
+  test('sees no chart', async () => {
+    await renderInsights({ account });
+    expect(screen.queryByText('Focus by hour')).toBeNull();
+  });
+
+  test('makes no insight request', async () => {
+    expect(listRequests(await renderInsights({ account }), 'generateInsight')).toEqual([]);
+  });
 });

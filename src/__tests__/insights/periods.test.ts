@@ -27,10 +27,17 @@ test('a finished week is compared with a whole week', () => {
 });
 
 test.each([
-  ['2027-01-11', '11 – 17 January', 'This week'],
-  ['2027-01-04', '4 – 10 January', 'Last week'],
-  ['2026-12-28', '28 Dec – 3 Jan', '2 weeks ago'],
-])('the week of %s is "%s" and "%s"', (start, expectedDates, expectedName) => {
-  const week = { unit: 'week', start };
-  expect([formatPeriodDates(week), formatRelativePeriod(week, TODAY)]).toEqual([expectedDates, expectedName]);
+  ['2027-01-11', '11 – 17 January'],
+  ['2027-01-04', '4 – 10 January'],
+  ['2026-12-28', '28 Dec – 3 Jan'],
+])('the week of %s has the dates "%s"', (start, expectedDates) => {
+  expect(formatPeriodDates({ unit: 'week', start })).toBe(expectedDates);
+});
+
+test.each([
+  ['2027-01-11', 'This week'],
+  ['2027-01-04', 'Last week'],
+  ['2026-12-28', '2 weeks ago'],
+])('the week of %s has the relative name "%s"', (start, expectedName) => {
+  expect(formatRelativePeriod({ unit: 'week', start }, TODAY)).toBe(expectedName);
 });

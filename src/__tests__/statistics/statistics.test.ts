@@ -1,7 +1,7 @@
 import { getDayRange } from '@/domain/statistics/dayRange';
 import { getCompletionPercent } from '@/domain/statistics/statistics';
-import { moveTasks } from '@/repositories/tasks';
 import { getStatistics } from '@/repositories/statistics';
+import { moveTasks } from '@/repositories/tasks';
 
 import { createGuestPhone, disposePhones } from '../../../test/support/phones';
 import { seedSession } from '../../../test/support/proSeeds';
@@ -19,29 +19,29 @@ function readStatistics(firstDate, dayCount = 1, timeZone = 'Europe/London') {
   return getStatistics(phone.records, getDayRange(firstDate, dayCount, timeZone));
 }
 
-function getFocusedHours({ focusMinByHour }) {
+function getFocusedHourMinutes({ focusMinByHour }) {
   return Object.fromEntries(Object.entries(focusMinByHour).filter(([, focusMin]) => focusMin > 0));
 }
 
 describe('focus by hour', () => {
   test('splits a session over the hours that it spans', () => {
     seedSession(phone, '2027-01-11T09:40', 100);
-    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 9: 20, 10: 60, 11: 20 });
+    expect(getFocusedHourMinutes(readStatistics('2027-01-11'))).toEqual({ 9: 20, 10: 60, 11: 20 });
   });
 
-  test('leaves out a pause', () => {
+  test('excludes a pause', () => {
     const getTime = (time) => Date.parse(`2027-01-11T${time}Z`);
     const focusIntervals = [
       { start: getTime('09:00'), end: getTime('09:10') },
       { start: getTime('10:30'), end: getTime('10:45') },
     ];
     seedSession(phone, '2027-01-11T09:00', 25, { focusIntervals });
-    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 9: 10, 10: 15 });
+    expect(getFocusedHourMinutes(readStatistics('2027-01-11'))).toEqual({ 9: 10, 10: 15 });
   });
 
   test('keeps the minutes after the last midnight of the period', () => {
     seedSession(phone, '2027-01-11T23:30', 50);
-    expect(getFocusedHours(readStatistics('2027-01-11'))).toEqual({ 23: 30, 0: 20 });
+    expect(getFocusedHourMinutes(readStatistics('2027-01-11'))).toEqual({ 23: 30, 0: 20 });
   });
 
   test.each([
@@ -53,7 +53,7 @@ describe('focus by hour', () => {
     ['Europe/Berlin', '2027-03-28T01:45+01:00', { 1: 15, 3: 15 }],
   ])('follows the wall clock in %s from %s', (timeZone, startTime, expectedHours) => {
     seedSession(phone, startTime, 30);
-    expect(getFocusedHours(readStatistics(startTime.slice(0, 10), 1, timeZone))).toEqual(expectedHours);
+    expect(getFocusedHourMinutes(readStatistics(startTime.slice(0, 10), 1, timeZone))).toEqual(expectedHours);
   });
 });
 
@@ -100,7 +100,7 @@ describe('estimated and actual time', () => {
     expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMin: 60, actualMin: 80 });
   });
 
-  test('leaves out open tasks and tasks that were not timed', () => {
+  test('excludes open tasks and tasks that were not timed', () => {
     seedSession(phone, '2027-01-11T09:00', 10, {
       taskId: seedTask(phone, { title: 'Open', date: '2027-01-11' }),
     });

@@ -14,7 +14,7 @@ export function getFiguresKey(figures: InsightFigures): string {
   return [focusMin, sessionCount, plannedCount, doneCount, estimatedMin, actualMin].join(':');
 }
 
-/** Leaves out `taskTimes`, which holds task titles. */
+/** Omits `taskTimes`, which holds task titles. */
 export function createInsightRequest(
   period: Period,
   { taskTimes: _taskTimes, ...figures }: Statistics,

@@ -48,5 +48,6 @@ export function formatPeriodDates({ unit, start }: Period): string {
 export function formatRelativePeriod({ unit, start }: Period, today: LocalDate): string {
   if (unit === 'day') return formatRelativeDate(start, today);
   const weekCount = Math.floor(countDaysBetween(start, today) / 7);
-  return ['This week', 'Last week'][weekCount] ?? `${weekCount} weeks ago`;
+  if (weekCount === 0) return 'This week';
+  return weekCount === 1 ? 'Last week' : `${weekCount} weeks ago`;
 }

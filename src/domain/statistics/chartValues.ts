@@ -1,5 +1,5 @@
-const FIRST_SHOWN_HOUR = 6;
-const LAST_SHOWN_HOUR = 21;
+const FIRST_DAYTIME_HOUR = 6;
+const LAST_DAYTIME_HOUR = 21;
 
 /** The index of the first maximum. */
 export function getPeakIndex(values: readonly number[]): number {
@@ -9,8 +9,8 @@ export function getPeakIndex(values: readonly number[]): number {
 /** The daytime hours, extended to every hour that has focus. */
 export function listChartHours(focusMinByHour: readonly number[]): number[] {
   const focusedHours = focusMinByHour.flatMap((focusMin, hour) => (focusMin > 0 ? [hour] : []));
-  const firstHour = Math.min(FIRST_SHOWN_HOUR, ...focusedHours);
-  const lastHour = Math.max(LAST_SHOWN_HOUR, ...focusedHours);
+  const firstHour = Math.min(FIRST_DAYTIME_HOUR, ...focusedHours);
+  const lastHour = Math.max(LAST_DAYTIME_HOUR, ...focusedHours);
   return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => firstHour + index);
 }
 

@@ -22,7 +22,7 @@ const MAX_BAR_WIDTH = 28;
 const BAR_RADIUS = 6;
 const AXIS_LABEL_WIDTH = 40;
 const GRID_FRACTIONS = [1, 0.5];
-const labelProps = {
+const AXIS_LABEL_PROPS = {
   variant: 'micro',
   tone: 'secondary',
   maxFontSizeMultiplier: 1,
@@ -80,7 +80,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               axisLabel !== undefined && (
                 <Typography
                   key={name}
-                  {...labelProps}
+                  {...AXIS_LABEL_PROPS}
                   isCentered
                   style={[styles.horizontalLabel, { left: (index + 0.5) * slotWidth - AXIS_LABEL_WIDTH / 2 }]}
                 >
@@ -92,7 +92,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
       </View>
       <View style={styles.verticalAxis}>
         {GRID_FRACTIONS.map((fraction) => (
-          <Typography key={fraction} {...labelProps} style={styles.verticalLabel}>
+          <Typography key={fraction} {...AXIS_LABEL_PROPS} style={styles.verticalLabel}>
             {formatDuration(maximumMin * fraction)}
           </Typography>
         ))}

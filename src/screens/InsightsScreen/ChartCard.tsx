@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getPeakIndex } from '@/domain/statistics/chartValues';
+import { formatCount } from '@/domain/text/formatCount';
 import { spacing } from '@/theme';
 
 import { BarChart, type Bar } from './BarChart';
@@ -20,8 +21,10 @@ interface ChartCardProps {
 export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElement {
   const [isListShown, setIsListShown] = useState(false);
   const peak = bars[getPeakIndex(bars.map(({ minutes }) => minutes))]!;
-  const filledBars = bars.filter(({ minutes }) => minutes > 0);
-  const description = filledBars.map(({ name, minutes }) => `${name}, ${minutes} minutes`).join('; ');
+  const nonZeroBars = bars.filter(({ minutes }) => minutes > 0);
+  const description = nonZeroBars
+    .map(({ name, minutes }) => `${name}, ${formatCount(minutes, 'minute')}`)
+    .join('; ');
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -41,7 +44,7 @@ export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElem
         />
       </View>
       {isListShown ? (
-        filledBars.map(({ name, minutes }) => (
+        nonZeroBars.map(({ name, minutes }) => (
           <DurationBar key={name} label={name} minutes={minutes} maximumMin={peak.minutes} />
         ))
       ) : (

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 
 import { DurationBar } from './DurationBar';
 
-const SHOWN_TASK_COUNT = 3;
+const VISIBLE_TASK_COUNT = 3;
 
 export function EstimateCard({ statistics }: { statistics: Statistics }): ReactElement {
   const { taskTimes, estimatedMin, actualMin } = statistics;
@@ -36,7 +36,7 @@ export function EstimateCard({ statistics }: { statistics: Statistics }): ReactE
           </View>
         </>
       )}
-      {taskTimes.slice(0, SHOWN_TASK_COUNT).map((task) => {
+      {taskTimes.slice(0, VISIBLE_TASK_COUNT).map((task) => {
         const [estimated, actual] = [formatDuration(task.estimatedMin), formatDuration(task.actualMin)];
         return (
           <View

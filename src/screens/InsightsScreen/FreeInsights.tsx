@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow, type Benefit } from '@/components/pro/BenefitRow';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { Button, Card, ScreenScrollView, TabHeader, TideIllustration, Typography } from '@/components/ui';
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getDayRange } from '@/domain/statistics/dayRange';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { StoredInsights } from './StoredInsights';
@@ -16,7 +16,7 @@ import { useStatistics } from './useStatistics';
 
 const FREE_DAY_COUNT = 7;
 
-const DETAILS: readonly Benefit[] = [
+const INSIGHT_BENEFITS: readonly Benefit[] = [
   {
     icon: 'ribbon',
     tone: 'routine',
@@ -71,9 +71,9 @@ export function FreeInsights(): ReactElement {
             </Typography>
           </View>
           {isShortWindow && unlockButton}
-          <View style={styles.details}>
-            {DETAILS.map((detail) => (
-              <BenefitRow key={detail.title} benefit={detail} />
+          <View style={styles.benefits}>
+            {INSIGHT_BENEFITS.map((benefit) => (
+              <BenefitRow key={benefit.title} benefit={benefit} />
             ))}
           </View>
           {!isShortWindow && unlockButton}
@@ -86,5 +86,5 @@ export function FreeInsights(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   card: { gap: spacing.lg, padding: spacing.gutter },
-  details: { gap: spacing.md },
+  benefits: { gap: spacing.md },
 });

@@ -35,10 +35,10 @@ export function InsightCard({ request }: { request: InsightRequest }): ReactElem
     refetchOnWindowFocus: false,
   });
   const insight = data ?? storedInsight;
-  const isWaiting = shouldGenerate && data === undefined;
+  const isInsightPending = shouldGenerate && data === undefined;
 
   function renderStatus(): ReactElement | null {
-    if (!isWaiting) return null;
+    if (!isInsightPending) return null;
     if (isPaused) {
       const message = `You’re offline. Your insight is ${insight ? 'updated' : 'written'} when you reconnect.`;
       return <Banner icon="cloud-offline-outline" message={message} />;

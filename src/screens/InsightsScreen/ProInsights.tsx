@@ -14,7 +14,7 @@ import {
 import { spacing } from '@/theme';
 
 import { PeriodDetails } from './PeriodDetails';
-import { useOpeningWeek } from './useOpeningWeek';
+import { useInitialWeek } from './useInitialWeek';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Day' },
@@ -23,14 +23,14 @@ const UNIT_OPTIONS = [
 
 export function ProInsights(): ReactElement {
   const today = useToday();
-  const openingWeek = useOpeningWeek();
+  const initialWeek = useInitialWeek();
   const [unit, setUnit] = useState<PeriodUnit>('week');
-  const [steppedPeriod, setSteppedPeriod] = useState<Period | null>(null);
-  const period = steppedPeriod ?? (unit === 'week' ? openingWeek : getPeriod('day', today));
+  const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
+  const period = selectedPeriod ?? (unit === 'week' ? initialWeek : getPeriod('day', today));
 
   function selectUnit(nextUnit: PeriodUnit): void {
     setUnit(nextUnit);
-    setSteppedPeriod(null);
+    setSelectedPeriod(null);
   }
 
   return (
@@ -43,7 +43,7 @@ export function ProInsights(): ReactElement {
             title={formatRelativePeriod(period, today)}
             unit={unit}
             hasNext={addPeriods(period, 1).start <= today}
-            onStep={(direction) => setSteppedPeriod(addPeriods(period, direction))}
+            onStep={(direction) => setSelectedPeriod(addPeriods(period, direction))}
           />
         </View>
         <PeriodDetails unit={period.unit} start={period.start} />

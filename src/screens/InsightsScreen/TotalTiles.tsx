@@ -5,6 +5,7 @@ import { StatTiles, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { formatChange } from '@/domain/statistics/formatting';
 import { getCompletionPercent, type Statistics } from '@/domain/statistics/statistics';
+import { formatCount } from '@/domain/text/formatCount';
 import { spacing } from '@/theme';
 
 interface TotalTilesProps {
@@ -32,7 +33,7 @@ export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactEl
             detail:
               percent === null || previousPercent === null
                 ? undefined
-                : formatChange(percent - previousPercent, (points) => `${points} pts`),
+                : formatChange(percent - previousPercent, (points) => formatCount(points, 'pt')),
           },
           {
             label: sessionCount === 1 ? 'Session' : 'Sessions',

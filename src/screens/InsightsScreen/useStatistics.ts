@@ -10,12 +10,12 @@ import { getStatistics } from '@/repositories/statistics';
 /** Updates only while the screen is focused: the tab stays mounted, and would slow every write elsewhere. */
 export function useStatistics(range: DayRange): Statistics {
   const isFocused = useIsFocused();
-  const statistics = useRef<Statistics>(undefined);
+  const lastStatistics = useRef<Statistics>(undefined);
   return useRecords((records) => {
-    if (isFocused || !statistics.current) {
+    if (isFocused || !lastStatistics.current) {
       // useRecords compares shallowly, so equal arrays must keep their references.
-      statistics.current = replaceEqualDeep(statistics.current, getStatistics(records, range));
+      lastStatistics.current = replaceEqualDeep(lastStatistics.current, getStatistics(records, range));
     }
-    return statistics.current;
+    return lastStatistics.current;
   });
 }
