@@ -20,12 +20,12 @@ export function useProGate(feature: ProFeature): ProGate {
   const isPro = useIsPro();
   const pendingAction = useRef<(() => void) | null>(null);
 
-  const settlePendingAction = useEffectEvent(() => {
+  const flushPendingAction = useEffectEvent(() => {
     if (isPro) pendingAction.current?.();
     pendingAction.current = null;
   });
   useEffect(() => {
-    if (isFocused) settlePendingAction();
+    if (isFocused) flushPendingAction();
   }, [isFocused]);
 
   function runWithPro(action: () => void): void {

@@ -12,19 +12,21 @@ test.each(['getPlans', 'purchaseProduct'])('%s reports that purchases are unavai
   expect(callFunction).not.toHaveBeenCalled();
 });
 
-test.each(['getEntitlement', 'restorePurchases'])(
-  '%s reads the entitlement with a valid pull',
-  async (method) => {
-    const callFunction = jest.fn().mockResolvedValue({ entitlement: ENTITLEMENT });
+describe.each(['getEntitlement', 'restorePurchases'])('%s', (method) => {
+  const callFunction = jest.fn(async () => ({ entitlement: ENTITLEMENT }));
+
+  test('returns the entitlement of the server', async () => {
     expect(await createDeviceBilling({ callFunction })[method]('uid-1')).toEqual(ENTITLEMENT);
-    const [name, request, options] = callFunction.mock.calls[0];
-    expect([name, pullRequestSchema.safeParse(request).success, options.uid]).toEqual([
-      'pullChanges',
-      true,
-      'uid-1',
-    ]);
-  },
-);
+  });
+
+  test('sends a valid pull as the user', async () => {
+    await createDeviceBilling({ callFunction })[method]('uid-1');
+    const [name, request, options] = callFunction.mock.lastCall;
+    expect(name).toBe('pullChanges');
+    expect(pullRequestSchema.safeParse(request).success).toBe(true);
+    expect(options.uid).toBe('uid-1');
+  });
+});
 
 test.each([
   ['unavailable', 'offline'],

@@ -8,8 +8,8 @@ test('the saving of 49.9% is rounded down', () => {
 });
 
 test('a yearly plan that costs more than twelve months claims no saving', () => {
-  const costlyPlan = { ...YEARLY, price: 70 };
-  expect(getSavingPercent(costlyPlan, [MONTHLY, costlyPlan])).toBe(0);
+  const expensivePlan = { ...YEARLY, price: 70 };
+  expect(getSavingPercent(expensivePlan, [MONTHLY, expensivePlan])).toBe(0);
 });
 
 test('no saving is claimed without a monthly plan', () => {

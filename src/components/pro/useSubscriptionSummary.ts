@@ -3,12 +3,13 @@ import { formatDate } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { useEntitlement, useIsPro } from '@/hooks/useEntitlement';
 
-/** "Active until 12 January 2028", "Ended on 3 January 2027", or null if the account has no such history. */
+/** "Active until 12 January 2028" or "Pro ended on 3 January 2027". Null if Pro was never granted, or revoked. */
 export function useSubscriptionSummary(): string | null {
-  const expiresAt = useEntitlement()?.expiresAt ?? null;
+  const entitlement = useEntitlement();
   const isPro = useIsPro();
   const timeZone = useTimeZone();
-  if (expiresAt === null) return isPro ? 'Active, with no end date' : null;
-  const expiryDate = formatDate(getLocalDate(expiresAt, timeZone), 'd MMMM yyyy');
+  if (!entitlement?.pro) return null;
+  if (entitlement.expiresAt === null) return 'Active, with no end date';
+  const expiryDate = formatDate(getLocalDate(entitlement.expiresAt, timeZone), 'd MMMM yyyy');
   return isPro ? `Active until ${expiryDate}` : `Pro ended on ${expiryDate}`;
 }

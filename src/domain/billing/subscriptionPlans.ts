@@ -20,3 +20,8 @@ export function getSavingPercent(plan: SubscriptionPlan, plans: readonly Subscri
 export function formatPrice(price: number, currencyCode: string): string {
   return price.toLocaleString(undefined, { style: 'currency', currency: currencyCode });
 }
+
+/** "$4.99 a month". */
+export function formatPlanPrice({ price, currencyCode, period }: SubscriptionPlan): string {
+  return `${formatPrice(price, currencyCode)} a ${period}`;
+}

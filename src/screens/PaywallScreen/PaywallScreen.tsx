@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow } from '@/components/pro/BenefitRow';
 import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
   Button,
   Card,
@@ -15,7 +14,9 @@ import {
   Typography,
 } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import type { SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
@@ -39,7 +40,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     enabled: !isPro,
     retry: false,
   });
-  const [selectedPeriod, setSelectedPeriod] = useState('year');
+  const [selectedPeriod, setSelectedPeriod] = useState<SubscriptionPlan['period']>('year');
   const selectedPlan =
     plansQuery.data?.find(({ period }) => period === selectedPeriod) ?? plansQuery.data?.[0];
   const isShortWindow = useIsShortWindow();

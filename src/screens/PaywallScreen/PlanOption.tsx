@@ -3,7 +3,12 @@ import { View } from 'react-native';
 
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { formatPrice, getMonthlyPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import {
+  formatPlanPrice,
+  formatPrice,
+  getMonthlyPrice,
+  type SubscriptionPlan,
+} from '@/domain/billing/subscriptionPlans';
 import { createUseStyles } from '@/hooks/createUseStyles';
 import { radii, spacing } from '@/theme';
 
@@ -22,20 +27,20 @@ export function PlanOption({ plan, savingPercent, isSelected, onSelect }: PlanOp
   const name = PLAN_NAMES[plan.period];
   const price = formatPrice(plan.price, plan.currencyCode);
   const monthlyPrice = formatPrice(getMonthlyPrice(plan), plan.currencyCode);
-  const saving = savingPercent > 0 ? `Save ${savingPercent}%` : undefined;
+  const savingLabel = savingPercent > 0 ? `Save ${savingPercent}%` : undefined;
   return (
     <PressableArea
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={`${name}, ${price} a ${plan.period}`}
-      accessibilityHint={saving}
+      accessibilityLabel={`${name}, ${formatPlanPrice(plan)}`}
+      accessibilityHint={savingLabel}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
-      {saving !== undefined && (
+      {savingLabel !== undefined && (
         <View style={styles.badge}>
           <Typography variant="microStrong" color={colors.accent.onBase} maxFontSizeMultiplier={1}>
-            {saving}
+            {savingLabel}
           </Typography>
         </View>
       )}

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner, SkeletonRows } from '@/components/ui';
 import { getSavingPercent, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import { getBillingErrorCode } from '@/services/billing/Billing';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
-import { getBillingErrorCode } from './billingMessages';
 import { PlanOption } from './PlanOption';
 
 interface PlanPickerProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, Typography } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
-import { formatPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import { formatPlanPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme';
 
 import { formatRenewalTerms, OUTCOME_MESSAGES } from './billingMessages';
@@ -30,11 +30,7 @@ export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
       {plan ? (
         <>
           <Button
-            label={
-              isGuest
-                ? 'Sign in to subscribe'
-                : `Subscribe for ${formatPrice(plan.price, plan.currencyCode)} a ${plan.period}`
-            }
+            label={isGuest ? 'Sign in to subscribe' : `Subscribe for ${formatPlanPrice(plan)}`}
             isLoading={pendingType === 'purchase'}
             onPress={() => runAction({ type: 'purchase', productId: plan.productId })}
           />

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { formatPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
-import { BillingError, type BillingErrorCode } from '@/services/billing/Billing';
+import { formatPlanPrice, type SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
+import type { BillingErrorCode } from '@/services/billing/Billing';
 
 export type BillingOutcome = BillingErrorCode | 'pending' | 'nothingToRestore';
 
@@ -14,11 +14,7 @@ export const OUTCOME_MESSAGES: Record<BillingOutcome, string> = {
   unavailable: 'Purchases aren’t available in this version of Tidebox.',
 };
 
-export function getBillingErrorCode(error: unknown): BillingErrorCode {
-  return error instanceof BillingError ? error.code : 'failed';
-}
-
-export function formatRenewalTerms({ price, currencyCode, period }: SubscriptionPlan): string {
+export function formatRenewalTerms(plan: SubscriptionPlan): string {
   const storeName = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
-  return `Renews automatically at ${formatPrice(price, currencyCode)} a ${period}. Cancel any time in ${storeName}.`;
+  return `Renews automatically at ${formatPlanPrice(plan)}. Cancel any time in ${storeName}.`;
 }

@@ -43,9 +43,11 @@ const PRO_BENEFITS: readonly ProBenefit[] = [
 
 /** What Pro adds on this platform, with `tappedFeature` first. */
 export function listProBenefits(isBlockingSupported: boolean, tappedFeature?: ProFeature): ProBenefit[] {
-  return PRO_BENEFITS.filter(({ feature }) => feature !== 'blocking' || isBlockingSupported).sort(
-    (first, second) => Number(second.feature === tappedFeature) - Number(first.feature === tappedFeature),
-  );
+  const benefits = PRO_BENEFITS.filter(({ feature }) => feature !== 'blocking' || isBlockingSupported);
+  return [
+    ...benefits.filter(({ feature }) => feature === tappedFeature),
+    ...benefits.filter(({ feature }) => feature !== tappedFeature),
+  ];
 }
 
 export function getHeadline(tappedFeature?: ProFeature): string {

@@ -4,8 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { isProActive, type Entitlement } from '@/contracts/entitlement';
+import { getBillingErrorCode } from '@/services/billing/Billing';
 
-import { getBillingErrorCode, type BillingOutcome } from './billingMessages';
+import type { BillingOutcome } from './billingMessages';
 
 type BillingAction = { type: 'purchase'; productId: string } | { type: 'restore' };
 
@@ -32,7 +33,6 @@ export function useBillingActions(): BillingActions {
   }
 
   const { mutate, data, error, isPending, variables } = useMutation({
-    networkMode: 'always',
     async mutationFn(action: BillingAction & { uid: string }): Promise<BillingOutcome | undefined> {
       const isPurchase = action.type === 'purchase';
       const entitlement = isPurchase

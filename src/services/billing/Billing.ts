@@ -12,6 +12,10 @@ export class BillingError extends Error {
   }
 }
 
+export function getBillingErrorCode(error: unknown): BillingErrorCode {
+  return error instanceof BillingError ? error.code : 'failed';
+}
+
 /** Methods reject with BillingError. Every entitlement that they return is the server's. */
 export interface Billing {
   getPlans(): Promise<readonly SubscriptionPlan[]>;
