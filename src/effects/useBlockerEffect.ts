@@ -36,7 +36,7 @@ function useBlockingSession(): BlockingSession | null {
   }, [timer, entitlement, rules, appearance]);
 }
 
-/** Hands the running session to the blocker, and copies the blocker's attempt count to its record. */
+/** Passes the running session to the blocker, and copies the blocker's attempt count to its record. */
 export function useBlockerEffect(): void {
   const { blocker } = useServices();
   const context = useWriteContext();
@@ -48,7 +48,7 @@ export function useBlockerEffect(): void {
     blocker.setSession(session).catch(() => showToast({ message: 'App blocking couldn’t be updated.' }));
   }, [blocker, session, showToast]);
 
-  const collectAttempts = useCallback(async () => {
+  const copyAttemptCount = useCallback(async () => {
     const attempts = await blocker.getAttempts();
     if (attempts === null) return;
     if (context.records.getRecord('focusSession', attempts.sessionId)) {
@@ -59,9 +59,9 @@ export function useBlockerEffect(): void {
     }
   }, [blocker, context, isHistoryLoaded]);
 
-  useOnForeground(() => void collectAttempts());
-  // In split screen the app stays in the foreground, so a change of `session` also collects.
-  useEffect(() => void collectAttempts(), [collectAttempts, session]);
+  useOnForeground(() => void copyAttemptCount());
+  // In split screen the app stays in the foreground, so a change of `session` also copies the count.
+  useEffect(() => void copyAttemptCount(), [copyAttemptCount, session]);
 }
 
 export function useClearBlockerEffect(): void {

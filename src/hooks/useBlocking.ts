@@ -7,7 +7,7 @@ import { blockingSwitchValue } from '@/repositories/blockList';
 import { useIsPro } from './useEntitlement';
 import { useLocalValue } from './useLocalValue';
 
-/** For state that lives in the operating system: it is available offline, and changes while the app is away. */
+/** For operating system state, which is available offline and changes while the app is in the background. */
 export const DEVICE_QUERY_OPTIONS = {
   networkMode: 'always',
   refetchOnWindowFocus: 'always',

@@ -15,7 +15,7 @@ async function openBlockList(options) {
   return services;
 }
 
-function openWithAccessibilityOff() {
+function openBlockListWithServiceOff() {
   const services = createFakeServices();
   services.blocker.setServiceEnabled(false);
   return openBlockList({ services });
@@ -25,16 +25,29 @@ function listAppLabels() {
   return screen.queryAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 }
 
-test('chosen apps come first, and a row stays where it is when tapped', async () => {
+test('selected apps come first', async () => {
+  await openBlockList({ seed: seedBlockList });
+
+  expect(listAppLabels()).toEqual(['Videos', 'Café', 'Chat']);
+});
+
+test('selecting an app does not reorder the rows', async () => {
   await openBlockList({ seed: seedBlockList });
 
   await pressControl('Chat');
 
   expect(listAppLabels()).toEqual(['Videos', 'Café', 'Chat']);
+});
+
+test('the heading counts the selected apps', async () => {
+  await openBlockList({ seed: seedBlockList });
+
+  await pressControl('Chat');
+
   expect(screen.getByText('2 apps chosen')).toBeOnTheScreen();
 });
 
-test('a choice survives a relaunch', async () => {
+test('a selection persists across a relaunch', async () => {
   const services = await openBlockList();
   await pressControl('Chat');
 
@@ -90,7 +103,7 @@ test('a failure to list the apps offers a retry', async () => {
 });
 
 test('system settings open only after the disclosure is accepted', async () => {
-  const { blocker } = await openWithAccessibilityOff();
+  const { blocker } = await openBlockListWithServiceOff();
   await pressControl(OFF_MESSAGE);
   expect(blocker.openAccessibilitySettings).not.toHaveBeenCalled();
 
@@ -100,7 +113,7 @@ test('system settings open only after the disclosure is accepted', async () => {
 });
 
 test('declining the disclosure opens nothing', async () => {
-  const { blocker } = await openWithAccessibilityOff();
+  const { blocker } = await openBlockListWithServiceOff();
   await pressControl(OFF_MESSAGE);
 
   await pressControl('No thanks');
@@ -110,7 +123,7 @@ test('declining the disclosure opens nothing', async () => {
 });
 
 test('the banner is refreshed on return from system settings', async () => {
-  const services = await openWithAccessibilityOff();
+  const services = await openBlockListWithServiceOff();
   services.blocker.setServiceEnabled(true);
 
   await suspendApp(services, 5000);
@@ -118,10 +131,32 @@ test('the banner is refreshed on return from system settings', async () => {
   expect(screen.getByText('Accessibility is on. Blocking is ready.')).toBeOnTheScreen();
 });
 
-test('without Pro the saved list is readable and the button opens the Paywall', async () => {
+test('with the service on, the banner opens system settings without the disclosure', async () => {
+  const { blocker } = await openBlockList();
+
+  await pressControl(/^Accessibility is on/);
+
+  expect(blocker.openAccessibilitySettings).toHaveBeenCalledTimes(1);
+});
+
+test('system settings that fail to open lead to instructions', async () => {
+  const { blocker } = await openBlockList();
+  blocker.openAccessibilitySettings.mockRejectedValue(new Error('No activity handles the intent'));
+
+  await pressControl(/^Accessibility is on/);
+
+  expect(screen.getByText('Open your phone’s Settings, then Accessibility.')).toBeOnTheScreen();
+});
+
+test('without Pro the saved list is read-only', async () => {
   await openBlockList({ account: 'free', seed: seedBlockList });
+
   expect(screen.getByText('Videos')).toBeOnTheScreen();
   expect(listAppLabels()).toEqual([]);
+});
+
+test('without Pro the button opens the Paywall', async () => {
+  await openBlockList({ account: 'free' });
 
   await pressControl('Unlock with Pro');
 

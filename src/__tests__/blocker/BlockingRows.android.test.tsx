@@ -4,7 +4,7 @@ import { pressControl } from '../../../test/support/interactions';
 import { readStoredRecords, relaunchApp, renderApp } from '../../../test/support/renderApp';
 import { seedBlockList } from './blockingSeeds';
 
-test('the switch remembers its last value', async () => {
+test('the switch value persists across a relaunch', async () => {
   const services = await renderApp({ account: 'pro' });
   await pressControl('Start focus');
   await pressControl('Block distracting apps');

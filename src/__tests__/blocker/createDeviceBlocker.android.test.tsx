@@ -15,11 +15,12 @@ const functionNames = [...moduleSource.matchAll(/AsyncFunction.*\("(\w+)"\)/g)].
 const nativeModule = Object.fromEntries(functionNames.map((name) => [name, jest.fn(async () => name)]));
 requireNativeModule.mockImplementation((name) => (name === moduleName ? nativeModule : undefined));
 
-test('the blocker has exactly the functions that the Kotlin module defines', () => {
-  const { isSupported, ...functions } = createDeviceBlocker();
+test('blocking is supported', () => {
+  expect(createDeviceBlocker().isSupported).toBe(true);
+});
 
-  expect(isSupported).toBe(true);
-  expect(Object.keys(functions).sort()).toEqual([...functionNames].sort());
+test('the blocker has exactly the functions that the Kotlin module defines', () => {
+  expect(Object.keys(createDeviceBlocker()).sort()).toEqual(['isSupported', ...functionNames].sort());
 });
 
 test.each(functionNames)('%s returns the result of its native function', async (name) => {

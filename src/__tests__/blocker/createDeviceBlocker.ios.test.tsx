@@ -4,7 +4,12 @@ import { createDeviceBlocker } from '@/services/blocker/createDeviceBlocker';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
-test('blocking is unsupported, and the Android module is not loaded', () => {
+test('blocking is unsupported', () => {
   expect(createDeviceBlocker().isSupported).toBe(false);
+});
+
+test('the Android module is not loaded', () => {
+  createDeviceBlocker();
+
   expect(requireNativeModule).not.toHaveBeenCalled();
 });

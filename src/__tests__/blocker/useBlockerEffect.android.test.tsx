@@ -32,16 +32,23 @@ test.each([
   expect(blocker.getSession().intervals).toEqual([{ start: TEST_NOW, end: TEST_NOW + minutes * MINUTE_MS }]);
 });
 
-test('a session with blocking off is not handed over', async () => {
+test('a session with blocking off is not passed to the blocker', async () => {
   const { blocker } = await renderSession({ blockEnabled: false });
 
   expect(blocker.getSession()).toBeNull();
 });
 
-test('a pause suspends blocking and moves its end', async () => {
+test('a pause suspends blocking', async () => {
+  const { blocker } = await renderSession();
+
+  await pressControl('Pause');
+
+  expect(blocker.openApp(BLOCKED_PACKAGE)).toBeNull();
+});
+
+test('a pause moves the end of blocking', async () => {
   const services = await renderSession();
   await pressControl('Pause');
-  expect(services.blocker.openApp(BLOCKED_PACKAGE)).toBeNull();
 
   await suspendApp(services, 10 * MINUTE_MS);
   await pressControl('Resume');
@@ -49,12 +56,31 @@ test('a pause suspends blocking and moves its end', async () => {
   expect(services.blocker.getSession().intervals.at(-1).end).toBe(TEST_NOW + 35 * MINUTE_MS);
 });
 
-test('a paused session does not claim to be blocking', async () => {
+test('a paused session shows that blocking is paused', async () => {
   await renderSession();
 
   await pressControl('Pause');
 
   expect(screen.getByText('Blocking paused')).toBeOnTheScreen();
+});
+
+test('a session shows that blocking has stopped when Pro expires during it', async () => {
+  const services = await renderSession();
+  const expiresAt = TEST_NOW + MINUTE_MS;
+  services.backend.setEntitlement('uid1', { pro: true, productId: 'pro_monthly', expiresAt });
+
+  await relaunchApp(services, { afterMs: 2 * MINUTE_MS, link: 'focus' });
+
+  expect(screen.getByText('Blocking has stopped because Pro has ended')).toBeOnTheScreen();
+});
+
+test('a failure to update the blocker is shown', async () => {
+  const { blocker } = await renderSession();
+  jest.spyOn(blocker, 'setSession').mockRejectedValue(new Error('The React context is lost'));
+
+  await pressControl('Pause');
+
+  expect(screen.getByText('App blocking couldn’t be updated.')).toBeOnTheScreen();
 });
 
 test('ending the session stops blocking', async () => {

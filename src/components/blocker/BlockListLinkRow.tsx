@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListRow } from '@/components/ui';
 import { formatCount } from '@/domain/text/formatCount';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
-
-import { ProLockChip } from './ProLockChip';
 
 export function BlockListLinkRow(): ReactElement {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListGroup, ListRow } from '@/components/ui';
 import { WidgetsSheet } from '@/components/widgets/WidgetsSheet';
 import { useServices } from '@/context/ServicesContext';
 import { useProGate } from '@/hooks/useProGate';
 
 import { BlockListLinkRow } from './BlockListLinkRow';
-import { ProLockChip } from './ProLockChip';
 
 export function BlockingAndWidgetsGroup(): ReactElement {
   const { blocker } = useServices();

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
+import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useIsBlockerServiceEnabled, useIsBlockingEnabled } from '@/hooks/useBlocking';
@@ -9,9 +10,8 @@ import { blockingSwitchValue } from '@/repositories/blockList';
 
 import { BlockingOffBanner } from './BlockingOffBanner';
 import { BlockListLinkRow } from './BlockListLinkRow';
-import { ProLockChip } from './ProLockChip';
 
-const SWITCH_ROW = { icon: 'shield-checkmark', title: 'Block distracting apps' } as const;
+const SWITCH_ROW_PROPS = { icon: 'shield-checkmark', title: 'Block distracting apps' } as const;
 
 /** The blocking section of Focus set-up. */
 export function BlockingRows(): ReactElement | null {
@@ -32,10 +32,10 @@ export function BlockingRows(): ReactElement | null {
     <>
       <ListGroup>
         {isPro ? (
-          <SwitchRow {...SWITCH_ROW} isOn={isBlockingEnabled} onChange={setIsSwitchOn} />
+          <SwitchRow {...SWITCH_ROW_PROPS} isOn={isBlockingEnabled} onChange={setIsSwitchOn} />
         ) : (
           <ListRow
-            {...SWITCH_ROW}
+            {...SWITCH_ROW_PROPS}
             trailing={<ProLockChip />}
             onPress={() => runWithPro(() => latestSetIsSwitchOn.current(true))}
           />

@@ -7,8 +7,9 @@ import { useIsBlockerServiceEnabled, useOpenAccessibilitySettings } from '@/hook
 export function ServiceStatusBanner(): ReactElement {
   const isServiceEnabled = useIsBlockerServiceEnabled();
   const openSettings = useOpenAccessibilitySettings();
-  if (isServiceEnabled === undefined)
+  if (isServiceEnabled === undefined) {
     return <Banner icon="shield-outline" message="Checking Accessibility…" />;
+  }
   if (!isServiceEnabled) return <BlockingOffBanner />;
   return (
     <Banner
