@@ -12,6 +12,8 @@ jest.mock('expo', () => jest.requireActual('expo-widgets/bundle/expo-stub'));
 jest.mock('react/jsx-runtime', () => jest.requireActual('expo-widgets/bundle/jsx-runtime-stub'));
 jest.requireActual('expo-widgets/bundle');
 
+const NOW = toInstant('12T10:00');
+
 const widgets = createDeviceWidgets();
 const [widgetName, layoutSource] = createWidget.mock.lastCall;
 const { updateTimeline } = createWidget.mock.results[0].value;
@@ -33,9 +35,9 @@ async function publishTimeline(overrides) {
   return updateTimeline.mock.lastCall[0];
 }
 
-async function renderAtTen(overrides, environment) {
+async function renderCurrentEntry(overrides, environment) {
   const entries = await publishTimeline(overrides);
-  return renderProps(entries.findLast(({ date }) => date <= toInstant('12T10:00')).props, environment);
+  return renderProps(entries.findLast(({ date }) => date <= NOW).props, environment);
 }
 
 const listTexts = (nodes) => nodes.flatMap(({ props }) => props.text ?? []);
@@ -62,7 +64,7 @@ test('the props hold no null, which a property list cannot store', async () => {
 });
 
 test('the medium widget shows the current timebox and the habits', async () => {
-  expect(listTexts(await renderAtTen())).toEqual([
+  expect(listTexts(await renderCurrentEntry())).toEqual([
     'Tue 12 Jan',
     'Now, until 10:45',
     'Write',
@@ -73,7 +75,7 @@ test('the medium widget shows the current timebox and the habits', async () => {
 });
 
 test('the timebox, the add button and the habits each open their screen', async () => {
-  const nodes = await renderAtTen();
+  const nodes = await renderCurrentEntry();
 
   expect(getWidgetUrl(nodes)).toBe('tidebox://today?timeboxId=write');
   expect(nodes.flatMap(({ props }) => props.destination ?? [])).toEqual([
@@ -83,7 +85,7 @@ test('the timebox, the add button and the habits each open their screen', async 
 });
 
 test('the small widget summarises the habits', async () => {
-  const nodes = await renderAtTen({}, { widgetFamily: 'systemSmall' });
+  const nodes = await renderCurrentEntry({}, { widgetFamily: 'systemSmall' });
 
   expect(listTexts(nodes)).toEqual(['Tue 12 Jan', 'Now, until 10:45', 'Write', 'Habits · 1 of 2']);
 });
@@ -92,19 +94,19 @@ test.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('the %s view uses its theme', async (colorScheme, colors) => {
-  const title = (await renderAtTen({}, { colorScheme })).find(({ props }) => props.text === 'Write');
+  const title = (await renderCurrentEntry({}, { colorScheme })).find(({ props }) => props.text === 'Write');
 
   expect(JSON.stringify(title.props.modifiers)).toContain(colors.text);
 });
 
 test('an empty day offers to plan it and to add a habit', async () => {
-  const nodes = await renderAtTen({ timeboxes: [], habits: [] });
+  const nodes = await renderCurrentEntry({ timeboxes: [], habits: [] });
 
   expect(listTexts(nodes)).toEqual(expect.arrayContaining(['Plan your day', 'Add your first habit']));
 });
 
 test('the locked widget opens the Paywall', async () => {
-  expect(getWidgetUrl(await renderAtTen({ entitlement: null }))).toBe('tidebox://pro?feature=widgets');
+  expect(getWidgetUrl(await renderCurrentEntry({ entitlement: null }))).toBe('tidebox://pro?feature=widgets');
 });
 
 test('the placeholder renders without props', () => {

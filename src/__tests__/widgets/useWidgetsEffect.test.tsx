@@ -8,7 +8,8 @@ import { pressControl } from '../../../test/support/interactions';
 import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
 
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 function seedDay(context) {
   seedTimebox(context, { taskId: seedTask(context, { title: 'Write thesis intro' }), time: '10:00' });
@@ -18,6 +19,11 @@ function seedDay(context) {
 
 function renderDay(options) {
   return renderApp({ account: 'pro', seed: seedDay, ...options });
+}
+
+function getFirstPublishedContent({ widgets }) {
+  const [snapshot] = widgets.updateSnapshot.mock.lastCall;
+  return snapshot[0].content;
 }
 
 test('the widget shows the next timebox with the title of its task', async () => {
@@ -48,7 +54,7 @@ test('minutes that change nothing cause no update', async () => {
   const services = await renderDay();
   services.widgets.updateSnapshot.mockClear();
 
-  await advanceTime(services, 3 * 60_000);
+  await advanceTime(services, 3 * MINUTE_MS);
 
   expect(services.widgets.updateSnapshot).not.toHaveBeenCalled();
 });
@@ -56,14 +62,28 @@ test('minutes that change nothing cause no update', async () => {
 test('resuming after midnight publishes the new day', async () => {
   const services = await renderDay();
 
-  await suspendApp(services, 15 * HOUR_MS + 120_000);
+  await suspendApp(services, 15 * HOUR_MS + 2 * MINUTE_MS);
 
-  expect(services.widgets.updateSnapshot.mock.lastCall[0][0].content.dateLabel).toBe('Wed 13 Jan');
+  expect(getFirstPublishedContent(services).dateLabel).toBe('Wed 13 Jan');
 });
 
-test('a free user’s widget is locked, and a tap opens the Paywall', async () => {
+test('midnight with the app open publishes the new day', async () => {
+  const services = await renderDay();
+  await suspendApp(services, 15 * HOUR_MS - 2 * MINUTE_MS);
+
+  await advanceTime(services, 4 * MINUTE_MS);
+
+  expect(getFirstPublishedContent(services).dateLabel).toBe('Wed 13 Jan');
+});
+
+test('a free user’s widget is locked', async () => {
   const { widgets } = await renderDay({ account: 'free' });
+
   expect(widgets.getContent(TEST_NOW)).toEqual(LOCKED_NOTICE);
+});
+
+test('the link of the locked widget opens the Paywall', async () => {
+  await renderDay({ account: 'free' });
 
   await openLink(LOCKED_NOTICE.url.replace('tidebox://', ''));
   await settleApp(1000);

@@ -38,8 +38,9 @@ export function WidgetsSheet({ onUnlock, onClose }: WidgetsSheetProps): ReactEle
 
   function renderAction(): ReactElement {
     if (!isPro) return <Button label="Unlock with Pro" icon="lock-closed" onPress={onUnlock} />;
-    if (canRequestPin)
+    if (canRequestPin) {
       return <Button label="Add to home screen" icon="add" onPress={() => void requestPin()} />;
+    }
     return <Button label="Done" onPress={onClose} />;
   }
 

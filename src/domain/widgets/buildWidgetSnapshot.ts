@@ -52,23 +52,10 @@ function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEnt
   const boundaries = timeboxes
     .flatMap(({ start, end }) => [start, end])
     .filter((instant) => instant > day.start && instant < day.end);
-
-  const checkedHabitIds = date === input.today ? input.checkedHabitIds : [];
-  const habits = input.habits.map(({ id, name, color }) => ({
-    name,
-    color,
-    isChecked: checkedHabitIds.includes(id),
-  }));
-  const checkedHabits = habits.filter(({ isChecked }) => isChecked);
   const sharedContent = {
     kind: 'day' as const,
     dateLabel: formatDate(date, 'EEE d MMM'),
-    habitSummary:
-      habits.length === 0 ? 'No habits yet' : `Habits · ${checkedHabits.length} of ${habits.length}`,
-    habitHint: 'Add your first habit',
-    // A small widget has room for only the first few.
-    habits: [...habits.filter(({ isChecked }) => !isChecked), ...checkedHabits],
-    habitsUrl: 'tidebox://habits',
+    ...buildHabitContent(input.habits, date === input.today ? input.checkedHabitIds : []),
     captureUrl: 'tidebox://capture',
   };
 
@@ -78,6 +65,25 @@ function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEnt
       start,
       content: { ...sharedContent, headline: buildHeadline(timeboxes, start, input) },
     }));
+}
+
+function buildHabitContent(
+  habits: readonly Habit[],
+  checkedHabitIds: readonly string[],
+): Pick<DayContent, 'habitSummary' | 'habitHint' | 'habits' | 'habitsUrl'> {
+  const rows = habits.map(({ id, name, color }) => ({
+    name,
+    color,
+    isChecked: checkedHabitIds.includes(id),
+  }));
+  const checkedRows = rows.filter(({ isChecked }) => isChecked);
+  return {
+    habitSummary: rows.length === 0 ? 'No habits yet' : `Habits · ${checkedRows.length} of ${rows.length}`,
+    habitHint: 'Add your first habit',
+    // A small widget shows only the first rows.
+    habits: [...rows.filter(({ isChecked }) => !isChecked), ...checkedRows],
+    habitsUrl: 'tidebox://habits',
+  };
 }
 
 /** Uses clock times, because a widget cannot keep a countdown current. */
@@ -90,8 +96,9 @@ function buildHeadline(
     return { label: 'Nothing planned', title: 'Plan your day', url: 'tidebox://plan' };
   }
   const timebox = getCurrentOrNextTimebox(dayTimeboxes, now);
-  if (!timebox)
+  if (!timebox) {
     return { label: 'Nothing more planned', title: 'Reflect on your day', url: 'tidebox://retrospect' };
+  }
 
   const isCurrent = timebox.start <= now;
   const time = formatLocalTime(

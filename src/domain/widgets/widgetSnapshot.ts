@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Instant } from '@/contracts/records';
 import { instantSchema } from '@/contracts/records/primitives';
 
-/** The name of the widget in app.config.ts, on both platforms. */
+/** The name of the widget in app.json, on both platforms. */
 export const WIDGET_NAME = 'TodayWidget';
 
 // No field is nullable: iOS stores the content in a property list, which has no null.

@@ -6,7 +6,9 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { WidgetPalette } from '../widgetPalette';
 import { HabitsCard } from './HabitsCard';
-import { getFrameStyle, getLinkProps, WidgetIcon, WidgetText } from './widgetParts';
+import { WidgetIcon } from './WidgetIcon';
+import { getFrameStyle, getLinkProps } from './widgetProps';
+import { WidgetText } from './WidgetText';
 
 const TITLE_LINE_HEIGHT = 25;
 /** The padding, the date row and the headline's label. */

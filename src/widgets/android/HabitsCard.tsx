@@ -5,7 +5,9 @@ import type { DayContent } from '@/domain/widgets/widgetSnapshot';
 import { radii, spacing } from '@/theme';
 
 import type { WidgetPalette } from '../widgetPalette';
-import { getLinkProps, WidgetIcon, WidgetText } from './widgetParts';
+import { WidgetIcon } from './WidgetIcon';
+import { getLinkProps } from './widgetProps';
+import { WidgetText } from './WidgetText';
 
 const ROW_HEIGHT = 26;
 /** The padding of the widget and of the card, and the summary line. */

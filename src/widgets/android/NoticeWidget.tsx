@@ -5,7 +5,9 @@ import type { NoticeContent } from '@/domain/widgets/widgetSnapshot';
 import { spacing } from '@/theme';
 
 import type { WidgetPalette } from '../widgetPalette';
-import { getFrameStyle, getLinkProps, WidgetIcon, WidgetText } from './widgetParts';
+import { WidgetIcon } from './WidgetIcon';
+import { getFrameStyle, getLinkProps } from './widgetProps';
+import { WidgetText } from './WidgetText';
 
 interface NoticeWidgetProps {
   content: NoticeContent;

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { TextWidget, type HexColor } from 'react-native-android-widget';
+
+import { textStyles, type TextVariant } from '@/theme';
+
+interface WidgetTextProps {
+  text: string;
+  variant: TextVariant;
+  color: HexColor;
+  maxLines?: number;
+}
+
+export function WidgetText({ text, variant, color, maxLines = 1 }: WidgetTextProps): ReactElement {
+  const { fontFamily, fontSize } = textStyles[variant];
+  return (
+    <TextWidget text={text} maxLines={maxLines} truncate="END" style={{ fontFamily, fontSize, color }} />
+  );
+}
