@@ -9,7 +9,8 @@ import type { ScriptContext } from '../scripts/runScript';
 import { startProcess, type RunningProcess } from '../scripts/startProcess';
 import { waitForServer } from '../scripts/waitForServer';
 import { getFunctionUrl, LOOPBACK_HOST, type EmulatorProject } from './emulatorProjects';
-import { writeEmulatorConfig, writeFunctionParameters } from './writeEmulatorConfig';
+import { writeEmulatorConfig } from './writeEmulatorConfig';
+import { writeFunctionParameters } from './writeFunctionParameters';
 
 const SYNC_FUNCTION_NAMES = ['pushChanges', 'pullChanges', 'deleteAccountData'];
 
@@ -24,7 +25,7 @@ const OFFLINE_ENVIRONMENT = {
 interface EmulatorOptions {
   /** The address on which the emulators that the app calls listen. */
   appHost?: string;
-  keepsData?: boolean;
+  shouldPersistData?: boolean;
 }
 
 /** A loaded function refuses a call without a token. The call also starts its worker, which takes seconds. */
@@ -41,7 +42,7 @@ async function isFunctionLoaded(project: EmulatorProject, functionName: string):
 export async function startEmulators(
   context: ScriptContext,
   project: EmulatorProject,
-  { appHost = LOOPBACK_HOST, keepsData = false }: EmulatorOptions = {},
+  { appHost = LOOPBACK_HOST, shouldPersistData = false }: EmulatorOptions = {},
 ): Promise<RunningProcess & { logPath: string }> {
   assertCommandRuns('java', '-version', 'Install Java 17 or later.');
   assertCommandRuns('firebase', '--version', 'Install it with "npm install --global firebase-tools@14".');
@@ -63,7 +64,7 @@ export async function startEmulators(
       '--only=auth,firestore,functions',
       `--project=${project.projectId}`,
       `--config=${writeEmulatorConfig(project, appHost)}`,
-      ...(keepsData ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
+      ...(shouldPersistData ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
     ],
     // Detached, the CLI receives one SIGINT on Ctrl-C. A second one would skip its clean shutdown.
     { cwd: workingDirectory, env: OFFLINE_ENVIRONMENT, stdio: ['ignore', logFile, logFile], detached: true },

@@ -2,17 +2,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import firebaseJson from '../../firebase.json';
-import { FUNCTIONS_DIRECTORY, ROOT_DIRECTORY } from '../scripts/paths';
+import { ROOT_DIRECTORY } from '../scripts/paths';
 import { LOOPBACK_HOST, type EmulatorProject } from './emulatorProjects';
-
-/** The CLI prompts for a missing parameter, and calls Secret Manager for a missing secret. */
-export function writeFunctionParameters({ projectId, modelPort }: EmulatorProject): void {
-  writeFileSync(
-    path.join(FUNCTIONS_DIRECTORY, `.env.${projectId}`),
-    `LANGUAGE_MODEL_URL=http://${LOOPBACK_HOST}:${modelPort}/v1/chat/completions\nLANGUAGE_MODEL_NAME=stand-in\n`,
-  );
-  writeFileSync(path.join(FUNCTIONS_DIRECTORY, '.secret.local'), 'LANGUAGE_MODEL_KEY=stand-in\n');
-}
 
 /** Writes firebase.json plus the emulators' addresses, which the CLI reads only from a file, and returns its path. */
 export function writeEmulatorConfig({ projectId, ports }: EmulatorProject, appHost: string): string {

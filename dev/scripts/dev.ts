@@ -25,7 +25,7 @@ async function watchFunctions(context: ScriptContext): Promise<void> {
   await buildContext.watch();
 }
 
-/** They run in this process, and end with it. */
+/** The servers run in this process, so they need no cleanup. */
 async function startStandIns(appHost: string): Promise<void> {
   await startModelServer({ port: MODEL_PORT });
   await startBillingServer({
@@ -61,7 +61,7 @@ void runScript(async (context) => {
   await assertPortsAreFree(LOOPBACK_HOST, { Metro: METRO_PORT, billing: BILLING_PORT, model: MODEL_PORT });
 
   console.log('Starting the Firebase emulators…');
-  const emulators = await startEmulators(context, DEV_PROJECT, { appHost, keepsData: true });
+  const emulators = await startEmulators(context, DEV_PROJECT, { appHost, shouldPersistData: true });
   await watchFunctions(context);
   initializeEmulatorAdmin(DEV_PROJECT);
   await seedTestLogins();

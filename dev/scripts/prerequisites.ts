@@ -3,12 +3,16 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 /** `versionArgument` must make `command` exit with status 0. */
-export function assertCommandRuns(command: string, versionArgument: string, remedy: string): void {
+export function assertCommandRuns(
+  command: string,
+  versionArgument: string,
+  installInstructions: string,
+): void {
   const { status } = spawnSync(command, [versionArgument], {
     stdio: 'ignore',
     env: { ...process.env, NO_UPDATE_NOTIFIER: '1' },
   });
-  if (status !== 0) throw new Error(`Command "${command}" is not available. ${remedy}`);
+  if (status !== 0) throw new Error(`Command "${command}" is not available. ${installInstructions}`);
 }
 
 /** The keys of `ports` name the servers in the error message. */

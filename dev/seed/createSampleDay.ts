@@ -100,20 +100,23 @@ function createLunchTimebox({ timeZone }: SampleContext, date: LocalDate): Sampl
   };
 }
 
+function selectReflection(date: LocalDate): (typeof REFLECTIONS)[number] | undefined {
+  const fraction = hashToFraction(`${date} reflection`);
+  if (fraction >= REFLECTION_RATE) return undefined;
+  return REFLECTIONS[Math.floor((fraction / REFLECTION_RATE) * REFLECTIONS.length)];
+}
+
 function createDayPlan(context: SampleContext, date: LocalDate, taskRecords: SampleRecord[]): SampleRecord {
   const fields: RecordFields<'dayPlan'> = { date, stepReached: 'done' };
   if (date === context.today) return { type: 'dayPlan', id: date, fields };
 
   const statuses = taskRecords.flatMap((record) => (record.type === 'task' ? [record.fields.status] : []));
-  const reflectionIndex = Math.floor(
-    (hashToFraction(`${date} reflection`) / REFLECTION_RATE) * REFLECTIONS.length,
-  );
   return {
     type: 'dayPlan',
     id: date,
     fields: {
       ...fields,
-      ...REFLECTIONS[reflectionIndex],
+      ...selectReflection(date),
       closedAt: getInstant(date, toMinuteOfDay('21:15'), context.timeZone),
       plannedCount: statuses.length,
       doneCount: statuses.filter((status) => status === 'done').length,

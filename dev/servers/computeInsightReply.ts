@@ -5,13 +5,13 @@ import { getPeakIndex } from '@/domain/statistics/chartValues';
 
 const dataSchema = insightRequestSchema.omit({ periodStart: true });
 
-function getDayPart(hour: number): string {
+function getTimeOfDayName(hour: number): string {
   if (hour < 5 || hour >= 22) return 'Night';
   if (hour < 12) return 'Morning';
   return hour < 17 ? 'Afternoon' : 'Evening';
 }
 
-function getRole({ plannedCount, doneCount, focusMin, previousFocusMin }: InsightFigures): string {
+function getTitleNoun({ plannedCount, doneCount, focusMin, previousFocusMin }: InsightFigures): string {
   if (doneCount > 0 && doneCount >= plannedCount * 0.7) return 'Finisher';
   return focusMin > previousFocusMin ? 'Climber' : 'Regular';
 }
@@ -26,5 +26,7 @@ export function computeInsightReply(data: unknown): object {
       ? `Tasks ran ${formatDuration(overrunMin)} past their estimates, so leave them a little more room.`
       : 'Keep that hour for hard tasks.';
   const text = `You focused for ${formatDuration(figures.focusMin)}, most of all around ${peakTime}. ${suggestion}`;
-  return period === 'week' ? { text, title: `The ${getDayPart(peakHour)} ${getRole(figures)}` } : { text };
+  return period === 'week'
+    ? { text, title: `The ${getTimeOfDayName(peakHour)} ${getTitleNoun(figures)}` }
+    : { text };
 }

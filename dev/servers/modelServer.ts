@@ -1,6 +1,7 @@
 import type { Server } from 'node:http';
 import { z } from 'zod';
 
+import { LOOPBACK_HOST } from '../emulators/emulatorProjects';
 import { computeInsightReply } from './computeInsightReply';
 import { computeScheduleReply } from './computeScheduleReply';
 import { startJsonServer } from './startJsonServer';
@@ -22,5 +23,5 @@ function createCompletion(body: unknown): object {
 
 /** A chat-completions endpoint with no model behind it: fixed rules compute each reply from the request. */
 export function startModelServer({ port }: { port: number }): Promise<Server> {
-  return startJsonServer('127.0.0.1', port, { '/v1/chat/completions': createCompletion });
+  return startJsonServer(LOOPBACK_HOST, port, { '/v1/chat/completions': createCompletion });
 }
