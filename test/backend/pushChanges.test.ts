@@ -1,7 +1,7 @@
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_PUSH_RECORD_COUNT, MAX_RECORD_BYTES } from '@/contracts/limits';
 import { createSyncRecord } from '@/contracts/syncServer';
 
-import { getUserDocument } from '../../firebase/functions/src/store/references';
+import { getRecordsCollection, getUserDocument } from '../../firebase/functions/src/store/references';
 import { createTestUser } from './support/createTestUser';
 import { listFirestoreDocuments } from './support/listFirestoreDocuments';
 import { createTaskRecord, createTaskRecords, editRecord } from './support/syncRecords';
@@ -20,12 +20,26 @@ test('stores a record with its timestamps unchanged', async () => {
   expect((await user.pullRecords()).records).toEqual([task]);
 });
 
-test('answers an empty push with the epoch and writes nothing', async () => {
+test('stores a record in a document with only a revision and a JSON payload', async () => {
+  const task = createTaskRecord('a');
+
+  await user.pushRecords([task]);
+
+  const document = (await getRecordsCollection(user.uid, 0).doc('task:a').get()).data();
+  expect({ ...document, payload: JSON.parse(document.payload) }).toEqual({ revision: 1, payload: task });
+});
+
+test('answers an empty push with the epoch', async () => {
   expect(await user.pushRecords([])).toEqual({
     dataEpoch: 0,
     serverTime: expect.any(Number),
     rejectedRecords: [],
   });
+});
+
+test('writes nothing for an empty push', async () => {
+  await user.pushRecords([]);
+
   expect((await getUserDocument(user.uid).get()).exists).toBe(false);
 });
 

@@ -45,6 +45,13 @@ export function createFakeBackend({ clock }) {
     return { user: account.user, version: account.tokenVersion };
   }
 
+  /** Adds or replaces a function, and returns the handler that it replaces. */
+  function registerFunction(name, handler) {
+    const previousHandler = handlers.get(name);
+    handlers.set(name, handler);
+    return previousHandler;
+  }
+
   function createClient({ connectivity }) {
     const listeners = new Set();
     let token = null;
@@ -57,10 +64,10 @@ export function createFakeBackend({ clock }) {
       return token?.user;
     }
 
-    const createAuthRequest = (name, handle) => async (request) => {
+    const createAuthRequest = (name, handleRequest) => async (request) => {
       calls.push({ name, request });
       if (!connectivity.isOnline()) throw new AuthError('network');
-      return handle(request);
+      return handleRequest(request);
     };
 
     const auth = {
@@ -124,11 +131,17 @@ export function createFakeBackend({ clock }) {
     revokeUser(uid) {
       findAccount(uid).tokenVersion += 1;
     },
-    /** Adds or replaces a function, and returns the handler that it replaces. */
-    registerFunction(name, handler) {
-      const previousHandler = handlers.get(name);
-      handlers.set(name, handler);
-      return previousHandler;
+    registerFunction,
+    /** Makes every call of the function fail as `internal`, and returns the handler that it replaces. */
+    failFunction: (name) =>
+      registerFunction(name, () => Promise.reject(new Error(`Injected failure of ${name}`))),
+    /** The next call of the function takes effect on the server, and fails for the caller. */
+    dropNextResponse(name) {
+      const handler = registerFunction(name, async (...args) => {
+        registerFunction(name, handler);
+        await handler(...args);
+        throw new FunctionError('unavailable', `The response of ${name} was dropped`);
+      });
     },
   };
 }

@@ -3,6 +3,7 @@ export function createFakeStorage(initialValues = {}) {
   const values = new Map(Object.entries(initialValues));
   let shouldReadFail = (_key) => false;
   let shouldWriteFail = (_key) => false;
+  let onWrite = (_key) => {};
 
   const toPredicate = (condition) => (typeof condition === 'function' ? condition : () => condition);
 
@@ -12,6 +13,7 @@ export function createFakeStorage(initialValues = {}) {
   }
 
   function writeValue(key, value) {
+    onWrite(key);
     if (shouldWriteFail(key)) throw new Error(`Cannot write "${key}": database or disk is full`);
     if (value === null) values.delete(key);
     else values.set(key, value);
@@ -34,6 +36,10 @@ export function createFakeStorage(initialValues = {}) {
     },
     setWritesFailing(condition) {
       shouldWriteFail = toPredicate(condition);
+    },
+    /** `listener` receives each key before it is written or removed. */
+    setWriteListener(listener) {
+      onWrite = listener;
     },
   };
 }

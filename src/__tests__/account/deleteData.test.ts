@@ -40,7 +40,7 @@ describe('Delete data', () => {
   test('keeps the entitlement', async () => {
     backend.setEntitlement(uid, { pro: true, productId: 'pro_monthly', expiresAt: null });
     await phone.syncNow();
-    backend.registerFunction('pullChanges', () => Promise.reject(new Error('The server is down')));
+    backend.failFunction('pullChanges');
     await phone.manager.deleteData();
 
     expect(phone.manager.entitlement.getState().pro).toBe(true);
@@ -64,11 +64,7 @@ describe('Delete data', () => {
   });
 
   test('can be retried after its response was lost', async () => {
-    const deleteAccountData = backend.registerFunction('deleteAccountData', (...args) => {
-      backend.registerFunction('deleteAccountData', deleteAccountData);
-      deleteAccountData(...args);
-      throw new Error('The response was lost');
-    });
+    backend.dropNextResponse('deleteAccountData');
     await expect(phone.manager.deleteData()).rejects.toThrow();
     await phone.manager.deleteData();
 
@@ -94,7 +90,7 @@ describe('Delete data', () => {
     expect(isTextStored(phone, 'Private')).toBe(false);
   });
 
-  test('on another phone spares only the unsynced records that were created afterwards', async () => {
+  test('on another phone keeps only the unsynced records that were created afterwards', async () => {
     seedTask(otherPhone, { title: 'Created before' });
     await phone.manager.deleteData();
     clock.setNow(TEST_NOW + 2000);
@@ -105,7 +101,7 @@ describe('Delete data', () => {
     expect(phones.map(listTaskTitles)).toEqual([['Created after'], ['Created after']]);
   });
 
-  test('does not spare a synced record that a fast clock dated after the deletion', async () => {
+  test('erases a synced record that a fast clock dated after the deletion', async () => {
     const fastPhone = await createGuestPhone({
       backend,
       clock: createFakeClock({ now: TEST_NOW + 3_600_000 }),
@@ -177,6 +173,11 @@ describe('Delete account', () => {
       'deleteAccountData',
       'deleteUser',
     ]);
+  });
+
+  test('signs out and erases the phone’s copy', async () => {
+    await phone.manager.deleteAccount(CREDENTIALS.password);
+
     expect(phone.manager.state.getState()).toEqual({ status: 'signedOut' });
     expect(isTextStored(phone, 'Private')).toBe(false);
   });
@@ -188,7 +189,7 @@ describe('Delete account', () => {
   });
 
   test('keeps the user and the sync if the data cannot be deleted', async () => {
-    backend.registerFunction('deleteAccountData', () => Promise.reject(new Error('The server is down')));
+    backend.failFunction('deleteAccountData');
     await expect(phone.manager.deleteAccount(CREDENTIALS.password)).rejects.toMatchObject({
       code: 'internal',
     });

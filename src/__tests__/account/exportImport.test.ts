@@ -23,11 +23,11 @@ beforeEach(async () => {
 });
 afterEach(disposePhones);
 
-const changeFile = (changes) => JSON.stringify({ ...JSON.parse(fileText), ...changes });
+const createModifiedFile = (changes) => JSON.stringify({ ...JSON.parse(fileText), ...changes });
 
-function appendRecord(getRecord) {
+function createFileWithRecord(getRecord) {
   const { records } = JSON.parse(fileText);
-  return changeFile({ records: [...records, getRecord({ ...records[0], id: 'second' })] });
+  return createModifiedFile({ records: [...records, getRecord({ ...records[0], id: 'second' })] });
 }
 
 test('an export names its format and version', () => {
@@ -38,7 +38,7 @@ test('an export names its format and version', () => {
   });
 });
 
-test('a guest changes phones', async () => {
+test('an import stores the exported records on another phone', async () => {
   expect(await newPhone.manager.importData(fileText)).toEqual({ importedRecordCount: 1 });
   await relaunchPhone(newPhone);
 
@@ -94,17 +94,17 @@ test.each([
   ['plain text', 'notTideboxFile', () => 'title,date\nBuy milk,2027-01-12'],
   ['another app’s JSON', 'notTideboxFile', () => '{"version":1,"records":[]}'],
   ['a truncated export', 'damaged', () => fileText.slice(0, -20)],
-  ['an export without records', 'damaged', () => changeFile({ records: undefined })],
-  ['an export without a version', 'damaged', () => changeFile({ version: 'one' })],
-  ['a malformed record', 'damaged', () => appendRecord(({ fields }) => fields)],
+  ['an export without records', 'damaged', () => createModifiedFile({ records: undefined })],
+  ['an export without a version', 'damaged', () => createModifiedFile({ version: 'one' })],
+  ['a malformed record', 'damaged', () => createFileWithRecord(({ fields }) => fields)],
   [
     'an invalid field',
     'damaged',
-    () => appendRecord((record) => ({ ...record, fields: { ...record.fields, date: '12/01/2027' } })),
+    () => createFileWithRecord((record) => ({ ...record, fields: { ...record.fields, date: '12/01/2027' } })),
   ],
-  ['an unknown type', 'damaged', () => appendRecord((record) => ({ ...record, type: 'Task' }))],
-  ['a newer export', 'newerVersion', () => changeFile({ version: 2, records: 'another layout' })],
-  ['a huge file', 'tooLarge', () => ' '.repeat(MAX_IMPORT_LENGTH + 1)],
+  ['an unknown type', 'damaged', () => createFileWithRecord((record) => ({ ...record, type: 'Task' }))],
+  ['a newer export', 'newerVersion', () => createModifiedFile({ version: 2, records: 'another layout' })],
+  ['a file over the length limit', 'tooLarge', () => ' '.repeat(MAX_IMPORT_LENGTH + 1)],
 ])('%s is refused as %s and changes nothing', async (_description, code, createText) => {
   await expect(newPhone.manager.importData(createText())).rejects.toMatchObject({ code });
 
@@ -118,7 +118,7 @@ describe('into an account', () => {
     ({ clock, backend, uid, phones } = await createAccountPhones(2));
   });
 
-  test('the records survive a Delete data that this phone had not heard of', async () => {
+  test('the records survive a Delete data on another phone since the last sync', async () => {
     clock.setNow(TEST_NOW + 60_000);
     await phones[1].manager.deleteData();
     await phones[0].manager.importData(fileText);

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { AUTH_TIMEOUT_MS } from '@/account/authRequests';
-
 import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -16,7 +15,6 @@ import {
   syncPhones,
 } from '../../../test/support/phones';
 import { seedRecord, seedTask } from '../../../test/support/seeds';
-import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 
 const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
 
@@ -55,16 +53,26 @@ test('a launch does not wait for the network', async () => {
   expect(listTaskTitles(accountPhone)).toEqual(['Account task']);
 });
 
-test('sign-in moves the guest’s records into the account and counts the live ones', async () => {
+test('sign-in moves the guest’s records into the account', async () => {
+  await guest.manager.signIn(CREDENTIALS);
+  await syncPhones([guest, accountPhone]);
+
+  expect(listTaskTitles(accountPhone)).toEqual(['Account task', 'Guest task']);
+});
+
+test('sign-in does not count tombstones as moved records', async () => {
   deleteTask(guest, seedTask(guest, { title: 'Deleted' }));
 
   expect(await guest.manager.signIn(CREDENTIALS)).toEqual({ movedRecordCount: 1 });
-  await syncPhones([guest, accountPhone]);
-  expect(listTaskTitles(accountPhone)).toEqual(['Account task', 'Guest task']);
+});
+
+test('sign-in erases the guest’s namespace', async () => {
+  await guest.manager.signIn(CREDENTIALS);
+
   expect(findStorageKeys(guest, /\/guest\//)).toEqual([]);
 });
 
-test('the guest’s local values follow them', async () => {
+test('sign-in moves the guest’s local values', async () => {
   guest.localValues.setValue(draftValue, 'Half a thought');
   await guest.manager.signIn(CREDENTIALS);
   await relaunchPhone(guest);
@@ -85,9 +93,9 @@ test('the account’s settings win over the guest’s later ones', async () => {
   });
 });
 
-test('an edit made during the move follows the guest', async () => {
+test('an edit made during the move reaches the account', async () => {
   const { records } = guest;
-  guest.storage.setWritesFailing((key) => {
+  guest.storage.setWriteListener((key) => {
     if (/user-.*segment/.test(key)) seedTask({ records }, { id: 'late', title: 'Late task', order: 1 });
   });
   await guest.manager.signIn(CREDENTIALS);
@@ -107,7 +115,7 @@ test('the guest’s unparsable bytes are kept', async () => {
 
 test('a crash at any write of the move loses nothing, and the launch finishes the move offline', async () => {
   const snapshots = [];
-  guest.storage.setWritesFailing(() => void snapshots.push(Object.fromEntries(guest.storage.values)));
+  guest.storage.setWriteListener(() => snapshots.push(Object.fromEntries(guest.storage.values)));
   await guest.manager.signIn(CREDENTIALS);
   // The first write stores the target account.
   const crashSnapshots = snapshots.slice(1);
@@ -122,7 +130,7 @@ test('a crash at any write of the move loses nothing, and the launch finishes th
   }
 });
 
-test('a full disk fails the sign-in and leaves the guest as they were', async () => {
+test('a full disk fails the sign-in and leaves the guest unchanged', async () => {
   guest.storage.setWritesFailing((key) => key.includes('user-'));
   await expect(guest.manager.signIn(CREDENTIALS)).rejects.toMatchObject({ code: 'unknown' });
   await relaunchPhone(guest);
@@ -145,7 +153,7 @@ test('a guest’s records survive joining an account whose kept copy predates De
   expect(listTaskTitles(accountPhone)).toEqual(['Made as a guest']);
 });
 
-test('wrong credentials leave the guest as they were', async () => {
+test('wrong credentials leave the guest unchanged', async () => {
   await expect(guest.manager.signIn({ ...CREDENTIALS, password: 'wrong' })).rejects.toMatchObject({
     code: 'invalidCredentials',
   });
@@ -153,14 +161,26 @@ test('wrong credentials leave the guest as they were', async () => {
   expect(listTaskTitles(guest)).toEqual(['Guest task']);
 });
 
-test('sign-in times out after 15 seconds, and a late success changes nothing', async () => {
-  const { signIn } = guest.auth;
-  guest.auth.signIn = (credentials) =>
-    new Promise((resolve) => setTimeout(() => resolve(signIn(credentials)), 20_000));
-  const outcome = guest.manager.signIn(CREDENTIALS).catch((error) => error);
-  await jest.advanceTimersByTimeAsync(AUTH_TIMEOUT_MS);
-  expect(await outcome).toMatchObject({ code: 'timeout' });
+describe('a sign-in that takes 20 seconds', () => {
+  const SIGN_IN_DURATION_MS = 20_000;
+  let outcome;
 
-  await jest.advanceTimersByTimeAsync(10_000);
-  expect(guest.manager.state.getState().user).toBeNull();
+  beforeEach(() => {
+    const { signIn } = guest.auth;
+    guest.auth.signIn = (credentials) =>
+      new Promise((resolve) => setTimeout(() => resolve(signIn(credentials)), SIGN_IN_DURATION_MS));
+    outcome = guest.manager.signIn(CREDENTIALS).catch((error) => error);
+  });
+
+  test('times out after 15 seconds', async () => {
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await outcome).toMatchObject({ code: 'timeout' });
+  });
+
+  test('changes nothing when it succeeds', async () => {
+    await jest.advanceTimersByTimeAsync(SIGN_IN_DURATION_MS);
+
+    expect(guest.manager.state.getState().user).toBeNull();
+  });
 });

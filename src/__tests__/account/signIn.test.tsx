@@ -38,7 +38,7 @@ describe('continuing without an account', () => {
     expect(backend.calls).toEqual([]);
   });
 
-  it('is remembered at the next launch', async () => {
+  it('persists to the next launch', async () => {
     const services = await renderApp({ account: 'none' });
     await pressControl('Continue without account');
     await relaunchApp(services);
@@ -108,17 +108,27 @@ describe('creating an account', () => {
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
 
-  it('moves a guest’s tasks into the account and says so', async () => {
-    const services = await renderApp({
-      link: 'settings',
-      seed: (context) => seedTask(context, { title: 'Book dentist' }),
+  describe('as a guest with a task', () => {
+    let services;
+
+    beforeEach(async () => {
+      services = await renderApp({
+        link: 'settings',
+        seed: (context) => seedTask(context, { title: 'Book dentist' }),
+      });
+      await pressControl('Sign in or create an account');
+      await pressControl('New here? Create an account');
+      await submitCredentials('Create account');
+      await settleApp(1000);
     });
-    await pressControl('Sign in or create an account');
-    await pressControl('New here? Create an account');
-    await submitCredentials('Create account');
-    await settleApp(1000);
-    expect(screen.getByText('Everything from this phone is now in your account.')).toBeOnTheScreen();
-    expect(screen.getByText(TEST_CREDENTIALS.email)).toBeOnTheScreen();
-    expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
+
+    it('moves the task into the account', async () => {
+      expect(screen.getByText(TEST_CREDENTIALS.email)).toBeOnTheScreen();
+      expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
+    });
+
+    it('confirms the move', () => {
+      expect(screen.getByText('Everything from this phone is now in your account.')).toBeOnTheScreen();
+    });
   });
 });

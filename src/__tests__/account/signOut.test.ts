@@ -31,8 +31,8 @@ test('sign-out removes a copy that is synced', async () => {
   expect(isTextStored(phone, 'Synced')).toBe(false);
 });
 
-test('sign-out keeps waiting changes for the account’s next sign-in', async () => {
-  seedTask(phone, { title: 'Waiting' });
+test('sign-out keeps pending changes for the account’s next sign-in', async () => {
+  seedTask(phone, { title: 'Pending' });
   expect(await phone.manager.signOut()).toEqual({ keptChangeCount: 1 });
 
   await phone.launch();
@@ -44,7 +44,7 @@ test('sign-out keeps waiting changes for the account’s next sign-in', async ()
 test('sign-out clears the local values, also when changes are kept', async () => {
   const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
   phone.localValues.setValue(draftValue, 'Private');
-  seedTask(phone, { title: 'Waiting' });
+  seedTask(phone, { title: 'Pending' });
   await phone.manager.signOut();
   await phone.manager.signIn(CREDENTIALS);
 
@@ -59,15 +59,23 @@ test('sign-out is refused while an edit exists only in memory', async () => {
   expect(listTaskTitles(phone)).toContain('Unsaved');
 });
 
-test('neither a guest nor another account sees the kept records', async () => {
-  seedTask(phone, { title: 'Waiting' });
-  await phone.manager.signOut();
-  await phone.manager.continueAsGuest();
-  expect(listTaskTitles(phone)).toEqual([]);
+describe('the records that a sign-out kept', () => {
+  beforeEach(async () => {
+    seedTask(phone, { title: 'Pending' });
+    await phone.manager.signOut();
+    await phone.manager.continueAsGuest();
+  });
 
-  await phone.manager.signUp(OTHER_CREDENTIALS);
-  await phone.syncNow();
-  expect(listTaskTitles(phone)).toEqual([]);
+  test('are hidden from a guest', () => {
+    expect(listTaskTitles(phone)).toEqual([]);
+  });
+
+  test('are hidden from another account', async () => {
+    await phone.manager.signUp(OTHER_CREDENTIALS);
+    await phone.syncNow();
+
+    expect(listTaskTitles(phone)).toEqual([]);
+  });
 });
 
 test('a response that arrives after an account change is discarded', async () => {
@@ -98,16 +106,19 @@ test('a purchase that finishes after the sign-out does not unlock Pro for the gu
 describe('a revoked sign-in', () => {
   beforeEach(async () => {
     backend.revokeUser(uid);
-    seedTask(phone, { title: 'Waiting' });
+    seedTask(phone, { title: 'Pending' });
     await phone.syncNow();
   });
 
-  test('keeps all data and asks to sign in again', () => {
-    expect(phone.getStatus()).toMatchObject({ phase: 'signInRequired', pendingCount: 1 });
-    expect(listTaskTitles(phone)).toEqual(['Synced', 'Waiting']);
+  test('keeps all data', () => {
+    expect(listTaskTitles(phone)).toEqual(['Pending', 'Synced']);
   });
 
-  test('is renewed by signing in, which pushes the waiting changes', async () => {
+  test('asks to sign in again', () => {
+    expect(phone.getStatus()).toMatchObject({ phase: 'signInRequired', pendingCount: 1 });
+  });
+
+  test('is renewed by signing in, which pushes the pending changes', async () => {
     await phone.manager.signIn(CREDENTIALS);
     await jest.advanceTimersByTimeAsync(0);
 
@@ -119,6 +130,6 @@ describe('a revoked sign-in', () => {
     expect(await phone.manager.signUp(OTHER_CREDENTIALS)).toEqual({ movedRecordCount: 0 });
 
     expect(listTaskTitles(phone)).toEqual([]);
-    expect(isTextStored(phone, 'Waiting')).toBe(true);
+    expect(isTextStored(phone, 'Pending')).toBe(true);
   });
 });

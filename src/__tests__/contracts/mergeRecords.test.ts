@@ -43,7 +43,7 @@ test('is associative', () => {
   );
 });
 
-test('is idempotent, and returns the same object when nothing is newer', () => {
+test('is idempotent by reference', () => {
   checkProperty((a, b) => {
     const merged = mergeRecords(a, b);
     expect(mergeRecords(merged, b)).toBe(merged);
@@ -66,4 +66,11 @@ test('keeps the later value of each field', () => {
   const later = createSyncRecord('task', 'task', { title: 'New' }, 2);
 
   expect(mergeRecords(later, earlier).fields).toEqual({ title: 'New', status: 'done' });
+});
+
+test('breaks a tie by the greater serialized value', () => {
+  const first = createSyncRecord('task', 'task', { title: 'A' }, 1);
+  const second = createSyncRecord('task', 'task', { title: 'B' }, 1);
+
+  expect(mergeRecords(first, second).fields.title).toBe('B');
 });

@@ -31,11 +31,11 @@ describe('validateBatch', () => {
   );
 
   test.each([
-    ['a value that is no record', 'text', 'invalid'],
+    ['a value that is not a record', 'text', 'invalid'],
     ['an empty title', createTask('bad', { title: '' }), 'invalid'],
     ['a live task without a title', createTask('bad', { title: null }), 'invalid'],
     ['a tombstone with an invalid status', createTask('bad', { deleted: true, status: null }), 'invalid'],
-    ['a deleted flag that is no boolean', createTask('bad', { deleted: 'yes' }), 'invalid'],
+    ['a deleted flag that is not a boolean', createTask('bad', { deleted: 'yes' }), 'invalid'],
     ['an id with a slash', createTask('a/b'), 'invalid'],
     ['a field without a timestamp', { ...createTask('bad'), fieldUpdatedAt: { title: 10 } }, 'invalid'],
     ['an updatedAt that is not the latest timestamp', { ...createTask('bad'), updatedAt: 11 }, 'invalid'],
@@ -92,17 +92,24 @@ describe('applyBatch', () => {
     expect(state).toMatchObject({ revision: 1, recordCount: 1 });
   });
 
-  test('a full account rejects new records and still accepts edits', () => {
+  describe('in a full account', () => {
     const fullState = { ...INITIAL_STATE, recordCount: MAX_ACCOUNT_RECORD_COUNT };
     const records = [createTask('new'), createTask('old', { status: 'done' }, 20)];
 
-    expect(applyBatch(fullState, records, [createTask('old')])).toMatchObject({
-      changedRecords: [{ record: { id: 'old' } }],
-      rejectedRecords: [{ id: 'new', reason: 'accountFull' }],
+    test('rejects a new record', () => {
+      expect(applyBatch(fullState, records, [createTask('old')]).rejectedRecords).toMatchObject([
+        { id: 'new', reason: 'accountFull' },
+      ]);
+    });
+
+    test('accepts an edit', () => {
+      expect(applyBatch(fullState, records, [createTask('old')]).changedRecords).toMatchObject([
+        { record: { id: 'old' } },
+      ]);
     });
   });
 
-  test('rejects a merge that outgrows the size limit', () => {
+  test('rejects a merged record that exceeds the size limit', () => {
     const storedRecord = createTask('task', { first: 'x'.repeat(9000) });
     const { rejectedRecords } = applyBatch(
       INITIAL_STATE,

@@ -48,12 +48,15 @@ describe('storage format 1', () => {
     expect(new Set(records)).toEqual(new Set(exportFile.records));
   });
 
-  test('keeps the account and its entitlement', () => {
+  test('keeps the account', () => {
     expect(phone.manager.state.getState().user).toEqual({ uid: 'uid1', email: 'planner@example.com' });
+  });
+
+  test('keeps the entitlement', () => {
     expect(phone.manager.entitlement.getState()).toMatchObject({ pro: true, productId: 'pro_yearly' });
   });
 
-  test('keeps the waiting and the rejected changes', () => {
+  test('keeps the pending and the rejected changes', () => {
     expect(phone.getStatus()).toMatchObject({
       pendingCount: 1,
       rejectedRecords: [{ type: 'task', id: 'rejected-task', reason: 'accountFull' }],
@@ -61,13 +64,16 @@ describe('storage format 1', () => {
     });
   });
 
-  test('keeps the local and the device values', () => {
+  test('keeps the local values', () => {
     expect(phone.localValues.getValue(createTextValue('captureText'))).toBe('Half a thought');
+  });
+
+  test('keeps the device values', () => {
     expect(phone.manager.deviceValues.getValue(createTextValue('appearance'))).toBe('dark');
   });
 });
 
-test('an export of version 1 imports whole, apart from the insights', async () => {
+test('an export of version 1 imports every record except the insights', async () => {
   const phone = await createGuestPhone();
   await phone.manager.importData(JSON.stringify(exportFile));
 

@@ -46,22 +46,27 @@ test('a stored object keeps its reference between reads', async () => {
   expect(phone.localValues.getValue(listValue)).toBe(phone.localValues.getValue(listValue));
 });
 
-test.each(['', 'x'])(
-  'a long draft with the prefix %p survives UTF-8 storage in values of at most 512 KB',
-  async (prefix) => {
-    await saveDraft(prefix + LONG_DRAFT);
-    for (const [key, value] of phone.storage.values) {
-      const bytes = Buffer.from(value);
-      expect(bytes.length).toBeLessThanOrEqual(512_000);
-      phone.storage.values.set(key, bytes.toString());
-    }
+// The prefix moves the chunk boundaries into the surrogate pairs.
+describe.each(['', 'x'])('a long draft with the prefix %p', (prefix) => {
+  beforeEach(() => saveDraft(prefix + LONG_DRAFT));
+
+  test('is stored in values of at most 512 KB', () => {
+    const byteCounts = Array.from(phone.storage.values.values(), (value) => Buffer.byteLength(value));
+
+    expect(Math.max(...byteCounts)).toBeLessThanOrEqual(512_000);
+  });
+
+  test('survives the UTF-8 encoding of native storage', async () => {
+    for (const [key, value] of phone.storage.values)
+      phone.storage.values.set(key, Buffer.from(value).toString());
     await relaunchPhone(phone);
 
+    // A failing `toBe` on the texts would print megabytes.
     expect(phone.localValues.getValue(draftValue) === prefix + LONG_DRAFT).toBe(true);
-  },
-);
+  });
+});
 
-test('an interrupted write of a long draft leaves the previous one whole', async () => {
+test('an interrupted write of a long draft leaves the previous one intact', async () => {
   await saveDraft(LONG_DRAFT);
   phone.storage.setWritesFailing((key) => /chunk-\d-3$/.test(key));
   await expect(saveDraft('x'.repeat(900_000))).rejects.toThrow();

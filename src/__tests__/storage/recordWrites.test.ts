@@ -22,11 +22,16 @@ afterEach(disposePhones);
 const getSyncRecord = (id) => phone.manager.listPendingRecords().find((record) => record.id === id);
 
 describe('write', () => {
-  test('stamps only the fields that change', () => {
+  test('timestamps only the fields that change', () => {
     phone.clock.setNow(TEST_NOW + 5000);
-    updateTask(phone, taskId, { title: 'Write report', status: 'done', priority: null });
+    updateTask(phone, taskId, { title: 'Write report', status: 'done' });
 
     expect(getSyncRecord(taskId).fieldUpdatedAt).toMatchObject({ title: TEST_NOW, status: TEST_NOW + 5000 });
+  });
+
+  test('omits a cleared field that was never set', () => {
+    updateTask(phone, taskId, { status: 'done', priority: null });
+
     expect(getSyncRecord(taskId).fields).not.toHaveProperty('priority');
   });
 
@@ -37,7 +42,7 @@ describe('write', () => {
     expect(getSyncRecord(taskId).updatedAt).toBe(TEST_NOW + 1);
   });
 
-  test('notifies nobody when nothing changes', () => {
+  test('calls no listener when nothing changes', () => {
     const listener = jest.fn();
     records.subscribe(listener);
     updateTask(phone, taskId, { title: 'Write report' });
@@ -52,7 +57,7 @@ describe('write', () => {
     expect(listTaskTitles(phone)).toEqual([]);
   });
 
-  test('applies none of the changes if one is invalid, and names the field', () => {
+  test('applies none of the changes if one is invalid', () => {
     const changes = [{ title: 'Valid' }, { estimateMin: -1 }].map((fields) => ({
       operation: 'update',
       type: 'task',
@@ -92,7 +97,7 @@ describe('undo', () => {
     expect(listTaskTitles(phone)).toEqual(['Write report']);
   });
 
-  test('of an edit does not bring back a record that was deleted since', () => {
+  test('of an edit does not restore a record that was deleted since', () => {
     const undo = updateTask(phone, taskId, { title: 'Renamed' });
     deleteTask(phone, taskId);
     undo();
@@ -102,23 +107,26 @@ describe('undo', () => {
 
   test('of a creation deletes the record', () => {
     const fields = { habitId: 'read', date: TEST_TODAY, checked: true };
-    records.write([{ operation: 'upsert', type: 'habitCheck', id: 'check', fields }])();
+    const undo = records.write([{ operation: 'upsert', type: 'habitCheck', id: 'check', fields }]);
+    undo();
 
     expect(records.getRecord('habitCheck', 'check')).toBeUndefined();
   });
 
   test('of a new day plan clears its fields, since a tombstone would erase another phone’s reflection', () => {
-    records.write([
+    const undo = records.write([
       { operation: 'upsert', type: 'dayPlan', id: TEST_TODAY, fields: { date: TEST_TODAY, doneCount: 2 } },
-    ])();
+    ]);
+    undo();
 
     expect(getSyncRecord(TEST_TODAY).fields).toEqual({ date: TEST_TODAY, doneCount: null, deleted: false });
   });
 
   test('of a first setting restores the default', () => {
-    records.write([
+    const undo = records.write([
       { operation: 'upsert', type: 'settings', id: SETTINGS_ID, fields: { defaultFocusMin: 50 } },
-    ])();
+    ]);
+    undo();
 
     expect(records.getRecord('settings', SETTINGS_ID).defaultFocusMin).toBe(DEFAULT_SETTINGS.defaultFocusMin);
   });

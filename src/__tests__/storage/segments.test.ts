@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 afterEach(disposePhones);
 
-/** Buries what is already written under ten segments of another old day. */
+/** Appends ten segments of an old day, so that the earlier records are not in the last segment. */
 function seedHistory() {
   seedTasks(phone, 320, { date: '2026-07-01' });
 }
@@ -32,15 +32,16 @@ async function launchWithoutHistory() {
   await phone.launch();
   return async () => {
     storage.setReadsFailing(false);
+    // An export retries the history load without the retry delay.
     await phone.manager.exportData();
   };
 }
 
-async function listWrittenKeys(write) {
+async function listWrittenKeys(operation) {
   await phone.records.flush();
   const writtenKeys = [];
-  storage.setWritesFailing((key) => void writtenKeys.push(key.split('/').slice(3).join('/')));
-  await write();
+  storage.setWriteListener((key) => writtenKeys.push(key.split('/').slice(3).join('/')));
+  await operation();
   await phone.records.flush();
   return writtenKeys;
 }
@@ -60,6 +61,16 @@ test('an edit rewrites only the segment of its record', async () => {
   seedHistory();
 
   expect(await listWrittenKeys(() => updateTask(phone, taskId, { status: 'done' }))).toEqual([
+    'segment/dated-0',
+  ]);
+});
+
+test('a record stays in its segment when its date changes', async () => {
+  const taskId = seedTask(phone, { title: 'Moved' });
+  seedHistory();
+
+  expect(await listWrittenKeys(() => updateTask(phone, taskId, { date: null }))).toEqual([
+    'index/later',
     'segment/dated-0',
   ]);
 });
@@ -104,6 +115,15 @@ test.each([
   await launchWithoutHistory();
 
   expect(phone.records.getRecord('timebox', id)).toBeDefined();
+});
+
+test('the first screen has only the newest three segments of Later', async () => {
+  seedTasks(phone, 4 * 32, { date: null });
+  await phone.records.flush();
+  storage.setReadsFailing((key) => key.endsWith('later-0'));
+  await phone.launch();
+
+  expect(phone.records.listByDate('task', null)).toHaveLength(3 * 32);
 });
 
 test('loadDay loads a day ahead of the history', async () => {
@@ -153,16 +173,24 @@ test('the history load removes a segment from the index of a day that it has lef
   expect(storage.values.get(findStorageKeys(phone, /index\/2027-01-12/)[0])).toBe('[]');
 });
 
-test.each(['manifest', 'index/2027-01-12'])('an unparsable %s loses no record', async (keySuffix) => {
-  seedTask(phone, { title: 'Today' });
-  seedHistory();
-  await phone.records.flush();
-  await storage.setItem(findStorageKeys(phone, new RegExp(keySuffix))[0], '{"trunc');
-  await phone.launch();
-  expect(phone.records.listByDate('task', TEST_TODAY)).toHaveLength(1);
+describe.each(['manifest', 'index/2027-01-12'])('after a launch with an unparsable %s', (keySuffix) => {
+  beforeEach(async () => {
+    seedTask(phone, { title: 'Today' });
+    seedHistory();
+    await phone.records.flush();
+    await storage.setItem(findStorageKeys(phone, new RegExp(keySuffix))[0], '{"trunc');
+    await phone.launch();
+  });
 
-  seedTask(phone, { title: 'Added' });
-  await waitForHistory(phone);
-  await relaunchPhone(phone);
-  expect(phone.records.listAll('task')).toHaveLength(322);
+  test('the first screen has today’s records', () => {
+    expect(phone.records.listByDate('task', TEST_TODAY)).toHaveLength(1);
+  });
+
+  test('a write overwrites no record', async () => {
+    seedTask(phone, { title: 'Added' });
+    await waitForHistory(phone);
+    await relaunchPhone(phone);
+
+    expect(phone.records.listAll('task')).toHaveLength(322);
+  });
 });

@@ -1,15 +1,17 @@
+import { SETTINGS_ID } from '@/contracts/records/settings';
 import { STORAGE_RETRY_DELAY_MS } from '@/storage/createRetryingTask';
 
 import {
   createAccountPhones,
   createGuestPhone,
+  CREDENTIALS,
   disposePhones,
   findStorageKeys,
   listTaskTitles,
   relaunchPhone,
   waitForHistory,
 } from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+import { seedRecord, seedTask } from '../../../test/support/seeds';
 import { seedTasks } from '../../../test/support/seedTasks';
 
 const DAMAGED_TEXT = '[["task","id",{"title":"Half writ';
@@ -27,8 +29,11 @@ describe('a full disk', () => {
     await jest.advanceTimersByTimeAsync(0);
   });
 
-  test('is reported, and nothing claims that the edit is saved', async () => {
+  test('is reported', () => {
     expect(phone.getStatus().storageFailure).toBe('write');
+  });
+
+  test('rejects a flush, so that nothing reports the edit as saved', async () => {
     await expect(phone.records.flush()).rejects.toThrow('disk is full');
   });
 
@@ -80,22 +85,36 @@ describe('a failed read', () => {
 
     expect(listTaskTitles(phone)).toEqual(['Write report']);
   });
+});
 
-  test('of the history is reported and retried, and the day waits for it', async () => {
-    const phone = await createGuestPhone();
-    seedTasks(phone, 40, { date: '2026-06-01' });
+describe('a failed read of the history', () => {
+  const OLD_DATE = '2026-06-01';
+  let phone, dayLoad;
+
+  beforeEach(async () => {
+    phone = await createGuestPhone();
+    seedTasks(phone, 40, { date: OLD_DATE });
     await phone.records.flush();
     phone.storage.setReadsFailing((key) => key.endsWith('dated-0'));
     await phone.launch();
-    const dayLoad = phone.records.loadDay('2026-06-01');
+    dayLoad = phone.records.loadDay(OLD_DATE);
     await jest.advanceTimersByTimeAsync(0);
-    expect(phone.getStatus().storageFailure).toBe('read');
-    expect(phone.records.isDayLoaded('2026-06-01')).toBe(false);
+  });
 
+  test('is reported', () => {
+    expect(phone.getStatus().storageFailure).toBe('read');
+  });
+
+  test('leaves the day unloaded', () => {
+    expect(phone.records.isDayLoaded(OLD_DATE)).toBe(false);
+  });
+
+  test('is retried until the day loads', async () => {
     phone.storage.setReadsFailing(false);
     await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS);
     await dayLoad;
-    expect(phone.records.listByDate('task', '2026-06-01')).toHaveLength(40);
+
+    expect(phone.records.listByDate('task', OLD_DATE)).toHaveLength(40);
   });
 });
 
@@ -121,7 +140,7 @@ describe('an unparsable segment', () => {
     },
   );
 
-  test('is copied aside', async () => {
+  test('is backed up', async () => {
     await phone.launch();
 
     expect(findStorageKeys(phone, /damaged/).map((key) => phone.storage.values.get(key))).toEqual([
@@ -157,6 +176,24 @@ test('an unparsable registry signs out and keeps the data', async () => {
   await waitForHistory(phone);
 
   expect(listTaskTitles(phone)).toEqual(['Write report']);
+});
+
+test('with every stored value unparsable, a sign-in restores the account and overwrites nothing', async () => {
+  const { backend, uid, phones } = await createAccountPhones();
+  const [phone] = phones;
+  seedTask(phone, { title: 'Write report' });
+  seedRecord(phone, 'settings', { id: SETTINGS_ID, defaultFocusMin: 50 });
+  await phone.syncNow();
+  const serverRecords = backend.listRecords(uid);
+  for (const key of phone.storage.values.keys()) phone.storage.values.set(key, DAMAGED_TEXT);
+
+  await phone.launch();
+  await phone.manager.signIn(CREDENTIALS);
+  await phone.syncNow();
+
+  expect(listTaskTitles(phone)).toEqual(['Write report']);
+  expect(phone.records.getRecord('settings', SETTINGS_ID).defaultFocusMin).toBe(50);
+  expect(backend.listRecords(uid)).toEqual(serverRecords);
 });
 
 test('storage from a newer version is refused', async () => {

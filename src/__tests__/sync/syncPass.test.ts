@@ -1,10 +1,14 @@
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES } from '@/contracts/limits';
 import { countJsonBytes } from '@/contracts/syncRecord';
+import { parseSegment } from '@/storage/segmentFormat';
 
 import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import {
   createAccountPhones,
+  createPhone,
+  CREDENTIALS,
   disposePhones,
+  findStorageKeys,
   isTextStored,
   listTaskTitles,
   relaunchPhone,
@@ -28,6 +32,27 @@ afterEach(disposePhones);
 
 const listPushedBatches = () =>
   backend.calls.filter(({ name }) => name === 'pushChanges').map(({ request }) => request.records);
+
+test('a pass sends no request before the history is loaded', async () => {
+  seedTasks(phone, 40, { date: '2026-06-01' });
+  await phone.records.flush();
+  phone.storage.setReadsFailing((key) => key.endsWith('dated-0'));
+  await phone.launch();
+  await phone.syncNow();
+
+  expect(backend.calls.filter(({ name }) => name !== 'subscribe')).toEqual([]);
+});
+
+test('a new phone sends no record before it has stored the epoch', async () => {
+  const newPhone = createPhone({ clock, backend });
+  await newPhone.launch();
+  newPhone.storage.setWritesFailing((key) => key.endsWith('/sync'));
+  await newPhone.manager.signIn(CREDENTIALS);
+  seedTask(newPhone, { title: 'Write report' });
+  await newPhone.syncNow();
+
+  expect(backend.listRecords(uid)).toEqual([]);
+});
 
 describe('push', () => {
   test('sends 1,000 tasks in four requests', async () => {
@@ -55,11 +80,7 @@ describe('push', () => {
   });
 
   test('whose response is lost is repeated without a duplicate', async () => {
-    const pushChanges = backend.registerFunction('pushChanges', (...args) => {
-      backend.registerFunction('pushChanges', pushChanges);
-      pushChanges(...args);
-      throw new Error('The response was lost');
-    });
+    backend.dropNextResponse('pushChanges');
     seedTask(phone, { title: 'Write report' });
     await phone.syncNow();
     await phone.syncNow();
@@ -68,7 +89,7 @@ describe('push', () => {
     expect(phone.getStatus()).toMatchObject({ phase: 'synced', pendingCount: 0 });
   });
 
-  test('goes out although the disk is full', async () => {
+  test('is sent although the disk is full', async () => {
     phone.storage.setWritesFailing(true);
     seedTask(phone, { title: 'Write report' });
     await phone.syncNow();
@@ -78,15 +99,34 @@ describe('push', () => {
 });
 
 describe('pull', () => {
-  test('is the only request of an idle sync, and writes no record', async () => {
+  test('is the only request of an idle sync', async () => {
     seedTask(phone, { title: 'Write report' });
     await phone.syncNow();
     backend.calls.length = 0;
-    phone.storage.setWritesFailing((key) => key.includes('segment'));
     await phone.syncNow();
 
     expect(backend.calls).toMatchObject([{ name: 'pullChanges' }]);
+  });
+
+  test('of an idle sync writes no segment', async () => {
+    seedTask(phone, { title: 'Write report' });
+    await phone.syncNow();
+    phone.storage.setWritesFailing((key) => key.includes('segment'));
+    await phone.syncNow();
+
     expect(phone.getStatus()).toMatchObject({ phase: 'synced', storageFailure: null });
+  });
+
+  test('stores lastPulledAt in the segment of the record', async () => {
+    seedTask(otherPhone, { title: 'Write report' });
+    await otherPhone.syncNow();
+    clock.setNow(TEST_NOW + 5000);
+    await phone.syncNow();
+
+    const [segmentKey] = findStorageKeys(phone, /segment/);
+    expect(parseSegment(phone.storage.values.get(segmentKey))).toMatchObject([
+      { isDirty: false, lastPulledAt: TEST_NOW + 5000 },
+    ]);
   });
 
   test('marks nothing as dirty', async () => {
@@ -181,16 +221,21 @@ describe('a rejected record', () => {
     await phone.syncNow();
   });
 
-  test('does not block the records behind it', () => {
+  test('does not block the later records', () => {
     expect(backend.listRecords(uid)).toMatchObject([{ fields: { title: 'Fine' } }]);
   });
 
-  test('stays on the device with its reason, and is not sent again', async () => {
+  test('stays on the device with its reason', async () => {
     await relaunchPhone(phone);
-    await phone.syncNow();
 
     expect(listTaskTitles(phone)).toContain('Too large');
     expect(phone.getStatus().rejectedRecords).toEqual([{ type: 'task', id: rejectedId, reason: 'tooLarge' }]);
+  });
+
+  test('is not sent again', async () => {
+    await relaunchPhone(phone);
+    await phone.syncNow();
+
     expect(listPushedBatches()).toHaveLength(1);
   });
 

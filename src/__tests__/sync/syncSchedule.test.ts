@@ -27,20 +27,23 @@ afterEach(() => {
 
 const listCallNames = () => backend.calls.map(({ name }) => name);
 
-function failPulls() {
-  return backend.registerFunction('pullChanges', () => {
-    throw new Error('The server is down');
-  });
-}
-
 test('writes are pushed together a second after the first', async () => {
   seedTask(phone, { title: 'First' });
   await jest.advanceTimersByTimeAsync(900);
   seedTask(phone, { title: 'Second' });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(listCallNames()).toEqual(['pushChanges', 'pullChanges']);
+  expect(backend.listRecords(uid)).toHaveLength(2);
+});
+
+test('the phase is pending until the writes are pushed', async () => {
+  seedTask(phone, { title: 'First' });
+  seedTask(phone, { title: 'Second' });
+  await jest.advanceTimersByTimeAsync(900);
   expect(phone.getStatus()).toMatchObject({ phase: 'pending', pendingCount: 2 });
 
   await jest.advanceTimersByTimeAsync(100);
-  expect(listCallNames()).toEqual(['pushChanges', 'pullChanges']);
   expect(phone.getStatus()).toMatchObject({ phase: 'synced', pendingCount: 0 });
 });
 
@@ -50,17 +53,22 @@ test('an idle app syncs every minute', async () => {
   expect(listCallNames()).toEqual(['pullChanges', 'pullChanges']);
 });
 
-test('an app in the background waits, and syncs on its return', async () => {
+test('an idle app in the background does not sync', async () => {
   focusManager.setFocused(false);
   await jest.advanceTimersByTimeAsync(300_000);
-  expect(listCallNames()).toEqual([]);
 
+  expect(listCallNames()).toEqual([]);
+});
+
+test('an app syncs when it returns to the foreground', async () => {
+  focusManager.setFocused(false);
   focusManager.setFocused(true);
   await jest.advanceTimersByTimeAsync(0);
+
   expect(listCallNames()).toEqual(['pullChanges']);
 });
 
-test('a waiting write is pushed at once when the app leaves the foreground', async () => {
+test('a pending write is pushed at once when the app leaves the foreground', async () => {
   seedTask(phone, { title: 'Last thought' });
   focusManager.setFocused(false);
   await jest.advanceTimersByTimeAsync(0);
@@ -76,22 +84,30 @@ test('a write in the background is pushed', async () => {
   expect(backend.listRecords(uid)).toHaveLength(1);
 });
 
-test('offline changes wait without a request, and go out on reconnect', async () => {
-  phone.connectivity.setOnline(false);
-  seedTask(phone, { title: 'Offline' });
-  await jest.advanceTimersByTimeAsync(120_000);
-  await phone.syncNow();
-  expect(listCallNames()).toEqual([]);
-  expect(phone.getStatus()).toMatchObject({ phase: 'offline', pendingCount: 1 });
+describe('an offline write', () => {
+  beforeEach(async () => {
+    phone.connectivity.setOnline(false);
+    seedTask(phone, { title: 'Offline' });
+    await jest.advanceTimersByTimeAsync(120_000);
+    await phone.syncNow();
+  });
 
-  phone.connectivity.setOnline(true);
-  await jest.advanceTimersByTimeAsync(0);
-  expect(backend.listRecords(uid)).toHaveLength(1);
+  test('stays pending without a request', () => {
+    expect(listCallNames()).toEqual([]);
+    expect(phone.getStatus()).toMatchObject({ phase: 'offline', pendingCount: 1 });
+  });
+
+  test('is pushed on reconnect', async () => {
+    phone.connectivity.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(backend.listRecords(uid)).toHaveLength(1);
+  });
 });
 
 test('failures back off exponentially', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
-  failPulls();
+  backend.failFunction('pullChanges');
   await phone.syncNow();
   await jest.advanceTimersByTimeAsync(2000 + 4000 + 8000 + 15_999);
 
@@ -104,7 +120,7 @@ test('the retry delay has jitter and stops growing at a minute', () => {
 });
 
 test('Sync now does not wait for the backoff', async () => {
-  const pullChanges = failPulls();
+  const pullChanges = backend.failFunction('pullChanges');
   await phone.syncNow();
   backend.registerFunction('pullChanges', pullChanges);
   await phone.syncNow();
@@ -112,22 +128,32 @@ test('Sync now does not wait for the backoff', async () => {
   expect(phone.getStatus().phase).toBe('synced');
 });
 
-test('a request without a response is the only one until it times out after 30 seconds', async () => {
-  backend.registerFunction('pushChanges', () => new Promise(() => {}));
-  seedTask(phone, { title: 'First' });
-  await jest.advanceTimersByTimeAsync(1000);
-  seedTask(phone, { title: 'Second' });
-  void phone.syncNow();
-  await jest.advanceTimersByTimeAsync(29_999);
-  expect(listCallNames()).toEqual(['pushChanges']);
-  expect(phone.getStatus().phase).toBe('syncing');
+describe('a request without a response', () => {
+  beforeEach(async () => {
+    backend.registerFunction('pushChanges', () => new Promise(() => {}));
+    seedTask(phone, { title: 'First' });
+    await jest.advanceTimersByTimeAsync(1000);
+  });
 
-  await jest.advanceTimersByTimeAsync(1);
-  expect(phone.getStatus().phase).toBe('retrying');
+  test('blocks further requests', async () => {
+    seedTask(phone, { title: 'Second' });
+    void phone.syncNow();
+    await jest.advanceTimersByTimeAsync(29_999);
+
+    expect(listCallNames()).toEqual(['pushChanges']);
+  });
+
+  test('times out after 30 seconds', async () => {
+    await jest.advanceTimersByTimeAsync(29_999);
+    expect(phone.getStatus().phase).toBe('syncing');
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(phone.getStatus().phase).toBe('retrying');
+  });
 });
 
 test('dispose leaves no timer running', async () => {
-  failPulls();
+  backend.failFunction('pullChanges');
   await phone.syncNow();
   phone.dispose();
 
