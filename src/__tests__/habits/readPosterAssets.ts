@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 
+import { createPosterShaders } from '@/screens/MonthRecapScreen/poster/createPosterShaders';
 import { createTextDrawer } from '@/screens/MonthRecapScreen/poster/createTextDrawer';
 
 const FONT_PATHS = {
@@ -19,5 +20,6 @@ export function readPosterAssets() {
   return {
     drawText: createTextDrawer(fonts),
     appIcon: Skia.Image.MakeImageFromEncoded(readData('assets/icon.png')),
+    shaders: createPosterShaders(),
   };
 }

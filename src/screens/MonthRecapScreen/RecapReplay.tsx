@@ -1,4 +1,4 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { createPicture, SkiaPictureView } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -44,9 +44,8 @@ export function RecapReplay({ recap, assets, width }: RecapReplayProps): ReactEl
       aria-busy={progress < recap.elapsedDayCount}
       style={styles.poster}
     >
-      <Canvas style={{ width, height: (width * POSTER_HEIGHT) / POSTER_WIDTH }}>
-        <Picture picture={picture} />
-      </Canvas>
+      {/* Canvas would allocate a recorder of 5 MB for each frame. */}
+      <SkiaPictureView picture={picture} style={{ width, height: (width * POSTER_HEIGHT) / POSTER_WIDTH }} />
     </View>
   );
 }

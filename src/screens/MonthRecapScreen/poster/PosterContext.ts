@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { DrawText } from './createTextDrawer';
 
@@ -7,9 +7,12 @@ export const POSTER_WIDTH = 360;
 export const POSTER_HEIGHT = 640;
 export const POSTER_MARGIN = 22;
 
+export type PosterShaders = Record<'background' | 'glow' | 'ring', SkShader>;
+
 export interface PosterAssets {
   drawText: DrawText;
   appIcon: SkImage;
+  shaders: PosterShaders;
 }
 
 export interface PosterContext extends PosterAssets {

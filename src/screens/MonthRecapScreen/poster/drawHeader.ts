@@ -1,40 +1,23 @@
-import { Skia, TileMode, vec } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 
 import { formatDate } from '@/domain/dates/formatting';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
 import { formatCount } from '@/domain/text/formatCount';
 import { recapColors } from '@/theme/recapColors';
 
-import { createFill, createStroke, toSkiaColors } from './paints';
+import { createFill, createStroke } from './paints';
 import { POSTER_HEIGHT, POSTER_MARGIN, POSTER_WIDTH, type PosterContext } from './PosterContext';
 
-const RING_RADIUS = 37;
+export const RING_RADIUS = 37;
 const RING_WIDTH = 8;
-const RING_X = POSTER_WIDTH - POSTER_MARGIN - RING_RADIUS - RING_WIDTH / 2;
-const RING_Y = 88;
-const GLOW_RADIUS = 240;
+export const RING_X = POSTER_WIDTH - POSTER_MARGIN - RING_RADIUS - RING_WIDTH / 2;
+export const RING_Y = 88;
 const TITLE_WIDTH = RING_X - RING_RADIUS - RING_WIDTH - POSTER_MARGIN;
 
-export function drawBackground({ canvas }: PosterContext): void {
+export function drawBackground({ canvas, shaders }: PosterContext): void {
   const bounds = Skia.XYWHRect(0, 0, POSTER_WIDTH, POSTER_HEIGHT);
-  const backgroundColors = toSkiaColors(recapColors.sky);
-  const background = Skia.Shader.MakeLinearGradient(
-    vec(0, 0),
-    vec(60, 540),
-    backgroundColors,
-    null,
-    TileMode.Clamp,
-  );
-  const glowColors = toSkiaColors(recapColors.glow);
-  const glow = Skia.Shader.MakeRadialGradient(
-    vec(RING_X, RING_Y),
-    GLOW_RADIUS,
-    glowColors,
-    null,
-    TileMode.Clamp,
-  );
-  canvas.drawRect(bounds, createFill(background));
-  canvas.drawRect(bounds, createFill(glow));
+  canvas.drawRect(bounds, createFill(shaders.background));
+  canvas.drawRect(bounds, createFill(shaders.glow));
 }
 
 export function drawTitle({ canvas, drawText, progress }: PosterContext, recap: MonthRecap): void {
@@ -60,25 +43,17 @@ export function drawTitle({ canvas, drawText, progress }: PosterContext, recap: 
 }
 
 /** `fraction` is the share of the tracked days that were checked. */
-export function drawRing({ canvas, drawText }: PosterContext, fraction: number): void {
+export function drawRing({ canvas, drawText, shaders }: PosterContext, fraction: number): void {
   const left = RING_X - RING_RADIUS;
   const top = RING_Y - RING_RADIUS;
   const size = 2 * RING_RADIUS;
-  const ringColors = toSkiaColors(recapColors.sun);
-  const ringGradient = Skia.Shader.MakeLinearGradient(
-    vec(0, top),
-    vec(0, top + size),
-    ringColors,
-    null,
-    TileMode.Clamp,
-  );
   canvas.drawCircle(RING_X, RING_Y, RING_RADIUS, createStroke(recapColors.track, RING_WIDTH));
   canvas.drawArc(
     Skia.XYWHRect(left, top, size, size),
     -90,
     360 * fraction,
     false,
-    createStroke(ringGradient, RING_WIDTH),
+    createStroke(shaders.ring, RING_WIDTH),
   );
   const centered = { width: size, align: 'Center', color: recapColors.text } as const;
   drawText(canvas, `${Math.round(fraction * 100)}%`, left, RING_Y - 4, {

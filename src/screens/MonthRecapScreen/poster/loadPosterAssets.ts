@@ -3,6 +3,7 @@ import { loadData, Skia, type SkImage, type SkTypefaceFontProvider } from '@shop
 import { fontFamilies } from '@/theme';
 import { fontAssets } from '@/theme/fontAssets';
 
+import { createPosterShaders } from './createPosterShaders';
 import { createTextDrawer } from './createTextDrawer';
 import type { PosterAssets } from './PosterContext';
 
@@ -29,5 +30,5 @@ async function loadAppIcon(): Promise<SkImage> {
 
 export async function loadPosterAssets(): Promise<PosterAssets> {
   const [fonts, appIcon] = await Promise.all([loadFonts(), loadAppIcon()]);
-  return { drawText: createTextDrawer(fonts), appIcon };
+  return { drawText: createTextDrawer(fonts), appIcon, shaders: createPosterShaders() };
 }
