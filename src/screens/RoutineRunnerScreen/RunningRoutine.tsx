@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { CountdownRing } from '@/components/timers/CountdownRing';
@@ -15,10 +16,12 @@ import { useFormatTime } from '@/hooks/useFormatTime';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
+import { KeepAwake } from './KeepAwake';
 import { NextStepCard } from './NextStepCard';
 
 export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement {
   const context = useWriteContext();
+  const isFocused = useIsFocused();
   const formatTime = useFormatTime();
   const pauseAction = usePauseAction(timer);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
@@ -68,6 +71,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
       subtitle={`${stepLabel} of ${timer.phases.length} · ${endLabel}`}
       controls={controls}
     >
+      {isFocused && !isPaused(timer) && <KeepAwake />}
       <CountdownRing countdown={timer} phase={phase} />
       {timer.phases.length > 1 && <PhaseSegments countdown={timer} kind="step" />}
       <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} />
