@@ -25,3 +25,12 @@ test('dragging a step by its handle reorders the saved routine', async () => {
     'Plan the day',
   ]);
 });
+
+test('an added step takes the focus', async () => {
+  const page = await openApp({ link: 'routines' });
+  await pressControls(page, 'Morning reset', 'Add a step');
+
+  await page.locator('input:focus').waitFor();
+
+  expect(await page.locator('input:focus').getAttribute('aria-label')).toBe('Step 5');
+});

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -28,6 +28,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
   // One field holds the whole array: the grid keeps removed rows mounted, which a field array would re-register.
   const { field, formState } = useController({ control: form.control, name: 'steps' });
   const [addedStepId, setAddedStepId] = useState<string | null>(null);
+  const addedInputRef = useRef<TextInput>(null);
   const [openStepId, setOpenStepId] = useState<string | null>(null);
   const steps = field.value;
   const openIndex = steps.findIndex(({ id }) => id === openStepId);
@@ -47,6 +48,13 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
     setAddedStepId(step.id);
   }
 
+  // The grid mounts a row off screen, where `autoFocus` would scroll to it. The card grows once it is in position.
+  function focusAddedStep(): void {
+    if (!addedInputRef.current) return;
+    addedInputRef.current.focus();
+    setAddedStepId(null);
+  }
+
   function removeStep(step: RoutineStep, index: number): void {
     setOpenStepId(null);
     updateSteps((current) => current.filter(({ id }) => id !== step.id));
@@ -63,12 +71,13 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
           {formatStepTotals(steps)}
         </Typography>
       </View>
-      <Card style={styles.card}>
+      <Card onLayout={focusAddedStep} style={styles.card}>
         <Sortable.Grid
           data={steps}
           keyExtractor={(step) => step.id}
           rowGap={spacing.sm}
           customHandle
+          itemEntering={null}
           overDrag="vertical"
           activeItemScale={1.03}
           dragActivationDelay={0}
@@ -84,7 +93,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
               step={step}
               index={index}
               error={formState.errors.steps?.[index]?.title?.message}
-              shouldFocus={step.id === addedStepId}
+              inputRef={step.id === addedStepId ? addedInputRef : undefined}
               onChangeTitle={(title) => updateStep(step.id, { title })}
               onOpenOptions={() => {
                 Keyboard.dismiss();

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Chip, Icon, TextField } from '@/components/ui';
@@ -16,7 +16,7 @@ interface StepRowProps {
   step: RoutineStep;
   index: number;
   error: string | undefined;
-  shouldFocus: boolean;
+  inputRef: Ref<TextInput> | undefined;
   onChangeTitle: (title: string) => void;
   onOpenOptions: () => void;
 }
@@ -25,7 +25,7 @@ export function StepRow({
   step,
   index,
   error,
-  shouldFocus,
+  inputRef,
   onChangeTitle,
   onOpenOptions,
 }: StepRowProps): ReactElement {
@@ -52,11 +52,11 @@ export function StepRow({
       <View style={styles.title}>
         {/* Uncontrolled, because the grid passes new props one render late, which would move the cursor. */}
         <TextField
+          ref={inputRef}
           label={label}
           isLabelHidden
           placeholder={label}
           defaultValue={step.title}
-          autoFocus={shouldFocus}
           returnKeyType="done"
           error={error}
           trailing={optionsChip}
