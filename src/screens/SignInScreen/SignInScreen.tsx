@@ -99,6 +99,8 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
                 error={fieldState.error?.message}
                 inputMode="email"
                 autoComplete="email"
+                // iOS pairs a saved password only with a username field.
+                textContentType="username"
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint={isReset ? 'send' : 'next'}
