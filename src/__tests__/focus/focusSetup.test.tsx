@@ -79,6 +79,13 @@ describe('without a timebox', () => {
     expect(await listStoredSessions(services)).toMatchObject([{ taskId: 'essay', title: 'Essay' }]);
   });
 
+  test('marks the current choice for screen readers', async () => {
+    await openSetup({ seed: (context) => seedTask(context, { title: 'Essay' }) });
+    await pressControl('Choose a task');
+    expect(screen.getByLabelText('No task')).toBeSelected();
+    expect(screen.getByLabelText('Essay')).not.toBeSelected();
+  });
+
   test('a task chosen during its timebox is focused on in that timebox', async () => {
     const services = await renderApp({
       seed: (context) => {

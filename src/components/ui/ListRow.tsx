@@ -18,6 +18,8 @@ interface ListRowProps {
   tone?: ToneName;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** For a row that is one of several choices. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   tone,
   trailing,
+  isSelected,
   onPress,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -57,6 +60,7 @@ export function ListRow({
     <PressableArea
       accessibilityLabel={value === undefined ? title : `${title}, ${value}`}
       accessibilityHint={subtitle}
+      aria-selected={isSelected}
       onPress={onPress}
       style={styles.row}
     >

@@ -21,6 +21,7 @@ export { RingGauge } from './RingGauge';
 export { Screen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
 export { ScreenScrollView } from './ScreenScrollView';
+export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SkeletonRows } from './SkeletonRows';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Button, EmptyState, Icon, IconButton, SkeletonRows, TextField, Typography } from '@/components/ui';
+import { Button, EmptyState, SkeletonRows, SearchField, Typography } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/createUseStyles';
@@ -31,27 +31,7 @@ export function AppPicker(): ReactElement {
         <Typography variant="heading" role="heading" aria-live="polite">
           {rules.length === 0 ? 'What pulls you away?' : `${formatCount(rules.length, 'app')} chosen`}
         </Typography>
-        <TextField
-          label="Search apps"
-          isLabelHidden
-          placeholder="Search apps"
-          value={query}
-          onChangeText={setQuery}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          leading={<Icon name="search" tone="secondary" />}
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close"
-                variant="plain"
-                accessibilityLabel="Clear search"
-                onPress={() => setQuery('')}
-              />
-            )
-          }
-        />
+        <SearchField label="Search apps" value={query} onChangeText={setQuery} />
       </View>
       {appsQuery.isPending && (
         <View style={styles.skeleton}>

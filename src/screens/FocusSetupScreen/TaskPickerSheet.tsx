@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTitleIcon } from '@/components/timeline/getTitleIcon';
-import { Icon, ListRow, Sheet, TextField, Typography } from '@/components/ui';
+import { Icon, ListRow, SearchField, Sheet, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { foldText } from '@/domain/tasks/foldText';
@@ -12,6 +12,16 @@ import { listDayTasks } from '@/repositories/tasks';
 
 /** A longer list gets a search field instead of more rows. */
 const MAX_ROW_COUNT = 12;
+
+function ChoiceRow(props: ComponentProps<typeof ListRow>): ReactElement {
+  const icon = props.isSelected ? 'checkmark-circle' : 'ellipse-outline';
+  return (
+    <ListRow
+      {...props}
+      trailing={<Icon name={icon} size={24} tone={props.isSelected ? 'accent' : 'secondary'} />}
+    />
+  );
+}
 
 interface TaskPickerSheetProps {
   selectedTaskId: string | undefined;
@@ -23,50 +33,33 @@ export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPicke
   const today = useToday();
   const [query, setQuery] = useState('');
   const tasks = useRecords((records) =>
-    sortTasksByPriority(listDayTasks(records, today)).filter((task) => task.status === 'open'),
+    sortTasksByPriority(listDayTasks(records, today)).filter(({ status }) => status === 'open'),
   );
   const foldedQuery = foldText(query.trim());
   const matches =
     foldedQuery === '' ? tasks : tasks.filter((task) => foldText(task.title).includes(foldedQuery));
 
-  function renderSelection(taskId: string | undefined): ReactElement {
-    const isSelected = taskId === selectedTaskId;
-    return (
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={isSelected ? 'accent' : 'secondary'}
-      />
-    );
-  }
-
   return (
     <Sheet title="What will you focus on?" subtitle="Today’s open tasks" onClose={onClose}>
       {tasks.length > MAX_ROW_COUNT && (
-        <TextField
-          label="Find a task"
-          isLabelHidden
-          placeholder="Find a task"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Find a task" value={query} onChangeText={setQuery} />
       )}
       <View>
         {matches.slice(0, MAX_ROW_COUNT).map((task) => (
-          <ListRow
+          <ChoiceRow
             key={task.id}
             icon={getTitleIcon(task.title)}
             title={task.title}
             subtitle={formatDuration(task.estimateMin)}
-            trailing={renderSelection(task.id)}
+            isSelected={task.id === selectedTaskId}
             onPress={() => onSelect(task.id)}
           />
         ))}
-        <ListRow
+        <ChoiceRow
           icon="timer-outline"
           title="No task"
           subtitle="Just run the timer"
-          trailing={renderSelection(undefined)}
+          isSelected={selectedTaskId === undefined}
           onPress={() => onSelect(undefined)}
         />
       </View>

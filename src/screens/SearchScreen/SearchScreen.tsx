@@ -6,16 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import {
-  EmptyState,
-  Icon,
-  IconButton,
-  Screen,
-  SkeletonRows,
-  StackHeader,
-  TextField,
-  Typography,
-} from '@/components/ui';
+import { EmptyState, Screen, SkeletonRows, StackHeader, SearchField, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
 import { formatListName } from '@/domain/tasks/taskMessages';
@@ -49,28 +40,7 @@ export function SearchScreen(): ReactElement {
     <Screen>
       <StackHeader title="Search" />
       <View style={styles.field}>
-        <TextField
-          label="Search titles and notes"
-          placeholder="Search titles and notes"
-          isLabelHidden
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={text}
-          onChangeText={setText}
-          leading={<Icon name="search-outline" tone="secondary" />}
-          trailing={
-            text !== '' && (
-              <IconButton
-                icon="close"
-                variant="plain"
-                accessibilityLabel="Clear search"
-                onPress={() => setText('')}
-              />
-            )
-          }
-        />
+        <SearchField label="Search titles and notes" autoFocus value={text} onChangeText={setText} />
         {tasks.length > 0 && (
           <Typography variant="captionStrong" tone="secondary" aria-live="polite">
             {formatCount(tasks.length, 'task')} found
