@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
-import { relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { relaunchApp, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
 import { seedTimebox } from '../../../test/support/seeds';
 
 const TIMELINE_LINK = 'plan?step=timebox';
@@ -124,4 +124,14 @@ describe('in Settings', () => {
     await pressControl('Try again');
     expect(screen.getByLabelText('Show Work')).toBeOnTheScreen();
   });
+});
+
+test('the calendar screen offers to connect when the permission cannot be read', async () => {
+  const services = createFakeServices();
+  services.calendar.getPermissionStatus = () => Promise.reject(new Error('Injected read failure'));
+  await renderApp({ services, link: 'settings' });
+  await settleApp(10_000);
+  await pressControl(/^Calendar/);
+  await settleApp(10_000);
+  expect(screen.getByLabelText('Connect calendar')).toBeOnTheScreen();
 });

@@ -28,9 +28,9 @@ const DENIED_TEXT = {
 
 export function CalendarSettingsScreen(): ReactElement {
   const { openSystemSettings } = useServices();
-  const { status, requestPermission } = usePermission('calendar');
+  const { status, isLoadingError, requestPermission } = usePermission('calendar');
   const [wasRefused, setWasRefused] = useState(false);
-  const isPermissionMissing = status === 'undetermined' || status === 'denied';
+  const isPermissionMissing = isLoadingError || status === 'undetermined' || status === 'denied';
   const isDenied = status === 'denied' || wasRefused;
 
   async function connectCalendar(): Promise<void> {
@@ -41,7 +41,7 @@ export function CalendarSettingsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Calendar" />
       <ScreenScrollView>
-        {status === undefined && <SkeletonRows />}
+        {status === undefined && !isLoadingError && <SkeletonRows />}
         {status === 'granted' && (
           <>
             <Banner
