@@ -17,7 +17,7 @@ export function computeScheduleReply(data: unknown): object {
       .sort((first, second) => second.durationMin - first.durationMin),
   ];
   return {
-    placements: fillFreeWindows(sortedTasks, freeWindows).placements.map(({ taskNumber, start, end }) => ({
+    placements: fillFreeWindows(sortedTasks, freeWindows).map(({ taskNumber, start, end }) => ({
       taskNumber,
       start: new Date(start).toISOString(),
       end: new Date(end).toISOString(),

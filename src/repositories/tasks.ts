@@ -13,7 +13,7 @@ import {
   getDeleteTaskTimeboxChanges,
   getRemoveFutureTimeboxChanges,
   getTaskStatusTimeboxChanges,
-} from './timeboxes';
+} from './taskTimeboxChanges';
 import type { WriteContext } from './WriteContext';
 
 export const openDatedTasksIndex: RecordIndex<'task'> = {

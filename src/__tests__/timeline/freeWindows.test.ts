@@ -42,21 +42,16 @@ describe('getFreeWindows', () => {
 
 describe('fillFreeWindows', () => {
   test('gives each item the earliest window that fits it', () => {
-    const { placements } = fillTimes([60, 30], ['09:00-09:30', '10:00-12:00']);
+    const placements = fillTimes([60, 30], ['09:00-09:30', '10:00-12:00']);
     expect(placements.map(formatInterval)).toEqual(['10:00-11:00', '09:00-09:30']);
   });
 
   test('rounds a duration up to 15 minutes', () => {
-    expect(fillTimes([5, 20], ['09:00-12:00']).placements.map(formatInterval)).toEqual([
-      '09:00-09:15',
-      '09:15-09:45',
-    ]);
+    expect(fillTimes([5, 20], ['09:00-12:00']).map(formatInterval)).toEqual(['09:00-09:15', '09:15-09:45']);
   });
 
   test('omits an item that fits in no window', () => {
-    expect(fillTimes([90, 30], ['09:00-10:00']).placements).toEqual([
-      { durationMin: 30, ...toInterval('09:00-09:30') },
-    ]);
+    expect(fillTimes([90, 30], ['09:00-10:00'])).toEqual([{ durationMin: 30, ...toInterval('09:00-09:30') }]);
   });
 
   test('places two hours in working hours of 21:00-02:00 when arranged at 20:00', () => {
@@ -66,7 +61,7 @@ describe('fillFreeWindows', () => {
       'Europe/London',
     );
     const windows = getFreeWindows(getRemainingInterval(workingInterval, toInstant('20:00')), []);
-    const { placements } = fillFreeWindows([{ durationMin: 60 }, { durationMin: 60 }], windows);
+    const placements = fillFreeWindows([{ durationMin: 60 }, { durationMin: 60 }], windows);
     expect(workingInterval.end).toBe(toInstant('02:00', '2027-01-13'));
     expect(placements.map(formatInterval)).toEqual(['21:00-22:00', '22:00-23:00']);
   });
@@ -82,7 +77,7 @@ describe('fillFreeWindows', () => {
     const item = fc.record({ durationMin: fc.integer({ min: 5, max: 240 }) });
     fc.assert(
       fc.property(fc.array(busyInterval), fc.array(item), (busyIntervals, items) => {
-        const { placements } = fillFreeWindows(items, getFreeWindows(day, busyIntervals));
+        const placements = fillFreeWindows(items, getFreeWindows(day, busyIntervals));
         const overlappingPlacements = placements.filter((placement) =>
           [...busyIntervals, ...placements].some(
             (other) => other !== placement && isOverlapping(other, placement),

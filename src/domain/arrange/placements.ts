@@ -52,7 +52,7 @@ export function arrangeLocally(
   tasks: readonly Pick<ScheduleTask, 'id' | 'durationMin'>[],
   freeWindows: readonly Interval[],
 ): Placement[] {
-  return fillFreeWindows(tasks, freeWindows).placements.map(({ id, start, end }) => ({
+  return fillFreeWindows(tasks, freeWindows).map(({ id, start, end }) => ({
     taskId: id,
     start,
     end,

@@ -10,7 +10,7 @@ import {
 } from '@/domain/dates/wallClock';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import type { WorkingHours } from '@/domain/scheduling/workingHours';
+import { isCrossingMidnight, type WorkingHours } from '@/domain/scheduling/workingHours';
 import { truncateText } from '@/domain/tasks/truncateText';
 
 import type { Capture, TaskDraft } from './parseCapture';
@@ -37,7 +37,7 @@ function getDraftStart(
   { now, timeZone, workingHours }: DraftTiming,
 ): Instant {
   const start = getInstant(date, toMinuteOfDay(time), timeZone);
-  const isNightTime = workingHours.end <= workingHours.start && time < workingHours.end;
+  const isNightTime = isCrossingMidnight(workingHours) && time < workingHours.end;
   const isLaterTonight = start >= now && date === getLocalDate(now, timeZone);
   return isNightTime && !isLaterTonight
     ? getInstant(date, toMinuteOfDay(time) + MINUTES_PER_DAY, timeZone)

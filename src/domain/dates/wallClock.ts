@@ -6,6 +6,7 @@ import { addDaysToDate } from './calendarDates';
 import type { Interval } from './intervals';
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const MINUTES_PER_DAY = 1440;
 
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {

@@ -3,10 +3,6 @@ import { MINUTE_MS } from '@/domain/dates/wallClock';
 
 import { roundUpDuration } from './grid';
 
-export interface FillResult<Item> {
-  placements: (Item & Interval)[];
-}
-
 /**
  * The greedy fill: each of `items`, in order, takes the start of the earliest window that holds its duration
  * rounded up to the grid, or is omitted. `freeWindows` is a result of getFreeWindows.
@@ -14,7 +10,7 @@ export interface FillResult<Item> {
 export function fillFreeWindows<Item extends { durationMin: number }>(
   items: readonly Item[],
   freeWindows: readonly Interval[],
-): FillResult<Item> {
+): (Item & Interval)[] {
   const remainingWindows = freeWindows.map((window) => ({ ...window }));
   const placements: (Item & Interval)[] = [];
   for (const item of items) {
@@ -24,5 +20,5 @@ export function fillFreeWindows<Item extends { durationMin: number }>(
     placements.push({ ...item, start: window.start, end: window.start + durationMs });
     window.start += durationMs;
   }
-  return { placements };
+  return placements;
 }

@@ -68,7 +68,7 @@ export function planDayShift(input: ShiftInput): ShiftPlan {
     const durationMin = getDurationMin(entry) - sumFocusMinutes(entry.sessions, entry);
     const range = { start: Math.max(now, entry.start), end: dayEnd };
     const freeWindows = getFreeWindows(range, [...stationaryIntervals, ...reservedIntervals]);
-    const [placement] = fillFreeWindows([{ durationMin }], freeWindows).placements;
+    const [placement] = fillFreeWindows([{ durationMin }], freeWindows);
     if (placement) {
       plan.moves.push({ entry, start: placement.start, end: placement.end });
       reservedIntervals.push(placement);

@@ -5,13 +5,18 @@ import { getDayInterval, getInstant, MINUTES_PER_DAY, toMinuteOfDay } from '@/do
 
 export type WorkingHours = Settings['workingHours'];
 
+export function isCrossingMidnight({ start, end }: WorkingHours): boolean {
+  return end <= start;
+}
+
 /** The working hours that begin on `date`. They end on the next day when they cross midnight. */
 export function getWorkingInterval(date: LocalDate, workingHours: WorkingHours, timeZone: string): Interval {
   const startMinute = toMinuteOfDay(workingHours.start);
-  const endMinute = toMinuteOfDay(workingHours.end);
+  const endMinute =
+    toMinuteOfDay(workingHours.end) + (isCrossingMidnight(workingHours) ? MINUTES_PER_DAY : 0);
   return {
     start: getInstant(date, startMinute, timeZone),
-    end: getInstant(date, endMinute > startMinute ? endMinute : endMinute + MINUTES_PER_DAY, timeZone),
+    end: getInstant(date, endMinute, timeZone),
   };
 }
 

@@ -2,10 +2,9 @@ import type { Instant, LocalDate } from '@/contracts/records';
 
 import { listDates } from '../dates/calendarDates';
 import type { Interval } from '../dates/intervals';
-import { getInstant, MINUTE_MS } from '../dates/wallClock';
+import { getInstant, HOUR_MS } from '../dates/wallClock';
 
 export const HOURS_PER_DAY = 24;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Consecutive days with their time zone resolved, so that statistics make no `Intl` call for a record. */
 export interface DayRange extends Interval {

@@ -1,10 +1,10 @@
 import type { FocusSession } from '@/contracts/records';
 
 import type { Interval } from '../dates/intervals';
-import { MINUTE_MS } from '../dates/wallClock';
+import { HOUR_MS, MINUTE_MS } from '../dates/wallClock';
 import { sumFocusMinutes } from '../focus/focusSessions';
 import type { Progress } from '../tasks/progress';
-import { HOUR_MS, HOURS_PER_DAY, type DayRange } from './dayRange';
+import { HOURS_PER_DAY, type DayRange } from './dayRange';
 
 export interface FocusStatistics {
   focusMin: number;

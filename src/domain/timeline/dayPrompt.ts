@@ -1,5 +1,5 @@
 import type { Instant } from '@/contracts/records';
-import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import type { Progress } from '@/domain/tasks/progress';
 
 import { getAxisMinute, type TimeAxis } from './timeAxis';
@@ -7,7 +7,6 @@ import { getAxisMinute, type TimeAxis } from './timeAxis';
 export type DayPrompt = 'shift' | 'unplaced' | 'unfinished' | 'reflect' | 'planTomorrow';
 
 const EVENING_START_MINUTE = 18 * 60;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export interface DayState extends Progress {
   axis: TimeAxis;

@@ -11,7 +11,7 @@ export function getSuggestedStart(
   durationMin: number,
   now: Instant,
 ): Instant {
-  const [placement] = fillFreeWindows([{ durationMin }], freeWindows).placements;
+  const [placement] = fillFreeWindows([{ durationMin }], freeWindows);
   if (placement) return placement.start;
   const nextStep = ceilToGrid(now);
   return isOnAxis(axis, nextStep) ? nextStep : ceilToGrid(axis.workingInterval.start);

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Divider, ListRow, TimePickerSheet } from '@/components/ui';
+import { isCrossingMidnight } from '@/domain/scheduling/workingHours';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useSettings } from '@/hooks/useSettings';
 import { useWriteContext } from '@/hooks/useWriteContext';
@@ -27,7 +28,7 @@ export function WorkingHoursRows(): ReactElement {
         icon="moon"
         tone="routine"
         title={BOUND_TITLES.end}
-        subtitle={workingHours.end <= workingHours.start ? 'The next day' : undefined}
+        subtitle={isCrossingMidnight(workingHours) ? 'The next day' : undefined}
         value={formatTime(workingHours.end)}
         onPress={() => setEditedBound('end')}
       />
