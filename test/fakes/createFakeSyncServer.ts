@@ -80,7 +80,6 @@ export function createFakeSyncServer(clock) {
   return {
     handlers,
     getSyncState: (uid) => getAccount(uid).state,
-    getEntitlement: (uid) => getAccount(uid).entitlement,
     setEntitlement(uid, entitlement) {
       getAccount(uid).entitlement = entitlement;
     },
