@@ -13,7 +13,12 @@ import {
   type ScheduleTask,
 } from '@/contracts/aiSchedule';
 import type { LocalDate } from '@/contracts/records';
-import { arrangeLocally, selectValidPlacements, type Placement } from '@/domain/arrange/placements';
+import {
+  arrangeLocally,
+  selectValidPlacements,
+  shiftPlacements,
+  type Placement,
+} from '@/domain/arrange/placements';
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
@@ -50,7 +55,7 @@ interface AiArrange {
   rejectProposal: () => void;
 }
 
-/** Resolves with null without a network, and on any failure. */
+/** Resolves with the model's valid placements, or with null without a network, and on any failure. */
 async function requestPlacements(
   functions: FunctionsClient,
   uid: string | undefined,
@@ -61,7 +66,8 @@ async function requestPlacements(
     const tasks = request.tasks.slice(0, MAX_SCHEDULE_ITEM_COUNT);
     const options = { uid, timeoutMs: AI_TIMEOUT_MS };
     const response = await functions.callFunction('aiSchedule', { ...request, tasks }, options);
-    return scheduleResponseSchema.parse(response);
+    const taskIds = tasks.map(({ id }) => id);
+    return selectValidPlacements(scheduleResponseSchema.parse(response), taskIds, request.freeWindows);
   } catch {
     return null;
   }
@@ -79,12 +85,6 @@ function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError
     isLoading: isLoadingHistory || isLoadingPermission || eventsQuery.isLoading,
     hasCalendarError: permission.isLoadingError || eventsQuery.isError,
   };
-}
-
-function formatAcceptMessage(placedCount: number, droppedCount: number): string {
-  const placedText = `${formatCount(placedCount, 'task')} placed`;
-  if (droppedCount === 0) return placedText;
-  return `${placedText}, ${droppedCount} no longer ${droppedCount === 1 ? 'fits' : 'fit'}`;
 }
 
 export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
@@ -127,8 +127,10 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   const proposal = useMemo(() => {
     if (!arrangement) return null;
     const tasks = arrangement.tasks.filter(({ id }) => taskIds.includes(id));
-    const proposedPlacements = arrangement.modelPlacements ?? arrangeLocally(tasks, freeWindows);
-    const placements = selectValidPlacements(proposedPlacements, taskIds, freeWindows);
+    const modelPlacements = arrangement.modelPlacements?.filter(({ taskId }) => taskIds.includes(taskId));
+    const placements = modelPlacements
+      ? shiftPlacements(modelPlacements, freeWindows)
+      : selectValidPlacements(arrangeLocally(tasks, freeWindows), taskIds, freeWindows);
     return {
       placements,
       unplacedCount: tasks.length - placements.length,
@@ -138,12 +140,9 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   }, [arrangement, taskIds, freeWindows, hasCalendarError]);
 
   function acceptProposal(): void {
-    const shownPlacements = proposal?.placements ?? [];
-    const placements = shownPlacements.filter(({ start }) => start >= clock.getNow());
+    const placements = proposal?.placements ?? [];
     rejectProposal();
-    if (placements.length === 0) return showToast({ message: 'Those times are no longer free' });
-    const message = formatAcceptMessage(placements.length, shownPlacements.length - placements.length);
-    showUndoToast(message, acceptPlacements(context, placements));
+    showUndoToast(`${formatCount(placements.length, 'task')} placed`, acceptPlacements(context, placements));
   }
 
   return {

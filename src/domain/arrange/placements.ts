@@ -1,10 +1,11 @@
 import type { ScheduleTask } from '@/contracts/aiSchedule';
 import { MAX_TIMEBOX_MIN, MIN_TIMEBOX_MIN } from '@/contracts/limits';
 
-import { isOverlapping, type Interval } from '../dates/intervals';
+import { getDurationMin, isOverlapping, type Interval } from '../dates/intervals';
 import { MINUTE_MS } from '../dates/wallClock';
 import { fillFreeWindows } from '../scheduling/fillFreeWindows';
 import { ceilToGrid } from '../scheduling/grid';
+import { getRemainingInterval } from '../scheduling/workingHours';
 
 export interface Placement extends Interval {
   taskId: string;
@@ -46,6 +47,24 @@ export function selectValidPlacements(
     }
   }
   return validPlacements.sort((first, second) => first.start - second.start);
+}
+
+/**
+ * Moves each of the sorted `placements` that is no longer free to the next time that holds it, and keeps their
+ * order. One that fits nowhere is omitted.
+ */
+export function shiftPlacements(
+  placements: readonly Placement[],
+  freeWindows: readonly Interval[],
+): Placement[] {
+  const shiftedPlacements: Placement[] = [];
+  for (const placement of placements) {
+    const earliestStart = Math.max(placement.start, shiftedPlacements.at(-1)?.end ?? 0);
+    const task = { id: placement.taskId, durationMin: getDurationMin(placement) };
+    const laterWindows = freeWindows.map((window) => getRemainingInterval(window, earliestStart));
+    shiftedPlacements.push(...arrangeLocally([task], laterWindows));
+  }
+  return shiftedPlacements;
 }
 
 export function arrangeLocally(
