@@ -1,4 +1,5 @@
 import type { LocalDate, RecordFields } from '@/contracts/records';
+import { getWeekStart } from '@/domain/dates/calendarDates';
 import { isStepAfter, type PlanStep } from '@/domain/planning/planSteps';
 import { countProgress, type Progress } from '@/domain/tasks/progress';
 import type { RecordChange, RecordReader } from '@/storage/RecordStore';
@@ -47,7 +48,36 @@ export function getUndoneTaskChanges(
   return doneCount ? [getDayPlanChange(date, { doneCount: doneCount - 1 })] : [];
 }
 
-/** Include it in a write that carries tasks over from `date`, or the day would read as fully done. */
-export function getFreezeCountsChanges(records: RecordReader, date: LocalDate): RecordChange[] {
-  return [getDayPlanChange(date, getDayCounts(records, date))];
+function getCarriedInWeekCount(records: RecordReader, date: LocalDate): number {
+  return records.getRecord('dayPlan', date)?.carriedInWeekCount ?? 0;
+}
+
+/** Include it in a write that carries `taskCount` tasks over, or `sourceDate` would read as fully done. */
+export function getFreezeCountsChange(
+  records: RecordReader,
+  sourceDate: LocalDate,
+  targetDate: LocalDate | null,
+  taskCount: number,
+): RecordChange {
+  const counts = getDayCounts(records, sourceDate);
+  const isInSameWeek = targetDate !== null && getWeekStart(targetDate) === getWeekStart(sourceDate);
+  const carriedInWeekCount = getCarriedInWeekCount(records, sourceDate) + taskCount;
+  return getDayPlanChange(sourceDate, isInSameWeek ? { ...counts, carriedInWeekCount } : counts);
+}
+
+/** A task that was carried over within the week counts once, on the day that it went to. */
+export function getWeekCounts(records: RecordReader, dates: readonly LocalDate[]): Progress {
+  const totals = { plannedCount: 0, doneCount: 0 };
+  for (const date of dates) {
+    const { plannedCount, doneCount } = getDayCounts(records, date);
+    // A task can return to a day that it was carried from, and then counts there.
+    const remainingCount = countProgress(records.listByDate('task', date)).plannedCount;
+    totals.plannedCount += Math.max(
+      plannedCount - getCarriedInWeekCount(records, date),
+      remainingCount,
+      doneCount,
+    );
+    totals.doneCount += doneCount;
+  }
+  return totals;
 }

@@ -7,7 +7,7 @@ import {
 } from '@/domain/statistics/statistics';
 import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
 
-import { getDayCounts } from './dayPlans';
+import { getDayCounts, getWeekCounts } from './dayPlans';
 import { listSessions } from './focusSessions';
 
 export const focusSessionsByTask: RecordIndex<'focusSession'> = {
@@ -35,12 +35,11 @@ function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
 }
 
 export function getStatistics(records: RecordReader, range: DayRange): Statistics {
-  const dayCounts = range.days.map(({ date }) => getDayCounts(records, date));
+  const dates = range.days.map(({ date }) => date);
   const taskTimes = listTaskTimes(records, range);
   return {
     ...computeFocusStatistics(listSessions(records, range), range),
-    plannedCount: sumBy(dayCounts, ({ plannedCount }) => plannedCount),
-    doneCount: sumBy(dayCounts, ({ doneCount }) => doneCount),
+    ...(dates.length === 1 ? getDayCounts(records, dates[0]!) : getWeekCounts(records, dates)),
     taskTimes,
     estimatedMin: sumBy(taskTimes, ({ estimatedMin }) => estimatedMin),
     actualMin: sumBy(taskTimes, ({ actualMin }) => actualMin),

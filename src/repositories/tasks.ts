@@ -7,7 +7,7 @@ import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/RecordStore';
 
-import { getFreezeCountsChanges, getUndoneTaskChanges } from './dayPlans';
+import { getFreezeCountsChange, getUndoneTaskChanges } from './dayPlans';
 import { isDayClosed } from './reflections';
 import {
   getDeleteTaskTimeboxChanges,
@@ -92,7 +92,10 @@ function getMoveChanges(
   const freePriorities = listFreePriorities(targetTasks);
   const sourceDates = new Set(movedTasks.flatMap((task) => task.date ?? []));
   return [
-    ...[...sourceDates].filter(shouldFreezeDay).flatMap((source) => getFreezeCountsChanges(records, source)),
+    ...[...sourceDates].filter(shouldFreezeDay).map((sourceDate) => {
+      const taskCount = movedTasks.filter((task) => task.date === sourceDate).length;
+      return getFreezeCountsChange(records, sourceDate, date, taskCount);
+    }),
     ...movedTasks.flatMap((task, index) => [
       getTaskChange(task.id, {
         date,

@@ -1,7 +1,7 @@
 import { getDayRange } from '@/domain/statistics/dayRange';
 import { getCompletionPercent } from '@/domain/statistics/statistics';
 import { getStatistics } from '@/repositories/statistics';
-import { moveTasks } from '@/repositories/tasks';
+import { carryOverTasks, moveTasks, setTaskStatus } from '@/repositories/tasks';
 
 import { createGuestPhone, disposePhones } from '../../../test/support/phones';
 import { seedSession } from '../../../test/support/proSeeds';
@@ -86,6 +86,42 @@ test('a task that is carried over still lowers the completion rate of its first 
   seedTask(phone, { title: 'Done', date: '2027-01-11', status: 'done' });
   moveTasks(phone, [seedTask(phone, { title: 'Carried', date: '2027-01-11' })], '2027-01-12');
   expect(getCompletionPercent(readStatistics('2027-01-11'))).toBe(50);
+});
+
+describe('the counts of a week', () => {
+  const MONDAY = '2027-01-04';
+  const readWeek = () => readStatistics(MONDAY, 7);
+  let taskIds;
+
+  beforeEach(() => {
+    taskIds = [seedTask(phone, { title: 'Carried', date: MONDAY })];
+  });
+
+  test('include a task once, however often it was carried over', () => {
+    carryOverTasks(phone, taskIds, '2027-01-05');
+    carryOverTasks(phone, taskIds, '2027-01-06');
+    setTaskStatus(phone, taskIds, 'done');
+    expect(readWeek()).toMatchObject({ plannedCount: 1, doneCount: 1 });
+  });
+
+  test.each(['2027-01-11', null])('keep a task that left the week for the list %s', (date) => {
+    carryOverTasks(phone, taskIds, '2027-01-05');
+    carryOverTasks(phone, taskIds, date);
+    expect(readWeek()).toMatchObject({ plannedCount: 1, doneCount: 0 });
+  });
+
+  test('include a task that returned to its first day', () => {
+    carryOverTasks(phone, taskIds, '2027-01-05');
+    carryOverTasks(phone, taskIds, MONDAY);
+    expect(readWeek()).toMatchObject({ plannedCount: 1, doneCount: 0 });
+  });
+
+  test('are restored by the Undo of a carry-over', () => {
+    const undoCarryOver = carryOverTasks(phone, taskIds, '2027-01-05');
+    undoCarryOver();
+    carryOverTasks(phone, taskIds, null);
+    expect(readWeek()).toMatchObject({ plannedCount: 1, doneCount: 0 });
+  });
 });
 
 test('a day without tasks has no completion rate', () => {

@@ -16,4 +16,6 @@ export const dayPlanFieldsSchema = z.object({
   /** Frozen when the day is closed, or before its first task is carried over. */
   plannedCount: countSchema.nullish(),
   doneCount: countSchema.nullish(),
+  /** How many of `plannedCount` were carried over to another day of the same week. */
+  carriedInWeekCount: countSchema.nullish(),
 });
