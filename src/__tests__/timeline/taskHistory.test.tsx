@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/support/interactions';
+import { seedSession } from '../../../test/support/proSeeds';
 import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
 
@@ -25,6 +26,17 @@ it('does not reopen today’s task from yesterday’s timebox', async () => {
   const services = await openYesterdayOfCarriedOverTask();
   await pressControl('Done: Report');
   expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ status: 'done' }]);
+});
+
+it('leaves a timebox with a completed session unchecked when its open task moves to another day', async () => {
+  await renderApp({
+    seed(context) {
+      const taskId = seedTask(context, { title: 'Report', date: '2027-01-13' });
+      const timeboxId = seedTimebox(context, { taskId, time: '08:00', status: 'done' });
+      seedSession(context, '2027-01-12T08:00', 30, { taskId, timeboxId });
+    },
+  });
+  expect(screen.getByLabelText('Done: Report')).not.toBeChecked();
 });
 
 it('does not offer a timebox that another device added for a done task', async () => {

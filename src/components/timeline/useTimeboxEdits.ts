@@ -6,6 +6,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
+import { isCheckedWithTask } from '@/domain/timeboxes/timeboxStatus';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { useWriteContext } from '@/hooks/useWriteContext';
@@ -58,7 +59,7 @@ export function useTimeboxEdits(): TimeboxEdits {
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },
       toggleChecked(entry) {
-        if (entry.task && entry.isOnTaskDay) return taskActions.toggleDone(entry.task);
+        if (entry.task && isCheckedWithTask(entry)) return taskActions.toggleDone(entry.task);
         const isDone = entry.timebox.status === 'done';
         const undo = updateTimebox(context, entry.id, { status: isDone ? 'planned' : 'done' });
         showUndoToast(`${STATUS_VERBS[isDone ? 'open' : 'done']} ${formatTaskNames([entry])}`, undo);

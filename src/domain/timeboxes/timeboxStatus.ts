@@ -26,7 +26,11 @@ export function isTimeboxPending(timebox: Timebox, now: Instant): boolean {
   return timebox.status === 'planned' && timebox.end > now;
 }
 
-/** On its task's day a timebox is checked with the task, so a completed session alone leaves it unchecked. */
-export function isTimeboxChecked({ timebox, task, isOnTaskDay }: TimeboxDetails): boolean {
-  return (isOnTaskDay ? task : timebox)?.status === 'done';
+/** True when the timebox's checkbox is its task's, so that a completed session alone leaves it unchecked. */
+export function isCheckedWithTask({ task, isOnTaskDay, sessions }: TimeboxDetails): boolean {
+  return task !== undefined && (isOnTaskDay || sessions.some(({ state }) => state === 'completed'));
+}
+
+export function isTimeboxChecked(details: TimeboxDetails): boolean {
+  return (isCheckedWithTask(details) ? details.task : details.timebox)?.status === 'done';
 }
