@@ -2,15 +2,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SkeletonRows } from '@/components/ui';
-import { useServices } from '@/context/ServicesContext';
 import { useNow } from '@/context/TimeContext';
-import type { Instant } from '@/contracts/records';
 import { getDurationMin } from '@/domain/dates/intervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import { getRemainingInterval } from '@/domain/scheduling/workingHours';
 import { getAxisMinute, getMinuteRange, isOnAxis } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/useDaySchedule';
-import { useOnForeground } from '@/hooks/useOnForeground';
 import { useIsDayLoaded } from '@/hooks/useRecords';
 import { spacing } from '@/theme';
 
@@ -23,6 +20,7 @@ import type { ProposedTimebox } from './ProposalBox';
 import { TimelineEntries } from './TimelineEntries';
 import { TimelineSheet } from './TimelineSheet';
 import { TimelineViewport } from './TimelineViewport';
+import { useReturnTime } from './useReturnTime';
 
 /** The now line's time covers an hour label that is this close. */
 const LABEL_CLEARANCE_MIN = 11;
@@ -59,15 +57,10 @@ export function Timeline({
   onPressTimebox,
 }: TimelineProps): ReactElement {
   const { axis, entries } = schedule;
-  const { clock } = useServices();
   const now = useNow();
   const isLoaded = useIsDayLoaded(axis.date);
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
-  const [resumedAt, setResumedAt] = useState<Instant>();
-  useOnForeground(() => {
-    const instant = clock.getNow();
-    if (isOnAxis(axis, instant)) setResumedAt(instant);
-  });
+  const returnedAt = useReturnTime();
 
   if (!isLoaded) {
     return (
@@ -84,6 +77,7 @@ export function Timeline({
     ...(proposal?.timeboxes ?? []),
   ];
   const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
+  const revealedNow = returnedAt !== undefined && isOnAxis(axis, returnedAt) ? returnedAt : undefined;
   const gaps = proposal ? [] : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const initialAnchor =
@@ -99,7 +93,7 @@ export function Timeline({
         key={refreshControl ? 'refreshable' : 'static'}
         axis={axis}
         initialAnchor={initialAnchor}
-        revealedInstant={proposal ? proposal.timeboxes[0]?.start : resumedAt}
+        revealedInstant={proposal ? proposal.timeboxes[0]?.start : revealedNow}
         dock={dock}
         refreshControl={refreshControl}
       >
