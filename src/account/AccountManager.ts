@@ -58,6 +58,8 @@ export interface AccountManager {
   sendPasswordReset(email: string): Promise<void>;
   /** Removes the device's copy if it is synced; otherwise keeps it for the account's next sign-in. */
   signOut(): Promise<{ keptChangeCount: number }>;
+  /** Signs out and removes the device's copy, with the changes that have not synced. */
+  signOutAndErase(): Promise<void>;
   deleteData(): Promise<void>;
   deleteAccount(password: string): Promise<void>;
   /** Returns the text of the export file. */

@@ -199,6 +199,12 @@ export function createAccountManager(services: AccountServices, queryClient: Que
         if (user) await auth.signOut();
         return { keptChangeCount };
       }),
+    signOutAndErase: () =>
+      enqueue(async () => {
+        await discardSession(getContext(), getSession());
+        await switchSession(null);
+        await auth.signOut();
+      }),
     deleteData: () => enqueue(deleteData),
     deleteAccount: (password) => enqueue(() => deleteAccount(password)),
     exportData: () => enqueue(exportData),

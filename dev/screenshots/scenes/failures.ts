@@ -51,6 +51,21 @@ export const scenes: Scene[] = [
       await pressControls(page, 'Settings', 'Sync');
     },
   },
+  {
+    name: 'sign-out-erase',
+    account: 'free',
+    link: 'plan',
+    isMain: true,
+    async prepare(page) {
+      await page.route('**/pushChanges', rejectToken);
+      await addTask(page);
+      await page
+        .getByText(/Sign in again/)
+        .last()
+        .waitFor();
+      await pressControls(page, 'Settings', 'Sign out', 'Erase this phone’s copy');
+    },
+  },
   createPushScene('sync-retrying', (route) => route.abort(), /trying again/),
   createPushScene('sync-rejected', rejectFirstRecord, /couldn’t sync/),
   createPushScene('sync-sign-in-required', rejectToken, /Sign in again/),

@@ -41,7 +41,7 @@ it('keeps the account when the password is wrong', async () => {
   await pressControl('Delete account');
   await enterText('Password', 'incorrect');
   await pressControl('Delete my account');
-  expect(screen.getByText('Enter this account’s password.')).toBeOnTheScreen();
+  expect(screen.getByText('That password isn’t right.')).toBeOnTheScreen();
   expect(backend.hasUser(TEST_UID)).toBe(true);
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/support/interactions';
+import { isTextStored } from '../../../test/support/phones';
 import { advanceTime, openLink, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { openSettings, setOffline, TEST_UID } from './settingsActions';
 
@@ -10,7 +11,7 @@ it('removes the synced copy from the phone', async () => {
   await pressControl('Sign out');
   await pressControl('Sign out of this phone');
   expect(screen.getByLabelText('Continue without account')).toBeOnTheScreen();
-  expect([...services.storage.values.values()].join()).not.toContain('Book dentist');
+  expect(isTextStored(services, 'Book dentist')).toBe(false);
 });
 
 it('ends a running session and syncs its minutes first', async () => {
@@ -50,4 +51,22 @@ it('says that pending changes are kept', async () => {
   await pressControl('Sign out');
   await pressControl('Sign out of this phone');
   expect(screen.getByText('1 change kept for your next sign-in on this phone.')).toBeOnTheScreen();
+});
+
+it('erases a copy with pending changes on request', async () => {
+  const services = await openSettings('free');
+  await setOffline(services);
+  for (const label of ['Day starts, 08:00', 'Hour 07', 'Set time', 'Sign out']) await pressControl(label);
+  await pressControl('Erase this phone’s copy');
+  await pressControl('Erase and sign out');
+  expect(screen.getByLabelText('Continue without account')).toBeOnTheScreen();
+  expect(isTextStored(services, 'Book dentist')).toBe(false);
+});
+
+it('warns that the copy can be the last one when the server refuses the sign-in', async () => {
+  const services = await openSettings('free');
+  services.backend.revokeUser(TEST_UID);
+  await advanceTime(services, 65_000);
+  await pressControl('Sign out');
+  expect(screen.getByText(/this is the last copy/)).toBeOnTheScreen();
 });

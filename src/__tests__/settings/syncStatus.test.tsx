@@ -60,6 +60,13 @@ it('lists the pending records', async () => {
   expect(screen.getByText('Book dentist')).toBeOnTheScreen();
 });
 
+it('names a pending timebox after its task', async () => {
+  await addTaskOffline('Book dentist 3pm');
+  await openSyncScreen();
+  expect(screen.getByText('Timebox')).toBeOnTheScreen();
+  expect(screen.getAllByText('Book dentist')).toHaveLength(2);
+});
+
 it('fetches another device’s changes on Sync now', async () => {
   const services = await renderApp({ account: 'free' });
   await openSyncScreen();

@@ -56,7 +56,7 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
       },
       {
         heading: 'Deleting your data',
-        text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in.',
+        text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in. Your other phones then stop syncing, and keep their copy until you sign out on them.',
       },
     ],
   },

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
+import { ConfirmSheet, SwitchRow } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
 import { formatCount } from '@/domain/text/formatCount';
@@ -13,19 +13,28 @@ import { hasReflectionDraft } from '@/repositories/reflections';
 import { captureTextValue } from '@/repositories/taskDraft';
 import { updateTimer } from '@/repositories/timers';
 
+function describeLocalCopy(unsyncedCount: number, shouldErase: boolean): string {
+  if (unsyncedCount === 0) return 'Everything has synced to your account. This phone’s copy will be removed.';
+  const waitingText = `${formatCount(unsyncedCount, 'change')} still waiting to sync.`;
+  return shouldErase
+    ? `${waitingText} What’s waiting will be lost, and this can’t be undone.`
+    : `${waitingText} This phone keeps your plans until you next sign in here.`;
+}
+
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
   const showToast = useShowToast();
-  const { pendingCount, rejectedRecords } = useSyncStatus();
+  const { phase, pendingCount, rejectedRecords } = useSyncStatus();
   const unsyncedCount = pendingCount + rejectedRecords.length;
+  const [shouldErase, setShouldErase] = useState(false);
   const context = useWriteContext();
   const hasTimer = useActiveTimer() !== null;
   const hasDraft =
     hasReflectionDraft(context) || context.localValues.getValue(captureTextValue).trim() !== '';
   const sentences = [
-    unsyncedCount === 0
-      ? 'Your plans are safe in your account. This phone’s copy will be removed.'
-      : `${formatCount(unsyncedCount, 'change')} still waiting to sync. This phone keeps what’s waiting until you next sign in here.`,
+    describeLocalCopy(unsyncedCount, shouldErase),
+    phase === 'signInRequired' &&
+      'If the account was deleted, this is the last copy: export your data first to keep it.',
     hasTimer && 'Your timer will end.',
     hasDraft && 'You have a task or reflection that you haven’t saved, and its text will be lost.',
   ];
@@ -33,9 +42,8 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     mutationFn: async () => {
       updateTimer(context, endTimer);
       if (hasTimer) await accountManager.syncNow();
-      return accountManager.signOut();
-    },
-    onSuccess: ({ keptChangeCount }) => {
+      if (shouldErase) return accountManager.signOutAndErase();
+      const { keptChangeCount } = await accountManager.signOut();
       if (keptChangeCount === 0) return;
       showToast({
         message: `${formatCount(keptChangeCount, 'change')} kept for your next sign-in on this phone.`,
@@ -46,11 +54,16 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     <ConfirmSheet
       title="Sign out?"
       message={sentences.filter(Boolean).join(' ')}
-      confirmLabel="Sign out of this phone"
+      confirmLabel={shouldErase ? 'Erase and sign out' : 'Sign out of this phone'}
+      isDestructive={shouldErase}
       isLoading={signOutMutation.isPending}
       error={signOutMutation.isError ? 'Couldn’t sign out. Please try again.' : undefined}
       onConfirm={() => signOutMutation.mutate()}
       onCancel={onClose}
-    />
+    >
+      {(unsyncedCount > 0 || shouldErase) && (
+        <SwitchRow title="Erase this phone’s copy" isOn={shouldErase} onChange={setShouldErase} />
+      )}
+    </ConfirmSheet>
   );
 }

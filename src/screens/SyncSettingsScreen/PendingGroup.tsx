@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui';
+import { useWorkspace } from '@/context/AccountContext';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
 
 import { describeRecord } from './describeRecord';
@@ -8,6 +9,7 @@ import { describeRecord } from './describeRecord';
 const MAX_ROW_COUNT = 20;
 
 export function PendingGroup({ records }: { records: readonly SyncRecord[] }): ReactElement {
+  const workspace = useWorkspace();
   const hiddenCount = records.length - MAX_ROW_COUNT;
   return (
     <ListGroup
@@ -15,7 +17,10 @@ export function PendingGroup({ records }: { records: readonly SyncRecord[] }): R
       footer={hiddenCount > 0 ? `And ${hiddenCount.toLocaleString('en-US')} more.` : undefined}
     >
       {records.slice(0, MAX_ROW_COUNT).map((record) => (
-        <ListRow key={getRecordKey(record)} {...describeRecord(record.type, record.fields)} />
+        <ListRow
+          key={getRecordKey(record)}
+          {...describeRecord(workspace.records, record.type, record.fields)}
+        />
       ))}
     </ListGroup>
   );

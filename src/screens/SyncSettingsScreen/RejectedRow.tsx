@@ -40,7 +40,7 @@ export function RejectedRow({ record }: { record: RejectedRecord }): ReactElemen
   const { id, reason } = record;
   const type = record.type as WritableRecordType;
   const entity = useRecords((records) => records.getRecord(type, id));
-  const { title } = describeRecord(type, entity ?? { deleted: true });
+  const { title } = describeRecord(context.records, type, entity ?? { deleted: true });
   const [isTaskSheetOpen, setIsTaskSheetOpen] = useState(false);
   const editors: Partial<Record<WritableRecordType, () => void>> = {
     task: () => setIsTaskSheetOpen(true),

@@ -1,4 +1,5 @@
 import type { RecordType } from '@/contracts/records';
+import type { RecordReader } from '@/storage/RecordStore';
 
 const TYPE_NAMES: Record<string, string> = {
   task: 'Task',
@@ -13,13 +14,24 @@ const TYPE_NAMES: Record<string, string> = {
   insight: 'Insight',
 } satisfies Record<RecordType, string>;
 
-/** Names a record by its title where it has one, and otherwise by its type. */
+/** The title of the task, habit or routine that the record refers to. */
+function findParentTitle(
+  records: RecordReader,
+  { taskId, habitId, routineId }: Record<string, unknown>,
+): string | undefined {
+  if (typeof taskId === 'string') return records.getRecord('task', taskId)?.title;
+  if (typeof habitId === 'string') return records.getRecord('habit', habitId)?.name;
+  return typeof routineId === 'string' ? records.getRecord('routine', routineId)?.name : undefined;
+}
+
+/** Names a record by its own or its parent's title, and otherwise by its type. */
 export function describeRecord(
+  records: RecordReader,
   type: string,
   fields: Record<string, unknown>,
 ): { title: string; subtitle?: string } {
   const typeName = TYPE_NAMES[type] ?? 'Item';
   if (fields.deleted === true) return { title: `Deleted ${typeName.toLowerCase()}` };
-  const title = fields.title ?? fields.name;
+  const title = fields.title ?? fields.name ?? findParentTitle(records, fields);
   return typeof title === 'string' ? { title, subtitle: typeName } : { title: typeName };
 }
