@@ -108,6 +108,13 @@ describe('creating an account', () => {
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
 
+  it('refuses an email whose domain has no dot', async () => {
+    await renderApp({ account: 'none' });
+    await pressControl('Create account');
+    await submitCredentials('Create account', { ...TEST_CREDENTIALS, email: 'planner@example' });
+    expect(screen.getByText('That doesn’t look like an email address.')).toBeOnTheScreen();
+  });
+
   describe('as a guest with a task', () => {
     let services;
 
