@@ -1,3 +1,10 @@
 export { darkColors, lightColors, type Colors, type Tone, type ToneName } from './colors';
-export { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing } from './metrics';
+export {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  radii,
+  spacing,
+  TOAST_HEIGHT,
+} from './metrics';
 export { fontFamilies, textStyles, type TextVariant } from './typography';

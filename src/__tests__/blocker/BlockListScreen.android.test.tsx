@@ -128,7 +128,7 @@ test('the banner is refreshed on return from system settings', async () => {
 
   await suspendApp(services, 5000);
 
-  expect(screen.getByText('Accessibility is on. Blocking is ready.')).toBeOnTheScreen();
+  expect(screen.getByText('Accessibility is on, so blocking is ready')).toBeOnTheScreen();
 });
 
 test('with the service on, the banner opens system settings without the disclosure', async () => {

@@ -7,40 +7,48 @@ import { MIN_TOUCH_SIZE, radii } from '@/theme';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 
-interface CheckCircleProps {
+interface CheckMarkProps {
   isChecked: boolean;
-  onToggle: () => void;
-  accessibilityLabel: string;
-  /** The drawn diameter; the touch target is always 44 pt. */
+  /** The drawn diameter; a CheckCircle's touch target is always 44 pt. */
   size?: number;
   /** Colours the outline and the fill. */
   color?: string;
+}
+
+interface CheckCircleProps extends CheckMarkProps {
+  onToggle: () => void;
+  accessibilityLabel: string;
   isDisabled?: boolean;
 }
 
-export function CheckCircle({
-  isChecked,
-  onToggle,
-  accessibilityLabel,
-  size = 24,
-  color,
-  isDisabled = false,
-}: CheckCircleProps): ReactElement {
+/** The drawing alone, for a row that is itself the checkbox. */
+export function CheckMark({ isChecked, size = 24, color }: CheckMarkProps): ReactElement {
   const colors = useColors();
   const borderColor = color ?? (isChecked ? colors.accent.base : colors.textSecondary);
   const backgroundColor = isChecked ? borderColor : 'transparent';
   return (
+    <View style={[styles.circle, { width: size, height: size, borderColor, backgroundColor }]}>
+      {isChecked && <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />}
+    </View>
+  );
+}
+
+export function CheckCircle({
+  onToggle,
+  accessibilityLabel,
+  isDisabled = false,
+  ...markProps
+}: CheckCircleProps): ReactElement {
+  return (
     <PressableArea
       role="checkbox"
-      aria-checked={isChecked}
+      aria-checked={markProps.isChecked}
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}
       onPress={onToggle}
       style={styles.target}
     >
-      <View style={[styles.circle, { width: size, height: size, borderColor, backgroundColor }]}>
-        {isChecked && <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />}
-      </View>
+      <CheckMark {...markProps} />
     </PressableArea>
   );
 }

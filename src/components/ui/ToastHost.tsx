@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { useColors } from '@/context/ThemeContext';
 import { useToastStore } from '@/context/ToastContext';
 import { createUseStyles } from '@/hooks/createUseStyles';
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
@@ -76,7 +76,7 @@ const useStyles = createUseStyles((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: TOAST_HEIGHT,
     paddingLeft: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.inverse.surface,

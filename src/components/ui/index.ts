@@ -1,7 +1,7 @@
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
-export { CheckCircle } from './CheckCircle';
+export { CheckCircle, CheckMark } from './CheckCircle';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DatePickerSheet } from './DatePickerSheet';

@@ -14,7 +14,7 @@ export function ServiceStatusBanner(): ReactElement {
   return (
     <Banner
       icon="shield-checkmark"
-      message="Accessibility is on. Blocking is ready."
+      message="Accessibility is on, so blocking is ready"
       action={{ label: 'Settings', onPress: openSettings }}
     />
   );

@@ -1,7 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Button, CheckCircle, EmptyState, ListGroup, ListRow, SkeletonRows } from '@/components/ui';
+import {
+  Button,
+  CheckMark,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  PressableArea,
+  SkeletonRows,
+} from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useHiddenCalendarIds } from '@/hooks/useHiddenCalendarIds';
 
@@ -52,19 +60,20 @@ export function CalendarList(): ReactElement {
           {query.data
             .filter((deviceCalendar) => deviceCalendar.accountName === accountName)
             .map(({ id, title, color }) => (
-              <ListRow
+              <PressableArea
                 key={id}
-                title={title}
-                trailing={
-                  <CheckCircle
-                    accessibilityLabel={`Show ${title}`}
-                    size={28}
-                    color={color ?? undefined}
-                    isChecked={!hiddenIds.includes(id)}
-                    onToggle={() => toggleCalendar(id)}
-                  />
-                }
-              />
+                role="checkbox"
+                aria-checked={!hiddenIds.includes(id)}
+                accessibilityLabel={`Show ${title}`}
+                onPress={() => toggleCalendar(id)}
+              >
+                <ListRow
+                  title={title}
+                  trailing={
+                    <CheckMark size={28} color={color ?? undefined} isChecked={!hiddenIds.includes(id)} />
+                  }
+                />
+              </PressableArea>
             ))}
         </ListGroup>
       ))}

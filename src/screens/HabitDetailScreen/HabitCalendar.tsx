@@ -10,6 +10,7 @@ import { EDITABLE_PAST_DAY_COUNT, isDateEditable } from '@/domain/habits/editabl
 import { getCheckedFraction, summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/useHabitTone';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { listDayStates } from '@/repositories/habitHistory';
@@ -27,6 +28,7 @@ interface HabitCalendarProps {
 export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps): ReactElement {
   const context = useWriteContext();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const tone = useHabitTone(habit.color);
   const { monthStart, dates, isLoaded, selectMonth } = useSelectedMonth(initialMonthStart);
   const dayStates = useRecords((records) => listDayStates(records, habit, dates, today));
@@ -48,7 +50,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isNarrow && styles.wideCard]}>
         <View style={styles.switcher}>
           <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
         </View>
@@ -78,6 +80,8 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },
+  // Extends into the gutter, to hold the grid's seven touch targets.
+  wideCard: { marginHorizontal: -spacing.lg },
   switcher: { paddingLeft: spacing.sm },
   hint: { padding: spacing.sm },
 });

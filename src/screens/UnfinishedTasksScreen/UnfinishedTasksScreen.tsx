@@ -21,7 +21,7 @@ import { formatCount } from '@/domain/text/formatCount';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listUnfinishedTasks } from '@/repositories/tasks';
-import { spacing } from '@/theme';
+import { spacing, TOAST_HEIGHT } from '@/theme';
 
 export function UnfinishedTasksScreen({
   navigation,
@@ -85,7 +85,8 @@ export function UnfinishedTasksScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  // Each choice shows a toast, which the last row's buttons must be able to clear.
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_HEIGHT + spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   allTasksCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   row: { paddingHorizontal: spacing.lg },
