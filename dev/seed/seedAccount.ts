@@ -1,7 +1,6 @@
 import { addYears } from 'date-fns';
 import { getAuth } from 'firebase-admin/auth';
-import { getRecordKey } from '@/contracts/syncRecord';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord, getRecordKey } from '@/contracts/syncRecord';
 import type { Credentials } from '@/services/auth/Auth';
 
 import { writeEntitlement } from '../../firebase/functions/src/store/entitlements';

@@ -73,7 +73,7 @@ export interface AccountManager {
   syncNow: () => Promise<void>;
   /** The dirty records, oldest first, tombstones included and rejected records excluded. */
   listPendingRecords: () => SyncRecord[];
-  retryRejected: (type: string, id: string) => void;
+  retryRejectedRecord: (type: string, id: string) => void;
   dismissDamagedDataNotice: () => void;
   /** Stores the result of a purchase ahead of the next pull. Does nothing unless `uid` is signed in. */
   setEntitlement(uid: string, entitlement: Entitlement | null): Promise<void>;

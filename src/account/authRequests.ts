@@ -5,7 +5,7 @@ import { FunctionError } from '@/services/functions/FunctionsClient';
 export const AUTH_TIMEOUT_MS = 15_000;
 
 /** The request itself cannot be cancelled, and may still succeed. */
-export function withAuthTimeout<Result>(request: Promise<Result>): Promise<Result> {
+export function applyAuthTimeout<Result>(request: Promise<Result>): Promise<Result> {
   return withTimeout(request, AUTH_TIMEOUT_MS, () => new AuthError('timeout'));
 }
 

@@ -9,7 +9,7 @@ import { createSyncApi } from '@/sync/createSyncApi';
 import { deleteServerData } from '@/sync/deleteServerData';
 
 import { ImportError, type AccountManager, type AccountServices } from './AccountManager';
-import { AUTH_TIMEOUT_MS, toSignInError, withAuthTimeout } from './authRequests';
+import { AUTH_TIMEOUT_MS, toSignInError, applyAuthTimeout } from './authRequests';
 import { createSessionController, type Session } from './createSessionController';
 import { clearSession, confirmEpoch, migrateToEpoch } from './epochTransitions';
 import { parseExportFile, serializeExportFile } from './exportFile';
@@ -105,7 +105,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
   async function authenticateUser(request: () => Promise<AuthUser>): Promise<{ movedRecordCount: number }> {
     const deadline = clock.getNow() + AUTH_TIMEOUT_MS;
     try {
-      const user = await withAuthTimeout(request());
+      const user = await applyAuthTimeout(request());
       return {
         movedRecordCount: await enqueue(() => switchToAccount(user, Math.max(deadline - clock.getNow(), 1))),
       };
@@ -128,12 +128,12 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     const session = getSession();
     const { user, namespace } = session;
     if (!user) throw new Error('deleteAccount() needs a signed-in user');
-    await withAuthTimeout(auth.reauthenticate({ email: user.email, password }));
+    await applyAuthTimeout(auth.reauthenticate({ email: user.email, password }));
     // A push between the two deletions would leave records without an owner.
     controller.stopSync();
     try {
       await deleteServerData(createSyncApi(functions, user.uid), namespace.syncState.getState().dataEpoch);
-      await withAuthTimeout(auth.deleteUser());
+      await applyAuthTimeout(auth.deleteUser());
       await discardSession(getContext(), session);
     } catch (error) {
       controller.startSync();
@@ -191,7 +191,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       }),
     signIn: (credentials) => authenticateUser(() => auth.signIn(credentials)),
     signUp: (credentials) => authenticateUser(() => auth.signUp(credentials)),
-    sendPasswordReset: (email) => withAuthTimeout(auth.sendPasswordReset(email)),
+    sendPasswordReset: (email) => applyAuthTimeout(auth.sendPasswordReset(email)),
     signOut: () =>
       enqueue(async () => {
         const { user } = getSession();
@@ -211,7 +211,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     importData: (fileText) => enqueue(() => importData(fileText)),
     syncNow: controller.syncNow,
     listPendingRecords: () => controller.getSession()?.namespace.replica.listPendingRecords() ?? [],
-    retryRejected: (type, id) => getSession().namespace.replica.retryRejectedRecord(type, id),
+    retryRejectedRecord: (type, id) => getSession().namespace.replica.retryRejectedRecord(type, id),
     dismissDamagedDataNotice() {
       const { syncState } = getSession().namespace;
       // If the write fails, the notice stays and can be dismissed again.

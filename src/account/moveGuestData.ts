@@ -1,5 +1,4 @@
-import { isDeleted, type SyncRecord } from '@/contracts/syncRecord';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import { copyDamagedSegments } from '@/storage/damagedSegments';
 import type { Namespace } from '@/storage/openNamespace';
 import type { StoredRecord } from '@/storage/StoredRecord';

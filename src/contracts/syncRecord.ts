@@ -34,3 +34,14 @@ const textEncoder = new TextEncoder();
 export function countJsonBytes(value: unknown): number {
   return textEncoder.encode(JSON.stringify(value)).length;
 }
+
+/** A record whose `fields` all have the timestamp `updatedAt`. */
+export function createSyncRecord(
+  type: string,
+  id: string,
+  fields: Record<string, unknown>,
+  updatedAt: Instant,
+): SyncRecord {
+  const fieldUpdatedAt = Object.fromEntries(Object.keys(fields).map((field) => [field, updatedAt]));
+  return { type, id, updatedAt, fields, fieldUpdatedAt };
+}

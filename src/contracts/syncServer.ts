@@ -127,14 +127,3 @@ export function createPullPage(
 export function startNextEpoch(state: AccountSyncState, now: Instant): AccountSyncState {
   return { ...state, dataEpoch: state.dataEpoch + 1, dataDeletedAt: now, recordCount: 0 };
 }
-
-/** A record whose `fields` all have the timestamp `updatedAt`. */
-export function createSyncRecord(
-  type: string,
-  id: string,
-  fields: Record<string, unknown>,
-  updatedAt: Instant,
-): SyncRecord {
-  const fieldUpdatedAt = Object.fromEntries(Object.keys(fields).map((field) => [field, updatedAt]));
-  return { type, id, updatedAt, fields, fieldUpdatedAt };
-}

@@ -14,7 +14,7 @@ import {
 } from '@/contracts/aiSchedule';
 import type { LocalDate } from '@/contracts/records';
 import {
-  arrangeLocally,
+  arrangeTasksLocally,
   selectValidPlacements,
   shiftPlacements,
   type Placement,
@@ -130,7 +130,7 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
     const modelPlacements = arrangement.modelPlacements?.filter(({ taskId }) => taskIds.includes(taskId));
     const placements = modelPlacements
       ? shiftPlacements(modelPlacements, freeWindows)
-      : selectValidPlacements(arrangeLocally(tasks, freeWindows), taskIds, freeWindows);
+      : selectValidPlacements(arrangeTasksLocally(tasks, freeWindows), taskIds, freeWindows);
     return {
       placements,
       unplacedCount: tasks.length - placements.length,

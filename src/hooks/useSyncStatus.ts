@@ -6,7 +6,7 @@ import type { SyncStatus } from '@/sync/SyncStatus';
 
 type SyncActions = Pick<
   AccountManager,
-  'syncNow' | 'retryRejected' | 'dismissDamagedDataNotice' | 'listPendingRecords'
+  'syncNow' | 'retryRejectedRecord' | 'dismissDamagedDataNotice' | 'listPendingRecords'
 >;
 
 export function useSyncStatus(): SyncStatus {

@@ -2,7 +2,7 @@ import { DEFAULT_ESTIMATE_MIN } from '@/contracts/limits';
 import type { LocalDate, RecordFields } from '@/contracts/records';
 import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
-import type { TaskDraft } from '@/domain/capture/parseCapture';
+import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import { getDurationMin, type Interval } from '@/domain/dates/intervals';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
@@ -48,7 +48,7 @@ export function getDraftTiming({ records, clock }: WriteContext): DraftTiming {
 /** Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. */
 export function createTasks(
   context: WriteContext,
-  drafts: readonly TaskDraft[],
+  drafts: readonly ParsedTaskDraft[],
   listDate: LocalDate | null,
 ): { addedTasks: AddedTask[]; undo: Undo } {
   const { records, createId } = context;

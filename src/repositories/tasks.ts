@@ -1,7 +1,7 @@
 import type { LocalDate, RecordFields, Task } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getLocalDate } from '@/domain/dates/wallClock';
-import { listFoldedWords } from '@/domain/tasks/foldText';
+import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';

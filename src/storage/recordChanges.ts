@@ -1,8 +1,7 @@
 import { isWritableRecordType, listMergeUnitFields, listTextFields } from '@/contracts/recordRules';
 import type { Instant, WritableRecordType } from '@/contracts/records';
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
-import { isDeleted, type SyncRecord } from '@/contracts/syncRecord';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 
 type Fields = Record<string, unknown>;
 

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { updateSettings } from '@/repositories/settings';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { pressControl } from '../support/interactions';
 import { advanceTime, relaunchApp, renderApp, settleApp } from '../support/renderApp';
 import { tapNotification } from '../support/tapNotification';
-
-const MINUTE_MS = 60_000;
 
 /** Finishes today's plan at 09:00 with the reminder set for 09:01. */
 async function finishPlanningWithReminder() {

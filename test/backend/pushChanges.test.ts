@@ -1,5 +1,5 @@
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_PUSH_RECORD_COUNT, MAX_RECORD_BYTES } from '@/contracts/limits';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord } from '@/contracts/syncRecord';
 
 import { getRecordsCollection, getUserDocument } from '../../firebase/functions/src/store/references';
 import { createTestUser } from './support/createTestUser';

@@ -2,7 +2,7 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 import { createFakeBackend } from '../fakes/createFakeBackend';
 import { createFakeClock } from '../fakes/createFakeClock';
-import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/phones';
+import { TEST_CREDENTIALS, OTHER_CREDENTIALS } from '../support/phones';
 import { accountActions, signInDevice } from './accountActions';
 import { assertConverged } from './assertConverged';
 import { createDevice } from './createDevice';
@@ -70,7 +70,7 @@ function createSimulation(seed) {
   const clock = createFakeClock();
   const backend = createFakeBackend({ clock });
   const editLog = createEditLog();
-  const accounts = [CREDENTIALS, OTHER_CREDENTIALS].map((credentials) => ({
+  const accounts = [TEST_CREDENTIALS, OTHER_CREDENTIALS].map((credentials) => ({
     credentials,
     uid: backend.createUser(credentials).uid,
   }));

@@ -8,7 +8,7 @@ import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 
-export const CREDENTIALS = { email: 'planner@example.com', password: 'correct-horse' };
+export const TEST_CREDENTIALS = { email: 'planner@example.com', password: 'correct-horse' };
 export const OTHER_CREDENTIALS = { email: 'other@example.com', password: 'battery-staple' };
 
 const createdPhones = [];
@@ -83,11 +83,11 @@ export async function createGuestPhone(options) {
 export async function createAccountPhones(phoneCount = 1) {
   const clock = createFakeClock();
   const backend = createFakeBackend({ clock });
-  const { uid } = backend.createUser(CREDENTIALS);
+  const { uid } = backend.createUser(TEST_CREDENTIALS);
   const phones = Array.from({ length: phoneCount }, () => createPhone({ clock, backend }));
   for (const phone of phones) {
     await phone.launch();
-    await phone.manager.signIn(CREDENTIALS);
+    await phone.manager.signIn(TEST_CREDENTIALS);
     await phone.syncNow();
   }
   return { clock, backend, uid, phones };

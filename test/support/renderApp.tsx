@@ -8,8 +8,9 @@ import { settleApp } from './time';
 import { prepareWorkspace } from './workspaces';
 
 export { openLink, setAppState } from './appState';
+export { TEST_CREDENTIALS } from './phones';
 export { advanceTime, settleApp, suspendApp } from './time';
-export { readStoredRecords, TEST_CREDENTIALS } from './workspaces';
+export { readStoredRecords } from './workspaces';
 
 /** Long enough for the history to load and the first sync to finish. */
 const LAUNCH_DURATION_MS = 1500;

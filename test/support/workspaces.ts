@@ -3,9 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { createAccountManager } from '@/account/createAccountManager';
 
 import { createFakeServices } from '../fakes/createFakeServices';
+import { TEST_CREDENTIALS } from './phones';
 import { settleApp } from './time';
-
-export const TEST_CREDENTIALS = { email: 'planner@example.com', password: 'correct-horse' };
 
 /** Awaits work that yields through timers while the timers are fake. */
 async function runWithFakeTimers(work) {

@@ -1,5 +1,5 @@
-import { getRecordKey } from '@/contracts/syncRecord';
-import { createSyncRecord, validateBatch } from '@/contracts/syncServer';
+import { createSyncRecord, getRecordKey } from '@/contracts/syncRecord';
+import { validateBatch } from '@/contracts/syncServer';
 
 import { createSampleHistory } from '../createSampleHistory';
 

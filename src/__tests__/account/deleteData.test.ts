@@ -1,12 +1,12 @@
 import { getReflection, saveReflectionDraft } from '@/repositories/reflections';
-import { captureTextValue } from '@/repositories/taskDraft';
+import { captureTextValue } from '@/repositories/captureText';
 import { recordTimerProgress, startFocusSession, timerValue } from '@/repositories/timers';
 
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createGuestPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   deleteTask,
   disposePhones,
   isTextStored,
@@ -107,7 +107,7 @@ describe('Delete data', () => {
       clock: createFakeClock({ now: TEST_NOW + 3_600_000 }),
     });
     const id = seedTask(fastPhone, { title: 'From the future' });
-    await fastPhone.manager.signIn(CREDENTIALS);
+    await fastPhone.manager.signIn(TEST_CREDENTIALS);
     await fastPhone.syncNow();
     await phone.manager.deleteData();
     updateTask(fastPhone, id, { status: 'done' });
@@ -166,7 +166,7 @@ describe('the local values of another phone', () => {
 describe('Delete account', () => {
   test('reauthenticates, deletes the data, then the user', async () => {
     backend.calls.length = 0;
-    await phone.manager.deleteAccount(CREDENTIALS.password);
+    await phone.manager.deleteAccount(TEST_CREDENTIALS.password);
 
     expect(backend.calls.map(({ name }) => name)).toEqual([
       'reauthenticate',
@@ -176,7 +176,7 @@ describe('Delete account', () => {
   });
 
   test('signs out and erases the phone’s copy', async () => {
-    await phone.manager.deleteAccount(CREDENTIALS.password);
+    await phone.manager.deleteAccount(TEST_CREDENTIALS.password);
 
     expect(phone.manager.state.getState()).toEqual({ status: 'signedOut' });
     expect(isTextStored(phone, 'Private')).toBe(false);
@@ -190,7 +190,7 @@ describe('Delete account', () => {
 
   test('keeps the user and the sync if the data cannot be deleted', async () => {
     backend.failFunction('deleteAccountData');
-    await expect(phone.manager.deleteAccount(CREDENTIALS.password)).rejects.toMatchObject({
+    await expect(phone.manager.deleteAccount(TEST_CREDENTIALS.password)).rejects.toMatchObject({
       code: 'internal',
     });
     seedTask(phone, { title: 'Still here' });

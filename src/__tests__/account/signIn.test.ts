@@ -6,7 +6,7 @@ import {
   createAccountPhones,
   createGuestPhone,
   createPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   deleteTask,
   disposePhones,
   findStorageKeys,
@@ -54,7 +54,7 @@ test('a launch does not wait for the network', async () => {
 });
 
 test('sign-in moves the guest’s records into the account', async () => {
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
   await syncPhones([guest, accountPhone]);
 
   expect(listTaskTitles(accountPhone)).toEqual(['Account task', 'Guest task']);
@@ -63,18 +63,18 @@ test('sign-in moves the guest’s records into the account', async () => {
 test('sign-in does not count tombstones as moved records', async () => {
   deleteTask(guest, seedTask(guest, { title: 'Deleted' }));
 
-  expect(await guest.manager.signIn(CREDENTIALS)).toEqual({ movedRecordCount: 1 });
+  expect(await guest.manager.signIn(TEST_CREDENTIALS)).toEqual({ movedRecordCount: 1 });
 });
 
 test('sign-in erases the guest’s namespace', async () => {
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
 
   expect(findStorageKeys(guest, /\/guest\//)).toEqual([]);
 });
 
 test('sign-in moves the guest’s local values', async () => {
   guest.localValues.setValue(draftValue, 'Half a thought');
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
   await relaunchPhone(guest);
 
   expect(guest.localValues.getValue(draftValue)).toBe('Half a thought');
@@ -84,7 +84,7 @@ test('the account’s settings win over the guest’s later ones', async () => {
   seedRecord(accountPhone, 'settings', { id: 'settings', defaultFocusMin: 50 });
   clock.setNow(TEST_NOW + 60_000);
   seedRecord(guest, 'settings', { id: 'settings', defaultFocusMin: 10, planReminderOn: true });
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
   await syncPhones([guest, accountPhone]);
 
   expect(guest.records.getRecord('settings', 'settings')).toMatchObject({
@@ -98,7 +98,7 @@ test('an edit made during the move reaches the account', async () => {
   guest.storage.setWriteListener((key) => {
     if (/user-.*segment/.test(key)) seedTask({ records }, { id: 'late', title: 'Late task', order: 1 });
   });
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
 
   expect(listTaskTitles(guest)).toContain('Late task');
 });
@@ -106,7 +106,7 @@ test('an edit made during the move reaches the account', async () => {
 test('the guest’s unparsable bytes are kept', async () => {
   await guest.storage.setItem(findStorageKeys(guest, /segment/)[0], 'not JSON');
   await guest.launch();
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
 
   expect(findStorageKeys(guest, /user-.*damaged/).map((key) => guest.storage.values.get(key))).toEqual([
     'not JSON',
@@ -116,7 +116,7 @@ test('the guest’s unparsable bytes are kept', async () => {
 test('a crash at any write of the move loses nothing, and the launch finishes the move offline', async () => {
   const snapshots = [];
   guest.storage.setWriteListener(() => snapshots.push(Object.fromEntries(guest.storage.values)));
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
   // The first write stores the target account.
   const crashSnapshots = snapshots.slice(1);
   expect(crashSnapshots.length).toBeGreaterThan(3);
@@ -125,14 +125,14 @@ test('a crash at any write of the move loses nothing, and the launch finishes th
     const phone = createPhone({ clock, backend, storage: createFakeStorage(snapshot) });
     phone.connectivity.setOnline(false);
     await phone.launch();
-    expect(phone.manager.state.getState().user.email).toBe(CREDENTIALS.email);
+    expect(phone.manager.state.getState().user.email).toBe(TEST_CREDENTIALS.email);
     expect(listTaskTitles(phone).filter((title) => title === 'Guest task')).toHaveLength(1);
   }
 });
 
 test('a full disk fails the sign-in and leaves the guest unchanged', async () => {
   guest.storage.setWritesFailing((key) => key.includes('user-'));
-  await expect(guest.manager.signIn(CREDENTIALS)).rejects.toMatchObject({ code: 'unknown' });
+  await expect(guest.manager.signIn(TEST_CREDENTIALS)).rejects.toMatchObject({ code: 'unknown' });
   await relaunchPhone(guest);
 
   expect(guest.manager.state.getState().user).toBeNull();
@@ -145,16 +145,16 @@ test('a guest’s records survive joining an account whose kept copy predates De
   await accountPhone.manager.continueAsGuest();
   seedTask(accountPhone, { title: 'Made as a guest' });
   clock.setNow(TEST_NOW + 60_000);
-  await guest.manager.signIn(CREDENTIALS);
+  await guest.manager.signIn(TEST_CREDENTIALS);
   await guest.manager.deleteData();
 
-  await accountPhone.manager.signIn(CREDENTIALS);
+  await accountPhone.manager.signIn(TEST_CREDENTIALS);
   await accountPhone.syncNow();
   expect(listTaskTitles(accountPhone)).toEqual(['Made as a guest']);
 });
 
 test('wrong credentials leave the guest unchanged', async () => {
-  await expect(guest.manager.signIn({ ...CREDENTIALS, password: 'wrong' })).rejects.toMatchObject({
+  await expect(guest.manager.signIn({ ...TEST_CREDENTIALS, password: 'wrong' })).rejects.toMatchObject({
     code: 'invalidCredentials',
   });
 
@@ -169,7 +169,7 @@ describe('a sign-in that takes 20 seconds', () => {
     const { signIn } = guest.auth;
     guest.auth.signIn = (credentials) =>
       new Promise((resolve) => setTimeout(() => resolve(signIn(credentials)), SIGN_IN_DURATION_MS));
-    outcome = guest.manager.signIn(CREDENTIALS).catch((error) => error);
+    outcome = guest.manager.signIn(TEST_CREDENTIALS).catch((error) => error);
   });
 
   test('times out after 15 seconds', async () => {

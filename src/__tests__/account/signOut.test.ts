@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   createAccountPhones,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   disposePhones,
   isTextStored,
   listTaskTitles,
@@ -36,7 +36,7 @@ test('sign-out keeps pending changes for the account’s next sign-in', async ()
   expect(await phone.manager.signOut()).toEqual({ keptChangeCount: 1 });
 
   await phone.launch();
-  await phone.manager.signIn(CREDENTIALS);
+  await phone.manager.signIn(TEST_CREDENTIALS);
   await phone.syncNow();
   expect(backend.listRecords(uid)).toHaveLength(2);
 });
@@ -46,7 +46,7 @@ test('sign-out clears the local values, also when changes are kept', async () =>
   phone.localValues.setValue(draftValue, 'Private');
   seedTask(phone, { title: 'Pending' });
   await phone.manager.signOut();
-  await phone.manager.signIn(CREDENTIALS);
+  await phone.manager.signIn(TEST_CREDENTIALS);
 
   expect(phone.localValues.getValue(draftValue)).toBe('');
 });
@@ -119,7 +119,7 @@ describe('a revoked sign-in', () => {
   });
 
   test('is renewed by signing in, which pushes the pending changes', async () => {
-    await phone.manager.signIn(CREDENTIALS);
+    await phone.manager.signIn(TEST_CREDENTIALS);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(phone.getStatus().phase).toBe('synced');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { arrangeLocally, selectValidPlacements } from '@/domain/arrange/placements';
+import { arrangeTasksLocally, selectValidPlacements } from '@/domain/arrange/placements';
 import { isOverlapping } from '@/domain/dates/intervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import { getRemainingInterval } from '@/domain/scheduling/workingHours';
@@ -55,13 +55,13 @@ describe('selectValidPlacements', () => {
   });
 });
 
-test('arrangeLocally gives each task in order the earliest window that fits', () => {
+test('arrangeTasksLocally gives each task in order the earliest window that fits', () => {
   const tasks = [
     { id: 'long', durationMin: 90 },
     { id: 'short', durationMin: 30 },
     { id: 'tooLong', durationMin: 120 },
   ];
-  expect(arrangeLocally(tasks, WINDOWS)).toEqual([
+  expect(arrangeTasksLocally(tasks, WINDOWS)).toEqual([
     createPlacement('long', '11:00', '12:30'),
     createPlacement('short', '09:00', '09:30'),
   ]);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { mergeRecords } from '@/contracts/mergeRecords';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord } from '@/contracts/syncRecord';
 import { parseEnvelope } from '@/contracts/validateRecord';
 
 // Few timestamps and values, so that ties are common.

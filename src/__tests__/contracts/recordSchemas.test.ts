@@ -1,6 +1,6 @@
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import { recordFieldsSchemas } from '@/contracts/records';
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
 
 const MINUTE_MS = 60_000;

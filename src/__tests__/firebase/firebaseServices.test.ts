@@ -12,7 +12,7 @@ jest.mock('firebase/auth', () => {
 
 const fetchMock = jest.mocked(fetch);
 const SETTINGS = { apiKey: 'key', projectId: 'demo-unit', appId: 'app' };
-const CREDENTIALS = { email: 'planner@example.com', password: 'secret' };
+const TEST_CREDENTIALS = { email: 'planner@example.com', password: 'secret' };
 const TOKEN_LIFETIME_SECONDS = 3600;
 const CALL_OPTIONS = { uid: 'planner', timeoutMs: 10_000 };
 
@@ -30,9 +30,9 @@ async function createSignedInServices({ isTokenExpired = false } = {}) {
         expiresIn: TOKEN_LIFETIME_SECONDS,
       }),
     )
-    .mockResolvedValueOnce(Response.json({ users: [{ localId: 'planner', email: CREDENTIALS.email }] }));
+    .mockResolvedValueOnce(Response.json({ users: [{ localId: 'planner', email: TEST_CREDENTIALS.email }] }));
   const services = createServices();
-  await services.auth.signIn(CREDENTIALS);
+  await services.auth.signIn(TEST_CREDENTIALS);
   if (isTokenExpired) jest.setSystemTime(Date.now() + TOKEN_LIFETIME_SECONDS * 1000);
   return services;
 }
@@ -56,7 +56,7 @@ test('initializes Firebase on first use, and only once', async () => {
 });
 
 test('reports an offline sign-in as network', async () => {
-  await expect(createServices().auth.signIn(CREDENTIALS)).rejects.toMatchObject({ code: 'network' });
+  await expect(createServices().auth.signIn(TEST_CREDENTIALS)).rejects.toMatchObject({ code: 'network' });
 });
 
 test('reports an offline call as unavailable', async () => {

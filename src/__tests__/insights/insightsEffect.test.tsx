@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
+
 import { createFakeClock } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/interactions';
@@ -11,8 +13,6 @@ import {
   renderApp,
   settleApp,
 } from '../../../test/support/renderApp';
-
-const HOUR_MS = 3_600_000;
 
 function renderAppAt(time, { account = 'pro', link, sessionStart = '2027-01-10T10:00' } = {}) {
   const services = createFakeServices({ clock: createFakeClock({ now: Date.parse(`${time}Z`) }) });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import * as writeContextModule from '@/hooks/useWriteContext';
 import { recordStepReached } from '@/repositories/dayPlans';
 import { updateSettings } from '@/repositories/settings';
@@ -21,7 +22,6 @@ import { tapNotification } from '../../../test/support/tapNotification';
 const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
 const TIMEBOX_SWITCH = 'Remind me when a timebox starts';
 const SETTINGS_LINK = 'Notifications are off. Open settings';
-const HOUR_MS = 3_600_000;
 
 const useWriteContext = jest.spyOn(writeContextModule, 'useWriteContext');
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
+
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl } from '../../../test/support/interactions';
 import { seedSession } from '../../../test/support/proSeeds';
 import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord, seedTask } from '../../../test/support/seeds';
-
-const HOUR_MS = 3_600_000;
 
 function seedDay(context) {
   seedTask(context, { title: 'Write intro', status: 'done' });

@@ -5,7 +5,7 @@ import { deleteRoutine, updateRoutine } from '@/repositories/routines';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl } from '../../../test/support/interactions';
-import { createPhone, CREDENTIALS, disposePhones } from '../../../test/support/phones';
+import { createPhone, TEST_CREDENTIALS, disposePhones } from '../../../test/support/phones';
 import { readStoredRecords, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
 import { seedRecord } from '../../../test/support/seeds';
 import { createRoutineFields } from './createRoutineFields';
@@ -187,7 +187,7 @@ describe('when another device writes while the editor is open', () => {
     const phone = createPhone({ clock: services.clock, backend: services.backend });
     async function writeRemotely() {
       await phone.launch();
-      await phone.manager.signIn(CREDENTIALS);
+      await phone.manager.signIn(TEST_CREDENTIALS);
       await phone.syncNow();
       write(phone);
       await phone.syncNow();

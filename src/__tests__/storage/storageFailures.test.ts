@@ -4,7 +4,7 @@ import { STORAGE_RETRY_DELAY_MS } from '@/storage/createRetryingTask';
 import {
   createAccountPhones,
   createGuestPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   disposePhones,
   findStorageKeys,
   listTaskTitles,
@@ -188,7 +188,7 @@ test('with every stored value unparsable, a sign-in restores the account and ove
   for (const key of phone.storage.values.keys()) phone.storage.values.set(key, DAMAGED_TEXT);
 
   await phone.launch();
-  await phone.manager.signIn(CREDENTIALS);
+  await phone.manager.signIn(TEST_CREDENTIALS);
   await phone.syncNow();
 
   expect(listTaskTitles(phone)).toEqual(['Write report']);

@@ -1,10 +1,11 @@
 import { SETTINGS_ID } from '@/contracts/records/settings';
+import { HOUR_MS } from '@/domain/dates/wallClock';
 
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   deleteTask,
   disposePhones,
   listTaskTitles,
@@ -13,8 +14,6 @@ import {
   updateTask,
 } from '../../../test/support/phones';
 import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
-
-const HOUR_MS = 3_600_000;
 
 let clock, backend, uid, phones, phoneA, phoneB, taskId;
 
@@ -52,7 +51,7 @@ test('an empty install receives the tasks and settings and overwrites nothing', 
 
   const newPhone = createPhone({ clock, backend });
   await newPhone.launch();
-  await newPhone.manager.signIn(CREDENTIALS);
+  await newPhone.manager.signIn(TEST_CREDENTIALS);
   await newPhone.syncNow();
 
   expect(listTaskTitles(newPhone)).toEqual(['Write report']);
@@ -181,7 +180,7 @@ test('a move and a resize of one timebox never mix', async () => {
 test('a phone whose clock is a day ahead does not win over a later edit', async () => {
   const skewedPhone = createPhone({ backend, clock: createFakeClock({ now: TEST_NOW + 24 * HOUR_MS }) });
   await skewedPhone.launch();
-  await skewedPhone.manager.signIn(CREDENTIALS);
+  await skewedPhone.manager.signIn(TEST_CREDENTIALS);
   await skewedPhone.syncNow();
 
   updateTask(skewedPhone, taskId, { title: 'Earlier' });

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@/domain/dates/wallClock';
+
 import {
   createAccountPhones,
   disposePhones,
@@ -6,8 +8,6 @@ import {
   updateTask,
 } from '../../../test/support/phones';
 import { seedTask } from '../../../test/support/seeds';
-
-const HOUR_MS = 3_600_000;
 
 let clock, backend, uid, phones, phone, otherPhone;
 

@@ -6,7 +6,7 @@ import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   disposePhones,
   findStorageKeys,
   isTextStored,
@@ -47,7 +47,7 @@ test('a new phone sends no record before it has stored the epoch', async () => {
   const newPhone = createPhone({ clock, backend });
   await newPhone.launch();
   newPhone.storage.setWritesFailing((key) => key.endsWith('/sync'));
-  await newPhone.manager.signIn(CREDENTIALS);
+  await newPhone.manager.signIn(TEST_CREDENTIALS);
   seedTask(newPhone, { title: 'Write report' });
   await newPhone.syncNow();
 
@@ -252,7 +252,7 @@ describe('a rejected record', () => {
     const id = seedTask(phone, { title: 'One too many' });
     await phone.syncNow();
     backend.setRecordCount(uid, 1);
-    phone.manager.retryRejected('task', id);
+    phone.manager.retryRejectedRecord('task', id);
     await phone.syncNow();
 
     expect(backend.listRecords(uid).map((record) => record.id)).toContain(id);

@@ -5,7 +5,7 @@ import { recordTimerProgress, startFocusSession, timerValue, updateTimer } from 
 import {
   createAccountPhones,
   createGuestPhone,
-  CREDENTIALS,
+  TEST_CREDENTIALS,
   disposePhones,
   syncPhones,
 } from '../../../test/support/phones';
@@ -30,9 +30,9 @@ test('a timer stays on the device that started it', async () => {
 
 test('a guest’s session keeps running after sign-in', async () => {
   const phone = await createGuestPhone();
-  phone.backend.createUser(CREDENTIALS);
+  phone.backend.createUser(TEST_CREDENTIALS);
   startFocusSession(phone, SESSION);
-  await phone.manager.signIn(CREDENTIALS);
+  await phone.manager.signIn(TEST_CREDENTIALS);
   expect(phone.localValues.getValue(timerValue)).toMatchObject({ title: 'Essay', endedAt: null });
 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import { LOCKED_NOTICE } from '@/domain/widgets/widgetNotices';
 import { createHabit } from '@/repositories/habits';
 
@@ -9,7 +10,6 @@ import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../.
 import { seedTask, seedTimebox } from '../../../test/support/seeds';
 
 const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 function seedDay(context) {
   seedTimebox(context, { taskId: seedTask(context, { title: 'Write thesis intro' }), time: '10:00' });

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Typography } from '@/components/ui';
-import type { ShorthandPart, TaskDraft } from '@/domain/capture/parseCapture';
+import type { ShorthandPart, ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import { spacing } from '@/theme';
 
 import { ShorthandChips } from './ShorthandChips';
 
 interface PastePreviewRowProps {
-  draft: TaskDraft;
+  draft: ParsedTaskDraft;
   parts: readonly ShorthandPart[];
   onKeepAsText: (partId: string) => void;
 }

@@ -13,7 +13,7 @@ import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
-import { appendCaptureText } from '@/repositories/taskDraft';
+import { appendCaptureText } from '@/repositories/captureText';
 import type { LocalValue } from '@/storage/LocalValueStore';
 
 import { useCaptureHint } from './useCaptureHint';

@@ -4,7 +4,7 @@ import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
 import { useLocalValue } from '@/hooks/useLocalValue';
-import { captureTextValue } from '@/repositories/taskDraft';
+import { captureTextValue } from '@/repositories/captureText';
 
 /** After this long the input has applied the clear, so text that repeats the last task is the user's own. */
 const MISSED_CLEAR_TIMEOUT_MS = 1000;

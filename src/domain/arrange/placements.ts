@@ -62,12 +62,12 @@ export function shiftPlacements(
     const earliestStart = Math.max(placement.start, shiftedPlacements.at(-1)?.end ?? 0);
     const task = { id: placement.taskId, durationMin: getDurationMin(placement) };
     const laterWindows = freeWindows.map((window) => getRemainingInterval(window, earliestStart));
-    shiftedPlacements.push(...arrangeLocally([task], laterWindows));
+    shiftedPlacements.push(...arrangeTasksLocally([task], laterWindows));
   }
   return shiftedPlacements;
 }
 
-export function arrangeLocally(
+export function arrangeTasksLocally(
   tasks: readonly Pick<ScheduleTask, 'id' | 'durationMin'>[],
   freeWindows: readonly Interval[],
 ): Placement[] {

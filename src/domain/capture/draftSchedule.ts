@@ -11,13 +11,13 @@ import {
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { isCrossingMidnight, type WorkingHours } from '@/domain/scheduling/workingHours';
-import { truncateText } from '@/domain/tasks/truncateText';
+import { truncateText } from '@/domain/text/truncateText';
 
-import type { Capture, TaskDraft } from './parseCapture';
+import type { Capture, ParsedTaskDraft } from './parseCapture';
 
 /** A time needs a day, so a timed draft typed into Later goes to `today`. */
 export function getDraftDate(
-  draft: TaskDraft,
+  draft: ParsedTaskDraft,
   listDate: LocalDate | null,
   today: LocalDate,
 ): LocalDate | null {
@@ -44,14 +44,18 @@ function getDraftStart(
     : start;
 }
 
-export function getDraftInterval(draft: TaskDraft, date: LocalDate, timing: DraftTiming): Interval | null {
+export function getDraftInterval(
+  draft: ParsedTaskDraft,
+  date: LocalDate,
+  timing: DraftTiming,
+): Interval | null {
   if (!draft.startTime) return null;
   const start = getDraftStart(date, draft.startTime, timing);
   return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MIN) * MINUTE_MS };
 }
 
 /** The days on which `drafts` create timeboxes. */
-export function listTimedDates(drafts: readonly TaskDraft[], defaultDate: LocalDate): LocalDate[] {
+export function listTimedDates(drafts: readonly ParsedTaskDraft[], defaultDate: LocalDate): LocalDate[] {
   return [...new Set(drafts.filter((draft) => draft.startTime).map((draft) => draft.date ?? defaultDate))];
 }
 

@@ -1,6 +1,6 @@
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
-import { truncateText } from '@/domain/tasks/truncateText';
+import { truncateText } from '@/domain/text/truncateText';
 
 import { findShorthand } from './findShorthand';
 import { groupLines, type ListItem } from './groupLines';
@@ -16,7 +16,7 @@ export const MAX_CAPTURE_LINE_LENGTH = MAX_NOTES_LENGTH;
 /** The comma of "Call the bank, 20m" is removed with the shorthand. */
 const FINAL_COMMA = /(\S)[,;，]$/;
 
-export interface TaskDraft extends ShorthandFields {
+export interface ParsedTaskDraft extends ShorthandFields {
   title: string;
   notes?: string;
   isDone?: boolean;
@@ -39,7 +39,7 @@ export type CaptureRefusal =
   | { reason: 'lineTooLong'; lineNumber: number; length: number };
 
 export interface Capture {
-  drafts: TaskDraft[];
+  drafts: ParsedTaskDraft[];
   /** The shorthand of each draft, at the draft's index. */
   draftParts: ShorthandPart[][];
   skippedHeadings: SkippedHeading[];
@@ -63,9 +63,9 @@ function parseItem(
   item: ListItem,
   matchPhrase: PhraseMatcher,
   literalIds: ReadonlySet<string>,
-): { draft: TaskDraft; parts: ShorthandPart[] } {
+): { draft: ParsedTaskDraft; parts: ShorthandPart[] } {
   const text = item.heading ?? item.text;
-  const draft: TaskDraft = { title: '' };
+  const draft: ParsedTaskDraft = { title: '' };
   const parts: ShorthandPart[] = [];
   let title = '';
   let offset = 0;

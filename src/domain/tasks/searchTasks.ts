@@ -1,6 +1,6 @@
 import type { Task } from '@/contracts/records';
 
-import { foldText, listFoldedWords } from './foldText';
+import { foldText, listFoldedWords } from '../text/foldText';
 import { compareByCreation } from './order';
 
 /** Tasks are immutable, so each version is folded once. */

@@ -2,7 +2,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { formatCount } from '@/domain/text/formatCount';
 
-import { truncateText } from './truncateText';
+import { truncateText } from '../text/truncateText';
 
 const MAX_QUOTED_TITLE_LENGTH = 40;
 

@@ -9,7 +9,7 @@ import {
   toggleBlockRule,
   type InstalledApp,
 } from '@/domain/blocking/blockList';
-import { foldText } from '@/domain/tasks/foldText';
+import { foldText } from '@/domain/text/foldText';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 import { spacing } from '@/theme';

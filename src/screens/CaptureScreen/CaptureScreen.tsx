@@ -8,7 +8,7 @@ import { useToday } from '@/context/TimeContext';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { useIsDayLoaded } from '@/hooks/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
-import { appendCaptureText } from '@/repositories/taskDraft';
+import { appendCaptureText } from '@/repositories/captureText';
 
 export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>): ReactElement {
   const { localValues } = useWorkspace();

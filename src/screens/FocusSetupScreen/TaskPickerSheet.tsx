@@ -5,7 +5,7 @@ import { getTitleIcon } from '@/components/timeline/getTitleIcon';
 import { Icon, ListRow, SearchField, Sheet, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
-import { foldText } from '@/domain/tasks/foldText';
+import { foldText } from '@/domain/text/foldText';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { useRecords } from '@/hooks/useRecords';
 import { listDayTasks } from '@/repositories/tasks';

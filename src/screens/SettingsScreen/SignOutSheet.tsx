@@ -10,7 +10,7 @@ import { useActiveTimer } from '@/hooks/useActiveTimer';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWriteContext } from '@/hooks/useWriteContext';
 import { hasReflectionDraft } from '@/repositories/reflections';
-import { captureTextValue } from '@/repositories/taskDraft';
+import { captureTextValue } from '@/repositories/captureText';
 import { updateTimer } from '@/repositories/timers';
 
 function describeLocalCopy(unsyncedCount: number, shouldErase: boolean): string {

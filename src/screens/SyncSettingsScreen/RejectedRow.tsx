@@ -36,7 +36,7 @@ export function RejectedRow({ record }: { record: RejectedRecord }): ReactElemen
   const navigation = useNavigation();
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
-  const { retryRejected } = useSyncActions();
+  const { retryRejectedRecord } = useSyncActions();
   const { id, reason } = record;
   const type = record.type as WritableRecordType;
   const entity = useRecords((records) => records.getRecord(type, id));
@@ -65,7 +65,7 @@ export function RejectedRow({ record }: { record: RejectedRecord }): ReactElemen
           label="Try again"
           icon="refresh"
           accessibilityLabel={`Try again: ${title}`}
-          onPress={() => retryRejected(type, id)}
+          onPress={() => retryRejectedRecord(type, id)}
         />
         {entity && reason !== 'accountFull' && DELETABLE_TYPES.includes(type) && (
           <Chip

@@ -1,4 +1,4 @@
-import { createSyncRecord } from '@/contracts/syncServer';
+import { createSyncRecord } from '@/contracts/syncRecord';
 
 export const PRO_ENTITLEMENT = { pro: true, productId: 'pro_yearly', expiresAt: null };
 

@@ -1,10 +1,9 @@
 import { getFirestore, type DocumentData } from 'firebase-admin/firestore';
 import type { RecordType } from '@/contracts/records';
-import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { createSyncRecord, getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
 import {
   applyBatch,
   assertCurrentEpoch,
-  createSyncRecord,
   PULL_QUERY_LIMIT,
   type AppliedBatch,
   type ServerRecord,

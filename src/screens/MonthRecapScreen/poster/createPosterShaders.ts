@@ -14,7 +14,7 @@ export function createPosterShaders(): PosterShaders {
     background: Skia.Shader.MakeLinearGradient(
       vec(0, 0),
       vec(60, 540),
-      toSkiaColors(recapColors.sky),
+      toSkiaColors(recapColors.background),
       null,
       TileMode.Clamp,
     ),
@@ -28,7 +28,7 @@ export function createPosterShaders(): PosterShaders {
     ring: Skia.Shader.MakeLinearGradient(
       vec(0, RING_Y - RING_RADIUS),
       vec(0, RING_Y + RING_RADIUS),
-      toSkiaColors(recapColors.sun),
+      toSkiaColors(recapColors.ring),
       null,
       TileMode.Clamp,
     ),

@@ -36,13 +36,13 @@ export function drawFigures({ canvas, drawText }: PosterContext, figures: readon
     drawText(canvas, value, x, FIGURES_Y, {
       ...column,
       size: 32,
-      color: recapColors.shoreText,
+      color: recapColors.footerText,
       weight: 'extraBold',
     });
     drawText(canvas, label, x, FIGURES_Y + 25, {
       ...column,
       size: 11.5,
-      color: recapColors.shoreTextSecondary,
+      color: recapColors.footerTextSecondary,
     });
   });
 }

@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 import { FreePrioritySlot } from './FreePrioritySlot';
 import { RANKED_ROW_GAP, RankedTaskRow } from './RankedTaskRow';
 import { ReorderSheet } from './ReorderSheet';
-import { SectionHeading } from './SectionHeading';
+import { PriorityGroupHeading } from './PriorityGroupHeading';
 import { SortableTasks } from './SortableTasks';
 import { useRanking } from './useRanking';
 
@@ -65,7 +65,10 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
 
   const header = (
     <>
-      <SectionHeading title="Top priorities" detail={`${priorities.tasks.length} of ${MAX_PRIORITY_COUNT}`} />
+      <PriorityGroupHeading
+        title="Top priorities"
+        detail={`${priorities.tasks.length} of ${MAX_PRIORITY_COUNT}`}
+      />
       <View style={styles.priorities}>
         {priorities.tasks.length > 0 && (
           <SortableTasks
@@ -80,7 +83,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
       </View>
       {unstarred.tasks.length > 0 && (
         <>
-          <SectionHeading title="The rest" detail="Drag or tap to reorder" />
+          <PriorityGroupHeading title="The rest" detail="Drag or tap to reorder" />
           <SortableTasks
             tasks={unstarred.tasks.slice(0, MAX_DRAGGABLE_COUNT)}
             onMove={unstarred.onMove}

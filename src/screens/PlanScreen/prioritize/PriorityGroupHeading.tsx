@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-export function SectionHeading({ title, detail }: { title: string; detail: string }): ReactElement {
+export function PriorityGroupHeading({ title, detail }: { title: string; detail: string }): ReactElement {
   return (
     <View style={styles.heading}>
       <Typography variant="heading" role="heading">
