@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 test('saves notes, estimate, day and status', async () => {
   await enterText('Notes', '');
-  await pressControl('45 min');
+  await pressControl('45 minutes');
   await pressControl('Tomorrow');
   await pressControl('Dropped');
   await pressControl('Save');

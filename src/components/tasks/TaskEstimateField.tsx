@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Stepper, Typography } from '@/components/ui';
+import { DurationChips, Stepper, Typography } from '@/components/ui';
 import { MAX_ESTIMATE_MIN, MIN_ESTIMATE_MIN } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import { spacing } from '@/theme';
@@ -31,16 +31,7 @@ export function TaskEstimateField({ value, onChange }: TaskEstimateFieldProps): 
           onChange={onChange}
         />
       </View>
-      <View style={styles.row}>
-        {PRESET_ESTIMATES_MIN.map((estimateMin) => (
-          <Chip
-            key={estimateMin}
-            label={formatDuration(estimateMin)}
-            isSelected={estimateMin === value}
-            onPress={() => onChange(estimateMin)}
-          />
-        ))}
-      </View>
+      <DurationChips presetsMin={PRESET_ESTIMATES_MIN} valueMin={value} onSelect={onChange} />
     </View>
   );
 }

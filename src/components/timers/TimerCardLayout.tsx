@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, PressableArea, Typography } from '@/components/ui';
-import { COMPACT_FONT_SCALE_LIMIT, spacing, type ToneName } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing, type ToneName } from '@/theme';
 
 export const CARD_RING_SIZE = 58;
 
@@ -68,6 +68,12 @@ export function TimerCardLayout({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   text: { flex: 1 },
 });

@@ -16,6 +16,7 @@ interface ChipProps {
   trailingIcon?: IconName;
   tone?: ToneName;
   isSelected?: boolean;
+  isCompact?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -26,12 +27,15 @@ export function Chip({
   trailingIcon,
   tone = 'accent',
   isSelected,
+  isCompact,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const { base, tint, onBase } = useColors()[tone];
   const color = isSelected ? onBase : base;
   const chip = (
-    <View style={[styles.chip, { backgroundColor: isSelected ? base : tint }]}>
+    <View
+      style={[styles.chip, isCompact && styles.compactChip, { backgroundColor: isSelected ? base : tint }]}
+    >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Typography variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  compactChip: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DatePickerSheet } from './DatePickerSheet';
 export { Divider } from './Divider';
+export { DurationChips } from './DurationChips';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { Icon, type IconName } from './Icon';

@@ -2,11 +2,10 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, IconButton } from '@/components/ui';
+import { Card, DurationChips, IconButton } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/context/TimeContext';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
-import { formatDuration } from '@/domain/dates/formatting';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { useFormatTime } from '@/hooks/useFormatTime';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -57,17 +56,7 @@ export function LengthCard({ minutes, onChange }: LengthCardProps): ReactElement
         onValueChange={onChange}
         style={styles.slider}
       />
-      <View style={styles.presets}>
-        {PRESETS_MIN.map((presetMin) => (
-          <Chip
-            key={presetMin}
-            label={formatDuration(presetMin)}
-            accessibilityLabel={`${presetMin} minutes`}
-            isSelected={presetMin === minutes}
-            onPress={() => onChange(presetMin)}
-          />
-        ))}
-      </View>
+      <DurationChips presetsMin={PRESETS_MIN} valueMin={minutes} isCentered onSelect={onChange} />
     </Card>
   );
 }
@@ -76,5 +65,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
   figureRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   slider: { height: MIN_TOUCH_SIZE },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
 });

@@ -21,7 +21,7 @@ export function DayPicker({ days, error, onChange }: DayPickerProps): ReactEleme
   return (
     <View style={styles.picker}>
       <Typography variant="bodyStrong">{formatDays(days)}</Typography>
-      <View style={styles.days}>
+      <View style={isNarrow ? styles.wrappedDays : styles.days}>
         {WEEKDAYS.map(({ day, name }) => {
           const isSelected = days.includes(day);
           return (
@@ -53,10 +53,16 @@ export function DayPicker({ days, error, onChange }: DayPickerProps): ReactEleme
 
 const useStyles = createUseStyles((colors) => ({
   picker: { gap: spacing.sm, paddingVertical: spacing.md },
-  days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
+  days: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE,
+  },
+  // Seven touch targets do not fit in one row, so the weekend takes a second one.
+  wrappedDays: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   flexibleTarget: { flex: 1 },
-  // Seven touch targets do not fit in one row, so the weekend takes a second one.
   wrappedTarget: { width: '20%', paddingVertical: spacing.xs },
   day: {
     width: 40,

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, ListRow, Sheet, Stepper } from '@/components/ui';
+import { Button, DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
 import { MAX_ROUTINE_STEP_MIN } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
-import { formatCount } from '@/domain/text/formatCount';
 import { spacing } from '@/theme';
 
-const PRESETS_MIN = [1, 2, 5, 10, 15, 20, 30, 45, 60, 90, MAX_ROUTINE_STEP_MIN];
+const PRESETS_MIN = [1, 2, 5, 10, 15, 20, 30, 45, 60, MAX_ROUTINE_STEP_MIN];
 
 interface StepOptionsSheetProps {
   step: RoutineStep;
@@ -51,17 +50,7 @@ export function StepOptionsSheet({
             />
           }
         />
-        <View style={styles.presets}>
-          {PRESETS_MIN.map((minutes) => (
-            <Chip
-              key={minutes}
-              label={formatDuration(minutes)}
-              accessibilityLabel={formatCount(minutes, 'minute')}
-              isSelected={minutes === step.minutes}
-              onPress={() => onChangeMinutes(minutes)}
-            />
-          ))}
-        </View>
+        <DurationChips presetsMin={PRESETS_MIN} valueMin={step.minutes} onSelect={onChangeMinutes} />
       </View>
       {stepCount > 1 && (
         <>
@@ -96,7 +85,6 @@ export function StepOptionsSheet({
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   moveButtons: { flexDirection: 'row', gap: spacing.sm },
   moveButton: { flexGrow: 1, flexShrink: 1 },
 });
