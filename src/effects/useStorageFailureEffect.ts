@@ -4,16 +4,21 @@ import { useEffect } from 'react';
 import { useShowToast } from '@/context/ToastContext';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-/** A write can fail on any screen, also on one without the sync banner. */
+const FAILURE_MESSAGES = {
+  write: 'Your latest changes aren’t saved yet.',
+  read: 'Your earlier days haven’t loaded yet.',
+};
+
+/** Storage can fail on any screen, also on one without the sync banner. */
 export function useStorageFailureEffect(): void {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const isWriteFailing = useSyncStatus().storageFailure === 'write';
+  const { storageFailure } = useSyncStatus();
   useEffect(() => {
-    if (!isWriteFailing) return;
+    if (storageFailure === null) return;
     showToast({
-      message: 'Your latest changes aren’t saved yet.',
+      message: FAILURE_MESSAGES[storageFailure],
       action: { label: 'Why?', onPress: () => navigation.navigate('SyncSettings') },
     });
-  }, [isWriteFailing, navigation, showToast]);
+  }, [storageFailure, navigation, showToast]);
 }

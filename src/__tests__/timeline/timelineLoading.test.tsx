@@ -27,6 +27,10 @@ test('a day that has not loaded shows the skeleton instead of the empty state', 
   expect(screen.queryByText('Nothing was planned')).toBeNull();
 });
 
+test('a toast says why the day has not loaded', () => {
+  expect(screen.getByText('Your earlier days haven’t loaded yet.')).toBeOnTheScreen();
+});
+
 test('the timeboxes replace the skeleton once the day has loaded', async () => {
   services.storage.setReadsFailing(false);
   await settleApp(STORAGE_RETRY_DELAY_MS);

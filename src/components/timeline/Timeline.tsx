@@ -66,7 +66,7 @@ export function Timeline({
     return (
       <TimelineSheet>
         <View style={styles.skeleton}>
-          <SkeletonRows rowCount={5} />
+          <SkeletonRows isOnSurface rowCount={5} />
         </View>
       </TimelineSheet>
     );

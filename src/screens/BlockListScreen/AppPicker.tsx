@@ -35,7 +35,7 @@ export function AppPicker(): ReactElement {
       </View>
       {appsQuery.isPending && (
         <View style={styles.skeleton}>
-          <SkeletonRows rowCount={6} />
+          <SkeletonRows isOnSurface rowCount={6} />
         </View>
       )}
       {appsQuery.isLoadingError && (

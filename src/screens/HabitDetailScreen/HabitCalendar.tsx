@@ -57,7 +57,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
         {isLoaded ? (
           <MonthGrid monthStart={monthStart} renderDay={renderDay} />
         ) : (
-          <SkeletonRows rowCount={5} rowHeight={38} />
+          <SkeletonRows isOnSurface rowCount={5} rowHeight={38} />
         )}
         <Typography variant="caption" tone="secondary" isCentered style={styles.hint}>
           {habit.archived

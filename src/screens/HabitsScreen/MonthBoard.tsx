@@ -21,7 +21,7 @@ export function MonthBoard(): ReactElement {
   return (
     <Card style={styles.card}>
       <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
-      {!isLoaded && <SkeletonRows rowCount={Math.max(habits.length, 1)} rowHeight={40} />}
+      {!isLoaded && <SkeletonRows isOnSurface rowCount={Math.max(habits.length, 1)} rowHeight={40} />}
       {isLoaded && habits.length === 0 && (
         <Typography variant="callout" tone="secondary" isCentered style={styles.emptyText}>
           You had no habits in this month.

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Screen, ScreenScrollView, SkeletonRows, TabHeader } from '@/components/ui';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
@@ -15,6 +16,7 @@ export function InsightsScreen(): ReactElement {
     <Screen>
       <TabHeader title="Insights" subtitle="Adding up your focus" />
       <ScreenScrollView>
+        <SyncBanner />
         <SkeletonRows rowHeight={140} />
       </ScreenScrollView>
     </Screen>

@@ -17,6 +17,7 @@ interface PurchaseControlsProps extends BillingActions {
 export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
   const { plan, isLoadingPlans, runAction, pendingType, outcome } = props;
   const isGuest = useUser() === null;
+  const restoreLabel = isGuest ? 'Sign in to restore Pro' : 'Restore purchases';
   const isFailure = outcome === 'failed' || outcome === 'offline';
   return (
     <>
@@ -45,9 +46,8 @@ export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
         </>
       ) : (
         <Button
-          label={isGuest ? 'Sign in to restore Pro' : 'Restore purchases'}
-          isDisabled={isLoadingPlans}
-          isLoading={pendingType === 'restore'}
+          label={isLoadingPlans ? 'Loading plans' : restoreLabel}
+          isLoading={isLoadingPlans || pendingType === 'restore'}
           onPress={() => runAction({ type: 'restore' })}
         />
       )}

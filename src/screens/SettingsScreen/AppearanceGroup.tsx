@@ -7,7 +7,7 @@ import { useDeviceValue } from '@/hooks/useLocalValue';
 import { spacing } from '@/theme';
 
 const APPEARANCE_OPTIONS: { value: Appearance; label: string }[] = [
-  { value: 'system', label: 'Automatic' },
+  { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
