@@ -1,9 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import { pressControls } from '../../playwright/pressControls';
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
-const TRANSITION_DURATION_MS = 1500;
 const SERVICE_ENABLED = { 'standIn.blocker.isServiceEnabled': 'true' };
 
 function createBlockList(): Record<string, unknown> {

@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
   createLoadingScene('retrospect-loading', `retrospect?date=${OLDEST_DATE}`),
   createLoadingScene('reflections-loading', `retrospect?date=${OLDEST_DATE}`, 'Earlier reflections'),
   createLoadingScene('habits-loading', 'habits', 'Previous month'),
-  createLoadingScene('habit-detail-loading', 'habits', /^Stretch, .* days$/, 'Previous month'),
+  createLoadingScene('habit-detail-loading', 'habits', 'Stretch', 'Previous month'),
   createLoadingScene('insights-loading', 'insights'),
   {
     name: 'search-loading',

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressControls } from '../../playwright/pressControls';
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
 async function openRunner(page: Page): Promise<void> {
@@ -31,7 +31,11 @@ export const scenes: Scene[] = [
   {
     ...listScene,
     name: 'routine-card',
-    prepare: (page) => pressControls(page, 'Start Wind down', 'Minimise', 'Today'),
+    async prepare(page) {
+      await pressControls(page, 'Start Wind down');
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await pressControls(page, 'Minimise', 'Today');
+    },
   },
   {
     name: 'routine-editor-errors',
