@@ -80,7 +80,7 @@ function findTrailingSpan(
   const isAmbiguous =
     start <= titleStart ||
     needsFollowingPhrase(getWordBefore(line, start), phrase, span.kind) ||
-    isWeekdayOfNamedWeek(line.slice(titleStart, start), phrase) ||
+    (span.kind === 'day' && isWeekdayOfNamedWeek(line.slice(titleStart, start), phrase)) ||
     continuesSeries(line, span, matchPhrase);
   return isAmbiguous ? null : span;
 }
