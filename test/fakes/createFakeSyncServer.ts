@@ -1,10 +1,9 @@
 import { deleteDataRequestSchema, pullRequestSchema, pushRequestSchema } from '@/contracts/syncProtocol';
-import { getRecordKey } from '@/contracts/syncRecord';
+import { createSyncRecord, getRecordKey } from '@/contracts/syncRecord';
 import {
   applyBatch,
   assertCurrentEpoch,
   createPullPage,
-  createSyncRecord,
   INITIAL_ACCOUNT_SYNC_STATE,
   PULL_QUERY_LIMIT,
   startNextEpoch,

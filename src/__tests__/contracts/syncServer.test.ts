@@ -1,10 +1,9 @@
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES } from '@/contracts/limits';
-import { countJsonBytes } from '@/contracts/syncRecord';
+import { countJsonBytes, createSyncRecord } from '@/contracts/syncRecord';
 import {
   applyBatch,
   assertCurrentEpoch,
   createPullPage,
-  createSyncRecord,
   INITIAL_ACCOUNT_SYNC_STATE as INITIAL_STATE,
   PULL_QUERY_LIMIT,
   startNextEpoch,
