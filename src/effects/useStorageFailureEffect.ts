@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useShowToast } from '@/context/ToastContext';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useStorageFailure } from '@/hooks/useSyncStatus';
 
 const FAILURE_MESSAGES = {
   write: 'Your latest changes aren’t saved yet.',
@@ -13,7 +13,7 @@ const FAILURE_MESSAGES = {
 export function useStorageFailureEffect(): void {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const { storageFailure } = useSyncStatus();
+  const storageFailure = useStorageFailure();
   useEffect(() => {
     if (storageFailure === null) return;
     showToast({

@@ -29,7 +29,7 @@ import type { DaySchedule } from './useDaySchedule';
 import { usePermission } from './usePermission';
 import { useProGate } from './useProGate';
 import { useIsHistoryLoaded, useRecords } from './useRecords';
-import { useSyncStatus } from './useSyncStatus';
+import { useStorageFailure } from './useSyncStatus';
 import { useWriteContext } from './useWriteContext';
 
 interface Arrangement {
@@ -76,7 +76,7 @@ async function requestPlacements(
 /** The request waits for the history and the calendar, and is made without either if its read fails. */
 function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError: boolean } {
   const isHistoryLoaded = useIsHistoryLoaded();
-  const { storageFailure } = useSyncStatus();
+  const storageFailure = useStorageFailure();
   const permission = usePermission('calendar');
   const eventsQuery = useCalendarEventsQuery(date);
   const isLoadingHistory = !isHistoryLoaded && storageFailure === null;

@@ -13,6 +13,11 @@ export function useSyncStatus(): SyncStatus {
   return useStore(useAccountManager().syncStatus);
 }
 
+/** Unlike `useSyncStatus`, it does not re-render its caller on every write. */
+export function useStorageFailure(): SyncStatus['storageFailure'] {
+  return useStore(useAccountManager().syncStatus, (status) => status.storageFailure);
+}
+
 /** The object and its functions are stable. */
 export function useSyncActions(): SyncActions {
   return useAccountManager();
