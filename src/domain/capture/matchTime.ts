@@ -9,7 +9,8 @@ const MIN_UNAMBIGUOUS_HOUR = 6;
 
 const CLOCK_TIME = /^(\d\d?)(?:([:.])([0-5]\d))?(?: ?([ap])\.?m\.?)?$/i;
 const AT_PREFIX = /^(?:at |@ ?)/i;
-const RANGE = /^(?:from )?(.+?)(?: ?[-–—~] ?| to | until )(.+)$/i;
+/** A side has at most 10 characters, as in "12:30 p.m."; the bound rejects other text early. */
+const RANGE = /^(?:from )?(.{1,10}?)(?: ?[-–—~] ?| to | until )(.{1,10})$/i;
 
 interface ClockTime {
   hourText: string;
@@ -20,8 +21,9 @@ interface ClockTime {
 
 function parseClockTime(text: string): ClockTime | null {
   const clockText = text.toLowerCase() === 'noon' ? '12pm' : text;
-  const [, hourText, separator, minute = '0', meridiem] = CLOCK_TIME.exec(clockText) ?? [];
-  if (hourText === undefined) return null;
+  const match = CLOCK_TIME.exec(clockText);
+  if (!match) return null;
+  const [, hourText = '', separator, minute = '0', meridiem] = match;
   return { hourText, minute: Number(minute), hasColon: separator === ':', meridiem: meridiem?.toLowerCase() };
 }
 
@@ -74,7 +76,9 @@ function isExplicitTime(time: ClockTime): boolean {
 }
 
 function matchRange(phrase: string): ShorthandMatch | null {
-  const [, startText = '', endText = ''] = RANGE.exec(phrase) ?? [];
+  const match = RANGE.exec(phrase);
+  if (!match) return null;
+  const [, startText = '', endText = ''] = match;
   const start = parseClockTime(startText);
   const end = parseClockTime(endText);
   // In "9:00 - 2 eggs" the number belongs to the title.
