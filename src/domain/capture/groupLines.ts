@@ -16,7 +16,7 @@ export interface ListItem extends ListLine {
 }
 
 function removeBoldMarkup(text: string): string {
-  return text.replace(BOLD_MARKUP, '$1$2');
+  return text.includes('**') ? text.replace(BOLD_MARKUP, '$1$2') : text;
 }
 
 function getHeading(line: ListLine, nextLine: ListLine | undefined): string | undefined {

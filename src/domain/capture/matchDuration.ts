@@ -9,6 +9,8 @@ const MINUTES = /^(?:for |~)?(\d{1,4}) ?(m|mins?|minutes?)$/i;
 const HOURS = /^(?:for |~)?(\d{1,2}(?:[.,]\d\d?)?) ?(?:h|hrs?|hours?)$/i;
 const HOURS_AND_MINUTES =
   /^(?:for |~)?(\d{1,2}) ?(?:h|hrs?|hours?)(?:(\d\d)|,? ?(?:and )?(\d\d?) ?(?:m|mins?|minutes?))$/i;
+/** A fast precondition: every duration ends with a unit, or with the minutes of "1h30". */
+const DURATION_ENDING = /[mnsehr](?:\d\d)?$/i;
 /** "4H" and "3M" are names. */
 const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
 const WRITTEN_DURATIONS = new Map([
@@ -34,6 +36,7 @@ function parseMinutes(phrase: string): number | undefined {
 }
 
 export function matchDuration(phrase: string): ShorthandMatch | null {
+  if (!DURATION_ENDING.test(phrase)) return null;
   const estimateMin = parseMinutes(phrase);
   if (estimateMin === undefined) return null;
   const isValid = isValidEstimate(estimateMin) && !UPPER_CASE_UNIT_LETTER.test(phrase);
