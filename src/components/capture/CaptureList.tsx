@@ -73,7 +73,7 @@ export function CaptureList({
 
   return (
     <View style={styles.fill}>
-      <TaskListSummary tasks={tasks}>
+      <TaskListSummary tasks={tasks} isLoading={isLoading}>
         {isTyping ? (
           <Chip
             label="Done"

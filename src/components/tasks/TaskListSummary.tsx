@@ -10,13 +10,15 @@ import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface TaskListSummaryProps {
   tasks: readonly Task[];
+  isLoading?: boolean;
   /** The trailing actions. */
   children?: ReactNode;
 }
 
-export function TaskListSummary({ tasks, children }: TaskListSummaryProps): ReactElement {
+export function TaskListSummary({ tasks, isLoading, children }: TaskListSummaryProps): ReactElement {
   const plannedTasks = listPlannedTasks(tasks);
   const countLabel = formatCount(plannedTasks.length, 'task');
+  const emptyLabel = isLoading ? 'Loading…' : 'No tasks yet';
   return (
     <View style={styles.summary}>
       <Typography
@@ -26,7 +28,7 @@ export function TaskListSummary({ tasks, children }: TaskListSummaryProps): Reac
         style={styles.text}
       >
         {plannedTasks.length === 0
-          ? 'No tasks yet'
+          ? emptyLabel
           : `${countLabel} · ${formatDuration(sumEstimateMin(plannedTasks))}`}
       </Typography>
       {children}
