@@ -1,6 +1,8 @@
 import type { InstalledApp } from '@/domain/blocking/blockList';
 import type { Blocker } from '@/services/blocker/Blocker';
 
+import { readWithFault } from './readWithFault';
+
 const SERVICE_ENABLED_KEY = 'standIn.blocker.isServiceEnabled';
 
 const SAMPLE_APP_LABELS = [
@@ -37,7 +39,7 @@ export function createBrowserBlocker(): Blocker {
       // A phone returns from its settings to the app, which then rereads the status.
       document.dispatchEvent(new Event('visibilitychange'));
     },
-    listInstalledApps: async () => SAMPLE_APP_LABELS.map(createSampleApp),
+    listInstalledApps: () => readWithFault('installedApps', SAMPLE_APP_LABELS.map(createSampleApp)),
     setSession: async () => {},
     getAttempts: async () => null,
     clearAttempts: async () => {},

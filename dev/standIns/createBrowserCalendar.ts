@@ -5,6 +5,7 @@ import { getInstant, toMinuteOfDay } from '@/domain/dates/wallClock';
 import type { Calendar, DeviceCalendar } from '@/services/calendar/Calendar';
 
 import { createBrowserPermission } from './createBrowserPermission';
+import { readWithFault } from './readWithFault';
 
 const CALENDARS: DeviceCalendar[] = [
   { id: 'personal', title: 'Personal', accountName: 'On this phone', color: '#1BADF8' },
@@ -38,7 +39,7 @@ function listSampleEvents(date: LocalDate, timeZone: string): CalendarEvent[] {
 export function createBrowserCalendar(): Calendar {
   return {
     ...createBrowserPermission('calendar'),
-    listCalendars: async () => CALENDARS,
-    listEvents: async (date, timeZone) => listSampleEvents(date, timeZone),
+    listCalendars: () => readWithFault('calendar', CALENDARS),
+    listEvents: (date, timeZone) => readWithFault('calendar', listSampleEvents(date, timeZone)),
   };
 }

@@ -29,6 +29,11 @@ function createPressSequence(...labels: (string | RegExp)[]): (page: Page) => Pr
 const settingsScene = { account: 'pro', link: 'settings' } as const;
 const blockingScene = { account: 'pro', createLocalValues: createBlockList } as const;
 
+function createFaultScene(name: string, fault: string): Scene {
+  const localStorage = { 'fault.installedApps': fault };
+  return { name, ...settingsScene, localStorage, prepare: createPressSequence(/^Block list/) };
+}
+
 export const scenes: Scene[] = [
   {
     name: 'block-list',
@@ -46,6 +51,8 @@ export const scenes: Scene[] = [
       await page.getByLabel('Search apps').fill('Radio');
     },
   },
+  createFaultScene('block-list-loading', 'stall'),
+  createFaultScene('block-list-failed', 'throw'),
   { name: 'block-list-locked', link: 'settings', prepare: createPressSequence(/^Block list/) },
   {
     name: 'blocking-disclosure',

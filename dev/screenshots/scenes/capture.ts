@@ -2,8 +2,10 @@ import type { Page } from 'playwright-core';
 import type { RecordFields } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
+import { OLDEST_SEGMENT_KEY_SUFFIX, reloadWithStorageFault } from '../reloadWithStorageFault';
 import type { Scene } from '../Scene';
 
 const BRAINSTORM = 'plan?step=brainstorm';
@@ -54,6 +56,21 @@ function createEdgeCaseRecords(day: PreviewDay): SampleRecord[] {
   ]);
 }
 
+/** One unfinished task, after enough done ones to fill a segment that a launch does not read. */
+function createUnfinishedRecords(day: PreviewDay): SampleRecord[] {
+  const doneTask = { title: 'Done', date: addDaysToDate(day.today, -30), status: 'done' } as const;
+  return toTaskRecords(day, [
+    ...Array.from({ length: 40 }, () => doneTask),
+    { title: 'Return the library books', date: addDaysToDate(day.today, -1) },
+  ]);
+}
+
+async function dropUnfinishedTask(page: Page): Promise<void> {
+  await pressControls(page, /unfinished from earlier/);
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await pressControls(page, /^Drop/);
+}
+
 function createTextScene(name: string, text: string): Scene {
   return {
     name,
@@ -98,9 +115,35 @@ export const scenes: Scene[] = [
   },
   { ...createPressScene('task-sheet', BRAINSTORM, 'Edit Book dentist'), isMain: true },
   { name: 'capture', link: 'capture?text=Pick%20up%20the%20parcel%20at%205pm', createRecords },
+  { name: 'capture-empty', link: 'capture' },
   createPressScene('later', BRAINSTORM, /^Later,/),
   { name: 'later-empty', link: BRAINSTORM, prepare: (page) => page.getByLabel(/^Later,/).click() },
   { ...createPressScene('unfinished', BRAINSTORM, /unfinished from earlier/), isMain: true },
+  {
+    name: 'unfinished-empty',
+    link: BRAINSTORM,
+    createRecords: createUnfinishedRecords,
+    prepare: dropUnfinishedTask,
+  },
+  {
+    name: 'unfinished-loading',
+    link: BRAINSTORM,
+    createRecords: createUnfinishedRecords,
+    async prepare(page) {
+      await reloadWithStorageFault(page, 'stall', OLDEST_SEGMENT_KEY_SUFFIX);
+      await dropUnfinishedTask(page);
+    },
+  },
+  {
+    name: 'later-loading',
+    link: BRAINSTORM,
+    createRecords: createUnfinishedRecords,
+    async prepare(page) {
+      await reloadWithStorageFault(page, 'stall', OLDEST_SEGMENT_KEY_SUFFIX);
+      await pressControls(page, /^Later,/);
+    },
+  },
+  createPressScene('search-empty', BRAINSTORM, 'Search tasks'),
   { name: 'search', link: BRAINSTORM, createRecords, prepare: (page) => searchTasks(page, 'let') },
   {
     name: 'search-no-matches',

@@ -1,5 +1,6 @@
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import type { LocalDate } from '@/contracts/records';
+import { createSyncRecord } from '@/contracts/syncRecord';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { HABIT_COLORS } from '@/theme/habitColors';
 
@@ -72,6 +73,24 @@ async function openPreviousRecap(page: Page): Promise<void> {
 
 const link = 'habits';
 
+function createRecapAssetScene(name: string, handleIconRequest: (route: Route) => unknown): Scene {
+  return {
+    name,
+    link,
+    hasHistory: true,
+    async prepare(page) {
+      await page.route(/icon\.png/, handleIconRequest);
+      await pressControls(page, 'Replay month');
+    },
+  };
+}
+
+async function pullHabitTombstone(route: Route): Promise<void> {
+  const { result } = await (await route.fetch()).json();
+  const records = [createSyncRecord('habit', 'habit-0', { deleted: true }, result.serverTime)];
+  await route.fulfill({ json: { result: { ...result, records } } });
+}
+
 export const scenes: Scene[] = [
   { name: 'habits', link, hasHistory: true, isMain: true },
   { name: 'habits-empty', link, isMain: true },
@@ -89,6 +108,18 @@ export const scenes: Scene[] = [
     hasHistory: true,
     isMain: true,
     prepare: (page) => pressControls(page, /^Stretch, .* days$/),
+  },
+  {
+    name: 'habit-deleted',
+    link,
+    account: 'free',
+    createRecords: createHabits(1, 9),
+    async prepare(page) {
+      await pressControls(page, /^Meditate, .* days$/);
+      await page.route('**/pullChanges', pullHabitTombstone);
+      await page.clock.fastForward('01:05');
+      await page.getByText('This habit is gone').waitFor();
+    },
   },
   {
     name: 'habit-name-taken',
@@ -110,6 +141,8 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'recap', link, hasHistory: true, isMain: true, prepare: openRecap },
+  createRecapAssetScene('recap-loading', () => {}),
+  createRecapAssetScene('recap-failed', (route) => route.fulfill({ body: 'not an image' })),
   { name: 'recap-1-habit', link, createRecords: createHabits(1, 80), prepare: openPreviousRecap },
   { name: 'recap-20-habits', link, createRecords: createHabits(20, 80), prepare: openPreviousRecap },
 ];

@@ -11,6 +11,11 @@ async function openCalendarSettings(page: Page): Promise<void> {
 
 const link = 'settings';
 
+function createFaultScene(name: string, fault: string): Scene {
+  const localStorage = { 'permission.calendar': 'granted', 'fault.calendar': fault };
+  return { name, link, localStorage, prepare: openCalendarSettings };
+}
+
 export const scenes: Scene[] = [
   {
     name: 'reminders-on',
@@ -31,6 +36,9 @@ export const scenes: Scene[] = [
       await page.getByLabel(TIMEBOX_REMINDER).scrollIntoViewIfNeeded();
     },
   },
+  createFaultScene('calendar-loading', 'stall'),
+  createFaultScene('calendar-failed', 'throw'),
+  createFaultScene('calendar-none', 'empty'),
   { name: 'calendar-ask', link, prepare: openCalendarSettings },
   {
     name: 'calendar-denied',

@@ -69,6 +69,7 @@ export const scenes: Scene[] = [
   { name: 'today', ...calendarScene, time: '10:17', isMain: true },
   { name: 'today-empty', isMain: true },
   { name: 'today-events-only', localStorage: calendarScene.localStorage, date: '2026-10-20' },
+  { name: 'today-past-empty', link: 'today?date=2026-10-21' },
   { name: 'today-evening', ...calendarScene, time: '21:10' },
   { name: 'today-tomorrow', ...calendarScene, link: 'today?date=2026-10-23' },
   {
@@ -127,6 +128,19 @@ export const scenes: Scene[] = [
       await startTaskDrag(page);
       await page.mouse.up();
       await page.getByText('That time is taken').waitFor();
+    },
+  },
+  {
+    name: 'timebox-ai-offline-without-calendar',
+    ...timeboxStepScene,
+    account: 'pro',
+    isMain: true,
+    localStorage: { ...calendarScene.localStorage, 'fault.calendar': 'throw' },
+    async prepare(page) {
+      await page.getByLabel(/^Place Book dentist/).waitFor();
+      await page.context().setOffline(true);
+      await pressControls(page, 'AI arrange');
+      await page.getByText('Arranged offline').waitFor();
     },
   },
   {
