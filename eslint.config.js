@@ -18,6 +18,7 @@ const LAYERS = [
   ['theme'],
   ['domain'],
   ['contracts'],
+  ['utils'],
 ];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
@@ -29,7 +30,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 const productZone = { target: ['./src', './firebase', './modules', './index.ts'], from: ['./dev', './test'] };
-const functionsZone = { target: './firebase', from: './src', except: ['./contracts', './domain'] };
+const functionsZone = { target: './firebase', from: './src', except: ['./contracts', './domain', './utils'] };
 
 module.exports = defineConfig([
   {
@@ -51,7 +52,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroups: [{ pattern: '{@,@test}/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
@@ -71,7 +72,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{domain,contracts}/**'],
+    files: ['src/{domain,contracts,utils}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -10,9 +10,11 @@ const TRANSFORMED_PACKAGES = [
   '@firebase',
 ];
 
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
 const nodeProject = {
   testEnvironment: 'node',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper,
   transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
 };
 

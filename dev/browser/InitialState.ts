@@ -1,5 +1,5 @@
 import type { Credentials } from '@/services/auth/Auth';
-import type { RecordChange } from '@/storage/RecordStore';
+import type { RecordChange } from '@/storage/records/RecordStore';
 
 /** The localStorage key under which a Playwright script passes an InitialState to the browser preview. */
 export const INITIAL_STATE_KEY = 'previewInitialState';

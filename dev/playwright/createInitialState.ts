@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getInstant, toMinuteOfDay } from '@/domain/dates/wallClock';
-import type { RecordChange } from '@/storage/RecordStore';
+import type { RecordChange } from '@/storage/records/RecordStore';
 
 import type { InitialState } from '../browser/InitialState';
 import { createSampleHistory } from '../seed/createSampleHistory';

@@ -11,21 +11,26 @@ function getTimeOfDayName(hour: number): string {
   return hour < 17 ? 'Afternoon' : 'Evening';
 }
 
-function getTitleNoun({ plannedCount, doneCount, focusMin, previousFocusMin }: InsightFigures): string {
+function getTitleNoun({
+  plannedCount,
+  doneCount,
+  focusMinutes,
+  previousFocusMinutes,
+}: InsightFigures): string {
   if (doneCount > 0 && doneCount >= plannedCount * 0.7) return 'Finisher';
-  return focusMin > previousFocusMin ? 'Climber' : 'Regular';
+  return focusMinutes > previousFocusMinutes ? 'Climber' : 'Regular';
 }
 
 export function computeInsightReply(data: unknown): object {
-  const { period, figures, uses24HourClock } = dataSchema.parse(data);
-  const peakHour = getPeakIndex(figures.focusMinByHour);
-  const peakTime = formatLocalTime(toLocalTime(peakHour * 60), uses24HourClock);
-  const overrunMin = figures.actualMin - figures.estimatedMin;
+  const { period, figures, is24HourClock } = dataSchema.parse(data);
+  const peakHour = getPeakIndex(figures.focusMinutesByHour);
+  const peakTime = formatLocalTime(toLocalTime(peakHour * 60), is24HourClock);
+  const overrunMinutes = figures.actualMin - figures.estimatedMinutes;
   const suggestion =
-    overrunMin > 0
-      ? `Tasks ran ${formatDuration(overrunMin)} past their estimates, so leave them a little more room.`
+    overrunMinutes > 0
+      ? `Tasks ran ${formatDuration(overrunMinutes)} past their estimates, so leave them a little more room.`
       : 'Keep that hour for hard tasks.';
-  const text = `You focused for ${formatDuration(figures.focusMin)}, most of all around ${peakTime}. ${suggestion}`;
+  const text = `You focused for ${formatDuration(figures.focusMinutes)}, most of all around ${peakTime}. ${suggestion}`;
   return period === 'week'
     ? { text, title: `The ${getTimeOfDayName(peakHour)} ${getTitleNoun(figures)}` }
     : { text };

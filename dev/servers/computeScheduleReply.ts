@@ -3,7 +3,7 @@ import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
 
 const instantSchema = z.string().transform(Date.parse);
 const dataSchema = z.object({
-  tasks: z.array(z.object({ taskNumber: z.int(), priority: z.int().nullable(), durationMin: z.int() })),
+  tasks: z.array(z.object({ taskNumber: z.int(), priority: z.int().nullable(), durationMinutes: z.int() })),
   freeWindows: z.array(z.object({ start: instantSchema, end: instantSchema })),
 });
 
@@ -14,7 +14,7 @@ export function computeScheduleReply(data: unknown): object {
     ...tasks.filter(({ priority }) => priority !== null),
     ...tasks
       .filter(({ priority }) => priority === null)
-      .sort((first, second) => second.durationMin - first.durationMin),
+      .sort((first, second) => second.durationMinutes - first.durationMinutes),
   ];
   return {
     placements: fillFreeWindows(sortedTasks, freeWindows).map(({ taskNumber, start, end }) => ({

@@ -4,8 +4,8 @@ import type { Entitlement } from '@/contracts/entitlement';
 import type { SyncRecord } from '@/contracts/syncRecord';
 import type { AppServices } from '@/services/AppServices';
 import type { AuthUser, Credentials } from '@/services/auth/Auth';
-import type { LocalValueStore } from '@/storage/LocalValueStore';
-import type { RecordStore } from '@/storage/RecordStore';
+import type { LocalValueStore } from '@/storage/values/LocalValueStore';
+import type { RecordStore } from '@/storage/records/RecordStore';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
 export type AccountServices = Pick<

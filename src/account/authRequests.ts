@@ -1,4 +1,4 @@
-import { withTimeout } from '@/domain/async/withTimeout';
+import { withTimeout } from '@/utils/withTimeout';
 import { AuthError } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 

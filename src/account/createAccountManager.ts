@@ -2,8 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AuthUser } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
-import { createDeviceValueStore } from '@/storage/createDeviceValueStore';
-import { createTaskQueue } from '@/storage/createTaskQueue';
+import { createDeviceValueStore } from '@/storage/values/createDeviceValueStore';
+import { createSerialQueue } from '@/utils/createSerialQueue';
 import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
 import { createSyncApi } from '@/sync/createSyncApi';
 import { deleteServerData } from '@/sync/deleteServerData';
@@ -27,7 +27,7 @@ import {
 export function createAccountManager(services: AccountServices, queryClient: QueryClient): AccountManager {
   const { auth, clock, functions } = services;
   // Operations that replace the session run one at a time.
-  const { enqueue } = createTaskQueue();
+  const { enqueue } = createSerialQueue();
   const deviceValues = createDeviceValueStore(services.storage);
   const controller = createSessionController({
     services,

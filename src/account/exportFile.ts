@@ -5,8 +5,8 @@ import { isRecordType, isWritableRecordType } from '@/contracts/recordRules';
 import type { Instant } from '@/contracts/records';
 import { countJsonBytes, type SyncRecord } from '@/contracts/syncRecord';
 import { findFieldError, parseEnvelope } from '@/contracts/validateRecord';
-import { parseJson } from '@/storage/parseJson';
-import type { StoredRecord } from '@/storage/StoredRecord';
+import { parseJson } from '@/utils/parseJson';
+import type { StoredRecord } from '@/storage/records/StoredRecord';
 
 import { ImportError } from './AccountManager';
 

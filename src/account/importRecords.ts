@@ -1,6 +1,6 @@
 import { isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import type { Namespace } from '@/storage/openNamespace';
-import { saveInSlices } from '@/storage/saveInSlices';
+import { saveInSlices } from '@/storage/records/saveInSlices';
 
 /** Merges `records` by their own timestamps. Resolves to the number of live records added or changed. */
 export async function importRecords(namespace: Namespace, records: readonly SyncRecord[]): Promise<number> {

@@ -2,7 +2,7 @@ import type { Instant } from '@/contracts/records';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { reflectionDraftsValue } from '@/repositories/reflections';
 import { timerValue } from '@/repositories/timers';
-import type { LocalValueEntries, PersistentValueStore } from '@/storage/createLocalValueStore';
+import type { LocalValueEntries, PersistentValueStore } from '@/storage/values/createLocalValueStore';
 
 /**
  * The local values that outlive Delete data on another device. An earlier timer or reflection draft would

@@ -1,7 +1,7 @@
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
-import { copyDamagedSegments } from '@/storage/damagedSegments';
+import { copyDamagedSegments } from '@/storage/segments/damagedSegments';
 import type { Namespace } from '@/storage/openNamespace';
-import type { StoredRecord } from '@/storage/StoredRecord';
+import type { StoredRecord } from '@/storage/records/StoredRecord';
 
 import type { Session } from './createSessionController';
 import { moveNamespace } from './moveNamespace';

@@ -1,8 +1,8 @@
 import type { SyncRecord } from '@/contracts/syncRecord';
-import type { LocalValueEntries } from '@/storage/createLocalValueStore';
+import type { LocalValueEntries } from '@/storage/values/createLocalValueStore';
 import type { Namespace } from '@/storage/openNamespace';
-import { saveInSlices } from '@/storage/saveInSlices';
-import type { StoredRecord } from '@/storage/StoredRecord';
+import { saveInSlices } from '@/storage/records/saveInSlices';
+import type { StoredRecord } from '@/storage/records/StoredRecord';
 
 interface MoveOptions {
   source: Namespace;

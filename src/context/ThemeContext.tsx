@@ -2,8 +2,8 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { useColorScheme } from 'react-native';
 import { z } from 'zod';
 
-import { useDeviceValue } from '@/hooks/useLocalValue';
-import type { LocalValue } from '@/storage/LocalValueStore';
+import { useDeviceValue } from '@/hooks/store/useLocalValue';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 import { darkColors, lightColors, type Colors } from '@/theme';
 
 const appearanceSchema = z.enum(['system', 'light', 'dark']);

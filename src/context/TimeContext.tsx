@@ -13,7 +13,7 @@ interface TimeState {
   now: Instant;
   today: LocalDate;
   timeZone: string;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
 }
 
 const [TimeContext, useTimeStore] = createRequiredContext<StoreApi<TimeState>>('TimeContext');
@@ -21,7 +21,7 @@ const [TimeContext, useTimeStore] = createRequiredContext<StoreApi<TimeState>>('
 function readTime(clock: Clock): TimeState {
   const now = clock.getNow();
   const timeZone = clock.getTimeZone();
-  return { now, today: getLocalDate(now, timeZone), timeZone, uses24HourClock: clock.uses24HourClock() };
+  return { now, today: getLocalDate(now, timeZone), timeZone, is24HourClock: clock.is24HourClock() };
 }
 
 /** Rereads the clock at the start of each minute, and on resume because timers stop in the background. */
@@ -66,5 +66,5 @@ export function useTimeZone(): string {
 }
 
 export function useIs24HourClock(): boolean {
-  return useStore(useTimeStore(), (time) => time.uses24HourClock);
+  return useStore(useTimeStore(), (time) => time.is24HourClock);
 }

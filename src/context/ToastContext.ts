@@ -13,11 +13,11 @@ interface ToastState {
   /** The mounted hosts, oldest first. Only the last draws the toast, because a sheet covers the others. */
   hostIds: readonly string[];
   /** The distances from the bottom of the window that the toast must clear, by component. */
-  clearances: Readonly<Record<string, number>>;
+  bottomInsets: Readonly<Record<string, number>>;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
-  return createStore<ToastState>(() => ({ toast: null, hostIds: [], clearances: {} }));
+  return createStore<ToastState>(() => ({ toast: null, hostIds: [], bottomInsets: {} }));
 }
 
 export const [ToastContext, useToastStore] = createRequiredContext<StoreApi<ToastState>>('ToastContext');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_PRIORITY_COUNT, MAX_TITLE_LENGTH, MIN_TIMEBOX_MIN } from './limits';
+import { MAX_PRIORITY_COUNT, MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from './limits';
 import { instantSchema, recordIdSchema } from './records/primitives';
 
 /** The app's timeout for `aiSchedule` and `generateInsight`. */
@@ -25,7 +25,7 @@ const scheduleTaskSchema = z.object({
   id: recordIdSchema,
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullable(),
-  durationMin: z.int().min(MIN_TIMEBOX_MIN),
+  durationMinutes: z.int().min(MIN_TIMEBOX_MINUTES),
 });
 
 export const scheduleRequestSchema = z.object({

@@ -5,25 +5,25 @@ import { countSchema } from './records/primitives';
 
 /** Numbers only, so that no text of the user can reach the model. */
 const insightFiguresSchema = z.object({
-  focusMin: countSchema,
+  focusMinutes: countSchema,
   sessionCount: countSchema,
   /** Index 0 is the hour from midnight. */
-  focusMinByHour: z.array(countSchema).length(24),
+  focusMinutesByHour: z.array(countSchema).length(24),
   /** One entry for each elapsed day of the period; a week starts on Monday. */
-  focusMinByDay: z.array(countSchema).min(1).max(7),
+  focusMinutesByDay: z.array(countSchema).min(1).max(7),
   plannedCount: countSchema,
   doneCount: countSchema,
   /** These two cover the done tasks that have a focus session. */
-  estimatedMin: countSchema,
+  estimatedMinutes: countSchema,
   actualMin: countSchema,
   blockedAttempts: countSchema,
   /** The same days of the previous period. */
-  previousFocusMin: countSchema,
+  previousFocusMinutes: countSchema,
 });
 
 export const insightRequestSchema = insightFieldsSchema
   .pick({ period: true, periodStart: true })
-  .extend({ figures: insightFiguresSchema, uses24HourClock: z.boolean() });
+  .extend({ figures: insightFiguresSchema, is24HourClock: z.boolean() });
 
 export type InsightFigures = z.infer<typeof insightFiguresSchema>;
 export type InsightRequest = z.infer<typeof insightRequestSchema>;

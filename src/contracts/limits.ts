@@ -7,15 +7,15 @@ export const MAX_REFLECTION_LENGTH = 1500;
 export const MAX_WEEKLY_TITLE_LENGTH = 40;
 
 export const MAX_PRIORITY_COUNT = 3;
-export const MIN_ESTIMATE_MIN = 5;
-export const MAX_ESTIMATE_MIN = 480;
-export const DEFAULT_ESTIMATE_MIN = 30;
-export const MIN_TIMEBOX_MIN = 15;
-export const MAX_TIMEBOX_MIN = 1440;
-export const MIN_FOCUS_MIN = 5;
-export const MAX_FOCUS_MIN = 180;
+export const MIN_ESTIMATE_MINUTES = 5;
+export const MAX_ESTIMATE_MINUTES = 480;
+export const DEFAULT_ESTIMATE_MINUTES = 30;
+export const MIN_TIMEBOX_MINUTES = 15;
+export const MAX_TIMEBOX_MINUTES = 1440;
+export const MIN_FOCUS_MINUTES = 5;
+export const MAX_FOCUS_MINUTES = 180;
 export const MAX_ROUTINE_STEP_COUNT = 30;
-export const MAX_ROUTINE_STEP_MIN = 120;
+export const MAX_ROUTINE_STEP_MINUTES = 120;
 
 export const MAX_RECORD_BYTES = 16_000;
 export const MAX_PUSH_RECORD_COUNT = 250;

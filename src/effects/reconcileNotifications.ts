@@ -2,13 +2,13 @@ import { diffNotifications } from '@/domain/reminders/diffNotifications';
 import type { LocalNotification } from '@/domain/reminders/LocalNotification';
 import type { Clock } from '@/services/clock/Clock';
 import type { Notifier } from '@/services/notifier/Notifier';
-import { createTaskQueue, type TaskQueue } from '@/storage/createTaskQueue';
+import { createSerialQueue, type SerialQueue } from '@/utils/createSerialQueue';
 
-const queues = new WeakMap<Notifier, TaskQueue>();
+const queues = new WeakMap<Notifier, SerialQueue>();
 
 /** Runs the passes of `notifier` one at a time, so that an older pass cannot undo a newer one. */
 function enqueuePass(notifier: Notifier, runPass: () => Promise<void>): Promise<void> {
-  const queue = queues.get(notifier) ?? createTaskQueue();
+  const queue = queues.get(notifier) ?? createSerialQueue();
   queues.set(notifier, queue);
   return queue.enqueue(runPass);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { useOnForeground } from '@/hooks/device/useOnForeground';
 
 /** Opens Capture with the text that another app shared, at launch and on each resume. */
 export function useIncomingShareEffect(): void {

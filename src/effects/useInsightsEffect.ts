@@ -8,11 +8,11 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getInstant } from '@/domain/dates/wallClock';
 import { createInsightRequest, shouldGenerateInsight } from '@/domain/insights/insightRequests';
 import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useInsightQueryOptions } from '@/hooks/useInsightQueryOptions';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { getStatistics } from '@/repositories/statistics';
 

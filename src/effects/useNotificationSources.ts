@@ -6,11 +6,11 @@ import { listDates } from '@/domain/dates/calendarDates';
 import { getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { REMINDER_DAY_COUNT, type NotificationSources } from '@/domain/reminders/expectedNotifications';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
-import { useRecords } from '@/hooks/useRecords';
-import { useSettings } from '@/hooks/useSettings';
-import { useTitledTimeboxes } from '@/hooks/useTitledTimeboxes';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useAreDaysLoaded } from '@/hooks/store/useAreDaysLoaded';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useSettings } from '@/hooks/store/useSettings';
+import { useTitledTimeboxes } from '@/hooks/schedule/useTitledTimeboxes';
 import { getStepReached } from '@/repositories/dayPlans';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
 
@@ -33,7 +33,7 @@ function useOpenTimeboxes(today: LocalDate, timeZone: string, isEnabled: boolean
 export function useNotificationSources(): NotificationSources | null {
   const today = useToday();
   const timeZone = useTimeZone();
-  const uses24HourClock = useIs24HourClock();
+  const is24HourClock = useIs24HourClock();
   const settings = useSettings();
   const timer = useActiveTimer();
   // The last plan reminder depends on the day after it.
@@ -58,7 +58,7 @@ export function useNotificationSources(): NotificationSources | null {
             doneRoutineIds,
             plannedDates,
             timeZone,
-            uses24HourClock,
+            is24HourClock,
           }
         : null,
     [
@@ -70,7 +70,7 @@ export function useNotificationSources(): NotificationSources | null {
       doneRoutineIds,
       plannedDates,
       timeZone,
-      uses24HourClock,
+      is24HourClock,
     ],
   );
 }

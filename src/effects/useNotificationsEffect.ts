@@ -6,8 +6,8 @@ import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
 import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useOnForeground } from '@/hooks/device/useOnForeground';
 
 import { clearNotifications, reconcileNotifications } from './reconcileNotifications';
 import { useNotificationSources } from './useNotificationSources';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useShowToast } from '@/context/ToastContext';
-import { useStorageFailure } from '@/hooks/useSyncStatus';
+import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 
 const FAILURE_MESSAGES = {
   write: 'Your latest changes aren’t saved yet.',

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { getAutoEndAt, getCountdownPosition } from '@/domain/timers/countdown';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useCountdownValue } from '@/hooks/useCountdownValue';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { recordTimerProgress } from '@/repositories/timers';
 
 /** Records each phase end and the end of the timer, also those that passed while the app was closed. */

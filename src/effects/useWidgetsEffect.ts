@@ -4,9 +4,9 @@ import { useServices } from '@/context/ServicesContext';
 import { useNow } from '@/context/TimeContext';
 import { EMPTY_SNAPSHOT } from '@/domain/widgets/widgetNotices';
 import { dropPastEntries, getCurrentEntry, type WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
-import { useEntitlement } from '@/hooks/useEntitlement';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
-import { useWidgetSnapshot } from '@/hooks/useWidgetSnapshot';
+import { useEntitlement } from '@/hooks/pro/useEntitlement';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
+import { useWidgetSnapshot } from '@/hooks/device/useWidgetSnapshot';
 import type { Widgets } from '@/services/widgets/Widgets';
 
 /** A failure loses no data and the next change repeats the update, so the user is not interrupted. */

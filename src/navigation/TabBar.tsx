@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Card, Icon, PressableArea, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '@/hooks/useTabBarInset';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '@/hooks/layout/useTabBarInset';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
 
 import type { TabParams } from './routes';
@@ -23,7 +23,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const bottom = useTabBarOffset();
-  useToastClearance(useTabBarInset());
+  useToastBottomInset(useTabBarInset());
   return (
     <Card isFloating role="tablist" style={[styles.bar, { bottom }]}>
       {state.routes.map((route, index) => {

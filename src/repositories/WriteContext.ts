@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock/Clock';
-import type { LocalValueStore } from '@/storage/LocalValueStore';
-import type { RecordStore } from '@/storage/RecordStore';
+import type { LocalValueStore } from '@/storage/values/LocalValueStore';
+import type { RecordStore } from '@/storage/records/RecordStore';
 
 export interface WriteContext {
   records: RecordStore;

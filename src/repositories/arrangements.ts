@@ -1,10 +1,10 @@
 import type { ScheduleTask } from '@/contracts/aiSchedule';
 import type { Instant, LocalDate } from '@/contracts/records';
 import type { Placement } from '@/domain/arrange/placements';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import type { RecordReader, Undo } from '@/storage/RecordStore';
+import type { RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { getCreateTimeboxChange, listUnplacedTasks } from './timeboxes';
 import { addUsualDurations } from './usualDurations';
@@ -14,11 +14,11 @@ import type { WriteContext } from './WriteContext';
 export function listScheduleTasks(records: RecordReader, date: LocalDate, now: Instant): ScheduleTask[] {
   const tasks = listUnplacedTasks(records, date, now);
   const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', date));
-  return addUsualDurations(records, tasks).map(({ id, title, durationMin }) => ({
+  return addUsualDurations(records, tasks).map(({ id, title, durationMinutes }) => ({
     id,
     title,
     priority: priorityTaskIds.includes(id) ? priorityTaskIds.indexOf(id) + 1 : null,
-    durationMin: roundUpDuration(durationMin),
+    durationMinutes: roundUpDuration(durationMinutes),
   }));
 }
 
@@ -28,7 +28,7 @@ export function acceptPlacements(context: WriteContext, placements: readonly Pla
       getCreateTimeboxChange(context, {
         taskId: placement.taskId,
         start: placement.start,
-        durationMin: getDurationMin(placement),
+        durationMinutes: getDurationMinutes(placement),
         isFixed: false,
         source: 'ai',
       }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { blockRuleSchema, type BlockRule } from '@/domain/blocking/blockList';
-import type { LocalValue } from '@/storage/LocalValueStore';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 /** A local value, not a record, because the names of apps never leave the device. */
 export const blockRulesValue: LocalValue<BlockRule[]> = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { LocalValue, LocalValueStore } from '@/storage/LocalValueStore';
+import type { LocalValue, LocalValueStore } from '@/storage/values/LocalValueStore';
 
 /** The unsent text, which every capture input shares. */
 export const captureTextValue: LocalValue<string> = {

@@ -2,7 +2,7 @@ import type { LocalDate, RecordFields } from '@/contracts/records';
 import { getWeekStart } from '@/domain/dates/calendarDates';
 import { isStepAfter, type PlanStep } from '@/domain/planning/planSteps';
 import { countProgress, type Progress } from '@/domain/tasks/progress';
-import type { RecordChange, RecordReader } from '@/storage/RecordStore';
+import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

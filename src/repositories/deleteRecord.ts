@@ -1,5 +1,5 @@
 import type { WritableRecordType } from '@/contracts/records';
-import type { RecordChange, Undo } from '@/storage/RecordStore';
+import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { deleteTask } from './tasks';
 import type { WriteContext } from './WriteContext';

@@ -1,5 +1,5 @@
 import type { FocusSession } from '@/contracts/records';
-import type { RecordChange, RecordReader, Undo } from '@/storage/RecordStore';
+import type { RecordChange, RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { setTaskStatus } from './tasks';
 import type { WriteContext } from './WriteContext';

@@ -2,7 +2,7 @@ import type { FocusSession, Instant } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { isSessionInProgress } from '@/domain/focus/focusSessions';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

@@ -1,7 +1,7 @@
 import type { Habit, LocalDate } from '@/contracts/records';
 import { getDayState, isDateTracked, type DayState } from '@/domain/habits/monthBoard';
 import { countStreak } from '@/domain/habits/streaks';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { isHabitChecked, listHabits } from './habits';
 

@@ -2,7 +2,7 @@ import type { Habit, LocalDate } from '@/contracts/records';
 import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { isDateEditable } from '@/domain/habits/editableDays';
-import type { RecordReader, Undo } from '@/storage/RecordStore';
+import type { RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

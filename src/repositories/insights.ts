@@ -1,7 +1,7 @@
 import type { Insight, LocalDate } from '@/contracts/records';
 import { getInsightId } from '@/domain/insights/insightRequests';
 import type { Period } from '@/domain/insights/periods';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 const titledInsights: RecordIndex<'insight'> = {
   type: 'insight',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { DayPlan, LocalDate } from '@/contracts/records';
-import type { LocalValue } from '@/storage/LocalValueStore';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { getDayCounts, getDayPlanChange } from './dayPlans';
 import type { WriteContext } from './WriteContext';

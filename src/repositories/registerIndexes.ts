@@ -1,4 +1,4 @@
-import type { RecordReader } from '@/storage/RecordStore';
+import type { RecordReader } from '@/storage/records/RecordStore';
 
 import { sessionsByTimebox } from './focusSessions';
 import { checksByHabitMonth } from './habitHistory';

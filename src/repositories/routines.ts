@@ -1,6 +1,6 @@
 import type { LocalDate, Routine } from '@/contracts/records';
 import type { RoutineForm } from '@/domain/routines/routineForm';
-import type { RecordReader, Undo } from '@/storage/RecordStore';
+import type { RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@/contracts/records/settings';
-import type { RecordReader } from '@/storage/RecordStore';
+import type { RecordReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

@@ -5,7 +5,7 @@ import {
   type Statistics,
   type TaskTime,
 } from '@/domain/statistics/statistics';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { getDayCounts, getWeekCounts } from './dayPlans';
 import { listSessions } from './focusSessions';
@@ -15,8 +15,8 @@ export const focusSessionsByTask: RecordIndex<'focusSession'> = {
   getKey: ({ mode, taskId }) => (mode === 'sleep' ? null : (taskId ?? null)),
 };
 
-function getEstimateErrorMin({ estimatedMin, actualMin }: TaskTime): number {
-  return Math.abs(actualMin - estimatedMin);
+function getEstimateErrorMinutes({ estimatedMinutes, actualMin }: TaskTime): number {
+  return Math.abs(actualMin - estimatedMinutes);
 }
 
 /** A task's actual time includes its sessions outside `range`, because its estimate covers all of its work. */
@@ -27,11 +27,11 @@ function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
     .map(({ id, title, estimateMin }) => ({
       taskId: id,
       title,
-      estimatedMin: estimateMin,
+      estimatedMinutes: estimateMin,
       actualMin: sumBy(records.listByIndex(focusSessionsByTask, id), ({ actualMin }) => actualMin),
     }))
     .filter(({ actualMin }) => actualMin > 0)
-    .sort((first, second) => getEstimateErrorMin(second) - getEstimateErrorMin(first));
+    .sort((first, second) => getEstimateErrorMinutes(second) - getEstimateErrorMinutes(first));
 }
 
 export function getStatistics(records: RecordReader, range: DayRange): Statistics {
@@ -41,7 +41,7 @@ export function getStatistics(records: RecordReader, range: DayRange): Statistic
     ...computeFocusStatistics(listSessions(records, range), range),
     ...(dates.length === 1 ? getDayCounts(records, dates[0]!) : getWeekCounts(records, dates)),
     taskTimes,
-    estimatedMin: sumBy(taskTimes, ({ estimatedMin }) => estimatedMin),
+    estimatedMinutes: sumBy(taskTimes, ({ estimatedMinutes }) => estimatedMinutes),
     actualMin: sumBy(taskTimes, ({ actualMin }) => actualMin),
   };
 }

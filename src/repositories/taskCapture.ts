@@ -1,13 +1,13 @@
-import { DEFAULT_ESTIMATE_MIN } from '@/contracts/limits';
+import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { LocalDate, RecordFields } from '@/contracts/records';
 import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
 import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
-import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
-import type { RecordChange, Undo } from '@/storage/RecordStore';
+import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
@@ -29,7 +29,7 @@ function getTimeboxChanges(
   const change = getCreateTimeboxChange(context, {
     taskId,
     start: interval.start,
-    durationMin: getDurationMin(interval),
+    durationMinutes: getDurationMinutes(interval),
     isFixed: true,
     source: 'manual',
   });
@@ -71,7 +71,7 @@ export function createTasks(
 
   const changes: RecordChange[] = [];
   const addedTasks = drafts.map((draft): AddedTask => {
-    const { title, notes, isStarred = false, isDone = false, estimateMin = DEFAULT_ESTIMATE_MIN } = draft;
+    const { title, notes, isStarred = false, isDone = false, estimateMin = DEFAULT_ESTIMATE_MINUTES } = draft;
     const id = createId();
     const date = getDraftDate(draft, listDate, today);
     const { order, freePriorities } = advanceCursor(date);

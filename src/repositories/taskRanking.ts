@@ -2,7 +2,7 @@ import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getOrderUpdates } from '@/domain/tasks/order';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import type { Undo } from '@/storage/RecordStore';
+import type { Undo } from '@/storage/records/RecordStore';
 
 import { getTaskChange, listDayTasks } from './tasks';
 import type { WriteContext } from './WriteContext';

@@ -1,6 +1,6 @@
 import type { Instant, Task, Timebox } from '@/contracts/records';
 import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
-import type { RecordChange, RecordReader } from '@/storage/RecordStore';
+import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
 
 import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';

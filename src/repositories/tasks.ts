@@ -5,7 +5,7 @@ import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
-import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/RecordStore';
+import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { getFreezeCountsChange, getUndoneTaskChanges } from './dayPlans';
 import { isDayClosed } from './reflections';

@@ -1,8 +1,8 @@
-import { MAX_ESTIMATE_MIN } from '@/contracts/limits';
+import { MAX_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { LocalDate, Timebox } from '@/contracts/records';
-import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
-import type { RecordChange, Undo } from '@/storage/RecordStore';
+import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { createTasks } from './taskCapture';
 import { getCreateTimeboxChange } from './timeboxes';
@@ -25,7 +25,7 @@ export function createTimebox(
 ): Undo {
   const placement = {
     start: interval.start,
-    durationMin: getDurationMin(interval),
+    durationMinutes: getDurationMinutes(interval),
     isFixed: 'title' in owner,
   };
   return context.records.write([
@@ -39,7 +39,7 @@ export function createTaskWithTimebox(
   date: LocalDate,
   interval: Interval,
 ): Undo {
-  const estimateMin = Math.min(getDurationMin(interval), MAX_ESTIMATE_MIN);
+  const estimateMin = Math.min(getDurationMinutes(interval), MAX_ESTIMATE_MINUTES);
   const { addedTasks, undo: undoTask } = createTasks(context, [{ title, estimateMin }], date);
   const timeboxUndos = addedTasks.map(({ id }) => createTimebox(context, { taskId: id }, interval));
   return () => {

@@ -1,4 +1,4 @@
-import { MAX_TIMEBOX_MIN } from '@/contracts/limits';
+import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
@@ -6,7 +6,7 @@ import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
-import type { RecordChange, RecordIndex, RecordReader } from '@/storage/RecordStore';
+import type { RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -27,7 +27,7 @@ export function getTimeboxTitle(records: RecordReader, timebox: Timebox): string
 /** The timeboxes that overlap `interval`, in order. */
 export function listTimeboxes(records: RecordReader, interval: Interval): Timebox[] {
   return records
-    .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MIN * MINUTE_MS, end: interval.end })
+    .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MINUTES * MINUTE_MS, end: interval.end })
     .filter((timebox) => isOverlapping(timebox, interval) && getTimeboxTitle(records, timebox) !== '')
     .sort(compareTimeboxes);
 }
@@ -51,16 +51,16 @@ interface NewTimebox {
   title?: string;
   start: Instant;
   /** Rounded up to the 15-minute grid. */
-  durationMin: number;
+  durationMinutes: number;
   isFixed: boolean;
   source: Timebox['source'];
 }
 
 export function getCreateTimeboxChange(
   { createId }: WriteContext,
-  { taskId, title, start, durationMin, isFixed, source }: NewTimebox,
+  { taskId, title, start, durationMinutes, isFixed, source }: NewTimebox,
 ): RecordChange {
-  const end = start + roundUpDuration(durationMin) * MINUTE_MS;
+  const end = start + roundUpDuration(durationMinutes) * MINUTE_MS;
   return {
     operation: 'upsert',
     type: 'timebox',

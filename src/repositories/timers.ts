@@ -3,8 +3,8 @@ import { createFocusTimer, getSessionFields, type FocusOptions } from '@/domain/
 import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer';
 import { timerSchema, type FocusTimer, type RoutineTimer, type Timer } from '@/domain/timers/timer';
 import { endTimer, endTimerIfDue } from '@/domain/timers/transitions';
-import type { LocalValue } from '@/storage/LocalValueStore';
-import type { RecordChange, RecordReader } from '@/storage/RecordStore';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 

@@ -1,6 +1,6 @@
 import type { Task } from '@/contracts/records';
-import { getSimilarityKey, getUsualDurationMin } from '@/domain/arrange/usualDuration';
-import type { RecordIndex, RecordReader } from '@/storage/RecordStore';
+import { getSimilarityKey, getUsualDurationMinutes } from '@/domain/arrange/usualDuration';
+import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
   type: 'focusSession',
@@ -8,17 +8,20 @@ export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
     state === 'completed' && mode !== 'sleep' && taskId && title ? getSimilarityKey(title) : null,
 };
 
-/** Sets `durationMin` to each task's usual duration, or to its estimate if it has no similar sessions. */
+/** Sets `durationMinutes` to each task's usual duration, or to its estimate if it has no similar sessions. */
 export function addUsualDurations(
   records: RecordReader,
   tasks: readonly Task[],
-): (Task & { durationMin: number })[] {
+): (Task & { durationMinutes: number })[] {
   const keys = new Set(tasks.map(({ title }) => getSimilarityKey(title)));
   const durationByKey = new Map(
-    [...keys].map((key) => [key, getUsualDurationMin(records.listByIndex(completedSessionsByTitle, key))]),
+    [...keys].map((key) => [
+      key,
+      getUsualDurationMinutes(records.listByIndex(completedSessionsByTitle, key)),
+    ]),
   );
   return tasks.map((task) => ({
     ...task,
-    durationMin: durationByKey.get(getSimilarityKey(task.title)) ?? task.estimateMin,
+    durationMinutes: durationByKey.get(getSimilarityKey(task.title)) ?? task.estimateMin,
   }));
 }

@@ -3,22 +3,22 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import type { AppServices } from '@/services/AppServices';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
+import { createEmitter } from '@/utils/createEmitter';
+import { createRetryingOperation } from '@/utils/createRetryingOperation';
+import { createSerialQueue, type SerialQueue } from '@/utils/createSerialQueue';
 
-import { createEmitter } from './createEmitter';
-import { createLocalValueStore, type PersistentValueStore } from './createLocalValueStore';
-import { createRecordReplica, type RecordReplica } from './createRecordReplica';
-import { createRecordTable } from './createRecordTable';
-import { createRecordWriter } from './createRecordWriter';
-import { createRetryingTask } from './createRetryingTask';
-import { createTaskQueue, type TaskQueue } from './createTaskQueue';
-import { replaceDamagedSegment } from './damagedSegments';
-import { openSegmentStore } from './openSegmentStore';
+import { createLocalValueStore, type PersistentValueStore } from './values/createLocalValueStore';
+import { createRecordReplica, type RecordReplica } from './records/createRecordReplica';
+import { createRecordTable } from './records/createRecordTable';
+import { createRecordWriter } from './records/createRecordWriter';
+import { replaceDamagedSegment } from './segments/damagedSegments';
+import { openSegmentStore } from './segments/openSegmentStore';
 import { openSyncState, type SyncStateStore } from './openSyncState';
-import { listDayPartitions } from './partitions';
-import { createRecordQueries, PARTITION_INDEXES } from './recordQueries';
-import type { RecordStore } from './RecordStore';
+import { listDayPartitions } from './records/partitions';
+import { createRecordQueries, PARTITION_INDEXES } from './records/recordQueries';
+import type { RecordStore } from './records/RecordStore';
 import { scopeStorage } from './scopeStorage';
-import type { StoredRecord } from './StoredRecord';
+import type { StoredRecord } from './records/StoredRecord';
 
 /** Everything that the device stores for the guest or for one account. */
 export interface Namespace {
@@ -34,7 +34,7 @@ export interface Namespace {
   startHistoryLoad(): void;
   getStorageFailure(): 'write' | 'read' | null;
   /** Blocks every load and save while `task` runs. */
-  runExclusive: TaskQueue['enqueue'];
+  runExclusive: SerialQueue['enqueue'];
   /** Clears the timers. Saves that are already queued still run. */
   stopRetrying(): void;
   /** Nothing is read or written after this. */
@@ -47,12 +47,12 @@ export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId'
 export async function openNamespace(services: StorageServices, name: string): Promise<Namespace> {
   const { clock, createId } = services;
   const storage = scopeStorage(services.storage, name);
-  const queue = createTaskQueue();
+  const queue = createSerialQueue();
   const emitter = createEmitter();
   const table = createRecordTable(PARTITION_INDEXES);
-  const saveTask = createRetryingTask(() => queue.enqueue(saveChanges), emitter.emit);
-  const historyTask = createRetryingTask(loadHistory, emitter.emit);
-  const localValues = createLocalValueStore(storage, saveTask.startTask);
+  const saveOperation = createRetryingOperation(() => queue.enqueue(saveChanges), emitter.emit);
+  const historyOperation = createRetryingOperation(loadHistory, emitter.emit);
+  const localValues = createLocalValueStore(storage, saveOperation.startOperation);
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
   let isHistoryLoaded = false;
@@ -77,7 +77,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
   function commitRecords(storedRecords: readonly StoredRecord[]): void {
     if (storedRecords.length === 0) return;
     for (const stored of storedRecords) segments.markRowUnsaved(table.setRecord(stored));
-    saveTask.startTask();
+    saveOperation.startOperation();
     emitter.emit();
   }
 
@@ -87,7 +87,7 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       if (!isComplete || isHistoryLoaded) continue;
       isHistoryLoaded = true;
       // Stores the repaired indexes.
-      saveTask.startTask();
+      saveOperation.startOperation();
       emitter.emit();
     }
   }
@@ -116,14 +116,14 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       emitter.emit();
     } catch {
       // The day then arrives with the history, whose load reports the failure and is retried.
-      historyTask.startTask();
+      historyOperation.startOperation();
       await waitUntilDayIsLoaded(date);
     }
   }
 
   function stopRetrying(): void {
-    saveTask.stopRetrying();
-    historyTask.stopRetrying();
+    saveOperation.stopRetrying();
+    historyOperation.stopRetrying();
   }
 
   return {
@@ -142,14 +142,14 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,
       loadDay,
-      flush: saveTask.runTask,
+      flush: saveOperation.runOperation,
       subscribe: emitter.subscribe,
     },
-    loadHistory: historyTask.runTask,
-    startHistoryLoad: historyTask.startTask,
+    loadHistory: historyOperation.runOperation,
+    startHistoryLoad: historyOperation.startOperation,
     getStorageFailure() {
-      if (saveTask.hasFailed()) return 'write';
-      return historyTask.hasFailed() ? 'read' : null;
+      if (saveOperation.hasFailed()) return 'write';
+      return historyOperation.hasFailed() ? 'read' : null;
     },
     runExclusive: queue.enqueue,
     stopRetrying,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { AuthUser } from '@/services/auth/Auth';
+import { parseJson } from '@/utils/parseJson';
 
 import type { StorageServices } from './openNamespace';
-import { parseJson } from './parseJson';
 
 const FORMAT_VERSION = 1;
 const REGISTRY_KEY = 'tidebox-registry';

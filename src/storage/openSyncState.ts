@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { entitlementSchema } from '@/contracts/entitlement';
 import { countSchema, instantSchema } from '@/contracts/records/primitives';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
-
-import { createTaskQueue } from './createTaskQueue';
-import { parseJson } from './parseJson';
+import { createSerialQueue } from '@/utils/createSerialQueue';
+import { parseJson } from '@/utils/parseJson';
 
 const SYNC_STATE_KEY = 'sync';
 
@@ -42,7 +41,7 @@ export interface SyncStateStore {
 }
 
 export async function openSyncState(storage: KeyValueStorage, onChange: () => void): Promise<SyncStateStore> {
-  const queue = createTaskQueue();
+  const queue = createSerialQueue();
   let state = parseJson(await storage.getItem(SYNC_STATE_KEY), syncStateSchema) ?? INITIAL_SYNC_STATE;
 
   async function saveState(nextState: SyncState): Promise<void> {

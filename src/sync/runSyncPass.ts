@@ -2,7 +2,7 @@ import { MAX_PUSH_RECORD_COUNT } from '@/contracts/limits';
 import type { PullResponse } from '@/contracts/syncProtocol';
 import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
-import { saveInSlices } from '@/storage/saveInSlices';
+import { saveInSlices } from '@/storage/records/saveInSlices';
 
 import { fetchEpoch, type SyncContext } from './fetchEpoch';
 import { getServerTimeOffsetMs } from './getServerTimeOffsetMs';

@@ -1,17 +1,17 @@
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 
 import { readStoredRecords, renderApp } from '../support/renderApp';
-import { listTimeboxLabels, resizeTimebox, seedBoxedTask } from '../support/timeline';
+import { listTimeboxLabels, resizeTimebox, seedTaskWithTimebox } from '../support/timeline';
 
 test('a timebox that is resized to 10 minutes snaps back to 15', async () => {
   const services = await renderApp({
     link: 'plan?step=timebox',
-    seed: (context) => seedBoxedTask(context, 'Report', '10:00', { durationMin: 60 }),
+    seed: (context) => seedTaskWithTimebox(context, 'Report', '10:00', { durationMinutes: 60 }),
   });
 
-  await resizeTimebox('Report', { fromMin: 60, toMin: 10 });
+  await resizeTimebox('Report', { fromMinutes: 60, toMinutes: 10 });
 
   expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 10:15, planned']);
   const records = await readStoredRecords(services);
-  expect(getDurationMin(records.getRecord('timebox', 'Report'))).toBe(15);
+  expect(getDurationMinutes(records.getRecord('timebox', 'Report'))).toBe(15);
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { StaleEpochError } from '@/contracts/syncServer';
-import { withTimeout } from '@/domain/async/withTimeout';
+import { withTimeout } from '@/utils/withTimeout';
 import { AuthError } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 

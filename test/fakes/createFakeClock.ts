@@ -7,7 +7,7 @@ export function createFakeClock({ now = TEST_NOW, timeZone = 'Europe/London', is
   return {
     getNow: () => now,
     getTimeZone: () => timeZone,
-    uses24HourClock: () => is24HourClock,
+    is24HourClock: () => is24HourClock,
     setNow(nextNow) {
       now = nextNow;
     },

@@ -25,7 +25,7 @@ export function seedSession(context, startTime, actualMin, fields) {
 export function registerInsightFunction({ backend, clock }) {
   backend.registerFunction('generateInsight', (uid, data) => {
     const request = insightRequestSchema.parse(data);
-    const text = `${request.period} ${request.periodStart} had ${request.figures.focusMin} minutes`;
+    const text = `${request.period} ${request.periodStart} had ${request.figures.focusMinutes} minutes`;
     const response = request.period === 'week' ? { text, title: 'Steady Tide' } : { text };
     const { type, id, fields } = createInsightRecord(request, response, clock.getNow());
     backend.writeServerRecord(uid, type, id, fields);

@@ -21,9 +21,9 @@ export function seedTask(context, fields) {
 }
 
 /** `time` is a UTC time on `date`, which equals local time under the default fake clock. */
-export function seedTimebox(context, { date = TEST_TODAY, time, durationMin = 30, ...fields }) {
+export function seedTimebox(context, { date = TEST_TODAY, time, durationMinutes = 30, ...fields }) {
   const start = Date.parse(`${date}T${time}:00Z`);
-  const end = start + durationMin * 60_000;
+  const end = start + durationMinutes * 60_000;
   return seedRecord(context, 'timebox', {
     start,
     end,

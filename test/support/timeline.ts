@@ -13,10 +13,10 @@ const VISIBLE_HEIGHT = 10_000;
 const DROP_DURATION_MS = 300;
 
 /** Seeds a task and its timebox. The timebox's id is the task's title without spaces. */
-export function seedBoxedTask(context, title, time, { durationMin = 30, ...timeboxFields } = {}) {
+export function seedTaskWithTimebox(context, title, time, { durationMinutes = 30, ...timeboxFields } = {}) {
   const { date } = timeboxFields;
-  const taskId = seedTask(context, { title, estimateMin: durationMin, ...(date && { date }) });
-  seedTimebox(context, { id: title.replaceAll(' ', ''), taskId, time, durationMin, ...timeboxFields });
+  const taskId = seedTask(context, { title, estimateMin: durationMinutes, ...(date && { date }) });
+  seedTimebox(context, { id: title.replaceAll(' ', ''), taskId, time, durationMinutes, ...timeboxFields });
   return taskId;
 }
 
@@ -63,9 +63,12 @@ export function dragTimebox(id, minutes, { finalState } = {}) {
   return dragView(id, { touchY: 1, distance: getDistance(minutes), finalState });
 }
 
-/** Drags the bottom edge of a timebox that is `fromMin` long. */
-export function resizeTimebox(id, { fromMin, toMin }) {
-  return dragView(id, { touchY: getDistance(fromMin) - 4, distance: getDistance(toMin - fromMin) });
+/** Drags the bottom edge of a timebox that is `fromMinutes` long. */
+export function resizeTimebox(id, { fromMinutes, toMinutes }) {
+  return dragView(id, {
+    touchY: getDistance(fromMinutes) - 4,
+    distance: getDistance(toMinutes - fromMinutes),
+  });
 }
 
 /** Drops a task from the tray on `time`, or back on the tray when `time` is null. */

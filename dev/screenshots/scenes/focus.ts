@@ -7,8 +7,8 @@ const TITLE = 'Write thesis intro';
 const SINGLE = { mode: 'single', minutes: 45 } as const;
 const POMODORO = { mode: 'pomodoro', pomodoro: { work: 25, break: 5, cycles: 4 } } as const;
 
-/** A scene on the session screen, `elapsedMin` after the start. */
-function createSessionScene(name: string, elapsedMin: number, options: Partial<FocusOptions>): Scene {
+/** A scene on the session screen, `elapsedMinutes` after the start. */
+function createSessionScene(name: string, elapsedMinutes: number, options: Partial<FocusOptions>): Scene {
   return {
     name,
     link: 'focus',
@@ -23,7 +23,7 @@ function createSessionScene(name: string, elapsedMin: number, options: Partial<F
       timer: createFocusTimer(
         'session',
         { plan: SINGLE, taskId: 'thesis', title: TITLE, blockEnabled: false, ...options },
-        now - elapsedMin * 60_000,
+        now - elapsedMinutes * 60_000,
       ),
       blockRules: ['Chatter', 'Clips', 'Forums', 'Photo Feed'].map((label) => ({
         packageName: label,

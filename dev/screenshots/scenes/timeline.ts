@@ -12,7 +12,7 @@ const LONG_PRESS_WAIT_MS = 500;
 const calendarScene = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
 const timeboxStepScene = { ...calendarScene, link: 'plan?step=timebox' };
 
-function createBoxedTask(
+function createTaskWithTimebox(
   day: PreviewDay,
   title: string,
   time: LocalTime,
@@ -37,23 +37,23 @@ function createBoxedTask(
 
 function createMissedTimeboxRecords(day: PreviewDay): SampleRecord[] {
   return [
-    ...createBoxedTask(day, 'Reply to landlord', '08:45', 30),
-    ...createBoxedTask(day, 'Write thesis intro', '09:45', 60),
-    ...createBoxedTask(day, 'Call the bank', '10:45', 15),
+    ...createTaskWithTimebox(day, 'Reply to landlord', '08:45', 30),
+    ...createTaskWithTimebox(day, 'Write thesis intro', '09:45', 60),
+    ...createTaskWithTimebox(day, 'Call the bank', '10:45', 15),
   ];
 }
 
 function createOverlappingRecords(day: PreviewDay): SampleRecord[] {
   return [
-    ...createBoxedTask(
+    ...createTaskWithTimebox(
       day,
       'Prepare the slides for Friday’s review with the whole research group 🎓',
       '09:30',
       75,
     ),
-    ...createBoxedTask(day, 'Call the bank', '10:15', 45),
-    ...createBoxedTask(day, 'مراجعة الفصل الرابع', '11:00', 15),
-    ...createBoxedTask(day, 'Water the plants', '12:00', 15),
+    ...createTaskWithTimebox(day, 'Call the bank', '10:15', 45),
+    ...createTaskWithTimebox(day, 'مراجعة الفصل الرابع', '11:00', 15),
+    ...createTaskWithTimebox(day, 'Water the plants', '12:00', 15),
   ];
 }
 
@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
   {
     name: 'today-unfinished',
     createRecords: (day) => [
-      ...createBoxedTask(day, 'Write thesis intro', '10:00', 60),
+      ...createTaskWithTimebox(day, 'Write thesis intro', '10:00', 60),
       {
         type: 'task',
         id: 'unfinished',

@@ -1,8 +1,7 @@
 import { getReflection, saveReflectionDraft } from '@/repositories/reflections';
 import { captureTextValue } from '@/repositories/captureText';
 import { recordTimerProgress, startFocusSession, timerValue } from '@/repositories/timers';
-
-import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -13,8 +12,8 @@ import {
   listTaskTitles,
   syncPhones,
   updateTask,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 let clock, backend, uid, phones, phone, otherPhone, taskId;
 

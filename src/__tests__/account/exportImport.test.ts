@@ -1,6 +1,5 @@
 import { MAX_IMPORT_LENGTH } from '@/contracts/limits';
-
-import { TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -10,8 +9,8 @@ import {
   relaunchPhone,
   syncPhones,
   updateTask,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 let oldPhone, newPhone, taskId, fileText;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -13,8 +13,8 @@ import {
   listTaskTitles,
   relaunchPhone,
   syncPhones,
-} from '../../../test/support/phones';
-import { seedRecord, seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedRecord, seedTask } from '@test/support/seeds';
 
 const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
 import {
   advanceTime,
   readStoredRecords,
@@ -9,8 +9,8 @@ import {
   renderApp,
   settleApp,
   TEST_CREDENTIALS,
-} from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 async function openSignInForm() {
   const services = createFakeServices();
@@ -31,21 +31,21 @@ function queryTodayTab() {
 }
 
 describe('continuing without an account', () => {
-  it('opens Today with no call to Firebase', async () => {
+  test('opens Today with no call to Firebase', async () => {
     const { backend } = await renderApp({ account: 'none' });
     await pressControl('Continue without account');
     expect(queryTodayTab()).toBeOnTheScreen();
     expect(backend.calls).toEqual([]);
   });
 
-  it('persists to the next launch', async () => {
+  test('persists to the next launch', async () => {
     const services = await renderApp({ account: 'none' });
     await pressControl('Continue without account');
     await relaunchApp(services);
     expect(queryTodayTab()).toBeOnTheScreen();
   });
 
-  it('is offered after a failed sign-in', async () => {
+  test('is offered after a failed sign-in', async () => {
     const { connectivity } = await openSignInForm();
     connectivity.setOnline(false);
     await submitCredentials('Sign in');
@@ -55,31 +55,31 @@ describe('continuing without an account', () => {
 });
 
 describe('signing in', () => {
-  it('opens Today', async () => {
+  test('opens Today', async () => {
     await openSignInForm();
     await submitCredentials('Sign in');
     expect(queryTodayTab()).toBeOnTheScreen();
   });
 
-  it('accepts an email with capitals, spaces and invisible characters', async () => {
+  test('accepts an email with capitals, spaces and invisible characters', async () => {
     await openSignInForm();
     await submitCredentials('Sign in', { ...TEST_CREDENTIALS, email: '\u200b Planner@Example.com\u00a0' });
     expect(queryTodayTab()).toBeOnTheScreen();
   });
 
-  it('shows an error beside a malformed email', async () => {
+  test('shows an error beside a malformed email', async () => {
     await openSignInForm();
     await submitCredentials('Sign in', { ...TEST_CREDENTIALS, email: 'planner' });
     expect(screen.getByText('That doesn’t look like an email address.')).toBeOnTheScreen();
   });
 
-  it('reports a wrong password', async () => {
+  test('reports a wrong password', async () => {
     await openSignInForm();
     await submitCredentials('Sign in', { ...TEST_CREDENTIALS, password: 'incorrect' });
     expect(screen.getByText('That email and password don’t match.')).toBeOnTheScreen();
   });
 
-  it('shows progress until it times out after 15 seconds', async () => {
+  test('shows progress until it times out after 15 seconds', async () => {
     const services = await openSignInForm();
     jest.spyOn(services.auth, 'signIn').mockReturnValue(new Promise(() => {}));
     await submitCredentials('Sign in');
@@ -89,7 +89,7 @@ describe('signing in', () => {
     expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
   });
 
-  it('sends a password reset link', async () => {
+  test('sends a password reset link', async () => {
     const { auth } = await openSignInForm();
     const sendPasswordReset = jest.spyOn(auth, 'sendPasswordReset');
     await pressControl('Forgot password?');
@@ -101,14 +101,14 @@ describe('signing in', () => {
 });
 
 describe('creating an account', () => {
-  it('refuses a short password', async () => {
+  test('refuses a short password', async () => {
     await renderApp({ account: 'none' });
     await pressControl('Create account');
     await submitCredentials('Create account', { ...TEST_CREDENTIALS, password: 'short' });
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
 
-  it('refuses an email whose domain has no dot', async () => {
+  test('refuses an email whose domain has no dot', async () => {
     await renderApp({ account: 'none' });
     await pressControl('Create account');
     await submitCredentials('Create account', { ...TEST_CREDENTIALS, email: 'planner@example' });
@@ -129,12 +129,12 @@ describe('creating an account', () => {
       await settleApp(1000);
     });
 
-    it('moves the task into the account', async () => {
+    test('moves the task into the account', async () => {
       expect(screen.getByText(TEST_CREDENTIALS.email)).toBeOnTheScreen();
       expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
     });
 
-    it('confirms the move', () => {
+    test('confirms the move', () => {
       expect(screen.getByText('Everything from this phone is now in your account.')).toBeOnTheScreen();
     });
   });

@@ -7,8 +7,8 @@ import {
   isTextStored,
   listTaskTitles,
   OTHER_CREDENTIALS,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 let backend, uid, phone, otherPhone;
 

@@ -1,23 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeClock } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import {
   getTodayTime,
   listProposedTimeboxes,
   registerScheduleReply,
   TIMEBOX_STEP_LINK,
-} from '../../../test/support/arrangeSteps';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { listRequests, seedSession } from '../../../test/support/proSeeds';
+} from '@test/support/arrangeSteps';
+import { enterText, pressControl } from '@test/support/interactions';
+import { listRequests, seedSession } from '@test/support/proSeeds';
 import {
   advanceTime,
   readStoredRecords,
   renderApp,
   settleApp,
   TEST_CREDENTIALS,
-} from '../../../test/support/renderApp';
-import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
+} from '@test/support/renderApp';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 
 const RESPONSE_ROWS = [
   ['Write', '09:00', '09:30'],
@@ -79,8 +79,8 @@ test('the request has the unplaced open tasks, with their usual durations', asyn
   });
   await pressControl('AI arrange');
   expect(listRequests(services, 'aiSchedule')[0].tasks).toEqual([
-    { id: 'write', title: 'Write', priority: null, durationMin: 75 },
-    { id: 'read', title: 'Read', priority: null, durationMin: 30 },
+    { id: 'write', title: 'Write', priority: null, durationMinutes: 75 },
+    { id: 'read', title: 'Read', priority: null, durationMinutes: 30 },
   ]);
 });
 

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import {
   getTodayTime,
   listProposedTimeboxes,
   registerScheduleReply,
   TIMEBOX_STEP_LINK,
-} from '../../../test/support/arrangeSteps';
-import { pressControl } from '../../../test/support/interactions';
-import { listRequests } from '../../../test/support/proSeeds';
-import { relaunchApp, renderApp, settleApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
-import { seedTasks } from '../../../test/support/seedTasks';
+} from '@test/support/arrangeSteps';
+import { pressControl } from '@test/support/interactions';
+import { listRequests } from '@test/support/proSeeds';
+import { relaunchApp, renderApp, settleApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
+import { seedTasks } from '@test/support/seedTasks';
 
 const CALENDAR_NOTE = 'Your calendar couldn’t be read, so check for clashes';
 /** React Query retries a read after 1, 2 and 4 s. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { arrangeTasksLocally, selectValidPlacements } from '@/domain/arrange/placements';
 import { isOverlapping } from '@/domain/dates/intervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
-import { getRemainingInterval } from '@/domain/scheduling/workingHours';
+import { getRemainingInterval } from '@/domain/dates/workingHours';
 
 const MINUTE_MS = 60_000;
 const MIDNIGHT = Date.parse('2027-01-12T00:00:00Z');
@@ -57,9 +57,9 @@ describe('selectValidPlacements', () => {
 
 test('arrangeTasksLocally gives each task in order the earliest window that fits', () => {
   const tasks = [
-    { id: 'long', durationMin: 90 },
-    { id: 'short', durationMin: 30 },
-    { id: 'tooLong', durationMin: 120 },
+    { id: 'long', durationMinutes: 90 },
+    { id: 'short', durationMinutes: 30 },
+    { id: 'tooLong', durationMinutes: 120 },
   ];
   expect(arrangeTasksLocally(tasks, WINDOWS)).toEqual([
     createPlacement('long', '11:00', '12:30'),
@@ -73,10 +73,10 @@ test('no response produces an overlap, a repeated task or a timebox in the past'
   const instantArbitrary = fc
     .integer({ min: 6 * 60, max: 24 * 60 })
     .map((minute) => MIDNIGHT + minute * MINUTE_MS);
-  const createIntervalArbitrary = (minDurationMin) =>
+  const createIntervalArbitrary = (minDurationMinutes) =>
     fc
-      .tuple(instantArbitrary, fc.integer({ min: minDurationMin, max: 150 }))
-      .map(([start, durationMin]) => ({ start, end: start + durationMin * MINUTE_MS }));
+      .tuple(instantArbitrary, fc.integer({ min: minDurationMinutes, max: 150 }))
+      .map(([start, durationMinutes]) => ({ start, end: start + durationMinutes * MINUTE_MS }));
   const responseArbitrary = fc.array(
     fc
       .tuple(fc.constantFrom(...taskIds, 'unknown'), createIntervalArbitrary(-30))

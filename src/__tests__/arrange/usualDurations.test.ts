@@ -1,10 +1,9 @@
 import { listScheduleTasks } from '@/repositories/arrangements';
 import { addUsualDurations } from '@/repositories/usualDurations';
-
-import { TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import { createGuestPhone, disposePhones } from '../../../test/support/phones';
-import { seedSession } from '../../../test/support/proSeeds';
-import { seedTask } from '../../../test/support/seeds';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createGuestPhone, disposePhones } from '@test/support/phones';
+import { seedSession } from '@test/support/proSeeds';
+import { seedTask } from '@test/support/seeds';
 
 let phone;
 
@@ -14,39 +13,39 @@ beforeEach(async () => {
 
 afterEach(disposePhones);
 
-/** One session a day from 1 December, in the order of `durationsMin`. */
-function seedSessions(title, durationsMin, fields) {
-  durationsMin.forEach((actualMin, index) => {
+/** One session a day from 1 December, in the order of `durationsMinutes`. */
+function seedSessions(title, durationsMinutes, fields) {
+  durationsMinutes.forEach((actualMin, index) => {
     const day = String(index + 1).padStart(2, '0');
     seedSession(phone, `2026-12-${day}T09:00`, actualMin, { taskId: 'earlier', title, ...fields });
   });
 }
 
-function getDurationMin(title) {
-  return addUsualDurations(phone.records, [{ title, estimateMin: 35 }])[0].durationMin;
+function getDurationMinutes(title) {
+  return addUsualDurations(phone.records, [{ title, estimateMin: 35 }])[0].durationMinutes;
 }
 
 test('a task without similar sessions takes its estimate', () => {
   seedSessions('Writer meeting', [90]);
-  expect(getDurationMin('Write report')).toBe(35);
+  expect(getDurationMinutes('Write report')).toBe(35);
 });
 
 test('titles match by their first word, ignoring case', () => {
   seedSessions('WRITE essay', [50]);
-  expect(getDurationMin('write report')).toBe(50);
+  expect(getDurationMinutes('write report')).toBe(50);
 });
 
 test.each([
   [[100, 9, 20], 20],
   [[10, 40, 20, 170], 30],
-])('the median of %j is %i', (durationsMin, expectedMin) => {
-  seedSessions('Write', durationsMin);
-  expect(getDurationMin('Write')).toBe(expectedMin);
+])('the median of %j is %i', (durationsMinutes, expectedMinutes) => {
+  seedSessions('Write', durationsMinutes);
+  expect(getDurationMinutes('Write')).toBe(expectedMinutes);
 });
 
 test('only the last 10 sessions count', () => {
   seedSessions('Write', [180, 180, 180, 20, 20, 20, 20, 20, 60, 60, 60, 60, 60]);
-  expect(getDurationMin('Write')).toBe(40);
+  expect(getDurationMinutes('Write')).toBe(40);
 });
 
 test.each([
@@ -54,13 +53,13 @@ test.each([
   ['a session without a task', { taskId: null }],
 ])('%s does not count', (_name, fields) => {
   seedSessions('Write', [5], fields);
-  expect(getDurationMin('Write')).toBe(35);
+  expect(getDurationMinutes('Write')).toBe(35);
 });
 
 test('a task to schedule has its priority and its usual duration rounded up, and no notes', () => {
   seedSessions('Write', [50]);
   const id = seedTask(phone, { title: 'Write report', notes: 'Private', priority: 1 });
   expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toEqual([
-    { id, title: 'Write report', priority: 1, durationMin: 60 },
+    { id, title: 'Write report', priority: 1, durationMinutes: 60 },
   ]);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { relaunchApp, renderApp } from '../../../test/support/renderApp';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { relaunchApp, renderApp } from '@test/support/renderApp';
 
 const DAY_MS = 86_400_000;
 const FREE_PLAN_TEXT = /You’re on the free plan/;

@@ -2,10 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
-
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { openLink, renderApp, settleApp, TEST_CREDENTIALS } from '../../../test/support/renderApp';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { openLink, renderApp, settleApp, TEST_CREDENTIALS } from '@test/support/renderApp';
 
 const GRANTED_ENTITLEMENT = { pro: true, productId: 'granted', expiresAt: null };
 const SUBSCRIBE_LABEL = 'Subscribe for $29.99 a year';

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { blockRulesValue } from '@/repositories/blockList';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
 import { seedBlockList } from './blockingSeeds';
 
 const OFF_MESSAGE = /Blocking is off — turn on in Accessibility settings/;

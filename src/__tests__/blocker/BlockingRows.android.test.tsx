@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
+
 import { seedBlockList } from './blockingSeeds';
 
 test('the switch value persists across a relaunch', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+
 import { seedBlockList } from './blockingSeeds';
 
 test('Focus set-up does not mention blocking', async () => {

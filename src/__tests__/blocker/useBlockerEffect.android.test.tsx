@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+
 import { BLOCKED_PACKAGE, seedBlockingSession } from './blockingSeeds';
 
 const MINUTE_MS = 60_000;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { relaunchApp, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
-import { seedTimebox } from '../../../test/support/seeds';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { relaunchApp, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { seedTimebox } from '@test/support/seeds';
 
 const TIMELINE_LINK = 'plan?step=timebox';
 const CONNECT_PROMPT = 'Plan around your calendar. Connect';

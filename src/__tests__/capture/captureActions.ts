@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '../../../test/support/interactions';
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { enterText } from '@test/support/interactions';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 export const BRAINSTORM_LINK = 'plan?step=brainstorm';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { addTask } from '../../../test/support/addTask';
-import { pressControl } from '../../../test/support/interactions';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { addTask } from '@test/support/addTask';
+import { pressControl } from '@test/support/interactions';
 import {
   advanceTime,
   openLink,
@@ -11,8 +11,9 @@ import {
   renderApp,
   settleApp,
   suspendApp,
-} from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+} from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
+
 import { BRAINSTORM_LINK, getInput, listRowTitles, typeText } from './captureActions';
 
 const openBrainstorm = (options = {}) => renderApp({ link: BRAINSTORM_LINK, ...options });
@@ -166,7 +167,7 @@ describe('shorthand', () => {
 
   describe('a time that overlaps a timebox', () => {
     const seed = (context) =>
-      seedTimebox(context, { title: 'Lunch', date: '2027-01-13', time: '12:00', durationMin: 60 });
+      seedTimebox(context, { title: 'Lunch', date: '2027-01-13', time: '12:00', durationMinutes: 60 });
 
     test('creates the timebox after a confirmation', async () => {
       const services = await openBrainstorm({ seed });

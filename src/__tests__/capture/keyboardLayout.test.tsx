@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
+
 import { BRAINSTORM_LINK, listRowTitles } from './captureActions';
 
 beforeEach(async () => {

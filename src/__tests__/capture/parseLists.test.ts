@@ -175,14 +175,14 @@ describe('limits', () => {
   test('refuses 1,001 lines', () => {
     expect(parseText('task\n'.repeat(1001))).toMatchObject({
       drafts: [],
-      refusal: { reason: 'tooManyLines', lineCount: 1001 },
+      limitError: { reason: 'tooManyLines', lineCount: 1001 },
     });
   });
 
   test('refuses a line over 4,000 characters and names it', () => {
     expect(parseText(`stamps\n\n${'a'.repeat(4001)}`)).toMatchObject({
       drafts: [],
-      refusal: { reason: 'lineTooLong', lineNumber: 3, length: 4001 },
+      limitError: { reason: 'lineTooLong', lineNumber: 3, length: 4001 },
     });
   });
 });

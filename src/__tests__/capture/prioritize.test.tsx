@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDayTasks } from '@/repositories/tasks';
-
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 function openPrioritize(tasks) {
   return renderApp({

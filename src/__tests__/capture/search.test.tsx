@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '../../../test/support/interactions';
+import { enterText, pressControl } from '@test/support/interactions';
+
 import { listRowTitles, openBrainstormWithTasks } from './captureActions';
 
 test('search covers the titles and notes of every day', async () => {

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CheckCircle } from '@/components/ui/CheckCircle';
+import { addTask } from '@test/support/addTask';
+import { pressControl } from '@test/support/interactions';
+import { settleApp } from '@test/support/renderApp';
 
-import { addTask } from '../../../test/support/addTask';
-import { pressControl } from '../../../test/support/interactions';
-import { settleApp } from '../../../test/support/renderApp';
 import { listRowTitles, listStoredTasks, openBrainstormWithTasks, typeText } from './captureActions';
 
 // Each row renders one CheckCircle, so its calls count the row renders.

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '../../../test/support/interactions';
+import { enterText, pressControl } from '@test/support/interactions';
+
 import { listRowTitles, listStoredTasks, openBrainstormWithTasks } from './captureActions';
 
 let services;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
+import { pressControl } from '@test/support/interactions';
+
 import { listRowTitles, listStoredTasks, openBrainstormWithTasks } from './captureActions';
 
 let services;

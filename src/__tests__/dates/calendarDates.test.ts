@@ -1,13 +1,13 @@
 import { addMonthsToDate, countDaysBetween, getWeekStart } from '@/domain/dates/calendarDates';
 
-it('puts Sunday at the end of its week', () => {
+test('puts Sunday at the end of its week', () => {
   expect(getWeekStart('2027-01-10')).toBe('2027-01-04');
 });
 
-it('counts calendar days across a clock change', () => {
+test('counts calendar days across a clock change', () => {
   expect(countDaysBetween('2027-03-01', '2027-04-01')).toBe(31);
 });
 
-it('clamps the day to the length of the target month', () => {
+test('clamps the day to the length of the target month', () => {
   expect(addMonthsToDate('2027-01-31', 1)).toBe('2027-02-28');
 });

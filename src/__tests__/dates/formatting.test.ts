@@ -1,6 +1,6 @@
 import { formatDuration, formatLocalTime, formatRelativeDate } from '@/domain/dates/formatting';
 
-it.each([
+test.each([
   ['00:05', '12:05 AM'],
   ['12:00', '12:00 PM'],
   ['15:30', '3:30 PM'],
@@ -8,7 +8,7 @@ it.each([
   expect(formatLocalTime(time, false)).toBe(expected);
 });
 
-it.each([
+test.each([
   [45, '45 min'],
   [120, '2h'],
   [75, '1h 15m'],
@@ -16,7 +16,7 @@ it.each([
   expect(formatDuration(minutes)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['2027-01-11', 'Yesterday'],
   ['2027-01-13', 'Tomorrow'],
   ['2027-01-15', 'Fri 15 Jan'],

@@ -1,22 +1,22 @@
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getDayInterval, getInstant, getLocalDate, getMinuteOfDay } from '@/domain/dates/wallClock';
 
-it('takes the date from the time zone, not from UTC', () => {
+test('takes the date from the time zone, not from UTC', () => {
   expect(getLocalDate(Date.parse('2027-02-04T04:30:00Z'), 'America/Los_Angeles')).toBe('2027-02-03');
 });
 
-it('accepts a UTC offset as the time zone', () => {
+test('accepts a UTC offset as the time zone', () => {
   expect(getMinuteOfDay(Date.parse('2027-01-12T09:00:00Z'), '+05:30')).toBe(14 * 60 + 30);
 });
 
-it.each([
+test.each([
   ['2027-03-14', 23],
   ['2027-11-07', 25],
 ])('gives %s in New York %d hours', (date, hourCount) => {
-  expect(getDurationMin(getDayInterval(date, 'America/New_York'))).toBe(hourCount * 60);
+  expect(getDurationMinutes(getDayInterval(date, 'America/New_York'))).toBe(hourCount * 60);
 });
 
-it.each([
+test.each([
   ['America/Santiago', '2027-09-05'],
   ['America/Havana', '2027-03-14'],
   ['Asia/Beirut', '2027-03-28'],
@@ -24,6 +24,6 @@ it.each([
   expect(getLocalDate(getDayInterval(date, timeZone).start, timeZone)).toBe(date);
 });
 
-it('puts a minute past 1440 on the next day', () => {
+test('puts a minute past 1440 on the next day', () => {
   expect(getInstant('2027-01-12', 25 * 60, 'UTC')).toBe(Date.parse('2027-01-13T01:00:00Z'));
 });

@@ -9,7 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const SETTINGS = { apiKey: 'key', projectId: 'demo-unit', appId: 'app' };
 
-it('reads the signed-in user from AsyncStorage', async () => {
+test('reads the signed-in user from AsyncStorage', async () => {
   const { auth } = initializeFirebase(SETTINGS, createDevicePersistence());
   await auth.authStateReady();
 

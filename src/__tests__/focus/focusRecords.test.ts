@@ -3,8 +3,8 @@ import { getDayInterval } from '@/domain/dates/wallClock';
 import { isSessionInProgress, sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { getSessionFields } from '@/domain/focus/focusTimer';
 import { endTimer, endTimerIfDue, pauseTimer, resumeTimer } from '@/domain/timers/transitions';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { createTimer, POMODORO, toInstant } from '../timers/timerFixtures';
 
 describe('session record', () => {

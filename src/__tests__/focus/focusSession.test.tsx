@@ -3,17 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { RingGauge } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { getSessionFields } from '@/domain/focus/focusTimer';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { enterText, pressControl } from '@test/support/interactions';
+import { advanceTime, readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import {
-  advanceTime,
-  readStoredRecords,
-  relaunchApp,
-  renderApp,
-  suspendApp,
-} from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
 import { createTimer, POMODORO, SINGLE } from '../timers/timerFixtures';
 import { listStoredSessions, renderSession } from './focusSupport';
 

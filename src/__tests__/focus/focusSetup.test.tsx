@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { renderApp, suspendApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { toInstant } from '../timers/timerFixtures';
 import { listStoredSessions, renderSession } from './focusSupport';
 
@@ -155,7 +155,7 @@ describe('sleep', () => {
 
 describe('from a timebox', () => {
   test('a running timebox fills in the time it has left', async () => {
-    const services = await openTimebox({ time: '08:45', durationMin: 45 });
+    const services = await openTimebox({ time: '08:45', durationMinutes: 45 });
     await pressControl('Start');
     expect(await listStoredSessions(services)).toMatchObject([
       { plannedMin: 30, timeboxId: 'box', taskId: 'essay' },
@@ -163,7 +163,7 @@ describe('from a timebox', () => {
   });
 
   test('a later timebox fills in its whole length', async () => {
-    await openTimebox({ time: '14:00', durationMin: 75 });
+    await openTimebox({ time: '14:00', durationMinutes: 75 });
     expect(screen.getByText('75')).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import { startFocusSession } from '@/repositories/timers';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { SINGLE } from '../timers/timerFixtures';
 
 /** Opens the session screen, at the start of 25 minutes on the task "Essay" in its 09:00 timebox. */

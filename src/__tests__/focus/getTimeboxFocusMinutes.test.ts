@@ -1,6 +1,6 @@
 import { getTimeboxFocusMinutes } from '@/domain/focus/focusSetup';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { toInstant } from '../timers/timerFixtures';
 
 test.each([

@@ -1,6 +1,6 @@
 import { getWakeAt, suggestWakeTime } from '@/domain/focus/wakeTime';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { toInstant } from '../timers/timerFixtures';
 
 test.each([

@@ -3,17 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { listDates } from '@/domain/dates/calendarDates';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { listHabits } from '@/repositories/habits';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { advanceTime, readStoredRecords, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
 
-import { createFakeClock } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import {
-  advanceTime,
-  readStoredRecords,
-  renderApp,
-  settleApp,
-  suspendApp,
-} from '../../../test/support/renderApp';
 import { seedHabit } from './seedHabit';
 
 function renderHabits(habits, { dateTime, timeZone } = {}) {

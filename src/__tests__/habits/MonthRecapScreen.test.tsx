@@ -4,9 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { listDates } from '@/domain/dates/calendarDates';
 import { loadPosterAssets } from '@/screens/MonthRecapScreen/poster/loadPosterAssets';
+import { pressControl } from '@test/support/interactions';
+import { renderApp, settleApp } from '@test/support/renderApp';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp, settleApp } from '../../../test/support/renderApp';
 import { readPosterAssets } from './readPosterAssets';
 import { seedHabit } from './seedHabit';
 

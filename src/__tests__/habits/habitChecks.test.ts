@@ -1,13 +1,7 @@
 import { getHabitStreak } from '@/repositories/habitHistory';
 import { createHabit, isHabitChecked, listActiveHabits, setHabitChecked } from '@/repositories/habits';
-
-import { TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import {
-  createAccountPhones,
-  createGuestPhone,
-  disposePhones,
-  syncPhones,
-} from '../../../test/support/phones';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createAccountPhones, createGuestPhone, disposePhones, syncPhones } from '@test/support/phones';
 
 function addHabit(phone) {
   createHabit(phone, { name: 'Read', color: 'blue' });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDates } from '@/domain/dates/calendarDates';
-import * as habitToneModule from '@/hooks/useHabitTone';
+import * as habitToneModule from '@/hooks/layout/useHabitTone';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
 import { seedHabit } from './seedHabit';
 
 test('with 20 habits, a check re-renders only that habit’s check row and board row', async () => {

@@ -1,5 +1,5 @@
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { seedRecord } from '../../../test/support/seeds';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { seedRecord } from '@test/support/seeds';
 
 export function seedHabit(context, { checkedDates = [], ...fields }) {
   const createdAt = TEST_NOW + context.records.listAll('habit').length;

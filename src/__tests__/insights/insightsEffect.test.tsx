@@ -1,18 +1,11 @@
 import { act } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
-
-import { createFakeClock } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { listRequests, registerInsightFunction, seedSession } from '../../../test/support/proSeeds';
-import {
-  advanceTime,
-  readStoredRecords,
-  relaunchApp,
-  renderApp,
-  settleApp,
-} from '../../../test/support/renderApp';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { listRequests, registerInsightFunction, seedSession } from '@test/support/proSeeds';
+import { advanceTime, readStoredRecords, relaunchApp, renderApp, settleApp } from '@test/support/renderApp';
 
 function renderAppAt(time, { account = 'pro', link, sessionStart = '2027-01-10T10:00' } = {}) {
   const services = createFakeServices({ clock: createFakeClock({ now: Date.parse(`${time}Z`) }) });

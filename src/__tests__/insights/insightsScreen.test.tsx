@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FunctionError } from '@/services/functions/FunctionsClient';
-
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { listRequests, registerInsightFunction, seedSession } from '../../../test/support/proSeeds';
-import { relaunchApp, renderApp, settleApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { listRequests, registerInsightFunction, seedSession } from '@test/support/proSeeds';
+import { relaunchApp, renderApp, settleApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 const DAY_MS = 86_400_000;
 const LAST_WEEK_TEXT = 'week 2027-01-04 had 135 minutes';

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
 function seedDay(context) {
   const taskId = seedTask(context, { title: 'Write intro', priority: 1 });
-  seedTimebox(context, { taskId, time: '10:00', durationMin: 75 });
+  seedTimebox(context, { taskId, time: '10:00', durationMinutes: 75 });
   seedTask(context, { title: 'Book dentist' });
 }
 
@@ -15,7 +15,7 @@ function querySelectedTab(name) {
   return screen.queryByRole('tab', { name, selected: true });
 }
 
-it.each([
+test.each([
   ['brainstorm', 'Next: Prioritize', 'Step 2: Prioritize'],
   ['prioritize', 'Next: Timebox', 'Step 3: Timebox'],
 ])('advances from %s with "%s"', async (step, buttonLabel, expectedTabName) => {
@@ -24,34 +24,34 @@ it.each([
   expect(querySelectedTab(expectedTabName)).toBeOnTheScreen();
 });
 
-it('resumes at the step reached after a relaunch', async () => {
+test('resumes at the step reached after a relaunch', async () => {
   const services = await renderApp({ link: 'plan', seed: seedDay });
   await pressControl('Step 3: Timebox');
   await relaunchApp(services, { link: 'plan' });
   expect(querySelectedTab('Step 3: Timebox')).toBeOnTheScreen();
 });
 
-it('does not mark an empty day as planned when Finish is only viewed', async () => {
+test('does not mark an empty day as planned when Finish is only viewed', async () => {
   const services = await renderApp({ link: 'plan' });
   await pressControl('Step 4: Finish');
   expect((await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY)).toBeUndefined();
 });
 
-it('starts another day at its own step', async () => {
+test('starts another day at its own step', async () => {
   await renderApp({ link: 'plan?step=timebox', seed: seedDay });
   await pressControl('Day to plan: Today');
   await pressControl('Friday, 15 January');
   expect(querySelectedTab('Step 1: Brainstorm')).toBeOnTheScreen();
 });
 
-it('keeps the chosen day across a visit to another tab', async () => {
+test('keeps the chosen day across a visit to another tab', async () => {
   await renderApp({ link: 'plan?date=2027-01-13' });
   await pressControl('Habits');
   await pressControl('Plan');
   expect(screen.getByLabelText('Day to plan: Tomorrow')).toBeOnTheScreen();
 });
 
-it('ignores a malformed date in a link', async () => {
+test('ignores a malformed date in a link', async () => {
   await renderApp({ link: 'plan?date=2027-13-45' });
   expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
 });
@@ -59,19 +59,19 @@ it('ignores a malformed date in a link', async () => {
 describe('after midnight', () => {
   const DAY_MS = 24 * 3_600_000;
 
-  it('follows the date, also when it was opened with an explicit one', async () => {
+  test('follows the date, also when it was opened with an explicit one', async () => {
     const services = await renderApp({ link: `plan?date=${TEST_TODAY}` });
     await suspendApp(services, DAY_MS);
     expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
   });
 
-  it('leaves a planned day that has passed', async () => {
+  test('leaves a planned day that has passed', async () => {
     const services = await renderApp({ link: 'plan?date=2027-01-13' });
     await suspendApp(services, 2 * DAY_MS);
     expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
   });
 
-  it('starts the new day at Brainstorm', async () => {
+  test('starts the new day at Brainstorm', async () => {
     const services = await renderApp({ link: 'plan?step=prioritize', seed: seedDay });
     await suspendApp(services, DAY_MS);
     expect(querySelectedTab('Step 1: Brainstorm')).toBeOnTheScreen();
@@ -79,31 +79,31 @@ describe('after midnight', () => {
 });
 
 describe('Finish', () => {
-  it('summarizes the day', async () => {
+  test('summarizes the day', async () => {
     await renderApp({ link: 'plan?step=done', seed: seedDay });
     expect(screen.getByText('10:00 · 1h 15m · Priority')).toBeOnTheScreen();
     expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
   });
 
-  it('records the day as planned', async () => {
+  test('records the day as planned', async () => {
     const services = await renderApp({ link: 'plan?step=done', seed: seedDay });
     await pressControl('Start my day');
     expect((await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY).stepReached).toBe('done');
   });
 
-  it('leads to Today', async () => {
+  test('leads to Today', async () => {
     await renderApp({ link: 'plan?step=done', seed: seedDay });
     await pressControl('Start my day');
     expect(querySelectedTab('Today')).toBeOnTheScreen();
   });
 
-  it('names another planned day', async () => {
+  test('names another planned day', async () => {
     await renderApp({ link: 'plan?step=done&date=2027-01-13' });
     await pressControl('Finish planning');
     expect(screen.getByText('Tomorrow is planned.')).toBeOnTheScreen();
   });
 
-  it('links to another planned day', async () => {
+  test('links to another planned day', async () => {
     await renderApp({ link: 'plan?step=done&date=2027-01-13' });
     await pressControl('Finish planning');
     await pressControl('View');

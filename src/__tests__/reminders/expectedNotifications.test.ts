@@ -13,7 +13,7 @@ function listNotifications({ settings, ...sources }, now = NOW) {
     doneRoutineIds: [],
     plannedDates: [],
     timeZone: 'Europe/London',
-    uses24HourClock: true,
+    is24HourClock: true,
   };
   return listExpectedNotifications(
     { ...defaults, ...sources, settings: { ...DEFAULT_SETTINGS, ...settings } },
@@ -77,7 +77,7 @@ describe('timebox reminder', () => {
 
   test('fires the lead time before the start and links to the timebox', () => {
     const settings = { timeboxReminderOn: true, timeboxReminderLeadMin: 10 };
-    expect(listNotifications({ settings, openTimeboxes, uses24HourClock: false })).toEqual([
+    expect(listNotifications({ settings, openTimeboxes, is24HourClock: false })).toEqual([
       {
         id: 'timebox-box',
         channel: 'reminders',

@@ -1,7 +1,6 @@
 import { clearNotifications, reconcileNotifications } from '@/effects/reconcileNotifications';
-
-import { createFakeClock, TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { createFakeNotifier } from '../../../test/fakes/createFakeNotifier';
+import { createFakeClock, TEST_NOW } from '@test/fakes/createFakeClock';
+import { createFakeNotifier } from '@test/fakes/createFakeNotifier';
 
 function createNotification(id, fields) {
   const fireAt = TEST_NOW + 60_000;

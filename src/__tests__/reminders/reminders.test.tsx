@@ -1,23 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
-import * as writeContextModule from '@/hooks/useWriteContext';
+import * as writeContextModule from '@/hooks/store/useWriteContext';
 import { recordStepReached } from '@/repositories/dayPlans';
 import { updateSettings } from '@/repositories/settings';
 import { setTaskStatus } from '@/repositories/tasks';
 import { moveTimebox } from '@/repositories/timeboxEdits';
-
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import {
-  readStoredRecords,
-  relaunchApp,
-  renderApp,
-  settleApp,
-  suspendApp,
-} from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
-import { tapNotification } from '../../../test/support/tapNotification';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
+import { tapNotification } from '@test/support/tapNotification';
 
 const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
 const TIMEBOX_SWITCH = 'Remind me when a timebox starts';

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
-
-import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { seedSession } from '../../../test/support/proSeeds';
-import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord, seedTask } from '../../../test/support/seeds';
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { seedSession } from '@test/support/proSeeds';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord, seedTask } from '@test/support/seeds';
 
 function seedDay(context) {
   seedTask(context, { title: 'Write intro', status: 'done' });
@@ -29,12 +28,12 @@ async function readDayPlan(services, date = TEST_TODAY) {
   return (await readStoredRecords(services)).getRecord('dayPlan', date);
 }
 
-it('shows planned against done', async () => {
+test('shows planned against done', async () => {
   await renderApp({ link: 'retrospect', seed: seedDay });
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
 });
 
-it('shows the focus minutes of its day only', async () => {
+test('shows the focus minutes of its day only', async () => {
   await renderApp({
     link: 'retrospect',
     seed: (context) => {
@@ -45,7 +44,7 @@ it('shows the focus minutes of its day only', async () => {
   expect(screen.getByText('25 min focused')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['What went well?', 'retroWell'],
   ['What could go better?', 'retroImprove'],
   ['A note for yourself', 'retroNote'],
@@ -56,7 +55,7 @@ it.each([
   expect(await readDayPlan(services)).toHaveProperty(fieldName, 'An answer');
 });
 
-it('reports a failed save and keeps the answer', async () => {
+test('reports a failed save and keeps the answer', async () => {
   const services = await renderApp({ link: 'retrospect' });
   await enterText('What went well?', 'The intro');
   services.storage.setWritesFailing(true);
@@ -67,7 +66,7 @@ it('reports a failed save and keeps the answer', async () => {
   expect(screen.getByLabelText('What went well?')).toHaveDisplayValue('The intro');
 });
 
-it('links to yesterday while it is open and has tasks', async () => {
+test('links to yesterday while it is open and has tasks', async () => {
   await renderApp({
     link: 'retrospect',
     seed: (context) => seedTask(context, { title: 'Library', date: '2027-01-11' }),
@@ -76,7 +75,7 @@ it('links to yesterday while it is open and has tasks', async () => {
   expect(screen.getByText('Monday, 11 January')).toBeOnTheScreen();
 });
 
-it('ends the day with the answers and the counts', async () => {
+test('ends the day with the answers and the counts', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
   await enterText('What went well?', ' The intro ');
   await pressControl('Save and end the day');
@@ -88,20 +87,20 @@ it('ends the day with the answers and the counts', async () => {
   });
 });
 
-it('omits an untouched answer, which would erase another device’s', async () => {
+test('omits an untouched answer, which would erase another device’s', async () => {
   const services = await renderApp({ link: 'retrospect' });
   await pressControl('Save and end the day');
   expect(await readDayPlan(services)).not.toHaveProperty('retroNote');
 });
 
-it('keeps a draft through process death', async () => {
+test('keeps a draft through process death', async () => {
   const services = await renderApp({ link: 'retrospect' });
   await enterText('A note for yourself', 'Half a thought');
   await relaunchApp(services, { link: 'retrospect' });
   expect(screen.getByLabelText('A note for yourself')).toHaveDisplayValue('Half a thought');
 });
 
-it('refuses an answer that is too long and keeps its text', async () => {
+test('refuses an answer that is too long and keeps its text', async () => {
   const services = await renderApp({ link: 'retrospect' });
   await enterText('What went well?', 'a'.repeat(1501));
   await pressControl('Save and end the day');
@@ -110,14 +109,14 @@ it('refuses an answer that is too long and keeps its text', async () => {
   expect(await readDayPlan(services)).toBeUndefined();
 });
 
-it('still counts tasks as planned after they move to tomorrow', async () => {
+test('still counts tasks as planned after they move to tomorrow', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
   await pressControl('Move all to tomorrow');
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
   expect((await readStoredRecords(services)).listByDate('task', '2027-01-13')).toHaveLength(2);
 });
 
-it('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
+test('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
   const services = createFakeServices({
     clock: createFakeClock({ now: Date.parse('2027-01-13T00:40:00Z') }),
   });
@@ -127,13 +126,13 @@ it('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
   expect(await readDayPlan(services, '2027-01-13')).toBeUndefined();
 });
 
-it('keeps its day when midnight passes', async () => {
+test('keeps its day when midnight passes', async () => {
   const services = await renderApp({ link: 'retrospect' });
   await suspendApp(services, 22 * HOUR_MS);
   expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
 });
 
-it('edits an earlier reflection', async () => {
+test('edits an earlier reflection', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedClosedDay });
   await pressControl('Earlier reflections');
   await pressControl('Reflection for Tuesday, 5 Jan');

@@ -1,4 +1,4 @@
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
 export function createRoutineFields(fields) {
   return {

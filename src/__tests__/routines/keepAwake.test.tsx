@@ -1,9 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
+
 import { createRoutineFields } from './createRoutineFields';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { deleteRoutine, updateRoutine } from '@/repositories/routines';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { enterText, pressControl } from '@test/support/interactions';
+import { createPhone, TEST_CREDENTIALS, disposePhones } from '@test/support/phones';
+import { readStoredRecords, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { createPhone, TEST_CREDENTIALS, disposePhones } from '../../../test/support/phones';
-import { readStoredRecords, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
 import { createRoutineFields } from './createRoutineFields';
 
 // The preset's ScrollView has no native node, which the grid's auto-scroll needs.

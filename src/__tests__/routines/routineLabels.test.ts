@@ -1,7 +1,6 @@
 import { formatDays } from '@/domain/routines/routineDays';
 import { formatLastRun } from '@/domain/routines/routineLabels';
-
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
 
 test.each([
   [[0, 1, 2, 3, 4, 5, 6], 'Every day'],

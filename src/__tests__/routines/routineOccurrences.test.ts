@@ -1,6 +1,6 @@
 import { listRoutineOccurrences } from '@/domain/routines/routineOccurrences';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
 
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
 import { createRoutineFields } from './createRoutineFields';
 
 describe('occurrences', () => {

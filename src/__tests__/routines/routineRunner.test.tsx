@@ -3,10 +3,10 @@ import { ScrollView } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { startFocusSession } from '@/repositories/timers';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
 
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
 import { listStoredSessions } from '../focus/focusSupport';
 import { createRoutineFields } from './createRoutineFields';
 

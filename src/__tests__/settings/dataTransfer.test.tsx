@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+
 import { openSettings, readTaskTitles } from './settingsActions';
 
-it('transfers a guest’s tasks to another phone', async () => {
+test('transfers a guest’s tasks to another phone', async () => {
   const { files } = await openSettings('guest');
   await pressControl('Export my data');
   const [{ text }] = files.shareJsonFile.mock.lastCall;
@@ -17,7 +18,7 @@ it('transfers a guest’s tasks to another phone', async () => {
   expect(await readTaskTitles(newPhone)).toEqual(['Book dentist']);
 });
 
-it('names the cause when the file is not an export', async () => {
+test('names the cause when the file is not an export', async () => {
   const { files } = await openSettings('guest');
   files.setPickedText('{"name":"another app"}');
   await pressControl('Import');

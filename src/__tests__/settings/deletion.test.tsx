@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { suspendApp, TEST_CREDENTIALS } from '../../../test/support/renderApp';
+import { enterText, pressControl } from '@test/support/interactions';
+import { suspendApp, TEST_CREDENTIALS } from '@test/support/renderApp';
+
 import { openSettings, readTaskTitles, setOffline, TEST_UID } from './settingsActions';
 
-it('erases a guest’s data offline', async () => {
+test('erases a guest’s data offline', async () => {
   const services = await openSettings('guest');
   await setOffline(services);
   await pressControl('Delete data');
@@ -12,7 +13,7 @@ it('erases a guest’s data offline', async () => {
   expect(await readTaskTitles(services)).toEqual([]);
 });
 
-it('deletes the phone’s copy of an export', async () => {
+test('deletes the phone’s copy of an export', async () => {
   const { files } = await openSettings('guest');
   await pressControl('Delete data');
   files.deleteSharedFiles.mockClear();
@@ -20,7 +21,7 @@ it('deletes the phone’s copy of an export', async () => {
   expect(files.deleteSharedFiles).toHaveBeenCalled();
 });
 
-it('reports a failure for an account and keeps its data', async () => {
+test('reports a failure for an account and keeps its data', async () => {
   const services = await openSettings('free');
   await setOffline(services);
   await pressControl('Delete data');
@@ -29,14 +30,14 @@ it('reports a failure for an account and keeps its data', async () => {
   expect(await readTaskTitles(services)).toEqual(['Book dentist']);
 });
 
-it('says so when another phone has deleted the data', async () => {
+test('says so when another phone has deleted the data', async () => {
   const services = await openSettings('free');
   await services.functions.callFunction('deleteAccountData', { dataEpoch: 0 }, { uid: TEST_UID });
   await suspendApp(services, 1000);
   expect(screen.getByText('Your data has been deleted.')).toBeOnTheScreen();
 });
 
-it('keeps the account when the password is wrong', async () => {
+test('keeps the account when the password is wrong', async () => {
   const { backend } = await openSettings('free');
   await pressControl('Delete account');
   await enterText('Password', 'incorrect');
@@ -45,7 +46,7 @@ it('keeps the account when the password is wrong', async () => {
   expect(backend.hasUser(TEST_UID)).toBe(true);
 });
 
-it('deletes the records and the user', async () => {
+test('deletes the records and the user', async () => {
   const { backend } = await openSettings('free');
   await pressControl('Delete account');
   await enterText('Password', TEST_CREDENTIALS.password);

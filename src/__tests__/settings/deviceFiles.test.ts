@@ -31,20 +31,20 @@ jest.mock('expo-file-system', () => {
   return { File: MemoryFile, Directory: MemoryFile, Paths: { cache: 'file:///cache' } };
 });
 
-it('shares the latest text when a file name is reused', async () => {
+test('shares the latest text when a file name is reused', async () => {
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'first' });
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'second' });
   const [uri] = shareAsync.mock.lastCall;
   expect(await new File(uri).text()).toBe('second');
 });
 
-it('shares with the JSON MIME type', async () => {
+test('shares with the JSON MIME type', async () => {
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: '{}' });
   const [, options] = shareAsync.mock.lastCall;
   expect(options.mimeType).toBe('application/json');
 });
 
-it('deletes the shared files', async () => {
+test('deletes the shared files', async () => {
   await createDeviceFiles().shareJsonFile({ name: 'export.json', text: 'private' });
   await createDeviceFiles().deleteSharedFiles();
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
@@ -60,17 +60,17 @@ describe('a picked file', () => {
     return file.readText();
   }
 
-  it('returns its text', async () => {
+  test('returns its text', async () => {
     expect(await readPickedText()).toBe('picked');
   });
 
-  it('is deleted from the cache once read', async () => {
+  test('is deleted from the cache once read', async () => {
     await readPickedText();
     expect(new File(PICKED_URI).exists).toBe(false);
   });
 });
 
-it('returns null when the picker is cancelled', async () => {
+test('returns null when the picker is cancelled', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await createDeviceFiles().pickFile()).toBeNull();
 });

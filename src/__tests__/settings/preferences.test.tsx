@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
+
 import { openSettings } from './settingsActions';
 
-it('opens from the header icon', async () => {
+test('opens from the header icon', async () => {
   await renderApp();
   await pressControl('Settings');
   expect(screen.getByLabelText('Delete data')).toBeOnTheScreen();
 });
 
-it('stores only the setting that changed', async () => {
+test('stores only the setting that changed', async () => {
   const services = await openSettings('guest');
   await pressControl('Day ends, 22:00');
   await pressControl('Hour 02');
@@ -21,7 +22,7 @@ it('stores only the setting that changed', async () => {
   });
 });
 
-it('keeps the appearance after a relaunch', async () => {
+test('keeps the appearance after a relaunch', async () => {
   const services = await openSettings('guest');
   await pressControl('Dark');
   await relaunchApp(services, { link: 'settings' });

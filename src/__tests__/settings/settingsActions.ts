@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 export const TEST_UID = 'uid1';
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { isTextStored } from '../../../test/support/phones';
-import { advanceTime, openLink, renderApp, suspendApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { isTextStored } from '@test/support/phones';
+import { advanceTime, openLink, renderApp, suspendApp } from '@test/support/renderApp';
+
 import { openSettings, setOffline, TEST_UID } from './settingsActions';
 
-it('removes the synced copy from the phone', async () => {
+test('removes the synced copy from the phone', async () => {
   const services = await openSettings('free');
   await advanceTime(services, 3000);
   await pressControl('Sign out');
@@ -14,7 +15,7 @@ it('removes the synced copy from the phone', async () => {
   expect(isTextStored(services, 'Book dentist')).toBe(false);
 });
 
-it('ends a running session and syncs its minutes first', async () => {
+test('ends a running session and syncs its minutes first', async () => {
   const services = await renderApp({ account: 'free' });
   await pressControl('Start focus');
   await pressControl('Start');
@@ -27,14 +28,14 @@ it('ends a running session and syncs its minutes first', async () => {
   ]);
 });
 
-it('warns about an unsaved draft', async () => {
+test('warns about an unsaved draft', async () => {
   await renderApp({ account: 'free', link: 'capture?text=Half%20a%20thought' });
   await openLink('settings');
   await pressControl('Sign out');
   expect(screen.getByText(/its text will be lost/)).toBeOnTheScreen();
 });
 
-it('does not replay the launch link for the next user', async () => {
+test('does not replay the launch link for the next user', async () => {
   await renderApp({ account: 'free', link: 'settings' });
   await pressControl('Sign out');
   await pressControl('Sign out of this phone');
@@ -42,7 +43,7 @@ it('does not replay the launch link for the next user', async () => {
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });
 
-it('says that pending changes are kept', async () => {
+test('says that pending changes are kept', async () => {
   const services = await openSettings('free');
   await setOffline(services);
   await pressControl('Day starts, 08:00');
@@ -53,7 +54,7 @@ it('says that pending changes are kept', async () => {
   expect(screen.getByText('1 change kept for your next sign-in on this phone.')).toBeOnTheScreen();
 });
 
-it('erases a copy with pending changes on request', async () => {
+test('erases a copy with pending changes on request', async () => {
   const services = await openSettings('free');
   await setOffline(services);
   for (const label of ['Day starts, 08:00', 'Hour 07', 'Set time', 'Sign out']) await pressControl(label);
@@ -63,7 +64,7 @@ it('erases a copy with pending changes on request', async () => {
   expect(isTextStored(services, 'Book dentist')).toBe(false);
 });
 
-it('warns that the copy can be the last one when the server refuses the sign-in', async () => {
+test('warns that the copy can be the last one when the server refuses the sign-in', async () => {
   const services = await openSettings('free');
   services.backend.revokeUser(TEST_UID);
   await advanceTime(services, 65_000);

@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_ACCOUNT_RECORD_COUNT } from '@/contracts/limits';
 import { FunctionError } from '@/services/functions/FunctionsClient';
-
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { addTask } from '../../../test/support/addTask';
+import { enterText, pressControl } from '@test/support/interactions';
+import { addTask } from '@test/support/addTask';
 import {
   advanceTime,
   openLink,
@@ -12,7 +11,8 @@ import {
   renderApp,
   settleApp,
   TEST_CREDENTIALS,
-} from '../../../test/support/renderApp';
+} from '@test/support/renderApp';
+
 import { setOffline, TEST_UID } from './settingsActions';
 
 async function openSyncScreen() {
@@ -28,25 +28,25 @@ async function addTaskOffline(title) {
   return services;
 }
 
-it('tells a guest that everything is saved on this phone', async () => {
+test('tells a guest that everything is saved on this phone', async () => {
   await renderApp({ link: 'settings' });
   expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
 });
 
-it('shows the last sync', async () => {
+test('shows the last sync', async () => {
   await renderApp({ account: 'free' });
   await openSyncScreen();
   expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   expect(screen.getByText('Today, 09:00')).toBeOnTheScreen();
 });
 
-it('counts and marks the pending changes offline', async () => {
+test('counts and marks the pending changes offline', async () => {
   await addTaskOffline('Book dentist');
   expect(screen.getByText('Offline · 1 change saved on this phone')).toBeOnTheScreen();
   expect(screen.getByLabelText('Waiting to sync')).toBeOnTheScreen();
 });
 
-it('hides the banner and the mark once the changes have synced', async () => {
+test('hides the banner and the mark once the changes have synced', async () => {
   const services = await addTaskOffline('Book dentist');
   await act(async () => services.connectivity.setOnline(true));
   await advanceTime(services, 3000);
@@ -54,20 +54,20 @@ it('hides the banner and the mark once the changes have synced', async () => {
   expect(screen.queryByLabelText('Waiting to sync')).toBeNull();
 });
 
-it('lists the pending records', async () => {
+test('lists the pending records', async () => {
   await addTaskOffline('Book dentist');
   await openSyncScreen();
   expect(screen.getByText('Book dentist')).toBeOnTheScreen();
 });
 
-it('names a pending timebox after its task', async () => {
+test('names a pending timebox after its task', async () => {
   await addTaskOffline('Book dentist 3pm');
   await openSyncScreen();
   expect(screen.getByText('Timebox')).toBeOnTheScreen();
   expect(screen.getAllByText('Book dentist')).toHaveLength(2);
 });
 
-it('fetches another device’s changes on Sync now', async () => {
+test('fetches another device’s changes on Sync now', async () => {
   const services = await renderApp({ account: 'free' });
   await openSyncScreen();
   services.backend.writeServerRecord(TEST_UID, 'settings', 'settings', { defaultFocusMin: 50 });
@@ -77,7 +77,7 @@ it('fetches another device’s changes on Sync now', async () => {
   });
 });
 
-it('says that it is retrying when the server fails', async () => {
+test('says that it is retrying when the server fails', async () => {
   const services = await renderApp({ account: 'free', link: 'plan' });
   services.backend.registerFunction('pushChanges', () => {
     throw new FunctionError('internal', 'Injected failure');
@@ -87,7 +87,7 @@ it('says that it is retrying when the server fails', async () => {
   expect(screen.getByText('1 change waiting · trying again')).toBeOnTheScreen();
 });
 
-it('tells the user when a write fails', async () => {
+test('tells the user when a write fails', async () => {
   const services = await renderApp({ link: 'plan' });
   services.storage.setWritesFailing(true);
   await addTask('Book dentist');
@@ -104,11 +104,11 @@ describe('a rejected task', () => {
     await pressControl('1 item couldn’t sync. Details');
   });
 
-  it('shows the reason', () => {
+  test('shows the reason', () => {
     expect(screen.getByText(/Your account is full/)).toBeOnTheScreen();
   });
 
-  it('syncs on Try again', async () => {
+  test('syncs on Try again', async () => {
     services.backend.setRecordCount(TEST_UID, 0);
     await pressControl('Try again: Book dentist');
     await advanceTime(services, 3000);
@@ -116,7 +116,7 @@ describe('a rejected task', () => {
   });
 });
 
-it('keeps the changes of a revoked sign-in and syncs them after signing in again', async () => {
+test('keeps the changes of a revoked sign-in and syncs them after signing in again', async () => {
   const services = await renderApp({ account: 'free', link: 'plan' });
   services.backend.revokeUser(TEST_UID);
   await addTask('Book dentist');

@@ -8,26 +8,26 @@ jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 
 describe('deviceClock', () => {
-  it('rereads the system time zone', () => {
+  test('rereads the system time zone', () => {
     getCalendars
       .mockReturnValueOnce([{ timeZone: 'Europe/London' }])
       .mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }]);
     expect([deviceClock.getTimeZone(), deviceClock.getTimeZone()]).toEqual(['Europe/London', 'Asia/Tokyo']);
   });
 
-  it('uses the UTC offset when Intl rejects the zone name', () => {
+  test('uses the UTC offset when Intl rejects the zone name', () => {
     getCalendars.mockReturnValue([{ timeZone: 'Unknown/Zone' }]);
     expect(deviceClock.getTimeZone()).toMatch(/^[+-]\d\d:\d\d$/);
   });
 });
 
 describe('device connectivity', () => {
-  it('turns off the reachability polling', () => {
+  test('turns off the reachability polling', () => {
     createDeviceConnectivity();
     expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
 
-  it.each([
+  test.each([
     [true, true],
     [null, true],
     [false, false],

@@ -17,21 +17,21 @@ function tapControl(label, timestamp, pageY = 600) {
   fireEvent.press(screen.getByLabelText(label));
 }
 
-it('ignores a second tap that lands on the control that replaced the first', () => {
+test('ignores a second tap that lands on the control that replaced the first', () => {
   const onPress = renderControls();
   tapControl('Finish', 10_000);
   tapControl('Undo', 10_150);
   expect(onPress.mock.calls).toEqual([['Finish']]);
 });
 
-it('accepts fast taps on one control', () => {
+test('accepts fast taps on one control', () => {
   const onPress = renderControls();
   tapControl('Finish', 20_000);
   tapControl('Finish', 20_150);
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-it('accepts a fast tap on a control elsewhere', () => {
+test('accepts a fast tap on a control elsewhere', () => {
   const onPress = renderControls();
   tapControl('Finish', 30_000);
   tapControl('Undo', 30_150, 300);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { relaunchApp, renderApp } from '../../../test/support/renderApp';
-import { seedTask } from '../../../test/support/seeds';
+import { pressControl } from '@test/support/interactions';
+import { relaunchApp, renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
 
 let mockIsHabitsScreenBroken = false;
 
@@ -17,7 +17,7 @@ afterEach(() => {
   mockIsHabitsScreenBroken = false;
 });
 
-it('recovers from a screen that throws', async () => {
+test('recovers from a screen that throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderApp();
   mockIsHabitsScreenBroken = true;
@@ -28,7 +28,7 @@ it('recovers from a screen that throws', async () => {
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });
 
-it('offers a retry instead of an empty app when storage cannot be read', async () => {
+test('offers a retry instead of an empty app when storage cannot be read', async () => {
   const services = await renderApp({ seed: (context) => seedTask(context, { title: 'Book dentist' }) });
   services.storage.setReadsFailing(true);
   await relaunchApp(services, { link: 'plan' });

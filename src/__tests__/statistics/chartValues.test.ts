@@ -1,4 +1,4 @@
-import { getAxisMaximumMin, listChartHours } from '@/domain/statistics/chartValues';
+import { getAxisMaximumMinutes, listChartHours } from '@/domain/statistics/chartValues';
 
 test.each([
   [10, 6, 21],
@@ -15,5 +15,5 @@ test.each([
   [60, 60],
   [61, 120],
 ])('a tallest bar of %i minutes has an axis up to %i', (minutes, expectedMaximum) => {
-  expect(getAxisMaximumMin([0, minutes])).toBe(expectedMaximum);
+  expect(getAxisMaximumMinutes([0, minutes])).toBe(expectedMaximum);
 });

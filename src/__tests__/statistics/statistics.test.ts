@@ -2,10 +2,9 @@ import { getDayRange } from '@/domain/statistics/dayRange';
 import { getCompletionPercent } from '@/domain/statistics/statistics';
 import { getStatistics } from '@/repositories/statistics';
 import { carryOverTasks, moveTasks, setTaskStatus } from '@/repositories/tasks';
-
-import { createGuestPhone, disposePhones } from '../../../test/support/phones';
-import { seedSession } from '../../../test/support/proSeeds';
-import { seedTask } from '../../../test/support/seeds';
+import { createGuestPhone, disposePhones } from '@test/support/phones';
+import { seedSession } from '@test/support/proSeeds';
+import { seedTask } from '@test/support/seeds';
 
 let phone;
 
@@ -19,8 +18,10 @@ function readStatistics(firstDate, dayCount = 1, timeZone = 'Europe/London') {
   return getStatistics(phone.records, getDayRange(firstDate, dayCount, timeZone));
 }
 
-function getFocusedHourMinutes({ focusMinByHour }) {
-  return Object.fromEntries(Object.entries(focusMinByHour).filter(([, focusMin]) => focusMin > 0));
+function getFocusedHourMinutes({ focusMinutesByHour }) {
+  return Object.fromEntries(
+    Object.entries(focusMinutesByHour).filter(([, focusMinutes]) => focusMinutes > 0),
+  );
 }
 
 describe('focus by hour', () => {
@@ -64,22 +65,26 @@ test.each([
 ])('a session on Sunday 10 January at 23:00 in %s counts in 4-10 January only', (timeZone, offset) => {
   seedSession(phone, `2027-01-10T23:00${offset}`, 90);
   expect(readStatistics('2027-01-04', 7, timeZone)).toMatchObject({
-    focusMin: 90,
+    focusMinutes: 90,
     sessionCount: 1,
-    focusMinByDay: [0, 0, 0, 0, 0, 0, 90],
+    focusMinutesByDay: [0, 0, 0, 0, 0, 0, 90],
   });
-  expect(readStatistics('2027-01-11', 7, timeZone)).toMatchObject({ focusMin: 0, sessionCount: 0 });
+  expect(readStatistics('2027-01-11', 7, timeZone)).toMatchObject({ focusMinutes: 0, sessionCount: 0 });
 });
 
 test('an abandoned session counts as focus', () => {
   seedSession(phone, '2027-01-11T09:00', 12, { state: 'abandoned' });
-  expect(readStatistics('2027-01-11')).toMatchObject({ focusMin: 12, sessionCount: 1 });
+  expect(readStatistics('2027-01-11')).toMatchObject({ focusMinutes: 12, sessionCount: 1 });
 });
 
 test('a sleep session adds blocked attempts but no focus', () => {
   seedSession(phone, '2027-01-11T09:00', 25, { blockedAttempts: 2 });
   seedSession(phone, '2027-01-11T22:00', 480, { mode: 'sleep', blockedAttempts: 3 });
-  expect(readStatistics('2027-01-11')).toMatchObject({ focusMin: 25, sessionCount: 1, blockedAttempts: 5 });
+  expect(readStatistics('2027-01-11')).toMatchObject({
+    focusMinutes: 25,
+    sessionCount: 1,
+    blockedAttempts: 5,
+  });
 });
 
 test('a task that is carried over still lowers the completion rate of its first day', () => {
@@ -133,7 +138,7 @@ describe('estimated and actual time', () => {
     const taskId = seedTask(phone, { title: 'Essay', date: '2027-01-11', status: 'done', estimateMin: 60 });
     seedSession(phone, '2027-01-08T09:00', 50, { taskId });
     seedSession(phone, '2027-01-11T09:00', 30, { taskId });
-    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMin: 60, actualMin: 80 });
+    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMinutes: 60, actualMin: 80 });
   });
 
   test('excludes open tasks and tasks that were not timed', () => {
@@ -141,6 +146,6 @@ describe('estimated and actual time', () => {
       taskId: seedTask(phone, { title: 'Open', date: '2027-01-11' }),
     });
     seedTask(phone, { title: 'Not timed', date: '2027-01-11', status: 'done' });
-    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMin: 0, actualMin: 0, taskTimes: [] });
+    expect(readStatistics('2027-01-11')).toMatchObject({ estimatedMinutes: 0, actualMin: 0, taskTimes: [] });
   });
 });

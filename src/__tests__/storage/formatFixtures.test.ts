@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { recordFieldsSchemas } from '@/contracts/records';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
+import { createGuestPhone, createPhone, disposePhones, waitForHistory } from '@test/support/phones';
 
-import { createFakeStorage } from '../../../test/fakes/createFakeStorage';
 import exportFile from '../../../test/fixtures/export-version-1.json';
 import expectedEntities from '../../../test/fixtures/storage-format-1.entities.json';
 import storedValues from '../../../test/fixtures/storage-format-1.json';
-import { createGuestPhone, createPhone, disposePhones, waitForHistory } from '../../../test/support/phones';
 
 // The fixtures are what released versions have written, so they are never regenerated.
 

@@ -6,8 +6,8 @@ import {
   findStorageKeys,
   isTextStored,
   relaunchPhone,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
 const LONG_DRAFT = '🌊'.repeat(600_000);

@@ -1,14 +1,13 @@
 import { DEFAULT_SETTINGS, SETTINGS_ID } from '@/contracts/records/settings';
-
-import { TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createGuestPhone,
   deleteTask,
   disposePhones,
   listTaskTitles,
   updateTask,
-} from '../../../test/support/phones';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
 let phone, records, taskId;
 

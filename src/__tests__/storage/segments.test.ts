@@ -1,4 +1,4 @@
-import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createGuestPhone,
   disposePhones,
@@ -6,9 +6,9 @@ import {
   relaunchPhone,
   updateTask,
   waitForHistory,
-} from '../../../test/support/phones';
-import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
-import { seedTasks } from '../../../test/support/seedTasks';
+} from '@test/support/phones';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
+import { seedTasks } from '@test/support/seedTasks';
 
 const OLD_DATE = '2026-06-01';
 

@@ -1,6 +1,5 @@
 import { SETTINGS_ID } from '@/contracts/records/settings';
-import { STORAGE_RETRY_DELAY_MS } from '@/storage/createRetryingTask';
-
+import { STORAGE_RETRY_DELAY_MS } from '@/utils/createRetryingOperation';
 import {
   createAccountPhones,
   createGuestPhone,
@@ -10,9 +9,9 @@ import {
   listTaskTitles,
   relaunchPhone,
   waitForHistory,
-} from '../../../test/support/phones';
-import { seedRecord, seedTask } from '../../../test/support/seeds';
-import { seedTasks } from '../../../test/support/seedTasks';
+} from '@test/support/phones';
+import { seedRecord, seedTask } from '@test/support/seeds';
+import { seedTasks } from '@test/support/seedTasks';
 
 const DAMAGED_TEXT = '[["task","id",{"title":"Half writ';
 

@@ -1,7 +1,6 @@
 import { SETTINGS_ID } from '@/contracts/records/settings';
 import { HOUR_MS } from '@/domain/dates/wallClock';
-
-import { createFakeClock, TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createPhone,
@@ -12,8 +11,8 @@ import {
   relaunchPhone,
   syncPhones,
   updateTask,
-} from '../../../test/support/phones';
-import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 
 let clock, backend, uid, phones, phoneA, phoneB, taskId;
 
@@ -164,7 +163,7 @@ test('a new day plan does not erase the reflection from another phone', async ()
 });
 
 test('a move and a resize of one timebox never mix', async () => {
-  const id = seedTimebox(phoneA, { title: 'Lunch', time: '12:00', durationMin: 60 });
+  const id = seedTimebox(phoneA, { title: 'Lunch', time: '12:00', durationMinutes: 60 });
   await syncPhones(phones);
   const { start, end } = phoneA.records.getRecord('timebox', id);
 

@@ -1,13 +1,12 @@
 import { HOUR_MS } from '@/domain/dates/wallClock';
-
 import {
   createAccountPhones,
   disposePhones,
   listTaskTitles,
   syncPhones,
   updateTask,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 let clock, backend, uid, phones, phone, otherPhone;
 

@@ -1,8 +1,7 @@
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES } from '@/contracts/limits';
 import { countJsonBytes } from '@/contracts/syncRecord';
-import { parseSegment } from '@/storage/segmentFormat';
-
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { parseSegment } from '@/storage/segments/segmentFormat';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 import {
   createAccountPhones,
   createPhone,
@@ -13,9 +12,9 @@ import {
   listTaskTitles,
   relaunchPhone,
   updateTask,
-} from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
-import { seedTasks } from '../../../test/support/seedTasks';
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
+import { seedTasks } from '@test/support/seedTasks';
 
 let clock, backend, uid, phone, otherPhone;
 

@@ -1,9 +1,8 @@
 import { environmentManager, focusManager } from '@tanstack/react-query';
 
 import { getRetryDelayMs } from '@/sync/syncSchedule';
-
-import { createAccountPhones, disposePhones } from '../../../test/support/phones';
-import { seedTask } from '../../../test/support/seeds';
+import { createAccountPhones, disposePhones } from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 let backend, uid, phone;
 

@@ -15,14 +15,8 @@ import {
   setTaskStatus,
 } from '@/repositories/tasks';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
-
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import {
-  createAccountPhones,
-  createGuestPhone,
-  disposePhones,
-  syncPhones,
-} from '../../../test/support/phones';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createAccountPhones, createGuestPhone, disposePhones, syncPhones } from '@test/support/phones';
 
 const YESTERDAY = '2027-01-11';
 const TOMORROW = '2027-01-13';

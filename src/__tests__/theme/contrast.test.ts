@@ -25,7 +25,7 @@ describe.each([
 ])('the %s palette', (_scheme, colors) => {
   const tones = TONE_NAMES.map((name) => colors[name]);
 
-  it('keeps text readable on every background', () => {
+  test('keeps text readable on every background', () => {
     const backgrounds = [
       ...colors.gradient,
       colors.surface,
@@ -39,14 +39,14 @@ describe.each([
     expect(listLowContrastPairs(pairs)).toEqual([]);
   });
 
-  it('keeps each tone readable on its tint, the surfaces and the background', () => {
+  test('keeps each tone readable on its tint, the surfaces and the background', () => {
     const pairs = tones.flatMap(({ base, tint }) =>
       [tint, colors.surface, colors.surfaceRaised, colors.background].map((background) => [base, background]),
     );
     expect(listLowContrastPairs(pairs)).toEqual([]);
   });
 
-  it('keeps text readable on each solid tone', () => {
+  test('keeps text readable on each solid tone', () => {
     expect(listLowContrastPairs(tones.map(({ onBase, base }) => [onBase, base]))).toEqual([]);
   });
 });

@@ -1,20 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { enterText, pressControl } from '../../../test/support/interactions';
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import { enterText, pressControl } from '@test/support/interactions';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 import {
   dragTaskFromTray,
   dragTimebox,
   listTimeboxLabels,
   resizeTimebox,
-  seedBoxedTask,
-} from '../../../test/support/timeline';
+  seedTaskWithTimebox,
+} from '@test/support/timeline';
 
 const renderStep = (seed) => renderApp({ link: 'plan?step=timebox', seed });
 const seedTrayTask = (context) => seedTask(context, { id: 'call', title: 'Call', estimateMin: 20 });
-const seedReport = (context) => seedBoxedTask(context, 'Report', '10:00', { durationMin: 60 });
+const seedReport = (context) => seedTaskWithTimebox(context, 'Report', '10:00', { durationMinutes: 60 });
 
 function seedReportAndTrayTask(context) {
   seedReport(context);
@@ -48,7 +48,7 @@ describe('the tray', () => {
 
   test('a tap suggests the first free time', async () => {
     await renderStep((context) => {
-      seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 });
+      seedTaskWithTimebox(context, 'Report', '09:00', { durationMinutes: 60 });
       seedTrayTask(context);
     });
     await pressControl('Place Call, 20 min');
@@ -89,7 +89,7 @@ describe('a timebox', () => {
 
   test('grows by a drag of its bottom edge', async () => {
     await renderStep(seedReport);
-    await resizeTimebox('Report', { fromMin: 60, toMin: 92 });
+    await resizeTimebox('Report', { fromMinutes: 60, toMinutes: 92 });
     expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:30, planned']);
   });
 
@@ -102,7 +102,7 @@ describe('a timebox', () => {
   });
 
   test('cannot be shortened below 15 minutes in its sheet', async () => {
-    await renderStep((context) => seedBoxedTask(context, 'Report', '10:00', { durationMin: 15 }));
+    await renderStep((context) => seedTaskWithTimebox(context, 'Report', '10:00', { durationMinutes: 15 }));
     await pressControl(/^Report, 10:00/);
     expect(screen.getByLabelText('Decrease timebox length')).toBeDisabled();
   });
@@ -205,7 +205,7 @@ describe('an overlap', () => {
 
   test('with a done timebox needs no confirmation', async () => {
     await renderStep((context) => {
-      seedBoxedTask(context, 'Report', '10:00', { status: 'done' });
+      seedTaskWithTimebox(context, 'Report', '10:00', { status: 'done' });
       seedTrayTask(context);
     });
     await dragTaskFromTray('call', '10:00');

@@ -1,16 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl, TRANSITION_DURATION_MS } from '../../../test/support/interactions';
-import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord, seedTask } from '../../../test/support/seeds';
-import { dragTimebox, listTimeboxLabels, seedBoxedTask } from '../../../test/support/timeline';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl, TRANSITION_DURATION_MS } from '@test/support/interactions';
+import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord, seedTask } from '@test/support/seeds';
+import { dragTimebox, listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
+
 import { toInterval } from './fixtures';
 
 const MINUTE_MS = 60_000;
 
-const seedReport = (context) => seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 });
+const seedReport = (context) => seedTaskWithTimebox(context, 'Report', '09:00', { durationMinutes: 60 });
 
 function createServicesWithCalendar() {
   const services = createFakeServices();
@@ -60,7 +61,7 @@ describe('the top card', () => {
     await renderApp({
       seed: (context) => {
         seedReport(context);
-        seedBoxedTask(context, 'Call', '11:00');
+        seedTaskWithTimebox(context, 'Call', '11:00');
       },
     });
     expect(screen.getByLabelText('Report, Now, until 10:00')).toBeOnTheScreen();
@@ -68,7 +69,7 @@ describe('the top card', () => {
   });
 
   test('shows the next timebox when none is current', async () => {
-    await renderApp({ seed: (context) => seedBoxedTask(context, 'Call', '11:00') });
+    await renderApp({ seed: (context) => seedTaskWithTimebox(context, 'Call', '11:00') });
     expect(screen.getByLabelText('Call, Next at 11:00')).toBeOnTheScreen();
   });
 
@@ -106,7 +107,7 @@ describe('a timebox', () => {
     await renderApp({
       seed: (context) =>
         seedRecord(context, 'focusSession', {
-          taskId: seedBoxedTask(context, 'Email', '08:00'),
+          taskId: seedTaskWithTimebox(context, 'Email', '08:00'),
           timeboxId: 'Email',
           plannedMin: 30,
           actualMin: 12,
@@ -206,7 +207,9 @@ test('the now line follows the clock', async () => {
 
 describe('another day', () => {
   beforeEach(async () => {
-    await renderApp({ seed: (context) => seedBoxedTask(context, 'Gym', '17:00', { date: '2027-01-13' }) });
+    await renderApp({
+      seed: (context) => seedTaskWithTimebox(context, 'Gym', '17:00', { date: '2027-01-13' }),
+    });
     await pressControl('Choose a day');
     await pressControl('Tomorrow');
   });

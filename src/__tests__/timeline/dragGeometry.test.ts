@@ -1,7 +1,7 @@
 import { getAutoScrollSpeed, getSnappedRange } from '@/domain/timeline/dragGeometry';
 
-function snapDrag(mode, [startMinute, endMinute], deltaMin) {
-  const range = getSnappedRange({ mode, startMinute, endMinute }, deltaMin, 1440);
+function snapDrag(mode, [startMinute, endMinute], deltaMinutes) {
+  const range = getSnappedRange({ mode, startMinute, endMinute }, deltaMinutes, 1440);
   return [range.startMinute, range.endMinute];
 }
 
@@ -14,8 +14,8 @@ test.each([
   ['a resize to 10 minutes snaps to 15', 'resize', [600, 630], -20, [600, 615]],
   ['a resize above the start leaves 15 minutes', 'resize', [600, 630], -90, [600, 615]],
   ['a resize stops at 24:00', 'resize', [1380, 1410], 200, [1380, 1440]],
-])('%s', (_name, mode, origin, deltaMin, expected) => {
-  expect(snapDrag(mode, origin, deltaMin)).toEqual(expected);
+])('%s', (_name, mode, origin, deltaMinutes, expected) => {
+  expect(snapDrag(mode, origin, deltaMinutes)).toEqual(expected);
 });
 
 describe('getAutoScrollSpeed', () => {

@@ -1,7 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { createTimeAxis } from '@/domain/timeline/timeAxis';
-
-import { TEST_TODAY } from '../../../test/fakes/createFakeClock';
+import { TEST_TODAY } from '@test/fakes/createFakeClock';
 
 export const axis = createTimeAxis(TEST_TODAY, DEFAULT_SETTINGS.workingHours, 'Europe/London');
 

@@ -4,7 +4,7 @@ import { isOverlapping } from '@/domain/dates/intervals';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
-import { getRemainingInterval, getWorkingInterval } from '@/domain/scheduling/workingHours';
+import { getRemainingInterval, getWorkingInterval } from '@/domain/dates/workingHours';
 
 import { createEvent, formatInterval, toInstant, toInterval } from './fixtures';
 
@@ -13,7 +13,7 @@ function listFreeTimes(range, busyTimes) {
 }
 
 function fillTimes(durations, windowTimes) {
-  const items = durations.map((durationMin) => ({ durationMin }));
+  const items = durations.map((durationMinutes) => ({ durationMinutes }));
   return fillFreeWindows(items, windowTimes.map(toInterval));
 }
 
@@ -51,7 +51,9 @@ describe('fillFreeWindows', () => {
   });
 
   test('omits an item that fits in no window', () => {
-    expect(fillTimes([90, 30], ['09:00-10:00'])).toEqual([{ durationMin: 30, ...toInterval('09:00-09:30') }]);
+    expect(fillTimes([90, 30], ['09:00-10:00'])).toEqual([
+      { durationMinutes: 30, ...toInterval('09:00-09:30') },
+    ]);
   });
 
   test('places two hours in working hours of 21:00-02:00 when arranged at 20:00', () => {
@@ -61,7 +63,7 @@ describe('fillFreeWindows', () => {
       'Europe/London',
     );
     const windows = getFreeWindows(getRemainingInterval(workingInterval, toInstant('20:00')), []);
-    const placements = fillFreeWindows([{ durationMin: 60 }, { durationMin: 60 }], windows);
+    const placements = fillFreeWindows([{ durationMinutes: 60 }, { durationMinutes: 60 }], windows);
     expect(workingInterval.end).toBe(toInstant('02:00', '2027-01-13'));
     expect(placements.map(formatInterval)).toEqual(['21:00-22:00', '22:00-23:00']);
   });
@@ -74,7 +76,7 @@ describe('fillFreeWindows', () => {
         start: day.start + offset * 60_000,
         end: day.start + (offset + length) * 60_000,
       }));
-    const item = fc.record({ durationMin: fc.integer({ min: 5, max: 240 }) });
+    const item = fc.record({ durationMinutes: fc.integer({ min: 5, max: 240 }) });
     fc.assert(
       fc.property(fc.array(busyInterval), fc.array(item), (busyIntervals, items) => {
         const placements = fillFreeWindows(items, getFreeWindows(day, busyIntervals));

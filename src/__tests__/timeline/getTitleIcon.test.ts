@@ -1,4 +1,4 @@
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 
 test.each([
   ['Write thesis intro', 'document-text'],

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { seedSession } from '../../../test/support/proSeeds';
-import { readStoredRecords, renderApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import { pressControl } from '@test/support/interactions';
+import { seedSession } from '@test/support/proSeeds';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
 const YESTERDAY = '2027-01-11';
 
@@ -12,23 +12,23 @@ function openYesterdayOfCarriedOverTask() {
     link: `today?date=${YESTERDAY}`,
     seed(context) {
       const taskId = seedTask(context, { title: 'Report', status: 'done' });
-      seedTimebox(context, { taskId, date: YESTERDAY, time: '10:00', durationMin: 60 });
+      seedTimebox(context, { taskId, date: YESTERDAY, time: '10:00', durationMinutes: 60 });
     },
   });
 }
 
-it('leaves yesterday’s timebox unchecked when its task is done today', async () => {
+test('leaves yesterday’s timebox unchecked when its task is done today', async () => {
   await openYesterdayOfCarriedOverTask();
   expect(screen.getByLabelText('Done: Report')).not.toBeChecked();
 });
 
-it('does not reopen today’s task from yesterday’s timebox', async () => {
+test('does not reopen today’s task from yesterday’s timebox', async () => {
   const services = await openYesterdayOfCarriedOverTask();
   await pressControl('Done: Report');
   expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ status: 'done' }]);
 });
 
-it('leaves a timebox with a completed session unchecked when its open task moves to another day', async () => {
+test('leaves a timebox with a completed session unchecked when its open task moves to another day', async () => {
   await renderApp({
     seed(context) {
       const taskId = seedTask(context, { title: 'Report', date: '2027-01-13' });
@@ -39,7 +39,7 @@ it('leaves a timebox with a completed session unchecked when its open task moves
   expect(screen.getByLabelText('Done: Report')).not.toBeChecked();
 });
 
-it('does not offer a timebox that another device added for a done task', async () => {
+test('does not offer a timebox that another device added for a done task', async () => {
   await renderApp({
     seed: (context) =>
       seedTimebox(context, { taskId: seedTask(context, { title: 'Report', status: 'done' }), time: '10:00' }),

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
 import { createTimeAxis, getAxisInstant, getAxisMinute, getNearestMinute } from '@/domain/timeline/timeAxis';
 
@@ -27,7 +27,7 @@ test('a timebox that is moved across a clock change keeps its length', () => {
     { startMinute: 60, endMinute: 180 },
     timebox,
   );
-  expect(getDurationMin(interval)).toBe(120);
+  expect(getDurationMinutes(interval)).toBe(120);
 });
 
 test('an instant of the day before has a negative minute', () => {

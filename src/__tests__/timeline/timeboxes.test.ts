@@ -7,16 +7,11 @@ import {
   listTaskTimeboxes,
   listUnplacedTasks,
 } from '@/repositories/timeboxes';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createAccountPhones, createGuestPhone, disposePhones, syncPhones } from '@test/support/phones';
+import { seedSession } from '@test/support/proSeeds';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
-import { TEST_NOW, TEST_TODAY } from '../../../test/fakes/createFakeClock';
-import {
-  createAccountPhones,
-  createGuestPhone,
-  disposePhones,
-  syncPhones,
-} from '../../../test/support/phones';
-import { seedSession } from '../../../test/support/proSeeds';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
 import { formatInterval, toInterval } from './fixtures';
 
 const TOMORROW = '2027-01-13';
@@ -36,7 +31,7 @@ const listUnplacedTitles = () =>
   listUnplacedTasks(phone.records, TEST_TODAY, TEST_NOW).map(({ title }) => title);
 
 test('a timebox that crosses midnight is listed on both days', () => {
-  const id = seedTimebox(phone, { taskId, time: '23:30', durationMin: 60 });
+  const id = seedTimebox(phone, { taskId, time: '23:30', durationMinutes: 60 });
   expect([...listTimeboxes(phone), ...listTimeboxes(phone, TOMORROW)].map((timebox) => timebox.id)).toEqual([
     id,
     id,
@@ -135,7 +130,7 @@ describe('on two phones', () => {
 });
 
 test('moving a task keeps its current timebox once that has a session', () => {
-  const timeboxId = seedTimebox(phone, { taskId, time: '08:30', durationMin: 120 });
+  const timeboxId = seedTimebox(phone, { taskId, time: '08:30', durationMinutes: 120 });
   seedSession(phone, '2027-01-12T08:30:00Z', 25, { taskId, timeboxId });
   moveTasks(phone, [taskId], TOMORROW);
   expect(listTimeboxes(phone)).toMatchObject([{ id: timeboxId }]);

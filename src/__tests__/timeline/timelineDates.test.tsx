@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeClock } from '../../../test/fakes/createFakeClock';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { advanceTime, readStoredRecords, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord, seedTask, seedTimebox } from '../../../test/support/seeds';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { advanceTime, readStoredRecords, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 import {
   dragTaskFromTray,
   getTimeY,
   getTop,
   listTimeboxLabels,
-  seedBoxedTask,
-} from '../../../test/support/timeline';
+  seedTaskWithTimebox,
+} from '@test/support/timeline';
+
 import { toInstant } from './fixtures';
 
 const FOUR_MINUTES_MS = 4 * 60_000;
@@ -23,8 +24,8 @@ function renderBeforeMidnight(link) {
     services: createServices({ now: toInstant('23:58') }),
     link,
     seed: (context) => {
-      seedBoxedTask(context, 'Report', '10:00');
-      seedBoxedTask(context, 'Gym', '07:00', { date: '2027-01-13' });
+      seedTaskWithTimebox(context, 'Report', '10:00');
+      seedTaskWithTimebox(context, 'Gym', '07:00', { date: '2027-01-13' });
     },
   });
 }
@@ -79,7 +80,7 @@ test('working hours that cross midnight take a timebox after midnight', async ()
 test('a timebox that crosses midnight is drawn from 00:00 on the next day', async () => {
   await renderApp({
     link: 'today?date=2027-01-13',
-    seed: (context) => seedBoxedTask(context, 'Essay', '23:30', { durationMin: 90 }),
+    seed: (context) => seedTaskWithTimebox(context, 'Essay', '23:30', { durationMinutes: 90 }),
   });
   expect(getTop(screen.getByLabelText('Essay, 23:30 – 01:00, planned'))).toBe(getTimeY('00:00') + 1);
 });
@@ -87,14 +88,14 @@ test('a timebox that crosses midnight is drawn from 00:00 on the next day', asyn
 test('times follow a 12-hour clock', async () => {
   await renderApp({
     services: createServices({ is24HourClock: false }),
-    seed: (context) => seedBoxedTask(context, 'Lunch', '11:30', { durationMin: 60 }),
+    seed: (context) => seedTaskWithTimebox(context, 'Lunch', '11:30', { durationMinutes: 60 }),
   });
   expect(listTimeboxLabels()).toEqual(['Lunch, 11:30 AM – 12:30 PM, planned']);
   expect(screen.getByText('3 PM')).toBeOnTheScreen();
 });
 
 test.each([
-  ['crosses midnight', { start: '08:00', end: '22:00' }, { time: '23:30', durationMin: 90 }],
+  ['crosses midnight', { start: '08:00', end: '22:00' }, { time: '23:30', durationMinutes: 90 }],
   ['is in overnight working hours', { start: '21:00', end: '02:00' }, { date: '2027-01-13', time: '00:15' }],
 ])('after midnight, checking a timebox that %s completes its task', async (_name, workingHours, timebox) => {
   const services = await renderApp({

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { STORAGE_RETRY_DELAY_MS } from '@/storage/createRetryingTask';
-
-import { relaunchApp, renderApp, settleApp } from '../../../test/support/renderApp';
-import { seedTasks } from '../../../test/support/seedTasks';
-import { listTimeboxLabels, seedBoxedTask } from '../../../test/support/timeline';
+import { STORAGE_RETRY_DELAY_MS } from '@/utils/createRetryingOperation';
+import { relaunchApp, renderApp, settleApp } from '@test/support/renderApp';
+import { seedTasks } from '@test/support/seedTasks';
+import { listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
 
 const OLD_DATE = '2026-11-02';
 
@@ -13,7 +12,7 @@ let services;
 beforeEach(async () => {
   services = await renderApp({
     seed(context) {
-      seedBoxedTask(context, 'Report', '10:00', { date: OLD_DATE });
+      seedTaskWithTimebox(context, 'Report', '10:00', { date: OLD_DATE });
       // Fills the first segment, because a launch always reads the last one.
       seedTasks(context, 40, { date: '2026-12-01' });
     },

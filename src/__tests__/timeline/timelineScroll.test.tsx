@@ -2,19 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp, suspendApp } from '../../../test/support/renderApp';
-import { getTimeY, seedBoxedTask } from '../../../test/support/timeline';
+import { pressControl } from '@test/support/interactions';
+import { renderApp, suspendApp } from '@test/support/renderApp';
+import { getTimeY, seedTaskWithTimebox } from '@test/support/timeline';
 
 const VISIBLE_HEIGHT = 400;
 const { scrollTo } = ScrollView.prototype;
 
 let services;
 
-async function visitSettings(durationMin) {
+async function visitSettings(durationMinutes) {
   await pressControl('Settings');
-  services.clock.setNow(services.clock.getNow() + durationMin * MINUTE_MS);
+  services.clock.setNow(services.clock.getNow() + durationMinutes * MINUTE_MS);
   await pressControl('Back');
 }
 
@@ -23,7 +22,7 @@ function expectScrolledTo(time) {
 }
 
 beforeEach(async () => {
-  services = await renderApp({ seed: (context) => seedBoxedTask(context, 'Report', '10:00') });
+  services = await renderApp({ seed: (context) => seedTaskWithTimebox(context, 'Report', '10:00') });
   fireEvent(screen.getByTestId('timeline-visible-area'), 'layout', {
     nativeEvent: { layout: { height: VISIBLE_HEIGHT } },
   });

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
-import { listTimeboxLabels, seedBoxedTask } from '../../../test/support/timeline';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
+import { listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
 
 describe('"Shift the rest of my day"', () => {
   async function previewShift() {
     await renderApp({
       seed: (context) => {
-        seedBoxedTask(context, 'Email', '08:00');
-        seedBoxedTask(context, 'Report', '09:15');
+        seedTaskWithTimebox(context, 'Email', '08:00');
+        seedTaskWithTimebox(context, 'Report', '09:15');
       },
     });
     await pressControl('Shift the rest of my day. Preview');
@@ -45,7 +45,9 @@ describe('"Shift the rest of my day"', () => {
   });
 
   test('says so when no timebox is overdue', async () => {
-    await renderApp({ seed: (context) => seedBoxedTask(context, 'Report', '09:00', { durationMin: 60 }) });
+    await renderApp({
+      seed: (context) => seedTaskWithTimebox(context, 'Report', '09:00', { durationMinutes: 60 }),
+    });
     await pressControl('More');
     await pressControl('Shift the rest of my day');
     expect(screen.getByText('Nothing to move')).toBeOnTheScreen();
@@ -55,8 +57,8 @@ describe('"Shift the rest of my day"', () => {
   test('returns what no longer fits to the unplaced tasks', async () => {
     await renderApp({
       seed: (context) => {
-        seedBoxedTask(context, 'Email', '08:00');
-        seedBoxedTask(context, 'Thesis', '09:00', { durationMin: 60 });
+        seedTaskWithTimebox(context, 'Email', '08:00');
+        seedTaskWithTimebox(context, 'Thesis', '09:00', { durationMinutes: 60 });
         seedRecord(context, 'settings', { id: 'settings', workingHours: { start: '08:00', end: '10:15' } });
       },
     });

@@ -1,7 +1,7 @@
 import { getBlockingIntervals } from '@/domain/timers/blockingIntervals';
 import { pauseTimer } from '@/domain/timers/transitions';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { createTimer, POMODORO, SINGLE, toInstant } from './timerFixtures';
 
 describe('blocking intervals', () => {

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { getCountdownPosition, getTickDelayMs } from '@/domain/timers/countdown';
 import { pauseTimer, resumeTimer } from '@/domain/timers/transitions';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { createTimer, POMODORO, SINGLE, toInstant } from './timerFixtures';
 
 test.each([
@@ -11,10 +11,10 @@ test.each([
   [40, 'Focus 2 of 4', 15],
   [114, 'Focus 4 of 4', 1],
   [500, 'Focus 4 of 4', 0],
-])('a pomodoro at minute %i is in "%s" with %i minutes left', (minute, title, remainingMin) => {
+])('a pomodoro at minute %i is in "%s" with %i minutes left', (minute, title, remainingMinutes) => {
   expect(getCountdownPosition(createTimer(POMODORO), toInstant(minute))).toMatchObject({
     phase: { title },
-    remainingMs: remainingMin * MINUTE_MS,
+    remainingMs: remainingMinutes * MINUTE_MS,
   });
 });
 

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { listTimerAlerts } from '@/domain/timers/timerAlerts';
 import { pauseTimer, resumeTimer } from '@/domain/timers/transitions';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { createTimer, POMODORO, SINGLE, toInstant } from './timerFixtures';
 
 const listAlertMinutes = (timer, minute) =>

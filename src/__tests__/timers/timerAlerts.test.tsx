@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/support/interactions';
+import { relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { seedRecord } from '@test/support/seeds';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/interactions';
-import { relaunchApp, renderApp, suspendApp } from '../../../test/support/renderApp';
-import { seedRecord } from '../../../test/support/seeds';
 import { renderSession } from '../focus/focusSupport';
 import { createRoutineFields } from '../routines/createRoutineFields';
 import { POMODORO } from './timerFixtures';

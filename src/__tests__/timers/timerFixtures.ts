@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { createFocusTimer } from '@/domain/focus/focusTimer';
-
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
 export const SINGLE = { mode: 'single', minutes: 25 };
 export const POMODORO = { mode: 'pomodoro', pomodoro: { work: 25, break: 5, cycles: 4 } };

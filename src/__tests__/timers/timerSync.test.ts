@@ -1,14 +1,13 @@
 import { pauseTimer } from '@/domain/timers/transitions';
 import { findRemoteSession, setBlockedAttempts } from '@/repositories/focusSessions';
 import { recordTimerProgress, startFocusSession, timerValue, updateTimer } from '@/repositories/timers';
-
 import {
   createAccountPhones,
   createGuestPhone,
   TEST_CREDENTIALS,
   disposePhones,
   syncPhones,
-} from '../../../test/support/phones';
+} from '@test/support/phones';
 
 const SESSION = { plan: { mode: 'single', minutes: 25 }, title: 'Essay', blockEnabled: true };
 

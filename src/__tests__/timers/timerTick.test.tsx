@@ -1,6 +1,6 @@
 import { Typography } from '@/components/ui/Typography';
+import { advanceTime } from '@test/support/renderApp';
 
-import { advanceTime } from '../../../test/support/renderApp';
 import { renderSession } from '../focus/focusSupport';
 import { POMODORO } from './timerFixtures';
 

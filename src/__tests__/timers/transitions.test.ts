@@ -18,8 +18,8 @@ import {
   pauseTimer,
   resumeTimer,
 } from '@/domain/timers/transitions';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
 import { createTimer, POMODORO, SINGLE, toInstant } from './timerFixtures';
 
 test('extending lengthens only the current phase', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
 
 let widgets;
 

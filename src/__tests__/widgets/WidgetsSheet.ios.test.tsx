@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
 
 test('the sheet explains how to add the widget', async () => {
   await renderApp({ account: 'pro', link: 'settings' });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/support/interactions';
-import { renderApp } from '../../../test/support/renderApp';
-import { seedTimebox } from '../../../test/support/seeds';
+import { pressControl } from '@test/support/interactions';
+import { renderApp } from '@test/support/renderApp';
+import { seedTimebox } from '@test/support/seeds';
 
 async function openSheet() {
   const seed = (context) => seedTimebox(context, { title: 'Dentist', time: '10:00' });

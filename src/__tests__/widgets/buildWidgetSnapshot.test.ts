@@ -38,7 +38,7 @@ describe('the headline', () => {
   });
 
   test('follows the 12-hour setting', () => {
-    expect(getContent('12T12:00', { uses24HourClock: false }).headline.label).toBe('Next, at 1:00 PM');
+    expect(getContent('12T12:00', { is24HourClock: false }).headline.label).toBe('Next, at 1:00 PM');
   });
 });
 

@@ -13,7 +13,7 @@ export function createSnapshot(overrides) {
   return buildWidgetSnapshot({
     today: '2027-01-12',
     timeZone: 'Europe/London',
-    uses24HourClock: true,
+    is24HourClock: true,
     entitlement: { pro: true, productId: 'pro_monthly', expiresAt: null },
     timeboxes: [
       createTimebox('Write', '12T09:30', '12T10:45'),

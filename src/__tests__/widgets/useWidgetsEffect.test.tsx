@@ -3,11 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@/domain/dates/wallClock';
 import { LOCKED_NOTICE } from '@/domain/widgets/widgetNotices';
 import { createHabit } from '@/repositories/habits';
-
-import { TEST_NOW } from '../../../test/fakes/createFakeClock';
-import { pressControl } from '../../../test/support/interactions';
-import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '../../../test/support/renderApp';
-import { seedTask, seedTimebox } from '../../../test/support/seeds';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
+import { pressControl } from '@test/support/interactions';
+import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { seedTask, seedTimebox } from '@test/support/seeds';
 
 const MINUTE_MS = 60_000;
 

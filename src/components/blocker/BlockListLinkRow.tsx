@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListRow } from '@/components/ui';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useLocalValue } from '@/hooks/useLocalValue';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 
 export function BlockListLinkRow(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmSheet, ListRow, Typography } from '@/components/ui';
-import { useOpenAccessibilitySettings } from '@/hooks/useBlocking';
+import { useOpenAccessibilitySettings } from '@/hooks/device/useBlocking';
 
 /** Google Play requires this disclosure, and the user's consent, before the service is switched on. */
 export function DisclosureSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import type { LocalDate } from '@/contracts/records';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
-import { useBusyIntervals } from '@/hooks/useDaySchedule';
-import { useIsDayLoaded } from '@/hooks/useRecords';
+import { useBusyIntervals } from '@/hooks/schedule/useDaySchedule';
+import { useIsDayLoaded } from '@/hooks/store/useRecords';
 
 interface BusyIntervalsReaderProps {
   date: LocalDate;

@@ -4,7 +4,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing } from '@/theme';
 
 interface CaptureDockProps {
@@ -22,7 +22,7 @@ export function CaptureDock({ bottomInset, children }: CaptureDockProps): ReactE
   const spacerStyle = useAnimatedStyle(() => ({
     height: Math.max(minBottomInset, spacing.sm - keyboardOffset.get()),
   }));
-  useToastClearance(minBottomInset + dockHeight);
+  useToastBottomInset(minBottomInset + dockHeight);
   return (
     <>
       <View onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} style={styles.dock}>

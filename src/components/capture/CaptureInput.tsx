@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
-import { OverlapSheet } from '@/components/timeline/OverlapSheet';
+import { OverlapSheet } from '@/components/timeline/sheets/OverlapSheet';
 import { Button, Card, FieldError, IconButton, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { describeRefusal } from '@/domain/capture/captureMessages';
+import { describeLimitError } from '@/domain/capture/captureMessages';
 import { listTimedDates, summarizeConflicts } from '@/domain/capture/draftSchedule';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { formatCount } from '@/domain/text/formatCount';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useInputColors } from '@/hooks/useInputColors';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useInputColors } from '@/hooks/layout/useInputColors';
 import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { BusyIntervalsReader } from './BusyIntervalsReader';
@@ -42,10 +42,10 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
   const listBusyIntervals = (): BusyInterval[] => [...busyIntervalsByDate.values()].flat();
   const { text, capture, hint, conflicts, ...actions } = useCapture({ listDate, listBusyIntervals, onAdded });
 
-  const { drafts, draftParts, skippedHeadings, refusal } = capture;
+  const { drafts, draftParts, skippedHeadings, limitError } = capture;
   const hasPreview = drafts.length > 1 || skippedHeadings.length > 0 || drafts[0]?.notes !== undefined;
   const parts = hasPreview ? [] : (draftParts[0] ?? []);
-  const isHintVisible = hint !== null && !hasPreview && !refusal && parts.length === 0;
+  const isHintVisible = hint !== null && !hasPreview && !limitError && parts.length === 0;
   const visibleLineCount = drafts.length > 1 ? PASTE_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
   const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
@@ -56,17 +56,19 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
     return hasConflicts ? () => input?.focus() : undefined;
   }, [hasConflicts]);
 
-  function keepAsText(id: string): void {
-    actions.keepAsText(id);
+  function markLiteral(id: string): void {
+    actions.markLiteral(id);
     if (!hasPreview) inputRef.current?.focus();
   }
 
   return (
-    <Card isFloating style={[styles.card, isFocused && styles.focusedCard, refusal && styles.refusedCard]}>
-      {hasPreview && <PastePreview capture={capture} onKeepAsText={keepAsText} onClear={actions.clearText} />}
-      {refusal && (
-        <View style={styles.refusal}>
-          <FieldError message={describeRefusal(refusal)} style={styles.refusalText} />
+    <Card isFloating style={[styles.card, isFocused && styles.focusedCard, limitError && styles.refusedCard]}>
+      {hasPreview && (
+        <PastePreview capture={capture} onMarkLiteral={markLiteral} onClear={actions.clearText} />
+      )}
+      {limitError && (
+        <View style={styles.limitError}>
+          <FieldError message={describeLimitError(limitError)} style={styles.refusalText} />
           <Button label="Clear" variant="text" size="small" onPress={actions.clearText} />
         </View>
       )}
@@ -101,7 +103,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
       </View>
       {parts.length > 0 && (
         <View style={styles.chips}>
-          <ShorthandChips parts={parts} onKeepAsText={keepAsText} />
+          <ShorthandChips parts={parts} onMarkLiteral={markLiteral} />
         </View>
       )}
       {isHintVisible && (
@@ -128,7 +130,7 @@ const useStyles = createUseStyles((colors) => ({
   card: { flexShrink: 1, padding: 0, borderWidth: 2, borderRadius: radii.xl },
   focusedCard: { borderColor: colors.accent.base },
   refusedCard: { borderColor: colors.priority.base },
-  refusal: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg },
+  limitError: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg },
   refusalText: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, padding: spacing.xs },
   input: {

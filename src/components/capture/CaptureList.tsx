@@ -3,16 +3,16 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { TaskListSummary } from '@/components/tasks/TaskListSummary';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listDayTasks, listOpenTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
+import { TaskListSummary } from './TaskListSummary';
 import { CaptureDock } from './CaptureDock';
 import { CaptureInput } from './CaptureInput';
 

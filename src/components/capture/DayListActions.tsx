@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip, IconButton } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 
 /** The links to Search and Later beside the summary of a day's list. */
 export function DayListActions({ date }: { date: LocalDate }): ReactElement {

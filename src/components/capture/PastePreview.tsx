@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { Button, Divider, Typography } from '@/components/ui';
 import type { Capture, SkippedHeading } from '@/domain/capture/parseCapture';
 import { formatCount } from '@/domain/text/formatCount';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { PastePreviewRow } from './PastePreviewRow';
@@ -13,11 +13,11 @@ const MAX_LIST_HEIGHT = 240;
 
 interface PastePreviewProps {
   capture: Capture;
-  onKeepAsText: (id: string) => void;
+  onMarkLiteral: (id: string) => void;
   onClear: () => void;
 }
 
-export function PastePreview({ capture, onKeepAsText, onClear }: PastePreviewProps): ReactElement {
+export function PastePreview({ capture, onMarkLiteral, onClear }: PastePreviewProps): ReactElement {
   const styles = useStyles();
   const { drafts, draftParts, skippedHeadings } = capture;
   const doneCount = drafts.filter((draft) => draft.isDone).length;
@@ -33,7 +33,7 @@ export function PastePreview({ capture, onKeepAsText, onClear }: PastePreviewPro
           accessibilityLabel={`Keep ${text} as a task`}
           variant="text"
           size="small"
-          onPress={() => onKeepAsText(id)}
+          onPress={() => onMarkLiteral(id)}
         />
       </View>
     );
@@ -55,7 +55,7 @@ export function PastePreview({ capture, onKeepAsText, onClear }: PastePreviewPro
             <PastePreviewRow
               draft={item}
               parts={draftParts[index - skippedHeadings.length] ?? []}
-              onKeepAsText={onKeepAsText}
+              onMarkLiteral={onMarkLiteral}
             />
           ) : (
             renderHeading(item)

@@ -10,10 +10,10 @@ import { ShorthandChips } from './ShorthandChips';
 interface PastePreviewRowProps {
   draft: ParsedTaskDraft;
   parts: readonly ShorthandPart[];
-  onKeepAsText: (partId: string) => void;
+  onMarkLiteral: (partId: string) => void;
 }
 
-export function PastePreviewRow({ draft, parts, onKeepAsText }: PastePreviewRowProps): ReactElement {
+export function PastePreviewRow({ draft, parts, onMarkLiteral }: PastePreviewRowProps): ReactElement {
   return (
     <View>
       <View
@@ -38,7 +38,7 @@ export function PastePreviewRow({ draft, parts, onKeepAsText }: PastePreviewRowP
       </View>
       {parts.length > 0 && (
         <View style={styles.chips}>
-          <ShorthandChips parts={parts} onKeepAsText={onKeepAsText} />
+          <ShorthandChips parts={parts} onMarkLiteral={onMarkLiteral} />
         </View>
       )}
     </View>

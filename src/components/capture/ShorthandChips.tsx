@@ -6,7 +6,7 @@ import { useToday } from '@/context/TimeContext';
 import type { ShorthandPart } from '@/domain/capture/parseCapture';
 import type { ShorthandKind } from '@/domain/capture/shorthand';
 import { formatDuration, formatRelativeDate } from '@/domain/dates/formatting';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { spacing } from '@/theme';
 
 const SHORTHAND_ICONS: Record<ShorthandKind, IconName> = {
@@ -18,10 +18,10 @@ const SHORTHAND_ICONS: Record<ShorthandKind, IconName> = {
 
 interface ShorthandChipsProps {
   parts: readonly ShorthandPart[];
-  onKeepAsText: (partId: string) => void;
+  onMarkLiteral: (partId: string) => void;
 }
 
-export function ShorthandChips({ parts, onKeepAsText }: ShorthandChipsProps): ReactElement {
+export function ShorthandChips({ parts, onMarkLiteral }: ShorthandChipsProps): ReactElement {
   const today = useToday();
   const formatTime = useFormatTime();
 
@@ -52,7 +52,7 @@ export function ShorthandChips({ parts, onKeepAsText }: ShorthandChipsProps): Re
           tone={part.kind === 'star' ? 'priority' : 'accent'}
           label={formatPart(part)}
           accessibilityLabel={`${formatPart(part)}. Keep as text`}
-          onPress={() => onKeepAsText(part.id)}
+          onPress={() => onMarkLiteral(part.id)}
         />
       ))}
     </ScrollView>

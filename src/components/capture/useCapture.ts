@@ -10,11 +10,11 @@ import { listTimeConflicts, type TimeConflict } from '@/domain/capture/draftSche
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useLocalValue } from '@/hooks/useLocalValue';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/captureText';
-import type { LocalValue } from '@/storage/LocalValueStore';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 import { useCaptureHint } from './useCaptureHint';
 import { useCaptureText } from './useCaptureText';
@@ -40,7 +40,7 @@ interface CaptureState {
   conflicts: TimeConflict[];
   changeText: (text: string) => void;
   clearText: () => void;
-  keepAsText: (id: string) => void;
+  markLiteral: (id: string) => void;
   submitText: () => void;
   addTasksWithOverlap: () => void;
   addTasksWithoutConflictingTimes: () => void;
@@ -109,7 +109,7 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: UseCaptureO
     conflicts,
     changeText,
     clearText,
-    keepAsText: (id) => setLiteralIds([...literalIds, id]),
+    markLiteral: (id) => setLiteralIds([...literalIds, id]),
     submitText,
     addTasksWithOverlap: () => addTasks(),
     addTasksWithoutConflictingTimes: () => addTasks(conflicts.map(({ partId }) => partId)),

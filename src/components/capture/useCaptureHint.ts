@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { useToday } from '@/context/TimeContext';
 import { describeDuplicates, type AddedTask } from '@/domain/capture/captureMessages';
-import { useLocalValue } from '@/hooks/useLocalValue';
-import type { LocalValue } from '@/storage/LocalValueStore';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 const SHORTHAND_HINT = 'Try ending with 20m, tomorrow, 3pm or !';
 /** The shorthand hint stays until the user has used shorthand or added this many times without it. */

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
-import { useLocalValue } from '@/hooks/useLocalValue';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { captureTextValue } from '@/repositories/captureText';
 
 /** After this long the input has applied the clear, so text that repeats the last task is the user's own. */

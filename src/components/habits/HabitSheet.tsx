@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { Button, Sheet, TextField, Typography } from '@/components/ui';
 import type { HabitDetails } from '@/contracts/records/habit';
 import { createHabitFormSchema } from '@/domain/habits/habitForm';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listHabits } from '@/repositories/habits';
 
 import { HabitColorPicker } from './HabitColorPicker';

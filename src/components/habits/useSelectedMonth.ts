@@ -4,7 +4,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { getMonthStart } from '@/domain/dates/calendarDates';
 import { listMonthDates } from '@/domain/habits/monthBoard';
-import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
+import { useAreDaysLoaded } from '@/hooks/store/useAreDaysLoaded';
 
 interface SelectedMonth {
   monthStart: LocalDate;

@@ -1,7 +1,7 @@
 import { useTimeZone } from '@/context/TimeContext';
 import { formatDate } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
-import { useEntitlement, useIsPro } from '@/hooks/useEntitlement';
+import { useEntitlement, useIsPro } from '@/hooks/pro/useEntitlement';
 
 /** "Active until 12 January 2028" or "Pro ended on 3 January 2027". Null if Pro was never granted, or revoked. */
 export function useSubscriptionSummary(): string | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 
 /** Renders nothing while notifications are allowed. */
 export function NotificationsOffBanner({

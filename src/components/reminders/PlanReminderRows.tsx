@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow, TimePickerSheet } from '@/components/ui';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useSettings } from '@/hooks/useSettings';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useSettings } from '@/hooks/store/useSettings';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
 
 import { ReminderSwitchRow } from './ReminderSwitchRow';

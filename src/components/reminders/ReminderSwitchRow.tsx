@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, SwitchRow, type IconName } from '@/components/ui';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { spacing, type ToneName } from '@/theme';
 
 import { NotificationsOffBanner } from './NotificationsOffBanner';

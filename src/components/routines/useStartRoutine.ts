@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import type { Routine } from '@/contracts/records';
 import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { startRoutineRun } from '@/repositories/timers';
 
 interface RoutineStarter {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
 import type { RecordType } from '@/contracts/records';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 
 /** Marks a record that the server does not have yet. A guest's records never sync, so they have no mark. */
 export function PendingMark({ type, id }: { type: RecordType; id: string }): ReactElement | null {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 
 import { describeSyncStatus } from './describeSyncStatus';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DurationChips, Stepper, Typography } from '@/components/ui';
-import { MAX_ESTIMATE_MIN, MIN_ESTIMATE_MIN } from '@/contracts/limits';
+import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import { spacing } from '@/theme';
 
-const PRESET_ESTIMATES_MIN = [15, 30, 45, 60, 120];
-const ESTIMATE_STEP_MIN = 5;
+const PRESET_ESTIMATES_MINUTES = [15, 30, 45, 60, 120];
+const ESTIMATE_STEP_MINUTES = 5;
 
 interface TaskEstimateFieldProps {
   value: number;
@@ -24,14 +24,14 @@ export function TaskEstimateField({ value, onChange }: TaskEstimateFieldProps): 
         <Stepper
           label="estimate"
           value={value}
-          min={MIN_ESTIMATE_MIN}
-          max={MAX_ESTIMATE_MIN}
-          step={ESTIMATE_STEP_MIN}
+          min={MIN_ESTIMATE_MINUTES}
+          max={MAX_ESTIMATE_MINUTES}
+          step={ESTIMATE_STEP_MINUTES}
           formatValue={formatDuration}
           onChange={onChange}
         />
       </View>
-      <DurationChips presetsMin={PRESET_ESTIMATES_MIN} valueMin={value} onSelect={onChange} />
+      <DurationChips presetsMinutes={PRESET_ESTIMATES_MINUTES} valueMinutes={value} onSelect={onChange} />
     </View>
   );
 }

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, SegmentedControl, Sheet, TextField } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { taskEditsSchema, type TaskEdits } from '@/domain/tasks/taskEdits';
-import { useTaskActions } from '@/hooks/useTaskActions';
 import { spacing } from '@/theme';
 
+import { useTaskActions } from './useTaskActions';
 import { TaskDayField } from './TaskDayField';
 import { TaskEstimateField } from './TaskEstimateField';
 

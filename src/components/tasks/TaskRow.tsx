@@ -5,10 +5,10 @@ import { CheckCircle, Chip, Icon, PressableArea } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useTaskActions } from '@/hooks/useTaskActions';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
+import { useTaskActions } from './useTaskActions';
 import { GroupedRow, type RowPosition } from './GroupedRow';
 import { SwipeableTask } from './SwipeableTask';
 import { TaskRowText } from './TaskRowText';

@@ -7,8 +7,8 @@ import { useTimeZone } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useRecords } from '@/hooks/useRecords';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 
 import { TaskForm } from './TaskForm';
 

@@ -5,8 +5,9 @@ import { Button } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName, formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useTaskActions } from '@/hooks/useTaskActions';
 import { spacing } from '@/theme';
+
+import { useTaskActions } from './useTaskActions';
 
 interface UnfinishedTaskActionsProps {
   tasks: readonly Task[];

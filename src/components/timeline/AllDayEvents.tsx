@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useCalendarEvents } from '@/hooks/useCalendarEvents';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useCalendarEvents } from '@/hooks/schedule/useCalendarEvents';
 import { spacing } from '@/theme';
 
 import { TimelineText } from './TimelineText';

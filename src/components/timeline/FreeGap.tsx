@@ -5,28 +5,28 @@ import { useIs24HourClock } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { formatMinute } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
 import { useIsDragging } from './drag/DragContext';
 import { getSlotFrame } from './slotFrame';
 import { TimelineText } from './TimelineText';
-import { useSheetColor } from './useSheetColor';
+import { usePanelColor } from './usePanelColor';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** The drawn length of a gap's button. A shorter gap has none, because it would be too small to tap. */
-export const GAP_BUTTON_DURATION_MIN = 30;
+export const GAP_BUTTON_DURATION_MINUTES = 30;
 
 export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const metrics = useTimelineMetrics();
   const isDragging = useIsDragging();
-  const backgroundColor = useSheetColor();
+  const backgroundColor = usePanelColor();
   const { startMinute, endMinute } = range;
   const label = `${formatDuration(endMinute - startMinute)} free`;
   const slot = {
     startMinute,
-    endMinute: startMinute + GAP_BUTTON_DURATION_MIN,
+    endMinute: startMinute + GAP_BUTTON_DURATION_MINUTES,
     columnIndex: 0,
     columnCount: 1,
   };

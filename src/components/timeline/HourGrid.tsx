@@ -3,14 +3,14 @@ import { Pressable, View } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatHour } from '@/domain/timeline/formatting';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, textStyles } from '@/theme';
 
 import { getMinuteY } from './slotFrame';
 import { TimelineText } from './TimelineText';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-const CELL_DURATION_MIN = 30;
+const CELL_DURATION_MINUTES = 30;
 
 interface HourGridProps {
   endMinute: number;
@@ -19,8 +19,8 @@ interface HourGridProps {
   onPressCell: (minute: number) => void;
 }
 
-function listMinutes(stepMin: number, count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index * stepMin);
+function listMinutes(stepMinutes: number, count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index * stepMinutes);
 }
 
 /** The hour labels and lines, over empty cells that add a timebox. Screen readers use the gap buttons instead. */
@@ -53,7 +53,7 @@ export const HourGrid = memo(function HourGrid({
           <View style={styles.line} />
         </View>
       ))}
-      {listMinutes(CELL_DURATION_MIN, Math.ceil(endMinute / CELL_DURATION_MIN)).map((minute) => (
+      {listMinutes(CELL_DURATION_MINUTES, Math.ceil(endMinute / CELL_DURATION_MINUTES)).map((minute) => (
         <Pressable
           key={minute}
           testID={`timeline-cell-${minute}`}
@@ -64,7 +64,7 @@ export const HourGrid = memo(function HourGrid({
             styles.cell,
             {
               top: getMinuteY(minute, minuteHeight),
-              height: CELL_DURATION_MIN * minuteHeight,
+              height: CELL_DURATION_MINUTES * minuteHeight,
               left: columnLeft,
               right: inset,
             },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatMinute } from '@/domain/timeline/formatting';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { getMinuteY } from './slotFrame';

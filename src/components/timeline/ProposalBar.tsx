@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card } from '@/components/ui';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useHardwareBack } from '@/hooks/device/useHardwareBack';
 import { spacing } from '@/theme';
 
 import { TimelineText } from './TimelineText';

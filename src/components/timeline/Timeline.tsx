@@ -3,27 +3,27 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SkeletonRows } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
-import { getRemainingInterval } from '@/domain/scheduling/workingHours';
+import { getRemainingInterval } from '@/domain/dates/workingHours';
 import { getAxisMinute, getMinuteRange, isOnAxis } from '@/domain/timeline/timeAxis';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
-import { useIsDayLoaded } from '@/hooks/useRecords';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useIsDayLoaded } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
-import { AddTimeboxSheet } from './AddTimeboxSheet';
+import { AddTimeboxSheet } from './sheets/AddTimeboxSheet';
 import { AllDayEvents } from './AllDayEvents';
-import { FreeGap, GAP_BUTTON_DURATION_MIN } from './FreeGap';
+import { FreeGap, GAP_BUTTON_DURATION_MINUTES } from './FreeGap';
 import { HourGrid } from './HourGrid';
 import { NowLine } from './NowLine';
-import type { ProposedTimebox } from './ProposalBox';
+import type { ProposedTimebox } from './boxes/ProposalBox';
 import { TimelineEntries } from './TimelineEntries';
-import { TimelineSheet } from './TimelineSheet';
+import { TimelinePanel } from './TimelinePanel';
 import { TimelineViewport } from './TimelineViewport';
-import { useReturnTime } from './useReturnTime';
+import { useResumeTimestamp } from './useResumeTimestamp';
 
 /** The now line's time covers an hour label that is this close. */
-const LABEL_CLEARANCE_MIN = 11;
+const LABEL_MARGIN_MINUTES = 11;
 
 export interface TimelineProposal {
   timeboxes: readonly ProposedTimebox[];
@@ -44,7 +44,7 @@ interface TimelineProps {
 
 function getCoveredHourMinute(nowMinute: number): number | null {
   const hourMinute = Math.round(nowMinute / 60) * 60;
-  return Math.abs(hourMinute - nowMinute) <= LABEL_CLEARANCE_MIN ? hourMinute : null;
+  return Math.abs(hourMinute - nowMinute) <= LABEL_MARGIN_MINUTES ? hourMinute : null;
 }
 
 /** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
@@ -60,15 +60,15 @@ export function Timeline({
   const now = useNow();
   const isLoaded = useIsDayLoaded(axis.date);
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
-  const returnedAt = useReturnTime();
+  const resumedAt = useResumeTimestamp();
 
   if (!isLoaded) {
     return (
-      <TimelineSheet>
+      <TimelinePanel>
         <View style={styles.skeleton}>
           <SkeletonRows isOnSurface rowCount={5} />
         </View>
-      </TimelineSheet>
+      </TimelinePanel>
     );
   }
 
@@ -77,7 +77,7 @@ export function Timeline({
     ...(proposal?.timeboxes ?? []),
   ];
   const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
-  const revealedNow = returnedAt !== undefined && isOnAxis(axis, returnedAt) ? returnedAt : undefined;
+  const revealedNow = resumedAt !== undefined && isOnAxis(axis, resumedAt) ? resumedAt : undefined;
   const gaps = proposal ? [] : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const initialAnchor =
@@ -86,7 +86,7 @@ export function Timeline({
       : { instant: now, viewFraction: nowViewFraction };
 
   return (
-    <TimelineSheet>
+    <TimelinePanel>
       <AllDayEvents date={axis.date} />
       <TimelineViewport
         // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.
@@ -103,7 +103,7 @@ export function Timeline({
           onPressCell={setNewTimeboxMinute}
         />
         {gaps
-          .filter((gap) => getDurationMin(gap) >= GAP_BUTTON_DURATION_MIN)
+          .filter((gap) => getDurationMinutes(gap) >= GAP_BUTTON_DURATION_MINUTES)
           .map((gap) => getMinuteRange(axis, gap))
           .map((range) => (
             <FreeGap
@@ -127,7 +127,7 @@ export function Timeline({
           onClose={() => setNewTimeboxMinute(null)}
         />
       )}
-    </TimelineSheet>
+    </TimelinePanel>
   );
 }
 

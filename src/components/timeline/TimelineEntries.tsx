@@ -5,15 +5,15 @@ import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEn
 import { getDropInterval } from '@/domain/timeline/dropInterval';
 import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/layout';
 import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
-import type { BoxOverlays } from './BoxSurface';
-import { EventBox } from './EventBox';
-import { ProposalBox, type ProposedTimebox } from './ProposalBox';
-import { RoutineBox } from './RoutineBox';
+import type { BoxOverlays } from './boxes/BoxSurface';
+import { EventBox } from './boxes/EventBox';
+import { ProposalBox, type ProposedTimebox } from './boxes/ProposalBox';
+import { RoutineBox } from './boxes/RoutineBox';
 import { BOX_GAP, getSlotFrame } from './slotFrame';
-import { TimeboxBox } from './TimeboxBox';
-import { useOverlapGuard } from './useOverlapGuard';
+import { TimeboxBox } from './boxes/TimeboxBox';
+import { useOverlapGuard } from './sheets/useOverlapGuard';
 import { useTimeboxEdits } from './useTimeboxEdits';
 import { useTimelineMetrics } from './useTimelineMetrics';
 

@@ -5,8 +5,8 @@ import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native
 
 import type { Instant } from '@/contracts/records';
 import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing } from '@/theme';
 
 import { DragContext } from './drag/DragContext';
@@ -15,7 +15,7 @@ import { DropOutline } from './drag/DropOutline';
 import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
 import { getMinuteY } from './slotFrame';
-import { useSheetColor } from './useSheetColor';
+import { usePanelColor } from './usePanelColor';
 import { GRID_PADDING, useTimelineMetrics } from './useTimelineMetrics';
 
 /** The timeline fades out behind the dock and the tab bar. */
@@ -48,7 +48,7 @@ export function TimelineViewport({
   refreshControl,
   children,
 }: TimelineViewportProps): ReactElement {
-  const sheetColor = useSheetColor();
+  const panelColor = usePanelColor();
   const tabBarInset = useTabBarInset();
   const { minuteHeight } = useTimelineMetrics();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -58,7 +58,7 @@ export function TimelineViewport({
   const hasScrolled = useRef(false);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
   useAutoScroll(scrollRef, controller);
-  useToastClearance(dock ? dockHeight + spacing.sm : 0);
+  useToastBottomInset(dock ? dockHeight + spacing.sm : 0);
 
   const revealInstant = useEffectEvent(controller.revealInstant);
   useEffect(() => {
@@ -95,7 +95,7 @@ export function TimelineViewport({
           </Animated.ScrollView>
         </View>
         <LinearGradient
-          colors={[`${sheetColor}00`, sheetColor]}
+          colors={[`${panelColor}00`, panelColor]}
           locations={[0, FADE_HEIGHT / (dockHeight + FADE_OVERHANG)]}
           style={[styles.fade, { height: dockHeight + FADE_OVERHANG }]}
         />

@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { isCheckedWithTask } from '@/domain/timeboxes/timeboxStatus';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useTaskActions } from '@/hooks/useTaskActions';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useTaskActions } from '@/components/tasks/useTaskActions';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
   createTaskWithTimebox,
   createTimebox,
@@ -54,7 +54,7 @@ export function useTimeboxEdits(): TimeboxEdits {
         if (interval.start === entry.start && interval.end === entry.end) return;
         const message =
           interval.start === entry.start
-            ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMin(interval))}`
+            ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMinutes(interval))}`
             : `Moved ${formatTaskNames([entry])} to ${formatTime(interval.start)}`;
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 /** Height is duration, so text on the timeline grows only as far as the timeline does. */

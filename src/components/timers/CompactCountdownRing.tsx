@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { RingGauge, Typography } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
-import { useRemainingMinutes } from '@/hooks/useCountdownValue';
+import { useRemainingMinutes } from '@/hooks/timers/useCountdownValue';
 
 import { CARD_RING_SIZE } from './TimerCardLayout';
 import { usePhaseColor } from './usePhaseColor';
 
 /** Three digits do not fit inside the ring. */
-const MAX_SHOWN_MIN = 99;
+const MAX_SHOWN_MINUTES = 99;
 
 /** Shows whole minutes, so it re-renders once a minute. */
 export function CompactCountdownRing({
@@ -20,12 +20,14 @@ export function CompactCountdownRing({
   phase: Phase;
 }): ReactElement {
   const color = usePhaseColor(phase.kind);
-  const remainingMin = useRemainingMinutes(countdown);
-  const fraction = (remainingMin * MINUTE_MS) / phase.durationMs;
+  const remainingMinutes = useRemainingMinutes(countdown);
+  const fraction = (remainingMinutes * MINUTE_MS) / phase.durationMs;
   return (
     <RingGauge fraction={fraction} size={CARD_RING_SIZE} strokeWidth={6} color={color}>
       <Typography variant="calloutStrong" allowFontScaling={false}>
-        {remainingMin > MAX_SHOWN_MIN ? `${Math.round(remainingMin / 60)}h` : `${remainingMin}m`}
+        {remainingMinutes > MAX_SHOWN_MINUTES
+          ? `${Math.round(remainingMinutes / 60)}h`
+          : `${remainingMinutes}m`}
       </Typography>
     </RingGauge>
   );

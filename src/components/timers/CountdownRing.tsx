@@ -6,7 +6,7 @@ import { useColors } from '@/context/ThemeContext';
 import { getCountdownPosition, isPaused, SECOND_MS } from '@/domain/timers/countdown';
 import { formatCountdown, formatDurationMs, formatSpokenCountdown } from '@/domain/timers/formatting';
 import type { Countdown, Phase } from '@/domain/timers/timer';
-import { useCountdownValue } from '@/hooks/useCountdownValue';
+import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
 import { COMPACT_FONT_SCALE_LIMIT, spacing, textStyles } from '@/theme';
 
 import { TideFill } from './TideFill';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
 import { endTimer } from '@/domain/timers/transitions';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
 interface EndTimerSheetProps {

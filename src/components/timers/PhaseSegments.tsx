@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useCurrentPhase, useRemainingMinutes } from '@/hooks/useCountdownValue';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useCurrentPhase, useRemainingMinutes } from '@/hooks/timers/useCountdownValue';
 import { radii, spacing } from '@/theme';
 
 import { usePhaseColor } from './usePhaseColor';
@@ -20,10 +20,10 @@ export function PhaseSegments({
   const styles = useStyles();
   const backgroundColor = usePhaseColor(kind);
   const { phase, phaseIndex } = useCurrentPhase(countdown);
-  const remainingMin = useRemainingMinutes(countdown);
+  const remainingMinutes = useRemainingMinutes(countdown);
 
   function getElapsedFraction(index: number): number {
-    if (index === phaseIndex) return Math.max(0, 1 - (remainingMin * MINUTE_MS) / phase.durationMs);
+    if (index === phaseIndex) return Math.max(0, 1 - (remainingMinutes * MINUTE_MS) / phase.durationMs);
     return index < phaseIndex ? 1 : 0;
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconBadge, RingGauge, Typography, type IconName } from '@/components/ui';
 import type { Phase } from '@/domain/timers/timer';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { PHASE_TONES, usePhaseColor } from './usePhaseColor';

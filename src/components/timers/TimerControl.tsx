@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Icon, PressableArea, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
 
 interface TimerControlProps {

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, StackHeader, Typography } from '@/components/ui';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing } from '@/theme';
 
 interface TimerLayoutProps {
@@ -28,7 +28,7 @@ export function TimerLayout({
   const { bottom } = useSafeAreaInsets();
   const isShort = useIsShortWindow();
   const [controlsHeight, setControlsHeight] = useState(0);
-  useToastClearance(controlsHeight);
+  useToastBottomInset(controlsHeight);
   return (
     <Screen>
       <StackHeader title={headerTitle} backButton="minimize">

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui';
 import { isPaused } from '@/domain/timers/countdown';
 import type { Timer } from '@/domain/timers/timer';
 import { pauseTimer, resumeTimer } from '@/domain/timers/transitions';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
 export function usePauseAction(timer: Timer): { icon: IconName; label: string; onPress: () => void } {

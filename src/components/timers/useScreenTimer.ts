@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { Timer } from '@/domain/timers/timer';
-import { useLocalValue } from '@/hooks/useLocalValue';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { dismissTimerSummary, timerValue } from '@/repositories/timers';
 
 type TimerOfKind<Kind> = Extract<Timer, { kind: Kind }>;

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
 import { getTimerTitle } from '@/domain/timers/formatting';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 
 interface TimerStarter {
   /** Calls `start` at once, or after the user agrees to end the active timer. */

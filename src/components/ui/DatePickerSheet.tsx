@@ -6,7 +6,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate, addMonthsToDate, getMonthStart } from '@/domain/dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Chip } from './Chip';

@@ -3,35 +3,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '@/domain/dates/formatting';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { Chip } from './Chip';
 
 interface DurationChipsProps {
-  presetsMin: readonly number[];
-  valueMin: number;
+  presetsMinutes: readonly number[];
+  valueMinutes: number;
   isCentered?: boolean;
   onSelect: (minutes: number) => void;
 }
 
 export function DurationChips({
-  presetsMin,
-  valueMin,
+  presetsMinutes,
+  valueMinutes,
   isCentered,
   onSelect,
 }: DurationChipsProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.chips, isNarrow && styles.narrowChips, isCentered && styles.centeredChips]}>
-      {presetsMin.map((presetMin) => (
+      {presetsMinutes.map((presetMinutes) => (
         <Chip
-          key={presetMin}
-          label={formatDuration(presetMin)}
-          accessibilityLabel={formatCount(presetMin, 'minute')}
-          isSelected={presetMin === valueMin}
+          key={presetMinutes}
+          label={formatDuration(presetMinutes)}
+          accessibilityLabel={formatCount(presetMinutes, 'minute')}
+          isSelected={presetMinutes === valueMinutes}
           isCompact={isNarrow}
-          onPress={() => onSelect(presetMin)}
+          onPress={() => onSelect(presetMinutes)}
         />
       ))}
     </View>

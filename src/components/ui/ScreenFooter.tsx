@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing } from '@/theme';
 
 /** The primary action of a stacked screen, which stays above the keyboard. */
@@ -12,7 +12,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  useToastClearance(height);
+  useToastBottomInset(height);
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { spacing } from '@/theme';
 
 import { TabBarFade } from './TabBarFade';
 
 /** Leaves room for a ScreenFooter between the focused input and the keyboard. */
-const KEYBOARD_CLEARANCE = 96;
+const KEYBOARD_OFFSET = 96;
 
 /** Scrolling content with the gutter, kept clear of the keyboard, the tab bar and the home indicator. */
 export function ScreenScrollView({
@@ -24,7 +24,7 @@ export function ScreenScrollView({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         {...scrollProps}

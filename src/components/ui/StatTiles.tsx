@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { Card } from './Card';

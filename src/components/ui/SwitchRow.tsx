@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { MOTION_DURATION_MS, radii, type ToneName } from '@/theme';
 
 import type { IconName } from './Icon';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 
 /** Fades out the content that scrolls under the floating tab bar, which would show in the gap below it. */
 export function TabBarFade(): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useInputColors } from '@/hooks/useInputColors';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useInputColors } from '@/hooks/layout/useInputColors';
 import { radii, spacing, textStyles } from '@/theme';
 
 import { FieldError } from './FieldError';

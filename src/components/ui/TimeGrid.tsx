@@ -5,7 +5,7 @@ import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { LocalTime } from '@/contracts/records';
 import { toLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { PressableArea } from './PressableArea';

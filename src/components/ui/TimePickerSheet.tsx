@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalTime } from '@/contracts/records';
 import { MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { useColors } from '@/context/ThemeContext';
 import { useToastStore } from '@/context/ToastContext';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
 import { PressableArea } from './PressableArea';
@@ -25,8 +25,8 @@ export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): R
   const store = useToastStore();
   const hostId = useId();
   const toast = useStore(store, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-  const clearance = useStore(store, (state) =>
-    Math.max(insets.bottom + spacing.sm, ...Object.values(state.clearances)),
+  const bottomInset = useStore(store, (state) =>
+    Math.max(insets.bottom + spacing.sm, ...Object.values(state.bottomInsets)),
   );
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): R
   if (!toast) return null;
   const { message, action } = toast;
   const position =
-    isOverSheet || isKeyboardVisible ? { top: insets.top + spacing.sm } : { bottom: clearance };
+    isOverSheet || isKeyboardVisible ? { top: insets.top + spacing.sm } : { bottom: bottomInset };
   return (
     <View style={[styles.anchor, position]}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>

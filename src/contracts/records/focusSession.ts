@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_TITLE_LENGTH, MIN_FOCUS_MIN } from '../limits';
+import { MAX_TITLE_LENGTH, MIN_FOCUS_MINUTES } from '../limits';
 import { countSchema, instantSchema, recordIdSchema } from './primitives';
 
 export const POMODORO_LIMITS = {
-  work: { min: MIN_FOCUS_MIN, max: 90 },
+  work: { min: MIN_FOCUS_MINUTES, max: 90 },
   break: { min: 1, max: 30 },
   cycles: { min: 1, max: 8 },
 } as const;

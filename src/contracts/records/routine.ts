@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MIN } from '../limits';
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MINUTES } from '../limits';
 import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
 export const routineStepSchema = z.object({
   id: recordIdSchema,
   title: z.string().min(1).max(MAX_NAME_LENGTH),
-  minutes: z.int().min(1).max(MAX_ROUTINE_STEP_MIN),
+  minutes: z.int().min(1).max(MAX_ROUTINE_STEP_MINUTES),
 });
 
 export const routineFieldsSchema = z.object({

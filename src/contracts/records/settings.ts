@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '../limits';
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '../limits';
 import { POMODORO_LIMITS } from './focusSession';
 import { localTimeSchema } from './primitives';
 
@@ -15,7 +15,7 @@ const settingsSchema = z.object({
   planReminderTime: localTimeSchema,
   timeboxReminderOn: z.boolean(),
   timeboxReminderLeadMin: z.int().min(0).max(60),
-  defaultFocusMin: z.int().min(MIN_FOCUS_MIN).max(MAX_FOCUS_MIN),
+  defaultFocusMin: z.int().min(MIN_FOCUS_MINUTES).max(MAX_FOCUS_MINUTES),
   pomodoro: z.object({
     work: createRangeSchema(POMODORO_LIMITS.work),
     break: createRangeSchema(POMODORO_LIMITS.break),

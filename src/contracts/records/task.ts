@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import {
-  MAX_ESTIMATE_MIN,
+  MAX_ESTIMATE_MINUTES,
   MAX_NOTES_LENGTH,
   MAX_PRIORITY_COUNT,
   MAX_TITLE_LENGTH,
-  MIN_ESTIMATE_MIN,
+  MIN_ESTIMATE_MINUTES,
 } from '../limits';
 import { instantSchema, localDateSchema } from './primitives';
 
@@ -16,7 +16,7 @@ export const taskFieldsSchema = z.object({
   date: localDateSchema.nullable(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
-  estimateMin: z.int().min(MIN_ESTIMATE_MIN).max(MAX_ESTIMATE_MIN),
+  estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),
   status: z.enum(['open', 'done', 'dropped']),
   createdAt: instantSchema,
 });

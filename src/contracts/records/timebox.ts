@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_TIMEBOX_MIN, MAX_TITLE_LENGTH, MIN_TIMEBOX_MIN } from '../limits';
+import { MAX_TIMEBOX_MINUTES, MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from '../limits';
 import { instantSchema, recordIdSchema } from './primitives';
 
 export const timeboxFieldsSchema = z
@@ -16,9 +16,10 @@ export const timeboxFieldsSchema = z
     isFixed: z.boolean(),
   })
   .refine(
-    ({ start, end }) => end - start >= MIN_TIMEBOX_MIN * 60_000 && end - start <= MAX_TIMEBOX_MIN * 60_000,
+    ({ start, end }) =>
+      end - start >= MIN_TIMEBOX_MINUTES * 60_000 && end - start <= MAX_TIMEBOX_MINUTES * 60_000,
     {
       path: ['end'],
-      error: `end must be ${MIN_TIMEBOX_MIN} to ${MAX_TIMEBOX_MIN} minutes after start`,
+      error: `end must be ${MIN_TIMEBOX_MINUTES} to ${MAX_TIMEBOX_MINUTES} minutes after start`,
     },
   );

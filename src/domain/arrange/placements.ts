@@ -1,18 +1,18 @@
 import type { ScheduleTask } from '@/contracts/aiSchedule';
-import { MAX_TIMEBOX_MIN, MIN_TIMEBOX_MIN } from '@/contracts/limits';
+import { MAX_TIMEBOX_MINUTES, MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
+import { getRemainingInterval } from '@/domain/dates/workingHours';
 
-import { getDurationMin, isOverlapping, type Interval } from '../dates/intervals';
+import { getDurationMinutes, isOverlapping, type Interval } from '../dates/intervals';
 import { MINUTE_MS } from '../dates/wallClock';
 import { fillFreeWindows } from '../scheduling/fillFreeWindows';
 import { ceilToGrid } from '../scheduling/grid';
-import { getRemainingInterval } from '../scheduling/workingHours';
 
 export interface Placement extends Interval {
   taskId: string;
 }
 
 function hasValidDuration({ start, end }: Interval): boolean {
-  return end - start >= MIN_TIMEBOX_MIN * MINUTE_MS && end - start <= MAX_TIMEBOX_MIN * MINUTE_MS;
+  return end - start >= MIN_TIMEBOX_MINUTES * MINUTE_MS && end - start <= MAX_TIMEBOX_MINUTES * MINUTE_MS;
 }
 
 /** A timebox is stored on the grid, so the interval that must be free is the one that it will cover. */
@@ -60,7 +60,7 @@ export function shiftPlacements(
   const shiftedPlacements: Placement[] = [];
   for (const placement of placements) {
     const earliestStart = Math.max(placement.start, shiftedPlacements.at(-1)?.end ?? 0);
-    const task = { id: placement.taskId, durationMin: getDurationMin(placement) };
+    const task = { id: placement.taskId, durationMinutes: getDurationMinutes(placement) };
     const laterWindows = freeWindows.map((window) => getRemainingInterval(window, earliestStart));
     shiftedPlacements.push(...arrangeTasksLocally([task], laterWindows));
   }
@@ -68,7 +68,7 @@ export function shiftPlacements(
 }
 
 export function arrangeTasksLocally(
-  tasks: readonly Pick<ScheduleTask, 'id' | 'durationMin'>[],
+  tasks: readonly Pick<ScheduleTask, 'id' | 'durationMinutes'>[],
   freeWindows: readonly Interval[],
 ): Placement[] {
   return fillFreeWindows(tasks, freeWindows).map(({ id, start, end }) => ({

@@ -8,7 +8,7 @@ export function getSimilarityKey(title: string): string {
 }
 
 /** The median `actualMin` of the latest 10 of `sessions`, or null without any. */
-export function getUsualDurationMin(
+export function getUsualDurationMinutes(
   sessions: readonly Pick<FocusSession, 'startedAt' | 'actualMin'>[],
 ): number | null {
   if (sessions.length === 0) return null;

@@ -3,7 +3,7 @@ import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatListName, formatTaskNames } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
 
-import { MAX_CAPTURE_LINE_COUNT, MAX_CAPTURE_LINE_LENGTH, type CaptureRefusal } from './parseCapture';
+import { MAX_CAPTURE_LINE_COUNT, MAX_CAPTURE_LINE_LENGTH, type CaptureLimitError } from './parseCapture';
 
 export interface AddedTask extends Pick<Task, 'id' | 'title' | 'date'> {
   isStarRefused: boolean;
@@ -11,13 +11,13 @@ export interface AddedTask extends Pick<Task, 'id' | 'title' | 'date'> {
   duplicate: Task | undefined;
 }
 
-export function describeRefusal(refusal: CaptureRefusal): string {
-  if (refusal.reason === 'tooManyLines') {
+export function describeLimitError(limitError: CaptureLimitError): string {
+  if (limitError.reason === 'tooManyLines') {
     const limit = formatCount(MAX_CAPTURE_LINE_COUNT, 'line');
-    return `That’s ${formatCount(refusal.lineCount, 'line')}. Add up to ${limit} at a time.`;
+    return `That’s ${formatCount(limitError.lineCount, 'line')}. Add up to ${limit} at a time.`;
   }
   const limit = formatCount(MAX_CAPTURE_LINE_LENGTH, 'character');
-  return `Line ${refusal.lineNumber} has ${formatCount(refusal.length, 'character')}. A line can have up to ${limit}.`;
+  return `Line ${limitError.lineNumber} has ${formatCount(limitError.length, 'character')}. A line can have up to ${limit}.`;
 }
 
 /** Names every list that received a task, unless all of them went to `listDate`. */

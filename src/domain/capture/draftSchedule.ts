@@ -1,4 +1,4 @@
-import { DEFAULT_ESTIMATE_MIN, MAX_TITLE_LENGTH } from '@/contracts/limits';
+import { DEFAULT_ESTIMATE_MINUTES, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@/domain/dates/wallClock';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { isCrossingMidnight, type WorkingHours } from '@/domain/scheduling/workingHours';
+import { isCrossingMidnight, type WorkingHours } from '@/domain/dates/workingHours';
 import { truncateText } from '@/domain/text/truncateText';
 
 import type { Capture, ParsedTaskDraft } from './parseCapture';
@@ -51,7 +51,7 @@ export function getDraftInterval(
 ): Interval | null {
   if (!draft.startTime) return null;
   const start = getDraftStart(date, draft.startTime, timing);
-  return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MIN) * MINUTE_MS };
+  return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MINUTES) * MINUTE_MS };
 }
 
 /** The days on which `drafts` create timeboxes. */

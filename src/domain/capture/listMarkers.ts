@@ -1,4 +1,4 @@
-import type { SourceLine } from './splitLines';
+import type { SourceLine } from '@/domain/text/splitLines';
 
 const TAB_WIDTH = 4;
 /** Such as a quote, a bullet, a number and a checkbox. */

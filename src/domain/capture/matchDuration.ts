@@ -1,4 +1,4 @@
-import { MAX_ESTIMATE_MIN, MIN_ESTIMATE_MIN } from '@/contracts/limits';
+import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 
 import type { ShorthandMatch } from './shorthand';
 
@@ -19,8 +19,8 @@ const WRITTEN_DURATIONS = new Map([
   ['for an hour', 60],
 ]);
 
-export function isValidEstimate(totalMin: number): boolean {
-  return totalMin >= MIN_ESTIMATE_MIN && totalMin <= MAX_ESTIMATE_MIN;
+export function isValidEstimate(totalMinutes: number): boolean {
+  return totalMinutes >= MIN_ESTIMATE_MINUTES && totalMinutes <= MAX_ESTIMATE_MINUTES;
 }
 
 /** Returns undefined when `phrase` is not a duration, and NaN when it is an implausible one. */
@@ -30,8 +30,8 @@ function parseMinutes(phrase: string): number | undefined {
   const [, decimalHours] = HOURS.exec(phrase) ?? [];
   if (decimalHours) return Math.round(Number(decimalHours.replace(',', '.')) * 60);
   const [, hours, attachedMinutes, unitMinutes] = HOURS_AND_MINUTES.exec(phrase) ?? [];
-  const extraMin = Number(attachedMinutes ?? unitMinutes);
-  if (hours) return extraMin < 60 ? Number(hours) * 60 + extraMin : NaN;
+  const extraMinutes = Number(attachedMinutes ?? unitMinutes);
+  if (hours) return extraMinutes < 60 ? Number(hours) * 60 + extraMinutes : NaN;
   return WRITTEN_DURATIONS.get(phrase.toLowerCase());
 }
 

@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, toLocalTime } from '@/domain/dates/wallClock';
 import { isValidEstimate } from './matchDuration';
 import type { ShorthandMatch } from './shorthand';
 
-const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** "3:30" usually means the afternoon but may not, so a shorter hour needs "am", "pm" or a leading zero. */
 const MIN_UNAMBIGUOUS_HOUR = 6;
 
@@ -32,7 +32,7 @@ function resolveMinuteOfDay({ hourText, minute, meridiem }: ClockTime): number |
   const hour = Number(hourText);
   if (meridiem) {
     if (hour < 1 || hour > 12) return null;
-    return (hour % 12) * 60 + minute + (meridiem === 'p' ? HALF_DAY_MIN : 0);
+    return (hour % 12) * 60 + minute + (meridiem === 'p' ? HALF_DAY_MINUTES : 0);
   }
   const isAmbiguous = hourText.length === 1 && hour < MIN_UNAMBIGUOUS_HOUR;
   return hour > 23 || isAmbiguous ? null : hour * 60 + minute;
@@ -42,8 +42,8 @@ function getMinuteIgnoringMeridiem({ hourText, minute }: ClockTime): number {
   return Number(hourText) * 60 + minute;
 }
 
-function getElapsedMin(fromMinute: number, toMinute: number, periodMin: number): number {
-  return (toMinute - fromMinute + MINUTES_PER_DAY) % periodMin;
+function getElapsedMinutes(fromMinute: number, toMinute: number, periodMinutes: number): number {
+  return (toMinute - fromMinute + MINUTES_PER_DAY) % periodMinutes;
 }
 
 function toTimeMatch(time: ClockTime): ShorthandMatch {
@@ -52,23 +52,26 @@ function toTimeMatch(time: ClockTime): ShorthandMatch {
 }
 
 /** A side without "am" or "pm" takes the reading closest to the other side, as in "11-1pm" or "12:30-1:30". */
-function resolveRange(start: ClockTime, end: ClockTime): { startMinute: number; durationMin: number } | null {
+function resolveRange(
+  start: ClockTime,
+  end: ClockTime,
+): { startMinute: number; durationMinutes: number } | null {
   const startMinute = resolveMinuteOfDay(start);
   const endMinute = resolveMinuteOfDay(end);
   if (end.meridiem && !start.meridiem && Number(start.hourText) <= 12) {
     if (endMinute === null) return null;
-    const durationMin = getElapsedMin(getMinuteIgnoringMeridiem(start), endMinute, HALF_DAY_MIN);
-    return { startMinute: getElapsedMin(durationMin, endMinute, MINUTES_PER_DAY), durationMin };
+    const durationMinutes = getElapsedMinutes(getMinuteIgnoringMeridiem(start), endMinute, HALF_DAY_MINUTES);
+    return { startMinute: getElapsedMinutes(durationMinutes, endMinute, MINUTES_PER_DAY), durationMinutes };
   }
   if (startMinute === null) return null;
   if (!end.meridiem && (end.hourText.length === 1 || (start.meridiem && Number(end.hourText) <= 12))) {
     return {
       startMinute,
-      durationMin: getElapsedMin(startMinute, getMinuteIgnoringMeridiem(end), HALF_DAY_MIN),
+      durationMinutes: getElapsedMinutes(startMinute, getMinuteIgnoringMeridiem(end), HALF_DAY_MINUTES),
     };
   }
   if (endMinute === null) return null;
-  return { startMinute, durationMin: getElapsedMin(startMinute, endMinute, MINUTES_PER_DAY) };
+  return { startMinute, durationMinutes: getElapsedMinutes(startMinute, endMinute, MINUTES_PER_DAY) };
 }
 
 function isExplicitTime(time: ClockTime): boolean {
@@ -84,10 +87,10 @@ function matchRange(phrase: string): ShorthandMatch | null {
   // In "9:00 - 2 eggs" the number belongs to the title.
   if (!start || !end || !isExplicitTime(end)) return null;
   const range = resolveRange(start, end);
-  if (!range || !isValidEstimate(range.durationMin)) return { kind: 'time', fields: null };
+  if (!range || !isValidEstimate(range.durationMinutes)) return { kind: 'time', fields: null };
   return {
     kind: 'time',
-    fields: { startTime: toLocalTime(range.startMinute), estimateMin: range.durationMin },
+    fields: { startTime: toLocalTime(range.startMinute), estimateMin: range.durationMinutes },
   };
 }
 

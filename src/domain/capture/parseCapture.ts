@@ -1,13 +1,13 @@
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
 import { truncateText } from '@/domain/text/truncateText';
+import { splitLines, type SourceLine } from '@/domain/text/splitLines';
 
 import { findShorthand } from './findShorthand';
 import { groupLines, type ListItem } from './groupLines';
 import { parseListLines } from './listMarkers';
 import { createPhraseMatcher, type PhraseMatcher } from './matchPhrase';
 import type { ShorthandFields, ShorthandKind } from './shorthand';
-import { splitLines, type SourceLine } from './splitLines';
 
 export const MAX_CAPTURE_LINE_COUNT = 1000;
 /** A long line is kept whole in the notes. */
@@ -34,7 +34,7 @@ export interface SkippedHeading {
   text: string;
 }
 
-export type CaptureRefusal =
+export type CaptureLimitError =
   | { reason: 'tooManyLines'; lineCount: number }
   | { reason: 'lineTooLong'; lineNumber: number; length: number };
 
@@ -44,7 +44,7 @@ export interface Capture {
   draftParts: ShorthandPart[][];
   skippedHeadings: SkippedHeading[];
   /** When set, there are no drafts. */
-  refusal?: CaptureRefusal;
+  limitError?: CaptureLimitError;
 }
 
 export interface CaptureOptions {
@@ -53,7 +53,7 @@ export interface CaptureOptions {
   literalIds?: readonly string[];
 }
 
-function findRefusal(lines: readonly SourceLine[]): CaptureRefusal | undefined {
+function findLimitError(lines: readonly SourceLine[]): CaptureLimitError | undefined {
   if (lines.length > MAX_CAPTURE_LINE_COUNT) return { reason: 'tooManyLines', lineCount: lines.length };
   const longLine = lines.find((line) => line.text.length > MAX_CAPTURE_LINE_LENGTH);
   return longLine && { reason: 'lineTooLong', lineNumber: longLine.lineNumber, length: longLine.text.length };
@@ -90,8 +90,8 @@ function parseItem(
 export function parseCapture(text: string, { today, literalIds = [] }: CaptureOptions): Capture {
   const lines = splitLines(text);
   const capture: Capture = { drafts: [], draftParts: [], skippedHeadings: [] };
-  const refusal = findRefusal(lines);
-  if (refusal) return { ...capture, refusal };
+  const limitError = findLimitError(lines);
+  if (limitError) return { ...capture, limitError };
 
   const matchPhrase = createPhraseMatcher(today);
   const literalIdSet = new Set(literalIds);

@@ -7,8 +7,8 @@ import { countDaysBetween, parseLocalDate } from './calendarDates';
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "15:30" or "3:30 PM". */
-export function formatLocalTime(time: LocalTime, uses24HourClock: boolean): string {
-  if (uses24HourClock) return time;
+export function formatLocalTime(time: LocalTime, is24HourClock: boolean): string {
+  if (is24HourClock) return time;
   const hours = Number(time.slice(0, 2));
   return `${hours % 12 || 12}${time.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
 }

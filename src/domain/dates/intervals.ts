@@ -10,6 +10,6 @@ export function isOverlapping(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-export function getDurationMin({ start, end }: Interval): number {
+export function getDurationMinutes({ start, end }: Interval): number {
   return Math.round((end - start) / 60_000);
 }

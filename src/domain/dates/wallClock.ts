@@ -37,8 +37,9 @@ export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: strin
   const targetDate = addDaysToDate(date, Math.floor(minuteOfDay / MINUTES_PER_DAY));
   const instant = fromZonedTime(`${targetDate}T${toLocalTime(minuteOfDay)}:00`, timeZone).getTime();
   // date-fns-tz resolves a skipped time backward, which can land on the previous day.
-  const skippedMin = (minuteOfDay - getMinuteOfDay(instant, timeZone) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return instant + skippedMin * MINUTE_MS;
+  const skippedMinutes =
+    (minuteOfDay - getMinuteOfDay(instant, timeZone) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return instant + skippedMinutes * MINUTE_MS;
 }
 
 /** Selectors ask for the same few days on every write, and Intl is slow in Hermes. */

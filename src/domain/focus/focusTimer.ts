@@ -30,10 +30,10 @@ type SessionFields = Omit<RecordFields<'focusSession'>, 'blockedAttempts'>;
 export function listFocusPhases(plan: FocusPlan, now: Instant): Phase[] {
   if (plan.mode === 'sleep') return [createPhase('sleep', 'Sleep', Math.max(0, plan.wakeAt - now))];
   if (plan.mode === 'single') return [createPhase('focus', 'Focus', plan.minutes * MINUTE_MS)];
-  const { work, break: breakMin, cycles } = plan.pomodoro;
+  const { work, break: breakMinutes, cycles } = plan.pomodoro;
   return Array.from({ length: cycles }, (_, index) => [
     createPhase('focus', `Focus ${index + 1} of ${cycles}`, work * MINUTE_MS),
-    createPhase('break', 'Break', breakMin * MINUTE_MS),
+    createPhase('break', 'Break', breakMinutes * MINUTE_MS),
   ])
     .flat()
     .slice(0, -1);

@@ -10,8 +10,8 @@ export function getInsightId({ unit, start }: Period): string {
 
 /** Covers the totals only, so that a change of time zone, which shifts the hours, outdates no insight. */
 export function getFiguresKey(figures: InsightFigures): string {
-  const { focusMin, sessionCount, plannedCount, doneCount, estimatedMin, actualMin } = figures;
-  return [focusMin, sessionCount, plannedCount, doneCount, estimatedMin, actualMin].join(':');
+  const { focusMinutes, sessionCount, plannedCount, doneCount, estimatedMinutes, actualMin } = figures;
+  return [focusMinutes, sessionCount, plannedCount, doneCount, estimatedMinutes, actualMin].join(':');
 }
 
 /** Omits `taskTimes`, which holds task titles. */
@@ -19,13 +19,13 @@ export function createInsightRequest(
   period: Period,
   { taskTimes: _taskTimes, ...figures }: Statistics,
   previousStatistics: Statistics,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): InsightRequest {
   return {
     period: period.unit,
     periodStart: period.start,
-    figures: { ...figures, previousFocusMin: previousStatistics.focusMin },
-    uses24HourClock,
+    figures: { ...figures, previousFocusMinutes: previousStatistics.focusMinutes },
+    is24HourClock,
   };
 }
 

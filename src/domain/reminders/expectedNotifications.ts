@@ -29,7 +29,7 @@ export interface NotificationSources {
   doneRoutineIds: readonly string[];
   plannedDates: readonly LocalDate[];
   timeZone: string;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
 }
 
 function listPlanReminders(sources: NotificationSources, dates: LocalDate[]): LocalNotification[] {
@@ -41,13 +41,13 @@ function listPlanReminders(sources: NotificationSources, dates: LocalDate[]): Lo
 }
 
 function listTimeboxReminders(sources: NotificationSources, now: Instant): LocalNotification[] {
-  const { settings, timer, openTimeboxes, timeZone, uses24HourClock } = sources;
+  const { settings, timer, openTimeboxes, timeZone, is24HourClock } = sources;
   if (!settings.timeboxReminderOn) return [];
   const runningTimeboxId = timer?.kind === 'focus' ? timer.timeboxId : null;
   return openTimeboxes
     .filter(({ id, start }) => start > now && id !== runningTimeboxId)
     .map((timebox) =>
-      createTimeboxReminder(timebox, settings.timeboxReminderLeadMin, timeZone, uses24HourClock),
+      createTimeboxReminder(timebox, settings.timeboxReminderLeadMin, timeZone, is24HourClock),
     );
 }
 

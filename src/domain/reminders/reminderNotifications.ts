@@ -3,7 +3,7 @@ import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { addDaysToDate } from '../dates/calendarDates';
 import { formatDuration, formatLocalTime } from '../dates/formatting';
-import { getDurationMin } from '../dates/intervals';
+import { getDurationMinutes } from '../dates/intervals';
 import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, toMinuteOfDay } from '../dates/wallClock';
 import type { RoutineOccurrence } from '../routines/routineOccurrences';
 import { formatCount } from '../text/formatCount';
@@ -23,17 +23,17 @@ export function createPlanReminder(date: LocalDate, time: LocalTime, timeZone: s
 
 export function createTimeboxReminder(
   timebox: TitledTimebox,
-  leadMin: number,
+  leadMinutes: number,
   timeZone: string,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): LocalNotification {
   const formatTime = (instant: Instant): string =>
-    formatLocalTime(getLocalTime(instant, timeZone), uses24HourClock);
-  const leadText = leadMin === 0 ? 'Starts now' : `Starts in ${formatCount(leadMin, 'minute')}`;
+    formatLocalTime(getLocalTime(instant, timeZone), is24HourClock);
+  const leadText = leadMinutes === 0 ? 'Starts now' : `Starts in ${formatCount(leadMinutes, 'minute')}`;
   return {
     id: `timebox-${timebox.id}`,
     channel: 'reminders',
-    fireAt: timebox.start - leadMin * MINUTE_MS,
+    fireAt: timebox.start - leadMinutes * MINUTE_MS,
     title: timebox.title,
     body: `${leadText} · ${formatTime(timebox.start)} – ${formatTime(timebox.end)}`,
     link: `today?date=${getLocalDate(timebox.start, timeZone)}&timeboxId=${timebox.id}`,
@@ -42,7 +42,7 @@ export function createTimeboxReminder(
 
 export function createRoutineReminder(occurrence: RoutineOccurrence): LocalNotification {
   const { routine, date, start } = occurrence;
-  const duration = formatDuration(getDurationMin(occurrence));
+  const duration = formatDuration(getDurationMinutes(occurrence));
   return {
     id: `routine-${routine.id}-${date}`,
     channel: 'reminders',

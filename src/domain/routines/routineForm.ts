@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MIN } from '@/contracts/limits';
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MINUTES } from '@/contracts/limits';
 import { routineFieldsSchema, routineStepSchema } from '@/contracts/records/routine';
 
 const TOO_LONG_MESSAGE = `Keep it to ${MAX_NAME_LENGTH} characters.`;
-const MINUTES_MESSAGE = `A step takes 1 to ${MAX_ROUTINE_STEP_MIN} minutes.`;
+const MINUTES_MESSAGE = `A step takes 1 to ${MAX_ROUTINE_STEP_MINUTES} minutes.`;
 
 /** The record's fields that the editor sets, with the messages that it shows. */
 export const routineFormSchema = routineFieldsSchema
@@ -15,7 +15,10 @@ export const routineFormSchema = routineFieldsSchema
       .array(
         routineStepSchema.extend({
           title: z.string().trim().min(1, 'Name this step.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
-          minutes: z.int(MINUTES_MESSAGE).min(1, MINUTES_MESSAGE).max(MAX_ROUTINE_STEP_MIN, MINUTES_MESSAGE),
+          minutes: z
+            .int(MINUTES_MESSAGE)
+            .min(1, MINUTES_MESSAGE)
+            .max(MAX_ROUTINE_STEP_MINUTES, MINUTES_MESSAGE),
         }),
       )
       .min(1)
@@ -29,4 +32,4 @@ export const routineFormSchema = routineFieldsSchema
 export type RoutineForm = z.infer<typeof routineFormSchema>;
 export type RoutineStep = RoutineForm['steps'][number];
 
-export const DEFAULT_STEP_MIN = 5;
+export const DEFAULT_STEP_MINUTES = 5;

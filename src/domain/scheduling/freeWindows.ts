@@ -1,4 +1,4 @@
-import { getDurationMin, isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, isOverlapping, type Interval } from '@/domain/dates/intervals';
 
 import { ceilToGrid, floorToGrid } from './grid';
 
@@ -19,6 +19,6 @@ export function getFreeWindows(range: Interval, busyIntervals: readonly Interval
     .filter(({ start, end }) => start < end);
 }
 
-export function sumDurationMin(intervals: readonly Interval[]): number {
-  return intervals.reduce((totalMin, interval) => totalMin + getDurationMin(interval), 0);
+export function sumDurationMinutes(intervals: readonly Interval[]): number {
+  return intervals.reduce((totalMinutes, interval) => totalMinutes + getDurationMinutes(interval), 0);
 }

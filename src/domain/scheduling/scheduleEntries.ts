@@ -3,7 +3,7 @@ import type { Interval } from '@/domain/dates/intervals';
 import type { TimeboxDetails, TimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 
 import type { BusyInterval } from './busyIntervals';
-import { sumDurationMin } from './freeWindows';
+import { sumDurationMinutes } from './freeWindows';
 
 interface EntryBase extends BusyInterval {
   /** False for what is done, and for an event that its calendar marks as free. */
@@ -33,8 +33,8 @@ export function listTimeboxEntries(entries: readonly ScheduleEntry[]): TimeboxEn
 }
 
 /** The minutes of the timeboxes that fall inside `day`. */
-export function sumPlannedMin(entries: readonly ScheduleEntry[], day: Interval): number {
-  return sumDurationMin(
+export function sumPlannedMinutes(entries: readonly ScheduleEntry[], day: Interval): number {
+  return sumDurationMinutes(
     listTimeboxEntries(entries).map(({ start, end }) => ({
       start: Math.max(start, day.start),
       end: Math.min(end, day.end),

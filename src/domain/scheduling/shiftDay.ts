@@ -1,5 +1,5 @@
 import type { Instant } from '@/contracts/records';
-import { getDurationMin, isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 
 import { fillFreeWindows } from './fillFreeWindows';
@@ -65,10 +65,10 @@ export function planDayShift(input: ShiftInput): ShiftPlan {
       stationaryIntervals.push(entry);
       continue;
     }
-    const durationMin = getDurationMin(entry) - sumFocusMinutes(entry.sessions, entry);
+    const durationMinutes = getDurationMinutes(entry) - sumFocusMinutes(entry.sessions, entry);
     const range = { start: Math.max(now, entry.start), end: dayEnd };
     const freeWindows = getFreeWindows(range, [...stationaryIntervals, ...reservedIntervals]);
-    const [placement] = fillFreeWindows([{ durationMin }], freeWindows);
+    const [placement] = fillFreeWindows([{ durationMinutes }], freeWindows);
     if (placement) {
       plan.moves.push({ entry, start: placement.start, end: placement.end });
       reservedIntervals.push(placement);

@@ -7,16 +7,16 @@ export function getPeakIndex(values: readonly number[]): number {
 }
 
 /** The daytime hours, extended to every hour that has focus. */
-export function listChartHours(focusMinByHour: readonly number[]): number[] {
-  const focusedHours = focusMinByHour.flatMap((focusMin, hour) => (focusMin > 0 ? [hour] : []));
+export function listChartHours(focusMinutesByHour: readonly number[]): number[] {
+  const focusedHours = focusMinutesByHour.flatMap((focusMinutes, hour) => (focusMinutes > 0 ? [hour] : []));
   const firstHour = Math.min(FIRST_DAYTIME_HOUR, ...focusedHours);
   const lastHour = Math.max(LAST_DAYTIME_HOUR, ...focusedHours);
   return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => firstHour + index);
 }
 
 /** The top of a minutes axis: 30 minutes, an hour or an even number of hours, so that its middle is round too. */
-export function getAxisMaximumMin(values: readonly number[]): number {
+export function getAxisMaximumMinutes(values: readonly number[]): number {
   const maximum = Math.max(1, ...values);
-  const stepMin = maximum > 60 ? 120 : 30;
-  return Math.ceil(maximum / stepMin) * stepMin;
+  const stepMinutes = maximum > 60 ? 120 : 30;
+  return Math.ceil(maximum / stepMinutes) * stepMinutes;
 }

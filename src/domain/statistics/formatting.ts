@@ -7,14 +7,14 @@ export function formatChange(change: number, formatAmount: (amount: number) => s
 }
 
 /** "09" or "9am", for a chart axis. */
-export function formatAxisHour(hour: number, uses24HourClock: boolean): string {
-  return uses24HourClock ? String(hour).padStart(2, '0') : `${hour % 12 || 12}${hour < 12 ? 'am' : 'pm'}`;
+export function formatAxisHour(hour: number, is24HourClock: boolean): string {
+  return is24HourClock ? String(hour).padStart(2, '0') : `${hour % 12 || 12}${hour < 12 ? 'am' : 'pm'}`;
 }
 
 const ESTIMATE_TOLERANCE = 0.05;
 
-export function describeEstimateError(estimatedMin: number, actualMin: number): string {
-  const errorMin = Math.abs(actualMin - estimatedMin);
-  if (errorMin <= estimatedMin * ESTIMATE_TOLERANCE) return 'Your estimates were spot on';
-  return `Tasks took ${formatDuration(errorMin)} ${actualMin > estimatedMin ? 'longer' : 'less'} than you estimated`;
+export function describeEstimateError(estimatedMinutes: number, actualMin: number): string {
+  const errorMinutes = Math.abs(actualMin - estimatedMinutes);
+  if (errorMinutes <= estimatedMinutes * ESTIMATE_TOLERANCE) return 'Your estimates were spot on';
+  return `Tasks took ${formatDuration(errorMinutes)} ${actualMin > estimatedMinutes ? 'longer' : 'less'} than you estimated`;
 }

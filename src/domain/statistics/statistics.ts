@@ -7,24 +7,24 @@ import type { Progress } from '../tasks/progress';
 import { HOURS_PER_DAY, type DayRange } from './dayRange';
 
 export interface FocusStatistics {
-  focusMin: number;
+  focusMinutes: number;
   sessionCount: number;
-  focusMinByHour: number[];
-  focusMinByDay: number[];
+  focusMinutesByHour: number[];
+  focusMinutesByDay: number[];
   blockedAttempts: number;
 }
 
 export interface TaskTime {
   taskId: string;
   title: string;
-  estimatedMin: number;
+  estimatedMinutes: number;
   actualMin: number;
 }
 
 export interface Statistics extends FocusStatistics, Progress {
   /** The done tasks that were timed, the furthest from its estimate first. */
   taskTimes: TaskTime[];
-  estimatedMin: number;
+  estimatedMinutes: number;
   actualMin: number;
 }
 
@@ -49,13 +49,13 @@ function splitByHour(intervals: readonly Interval[], { hourStarts }: DayRange): 
 export function computeFocusStatistics(sessions: readonly FocusSession[], range: DayRange): FocusStatistics {
   const focusSessions = sessions.filter(({ mode, actualMin }) => mode !== 'sleep' && actualMin > 0);
   return {
-    focusMin: sumFocusMinutes(focusSessions, range),
+    focusMinutes: sumFocusMinutes(focusSessions, range),
     sessionCount: focusSessions.length,
-    focusMinByHour: splitByHour(
+    focusMinutesByHour: splitByHour(
       focusSessions.flatMap(({ focusIntervals }) => focusIntervals),
       range,
     ),
-    focusMinByDay: range.days.map((day) => sumFocusMinutes(focusSessions, day)),
+    focusMinutesByDay: range.days.map((day) => sumFocusMinutes(focusSessions, day)),
     blockedAttempts: sumBy(sessions, ({ blockedAttempts }) => blockedAttempts),
   };
 }

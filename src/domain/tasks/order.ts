@@ -1,5 +1,5 @@
 import type { Task } from '@/contracts/records';
-import { moveItem } from '@/domain/collections/moveItem';
+import { moveItem } from '@/utils/moveItem';
 
 /** The gap between consecutive `order` values, so that most reorders write one task. */
 export const ORDER_STEP = 1024;

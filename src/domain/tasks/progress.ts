@@ -17,6 +17,6 @@ export function countProgress(dayTasks: readonly Task[]): Progress {
   };
 }
 
-export function sumEstimateMin(tasks: readonly Task[]): number {
-  return tasks.reduce((totalMin, task) => totalMin + task.estimateMin, 0);
+export function sumEstimateMinutes(tasks: readonly Task[]): number {
+  return tasks.reduce((totalMinutes, task) => totalMinutes + task.estimateMin, 0);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import { taskFieldsSchema } from '@/contracts/records/task';
-import { toSingleLine } from '@/domain/capture/splitLines';
+import { toSingleLine } from '@/domain/text/splitLines';
 import { formatCount } from '@/domain/text/formatCount';
 
 /** The fields of the task sheet. */

@@ -1,6 +1,6 @@
 import type { Task } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
-import { getPlanningInterval, type WorkingHours } from '@/domain/scheduling/workingHours';
+import { getPlanningInterval, type WorkingHours } from '@/domain/dates/workingHours';
 
 /** A task's day includes a timebox that crosses midnight, and working hours that end after midnight. */
 export function isOnTaskDay(

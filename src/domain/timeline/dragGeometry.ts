@@ -1,5 +1,5 @@
-import { MIN_TIMEBOX_MIN } from '@/contracts/limits';
-import { GRID_MIN } from '@/domain/scheduling/grid';
+import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
+import { GRID_MINUTES } from '@/domain/scheduling/grid';
 
 import type { MinuteRange } from './timeAxis';
 
@@ -12,45 +12,56 @@ export interface DragOrigin extends MinuteRange {
 }
 
 /** A resize follows the finger below the minimum length, so that the user sees it snap back. */
-const MIN_PREVIEW_MIN = 8;
+const MIN_PREVIEW_MINUTES = 8;
 const MAX_EDGE_ZONE_HEIGHT = 64;
 /** A shorter drag keeps its original range, on the grid or not. */
-const DRAG_THRESHOLD_MIN = GRID_MIN / 3;
+const DRAG_THRESHOLD_MINUTES = GRID_MINUTES / 3;
 /** Points per millisecond. */
 const MIN_SCROLL_SPEED = 0.1;
 const MAX_SCROLL_SPEED = 0.6;
 
 function roundToGrid(minute: number): number {
   'worklet';
-  return Math.round(minute / GRID_MIN) * GRID_MIN;
+  return Math.round(minute / GRID_MINUTES) * GRID_MINUTES;
 }
 
-/** The range under the finger, after it has moved by `deltaMin`. */
-export function getDraggedRange(origin: DragOrigin, deltaMin: number, axisEndMinute: number): MinuteRange {
+/** The range under the finger, after it has moved by `deltaMinutes`. */
+export function getDraggedRange(
+  origin: DragOrigin,
+  deltaMinutes: number,
+  axisEndMinute: number,
+): MinuteRange {
   'worklet';
   const { mode, startMinute, endMinute } = origin;
   if (mode === 'resize') {
     const maxEndMinute = Math.max(axisEndMinute, endMinute);
     return {
       startMinute,
-      endMinute: Math.min(Math.max(endMinute + deltaMin, startMinute + MIN_PREVIEW_MIN), maxEndMinute),
+      endMinute: Math.min(
+        Math.max(endMinute + deltaMinutes, startMinute + MIN_PREVIEW_MINUTES),
+        maxEndMinute,
+      ),
     };
   }
   const nextStartMinute = Math.min(
-    Math.max(startMinute + deltaMin, Math.min(startMinute, 0)),
-    axisEndMinute - GRID_MIN,
+    Math.max(startMinute + deltaMinutes, Math.min(startMinute, 0)),
+    axisEndMinute - GRID_MINUTES,
   );
   return { startMinute: nextStartMinute, endMinute: nextStartMinute + endMinute - startMinute };
 }
 
 /** The range that a drop would store. A timebox with a typed time such as 14:10 keeps it until it is moved. */
-export function getSnappedRange(origin: DragOrigin, deltaMin: number, axisEndMinute: number): MinuteRange {
+export function getSnappedRange(
+  origin: DragOrigin,
+  deltaMinutes: number,
+  axisEndMinute: number,
+): MinuteRange {
   'worklet';
-  if (Math.abs(deltaMin) < DRAG_THRESHOLD_MIN)
+  if (Math.abs(deltaMinutes) < DRAG_THRESHOLD_MINUTES)
     return { startMinute: origin.startMinute, endMinute: origin.endMinute };
-  const { startMinute, endMinute } = getDraggedRange(origin, deltaMin, axisEndMinute);
+  const { startMinute, endMinute } = getDraggedRange(origin, deltaMinutes, axisEndMinute);
   if (origin.mode === 'resize') {
-    return { startMinute, endMinute: Math.max(roundToGrid(endMinute), startMinute + MIN_TIMEBOX_MIN) };
+    return { startMinute, endMinute: Math.max(roundToGrid(endMinute), startMinute + MIN_TIMEBOX_MINUTES) };
   }
   const snappedStartMinute = roundToGrid(startMinute);
   return {

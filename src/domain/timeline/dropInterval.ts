@@ -1,4 +1,4 @@
-import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 
 import {
   getAxisInstant,
@@ -15,8 +15,8 @@ import {
 export function getDropInterval(axis: TimeAxis, range: MinuteRange, timebox: Interval): Interval {
   const { startMinute, endMinute } = getMinuteRange(axis, timebox);
   if (range.startMinute !== startMinute) {
-    return getTimeboxInterval(getAxisInstant(axis, range.startMinute), getDurationMin(timebox));
+    return getTimeboxInterval(getAxisInstant(axis, range.startMinute), getDurationMinutes(timebox));
   }
   const end = range.endMinute === endMinute ? timebox.end : getAxisInstant(axis, range.endMinute);
-  return getTimeboxInterval(timebox.start, getDurationMin({ start: timebox.start, end }));
+  return getTimeboxInterval(timebox.start, getDurationMinutes({ start: timebox.start, end }));
 }

@@ -1,5 +1,5 @@
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
-import { GRID_MIN } from '@/domain/scheduling/grid';
+import { GRID_MINUTES } from '@/domain/scheduling/grid';
 import type { ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
 
 import { getMinuteRange, type MinuteRange, type TimeAxis } from './timeAxis';
@@ -15,7 +15,7 @@ function getDrawnRange(axis: TimeAxis, interval: Interval): MinuteRange {
   const startMinute = Math.max(range.startMinute, 0);
   return {
     startMinute,
-    endMinute: Math.max(Math.min(range.endMinute, axis.endMinute), startMinute + GRID_MIN),
+    endMinute: Math.max(Math.min(range.endMinute, axis.endMinute), startMinute + GRID_MINUTES),
   };
 }
 

@@ -8,10 +8,10 @@ import { isOnAxis, type TimeAxis } from './timeAxis';
 /** The earliest free time that fits, else the next grid step on today, else the start of the working hours. */
 export function getSuggestedStart(
   { axis, freeWindows }: { axis: TimeAxis; freeWindows: readonly Interval[] },
-  durationMin: number,
+  durationMinutes: number,
   now: Instant,
 ): Instant {
-  const [placement] = fillFreeWindows([{ durationMin }], freeWindows);
+  const [placement] = fillFreeWindows([{ durationMinutes }], freeWindows);
   if (placement) return placement.start;
   const nextStep = ceilToGrid(now);
   return isOnAxis(axis, nextStep) ? nextStep : ceilToGrid(axis.workingInterval.start);

@@ -1,7 +1,7 @@
-import { MAX_TIMEBOX_MIN, MIN_TIMEBOX_MIN } from '@/contracts/limits';
+import { MAX_TIMEBOX_MINUTES, MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
 import { addDaysToDate, countDaysBetween } from '@/domain/dates/calendarDates';
-import { getDurationMin, type Interval } from '@/domain/dates/intervals';
+import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import {
   getInstant,
   getLocalDate,
@@ -11,7 +11,7 @@ import {
   toLocalTime,
   toMinuteOfDay,
 } from '@/domain/dates/wallClock';
-import { getPlanningInterval, getWorkingInterval, type WorkingHours } from '@/domain/scheduling/workingHours';
+import { getPlanningInterval, getWorkingInterval, type WorkingHours } from '@/domain/dates/workingHours';
 
 /** Wall-clock minutes from the midnight that begins the axis. They can be negative or exceed 1440. */
 export interface MinuteRange {
@@ -49,7 +49,8 @@ export function isOnAxis(axis: TimeAxis, instant: Instant): boolean {
 
 export function getAxisMinute(axis: TimeAxis, instant: Instant): number {
   // Time zone lookups are slow on Hermes, and only a day with a clock change needs them.
-  const isLinear = getDurationMin(axis) === axis.endMinute && instant >= axis.start && instant <= axis.end;
+  const isLinear =
+    getDurationMinutes(axis) === axis.endMinute && instant >= axis.start && instant <= axis.end;
   return isLinear
     ? Math.floor((instant - axis.start) / MINUTE_MS)
     : getWallClockMinute(axis.date, instant, axis.timeZone);
@@ -77,8 +78,8 @@ export function getNearestMinute(axis: TimeAxis, time: LocalTime, referenceMinut
     : minute;
 }
 
-/** `durationMin` is elapsed time, limited to the lengths that a timebox can have. */
-export function getTimeboxInterval(start: Instant, durationMin: number): Interval {
-  const validDurationMin = Math.min(Math.max(durationMin, MIN_TIMEBOX_MIN), MAX_TIMEBOX_MIN);
-  return { start, end: start + validDurationMin * MINUTE_MS };
+/** `durationMinutes` is elapsed time, limited to the lengths that a timebox can have. */
+export function getTimeboxInterval(start: Instant, durationMinutes: number): Interval {
+  const validDurationMinutes = Math.min(Math.max(durationMinutes, MIN_TIMEBOX_MINUTES), MAX_TIMEBOX_MINUTES);
+  return { start, end: start + validDurationMinutes * MINUTE_MS };
 }

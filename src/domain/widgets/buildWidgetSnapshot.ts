@@ -16,7 +16,7 @@ const SNAPSHOT_DAY_COUNT = 3;
 export interface WidgetSnapshotInput {
   today: LocalDate;
   timeZone: string;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   entitlement: Entitlement | null;
   /** Those that overlap `getSnapshotInterval`. */
   timeboxes: readonly TitledTimebox[];
@@ -90,7 +90,7 @@ function buildHabitContent(
 function buildHeadline(
   dayTimeboxes: readonly TitledTimebox[],
   now: Instant,
-  { timeZone, uses24HourClock }: WidgetSnapshotInput,
+  { timeZone, is24HourClock }: WidgetSnapshotInput,
 ): DayContent['headline'] {
   if (dayTimeboxes.length === 0) {
     return { label: 'Nothing planned', title: 'Plan your day', url: 'tidebox://plan' };
@@ -103,7 +103,7 @@ function buildHeadline(
   const isCurrent = timebox.start <= now;
   const time = formatLocalTime(
     getLocalTime(isCurrent ? timebox.end : timebox.start, timeZone),
-    uses24HourClock,
+    is24HourClock,
   );
   return {
     label: isCurrent ? `Now, until ${time}` : `Next, at ${time}`,

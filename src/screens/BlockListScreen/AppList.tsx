@@ -10,7 +10,7 @@ import {
   type InstalledApp,
 } from '@/domain/blocking/blockList';
 import { foldText } from '@/domain/text/foldText';
-import { useLocalValue } from '@/hooks/useLocalValue';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 import { spacing } from '@/theme';
 

@@ -6,9 +6,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button, EmptyState, SkeletonRows, SearchField, Typography } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { formatCount } from '@/domain/text/formatCount';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { DEVICE_QUERY_OPTIONS } from '@/hooks/useBlocking';
-import { useLocalValue } from '@/hooks/useLocalValue';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { DEVICE_QUERY_OPTIONS } from '@/hooks/device/useBlocking';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 import { radii, spacing } from '@/theme';
 

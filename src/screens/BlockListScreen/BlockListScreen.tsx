@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, StackHeader } from '@/components/ui';
-import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { spacing } from '@/theme';
 
 import { AppPicker } from './AppPicker';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, ListGroup, ListRow, ScreenFooter, ScreenScrollView } from '@/components/ui';
-import { useLocalValue } from '@/hooks/useLocalValue';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
 
 /** A list from before Pro expired stays readable. */

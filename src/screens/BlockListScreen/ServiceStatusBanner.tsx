@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BlockingOffBanner } from '@/components/blocker/BlockingOffBanner';
 import { Banner } from '@/components/ui';
-import { useIsBlockerServiceEnabled, useOpenAccessibilitySettings } from '@/hooks/useBlocking';
+import { useIsBlockerServiceEnabled, useOpenAccessibilitySettings } from '@/hooks/device/useBlocking';
 
 export function ServiceStatusBanner(): ReactElement {
   const isServiceEnabled = useIsBlockerServiceEnabled();

@@ -11,7 +11,7 @@ import {
   SkeletonRows,
 } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useHiddenCalendarIds } from '@/hooks/useHiddenCalendarIds';
+import { useHiddenCalendarIds } from '@/hooks/schedule/useHiddenCalendarIds';
 
 /** The device's calendars by account, each with a checkbox that shows its events. */
 export function CalendarList(): ReactElement {

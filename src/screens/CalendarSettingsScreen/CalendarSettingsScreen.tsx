@@ -12,7 +12,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { usePermission } from '@/hooks/usePermission';
+import { usePermission } from '@/hooks/device/usePermission';
 
 import { CalendarList } from './CalendarList';
 

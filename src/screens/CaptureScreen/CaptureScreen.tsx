@@ -6,7 +6,7 @@ import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { formatRelativeDate } from '@/domain/dates/formatting';
-import { useIsDayLoaded } from '@/hooks/useRecords';
+import { useIsDayLoaded } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { appendCaptureText } from '@/repositories/captureText';
 

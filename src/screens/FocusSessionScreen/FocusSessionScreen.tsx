@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useScreenTimer } from '@/components/timers/useScreenTimer';
 import { Screen, StackHeader } from '@/components/ui';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 
 import { RunningSession } from './RunningSession';
 import { SessionSummary } from './SessionSummary';

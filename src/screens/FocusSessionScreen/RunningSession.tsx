@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { BlockingStatus } from '@/components/blocker/BlockingStatus';
 import { CountdownRing } from '@/components/timers/CountdownRing';
 import { EndTimerSheet } from '@/components/timers/EndTimerSheet';
 import { PhaseSegments } from '@/components/timers/PhaseSegments';
@@ -14,12 +13,14 @@ import { getAutoEndAt, getPhaseEndAt } from '@/domain/timers/countdown';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer, Phase } from '@/domain/timers/timer';
 import { endPhase, extendPhase } from '@/domain/timers/transitions';
-import { useCurrentPhase } from '@/hooks/useCountdownValue';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useCurrentPhase } from '@/hooks/timers/useCountdownValue';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
-const EXTENSION_MIN = 5;
+import { BlockingStatus } from './BlockingStatus';
+
+const EXTENSION_MINUTES = 5;
 const REST_TITLES: Partial<Record<Phase['kind'], string>> = { break: 'Take a breather', sleep: 'Rest well' };
 
 export function RunningSession({ timer }: { timer: FocusTimer }): ReactElement {
@@ -63,9 +64,9 @@ export function RunningSession({ timer }: { timer: FocusTimer }): ReactElement {
       ) : (
         <TimerControl
           icon="add"
-          label={`${EXTENSION_MIN} min`}
-          accessibilityLabel={`Add ${EXTENSION_MIN} minutes`}
-          onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, EXTENSION_MIN))}
+          label={`${EXTENSION_MINUTES} min`}
+          accessibilityLabel={`Add ${EXTENSION_MINUTES} minutes`}
+          onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, EXTENSION_MINUTES))}
         />
       )}
     </>

@@ -22,9 +22,9 @@ import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
 import { formatDurationMs, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
 import { listSessions } from '@/repositories/focusSessions';
 
@@ -42,7 +42,9 @@ export function SessionSummary({
   const today = useToday();
   const timeZone = useTimeZone();
   const dayInterval = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
-  const todayMin = useRecords((records) => sumFocusMinutes(listSessions(records, dayInterval), dayInterval));
+  const todayMinutes = useRecords((records) =>
+    sumFocusMinutes(listSessions(records, dayInterval), dayInterval),
+  );
   const canMarkDone = useRecords((records) => hasOpenWork(records, session));
   const elapsedMs = sumIntervalsMs(timer.pastIntervals);
   const fraction = elapsedMs / sumPhasesMs(timer.phases);
@@ -81,7 +83,7 @@ export function SessionSummary({
               stats={[
                 { value: formatTime(session.startedAt), label: 'Started' },
                 { value: formatDuration(session.plannedMin), label: 'Planned' },
-                { value: formatDuration(todayMin), label: 'Today' },
+                { value: formatDuration(todayMinutes), label: 'Today' },
               ]}
             />
           </>

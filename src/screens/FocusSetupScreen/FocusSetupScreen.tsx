@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlockingRows } from '@/components/blocker/BlockingRows';
-import { TimeboxActions } from '@/components/timeline/TimeboxActions';
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import {
   Button,
@@ -16,14 +14,16 @@ import {
 import { useNow } from '@/context/TimeContext';
 import { getTimeboxFocusMinutes } from '@/domain/focus/focusSetup';
 import type { FocusPlan } from '@/domain/focus/focusTimer';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useIsBlockingEnabled } from '@/hooks/useBlocking';
-import { useSettings } from '@/hooks/useSettings';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useIsBlockingEnabled } from '@/hooks/device/useBlocking';
+import { useSettings } from '@/hooks/store/useSettings';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { startFocusSession } from '@/repositories/timers';
 import { spacing } from '@/theme';
 
+import { TimeboxActions } from './TimeboxActions';
+import { BlockingRows } from './BlockingRows';
 import { LengthCard } from './LengthCard';
 import { PomodoroCard } from './PomodoroCard';
 import { SetupNotices } from './SetupNotices';
@@ -48,14 +48,14 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const { requestStart, confirmationSheet } = useStartTimer();
   const [mode, setMode] = useState<FocusPlan['mode']>('single');
   const [taskId, setTaskId] = useState(route.params?.taskId);
-  const [chosenMin, setChosenMin] = useState<number | null>(null);
+  const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
   const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
   const { task, timebox, title } = useFocusTarget(route.params?.timeboxId, taskId);
 
   const openedTimebox = timebox?.id === route.params?.timeboxId ? timebox : undefined;
   const isTimeboxRunning =
     openedTimebox && activeTimer?.kind === 'focus' && activeTimer.timeboxId === openedTimebox.id;
-  const minutes = chosenMin ?? (timebox ? getTimeboxFocusMinutes(timebox, now) : defaultFocusMin);
+  const minutes = chosenMinutes ?? (timebox ? getTimeboxFocusMinutes(timebox, now) : defaultFocusMin);
   const isSleep = mode === 'sleep';
 
   function getPlan(): FocusPlan | null {
@@ -83,7 +83,7 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
               value={mode}
               onChange={setMode}
             />
-            {mode === 'single' && <LengthCard minutes={minutes} onChange={setChosenMin} />}
+            {mode === 'single' && <LengthCard minutes={minutes} onChange={setChosenMinutes} />}
             {mode === 'pomodoro' && <PomodoroCard pomodoro={pomodoro} />}
             {isSleep && <SleepCard wakeTime={wakeTime} wakeAt={wakeAt} onChange={setWakeTime} />}
             {!openedTimebox && !isSleep && <TaskCard task={task} onChange={setTaskId} />}

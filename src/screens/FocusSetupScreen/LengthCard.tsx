@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card, DurationChips, IconButton } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/context/TimeContext';
-import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@/contracts/limits';
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/contracts/limits';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { PlanFigure } from './PlanFigure';
 
-const STEP_MIN = 5;
-const PRESETS_MIN = [15, 25, 45, 60];
+const STEP_MINUTES = 5;
+const PRESETS_MINUTES = [15, 25, 45, 60];
 
 interface LengthCardProps {
   minutes: number;
@@ -31,24 +31,24 @@ export function LengthCard({ minutes, onChange }: LengthCardProps): ReactElement
           icon="remove"
           variant="tinted"
           accessibilityLabel="Shorter"
-          isDisabled={minutes <= MIN_FOCUS_MIN}
-          onPress={() => onChange((Math.ceil(minutes / STEP_MIN) - 1) * STEP_MIN)}
+          isDisabled={minutes <= MIN_FOCUS_MINUTES}
+          onPress={() => onChange((Math.ceil(minutes / STEP_MINUTES) - 1) * STEP_MINUTES)}
         />
         <PlanFigure value={String(minutes)} caption={`minutes, until ${formatTime(endAt)}`} />
         <IconButton
           icon="add"
           variant="tinted"
           accessibilityLabel="Longer"
-          isDisabled={minutes >= MAX_FOCUS_MIN}
-          onPress={() => onChange((Math.floor(minutes / STEP_MIN) + 1) * STEP_MIN)}
+          isDisabled={minutes >= MAX_FOCUS_MINUTES}
+          onPress={() => onChange((Math.floor(minutes / STEP_MINUTES) + 1) * STEP_MINUTES)}
         />
       </View>
       <Slider
         accessibilityLabel="Session length in minutes"
         value={minutes}
-        minimumValue={MIN_FOCUS_MIN}
-        maximumValue={MAX_FOCUS_MIN}
-        step={STEP_MIN}
+        minimumValue={MIN_FOCUS_MINUTES}
+        maximumValue={MAX_FOCUS_MINUTES}
+        step={STEP_MINUTES}
         tapToSeek
         minimumTrackTintColor={colors.progress}
         maximumTrackTintColor={colors.track}
@@ -56,7 +56,7 @@ export function LengthCard({ minutes, onChange }: LengthCardProps): ReactElement
         onValueChange={onChange}
         style={styles.slider}
       />
-      <DurationChips presetsMin={PRESETS_MIN} valueMin={minutes} isCentered onSelect={onChange} />
+      <DurationChips presetsMinutes={PRESETS_MINUTES} valueMinutes={minutes} isCentered onSelect={onChange} />
     </Card>
   );
 }

@@ -8,8 +8,8 @@ import type { Settings } from '@/contracts/records/settings';
 import { listFocusPhases } from '@/domain/focus/focusTimer';
 import { formatCount } from '@/domain/text/formatCount';
 import { sumPhasesMs } from '@/domain/timers/countdown';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { radii, spacing } from '@/theme';
 
 import { PlanFigure } from './PlanFigure';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { NotificationsOffBanner } from '@/components/reminders/NotificationsOffBanner';
 import { Banner } from '@/components/ui';
 import { getSessionTitle } from '@/domain/timers/formatting';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useRemoteSession } from '@/hooks/useRemoteSession';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useRemoteSession } from '@/hooks/timers/useRemoteSession';
 
 export function SetupNotices({ hasAlerts }: { hasAlerts: boolean }): ReactElement {
   const remoteSession = useRemoteSession();

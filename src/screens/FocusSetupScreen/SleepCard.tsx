@@ -5,9 +5,9 @@ import { Banner, Button, Card, TimePickerSheet, Typography } from '@/components/
 import { useNow } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { MAX_SLEEP_HOURS } from '@/domain/focus/wakeTime';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { spacing } from '@/theme';
 
 import { PlanFigure } from './PlanFigure';
@@ -30,7 +30,7 @@ export function SleepCard({ wakeTime, wakeAt, onChange }: SleepCardProps): React
         caption={
           wakeAt === null
             ? 'Wake time'
-            : `Wake time, in ${formatDuration(getDurationMin({ start: now, end: wakeAt }))}`
+            : `Wake time, in ${formatDuration(getDurationMinutes({ start: now, end: wakeAt }))}`
         }
       />
       {wakeAt === null && (

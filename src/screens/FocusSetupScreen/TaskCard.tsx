@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { ListGroup, ListRow } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 

@@ -1,13 +1,13 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { Icon, ListRow, SearchField, Sheet, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { foldText } from '@/domain/text/foldText';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 
 /** A longer list gets a search field instead of more rows. */

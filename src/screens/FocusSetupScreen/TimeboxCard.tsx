@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { ListGroup, ListRow } from '@/components/ui';
 import type { Timebox } from '@/contracts/records';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
 export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: string }): ReactElement {
   const formatTime = useFormatTime();

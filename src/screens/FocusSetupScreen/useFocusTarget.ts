@@ -1,7 +1,7 @@
 import { useNow } from '@/context/TimeContext';
 import type { Task, Timebox } from '@/contracts/records';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes } from '@/repositories/timeboxes';
 
 interface FocusTarget {

@@ -4,8 +4,8 @@ import { useNow, useTimeZone } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
 import { localTimeSchema } from '@/contracts/records/primitives';
 import { getWakeAt, suggestWakeTime } from '@/domain/focus/wakeTime';
-import { useLocalValue } from '@/hooks/useLocalValue';
-import type { LocalValue } from '@/storage/LocalValueStore';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 const lastWakeTimeValue: LocalValue<LocalTime> = {
   key: 'lastWakeTime',

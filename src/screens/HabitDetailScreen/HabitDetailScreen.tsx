@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { HabitSheet } from '@/components/habits/HabitSheet';
 import { Button, EmptyState, IconButton, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { archiveHabit, restoreHabit, updateHabit } from '@/repositories/habits';
 

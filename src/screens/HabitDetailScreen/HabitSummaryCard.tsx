@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Typography } from '@/components/ui';
 import type { Habit } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
-import { useHabitStreak } from '@/hooks/useHabitStreak';
-import { useHabitTone } from '@/hooks/useHabitTone';
+import { useHabitStreak } from '@/components/habits/useHabitStreak';
+import { useHabitTone } from '@/hooks/layout/useHabitTone';
 import { radii, spacing } from '@/theme';
 
 export function HabitSummaryCard({ habit }: { habit: Habit }): ReactElement {

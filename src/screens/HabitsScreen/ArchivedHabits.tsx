@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button, ListGroup, ListRow, Sheet } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Habit } from '@/contracts/records';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { listHabits, restoreHabit } from '@/repositories/habits';
 
 /** A row that opens the archived habits. Renders nothing while there are none. */

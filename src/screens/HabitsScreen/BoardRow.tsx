@@ -7,8 +7,8 @@ import { useToday } from '@/context/TimeContext';
 import type { Habit, LocalDate } from '@/contracts/records';
 import { summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
-import { useHabitTone } from '@/hooks/useHabitTone';
-import { useRecords } from '@/hooks/useRecords';
+import { useHabitTone } from '@/hooks/layout/useHabitTone';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listDayStates } from '@/repositories/habitHistory';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { CheckCircle, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit } from '@/contracts/records';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useHabitStreak } from '@/hooks/useHabitStreak';
-import { useHabitTone } from '@/hooks/useHabitTone';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useHabitStreak } from '@/components/habits/useHabitStreak';
+import { useHabitTone } from '@/hooks/layout/useHabitTone';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
 import { radii, spacing } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit } from '@/contracts/records';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { isHabitChecked } from '@/repositories/habits';
 
 interface HabitsHeaderProps {

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { HabitSheet } from '@/components/habits/HabitSheet';
 import { ListGroup, Screen, ScreenScrollView } from '@/components/ui';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { createHabit, listActiveHabits } from '@/repositories/habits';
 import { getLeastUsedColor } from '@/theme/habitColors';
 

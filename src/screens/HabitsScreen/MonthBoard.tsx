@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MonthSwitcher } from '@/components/habits/MonthSwitcher';
 import { useSelectedMonth } from '@/components/habits/useSelectedMonth';
 import { Button, Card, SkeletonRows, Typography } from '@/components/ui';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { hasHabitChecks, listBoardHabits } from '@/repositories/habitHistory';
 import { spacing } from '@/theme';
 

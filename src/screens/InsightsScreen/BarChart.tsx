@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/ui';
 import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getAxisMaximumMin, getPeakIndex } from '@/domain/statistics/chartValues';
+import { getAxisMaximumMinutes, getPeakIndex } from '@/domain/statistics/chartValues';
 import { spacing, textStyles } from '@/theme';
 
 export interface Bar {
@@ -35,7 +35,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
   const barOpacity = useIsDarkScheme() ? 0.6 : 1;
   const [width, setWidth] = useState(0);
   const values = bars.map(({ minutes }) => minutes);
-  const maximumMin = getAxisMaximumMin(values);
+  const maximumMinutes = getAxisMaximumMinutes(values);
   const peakIndex = getPeakIndex(values);
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * 0.74, MAX_BAR_WIDTH);
@@ -59,7 +59,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
             const height =
               minutes === 0
                 ? EMPTY_BAR_HEIGHT
-                : Math.max((minutes / maximumMin) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
+                : Math.max((minutes / maximumMinutes) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
             return (
               <RoundedRect
                 key={name}
@@ -93,7 +93,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
       <View style={styles.verticalAxis}>
         {GRID_FRACTIONS.map((fraction) => (
           <Typography key={fraction} {...AXIS_LABEL_PROPS} style={styles.verticalLabel}>
-            {formatDuration(maximumMin * fraction)}
+            {formatDuration(maximumMinutes * fraction)}
           </Typography>
         ))}
       </View>

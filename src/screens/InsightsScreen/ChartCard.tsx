@@ -45,7 +45,7 @@ export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElem
       </View>
       {isListShown ? (
         nonZeroBars.map(({ name, minutes }) => (
-          <DurationBar key={name} label={name} minutes={minutes} maximumMin={peak.minutes} />
+          <DurationBar key={name} label={name} minutes={minutes} maximumMinutes={peak.minutes} />
         ))
       ) : (
         <View accessible role="img" accessibilityLabel={`${title}: ${description}`}>

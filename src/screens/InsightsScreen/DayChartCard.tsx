@@ -9,14 +9,14 @@ import { ChartCard } from './ChartCard';
 interface DayChartCardProps {
   weekStart: LocalDate;
   /** Shorter than seven for the week in progress. */
-  focusMinByDay: readonly number[];
+  focusMinutesByDay: readonly number[];
 }
 
-export function DayChartCard({ weekStart, focusMinByDay }: DayChartCardProps): ReactElement {
+export function DayChartCard({ weekStart, focusMinutesByDay }: DayChartCardProps): ReactElement {
   const bars = listDates(weekStart, 7).map((date, index) => ({
     name: formatDate(date, 'EEEE'),
     axisLabel: formatDate(date, 'EEE'),
-    minutes: focusMinByDay[index] ?? 0,
+    minutes: focusMinutesByDay[index] ?? 0,
   }));
   return <ChartCard title="Focus by day" peakLabel="Best day" bars={bars} />;
 }

@@ -8,10 +8,10 @@ import { spacing } from '@/theme';
 interface DurationBarProps {
   label: string;
   minutes: number;
-  maximumMin: number;
+  maximumMinutes: number;
 }
 
-export function DurationBar({ label, minutes, maximumMin }: DurationBarProps): ReactElement {
+export function DurationBar({ label, minutes, maximumMinutes }: DurationBarProps): ReactElement {
   return (
     <View accessible style={styles.bar}>
       <View style={styles.labels}>
@@ -20,7 +20,7 @@ export function DurationBar({ label, minutes, maximumMin }: DurationBarProps): R
         </Typography>
         <Typography variant="calloutStrong">{formatDuration(minutes)}</Typography>
       </View>
-      <ProgressBar fraction={minutes / maximumMin} style={styles.track} />
+      <ProgressBar fraction={minutes / maximumMinutes} style={styles.track} />
     </View>
   );
 }

@@ -12,8 +12,8 @@ import { DurationBar } from './DurationBar';
 const VISIBLE_TASK_COUNT = 3;
 
 export function EstimateCard({ statistics }: { statistics: Statistics }): ReactElement {
-  const { taskTimes, estimatedMin, actualMin } = statistics;
-  const maximumMin = Math.max(estimatedMin, actualMin);
+  const { taskTimes, estimatedMinutes, actualMin } = statistics;
+  const maximumMinutes = Math.max(estimatedMinutes, actualMin);
   const hasTasks = taskTimes.length > 0;
   return (
     <Card style={styles.card}>
@@ -23,21 +23,21 @@ export function EstimateCard({ statistics }: { statistics: Statistics }): ReactE
         </Typography>
         <Typography variant="caption" tone="secondary">
           {hasTasks
-            ? describeEstimateError(estimatedMin, actualMin)
+            ? describeEstimateError(estimatedMinutes, actualMin)
             : 'Focus on a task and tick it off to see how close your estimate was.'}
         </Typography>
       </View>
       {hasTasks && (
         <>
-          <DurationBar label="Estimated" minutes={estimatedMin} maximumMin={maximumMin} />
-          <DurationBar label="Actual" minutes={actualMin} maximumMin={maximumMin} />
+          <DurationBar label="Estimated" minutes={estimatedMinutes} maximumMinutes={maximumMinutes} />
+          <DurationBar label="Actual" minutes={actualMin} maximumMinutes={maximumMinutes} />
           <View style={styles.divider}>
             <Divider />
           </View>
         </>
       )}
       {taskTimes.slice(0, VISIBLE_TASK_COUNT).map((task) => {
-        const [estimated, actual] = [formatDuration(task.estimatedMin), formatDuration(task.actualMin)];
+        const [estimated, actual] = [formatDuration(task.estimatedMinutes), formatDuration(task.actualMin)];
         return (
           <View
             key={task.taskId}

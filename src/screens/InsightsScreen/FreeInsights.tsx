@@ -7,7 +7,7 @@ import { Button, Card, ScreenScrollView, TabHeader, TideIllustration, Typography
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getDayRange } from '@/domain/statistics/dayRange';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { StoredInsights } from './StoredInsights';

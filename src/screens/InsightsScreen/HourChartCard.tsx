@@ -8,14 +8,18 @@ import { formatAxisHour } from '@/domain/statistics/formatting';
 
 import { ChartCard } from './ChartCard';
 
-export function HourChartCard({ focusMinByHour }: { focusMinByHour: readonly number[] }): ReactElement {
+export function HourChartCard({
+  focusMinutesByHour,
+}: {
+  focusMinutesByHour: readonly number[];
+}): ReactElement {
   const is24HourClock = useIs24HourClock();
-  const hours = listChartHours(focusMinByHour);
+  const hours = listChartHours(focusMinutesByHour);
   const labelStep = hours.length > 18 ? 6 : 3;
   const bars = hours.map((hour) => ({
     name: formatLocalTime(toLocalTime(hour * 60), is24HourClock),
     axisLabel: hour % labelStep === 0 ? formatAxisHour(hour, is24HourClock) : undefined,
-    minutes: focusMinByHour[hour] ?? 0,
+    minutes: focusMinutesByHour[hour] ?? 0,
   }));
   return <ChartCard title="Focus by hour" peakLabel="Best hour" bars={bars} />;
 }

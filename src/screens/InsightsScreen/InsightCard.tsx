@@ -2,16 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { HighlightCard } from '@/components/pro/HighlightCard';
 import { Banner } from '@/components/ui';
 import type { InsightRequest } from '@/contracts/insightProtocol';
 import { shouldGenerateInsight } from '@/domain/insights/insightRequests';
-import { useInsightQueryOptions } from '@/hooks/useInsightQueryOptions';
-import { useRecords } from '@/hooks/useRecords';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 
+import { HighlightCard } from './HighlightCard';
 import { InsightSkeleton } from './InsightSkeleton';
 
 const CARD_HEADERS = {

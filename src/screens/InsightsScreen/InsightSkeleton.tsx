@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HighlightCard } from '@/components/pro/HighlightCard';
 import type { IconName } from '@/components/ui';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
+
+import { HighlightCard } from './HighlightCard';
 
 export function InsightSkeleton({ icon, label }: { icon: IconName; label: string }): ReactElement {
   const styles = useStyles();

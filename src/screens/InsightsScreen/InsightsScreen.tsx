@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Screen, ScreenScrollView, SkeletonRows, TabHeader } from '@/components/ui';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 
 import { FreeInsights } from './FreeInsights';
 import { ProInsights } from './ProInsights';

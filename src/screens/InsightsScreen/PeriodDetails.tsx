@@ -63,9 +63,9 @@ export function PeriodDetails({ unit, start }: Period): ReactElement {
           }}
         />
       )}
-      {hasSessions && <HourChartCard focusMinByHour={statistics.focusMinByHour} />}
+      {hasSessions && <HourChartCard focusMinutesByHour={statistics.focusMinutesByHour} />}
       {hasSessions && unit === 'week' && (
-        <DayChartCard weekStart={start} focusMinByDay={statistics.focusMinByDay} />
+        <DayChartCard weekStart={start} focusMinutesByDay={statistics.focusMinutesByDay} />
       )}
       {hasSessions && <EstimateCard statistics={statistics} />}
       {(statistics.blockedAttempts > 0 || (hasSessions && blocker.isSupported)) && (

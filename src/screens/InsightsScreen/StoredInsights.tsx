@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HighlightCard } from '@/components/pro/HighlightCard';
 import { PeriodSwitcher } from '@/components/ui';
 import { formatPeriodDates } from '@/domain/insights/periods';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
+
+import { HighlightCard } from './HighlightCard';
 
 /** The insights from before Pro expired, latest first. */
 export function StoredInsights(): ReactElement | null {

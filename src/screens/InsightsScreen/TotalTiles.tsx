@@ -14,7 +14,7 @@ interface TotalTilesProps {
 }
 
 export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactElement {
-  const { focusMin, sessionCount } = statistics;
+  const { focusMinutes, sessionCount } = statistics;
   const previous = comparison?.statistics;
   const percent = getCompletionPercent(statistics);
   const previousPercent = previous ? getCompletionPercent(previous) : null;
@@ -24,8 +24,8 @@ export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactEl
         stats={[
           {
             label: 'Focused',
-            value: formatDuration(focusMin),
-            detail: previous && formatChange(focusMin - previous.focusMin, formatDuration),
+            value: formatDuration(focusMinutes),
+            detail: previous && formatChange(focusMinutes - previous.focusMinutes, formatDuration),
           },
           {
             label: 'Completed',

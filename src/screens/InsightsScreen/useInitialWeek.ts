@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { findLatestTitledWeekStart } from '@/repositories/insights';
 
 import { useStatistics } from './useStatistics';

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import type { DayRange } from '@/domain/statistics/dayRange';
 import type { Statistics } from '@/domain/statistics/statistics';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { getStatistics } from '@/repositories/statistics';
 
 /** Updates only while the screen is focused: the tab stays mounted, and would slow every write elsewhere. */

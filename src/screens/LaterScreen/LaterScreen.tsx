@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CaptureList } from '@/components/capture/CaptureList';
 import { EmptyState, Screen, StackHeader } from '@/components/ui';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {

@@ -6,7 +6,7 @@ import { formatDate } from '@/domain/dates/formatting';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
 import { listRecapFigures } from '@/domain/habits/recapFigures';
 import { formatCount } from '@/domain/text/formatCount';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii } from '@/theme';
 
 import { drawPoster } from './poster/drawPoster';

@@ -4,8 +4,8 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { listMonthDates } from '@/domain/habits/monthBoard';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
-import { useAreDaysLoaded } from '@/hooks/useAreDaysLoaded';
-import { useRecords } from '@/hooks/useRecords';
+import { useAreDaysLoaded } from '@/hooks/store/useAreDaysLoaded';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listBoardHabits, listDayStates } from '@/repositories/habitHistory';
 
 /** Null until the month is loaded. */

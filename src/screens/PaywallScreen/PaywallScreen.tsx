@@ -15,8 +15,8 @@ import {
 } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 

@@ -9,7 +9,7 @@ import {
   getMonthlyPrice,
   type SubscriptionPlan,
 } from '@/domain/billing/subscriptionPlans';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
 const PLAN_NAMES = { month: 'Monthly', year: 'Yearly' } as const;

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useShowToast } from '@/context/ToastContext';
-import { useIsPro } from '@/hooks/useEntitlement';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
 
 /** Returns to the tapped feature once Pro arrives: by a purchase, a restore, or sign-in to a Pro account. */
 export function useCloseOnUnlock(): void {

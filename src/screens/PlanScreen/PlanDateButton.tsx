@@ -4,7 +4,7 @@ import { DatePickerSheet, Icon, PressableArea, Typography } from '@/components/u
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 interface PlanDateButtonProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PressableArea, Typography } from '@/components/ui';
 import { isStepAfter, PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 const STEP_LABELS: Record<PlanStep, string> = {

@@ -5,7 +5,7 @@ import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { spacing } from '@/theme';
 

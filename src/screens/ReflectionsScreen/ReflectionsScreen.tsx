@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState, Screen, SkeletonRows, StackHeader } from '@/components/ui';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listClosedDayPlans } from '@/repositories/reflections';
 import { spacing } from '@/theme';

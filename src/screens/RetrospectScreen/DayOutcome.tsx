@@ -7,7 +7,7 @@ import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { listSessions } from '@/repositories/focusSessions';
 import { spacing } from '@/theme';
@@ -21,7 +21,7 @@ function getEncouragement(doneCount: number, plannedCount: number): string {
 export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
   const day = getDayInterval(date, useTimeZone());
   const { plannedCount, doneCount } = useRecords((records) => getDayCounts(records, date));
-  const focusMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const focusMinutes = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
   const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
   return (
     <Card accessible style={styles.card}>
@@ -32,7 +32,10 @@ export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
         <Typography variant="title">
           {plannedCount === 0 ? 'No tasks planned' : `${doneCount} of ${plannedCount} done`}
         </Typography>
-        <Typography variant="calloutStrong" tone="accent">{`${formatDuration(focusMin)} focused`}</Typography>
+        <Typography
+          variant="calloutStrong"
+          tone="accent"
+        >{`${formatDuration(focusMinutes)} focused`}</Typography>
         <Typography variant="caption" tone="secondary">
           {getEncouragement(doneCount, plannedCount)}
         </Typography>

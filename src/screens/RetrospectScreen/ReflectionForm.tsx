@@ -10,8 +10,8 @@ import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from 
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
   closeDay,
   getReflection,

@@ -5,8 +5,8 @@ import { Button, ListGroup } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { useRecords } from '@/hooks/useRecords';
-import { useTaskActions } from '@/hooks/useTaskActions';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useTaskActions } from '@/components/tasks/useTaskActions';
 import { listOpenTasks } from '@/repositories/tasks';
 
 /** The list is not virtualized; the next task appears when a row is removed. */

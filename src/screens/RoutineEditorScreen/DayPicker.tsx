@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { FieldError, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { formatDays, toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 interface DayPickerProps {

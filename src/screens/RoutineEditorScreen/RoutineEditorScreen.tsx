@@ -16,8 +16,8 @@ import {
 } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { routineFormSchema, type RoutineForm } from '@/domain/routines/routineForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { createRoutine, deleteRoutine, updateRoutine } from '@/repositories/routines';
 

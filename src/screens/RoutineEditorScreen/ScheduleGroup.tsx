@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { ReminderSwitchRow } from '@/components/reminders/ReminderSwitchRow';
 import { ListGroup, ListRow, SwitchRow, TimePickerSheet } from '@/components/ui';
 import type { RoutineForm } from '@/domain/routines/routineForm';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
 import { DayPicker } from './DayPicker';
 

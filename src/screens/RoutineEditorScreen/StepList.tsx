@@ -9,8 +9,8 @@ import { Button, Card, Typography } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
-import { moveItem } from '@/domain/collections/moveItem';
-import { DEFAULT_STEP_MIN, type RoutineForm, type RoutineStep } from '@/domain/routines/routineForm';
+import { moveItem } from '@/utils/moveItem';
+import { DEFAULT_STEP_MINUTES, type RoutineForm, type RoutineStep } from '@/domain/routines/routineForm';
 import { formatStepTotals } from '@/domain/routines/routineLabels';
 import { spacing } from '@/theme';
 
@@ -43,7 +43,7 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
   }
 
   function addStep(): void {
-    const step = { id: createId(), title: '', minutes: DEFAULT_STEP_MIN };
+    const step = { id: createId(), title: '', minutes: DEFAULT_STEP_MINUTES };
     updateSteps((current) => [...current, step]);
     setAddedStepId(step.id);
   }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
-import { MAX_ROUTINE_STEP_MIN } from '@/contracts/limits';
+import { MAX_ROUTINE_STEP_MINUTES } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
 import { spacing } from '@/theme';
 
-const PRESETS_MIN = [1, 2, 5, 10, 15, 20, 30, 45, 60, MAX_ROUTINE_STEP_MIN];
+const PRESETS_MINUTES = [1, 2, 5, 10, 15, 20, 30, 45, 60, MAX_ROUTINE_STEP_MINUTES];
 
 interface StepOptionsSheetProps {
   step: RoutineStep;
@@ -44,13 +44,17 @@ export function StepOptionsSheet({
               label="Length"
               value={step.minutes}
               min={1}
-              max={MAX_ROUTINE_STEP_MIN}
+              max={MAX_ROUTINE_STEP_MINUTES}
               formatValue={formatDuration}
               onChange={onChangeMinutes}
             />
           }
         />
-        <DurationChips presetsMin={PRESETS_MIN} valueMin={step.minutes} onSelect={onChangeMinutes} />
+        <DurationChips
+          presetsMinutes={PRESETS_MINUTES}
+          valueMinutes={step.minutes}
+          onSelect={onChangeMinutes}
+        />
       </View>
       {stepCount > 1 && (
         <>

@@ -6,7 +6,7 @@ import { Chip, Icon, TextField } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
 import { formatCount } from '@/domain/text/formatCount';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 /** The height of a TextField without its error. */

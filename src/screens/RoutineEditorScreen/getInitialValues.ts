@@ -1,13 +1,13 @@
 import type { Routine } from '@/contracts/records';
 import { EVERY_DAY } from '@/domain/routines/routineDays';
-import { DEFAULT_STEP_MIN, type RoutineForm } from '@/domain/routines/routineForm';
+import { DEFAULT_STEP_MINUTES, type RoutineForm } from '@/domain/routines/routineForm';
 import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
 
 const BLANK_ROUTINE = {
   name: '',
   startTime: null,
   days: EVERY_DAY,
-  steps: [{ title: '', minutes: DEFAULT_STEP_MIN }],
+  steps: [{ title: '', minutes: DEFAULT_STEP_MINUTES }],
 };
 
 export function getInitialValues(

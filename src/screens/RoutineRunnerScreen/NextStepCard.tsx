@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconBadge, Typography } from '@/components/ui';
 import { formatDurationMs } from '@/domain/timers/formatting';
 import type { Phase } from '@/domain/timers/timer';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
 export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): ReactElement {

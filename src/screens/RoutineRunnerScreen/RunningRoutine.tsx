@@ -11,9 +11,9 @@ import { IconButton } from '@/components/ui';
 import { getAutoEndAt, isPaused } from '@/domain/timers/countdown';
 import type { RoutineTimer } from '@/domain/timers/timer';
 import { endPhase, extendPhase } from '@/domain/timers/transitions';
-import { useCurrentPhase } from '@/hooks/useCountdownValue';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useCurrentPhase } from '@/hooks/timers/useCountdownValue';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
 import { KeepAwake } from './KeepAwake';

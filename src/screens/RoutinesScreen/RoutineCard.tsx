@@ -8,10 +8,10 @@ import type { Routine } from '@/contracts/records';
 import { formatDays } from '@/domain/routines/routineDays';
 import { formatLastRun, formatStepTotals } from '@/domain/routines/routineLabels';
 import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
-import { createUseStyles } from '@/hooks/createUseStyles';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useRecords } from '@/hooks/useRecords';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useRecords } from '@/hooks/store/useRecords';
 import { isRoutineDone } from '@/repositories/routines';
 import { radii, spacing } from '@/theme';
 

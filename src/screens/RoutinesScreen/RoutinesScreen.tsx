@@ -7,7 +7,7 @@ import { Button, EmptyState, IconButton, Screen, ScreenScrollView, TabHeader } f
 import { useToday } from '@/context/TimeContext';
 import { getWeekday } from '@/domain/dates/calendarDates';
 import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
 
 import { RoutineCard } from './RoutineCard';

@@ -11,7 +11,7 @@ import { useToday } from '@/context/TimeContext';
 import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 export function SearchScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { describeSyncStatus } from '@/components/sync/describeSyncStatus';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 
 import { SignOutSheet } from './SignOutSheet';
 

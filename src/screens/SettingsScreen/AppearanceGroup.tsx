@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, SegmentedControl } from '@/components/ui';
 import { appearanceValue, type Appearance } from '@/context/ThemeContext';
-import { useDeviceValue } from '@/hooks/useLocalValue';
+import { useDeviceValue } from '@/hooks/store/useLocalValue';
 import { spacing } from '@/theme';
 
 const APPEARANCE_OPTIONS: { value: Appearance; label: string }[] = [

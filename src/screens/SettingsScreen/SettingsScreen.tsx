@@ -1,14 +1,14 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { BlockingAndWidgetsGroup } from '@/components/blocker/BlockingAndWidgetsGroup';
-import { CalendarSettingsRow } from '@/components/calendar/CalendarSettingsRow';
-import { FocusSettingsGroup } from '@/components/focus/FocusSettingsGroup';
-import { SubscriptionGroup } from '@/components/pro/SubscriptionGroup';
-import { ReminderSettingsGroup } from '@/components/reminders/ReminderSettingsGroup';
 import { ListGroup, ListRow, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { BlockingAndWidgetsGroup } from './BlockingAndWidgetsGroup';
+import { CalendarSettingsRow } from './CalendarSettingsRow';
+import { FocusSettingsGroup } from './FocusSettingsGroup';
+import { SubscriptionGroup } from './SubscriptionGroup';
+import { ReminderSettingsGroup } from './ReminderSettingsGroup';
 import { AccountGroup } from './AccountGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 import { DataGroup } from './DataGroup';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Divider, ListRow, TimePickerSheet } from '@/components/ui';
-import { isCrossingMidnight } from '@/domain/scheduling/workingHours';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useSettings } from '@/hooks/useSettings';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { isCrossingMidnight } from '@/domain/dates/workingHours';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useSettings } from '@/hooks/store/useSettings';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
 
 const BOUND_TITLES = { start: 'Day starts', end: 'Day ends' };

@@ -7,9 +7,9 @@ import { Chip, ListRow } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { WritableRecordType } from '@/contracts/records';
 import type { RejectedRecord, RejectionReason } from '@/contracts/syncProtocol';
-import { useRecords } from '@/hooks/useRecords';
-import { useSyncActions } from '@/hooks/useSyncStatus';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useSyncActions } from '@/hooks/store/useSyncStatus';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { deleteRecord } from '@/repositories/deleteRecord';
 import { spacing } from '@/theme';
 

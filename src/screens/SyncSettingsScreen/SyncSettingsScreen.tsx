@@ -16,8 +16,8 @@ import { useTimeZone, useToday } from '@/context/TimeContext';
 import type { Instant } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useSyncActions, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useSyncActions, useSyncStatus } from '@/hooks/store/useSyncStatus';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { SyncPhase, SyncStatus } from '@/sync/SyncStatus';
 

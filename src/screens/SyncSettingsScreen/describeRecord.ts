@@ -1,5 +1,5 @@
 import type { RecordType } from '@/contracts/records';
-import type { RecordReader } from '@/storage/RecordStore';
+import type { RecordReader } from '@/storage/records/RecordStore';
 
 const TYPE_NAMES: Record<string, string> = {
   task: 'Task',

@@ -8,7 +8,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import type { Progress } from '@/domain/tasks/progress';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listSessions } from '@/repositories/focusSessions';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
@@ -28,11 +28,11 @@ export function DayProgress({
 }: DayProgressProps): ReactElement | null {
   const timeZone = useTimeZone();
   const day = useMemo(() => getDayInterval(date, timeZone), [date, timeZone]);
-  const focusedMin = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
-  if (plannedCount === 0 && focusedMin === 0) return null;
+  const focusedMinutes = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  if (plannedCount === 0 && focusedMinutes === 0) return null;
 
   const doneText = `${doneCount} of ${plannedCount} done`;
-  const focusText = `${formatDuration(focusedMin)} focused`;
+  const focusText = `${formatDuration(focusedMinutes)} focused`;
   const textProps = {
     variant: 'caption',
     tone: 'secondary',
@@ -48,7 +48,7 @@ export function DayProgress({
     >
       <Typography {...textProps}>{doneText}</Typography>
       <ProgressBar fraction={doneCount / Math.max(plannedCount, 1)} style={styles.bar} />
-      {focusedMin > 0 && <Typography {...textProps}>{focusText}</Typography>}
+      {focusedMinutes > 0 && <Typography {...textProps}>{focusText}</Typography>}
       <Icon name="chevron-forward" size={14} tone="secondary" />
     </PressableArea>
   );

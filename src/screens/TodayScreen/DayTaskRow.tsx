@@ -5,7 +5,7 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { CheckCircle, Chip, Icon, PressableArea, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { useTaskActions } from '@/hooks/useTaskActions';
+import { useTaskActions } from '@/components/tasks/useTaskActions';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface DayTaskRowProps {

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { PlaceTaskSheet } from '@/components/timeline/PlaceTaskSheet';
+import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
 import { Button, Sheet, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatLongDate } from '@/domain/dates/formatting';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
-import { useRecords } from '@/hooks/useRecords';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 
 import { DayTaskRow } from './DayTaskRow';

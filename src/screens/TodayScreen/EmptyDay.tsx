@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AllDayEvents } from '@/components/timeline/AllDayEvents';
-import { TimelineSheet } from '@/components/timeline/TimelineSheet';
+import { TimelinePanel } from '@/components/timeline/TimelinePanel';
 import { Button, EmptyState } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
@@ -15,7 +15,7 @@ export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void
   const paddingBottom = useTabBarInset();
   const refreshControl = useSyncRefreshControl();
   return (
-    <TimelineSheet>
+    <TimelinePanel>
       <AllDayEvents date={date} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {isPast ? (
@@ -26,7 +26,7 @@ export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void
           </EmptyState>
         )}
       </ScrollView>
-    </TimelineSheet>
+    </TimelinePanel>
   );
 }
 

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
-import { ActiveTimerCard } from '@/components/timers/ActiveTimerCard';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { IconBadge, IconButton } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
 import { listTimeboxEntries, type ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+
+import { ActiveTimerCard } from './ActiveTimerCard';
 
 const BADGE_SIZE = 48;
 

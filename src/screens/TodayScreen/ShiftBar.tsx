@@ -5,8 +5,8 @@ import { useShowUndoToast } from '@/context/ToastContext';
 import type { Instant } from '@/contracts/records';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useFormatTime } from '@/hooks/useFormatTime';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { applyDayShift } from '@/repositories/timeboxEdits';
 
 function listShiftNotes({ moves, removals }: ShiftPlan, formatTime: (instant: Instant) => string): string[] {

@@ -6,7 +6,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 
 import { DayMenuSheet } from './DayMenuSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui';
-import { useViewedDate } from '@/hooks/useViewedDate';
+import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { DayView } from './DayView';

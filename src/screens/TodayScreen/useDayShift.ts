@@ -3,8 +3,8 @@ import type { Task } from '@/contracts/records';
 import { planDayShift, type ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { isOnAxis } from '@/domain/timeline/timeAxis';
 import { getRemainingMs, isPaused } from '@/domain/timers/countdown';
-import { useActiveTimer } from '@/hooks/useActiveTimer';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
+import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
 /** What "Shift the rest of my day" would do now. It follows the clock and the schedule, so it is never stale. */
 export function useDayShift({ axis, entries }: DaySchedule, unplacedTasks: readonly Task[]): ShiftPlan {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useShowToast } from '@/context/ToastContext';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import type { TabScreenProps } from '@/navigation/routes';
 
 /** Opens the timebox that a reminder or a widget names, once. */

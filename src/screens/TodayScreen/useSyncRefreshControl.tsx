@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useUser } from '@/context/AccountContext';
 import { useColors } from '@/context/ThemeContext';
-import { useSyncActions } from '@/hooks/useSyncStatus';
+import { useSyncActions } from '@/hooks/store/useSyncStatus';
 
 /** A guest has nothing to sync, and so no control. SyncBanner reports a failure. */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {

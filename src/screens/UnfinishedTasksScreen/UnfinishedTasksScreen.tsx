@@ -18,7 +18,7 @@ import {
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing, TOAST_HEIGHT } from '@/theme';

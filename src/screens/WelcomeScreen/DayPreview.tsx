@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card, IconBadge, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing, type ToneName } from '@/theme';
 
 const STEPS: { title: string; caption: string; icon: IconName; tone: ToneName }[] = [

@@ -4,5 +4,5 @@ export interface Clock {
   getNow(): Instant;
   /** An IANA name or a UTC offset. It can change while the app runs. */
   getTimeZone(): string;
-  uses24HourClock(): boolean;
+  is24HourClock(): boolean;
 }

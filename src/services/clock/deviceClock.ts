@@ -13,5 +13,5 @@ export const deviceClock: Clock = {
     const isSupported = timeZone !== null && !Number.isNaN(getTimezoneOffset(timeZone));
     return isSupported ? timeZone : format(new Date(), 'xxx');
   },
-  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  is24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
 };

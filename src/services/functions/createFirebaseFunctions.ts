@@ -1,6 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 
-import { withTimeout } from '@/domain/async/withTimeout';
+import { withTimeout } from '@/utils/withTimeout';
 
 import type { FirebaseClients } from '../firebase/FirebaseClients';
 import { FunctionError, type CallOptions, type FunctionName, type FunctionsClient } from './FunctionsClient';

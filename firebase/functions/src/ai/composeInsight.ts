@@ -6,12 +6,12 @@ import { MAX_INSIGHT_TEXT_LENGTH } from '@/contracts/records/insight';
 import type { LanguageModel } from './LanguageModel';
 
 const INSTRUCTIONS = `You describe one person's focus pattern over a day or a week.
-The user message is JSON data, with durations in minutes. focusMinByHour starts at midnight, and a week's focusMinByDay on Monday.
-estimatedMin and actualMin cover the finished tasks that were timed. blockedAttempts counts tries to open a blocked app.
+The user message is JSON data, with durations in minutes. focusMinutesByHour starts at midnight, and a week's focusMinutesByDay on Monday.
+estimatedMinutes and actualMin cover the finished tasks that were timed. blockedAttempts counts tries to open a blocked app.
 Write text in two or three short sentences of British English, addressed to "you": one pattern that the figures show, and one small suggestion.
 Use only these figures. Be warm and calm, and never blame: some readers have ADHD.
 The text is read on later days too, so do not write "today", "tomorrow" or "this week".
-Write clock times as 14:00 if uses24HourClock is true, and otherwise as 2:00 PM.
+Write clock times as 14:00 if is24HourClock is true, and otherwise as 2:00 PM.
 If the schema has a title, write a phrase of at most ${MAX_WEEKLY_TITLE_LENGTH} characters that celebrates the week's progress.`;
 
 const dayReplySchema = z.object({ text: z.string().trim().min(1).max(MAX_INSIGHT_TEXT_LENGTH) });
@@ -21,12 +21,12 @@ const weekReplySchema = dayReplySchema.extend({
 
 export function composeInsight(
   model: LanguageModel,
-  { period, figures, uses24HourClock }: InsightRequest,
+  { period, figures, is24HourClock }: InsightRequest,
 ): Promise<InsightResponse> {
   return model.generateReply({
     name: 'insight',
     instructions: INSTRUCTIONS,
-    data: { period, figures, uses24HourClock },
+    data: { period, figures, is24HourClock },
     replySchema: period === 'week' ? weekReplySchema : dayReplySchema,
   });
 }

@@ -29,7 +29,7 @@ export interface DragSession extends DragOrigin {
   /** `settling` is the short animation from the finger to the snapped time. */
   phase: 'dragging' | 'settling' | 'ended';
   /** The point of the scrolling content that the finger holds. */
-  grabContentY: number;
+  originContentY: number;
   /** Converts a gesture's `absoluteY`. */
   viewportTop: number;
   pointerY: number;

@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
-import { BoxContent } from '../BoxContent';
-import { getBoxRadius } from '../BoxSurface';
-import { getTitleIcon } from '../getTitleIcon';
+import { BoxContent } from '../boxes/BoxContent';
+import { getBoxRadius } from '../boxes/BoxSurface';
+import { getTitleIcon } from '../boxes/getTitleIcon';
 import { BOX_GAP, getMinuteY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { BoxSurface } from '../BoxSurface';
+import { BoxSurface } from '../boxes/BoxSurface';
 import { getMinuteY } from '../slotFrame';
 import { TimeMarker } from '../TimeMarker';
 import { useTimelineMetrics } from '../useTimelineMetrics';

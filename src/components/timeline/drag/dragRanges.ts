@@ -3,10 +3,10 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import type { DragValues } from './DragContext';
 
-function getDeltaMin({ session, scrollY, minuteHeight }: DragValues): number {
+function getDeltaMinutes({ session, scrollY, minuteHeight }: DragValues): number {
   'worklet';
-  const { pointerY, grabContentY } = session.get();
-  return (pointerY + scrollY.get() - grabContentY) / minuteHeight;
+  const { pointerY, originContentY } = session.get();
+  return (pointerY + scrollY.get() - originContentY) / minuteHeight;
 }
 
 /** Null while a task from the tray is over the tray, where a drop cancels. */
@@ -14,13 +14,13 @@ export function getDropRange(values: DragValues): MinuteRange | null {
   'worklet';
   const session = values.session.get();
   if (session.mode === 'place' && session.pointerY > values.visibleHeight.get()) return null;
-  return getSnappedRange(session, getDeltaMin(values), values.axisEndMinute);
+  return getSnappedRange(session, getDeltaMinutes(values), values.axisEndMinute);
 }
 
 /** Follows the finger, then animates to the drop range. */
 export function getPreviewRange(values: DragValues): MinuteRange {
   'worklet';
-  const draggedRange = getDraggedRange(values.session.get(), getDeltaMin(values), values.axisEndMinute);
+  const draggedRange = getDraggedRange(values.session.get(), getDeltaMinutes(values), values.axisEndMinute);
   const dropRange = getDropRange(values) ?? draggedRange;
   const progress = values.settleProgress.get();
   return {

@@ -4,7 +4,7 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import type { Frame } from '../slotFrame';
 import { useDragController, type DragSubject } from './DragContext';
-import { LONG_PRESS_MS, useDragGesture, type Grab } from './useDragGesture';
+import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from './useDragGesture';
 
 const MAX_RESIZE_ZONE_HEIGHT = 28;
 
@@ -23,13 +23,13 @@ export function useBoxGesture(
   const { top, height } = frame;
   const resizeZoneTop = height - Math.min(MAX_RESIZE_ZONE_HEIGHT, height / 3);
 
-  function getGrab(touchY: number): Grab {
+  function getDragOrigin(touchY: number): DragOrigin {
     'worklet';
-    const grabContentY = top + touchY;
+    const originContentY = top + touchY;
     const mode = isResizable && touchY >= resizeZoneTop ? 'resize' : 'move';
-    return { mode, grabContentY, pointerY: grabContentY - scrollY.get() };
+    return { mode, originContentY, pointerY: originContentY - scrollY.get() };
   }
 
-  const createGesture = useDragGesture(subject, { getGrab, onDrop });
+  const createGesture = useDragGesture(subject, { getDragOrigin, onDrop });
   return createGesture().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${subject.id}`);
 }

@@ -7,7 +7,7 @@ import { createStore } from 'zustand';
 import type { Instant } from '@/contracts/records';
 import { getAxisMinute, type MinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
 
-import { BOX_ROW_HEIGHT } from '../BoxContent';
+import { BOX_ROW_HEIGHT } from '../boxes/BoxContent';
 import { getMinuteY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { NO_DRAG, type DragController, type DragSession } from './DragContext';
@@ -19,7 +19,7 @@ const ENDED_SESSION: DragSession = {
   mode: 'move',
   startMinute: 0,
   endMinute: 0,
-  grabContentY: 0,
+  originContentY: 0,
   viewportTop: 0,
   pointerY: 0,
   minPointerY: 0,

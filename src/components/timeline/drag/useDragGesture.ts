@@ -15,20 +15,23 @@ export const LONG_PRESS_MS = 250;
 
 const SETTLE_DURATION_MS = 120;
 
-export interface Grab {
+export interface DragOrigin {
   mode: DragMode;
   pointerY: number;
-  grabContentY: number;
+  originContentY: number;
 }
 
 interface DragOptions {
   /** A worklet. `touchY` is relative to the dragged view. */
-  getGrab: (touchY: number) => Grab;
+  getDragOrigin: (touchY: number) => DragOrigin;
   onDrop: (range: MinuteRange) => void;
 }
 
 /** Returns a factory of pan gestures that drag `subject`; the caller adds the condition that activates them. */
-export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOptions): () => PanGesture {
+export function useDragGesture(
+  subject: DragSubject,
+  { getDragOrigin, onDrop }: DragOptions,
+): () => PanGesture {
   const { values, store } = useDragController();
   const { session, settleProgress } = values;
   const toastStore = useToastStore();
@@ -60,11 +63,11 @@ export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOp
       .onStart(({ y, absoluteY }) => {
         'worklet';
         if (session.get().phase !== 'ended') return;
-        const grab = getGrab(y);
-        const { pointerY } = grab;
+        const origin = getDragOrigin(y);
+        const { pointerY } = origin;
         settleProgress.set(0);
         session.set({
-          ...grab,
+          ...origin,
           id,
           startMinute,
           endMinute,
@@ -73,7 +76,7 @@ export function useDragGesture(subject: DragSubject, { getGrab, onDrop }: DragOp
           minPointerY: pointerY,
           maxPointerY: pointerY,
         });
-        scheduleOnRN(showDrag, grab.mode);
+        scheduleOnRN(showDrag, origin.mode);
       })
       .onUpdate(({ absoluteY }) => {
         'worklet';

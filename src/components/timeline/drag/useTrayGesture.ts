@@ -4,10 +4,10 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { GRID_PADDING } from '../useTimelineMetrics';
 import { useDragController, type DragSubject } from './DragContext';
-import { LONG_PRESS_MS, useDragGesture, type Grab } from './useDragGesture';
+import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from './useDragGesture';
 
 /** The finger holds the new box this far below its top, so the box starts on the line at the fingertip. */
-const GRAB_OFFSET = 8;
+const ORIGIN_OFFSET = 8;
 const ACTIVATION_DISTANCE = 10;
 
 interface TrayGestureOptions {
@@ -23,16 +23,16 @@ export function useTrayGesture(
 ): ComposedGesture {
   const { visibleHeight } = useDragController().values;
 
-  function getGrab(touchY: number): Grab {
+  function getDragOrigin(touchY: number): DragOrigin {
     'worklet';
     return {
       mode: 'place',
-      grabContentY: GRID_PADDING + GRAB_OFFSET,
+      originContentY: GRID_PADDING + ORIGIN_OFFSET,
       pointerY: visibleHeight.get() + chipTop + touchY,
     };
   }
 
-  const createGesture = useDragGesture(subject, { getGrab, onDrop });
+  const createGesture = useDragGesture(subject, { getDragOrigin, onDrop });
   return Gesture.Race(
     createGesture().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${subject.id}`),
     createGesture()

@@ -9,8 +9,8 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner, Button, EmptyState, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { useRecords } from '@/hooks/useRecords';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 

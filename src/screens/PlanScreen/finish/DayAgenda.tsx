@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/getTitleIcon';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { Icon, ListGroup, ListRow } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDurationMin } from '@/domain/dates/intervals';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
-import { useFormatTime } from '@/hooks/useFormatTime';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
 export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] }): ReactElement {
   const formatTime = useFormatTime();
@@ -15,7 +15,7 @@ export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] })
         const { id, title, start, isPriority } = timebox;
         const details = [
           formatTime(start),
-          formatDuration(getDurationMin(timebox)),
+          formatDuration(getDurationMinutes(timebox)),
           isPriority && 'Priority',
         ];
         return (

@@ -8,14 +8,14 @@ import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
-import { listTimeboxEntries, sumPlannedMin } from '@/domain/scheduling/scheduleEntries';
+import { listTimeboxEntries, sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { countProgress } from '@/domain/tasks/progress';
 import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
-import { useDaySchedule } from '@/hooks/useDaySchedule';
-import { useRecords } from '@/hooks/useRecords';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
@@ -29,7 +29,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const today = useToday();
   const now = useNow();
   const tabBarInset = useTabBarInset();
-  useToastClearance(tabBarInset + FOOTER_HEIGHT);
+  useToastBottomInset(tabBarInset + FOOTER_HEIGHT);
   const tasks = useRecords((records) => records.listByDate('task', date));
   const { entries, axis } = useDaySchedule(date);
   const timeboxes = listTimeboxEntries(entries);
@@ -37,7 +37,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const priorityCount = getPriorityTaskIds(tasks).length;
   const { plannedCount } = countProgress(tasks);
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
-  const plannedMin = sumPlannedMin(entries, axis);
+  const plannedMin = sumPlannedMinutes(entries, axis);
   const dayName = formatRelativeDate(date, today);
 
   function openStep(step: 'brainstorm' | 'timebox'): void {

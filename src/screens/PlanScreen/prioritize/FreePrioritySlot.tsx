@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Typography } from '@/components/ui';
-import { createUseStyles } from '@/hooks/createUseStyles';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
 export function FreePrioritySlot({ priorityCount }: { priorityCount: number }): ReactElement {

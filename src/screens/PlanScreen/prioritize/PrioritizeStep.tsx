@@ -6,8 +6,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
 import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
-import { useToastClearance } from '@/hooks/useToastClearance';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing } from '@/theme';
 
 import { FreePrioritySlot } from './FreePrioritySlot';
@@ -32,7 +32,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   const [footerHeight, setFooterHeight] = useState(0);
   const [reorderedTaskId, setReorderedTaskId] = useState<string | null>(null);
   const { priorities, unstarred, onToggleStar } = useRanking(date);
-  useToastClearance(footerHeight);
+  useToastBottomInset(footerHeight);
 
   const renderRow = useCallback(
     (task: Task, { isStarred = false, isDraggable = false } = {}) => (

@@ -2,11 +2,11 @@ import { useCallback, useMemo } from 'react';
 
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
-import { moveItem } from '@/domain/collections/moveItem';
+import { moveItem } from '@/utils/moveItem';
 import { listPriorityTasks, PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useRecords } from '@/hooks/useRecords';
-import { useWriteContext } from '@/hooks/useWriteContext';
+import { useRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { reorderTask, setPriorities, toggleStar } from '@/repositories/taskRanking';
 import { listDayTasks } from '@/repositories/tasks';
 

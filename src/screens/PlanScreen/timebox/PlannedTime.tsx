@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
-import { sumDurationMin } from '@/domain/scheduling/freeWindows';
-import { sumPlannedMin } from '@/domain/scheduling/scheduleEntries';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
+import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 export function PlannedTime({
@@ -15,15 +15,15 @@ export function PlannedTime({
   schedule: DaySchedule;
 }): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
-  const plannedMin = sumPlannedMin(entries, axis);
-  const freeMin = sumDurationMin(freeWindows);
+  const plannedMin = sumPlannedMinutes(entries, axis);
+  const freeMinutes = sumDurationMinutes(freeWindows);
   return (
     <View style={styles.summary}>
       <Typography variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {formatDuration(plannedMin)} planned{isNarrowWindow ? '\n' : ' · '}
-        {formatDuration(freeMin)} free
+        {formatDuration(freeMinutes)} free
       </Typography>
-      <ProgressBar fraction={plannedMin / Math.max(plannedMin + freeMin, 1)} />
+      <ProgressBar fraction={plannedMin / Math.max(plannedMin + freeMinutes, 1)} />
     </View>
   );
 }

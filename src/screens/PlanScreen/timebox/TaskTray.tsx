@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useDragController } from '@/components/timeline/drag/DragContext';
-import { PlaceTaskSheet } from '@/components/timeline/PlaceTaskSheet';
+import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
 import { TimelineText } from '@/components/timeline/TimelineText';
-import { useOverlapGuard } from '@/components/timeline/useOverlapGuard';
+import { useOverlapGuard } from '@/components/timeline/sheets/useOverlapGuard';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { TrayChip } from './TrayChip';

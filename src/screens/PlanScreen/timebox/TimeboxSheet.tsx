@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { TimeboxActionRows } from '@/components/timeline/TimeboxActionRows';
+import { TimeboxActionRows } from '@/components/timeline/sheets/TimeboxActionRows';
 import { Sheet } from '@/components/ui';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
-import type { DaySchedule } from '@/hooks/useDaySchedule';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { MOTION_DURATION_MS } from '@/theme';
 
 interface TimeboxSheetProps {

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarPrompt } from '@/components/calendar/CalendarPrompt';
 import { ProposalBar } from '@/components/timeline/ProposalBar';
-import type { ProposedTimebox } from '@/components/timeline/ProposalBox';
+import type { ProposedTimebox } from '@/components/timeline/boxes/ProposalBox';
 import { Timeline } from '@/components/timeline/Timeline';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
@@ -11,12 +10,13 @@ import type { LocalDate } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { formatCount } from '@/domain/text/formatCount';
-import { useAiArrange, type ArrangeProposal } from '@/hooks/useAiArrange';
-import { useDaySchedule } from '@/hooks/useDaySchedule';
-import { useIsPro } from '@/hooks/useEntitlement';
-import { useRecords } from '@/hooks/useRecords';
+import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
+import { useAiArrange, type ArrangeProposal } from './useAiArrange';
+import { CalendarPrompt } from './CalendarPrompt';
 import { PlannedTime } from './PlannedTime';
 import { TaskTray } from './TaskTray';
 import { TimeboxSheet } from './TimeboxSheet';

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconBadge, type IconName } from '@/components/ui';
+import { MIN_TOUCH_SIZE, spacing, type ToneName } from '@/theme';
+
+import { TimelineText } from '../TimelineText';
+import { useTimelineMetrics } from '../useTimelineMetrics';
+
+/** The height of a 30-minute box, which holds a title and a detail line. */
+export const BOX_ROW_HEIGHT = 46;
+
+const TALL_BOX_HEIGHT = 88;
+const MIN_BADGE_WIDTH = 190;
+
+interface BoxContentProps {
+  title: string;
+  detail: string;
+  icon: IconName;
+  tone: ToneName;
+  width: number;
+  height: number;
+  isPriority?: boolean;
+  isChecked?: boolean;
+  isMuted?: boolean;
+  /** Reserves width for a control at the right edge. */
+  hasTrailingControl?: boolean;
+}
+
+/** The height of the row that holds the text: a tall box keeps it at the top, and any other centres it. */
+export function getRowHeight(boxHeight: number, scale: number): number {
+  return boxHeight < TALL_BOX_HEIGHT * scale ? boxHeight : BOX_ROW_HEIGHT * scale + spacing.sm;
+}
+
+/** The icon and text of any box. A box under 30 minutes has one line. */
+export function BoxContent({
+  title,
+  detail,
+  icon,
+  tone,
+  width,
+  height,
+  isPriority = false,
+  isChecked = false,
+  isMuted = false,
+  hasTrailingControl = false,
+}: BoxContentProps): ReactElement {
+  const { scale } = useTimelineMetrics();
+  const isWide = width >= MIN_BADGE_WIDTH * scale;
+  const isSingleLine = height < (BOX_ROW_HEIGHT - spacing.sm) * scale;
+  const titleLineCount = height >= TALL_BOX_HEIGHT * scale ? 2 : 1;
+  const titleRow = (
+    <View style={styles.titleRow}>
+      <TimelineText
+        variant={isSingleLine || !isWide ? 'captionStrong' : 'calloutStrong'}
+        tone={isChecked || isMuted ? 'secondary' : 'primary'}
+        numberOfLines={titleLineCount}
+        style={[styles.title, isChecked && styles.checkedTitle]}
+      >
+        {title}
+      </TimelineText>
+      {isPriority && <Icon name="star" size={13} tone="priority" />}
+    </View>
+  );
+
+  if (isSingleLine) {
+    return (
+      <View style={[styles.row, { height }]}>
+        {isWide && (
+          <View style={styles.smallIcon}>
+            <Icon name={isChecked ? 'checkmark-circle' : icon} size={14} tone={tone} />
+          </View>
+        )}
+        <View style={styles.text}>{titleRow}</View>
+        {isWide && (
+          <TimelineText variant="micro" tone="secondary" style={styles.inlineDetail}>
+            {detail}
+          </TimelineText>
+        )}
+      </View>
+    );
+  }
+  return (
+    <View
+      style={[
+        styles.row,
+        { minHeight: getRowHeight(height, scale) },
+        titleLineCount > 1 && styles.tallRow,
+        hasTrailingControl && { paddingRight: MIN_TOUCH_SIZE },
+      ]}
+    >
+      {isWide && <IconBadge name={icon} tone={tone} variant={isMuted ? 'tinted' : 'solid'} size={30} />}
+      <View style={styles.text}>
+        {titleRow}
+        <TimelineText variant="micro" tone="secondary">
+          {detail}
+        </TimelineText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2, paddingHorizontal: spacing.md - 2 },
+  tallRow: { paddingVertical: spacing.sm },
+  smallIcon: { width: 30, alignItems: 'center' },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  checkedTitle: { textDecorationLine: 'line-through' },
+  inlineDetail: { maxWidth: '45%' },
+});

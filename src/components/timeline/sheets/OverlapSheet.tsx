@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmSheet, ListRow, type IconName } from '@/components/ui';
+import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+
+import { getTitleIcon } from '../boxes/getTitleIcon';
+
+interface OverlapSheetProps {
+  /** The title of the timebox that is being placed. */
+  title: string;
+  overlaps: readonly BusyInterval[];
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+function getBusyIcon({ kind, title }: BusyInterval): IconName {
+  if (kind === 'timebox') return getTitleIcon(title);
+  return kind === 'event' ? 'calendar' : 'repeat';
+}
+
+export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetProps): ReactElement {
+  const formatTime = useFormatTime();
+  return (
+    <ConfirmSheet
+      title="That time is taken"
+      message={`“${title}” would overlap with:`}
+      confirmLabel="Overlap anyway"
+      {...confirmProps}
+    >
+      <View>
+        {overlaps.map((busy) => (
+          <ListRow
+            key={busy.id}
+            icon={getBusyIcon(busy)}
+            tone={busy.kind === 'timebox' ? 'accent' : busy.kind}
+            title={busy.title}
+            subtitle={`${formatTime(busy.start)} – ${formatTime(busy.end)}`}
+          />
+        ))}
+      </View>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
+import { blockingSwitchValue } from '@/repositories/blockList';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+
+/** For operating system state, which is available offline and changes while the app is in the background. */
+export const DEVICE_QUERY_OPTIONS = {
+  networkMode: 'always',
+  refetchOnWindowFocus: 'always',
+  retry: false,
+} as const;
+
+/** The `blockEnabled` of a session that starts now. */
+export function useIsBlockingEnabled(): boolean {
+  const { blocker } = useServices();
+  const isPro = useIsPro();
+  const [isSwitchOn] = useLocalValue(blockingSwitchValue);
+  return blocker.isSupported && isPro && isSwitchOn;
+}
+
+/** Undefined until the system has answered. */
+export function useIsBlockerServiceEnabled(): boolean | undefined {
+  const { blocker } = useServices();
+  const { data, isError } = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
+    queryKey: ['blocker', 'isServiceEnabled'],
+    queryFn: () => blocker.isServiceEnabled(),
+  });
+  return isError ? false : data;
+}
+
+export function useOpenAccessibilitySettings(): () => void {
+  const { blocker } = useServices();
+  const showToast = useShowToast();
+  return () => {
+    blocker
+      .openAccessibilitySettings()
+      .catch(() => showToast({ message: 'Open your phone’s Settings, then Accessibility.' }));
+  };
+}

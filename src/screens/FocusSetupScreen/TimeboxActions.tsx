@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { useTimeZone, useToday } from '@/context/TimeContext';
+import { getLocalDate } from '@/domain/dates/wallClock';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useRecords } from '@/hooks/store/useRecords';
+import { TimeboxActionRows } from '@/components/timeline/sheets/TimeboxActionRows';
+
+interface TimeboxActionsProps {
+  timeboxId: string;
+  onRemoved: () => void;
+}
+
+/** Move, resize, fix, check and remove, for a screen that has no timeline. */
+export function TimeboxActions({ timeboxId, onRemoved }: TimeboxActionsProps): ReactElement | null {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const start = useRecords((records) => records.getRecord('timebox', timeboxId)?.start);
+  const schedule = useDaySchedule(start === undefined ? today : getLocalDate(start, timeZone));
+  const entry = listTimeboxEntries(schedule.entries).find(({ id }) => id === timeboxId);
+  return entry ? <TimeboxActionRows entry={entry} schedule={schedule} onRemoved={onRemoved} /> : null;
+}

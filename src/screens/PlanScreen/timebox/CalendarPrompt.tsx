@@ -1,0 +1,90 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Banner, IconButton } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useToday } from '@/context/TimeContext';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { CALENDAR_EVENTS_QUERY_KEY, useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
+import { useDeviceValue } from '@/hooks/store/useLocalValue';
+import { usePermission } from '@/hooks/device/usePermission';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+import { radii } from '@/theme';
+
+const isPromptAnsweredValue: LocalValue<boolean> = {
+  key: 'isCalendarPromptAnswered',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
+/** Offers calendar access beside a timeline until the user answers, and reports events that cannot be read. */
+export function CalendarPrompt(): ReactElement | null {
+  const styles = useStyles();
+  const { openSystemSettings } = useServices();
+  const queryClient = useQueryClient();
+  const { status, requestPermission } = usePermission('calendar');
+  const { isError } = useCalendarEventsQuery(useToday());
+  const [isAnswered, setIsAnswered] = useDeviceValue(isPromptAnsweredValue);
+  const [wasRefused, setWasRefused] = useState(false);
+
+  async function connectCalendar(): Promise<void> {
+    setWasRefused(!(await requestPermission()));
+    setIsAnswered(true);
+  }
+
+  function dismissPrompt(): void {
+    setWasRefused(false);
+    setIsAnswered(true);
+  }
+
+  if (isError) {
+    const reloadEvents = (): void =>
+      void queryClient.invalidateQueries({ queryKey: [CALENDAR_EVENTS_QUERY_KEY] });
+    return (
+      <Banner
+        icon="calendar-outline"
+        tone="event"
+        message="Your calendar couldn’t be read"
+        action={{ label: 'Retry', onPress: reloadEvents }}
+      />
+    );
+  }
+
+  const isAwaitingAnswer = status === 'undetermined' && !isAnswered;
+  const isVisible = isAwaitingAnswer || (wasRefused && status !== 'granted');
+  if (!isVisible) return null;
+  return (
+    <View style={styles.prompt}>
+      <View style={styles.banner}>
+        <Banner
+          icon="calendar-outline"
+          tone="event"
+          message={wasRefused ? 'Calendar access is off' : 'Plan around your calendar'}
+          action={
+            wasRefused
+              ? { label: 'Open settings', onPress: () => void openSystemSettings() }
+              : { label: 'Connect', onPress: () => void connectCalendar() }
+          }
+        />
+      </View>
+      <IconButton
+        icon="close"
+        variant="plain"
+        accessibilityLabel="Dismiss calendar suggestion"
+        onPress={dismissPrompt}
+      />
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.event.tint,
+  },
+  banner: { flex: 1 },
+}));

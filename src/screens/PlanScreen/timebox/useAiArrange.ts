@@ -1,0 +1,154 @@
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { useUser } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { useNow } from '@/context/TimeContext';
+import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
+import {
+  AI_TIMEOUT_MS,
+  MAX_SCHEDULE_ITEM_COUNT,
+  scheduleResponseSchema,
+  type ScheduleRequest,
+  type ScheduleTask,
+} from '@/contracts/aiSchedule';
+import type { LocalDate } from '@/contracts/records';
+import {
+  arrangeTasksLocally,
+  selectValidPlacements,
+  shiftPlacements,
+  type Placement,
+} from '@/domain/arrange/placements';
+import { formatCount } from '@/domain/text/formatCount';
+import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
+import { listUnplacedTasks } from '@/repositories/timeboxes';
+import type { FunctionsClient } from '@/services/functions/FunctionsClient';
+import { useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { usePermission } from '@/hooks/device/usePermission';
+import { useProGate } from '@/hooks/pro/useProGate';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useStorageFailure } from '@/hooks/store/useSyncStatus';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+
+interface Arrangement {
+  tasks: ScheduleTask[];
+  /** Null when the model could not be used. */
+  modelPlacements: Placement[] | null;
+}
+
+export interface ArrangeProposal {
+  placements: Placement[];
+  unplacedCount: number;
+  /** True when the local fill made the placements. */
+  isOffline: boolean;
+  /** True when the placements can overlap events that could not be read. */
+  hasCalendarError: boolean;
+}
+
+interface AiArrange {
+  arrangeTasks: () => void;
+  isArranging: boolean;
+  proposal: ArrangeProposal | null;
+  acceptProposal: () => void;
+  rejectProposal: () => void;
+}
+
+/** Resolves with the model's valid placements, or with null without a network, and on any failure. */
+async function requestPlacements(
+  functions: FunctionsClient,
+  uid: string | undefined,
+  request: ScheduleRequest,
+): Promise<Placement[] | null> {
+  if (uid === undefined || !onlineManager.isOnline()) return null;
+  try {
+    const tasks = request.tasks.slice(0, MAX_SCHEDULE_ITEM_COUNT);
+    const options = { uid, timeoutMs: AI_TIMEOUT_MS };
+    const response = await functions.callFunction('aiSchedule', { ...request, tasks }, options);
+    const taskIds = tasks.map(({ id }) => id);
+    return selectValidPlacements(scheduleResponseSchema.parse(response), taskIds, request.freeWindows);
+  } catch {
+    return null;
+  }
+}
+
+/** The request waits for the history and the calendar, and is made without either if its read fails. */
+function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError: boolean } {
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const storageFailure = useStorageFailure();
+  const permission = usePermission('calendar');
+  const eventsQuery = useCalendarEventsQuery(date);
+  const isLoadingHistory = !isHistoryLoaded && storageFailure === null;
+  const isLoadingPermission = permission.status === undefined && !permission.isLoadingError;
+  return {
+    isLoading: isLoadingHistory || isLoadingPermission || eventsQuery.isLoading,
+    hasCalendarError: permission.isLoadingError || eventsQuery.isError,
+  };
+}
+
+export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
+  const { date, timeZone, workingInterval } = axis;
+  const { functions, clock, createId } = useServices();
+  const context = useWriteContext();
+  const uid = useUser()?.uid;
+  const now = useNow();
+  const taskIds = useRecords((records) => listUnplacedTasks(records, date, now).map(({ id }) => id));
+  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
+
+  const { runWithPro } = useProGate('aiArrange');
+  const { isLoading: isLoadingInputs, hasCalendarError } = useInputStatus(date);
+  const [requestId, setRequestId] = useState<string | null>(null);
+  const rejectProposal = useCallback(() => setRequestId(null), []);
+  // A proposal belongs to one day and one workspace, so the cleanup discards it.
+  useEffect(() => rejectProposal, [rejectProposal, date, context]);
+
+  const { data: arrangement, isPending } = useQuery({
+    queryKey: ['arrangement', requestId],
+    enabled: requestId !== null && !isLoadingInputs,
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+    async queryFn(): Promise<Arrangement | null> {
+      const tasks = listScheduleTasks(context.records, date, clock.getNow());
+      if (tasks.length === 0 || freeWindows.length === 0) {
+        const message =
+          tasks.length === 0 ? 'Every task already has a time' : 'No free time left in your working hours';
+        showToast({ message });
+        return null;
+      }
+      const request = { tasks, freeWindows, workingHours: workingInterval, timeZone };
+      return { tasks, modelPlacements: await requestPlacements(functions, uid, request) };
+    },
+  });
+
+  // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
+  const proposal = useMemo(() => {
+    if (!arrangement) return null;
+    const tasks = arrangement.tasks.filter(({ id }) => taskIds.includes(id));
+    const modelPlacements = arrangement.modelPlacements?.filter(({ taskId }) => taskIds.includes(taskId));
+    const placements = modelPlacements
+      ? shiftPlacements(modelPlacements, freeWindows)
+      : selectValidPlacements(arrangeTasksLocally(tasks, freeWindows), taskIds, freeWindows);
+    return {
+      placements,
+      unplacedCount: tasks.length - placements.length,
+      isOffline: arrangement.modelPlacements === null,
+      hasCalendarError,
+    };
+  }, [arrangement, taskIds, freeWindows, hasCalendarError]);
+
+  function acceptProposal(): void {
+    const placements = proposal?.placements ?? [];
+    rejectProposal();
+    showUndoToast(`${formatCount(placements.length, 'task')} placed`, acceptPlacements(context, placements));
+  }
+
+  return {
+    arrangeTasks: () => runWithPro(() => setRequestId(createId())),
+    isArranging: requestId !== null && isPending,
+    proposal,
+    acceptProposal,
+    rejectProposal,
+  };
+}

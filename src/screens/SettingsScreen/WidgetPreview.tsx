@@ -1,0 +1,81 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconBadge, Typography } from '@/components/ui';
+import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import type { DayContent } from '@/domain/widgets/widgetSnapshot';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { radii, spacing } from '@/theme';
+import { getHabitTone } from '@/theme/habitColors';
+
+const VISIBLE_HABIT_COUNT = 4;
+
+/** A picture of the medium widget, whose native views cannot be mounted in the app. */
+export function WidgetPreview({ content }: { content: DayContent }): ReactElement {
+  const styles = useStyles();
+  const { gradient } = useColors();
+  const isDarkScheme = useIsDarkScheme();
+  const { dateLabel, headline, habitSummary, habitHint, habits } = content;
+  return (
+    <LinearGradient
+      accessible
+      accessibilityLabel={`Widget preview. ${headline.label}. ${headline.title}. ${habitSummary}`}
+      colors={[gradient[0], gradient[2]]}
+      style={styles.widget}
+    >
+      <View style={styles.column}>
+        <View style={styles.dateRow}>
+          <Typography variant="caption" tone="secondary" numberOfLines={1} style={styles.rowText}>
+            {dateLabel}
+          </Typography>
+          <IconBadge name="add" variant="solid" size={34} />
+        </View>
+        <View>
+          <Typography variant="captionStrong" tone="accent" numberOfLines={2}>
+            {headline.label}
+          </Typography>
+          <Typography variant="heading" numberOfLines={2}>
+            {headline.title}
+          </Typography>
+        </View>
+      </View>
+      <View style={styles.card}>
+        <Typography variant="micro" tone="secondary" numberOfLines={1}>
+          {habitSummary}
+        </Typography>
+        {habits.length === 0 && (
+          <Typography variant="captionStrong" tone="accent">
+            {habitHint}
+          </Typography>
+        )}
+        {habits.slice(0, VISIBLE_HABIT_COUNT).map(({ name, color, isChecked }, index) => (
+          <View key={index} style={styles.habitRow}>
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              color={getHabitTone(color, isDarkScheme).base}
+            />
+            <Typography variant="captionStrong" numberOfLines={1} style={styles.rowText}>
+              {name}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  widget: { flexDirection: 'row', minHeight: 160, padding: spacing.sm, borderRadius: radii.lg },
+  column: { width: '50%', justifyContent: 'space-between', padding: spacing.sm },
+  dateRow: { flexDirection: 'row', alignItems: 'center' },
+  card: {
+    width: '50%',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+  habitRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  rowText: { flex: 1 },
+}));
