@@ -18,12 +18,12 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
 };
 
-/** Runs `*.test.tsx` under one phone's preset; `*.android.test.tsx` and `*.ios.test.tsx` run under one only. */
-function createPhoneProject(platform, otherPlatform) {
+/** Runs the files of `testMatch` under the preset of `platform`, except those named for `otherPlatform`. */
+function createPhoneProject({ platform, otherPlatform, testMatch }) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+    testMatch,
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`, '<rootDir>/test/e2e/'],
     testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -47,7 +47,18 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(backend|e2e)/'],
     },
     { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/test/backend/**/*.test.ts'] },
-    createPhoneProject('android', 'ios'),
-    createPhoneProject('ios', 'android'),
+    createPhoneProject({
+      platform: 'android',
+      otherPlatform: 'ios',
+      testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+    }),
+    createPhoneProject({
+      platform: 'ios',
+      otherPlatform: 'android',
+      testMatch: [
+        '<rootDir>/test/(acceptance|entry)/*.test.tsx',
+        '<rootDir>/src/**/*.(ios|crossPlatform).test.tsx',
+      ],
+    }),
   ],
 };
