@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '@/services/AppServices';
 import { deviceClock } from '@/services/clock/deviceClock';
+import { createErrorLog } from '@/services/errorLog/createErrorLog';
 
 import { browserConnectivity } from './standIns/browserConnectivity';
 import { createBrowserBlocker } from './standIns/createBrowserBlocker';
@@ -17,6 +18,7 @@ export function createBrowserServices({
   functions,
 }: Pick<AppServices, 'auth' | 'functions'>): Omit<AppServices, 'billing'> {
   return {
+    ...createErrorLog(AsyncStorage, deviceClock),
     storage: AsyncStorage,
     clock: deviceClock,
     createId: randomUUID,

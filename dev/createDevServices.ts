@@ -15,5 +15,13 @@ export function createDevServices(
   const services = createPlatformServices(
     createFirebaseServices(() => initializeEmulatorClients(DEV_PROJECT, { host, persistence })),
   );
-  return { ...services, billing: createDevBilling(services, host) };
+  return {
+    ...services,
+    billing: createDevBilling(services, host),
+    reportError(error, source) {
+      // The log omits the message, which a developer needs.
+      console.warn(source ?? 'reportError', error);
+      services.reportError(error, source);
+    },
+  };
 }

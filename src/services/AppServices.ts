@@ -4,6 +4,7 @@ import type { Blocker } from './blocker/Blocker';
 import type { Calendar } from './calendar/Calendar';
 import type { Clock } from './clock/Clock';
 import type { Connectivity } from './connectivity/Connectivity';
+import type { ErrorLog } from './errorLog/ErrorLog';
 import type { Files } from './files/Files';
 import type { FunctionsClient } from './functions/FunctionsClient';
 import type { IncomingShares } from './incomingShares/IncomingShares';
@@ -12,8 +13,8 @@ import type { Notifier } from './notifier/Notifier';
 import type { Sharing } from './sharing/Sharing';
 import type { Widgets } from './widgets/Widgets';
 
-/** Every dependency on the device or the network. Each entry point builds one and passes it to App. */
-export interface AppServices {
+/** The app's access to device data and the network. Each entry point builds one and passes it to App. */
+export interface AppServices extends ErrorLog {
   storage: KeyValueStorage;
   clock: Clock;
   createId: () => string;

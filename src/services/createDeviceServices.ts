@@ -8,6 +8,7 @@ import { createDeviceBlocker } from './blocker/createDeviceBlocker';
 import { createDeviceCalendar } from './calendar/createDeviceCalendar';
 import { deviceClock } from './clock/deviceClock';
 import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
+import { createErrorLog } from './errorLog/createErrorLog';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { createDeviceIncomingShares } from './incomingShares/createDeviceIncomingShares';
 import { createDeviceNotifier } from './notifier/createDeviceNotifier';
@@ -19,6 +20,7 @@ export function createDeviceServices({
   functions,
 }: Pick<AppServices, 'auth' | 'functions'>): AppServices {
   return {
+    ...createErrorLog(AsyncStorage, deviceClock),
     storage: AsyncStorage,
     clock: deviceClock,
     createId: randomUUID,

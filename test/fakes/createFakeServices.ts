@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createErrorLog } from '@/services/errorLog/createErrorLog';
+
 import { createFakeBackend } from './createFakeBackend';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeBlocker } from './createFakeBlocker';
@@ -20,6 +22,8 @@ export function createFakeServices({
 } = {}) {
   const connectivity = createFakeConnectivity();
   const { auth, functions } = backend.createClient({ connectivity });
+  // Its own storage keeps the log out of the reads and writes that tests count.
+  const errorLog = createErrorLog(createFakeStorage(), clock);
   return {
     backend,
     storage: createFakeStorage(),
@@ -36,6 +40,8 @@ export function createFakeServices({
     sharing: createFakeSharing(),
     incomingShares: createFakeIncomingShares(),
     files: createFakeFiles(),
+    reportError: jest.fn(errorLog.reportError),
+    readErrorLog: errorLog.readErrorLog,
     openSystemSettings: jest.fn(async () => {}),
   };
 }
