@@ -1,4 +1,5 @@
-export type ToneName = 'accent' | 'priority' | 'event' | 'routine';
+/** `danger` marks errors, warnings and destructive actions. */
+export type ToneName = 'accent' | 'priority' | 'danger' | 'event' | 'routine';
 
 /** `base` has a 4.5:1 contrast on `tint`, on the surface and on the background; `onBase` has it on `base`. */
 export interface Tone {
@@ -50,6 +51,7 @@ export const lightColors: Colors = {
   shadow: 'rgba(20, 32, 31, 0.14)',
   accent: { base: '#096965', tint: '#D5F0ED', onBase: '#FFFFFF' },
   priority: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
+  danger: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
   event: { base: '#1F66A8', tint: '#DDECFA', onBase: '#FFFFFF' },
   routine: { base: '#6247B5', tint: '#E9E3FA', onBase: '#FFFFFF' },
   inverse: { surface: '#14201F', text: '#EDF3F3', accent: '#5FD4CB' },
@@ -73,6 +75,7 @@ export const darkColors: Colors = {
   shadow: 'rgba(0, 0, 0, 0.4)',
   accent: { base: '#5FD4CB', tint: '#17403E', onBase: '#06201E' },
   priority: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
+  danger: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
   event: { base: '#8CC2F5', tint: '#1B3247', onBase: '#06201E' },
   routine: { base: '#BBA8F7', tint: '#2F2949', onBase: '#06201E' },
   inverse: { surface: '#EDF3F3', text: '#14201F', accent: '#096965' },

@@ -1,6 +1,6 @@
 import { darkColors, lightColors } from '@/theme/colors';
 
-const TONE_NAMES = ['accent', 'priority', 'event', 'routine'];
+const TONE_NAMES = ['accent', 'priority', 'danger', 'event', 'routine'];
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {

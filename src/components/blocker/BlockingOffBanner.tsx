@@ -10,7 +10,7 @@ export function BlockingOffBanner(): ReactElement {
     <>
       <Banner
         icon="shield-outline"
-        tone="priority"
+        tone="danger"
         message="Blocking is off — turn on in Accessibility settings"
         action={{ label: 'Turn on', onPress: () => setIsDisclosureOpen(true) }}
       />

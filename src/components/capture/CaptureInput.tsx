@@ -129,7 +129,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
 const useStyles = createUseStyles((colors) => ({
   card: { flexShrink: 1, padding: 0, borderWidth: 2, borderRadius: radii.xl },
   focusedCard: { borderColor: colors.accent.base },
-  refusedCard: { borderColor: colors.priority.base },
+  refusedCard: { borderColor: colors.danger.base },
   limitError: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.lg },
   refusalText: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, padding: spacing.xs },
@@ -143,8 +143,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingLeft: spacing.md,
     color: colors.text,
     textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   chips: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
   hint: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },

@@ -48,7 +48,7 @@ export function HabitSheet({
       <Typography variant="bodyStrong" role="alert" isCentered>
         Discard your changes?
       </Typography>
-      <Button label="Discard" tone="priority" onPress={onClose} />
+      <Button label="Discard" tone="danger" onPress={onClose} />
       <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
     </>
   ) : (

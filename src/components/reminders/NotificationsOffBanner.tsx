@@ -16,7 +16,7 @@ export function NotificationsOffBanner({
   return (
     <Banner
       icon="notifications-off-outline"
-      tone="priority"
+      tone="danger"
       message={message}
       action={{ label: 'Open settings', onPress: () => void openSystemSettings() }}
     />

@@ -12,5 +12,5 @@ export function SyncBanner(): ReactElement | null {
   if (severity === 'info') return null;
   if (severity === 'warning') return <Banner icon={icon} message={message} />;
   const action = { label: 'Details', onPress: () => navigation.navigate('SyncSettings') };
-  return <Banner icon={icon} message={message} tone="priority" action={action} />;
+  return <Banner icon={icon} message={message} tone="danger" action={action} />;
 }

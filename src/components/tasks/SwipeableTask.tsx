@@ -57,7 +57,7 @@ export function SwipeableTask({
           label={isDone ? 'Reopen' : 'Done'}
         />
       )}
-      renderRightActions={() => <SwipeActionPanel side="right" tone="priority" icon="trash" label="Delete" />}
+      renderRightActions={() => <SwipeActionPanel side="right" tone="danger" icon="trash" label="Delete" />}
     >
       {children}
     </ReanimatedSwipeable>

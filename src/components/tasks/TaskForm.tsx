@@ -48,7 +48,7 @@ export function TaskForm({ task, onClose }: { task: Task; onClose: () => void })
         label="Delete"
         icon="trash-outline"
         variant="tinted"
-        tone="priority"
+        tone="danger"
         onPress={deleteTaskAndClose}
       />
       <Button label="Save" onPress={() => void saveTaskAndClose()} style={styles.saveButton} />

@@ -43,7 +43,7 @@ export function UnfinishedTaskActions({ tasks, targetDate }: UnfinishedTaskActio
       <Button
         {...buttonProps}
         label="Drop"
-        tone="priority"
+        tone="danger"
         accessibilityLabel={`Drop ${taskNames}`}
         onPress={() => actions.setStatus(tasks, 'dropped')}
       />

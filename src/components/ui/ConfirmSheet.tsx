@@ -34,7 +34,7 @@ export function ConfirmSheet({
     <>
       <Button
         label={confirmLabel}
-        tone={isDestructive ? 'priority' : 'accent'}
+        tone={isDestructive ? 'danger' : 'accent'}
         isLoading={isLoading}
         onPress={onConfirm}
       />
@@ -45,7 +45,7 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onCancel} footer={footer}>
       <Typography tone="secondary">{message}</Typography>
       {children}
-      {error !== undefined && <Banner icon="alert-circle" tone="priority" message={error} />}
+      {error !== undefined && <Banner icon="alert-circle" tone="danger" message={error} />}
     </Sheet>
   );
 }

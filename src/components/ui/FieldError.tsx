@@ -15,7 +15,7 @@ export function FieldError({
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
-    <Typography variant="caption" tone="priority" role="alert" style={style}>
+    <Typography variant="caption" tone="danger" role="alert" style={style}>
       {message}
     </Typography>
   );

@@ -75,7 +75,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceSunken,
   },
   frameFocused: { borderColor: colors.accent.base },
-  frameInvalid: { borderColor: colors.priority.base },
+  frameInvalid: { borderColor: colors.danger.base },
   leading: { paddingLeft: spacing.md },
   input: {
     fontFamily: textStyles.body.fontFamily,
@@ -85,8 +85,6 @@ const useStyles = createUseStyles((colors) => ({
     minHeight: 48,
     padding: spacing.md,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { textAlignVertical: 'top' },
 }));

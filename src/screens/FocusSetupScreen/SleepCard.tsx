@@ -36,7 +36,7 @@ export function SleepCard({ wakeTime, wakeAt, onChange }: SleepCardProps): React
       {wakeAt === null && (
         <Banner
           icon="alert-circle"
-          tone="priority"
+          tone="danger"
           message={`Choose a time within the next ${MAX_SLEEP_HOURS} hours.`}
         />
       )}

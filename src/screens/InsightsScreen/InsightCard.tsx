@@ -62,7 +62,7 @@ export function InsightCard({ request }: { request: InsightRequest }): ReactElem
     return (
       <Banner
         icon="alert-circle"
-        tone="priority"
+        tone="danger"
         message={`Your insight couldn’t be ${insight ? 'updated' : 'written'}`}
         action={{ label: 'Try again', onPress: () => void refetch() }}
       />

@@ -77,7 +77,7 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
         </View>
         <ScreenFooter>
           {state.status === 'failed' && (
-            <Banner icon="alert-circle" tone="priority" message="The image couldn’t be shared. Try again." />
+            <Banner icon="alert-circle" tone="danger" message="The image couldn’t be shared. Try again." />
           )}
           <Button
             label="Share image"

@@ -51,7 +51,7 @@ export function PlanPicker({ plansQuery, selectedPlan, onSelect }: PlanPickerPro
   return (
     <Banner
       icon="alert-circle"
-      tone="priority"
+      tone="danger"
       message="The plans didn’t load"
       action={{ label: 'Try again', onPress: () => void refetch() }}
     />

@@ -24,7 +24,7 @@ export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
       {outcome && (
         <Banner
           icon={isFailure ? 'alert-circle' : 'information-circle'}
-          tone={isFailure ? 'priority' : 'event'}
+          tone={isFailure ? 'danger' : 'event'}
           message={OUTCOME_MESSAGES[outcome]}
         />
       )}

@@ -84,7 +84,7 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
         {footer}
       </ScreenScrollView>
       <ScreenFooter>
-        {saveMutation.isError && <Banner icon="alert-circle" tone="priority" message={SAVE_FAILED_MESSAGE} />}
+        {saveMutation.isError && <Banner icon="alert-circle" tone="danger" message={SAVE_FAILED_MESSAGE} />}
         <Button
           label={isClosed && !saveMutation.isPending ? 'Save reflection' : 'Save and end the day'}
           isLoading={saveMutation.isPending}

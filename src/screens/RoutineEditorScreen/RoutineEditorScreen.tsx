@@ -83,14 +83,14 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
             label="Delete routine"
             icon="trash-outline"
             variant="text"
-            tone="priority"
+            tone="danger"
             onPress={() => removeRoutine(routine.id, routine.name)}
           />
         )}
       </ScreenScrollView>
       <ScreenFooter>
         {Object.keys(errors).length > 0 && (
-          <Typography variant="caption" tone="priority" isCentered>
+          <Typography variant="caption" tone="danger" isCentered>
             A few details above need a look first.
           </Typography>
         )}

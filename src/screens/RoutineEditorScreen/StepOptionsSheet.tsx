@@ -78,7 +78,7 @@ export function StepOptionsSheet({
             label="Remove step"
             icon="trash-outline"
             variant="text"
-            tone="priority"
+            tone="danger"
             size="small"
             onPress={onRemove}
           />

@@ -28,7 +28,7 @@ export function AccountGroup(): ReactElement {
         )}
         <ListRow
           icon={syncDescription.icon}
-          tone={syncDescription.severity === 'error' ? 'priority' : 'event'}
+          tone={syncDescription.severity === 'error' ? 'danger' : 'event'}
           title="Sync"
           subtitle={syncDescription.message}
           onPress={() => navigation.navigate('SyncSettings')}

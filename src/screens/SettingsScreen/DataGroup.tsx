@@ -31,18 +31,18 @@ export function DataGroup(): ReactElement {
           {...(isImporting ? { trailing: spinner } : { onPress: importData })}
         />
       </ListGroup>
-      {importError !== undefined && <Banner icon="alert-circle" tone="priority" message={importError} />}
+      {importError !== undefined && <Banner icon="alert-circle" tone="danger" message={importError} />}
       <ListGroup>
         <ListRow
           icon="trash-outline"
-          tone="priority"
+          tone="danger"
           title="Delete data"
           onPress={() => setOpenSheet('deleteData')}
         />
         {user && (
           <ListRow
             icon="person-remove-outline"
-            tone="priority"
+            tone="danger"
             title="Delete account"
             onPress={() => setOpenSheet('deleteAccount')}
           />

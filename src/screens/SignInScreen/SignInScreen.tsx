@@ -78,7 +78,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
           <Typography tone="secondary">{message}</Typography>
         </View>
         {submission.error && (
-          <Banner icon="alert-circle" tone="priority" message={getAuthErrorMessage(submission.error)} />
+          <Banner icon="alert-circle" tone="danger" message={getAuthErrorMessage(submission.error)} />
         )}
         {isReset && submission.isSuccess && (
           <Banner

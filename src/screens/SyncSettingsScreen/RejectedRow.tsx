@@ -70,7 +70,7 @@ export function RejectedRow({ record }: { record: RejectedRecord }): ReactElemen
         {entity && reason !== 'accountFull' && DELETABLE_TYPES.includes(type) && (
           <Chip
             label="Delete"
-            tone="priority"
+            tone="danger"
             accessibilityLabel={`Delete ${title}`}
             onPress={() => showUndoToast(`Deleted “${title}”`, deleteRecord(context, type, id))}
           />

@@ -66,7 +66,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
         <Card>
           <EmptyState
             icon={icon}
-            tone={severity === 'error' ? 'priority' : 'accent'}
+            tone={severity === 'error' ? 'danger' : 'accent'}
             title={message}
             message={getExplanation(status)}
           >

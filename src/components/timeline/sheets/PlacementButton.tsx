@@ -26,7 +26,7 @@ export function PlacementButton({
   return (
     <>
       {overlaps.length > 0 && (
-        <Banner icon="layers-outline" tone="priority" message={formatOverlapMessage(overlaps)} />
+        <Banner icon="layers-outline" tone="danger" message={formatOverlapMessage(overlaps)} />
       )}
       <Button
         label={overlaps.length > 0 && !isDisabled ? 'Overlap anyway' : label}

@@ -87,7 +87,7 @@ export function TimeboxActionRows({
         <ListRow icon="pencil" title={task ? 'Edit task' : 'Rename'} onPress={() => setOpenSheet('edit')} />
         <ListRow
           icon="trash"
-          tone="priority"
+          tone="danger"
           title="Remove from timeline"
           subtitle={task ? 'The task stays on your list' : undefined}
           onPress={() => {
