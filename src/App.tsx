@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from '@/components/ui';
 import { useAccountManager, useAccountState } from '@/context/AccountContext';
 import { AppProviders } from '@/context/AppProviders';
+import { useServices } from '@/context/ServicesContext';
 import { useIsDarkScheme } from '@/context/ThemeContext';
 import { SignedOutNavigation, WorkspaceNavigation } from '@/navigation/AppNavigation';
 import { RecoveryScreen } from '@/screens/RecoveryScreen/RecoveryScreen';
@@ -19,6 +20,7 @@ import { fontAssets } from '@/theme/fontAssets';
 void SplashScreen.preventAutoHideAsync();
 
 function AppContent(): ReactElement | null {
+  const { reportError } = useServices();
   const accountManager = useAccountManager();
   const account = useAccountState();
   const isDarkScheme = useIsDarkScheme();
@@ -29,11 +31,19 @@ function AppContent(): ReactElement | null {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
 
+  useEffect(() => {
+    if (fontError) reportError(fontError, 'loadFonts');
+  }, [fontError, reportError]);
+
   if (isLoading) return null;
   return (
     <ErrorBoundary
+      onError={(error) => reportError(error, 'render')}
       fallbackRender={({ resetErrorBoundary }) => (
-        <RecoveryScreen reason="crashed" onRetry={() => resetErrorBoundary()} />
+        <>
+          <RecoveryScreen reason="crashed" onRetry={() => resetErrorBoundary()} />
+          <ToastHost />
+        </>
       )}
     >
       <StatusBar style={isDarkScheme ? 'light' : 'dark'} />

@@ -10,7 +10,7 @@ import type { SyncStatus } from '@/sync/SyncStatus';
 
 export type AccountServices = Pick<
   AppServices,
-  'storage' | 'clock' | 'createId' | 'connectivity' | 'auth' | 'functions'
+  'storage' | 'clock' | 'createId' | 'connectivity' | 'auth' | 'functions' | 'reportError'
 >;
 
 type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -21,9 +21,11 @@ export interface Workspace {
   localValues: LocalValueStore;
 }
 
+export type LoadFailureReason = 'readFailed' | 'newerFormat' | 'unexpectedError';
+
 export type AccountState =
   | { status: 'loading' }
-  | { status: 'loadFailed'; reason: 'readFailed' | 'newerFormat' }
+  | { status: 'loadFailed'; reason: LoadFailureReason }
   | { status: 'signedOut' }
   /** A null `user` is the guest. */
   | { status: 'ready'; user: AuthUser | null; workspace: Workspace };

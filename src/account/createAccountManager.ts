@@ -5,10 +5,16 @@ import { FunctionError } from '@/services/functions/FunctionsClient';
 import { createDeviceValueStore } from '@/storage/values/createDeviceValueStore';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
+import { StorageError, wrapStorageErrors } from '@/storage/wrapStorageErrors';
 import { createSyncApi } from '@/sync/createSyncApi';
 import { deleteServerData } from '@/sync/deleteServerData';
 
-import { ImportError, type AccountManager, type AccountServices } from './AccountManager';
+import {
+  ImportError,
+  type AccountManager,
+  type AccountServices,
+  type LoadFailureReason,
+} from './AccountManager';
 import { AUTH_TIMEOUT_MS, toSignInError, applyAuthTimeout } from './authRequests';
 import { createSessionController, type Session } from './createSessionController';
 import { clearSession, confirmEpoch, migrateToEpoch } from './epochTransitions';
@@ -24,11 +30,17 @@ import {
   type TransitionContext,
 } from './sessionTransitions';
 
-export function createAccountManager(services: AccountServices, queryClient: QueryClient): AccountManager {
-  const { auth, clock, functions } = services;
+function getLoadFailureReason(error: unknown): LoadFailureReason {
+  if (error instanceof NewerFormatError) return 'newerFormat';
+  return error instanceof StorageError ? 'readFailed' : 'unexpectedError';
+}
+
+export function createAccountManager(appServices: AccountServices, queryClient: QueryClient): AccountManager {
+  const services = { ...appServices, storage: wrapStorageErrors(appServices.storage) };
+  const { auth, clock, functions, reportError } = services;
   // Operations that replace the session run one at a time.
   const { enqueue } = createSerialQueue();
-  const deviceValues = createDeviceValueStore(services.storage);
+  const deviceValues = createDeviceValueStore(services.storage, reportError);
   const controller = createSessionController({
     services,
     queryClient,
@@ -59,7 +71,9 @@ export function createAccountManager(services: AccountServices, queryClient: Que
 
   /** A namespace that cannot be erased now is already unreachable, and the next launch erases it. */
   async function tryEraseDiscardedNamespaces(): Promise<void> {
-    await context?.registry.eraseDiscardedNamespaces().catch(() => {});
+    await context?.registry
+      .eraseDiscardedNamespaces()
+      .catch((error: unknown) => reportError(error, 'eraseDiscardedNamespaces'));
   }
 
   async function switchSession(session: Session | null): Promise<void> {
@@ -75,7 +89,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       publishSession(await restoreSession(context));
       void enqueue(tryEraseDiscardedNamespaces);
     } catch (error) {
-      const reason = error instanceof NewerFormatError ? 'newerFormat' : 'readFailed';
+      const reason = getLoadFailureReason(error);
+      if (reason !== 'newerFormat') reportError(error, 'launch');
       controller.state.setState({ status: 'loadFailed', reason }, true);
     }
   }
@@ -152,6 +167,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
       if (confirmedSession !== session) await switchSession(confirmedSession);
     } catch (error) {
       if (!(error instanceof FunctionError)) throw error;
+      reportError(error, 'confirmEpoch');
       throw new ImportError(error.code === 'unauthenticated' ? 'signInRequired' : 'offline', error.message);
     }
   }
@@ -215,7 +231,9 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     dismissDamagedDataNotice() {
       const { syncState } = getSession().namespace;
       // If the write fails, the notice stays and can be dismissed again.
-      syncState.updateState({ hasDamagedData: false }).catch(() => {});
+      syncState
+        .updateState({ hasDamagedData: false })
+        .catch((error: unknown) => reportError(error, 'dismissDamagedDataNotice'));
     },
     async setEntitlement(uid, entitlement) {
       const session = controller.getSession();

@@ -12,7 +12,8 @@ export async function restoreSession(context: TransitionContext): Promise<Sessio
     const account = await openSession(context, guestTarget);
     await closeOnFailure(account.namespace, () => moveGuestData(context, session.namespace, account));
     return account;
-  } catch {
+  } catch (error) {
+    context.services.reportError(error, 'moveGuestData');
     // The guest's data is intact, and a full disk must not keep the app from opening.
     return session;
   }

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { Instant, LocalDate } from '@/contracts/records';
 import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
+import { subscribeToForeground } from '@/hooks/device/useOnForeground';
 import type { Clock } from '@/services/clock/Clock';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -40,12 +40,10 @@ export function TimeProvider({ children }: { children: ReactNode }): ReactElemen
       scheduleUpdate();
     }
     scheduleUpdate();
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') updateTime();
-    });
+    const unsubscribe = subscribeToForeground(updateTime);
     return () => {
       clearTimeout(timeout);
-      subscription.remove();
+      unsubscribe();
     };
   }, [clock, store]);
 

@@ -7,27 +7,27 @@ import { dropPastEntries, getCurrentEntry, type WidgetSnapshot } from '@/domain/
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
 import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useWidgetSnapshot } from '@/hooks/device/useWidgetSnapshot';
-import type { Widgets } from '@/services/widgets/Widgets';
+import type { AppServices } from '@/services/AppServices';
 
 /** A failure loses no data and the next change repeats the update, so the user is not interrupted. */
-function publishSnapshot(widgets: Widgets, snapshot: WidgetSnapshot): void {
-  widgets.updateSnapshot(snapshot).catch((error: unknown) => console.warn('updateSnapshot failed', error));
+function publishSnapshot({ widgets, reportError }: AppServices, snapshot: WidgetSnapshot): void {
+  widgets.updateSnapshot(snapshot).catch((error: unknown) => reportError(error, 'updateWidgetSnapshot'));
 }
 
 /** Publishes when the data changes, and when another entry becomes current while the app is open. */
 export function useWidgetsEffect(): void {
-  const { widgets } = useServices();
+  const services = useServices();
   const snapshot = useWidgetSnapshot(useEntitlement());
   const currentEntryStart = getCurrentEntry(snapshot, useNow()).start;
   // The days after today load with the history.
   const isHistoryLoaded = useIsHistoryLoaded();
 
   useEffect(() => {
-    if (isHistoryLoaded) publishSnapshot(widgets, dropPastEntries(snapshot, currentEntryStart));
-  }, [widgets, snapshot, currentEntryStart, isHistoryLoaded]);
+    if (isHistoryLoaded) publishSnapshot(services, dropPastEntries(snapshot, currentEntryStart));
+  }, [services, snapshot, currentEntryStart, isHistoryLoaded]);
 }
 
 export function useClearWidgetsEffect(): void {
-  const { widgets } = useServices();
-  useEffect(() => publishSnapshot(widgets, EMPTY_SNAPSHOT), [widgets]);
+  const services = useServices();
+  useEffect(() => publishSnapshot(services, EMPTY_SNAPSHOT), [services]);
 }

@@ -19,8 +19,9 @@ export function createDeviceServices({
   auth,
   functions,
 }: Pick<AppServices, 'auth' | 'functions'>): AppServices {
+  const errorLog = createErrorLog(AsyncStorage, deviceClock);
   return {
-    ...createErrorLog(AsyncStorage, deviceClock),
+    ...errorLog,
     storage: AsyncStorage,
     clock: deviceClock,
     createId: randomUUID,
@@ -35,6 +36,7 @@ export function createDeviceServices({
     sharing: createDeviceSharing(),
     incomingShares: createDeviceIncomingShares(),
     files: createDeviceFiles(),
-    openSystemSettings: () => Linking.openSettings(),
+    openSystemSettings: () =>
+      Linking.openSettings().catch((error: unknown) => errorLog.reportError(error, 'openSystemSettings')),
   };
 }

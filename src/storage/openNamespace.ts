@@ -33,7 +33,7 @@ export interface Namespace {
   loadHistory(): Promise<void>;
   startHistoryLoad(): void;
   getStorageFailure(): 'write' | 'read' | null;
-  /** Blocks every load and save while `task` runs. */
+  /** Blocks every load and save while `operation` runs. */
   runExclusive: SerialQueue['enqueue'];
   /** Clears the timers. Saves that are already queued still run. */
   stopRetrying(): void;
@@ -41,17 +41,23 @@ export interface Namespace {
   close(): void;
 }
 
-export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId'>;
+export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId' | 'reportError'>;
 
 /** Resolves when the first screen's records are loaded, and rejects if a read fails. */
 export async function openNamespace(services: StorageServices, name: string): Promise<Namespace> {
-  const { clock, createId } = services;
+  const { clock, createId, reportError } = services;
   const storage = scopeStorage(services.storage, name);
   const queue = createSerialQueue();
   const emitter = createEmitter();
   const table = createRecordTable(PARTITION_INDEXES);
-  const saveOperation = createRetryingOperation(() => queue.enqueue(saveChanges), emitter.emit);
-  const historyOperation = createRetryingOperation(loadHistory, emitter.emit);
+  const saveOperation = createRetryingOperation(() => queue.enqueue(saveChanges), {
+    onError: (error) => reportError(error, 'saveChanges'),
+    onFailureChange: emitter.emit,
+  });
+  const historyOperation = createRetryingOperation(loadHistory, {
+    onError: (error) => reportError(error, 'loadHistory'),
+    onFailureChange: emitter.emit,
+  });
   const localValues = createLocalValueStore(storage, saveOperation.startOperation);
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
@@ -114,8 +120,9 @@ export async function openNamespace(services: StorageServices, name: string): Pr
       await queue.enqueue(() => segments.loadPartitions(listDayPartitions(date, clock.getTimeZone())));
       loadedDates.add(date);
       emitter.emit();
-    } catch {
-      // The day then arrives with the history, whose load reports the failure and is retried.
+    } catch (error) {
+      reportError(error, 'loadDay');
+      // The day then arrives with the history, whose load shows the failure and is retried.
       historyOperation.startOperation();
       await waitUntilDayIsLoaded(date);
     }

@@ -3,15 +3,21 @@ export const STORAGE_RETRY_DELAY_MS = 3000;
 export interface RetryingOperation {
   /** Rejects if this attempt fails. The retry is scheduled either way. */
   runOperation: () => Promise<void>;
-  /** Like `runOperation`, but reports a failure only through `hasFailed`. */
+  /** Like `runOperation`, but passes a failure to `onError`. */
   startOperation: () => void;
   hasFailed(): boolean;
   stopRetrying(): void;
 }
 
+interface RetryCallbacks {
+  /** Receives the error of each attempt that has no caller to reject to, until `stopRetrying`. */
+  onError: (error: unknown) => void;
+  onFailureChange?: () => void;
+}
+
 export function createRetryingOperation(
   operation: () => Promise<void>,
-  onFailureChange?: () => void,
+  { onError, onFailureChange }: RetryCallbacks,
 ): RetryingOperation {
   let hasFailed = false;
   let isRetryEnabled = true;
@@ -37,7 +43,9 @@ export function createRetryingOperation(
   }
 
   function startOperation(): void {
-    runOperation().catch(() => {});
+    runOperation().catch((error: unknown) => {
+      if (isRetryEnabled) onError(error);
+    });
   }
 
   return {

@@ -50,6 +50,8 @@ export function createDevice(simulation, name: string) {
       clock,
       connectivity,
       createId: simulation.createId,
+      // Every injected fault is reported, and the edit log checks its outcome.
+      reportError() {},
       storage: createFaultyStorage(simulation, storage, appProcess),
       functions: {
         callFunction(functionName, request, options) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { QueryClient } from '@tanstack/react-query';
 
 import { createAccountManager } from '@/account/createAccountManager';
+import { createErrorLog } from '@/services/errorLog/createErrorLog';
 
 import { createFakeBackend } from '../fakes/createFakeBackend';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -21,7 +22,14 @@ export function createPhone({
   createId = randomUUID,
 } = {}) {
   const connectivity = createFakeConnectivity();
-  const services = { storage, clock, createId, connectivity, ...backend.createClient({ connectivity }) };
+  const services = {
+    ...createErrorLog(createFakeStorage(), clock),
+    storage,
+    clock,
+    createId,
+    connectivity,
+    ...backend.createClient({ connectivity }),
+  };
   let queryClient;
 
   const phone = {

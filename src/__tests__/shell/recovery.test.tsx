@@ -37,3 +37,33 @@ test('offers a retry instead of an empty app when storage cannot be read', async
   await pressControl('Try again');
   expect(screen.getByText('Book dentist')).toBeOnTheScreen();
 });
+
+test('logs the error of a screen that throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = await renderApp();
+  mockIsHabitsScreenBroken = true;
+  await pressControl('Habits');
+  consoleError.mockRestore();
+  expect(await services.readErrorLog()).toMatchObject([{ source: 'render' }]);
+});
+
+describe('a TypeError at launch', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp();
+    services.storage.multiGet = async () => undefined;
+    await relaunchApp(services);
+  });
+
+  test('is not explained as a storage failure', () => {
+    expect(screen.getByText('Tidebox couldn’t start')).toBeOnTheScreen();
+    expect(screen.queryByText(/storage/)).toBeNull();
+  });
+
+  test('is in the log that the screen shares', async () => {
+    await pressControl('Share error log');
+    const [file] = services.files.shareJsonFile.mock.lastCall;
+    expect(JSON.parse(file.text).errors).toMatchObject([{ source: 'launch', name: 'TypeError' }]);
+  });
+});

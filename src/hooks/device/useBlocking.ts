@@ -33,11 +33,12 @@ export function useIsBlockerServiceEnabled(): boolean | undefined {
 }
 
 export function useOpenAccessibilitySettings(): () => void {
-  const { blocker } = useServices();
+  const { blocker, reportError } = useServices();
   const showToast = useShowToast();
   return () => {
-    blocker
-      .openAccessibilitySettings()
-      .catch(() => showToast({ message: 'Open your phone’s Settings, then Accessibility.' }));
+    blocker.openAccessibilitySettings().catch((error: unknown) => {
+      reportError(error, 'openAccessibilitySettings');
+      showToast({ message: 'Open your phone’s Settings, then Accessibility.' });
+    });
   };
 }

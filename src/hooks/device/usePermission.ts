@@ -15,7 +15,7 @@ export interface PermissionState {
 
 /** The status is read again on each resume, because the user can change it in the system settings. */
 export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionState {
-  const service = useServices()[serviceName];
+  const { [serviceName]: service, reportError } = useServices();
   const queryClient = useQueryClient();
   const { data: status, isLoadingError } = useQuery({
     queryKey: ['permission', serviceName],
@@ -24,9 +24,14 @@ export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionS
     refetchOnMount: false,
   });
   const requestPermission = useCallback(async () => {
-    const nextStatus = await service.requestPermission();
-    queryClient.setQueryData(['permission', serviceName], nextStatus);
-    return nextStatus === 'granted';
-  }, [service, serviceName, queryClient]);
+    try {
+      const nextStatus = await service.requestPermission();
+      queryClient.setQueryData(['permission', serviceName], nextStatus);
+      return nextStatus === 'granted';
+    } catch (error) {
+      reportError(error, 'requestPermission');
+      return false;
+    }
+  }, [service, serviceName, queryClient, reportError]);
   return { status, isLoadingError, requestPermission };
 }

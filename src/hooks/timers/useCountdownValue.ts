@@ -1,11 +1,11 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Instant } from '@/contracts/records';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { getCountdownPosition, getTickDelayMs } from '@/domain/timers/countdown';
 import type { Countdown, Phase } from '@/domain/timers/timer';
+import { subscribeToForeground } from '@/hooks/device/useOnForeground';
 import type { Clock } from '@/services/clock/Clock';
 
 function subscribeToTicks(countdown: Countdown, clock: Clock, listener: () => void): () => void {
@@ -20,12 +20,10 @@ function subscribeToTicks(countdown: Countdown, clock: Clock, listener: () => vo
   }
   scheduleTick();
   // Timeouts do not run in the background.
-  const subscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') emitTick();
-  });
+  const unsubscribe = subscribeToForeground(emitTick);
   return () => {
     clearTimeout(timeout);
-    subscription.remove();
+    unsubscribe();
   };
 }
 

@@ -6,7 +6,7 @@ import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from './poster/renderPosterImage';
 interface RecapCaptureProps {
   imageUri: string;
   onReady: (view: View) => void;
-  onError: () => void;
+  onError: (error: Error) => void;
 }
 
 /**
@@ -24,7 +24,7 @@ export function RecapCapture({ imageUri, onReady, onError }: RecapCaptureProps):
         // Android otherwise fades the image in, and the capture would be translucent.
         fadeDuration={0}
         onLoad={() => viewRef.current && onReady(viewRef.current)}
-        onError={onError}
+        onError={() => onError(new Error('imageUri failed to load'))}
         style={size}
       />
     </View>

@@ -14,19 +14,23 @@ interface RecapSharing {
   /** Renders the image. The screen then shows it in a RecapCapture, whose view goes to `shareView`. */
   startSharing: (recap: MonthRecap, assets: PosterAssets) => void;
   shareView: (view: View) => void;
-  reportFailure: () => void;
+  reportFailure: (error: unknown) => void;
 }
 
 export function useShareRecap(title: string): RecapSharing {
-  const { sharing } = useServices();
+  const { sharing, reportError } = useServices();
   const [state, setState] = useState<ShareState>({ status: 'idle' });
-  const reportFailure = (): void => setState({ status: 'failed' });
+
+  function reportFailure(error: unknown): void {
+    reportError(error, 'shareRecap');
+    setState({ status: 'failed' });
+  }
 
   function startSharing(recap: MonthRecap, assets: PosterAssets): void {
     try {
       setState({ status: 'sharing', imageUri: renderPosterImage(recap, assets) });
-    } catch {
-      reportFailure();
+    } catch (error) {
+      reportFailure(error);
     }
   }
 

@@ -19,7 +19,7 @@ export interface BillingActions {
 
 export function useBillingActions(): BillingActions {
   const navigation = useNavigation();
-  const { billing, clock } = useServices();
+  const { billing, clock, reportError } = useServices();
   const accountManager = useAccountManager();
   const user = useUser();
 
@@ -29,7 +29,10 @@ export function useBillingActions(): BillingActions {
     if (isProActive(entitlement, clock.getNow())) return entitlement;
     await billing.purchaseProduct(productId, uid);
     // The user has paid, so a failed read is not a failed purchase: a later pull brings the entitlement.
-    return billing.getEntitlement(uid).catch(() => null);
+    return billing.getEntitlement(uid).catch((error: unknown) => {
+      reportError(error, 'getEntitlement');
+      return null;
+    });
   }
 
   const { mutate, data, error, isPending, variables } = useMutation({

@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Screen, ScreenScrollView } from '@/components/ui';
+import { useShareErrorLog } from '@/hooks/device/useShareErrorLog';
 
 const EXPLANATIONS = {
   crashed: {
     title: 'Something went wrong',
     message: 'Tidebox hit a problem on this screen. Your plans are still on this phone.',
+  },
+  unexpectedError: {
+    title: 'Tidebox couldn’t start',
+    message:
+      'Something went wrong in the app. Your plans are still on this phone. Try again, or look for an update.',
   },
   readFailed: {
     title: 'Couldn’t open your plans',
@@ -25,11 +31,15 @@ interface RecoveryScreenProps {
 }
 
 export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactElement {
+  const shareErrorLog = useShareErrorLog();
   return (
     <Screen>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <EmptyState icon="help-buoy" {...EXPLANATIONS[reason]}>
           <Button label="Try again" icon="refresh" onPress={onRetry} />
+          {reason !== 'newerFormat' && (
+            <Button label="Share error log" variant="text" onPress={shareErrorLog} />
+          )}
         </EmptyState>
       </ScreenScrollView>
     </Screen>

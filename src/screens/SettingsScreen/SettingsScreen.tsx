@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
+import { useShareErrorLog } from '@/hooks/device/useShareErrorLog';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { BlockingAndWidgetsGroup } from './BlockingAndWidgetsGroup';
@@ -15,6 +16,7 @@ import { DataGroup } from './DataGroup';
 import { WorkingHoursRows } from './WorkingHoursRows';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
+  const shareErrorLog = useShareErrorLog();
   return (
     <Screen>
       <StackHeader title="Settings" />
@@ -37,6 +39,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <ListGroup title="About">
           <ListRow title="Privacy" onPress={() => navigation.navigate('Legal', { document: 'privacy' })} />
           <ListRow title="Terms" onPress={() => navigation.navigate('Legal', { document: 'terms' })} />
+          <ListRow title="Share error log" subtitle="Holds nothing you’ve written" onPress={shareErrorLog} />
           <ListRow title="Version" value={Constants.expoConfig?.version} />
         </ListGroup>
       </ScreenScrollView>

@@ -25,13 +25,16 @@ interface WidgetsSheetProps {
 }
 
 export function WidgetsSheet({ onUnlock, onClose }: WidgetsSheetProps): ReactElement {
-  const { widgets } = useServices();
+  const { widgets, reportError } = useServices();
   const isPro = useIsPro();
   const { content } = getCurrentEntry(useWidgetSnapshot(PREVIEW_ENTITLEMENT), useNow());
   const [canRequestPin, setCanRequestPin] = useState(Platform.OS !== 'ios');
 
   async function requestPin(): Promise<void> {
-    const isPromptShown = await widgets.requestPinWidget().catch(() => false);
+    const isPromptShown = await widgets.requestPinWidget().catch((error: unknown) => {
+      reportError(error, 'requestPinWidget');
+      return false;
+    });
     if (isPromptShown) onClose();
     else setCanRequestPin(false);
   }

@@ -13,7 +13,7 @@ export const errorLogEntrySchema = z.object({
 
 export type ErrorLogEntry = z.infer<typeof errorLogEntrySchema>;
 
-/** Logs an unexpected error and never throws. `source` is a constant that names the failed operation. */
+/** Logs `error` unless `isExpectedError` accepts it. `source` is a constant that names the failed operation. */
 export type ReportError = (error: unknown, source?: string) => void;
 
 export interface ErrorLog {

@@ -7,6 +7,7 @@ import type { Clock } from '../clock/Clock';
 import type { KeyValueStorage } from '../keyValueStorage/KeyValueStorage';
 import { describeError } from './describeError';
 import { errorLogEntrySchema, type ErrorLog, type ErrorLogEntry } from './ErrorLog';
+import { isExpectedError } from './isExpectedError';
 
 const STORAGE_KEY = 'tidebox-error-log';
 const MAX_ENTRY_COUNT = 50;
@@ -41,6 +42,7 @@ export function createErrorLog(storage: KeyValueStorage, clock: Clock): ErrorLog
   // The log has nowhere to report its own storage failures. It serves `unsavedEntries` from memory instead.
   return {
     reportError(error, source) {
+      if (isExpectedError(error)) return;
       const entry = { occurredAt: clock.getNow(), source, ...describeError(error), occurrenceCount: 1 };
       enqueue(() => saveEntry(entry)).catch(() => {});
     },

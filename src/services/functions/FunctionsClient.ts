@@ -17,8 +17,9 @@ export class FunctionError extends Error {
     readonly code: FunctionErrorCode,
     message: string,
     readonly details?: unknown,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 

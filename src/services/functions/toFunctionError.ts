@@ -24,7 +24,9 @@ const NETWORK_FAILURE_MESSAGE = 'internal [0]';
 
 export function toFunctionError(error: unknown): FunctionError {
   if (error instanceof FunctionError) return error;
-  if (!(error instanceof FirebaseError)) return new FunctionError('internal', String(error));
+  if (!(error instanceof FirebaseError)) {
+    return new FunctionError('internal', String(error), undefined, { cause: error });
+  }
   if (error.message === NETWORK_FAILURE_MESSAGE) {
     return new FunctionError('unavailable', 'The request received no response');
   }

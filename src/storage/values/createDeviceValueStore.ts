@@ -1,3 +1,4 @@
+import type { ReportError } from '@/services/errorLog/ErrorLog';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import { createRetryingOperation } from '@/utils/createRetryingOperation';
 import { createSerialQueue } from '@/utils/createSerialQueue';
@@ -15,16 +16,18 @@ export interface DeviceValueStore {
 }
 
 /** The local values that belong to no account. */
-export function createDeviceValueStore(storage: KeyValueStorage): DeviceValueStore {
+export function createDeviceValueStore(storage: KeyValueStorage, reportError: ReportError): DeviceValueStore {
   const { enqueue } = createSerialQueue();
   const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), () =>
     saveOperation.startOperation(),
   );
-  const saveOperation = createRetryingOperation(() =>
-    enqueue(async () => {
-      await values.load();
-      await values.prepareSave()();
-    }),
+  const saveOperation = createRetryingOperation(
+    () =>
+      enqueue(async () => {
+        await values.load();
+        await values.prepareSave()();
+      }),
+    { onError: (error) => reportError(error, 'saveDeviceValues') },
   );
   return { values, load: () => enqueue(values.load), stopRetrying: saveOperation.stopRetrying };
 }
