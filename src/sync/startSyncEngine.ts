@@ -4,6 +4,7 @@ import {
   type QueryClient,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 
 import type { StaleEpochDetails } from '@/contracts/syncProtocol';
 import { StaleEpochError } from '@/contracts/syncServer';
@@ -13,7 +14,7 @@ import type { Namespace } from '@/storage/openNamespace';
 
 import { createSyncApi } from './createSyncApi';
 import { runSyncPass } from './runSyncPass';
-import { getRetryDelayMs, IDLE_SYNC_INTERVAL_MS, WRITE_SYNC_DELAY_MS } from './syncSchedule';
+import { getSyncPhase, getSyncSchedule, INITIAL_ENGINE_STATE } from './syncSchedule';
 import type { SyncPhase } from './SyncStatus';
 
 interface SyncEngineOptions {
@@ -38,44 +39,24 @@ export interface SyncEngine {
   stop(): void;
 }
 
-/** Runs one pass at a time, as a query. React Query starts it by interval, on foreground and on reconnect. */
+function isUnauthenticatedError(error: unknown): boolean {
+  return error instanceof FunctionError && error.code === 'unauthenticated';
+}
+
+/** Runs one pass at a time, as a query. Events update one state, from which the schedule and the phase follow. */
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { services, queryClient, namespace, uid, onStaleEpoch, onChange } = options;
   const api = createSyncApi(services.functions, uid);
   const queryKey = ['sync', namespace.name];
-  let isStopped = false;
-  let isOnline = true;
-  let isSyncing = false;
-  let isSignInRequired = false;
-  let pulledRecordCount: number | null = null;
-  let failureCount = 0;
-  let retryDelayMs = 0;
-
-  const hasPendingRecords = (): boolean => namespace.replica.countPendingRecords() > 0;
-
-  function getPhase(): SyncPhase {
-    if (isSignInRequired) return 'signInRequired';
-    if (!isOnline) return 'offline';
-    if (failureCount > 0) return 'retrying';
-    if (isSyncing) return 'syncing';
-    return hasPendingRecords() ? 'pending' : 'synced';
-  }
-
-  function getIntervalMs(): number {
-    if (failureCount > 0) return retryDelayMs;
-    return hasPendingRecords() ? WRITE_SYNC_DELAY_MS : IDLE_SYNC_INTERVAL_MS;
-  }
+  const { getState, setState, subscribe } = createStore(() => INITIAL_ENGINE_STATE);
+  const observer = new QueryObserver(queryClient, getQueryOptions());
 
   function getQueryOptions(): QueryObserverOptions<null> {
     return {
+      ...getSyncSchedule(getState()),
       queryKey,
       queryFn: ({ signal }) => runPass(signal),
-      // Enabling the query runs it, which is the sync on reconnect.
-      enabled: isOnline,
       networkMode: 'always',
-      refetchInterval: getIntervalMs,
-      // Pushes a write that comes after the app has lost focus, where timers still run.
-      refetchIntervalInBackground: failureCount === 0 && hasPendingRecords(),
       refetchOnWindowFocus: 'always',
       // The backoff is an interval, because a retry delay would outlive `stop` and delay "Sync now".
       retry: false,
@@ -83,17 +64,9 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     };
   }
 
-  function reportProgress(): void {
-    if (!isStopped) onChange({ phase: getPhase(), pulledRecordCount });
-  }
-
-  function onPullProgress(recordCount: number): void {
-    failureCount = 0;
-    pulledRecordCount = recordCount;
-    reportProgress();
-  }
-
   async function syncOrMigrateEpoch(signal: AbortSignal): Promise<void> {
+    const onPullProgress = (pulledRecordCount: number): void =>
+      setState({ failureCount: 0, pulledRecordCount });
     try {
       await runSyncPass({ namespace, api, clock: services.clock, signal, onPullProgress });
     } catch (error) {
@@ -103,62 +76,57 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function runPass(signal: AbortSignal): Promise<null> {
-    isSyncing = true;
-    reportProgress();
     try {
       await syncOrMigrateEpoch(signal);
-      failureCount = 0;
-      isSignInRequired = false;
+      setState({ failureCount: 0, isSignInRequired: false, pulledRecordCount: null });
       return null;
     } catch (error) {
-      failureCount += 1;
-      retryDelayMs = getRetryDelayMs(failureCount, Math.random());
-      isSignInRequired ||= error instanceof FunctionError && error.code === 'unauthenticated';
+      setState(({ failureCount, isSignInRequired }) => ({
+        failureCount: failureCount + 1,
+        retryJitter: Math.random(),
+        isSignInRequired: isSignInRequired || isUnauthenticatedError(error),
+        pulledRecordCount: null,
+      }));
       throw error;
-    } finally {
-      isSyncing = false;
-      pulledRecordCount = null;
-      updateSchedule();
     }
-  }
-
-  function updateSchedule(): void {
-    if (!isStopped) observer.setOptions(getQueryOptions());
-    reportProgress();
   }
 
   async function syncNow(): Promise<void> {
     // Joins the pass in flight, which may have read the pending records before the caller's write.
     if (observer.getCurrentResult().isFetching) await observer.refetch({ cancelRefetch: false });
-    if (isOnline && !isStopped) await observer.refetch({ cancelRefetch: false });
+    if (getSyncSchedule(getState()).enabled) await observer.refetch({ cancelRefetch: false });
   }
 
-  const observer = new QueryObserver(queryClient, getQueryOptions());
+  function applyState(): void {
+    observer.setOptions(getQueryOptions());
+    onChange({ phase: getSyncPhase(getState()), pulledRecordCount: getState().pulledRecordCount });
+  }
+
+  function updatePendingRecords(): void {
+    setState({ hasPendingRecords: namespace.replica.countPendingRecords() > 0 });
+  }
+
   const unsubscribers = [
-    services.connectivity.subscribe((nextIsOnline) => {
-      if (nextIsOnline !== isOnline) failureCount = 0;
-      isOnline = nextIsOnline;
-      updateSchedule();
+    subscribe(applyState),
+    services.connectivity.subscribe((isOnline) => {
+      if (isOnline !== getState().isOnline) setState({ isOnline, failureCount: 0 });
     }),
-    services.auth.subscribe((user) => {
-      isSignInRequired = user?.uid !== uid;
-      reportProgress();
-    }),
-    namespace.records.subscribe(updateSchedule),
+    services.auth.subscribe((user) => setState({ isSignInRequired: user?.uid !== uid })),
+    namespace.records.subscribe(updatePendingRecords),
     // Android stops timers in the background, so pending records are pushed without the delay.
     focusManager.subscribe((isFocused) => {
-      if (!isFocused && hasPendingRecords()) void syncNow();
+      if (!isFocused && getState().hasPendingRecords) void syncNow();
     }),
-    // An observer fetches only while it has a listener.
-    observer.subscribe(() => {}),
+    // Subscribing starts the first pass.
+    observer.subscribe(({ isFetching }) => setState({ isSyncing: isFetching })),
   ];
-  reportProgress();
+  updatePendingRecords();
 
   return {
     syncNow,
     stop() {
-      isStopped = true;
       unsubscribers.forEach((unsubscribe) => unsubscribe());
+      setState({ isStopped: true });
       queryClient.removeQueries({ queryKey });
     },
   };
