@@ -128,6 +128,28 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'recovery-launch-error',
+    account: 'free',
+    async prepare(page) {
+      // The launch encodes the uid to find the account's namespace.
+      await page.addInitScript(`{
+        const encode = encodeURIComponent;
+        const { uid } = JSON.parse(localStorage.getItem('${REGISTRY_KEY}')).session.user;
+        window.encodeURIComponent = (value) => {
+          if (value === uid) throw new TypeError('Injected failure');
+          return encode(value);
+        };
+      }`);
+      await page.reload();
+      await page.getByText('Tidebox couldn’t start').waitFor();
+    },
+  },
+  {
+    name: 'error-log-empty',
+    link: 'settings',
+    prepare: (page) => pressControls(page, /Share error log/),
+  },
+  {
     name: 'recovery-crashed',
     hasHistory: true,
     link: 'habits',
