@@ -1,13 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { AuthUser } from '@/services/auth/Auth';
+import { applyAuthTimeout, AUTH_TIMEOUT_MS, type AuthUser } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 import { createDeviceValueStore } from '@/storage/values/createDeviceValueStore';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
 import { StorageError, wrapStorageErrors } from '@/storage/wrapStorageErrors';
-import { createSyncApi } from '@/sync/createSyncApi';
-import { deleteServerData } from '@/sync/deleteServerData';
+import { createSyncApi, deleteServerData } from '@/sync/createSyncApi';
 
 import {
   ImportError,
@@ -15,20 +14,18 @@ import {
   type AccountServices,
   type LoadFailureReason,
 } from './AccountManager';
-import { AUTH_TIMEOUT_MS, toSignInError, applyAuthTimeout } from './authRequests';
-import { createSessionController, type Session } from './createSessionController';
-import { clearSession, confirmEpoch, migrateToEpoch } from './epochTransitions';
+import { createProfileController, type Profile } from './createProfileController';
+import { clearProfile, confirmEpoch, migrateToEpoch } from './epochTransitions';
 import { parseExportFile, serializeExportFile } from './exportFile';
 import { importRecords } from './importRecords';
-import { openAccountSession } from './openAccountSession';
-import { restoreSession } from './restoreSession';
 import {
-  discardSession,
-  openSession,
-  registerSession,
-  signOutSession,
+  discardProfile,
+  openProfile,
+  registerProfile,
+  signOutProfile,
   type TransitionContext,
-} from './sessionTransitions';
+} from './profileTransitions';
+import { openAccountProfile, restoreProfile, toSignInError } from './signInTransitions';
 
 function getLoadFailureReason(error: unknown): LoadFailureReason {
   if (error instanceof NewerFormatError) return 'newerFormat';
@@ -38,16 +35,16 @@ function getLoadFailureReason(error: unknown): LoadFailureReason {
 export function createAccountManager(appServices: AccountServices, queryClient: QueryClient): AccountManager {
   const services = { ...appServices, storage: wrapStorageErrors(appServices.storage) };
   const { auth, clock, functions, reportError } = services;
-  // Operations that replace the session run one at a time.
+  // Operations that replace the profile run one at a time.
   const { enqueue } = createSerialQueue();
   const deviceValues = createDeviceValueStore(services.storage, reportError);
-  const controller = createSessionController({
+  const controller = createProfileController({
     services,
     queryClient,
-    onStaleEpoch: (session, details) =>
+    onStaleEpoch: (profile, details) =>
       enqueue(async () => {
-        if (session !== controller.getSession()) return;
-        await switchSession(await migrateToEpoch(getContext(), session, details));
+        if (profile !== controller.getProfile()) return;
+        await switchProfile(await migrateToEpoch(getContext(), profile, details));
       }),
   });
   let context: TransitionContext | undefined;
@@ -58,15 +55,15 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
     return context;
   }
 
-  function getSession(): Session {
-    const session = controller.getSession();
-    if (!session) throw new Error('No workspace is open');
-    return session;
+  function getProfile(): Profile {
+    const profile = controller.getProfile();
+    if (!profile) throw new Error('No workspace is open');
+    return profile;
   }
 
-  function publishSession(session: Session | null): void {
-    if (isDisposed) session?.namespace.stopRetrying();
-    else controller.setSession(session);
+  function publishProfile(profile: Profile | null): void {
+    if (isDisposed) profile?.namespace.stopRetrying();
+    else controller.setProfile(profile);
   }
 
   /** A namespace that cannot be erased now is already unreachable, and the next launch erases it. */
@@ -76,17 +73,17 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
       .catch((error: unknown) => reportError(error, 'eraseDiscardedNamespaces'));
   }
 
-  async function switchSession(session: Session | null): Promise<void> {
-    publishSession(session);
+  async function switchProfile(profile: Profile | null): Promise<void> {
+    publishProfile(profile);
     await tryEraseDiscardedNamespaces();
   }
 
-  async function openLastSession(): Promise<void> {
-    if (controller.getSession()) return;
+  async function openLastProfile(): Promise<void> {
+    if (controller.getProfile()) return;
     try {
       await deviceValues.load();
       context = { services, registry: await openRegistry(services) };
-      publishSession(await restoreSession(context));
+      publishProfile(await restoreProfile(context));
       void enqueue(tryEraseDiscardedNamespaces);
     } catch (error) {
       const reason = getLoadFailureReason(error);
@@ -95,25 +92,25 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
     }
   }
 
-  async function signOutCurrentSession(): Promise<number> {
-    const keptChangeCount = await signOutSession(getContext(), getSession());
-    await switchSession(null);
+  async function signOutCurrentProfile(): Promise<number> {
+    const keptChangeCount = await signOutProfile(getContext(), getProfile());
+    await switchProfile(null);
     return keptChangeCount;
   }
 
   async function switchToAccount(user: AuthUser, timeoutMs: number): Promise<number> {
-    const currentUser = controller.getSession()?.user;
+    const currentUser = controller.getProfile()?.user;
     if (currentUser?.uid === user.uid) {
       controller.startSync();
       return 0;
     }
-    if (currentUser) await signOutCurrentSession();
-    const { session, movedRecordCount } = await openAccountSession(getContext(), {
+    if (currentUser) await signOutCurrentProfile();
+    const { profile, movedRecordCount } = await openAccountProfile(getContext(), {
       user,
-      guest: controller.getSession()?.namespace ?? null,
+      guest: controller.getProfile()?.namespace ?? null,
       api: createSyncApi(functions, user.uid, timeoutMs),
     });
-    await switchSession(session);
+    await switchProfile(profile);
     return movedRecordCount;
   }
 
@@ -130,18 +127,18 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
   }
 
   async function deleteData(): Promise<void> {
-    const session = getSession();
-    const { dataEpoch } = session.namespace.syncState.getState();
-    const nextEpoch = session.user
-      ? await deleteServerData(createSyncApi(functions, session.user.uid), dataEpoch)
+    const profile = getProfile();
+    const { dataEpoch } = profile.namespace.syncState.getState();
+    const nextEpoch = profile.user
+      ? await deleteServerData(createSyncApi(functions, profile.user.uid), dataEpoch)
       : null;
-    publishSession(await clearSession(getContext(), session, nextEpoch));
+    publishProfile(await clearProfile(getContext(), profile, nextEpoch));
     await getContext().registry.eraseDiscardedNamespaces();
   }
 
   async function deleteAccount(password: string): Promise<void> {
-    const session = getSession();
-    const { user, namespace } = session;
+    const profile = getProfile();
+    const { user, namespace } = profile;
     if (!user) throw new Error('deleteAccount() needs a signed-in user');
     await applyAuthTimeout(auth.reauthenticate({ email: user.email, password }));
     // A push between the two deletions would leave records without an owner.
@@ -149,22 +146,22 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
     try {
       await deleteServerData(createSyncApi(functions, user.uid), namespace.syncState.getState().dataEpoch);
       await applyAuthTimeout(auth.deleteUser());
-      await discardSession(getContext(), session);
+      await discardProfile(getContext(), profile);
     } catch (error) {
       controller.startSync();
       throw error;
     }
-    await switchSession(null);
+    await switchProfile(null);
   }
 
   /** Under a stale epoch, imported records would count as deleted at the next sync. */
   async function confirmCurrentEpoch(): Promise<void> {
-    const session = getSession();
-    if (!session.user) return;
+    const profile = getProfile();
+    if (!profile.user) return;
     try {
-      const api = createSyncApi(functions, session.user.uid);
-      const confirmedSession = await confirmEpoch(getContext(), session, api);
-      if (confirmedSession !== session) await switchSession(confirmedSession);
+      const api = createSyncApi(functions, profile.user.uid);
+      const confirmedProfile = await confirmEpoch(getContext(), profile, api);
+      if (confirmedProfile !== profile) await switchProfile(confirmedProfile);
     } catch (error) {
       if (!(error instanceof FunctionError)) throw error;
       reportError(error, 'confirmEpoch');
@@ -175,11 +172,11 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
   async function importData(fileText: string): Promise<{ importedRecordCount: number }> {
     const records = parseExportFile(fileText);
     await confirmCurrentEpoch();
-    return { importedRecordCount: await importRecords(getSession().namespace, records) };
+    return { importedRecordCount: await importRecords(getProfile().namespace, records) };
   }
 
   async function exportData(): Promise<string> {
-    const { namespace } = getSession();
+    const { namespace } = getProfile();
     await namespace.loadHistory();
     return serializeExportFile(namespace.replica.listStoredRecords(), clock.getNow());
   }
@@ -191,34 +188,34 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
     deviceValues: deviceValues.values,
     launch() {
       isDisposed = false;
-      return enqueue(openLastSession);
+      return enqueue(openLastProfile);
     },
     dispose() {
       isDisposed = true;
-      controller.releaseSession();
+      controller.releaseProfile();
       deviceValues.stopRetrying();
     },
     continueAsGuest: () =>
       enqueue(async () => {
-        if (controller.getSession()) return;
-        const session = await openSession(getContext(), null);
-        await registerSession(getContext(), session);
-        publishSession(session);
+        if (controller.getProfile()) return;
+        const profile = await openProfile(getContext(), null);
+        await registerProfile(getContext(), profile);
+        publishProfile(profile);
       }),
     signIn: (credentials) => authenticateUser(() => auth.signIn(credentials)),
     signUp: (credentials) => authenticateUser(() => auth.signUp(credentials)),
     sendPasswordReset: (email) => applyAuthTimeout(auth.sendPasswordReset(email)),
     signOut: () =>
       enqueue(async () => {
-        const { user } = getSession();
-        const keptChangeCount = await signOutCurrentSession();
+        const { user } = getProfile();
+        const keptChangeCount = await signOutCurrentProfile();
         if (user) await auth.signOut();
         return { keptChangeCount };
       }),
     signOutAndErase: () =>
       enqueue(async () => {
-        await discardSession(getContext(), getSession());
-        await switchSession(null);
+        await discardProfile(getContext(), getProfile());
+        await switchProfile(null);
         await auth.signOut();
       }),
     deleteData: () => enqueue(deleteData),
@@ -226,18 +223,18 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
     exportData: () => enqueue(exportData),
     importData: (fileText) => enqueue(() => importData(fileText)),
     syncNow: controller.syncNow,
-    listPendingRecords: () => controller.getSession()?.namespace.replica.listPendingRecords() ?? [],
-    retryRejectedRecord: (type, id) => getSession().namespace.replica.retryRejectedRecord(type, id),
+    listPendingRecords: () => controller.getProfile()?.namespace.replica.listPendingRecords() ?? [],
+    retryRejectedRecord: (type, id) => getProfile().namespace.replica.retryRejectedRecord(type, id),
     dismissDamagedDataNotice() {
-      const { syncState } = getSession().namespace;
+      const { syncState } = getProfile().namespace;
       // If the write fails, the notice stays and can be dismissed again.
       syncState
         .updateState({ hasDamagedData: false })
         .catch((error: unknown) => reportError(error, 'dismissDamagedDataNotice'));
     },
     async setEntitlement(uid, entitlement) {
-      const session = controller.getSession();
-      if (session?.user?.uid === uid) await session.namespace.syncState.updateState({ entitlement });
+      const profile = controller.getProfile();
+      if (profile?.user?.uid === uid) await profile.namespace.syncState.updateState({ entitlement });
     },
   };
 }

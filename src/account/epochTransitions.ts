@@ -5,15 +5,15 @@ import { openNamespace, type Namespace } from '@/storage/openNamespace';
 import type { SyncApi } from '@/sync/createSyncApi';
 import { fetchEpoch } from '@/sync/fetchEpoch';
 
-import type { Session } from './createSessionController';
+import type { Profile } from './createProfileController';
 import { listValuesAfterDeletion } from './listValuesAfterDeletion';
 import { moveNamespace } from './moveNamespace';
-import { closeOnFailure, registerSession, type TransitionContext } from './sessionTransitions';
+import { closeOnFailure, registerProfile, type TransitionContext } from './profileTransitions';
 
 /** An empty namespace for `dataEpoch` that keeps the entitlement and the clock correction. */
 async function openNextEpoch(
   { services, registry }: TransitionContext,
-  { user, namespace }: Session,
+  { user, namespace }: Profile,
   dataEpoch: number | null,
 ): Promise<Namespace> {
   const nextNamespace = await openNamespace(services, registry.createNamespaceName(user));
@@ -23,54 +23,54 @@ async function openNextEpoch(
 }
 
 /** Delete data on this device: no record is copied. */
-export async function clearSession(
+export async function clearProfile(
   context: TransitionContext,
-  session: Session,
+  profile: Profile,
   dataEpoch: number | null,
-): Promise<Session> {
-  const nextSession = { ...session, namespace: await openNextEpoch(context, session, dataEpoch) };
-  await session.namespace.runExclusive(async () => {
-    await registerSession(context, nextSession);
-    session.namespace.close();
+): Promise<Profile> {
+  const nextProfile = { ...profile, namespace: await openNextEpoch(context, profile, dataEpoch) };
+  await profile.namespace.runExclusive(async () => {
+    await registerProfile(context, nextProfile);
+    profile.namespace.close();
   });
-  return nextSession;
+  return nextProfile;
 }
 
 /** Delete data on another device: only the unsynced records that were created since are copied. */
 export async function migrateToEpoch(
   context: TransitionContext,
-  session: Session,
+  profile: Profile,
   { dataEpoch, dataDeletedAt }: StaleEpochDetails,
-): Promise<Session> {
-  const { localValues, syncState } = session.namespace;
+): Promise<Profile> {
+  const { localValues, syncState } = profile.namespace;
   const deviceDeletedAt = dataDeletedAt - syncState.getState().serverTimeOffsetMs;
-  const target = await openNextEpoch(context, session, dataEpoch);
+  const target = await openNextEpoch(context, profile, dataEpoch);
   await closeOnFailure(target, () =>
     moveNamespace({
-      source: session.namespace,
+      source: profile.namespace,
       target,
       // A record that was ever pulled existed before the deletion, even if a fast clock dates it later.
       selectRecord: ({ record, isDirty, lastPulledAt }) =>
         isDirty && lastPulledAt === null && getCreationTime(record) > dataDeletedAt ? record : null,
       listValues: () =>
         listValuesAfterDeletion(localValues, deviceDeletedAt, context.services.clock.getTimeZone()),
-      commitSwitch: () => context.registry.update({ namespaces: [[session.user, target.name]] }),
+      commitSwitch: () => context.registry.update({ namespaces: [[profile.user, target.name]] }),
     }),
   );
-  return { ...session, namespace: target };
+  return { ...profile, namespace: target };
 }
 
-/** Asks the server for its epoch. Resolves to `session`, or to its replacement if the data was deleted. */
+/** Asks the server for its epoch. Resolves to `profile`, or to its replacement if the data was deleted. */
 export async function confirmEpoch(
   context: TransitionContext,
-  session: Session,
+  profile: Profile,
   api: SyncApi,
-): Promise<Session> {
+): Promise<Profile> {
   try {
-    await fetchEpoch({ namespace: session.namespace, api, clock: context.services.clock });
-    return session;
+    await fetchEpoch({ namespace: profile.namespace, api, clock: context.services.clock });
+    return profile;
   } catch (error) {
-    if (error instanceof StaleEpochError) return migrateToEpoch(context, session, error.details);
+    if (error instanceof StaleEpochError) return migrateToEpoch(context, profile, error.details);
     throw error;
   }
 }

@@ -3,9 +3,9 @@ import { copyDamagedSegments } from '@/storage/segments/damagedSegments';
 import type { Namespace } from '@/storage/openNamespace';
 import type { StoredRecord } from '@/storage/records/StoredRecord';
 
-import type { Session } from './createSessionController';
+import type { Profile } from './createProfileController';
 import { moveNamespace } from './moveNamespace';
-import type { TransitionContext } from './sessionTransitions';
+import type { TransitionContext } from './profileTransitions';
 
 /** Older than any real write, so that the account's settings win. */
 const GUEST_SETTINGS_TIMESTAMP = 1;
@@ -19,7 +19,7 @@ function selectGuestRecord({ record }: StoredRecord): SyncRecord {
 export async function moveGuestData(
   { registry }: TransitionContext,
   guest: Namespace,
-  { user, namespace: target }: Session,
+  { user, namespace: target }: Profile,
 ): Promise<number> {
   // A launch that finds the target runs the move again.
   await registry.update({ guestTarget: user });

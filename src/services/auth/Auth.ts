@@ -1,3 +1,5 @@
+import { withTimeout } from '@/utils/withTimeout';
+
 export interface AuthUser {
   uid: string;
   email: string;
@@ -38,4 +40,11 @@ export interface Auth {
   deleteUser(): Promise<void>;
   /** Reports null when the sign-in has expired or was revoked. */
   subscribe(listener: (user: AuthUser | null) => void): () => void;
+}
+
+export const AUTH_TIMEOUT_MS = 15_000;
+
+/** The request itself cannot be cancelled, and may still succeed. */
+export function applyAuthTimeout<Result>(request: Promise<Result>): Promise<Result> {
+  return withTimeout(request, AUTH_TIMEOUT_MS, () => new AuthError('timeout'));
 }

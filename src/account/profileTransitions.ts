@@ -2,45 +2,45 @@ import type { AuthUser } from '@/services/auth/Auth';
 import { openNamespace, type Namespace, type StorageServices } from '@/storage/openNamespace';
 import type { Registry } from '@/storage/openRegistry';
 
-import type { Session } from './createSessionController';
+import type { Profile } from './createProfileController';
 
-/** Each transition takes effect with one registry write. If it rejects, the old session is still usable. */
+/** Each transition takes effect with one registry write. If it rejects, the old profile is still usable. */
 export interface TransitionContext {
   services: StorageServices;
   registry: Registry;
 }
 
 /** Opens the owner's namespace, or an empty one that the registry does not name yet. */
-export async function openSession(
+export async function openProfile(
   { services, registry }: TransitionContext,
   user: AuthUser | null,
-): Promise<Session> {
+): Promise<Profile> {
   const name = registry.getNamespaceName(user) ?? registry.createNamespaceName(user);
   return { user, namespace: await openNamespace(services, name) };
 }
 
 export async function closeOnFailure<Result>(
   namespace: Namespace,
-  task: () => Promise<Result>,
+  operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await task();
+    return await operation();
   } catch (error) {
     namespace.close();
     throw error;
   }
 }
 
-export function registerSession(
+export function registerProfile(
   { registry }: TransitionContext,
-  { user, namespace }: Session,
+  { user, namespace }: Profile,
 ): Promise<void> {
   return registry.update({ session: { user }, guestTarget: null, namespaces: [[user, namespace.name]] });
 }
 
-async function endSession(
+async function endProfile(
   { registry }: TransitionContext,
-  { user, namespace }: Session,
+  { user, namespace }: Profile,
   keepsNamespace: boolean,
 ): Promise<void> {
   await registry.update({
@@ -52,19 +52,19 @@ async function endSession(
 }
 
 /** Signs out, and discards the namespace unless it holds unsynced records. Resolves to their number. */
-export async function signOutSession(context: TransitionContext, session: Session): Promise<number> {
-  const { namespace } = session;
+export async function signOutProfile(context: TransitionContext, profile: Profile): Promise<number> {
+  const { namespace } = profile;
   await namespace.loadHistory();
   await namespace.records.flush();
   return namespace.runExclusive(async () => {
     const { replica } = namespace;
     const unsyncedCount = replica.countPendingRecords() + replica.listRejectedRecords().length;
-    await endSession(context, session, unsyncedCount > 0);
+    await endProfile(context, profile, unsyncedCount > 0);
     return unsyncedCount;
   });
 }
 
 /** Signs out, and discards the namespace whatever it holds. */
-export function discardSession(context: TransitionContext, session: Session): Promise<void> {
-  return session.namespace.runExclusive(() => endSession(context, session, false));
+export function discardProfile(context: TransitionContext, profile: Profile): Promise<void> {
+  return profile.namespace.runExclusive(() => endProfile(context, profile, false));
 }

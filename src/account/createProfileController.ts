@@ -10,32 +10,32 @@ import type { SyncStatus } from '@/sync/SyncStatus';
 
 import type { AccountServices, AccountState } from './AccountManager';
 
-/** A null `user` is the guest. */
-export interface Session {
+/** The guest (a null `user`) or an account, with its open namespace. */
+export interface Profile {
   user: AuthUser | null;
   namespace: Namespace;
 }
 
-interface SessionControllerOptions {
+interface ProfileControllerOptions {
   services: AccountServices;
   queryClient: QueryClient;
-  onStaleEpoch: (session: Session, details: StaleEpochDetails) => Promise<void>;
+  onStaleEpoch: (profile: Profile, details: StaleEpochDetails) => Promise<void>;
 }
 
-/** Holds the current session, runs its sync, and publishes its state to the screens. */
-export interface SessionController {
+/** Holds the current profile, runs its sync, and publishes its state to the screens. */
+export interface ProfileController {
   state: StoreApi<AccountState>;
   syncStatus: StoreApi<SyncStatus>;
   entitlement: StoreApi<Entitlement | null>;
-  getSession(): Session | null;
+  getProfile(): Profile | null;
   /** Null is signed out. */
-  setSession(session: Session | null): void;
+  setProfile(profile: Profile | null): void;
   /** Restarts the sync if it is running. */
   startSync(): void;
   stopSync(): void;
   syncNow(): Promise<void>;
-  /** Drops the session and leaves the published state as it is. */
-  releaseSession(): void;
+  /** Drops the profile and leaves the published state as it is. */
+  releaseProfile(): void;
 }
 
 const LOCAL_PROGRESS: SyncProgress = { phase: 'localOnly', pulledRecordCount: null };
@@ -57,22 +57,22 @@ function setChangedState<State>(store: StoreApi<State>, state: State): void {
   store.setState(replaceEqualDeep(store.getState(), state), true);
 }
 
-export function createSessionController({
+export function createProfileController({
   services,
   queryClient,
   onStaleEpoch,
-}: SessionControllerOptions): SessionController {
+}: ProfileControllerOptions): ProfileController {
   const state = createStore<AccountState>(() => ({ status: 'loading' }));
   const syncStatus = createStore(() => getSyncStatus(undefined, LOCAL_PROGRESS));
   const entitlement = createStore<Entitlement | null>(() => null);
-  let session: Session | null = null;
+  let profile: Profile | null = null;
   let engine: SyncEngine | undefined;
   let progress = LOCAL_PROGRESS;
   let unsubscribe: (() => void) | undefined;
 
   function publishStatus(): void {
-    setChangedState(syncStatus, getSyncStatus(session?.namespace, progress));
-    setChangedState(entitlement, session?.namespace.syncState.getState().entitlement ?? null);
+    setChangedState(syncStatus, getSyncStatus(profile?.namespace, progress));
+    setChangedState(entitlement, profile?.namespace.syncState.getState().entitlement ?? null);
   }
 
   function stopSync(): void {
@@ -82,14 +82,14 @@ export function createSessionController({
 
   function startSync(): void {
     stopSync();
-    const syncedSession = session;
-    if (!syncedSession?.user) return;
+    const syncedProfile = profile;
+    if (!syncedProfile?.user) return;
     engine = startSyncEngine({
       services,
       queryClient,
-      namespace: syncedSession.namespace,
-      uid: syncedSession.user.uid,
-      onStaleEpoch: (details) => onStaleEpoch(syncedSession, details),
+      namespace: syncedProfile.namespace,
+      uid: syncedProfile.user.uid,
+      onStaleEpoch: (details) => onStaleEpoch(syncedProfile, details),
       onChange(nextProgress) {
         progress = nextProgress;
         publishStatus();
@@ -97,26 +97,26 @@ export function createSessionController({
     });
   }
 
-  function releaseSession(): void {
+  function releaseProfile(): void {
     stopSync();
     unsubscribe?.();
-    session?.namespace.stopRetrying();
-    session = null;
+    profile?.namespace.stopRetrying();
+    profile = null;
   }
 
-  function setSession(nextSession: Session | null): void {
-    releaseSession();
-    session = nextSession;
+  function setProfile(nextProfile: Profile | null): void {
+    releaseProfile();
+    profile = nextProfile;
     progress = LOCAL_PROGRESS;
-    unsubscribe = session?.namespace.records.subscribe(publishStatus);
+    unsubscribe = profile?.namespace.records.subscribe(publishStatus);
     startSync();
     publishStatus();
-    if (!session) {
+    if (!profile) {
       state.setState({ status: 'signedOut' }, true);
       return;
     }
 
-    const { user, namespace } = session;
+    const { user, namespace } = profile;
     const workspace = { records: namespace.records, localValues: namespace.localValues };
     namespace.startHistoryLoad();
     state.setState({ status: 'ready', user, workspace }, true);
@@ -133,11 +133,11 @@ export function createSessionController({
     state,
     syncStatus,
     entitlement,
-    getSession: () => session,
-    setSession,
+    getProfile: () => profile,
+    setProfile,
     startSync,
     stopSync,
     syncNow,
-    releaseSession,
+    releaseProfile,
   };
 }
