@@ -43,6 +43,10 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
         text: 'Your email address, tasks, timeboxes, focus sessions, routines, habits, reflections, settings, insights and Pro status are stored with Google Firebase, so that they reach your other phones. Other users can’t read them. They are encrypted in transit, but not end to end.',
       },
       {
+        heading: 'Error log',
+        text: 'This phone keeps a short technical log of errors in the app. It holds nothing you’ve written, and leaves the phone only if you share it.',
+      },
+      {
         heading: 'AI arrange',
         text: 'When you tap AI arrange, the titles, priorities and durations of your unplaced tasks go to a language model provider, with your free times and working hours. Your email address, notes, reflections and calendar titles never do.',
       },
