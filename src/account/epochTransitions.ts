@@ -1,6 +1,7 @@
 import type { StaleEpochDetails } from '@/contracts/syncProtocol';
 import { getCreationTime } from '@/contracts/syncRecord';
 import { StaleEpochError } from '@/contracts/syncServer';
+import { HISTORY_INDEXES } from '@/repositories/historyIndexes';
 import { openNamespace, type Namespace } from '@/storage/openNamespace';
 import type { SyncApi } from '@/sync/createSyncApi';
 import { fetchEpoch } from '@/sync/fetchEpoch';
@@ -16,7 +17,7 @@ async function openNextEpoch(
   { user, namespace }: Profile,
   dataEpoch: number | null,
 ): Promise<Namespace> {
-  const nextNamespace = await openNamespace(services, registry.createNamespaceName(user));
+  const nextNamespace = await openNamespace(services, registry.createNamespaceName(user), HISTORY_INDEXES);
   const { entitlement, serverTimeOffsetMs } = namespace.syncState.getState();
   await nextNamespace.syncState.updateState({ dataEpoch, entitlement, serverTimeOffsetMs });
   return nextNamespace;

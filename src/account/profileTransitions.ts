@@ -1,3 +1,4 @@
+import { HISTORY_INDEXES } from '@/repositories/historyIndexes';
 import type { AuthUser } from '@/services/auth/Auth';
 import { openNamespace, type Namespace, type StorageServices } from '@/storage/openNamespace';
 import type { Registry } from '@/storage/openRegistry';
@@ -16,7 +17,7 @@ export async function openProfile(
   user: AuthUser | null,
 ): Promise<Profile> {
   const name = registry.getNamespaceName(user) ?? registry.createNamespaceName(user);
-  return { user, namespace: await openNamespace(services, name) };
+  return { user, namespace: await openNamespace(services, name, HISTORY_INDEXES) };
 }
 
 export async function closeOnFailure<Result>(

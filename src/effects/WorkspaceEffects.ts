@@ -5,13 +5,11 @@ import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
 import { useNotificationsEffect } from './useNotificationsEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
-import { useIndexesEffect } from './useIndexesEffect';
 import { useTimerEffect } from './useTimerEffect';
 import { useWidgetsEffect } from './useWidgetsEffect';
 
 /** Keeps the device equal to the stored state. It is mounted once navigation is ready. */
 export function WorkspaceEffects(): null {
-  useIndexesEffect();
   useStorageFailureEffect();
   useTimerEffect();
   useNotificationsEffect();

@@ -11,7 +11,7 @@ import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords, useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { getStatistics } from '@/repositories/statistics';
@@ -30,8 +30,8 @@ export function useInsightsEffect(): void {
   const { lastSyncedAt } = useSyncStatus();
 
   const yesterday = addDaysToDate(today, -1);
-  const todayClosedAt = useRecords((reader) => reader.getRecord('dayPlan', today)?.closedAt);
-  const yesterdayClosedAt = useRecords((reader) => reader.getRecord('dayPlan', yesterday)?.closedAt);
+  const todayClosedAt = useHistoryRecords((reader) => reader.getRecord('dayPlan', today)?.closedAt);
+  const yesterdayClosedAt = useHistoryRecords((reader) => reader.getRecord('dayPlan', yesterday)?.closedAt);
   // Before the day's first sync, this device may lack another's sessions and insights.
   const midnight = useMemo(() => getInstant(today, 0, timeZone), [today, timeZone]);
   const canGenerate = isPro && isOnline && isHistoryLoaded && (lastSyncedAt ?? 0) >= midnight;

@@ -2,7 +2,7 @@ import type { LocalDate, RecordFields } from '@/contracts/records';
 import { getWeekStart } from '@/domain/dates/calendarDates';
 import { isStepAfter, type PlanStep } from '@/domain/planning/planSteps';
 import { countProgress, type Progress } from '@/domain/tasks/progress';
-import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordChange } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -13,7 +13,7 @@ export function getDayPlanChange(
   return { operation: 'upsert', type: 'dayPlan', id: date, fields: { date, ...fields } };
 }
 
-export function getStepReached(records: RecordReader, date: LocalDate): PlanStep {
+export function getStepReached(records: DayReader, date: LocalDate): PlanStep {
   return records.getRecord('dayPlan', date)?.stepReached ?? 'brainstorm';
 }
 
@@ -25,7 +25,7 @@ export function recordStepReached({ records }: WriteContext, date: LocalDate, st
 }
 
 /** Tasks that left the day after its counts were frozen still count. */
-export function getDayCounts(records: RecordReader, date: LocalDate): Progress {
+export function getDayCounts(records: DayReader, date: LocalDate): Progress {
   const plan = records.getRecord('dayPlan', date);
   const { plannedCount, doneCount } = countProgress(records.listByDate('task', date));
   return {
@@ -39,7 +39,7 @@ export function getDayCounts(records: RecordReader, date: LocalDate): Progress {
  * `isFrozenBySameWrite` is true when an earlier change of that write freezes the counts.
  */
 export function getUndoneTaskChanges(
-  records: RecordReader,
+  records: DayReader,
   date: LocalDate,
   isFrozenBySameWrite: boolean,
 ): RecordChange[] {
@@ -48,13 +48,13 @@ export function getUndoneTaskChanges(
   return doneCount ? [getDayPlanChange(date, { doneCount: doneCount - 1 })] : [];
 }
 
-function getCarriedInWeekCount(records: RecordReader, date: LocalDate): number {
+function getCarriedInWeekCount(records: DayReader, date: LocalDate): number {
   return records.getRecord('dayPlan', date)?.carriedInWeekCount ?? 0;
 }
 
 /** Include it in a write that carries `taskCount` tasks over, or `sourceDate` would read as fully done. */
 export function getFreezeCountsChange(
-  records: RecordReader,
+  records: DayReader,
   sourceDate: LocalDate,
   targetDate: LocalDate | null,
   taskCount: number,
@@ -66,7 +66,7 @@ export function getFreezeCountsChange(
 }
 
 /** A task that was carried over within the week counts once, on the day that it went to. */
-export function getWeekCounts(records: RecordReader, dates: readonly LocalDate[]): Progress {
+export function getWeekCounts(records: DayReader, dates: readonly LocalDate[]): Progress {
   const totals = { plannedCount: 0, doneCount: 0 };
   for (const date of dates) {
     const { plannedCount, doneCount } = getDayCounts(records, date);

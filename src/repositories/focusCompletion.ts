@@ -1,11 +1,11 @@
 import type { FocusSession } from '@/contracts/records';
-import type { RecordChange, RecordReader, Undo } from '@/storage/records/RecordStore';
+import type { LaunchReader, RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { setTaskStatus } from './tasks';
 import type { WriteContext } from './WriteContext';
 
 /** True while the session's task, or its timebox if it has no task, can still be marked done. */
-export function hasOpenWork(records: RecordReader, { taskId, timeboxId }: FocusSession): boolean {
+export function hasOpenWork(records: LaunchReader, { taskId, timeboxId }: FocusSession): boolean {
   if (taskId) return records.getRecord('task', taskId)?.status === 'open';
   return timeboxId ? records.getRecord('timebox', timeboxId)?.status === 'planned' : false;
 }

@@ -2,7 +2,7 @@ import type { FocusSession, Instant } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { isSessionInProgress } from '@/domain/focus/focusSessions';
-import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordIndex } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -16,17 +16,17 @@ function sortByStart(sessions: readonly FocusSession[]): FocusSession[] {
 }
 
 /** The sessions that start inside `interval`, earliest first, sleep sessions included. */
-export function listSessions(records: RecordReader, interval: Interval): FocusSession[] {
+export function listSessions(records: DayReader, interval: Interval): FocusSession[] {
   return sortByStart(records.listByStart('focusSession', interval));
 }
 
-export function listTimeboxSessions(records: RecordReader, timeboxId: string): FocusSession[] {
-  return sortByStart(records.listByIndex(sessionsByTimebox, timeboxId));
+export function listTimeboxSessions(records: DayReader, timeboxId: string): FocusSession[] {
+  return sortByStart(records.listByParent(sessionsByTimebox, timeboxId));
 }
 
 /** The latest session in progress other than `localTimerId`, which another device must be running. */
 export function findRemoteSession(
-  records: RecordReader,
+  records: DayReader,
   now: Instant,
   localTimerId: string | undefined,
 ): FocusSession | undefined {

@@ -1,7 +1,7 @@
 import type { Habit, LocalDate } from '@/contracts/records';
 import { getDayState, isDateTracked, type DayState } from '@/domain/habits/monthBoard';
 import { countStreak } from '@/domain/habits/streaks';
-import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { isHabitChecked, listHabits } from './habits';
 
@@ -10,13 +10,12 @@ export const checksByHabitMonth: RecordIndex<'habitCheck'> = {
   getKey: ({ habitId, date, checked }) => (checked ? `${habitId}_${date.slice(0, 7)}` : null),
 };
 
-/** Exact once the history is loaded. */
 export function getHabitStreak(records: RecordReader, habitId: string, today: LocalDate): number {
   return countStreak((month) => records.listByIndex(checksByHabitMonth, `${habitId}_${month}`), today);
 }
 
 export function listDayStates(
-  records: RecordReader,
+  records: DayReader,
   habit: Habit,
   dates: readonly LocalDate[],
   today: LocalDate,
@@ -25,7 +24,7 @@ export function listDayStates(
 }
 
 /** The habits with a check on one of `dates`, and the active habits that were tracked on one. */
-export function listBoardHabits(records: RecordReader, dates: readonly LocalDate[]): Habit[] {
+export function listBoardHabits(records: DayReader, dates: readonly LocalDate[]): Habit[] {
   return listHabits(records).filter((habit) =>
     dates.some(
       (date) => (!habit.archived && isDateTracked(habit, date)) || isHabitChecked(records, habit.id, date),
@@ -33,6 +32,6 @@ export function listBoardHabits(records: RecordReader, dates: readonly LocalDate
   );
 }
 
-export function hasHabitChecks(records: RecordReader, dates: readonly LocalDate[]): boolean {
+export function hasHabitChecks(records: DayReader, dates: readonly LocalDate[]): boolean {
   return dates.some((date) => records.listByDate('habitCheck', date).some(({ checked }) => checked));
 }

@@ -2,7 +2,7 @@ import type { Habit, LocalDate } from '@/contracts/records';
 import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { isDateEditable } from '@/domain/habits/editableDays';
-import type { RecordReader, Undo } from '@/storage/records/RecordStore';
+import type { DayReader, LaunchReader, Undo } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -15,17 +15,17 @@ function getCheckId(habitId: string, date: LocalDate): string {
 }
 
 /** Oldest first, including the archived habits. */
-export function listHabits(records: RecordReader): Habit[] {
-  return [...records.listAll('habit')].sort(
+export function listHabits(records: LaunchReader): Habit[] {
+  return [...records.listUndated('habit')].sort(
     (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
   );
 }
 
-export function listActiveHabits(records: RecordReader): Habit[] {
+export function listActiveHabits(records: LaunchReader): Habit[] {
   return listHabits(records).filter((habit) => !habit.archived);
 }
 
-export function isHabitChecked(records: RecordReader, habitId: string, date: LocalDate): boolean {
+export function isHabitChecked(records: DayReader, habitId: string, date: LocalDate): boolean {
   return records.getRecord('habitCheck', getCheckId(habitId, date))?.checked ?? false;
 }
 

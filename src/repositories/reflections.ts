@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { DayPlan, LocalDate } from '@/contracts/records';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { getDayCounts, getDayPlanChange } from './dayPlans';
 import type { WriteContext } from './WriteContext';
@@ -27,7 +27,7 @@ export function listClosedDayPlans(records: RecordReader): readonly DayPlan[] {
   return records.listByIndex(closedPlansIndex, 'closed');
 }
 
-export function isDayClosed(records: RecordReader, date: LocalDate): boolean {
+export function isDayClosed(records: DayReader, date: LocalDate): boolean {
   return Boolean(records.getRecord('dayPlan', date)?.closedAt);
 }
 

@@ -1,6 +1,6 @@
 import type { LocalDate, Routine } from '@/contracts/records';
 import type { RoutineForm } from '@/domain/routines/routineForm';
-import type { RecordReader, Undo } from '@/storage/records/RecordStore';
+import type { DayReader, LaunchReader, Undo } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -8,8 +8,8 @@ import type { WriteContext } from './WriteContext';
 const NO_START_TIME = '24:00';
 
 /** By start time; the routines without one follow, oldest first. */
-export function listRoutines(records: RecordReader): Routine[] {
-  return [...records.listAll('routine')].sort(
+export function listRoutines(records: LaunchReader): Routine[] {
+  return [...records.listUndated('routine')].sort(
     (first, second) =>
       (first.startTime ?? NO_START_TIME).localeCompare(second.startTime ?? NO_START_TIME) ||
       first.createdAt - second.createdAt,
@@ -17,7 +17,7 @@ export function listRoutines(records: RecordReader): Routine[] {
 }
 
 /** A run in which every step was skipped does not count. */
-export function isRoutineDone(records: RecordReader, routineId: string, date: LocalDate): boolean {
+export function isRoutineDone(records: DayReader, routineId: string, date: LocalDate): boolean {
   return records
     .listByDate('routineRun', date)
     .some((run) => run.routineId === routineId && run.completedSteps > 0);

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@/contracts/records/settings';
-import type { RecordReader } from '@/storage/records/RecordStore';
+import type { LaunchReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
-export function getSettings(records: RecordReader): Settings {
+export function getSettings(records: LaunchReader): Settings {
   return { ...DEFAULT_SETTINGS, ...records.getRecord('settings', SETTINGS_ID) };
 }
 

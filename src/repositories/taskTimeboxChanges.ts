@@ -1,6 +1,6 @@
 import type { Instant, Task, Timebox } from '@/contracts/records';
 import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
-import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordChange } from '@/storage/records/RecordStore';
 
 import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';
@@ -8,11 +8,11 @@ import { listTaskTimeboxes } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** False for a past timebox, and for a current one that was worked on: both stay as history. */
-function isUpcoming(records: RecordReader, { id, start, end, status }: Timebox, now: Instant): boolean {
+function isUpcoming(records: DayReader, { id, start, end, status }: Timebox, now: Instant): boolean {
   return start > now || (end > now && status !== 'done' && listTimeboxSessions(records, id).length === 0);
 }
 
-function hasCompletedSession(records: RecordReader, { id }: Timebox): boolean {
+function hasCompletedSession(records: DayReader, { id }: Timebox): boolean {
   return listTimeboxSessions(records, id).some(({ state }) => state === 'completed');
 }
 

@@ -5,7 +5,14 @@ import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
-import type { RecordChange, RecordIndex, RecordReader, Undo } from '@/storage/records/RecordStore';
+import type {
+  DayReader,
+  LaunchReader,
+  RecordChange,
+  RecordIndex,
+  RecordReader,
+  Undo,
+} from '@/storage/records/RecordStore';
 
 import { getFreezeCountsChange, getUndoneTaskChanges } from './dayPlans';
 import { isDayClosed } from './reflections';
@@ -31,11 +38,11 @@ function getTitleKey(title: string): string {
 }
 
 /** Every task of the day, or of Later, whatever its status, in list order. */
-export function listDayTasks(records: RecordReader, date: LocalDate | null): Task[] {
+export function listDayTasks(records: DayReader, date: LocalDate | null): Task[] {
   return sortTasksByOrder(records.listByDate('task', date));
 }
 
-export function listOpenTasks(records: RecordReader, date: LocalDate | null): Task[] {
+export function listOpenTasks(records: DayReader, date: LocalDate | null): Task[] {
   return listDayTasks(records, date).filter((task) => task.status === 'open');
 }
 
@@ -55,7 +62,7 @@ export function getTaskChange(id: string, fields: Partial<RecordFields<'task'>>)
   return { operation: 'update', type: 'task', id, fields };
 }
 
-function listTasksById(records: RecordReader, taskIds: readonly string[]): Task[] {
+function listTasksById(records: LaunchReader, taskIds: readonly string[]): Task[] {
   return taskIds.flatMap((id) => records.getRecord('task', id) ?? []);
 }
 

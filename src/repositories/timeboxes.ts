@@ -6,7 +6,8 @@ import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
-import type { RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
+import type { DayReader, LaunchReader, RecordChange, RecordIndex } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -15,33 +16,43 @@ export const timeboxesByTask: RecordIndex<'timebox'> = {
   getKey: ({ taskId }) => taskId ?? null,
 };
 
-export function getTimeboxTask(records: RecordReader, { taskId }: Timebox): Task | undefined {
+export function getTimeboxTask(records: LaunchReader, { taskId }: Timebox): Task | undefined {
   return taskId ? records.getRecord('task', taskId) : undefined;
 }
 
 /** Empty only for a timebox whose task another device deleted, which the lists below hide. */
-export function getTimeboxTitle(records: RecordReader, timebox: Timebox): string {
+export function getTimeboxTitle(records: LaunchReader, timebox: Timebox): string {
   return getTimeboxTask(records, timebox)?.title ?? timebox.title ?? '';
 }
 
 /** The timeboxes that overlap `interval`, in order. */
-export function listTimeboxes(records: RecordReader, interval: Interval): Timebox[] {
+export function listTimeboxes(records: DayReader, interval: Interval): Timebox[] {
   return records
     .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MINUTES * MINUTE_MS, end: interval.end })
     .filter((timebox) => isOverlapping(timebox, interval) && getTimeboxTitle(records, timebox) !== '')
     .sort(compareTimeboxes);
 }
 
-export function listTaskTimeboxes(records: RecordReader, taskId: string): Timebox[] {
-  return [...records.listByIndex(timeboxesByTask, taskId)].sort(compareTimeboxes);
+/** Like `listTimeboxes`, with the titles. A timebox whose task is done or dropped counts as done. */
+export function listTitledTimeboxes(records: DayReader, interval: Interval): TitledTimebox[] {
+  return listTimeboxes(records, interval).map((timebox) => {
+    // Another device can place a task while this one finishes it.
+    const task = getTimeboxTask(records, timebox);
+    const status = task && task.status !== 'open' ? 'done' : timebox.status;
+    return { ...timebox, title: getTimeboxTitle(records, timebox), status };
+  });
+}
+
+export function listTaskTimeboxes(records: DayReader, taskId: string): Timebox[] {
+  return [...records.listByParent(timeboxesByTask, taskId)].sort(compareTimeboxes);
 }
 
 /** The open tasks of `date` that have no current or future timebox: priorities first, then in list order. */
-export function listUnplacedTasks(records: RecordReader, date: LocalDate, now: Instant): Task[] {
+export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Instant): Task[] {
   return sortTasksByPriority(records.listByDate('task', date)).filter(
     ({ id, status }) =>
       status === 'open' &&
-      !records.listByIndex(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
+      !records.listByParent(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
   );
 }
 

@@ -4,7 +4,7 @@ import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer
 import { timerSchema, type FocusTimer, type RoutineTimer, type Timer } from '@/domain/timers/timer';
 import { endTimer, endTimerIfDue } from '@/domain/timers/transitions';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
+import type { LaunchReader, RecordChange } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -17,7 +17,7 @@ export const timerValue: LocalValue<Timer | null> = {
 
 export type TimerTransition = (timer: Timer, now: Instant) => Timer;
 
-function getSessionChanges(records: RecordReader, timer: FocusTimer, now: Instant): RecordChange[] {
+function getSessionChanges(records: LaunchReader, timer: FocusTimer, now: Instant): RecordChange[] {
   const blockedAttempts = records.getRecord('focusSession', timer.id)?.blockedAttempts ?? 0;
   const fields = { ...getSessionFields(timer, now), blockedAttempts };
   const changes: RecordChange[] = [{ operation: 'upsert', type: 'focusSession', id: timer.id, fields }];

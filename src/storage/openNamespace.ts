@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/contracts/records';
+import type { LocalDate, RecordType } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import type { AppServices } from '@/services/AppServices';
@@ -16,7 +16,7 @@ import { openSegmentStore } from './segments/openSegmentStore';
 import { openSyncState, type SyncStateStore } from './openSyncState';
 import { listDayPartitions } from './records/partitions';
 import { createRecordQueries, PARTITION_INDEXES } from './records/recordQueries';
-import type { RecordStore } from './records/RecordStore';
+import type { AnyRecordIndex, RecordIndex, RecordStore } from './records/RecordStore';
 import { scopeStorage } from './scopeStorage';
 import type { StoredRecord } from './records/StoredRecord';
 
@@ -43,13 +43,20 @@ export interface Namespace {
 
 export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId' | 'reportError'>;
 
-/** Resolves when the first screen's records are loaded, and rejects if a read fails. */
-export async function openNamespace(services: StorageServices, name: string): Promise<Namespace> {
+/**
+ * Resolves when the first screen's records are loaded, and rejects if a read fails. `indexes` are filled as
+ * the records load.
+ */
+export async function openNamespace(
+  services: StorageServices,
+  name: string,
+  indexes: readonly AnyRecordIndex[],
+): Promise<Namespace> {
   const { clock, createId, reportError } = services;
   const storage = scopeStorage(services.storage, name);
   const queue = createSerialQueue();
   const emitter = createEmitter();
-  const table = createRecordTable(PARTITION_INDEXES);
+  const table = createRecordTable([...PARTITION_INDEXES, ...(indexes as RecordIndex<RecordType>[])]);
   const saveOperation = createRetryingOperation(() => queue.enqueue(saveChanges), {
     onError: (error) => reportError(error, 'saveChanges'),
     onFailureChange: emitter.emit,

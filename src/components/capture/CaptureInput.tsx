@@ -3,17 +3,14 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { OverlapSheet } from '@/components/timeline/sheets/OverlapSheet';
 import { Button, Card, FieldError, IconButton, Typography } from '@/components/ui';
-import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeLimitError } from '@/domain/capture/captureMessages';
-import { listTimedDates, summarizeConflicts } from '@/domain/capture/draftSchedule';
-import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { summarizeConflicts } from '@/domain/capture/draftSchedule';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useInputColors } from '@/hooks/layout/useInputColors';
 import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
-import { BusyIntervalsReader } from './BusyIntervalsReader';
 import { PastePreview } from './PastePreview';
 import { ShorthandChips } from './ShorthandChips';
 import { useCapture } from './useCapture';
@@ -34,13 +31,10 @@ interface CaptureInputProps {
 export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: CaptureInputProps): ReactElement {
   const styles = useStyles();
   const inputColors = useInputColors();
-  const today = useToday();
   const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [busyIntervalsByDate] = useState(() => new Map<LocalDate, readonly BusyInterval[]>());
-  const listBusyIntervals = (): BusyInterval[] => [...busyIntervalsByDate.values()].flat();
-  const { text, capture, hint, conflicts, ...actions } = useCapture({ listDate, listBusyIntervals, onAdded });
+  const { text, capture, hint, conflicts, ...actions } = useCapture({ listDate, onAdded });
 
   const { drafts, draftParts, skippedHeadings, limitError } = capture;
   const hasPreview = drafts.length > 1 || skippedHeadings.length > 0 || drafts[0]?.notes !== undefined;
@@ -111,9 +105,6 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           {hint}
         </Typography>
       )}
-      {listTimedDates(drafts, listDate ?? today).map((date) => (
-        <BusyIntervalsReader key={date} date={date} busyIntervalsByDate={busyIntervalsByDate} />
-      ))}
       {hasConflicts && (
         <OverlapSheet
           {...summarizeConflicts(conflicts)}

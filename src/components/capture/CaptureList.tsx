@@ -8,7 +8,7 @@ import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useAreDaysLoaded, useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { listDayTasks, listOpenTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
@@ -24,7 +24,6 @@ interface CaptureListProps {
   bottomInset?: number;
   emptyState: ReactElement;
   placeholder?: string;
-  isLoading?: boolean;
   autoFocus?: boolean;
   summaryActions?: ReactNode;
   header?: ReactElement;
@@ -38,14 +37,17 @@ export function CaptureList({
   bottomInset,
   emptyState,
   placeholder = 'Add a task or paste a list',
-  isLoading = false,
   autoFocus = false,
   summaryActions,
   header,
   footer,
 }: CaptureListProps): ReactElement {
+  const isDayLoaded = useAreDaysLoaded(listDate === null ? [] : [listDate]);
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const isLoading = listDate === null ? !isHistoryLoaded : !isDayLoaded;
+  // Partial, so that a task added during the load shows at once.
   // Later has no end date, so its finished tasks would accumulate.
-  const tasks = useRecords((records) =>
+  const tasks = usePartialRecords((records) =>
     listDate === null ? listOpenTasks(records, null) : listDayTasks(records, listDate),
   );
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);

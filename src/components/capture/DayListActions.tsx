@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Chip, IconButton } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 
 /** The links to Search and Later beside the summary of a day's list. */
 export function DayListActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
-  const laterCount = useRecords(
+  const laterCount = usePartialRecords(
     (records) => records.listByDate('task', null).filter((task) => task.status === 'open').length,
   );
   return (

@@ -6,9 +6,8 @@ import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeAddedTasks } from '@/domain/capture/captureMessages';
-import { listTimeConflicts, type TimeConflict } from '@/domain/capture/draftSchedule';
+import { listTimeConflicts, listTimedDates, type TimeConflict } from '@/domain/capture/draftSchedule';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
-import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -18,6 +17,7 @@ import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 import { useCaptureHint } from './useCaptureHint';
 import { useCaptureText } from './useCaptureText';
+import { useListBusyIntervals } from './useListBusyIntervals';
 
 const literalIdsValue: LocalValue<string[]> = {
   key: 'captureLiteralIds',
@@ -27,7 +27,6 @@ const literalIdsValue: LocalValue<string[]> = {
 
 interface UseCaptureOptions {
   listDate: LocalDate | null;
-  listBusyIntervals: () => BusyInterval[];
   /** Called when the list of `listDate` has received a task. */
   onAdded: () => void;
 }
@@ -46,7 +45,7 @@ interface CaptureState {
   addTasksWithoutConflictingTimes: () => void;
 }
 
-export function useCapture({ listDate, listBusyIntervals, onAdded }: UseCaptureOptions): CaptureState {
+export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureState {
   const context = useWriteContext();
   const today = useToday();
   const showUndoToast = useShowUndoToast();
@@ -55,6 +54,7 @@ export function useCapture({ listDate, listBusyIntervals, onAdded }: UseCaptureO
   const { hint, updateHint, clearDuplicateHint } = useCaptureHint();
   const [conflicts, setConflicts] = useState<TimeConflict[]>([]);
   const capture = useMemo(() => parseCapture(text, { today, literalIds }), [text, today, literalIds]);
+  const listBusyIntervals = useListBusyIntervals(listTimedDates(capture.drafts, listDate ?? today));
 
   function resetLiteralIds(): void {
     if (literalIds.length > 0) setLiteralIds([]);

@@ -1,11 +1,9 @@
 import { useToday } from '@/context/TimeContext';
 import { getHabitStreak } from '@/repositories/habitHistory';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 
 /** Null until the history is loaded, because a part of it would give a shorter streak. */
 export function useHabitStreak(habitId: string): number | null {
   const today = useToday();
-  return useRecords((records) =>
-    records.isHistoryLoaded() ? getHabitStreak(records, habitId, today) : null,
-  );
+  return useHistoryRecords((records) => getHabitStreak(records, habitId, today));
 }

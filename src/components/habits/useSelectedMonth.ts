@@ -4,22 +4,19 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { getMonthStart } from '@/domain/dates/calendarDates';
 import { listMonthDates } from '@/domain/habits/monthBoard';
-import { useAreDaysLoaded } from '@/hooks/store/useAreDaysLoaded';
 
 interface SelectedMonth {
   monthStart: LocalDate;
   dates: LocalDate[];
-  isLoaded: boolean;
   /** Null selects the current month, which follows the date across midnight. */
   selectMonth: (monthStart: LocalDate | null) => void;
 }
 
-/** The state of a MonthSwitcher. The month's days load ahead of the history. */
+/** The state of a MonthSwitcher. */
 export function useSelectedMonth(initialMonthStart: LocalDate | null = null): SelectedMonth {
   const today = useToday();
   const [selectedMonthStart, selectMonth] = useState(initialMonthStart);
   const monthStart = selectedMonthStart ?? getMonthStart(today);
   const dates = useMemo(() => listMonthDates(monthStart), [monthStart]);
-  const isLoaded = useAreDaysLoaded(dates);
-  return { monthStart, dates, isLoaded, selectMonth };
+  return { monthStart, dates, selectMonth };
 }

@@ -8,7 +8,7 @@ import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
@@ -32,7 +32,7 @@ export function TaskRowText({
 }: TaskRowTextProps): ReactElement {
   const formatTime = useFormatTime();
   const timeZone = useTimeZone();
-  const timeboxes = useRecords((records) => listTaskTimeboxes(records, task.id));
+  const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
   const timebox = timeboxes.find(({ start }) => getLocalDate(start, timeZone) === task.date);
   const isOpen = task.status === 'open';
   const details = [

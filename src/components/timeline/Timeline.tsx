@@ -8,7 +8,6 @@ import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
 import { getAxisMinute, getMinuteRange, isOnAxis } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useIsDayLoaded } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 import { AddTimeboxSheet } from './sheets/AddTimeboxSheet';
@@ -56,9 +55,8 @@ export function Timeline({
   refreshControl,
   onPressTimebox,
 }: TimelineProps): ReactElement {
-  const { axis, entries } = schedule;
+  const { axis, entries, isLoaded } = schedule;
   const now = useNow();
-  const isLoaded = useIsDayLoaded(axis.date);
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
   const resumedAt = useResumeTimestamp();
 

@@ -32,8 +32,7 @@ export function getMinuteOfDay(instant: Instant, timeZone: string): number {
   return toMinuteOfDay(getLocalTime(instant, timeZone));
 }
 
-/** A `minuteOfDay` of 1440 or more is on a following day. A time that the clocks skip moves forward. */
-export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
+function computeInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
   const targetDate = addDaysToDate(date, Math.floor(minuteOfDay / MINUTES_PER_DAY));
   const instant = fromZonedTime(`${targetDate}T${toLocalTime(minuteOfDay)}:00`, timeZone).getTime();
   // date-fns-tz resolves a skipped time backward, which can land on the previous day.
@@ -42,15 +41,17 @@ export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: strin
   return instant + skippedMinutes * MINUTE_MS;
 }
 
-/** Selectors ask for the same few days on every write, and Intl is slow in Hermes. */
-const dayIntervalCache = new Map<string, Interval>();
+/** Selectors ask for the same few times on every write, and Intl is slow in Hermes. */
+const instantCache = new Map<string, Instant>();
+
+/** A `minuteOfDay` of 1440 or more is on a following day. A time that the clocks skip moves forward. */
+export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
+  const key = `${date} ${minuteOfDay} ${timeZone}`;
+  const instant = instantCache.get(key) ?? computeInstant(date, minuteOfDay, timeZone);
+  instantCache.set(key, instant);
+  return instant;
+}
 
 export function getDayInterval(date: LocalDate, timeZone: string): Interval {
-  const key = `${date} ${timeZone}`;
-  const interval = dayIntervalCache.get(key) ?? {
-    start: getInstant(date, 0, timeZone),
-    end: getInstant(date, MINUTES_PER_DAY, timeZone),
-  };
-  dayIntervalCache.set(key, interval);
-  return interval;
+  return { start: getInstant(date, 0, timeZone), end: getInstant(date, MINUTES_PER_DAY, timeZone) };
 }

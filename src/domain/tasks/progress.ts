@@ -5,6 +5,8 @@ export interface Progress {
   doneCount: number;
 }
 
+export const NO_PROGRESS: Progress = { plannedCount: 0, doneCount: 0 };
+
 /** A dropped task is no longer part of the plan. */
 export function listPlannedTasks(dayTasks: readonly Task[]): Task[] {
   return dayTasks.filter((task) => task.status !== 'dropped');

@@ -5,18 +5,19 @@ import type { Entitlement } from '@/contracts/entitlement';
 import { buildWidgetSnapshot, getSnapshotInterval } from '@/domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { isHabitChecked, listActiveHabits } from '@/repositories/habits';
-import { useRecords } from '@/hooks/store/useRecords';
-import { useTitledTimeboxes } from '@/hooks/schedule/useTitledTimeboxes';
+import { listTitledTimeboxes } from '@/repositories/timeboxes';
+import { useDeepSelector } from '@/hooks/store/useDeepSelector';
+import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 
-/** Keeps its reference until something that the widget shows changes. */
+/** Partial while the history loads. Keeps its reference until something that the widget shows changes. */
 export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapshot {
   const today = useToday();
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
   const interval = useMemo(() => getSnapshotInterval(today, timeZone), [today, timeZone]);
-  const timeboxes = useTitledTimeboxes(interval);
+  const timeboxes = usePartialRecords(useDeepSelector((records) => listTitledTimeboxes(records, interval)));
   const habits = useRecords(listActiveHabits);
-  const checkedHabitIds = useRecords((records) =>
+  const checkedHabitIds = usePartialRecords((records) =>
     habits.map(({ id }) => id).filter((habitId) => isHabitChecked(records, habitId, today)),
   );
 

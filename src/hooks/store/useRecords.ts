@@ -3,27 +3,54 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useWorkspace } from '@/context/AccountContext';
 import type { LocalDate } from '@/contracts/records';
-import type { RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, LaunchReader, RecordReader, RecordStore } from '@/storage/records/RecordStore';
 
 /**
- * Re-renders when the result changes by shallow comparison. `select` must therefore return a primitive, an
- * entity, or a flat array or object of those; derive anything deeper with `useMemo`.
+ * Re-renders when the result changes by shallow comparison. Wrap a `select` that builds nested objects in
+ * `useDeepSelector`.
  */
-export function useRecords<Result>(select: (records: RecordReader) => Result): Result {
+function useStoreSelector<Result>(select: (records: RecordStore) => Result): Result {
   const { records } = useWorkspace();
   const selectStable = useShallow(select);
   return useSyncExternalStore(records.subscribe, () => selectStable(records));
 }
 
-export function useIsHistoryLoaded(): boolean {
-  return useRecords((records) => records.isHistoryLoaded());
+/** Reads what is loaded before the first screen: the settings, routines and habits, or a record by id. */
+export function useRecords<Result>(select: (records: LaunchReader) => Result): Result {
+  return useStoreSelector(select);
 }
 
-/** Loads `date` ahead of the history. */
-export function useIsDayLoaded(date: LocalDate): boolean {
-  const { records } = useWorkspace();
+/** Loads `dates` ahead of the history, and returns null until they are loaded. */
+export function useDayRecords<Result>(
+  dates: readonly LocalDate[],
+  select: (records: DayReader) => Result,
+): Result | null {
+  const store = useWorkspace().records;
+  // A string dependency, so that callers need not memoize `dates`.
+  const joinedDates = dates.join();
   useEffect(() => {
-    void records.loadDay(date);
-  }, [records, date]);
-  return useRecords((reader) => reader.isDayLoaded(date));
+    if (joinedDates !== '') joinedDates.split(',').forEach((date) => void store.loadDay(date));
+  }, [store, joinedDates]);
+  return useStoreSelector((records) =>
+    dates.every((date) => records.isDayLoaded(date)) ? select(records) : null,
+  );
+}
+
+/** Returns null until every record is loaded. */
+export function useHistoryRecords<Result>(select: (records: RecordReader) => Result): Result | null {
+  return useStoreSelector((records) => (records.isHistoryLoaded() ? select(records) : null));
+}
+
+/** Reads the records loaded so far. Use it only where an incomplete result is better than none. */
+export function usePartialRecords<Result>(select: (records: RecordReader) => Result): Result {
+  return useStoreSelector(select);
+}
+
+/** Loads `dates` ahead of the history. */
+export function useAreDaysLoaded(dates: readonly LocalDate[]): boolean {
+  return useDayRecords(dates, () => true) !== null;
+}
+
+export function useIsHistoryLoaded(): boolean {
+  return useHistoryRecords(() => true) !== null;
 }

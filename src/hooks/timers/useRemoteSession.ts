@@ -3,11 +3,11 @@ import type { FocusSession } from '@/contracts/records';
 import { findRemoteSession } from '@/repositories/focusSessions';
 import { timerValue } from '@/repositories/timers';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 
 /** The focus session that another device is running, if any. */
 export function useRemoteSession(): FocusSession | undefined {
   const [timer] = useLocalValue(timerValue);
   const now = useNow();
-  return useRecords((records) => findRemoteSession(records, now, timer?.id));
+  return usePartialRecords((records) => findRemoteSession(records, now, timer?.id));
 }

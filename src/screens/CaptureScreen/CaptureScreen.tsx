@@ -6,7 +6,6 @@ import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { formatRelativeDate } from '@/domain/dates/formatting';
-import { useIsDayLoaded } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { appendCaptureText } from '@/repositories/captureText';
 
@@ -14,7 +13,6 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
   const { localValues } = useWorkspace();
   const today = useToday();
   const { date = today, text } = route.params ?? {};
-  const isDayLoaded = useIsDayLoaded(date);
 
   // Text from a link or another app only fills the input.
   useEffect(() => {
@@ -31,7 +29,6 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
         listDate={date}
         moveDate={null}
         autoFocus
-        isLoading={!isDayLoaded}
         summaryActions={<DayListActions date={date} />}
         emptyState={
           <EmptyState icon="bulb" title="Catch the thought" message="Type it, press Return, and carry on." />

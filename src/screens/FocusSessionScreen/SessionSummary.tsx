@@ -23,7 +23,7 @@ import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countd
 import { formatDurationMs, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
 import { listSessions } from '@/repositories/focusSessions';
@@ -42,9 +42,9 @@ export function SessionSummary({
   const today = useToday();
   const timeZone = useTimeZone();
   const dayInterval = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
-  const todayMinutes = useRecords((records) =>
-    sumFocusMinutes(listSessions(records, dayInterval), dayInterval),
-  );
+  const todayMinutes =
+    useDayRecords([today], (records) => sumFocusMinutes(listSessions(records, dayInterval), dayInterval)) ??
+    0;
   const canMarkDone = useRecords((records) => hasOpenWork(records, session));
   const elapsedMs = sumIntervalsMs(timer.pastIntervals);
   const fraction = elapsedMs / sumPhasesMs(timer.phases);

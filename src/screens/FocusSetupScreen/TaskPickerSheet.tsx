@@ -7,7 +7,7 @@ import { useToday } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { foldText } from '@/domain/text/foldText';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 
 /** A longer list gets a search field instead of more rows. */
@@ -32,9 +32,10 @@ interface TaskPickerSheetProps {
 export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPickerSheetProps): ReactElement {
   const today = useToday();
   const [query, setQuery] = useState('');
-  const tasks = useRecords((records) =>
-    sortTasksByPriority(listDayTasks(records, today)).filter(({ status }) => status === 'open'),
-  );
+  const tasks =
+    useDayRecords([today], (records) =>
+      sortTasksByPriority(listDayTasks(records, today)).filter(({ status }) => status === 'open'),
+    ) ?? [];
   const foldedQuery = foldText(query.trim());
   const matches =
     foldedQuery === '' ? tasks : tasks.filter((task) => foldText(task.title).includes(foldedQuery));

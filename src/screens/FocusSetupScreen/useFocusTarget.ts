@@ -1,7 +1,7 @@
 import { useNow } from '@/context/TimeContext';
 import type { Task, Timebox } from '@/contracts/records';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes } from '@/repositories/timeboxes';
 
 interface FocusTarget {
@@ -13,7 +13,7 @@ interface FocusTarget {
 /** A task chosen during one of its timeboxes is focused on in that timebox, so that it is not shown as missed. */
 export function useFocusTarget(timeboxId: string | undefined, taskId: string | undefined): FocusTarget {
   const now = useNow();
-  return useRecords((records) => {
+  return usePartialRecords((records) => {
     const timebox = timeboxId === undefined ? undefined : records.getRecord('timebox', timeboxId);
     if (timebox)
       return { timebox, task: getTimeboxTask(records, timebox), title: getTimeboxTitle(records, timebox) };

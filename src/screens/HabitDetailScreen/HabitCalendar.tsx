@@ -11,7 +11,7 @@ import { getCheckedFraction, summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { listDayStates } from '@/repositories/habitHistory';
 import { setHabitChecked } from '@/repositories/habits';
@@ -30,12 +30,12 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
   const today = useToday();
   const isNarrow = useIsNarrowWindow();
   const tone = useHabitTone(habit.color);
-  const { monthStart, dates, isLoaded, selectMonth } = useSelectedMonth(initialMonthStart);
-  const dayStates = useRecords((records) => listDayStates(records, habit, dates, today));
-  const summary = summarizeMonth(dayStates);
+  const { monthStart, dates, selectMonth } = useSelectedMonth(initialMonthStart);
+  const dayStates = useDayRecords(dates, (records) => listDayStates(records, habit, dates, today));
+  const summary = dayStates && summarizeMonth(dayStates);
 
   function renderDay(date: LocalDate): ReactElement {
-    const isChecked = dayStates[dates.indexOf(date)] === 'checked';
+    const isChecked = dayStates?.[dates.indexOf(date)] === 'checked';
     return (
       <HabitDayCell
         date={date}
@@ -54,7 +54,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
         <View style={styles.switcher}>
           <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
         </View>
-        {isLoaded ? (
+        {dayStates ? (
           <MonthGrid monthStart={monthStart} renderDay={renderDay} />
         ) : (
           <SkeletonRows isOnSurface rowCount={5} rowHeight={38} />
@@ -65,7 +65,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
             : `Tap to change the last ${EDITABLE_PAST_DAY_COUNT} days.`}
         </Typography>
       </Card>
-      {isLoaded && summary.trackedCount > 0 && (
+      {summary && summary.trackedCount > 0 && (
         <StatTiles
           stats={[
             { value: `${summary.checkedCount} of ${summary.trackedCount}`, label: 'Days done' },

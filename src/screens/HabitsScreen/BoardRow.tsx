@@ -8,7 +8,7 @@ import type { Habit, LocalDate } from '@/contracts/records';
 import { summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDayStates } from '@/repositories/habitHistory';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -24,7 +24,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
   const navigation = useNavigation();
   const today = useToday();
   const tone = useHabitTone(habit.color);
-  const dayStates = useRecords((records) => listDayStates(records, habit, dates, today));
+  const dayStates = useDayRecords(dates, (records) => listDayStates(records, habit, dates, today)) ?? [];
   const { checkedCount, trackedCount } = summarizeMonth(dayStates);
   const name = habit.archived ? `${habit.name} (archived)` : habit.name;
   return (

@@ -8,7 +8,7 @@ import type { Habit } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useHabitStreak } from '@/components/habits/useHabitStreak';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
 import { radii, spacing } from '@/theme';
@@ -25,7 +25,7 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
   const today = useToday();
   const tone = useHabitTone(habit.color);
   const streak = useHabitStreak(habit.id);
-  const isChecked = useRecords((records) => isHabitChecked(records, habit.id, today));
+  const isChecked = useDayRecords([today], (records) => isHabitChecked(records, habit.id, today)) ?? false;
   const streakText = streak === null ? null : formatStreak(streak, habit.createdDate >= today);
 
   return (

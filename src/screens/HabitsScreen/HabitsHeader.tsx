@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit } from '@/contracts/records';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { isHabitChecked } from '@/repositories/habits';
 
 interface HabitsHeaderProps {
@@ -19,9 +19,11 @@ function formatProgress(checkedCount: number, habitCount: number): string {
 /** It reads the count itself, so that a check does not re-render the screen. */
 export function HabitsHeader({ habits, onAdd }: HabitsHeaderProps): ReactElement {
   const today = useToday();
-  const checkedCount = useRecords(
-    (records) => habits.filter(({ id }) => isHabitChecked(records, id, today)).length,
-  );
+  const checkedCount =
+    useDayRecords(
+      [today],
+      (records) => habits.filter(({ id }) => isHabitChecked(records, id, today)).length,
+    ) ?? 0;
   return (
     <TabHeader title="Habits" subtitle={formatProgress(checkedCount, habits.length)}>
       <IconButton icon="add" variant="solid" accessibilityLabel="New habit" onPress={onAdd} />

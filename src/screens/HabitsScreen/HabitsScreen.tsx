@@ -16,7 +16,7 @@ import { NoHabitsCard } from './NoHabitsCard';
 export function HabitsScreen(): ReactElement {
   const context = useWriteContext();
   const habits = useRecords(listActiveHabits);
-  const hasAnyHabit = useRecords((records) => records.listAll('habit').length > 0);
+  const hasAnyHabit = useRecords((records) => records.listUndated('habit').length > 0);
   /** The initial name in the new habit's sheet, or null while the sheet is closed. */
   const [newHabitName, setNewHabitName] = useState<string | null>(null);
 

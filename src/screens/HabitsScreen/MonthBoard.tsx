@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { MonthSwitcher } from '@/components/habits/MonthSwitcher';
 import { useSelectedMonth } from '@/components/habits/useSelectedMonth';
 import { Button, Card, SkeletonRows, Typography } from '@/components/ui';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { hasHabitChecks, listBoardHabits } from '@/repositories/habitHistory';
+import { listActiveHabits } from '@/repositories/habits';
 import { spacing } from '@/theme';
 
 import { BoardRow } from './BoardRow';
@@ -14,20 +15,23 @@ import { DayAxis } from './DayAxis';
 
 export function MonthBoard(): ReactElement {
   const navigation = useNavigation();
-  const { monthStart, dates, isLoaded, selectMonth } = useSelectedMonth();
-  const habits = useRecords((records) => listBoardHabits(records, dates));
-  const hasChecks = useRecords((records) => hasHabitChecks(records, dates));
+  const { monthStart, dates, selectMonth } = useSelectedMonth();
+  const habits = useDayRecords(dates, (records) => listBoardHabits(records, dates));
+  const activeHabitCount = useRecords((records) => listActiveHabits(records).length);
+  const hasChecks = useDayRecords(dates, (records) => hasHabitChecks(records, dates));
 
   return (
     <Card style={styles.card}>
       <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
-      {!isLoaded && <SkeletonRows isOnSurface rowCount={Math.max(habits.length, 1)} rowHeight={40} />}
-      {isLoaded && habits.length === 0 && (
+      {habits === null && (
+        <SkeletonRows isOnSurface rowCount={Math.max(activeHabitCount, 1)} rowHeight={40} />
+      )}
+      {habits?.length === 0 && (
         <Typography variant="callout" tone="secondary" isCentered style={styles.emptyText}>
           You had no habits in this month.
         </Typography>
       )}
-      {isLoaded && habits.length > 0 && (
+      {habits && habits.length > 0 && (
         <>
           {habits.map((habit) => (
             <BoardRow key={habit.id} habit={habit} dates={dates} />

@@ -58,7 +58,7 @@ export function FreeInsights(): ReactElement {
     <>
       <TabHeader title="Insights" subtitle={`Last ${FREE_DAY_COUNT} days`} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <TotalTiles statistics={statistics} />
+        {statistics && <TotalTiles statistics={statistics} />}
         <StoredInsights />
         <Card style={styles.card}>
           {!isShortWindow && <TideIllustration icon="stats-chart" />}

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui';
 import type { InsightRequest } from '@/contracts/insightProtocol';
 import { shouldGenerateInsight } from '@/domain/insights/insightRequests';
 import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { FunctionError } from '@/services/functions/FunctionsClient';
@@ -21,9 +21,10 @@ const CARD_HEADERS = {
 
 /** Shows the stored insight of the requested period, and generates it if it is missing or outdated. */
 export function InsightCard({ request }: { request: InsightRequest }): ReactElement {
-  const storedInsight = useRecords((records) =>
-    getInsight(records, { unit: request.period, start: request.periodStart }),
-  );
+  const storedInsight =
+    useHistoryRecords((records) =>
+      getInsight(records, { unit: request.period, start: request.periodStart }),
+    ) ?? undefined;
   const shouldGenerate = shouldGenerateInsight(storedInsight, request.figures);
   const isFocused = useIsFocused();
   // The figures change with each page of a long pull.

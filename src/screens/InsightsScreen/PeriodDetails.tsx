@@ -15,7 +15,7 @@ import { InsightCard } from './InsightCard';
 import { TotalTiles } from './TotalTiles';
 import { useStatistics } from './useStatistics';
 
-export function PeriodDetails({ unit, start }: Period): ReactElement {
+export function PeriodDetails({ unit, start }: Period): ReactElement | null {
   const navigation = useNavigation();
   const { blocker } = useServices();
   const today = useToday();
@@ -27,6 +27,8 @@ export function PeriodDetails({ unit, start }: Period): ReactElement {
   );
   const statistics = useStatistics(range);
   const previousStatistics = useStatistics(previousRange);
+  if (statistics === null || previousStatistics === null) return null;
+
   const hasSessions = statistics.sessionCount > 0;
   const isCurrent = start === getPeriod(unit, today).start;
   const isPartialWeek = unit === 'week' && range.days.length < 7;

@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { PeriodSwitcher } from '@/components/ui';
 import { formatPeriodDates } from '@/domain/insights/periods';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 import { HighlightCard } from './HighlightCard';
 
 /** The insights from before Pro expired, latest first. */
 export function StoredInsights(): ReactElement | null {
-  const insights = useRecords((records) => records.listAll('insight'));
+  const insights = useHistoryRecords((records) => records.listAll('insight'));
   const sortedInsights = useMemo(
     () =>
-      [...insights].sort((first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart)),
+      [...(insights ?? [])].sort(
+        (first, second) => Date.parse(second.periodStart) - Date.parse(first.periodStart),
+      ),
     [insights],
   );
   const [selectedId, setSelectedId] = useState<string>();

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { findLatestTitledWeekStart } from '@/repositories/insights';
 
 import { useStatistics } from './useStatistics';
@@ -13,7 +13,7 @@ export function useInitialWeek(): Period {
   const timeZone = useTimeZone();
   const lastWeek = useMemo(() => addPeriods(getPeriod('week', today), -1), [today]);
   const { range } = useMemo(() => getComparedRanges(lastWeek, today, timeZone), [lastWeek, today, timeZone]);
-  const hasLastWeekSessions = useStatistics(range).sessionCount > 0;
-  const titledWeekStart = useRecords((records) => findLatestTitledWeekStart(records, today));
+  const hasLastWeekSessions = (useStatistics(range)?.sessionCount ?? 0) > 0;
+  const titledWeekStart = useHistoryRecords((records) => findLatestTitledWeekStart(records, today));
   return getPeriod('week', titledWeekStart ?? (hasLastWeekSessions ? lastWeek.start : today));
 }

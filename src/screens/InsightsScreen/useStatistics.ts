@@ -4,16 +4,16 @@ import { useRef } from 'react';
 
 import type { DayRange } from '@/domain/statistics/dayRange';
 import type { Statistics } from '@/domain/statistics/statistics';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { getStatistics } from '@/repositories/statistics';
 
 /** Updates only while the screen is focused: the tab stays mounted, and would slow every write elsewhere. */
-export function useStatistics(range: DayRange): Statistics {
+export function useStatistics(range: DayRange): Statistics | null {
   const isFocused = useIsFocused();
   const lastStatistics = useRef<Statistics>(undefined);
-  return useRecords((records) => {
+  return useHistoryRecords((records) => {
     if (isFocused || !lastStatistics.current) {
-      // useRecords compares shallowly, so equal arrays must keep their references.
+      // The result is compared shallowly, so equal arrays must keep their references.
       lastStatistics.current = replaceEqualDeep(lastStatistics.current, getStatistics(records, range));
     }
     return lastStatistics.current;

@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 
 import { CaptureList } from '@/components/capture/CaptureList';
 import { EmptyState, Screen, StackHeader } from '@/components/ui';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {
-  const isHistoryLoaded = useIsHistoryLoaded();
   return (
     <Screen>
       <StackHeader title="Later" />
       <CaptureList
         listDate={null}
         moveDate={route.params.date}
-        isLoading={!isHistoryLoaded}
         placeholder="Add a thought for later"
         emptyState={
           <EmptyState

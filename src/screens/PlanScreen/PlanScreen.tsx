@@ -6,7 +6,7 @@ import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
 import { useHardwareBack } from '@/hooks/device/useHardwareBack';
-import { useIsDayLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { TabScreenProps } from '@/navigation/routes';
@@ -32,9 +32,8 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   const today = useToday();
   const previousTodayRef = useRef(today);
   const date = useViewedDate();
-  const isDayLoaded = useIsDayLoaded(date);
-  const stepReached = useRecords((records) => getStepReached(records, date));
-  const step = route.params?.step ?? stepReached;
+  const stepReached = useDayRecords([date], (records) => getStepReached(records, date));
+  const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { subtitle, Step } = STEPS[step];
   const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
@@ -72,7 +71,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
         </TabHeader>
         <StepBar currentStep={step} onSelect={openStep} />
       </View>
-      {isDayLoaded ? (
+      {stepReached !== null ? (
         <Step key={date} date={date} onNext={completeStep} />
       ) : (
         <View style={styles.skeleton}>

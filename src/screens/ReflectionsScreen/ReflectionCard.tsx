@@ -5,7 +5,8 @@ import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
-import { useRecords } from '@/hooks/store/useRecords';
+import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { spacing } from '@/theme';
 
@@ -18,7 +19,8 @@ const ANSWER_ICONS = [
 export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () => void }): ReactElement {
   const isThisYear = plan.date.slice(0, 4) === useToday().slice(0, 4);
   const title = formatDate(plan.date, isThisYear ? 'EEEE, d MMM' : 'EEE, d MMM yyyy');
-  const { plannedCount, doneCount } = useRecords((records) => getDayCounts(records, plan.date));
+  const { plannedCount, doneCount } =
+    useDayRecords([plan.date], (records) => getDayCounts(records, plan.date)) ?? NO_PROGRESS;
   const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
   return (
     <PressableArea

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState, Screen, SkeletonRows, StackHeader } from '@/components/ui';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listClosedDayPlans } from '@/repositories/reflections';
 import { spacing } from '@/theme';
@@ -12,10 +12,9 @@ import { ReflectionCard } from './ReflectionCard';
 
 export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const plans = useRecords(listClosedDayPlans);
+  const plans = useHistoryRecords(listClosedDayPlans);
   const sortedPlans = useMemo(
-    () => [...plans].sort((first, second) => (first.date < second.date ? 1 : -1)),
+    () => [...(plans ?? [])].sort((first, second) => (first.date < second.date ? 1 : -1)),
     [plans],
   );
   const emptyState = (
@@ -35,12 +34,12 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
     <Screen>
       <StackHeader title="Reflections" />
       <FlashList
-        data={isHistoryLoaded ? sortedPlans : []}
+        data={sortedPlans}
         keyExtractor={(plan) => plan.id}
         renderItem={({ item }) => (
           <ReflectionCard plan={item} onPress={() => navigation.push('Retrospect', { date: item.date })} />
         )}
-        ListEmptyComponent={isHistoryLoaded ? emptyState : <SkeletonRows rowHeight={112} />}
+        ListEmptyComponent={plans ? emptyState : <SkeletonRows rowHeight={112} />}
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + spacing.gutter }}
       />
     </Screen>

@@ -7,7 +7,8 @@ import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
-import { useRecords } from '@/hooks/store/useRecords';
+import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { listSessions } from '@/repositories/focusSessions';
 import { spacing } from '@/theme';
@@ -20,8 +21,10 @@ function getEncouragement(doneCount: number, plannedCount: number): string {
 
 export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
   const day = getDayInterval(date, useTimeZone());
-  const { plannedCount, doneCount } = useRecords((records) => getDayCounts(records, date));
-  const focusMinutes = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const { plannedCount, doneCount } =
+    useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const focusMinutes =
+    useDayRecords([date], (records) => sumFocusMinutes(listSessions(records, day), day)) ?? 0;
   const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
   return (
     <Card accessible style={styles.card}>

@@ -10,7 +10,7 @@ import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from 
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
   closeDay,
@@ -45,7 +45,7 @@ interface ReflectionFormProps {
 
 export function ReflectionForm({ date, header, footer, onSaved }: ReflectionFormProps): ReactElement {
   const context = useWriteContext();
-  const isClosed = useRecords((records) => isDayClosed(records, date));
+  const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
   const form = useForm<Reflection>({
     resolver: zodResolver(reflectionSchema),
     mode: 'onChange',

@@ -15,7 +15,7 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { formatLongDate } from '@/domain/dates/formatting';
 import { getMinuteOfDay } from '@/domain/dates/wallClock';
 import { getDefaultReflectionDate } from '@/domain/planning/reflectionDate';
-import { useIsDayLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useAreDaysLoaded, useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getDayCounts } from '@/repositories/dayPlans';
@@ -39,8 +39,9 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
     }),
   );
   const date = route.params?.date ?? defaultDate;
-  const isDayLoaded = useIsDayLoaded(date);
-  const isYesterdayOpen = useRecords(
+  const isDayLoaded = useAreDaysLoaded([date]);
+  const isYesterdayOpen = useDayRecords(
+    [yesterday],
     (reader) => !isDayClosed(reader, yesterday) && getDayCounts(reader, yesterday).plannedCount > 0,
   );
 

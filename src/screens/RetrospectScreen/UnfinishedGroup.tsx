@@ -5,7 +5,7 @@ import { Button, ListGroup } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useTaskActions } from '@/components/tasks/useTaskActions';
 import { listOpenTasks } from '@/repositories/tasks';
 
@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 20;
 export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement | null {
   const today = useToday();
   const taskActions = useTaskActions();
-  const tasks = useRecords((records) => listOpenTasks(records, date));
+  const tasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
   if (tasks.length === 0) return null;
   const targetDate = date < today ? today : addDaysToDate(date, 1);
   return (

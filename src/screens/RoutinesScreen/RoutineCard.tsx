@@ -11,7 +11,7 @@ import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { isRoutineDone } from '@/repositories/routines';
 import { radii, spacing } from '@/theme';
 
@@ -28,7 +28,7 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
   const formatTime = useFormatTime();
   const today = useToday();
   const activeTimer = useActiveTimer();
-  const isDone = useRecords((records) => isRoutineDone(records, routine.id, today));
+  const isDone = useDayRecords([today], (records) => isRoutineDone(records, routine.id, today)) ?? false;
   const isRunning = isTimerOfRoutine(activeTimer, routine.id);
   const { name, steps, days, startTime } = routine;
   const schedule = startTime ? `${formatDays(days)} at ${formatTime(startTime)}` : formatDays(days);

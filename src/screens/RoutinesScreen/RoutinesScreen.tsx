@@ -7,7 +7,7 @@ import { Button, EmptyState, IconButton, Screen, ScreenScrollView, TabHeader } f
 import { useToday } from '@/context/TimeContext';
 import { getWeekday } from '@/domain/dates/calendarDates';
 import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
 
 import { RoutineCard } from './RoutineCard';
@@ -20,9 +20,11 @@ export function RoutinesScreen(): ReactElement {
   const { startRoutine, confirmationSheet } = useStartRoutine();
   const todayRoutines = routines.filter(({ days }) => days.includes(getWeekday(today)));
   const otherRoutines = routines.filter((routine) => !todayRoutines.includes(routine));
-  const doneCount = useRecords(
-    (records) => todayRoutines.filter(({ id }) => isRoutineDone(records, id, today)).length,
-  );
+  const doneCount =
+    useDayRecords(
+      [today],
+      (records) => todayRoutines.filter(({ id }) => isRoutineDone(records, id, today)).length,
+    ) ?? 0;
   const unusedStarters = STARTER_ROUTINES.filter((starter) =>
     routines.every(({ name }) => name !== starter.name),
   );

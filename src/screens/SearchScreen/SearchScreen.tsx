@@ -11,18 +11,17 @@ import { useToday } from '@/context/TimeContext';
 import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 export function SearchScreen(): ReactElement {
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const [text, setText] = useState('');
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const query = useDeferredValue(text.trim());
-  const allTasks = useRecords((records) => (query === '' || !isHistoryLoaded ? [] : records.listAll('task')));
-  const tasks = useMemo(() => searchTasks(allTasks, query), [allTasks, query]);
+  const allTasks = useHistoryRecords((records) => (query === '' ? [] : records.listAll('task')));
+  const tasks = useMemo(() => searchTasks(allTasks ?? [], query), [allTasks, query]);
 
   function renderEmptyState(): ReactElement {
     if (query === '') {
@@ -30,7 +29,7 @@ export function SearchScreen(): ReactElement {
         <EmptyState icon="search" title="Find any task" message="Search the titles and notes of every day." />
       );
     }
-    if (!isHistoryLoaded) return <SkeletonRows />;
+    if (allTasks === null) return <SkeletonRows />;
     return (
       <EmptyState icon="search" title="No matches" message="Try fewer words, or just the start of one." />
     );

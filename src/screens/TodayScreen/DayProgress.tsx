@@ -8,7 +8,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { getDayInterval } from '@/domain/dates/wallClock';
 import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import type { Progress } from '@/domain/tasks/progress';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { listSessions } from '@/repositories/focusSessions';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
@@ -28,7 +28,8 @@ export function DayProgress({
 }: DayProgressProps): ReactElement | null {
   const timeZone = useTimeZone();
   const day = useMemo(() => getDayInterval(date, timeZone), [date, timeZone]);
-  const focusedMinutes = useRecords((records) => sumFocusMinutes(listSessions(records, day), day));
+  const focusedMinutes =
+    useDayRecords([date], (records) => sumFocusMinutes(listSessions(records, day), day)) ?? 0;
   if (plannedCount === 0 && focusedMinutes === 0) return null;
 
   const doneText = `${doneCount} of ${plannedCount} done`;

@@ -11,7 +11,7 @@ import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 
 import { DayTaskRow } from './DayTaskRow';
@@ -28,7 +28,7 @@ interface DayTasksSheetProps {
 export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksSheetProps): ReactElement {
   const { date } = schedule.axis;
   const navigation = useNavigation();
-  const dayTasks = useRecords((records) => listPlannedTasks(listDayTasks(records, date)));
+  const dayTasks = useDayRecords([date], (records) => listPlannedTasks(listDayTasks(records, date))) ?? [];
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const priorityTaskIds = getPriorityTaskIds(dayTasks);

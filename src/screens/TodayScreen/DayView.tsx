@@ -12,9 +12,10 @@ import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import { getDayPrompt } from '@/domain/timeline/dayPrompt';
+import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
-import { useIsDayLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
 import { isDayClosed } from '@/repositories/reflections';
 import { listUnfinishedTasks } from '@/repositories/tasks';
@@ -60,12 +61,11 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
   const today = useToday();
   const isShortWindow = useIsShortWindow();
   const windowHeight = useWindowDimensions().height;
-  const isLoaded = useIsDayLoaded(date);
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
-  const counts = useRecords((records) => getDayCounts(records, date));
-  const isClosed = useRecords((records) => isDayClosed(records, date));
-  const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
+  const counts = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
+  const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
   const shiftPlan = useDayShift(schedule, unplacedTasks);
   const summaryRefreshControl = useSyncRefreshControl();
   const timelineRefreshControl = useSyncRefreshControl();
@@ -73,7 +73,8 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
   const [isTaskListOpen, setIsTaskListOpen] = useState(false);
 
   const timeboxEntries = listTimeboxEntries(schedule.entries);
-  const isEmpty = isLoaded && schedule.entries.length === 0 && counts.plannedCount === 0 && !isShifting;
+  const isEmpty =
+    schedule.isLoaded && schedule.entries.length === 0 && counts.plannedCount === 0 && !isShifting;
   const needsPlan = date >= today && timeboxEntries.length === 0 && !isClosed;
   const prompt = getDayPrompt({
     ...counts,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useShowToast } from '@/context/ToastContext';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import type { TabScreenProps } from '@/navigation/routes';
 
 /** Opens the timebox that a reminder or a widget names, once. */
@@ -10,7 +10,7 @@ export function useLinkedTimebox({ route, navigation }: TabScreenProps<'Today'>)
   const rootNavigation = useNavigation();
   const showToast = useShowToast();
   const timeboxId = route.params?.timeboxId;
-  const isFound = useRecords(
+  const isFound = usePartialRecords(
     (records) => timeboxId !== undefined && records.getRecord('timebox', timeboxId) !== undefined,
   );
   const isHistoryLoaded = useIsHistoryLoaded();

@@ -18,7 +18,7 @@ import {
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
 import { formatCount } from '@/domain/text/formatCount';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing, TOAST_HEIGHT } from '@/theme';
@@ -30,7 +30,7 @@ export function UnfinishedTasksScreen({
   const { date } = route.params;
   const today = useToday();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const unsortedTasks = useRecords((records) => listUnfinishedTasks(records, date, today));
+  const unsortedTasks = usePartialRecords((records) => listUnfinishedTasks(records, date, today));
   const tasks = useMemo(() => sortTasksByLatestDay(unsortedTasks), [unsortedTasks]);
 
   const header = (

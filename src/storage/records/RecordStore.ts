@@ -17,32 +17,49 @@ export type RecordChange = {
 export type Undo = () => void;
 
 /**
- * A secondary in-memory index. Declare it as a module constant: the store builds it on first use and then
- * maintains it on each write. A null key leaves the record out.
+ * A secondary in-memory index. Declare it as a module constant: the store builds it on first use, or during
+ * the load if `openNamespace` received it, and maintains it on each write. A null key leaves the record out.
  */
 export interface RecordIndex<Type extends RecordType> {
   type: Type;
   getKey: (entity: Entity<Type>) => string | null;
 }
 
-/** Reads are synchronous, hide deleted records and have no defined order. */
-export interface RecordReader {
+export type AnyRecordIndex = { [Type in RecordType]: RecordIndex<Type> }[RecordType];
+
+/**
+ * The reads that need no loading check. Each reader below adds the reads that need more records in memory.
+ * All reads are synchronous, hide deleted records and have no defined order.
+ */
+export interface LaunchReader {
+  /** For the settings, or an `id` that came from a loaded record. */
   getRecord<Type extends RecordType>(type: Type, id: string): Entity<Type> | undefined;
+  listUndated<Type extends 'routine' | 'habit'>(type: Type): readonly Entity<Type>[];
+  /** True until the server has accepted the record's last change. */
+  isDirty(type: RecordType, id: string): boolean;
+}
+
+/** The reads that need their days to be loaded. */
+export interface DayReader extends LaunchReader {
   /** A null `date` lists the Later tasks. A long Later list is complete only with the history. */
   listByDate<Type extends DatedRecordType>(type: Type, date: LocalDate | null): readonly Entity<Type>[];
   /** Lists the records that start inside `interval`. */
   listByStart<Type extends TimedRecordType>(type: Type, interval: Interval): readonly Entity<Type>[];
+  /** Lists the records on the loaded days that belong to `parentId`, such as the timeboxes of a task. */
+  listByParent<Type extends RecordType>(index: RecordIndex<Type>, parentId: string): readonly Entity<Type>[];
+}
+
+/** Every read, including those that need the whole history. */
+export interface RecordReader extends DayReader {
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
-  /** Linear in the history of `type`: for routines, habits and search. */
+  /** Linear in the history of `type`. */
   listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[];
-  /** True until the server has accepted the record's last change. */
-  isDirty(type: RecordType, id: string): boolean;
-  /** Today, yesterday and the undated records are loaded at launch; the history follows. */
-  isDayLoaded(date: LocalDate): boolean;
-  isHistoryLoaded(): boolean;
 }
 
 export interface RecordStore extends RecordReader {
+  /** Today, yesterday and the undated records are loaded at launch; the history follows. */
+  isDayLoaded(date: LocalDate): boolean;
+  isHistoryLoaded(): boolean;
   /**
    * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
    * sets the given fields; `update` and `delete` skip a missing or deleted record. Throws, and applies

@@ -36,9 +36,7 @@ function getStart(type: TimedRecordType, fields: Readonly<Record<string, unknown
   return Number(fields[POSITION_FIELDS[type]]);
 }
 
-export function createRecordQueries(
-  table: RecordTable,
-): Omit<RecordReader, 'isDayLoaded' | 'isHistoryLoaded'> {
+export function createRecordQueries(table: RecordTable): RecordReader {
   function listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[] {
     return table.listByIndex<Type>(singleBucketIndexes[type], SINGLE_BUCKET_KEY);
   }
@@ -52,6 +50,8 @@ export function createRecordQueries(
       table.getRow(type, id)?.entity as Entity<Type> | undefined,
     isDirty: (type, id) => table.getRow(type, id)?.stored.isDirty ?? false,
     listAll,
+    listUndated: listAll,
+    listByParent: table.listByIndex,
     listByIndex: table.listByIndex,
     listByDate: (type, date) => listByPartition(type, date ?? LATER_PARTITION),
     listByStart(type, interval) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Typography } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
@@ -20,7 +20,7 @@ interface TaskChoicesProps {
 
 export function TaskChoices({ date, selectedTaskId, onSelect }: TaskChoicesProps): ReactElement | null {
   const unplacedTasks = useUnplacedTasks(date);
-  const dayTasks = useRecords((records) => listDayTasks(records, date));
+  const dayTasks = useDayRecords([date], (records) => listDayTasks(records, date)) ?? [];
   const placedTasks = dayTasks.filter((task) => task.status === 'open' && !unplacedTasks.includes(task));
   // A second timebox is the rarer need, so it is offered once every task has a first.
   const hasUnplacedTasks = unplacedTasks.length > 0;

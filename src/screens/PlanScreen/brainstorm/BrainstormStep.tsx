@@ -9,7 +9,7 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner, Button, EmptyState, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
@@ -30,7 +30,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
-  const unfinishedCount = useRecords((records) => listUnfinishedTasks(records, date, today).length);
+  const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
 
   const banners = (
     <>

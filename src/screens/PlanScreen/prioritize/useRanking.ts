@@ -5,7 +5,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { moveItem } from '@/utils/moveItem';
 import { listPriorityTasks, PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { reorderTask, setPriorities, toggleStar } from '@/repositories/taskRanking';
 import { listDayTasks } from '@/repositories/tasks';
@@ -26,10 +26,10 @@ export function useRanking(date: LocalDate): Ranking {
   const context = useWriteContext();
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
-  const dayTasks = useRecords((records) => listDayTasks(records, date));
-  const priorityTasks = useMemo(() => listPriorityTasks(dayTasks), [dayTasks]);
+  const dayTasks = useDayRecords([date], (records) => listDayTasks(records, date));
+  const priorityTasks = useMemo(() => listPriorityTasks(dayTasks ?? []), [dayTasks]);
   const unstarredTasks = useMemo(
-    () => dayTasks.filter((task) => task.status === 'open' && !priorityTasks.includes(task)),
+    () => (dayTasks ?? []).filter((task) => task.status === 'open' && !priorityTasks.includes(task)),
     [dayTasks, priorityTasks],
   );
 

@@ -12,7 +12,7 @@ import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { formatCount } from '@/domain/text/formatCount';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
-import { useRecords } from '@/hooks/store/useRecords';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 import { useAiArrange, type ArrangeProposal } from './useAiArrange';
@@ -37,7 +37,8 @@ function listProposalNotes(proposal: ArrangeProposal): string[] {
 export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
-  const priorityTaskIds = useRecords((records) => getPriorityTaskIds(records.listByDate('task', date)));
+  const priorityTaskIds =
+    useDayRecords([date], (records) => getPriorityTaskIds(records.listByDate('task', date))) ?? [];
   const isPro = useIsPro();
   const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(schedule);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);

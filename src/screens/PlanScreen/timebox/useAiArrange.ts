@@ -27,7 +27,7 @@ import { useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useProGate } from '@/hooks/pro/useProGate';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
@@ -92,7 +92,7 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   const context = useWriteContext();
   const uid = useUser()?.uid;
   const now = useNow();
-  const taskIds = useRecords((records) => listUnplacedTasks(records, date, now).map(({ id }) => id));
+  const taskIds = usePartialRecords((records) => listUnplacedTasks(records, date, now).map(({ id }) => id));
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
 

@@ -1,0 +1,19 @@
+import type { AnyRecordIndex } from '@/storage/records/RecordStore';
+
+import { sessionsByTimebox } from './focusSessions';
+import { checksByHabitMonth } from './habitHistory';
+import { focusSessionsByTask } from './statistics';
+import { openDatedTasksIndex, openTitlesIndex } from './tasks';
+import { timeboxesByTask } from './timeboxes';
+import { completedSessionsByTitle } from './usualDurations';
+
+/** The indexes over large record types. They grow as the history loads, so that no tap has to build one. */
+export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
+  openDatedTasksIndex,
+  openTitlesIndex,
+  timeboxesByTask,
+  sessionsByTimebox,
+  focusSessionsByTask,
+  completedSessionsByTitle,
+  checksByHabitMonth,
+];
