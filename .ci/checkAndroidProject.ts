@@ -1,7 +1,7 @@
 // Asserts on the Android project that `expo prebuild` has generated in the directory given as the argument.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { AndroidConfig, XML } from 'expo/config-plugins';
@@ -78,6 +78,12 @@ test('backup is off, so the block list stays on the device', async () => {
 
 test('the links of the reminder and the widget open the app', async () => {
   assert.ok(AndroidConfig.Scheme.hasScheme('tidebox', await readManifest()));
+});
+
+test('MainActivity prepares each intent before the libraries read it', () => {
+  const source = readFileSync(join(mainDirectory, 'java/app/tidebox/MainActivity.kt'), 'utf8');
+  assert.match(source, /prepareLaunchIntent\(this, savedInstanceState\)[^}]*super\.onCreate/);
+  assert.match(source, /prepareSharedText\(intent\)\s*super\.onNewIntent/);
 });
 
 test('the fonts of the reminder and the widget are in the assets', () => {

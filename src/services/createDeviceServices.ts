@@ -30,7 +30,7 @@ export function createDeviceServices({
     functions,
     notifier: createDeviceNotifier(),
     billing: createDeviceBilling(functions),
-    calendar: createDeviceCalendar(),
+    calendar: createDeviceCalendar(errorLog.reportError),
     blocker: createDeviceBlocker(),
     widgets: createDeviceWidgets(),
     sharing: createDeviceSharing(),

@@ -15,6 +15,8 @@ jest.mock('expo-calendar', () => ({
   listEvents: jest.fn(),
 }));
 
+const reportError = jest.fn();
+
 const WORK_CALENDAR = { id: '1', title: 'Work', color: '#CC73E1', source: { name: 'Exchange' } };
 
 /** Like both systems, returns the events that overlap the requested range. */
@@ -36,7 +38,7 @@ function createNativeAllDayEvent(firstDate, lastDate, timeZone) {
 }
 
 async function readDayEvents(date, timeZone = 'UTC') {
-  return getDayEvents(await createDeviceCalendar().listEvents(date, timeZone), date, timeZone);
+  return getDayEvents(await createDeviceCalendar(reportError).listEvents(date, timeZone), date, timeZone);
 }
 
 async function countAllDayEvents(dates, timeZone) {
@@ -47,6 +49,7 @@ async function countAllDayEvents(dates, timeZone) {
 const MORNING = { startDate: '2027-05-12T10:00:00.000Z', endDate: '2027-05-12T11:00:00.000Z' };
 
 beforeEach(() => {
+  reportError.mockClear();
   ExpoCalendar.getCalendars.mockResolvedValue([WORK_CALENDAR]);
 });
 
@@ -103,23 +106,64 @@ test('an event without a title gets a neutral one', async () => {
   expect((await readDayEvents('2027-05-12')).timedEvents).toMatchObject([{ title: 'Event' }]);
 });
 
+describe.each([
+  ['Arabic', '٠١٢٣٤٥٦٧٨٩'],
+  ['Persian', '۰۱۲۳۴۵۶۷۸۹'],
+  ['Bengali', '০১২৩৪৫৬৭৮৯'],
+  ['Devanagari', '०१२३४५६७८९'],
+  ['Burmese', '၀၁၂၃၄၅၆၇၈၉'],
+])('with %s digits', (_, digits) => {
+  function setLocalizedEvent(event) {
+    const localizeDigits = (text) => text.replace(/\d/g, (digit) => digits[digit]);
+    ExpoCalendar.listEvents.mockResolvedValue([
+      { ...event, startDate: localizeDigits(event.startDate), endDate: localizeDigits(event.endDate) },
+    ]);
+  }
+
+  test('a timed event keeps its times', async () => {
+    setLocalizedEvent({ startDate: '2027-05-12T13:46:00.000Z', endDate: '2027-05-12T18:59:00.000Z' });
+    expect(await createDeviceCalendar(reportError).listEvents('2027-05-12', 'UTC')).toMatchObject([
+      { start: Date.UTC(2027, 4, 12, 13, 46), end: Date.UTC(2027, 4, 12, 18, 59) },
+    ]);
+  });
+
+  test('an all-day event keeps its date', async () => {
+    setLocalizedEvent(createNativeAllDayEvent('2027-05-12', '2027-05-12', 'UTC'));
+    expect(await countAllDayEvents(['2027-05-11', '2027-05-12', '2027-05-13'], 'UTC')).toEqual([0, 1, 0]);
+  });
+});
+
+test.each([
+  { allDay: true, startDate: 'unknown' },
+  { allDay: false, endDate: '' },
+  { allDay: false, startDate: null },
+])('the unreadable event %j is reported, and the others are listed', async (fields) => {
+  ExpoCalendar.listEvents.mockResolvedValue([
+    { ...MORNING, ...fields },
+    { ...MORNING, title: 'Dentist' },
+  ]);
+  const events = await createDeviceCalendar(reportError).listEvents('2027-05-12', 'UTC');
+  expect(events).toMatchObject([{ title: 'Dentist' }]);
+  expect(reportError).toHaveBeenCalledTimes(1);
+});
+
 test('lists the visible calendars', async () => {
   ExpoCalendar.getCalendars.mockResolvedValue([
     WORK_CALENDAR,
     { ...WORK_CALENDAR, id: '2', isVisible: false },
   ]);
-  expect(await createDeviceCalendar().listCalendars()).toEqual([
+  expect(await createDeviceCalendar(reportError).listCalendars()).toEqual([
     { id: '1', title: 'Work', accountName: 'Exchange', color: '#CC73E1' },
   ]);
 });
 
 test('lists only calendars of events, which needs no access to Reminders on iOS', async () => {
-  await createDeviceCalendar().listCalendars();
+  await createDeviceCalendar(reportError).listCalendars();
   expect(ExpoCalendar.getCalendars).toHaveBeenLastCalledWith('event');
 });
 
 test('requests full access, because write-only access cannot read', async () => {
   ExpoCalendar.requestCalendarPermissions.mockResolvedValue({ status: 'granted', granted: true });
-  expect(await createDeviceCalendar().requestPermission()).toBe('granted');
+  expect(await createDeviceCalendar(reportError).requestPermission()).toBe('granted');
   expect(ExpoCalendar.requestCalendarPermissions).toHaveBeenCalledWith();
 });

@@ -19,3 +19,9 @@ test.each(Object.keys(VARIABLES))('names %s when it is missing', (name) => {
 
   expect(readFirebaseSettings).toThrow(`${name} is not set`);
 });
+
+test('names every missing variable in one error', () => {
+  for (const name of Object.keys(VARIABLES)) delete process.env[name];
+
+  expect(readFirebaseSettings).toThrow(/API_KEY.*PROJECT_ID.*APP_ID/);
+});

@@ -5,12 +5,14 @@ import type { CalendarEvent } from '@/domain/calendar/calendarEvents';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getInstant, getLocalDate } from '@/domain/dates/wallClock';
 
+import type { ReportError } from '../errorLog/ErrorLog';
 import { toPermissionStatus } from '../permissions/toPermissionStatus';
 import type { Calendar, DeviceCalendar } from './Calendar';
+import { parseEventDate } from './parseEventDate';
 
 function toCalendarEvent(event: ExpoCalendar.ExpoCalendarEvent, timeZone: string): CalendarEvent {
-  const start = new Date(event.startDate).getTime();
-  const end = new Date(event.endDate).getTime();
+  const start = parseEventDate(event.startDate);
+  const end = parseEventDate(event.endDate);
   // The occurrences of a recurring event share one id.
   const base = { id: `${event.id}_${start}`, calendarId: event.calendarId, title: event.title || 'Event' };
   if (!event.allDay) {
@@ -36,7 +38,7 @@ async function listCalendars(): Promise<DeviceCalendar[]> {
     .map(({ id, title, source, color }) => ({ id, title, accountName: source.name, color: color ?? null }));
 }
 
-export function createDeviceCalendar(): Calendar {
+export function createDeviceCalendar(reportError: ReportError): Calendar {
   return {
     getPermissionStatus: async () => toPermissionStatus(await ExpoCalendar.getCalendarPermissions()),
     requestPermission: async () => toPermissionStatus(await ExpoCalendar.requestCalendarPermissions()),
@@ -50,7 +52,15 @@ export function createDeviceCalendar(): Calendar {
       const events = await ExpoCalendar.listEvents(calendarIds, rangeStart, rangeEnd);
       return events
         .filter(({ status }) => status !== ExpoCalendar.EventStatus.CANCELED)
-        .map((event) => toCalendarEvent(event, timeZone));
+        .flatMap((event) => {
+          try {
+            return [toCalendarEvent(event, timeZone)];
+          } catch (error) {
+            // One unreadable event must not hide the others.
+            reportError(error, 'toCalendarEvent');
+            return [];
+          }
+        });
     },
   };
 }
