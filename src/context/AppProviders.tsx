@@ -17,6 +17,7 @@ import type { ReportError } from '@/services/errorLog/ErrorLog';
 
 import { AccountContext } from './AccountContext';
 import { ServicesContext } from './ServicesContext';
+import { TapHistoryProvider } from './TapHistoryContext';
 import { ThemeProvider } from './ThemeContext';
 import { TimeProvider } from './TimeContext';
 import { createToastStore, ToastContext } from './ToastContext';
@@ -72,7 +73,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <AccountContext value={accountManager}>
           <ToastContext value={toastStore}>
             <TimeProvider>
-              <ThemeProvider>{children}</ThemeProvider>
+              <ThemeProvider>
+                <TapHistoryProvider>{children}</TapHistoryProvider>
+              </ThemeProvider>
             </TimeProvider>
           </ToastContext>
         </AccountContext>

@@ -1,13 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { PressableArea } from '@/components/ui';
+import { TapHistoryProvider } from '@/context/TapHistoryContext';
 
-function renderControls() {
+function renderControls(props) {
   const onPress = jest.fn();
   render(
     ['Finish', 'Undo'].map((label) => (
-      <PressableArea key={label} accessibilityLabel={label} onPress={() => onPress(label)} />
+      <PressableArea key={label} accessibilityLabel={label} onPress={() => onPress(label)} {...props} />
     )),
+    { wrapper: TapHistoryProvider },
   );
   return onPress;
 }
@@ -29,6 +31,13 @@ test('accepts fast taps on one control', () => {
   tapControl('Finish', 20_000);
   tapControl('Finish', 20_150);
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('ignores a second tap on a control that is not repeatable', () => {
+  const onPress = renderControls({ isRepeatable: false });
+  tapControl('Finish', 20_000);
+  tapControl('Finish', 20_150);
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('accepts a fast tap on a control elsewhere', () => {

@@ -14,6 +14,8 @@ interface TimerControlProps {
   accessibilityHint?: string;
   /** Makes it the screen's primary control. */
   tone?: ToneName;
+  /** True accepts both taps of a double tap. By default a double tap on Done ends one step, not two. */
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function TimerControl({
   accessibilityLabel = label,
   accessibilityHint,
   tone,
+  isRepeatable = false,
   onPress,
 }: TimerControlProps): ReactElement {
   const styles = useStyles();
@@ -34,6 +37,7 @@ export function TimerControl({
     <PressableArea
       accessibilityLabel={accessibilityLabel}
       accessibilityHint={accessibilityHint}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={styles.control}
     >

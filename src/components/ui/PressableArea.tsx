@@ -5,6 +5,8 @@ import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface PressableAreaProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
+  /** False ignores the second tap of a double tap, for a control whose press changes its own action. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -12,24 +14,18 @@ interface PressableAreaProps extends Omit<PressableProps, 'style'> {
 export function PressableArea({
   style,
   disabled,
+  isRepeatable = true,
   onPress,
   onPressIn,
   ...pressableProps
 }: PressableAreaProps): ReactElement {
-  const { accessibilityLabel, accessibilityHint } = pressableProps;
-  const { recordTap, consumeUnintendedTap } = useDoubleTapGuard(`${accessibilityLabel} ${accessibilityHint}`);
+  const guardedHandlers = useDoubleTapGuard({ onPressIn, onPress }, isRepeatable);
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
-      onPressIn={(event) => {
-        recordTap(event);
-        onPressIn?.(event);
-      }}
-      onPress={(event) => {
-        if (!consumeUnintendedTap()) onPress?.(event);
-      }}
+      {...guardedHandlers}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -1,33 +1,46 @@
-import { useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { useId, useRef } from 'react';
+import type { PressableProps } from 'react-native';
+
+import { useTapHistory, type Tap } from '@/context/TapHistoryContext';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_RADIUS = 16;
 
-/** Shared by all controls, because the second tap lands on a different one. */
-let lastTap = { controlKey: '', pageX: 0, pageY: 0, timestamp: -Infinity };
+type PressHandlers = Pick<PressableProps, 'onPressIn' | 'onPress'>;
 
-interface DoubleTapGuard {
-  recordTap: (event: GestureResponderEvent) => void;
-  /** True once after the second tap of a double tap that began on another control. */
-  consumeUnintendedTap: () => boolean;
+function isUnintendedTap(firstTap: Tap, secondTap: Tap): boolean {
+  const isRepeat = firstTap.isRepeatable && secondTap.controlId === firstTap.controlId;
+  return (
+    !isRepeat &&
+    secondTap.timestamp - firstTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(secondTap.pageX - firstTap.pageX, secondTap.pageY - firstTap.pageY) < DOUBLE_TAP_RADIUS
+  );
 }
 
-/** A press can move another control under the finger, such as a toast's Undo or the next row's Drop. */
-export function useDoubleTapGuard(controlKey: string): DoubleTapGuard {
-  const isUnintendedTapRef = useRef(false);
+/**
+ * A press can move another control under the finger, such as a toast's Undo or the next row's Drop. The returned
+ * handlers skip `onPress` for the second tap of a double tap, unless both land on one `isRepeatable` control.
+ */
+export function useDoubleTapGuard(
+  { onPressIn, onPress }: PressHandlers,
+  isRepeatable: boolean,
+): PressHandlers {
+  const controlId = useId();
+  const tapHistory = useTapHistory();
+  const shouldSkipPressRef = useRef(false);
   return {
-    recordTap({ nativeEvent: { pageX, pageY, timestamp } }) {
-      isUnintendedTapRef.current =
-        controlKey !== lastTap.controlKey &&
-        timestamp - lastTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
-        Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_RADIUS;
-      lastTap = { controlKey, pageX, pageY, timestamp };
+    onPressIn(event) {
+      const { pageX, pageY, timestamp } = event.nativeEvent;
+      const tap = { controlId, isRepeatable, pageX, pageY, timestamp };
+      const { lastTap } = tapHistory.getState();
+      shouldSkipPressRef.current = lastTap !== null && isUnintendedTap(lastTap, tap);
+      tapHistory.setState({ lastTap: tap });
+      onPressIn?.(event);
     },
-    consumeUnintendedTap() {
-      const isUnintendedTap = isUnintendedTapRef.current;
-      isUnintendedTapRef.current = false;
-      return isUnintendedTap;
+    onPress(event) {
+      if (!shouldSkipPressRef.current) onPress?.(event);
+      // A screen reader presses without `onPressIn`.
+      shouldSkipPressRef.current = false;
     },
   };
 }

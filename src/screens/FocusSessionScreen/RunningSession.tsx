@@ -64,6 +64,7 @@ export function RunningSession({ timer }: { timer: FocusTimer }): ReactElement {
       ) : (
         <TimerControl
           icon="add"
+          isRepeatable
           label={`${EXTENSION_MINUTES} min`}
           accessibilityLabel={`Add ${EXTENSION_MINUTES} minutes`}
           onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, EXTENSION_MINUTES))}
