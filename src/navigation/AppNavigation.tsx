@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Workspace } from '@/account/AccountManager';
+import { SheetHost } from '@/components/ui';
 import { WorkspaceContext } from '@/context/AccountContext';
 import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { SignedOutEffects } from '@/effects/SignedOutEffects';
@@ -23,7 +24,9 @@ function useNavigationTheme(): ReactNavigation.Theme {
 export function SignedOutNavigation(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <SignedOutNavigator />
+      <SheetHost>
+        <SignedOutNavigator />
+      </SheetHost>
       <SignedOutEffects />
     </NavigationContainer>
   );
@@ -35,7 +38,9 @@ export function WorkspaceNavigation({ workspace }: { workspace: Workspace }): Re
   return (
     <WorkspaceContext value={workspace}>
       <NavigationContainer theme={useNavigationTheme()} linking={linking} onReady={() => setIsReady(true)}>
-        <RootNavigator />
+        <SheetHost>
+          <RootNavigator />
+        </SheetHost>
         {isReady && <WorkspaceEffects />}
       </NavigationContainer>
     </WorkspaceContext>

@@ -29,3 +29,8 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 
 // The preset's scroll views have no native tag, which Reanimated warns about.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
+// The preset's Modal never calls `onShow`, which a phone does once the modal is presented.
+require('react-native').Modal.prototype.componentDidMount = function () {
+  this.props.onShow?.();
+};

@@ -1,116 +1,30 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NavigationContext, NavigationRouteContext, useRoute } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect } from 'react';
 
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { MOTION_DURATION_MS, radii, spacing } from '@/theme';
-
-import { IconButton } from './IconButton';
-import { PressableArea } from './PressableArea';
-import { ToastHost } from './ToastHost';
-import { Typography } from './Typography';
-
-interface SheetProps {
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-  children: ReactNode;
-  /** Stays in view under the scrolling content. */
-  footer?: ReactNode;
-}
+import { useSheetStore } from './sheetStore';
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
- * A bottom sheet, open while it is mounted. Render a second sheet inside the first one's `children`, because
- * iOS cannot present two sibling modals, and never unmount both in one render.
+ * A bottom sheet, open while it is mounted. SheetHost draws it, so its content has the app's contexts and its
+ * screen's navigation, but no other context of the screen.
  */
-export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  // A link can cover this screen. Android then dismisses the dialog, and would not restore it on return.
-  const isVisible = useIsFocused() || Platform.OS !== 'android';
-  return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <Animated.View
-          entering={FadeIn.duration(MOTION_DURATION_MS)}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        >
-          <PressableArea
-            accessibilityLabel="Dismiss"
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          pointerEvents="box-none"
-          style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
-        >
-          <Animated.View
-            aria-modal
-            onAccessibilityEscape={onClose}
-            entering={FadeInDown.duration(MOTION_DURATION_MS)}
-            style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            <View style={styles.header}>
-              <View style={styles.headerText}>
-                <Typography variant="title" role="heading" numberOfLines={3}>
-                  {title}
-                </Typography>
-                {subtitle !== undefined && (
-                  <Typography variant="caption" tone="secondary">
-                    {subtitle}
-                  </Typography>
-                )}
-              </View>
-              <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <ToastHost isOverSheet />
-      </GestureHandlerRootView>
-    </Modal>
-  );
-}
+export function Sheet(props: SheetProps): null {
+  const { setSheet, removeSheet } = useSheetStore().getState();
+  const id = useId();
+  const navigation = useContext(NavigationContext);
+  const route = useRoute();
 
-const useStyles = createUseStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end' },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-    backgroundColor: colors.surface,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    padding: spacing.md,
-    paddingLeft: spacing.gutter,
-  },
-  headerText: { flex: 1, paddingTop: spacing.sm },
-  scroll: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
-  footer: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
-}));
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetPanel {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    );
+    setSheet({ id, routeKey: route.key, content, onClose: props.onClose });
+  }, [setSheet, id, navigation, route, props]);
+  useLayoutEffect(() => () => removeSheet(id), [removeSheet, id]);
+
+  return null;
+}

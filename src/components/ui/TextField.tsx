@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
@@ -6,6 +6,7 @@ import { useInputColors } from '@/hooks/layout/useInputColors';
 import { radii, spacing, textStyles } from '@/theme';
 
 import { FieldError } from './FieldError';
+import { getInputDirectionStyle } from './textDirection';
 import { Typography } from './Typography';
 
 interface TextFieldProps extends TextInputProps {
@@ -25,6 +26,8 @@ export function TextField({
   leading,
   trailing,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,6 +35,12 @@ export function TextField({
   const styles = useStyles();
   const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
+  // In a sheet, `value` arrives one commit after a keystroke. TextInput would write the previous value back to
+  // the native field, which moves the cursor, so `pendingText` replaces `value` for that commit.
+  const [pendingText, setPendingText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The second commit is the purpose.
+  useLayoutEffect(() => setPendingText(null), [pendingText]);
+  const text = pendingText ?? value;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -47,6 +56,11 @@ export function TextField({
           accessibilityLabel={label}
           {...inputColors}
           {...inputProps}
+          value={text}
+          onChangeText={(nextText) => {
+            if (value !== undefined) setPendingText(nextText);
+            onChangeText?.(nextText);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -55,7 +69,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            getInputDirectionStyle(text ?? inputProps.defaultValue),
+            style,
+          ]}
         />
         {trailing}
       </View>

@@ -4,6 +4,8 @@ import { Text, type TextProps } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
 import { textStyles, type Colors, type TextVariant, type ToneName } from '@/theme';
 
+import { getTextDirectionStyle } from './textDirection';
+
 export type TextTone = 'primary' | 'secondary' | ToneName;
 
 export function getTextColor(colors: Colors, tone: TextTone): string {
@@ -35,6 +37,7 @@ export function Typography({
       style={[
         textStyles[variant],
         { color: color ?? getTextColor(colors, tone) },
+        getTextDirectionStyle(textProps.children),
         isCentered && { textAlign: 'center' },
         style,
       ]}

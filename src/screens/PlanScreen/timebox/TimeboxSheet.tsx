@@ -4,7 +4,6 @@ import { TimeboxActionRows } from '@/components/timeline/sheets/TimeboxActionRow
 import { Sheet } from '@/components/ui';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { MOTION_DURATION_MS } from '@/theme';
 
 interface TimeboxSheetProps {
   /** Undefined once the timebox has left the day, such as when its task is deleted in a nested sheet. */
@@ -13,20 +12,18 @@ interface TimeboxSheetProps {
   onClose: () => void;
 }
 
-export function TimeboxSheet({ entry, schedule, onClose }: TimeboxSheetProps): ReactElement {
+export function TimeboxSheet({ entry, schedule, onClose }: TimeboxSheetProps): ReactElement | null {
   const isRemoved = entry === undefined;
   const closeSheet = useEffectEvent(onClose);
 
-  // iOS must dismiss a nested sheet before this one.
   useEffect(() => {
-    if (!isRemoved) return;
-    const timeout = setTimeout(() => closeSheet(), MOTION_DURATION_MS);
-    return () => clearTimeout(timeout);
+    if (isRemoved) closeSheet();
   }, [isRemoved]);
 
+  if (isRemoved) return null;
   return (
-    <Sheet title={entry?.title ?? 'Timebox removed'} onClose={onClose}>
-      {entry && <TimeboxActionRows entry={entry} schedule={schedule} isOnSurface onRemoved={onClose} />}
+    <Sheet title={entry.title} onClose={onClose}>
+      <TimeboxActionRows entry={entry} schedule={schedule} isOnSurface onRemoved={onClose} />
     </Sheet>
   );
 }

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { MOTION_DURATION_MS, radii, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, the scrim, Android's back button and navigation. */
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** The scrim and the surface of one sheet. */
+export function SheetPanel({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Animated.View
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      >
+        <PressableArea
+          accessibilityLabel="Dismiss"
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Animated.View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          entering={FadeInDown.duration(MOTION_DURATION_MS)}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.headerText}>
+              <Typography variant="title" role="heading" numberOfLines={3}>
+                {title}
+              </Typography>
+              {subtitle !== undefined && (
+                <Typography variant="caption" tone="secondary">
+                  {subtitle}
+                </Typography>
+              )}
+            </View>
+            <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: spacing.md,
+    paddingLeft: spacing.gutter,
+  },
+  headerText: { flex: 1, paddingTop: spacing.sm },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+}));
