@@ -78,7 +78,7 @@ function createTaskRecords(
   records.push({
     type: 'timebox',
     id,
-    fields: { taskId: id, start, end, source: 'manual', status: timeboxStatus, isFixed: false },
+    fields: { taskId: id, start, end, date, source: 'manual', status: timeboxStatus, isFixed: false },
   });
   if (isDone && (task.priority || order === 0)) records.push(createSession(context, id, task, start));
   return records;
@@ -93,6 +93,7 @@ function createLunchTimebox({ timeZone }: SampleContext, date: LocalDate): Sampl
       title: 'Lunch',
       start,
       end: start + 45 * MINUTE_MS,
+      date,
       source: 'manual',
       status: 'planned',
       isFixed: true,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_IMPORT_LENGTH, MAX_RECORD_BYTES } from '@/contracts/limits';
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import { isRecordType, isWritableRecordType } from '@/contracts/recordRules';
 import type { Instant } from '@/contracts/records';
 import { countJsonBytes, type SyncRecord } from '@/contracts/syncRecord';
@@ -11,8 +12,6 @@ import type { StoredRecord } from '@/storage/records/StoredRecord';
 import { ImportError } from './AccountManager';
 
 const FILE_FORMAT = 'tidebox-export';
-/** Raise it for a new record type, which an older version would report as damage. */
-const FILE_VERSION = 1;
 /** An export includes a record that the server rejected as too large. */
 const MAX_IMPORTED_RECORD_BYTES = 2 * MAX_RECORD_BYTES;
 
@@ -27,7 +26,7 @@ export function serializeExportFile(storedRecords: readonly StoredRecord[], expo
   );
   return JSON.stringify({
     format: FILE_FORMAT,
-    version: FILE_VERSION,
+    version: FORMAT_VERSION,
     exportedAt: new Date(exportedAt).toISOString(),
     records,
   });
@@ -60,8 +59,8 @@ export function parseExportFile(fileText: string): SyncRecord[] {
 
   const version = versionSchema.safeParse(json).data?.version;
   if (version === undefined) throw new ImportError('damaged', 'version is not a positive integer');
-  if (version > FILE_VERSION)
-    throw new ImportError('newerVersion', `version ${version} is above ${FILE_VERSION}`);
+  if (version > FORMAT_VERSION)
+    throw new ImportError('newerVersion', `version ${version} is above ${FORMAT_VERSION}`);
 
   const records = contentSchema.safeParse(json).data?.records;
   if (!records) throw new ImportError('damaged', 'records is not an array');

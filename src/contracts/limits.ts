@@ -2,7 +2,6 @@
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 4000;
 export const MAX_NAME_LENGTH = 80;
-/** Three reflections of 3-byte characters must fit in MAX_RECORD_BYTES. */
 export const MAX_REFLECTION_LENGTH = 1500;
 export const MAX_WEEKLY_TITLE_LENGTH = 40;
 
@@ -17,7 +16,8 @@ export const MAX_FOCUS_MINUTES = 180;
 export const MAX_ROUTINE_STEP_COUNT = 30;
 export const MAX_ROUTINE_STEP_MINUTES = 120;
 
-export const MAX_RECORD_BYTES = 16_000;
+/** Holds the longest texts in 3-byte characters, and the steps that two devices add to one routine. */
+export const MAX_RECORD_BYTES = 64_000;
 export const MAX_PUSH_RECORD_COUNT = 250;
 export const MAX_PULL_RECORD_COUNT = 500;
 /** Bounds the serialized records of one push batch or one pull page. */

@@ -2,23 +2,33 @@ import { z } from 'zod';
 
 import type { Entitlement } from './entitlement';
 import { MAX_PUSH_RECORD_COUNT } from './limits';
+import { FORMAT_VERSION } from './migrateRecord';
 import { countSchema, instantSchema, type Instant } from './records/primitives';
 import type { SyncRecord } from './syncRecord';
 
+/** An app with another format is refused. It keeps its changes, and sends them once it is updated. */
+const versionedRequestSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION) });
+
 /** Records stay `unknown` here: each is validated separately, so that one cannot fail the batch. */
-export const pushRequestSchema = z.object({
+export const pushRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
 });
-export const pullRequestSchema = z.object({ dataEpoch: countSchema.nullable(), sinceRevision: countSchema });
-export const deleteDataRequestSchema = z.object({ dataEpoch: countSchema });
+export const pullRequestSchema = versionedRequestSchema.extend({
+  dataEpoch: countSchema.nullable(),
+  sinceRevision: countSchema,
+});
+export const deleteDataRequestSchema = versionedRequestSchema.extend({ dataEpoch: countSchema });
 
 /** The `details` of the `failed-precondition` error that answers a stale `dataEpoch`. */
 export const staleEpochDetailsSchema = z.object({ dataEpoch: countSchema, dataDeletedAt: instantSchema });
 
-export type PushRequest = z.infer<typeof pushRequestSchema>;
-export type PullRequest = z.infer<typeof pullRequestSchema>;
-export type DeleteDataRequest = z.infer<typeof deleteDataRequestSchema>;
+/** `createSyncApi` adds the version to each request. */
+type Unversioned<Schema> = Omit<z.infer<Schema>, 'formatVersion'>;
+
+export type PushRequest = Unversioned<typeof pushRequestSchema>;
+export type PullRequest = Unversioned<typeof pullRequestSchema>;
+export type DeleteDataRequest = Unversioned<typeof deleteDataRequestSchema>;
 export type StaleEpochDetails = z.infer<typeof staleEpochDetailsSchema>;
 
 export type RejectionReason = 'invalid' | 'tooLarge' | 'readOnlyType' | 'accountFull';

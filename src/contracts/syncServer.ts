@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_RECORD_BYTES } from './limits';
 import { mergeRecords } from './mergeRecords';
+import { migrateRecord } from './migrateRecord';
 import type { Instant } from './records';
 import type { PullResponse, RejectedRecord, StaleEpochDetails } from './syncProtocol';
 import { countJsonBytes, getRecordKey, type SyncRecord } from './syncRecord';
@@ -84,7 +85,9 @@ export function applyBatch(
   records: readonly SyncRecord[],
   storedRecords: readonly SyncRecord[],
 ): AppliedBatch {
-  const storedRecordsByKey = new Map(storedRecords.map((record) => [getRecordKey(record), record]));
+  const storedRecordsByKey = new Map(
+    storedRecords.map((record) => [getRecordKey(record), migrateRecord(record)]),
+  );
   const changedRecords: ServerRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
   let { revision, recordCount } = state;

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
 import { MAX_RECORD_BYTES } from './limits';
-import { isRecordType, isWritableRecordType, listMergeUnitFields, listTextFields } from './recordRules';
-import { recordFieldsSchemas } from './records';
+import { migrateRecord } from './migrateRecord';
+import { nestFields } from './nestedFields';
+import {
+  getRecordRules,
+  isRecordType,
+  isWritableRecordType,
+  listMergeUnitFields,
+  RECORD_RULES,
+} from './recordRules';
 import type { RejectionReason } from './syncProtocol';
 import { countJsonBytes, isDeleted, syncRecordSchema, type SyncRecord } from './syncRecord';
 
@@ -23,17 +30,17 @@ function hasConsistentTimestamps({ type, updatedAt, fields, fieldUpdatedAt }: Sy
   );
 }
 
-/** Returns null unless `value` is a well-formed record of any type. Its fields are not checked. */
+/** Returns `value` in the current format, or null unless it is a well-formed record of any type. Its fields are not checked. */
 export function parseEnvelope(value: unknown): SyncRecord | null {
-  const { data: record } = syncRecordSchema.safeParse(value);
+  const { data } = syncRecordSchema.safeParse(value);
+  const record = data && migrateRecord(data);
   return record && hasConsistentTimestamps(record) ? record : null;
 }
 
 function isClearedText(record: SyncRecord, { path: [field] }: z.core.$ZodIssue): boolean {
+  const { textFields = [] } = getRecordRules(record.type);
   return (
-    isDeleted(record) &&
-    isWritableRecordType(record.type) &&
-    listTextFields(record.type).some((textField) => textField === field && record.fields[field] === null)
+    isDeleted(record) && textFields.some((textField) => textField === field && record.fields[field] === null)
   );
 }
 
@@ -41,7 +48,7 @@ function isClearedText(record: SyncRecord, { path: [field] }: z.core.$ZodIssue):
 export function findFieldError(record: SyncRecord): string | null {
   if (!isRecordType(record.type)) return null;
   if (typeof (record.fields.deleted ?? false) !== 'boolean') return 'deleted must be a boolean';
-  const { error } = recordFieldsSchemas[record.type].safeParse(record.fields);
+  const { error } = RECORD_RULES[record.type].schema.safeParse(nestFields(record.type, record.fields));
   const issues = error?.issues.filter((issue) => !isClearedText(record, issue)) ?? [];
   return issues.length > 0 ? z.prettifyError({ issues }) : null;
 }

@@ -1,3 +1,4 @@
+import { RECORD_RULES } from '@/contracts/recordRules';
 import type { Habit, LocalDate } from '@/contracts/records';
 import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
 import { getLocalDate } from '@/domain/dates/wallClock';
@@ -10,9 +11,7 @@ function getToday({ clock }: WriteContext): LocalDate {
   return getLocalDate(clock.getNow(), clock.getTimeZone());
 }
 
-function getCheckId(habitId: string, date: LocalDate): string {
-  return `${habitId}_${date}`;
-}
+const getCheckId = RECORD_RULES.habitCheck.getId;
 
 /** Oldest first, including the archived habits. */
 export function listHabits(records: LaunchReader): Habit[] {

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
+import type { AppServices } from '@/services/AppServices';
 import type { AuthUser } from '@/services/auth/Auth';
 import { parseJson } from '@/utils/parseJson';
 
-import type { StorageServices } from './openNamespace';
-
-const FORMAT_VERSION = 1;
 const REGISTRY_KEY = 'tidebox-registry';
 /** Captures the namespace, `tidebox/<owner>/<id>`, and its owner. */
 const NAMESPACE_KEY_PATTERN = /^(tidebox\/([^/]+)\/[^/]+)\//;
@@ -58,13 +57,17 @@ function recoverState(keys: readonly string[]): RegistryState {
   return { session: null, guestTarget: null, namespacesByOwner };
 }
 
-export async function openRegistry({ storage, createId }: StorageServices): Promise<Registry> {
+export async function openRegistry({
+  storage,
+  createId,
+  reportError,
+}: Pick<AppServices, 'storage' | 'createId' | 'reportError'>): Promise<Registry> {
   const text = await storage.getItem(REGISTRY_KEY);
   const formatVersion = parseJson(text, versionSchema)?.formatVersion ?? FORMAT_VERSION;
   if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
   let state = parseJson(text, registryStateSchema) ?? recoverState(await storage.getAllKeys());
 
-  return {
+  const registry: Registry = {
     getState: () => state,
     getNamespaceName: (owner) => state.namespacesByOwner[getOwnerKey(owner)],
     createNamespaceName: (owner) => `tidebox/${getOwnerKey(owner)}/${createId()}`,
@@ -89,4 +92,8 @@ export async function openRegistry({ storage, createId }: StorageServices): Prom
       if (discardedKeys.length > 0) await storage.multiRemove(discardedKeys);
     },
   };
+  // From here on an older app must refuse the store. A full disk does not stop the launch: the next one retries.
+  if (formatVersion < FORMAT_VERSION)
+    await registry.update({}).catch((error) => reportError(error, 'storage'));
+  return registry;
 }

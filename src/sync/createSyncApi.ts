@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import {
   staleEpochDetailsSchema,
   type DeleteDataRequest,
@@ -20,9 +21,13 @@ export interface SyncApi {
 }
 
 export function createSyncApi(functions: FunctionsClient, uid: string, timeoutMs = SYNC_TIMEOUT_MS): SyncApi {
-  async function callFunction<Response>(name: FunctionName, request: unknown): Promise<Response> {
+  async function callFunction<Response>(name: FunctionName, request: object): Promise<Response> {
     try {
-      return await functions.callFunction<Response>(name, request, { uid, timeoutMs });
+      return await functions.callFunction<Response>(
+        name,
+        { ...request, formatVersion: FORMAT_VERSION },
+        { uid, timeoutMs },
+      );
     } catch (error) {
       const isPreconditionError = error instanceof FunctionError && error.code === 'failed-precondition';
       const details = isPreconditionError ? staleEpochDetailsSchema.safeParse(error.details).data : undefined;

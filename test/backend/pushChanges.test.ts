@@ -150,3 +150,12 @@ test('refuses a request over the byte limit, and names the limit', async () => {
     message: expect.stringMatching(/bytes; the limit is \d+/),
   });
 });
+
+test('refuses an app that speaks format 1', async () => {
+  const request = { formatVersion: undefined, dataEpoch: null, records: [createTaskRecord('a')] };
+
+  await expect(user.callFunction('pushChanges', request)).rejects.toMatchObject({
+    code: 'invalid-argument',
+    message: expect.stringContaining('formatVersion'),
+  });
+});

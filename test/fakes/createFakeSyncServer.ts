@@ -89,6 +89,8 @@ export function createFakeSyncServer(clock) {
     },
     /** Tombstones included. */
     listRecords: (uid) => Array.from(getAccount(uid).recordsByKey.values(), ({ record }) => record),
+    /** Stores `records` as they are, as an earlier version of the server did. */
+    storeRecords: (uid, records) => storeRecords(getAccount(uid), records),
     /** Skips validation, so it also stands in for a newer version of the app. */
     writeServerRecord(uid, type, id, fields) {
       const account = getAccount(uid);

@@ -1,5 +1,5 @@
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
-import { recordFieldsSchemas } from '@/contracts/records';
+import { RECORD_RULES } from '@/contracts/recordRules';
 import { createSyncRecord } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
 
@@ -17,7 +17,7 @@ const VALID_FIELDS = {
 };
 
 function isFieldValid(type, field, value) {
-  return recordFieldsSchemas[type].safeParse({ ...VALID_FIELDS[type], [field]: value }).success;
+  return RECORD_RULES[type].schema.safeParse({ ...VALID_FIELDS[type], [field]: value }).success;
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES } from '@/contracts/limits';
+import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES, MAX_RECORD_BYTES } from '@/contracts/limits';
 import { countJsonBytes, createSyncRecord } from '@/contracts/syncRecord';
 import {
   applyBatch,
@@ -50,7 +50,11 @@ describe('validateBatch', () => {
       'invalid',
     ],
     ['an insight', createSyncRecord('insight', 'bad', { text: 'Forged' }, 10), 'readOnlyType'],
-    ['a record over the size limit', createTask('bad', { attachment: 'x'.repeat(16_000) }), 'tooLarge'],
+    [
+      'a record over the size limit',
+      createTask('bad', { attachment: 'x'.repeat(MAX_RECORD_BYTES) }),
+      'tooLarge',
+    ],
   ])('rejects %s and accepts the rest of the batch', (_description, value, reason) => {
     expect(validateBatch([value, createTask('good')])).toMatchObject({
       records: [{ id: 'good' }],
@@ -109,10 +113,10 @@ describe('applyBatch', () => {
   });
 
   test('rejects a merged record that exceeds the size limit', () => {
-    const storedRecord = createTask('task', { first: 'x'.repeat(9000) });
+    const storedRecord = createTask('task', { first: 'x'.repeat(MAX_RECORD_BYTES / 2) });
     const { rejectedRecords } = applyBatch(
       INITIAL_STATE,
-      [createTask('task', { second: 'x'.repeat(9000) })],
+      [createTask('task', { second: 'x'.repeat(MAX_RECORD_BYTES / 2) })],
       [storedRecord],
     );
 

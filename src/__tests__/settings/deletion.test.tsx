@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import { enterText, pressControl } from '@test/support/interactions';
 import { suspendApp, TEST_CREDENTIALS } from '@test/support/renderApp';
 
@@ -32,7 +33,11 @@ test('reports a failure for an account and keeps its data', async () => {
 
 test('says so when another phone has deleted the data', async () => {
   const services = await openSettings('free');
-  await services.functions.callFunction('deleteAccountData', { dataEpoch: 0 }, { uid: TEST_UID });
+  await services.functions.callFunction(
+    'deleteAccountData',
+    { formatVersion: FORMAT_VERSION, dataEpoch: 0 },
+    { uid: TEST_UID },
+  );
   await suspendApp(services, 1000);
   expect(screen.getByText('Your data has been deleted.')).toBeOnTheScreen();
 });

@@ -1,15 +1,26 @@
 import { z } from 'zod';
 
-import { recordFieldsSchemas } from '@/contracts/records';
+import { migrateRecord } from '@/contracts/migrateRecord';
+import { RECORD_RULES } from '@/contracts/recordRules';
+import { updateSettings } from '@/repositories/settings';
 import { createFakeStorage } from '@test/fakes/createFakeStorage';
-import { createGuestPhone, createPhone, disposePhones, waitForHistory } from '@test/support/phones';
-
-import exportFile from '../../../test/fixtures/export-version-1.json';
-import expectedEntities from '../../../test/fixtures/storage-format-1.entities.json';
-import storedValues from '../../../test/fixtures/storage-format-1.json';
+import {
+  createAccountPhones,
+  createGuestPhone,
+  createPhone,
+  disposePhones,
+  waitForHistory,
+} from '@test/support/phones';
+import exportFile from '@test/fixtures/export-version-1.json';
+import releasedEntities from '@test/fixtures/storage-format-1.entities.json';
+import storedValues from '@test/fixtures/storage-format-1.json';
 
 // The fixtures are what released versions have written, so they are never regenerated.
 
+const expectedEntities = {
+  ...releasedEntities,
+  timebox: releasedEntities.timebox.map((timebox) => ({ ...timebox, date: null })),
+};
 const RECORD_TYPES = Object.keys(expectedEntities);
 
 const createTextValue = (key) => ({ key, schema: z.string(), defaultValue: '' });
@@ -38,14 +49,29 @@ describe('storage format 1', () => {
 
   test.each(RECORD_TYPES)('has %s records that the current schema accepts', (type) => {
     expect(
-      z.array(recordFieldsSchemas[type]).min(1).safeParse(phone.records.listAll(type)).error,
+      z.array(RECORD_RULES[type].schema).min(1).safeParse(phone.records.listAll(type)).error,
     ).toBeUndefined();
   });
 
   test('keeps every timestamp and tombstone', async () => {
     const { records } = JSON.parse(await phone.manager.exportData());
 
-    expect(new Set(records)).toEqual(new Set(exportFile.records));
+    expect(new Set(records)).toEqual(new Set(exportFile.records.map(migrateRecord)));
+  });
+
+  test('is marked as format 2, so that the released app refuses it', () => {
+    expect(JSON.parse(phone.storage.values.get('tidebox-registry')).formatVersion).toBe(2);
+  });
+
+  test('opens whole although no write succeeds', async () => {
+    const storage = createFakeStorage(storedValues);
+    storage.setWritesFailing(true);
+    const fullPhone = createPhone({ storage });
+    fullPhone.connectivity.setOnline(false);
+    await fullPhone.launch();
+    await waitForHistory(fullPhone);
+
+    expect(listEntitiesByType(fullPhone)).toEqual(expectedEntities);
   });
 
   test('keeps the account', () => {
@@ -78,4 +104,36 @@ test('an export of version 1 imports every record except the insights', async ()
   await phone.manager.importData(JSON.stringify(exportFile));
 
   expect(listEntitiesByType(phone)).toEqual({ ...expectedEntities, insight: [] });
+});
+
+describe('a server that holds format 1', () => {
+  let backend, uid, phone;
+
+  beforeEach(async () => {
+    ({
+      backend,
+      uid,
+      phones: [phone],
+    } = await createAccountPhones());
+    backend.storeRecords(uid, exportFile.records);
+    await phone.syncNow();
+  });
+
+  test('gives a new phone every record', () => {
+    expect(listEntitiesByType(phone)).toEqual(expectedEntities);
+  });
+
+  test('leaves that phone nothing to push', () => {
+    expect(phone.getStatus().pendingCount).toBe(0);
+  });
+
+  test('merges an edit of one working-hours bound with the stored other', async () => {
+    updateSettings(phone, { workingHours: { start: '20:00' } });
+    await phone.syncNow();
+
+    expect(backend.listRecords(uid).find(({ type }) => type === 'settings').fields).toMatchObject({
+      'workingHours.start': '20:00',
+      'workingHours.end': '02:00',
+    });
+  });
 });

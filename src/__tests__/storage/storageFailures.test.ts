@@ -197,7 +197,7 @@ test('with every stored value unparsable, a sign-in restores the account and ove
 
 test('storage from a newer version is refused', async () => {
   const phone = await createGuestPhone();
-  await phone.storage.setItem('tidebox-registry', '{"formatVersion":2}');
+  await phone.storage.setItem('tidebox-registry', '{"formatVersion":3}');
   await phone.launch();
 
   expect(phone.manager.state.getState()).toEqual({ status: 'loadFailed', reason: 'newerFormat' });

@@ -1,4 +1,4 @@
-import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES } from '@/contracts/limits';
+import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES, MAX_RECORD_BYTES } from '@/contracts/limits';
 import { countJsonBytes } from '@/contracts/syncRecord';
 import { parseSegment } from '@/storage/segments/segmentFormat';
 import { TEST_NOW } from '@test/fakes/createFakeClock';
@@ -214,8 +214,7 @@ describe('a rejected record', () => {
   let rejectedId;
 
   beforeEach(async () => {
-    // JSON needs six bytes for each control character.
-    rejectedId = seedTask(phone, { title: 'Too large', notes: '\u0001'.repeat(4000) });
+    rejectedId = seedTask(phone, { title: 'Too large', attachment: 'x'.repeat(MAX_RECORD_BYTES) });
     seedTask(phone, { title: 'Fine' });
     await phone.syncNow();
   });
@@ -239,7 +238,7 @@ describe('a rejected record', () => {
   });
 
   test('syncs once it is edited', async () => {
-    updateTask(phone, rejectedId, { notes: 'Short' });
+    updateTask(phone, rejectedId, { attachment: null });
     await phone.syncNow();
 
     expect(backend.listRecords(uid)).toHaveLength(2);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MINUTES } from '../limits';
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_MINUTES } from '../limits';
 import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
 export const routineStepSchema = z.object({
@@ -15,7 +15,8 @@ export const routineFieldsSchema = z.object({
   isReminderOn: z.boolean(),
   /** 0 is Sunday. */
   days: z.array(z.int().min(0).max(6)).max(7),
-  steps: z.array(routineStepSchema).min(1).max(MAX_ROUTINE_STEP_COUNT),
+  /** The form limits the count. A merge of two devices' edits can leave more steps, or none. */
+  steps: z.array(routineStepSchema),
   /** The date of the latest run, kept here so that the list reads no history. */
   lastRunDate: localDateSchema.nullish(),
   createdAt: instantSchema,

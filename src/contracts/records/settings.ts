@@ -28,7 +28,12 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Defaults are never stored, so that a new install cannot overwrite the account's settings. */
-export const settingsFieldsSchema = settingsSchema.partial();
+export const settingsFieldsSchema = settingsSchema
+  .extend({
+    pomodoro: settingsSchema.shape.pomodoro.partial(),
+    workingHours: settingsSchema.shape.workingHours.partial(),
+  })
+  .partial();
 
 export const DEFAULT_SETTINGS: Settings = {
   planReminderOn: false,

@@ -14,6 +14,8 @@ export const taskFieldsSchema = z.object({
   notes: z.string().max(MAX_NOTES_LENGTH).nullish(),
   /** Null is the Later list. */
   date: localDateSchema.nullable(),
+  /** The dates that the task was carried from, each of which still counts it as planned. */
+  carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
   estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),

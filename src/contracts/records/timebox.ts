@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TIMEBOX_MINUTES, MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from '../limits';
-import { instantSchema, recordIdSchema } from './primitives';
+import { instantSchema, localDateSchema, recordIdSchema } from './primitives';
 
 export const timeboxFieldsSchema = z
   .object({
@@ -10,6 +10,8 @@ export const timeboxFieldsSchema = z
     title: z.string().min(1).max(MAX_TITLE_LENGTH).nullish(),
     start: instantSchema,
     end: instantSchema,
+    /** The planning date that it was made for. Format 1 stored none. */
+    date: localDateSchema.nullish(),
     source: z.enum(['manual', 'ai']),
     /** `active` and `missed` are computed, because a synced `missed` would overwrite `done`. */
     status: z.enum(['planned', 'done']),

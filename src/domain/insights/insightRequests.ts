@@ -1,3 +1,4 @@
+import { RECORD_RULES } from '@/contracts/recordRules';
 import type { InsightFigures, InsightRequest, InsightResponse } from '@/contracts/insightProtocol';
 import type { Insight, Instant, RecordFields } from '@/contracts/records';
 
@@ -5,7 +6,7 @@ import type { Statistics } from '../statistics/statistics';
 import type { Period } from './periods';
 
 export function getInsightId({ unit, start }: Period): string {
-  return `${unit}_${start}`;
+  return RECORD_RULES.insight.getId(unit, start);
 }
 
 /** Covers the totals only, so that a change of time zone, which shifts the hours, outdates no insight. */

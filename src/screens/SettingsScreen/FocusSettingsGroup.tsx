@@ -42,7 +42,7 @@ export function FocusSettingsGroup(): ReactElement {
               {...stepperProps}
               {...POMODORO_LIMITS[name]}
               value={pomodoro[name]}
-              onChange={(value) => updateSettings(context, { pomodoro: { ...pomodoro, [name]: value } })}
+              onChange={(value) => updateSettings(context, { pomodoro: { [name]: value } })}
             />
           }
         />

@@ -37,7 +37,7 @@ export function WorkingHoursRows(): ReactElement {
           title={BOUND_TITLES[editedBound]}
           value={workingHours[editedBound]}
           onSelect={(time) => {
-            updateSettings(context, { workingHours: { ...workingHours, [editedBound]: time } });
+            updateSettings(context, { workingHours: { [editedBound]: time } });
             setEditedBound(null);
           }}
           onClose={() => setEditedBound(null)}

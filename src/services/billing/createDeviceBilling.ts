@@ -1,12 +1,13 @@
 import type { Entitlement } from '@/contracts/entitlement';
-import type { PullRequest, PullResponse } from '@/contracts/syncProtocol';
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
+import type { PullResponse } from '@/contracts/syncProtocol';
 
 import { FunctionError, type FunctionsClient } from '../functions/FunctionsClient';
 import { BillingError, type Billing } from './Billing';
 
 const TIMEOUT_MS = 15_000;
 /** No record has a later revision, so the response holds only the entitlement. */
-const EMPTY_PULL: PullRequest = { dataEpoch: null, sinceRevision: Number.MAX_SAFE_INTEGER };
+const EMPTY_PULL = { formatVersion: FORMAT_VERSION, dataEpoch: null, sinceRevision: Number.MAX_SAFE_INTEGER };
 
 /** Has no store: it reads the entitlement that an operator granted, and reports purchases as unavailable. */
 export function createDeviceBilling(functions: FunctionsClient): Billing {

@@ -1,10 +1,11 @@
+import type { RecordTypeWith } from '@/contracts/recordRules';
 import type { Entity, LocalDate, RecordFields, RecordType, WritableRecordType } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 
 /** Types that have a `date` field. */
-export type DatedRecordType = 'task' | 'routineRun' | 'habitCheck' | 'dayPlan';
+export type DatedRecordType = RecordTypeWith<{ partitionField: 'date' }>;
 /** Types that are positioned by an instant: `start` and `startedAt`. */
-export type TimedRecordType = 'timebox' | 'focusSession';
+export type TimedRecordType = RecordTypeWith<{ partitionField: 'start' | 'startedAt' }>;
 
 export type RecordChange = {
   [Type in WritableRecordType]:
@@ -18,11 +19,12 @@ export type Undo = () => void;
 
 /**
  * A secondary in-memory index. Declare it as a module constant: the store builds it on first use, or during
- * the load if `openNamespace` received it, and maintains it on each write. A null key leaves the record out.
+ * the load if `openNamespace` received it, and maintains it on each write. A null key leaves the record out,
+ * and an array lists it under each key.
  */
 export interface RecordIndex<Type extends RecordType> {
   type: Type;
-  getKey: (entity: Entity<Type>) => string | null;
+  getKey: (entity: Entity<Type>) => string | readonly string[] | null;
 }
 
 export type AnyRecordIndex = { [Type in RecordType]: RecordIndex<Type> }[RecordType];
@@ -34,7 +36,9 @@ export type AnyRecordIndex = { [Type in RecordType]: RecordIndex<Type> }[RecordT
 export interface LaunchReader {
   /** For the settings, or an `id` that came from a loaded record. */
   getRecord<Type extends RecordType>(type: Type, id: string): Entity<Type> | undefined;
-  listUndated<Type extends 'routine' | 'habit'>(type: Type): readonly Entity<Type>[];
+  listUndated<Type extends Exclude<RecordType, RecordTypeWith<{ partitionField: string }>>>(
+    type: Type,
+  ): readonly Entity<Type>[];
   /** True until the server has accepted the record's last change. */
   isDirty(type: RecordType, id: string): boolean;
 }

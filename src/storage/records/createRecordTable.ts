@@ -1,3 +1,4 @@
+import { nestFields } from '@/contracts/nestedFields';
 import type { Entity, RecordType } from '@/contracts/records';
 import { isDeleted } from '@/contracts/syncRecord';
 
@@ -41,7 +42,7 @@ const EMPTY_LIST: readonly never[] = [];
 
 function toEntity({ record, isInvalid }: StoredRecord): AnyEntity | undefined {
   if (isInvalid || isDeleted(record)) return undefined;
-  const { deleted: _deleted, ...fields } = record.fields;
+  const { deleted: _deleted, ...fields } = nestFields(record.type, record.fields);
   return { ...fields, id: record.id };
 }
 
@@ -56,13 +57,14 @@ function updateIndexEntry(
   entity: AnyEntity | undefined,
   isIndexed: boolean,
 ): void {
-  const key = entity ? index.getKey(entity) : null;
-  if (!entity || key === null) return;
-  const bucket = buckets.get(key) ?? { entities: new Set(), cachedList: null };
-  setMembership(bucket.entities, entity, isIndexed);
-  bucket.cachedList = null;
-  if (bucket.entities.size > 0) buckets.set(key, bucket);
-  else buckets.delete(key);
+  if (!entity) return;
+  for (const key of [index.getKey(entity) ?? []].flat()) {
+    const bucket = buckets.get(key) ?? { entities: new Set(), cachedList: null };
+    setMembership(bucket.entities, entity, isIndexed);
+    bucket.cachedList = null;
+    if (bucket.entities.size > 0) buckets.set(key, bucket);
+    else buckets.delete(key);
+  }
 }
 
 /** `eagerIndexes` are maintained from the start; any other index is built on its first use. */

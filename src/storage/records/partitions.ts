@@ -1,10 +1,10 @@
 import type { Instant, LocalDate, RecordType } from '@/contracts/records';
-import { isDeleted } from '@/contracts/syncRecord';
-import { isRecordType } from '@/contracts/recordRules';
+import type { Fields } from '@/contracts/nestedFields';
+import { getRecordRules, isRecordType } from '@/contracts/recordRules';
 import type { Interval } from '@/domain/dates/intervals';
 import { getDayInterval } from '@/domain/dates/wallClock';
 
-import type { StoredRecord } from './StoredRecord';
+import type { Row } from './createRecordTable';
 
 /** The records that load together: a date, LATER_PARTITION or UNDATED_PARTITION. */
 export type Partition = string;
@@ -13,41 +13,30 @@ export const LATER_PARTITION = 'later';
 export const UNDATED_PARTITION = 'undated';
 export const DAY_MS = 86_400_000;
 
-/** The field that positions each type in time. */
-export const POSITION_FIELDS = {
-  task: 'date',
-  timebox: 'start',
-  focusSession: 'startedAt',
-  routine: null,
-  routineRun: 'date',
-  habit: null,
-  habitCheck: 'date',
-  dayPlan: 'date',
-  settings: null,
-  insight: 'periodStart',
-} as const satisfies Record<RecordType, string | null>;
-
 function getUtcDate(instant: Instant): string {
   return new Date(instant).toISOString().slice(0, 10);
 }
 
 /** An instant belongs to its UTC date, which does not depend on the time zone. */
-export function getFieldsPartition(type: RecordType, fields: Readonly<Record<string, unknown>>): Partition {
-  const positionField = POSITION_FIELDS[type];
-  if (positionField === null) return UNDATED_PARTITION;
-  const position = fields[positionField];
+export function getFieldsPartition(type: RecordType, fields: Readonly<Fields>): Partition {
+  const { partitionField } = getRecordRules(type);
+  if (!partitionField) return UNDATED_PARTITION;
+  const position = fields[partitionField];
   if (typeof position === 'number') return getUtcDate(position);
   return typeof position === 'string' ? position : LATER_PARTITION;
 }
 
 /**
- * Null for a record that only the history loads. A dated tombstone keeps its partition, because a write
- * to a deterministic id has to find it.
+ * The record's own partition, then its secondary ones. Empty for a record that only the history loads.
+ * A dated tombstone keeps its partition, because a write to a deterministic id has to find it.
  */
-export function getPartition({ record, isInvalid }: StoredRecord): Partition | null {
-  if (!isRecordType(record.type) || isInvalid) return null;
+export function listPartitions({ stored: { record, isInvalid }, entity }: Row): Partition[] {
+  if (!isRecordType(record.type) || isInvalid) return [];
   const partition = getFieldsPartition(record.type, record.fields);
-  return isDeleted(record) && !isDatePartition(partition) ? null : partition;
+  if (!entity) return isDatePartition(partition) ? [partition] : [];
+  const { secondaryPartitionField } = getRecordRules(record.type);
+  const secondaryDates = secondaryPartitionField && (entity as Fields)[secondaryPartitionField];
+  return [partition, ...Object.keys(secondaryDates ?? {})];
 }
 
 function isDatePartition(partition: Partition): boolean {

@@ -1,26 +1,16 @@
-import { isWritableRecordType, listMergeUnitFields, listTextFields } from '@/contracts/recordRules';
+import { flattenFields, listTextFields, type Fields } from '@/contracts/nestedFields';
+import { getRecordRules, listMergeUnitFields } from '@/contracts/recordRules';
 import type { Instant, WritableRecordType } from '@/contracts/records';
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 
-type Fields = Record<string, unknown>;
-
-/** A RecordChange, or the `restore` that undoes a delete. */
+/** A RecordChange, or an undo: `revert` for an update and `restore` for a delete, with fields in stored form. */
 export type Change = { type: WritableRecordType; id: string } & (
-  { operation: 'upsert' | 'update' | 'restore'; fields: Fields } | { operation: 'delete' }
+  { operation: 'upsert' | 'update' | 'revert' | 'restore'; fields: Fields } | { operation: 'delete' }
 );
-
-/** Every device creates these with the same id, so an unset field or a tombstone would erase another's data. */
-function isSharedRecordType(type: string): boolean {
-  return type === 'dayPlan' || type === 'settings';
-}
 
 function isSameValue(first: unknown, second: unknown): boolean {
   return JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
-}
-
-function listStoredTextFields({ type, fields }: SyncRecord): string[] {
-  return isWritableRecordType(type) ? listTextFields(type).filter((field) => field in fields) : [];
 }
 
 /** Sets the fields that differ, and gives only those a new timestamp. Returns `record` itself if none does. */
@@ -32,7 +22,7 @@ export function setFields(record: SyncRecord, fields: Fields, now: Instant): Syn
 
   const stampedFields = changedFields.flatMap((field) => listMergeUnitFields(record.type, field));
   // The text shares the timestamp of `deleted`, so that no merge yields a live record without its text.
-  if (changedFields.includes('deleted')) stampedFields.push(...listStoredTextFields(record));
+  if (changedFields.includes('deleted')) stampedFields.push(...listTextFields(record.type, record.fields));
 
   const updatedAt = Math.max(now, record.updatedAt + 1);
   const nextFields = { ...record.fields };
@@ -43,14 +33,24 @@ export function setFields(record: SyncRecord, fields: Fields, now: Instant): Syn
 }
 
 function createRecord(type: string, id: string, fields: Fields, now: Instant): SyncRecord {
+  const { isShared, mergeUnits = [] } = getRecordRules(type);
+  // A null in a shared record would erase what another device wrote.
   const setEntries = Object.entries(fields).filter(
-    ([, value]) => value !== undefined && !(value === null && isSharedRecordType(type)),
+    ([, value]) => value !== undefined && !(value === null && isShared),
   );
-  return createSyncRecord(type, id, { ...Object.fromEntries(setEntries), deleted: false }, now);
+  const unitEntries = mergeUnits.flat().map((field) => [field, null]);
+  return createSyncRecord(
+    type,
+    id,
+    { ...Object.fromEntries([...unitEntries, ...setEntries]), deleted: false },
+    now,
+  );
 }
 
 function deleteRecord(record: SyncRecord, now: Instant): SyncRecord {
-  const clearedText = Object.fromEntries(listStoredTextFields(record).map((field) => [field, null]));
+  const clearedText = Object.fromEntries(
+    listTextFields(record.type, record.fields).map((field) => [field, null]),
+  );
   return setFields(record, { ...clearedText, deleted: true }, now);
 }
 
@@ -60,17 +60,15 @@ export function applyChange(
   change: Change,
   now: Instant,
 ): SyncRecord | undefined {
-  if (!record) {
-    return change.operation === 'upsert'
-      ? createRecord(change.type, change.id, change.fields, now)
-      : undefined;
-  }
-  if (isDeleted(record)) {
-    const isRestored = change.operation === 'upsert' || change.operation === 'restore';
-    return isRestored ? setFields(record, { ...change.fields, deleted: false }, now) : record;
-  }
-  if (change.operation === 'restore') return record;
-  return change.operation === 'delete' ? deleteRecord(record, now) : setFields(record, change.fields, now);
+  if (change.operation === 'delete') return record && !isDeleted(record) ? deleteRecord(record, now) : record;
+  const { operation, type, id } = change;
+  const isUndo = operation === 'revert' || operation === 'restore';
+  const fields = isUndo ? change.fields : flattenFields(type, change.fields, record?.fields);
+
+  if (!record) return operation === 'upsert' ? createRecord(type, id, fields, now) : undefined;
+  if (!isDeleted(record)) return operation === 'restore' ? record : setFields(record, fields, now);
+  const isRestored = operation === 'upsert' || operation === 'restore';
+  return isRestored ? setFields(record, { ...fields, deleted: false }, now) : record;
 }
 
 function getUnsetValue(type: WritableRecordType, field: string): unknown {
@@ -85,12 +83,12 @@ export function getInverseChange(
   after: SyncRecord,
 ): Change {
   const isCreation = !before || isDeleted(before);
-  if (isCreation && !isSharedRecordType(type)) return { operation: 'delete', type, id };
+  if (isCreation && !getRecordRules(type).isShared) return { operation: 'delete', type, id };
 
   const previousFields = before?.fields ?? { date: after.fields.date };
   const revertedEntries = Object.keys(after.fields)
     .filter((field) => field !== 'deleted' && after.fieldUpdatedAt[field] === after.updatedAt)
     .map((field) => [field, previousFields[field] ?? getUnsetValue(type, field)]);
-  const operation = isDeleted(after) ? 'restore' : 'update';
+  const operation = isDeleted(after) ? 'restore' : 'revert';
   return { operation, type, id, fields: Object.fromEntries(revertedEntries) };
 }

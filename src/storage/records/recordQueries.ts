@@ -1,13 +1,8 @@
-import { recordFieldsSchemas, type Entity, type Instant, type RecordType } from '@/contracts/records';
+import { RECORD_RULES, RECORD_TYPES } from '@/contracts/recordRules';
+import type { Entity, Instant, RecordType } from '@/contracts/records';
 
 import type { RecordTable } from './createRecordTable';
-import {
-  DAY_MS,
-  getFieldsPartition,
-  LATER_PARTITION,
-  listIntervalPartitions,
-  POSITION_FIELDS,
-} from './partitions';
+import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
 import type { RecordIndex, RecordReader, TimedRecordType } from './RecordStore';
 
 type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
@@ -15,8 +10,6 @@ type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
 /** A longer interval filters the whole type, since it may be unbounded. */
 const MAX_PARTITIONED_INTERVAL_MS = 400 * DAY_MS;
 const SINGLE_BUCKET_KEY = 'all';
-
-const RECORD_TYPES = Object.keys(recordFieldsSchemas) as RecordType[];
 
 function createIndexes(getKey: (type: RecordType, entity: Entity<RecordType>) => string): IndexByType {
   return Object.fromEntries(
@@ -33,7 +26,7 @@ const singleBucketIndexes = createIndexes(() => SINGLE_BUCKET_KEY);
 export const PARTITION_INDEXES = Object.values(partitionIndexes) as RecordIndex<RecordType>[];
 
 function getStart(type: TimedRecordType, fields: Readonly<Record<string, unknown>>): Instant {
-  return Number(fields[POSITION_FIELDS[type]]);
+  return Number(fields[RECORD_RULES[type].partitionField]);
 }
 
 export function createRecordQueries(table: RecordTable): RecordReader {

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage
 
 import { createPartitionIndex } from './createPartitionIndex';
 import type { RecordTable, Row } from '../records/createRecordTable';
-import { getPartition, LATER_PARTITION, UNDATED_PARTITION, type Partition } from '../records/partitions';
+import { listPartitions, LATER_PARTITION, UNDATED_PARTITION, type Partition } from '../records/partitions';
 import { setFields } from '../records/recordChanges';
 import { parseSegment, serializeSegment } from './segmentFormat';
 import {
@@ -74,8 +74,7 @@ export async function openSegmentStore({
     const existingRow = table.getRow(loaded.record.type, loaded.record.id);
     const row = table.setRecord(existingRow ? reconcileRecord(loaded, existingRow) : loaded);
     row.segmentId ??= segmentId;
-    const partition = getPartition(loaded);
-    if (partition !== null) index.addLoadedSegment(partition, segmentId);
+    for (const partition of listPartitions(row)) index.addLoadedSegment(partition, segmentId);
     return row;
   }
 
@@ -117,10 +116,8 @@ export async function openSegmentStore({
   }
 
   function listUnloadedPartitions(): Partition[] {
-    const partitions = new Set(Array.from(unsavedRows, (row) => getPartition(row.stored)));
-    return [...partitions].flatMap((partition) =>
-      partition === null || loadedPartitions.has(partition) ? [] : partition,
-    );
+    const partitions = new Set([...unsavedRows].flatMap(listPartitions));
+    return [...partitions].filter((partition) => !loadedPartitions.has(partition));
   }
 
   function appendToSeries(row: Row, partition: Partition | null): SegmentId {
@@ -140,10 +137,10 @@ export async function openSegmentStore({
 
   function serializeUnsavedSegments(): [string, string][] {
     for (const row of unsavedRows) {
-      const partition = getPartition(row.stored);
-      row.segmentId ??= appendToSeries(row, partition);
+      const partitions = listPartitions(row);
+      row.segmentId ??= appendToSeries(row, partitions[0] ?? null);
       unsavedSegmentIds.add(row.segmentId);
-      if (partition !== null) index.addSavedSegment(partition, row.segmentId);
+      for (const partition of partitions) index.addSavedSegment(partition, row.segmentId);
     }
     unsavedRows.clear();
     return Array.from(unsavedSegmentIds, (segmentId) => [

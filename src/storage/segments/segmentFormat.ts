@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { migrateRecord } from '@/contracts/migrateRecord';
 import type { Instant } from '@/contracts/records';
 import { getCreationTime } from '@/contracts/syncRecord';
 import { findFieldError } from '@/contracts/validateRecord';
@@ -38,7 +39,8 @@ function decodeRecord([type, id, fields, createdAt, laterTimestamps, metadata]: 
   for (const field of Object.keys(fields)) fieldUpdatedAt[field] = createdAt;
   Object.assign(fieldUpdatedAt, laterTimestamps);
   const updatedAt = Math.max(createdAt, ...Object.values(laterTimestamps));
-  const record = { type, id, updatedAt, fields, fieldUpdatedAt };
+  // A segment of format 1 is converted on each load, until an edit rewrites it, so no migration can be interrupted.
+  const record = migrateRecord({ type, id, updatedAt, fields, fieldUpdatedAt });
   return {
     record,
     isDirty: metadata.isDirty ?? false,

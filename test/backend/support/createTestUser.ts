@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import type { FunctionName } from '@/services/functions/FunctionsClient';
 
 import { TEST_PROJECT } from '../../../dev/emulators/emulatorProjects';
@@ -14,8 +15,12 @@ export async function createTestUser() {
   const credentials = createCredentials();
   const client = createEmulatorClient();
   const { uid } = await client.auth.signUp(credentials);
-  const callFunction = (name: FunctionName, request: unknown) =>
-    client.functions.callFunction<any>(name, request, { uid, timeoutMs: CALL_TIMEOUT_MS });
+  const callFunction = (name: FunctionName, request: object) =>
+    client.functions.callFunction<any>(
+      name,
+      { formatVersion: FORMAT_VERSION, ...request },
+      { uid, timeoutMs: CALL_TIMEOUT_MS },
+    );
 
   return {
     ...client,
