@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isDeleted } from '@/contracts/syncRecord';
 import { applyAuthTimeout, AUTH_TIMEOUT_MS, type AuthUser } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 import { createDeviceValueStore } from '@/storage/values/createDeviceValueStore';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
+import { saveInSlices } from '@/storage/records/saveInSlices';
 import { StorageError, wrapStorageErrors } from '@/storage/wrapStorageErrors';
 import { createSyncApi, deleteServerData } from '@/sync/createSyncApi';
 
@@ -17,7 +19,6 @@ import {
 import { createProfileController, type Profile } from './createProfileController';
 import { clearProfile, confirmEpoch, migrateToEpoch } from './epochTransitions';
 import { parseExportFile, serializeExportFile } from './exportFile';
-import { importRecords } from './importRecords';
 import {
   discardProfile,
   openProfile,
@@ -172,7 +173,14 @@ export function createAccountManager(appServices: AccountServices, queryClient: 
   async function importData(fileText: string): Promise<{ importedRecordCount: number }> {
     const records = parseExportFile(fileText);
     await confirmCurrentEpoch();
-    return { importedRecordCount: await importRecords(getProfile().namespace, records) };
+    const { namespace } = getProfile();
+    await namespace.loadHistory();
+    let importedRecordCount = 0;
+    await saveInSlices(namespace.records, records, (slice) => {
+      const changedRecords = namespace.replica.mergeUnsyncedRecords(slice);
+      importedRecordCount += changedRecords.filter((record) => !isDeleted(record)).length;
+    });
+    return { importedRecordCount };
   }
 
   async function exportData(): Promise<string> {

@@ -5,8 +5,7 @@ import type { Workspace } from '@/account/AccountManager';
 import { SheetHost } from '@/components/ui';
 import { WorkspaceContext } from '@/context/AccountContext';
 import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
-import { SignedOutEffects } from '@/effects/SignedOutEffects';
-import { WorkspaceEffects } from '@/effects/WorkspaceEffects';
+import { SignedOutEffects, WorkspaceEffects } from '@/effects/AppEffects';
 
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
