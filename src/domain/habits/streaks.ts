@@ -1,4 +1,8 @@
+import { getDate, getDaysInMonth, lightFormat, subMonths } from 'date-fns';
+
 import type { LocalDate } from '@/contracts/records';
+
+import { parseLocalDate } from '../dates/calendarDates';
 
 /** Lists one habit's checked days in `month`, given as `YYYY-MM`, in any order. */
 export type ListMonthChecks = (month: string) => readonly { date: LocalDate }[];
@@ -12,23 +16,23 @@ function countTrailingChecks(checks: readonly { date: LocalDate }[], lastDay: nu
 }
 
 /**
- * Counts the consecutive checked days that end today, or yesterday while today is unchecked. A fully checked
- * month is recognized by its count, so a five-year streak takes 60 lookups.
+ * Counts the consecutive checked days that end on the last day of `month`. A fully checked month is recognized
+ * by its count, so a five-year streak takes 60 lookups.
  */
-export function countStreak(listMonthChecks: ListMonthChecks, today: LocalDate): number {
-  let year = Number(today.slice(0, 4));
-  let month = Number(today.slice(5, 7));
-  const currentChecks = listMonthChecks(today.slice(0, 7));
-  const lastDay = Number(today.slice(8)) - (currentChecks.some(({ date }) => date === today) ? 0 : 1);
-  let streak = countTrailingChecks(currentChecks, lastDay);
-  if (streak < lastDay) return streak;
+function countStreakAtMonthEnd(listMonthChecks: ListMonthChecks, month: Date): number {
+  const checks = listMonthChecks(lightFormat(month, 'yyyy-MM'));
+  const dayCount = getDaysInMonth(month);
+  if (checks.length < dayCount) return countTrailingChecks(checks, dayCount);
+  return dayCount + countStreakAtMonthEnd(listMonthChecks, subMonths(month, 1));
+}
 
-  // Months are stepped as numbers, because this runs for every habit on each write and date parsing is slow.
-  while (true) {
-    [year, month] = month === 1 ? [year - 1, 12] : [year, month - 1];
-    const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
-    const checks = listMonthChecks(`${year}-${String(month).padStart(2, '0')}`);
-    if (checks.length < dayCount) return streak + countTrailingChecks(checks, dayCount);
-    streak += dayCount;
-  }
+/** Counts the consecutive checked days that end today, or yesterday while today is unchecked. */
+export function countStreak(listMonthChecks: ListMonthChecks, today: LocalDate): number {
+  const currentDate = parseLocalDate(today);
+  const checks = listMonthChecks(lightFormat(currentDate, 'yyyy-MM'));
+  const isTodayChecked = checks.some(({ date }) => date === today);
+  const lastDay = isTodayChecked ? getDate(currentDate) : getDate(currentDate) - 1;
+  const currentMonthStreak = countTrailingChecks(checks, lastDay);
+  if (currentMonthStreak < lastDay) return currentMonthStreak;
+  return currentMonthStreak + countStreakAtMonthEnd(listMonthChecks, subMonths(currentDate, 1));
 }
