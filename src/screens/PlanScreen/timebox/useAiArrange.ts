@@ -1,5 +1,5 @@
-import { onlineManager, useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -22,7 +22,8 @@ import {
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
-import type { FunctionsClient } from '@/services/functions/FunctionsClient';
+import type { AppServices } from '@/services/AppServices';
+import { FunctionError } from '@/services/functions/FunctionsClient';
 import { useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { usePermission } from '@/hooks/device/usePermission';
@@ -30,6 +31,9 @@ import { useProGate } from '@/hooks/pro/useProGate';
 import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+
+const NO_TASKS_MESSAGE = 'Every task already has a time';
+const NO_TIME_MESSAGE = 'No free time left in your working hours';
 
 interface Arrangement {
   tasks: ScheduleTask[];
@@ -56,7 +60,7 @@ interface AiArrange {
 
 /** Resolves with the model's valid placements, or with null without a network, and on any failure. */
 async function requestPlacements(
-  functions: FunctionsClient,
+  { functions, reportError }: AppServices,
   uid: string | undefined,
   request: ScheduleRequest,
 ): Promise<Placement[] | null> {
@@ -67,9 +71,21 @@ async function requestPlacements(
     const response = await functions.callFunction('aiSchedule', { ...request, tasks }, options);
     const taskIds = tasks.map(({ id }) => id);
     return selectValidPlacements(scheduleResponseSchema.parse(response), taskIds, request.freeWindows);
-  } catch {
+  } catch (error) {
+    if (!(error instanceof FunctionError)) reportError(error, 'aiArrange');
     return null;
   }
+}
+
+/** Resolves with null when `request` has no task or no free window. */
+async function createArrangement(
+  services: AppServices,
+  uid: string | undefined,
+  request: ScheduleRequest,
+): Promise<Arrangement | null> {
+  const { tasks, freeWindows } = request;
+  if (tasks.length === 0 || freeWindows.length === 0) return null;
+  return { tasks, modelPlacements: await requestPlacements(services, uid, request) };
 }
 
 /** The request waits for the history and the calendar, and is made without either if its read fails. */
@@ -88,7 +104,7 @@ function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError
 
 export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   const { date, timeZone, workingInterval } = axis;
-  const { functions, clock, createId } = useServices();
+  const services = useServices();
   const context = useWriteContext();
   const uid = useUser()?.uid;
   const now = useNow();
@@ -98,29 +114,36 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
 
   const { runWithPro } = useProGate('aiArrange');
   const { isLoading: isLoadingInputs, hasCalendarError } = useInputStatus(date);
-  const [requestId, setRequestId] = useState<string | null>(null);
-  const rejectProposal = useCallback(() => setRequestId(null), []);
-  // A proposal belongs to one day and one workspace, so the cleanup discards it.
-  useEffect(() => rejectProposal, [rejectProposal, date, context]);
 
-  const { data: arrangement, isPending } = useQuery({
-    queryKey: ['arrangement', requestId],
-    enabled: requestId !== null && !isLoadingInputs,
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
-    async queryFn(): Promise<Arrangement | null> {
-      const tasks = listScheduleTasks(context.records, date, clock.getNow());
-      if (tasks.length === 0 || freeWindows.length === 0) {
-        const message =
-          tasks.length === 0 ? 'Every task already has a time' : 'No free time left in your working hours';
-        showToast({ message });
-        return null;
-      }
-      const request = { tasks, freeWindows, workingHours: workingInterval, timeZone };
-      return { tasks, modelPlacements: await requestPlacements(functions, uid, request) };
+  // A press is queued, because the inputs can still be loading and the Paywall can replace the workspace.
+  const [isQueued, setIsQueued] = useState(false);
+  const {
+    mutate,
+    reset,
+    data: arrangement,
+    isPending,
+  } = useMutation({
+    mutationKey: ['aiArrange'],
+    mutationFn: (request: ScheduleRequest) => createArrangement(services, uid, request),
+    onMutate: () => setIsQueued(false),
+    onSuccess(result, { tasks }) {
+      if (result === null) showToast({ message: tasks.length === 0 ? NO_TASKS_MESSAGE : NO_TIME_MESSAGE });
     },
   });
+  const sendRequest = useEffectEvent(() => {
+    const tasks = listScheduleTasks(context.records, date, services.clock.getNow());
+    mutate({ tasks, freeWindows, workingHours: workingInterval, timeZone });
+  });
+  useEffect(() => {
+    if (isQueued && !isLoadingInputs) sendRequest();
+  }, [isQueued, isLoadingInputs]);
+
+  const rejectProposal = useCallback(() => {
+    setIsQueued(false);
+    reset();
+  }, [reset]);
+  // A proposal belongs to one day and one workspace, so the cleanup discards it.
+  useEffect(() => rejectProposal, [rejectProposal, date, context]);
 
   // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
   const proposal = useMemo(() => {
@@ -145,8 +168,8 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   }
 
   return {
-    arrangeTasks: () => runWithPro(() => setRequestId(createId())),
-    isArranging: requestId !== null && isPending,
+    arrangeTasks: () => runWithPro(() => setIsQueued(true)),
+    isArranging: isQueued || isPending,
     proposal,
     acceptProposal,
     rejectProposal,
