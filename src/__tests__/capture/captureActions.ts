@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { enterText } from '@test/support/interactions';
 import { readStoredRecords, renderApp } from '@test/support/renderApp';
@@ -24,10 +25,15 @@ export async function typeText(text) {
   await enterText('Add a task', text);
 }
 
-/** The titles of the mounted rows, sorted, because FlashList recycles rows out of order. */
+/** FlashList positions each of its cells absolutely, with a `top` style. */
+function getRowTop(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getRowTop(element.parent);
+}
+
+/** The titles of the mounted rows from top to bottom, which differs from tree order once rows are recycled. */
 export function listRowTitles() {
   return screen
     .queryAllByRole('checkbox', { name: /^Complete / })
-    .map((checkbox) => checkbox.props.accessibilityLabel.replace('Complete ', ''))
-    .sort();
+    .sort((first, second) => getRowTop(first) - getRowTop(second))
+    .map((checkbox) => checkbox.props.accessibilityLabel.replace('Complete ', ''));
 }

@@ -24,7 +24,7 @@ describe('typing', () => {
     await openBrainstorm();
     await addTask('Stamps');
     await addTask('Bin bags 45m');
-    expect(listRowTitles()).toEqual(['Bin bags', 'Stamps']);
+    expect(listRowTitles()).toEqual(['Stamps', 'Bin bags']);
     expect(screen.getByText('2 tasks · 1h 15m')).toBeVisible();
   });
 
@@ -211,7 +211,7 @@ describe('pasting', () => {
     await typeText(LIST);
     await pressControl('Keep Errands as a task');
     await pressControl('Add 4 tasks');
-    expect(listRowTitles()).toEqual(['Bin bags', 'Errands', 'Stamps']);
+    expect(listRowTitles()).toEqual(['Errands', 'Stamps', 'Bin bags']);
   });
 
   test('the toast names each day that received a task', async () => {

@@ -12,7 +12,7 @@ test('search covers the titles and notes of every day', async () => {
   ]);
   await pressControl('Search tasks');
   await enterText('Search titles and notes', 'cafe');
-  expect(listRowTitles()).toEqual(['Café rota', 'Meet the tutor']);
+  expect(listRowTitles()).toEqual(['Meet the tutor', 'Café rota']);
 });
 
 test('a query with no match suggests fewer words', async () => {
