@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
@@ -10,11 +10,14 @@ import { createInsightRequest, shouldGenerateInsight } from '@/domain/insights/i
 import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useHistoryRecords, useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { getStatistics } from '@/repositories/statistics';
+
+function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
 
 /** Generates the insight of a day that has been closed, and last week's from Monday on. */
 export function useInsightsEffect(): void {

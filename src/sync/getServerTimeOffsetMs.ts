@@ -1,4 +1,5 @@
 import type { Instant } from '@/contracts/records';
+import { clamp } from '@/utils/clamp';
 
 interface RequestTimes {
   /** In the device's time, as is `receivedAt`. */
@@ -17,5 +18,5 @@ export function getServerTimeOffsetMs(
 ): number {
   const minOffsetMs = serverTime - receivedAt;
   const maxOffsetMs = serverTime - sentAt;
-  return Math.round(Math.max(minOffsetMs, Math.min(currentOffsetMs, maxOffsetMs)));
+  return Math.round(clamp(currentOffsetMs, minOffsetMs, maxOffsetMs));
 }

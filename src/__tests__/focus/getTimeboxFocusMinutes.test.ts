@@ -1,4 +1,4 @@
-import { getTimeboxFocusMinutes } from '@/domain/focus/focusSetup';
+import { getTimeboxFocusMinutes } from '@/domain/focus/focusSessions';
 import { TEST_NOW } from '@test/fakes/createFakeClock';
 
 import { toInstant } from '../timers/timerFixtures';

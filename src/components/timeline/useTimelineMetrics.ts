@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 /** Height is duration, so text on the timeline grows only as far as the timeline does. */
 export const TIMELINE_FONT_SCALE_LIMIT = 1.5;
@@ -27,7 +28,7 @@ export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
   return useMemo(() => {
-    const scale = Math.min(Math.max(fontScale, 1), TIMELINE_FONT_SCALE_LIMIT);
+    const scale = clamp(fontScale, 1, TIMELINE_FONT_SCALE_LIMIT);
     const inset = isNarrowWindow ? spacing.md : spacing.gutter;
     const columnLeft = inset + LABEL_WIDTH * scale;
     const minuteHeight = (HOUR_HEIGHT * scale) / 60;

@@ -8,6 +8,7 @@ import { formatCountdown, formatDurationMs, formatSpokenCountdown } from '@/doma
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
 import { COMPACT_FONT_SCALE_LIMIT, spacing, textStyles } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { TideFill } from './TideFill';
 import { usePhaseColor } from './usePhaseColor';
@@ -28,9 +29,10 @@ export function CountdownRing({ countdown, phase }: { countdown: Countdown; phas
   const remainingSec = useCountdownValue(countdown, (now) =>
     Math.ceil(getCountdownPosition(countdown, now).remainingMs / SECOND_MS),
   );
-  const size = Math.max(
+  const size = clamp(
+    Math.min(width - 2 * spacing.xxl, height - SURROUNDING_HEIGHT),
     MIN_RING_SIZE,
-    Math.min(MAX_RING_SIZE, width - 2 * spacing.xxl, height - SURROUNDING_HEIGHT),
+    MAX_RING_SIZE,
   );
   const fraction = Math.min(1, (remainingSec * SECOND_MS) / phase.durationMs);
   const digits = formatCountdown(remainingSec);

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 interface ProgressBarProps {
   /** From 0 to 1. The text beside the bar carries the value for screen readers. */
@@ -14,7 +15,7 @@ export function ProgressBar({ fraction, style }: ProgressBarProps): ReactElement
   const styles = useStyles();
   return (
     <View style={[styles.track, style]}>
-      <View style={[styles.fill, { width: `${Math.min(Math.max(fraction, 0), 1) * 100}%` }]} />
+      <View style={[styles.fill, { width: `${clamp(fraction, 0, 1) * 100}%` }]} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { Instant, LocalDate } from '@/contracts/records';
 import type { Settings } from '@/contracts/records/settings';
+import { clamp } from '@/utils/clamp';
 
 import type { Interval } from './intervals';
 import { getDayInterval, getInstant, MINUTES_PER_DAY, toMinuteOfDay } from './wallClock';
@@ -29,5 +30,5 @@ export function getPlanningInterval(date: LocalDate, workingHours: WorkingHours,
 
 /** Empty once `interval` has ended. */
 export function getRemainingInterval({ start, end }: Interval, now: Instant): Interval {
-  return { start: Math.min(Math.max(start, now), end), end };
+  return { start: clamp(now, start, end), end };
 }

@@ -1,6 +1,8 @@
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/contracts/limits';
 import type { FocusSession, Instant } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { clamp } from '@/utils/clamp';
 
 /** A session counts wholly in the interval in which it started, so the days of a week add up to the week. */
 export function sumFocusMinutes(sessions: readonly FocusSession[], { start, end }: Interval): number {
@@ -16,4 +18,10 @@ export function getSessionAutoEndAt(session: FocusSession): Instant {
 /** The stored state is not enough: the device that runs the timer may be off or offline when it ends. */
 export function isSessionInProgress(session: FocusSession, now: Instant): boolean {
   return (session.state === 'running' || session.state === 'paused') && now < getSessionAutoEndAt(session);
+}
+
+/** The time that `timebox` has left, or its whole length when it is not running at `now`. */
+export function getTimeboxFocusMinutes({ start, end }: Interval, now: Instant): number {
+  const focusStart = start <= now && now < end ? now : start;
+  return clamp(Math.ceil((end - focusStart) / MINUTE_MS), MIN_FOCUS_MINUTES, MAX_FOCUS_MINUTES);
 }

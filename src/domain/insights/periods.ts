@@ -1,4 +1,5 @@
 import type { Insight, LocalDate } from '@/contracts/records';
+import { clamp } from '@/utils/clamp';
 
 import { addDaysToDate, countDaysBetween, getWeekStart } from '../dates/calendarDates';
 import { formatDate, formatLongDate, formatRelativeDate } from '../dates/formatting';
@@ -28,7 +29,7 @@ export function getComparedRanges(
   today: LocalDate,
   timeZone: string,
 ): { range: DayRange; previousRange: DayRange } {
-  const dayCount = Math.max(1, Math.min(DAY_COUNTS[period.unit], countDaysBetween(period.start, today) + 1));
+  const dayCount = clamp(countDaysBetween(period.start, today) + 1, 1, DAY_COUNTS[period.unit]);
   return {
     range: getDayRange(period.start, dayCount, timeZone),
     previousRange: getDayRange(addPeriods(period, -1).start, dayCount, timeZone),

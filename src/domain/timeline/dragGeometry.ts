@@ -1,5 +1,6 @@
 import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import { GRID_MINUTES } from '@/domain/scheduling/grid';
+import { clamp } from '@/utils/clamp';
 
 import type { MinuteRange } from './timeAxis';
 
@@ -37,14 +38,12 @@ export function getDraggedRange(
     const maxEndMinute = Math.max(axisEndMinute, endMinute);
     return {
       startMinute,
-      endMinute: Math.min(
-        Math.max(endMinute + deltaMinutes, startMinute + MIN_PREVIEW_MINUTES),
-        maxEndMinute,
-      ),
+      endMinute: clamp(endMinute + deltaMinutes, startMinute + MIN_PREVIEW_MINUTES, maxEndMinute),
     };
   }
-  const nextStartMinute = Math.min(
-    Math.max(startMinute + deltaMinutes, Math.min(startMinute, 0)),
+  const nextStartMinute = clamp(
+    startMinute + deltaMinutes,
+    Math.min(startMinute, 0),
     axisEndMinute - GRID_MINUTES,
   );
   return { startMinute: nextStartMinute, endMinute: nextStartMinute + endMinute - startMinute };

@@ -12,6 +12,7 @@ import {
   toMinuteOfDay,
 } from '@/domain/dates/wallClock';
 import { getPlanningInterval, getWorkingInterval, type WorkingHours } from '@/domain/dates/workingHours';
+import { clamp } from '@/utils/clamp';
 
 /** Wall-clock minutes from the midnight that begins the axis. They can be negative or exceed 1440. */
 export interface MinuteRange {
@@ -80,6 +81,6 @@ export function getNearestMinute(axis: TimeAxis, time: LocalTime, referenceMinut
 
 /** `durationMinutes` is elapsed time, limited to the lengths that a timebox can have. */
 export function getTimeboxInterval(start: Instant, durationMinutes: number): Interval {
-  const validDurationMinutes = Math.min(Math.max(durationMinutes, MIN_TIMEBOX_MINUTES), MAX_TIMEBOX_MINUTES);
+  const validDurationMinutes = clamp(durationMinutes, MIN_TIMEBOX_MINUTES, MAX_TIMEBOX_MINUTES);
   return { start, end: start + validDurationMinutes * MINUTE_MS };
 }

@@ -1,25 +1,39 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PeriodSwitcher, ScreenScrollView, SegmentedControl, TabHeader } from '@/components/ui';
-import { useToday } from '@/context/TimeContext';
+import { useTimeZone, useToday } from '@/context/TimeContext';
 import {
   addPeriods,
   formatPeriodDates,
   formatRelativePeriod,
+  getComparedRanges,
   getPeriod,
   type Period,
   type PeriodUnit,
 } from '@/domain/insights/periods';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
+import { findLatestTitledWeekStart } from '@/repositories/insights';
 import { spacing } from '@/theme';
 
 import { PeriodDetails } from './PeriodDetails';
-import { useInitialWeek } from './useInitialWeek';
+import { useStatistics } from './useStatistics';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
 ] as const;
+
+/** The latest week that has a title. Without one: last week if it is about to get one, else this week. */
+function useInitialWeek(): Period {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const lastWeek = useMemo(() => addPeriods(getPeriod('week', today), -1), [today]);
+  const { range } = useMemo(() => getComparedRanges(lastWeek, today, timeZone), [lastWeek, today, timeZone]);
+  const hasLastWeekSessions = (useStatistics(range)?.sessionCount ?? 0) > 0;
+  const titledWeekStart = useHistoryRecords((records) => findLatestTitledWeekStart(records, today));
+  return getPeriod('week', titledWeekStart ?? (hasLastWeekSessions ? lastWeek.start : today));
+}
 
 export function ProInsights(): ReactElement {
   const today = useToday();

@@ -1,3 +1,4 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,12 +17,24 @@ import { formatDate } from '@/domain/dates/formatting';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { POSTER_HEIGHT, POSTER_WIDTH } from './poster/PosterContext';
+import { POSTER_HEIGHT, POSTER_WIDTH, type PosterAssets } from './poster/PosterContext';
 import { RecapCapture } from './RecapCapture';
 import { RecapReplay } from './RecapReplay';
+import { loadPosterAssets } from './poster/loadPosterAssets';
 import { useMonthRecap } from './useMonthRecap';
-import { usePosterAssetsQuery } from './usePosterAssetsQuery';
 import { useShareRecap } from './useShareRecap';
+
+function usePosterAssetsQuery(): UseQueryResult<PosterAssets> {
+  return useQuery({
+    queryKey: ['posterAssets'],
+    queryFn: loadPosterAssets,
+    networkMode: 'always',
+    staleTime: Infinity,
+    // The result holds native Skia objects, which cannot be compared or copied.
+    structuralSharing: false,
+    retry: false,
+  });
+}
 
 export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): ReactElement {
   const { monthStart } = route.params;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 /** Lets the screen slide in first. */
 const START_DELAY_MS = 400;
@@ -18,7 +19,7 @@ export function useReplayProgress(dayCount: number): number {
     let startTime: number | undefined;
     let frameId = requestAnimationFrame(function advanceFrame(frameTime) {
       startTime ??= frameTime + START_DELAY_MS;
-      const nextFraction = Math.min(Math.max((frameTime - startTime) / durationMs, 0), 1);
+      const nextFraction = clamp((frameTime - startTime) / durationMs, 0, 1);
       setFraction(nextFraction);
       if (nextFraction < 1) frameId = requestAnimationFrame(advanceFrame);
     });

@@ -7,6 +7,7 @@ import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary'
 import {
   Button,
   Card,
+  PressableArea,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -18,15 +19,24 @@ import type { SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import { LinkButton } from './LinkButton';
 import { PaywallIllustration } from './PaywallIllustration';
 import { PlanPicker } from './PlanPicker';
 import { getHeadline, listProBenefits } from './proBenefits';
 import { PurchaseControls } from './PurchaseControls';
 import { useBillingActions } from './useBillingActions';
 import { useCloseOnUnlock } from './useCloseOnUnlock';
+
+function LinkButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <PressableArea accessibilityLabel={label} onPress={onPress} style={styles.link}>
+      <Typography variant="captionStrong" tone="accent">
+        {label}
+      </Typography>
+    </PressableArea>
+  );
+}
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const tappedFeature = route.params?.feature;
@@ -98,6 +108,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 }
 
 const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
   content: { paddingBottom: 0 },
   titles: { gap: spacing.xs },
   benefits: { gap: spacing.md },

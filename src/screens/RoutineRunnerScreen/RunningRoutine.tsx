@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 
 import { CountdownRing } from '@/components/timers/CountdownRing';
@@ -16,8 +17,14 @@ import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
-import { KeepAwake } from './KeepAwake';
 import { NextStepCard } from './NextStepCard';
+
+/** Prevents the screen from locking while it is mounted. */
+function KeepAwake(): null {
+  // Releasing the lock rejects when Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement {
   const context = useWriteContext();

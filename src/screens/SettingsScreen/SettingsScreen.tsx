@@ -1,19 +1,35 @@
 import Constants from 'expo-constants';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
 import { ListGroup, ListRow, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
+import { usePermission } from '@/hooks/device/usePermission';
 import { useShareErrorLog } from '@/hooks/device/useShareErrorLog';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { BlockingAndWidgetsGroup } from './BlockingAndWidgetsGroup';
-import { CalendarSettingsRow } from './CalendarSettingsRow';
 import { FocusSettingsGroup } from './FocusSettingsGroup';
 import { SubscriptionGroup } from './SubscriptionGroup';
-import { ReminderSettingsGroup } from './ReminderSettingsGroup';
+import { TimeboxReminderRows } from './TimeboxReminderRows';
 import { AccountGroup } from './AccountGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 import { DataGroup } from './DataGroup';
 import { WorkingHoursRows } from './WorkingHoursRows';
+
+function CalendarSettingsRow(): ReactElement {
+  const navigation = useNavigation();
+  const { status } = usePermission('calendar');
+  return (
+    <ListRow
+      icon="calendar"
+      tone="event"
+      title="Calendar"
+      value={status && (status === 'granted' ? 'On' : 'Off')}
+      onPress={() => navigation.navigate('CalendarSettings')}
+    />
+  );
+}
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const shareErrorLog = useShareErrorLog();
@@ -31,7 +47,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <CalendarSettingsRow />
           <ListRow icon="book" title="Reflections" onPress={() => navigation.navigate('Reflections')} />
         </ListGroup>
-        <ReminderSettingsGroup />
+        <ListGroup title="Reminders">
+          <PlanReminderRows />
+          <TimeboxReminderRows />
+        </ListGroup>
         <FocusSettingsGroup />
         <BlockingAndWidgetsGroup />
         <AppearanceGroup />

@@ -14,6 +14,8 @@ import {
 } from '@/components/ui';
 import { useTimeZone, useToday } from '@/context/TimeContext';
 import type { Instant } from '@/contracts/records';
+import type { RejectedRecord } from '@/contracts/syncProtocol';
+import { getRecordKey } from '@/contracts/syncRecord';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
@@ -22,7 +24,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import type { SyncPhase, SyncStatus } from '@/sync/SyncStatus';
 
 import { PendingGroup } from './PendingGroup';
-import { RejectedGroup } from './RejectedGroup';
+import { RejectedRow } from './RejectedRow';
 
 const PHASE_EXPLANATIONS: Record<SyncPhase, string> = {
   localOnly:
@@ -35,6 +37,18 @@ const PHASE_EXPLANATIONS: Record<SyncPhase, string> = {
   signInRequired:
     'You’ve been signed out, and everything is still on this phone. If the account was deleted, export your data in Settings before you sign out.',
 };
+
+const MAX_ROW_COUNT = 20;
+
+function RejectedGroup({ records }: { records: readonly RejectedRecord[] }): ReactElement {
+  return (
+    <ListGroup title="Couldn’t sync" footer="These stay on this phone, and everything else keeps syncing.">
+      {records.slice(0, MAX_ROW_COUNT).map((record) => (
+        <RejectedRow key={getRecordKey(record)} record={record} />
+      ))}
+    </ListGroup>
+  );
+}
 
 function getExplanation({ phase, storageFailure, hasDamagedData, rejectedRecords }: SyncStatus): string {
   if (storageFailure === 'write')

@@ -7,11 +7,12 @@ import { getTimerTitle } from '@/domain/timers/formatting';
 import type { Timer } from '@/domain/timers/timer';
 import { useCurrentPhase } from '@/hooks/timers/useCountdownValue';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { CompactCountdownRing } from '@/components/timers/CompactCountdownRing';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { TIMER_ROUTES } from '@/components/timers/timerRoutes';
 import { usePauseAction } from '@/components/timers/usePauseAction';
 import { PHASE_TONES } from '@/components/timers/usePhaseColor';
+
+import { CompactCountdownRing } from './CompactCountdownRing';
 
 export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel?: string }): ReactElement {
   const navigation = useNavigation();

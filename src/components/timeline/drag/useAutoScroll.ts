@@ -3,6 +3,7 @@ import type Animated from 'react-native-reanimated';
 import { scrollTo, useFrameCallback, type AnimatedRef } from 'react-native-reanimated';
 
 import { getAutoScrollSpeed } from '@/domain/timeline/dragGeometry';
+import { clamp } from '@/utils/clamp';
 
 import { getMinuteY } from '../slotFrame';
 import { GRID_PADDING } from '../useTimelineMetrics';
@@ -29,7 +30,7 @@ export function useAutoScroll(
     const approachDistance = speed < 0 ? maxPointerY - pointerY : pointerY - minPointerY;
     if (speed === 0 || approachDistance < MIN_APPROACH_DISTANCE) return;
     const distance = speed * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
-    const nextScrollY = Math.min(Math.max(scrollY.get() + distance, 0), contentHeight - height);
+    const nextScrollY = clamp(scrollY.get() + distance, 0, contentHeight - height);
     scrollY.set(nextScrollY);
     scrollTo(scrollRef, 0, nextScrollY, false);
   }, false);

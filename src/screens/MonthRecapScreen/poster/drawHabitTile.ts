@@ -5,6 +5,7 @@ import type { RecapHabit } from '@/domain/habits/MonthRecap';
 import type { Frame } from '@/domain/habits/tileGrid';
 import { getHabitTone } from '@/theme/habitColors';
 import { recapColors } from '@/theme/recapColors';
+import { clamp } from '@/utils/clamp';
 
 import { createFill, createStroke } from './paints';
 import type { PosterContext } from './PosterContext';
@@ -37,7 +38,7 @@ function drawDays(context: PosterContext, habit: RecapHabit, area: Frame, weeks:
       state,
       x: area.x + (column + 0.5) * cellWidth,
       y: area.y + (Math.floor(cellIndex / DAYS_PER_WEEK) + 0.5) * cellHeight,
-      checkFraction: state === 'checked' ? Math.min(Math.max(progress - index, 0), 1) : 0,
+      checkFraction: state === 'checked' ? clamp(progress - index, 0, 1) : 0,
       continuesStreak: column > 0 && habit.dayStates[index - 1] === 'checked',
     };
   });

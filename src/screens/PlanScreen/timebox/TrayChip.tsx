@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsDragged } from '@/components/timeline/drag/DragContext';
-import { useTrayGesture } from '@/components/timeline/drag/useTrayGesture';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { Icon, PressableArea } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
@@ -12,6 +11,8 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { useTrayGesture } from './useTrayGesture';
 
 interface TrayChipProps {
   task: Task;

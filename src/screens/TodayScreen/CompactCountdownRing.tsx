@@ -4,9 +4,8 @@ import { RingGauge, Typography } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { useRemainingMinutes } from '@/hooks/timers/useCountdownValue';
-
-import { CARD_RING_SIZE } from './TimerCardLayout';
-import { usePhaseColor } from './usePhaseColor';
+import { CARD_RING_SIZE } from '@/components/timers/TimerCardLayout';
+import { usePhaseColor } from '@/components/timers/usePhaseColor';
 
 /** Three digits do not fit inside the ring. */
 const MAX_SHOWN_MINUTES = 99;

@@ -1,10 +1,9 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
-
-import { GRID_PADDING } from '../useTimelineMetrics';
-import { useDragController, type DragSubject } from './DragContext';
-import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from './useDragGesture';
+import { GRID_PADDING } from '@/components/timeline/useTimelineMetrics';
+import { useDragController, type DragSubject } from '@/components/timeline/drag/DragContext';
+import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from '@/components/timeline/drag/useDragGesture';
 
 /** The finger holds the new box this far below its top, so the box starts on the line at the fingertip. */
 const ORIGIN_OFFSET = 8;
