@@ -1,7 +1,8 @@
+import { createInsightRequest, createScheduleRequest, getTestTime } from '@test/fixtures/aiRequests';
+
 import { composeInsight } from '../../../firebase/functions/src/ai/composeInsight';
 import { createChatCompletionsModel } from '../../../firebase/functions/src/ai/createChatCompletionsModel';
 import { proposeSchedule } from '../../../firebase/functions/src/ai/proposeSchedule';
-import { createInsightRequest, createScheduleRequest, getTestTime } from '../../../test/fixtures/aiRequests';
 import { startModelServer } from '../modelServer';
 
 let server, model;

@@ -2,10 +2,10 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 
 import { App } from '@/App';
 import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { mockSystemEvents } from '@test/support/appState';
 
-import { createFakeClock } from '../../fakes/createFakeClock';
-import { createFakeServices } from '../../fakes/createFakeServices';
-import { mockSystemEvents } from '../../support/appState';
 import { createEmulatorClient } from './createEmulatorClient';
 import { listFirestoreDocuments } from './listFirestoreDocuments';
 import { waitUntil } from './waitUntil';
