@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { OverlapSheet } from '@/components/timeline/sheets/OverlapSheet';
-import { Button, Card, FieldError, IconButton, Typography } from '@/components/ui';
+import { Button, Card, FieldError, getInputDirectionStyle, IconButton, Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { describeLimitError } from '@/domain/capture/captureMessages';
 import { summarizeConflicts } from '@/domain/capture/draftSchedule';
@@ -82,7 +82,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputColors}
-          style={[styles.input, { maxHeight }]}
+          style={[styles.input, getInputDirectionStyle(text), { maxHeight }]}
         />
         <IconButton
           icon="arrow-up"
