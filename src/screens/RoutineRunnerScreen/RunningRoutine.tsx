@@ -33,7 +33,6 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   const pauseAction = usePauseAction(timer);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
   const { phase, phaseIndex } = useCurrentPhase(timer);
-  // The hint changes with the step, so PressableArea's double-tap guard keeps one double tap from ending two.
   const stepLabel = `Step ${phaseIndex + 1}`;
   const endLabel = `${isPaused(timer) ? 'Resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
 
@@ -46,6 +45,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
       <TimerControl {...pauseAction} />
       <TimerControl
         icon="add"
+        isRepeatable
         label="1 min"
         accessibilityLabel="Add a minute"
         onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, 1))}
