@@ -1,9 +1,9 @@
 import type { InstalledApp } from '@/domain/blocking/blockList';
-import type { Blocker } from '@/services/blocker/Blocker';
+import type { Blocker, BlockerServiceStatus } from '@/services/blocker/Blocker';
 
 import { readWithFault } from './readWithFault';
 
-const SERVICE_ENABLED_KEY = 'standIn.blocker.isServiceEnabled';
+const SERVICE_STATUS_KEY = 'standIn.blocker.serviceStatus';
 
 const SAMPLE_APP_LABELS = [
   'Arcade',
@@ -32,10 +32,11 @@ function createSampleApp(label: string, index: number): InstalledApp {
 export function createBrowserBlocker(): Blocker {
   return {
     isSupported: true,
-    isServiceEnabled: async () => localStorage.getItem(SERVICE_ENABLED_KEY) === 'true',
+    getServiceStatus: async () =>
+      (localStorage.getItem(SERVICE_STATUS_KEY) ?? 'disabled') as BlockerServiceStatus,
     async openAccessibilitySettings() {
       const isEnabled = window.confirm('A phone opens its Accessibility settings here. Switch blocking on?');
-      localStorage.setItem(SERVICE_ENABLED_KEY, String(isEnabled));
+      localStorage.setItem(SERVICE_STATUS_KEY, isEnabled ? 'running' : 'disabled');
       // A phone returns from its settings to the app, which then rereads the status.
       document.dispatchEvent(new Event('visibilitychange'));
     },

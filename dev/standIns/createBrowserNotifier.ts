@@ -14,9 +14,12 @@ export function createBrowserNotifier(): Notifier {
   const tapListeners = new Set<(link: string) => void>();
   const banner = document.createElement('button');
   banner.style.cssText = BANNER_STYLE;
+  let bannerNotification: LocalNotification | undefined;
   let bannerTimeout: number | undefined;
 
-  function deliverNotification({ id, title, body, link }: LocalNotification): void {
+  function deliverNotification(notification: LocalNotification): void {
+    const { id, title, body, link } = notification;
+    bannerNotification = notification;
     pending.delete(id);
     banner.textContent = `${title}\n${body}`;
     banner.onclick = () => {
@@ -42,7 +45,15 @@ export function createBrowserNotifier(): Notifier {
     },
     cancelNotification,
     listPendingNotifications: async () => [...pending.values()].map(({ notification }) => notification),
+    listDeliveredNotifications: async () =>
+      bannerNotification && banner.isConnected ? [bannerNotification] : [],
+    dismissNotification: async () => banner.remove(),
     dismissDeliveredNotifications: async () => banner.remove(),
+    hasExactAlarmSetting: async () =>
+      localStorage.getItem('standIn.notifier.hasExactAlarmSetting') === 'true',
+    openExactAlarmSettings: async () => window.alert('A phone opens “Alarms & reminders” here.'),
+    // A delivery replaces the banner, so it leaves nothing stale.
+    subscribeToDeliveries: () => () => {},
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

@@ -1,5 +1,7 @@
 import { diffNotifications } from '@/domain/reminders/diffNotifications';
+import type { NotificationSources } from '@/domain/reminders/expectedNotifications';
 import type { LocalNotification } from '@/domain/reminders/LocalNotification';
+import { listStaleNotifications } from '@/domain/reminders/staleNotifications';
 import type { Clock } from '@/services/clock/Clock';
 import type { Notifier } from '@/services/notifier/Notifier';
 import { createSerialQueue, type SerialQueue } from '@/utils/createSerialQueue';
@@ -29,6 +31,19 @@ export function reconcileNotifications(
     await Promise.all(
       notificationsToSchedule.map((notification) => notifier.scheduleNotification(notification)),
     );
+  });
+}
+
+export function dismissStaleNotifications(
+  notifier: Notifier,
+  clock: Clock,
+  sources: NotificationSources,
+): Promise<void> {
+  return enqueuePass(notifier, async () => {
+    const delivered = await notifier.listDeliveredNotifications();
+    if (delivered.length === 0) return;
+    const stale = listStaleNotifications(delivered, sources, clock.getNow());
+    await Promise.all(stale.map(({ id }) => notifier.dismissNotification(id)));
   });
 }
 

@@ -38,26 +38,33 @@ function useBlockingSession(): BlockingSession | null {
 
 /** Passes the running session to the blocker, and copies the blocker's attempt count to its record. */
 export function useBlockerEffect(): void {
-  const { blocker } = useServices();
+  const { blocker, reportError } = useServices();
   const context = useWriteContext();
   const showToast = useShowToast();
   const session = useBlockingSession();
   const isHistoryLoaded = useIsHistoryLoaded();
 
   useEffect(() => {
-    blocker.setSession(session).catch(() => showToast({ message: 'App blocking couldn’t be updated.' }));
-  }, [blocker, session, showToast]);
+    blocker.setSession(session).catch((error: unknown) => {
+      reportError(error, 'setBlockingSession');
+      showToast({ message: 'App blocking couldn’t be updated.' });
+    });
+  }, [blocker, session, reportError, showToast]);
 
   const copyAttemptCount = useCallback(async () => {
-    const attempts = await blocker.getAttempts();
-    if (attempts === null) return;
-    if (context.records.getRecord('focusSession', attempts.sessionId)) {
-      setBlockedAttempts(context, attempts.sessionId, attempts.count);
-    } else if (isHistoryLoaded) {
-      // The session was removed by Delete data, or belongs to another account.
-      await blocker.clearAttempts();
+    try {
+      const attempts = await blocker.getAttempts();
+      if (attempts === null) return;
+      if (context.records.getRecord('focusSession', attempts.sessionId)) {
+        setBlockedAttempts(context, attempts.sessionId, attempts.count);
+      } else if (isHistoryLoaded) {
+        // The session was removed by Delete data, or belongs to another account.
+        await blocker.clearAttempts();
+      }
+    } catch (error) {
+      reportError(error, 'copyAttemptCount');
     }
-  }, [blocker, context, isHistoryLoaded]);
+  }, [blocker, context, isHistoryLoaded, reportError]);
 
   useOnForeground(() => void copyAttemptCount());
   // In split screen the app stays in the foreground, so a change of `session` also copies the count.
@@ -65,9 +72,10 @@ export function useBlockerEffect(): void {
 }
 
 export function useClearBlockerEffect(): void {
-  const { blocker } = useServices();
+  const { blocker, reportError } = useServices();
   useEffect(() => {
-    void blocker.setSession(null);
-    void blocker.clearAttempts();
-  }, [blocker]);
+    Promise.all([blocker.setSession(null), blocker.clearAttempts()]).catch((error: unknown) =>
+      reportError(error, 'clearBlocker'),
+    );
+  }, [blocker, reportError]);
 }

@@ -5,25 +5,56 @@ import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
-import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
+import {
+  listExpectedNotifications,
+  type NotificationSources,
+} from '@/domain/reminders/expectedNotifications';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useOnForeground } from '@/hooks/device/useOnForeground';
 
-import { clearNotifications, reconcileNotifications } from './reconcileNotifications';
+import {
+  clearNotifications,
+  dismissStaleNotifications,
+  reconcileNotifications,
+} from './reconcileNotifications';
 import { useNotificationSources } from './useNotificationSources';
 
-const FAILURE_TOAST = { message: 'Your reminders couldn’t be updated' };
+function useFailureHandler(): (error: unknown) => void {
+  const { reportError } = useServices();
+  const showToast = useShowToast();
+  return useCallback(
+    (error) => {
+      reportError(error, 'updateNotifications');
+      showToast({ message: 'Your reminders couldn’t be updated' });
+    },
+    [reportError, showToast],
+  );
+}
+
+function useDismissStaleNotifications(sources: NotificationSources | null): void {
+  const { notifier, clock, reportError } = useServices();
+  const dismissStale = useCallback(() => {
+    if (sources === null) return;
+    dismissStaleNotifications(notifier, clock, sources).catch((error: unknown) =>
+      reportError(error, 'dismissStaleNotifications'),
+    );
+  }, [notifier, clock, sources, reportError]);
+
+  useEffect(dismissStale, [dismissStale]);
+  useOnForeground(dismissStale);
+  useEffect(() => notifier.subscribeToDeliveries(dismissStale), [notifier, dismissStale]);
+}
 
 /** Delivered notifications show task titles, which must not outlive Delete data. */
 function useDismissOnWorkspaceChange(): void {
   const { notifier } = useServices();
-  const showToast = useShowToast();
+  const handleFailure = useFailureHandler();
   const workspace = useWorkspace();
   const firstWorkspaceRef = useRef(workspace);
   useEffect(() => {
     if (workspace === firstWorkspaceRef.current) return;
-    notifier.dismissDeliveredNotifications().catch(() => showToast(FAILURE_TOAST));
-  }, [notifier, workspace, showToast]);
+    notifier.dismissDeliveredNotifications().catch(handleFailure);
+  }, [notifier, workspace, handleFailure]);
 }
 
 /** Keeps the pending notifications equal to the stored state, and opens the link of a tapped one. */
@@ -32,7 +63,7 @@ export function useNotificationsEffect(): void {
   const { status } = useNotificationPermission();
   const sources = useNotificationSources();
   const today = useToday();
-  const showToast = useShowToast();
+  const handleFailure = useFailureHandler();
   const linkTo = useLinkTo();
   const isFirstPassRef = useRef(true);
 
@@ -42,21 +73,22 @@ export function useNotificationsEffect(): void {
     // A force stop on Android removes the alarms, although expo-notifications still lists them as pending.
     const options = { shouldRescheduleAll: isFirstPassRef.current };
     isFirstPassRef.current = false;
-    reconcileNotifications(notifier, clock, expected, options).catch(() => showToast(FAILURE_TOAST));
-  }, [notifier, clock, sources, status, showToast]);
+    reconcileNotifications(notifier, clock, expected, options).catch(handleFailure);
+  }, [notifier, clock, sources, status, handleFailure]);
 
   // A new day and a resume extend the schedule, and retry a failed pass.
   useEffect(updateNotifications, [updateNotifications, today]);
   useOnForeground(updateNotifications);
 
   useEffect(() => notifier.subscribeToTaps((link) => linkTo(`/${link}`)), [notifier, linkTo]);
+  useDismissStaleNotifications(sources);
   useDismissOnWorkspaceChange();
 }
 
 export function useClearNotificationsEffect(): void {
   const { notifier } = useServices();
-  const showToast = useShowToast();
+  const handleFailure = useFailureHandler();
   useEffect(() => {
-    clearNotifications(notifier).catch(() => showToast(FAILURE_TOAST));
-  }, [notifier, showToast]);
+    clearNotifications(notifier).catch(handleFailure);
+  }, [notifier, handleFailure]);
 }

@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 test('with accessibility off, the timer runs and a banner offers to turn blocking on', async () => {
   const services = createFakeServices();
-  services.blocker.setServiceEnabled(false);
+  services.blocker.setServiceStatus('disabled');
   await renderApp({ services, account: 'pro', seed: seedBlockList });
 
   await pressControl('Start focus');

@@ -10,11 +10,13 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-calendar', () => ({ getCalendarPermissions: async () => mockPermission }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => ({
+  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   dismissAllNotificationsAsync: async () => {},
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => mockPermission,
+  getPresentedNotificationsAsync: async () => [],
   setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
@@ -26,6 +28,6 @@ globalThis.expo.modules.ExpoUI = {};
 globalThis.expo.modules.AppBlocker = {
   clearAttempts: async () => {},
   getAttempts: async () => null,
-  isServiceEnabled: async () => false,
+  getServiceStatus: async () => 'disabled',
   setSession: async () => {},
 };

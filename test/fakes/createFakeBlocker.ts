@@ -6,14 +6,14 @@ const INSTALLED_APPS = [
 
 /** Follows the contract of modules/app-blocker, whose own decisions are tested on the JVM. */
 export function createFakeBlocker({ clock, isSupported = process.env.EXPO_OS !== 'ios' }) {
-  let isServiceEnabled = true;
+  let serviceStatus = 'running';
   let session = null;
   let attempts = null;
 
   function isBlocked(packageName) {
     const now = clock.getNow();
     return (
-      isServiceEnabled &&
+      serviceStatus === 'running' &&
       session !== null &&
       session.packageNames.includes(packageName) &&
       now < (session.proExpiresAt ?? Infinity) &&
@@ -23,7 +23,7 @@ export function createFakeBlocker({ clock, isSupported = process.env.EXPO_OS !==
 
   return {
     isSupported,
-    isServiceEnabled: async () => isServiceEnabled,
+    getServiceStatus: async () => serviceStatus,
     openAccessibilitySettings: jest.fn(async () => {}),
     listInstalledApps: jest.fn(async () => INSTALLED_APPS),
     async setSession(nextSession) {
@@ -35,8 +35,8 @@ export function createFakeBlocker({ clock, isSupported = process.env.EXPO_OS !==
     },
 
     getSession: () => session,
-    setServiceEnabled(isEnabled) {
-      isServiceEnabled = isEnabled;
+    setServiceStatus(status) {
+      serviceStatus = status;
     },
     /** Opens another app. Returns the reminder that covers it, or null. */
     openApp(packageName) {

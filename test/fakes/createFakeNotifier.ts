@@ -5,6 +5,7 @@ const IOS_PENDING_LIMIT = 64;
 export function createFakeNotifier() {
   const pending = new Map();
   let delivered = [];
+  let deliveryListener = null;
   let tapListener = null;
   let launchLink = null;
 
@@ -23,8 +24,20 @@ export function createFakeNotifier() {
       pending.delete(id);
     }),
     listPendingNotifications: async () => getPendingNotifications(),
+    listDeliveredNotifications: async () => delivered,
+    async dismissNotification(id) {
+      delivered = delivered.filter((notification) => notification.id !== id);
+    },
     async dismissDeliveredNotifications() {
       delivered = [];
+    },
+    hasExactAlarmSetting: jest.fn(async () => false),
+    openExactAlarmSettings: jest.fn(async () => {}),
+    subscribeToDeliveries(listener) {
+      deliveryListener = listener;
+      return () => {
+        deliveryListener = null;
+      };
     },
     subscribeToTaps(listener) {
       tapListener = listener;
@@ -45,6 +58,8 @@ export function createFakeNotifier() {
       delivered = [...delivered, ...due];
       return due;
     },
+    /** Emits the event that follows a delivery while the app is in the foreground. */
+    emitDeliveryEvent: () => deliveryListener?.(),
     /** While the app is closed, the tap is kept for its next launch. */
     tapNotification({ link }) {
       if (tapListener) tapListener(link);

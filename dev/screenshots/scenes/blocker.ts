@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
-const SERVICE_ENABLED = { 'standIn.blocker.isServiceEnabled': 'true' };
+const SERVICE_RUNNING = { 'standIn.blocker.serviceStatus': 'running' };
+const SERVICE_STOPPED = { 'standIn.blocker.serviceStatus': 'stopped' };
 
 function createBlockList(): Record<string, unknown> {
   return {
@@ -39,7 +40,7 @@ export const scenes: Scene[] = [
     name: 'block-list',
     ...settingsScene,
     ...blockingScene,
-    localStorage: SERVICE_ENABLED,
+    localStorage: SERVICE_RUNNING,
     isMain: true,
     prepare: createPressSequence(/^Block list/),
   },
@@ -64,7 +65,7 @@ export const scenes: Scene[] = [
   {
     name: 'blocking-session',
     ...blockingScene,
-    localStorage: SERVICE_ENABLED,
+    localStorage: SERVICE_RUNNING,
     prepare: createPressSequence('Start focus', 'Start'),
   },
   {
@@ -72,6 +73,18 @@ export const scenes: Scene[] = [
     ...blockingScene,
     isMain: true,
     prepare: createPressSequence('Start focus', 'Start'),
+  },
+  {
+    name: 'blocking-session-stopped',
+    ...blockingScene,
+    localStorage: SERVICE_STOPPED,
+    prepare: createPressSequence('Start focus', 'Start'),
+  },
+  {
+    name: 'blocking-restart',
+    ...settingsScene,
+    localStorage: SERVICE_STOPPED,
+    prepare: createPressSequence(/^Block list/, /^Blocking is on but not running/),
   },
   {
     name: 'widget-sheet',

@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
     ...createSessionScene('focus-session', 38.6, { plan: POMODORO, blockEnabled: true }),
     isMain: true,
     account: 'pro',
-    localStorage: { 'standIn.blocker.isServiceEnabled': 'true' },
+    localStorage: { 'standIn.blocker.serviceStatus': 'running' },
   },
   createSessionScene('focus-break', 26.5, { plan: POMODORO }),
   { ...createSessionScene('focus-paused', 12, {}), prepare: (page) => pressControls(page, 'Pause') },

@@ -36,6 +36,12 @@ export const scenes: Scene[] = [
       await page.getByLabel(TIMEBOX_REMINDER).scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'reminders-exact-alarms',
+    link,
+    localStorage: { 'standIn.notifier.hasExactAlarmSetting': 'true' },
+    prepare: (page) => page.getByLabel(/^Alerts arriving late/).scrollIntoViewIfNeeded(),
+  },
   createFaultScene('calendar-loading', 'stall'),
   createFaultScene('calendar-failed', 'throw'),
   createFaultScene('calendar-none', 'empty'),

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { blockRulesValue } from '@/repositories/blockList';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
-import { relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { advanceTime, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 
 import { seedBlockList } from './blockingSeeds';
 
@@ -17,7 +17,7 @@ async function openBlockList(options) {
 
 function openBlockListWithServiceOff() {
   const services = createFakeServices();
-  services.blocker.setServiceEnabled(false);
+  services.blocker.setServiceStatus('disabled');
   return openBlockList({ services });
 }
 
@@ -124,7 +124,7 @@ test('declining the disclosure opens nothing', async () => {
 
 test('the banner is refreshed on return from system settings', async () => {
   const services = await openBlockListWithServiceOff();
-  services.blocker.setServiceEnabled(true);
+  services.blocker.setServiceStatus('running');
 
   await suspendApp(services, 5000);
 
@@ -146,6 +146,33 @@ test('system settings that fail to open lead to instructions', async () => {
   await pressControl(/^Accessibility is on/);
 
   expect(screen.getByText('Open your phone’s Settings, then Accessibility.')).toBeOnTheScreen();
+});
+
+describe('a service that the system has killed', () => {
+  function openBlockListWithServiceStopped() {
+    const services = createFakeServices();
+    services.blocker.setServiceStatus('stopped');
+    return openBlockList({ services });
+  }
+
+  test('leads to instructions and then to system settings', async () => {
+    const { blocker } = await openBlockListWithServiceStopped();
+
+    await pressControl(/^Blocking is on but not running/);
+    expect(screen.getByText('Switch it off, then on')).toBeOnTheScreen();
+    await pressControl('Open settings');
+
+    expect(blocker.openAccessibilitySettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('is shown as ready once the system reconnects it', async () => {
+    const services = await openBlockListWithServiceStopped();
+    services.blocker.setServiceStatus('running');
+
+    await advanceTime(services, 2000);
+
+    expect(screen.getByText('Accessibility is on, so blocking is ready')).toBeOnTheScreen();
+  });
 });
 
 test('without Pro the saved list is read-only', async () => {

@@ -84,6 +84,36 @@ test('a failure to update the blocker is shown', async () => {
   expect(screen.getByText('App blocking couldn’t be updated.')).toBeOnTheScreen();
 });
 
+test('a session shows that the service has stopped', async () => {
+  const services = await renderSession();
+  services.blocker.setServiceStatus('stopped');
+
+  await suspendApp(services, MINUTE_MS);
+
+  expect(screen.getByText(/^Blocking is on but not running/)).toBeOnTheScreen();
+});
+
+test('a failure to read the attempts is reported', async () => {
+  const services = await renderSession();
+  const error = new Error('The React context is lost');
+  jest.spyOn(services.blocker, 'getAttempts').mockRejectedValue(error);
+
+  await suspendApp(services, MINUTE_MS);
+
+  expect(services.reportError).toHaveBeenCalledWith(error, 'copyAttemptCount');
+});
+
+test('a failure to clear the blocker at sign-out is reported', async () => {
+  const services = await renderSession({}, 'settings');
+  const error = new Error('The React context is lost');
+  jest.spyOn(services.blocker, 'clearAttempts').mockRejectedValue(error);
+
+  await pressControl('Sign out');
+  await pressControl('Sign out of this phone');
+
+  expect(services.reportError).toHaveBeenCalledWith(error, 'clearBlocker');
+});
+
 test('ending the session stops blocking', async () => {
   const { blocker } = await renderSession();
 

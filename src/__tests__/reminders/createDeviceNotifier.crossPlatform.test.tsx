@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createDeviceNotifier } from '@/services/notifier/createDeviceNotifier';
 
@@ -12,6 +12,8 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -47,7 +49,7 @@ test('schedules a trigger that the library parses as a date on the notificationâ
   expect(parseTrigger(trigger)).toEqual({
     type: 'date',
     timestamp: NOTIFICATION.fireAt,
-    channelId: 'reminders',
+    channelId: 'reminders-v2',
   });
 });
 
@@ -55,6 +57,35 @@ test('lists a pending notification as it was scheduled', async () => {
   const notifier = createDeviceNotifier();
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([await scheduleAndGetRequest(notifier)]);
   expect(await notifier.listPendingNotifications()).toEqual([NOTIFICATION]);
+});
+
+test.each([
+  ['timers', 'timeSensitive'],
+  ['reminders', 'active'],
+])('a notification of the %s channel has the interruption level %s', async (channel, expectedLevel) => {
+  await createDeviceNotifier().scheduleNotification({ ...NOTIFICATION, channel });
+  const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(content.interruptionLevel).toBe(expectedLevel);
+});
+
+test('lists the delivered notifications without the group summary of Android', async () => {
+  const notifier = createDeviceNotifier();
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: await scheduleAndGetRequest(notifier) },
+    { request: { identifier: 'expo-notifications://foreign_notifications?id=0', content: { data: {} } } },
+  ]);
+  expect(await notifier.listDeliveredNotifications()).toEqual([NOTIFICATION]);
+});
+
+test.each([
+  [30, false, false],
+  [31, false, true],
+  [34, false, true],
+  [34, true, false],
+])('on API %i with USE_EXACT_ALARM %s, hasExactAlarmSetting is %s', async (apiLevel, isGranted, expected) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
+  expect(await createDeviceNotifier().hasExactAlarmSetting()).toBe(expected && Platform.OS === 'android');
 });
 
 test('cancels by the notificationâ€™s id', async () => {

@@ -211,6 +211,67 @@ describe('timebox reminder', () => {
   });
 });
 
+describe('a delivered reminder', () => {
+  async function renderWithDeliveredReminder(settings, durationMs) {
+    const services = await renderReminders({ settings, seed: seedAfternoonTask });
+    services.notifier.deliverNotifications(services.clock.getNow() + durationMs);
+    await suspendApp(services, durationMs);
+    expect(services.notifier.getDeliveredNotifications()).toHaveLength(1);
+    return services;
+  }
+
+  const renderWithTimeboxReminder = () =>
+    renderWithDeliveredReminder({ timeboxReminderOn: true }, 5 * HOUR_MS);
+  const renderWithPlanReminder = () =>
+    renderWithDeliveredReminder({ planReminderOn: true, planReminderTime: '10:00' }, HOUR_MS);
+
+  test('is dismissed when its task is checked', async () => {
+    const { notifier } = await renderWithTimeboxReminder();
+    await writeInApp((context) => setTaskStatus(context, ['task'], 'done'));
+    expect(notifier.getDeliveredNotifications()).toEqual([]);
+  });
+
+  test('is dismissed when its timebox moves', async () => {
+    const { notifier } = await renderWithTimeboxReminder();
+    const start = Date.parse('2027-01-12T16:00Z');
+    await writeInApp((context) => moveTimebox(context, 'box', { start, end: start + HOUR_MS }));
+    expect(notifier.getDeliveredNotifications()).toEqual([]);
+  });
+
+  test('is dismissed after its timebox ends', async () => {
+    const services = await renderWithTimeboxReminder();
+    await suspendApp(services, 2 * HOUR_MS);
+    expect(services.notifier.getDeliveredNotifications()).toEqual([]);
+  });
+
+  test('is dismissed once tomorrow is planned', async () => {
+    const { notifier } = await renderWithPlanReminder();
+    await writeInApp((context) => recordStepReached(context, '2027-01-13', 'done'));
+    expect(notifier.getDeliveredNotifications()).toEqual([]);
+  });
+
+  test('is dismissed at a launch on the next day', async () => {
+    const services = await renderWithPlanReminder();
+    await relaunchApp(services, { afterMs: 20 * HOUR_MS });
+    expect(services.notifier.getDeliveredNotifications()).toEqual([]);
+  });
+});
+
+describe('exact alarms', () => {
+  test('Settings has no row where the permission is granted at install', async () => {
+    await renderReminders();
+    expect(screen.queryByText('Alerts arriving late?')).not.toBeOnTheScreen();
+  });
+
+  test('Settings links to the system setting where the user grants the permission', async () => {
+    const services = createFakeServices();
+    services.notifier.hasExactAlarmSetting.mockResolvedValue(true);
+    await renderApp({ services, link: 'settings' });
+    await pressControl(/^Alerts arriving late/);
+    expect(services.notifier.openExactAlarmSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('leaving the account', () => {
   const options = { settings: { planReminderOn: true, timeboxReminderOn: true }, seed: seedAfternoonTask };
 

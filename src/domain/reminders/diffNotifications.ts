@@ -12,7 +12,7 @@ export interface NotificationChanges {
   unchanged: LocalNotification[];
 }
 
-function isSameNotification(first: LocalNotification, second: LocalNotification): boolean {
+export function isSameNotification(first: LocalNotification, second: LocalNotification): boolean {
   return (['id', 'fireAt', 'title', 'body', 'link'] as const).every((key) => first[key] === second[key]);
 }
 

@@ -21,7 +21,10 @@ export interface NotificationSources {
     Settings,
     'planReminderOn' | 'planReminderTime' | 'timeboxReminderOn' | 'timeboxReminderLeadMin'
   >;
+  /** The running or paused timer. */
   timer: Timer | null;
+  /** The last timer, from its end until the next one starts. */
+  endedTimer: Timer | null;
   /** The timeboxes that are neither done nor dropped. */
   openTimeboxes: readonly TitledTimebox[];
   routines: readonly Routine[];
@@ -45,7 +48,7 @@ function listTimeboxReminders(sources: NotificationSources, now: Instant): Local
   if (!settings.timeboxReminderOn) return [];
   const runningTimeboxId = timer?.kind === 'focus' ? timer.timeboxId : null;
   return openTimeboxes
-    .filter(({ id, start }) => start > now && id !== runningTimeboxId)
+    .filter(({ id, end }) => end > now && id !== runningTimeboxId)
     .map((timebox) =>
       createTimeboxReminder(timebox, settings.timeboxReminderLeadMin, timeZone, is24HourClock),
     );
@@ -63,18 +66,23 @@ function listRoutineReminders(sources: NotificationSources, dates: LocalDate[]):
     .map(createRoutineReminder);
 }
 
+/** The reminders of what is still to do from today on, including those that have already fired. */
+export function listOpenReminders(sources: NotificationSources, now: Instant): LocalNotification[] {
+  const dates = listDates(getLocalDate(now, sources.timeZone), REMINDER_DAY_COUNT);
+  return [
+    ...listTimeboxReminders(sources, now),
+    ...listRoutineReminders(sources, dates),
+    ...listPlanReminders(sources, dates),
+  ];
+}
+
 /** The notifications that should be pending at `now`: every timer alert, then the soonest reminders. */
 export function listExpectedNotifications(sources: NotificationSources, now: Instant): LocalNotification[] {
-  const dates = listDates(getLocalDate(now, sources.timeZone), REMINDER_DAY_COUNT);
   const alerts = listTimerAlerts(sources.timer, now).map((alert): LocalNotification => ({
     ...alert,
     channel: 'timers',
   }));
-  const reminders = [
-    ...listTimeboxReminders(sources, now),
-    ...listRoutineReminders(sources, dates),
-    ...listPlanReminders(sources, dates),
-  ]
+  const reminders = listOpenReminders(sources, now)
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => first.fireAt - second.fireAt);
   return [...alerts, ...reminders].slice(0, MAX_PENDING_NOTIFICATION_COUNT);

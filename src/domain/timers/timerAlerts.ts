@@ -29,6 +29,10 @@ function getAlertText(timer: Timer, nextPhase: Phase | undefined): Pick<TimerAle
   };
 }
 
+export function getTimerAlertId(timer: Timer, phaseIndex: number): string {
+  return `timer-${timer.id}-${phaseIndex}`;
+}
+
 /** One alert for each phase that ends after `now`. A paused timer and a sleep session have none. */
 export function listTimerAlerts(timer: Timer | null, now: Instant): TimerAlert[] {
   if (timer === null || timer.resumedAt === null) return [];
@@ -36,7 +40,7 @@ export function listTimerAlerts(timer: Timer | null, now: Instant): TimerAlert[]
   return listPhaseIntervals(timer)
     .filter(({ phase, end }) => phase.kind !== 'sleep' && end > earliestEnd)
     .map(({ phaseIndex, end }) => ({
-      id: `timer-${timer.id}-${phaseIndex}`,
+      id: getTimerAlertId(timer, phaseIndex),
       fireAt: end,
       ...getAlertText(timer, timer.phases[phaseIndex + 1]),
       link: TIMER_LINKS[timer.kind],

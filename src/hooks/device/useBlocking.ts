@@ -5,6 +5,9 @@ import { useShowToast } from '@/context/ToastContext';
 import { blockingSwitchValue } from '@/repositories/blockList';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
+import type { BlockerServiceStatus } from '@/services/blocker/Blocker';
+
+const STOPPED_SERVICE_POLL_INTERVAL_MS = 1000;
 
 /** For operating system state, which is available offline and changes while the app is in the background. */
 export const DEVICE_QUERY_OPTIONS = {
@@ -22,14 +25,16 @@ export function useIsBlockingEnabled(): boolean {
 }
 
 /** Undefined until the system has answered. */
-export function useIsBlockerServiceEnabled(): boolean | undefined {
+export function useBlockerServiceStatus(): BlockerServiceStatus | undefined {
   const { blocker } = useServices();
   const { data, isError } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
-    queryKey: ['blocker', 'isServiceEnabled'],
-    queryFn: () => blocker.isServiceEnabled(),
+    queryKey: ['blocker', 'serviceStatus'],
+    queryFn: () => blocker.getServiceStatus(),
+    // The system connects the service shortly after it is switched on or the process starts.
+    refetchInterval: ({ state }) => (state.data === 'stopped' ? STOPPED_SERVICE_POLL_INTERVAL_MS : false),
   });
-  return isError ? false : data;
+  return isError ? 'disabled' : data;
 }
 
 export function useOpenAccessibilitySettings(): () => void {

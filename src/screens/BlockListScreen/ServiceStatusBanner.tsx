@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { BlockingOffBanner } from '@/components/blocker/BlockingOffBanner';
+import { BlockingInactiveBanner } from '@/components/blocker/BlockingInactiveBanner';
 import { Banner } from '@/components/ui';
-import { useIsBlockerServiceEnabled, useOpenAccessibilitySettings } from '@/hooks/device/useBlocking';
+import { useBlockerServiceStatus, useOpenAccessibilitySettings } from '@/hooks/device/useBlocking';
 
 export function ServiceStatusBanner(): ReactElement {
-  const isServiceEnabled = useIsBlockerServiceEnabled();
+  const serviceStatus = useBlockerServiceStatus();
   const openSettings = useOpenAccessibilitySettings();
-  if (isServiceEnabled === undefined) {
+  if (serviceStatus === undefined) {
     return <Banner icon="shield-outline" message="Checking Accessibility…" />;
   }
-  if (!isServiceEnabled) return <BlockingOffBanner />;
+  if (serviceStatus !== 'running') return <BlockingInactiveBanner status={serviceStatus} />;
   return (
     <Banner
       icon="shield-checkmark"

@@ -7,11 +7,11 @@ import { useServices } from '@/context/ServicesContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { getBlockingIntervals } from '@/domain/timers/blockingIntervals';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
-import { useIsBlockerServiceEnabled } from '@/hooks/device/useBlocking';
+import { useBlockerServiceStatus } from '@/hooks/device/useBlocking';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
-import { BlockingOffBanner } from '@/components/blocker/BlockingOffBanner';
+import { BlockingInactiveBanner } from '@/components/blocker/BlockingInactiveBanner';
 
 function getStatusLabel(appCount: number, isPaused: boolean): string {
   if (appCount === 0) return 'Choose apps to block';
@@ -23,13 +23,13 @@ export function BlockingStatus(): ReactElement | null {
   const navigation = useNavigation();
   const { blocker } = useServices();
   const isPro = useIsPro();
-  const isServiceEnabled = useIsBlockerServiceEnabled();
+  const serviceStatus = useBlockerServiceStatus();
   const [rules] = useLocalValue(blockRulesValue);
   const isPaused = getBlockingIntervals(useActiveTimer()).length === 0;
 
-  if (!blocker.isSupported || isServiceEnabled === undefined) return null;
+  if (!blocker.isSupported || serviceStatus === undefined) return null;
   if (!isPro) return <Banner icon="shield-outline" message="Blocking has stopped because Pro has ended" />;
-  if (!isServiceEnabled) return <BlockingOffBanner />;
+  if (serviceStatus !== 'running') return <BlockingInactiveBanner status={serviceStatus} />;
   return (
     <View style={styles.chip}>
       <Chip

@@ -3,11 +3,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useIsBlockerServiceEnabled, useIsBlockingEnabled } from '@/hooks/device/useBlocking';
+import { useBlockerServiceStatus, useIsBlockingEnabled } from '@/hooks/device/useBlocking';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useProGate } from '@/hooks/pro/useProGate';
 import { blockingSwitchValue } from '@/repositories/blockList';
-import { BlockingOffBanner } from '@/components/blocker/BlockingOffBanner';
+import { BlockingInactiveBanner } from '@/components/blocker/BlockingInactiveBanner';
 import { BlockListLinkRow } from '@/components/blocker/BlockListLinkRow';
 
 const SWITCH_ROW_PROPS = { icon: 'shield-checkmark', title: 'Block distracting apps' } as const;
@@ -17,7 +17,7 @@ export function BlockingRows(): ReactElement | null {
   const { blocker } = useServices();
   const { isPro, runWithPro } = useProGate('blocking');
   const isBlockingEnabled = useIsBlockingEnabled();
-  const isServiceEnabled = useIsBlockerServiceEnabled();
+  const serviceStatus = useBlockerServiceStatus();
   const [, setIsSwitchOn] = useLocalValue(blockingSwitchValue);
 
   // A guest's purchase replaces the workspace, so the deferred action needs the latest setter.
@@ -41,7 +41,9 @@ export function BlockingRows(): ReactElement | null {
         )}
         {isBlockingEnabled && <BlockListLinkRow />}
       </ListGroup>
-      {isBlockingEnabled && isServiceEnabled === false && <BlockingOffBanner />}
+      {isBlockingEnabled && serviceStatus && serviceStatus !== 'running' && (
+        <BlockingInactiveBanner status={serviceStatus} />
+      )}
     </>
   );
 }

@@ -2,7 +2,6 @@ import Constants from 'expo-constants';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
 import { ListGroup, ListRow, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useShareErrorLog } from '@/hooks/device/useShareErrorLog';
@@ -10,8 +9,8 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 import { BlockingAndWidgetsGroup } from './BlockingAndWidgetsGroup';
 import { FocusSettingsGroup } from './FocusSettingsGroup';
+import { ReminderSettingsGroup } from './ReminderSettingsGroup';
 import { SubscriptionGroup } from './SubscriptionGroup';
-import { TimeboxReminderRows } from './TimeboxReminderRows';
 import { AccountGroup } from './AccountGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 import { DataGroup } from './DataGroup';
@@ -47,10 +46,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <CalendarSettingsRow />
           <ListRow icon="book" title="Reflections" onPress={() => navigation.navigate('Reflections')} />
         </ListGroup>
-        <ListGroup title="Reminders">
-          <PlanReminderRows />
-          <TimeboxReminderRows />
-        </ListGroup>
+        <ReminderSettingsGroup />
         <FocusSettingsGroup />
         <BlockingAndWidgetsGroup />
         <AppearanceGroup />

@@ -21,11 +21,13 @@ export interface BlockedAttempts {
   count: number;
 }
 
+/** A `stopped` service is switched on in system settings, but the system has killed it. */
+export type BlockerServiceStatus = 'disabled' | 'stopped' | 'running';
+
 export interface Blocker {
   /** False hides blocking everywhere. */
   isSupported: boolean;
-  /** Whether the user has switched the accessibility service on in system settings. */
-  isServiceEnabled(): Promise<boolean>;
+  getServiceStatus(): Promise<BlockerServiceStatus>;
   openAccessibilitySettings(): Promise<void>;
   /** The launchable apps, without those that are never blocked. */
   listInstalledApps(): Promise<InstalledApp[]>;

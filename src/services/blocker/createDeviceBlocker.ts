@@ -2,17 +2,27 @@ import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import type { Blocker } from './Blocker';
-import { unsupportedBlocker } from './unsupportedBlocker';
 
 /** The functions that modules/app-blocker defines in AppBlockerModule.kt. */
 type AppBlockerModule = Omit<Blocker, 'isSupported'>;
 
+/** For iOS, which has no accessibility services. */
+const UNSUPPORTED_BLOCKER: Blocker = {
+  isSupported: false,
+  getServiceStatus: async () => 'disabled',
+  openAccessibilitySettings: async () => {},
+  listInstalledApps: async () => [],
+  setSession: async () => {},
+  getAttempts: async () => null,
+  clearAttempts: async () => {},
+};
+
 export function createDeviceBlocker(): Blocker {
-  if (Platform.OS !== 'android') return unsupportedBlocker;
+  if (Platform.OS !== 'android') return UNSUPPORTED_BLOCKER;
   const appBlocker = requireNativeModule<AppBlockerModule>('AppBlocker');
   return {
     isSupported: true,
-    isServiceEnabled: () => appBlocker.isServiceEnabled(),
+    getServiceStatus: () => appBlocker.getServiceStatus(),
     openAccessibilitySettings: () => appBlocker.openAccessibilitySettings(),
     listInstalledApps: () => appBlocker.listInstalledApps(),
     setSession: (session) => appBlocker.setSession(session),
