@@ -38,6 +38,13 @@ test('the app and its extensions share one app group', () => {
   }
 });
 
+test('the app may send time-sensitive notifications', () => {
+  assert.match(
+    readProjectFile('Tidebox/Tidebox.entitlements'),
+    /usernotifications\.time-sensitive<\/key>\s*<true\/>/,
+  );
+});
+
 test('pods are not built as frameworks, with which Skia 2.6.2 does not compile', () => {
   assert.doesNotMatch(readProjectFile('Podfile.properties.json'), /useFrameworks/);
 });
