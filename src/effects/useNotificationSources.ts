@@ -5,12 +5,14 @@ import { listDates } from '@/domain/dates/calendarDates';
 import { getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { REMINDER_DAY_COUNT, type NotificationSources } from '@/domain/reminders/expectedNotifications';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { getStepReached } from '@/repositories/dayPlans';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
 import { getSettings } from '@/repositories/settings';
 import { listTitledTimeboxes } from '@/repositories/timeboxes';
+import { timerValue } from '@/repositories/timers';
 import type { DayReader } from '@/storage/records/RecordStore';
 
 /** Null until the coming days are loaded, because their reminders would be cancelled as unexpected. */
@@ -19,6 +21,7 @@ export function useNotificationSources(): NotificationSources | null {
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
   const timer = useActiveTimer();
+  const [storedTimer] = useLocalValue(timerValue);
   // The last plan reminder depends on the day after it.
   const dates = useMemo(() => listDates(today, REMINDER_DAY_COUNT + 1), [today]);
   const interval = {
@@ -33,6 +36,7 @@ export function useNotificationSources(): NotificationSources | null {
     return {
       settings,
       timer,
+      endedTimer: timer ? null : storedTimer,
       openTimeboxes: timeboxes.filter(({ status }) => status === 'planned'),
       routines,
       doneRoutineIds: routines.map(({ id }) => id).filter((id) => isRoutineDone(records, id, today)),

@@ -38,7 +38,7 @@ test('only the last alert of a completed timer stays', async () => {
 
 test('closing the summary dismisses the last alert', async () => {
   const services = await runPomodoroInBackground(120);
-  await pressControl('Done');
+  await pressControl('Continue later');
   expect(listDeliveredTitles(services)).toEqual([]);
 });
 
