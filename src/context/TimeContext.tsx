@@ -1,11 +1,17 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import type { AccountManager, AccountState } from '@/account/AccountManager';
 import type { Instant, LocalDate } from '@/contracts/records';
-import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
+import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { getPlanningDate } from '@/domain/dates/planningDate';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import type { WorkingHours } from '@/domain/dates/workingHours';
 import { subscribeToForeground } from '@/hooks/device/useOnForeground';
+import { getSettings } from '@/repositories/settings';
 import type { Clock } from '@/services/clock/Clock';
 
+import { useAccountManager } from './AccountContext';
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
 
@@ -18,16 +24,48 @@ interface TimeState {
 
 const [TimeContext, useTimeStore] = createRequiredContext<StoreApi<TimeState>>('TimeContext');
 
-function readTime(clock: Clock): TimeState {
+function getWorkingHours(account: AccountState): WorkingHours {
+  const settings = account.status === 'ready' ? getSettings(account.workspace.records) : DEFAULT_SETTINGS;
+  return settings.workingHours;
+}
+
+function readTime(clock: Clock, workingHours: WorkingHours): TimeState {
   const now = clock.getNow();
   const timeZone = clock.getTimeZone();
-  return { now, today: getLocalDate(now, timeZone), timeZone, is24HourClock: clock.is24HourClock() };
+  const today = getPlanningDate(now, workingHours, timeZone);
+  return { now, today, timeZone, is24HourClock: clock.is24HourClock() };
+}
+
+/** Calls `listener` when the working hours change, also because the workspace was replaced. */
+function subscribeToWorkingHours(accountStore: AccountManager['state'], listener: () => void): () => void {
+  let workingHours = getWorkingHours(accountStore.getState());
+  let unsubscribeFromRecords: (() => void) | undefined;
+  function notifyIfChanged(): void {
+    const previousWorkingHours = workingHours;
+    workingHours = getWorkingHours(accountStore.getState());
+    if (workingHours !== previousWorkingHours) listener();
+  }
+  function subscribeToRecords(account: AccountState): void {
+    unsubscribeFromRecords?.();
+    unsubscribeFromRecords =
+      account.status === 'ready' ? account.workspace.records.subscribe(notifyIfChanged) : undefined;
+    notifyIfChanged();
+  }
+  subscribeToRecords(accountStore.getState());
+  const unsubscribeFromAccount = accountStore.subscribe(subscribeToRecords);
+  return () => {
+    unsubscribeFromAccount();
+    unsubscribeFromRecords?.();
+  };
 }
 
 /** Rereads the clock at the start of each minute, and on resume because timers stop in the background. */
 export function TimeProvider({ children }: { children: ReactNode }): ReactElement {
   const { clock } = useServices();
-  const [store] = useState(() => createStore(() => readTime(clock)));
+  const accountStore = useAccountManager().state;
+  const [store] = useState(() =>
+    createStore(() => readTime(clock, getWorkingHours(accountStore.getState()))),
+  );
 
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout>;
@@ -36,16 +74,18 @@ export function TimeProvider({ children }: { children: ReactNode }): ReactElemen
     }
     function updateTime(): void {
       clearTimeout(timeout);
-      store.setState(readTime(clock));
+      store.setState(readTime(clock, getWorkingHours(accountStore.getState())));
       scheduleUpdate();
     }
     scheduleUpdate();
-    const unsubscribe = subscribeToForeground(updateTime);
+    const unsubscribeFromForeground = subscribeToForeground(updateTime);
+    const unsubscribeFromWorkingHours = subscribeToWorkingHours(accountStore, updateTime);
     return () => {
       clearTimeout(timeout);
-      unsubscribe();
+      unsubscribeFromForeground();
+      unsubscribeFromWorkingHours();
     };
-  }, [clock, store]);
+  }, [clock, accountStore, store]);
 
   return <TimeContext value={store}>{children}</TimeContext>;
 }
@@ -55,6 +95,7 @@ export function useNow(): Instant {
   return useStore(useTimeStore(), (time) => time.now);
 }
 
+/** The current planning date, which is still yesterday's date during working hours that cross midnight. */
 export function useToday(): LocalDate {
   return useStore(useTimeStore(), (time) => time.today);
 }

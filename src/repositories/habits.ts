@@ -1,15 +1,11 @@
 import { RECORD_RULES } from '@/contracts/recordRules';
 import type { Habit, LocalDate } from '@/contracts/records';
 import { MAX_ARCHIVED_PERIOD_COUNT, type HabitDetails } from '@/contracts/records/habit';
-import { getLocalDate } from '@/domain/dates/wallClock';
 import { isDateEditable } from '@/domain/habits/editableDays';
 import type { DayReader, LaunchReader, Undo } from '@/storage/records/RecordStore';
 
+import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
-
-function getToday({ clock }: WriteContext): LocalDate {
-  return getLocalDate(clock.getNow(), clock.getTimeZone());
-}
 
 const getCheckId = RECORD_RULES.habitCheck.getId;
 

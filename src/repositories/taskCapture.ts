@@ -4,7 +4,6 @@ import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
 import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
-import { getLocalDate } from '@/domain/dates/wallClock';
 import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
@@ -12,6 +11,7 @@ import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
 import { getCreateTimeboxChange } from './timeboxes';
+import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
 /** The `order` and the free `priority` values for the next task of a list. */
@@ -23,11 +23,13 @@ interface ListCursor {
 function getTimeboxChanges(
   context: WriteContext,
   taskId: string,
+  date: LocalDate,
   interval: Interval,
   isDone: boolean,
 ): RecordChange[] {
   const change = getCreateTimeboxChange(context, {
     taskId,
+    date,
     start: interval.start,
     durationMinutes: getDurationMinutes(interval),
     isFixed: true,
@@ -54,7 +56,7 @@ export function createTasks(
   const { records, createId } = context;
   const timing = getDraftTiming(context);
   const createdAt = timing.now;
-  const today = getLocalDate(createdAt, timing.timeZone);
+  const today = getToday(context);
   const cursors = new Map<LocalDate | null, ListCursor>();
 
   function advanceCursor(date: LocalDate | null): ListCursor {
@@ -83,7 +85,7 @@ export function createTasks(
     changes.push({ operation: 'upsert', type: 'task', id, fields });
 
     const interval = getDraftInterval(draft, date ?? today, timing);
-    if (interval) changes.push(...getTimeboxChanges(context, id, interval, isDone));
+    if (interval) changes.push(...getTimeboxChanges(context, id, date ?? today, interval, isDone));
     const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
     return { id, title, date, isStarRefused: isStarred && !priority, duplicate };
   });

@@ -5,13 +5,8 @@ import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { createTasks } from './taskCapture';
-import { getCreateTimeboxChange } from './timeboxes';
+import { getCreateTimeboxChange, getMoveTimeboxChanges } from './timeboxes';
 import type { WriteContext } from './WriteContext';
-
-/** `start` and `end` are always written together, because they merge as one unit. */
-function getMoveChange(id: string, { start, end }: Interval): RecordChange {
-  return { operation: 'update', type: 'timebox', id, fields: { start, end } };
-}
 
 function getRemoveChange(id: string): RecordChange {
   return { operation: 'delete', type: 'timebox', id };
@@ -49,8 +44,8 @@ export function createTaskWithTimebox(
 }
 
 /** Moves or resizes. */
-export function moveTimebox({ records }: WriteContext, id: string, interval: Interval): Undo {
-  return records.write([getMoveChange(id, interval)]);
+export function moveTimebox(context: WriteContext, id: string, interval: Interval): Undo {
+  return context.records.write(getMoveTimeboxChanges(context, id, interval));
 }
 
 export function updateTimebox(
@@ -66,9 +61,9 @@ export function removeTimebox({ records }: WriteContext, id: string): Undo {
 }
 
 /** A task whose timebox no longer fits becomes unplaced. */
-export function applyDayShift({ records }: WriteContext, { moves, removals }: ShiftPlan): Undo {
-  return records.write([
-    ...moves.map(({ entry, ...interval }) => getMoveChange(entry.id, interval)),
+export function applyDayShift(context: WriteContext, { moves, removals }: ShiftPlan): Undo {
+  return context.records.write([
+    ...moves.flatMap(({ entry, ...interval }) => getMoveTimeboxChanges(context, entry.id, interval)),
     ...removals.map(({ id }) => getRemoveChange(id)),
   ]);
 }

@@ -1,6 +1,7 @@
 import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { chooseTimeboxDate, getTimeboxDate } from '@/domain/dates/planningDate';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
@@ -9,6 +10,7 @@ import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 import type { DayReader, LaunchReader, RecordChange, RecordIndex } from '@/storage/records/RecordStore';
 
+import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
 export const timeboxesByTask: RecordIndex<'timebox'> = {
@@ -61,6 +63,8 @@ interface NewTimebox {
   /** For a timebox with no task. */
   title?: string;
   start: Instant;
+  /** The date that it is planned for. Defaults to the stored task's date, else the planning date of `start`. */
+  date?: LocalDate;
   /** Rounded up to the 15-minute grid. */
   durationMinutes: number;
   isFixed: boolean;
@@ -68,14 +72,46 @@ interface NewTimebox {
 }
 
 export function getCreateTimeboxChange(
-  { createId }: WriteContext,
-  { taskId, title, start, durationMinutes, isFixed, source }: NewTimebox,
+  { records, clock, createId }: WriteContext,
+  { taskId, title, start, date: plannedDate, durationMinutes, isFixed, source }: NewTimebox,
 ): RecordChange {
   const end = start + roundUpDuration(durationMinutes) * MINUTE_MS;
+  const preferredDate = plannedDate ?? (taskId ? records.getRecord('task', taskId)?.date : null);
+  const date = chooseTimeboxDate(
+    start,
+    preferredDate,
+    getSettings(records).workingHours,
+    clock.getTimeZone(),
+  );
   return {
     operation: 'upsert',
     type: 'timebox',
     id: createId(),
-    fields: { taskId: taskId ?? null, title: title ?? null, start, end, source, status: 'planned', isFixed },
+    fields: {
+      taskId: taskId ?? null,
+      title: title ?? null,
+      start,
+      end,
+      date,
+      source,
+      status: 'planned',
+      isFixed,
+    },
   };
+}
+
+/** Moves or resizes. `start`, `end` and `date` are always written together, because they merge as one unit. */
+export function getMoveTimeboxChanges(
+  { records, clock }: WriteContext,
+  id: string,
+  { start, end }: Interval,
+): RecordChange[] {
+  const timebox = records.getRecord('timebox', id);
+  if (!timebox) return [];
+  const { workingHours } = getSettings(records);
+  const timeZone = clock.getTimeZone();
+  const previousDate = getTimeboxDate(timebox, workingHours, timeZone);
+  const date =
+    start === timebox.start ? previousDate : chooseTimeboxDate(start, previousDate, workingHours, timeZone);
+  return [{ operation: 'update', type: 'timebox', id, fields: { start, end, date } }];
 }
