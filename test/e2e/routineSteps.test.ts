@@ -1,20 +1,22 @@
 import { pressControls } from '../../dev/playwright/pressControls';
 import { openApp } from './support/openApp';
+import { waitForDragStart, waitForRowLayout, waitUntilAbove } from './support/sortableDrags';
 
 test('dragging a step by its handle reorders the saved routine', async () => {
   const page = await openApp({ link: 'routines' });
   await pressControls(page, 'Morning reset');
-  // The grid ignores touches until the screen has opened and its rows are measured.
-  await page.waitForTimeout(1500);
-  await page.getByTestId('step-handle-0').hover();
-  const { x, y, width, height } = await page.getByTestId('step-handle-2').boundingBox();
+  const firstHandle = page.getByTestId('step-handle-0');
+  const thirdHandle = page.getByTestId('step-handle-2');
+  await waitForRowLayout(firstHandle);
+  await firstHandle.hover();
+  const { x, y, width, height } = await thirdHandle.boundingBox();
 
   await page.mouse.down();
-  await page.waitForTimeout(400);
+  await waitForDragStart(firstHandle);
   await page.mouse.move(x + width / 2, y + height / 2 + 10, { steps: 20 });
-  await page.waitForTimeout(400);
+  await waitUntilAbove(thirdHandle, y + height / 2);
   await page.mouse.up();
-  await page.waitForTimeout(400);
+  await page.getByLabel('Step 3', { exact: true }).and(page.locator('[value="Drink water"]')).waitFor();
   await pressControls(page, 'Save routine');
 
   const stepsText = await page.getByText('›').textContent();
