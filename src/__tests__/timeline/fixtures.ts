@@ -26,7 +26,7 @@ export function createEvent(title, times, fields = {}) {
 export function createTimeboxEntry(
   title,
   times,
-  { status = 'planned', isFixed = false, sessions = [] } = {},
+  { status = 'planned', isFixed = false, sessions = [], ...fields } = {},
 ) {
   const interval = toInterval(times);
   return {
@@ -37,8 +37,10 @@ export function createTimeboxEntry(
     status,
     sessions,
     isBusy: status !== 'done',
+    isOnTaskDay: true,
     task: { id: title, status: 'open' },
     timebox: { ...interval, isFixed, status: status === 'done' ? 'done' : 'planned' },
+    ...fields,
   };
 }
 

@@ -23,6 +23,7 @@ function shiftDay(entries, options = {}) {
     now,
     dayEnd: toInstant('22:00'),
     timerInterval: null,
+    timerTaskId: null,
     ...options,
   };
   const { moves, removals } = planDayShift(input);
@@ -105,4 +106,54 @@ test('removes what no longer fits in the working hours', () => {
 test('keeps a confirmed overlap when no timebox is overdue', () => {
   const entries = [createEvent('Meeting', '11:00-12:00'), createTimeboxEntry('Notes', '11:30-12:00')];
   expect(shiftDay(entries).moves).toEqual([]);
+});
+
+test('restarts a late timebox that has not been started', () => {
+  expect(shiftDay([createTimeboxEntry('Report', '09:15-11:15')]).moves).toEqual(['Report 10:15-12:15']);
+});
+
+test('leaves a timebox that began 5 minutes ago', () => {
+  expect(shiftDay([createTimeboxEntry('Report', '10:00-11:00')]).moves).toEqual([]);
+});
+
+test('leaves a current timebox whose task has the running timer', () => {
+  const timer = { timerTaskId: 'Report', timerInterval: toInterval('10:05-10:25') };
+  expect(shiftDay([createTimeboxEntry('Report', '09:15-11:15')], timer).moves).toEqual([]);
+});
+
+test('leaves a late timebox that fits nowhere', () => {
+  const plan = shiftDay([createTimeboxEntry('Report', '09:15-11:15')], { dayEnd: toInstant('11:30') });
+  expect(plan).toEqual({ moves: [], removals: [] });
+});
+
+test('an upcoming priority keeps its time', () => {
+  const entries = [missedEmail, createTimeboxEntry('Thesis', '10:30-11:30', { isPriority: true })];
+  expect(shiftDay(entries).moves).toEqual(['Email 11:30-12:00']);
+});
+
+test('never removes a priority to fit a missed timebox', () => {
+  const entries = [missedEmail, createTimeboxEntry('Thesis', '10:30-11:30', { isPriority: true })];
+  expect(shiftDay(entries, { dayEnd: toInstant('11:30') })).toEqual({ moves: [], removals: [] });
+});
+
+test('a missed priority gets the first free time', () => {
+  const thesis = createTimeboxEntry('Thesis', '09:30-10:00', { status: 'missed', isPriority: true });
+  expect(shiftDay([missedEmail, thesis]).moves).toEqual(['Thesis 10:15-10:45', 'Email 10:45-11:15']);
+});
+
+test('shortens an interrupted timebox whose session started early', () => {
+  const interrupted = createTimeboxEntry('Report', '09:00-10:00', {
+    sessions: [createSession('08:57-09:32')],
+  });
+  expect(shiftDay([interrupted]).moves).toEqual(['Report 10:15-10:45']);
+});
+
+test('a timebox with no task keeps its time when it fits nowhere else', () => {
+  const entries = [missedEmail, createTimeboxEntry('Break', '10:15-11:00', { task: undefined })];
+  expect(shiftDay(entries, { dayEnd: toInstant('11:15') })).toEqual({ moves: [], removals: [] });
+});
+
+test('removes nothing when nothing moves', () => {
+  const options = { dayEnd: toInstant('11:00'), timerInterval: toInterval('10:05-10:45') };
+  expect(shiftDay([createTimeboxEntry('Call', '10:30-11:00')], options)).toEqual({ moves: [], removals: [] });
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl } from '@test/support/interactions';
-import { renderApp } from '@test/support/renderApp';
+import { renderApp, settleApp } from '@test/support/renderApp';
 import { seedRecord } from '@test/support/seeds';
 import { listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
 
@@ -63,8 +64,66 @@ describe('"Shift the rest of my day"', () => {
       },
     });
     await pressControl('Shift the rest of my day. Preview');
-    expect(screen.getByText('No room for “Thesis”: back to your unplaced tasks')).toBeOnTheScreen();
+    expect(screen.getByText('Off the timeline, still on your list: “Thesis”')).toBeOnTheScreen();
     await pressControl('Shift');
     expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
+  });
+});
+
+test('names a missed timebox that fits nowhere, and offers no Shift', async () => {
+  await renderApp({
+    seed: (context) => {
+      seedTaskWithTimebox(context, 'Email', '08:00');
+      seedRecord(context, 'settings', { id: 'settings', workingHours: { start: '08:00', end: '09:15' } });
+    },
+  });
+  await pressControl('More');
+  await pressControl('Shift the rest of my day');
+  expect(screen.getByText('No room today, so not moved: “Email”')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Shift')).toBeNull();
+});
+
+describe('without the calendar’s events', () => {
+  const READ_TIMEOUT_MS = 8000;
+  const rejectRead = () => Promise.reject(new Error('Injected read failure'));
+  const stallRead = () => new Promise(() => {});
+
+  async function renderToday(listEvents) {
+    const services = createFakeServices();
+    services.calendar.setPermissionStatus('granted');
+    services.calendar.listEvents.mockImplementation(listEvents);
+    await renderApp({ services, seed: (context) => seedTaskWithTimebox(context, 'Email', '08:00') });
+    return services;
+  }
+
+  test.each([
+    ['fails', rejectRead],
+    ['stalls', stallRead],
+  ])('Today warns and labels no time as free when the read %s', async (_name, listEvents) => {
+    await renderToday(listEvents);
+    await settleApp(READ_TIMEOUT_MS);
+    await settleApp();
+    expect(screen.getByLabelText('Your calendar couldn’t be read. Retry')).toBeOnTheScreen();
+    expect(screen.queryByText(/free/)).toBeNull();
+  });
+
+  test('Shift waits for a pending read', async () => {
+    await renderToday(stallRead);
+    await pressControl('More');
+    await pressControl('Shift the rest of my day');
+    expect(screen.getByText('Reading your calendar…')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Shift')).toBeNull();
+  });
+
+  test('Shift plans around the events after a retry', async () => {
+    const { calendar } = await renderToday(rejectRead);
+    await pressControl('More');
+    await pressControl('Shift the rest of my day');
+    const [start, end] = [Date.parse('2027-01-12T09:00Z'), Date.parse('2027-01-12T10:00Z')];
+    calendar.listEvents.mockResolvedValue([
+      { id: 'call', title: 'Call', start, end, isAllDay: false, isBusy: true },
+    ]);
+    await pressControl('Retry');
+    expect(screen.getByLabelText('Email, 10:00 – 10:30, proposed')).toBeOnTheScreen();
   });
 });

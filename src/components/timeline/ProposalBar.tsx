@@ -35,7 +35,7 @@ export function ProposalBar({
           {title}
         </TimelineText>
         {notes.map((note) => (
-          <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={2}>
+          <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={3}>
             {note}
           </TimelineText>
         ))}

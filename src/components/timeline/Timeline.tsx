@@ -55,7 +55,7 @@ export function Timeline({
   refreshControl,
   onPressTimebox,
 }: TimelineProps): ReactElement {
-  const { axis, entries, isLoaded } = schedule;
+  const { axis, entries, isLoaded, calendarStatus } = schedule;
   const now = useNow();
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
   const resumedAt = useResumeTimestamp();
@@ -76,7 +76,10 @@ export function Timeline({
   ];
   const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
   const revealedNow = resumedAt !== undefined && isOnAxis(axis, resumedAt) ? resumedAt : undefined;
-  const gaps = proposal ? [] : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
+  const gaps =
+    proposal || calendarStatus !== 'ready'
+      ? []
+      : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const initialAnchor =
     nowMinute === null

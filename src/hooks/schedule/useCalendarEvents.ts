@@ -1,4 +1,4 @@
-import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -14,10 +14,15 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { isCrossingMidnight } from '@/domain/dates/workingHours';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useSettings } from '@/hooks/store/useSettings';
+import { withTimeout } from '@/utils/withTimeout';
 
 import { useHiddenCalendarIds } from './useHiddenCalendarIds';
 
-export const CALENDAR_EVENTS_QUERY_KEY = 'calendarEvents';
+const CALENDAR_EVENTS_QUERY_KEY = 'calendarEvents';
+const READ_TIMEOUT_MS = 8000;
+
+/** `ready` also without the permission, when there are no events to wait for. */
+export type CalendarStatus = 'loading' | 'ready' | 'failed';
 
 /** The events are read again on each resume, because they are edited in other apps. */
 function useEventsQueryOptions(): (date: LocalDate) => UseQueryOptions<CalendarEvent[]> {
@@ -26,16 +31,16 @@ function useEventsQueryOptions(): (date: LocalDate) => UseQueryOptions<CalendarE
   const { status } = usePermission('calendar');
   return (date) => ({
     queryKey: [CALENDAR_EVENTS_QUERY_KEY, date, timeZone, status],
-    queryFn: () => calendar.listEvents(date, timeZone),
+    queryFn: () =>
+      withTimeout(
+        calendar.listEvents(date, timeZone),
+        READ_TIMEOUT_MS,
+        () => new Error(`listEvents timed out after ${READ_TIMEOUT_MS} ms`),
+      ),
     enabled: status === 'granted',
     networkMode: 'always',
     retry: false,
   });
-}
-
-export function useCalendarEventsQuery(date: LocalDate): UseQueryResult<CalendarEvent[]> {
-  const getQueryOptions = useEventsQueryOptions();
-  return useQuery(getQueryOptions(date));
 }
 
 /** The events of the chosen calendars, or none without the permission. */
@@ -60,9 +65,31 @@ export function useCalendarEvents(date: LocalDate): DayEvents {
   return useMemo(() => getDayEvents(events, date, timeZone), [events, date, timeZone]);
 }
 
-/** The events for the schedules of `dates`, which extend into the next date if the working hours do. */
-export function useTimedEvents(dates: readonly LocalDate[]): TimedEvent[] {
+/** The schedules of `dates` extend into the next date if the working hours do. */
+function useEventDates(dates: readonly LocalDate[]): LocalDate[] {
   const { workingHours } = useSettings();
   const nextDates = isCrossingMidnight(workingHours) ? dates.map((date) => addDaysToDate(date, 1)) : [];
-  return useVisibleEvents([...new Set([...dates, ...nextDates])]).filter((event) => !event.isAllDay);
+  return [...new Set([...dates, ...nextDates])];
+}
+
+/** The events for the schedules of `dates`. */
+export function useTimedEvents(dates: readonly LocalDate[]): TimedEvent[] {
+  return useVisibleEvents(useEventDates(dates)).filter((event) => !event.isAllDay);
+}
+
+/** Unless it is `ready`, the schedule of `date` can lack events. */
+export function useCalendarStatus(date: LocalDate): CalendarStatus {
+  const getQueryOptions = useEventsQueryOptions();
+  const permission = usePermission('calendar');
+  const results = useQueries({ queries: useEventDates([date]).map(getQueryOptions) });
+  if (permission.isLoadingError || results.some(({ isError }) => isError)) return 'failed';
+  return permission.status === undefined || results.some(({ isLoading }) => isLoading) ? 'loading' : 'ready';
+}
+
+export function useReloadCalendar(): () => void {
+  const queryClient = useQueryClient();
+  return () => {
+    void queryClient.invalidateQueries({ queryKey: ['permission', 'calendar'] });
+    void queryClient.invalidateQueries({ queryKey: [CALENDAR_EVENTS_QUERY_KEY] });
+  };
 }

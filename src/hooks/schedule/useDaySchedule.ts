@@ -8,12 +8,13 @@ import { useDayRecords } from '@/hooks/store/useRecords';
 import { useSettings } from '@/hooks/store/useSettings';
 import { getDaySchedule, type Schedule } from '@/repositories/daySchedule';
 
-import { useTimedEvents } from './useCalendarEvents';
+import { useCalendarStatus, useTimedEvents, type CalendarStatus } from './useCalendarEvents';
 
 export interface DaySchedule extends Schedule {
   axis: TimeAxis;
   /** While it is false, the schedule has no entries and no free window to place a timebox in. */
   isLoaded: boolean;
+  calendarStatus: CalendarStatus;
 }
 
 const UNLOADED_SCHEDULE: Schedule = { entries: [], busyIntervals: [], freeWindows: [] };
@@ -24,12 +25,13 @@ export function useDaySchedule(date: LocalDate): DaySchedule {
   const { workingHours } = useSettings();
   const axis = useMemo(() => createTimeAxis(date, workingHours, timeZone), [date, workingHours, timeZone]);
   const events = useTimedEvents([date]);
+  const calendarStatus = useCalendarStatus(date);
   const schedule = useDayRecords(
     [date],
     useDeepSelector((records) => getDaySchedule(records, axis, events, now)),
   );
   return useMemo(
-    () => ({ ...(schedule ?? UNLOADED_SCHEDULE), axis, isLoaded: schedule !== null }),
-    [schedule, axis],
+    () => ({ ...(schedule ?? UNLOADED_SCHEDULE), axis, isLoaded: schedule !== null, calendarStatus }),
+    [schedule, axis, calendarStatus],
   );
 }

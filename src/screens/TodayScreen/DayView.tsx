@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
 import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
@@ -115,6 +116,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
               {...dayActions}
             />
           )}
+          {schedule.calendarStatus === 'failed' && !isShifting && <CalendarErrorBanner />}
           <SyncBanner />
           <DayProgress date={date} {...counts} onPress={dayActions.onShowTasks} />
         </ScrollView>
@@ -126,7 +128,17 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
           schedule={schedule}
           nowViewFraction={NOW_VIEW_FRACTION}
           proposal={isShifting ? getShiftProposal(shiftPlan) : null}
-          dock={isShifting ? <ShiftBar plan={shiftPlan} onClose={() => setIsShifting(false)} /> : planButton}
+          dock={
+            isShifting ? (
+              <ShiftBar
+                plan={shiftPlan}
+                calendarStatus={schedule.calendarStatus}
+                onClose={() => setIsShifting(false)}
+              />
+            ) : (
+              planButton
+            )
+          }
           refreshControl={timelineRefreshControl}
           onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
         />

@@ -2,39 +2,44 @@ import type { ReactElement } from 'react';
 
 import { ProposalBar } from '@/components/timeline/ProposalBar';
 import { useShowUndoToast } from '@/context/ToastContext';
-import type { Instant } from '@/contracts/records';
+import { describeShift } from '@/domain/scheduling/describeShift';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
-import { formatTaskNames } from '@/domain/tasks/taskMessages';
+import { useReloadCalendar, type CalendarStatus } from '@/hooks/schedule/useCalendarEvents';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { applyDayShift } from '@/repositories/timeboxEdits';
 
-function listShiftNotes({ moves, removals }: ShiftPlan, formatTime: (instant: Instant) => string): string[] {
-  const notes: string[] = [];
-  if (moves.length > 0) {
-    notes.push(`The last one ends at ${formatTime(Math.max(...moves.map(({ end }) => end)))}`);
-  }
-  if (removals.length > 0) {
-    notes.push(`No room for ${formatTaskNames(removals)}: back to your unplaced tasks`);
-  }
-  return notes.length > 0 ? notes : ['Missed and interrupted timeboxes move. Fixed times stay put.'];
+interface ShiftBarProps {
+  plan: ShiftPlan;
+  calendarStatus: CalendarStatus;
+  onClose: () => void;
 }
 
-export function ShiftBar({ plan, onClose }: { plan: ShiftPlan; onClose: () => void }): ReactElement {
-  const { moves, removals } = plan;
+export function ShiftBar({ plan, calendarStatus, onClose }: ShiftBarProps): ReactElement {
   const context = useWriteContext();
   const formatTime = useFormatTime();
   const showUndoToast = useShowUndoToast();
-  const hasChanges = moves.length + removals.length > 0;
-  const movedTitle = moves.length === 1 ? '1 timebox moves' : `${moves.length} timeboxes move`;
+  const reloadCalendar = useReloadCalendar();
 
+  if (calendarStatus !== 'ready') {
+    return (
+      <ProposalBar
+        title={calendarStatus === 'failed' ? 'Your calendar couldn’t be read' : 'Reading your calendar…'}
+        notes={['Shift waits for it, so that nothing lands on an event.']}
+        acceptLabel="Retry"
+        rejectLabel="Not now"
+        canAccept={calendarStatus === 'failed'}
+        onAccept={reloadCalendar}
+        onReject={onClose}
+      />
+    );
+  }
   return (
     <ProposalBar
-      title={moves.length > 0 ? movedTitle : 'Nothing to move'}
-      notes={listShiftNotes(plan, formatTime)}
+      {...describeShift(plan, formatTime)}
       acceptLabel="Shift"
       rejectLabel="Not now"
-      canAccept={hasChanges}
+      canAccept={plan.moves.length > 0}
       onAccept={() => {
         showUndoToast('Shifted the rest of your day', applyDayShift(context, plan));
         onClose();

@@ -1,6 +1,7 @@
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { getFocusedMinutes } from '@/domain/timeboxes/timeboxSessions';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
@@ -14,7 +15,7 @@ interface TimeboxDescription {
 function getProgressNote(entry: TimeboxEntry): string | undefined {
   if (entry.status === 'active') return 'In focus';
   if (entry.status === 'missed') return 'Missed';
-  const focusedMinutes = entry.sessions.reduce((totalMinutes, { actualMin }) => totalMinutes + actualMin, 0);
+  const focusedMinutes = getFocusedMinutes(entry.sessions);
   if (focusedMinutes > 0) return `${formatDuration(focusedMinutes)} focused`;
   return entry.status === 'done' && !isTimeboxChecked(entry) ? 'Session done' : undefined;
 }

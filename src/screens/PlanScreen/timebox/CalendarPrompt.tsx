@@ -1,13 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, IconButton } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useToday } from '@/context/TimeContext';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { CALENDAR_EVENTS_QUERY_KEY, useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
 import { useDeviceValue } from '@/hooks/store/useLocalValue';
 import { usePermission } from '@/hooks/device/usePermission';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
@@ -19,13 +16,11 @@ const isPromptAnsweredValue: LocalValue<boolean> = {
   defaultValue: false,
 };
 
-/** Offers calendar access beside a timeline until the user answers, and reports events that cannot be read. */
+/** Offers calendar access beside a timeline until the user answers. */
 export function CalendarPrompt(): ReactElement | null {
   const styles = useStyles();
   const { openSystemSettings } = useServices();
-  const queryClient = useQueryClient();
   const { status, requestPermission } = usePermission('calendar');
-  const { isError } = useCalendarEventsQuery(useToday());
   const [isAnswered, setIsAnswered] = useDeviceValue(isPromptAnsweredValue);
   const [wasRefused, setWasRefused] = useState(false);
 
@@ -37,19 +32,6 @@ export function CalendarPrompt(): ReactElement | null {
   function dismissPrompt(): void {
     setWasRefused(false);
     setIsAnswered(true);
-  }
-
-  if (isError) {
-    const reloadEvents = (): void =>
-      void queryClient.invalidateQueries({ queryKey: [CALENDAR_EVENTS_QUERY_KEY] });
-    return (
-      <Banner
-        icon="calendar-outline"
-        tone="event"
-        message="Your calendar couldn’t be read"
-        action={{ label: 'Retry', onPress: reloadEvents }}
-      />
-    );
   }
 
   const isAwaitingAnswer = status === 'undetermined' && !isAnswered;

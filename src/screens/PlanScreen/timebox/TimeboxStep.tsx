@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProposalBar } from '@/components/timeline/ProposalBar';
 import type { ProposedTimebox } from '@/components/timeline/boxes/ProposalBox';
+import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
 import { Timeline } from '@/components/timeline/Timeline';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
@@ -87,7 +88,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
             onPress={arrangeTasks}
           />
         </View>
-        {!proposal && <CalendarPrompt />}
+        {!proposal && (schedule.calendarStatus === 'failed' ? <CalendarErrorBanner /> : <CalendarPrompt />)}
       </View>
       <Timeline
         schedule={schedule}

@@ -12,7 +12,6 @@ import {
   type ScheduleRequest,
   type ScheduleTask,
 } from '@/contracts/aiSchedule';
-import type { LocalDate } from '@/contracts/records';
 import {
   arrangeTasksLocally,
   selectValidPlacements,
@@ -24,9 +23,8 @@ import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import type { AppServices } from '@/services/AppServices';
 import { FunctionError } from '@/services/functions/FunctionsClient';
-import { useCalendarEventsQuery } from '@/hooks/schedule/useCalendarEvents';
+import type { CalendarStatus } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { usePermission } from '@/hooks/device/usePermission';
 import { useProGate } from '@/hooks/pro/useProGate';
 import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
@@ -89,20 +87,13 @@ async function createArrangement(
 }
 
 /** The request waits for the history and the calendar, and is made without either if its read fails. */
-function useInputStatus(date: LocalDate): { isLoading: boolean; hasCalendarError: boolean } {
+function useIsLoadingInputs(calendarStatus: CalendarStatus): boolean {
   const isHistoryLoaded = useIsHistoryLoaded();
   const storageFailure = useStorageFailure();
-  const permission = usePermission('calendar');
-  const eventsQuery = useCalendarEventsQuery(date);
-  const isLoadingHistory = !isHistoryLoaded && storageFailure === null;
-  const isLoadingPermission = permission.status === undefined && !permission.isLoadingError;
-  return {
-    isLoading: isLoadingHistory || isLoadingPermission || eventsQuery.isLoading,
-    hasCalendarError: permission.isLoadingError || eventsQuery.isError,
-  };
+  return (!isHistoryLoaded && storageFailure === null) || calendarStatus === 'loading';
 }
 
-export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
+export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule): AiArrange {
   const { date, timeZone, workingInterval } = axis;
   const services = useServices();
   const context = useWriteContext();
@@ -113,7 +104,8 @@ export function useAiArrange({ axis, freeWindows }: DaySchedule): AiArrange {
   const showUndoToast = useShowUndoToast();
 
   const { runWithPro } = useProGate('aiArrange');
-  const { isLoading: isLoadingInputs, hasCalendarError } = useInputStatus(date);
+  const isLoadingInputs = useIsLoadingInputs(calendarStatus);
+  const hasCalendarError = calendarStatus === 'failed';
 
   // A press is queued, because the inputs can still be loading and the Paywall can replace the workspace.
   const [isQueued, setIsQueued] = useState(false);
