@@ -1,10 +1,14 @@
-import type { FocusSession, Instant } from '@/contracts/records';
+import type { FocusSession, Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
+import { getPlanningDateBounds } from '@/domain/dates/planningDate';
 import { MINUTE_MS, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { isSessionInProgress } from '@/domain/focus/focusSessions';
 import type { DayReader, RecordIndex } from '@/storage/records/RecordStore';
 
+import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
+
+const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 export const sessionsByTimebox: RecordIndex<'focusSession'> = {
   type: 'focusSession',
@@ -15,9 +19,24 @@ function sortByStart(sessions: readonly FocusSession[]): FocusSession[] {
   return [...sessions].sort((first, second) => first.startedAt - second.startedAt);
 }
 
-/** The sessions that start inside `interval`, earliest first, sleep sessions included. */
-export function listSessions(records: DayReader, interval: Interval): FocusSession[] {
+function listSessions(records: DayReader, interval: Interval): FocusSession[] {
   return sortByStart(records.listByStart('focusSession', interval));
+}
+
+/**
+ * The sessions that count on `date`, earliest first, sleep sessions included. A session counts wholly on its
+ * timebox's date, else on the planning date of its start, so the days of a week add up to the week.
+ */
+export function listDaySessions(records: DayReader, date: LocalDate, timeZone: string): FocusSession[] {
+  const bounds = getPlanningDateBounds(date, getSettings(records).workingHours, timeZone);
+  // A timebox can lie outside its date, after travel or past midnight.
+  const candidates = listSessions(records, { start: bounds.start - DAY_MS, end: bounds.end + DAY_MS });
+  return candidates.filter(({ timeboxId, startedAt }) => {
+    const timebox = timeboxId ? records.getRecord('timebox', timeboxId) : undefined;
+    if (timebox?.date) return timebox.date === date;
+    const start = timebox?.start ?? startedAt;
+    return start >= bounds.start && start < bounds.end;
+  });
 }
 
 export function listTimeboxSessions(records: DayReader, timeboxId: string): FocusSession[] {
@@ -31,8 +50,7 @@ export function findRemoteSession(
   localTimerId: string | undefined,
 ): FocusSession | undefined {
   // The window extends past `now` because the other device's clock can be ahead.
-  const dayMs = MINUTES_PER_DAY * MINUTE_MS;
-  return listSessions(records, { start: now - dayMs, end: now + dayMs })
+  return listSessions(records, { start: now - DAY_MS, end: now + DAY_MS })
     .filter((session) => session.id !== localTimerId && isSessionInProgress(session, now))
     .at(-1);
 }

@@ -8,7 +8,7 @@ import {
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { getDayCounts, getWeekCounts } from './dayPlans';
-import { listSessions } from './focusSessions';
+import { listDaySessions } from './focusSessions';
 
 export const focusSessionsByTask: RecordIndex<'focusSession'> = {
   type: 'focusSession',
@@ -36,9 +36,10 @@ function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
 
 export function getStatistics(records: RecordReader, range: DayRange): Statistics {
   const dates = range.days.map(({ date }) => date);
+  const sessionsByDay = dates.map((date) => listDaySessions(records, date, range.timeZone));
   const taskTimes = listTaskTimes(records, range);
   return {
-    ...computeFocusStatistics(listSessions(records, range), range),
+    ...computeFocusStatistics(sessionsByDay, range),
     ...(dates.length === 1 ? getDayCounts(records, dates[0]!) : getWeekCounts(records, dates)),
     taskTimes,
     estimatedMinutes: sumBy(taskTimes, ({ estimatedMinutes }) => estimatedMinutes),

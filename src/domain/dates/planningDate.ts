@@ -1,6 +1,7 @@
 import type { Instant, LocalDate, Timebox } from '@/contracts/records';
 
 import { addDaysToDate } from './calendarDates';
+import type { Interval } from './intervals';
 import { getDayInterval, getLocalDate, HOUR_MS } from './wallClock';
 import { getPlanningInterval, isCrossingMidnight, type WorkingHours } from './workingHours';
 
@@ -13,6 +14,18 @@ export function getPlanningDate(instant: Instant, workingHours: WorkingHours, ti
   if (!isCrossingMidnight(workingHours)) return date;
   const previousDate = addDaysToDate(date, -1);
   return instant < getPlanningInterval(previousDate, workingHours, timeZone).end ? previousDate : date;
+}
+
+/** The instants whose planning date is `date`. */
+export function getPlanningDateBounds(
+  date: LocalDate,
+  workingHours: WorkingHours,
+  timeZone: string,
+): Interval {
+  return {
+    start: getPlanningInterval(addDaysToDate(date, -1), workingHours, timeZone).end,
+    end: getPlanningInterval(date, workingHours, timeZone).end,
+  };
 }
 
 /** The date that `timebox` was planned for. Format 1 stored none, so its start decides. */

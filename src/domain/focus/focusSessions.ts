@@ -4,10 +4,10 @@ import type { Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { clamp } from '@/utils/clamp';
 
-/** A session counts wholly in the interval in which it started, so the days of a week add up to the week. */
-export function sumFocusMinutes(sessions: readonly FocusSession[], { start, end }: Interval): number {
+/** Sleep is not focus. */
+export function sumFocusMinutes(sessions: readonly FocusSession[]): number {
   return sessions
-    .filter(({ mode, startedAt }) => mode !== 'sleep' && startedAt >= start && startedAt < end)
+    .filter(({ mode }) => mode !== 'sleep')
     .reduce((total, session) => total + session.actualMin, 0);
 }
 

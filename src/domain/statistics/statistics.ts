@@ -45,17 +45,21 @@ function splitByHour(intervals: readonly Interval[], { hourStarts }: DayRange): 
   return focusMsByHour.map((focusMs) => Math.round(focusMs / MINUTE_MS));
 }
 
-/** `sessions` start inside `range`. Sleep is not focus, but its blocked attempts count. */
-export function computeFocusStatistics(sessions: readonly FocusSession[], range: DayRange): FocusStatistics {
+/** `sessionsByDay` has one list for each day of `range`. Sleep is not focus, but its blocked attempts count. */
+export function computeFocusStatistics(
+  sessionsByDay: readonly FocusSession[][],
+  range: DayRange,
+): FocusStatistics {
+  const sessions = sessionsByDay.flat();
   const focusSessions = sessions.filter(({ mode, actualMin }) => mode !== 'sleep' && actualMin > 0);
   return {
-    focusMinutes: sumFocusMinutes(focusSessions, range),
+    focusMinutes: sumFocusMinutes(sessions),
     sessionCount: focusSessions.length,
     focusMinutesByHour: splitByHour(
       focusSessions.flatMap(({ focusIntervals }) => focusIntervals),
       range,
     ),
-    focusMinutesByDay: range.days.map((day) => sumFocusMinutes(focusSessions, day)),
+    focusMinutesByDay: sessionsByDay.map((daySessions) => sumFocusMinutes(daySessions)),
     blockedAttempts: sumBy(sessions, ({ blockedAttempts }) => blockedAttempts),
   };
 }

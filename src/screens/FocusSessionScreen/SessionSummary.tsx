@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SummaryHeading } from '@/components/timers/SummaryHeading';
@@ -12,21 +12,19 @@ import {
   StackHeader,
   StatTiles,
 } from '@/components/ui';
-import { useTimeZone, useToday } from '@/context/TimeContext';
+import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { FocusSession } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDayInterval } from '@/domain/dates/wallClock';
-import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { formatCount } from '@/domain/text/formatCount';
 import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
 import { formatDurationMs, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
+import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
-import { listSessions } from '@/repositories/focusSessions';
 
 export function SessionSummary({
   timer,
@@ -40,11 +38,7 @@ export function SessionSummary({
   const showUndoToast = useShowUndoToast();
   const formatTime = useFormatTime();
   const today = useToday();
-  const timeZone = useTimeZone();
-  const dayInterval = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
-  const todayMinutes =
-    useDayRecords([today], (records) => sumFocusMinutes(listSessions(records, dayInterval), dayInterval)) ??
-    0;
+  const todayMinutes = useFocusMinutes(today);
   const canMarkDone = useRecords((records) => hasOpenWork(records, session));
   const elapsedMs = sumIntervalsMs(timer.pastIntervals);
   const fraction = elapsedMs / sumPhasesMs(timer.phases);

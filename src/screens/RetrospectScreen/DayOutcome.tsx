@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, RingGauge, Typography } from '@/components/ui';
-import { useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDayInterval } from '@/domain/dates/wallClock';
-import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/dayPlans';
-import { listSessions } from '@/repositories/focusSessions';
 import { spacing } from '@/theme';
 
 function getEncouragement(doneCount: number, plannedCount: number): string {
@@ -20,11 +17,9 @@ function getEncouragement(doneCount: number, plannedCount: number): string {
 }
 
 export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
-  const day = getDayInterval(date, useTimeZone());
   const { plannedCount, doneCount } =
     useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
-  const focusMinutes =
-    useDayRecords([date], (records) => sumFocusMinutes(listSessions(records, day), day)) ?? 0;
+  const focusMinutes = useFocusMinutes(date);
   const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
   return (
     <Card accessible style={styles.card}>

@@ -1,15 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, PressableArea, ProgressBar, Typography } from '@/components/ui';
-import { useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getDayInterval } from '@/domain/dates/wallClock';
-import { sumFocusMinutes } from '@/domain/focus/focusSessions';
 import type { Progress } from '@/domain/tasks/progress';
-import { useDayRecords } from '@/hooks/store/useRecords';
-import { listSessions } from '@/repositories/focusSessions';
+import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 /** Extends the row's 18 points of text to a full touch target. */
@@ -26,10 +22,7 @@ export function DayProgress({
   doneCount,
   onPress,
 }: DayProgressProps): ReactElement | null {
-  const timeZone = useTimeZone();
-  const day = useMemo(() => getDayInterval(date, timeZone), [date, timeZone]);
-  const focusedMinutes =
-    useDayRecords([date], (records) => sumFocusMinutes(listSessions(records, day), day)) ?? 0;
+  const focusedMinutes = useFocusMinutes(date);
   if (plannedCount === 0 && focusedMinutes === 0) return null;
 
   const doneText = `${doneCount} of ${plannedCount} done`;

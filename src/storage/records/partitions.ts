@@ -51,8 +51,8 @@ export function listIntervalPartitions({ start, end }: Interval): Partition[] {
   return partitions;
 }
 
-/** Includes the 24 hours before `date`, where a timebox that crosses midnight starts. */
+/** Includes the 24 hours before and after `date`, because timeboxes and working hours can cross midnight. */
 export function listDayPartitions(date: LocalDate, timeZone: string): Partition[] {
   const { start, end } = getDayInterval(date, timeZone);
-  return listIntervalPartitions({ start: start - DAY_MS, end });
+  return listIntervalPartitions({ start: start - DAY_MS, end: end + DAY_MS });
 }
