@@ -18,7 +18,7 @@ test('stores only the setting that changed', async () => {
   await pressControl('Set time');
   expect((await readStoredRecords(services)).getRecord('settings', 'settings')).toEqual({
     id: 'settings',
-    workingHours: { start: '08:00', end: '02:00' },
+    workingHours: { end: '02:00' },
   });
 });
 
