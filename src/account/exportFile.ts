@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { omitDeletedText } from '@/contracts/deletedText';
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_IMPORT_LENGTH, MAX_RECORD_BYTES } from '@/contracts/limits';
 import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import { isRecordType, isWritableRecordType } from '@/contracts/recordRules';
@@ -22,7 +23,7 @@ const contentSchema = z.object({ records: z.array(z.unknown()) });
 /** Leaves out the records that only a newer version can read. The server keeps those. */
 export function serializeExportFile(storedRecords: readonly StoredRecord[], exportedAt: Instant): string {
   const records = storedRecords.flatMap(({ record, isInvalid }) =>
-    isRecordType(record.type) && !isInvalid ? record : [],
+    isRecordType(record.type) && !isInvalid ? omitDeletedText(record) : [],
   );
   return JSON.stringify({
     format: FILE_FORMAT,

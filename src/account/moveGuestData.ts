@@ -1,4 +1,5 @@
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
+import { detachBaseSlots } from '@/contracts/textVersions';
 import { copyDamagedSegments } from '@/storage/segments/damagedSegments';
 import type { Namespace } from '@/storage/openNamespace';
 import type { StoredRecord } from '@/storage/records/StoredRecord';
@@ -12,6 +13,7 @@ const GUEST_SETTINGS_TIMESTAMP = 1;
 
 function selectGuestRecord({ record }: StoredRecord): SyncRecord {
   const { type, id, fields } = record;
+  if (type === 'dayPlan') return detachBaseSlots(record);
   return type === 'settings' ? createSyncRecord(type, id, fields, GUEST_SETTINGS_TIMESTAMP) : record;
 }
 

@@ -1,5 +1,6 @@
 import { listMergeUnitFields } from './recordRules';
 import type { SyncRecord } from './syncRecord';
+import { alignSlots } from './textVersions';
 
 function serializeUnit(record: SyncRecord, unitFields: readonly string[]): string {
   return JSON.stringify(unitFields.map((field) => record.fields[field]));
@@ -13,11 +14,7 @@ function isFieldNewer(candidate: SyncRecord, current: SyncRecord, field: string)
   return serializeUnit(candidate, unitFields) > serializeUnit(current, unitFields);
 }
 
-/**
- * Merges two versions of one record: the last write wins per field, and the serialized values break a tie.
- * Commutative, associative and idempotent. Returns `current` itself if `incoming` has nothing newer.
- */
-export function mergeRecords(current: SyncRecord, incoming: SyncRecord): SyncRecord {
+function mergeFields(current: SyncRecord, incoming: SyncRecord): SyncRecord {
   const newerFields = Object.keys(incoming.fields).filter((field) => isFieldNewer(incoming, current, field));
   if (newerFields.length === 0) return current;
 
@@ -28,4 +25,13 @@ export function mergeRecords(current: SyncRecord, incoming: SyncRecord): SyncRec
     fieldUpdatedAt[field] = incoming.fieldUpdatedAt[field] ?? 0;
   }
   return { ...current, updatedAt: Math.max(current.updatedAt, incoming.updatedAt), fields, fieldUpdatedAt };
+}
+
+/**
+ * Merges two versions of one record: the last write wins per field, and the serialized values break a tie, in
+ * which null beats text. Commutative, associative and idempotent. Returns `current` itself if `incoming` has
+ * nothing newer.
+ */
+export function mergeRecords(current: SyncRecord, incoming: SyncRecord): SyncRecord {
+  return mergeFields(alignSlots(current, incoming), alignSlots(incoming, current));
 }

@@ -14,6 +14,8 @@ export interface RecordRules {
   schema: z.ZodType;
   /** The fields that hold user-entered text. Of a list field, that is each item's `title`. */
   textFields?: readonly string[];
+  /** The text field that a live record cannot lack. */
+  titleField?: string;
   /** Each group shares one timestamp, so that a merge never mixes two versions of it. */
   mergeUnits?: readonly (readonly string[])[];
   /** Objects whose keys merge separately. A write sets only the given keys, and null removes one. */
@@ -35,6 +37,7 @@ export interface RecordRules {
 export const RECORD_RULES = {
   task: {
     schema: taskFieldsSchema,
+    titleField: 'title',
     textFields: ['title', 'notes'],
     objectFields: ['carriedFrom'],
     partitionField: 'date',
@@ -47,9 +50,14 @@ export const RECORD_RULES = {
     partitionField: 'start',
   },
   focusSession: { schema: focusSessionFieldsSchema, textFields: ['title'], partitionField: 'startedAt' },
-  routine: { schema: routineFieldsSchema, textFields: ['name', 'steps'], listFields: ['steps'] },
+  routine: {
+    schema: routineFieldsSchema,
+    titleField: 'name',
+    textFields: ['name', 'steps'],
+    listFields: ['steps'],
+  },
   routineRun: { schema: routineRunFieldsSchema, partitionField: 'date' },
-  habit: { schema: habitFieldsSchema, textFields: ['name'] },
+  habit: { schema: habitFieldsSchema, titleField: 'name', textFields: ['name'] },
   habitCheck: {
     schema: habitCheckFieldsSchema,
     partitionField: 'date',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getRecordRules } from './recordRules';
 import { instantSchema, recordIdSchema, type Instant } from './records/primitives';
 
 /** The envelope only. `type` is open, so that the types of newer versions are preserved. */
@@ -19,8 +20,15 @@ export function getRecordKey({ type, id }: Pick<SyncRecord, 'type' | 'id'>): str
   return `${type}:${id}`;
 }
 
+/** True once a later write has cleared the title, even if another device restored the record meanwhile. */
+function isErased(record: SyncRecord): boolean {
+  const { titleField } = getRecordRules(record.type);
+  if (!titleField || record.fields[titleField] !== null) return false;
+  return record.fieldUpdatedAt[titleField] !== getCreationTime(record);
+}
+
 export function isDeleted(record: SyncRecord): boolean {
-  return record.fields.deleted === true;
+  return record.fields.deleted === true || isErased(record);
 }
 
 /** The earliest field timestamp. */

@@ -40,7 +40,8 @@ export function parseEnvelope(value: unknown): SyncRecord | null {
 function isClearedText(record: SyncRecord, { path: [field] }: z.core.$ZodIssue): boolean {
   const { textFields = [] } = getRecordRules(record.type);
   return (
-    isDeleted(record) && textFields.some((textField) => textField === field && record.fields[field] === null)
+    isDeleted(record) &&
+    textFields.some((textField) => textField === field && (record.fields[field] ?? null) === null)
   );
 }
 

@@ -27,7 +27,7 @@ export function getRemoveFutureTimeboxChanges(
     .map(({ id }) => ({ operation: 'delete', type: 'timebox', id }));
 }
 
-/** For a task that is deleted. Its past timeboxes take over its title, because the deletion clears it. */
+/** For a task that is deleted. Its past timeboxes take over its title, because reads hide the task. */
 export function getDeleteTaskTimeboxChanges({ records, clock }: WriteContext, task: Task): RecordChange[] {
   const now = clock.getNow();
   return listTaskTimeboxes(records, task.id).map((timebox) =>

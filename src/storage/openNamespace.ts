@@ -41,6 +41,8 @@ export interface Namespace {
   close(): void;
 }
 
+const DEVICE_ID_LENGTH = 10;
+
 export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId' | 'reportError'>;
 
 /**
@@ -54,6 +56,8 @@ export async function openNamespace(
 ): Promise<Namespace> {
   const { clock, createId, reportError } = services;
   const storage = scopeStorage(services.storage, name);
+  // `name` ends in a random id that this device created.
+  const deviceId = name.replace(/\W/g, '').slice(-DEVICE_ID_LENGTH);
   const queue = createSerialQueue();
   const emitter = createEmitter();
   const table = createRecordTable([...PARTITION_INDEXES, ...(indexes as RecordIndex<RecordType>[])]);
@@ -74,6 +78,7 @@ export async function openNamespace(
   const segments = await openSegmentStore({
     storage,
     table,
+    deviceId,
     replaceDamagedSegment: (segmentId, text) =>
       replaceDamagedSegment(storage, syncState, { segmentId, text, copyId: createId() }),
   });
@@ -150,6 +155,7 @@ export async function openNamespace(
       ...createRecordQueries(table),
       write: createRecordWriter({
         table,
+        deviceId,
         commitRecords,
         getNow: () => Math.round(clock.getNow() + syncState.getState().serverTimeOffsetMs),
       }),

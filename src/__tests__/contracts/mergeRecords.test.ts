@@ -15,7 +15,14 @@ const recordArbitrary = fc
     duration: fc.integer({ min: 1, max: 12 }),
     intervalUpdatedAt: timestampArbitrary,
     stampedFields: fc.dictionary(
-      fc.constantFrom('title', 'status', 'deleted', 'constructor'),
+      fc.constantFrom(
+        'title',
+        'status',
+        'deleted',
+        'constructor',
+        'versions.base.title',
+        'versions.phone0.title',
+      ),
       stampedValueArbitrary,
     ),
   })

@@ -112,8 +112,8 @@ test('a later reorder does not resurrect a deleted task', async () => {
   expect(phones.map(listTaskTitles)).toEqual([[], []]);
 });
 
-test('the server keeps a tombstone without the text', async () => {
-  deleteTask(phoneA, taskId);
+test('the server keeps an erased task as a tombstone without the text', async () => {
+  phoneA.records.write([{ operation: 'erase', type: 'task', id: taskId }]);
   await phoneA.syncNow();
 
   expect(backend.listRecords(uid)[0].fields).toMatchObject({ deleted: true, title: null, notes: null });

@@ -1,5 +1,7 @@
 import type { RecordTypeWith } from '@/contracts/recordRules';
 import type { Entity, LocalDate, RecordFields, RecordType, WritableRecordType } from '@/contracts/records';
+import type { SyncRecord } from '@/contracts/syncRecord';
+import type { OtherVersion } from '@/contracts/textVersions';
 import type { Interval } from '@/domain/dates/intervals';
 
 /** Types that have a `date` field. */
@@ -7,11 +9,22 @@ export type DatedRecordType = RecordTypeWith<{ partitionField: 'date' }>;
 /** Types that are positioned by an instant: `start` and `startedAt`. */
 export type TimedRecordType = RecordTypeWith<{ partitionField: 'start' | 'startedAt' }>;
 
+interface FieldsChange<Type extends WritableRecordType> {
+  type: Type;
+  id: string;
+  /**
+   * The text that the user's editor or draft started from. Text that another device has written since then is
+   * kept as an other version. Without it, the stored text counts as seen.
+   */
+  seenFields?: Partial<RecordFields<Type>>;
+}
+
 export type RecordChange = {
   [Type in WritableRecordType]:
-    | { operation: 'upsert'; type: Type; id: string; fields: RecordFields<Type> }
-    | { operation: 'update'; type: Type; id: string; fields: Partial<RecordFields<Type>> }
-    | { operation: 'delete'; type: Type; id: string };
+    | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
+    | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
+    | { operation: 'delete' | 'erase'; type: Type; id: string }
+    | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
 }[WritableRecordType];
 
 /** Reverts one write with a later write, so it also works after a sync. */
@@ -39,6 +52,8 @@ export interface LaunchReader {
   listUndated<Type extends Exclude<RecordType, RecordTypeWith<{ partitionField: string }>>>(
     type: Type,
   ): readonly Entity<Type>[];
+  /** The text of a live record that a write replaced without its author having seen it, newest first. */
+  listOtherVersions(type: RecordType, id: string): OtherVersion[];
   /** True until the server has accepted the record's last change. */
   isDirty(type: RecordType, id: string): boolean;
 }
@@ -56,6 +71,8 @@ export interface DayReader extends LaunchReader {
 /** Every read, including those that need the whole history. */
 export interface RecordReader extends DayReader {
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
+  /** The deleted records of every type that still hold text, in stored form. */
+  listRestorableRecords(): SyncRecord[];
   /** Linear in the history of `type`. */
   listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[];
 }
@@ -66,8 +83,8 @@ export interface RecordStore extends RecordReader {
   isHistoryLoaded(): boolean;
   /**
    * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
-   * sets the given fields; `update` and `delete` skip a missing or deleted record. Throws, and applies
-   * nothing, if a record would fail its schema.
+   * sets the given fields; `update` and `delete` skip a missing or deleted record. `delete` keeps the text for
+   * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing, if a record would fail its schema.
    */
   write(changes: readonly RecordChange[]): Undo;
   /** Loads one day ahead of the history. */

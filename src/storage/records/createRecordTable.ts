@@ -1,3 +1,4 @@
+import { hasDeletedText } from '@/contracts/deletedText';
 import { nestFields } from '@/contracts/nestedFields';
 import type { Entity, RecordType } from '@/contracts/records';
 import { isDeleted } from '@/contracts/syncRecord';
@@ -36,6 +37,8 @@ export interface RecordTable {
   /** Dirty and not rejected. */
   readonly pendingRows: ReadonlySet<Row>;
   readonly rejectedRows: ReadonlySet<Row>;
+  /** Deleted, and still holding text. */
+  readonly restorableRows: ReadonlySet<Row>;
 }
 
 const EMPTY_LIST: readonly never[] = [];
@@ -72,6 +75,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   const tablesByType = new Map<string, TypeTable>();
   const pendingRows = new Set<Row>();
   const rejectedRows = new Set<Row>();
+  const restorableRows = new Set<Row>();
 
   function getTypeTable(type: string): TypeTable {
     let table = tablesByType.get(type);
@@ -107,6 +111,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
         updateIndexEntry(index, buckets, entity, true);
       });
       row.entity = entity;
+      setMembership(restorableRows, row, !entity && !stored.isInvalid && hasDeletedText(stored.record));
     }
     row.stored = stored;
     setMembership(pendingRows, row, stored.isDirty && stored.rejectionReason === null);
@@ -133,5 +138,6 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     listByIndex,
     pendingRows,
     rejectedRows,
+    restorableRows,
   };
 }

@@ -12,6 +12,7 @@ interface RecordWriterOptions {
   table: RecordTable;
   /** The device's time, corrected by the server's. */
   getNow: () => Instant;
+  deviceId: string;
   commitRecords: (storedRecords: readonly StoredRecord[]) => void;
 }
 
@@ -19,17 +20,18 @@ interface RecordWriterOptions {
 export function createRecordWriter({
   table,
   getNow,
+  deviceId,
   commitRecords,
 }: RecordWriterOptions): (changes: readonly Change[]) => Undo {
   return function writeChanges(changes) {
-    const now = getNow();
+    const origin = { now: getNow(), deviceId };
     const stagedRecords = new Map<string, StoredRecord>();
     const inverseChanges: Change[] = [];
 
     for (const change of changes) {
       const key = getRecordKey(change);
       const before = stagedRecords.get(key) ?? table.getRow(change.type, change.id)?.stored;
-      const record = applyChange(before?.record, change, now);
+      const record = applyChange(before?.record, change, origin);
       if (!record || record === before?.record) continue;
 
       const error = recordIdSchema.safeParse(record.id).success ? findFieldError(record) : 'id is malformed';

@@ -1,74 +1,108 @@
 import { flattenFields, listTextFields, type Fields } from '@/contracts/nestedFields';
-import { getRecordRules, listMergeUnitFields } from '@/contracts/recordRules';
-import type { Instant, WritableRecordType } from '@/contracts/records';
+import { getRecordRules } from '@/contracts/recordRules';
+import type { WritableRecordType } from '@/contracts/records';
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
+import {
+  addVersion,
+  isSlot,
+  isWrittenByDevice,
+  listOtherVersions,
+  listVersionedFields,
+  removeVersion,
+  type OtherVersion,
+} from '@/contracts/textVersions';
 
-/** A RecordChange, or an undo: `revert` for an update and `restore` for a delete, with fields in stored form. */
+import { getNextTimestamp, writeFields, type WriteOrigin } from './writeFields';
+
+interface FieldsChange {
+  operation: 'upsert' | 'update' | 'restore' | 'revert';
+  fields?: Fields;
+  seenFields?: Fields;
+}
+
+/** A RecordChange, or an undo: `revert` for an update, with `fields` in stored form, and `addVersion` for `discardVersion`. */
 export type Change = { type: WritableRecordType; id: string } & (
-  { operation: 'upsert' | 'update' | 'revert' | 'restore'; fields: Fields } | { operation: 'delete' }
+  | FieldsChange
+  | { operation: 'delete' | 'erase' }
+  | { operation: 'discardVersion' | 'addVersion'; version: OtherVersion }
 );
 
-function isSameValue(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
-}
-
-/** Sets the fields that differ, and gives only those a new timestamp. Returns `record` itself if none does. */
-export function setFields(record: SyncRecord, fields: Fields, now: Instant): SyncRecord {
-  const changedFields = Object.keys(fields).filter(
-    (field) => fields[field] !== undefined && !isSameValue(fields[field], record.fields[field]),
-  );
-  if (changedFields.length === 0) return record;
-
-  const stampedFields = changedFields.flatMap((field) => listMergeUnitFields(record.type, field));
-  // The text shares the timestamp of `deleted`, so that no merge yields a live record without its text.
-  if (changedFields.includes('deleted')) stampedFields.push(...listTextFields(record.type, record.fields));
-
-  const updatedAt = Math.max(now, record.updatedAt + 1);
-  const nextFields = { ...record.fields };
-  const fieldUpdatedAt = { ...record.fieldUpdatedAt };
-  for (const field of changedFields) nextFields[field] = fields[field];
-  for (const field of stampedFields) fieldUpdatedAt[field] = updatedAt;
-  return { ...record, updatedAt, fields: nextFields, fieldUpdatedAt };
-}
-
-function createRecord(type: string, id: string, fields: Fields, now: Instant): SyncRecord {
+function createRecord(type: string, id: string, fields: Fields, { now, deviceId }: WriteOrigin): SyncRecord {
   const { isShared, mergeUnits = [] } = getRecordRules(type);
   // A null in a shared record would erase what another device wrote.
   const setEntries = Object.entries(fields).filter(
     ([, value]) => value !== undefined && !(value === null && isShared),
   );
   const unitEntries = mergeUnits.flat().map((field) => [field, null]);
-  return createSyncRecord(
+  const record = createSyncRecord(
     type,
     id,
     { ...Object.fromEntries([...unitEntries, ...setEntries]), deleted: false },
     now,
   );
+  if (!isShared) return record;
+  // Another device can create the same record with other text.
+  return listVersionedFields(type, record.fields).reduce(
+    (result, field) => addVersion(result, { field, text: String(record.fields[field]) }, deviceId, now),
+    record,
+  );
 }
 
-function deleteRecord(record: SyncRecord, now: Instant): SyncRecord {
+function eraseRecord(record: SyncRecord, origin: WriteOrigin): SyncRecord {
   const clearedText = Object.fromEntries(
     listTextFields(record.type, record.fields).map((field) => [field, null]),
   );
-  return setFields(record, { ...clearedText, deleted: true }, now);
+  const clearedRecord = writeFields(record, { ...clearedText, deleted: true }, origin);
+  return listOtherVersions(clearedRecord).reduce(removeVersion, clearedRecord);
+}
+
+/** The text fields that another device has changed since the author of the change read `seenFields`. */
+function listUnseenFields(record: SyncRecord, seenFields: Fields, deviceId: string): string[] {
+  return listVersionedFields(record.type, seenFields).filter(
+    (field) => record.fields[field] !== seenFields[field] && !isWrittenByDevice(record, field, deviceId),
+  );
+}
+
+function applyFieldsChange(
+  record: SyncRecord,
+  { operation, fields = {}, seenFields = {} }: FieldsChange,
+  origin: WriteOrigin,
+): SyncRecord {
+  const storedFields = operation === 'revert' ? fields : flattenFields(record.type, fields, record.fields);
+  if (!isDeleted(record)) {
+    if (operation === 'restore') return record;
+    return writeFields(record, storedFields, origin, listUnseenFields(record, seenFields, origin.deviceId));
+  }
+  if (operation === 'update' || operation === 'revert') return record;
+  const restoredRecord = writeFields(record, { ...storedFields, deleted: false }, origin);
+  // An erased record stays deleted unless `fields` gives it a title.
+  return isDeleted(restoredRecord) ? record : restoredRecord;
 }
 
 /** Returns `record` itself if `change` does not apply or changes nothing. */
 export function applyChange(
   record: SyncRecord | undefined,
   change: Change,
-  now: Instant,
+  origin: WriteOrigin,
 ): SyncRecord | undefined {
-  if (change.operation === 'delete') return record && !isDeleted(record) ? deleteRecord(record, now) : record;
-  const { operation, type, id } = change;
-  const isUndo = operation === 'revert' || operation === 'restore';
-  const fields = isUndo ? change.fields : flattenFields(type, change.fields, record?.fields);
-
-  if (!record) return operation === 'upsert' ? createRecord(type, id, fields, now) : undefined;
-  if (!isDeleted(record)) return operation === 'restore' ? record : setFields(record, fields, now);
-  const isRestored = operation === 'upsert' || operation === 'restore';
-  return isRestored ? setFields(record, { ...fields, deleted: false }, now) : record;
+  if (!record) {
+    if (change.operation !== 'upsert') return undefined;
+    return createRecord(change.type, change.id, flattenFields(change.type, change.fields ?? {}), origin);
+  }
+  switch (change.operation) {
+    case 'delete':
+      return isDeleted(record) ? record : writeFields(record, { deleted: true }, origin);
+    case 'erase':
+      return eraseRecord(record, origin);
+    case 'discardVersion':
+      return removeVersion(record, change.version);
+    case 'addVersion':
+      if (isDeleted(record)) return record;
+      return addVersion(record, change.version, origin.deviceId, getNextTimestamp(record, origin.now));
+    default:
+      return applyFieldsChange(record, change, origin);
+  }
 }
 
 function getUnsetValue(type: WritableRecordType, field: string): unknown {
@@ -76,19 +110,27 @@ function getUnsetValue(type: WritableRecordType, field: string): unknown {
   return defaults[field] ?? null;
 }
 
-/** The change that reverts the step from `before` to `after`. */
-export function getInverseChange(
-  { type, id }: Change,
-  before: SyncRecord | undefined,
-  after: SyncRecord,
-): Change {
+/** The change that reverts the step from `before` to `after`. An erased record cannot be restored. */
+export function getInverseChange(change: Change, before: SyncRecord | undefined, after: SyncRecord): Change {
+  const { type, id } = change;
+  if ('version' in change) {
+    return { ...change, operation: change.operation === 'addVersion' ? 'discardVersion' : 'addVersion' };
+  }
+  if (isDeleted(after)) return { operation: 'restore', type, id };
   const isCreation = !before || isDeleted(before);
   if (isCreation && !getRecordRules(type).isShared) return { operation: 'delete', type, id };
 
   const previousFields = before?.fields ?? { date: after.fields.date };
   const revertedEntries = Object.keys(after.fields)
-    .filter((field) => field !== 'deleted' && after.fieldUpdatedAt[field] === after.updatedAt)
+    .filter(
+      (field) => field !== 'deleted' && !isSlot(field) && after.fieldUpdatedAt[field] === after.updatedAt,
+    )
     .map((field) => [field, previousFields[field] ?? getUnsetValue(type, field)]);
-  const operation = isDeleted(after) ? 'restore' : 'revert';
-  return { operation, type, id, fields: Object.fromEntries(revertedEntries) };
+  return {
+    operation: 'revert',
+    type,
+    id,
+    fields: Object.fromEntries(revertedEntries),
+    seenFields: after.fields,
+  };
 }

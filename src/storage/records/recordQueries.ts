@@ -1,5 +1,6 @@
 import { RECORD_RULES, RECORD_TYPES } from '@/contracts/recordRules';
 import type { Entity, Instant, RecordType } from '@/contracts/records';
+import { listOtherVersions } from '@/contracts/textVersions';
 
 import type { RecordTable } from './createRecordTable';
 import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
@@ -42,6 +43,11 @@ export function createRecordQueries(table: RecordTable): RecordReader {
     getRecord: <Type extends RecordType>(type: Type, id: string) =>
       table.getRow(type, id)?.entity as Entity<Type> | undefined,
     isDirty: (type, id) => table.getRow(type, id)?.stored.isDirty ?? false,
+    listOtherVersions(type, id) {
+      const row = table.getRow(type, id);
+      return row?.entity ? listOtherVersions(row.stored.record) : [];
+    },
+    listRestorableRecords: () => Array.from(table.restorableRows, (row) => row.stored.record),
     listAll,
     listUndated: listAll,
     listByParent: table.listByIndex,

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage
 import { createPartitionIndex } from './createPartitionIndex';
 import type { RecordTable, Row } from '../records/createRecordTable';
 import { listPartitions, LATER_PARTITION, UNDATED_PARTITION, type Partition } from '../records/partitions';
-import { setFields } from '../records/recordChanges';
+import { writeFields } from '../records/writeFields';
 import { parseSegment, serializeSegment } from './segmentFormat';
 import {
   getLastSegmentId,
@@ -29,6 +29,7 @@ const LAUNCH_LATER_SEGMENT_COUNT = 3;
 interface SegmentStoreOptions {
   storage: KeyValueStorage;
   table: RecordTable;
+  deviceId: string;
   /** Must replace the segment's value with an empty segment. */
   replaceDamagedSegment: (segmentId: SegmentId, text: string) => Promise<void>;
 }
@@ -44,12 +45,18 @@ export interface SegmentStore {
 }
 
 /** Combines a loaded record with the row that memory already has for its id. */
-function reconcileRecord(loaded: StoredRecord, row: Row): StoredRecord {
+function reconcileRecord(loaded: StoredRecord, row: Row, deviceId: string): StoredRecord {
   const { record } = row.stored;
-  // A row without a segment is a write to a deterministic id that came before the load, so it is the later one.
+  // A row without a segment is a write to a deterministic id that came before the load, so it is the later one,
+  // and its author saw none of the stored text.
   const combined =
     row.segmentId === null
-      ? setFields(loaded.record, record.fields, record.updatedAt)
+      ? writeFields(
+          loaded.record,
+          record.fields,
+          { now: record.updatedAt, deviceId },
+          Object.keys(record.fields),
+        )
       : mergeRecords(record, loaded.record);
   return { ...loaded, record: combined, isDirty: loaded.isDirty || row.stored.isDirty };
 }
@@ -57,6 +64,7 @@ function reconcileRecord(loaded: StoredRecord, row: Row): StoredRecord {
 export async function openSegmentStore({
   storage,
   table,
+  deviceId,
   replaceDamagedSegment,
 }: SegmentStoreOptions): Promise<SegmentStore> {
   const manifest = await readManifest(storage);
@@ -72,7 +80,7 @@ export async function openSegmentStore({
 
   function addLoadedRecord(loaded: StoredRecord, segmentId: SegmentId): Row {
     const existingRow = table.getRow(loaded.record.type, loaded.record.id);
-    const row = table.setRecord(existingRow ? reconcileRecord(loaded, existingRow) : loaded);
+    const row = table.setRecord(existingRow ? reconcileRecord(loaded, existingRow, deviceId) : loaded);
     row.segmentId ??= segmentId;
     for (const partition of listPartitions(row)) index.addLoadedSegment(partition, segmentId);
     return row;

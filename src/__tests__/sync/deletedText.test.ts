@@ -1,0 +1,92 @@
+import { omitDeletedText } from '@/contracts/deletedText';
+import { mergeRecords } from '@/contracts/mergeRecords';
+import { validateRecord } from '@/contracts/validateRecord';
+import {
+  createAccountPhones,
+  deleteTask,
+  disposePhones,
+  isTextStored,
+  listTaskTitles,
+  syncPhones,
+  updateTask,
+} from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
+
+let clock, backend, uid, phones, phoneA, phoneB, taskId;
+
+beforeEach(async () => {
+  ({ clock, backend, uid, phones } = await createAccountPhones(2));
+  [phoneA, phoneB] = phones;
+  taskId = seedTask(phoneA, { title: 'Secret title' });
+  updateTask(phoneA, taskId, { notes: 'Secret notes' });
+  await syncPhones(phones);
+  advanceClock();
+});
+afterEach(disposePhones);
+
+function advanceClock() {
+  clock.setNow(clock.getNow() + 1000);
+}
+
+function eraseTask({ records }) {
+  records.write([{ operation: 'erase', type: 'task', id: taskId }]);
+}
+
+test('a delete and its undo leave the earlier edits of an offline phone', async () => {
+  updateTask(phoneB, taskId, { title: 'Renamed', notes: 'Rewritten' });
+  advanceClock();
+  deleteTask(phoneA, taskId)();
+  await syncPhones(phones);
+
+  expect(phoneA.records.getRecord('task', taskId)).toMatchObject({ title: 'Renamed', notes: 'Rewritten' });
+  expect(phoneA.records.listOtherVersions('task', taskId)).toEqual([]);
+});
+
+test('an erase removes the text from the server and from every phone', async () => {
+  deleteTask(phoneA, taskId);
+  await syncPhones(phones);
+  eraseTask(phoneB);
+  await syncPhones(phones);
+
+  expect(JSON.stringify(backend.listRecords(uid))).not.toContain('Secret');
+  expect(phones.map((phone) => isTextStored(phone, 'Secret'))).toEqual([false, false]);
+});
+
+test('an erase wins over the later undo of an offline phone, and nothing is rejected', async () => {
+  const undo = deleteTask(phoneA, taskId);
+  await syncPhones(phones);
+  eraseTask(phoneB);
+  advanceClock();
+  undo();
+  await syncPhones(phones);
+
+  expect(phones.map(listTaskTitles)).toEqual([[], []]);
+  expect(validateRecord(backend.listRecords(uid)[0]).isValid).toBe(true);
+});
+
+test('an erase leaves text restorable that its author had not seen', async () => {
+  updateTask(phoneB, taskId, { notes: 'Unseen' });
+  advanceClock();
+  eraseTask(phoneA);
+  await syncPhones(phones);
+
+  expect(JSON.stringify(phoneA.records.listRestorableRecords())).toContain('Unseen');
+});
+
+describe('omitDeletedText', () => {
+  let deletedRecord;
+
+  beforeEach(() => {
+    deleteTask(phoneA, taskId);
+    [deletedRecord] = phoneA.records.listRestorableRecords();
+  });
+
+  test('returns a valid record without text', () => {
+    expect(JSON.stringify(omitDeletedText(deletedRecord))).not.toContain('Secret');
+    expect(validateRecord(omitDeletedText(deletedRecord)).isValid).toBe(true);
+  });
+
+  test('returns a record whose import clears nothing', () => {
+    expect(mergeRecords(deletedRecord, omitDeletedText(deletedRecord))).toBe(deletedRecord);
+  });
+});

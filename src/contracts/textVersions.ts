@@ -1,0 +1,139 @@
+/**
+ * Keeps text that the last write replaced without its author having seen it.
+ *
+ * A write of a text field also stores the text in a slot, the field `versions.<slotId>.<field>`, which only that
+ * device fills. It sets the slots that its author saw to null and leaves their timestamps. Null wins that tie and
+ * loses to the slot's next text, so slots merge like any field. A slot that still holds text, and differs from the
+ * field, is an other version.
+ */
+import { listTextFields, type Fields } from './nestedFields';
+import type { Instant } from './records/primitives';
+import type { SyncRecord } from './syncRecord';
+
+export interface OtherVersion {
+  /** In stored form, such as `notes` or `steps.<id>.title`. */
+  field: string;
+  text: string;
+}
+
+const SLOT_PREFIX = 'versions.';
+/** Holds the text that a field had before its first slot: that of the record's creation, or of format 1. */
+const BASE_SLOT_ID = 'base';
+/** A device fills a further slot only while its earlier text is still offered, and then reuses the oldest. */
+const MAX_SLOT_COUNT_PER_DEVICE = 3;
+
+function getSlot(slotId: string, field: string): string {
+  return `${SLOT_PREFIX}${slotId}.${field}`;
+}
+
+export function isSlot(field: string): boolean {
+  return field.startsWith(SLOT_PREFIX);
+}
+
+function getSlotField(slot: string): string {
+  return slot.slice(slot.indexOf('.', SLOT_PREFIX.length) + 1);
+}
+
+export function listSlots({ fields }: SyncRecord): string[] {
+  return Object.keys(fields).filter(isSlot);
+}
+
+function listFieldSlots(record: SyncRecord, field: string): string[] {
+  return listSlots(record).filter((slot) => getSlotField(slot) === field);
+}
+
+function listDeviceSlots(deviceId: string, field: string): string[] {
+  return Array.from({ length: MAX_SLOT_COUNT_PER_DEVICE }, (_, index) =>
+    getSlot(`${deviceId}${index}`, field),
+  );
+}
+
+function getTimestamp(record: SyncRecord, field: string): Instant {
+  return record.fieldUpdatedAt[field] ?? 0;
+}
+
+function setSlot(record: SyncRecord, slot: string, text: unknown, timestamp: Instant): SyncRecord {
+  return {
+    ...record,
+    updatedAt: Math.max(record.updatedAt, timestamp),
+    fields: { ...record.fields, [slot]: text || null },
+    fieldUpdatedAt: { ...record.fieldUpdatedAt, [slot]: timestamp },
+  };
+}
+
+/** The text fields that hold one string, which excludes the step array of format 1. */
+export function listVersionedFields(type: string, fields: Fields): string[] {
+  return listTextFields(type, fields).filter((field) => !Array.isArray(fields[field]));
+}
+
+/** A field without slots has an implicit base slot, so that unedited text is stored once. This stores it. */
+export function addBaseSlot(record: SyncRecord, field: string): SyncRecord {
+  if (!Object.hasOwn(record.fields, field) || listFieldSlots(record, field).length > 0) return record;
+  return setSlot(record, getSlot(BASE_SLOT_ID, field), record.fields[field], getTimestamp(record, field));
+}
+
+/** Adds a base slot to `record` for each field that has slots only in `other`, so that the two can be merged. */
+export function alignSlots(record: SyncRecord, other: SyncRecord): SyncRecord {
+  return listSlots(other).map(getSlotField).reduce(addBaseSlot, record);
+}
+
+/** Stores `text` in a slot of `deviceId`. `timestamp` must be later than that of any of its slots for `field`. */
+export function addVersion(
+  record: SyncRecord,
+  { field, text }: OtherVersion,
+  deviceId: string,
+  timestamp: Instant,
+): SyncRecord {
+  const slots = listDeviceSlots(deviceId, field);
+  const slot =
+    slots.find((candidate) => !record.fields[candidate]) ??
+    slots.reduce((a, b) => (getTimestamp(record, b) < getTimestamp(record, a) ? b : a));
+  return setSlot(record, slot, text, timestamp);
+}
+
+/** Empties the slots of `field` that hold `text`. Returns `record` itself if none does. */
+export function removeVersion(record: SyncRecord, { field, text }: OtherVersion): SyncRecord {
+  return listFieldSlots(record, field)
+    .filter((slot) => record.fields[slot] === text)
+    .reduce((result, slot) => setSlot(result, slot, null, getTimestamp(record, slot)), record);
+}
+
+export function isWrittenByDevice(record: SyncRecord, field: string, deviceId: string): boolean {
+  return listDeviceSlots(deviceId, field).some((slot) => record.fields[slot] === record.fields[field]);
+}
+
+/** Newest first, and each text of a field once. */
+export function listOtherVersions(record: SyncRecord): OtherVersion[] {
+  const versionsByKey = new Map<string, OtherVersion>();
+  const slots = listSlots(record).sort(
+    (a, b) => getTimestamp(record, b) - getTimestamp(record, a) || (a < b ? -1 : 1),
+  );
+  for (const slot of slots) {
+    const field = getSlotField(slot);
+    const text = record.fields[slot];
+    if (typeof text !== 'string' || text === record.fields[field]) continue;
+    versionsByKey.set(`${field}:${text}`, { field, text });
+  }
+  return [...versionsByKey.values()];
+}
+
+/**
+ * Renames the base slots of `record`. For a record that shares its id, but no history, with the one that it
+ * merges into: there the later base slot would replace the earlier.
+ */
+export function detachBaseSlots(record: SyncRecord): SyncRecord {
+  const explicitRecord = listVersionedFields(record.type, record.fields).reduce(addBaseSlot, record);
+  const renameSlots = <Value>(values: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(
+      Object.entries(values).map(([name, value]) => {
+        const isBaseSlot = name.startsWith(getSlot(BASE_SLOT_ID, ''));
+        const slotId = `${BASE_SLOT_ID}${getTimestamp(explicitRecord, name)}`;
+        return [isBaseSlot ? getSlot(slotId, getSlotField(name)) : name, value];
+      }),
+    );
+  return {
+    ...explicitRecord,
+    fields: renameSlots(explicitRecord.fields),
+    fieldUpdatedAt: renameSlots(explicitRecord.fieldUpdatedAt),
+  };
+}
