@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { omitDeletedText } from '@/contracts/deletedText';
 import { getRecordKey, isDeleted } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
 
@@ -31,7 +32,7 @@ async function assertDeviceMatches(device, serverRecords) {
   );
   const { records } = JSON.parse(await manager.exportData());
   // Comparing JSON copies keeps Jest's realms out of the comparison.
-  const expectedRecords = JSON.parse(JSON.stringify(serverRecords));
+  const expectedRecords = JSON.parse(JSON.stringify(serverRecords.map(omitDeletedText)));
   assert.deepEqual(
     indexRecordsByKey(records),
     indexRecordsByKey(expectedRecords),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 
 import { getCreationTime, getRecordKey } from '@/contracts/syncRecord';
+import { isSlot } from '@/contracts/textVersions';
 
 export const hasDeterministicId = ({ type }) => ['dayPlan', 'habitCheck', 'settings'].includes(type);
 
@@ -20,7 +21,8 @@ export function createEditLog() {
    * lost to Delete data, and one that is not `isOrdered` may get another timestamp.
    */
   function addEdits(record, fields, details) {
-    return fields.map((field) => {
+    const userFields = fields.filter((field) => !isSlot(field));
+    return userFields.map((field) => {
       const key = getRecordKey(record);
       const edit = {
         key,
