@@ -107,11 +107,10 @@ function selectReflection(date: LocalDate): (typeof REFLECTIONS)[number] | undef
   return REFLECTIONS[Math.floor((fraction / REFLECTION_RATE) * REFLECTIONS.length)];
 }
 
-function createDayPlan(context: SampleContext, date: LocalDate, taskRecords: SampleRecord[]): SampleRecord {
+function createDayPlan(context: SampleContext, date: LocalDate): SampleRecord {
   const fields: RecordFields<'dayPlan'> = { date, stepReached: 'done' };
   if (date === context.today) return { type: 'dayPlan', id: date, fields };
 
-  const statuses = taskRecords.flatMap((record) => (record.type === 'task' ? [record.fields.status] : []));
   return {
     type: 'dayPlan',
     id: date,
@@ -119,8 +118,6 @@ function createDayPlan(context: SampleContext, date: LocalDate, taskRecords: Sam
       ...fields,
       ...selectReflection(date),
       closedAt: getInstant(date, toMinuteOfDay('21:15'), context.timeZone),
-      plannedCount: statuses.length,
-      doneCount: statuses.filter((status) => status === 'done').length,
     },
   };
 }
@@ -128,5 +125,5 @@ function createDayPlan(context: SampleContext, date: LocalDate, taskRecords: Sam
 export function createSampleDay(context: SampleContext, date: LocalDate): SampleRecord[] {
   const tasks = SAMPLE_WEEK[getWeekday(date)] ?? [];
   const taskRecords = tasks.flatMap((task, order) => createTaskRecords(context, date, task, order));
-  return [...taskRecords, createLunchTimebox(context, date), createDayPlan(context, date, taskRecords)];
+  return [...taskRecords, createLunchTimebox(context, date), createDayPlan(context, date)];
 }

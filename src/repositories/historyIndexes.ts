@@ -3,6 +3,7 @@ import type { AnyRecordIndex } from '@/storage/records/RecordStore';
 import { sessionsByTimebox } from './focusSessions';
 import { checksByHabitMonth } from './habitHistory';
 import { focusSessionsByTask } from './statistics';
+import { tasksByCarriedDate } from './taskCounts';
 import { openDatedTasksIndex, openTitlesIndex } from './tasks';
 import { timeboxesByTask } from './timeboxes';
 import { completedSessionsByTitle } from './usualDurations';
@@ -11,6 +12,7 @@ import { completedSessionsByTitle } from './usualDurations';
 export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
   openDatedTasksIndex,
   openTitlesIndex,
+  tasksByCarriedDate,
   timeboxesByTask,
   sessionsByTimebox,
   focusSessionsByTask,

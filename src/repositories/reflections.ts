@@ -4,7 +4,7 @@ import type { DayPlan, LocalDate } from '@/contracts/records';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 import type { DayReader, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
-import { getDayCounts, getDayPlanChange } from './dayPlans';
+import { getDayPlanChange } from './dayPlans';
 import type { WriteContext } from './WriteContext';
 
 const ANSWER_NAMES = ['retroWell', 'retroImprove', 'retroNote'] as const;
@@ -67,7 +67,7 @@ export async function closeDay(
     Object.entries(draft).map(([name, answer]) => [name, answer.trim() || null]),
   );
   const closedAt = records.getRecord('dayPlan', date)?.closedAt ?? clock.getNow();
-  records.write([getDayPlanChange(date, { ...answers, ...getDayCounts(records, date), closedAt })]);
+  records.write([getDayPlanChange(date, { ...answers, closedAt })]);
   await records.flush();
   const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);
   localValues.setValue(reflectionDraftsValue, otherDrafts);

@@ -7,8 +7,8 @@ import {
 } from '@/domain/statistics/statistics';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
-import { getDayCounts, getWeekCounts } from './dayPlans';
 import { listDaySessions } from './focusSessions';
+import { getPeriodCounts } from './taskCounts';
 
 export const focusSessionsByTask: RecordIndex<'focusSession'> = {
   type: 'focusSession',
@@ -40,7 +40,7 @@ export function getStatistics(records: RecordReader, range: DayRange): Statistic
   const taskTimes = listTaskTimes(records, range);
   return {
     ...computeFocusStatistics(sessionsByDay, range),
-    ...(dates.length === 1 ? getDayCounts(records, dates[0]!) : getWeekCounts(records, dates)),
+    ...getPeriodCounts(records, dates),
     taskTimes,
     estimatedMinutes: sumBy(taskTimes, ({ estimatedMinutes }) => estimatedMinutes),
     actualMin: sumBy(taskTimes, ({ actualMin }) => actualMin),

@@ -4,36 +4,32 @@ import { getOrderUpdates } from '@/domain/tasks/order';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import type { Undo } from '@/storage/records/RecordStore';
 
+import { getSetPrioritiesChanges, writeTaskChanges, type TaskUndo } from './taskPriorities';
 import { getTaskChange, listDayTasks } from './tasks';
 import type { WriteContext } from './WriteContext';
 
-/** Rewrites the whole day, which also clears the surplus stars that a sync left. */
 export function setPriorities(
   { records }: WriteContext,
   date: LocalDate | null,
   priorityTaskIds: readonly string[],
-): Undo {
-  return records.write(
-    records.listByDate('task', date).flatMap((task) => {
-      const priority = priorityTaskIds.indexOf(task.id) + 1 || null;
-      return priority === (task.priority ?? null) ? [] : getTaskChange(task.id, { priority });
-    }),
-  );
+): TaskUndo {
+  const changes = getSetPrioritiesChanges(records, date, priorityTaskIds);
+  return writeTaskChanges(records, records.listByDate('task', date), changes);
 }
 
 /** Returns null, and writes nothing, when the star would exceed MAX_PRIORITY_COUNT. */
-export function toggleStar(context: WriteContext, task: Task): Undo | null {
-  const taskIds = getPriorityTaskIds(context.records.listByDate('task', task.date));
-  if (taskIds.includes(task.id)) {
-    return setPriorities(
-      context,
-      task.date,
-      taskIds.filter((id) => id !== task.id),
-    );
+export function toggleStar(context: WriteContext, task: Task): TaskUndo | null {
+  const { records } = context;
+  const taskIds = getPriorityTaskIds(records.listByDate('task', task.date));
+  if (!taskIds.includes(task.id)) {
+    const isListFull = taskIds.length >= MAX_PRIORITY_COUNT;
+    return isListFull ? null : setPriorities(context, task.date, [...taskIds, task.id]);
   }
-  return taskIds.length < MAX_PRIORITY_COUNT
-    ? setPriorities(context, task.date, [...taskIds, task.id])
-    : null;
+  const undo = writeTaskChanges(records, [task], [getTaskChange(task.id, { priority: null })]);
+  // A separate write, so that the undo cannot star another task that has been unstarred since.
+  const remainingTaskIds = taskIds.filter((id) => id !== task.id);
+  setPriorities(context, task.date, remainingTaskIds);
+  return undo;
 }
 
 /** Moves `task` to the index that `targetTask` has in their day's list. */

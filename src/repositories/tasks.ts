@@ -1,9 +1,9 @@
 import type { LocalDate, RecordFields, Task } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { getLocalDate } from '@/domain/dates/wallClock';
+import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
-import { listFreePriorities } from '@/domain/tasks/priorities';
+import { canHoldPriority } from '@/domain/tasks/priorities';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import type {
   DayReader,
@@ -11,16 +11,18 @@ import type {
   RecordChange,
   RecordIndex,
   RecordReader,
-  Undo,
 } from '@/storage/records/RecordStore';
 
-import { getFreezeCountsChange, getUndoneTaskChanges } from './dayPlans';
 import { isDayClosed } from './reflections';
+import { getSettings } from './settings';
+import { assignFreePriorities, writeTaskChanges, type TaskUndo } from './taskPriorities';
 import {
   getDeleteTaskTimeboxChanges,
   getRemoveFutureTimeboxChanges,
   getTaskStatusTimeboxChanges,
 } from './taskTimeboxChanges';
+import { listTaskTimeboxes } from './timeboxes';
+import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
 export const openDatedTasksIndex: RecordIndex<'task'> = {
@@ -68,76 +70,66 @@ function listTasksById(records: LaunchReader, taskIds: readonly string[]): Task[
 
 function getStatusChanges(context: WriteContext, task: Task, status: Task['status']): RecordChange[] {
   if (task.status === status) return [];
-  const shouldClearPriority = status === 'dropped' && Boolean(task.priority);
+  const shouldClearPriority = Boolean(task.priority) && !canHoldPriority({ ...task, status });
   return [
     getTaskChange(task.id, shouldClearPriority ? { status, priority: null } : { status }),
     ...getTaskStatusTimeboxChanges(context, task, status),
   ];
 }
 
-function getDoneCountChanges(
-  { records }: WriteContext,
-  task: Task,
-  status: Task['status'],
-  isFrozenBySameWrite = false,
-): RecordChange[] {
-  const isUndone = task.status === 'done' && status !== 'done';
-  return isUndone && task.date ? getUndoneTaskChanges(records, task.date, isFrozenBySameWrite) : [];
+/** True if `task` leaves a day that is past or closed, or on which its timebox has begun. */
+function isCarry(context: WriteContext, { id, date }: Task): boolean {
+  if (date === null) return false;
+  const { records, clock } = context;
+  if (date < getToday(context) || isDayClosed(records, date)) return true;
+  const { workingHours } = getSettings(records);
+  return listTaskTimeboxes(records, id).some(
+    (timebox) =>
+      timebox.start <= clock.getNow() && getTimeboxDate(timebox, workingHours, clock.getTimeZone()) === date,
+  );
 }
 
-/** `shouldFreezeDay` selects the source days whose planned count keeps the moved tasks. */
+/** `isCarried` selects the tasks that their source day still counts as planned. */
 function getMoveChanges(
   context: WriteContext,
   tasks: readonly Task[],
   date: LocalDate | null,
-  shouldFreezeDay: (sourceDate: LocalDate) => boolean,
+  isCarried = (task: Task): boolean => isCarry(context, task),
 ): RecordChange[] {
   const { records } = context;
   const movedTasks = tasks.filter((task) => task.date !== date);
-  const targetTasks = records.listByDate('task', date);
-  const firstOrder = getNextOrder(targetTasks);
-  const freePriorities = listFreePriorities(targetTasks);
-  const sourceDates = new Set(movedTasks.flatMap((task) => task.date ?? []));
-  return [
-    ...[...sourceDates].filter(shouldFreezeDay).map((sourceDate) => {
-      const taskCount = movedTasks.filter((task) => task.date === sourceDate).length;
-      return getFreezeCountsChange(records, sourceDate, date, taskCount);
+  const firstOrder = getNextOrder(records.listByDate('task', date));
+  const eligibleTasks = movedTasks.filter((task) => canHoldPriority({ ...task, date }));
+  const priorityByTaskId = assignFreePriorities(records, eligibleTasks, date);
+  return movedTasks.flatMap((task, index) => [
+    getTaskChange(task.id, {
+      date,
+      order: firstOrder + index * ORDER_STEP,
+      ...(task.priority ? { priority: priorityByTaskId.get(task.id) ?? null } : {}),
+      ...(task.date !== null && isCarried(task) ? { carriedFrom: { [task.date]: true } } : {}),
     }),
-    ...movedTasks.flatMap((task, index) => [
-      getTaskChange(task.id, {
-        date,
-        order: firstOrder + index * ORDER_STEP,
-        ...(task.priority ? { priority: freePriorities.shift() ?? null } : {}),
-      }),
-      ...getRemoveFutureTimeboxChanges(context, task.id),
-    ]),
-  ];
-}
-
-function isPastDay({ clock }: WriteContext, date: LocalDate | null): boolean {
-  return date !== null && date < getLocalDate(clock.getNow(), clock.getTimeZone());
+    ...getRemoveFutureTimeboxChanges(context, task.id),
+  ]);
 }
 
 export function setTaskStatus(
   context: WriteContext,
   taskIds: readonly string[],
   status: Task['status'],
-): Undo {
+): TaskUndo {
   const tasks = listTasksById(context.records, taskIds);
-  return context.records.write(
-    tasks.flatMap((task) => [
-      ...getStatusChanges(context, task, status),
-      ...getDoneCountChanges(context, task, status),
-    ]),
-  );
+  const changes = tasks.flatMap((task) => getStatusChanges(context, task, status));
+  return writeTaskChanges(context.records, tasks, changes);
 }
 
-/** Appends the tasks to the list of `date`. Only a day that is over still counts them as planned. */
-export function moveTasks(context: WriteContext, taskIds: readonly string[], date: LocalDate | null): Undo {
+/** Appends the tasks to the list of `date`. Unless `isCarry` holds, a task leaves the count of its day. */
+export function moveTasks(
+  context: WriteContext,
+  taskIds: readonly string[],
+  date: LocalDate | null,
+): TaskUndo {
   const tasks = listTasksById(context.records, taskIds);
-  return context.records.write(
-    getMoveChanges(context, tasks, date, (sourceDate) => isPastDay(context, sourceDate)),
-  );
+  return writeTaskChanges(context.records, tasks, getMoveChanges(context, tasks, date));
 }
 
 /** Like `moveTasks`, for unfinished tasks: their day still counts them as planned, even if it is today. */
@@ -145,26 +137,27 @@ export function carryOverTasks(
   context: WriteContext,
   taskIds: readonly string[],
   date: LocalDate | null,
-): Undo {
+): TaskUndo {
   const tasks = listTasksById(context.records, taskIds);
-  return context.records.write(getMoveChanges(context, tasks, date, () => true));
+  const changes = getMoveChanges(context, tasks, date, () => true);
+  return writeTaskChanges(context.records, tasks, changes);
 }
 
 /** `edits` holds only the changed fields, so that another device's edits of the others survive. */
-export function editTask(context: WriteContext, task: Task, edits: Partial<TaskEdits>): Undo {
+export function editTask(context: WriteContext, task: Task, edits: Partial<TaskEdits>): TaskUndo {
   const { date = task.date, status = task.status, notes, ...fields } = edits;
-  const isLeavingPastDay = date !== task.date && isPastDay(context, task.date);
-  return context.records.write([
+  const changes = [
     getTaskChange(task.id, notes === undefined ? fields : { ...fields, notes: notes || null }),
-    ...getMoveChanges(context, [task], date, () => isLeavingPastDay),
+    ...getMoveChanges(context, [task], date),
     ...getStatusChanges(context, { ...task, date }, status),
-    ...getDoneCountChanges(context, task, status, isLeavingPastDay),
-  ]);
+  ];
+  return writeTaskChanges(context.records, [task], changes);
 }
 
-export function deleteTask(context: WriteContext, taskId: string): Undo {
-  return context.records.write([
-    ...listTasksById(context.records, [taskId]).flatMap((task) => getDeleteTaskTimeboxChanges(context, task)),
+export function deleteTask(context: WriteContext, taskId: string): TaskUndo {
+  const tasks = listTasksById(context.records, [taskId]);
+  return writeTaskChanges(context.records, tasks, [
+    ...tasks.flatMap((task) => getDeleteTaskTimeboxChanges(context, task)),
     { operation: 'delete', type: 'task', id: taskId },
   ]);
 }

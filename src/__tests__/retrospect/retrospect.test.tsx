@@ -75,14 +75,12 @@ test('links to yesterday while it is open and has tasks', async () => {
   expect(screen.getByText('Monday, 11 January')).toBeOnTheScreen();
 });
 
-test('ends the day with the answers and the counts', async () => {
+test('ends the day with the answers', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
   await enterText('What went well?', ' The intro ');
   await pressControl('Save and end the day');
   expect(await readDayPlan(services)).toMatchObject({
     retroWell: 'The intro',
-    plannedCount: 3,
-    doneCount: 1,
     closedAt: TEST_NOW,
   });
 });

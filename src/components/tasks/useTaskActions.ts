@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
 import { useToday } from '@/context/TimeContext';
-import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import { formatListName, formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { carryOverTasks, deleteTask, editTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+
+import { useShowTaskUndoToast } from './useShowTaskUndoToast';
 
 export interface TaskActions {
   setStatus(tasks: readonly Task[], status: Task['status']): void;
@@ -25,7 +26,7 @@ function listTaskIds(tasks: readonly Task[]): string[] {
 export function useTaskActions(): TaskActions {
   const context = useWriteContext();
   const today = useToday();
-  const showUndoToast = useShowUndoToast();
+  const showUndoToast = useShowTaskUndoToast();
 
   return useMemo(() => {
     function formatMove(tasks: readonly Task[], date: LocalDate | null): string {

@@ -13,7 +13,7 @@ export const dayPlanFieldsSchema = z.object({
   retroImprove: reflectionSchema,
   retroNote: reflectionSchema,
   closedAt: instantSchema.nullish(),
-  /** Frozen when the day is closed, or before its first task is carried over. */
+  /** Read-only: storage format 1 froze these counts, because its tasks had no `carriedFrom`. */
   plannedCount: countSchema.nullish(),
   doneCount: countSchema.nullish(),
   /** How many of `plannedCount` were carried over to another day of the same week. */

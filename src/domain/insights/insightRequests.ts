@@ -18,7 +18,7 @@ export function getFiguresKey(figures: InsightFigures): string {
 /** Omits `taskTimes`, which holds task titles. */
 export function createInsightRequest(
   period: Period,
-  { taskTimes: _taskTimes, ...figures }: Statistics,
+  { taskTimes: _taskTimes, droppedCount: _droppedCount, ...figures }: Statistics,
   previousStatistics: Statistics,
   is24HourClock: boolean,
 ): InsightRequest {

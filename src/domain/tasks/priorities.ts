@@ -8,7 +8,7 @@ export const PRIORITY_LIMIT_MESSAGE = `Up to ${MAX_PRIORITY_COUNT} priorities`;
 const PRIORITY_VALUES = Array.from({ length: MAX_PRIORITY_COUNT }, (_, index) => index + 1);
 
 /** Later hides its done tasks, so the user could not unstar them. */
-function canHoldPriority({ status, date }: Task): boolean {
+export function canHoldPriority({ status, date }: Task): boolean {
   return date === null ? status === 'open' : status !== 'dropped';
 }
 

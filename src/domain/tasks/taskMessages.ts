@@ -1,3 +1,4 @@
+import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { formatCount } from '@/domain/text/formatCount';
@@ -23,6 +24,11 @@ export function formatTaskNames(tasks: readonly { title: string }[]): string {
 /** "Later", "Today" or "Fri 15 Jan". */
 export function formatListName(date: LocalDate | null, today: LocalDate): string {
   return date === null ? 'Later' : formatRelativeDate(date, today);
+}
+
+export function describeUnrestoredPriorities(tasks: readonly Task[]): string {
+  const starText = tasks.length === 1 ? 'the star' : 'the stars';
+  return `Couldn’t restore ${starText} of ${formatTaskNames(tasks)}. You already have ${MAX_PRIORITY_COUNT} priorities.`;
 }
 
 export function describeUnplacedCount(unplacedCount: number): string {

@@ -56,7 +56,7 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
           </EmptyState>
         </Card>
       )}
-      {(hasSessions || statistics.plannedCount > 0) && (
+      {(hasSessions || statistics.plannedCount + statistics.droppedCount > 0) && (
         <TotalTiles
           statistics={statistics}
           comparison={{

@@ -5,6 +5,7 @@ import { StatTiles, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { formatChange } from '@/domain/statistics/formatting';
 import { getCompletionPercent, type Statistics } from '@/domain/statistics/statistics';
+import { formatProgress } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
 import { spacing } from '@/theme';
 
@@ -18,6 +19,9 @@ export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactEl
   const previous = comparison?.statistics;
   const percent = getCompletionPercent(statistics);
   const previousPercent = previous ? getCompletionPercent(previous) : null;
+  const notes = [formatProgress(statistics), comparison && `Compared with ${comparison.name}`].filter(
+    Boolean,
+  );
   return (
     <View style={styles.totals}>
       <StatTiles
@@ -42,9 +46,9 @@ export function TotalTiles({ statistics, comparison }: TotalTilesProps): ReactEl
           },
         ]}
       />
-      {comparison && (
+      {notes.length > 0 && (
         <Typography variant="micro" tone="secondary" isCentered>
-          Compared with {comparison.name}
+          {notes.join(' · ')}
         </Typography>
       )}
     </View>

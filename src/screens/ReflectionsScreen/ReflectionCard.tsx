@@ -5,9 +5,9 @@ import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
-import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { formatProgress } from '@/domain/tasks/progress';
 import { useDayRecords } from '@/hooks/store/useRecords';
-import { getDayCounts } from '@/repositories/dayPlans';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { spacing } from '@/theme';
 
 const ANSWER_ICONS = [
@@ -19,8 +19,9 @@ const ANSWER_ICONS = [
 export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () => void }): ReactElement {
   const isThisYear = plan.date.slice(0, 4) === useToday().slice(0, 4);
   const title = formatDate(plan.date, isThisYear ? 'EEEE, d MMM' : 'EEE, d MMM yyyy');
-  const { plannedCount, doneCount } =
-    useDayRecords([plan.date], (records) => getDayCounts(records, plan.date)) ?? NO_PROGRESS;
+  const progressText = useDayRecords([plan.date], (records) =>
+    formatProgress(getDayCounts(records, plan.date)),
+  );
   const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
   return (
     <PressableArea
@@ -31,10 +32,10 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
     >
       <Card style={styles.card}>
         <View style={styles.header}>
-          <Typography variant="bodyStrong" style={styles.text}>
+          <Typography variant="bodyStrong" style={styles.title}>
             {title}
           </Typography>
-          {plannedCount > 0 && <Chip label={`${doneCount} of ${plannedCount} done`} />}
+          {progressText !== null && <Chip label={progressText} />}
         </View>
         {answers.map(({ name, icon, tone }) => (
           <View key={name} style={styles.answer}>
@@ -59,7 +60,8 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
 const styles = StyleSheet.create({
   target: { marginBottom: spacing.md },
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1 },
   answer: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 2 },
   text: { flex: 1 },

@@ -4,38 +4,41 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, RingGauge, Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { formatProgress, NO_PROGRESS, type Progress } from '@/domain/tasks/progress';
 import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { useDayRecords } from '@/hooks/store/useRecords';
-import { getDayCounts } from '@/repositories/dayPlans';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { spacing } from '@/theme';
 
-function getEncouragement(doneCount: number, plannedCount: number): string {
-  if (plannedCount === 0) return 'An unplanned day counts too.';
-  if (doneCount === plannedCount) return 'You did everything you planned.';
-  return doneCount === 0 ? 'Some days go differently. That’s fine.' : 'That’s real progress.';
+function getEncouragement({ plannedCount, doneCount, droppedCount }: Progress): string {
+  if (plannedCount + droppedCount === 0) return 'An unplanned day counts too.';
+  if (doneCount === 0) return 'Some days go differently. That’s fine.';
+  if (doneCount < plannedCount) return 'That’s real progress.';
+  return droppedCount === 0 ? 'You did everything you planned.' : 'You finished what you kept.';
 }
 
 export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
-  const { plannedCount, doneCount } =
-    useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const progress = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const focusMinutes = useFocusMinutes(date);
+  const { plannedCount, doneCount, droppedCount } = progress;
   const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
   return (
     <Card accessible style={styles.card}>
       <RingGauge fraction={fraction} size={84} strokeWidth={9}>
-        <Icon name={fraction === 1 ? 'checkmark-done' : 'moon'} size={28} tone="accent" />
+        <Icon
+          name={fraction === 1 && droppedCount === 0 ? 'checkmark-done' : 'moon'}
+          size={28}
+          tone="accent"
+        />
       </RingGauge>
       <View style={styles.text}>
-        <Typography variant="title">
-          {plannedCount === 0 ? 'No tasks planned' : `${doneCount} of ${plannedCount} done`}
-        </Typography>
+        <Typography variant="title">{formatProgress(progress) ?? 'No tasks planned'}</Typography>
         <Typography
           variant="calloutStrong"
           tone="accent"
         >{`${formatDuration(focusMinutes)} focused`}</Typography>
         <Typography variant="caption" tone="secondary">
-          {getEncouragement(doneCount, plannedCount)}
+          {getEncouragement(progress)}
         </Typography>
       </View>
     </Card>

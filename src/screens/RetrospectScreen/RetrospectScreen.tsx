@@ -18,7 +18,7 @@ import { getDefaultReflectionDate } from '@/domain/planning/reflectionDate';
 import { useAreDaysLoaded, useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
-import { getDayCounts } from '@/repositories/dayPlans';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { isDayClosed } from '@/repositories/reflections';
 
 import { DayOutcome } from './DayOutcome';

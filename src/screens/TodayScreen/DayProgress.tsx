@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, PressableArea, ProgressBar, Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import type { Progress } from '@/domain/tasks/progress';
+import { formatProgress, type Progress } from '@/domain/tasks/progress';
 import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
@@ -16,16 +16,12 @@ interface DayProgressProps extends Progress {
   onPress: () => void;
 }
 
-export function DayProgress({
-  date,
-  plannedCount,
-  doneCount,
-  onPress,
-}: DayProgressProps): ReactElement | null {
+export function DayProgress({ date, onPress, ...progress }: DayProgressProps): ReactElement | null {
   const focusedMinutes = useFocusMinutes(date);
-  if (plannedCount === 0 && focusedMinutes === 0) return null;
+  const progressText = formatProgress(progress);
+  if (progressText === null && focusedMinutes === 0) return null;
 
-  const doneText = `${doneCount} of ${plannedCount} done`;
+  const doneText = progressText ?? 'No tasks';
   const focusText = `${formatDuration(focusedMinutes)} focused`;
   const textProps = {
     variant: 'caption',
@@ -40,8 +36,10 @@ export function DayProgress({
       onPress={onPress}
       style={styles.row}
     >
-      <Typography {...textProps}>{doneText}</Typography>
-      <ProgressBar fraction={doneCount / Math.max(plannedCount, 1)} style={styles.bar} />
+      <Typography {...textProps} style={styles.text}>
+        {doneText}
+      </Typography>
+      <ProgressBar fraction={progress.doneCount / Math.max(progress.plannedCount, 1)} style={styles.bar} />
       {focusedMinutes > 0 && <Typography {...textProps}>{focusText}</Typography>}
       <Icon name="chevron-forward" size={14} tone="secondary" />
     </PressableArea>
@@ -50,5 +48,6 @@ export function DayProgress({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2, paddingVertical: spacing.xs },
-  bar: { flex: 1 },
+  text: { flexShrink: 1 },
+  bar: { flex: 1, minWidth: spacing.xl },
 });

@@ -8,10 +8,11 @@ import { Button, Sheet, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatLongDate } from '@/domain/dates/formatting';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { listPlannedTasks } from '@/domain/tasks/progress';
+import { listPlannedTasks, NO_PROGRESS } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { listDayTasks } from '@/repositories/tasks';
 
 import { DayTaskRow } from './DayTaskRow';
@@ -29,6 +30,13 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
   const { date } = schedule.axis;
   const navigation = useNavigation();
   const dayTasks = useDayRecords([date], (records) => listPlannedTasks(listDayTasks(records, date))) ?? [];
+  const { plannedCount, droppedCount } =
+    useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const carriedCount = plannedCount - dayTasks.length;
+  const unlistedTexts = [
+    ...(carriedCount > 0 ? [`${formatCount(carriedCount, 'task')} carried over`] : []),
+    ...(droppedCount > 0 ? [`${formatCount(droppedCount, 'task')} dropped`] : []),
+  ];
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const priorityTaskIds = getPriorityTaskIds(dayTasks);
@@ -54,7 +62,9 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
       onClose={onClose}
       footer={<Button label="Open in Plan" variant="tinted" onPress={openPlan} />}
     >
-      {sections.length === 0 && <Typography tone="secondary">This day has no tasks yet.</Typography>}
+      {sections.length === 0 && unlistedTexts.length === 0 && (
+        <Typography tone="secondary">This day has no tasks yet.</Typography>
+      )}
       {sections.map(({ title, tasks }) => (
         <View key={title}>
           <Typography variant="captionStrong" tone="secondary" role="heading">
@@ -76,6 +86,11 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
           )}
         </View>
       ))}
+      {unlistedTexts.length > 0 && (
+        <Typography variant="callout" tone="secondary">
+          {unlistedTexts.join(' · ')}
+        </Typography>
+      )}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
       {pickedTask && (
         <PlaceTaskSheet task={pickedTask} schedule={schedule} onClose={() => setPickedTask(null)} />

@@ -17,7 +17,7 @@ import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
-import { getDayCounts } from '@/repositories/dayPlans';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { isDayClosed } from '@/repositories/reflections';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
@@ -75,7 +75,10 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
 
   const timeboxEntries = listTimeboxEntries(schedule.entries);
   const isEmpty =
-    schedule.isLoaded && schedule.entries.length === 0 && counts.plannedCount === 0 && !isShifting;
+    schedule.isLoaded &&
+    schedule.entries.length === 0 &&
+    counts.plannedCount + counts.droppedCount === 0 &&
+    !isShifting;
   const needsPlan = date >= today && timeboxEntries.length === 0 && !isClosed;
   const prompt = getDayPrompt({
     ...counts,

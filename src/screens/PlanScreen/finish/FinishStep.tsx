@@ -10,12 +10,13 @@ import type { LocalDate } from '@/contracts/records';
 import { formatDuration, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
 import { listTimeboxEntries, sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { countProgress } from '@/domain/tasks/progress';
+import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
@@ -35,7 +36,8 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const timeboxes = listTimeboxEntries(entries);
   const unplacedCount = useDayRecords([date], (records) => listUnplacedTasks(records, date, now).length) ?? 0;
   const priorityCount = getPriorityTaskIds(tasks).length;
-  const { plannedCount } = countProgress(tasks);
+  const { plannedCount, droppedCount } =
+    useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
   const plannedMin = sumPlannedMinutes(entries, axis);
   const dayName = formatRelativeDate(date, today);
@@ -76,7 +78,11 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
             </View>
             <StatTiles
               stats={[
-                { value: String(plannedCount), label: plannedCount === 1 ? 'Task' : 'Tasks' },
+                {
+                  value: String(plannedCount),
+                  label: plannedCount === 1 ? 'Task' : 'Tasks',
+                  detail: droppedCount > 0 ? `${droppedCount} dropped` : undefined,
+                },
                 {
                   value: String(priorityCount),
                   label: priorityCount === 1 ? 'Priority' : 'Priorities',

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
+import { useShowTaskUndoToast } from '@/components/tasks/useShowTaskUndoToast';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { moveItem } from '@/utils/moveItem';
@@ -26,6 +27,7 @@ export function useRanking(date: LocalDate): Ranking {
   const context = useWriteContext();
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
+  const showTaskUndoToast = useShowTaskUndoToast();
   const dayTasks = useDayRecords([date], (records) => listDayTasks(records, date));
   const priorityTasks = useMemo(() => listPriorityTasks(dayTasks ?? []), [dayTasks]);
   const unstarredTasks = useMemo(
@@ -38,16 +40,16 @@ export function useRanking(date: LocalDate): Ranking {
       const undo = toggleStar(context, task);
       if (!undo) showToast({ message: PRIORITY_LIMIT_MESSAGE });
       // Starring again would not restore the task's rank.
-      else if (task.priority) showUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
+      else if (task.priority) showTaskUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
     },
-    [context, showToast, showUndoToast],
+    [context, showToast, showTaskUndoToast],
   );
 
   function movePriorityTask(fromIndex: number, toIndex: number): void {
     const task = priorityTasks[fromIndex];
     if (!task || fromIndex === toIndex) return;
     const taskIds = moveItem(priorityTasks, fromIndex, toIndex).map(({ id }) => id);
-    showUndoToast(`Moved ${formatTaskNames([task])}`, setPriorities(context, date, taskIds));
+    showTaskUndoToast(`Moved ${formatTaskNames([task])}`, setPriorities(context, date, taskIds));
   }
 
   function moveUnstarredTask(fromIndex: number, toIndex: number): void {
