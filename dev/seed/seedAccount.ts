@@ -27,7 +27,7 @@ export async function seedAccount({ credentials, isPro, records }: AccountSeed):
   const syncRecords = [...recordsByKey.values()].map(({ type, id, fields }) =>
     createSyncRecord(type, id, fields, now),
   );
-  await mergeIntoAccount(uid, null, syncRecords);
+  await mergeIntoAccount(uid, null, { records: syncRecords });
   if (isPro) {
     await writeEntitlement(uid, {
       pro: true,

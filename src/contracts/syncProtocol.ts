@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Entitlement } from './entitlement';
+import type { TimestampReplacement } from './futureTimestamps';
 import { MAX_PUSH_RECORD_COUNT } from './limits';
 import { FORMAT_VERSION } from './migrateRecord';
 import { countSchema, instantSchema, type Instant } from './records/primitives';
@@ -13,6 +14,8 @@ const versionedRequestSchema = z.object({ formatVersion: z.literal(FORMAT_VERSIO
 export const pushRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
+  /** The device has not pulled since its upgrade, so `records` can hold timestamps that the server has repaired. */
+  hasFormat1Timestamps: z.boolean().optional(),
 });
 export const pullRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
@@ -39,10 +42,18 @@ export interface RejectedRecord {
   reason: RejectionReason;
 }
 
+/** A record that was not stored. The device replaces these timestamps and pushes it again. */
+export interface TimestampCorrection {
+  type: string;
+  id: string;
+  replacements: TimestampReplacement[];
+}
+
 export interface PushResponse {
   dataEpoch: number;
   serverTime: Instant;
   rejectedRecords: RejectedRecord[];
+  corrections: TimestampCorrection[];
 }
 
 export interface PullResponse {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { listTimestampReplacements, repairTimestamps, type TimestampRepair } from './futureTimestamps';
 import { MAX_ACCOUNT_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_RECORD_BYTES } from './limits';
 import { mergeRecords } from './mergeRecords';
 import { migrateRecord } from './migrateRecord';
 import type { Instant } from './records';
-import type { PullResponse, RejectedRecord, StaleEpochDetails } from './syncProtocol';
+import type { PullResponse, RejectedRecord, StaleEpochDetails, TimestampCorrection } from './syncProtocol';
 import { countJsonBytes, getRecordKey, type SyncRecord } from './syncRecord';
 import { takeBatch } from './takeBatch';
 import { validateRecord } from './validateRecord';
@@ -21,6 +22,13 @@ export interface AccountSyncState {
 export interface ServerRecord {
   revision: number;
   record: SyncRecord;
+  repair?: TimestampRepair;
+}
+
+export interface PushedBatch {
+  records: readonly SyncRecord[];
+  serverTime: Instant;
+  hasFormat1Timestamps?: boolean;
 }
 
 export interface ValidatedBatch {
@@ -32,6 +40,7 @@ export interface AppliedBatch {
   state: AccountSyncState;
   changedRecords: ServerRecord[];
   rejectedRecords: RejectedRecord[];
+  corrections: TimestampCorrection[];
 }
 
 export const INITIAL_ACCOUNT_SYNC_STATE: AccountSyncState = {
@@ -79,21 +88,41 @@ export function validateBatch(values: readonly unknown[]): ValidatedBatch {
   return { records: [...recordsByKey.values()], rejectedRecords };
 }
 
+/** Every read of the store passes through this. `storedAt` is the server's time of the record's last write. */
+export function repairServerRecord(serverRecord: ServerRecord, storedAt: Instant): ServerRecord {
+  return { ...serverRecord, ...repairTimestamps(serverRecord.record, storedAt) };
+}
+
 /** Merges `records` into `storedRecords`, their stored versions, and gives each change the next revision. */
 export function applyBatch(
   state: AccountSyncState,
-  records: readonly SyncRecord[],
-  storedRecords: readonly SyncRecord[],
+  { records, serverTime, hasFormat1Timestamps }: PushedBatch,
+  storedRecords: readonly ServerRecord[],
 ): AppliedBatch {
-  const storedRecordsByKey = new Map(
-    storedRecords.map((record) => [getRecordKey(record), migrateRecord(record)]),
-  );
+  const storedRecordsByKey = new Map(storedRecords.map((stored) => [getRecordKey(stored.record), stored]));
+  const corrections: TimestampCorrection[] = [];
   const changedRecords: ServerRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
   let { revision, recordCount } = state;
 
   for (const record of records) {
-    const storedRecord = storedRecordsByKey.get(getRecordKey(record));
+    const stored = storedRecordsByKey.get(getRecordKey(record));
+    const storedRecord = stored && migrateRecord(stored.record);
+    const replacements = listTimestampReplacements(record, {
+      serverTime,
+      storedUpdatedAt: storedRecord?.updatedAt ?? 0,
+      repair: hasFormat1Timestamps ? stored?.repair : undefined,
+    });
+    if (replacements.length > 0) {
+      corrections.push({ type: record.type, id: record.id, replacements });
+      // The device must pull the record again, since its future timestamps beat the values that it pulled.
+      if (stored) {
+        revision += 1;
+        changedRecords.push({ ...stored, revision });
+      }
+      continue;
+    }
+
     const mergedRecord = storedRecord ? mergeRecords(storedRecord, record) : record;
     if (mergedRecord === storedRecord) continue;
 
@@ -104,10 +133,10 @@ export function applyBatch(
     } else {
       revision += 1;
       if (!storedRecord) recordCount += 1;
-      changedRecords.push({ revision, record: mergedRecord });
+      changedRecords.push({ ...stored, revision, record: mergedRecord });
     }
   }
-  return { state: { ...state, revision, recordCount }, changedRecords, rejectedRecords };
+  return { state: { ...state, revision, recordCount }, changedRecords, rejectedRecords, corrections };
 }
 
 /** `candidates` are the first PULL_QUERY_LIMIT records after `sinceRevision`, in revision order. */

@@ -1,4 +1,4 @@
-import type { LocalDate, RecordType } from '@/contracts/records';
+import type { Instant, LocalDate, RecordType } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import type { AppServices } from '@/services/AppServices';
@@ -140,6 +140,12 @@ export async function openNamespace(
     }
   }
 
+  /** A clock that was set back cannot date an edit before the last pull. */
+  function estimateServerTime(): Instant {
+    const { serverTimeOffsetMs, lastServerTime } = syncState.getState();
+    return Math.max(Math.round(clock.getNow() + serverTimeOffsetMs), lastServerTime ?? 0);
+  }
+
   function stopRetrying(): void {
     saveOperation.stopRetrying();
     historyOperation.stopRetrying();
@@ -157,7 +163,7 @@ export async function openNamespace(
         table,
         deviceId,
         commitRecords,
-        getNow: () => Math.round(clock.getNow() + syncState.getState().serverTimeOffsetMs),
+        getNow: estimateServerTime,
       }),
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,

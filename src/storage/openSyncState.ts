@@ -15,7 +15,10 @@ const syncStateSchema = z.object({
   cursor: countSchema,
   /** Server time minus device time. */
   serverTimeOffsetMs: z.int(),
+  /** In the device's time. */
   lastSyncedAt: instantSchema.nullable(),
+  /** The server's time of the last pull. Null until the first pull in format 2. */
+  lastServerTime: instantSchema.nullable().default(null),
   entitlement: entitlementSchema.nullable().catch(null),
   hasDamagedData: z.boolean(),
 });
@@ -27,6 +30,7 @@ const INITIAL_SYNC_STATE: SyncState = {
   cursor: 0,
   serverTimeOffsetMs: 0,
   lastSyncedAt: null,
+  lastServerTime: null,
   entitlement: null,
   hasDamagedData: false,
 };

@@ -1,5 +1,4 @@
 import type { Instant } from '@/contracts/records';
-import { clamp } from '@/utils/clamp';
 
 interface RequestTimes {
   /** In the device's time, as is `receivedAt`. */
@@ -18,5 +17,6 @@ export function getServerTimeOffsetMs(
 ): number {
   const minOffsetMs = serverTime - receivedAt;
   const maxOffsetMs = serverTime - sentAt;
-  return Math.round(clamp(currentOffsetMs, minOffsetMs, maxOffsetMs));
+  // A clock that is set back during the request inverts the bounds. `minOffsetMs` then fits the new clock.
+  return Math.round(Math.max(minOffsetMs, Math.min(currentOffsetMs, maxOffsetMs)));
 }

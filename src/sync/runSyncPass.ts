@@ -1,7 +1,10 @@
+import { isFutureTimestamp } from '@/contracts/futureTimestamps';
 import { MAX_PUSH_RECORD_COUNT } from '@/contracts/limits';
+import { isWritableRecordType } from '@/contracts/recordRules';
 import type { PullResponse } from '@/contracts/syncProtocol';
 import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
+import type { Namespace } from '@/storage/openNamespace';
 import { saveInSlices } from '@/storage/records/saveInSlices';
 
 import { fetchEpoch, type SyncContext } from './fetchEpoch';
@@ -18,17 +21,53 @@ function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The sync pass was aborted');
 }
 
-async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): Promise<void> {
-  const pendingRecords = namespace.replica.listPendingRecords();
+/** Format 1 stored future timestamps as they were. Pushing those records makes the server correct them. */
+async function markFutureRecordsDirty({ records, replica, syncState }: Namespace): Promise<void> {
+  const { lastSyncedAt, serverTimeOffsetMs } = syncState.getState();
+  const lastServerTime = lastSyncedAt === null ? 0 : lastSyncedAt + serverTimeOffsetMs;
+  const futureRecords = replica
+    .listStoredRecords()
+    .filter(({ isDirty, isInvalid }) => !isDirty && !isInvalid)
+    .map(({ record }) => record)
+    .filter(
+      ({ type, updatedAt }) => isWritableRecordType(type) && isFutureTimestamp(updatedAt, lastServerTime),
+    );
+  await saveInSlices(records, futureRecords, replica.markRecordsDirty);
+}
+
+/** Resolves to the number of records whose timestamps the server corrected. They are still pending. */
+async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): Promise<number> {
+  const { replica, syncState } = namespace;
+  const pendingRecords = replica.listPendingRecords();
+  let correctionCount = 0;
   while (pendingRecords.length > 0) {
     assertNotAborted(signal);
     const records = takeBatch(pendingRecords, MAX_PUSH_RECORD_COUNT);
-    const { dataEpoch } = namespace.syncState.getState();
-    const { rejectedRecords } = await api.pushChanges({ dataEpoch, records });
+    const { dataEpoch, lastServerTime } = syncState.getState();
+    const hasFormat1Timestamps = lastServerTime === null;
+    const { rejectedRecords, corrections } = await api.pushChanges({
+      dataEpoch,
+      records,
+      hasFormat1Timestamps,
+    });
     assertNotAborted(signal);
-    namespace.replica.markRecordsPushed(records, rejectedRecords);
+    // A corrected record differs from the sent one, so it stays dirty.
+    replica.correctTimestamps(corrections);
+    replica.markRecordsPushed(records, rejectedRecords);
+    correctionCount += corrections.length;
     pendingRecords.splice(0, records.length);
   }
+  return correctionCount;
+}
+
+async function pushChanges(context: SyncPassContext): Promise<void> {
+  const { namespace } = context;
+  if (namespace.syncState.getState().lastServerTime === null) await markFutureRecordsDirty(namespace);
+  const correctionCount = await pushPendingRecords(context);
+  if (correctionCount === 0) return;
+  // After a crash, an unsaved correction would be repeated with a later time and beat the edits since.
+  await namespace.records.flush();
+  await pushPendingRecords(context);
 }
 
 async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Promise<PullResponse> {
@@ -52,6 +91,7 @@ async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Pro
   // The cursor follows the stored page, so that a crash repeats a page and never skips one.
   await syncState.updateState({
     cursor: page.cursor,
+    lastServerTime: serverTime,
     serverTimeOffsetMs: getServerTimeOffsetMs(serverTimeOffsetMs, { sentAt, receivedAt, serverTime }),
     ...(!hasEntitlementChanged && { entitlement: page.entitlement }),
     ...(!page.hasMore && { lastSyncedAt: receivedAt }),
@@ -74,6 +114,6 @@ export async function runSyncPass(context: SyncPassContext): Promise<void> {
   await context.namespace.loadHistory();
   assertNotAborted(context.signal);
   if (context.namespace.syncState.getState().dataEpoch === null) await fetchEpoch(context);
-  await pushPendingRecords(context);
+  await pushChanges(context);
   await pullPages(context);
 }

@@ -34,6 +34,33 @@ test('answers an empty push with the epoch', async () => {
     dataEpoch: 0,
     serverTime: expect.any(Number),
     rejectedRecords: [],
+    corrections: [],
+  });
+});
+
+describe('a timestamp that is a year ahead', () => {
+  const futureTime = Date.now() + 365 * 86_400_000;
+  const futureTask = createSyncRecord('task', 'a', createTaskRecord('a').fields, futureTime);
+
+  test('is answered with a correction, and not stored', async () => {
+    const { corrections } = await user.pushRecords([futureTask]);
+
+    expect(corrections).toEqual([
+      { type: 'task', id: 'a', replacements: [[futureTime, expect.any(Number)]] },
+    ]);
+    expect((await user.pullRecords()).records).toEqual([]);
+  });
+
+  test('that format 1 stored loses to a later edit', async () => {
+    await user.pushRecords([createTaskRecord('a')]);
+    await getRecordsCollection(user.uid, 0)
+      .doc('task:a')
+      .update({ payload: JSON.stringify(futureTask) });
+    const [pulledTask] = (await user.pullRecords()).records;
+
+    await user.pushRecords([editRecord(pulledTask, { title: 'Later' }, Date.now() + 1)]);
+
+    expect((await user.pullRecords()).records).toMatchObject([{ fields: { title: 'Later' } }]);
   });
 });
 

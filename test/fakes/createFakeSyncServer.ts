@@ -6,6 +6,7 @@ import {
   createPullPage,
   INITIAL_ACCOUNT_SYNC_STATE,
   PULL_QUERY_LIMIT,
+  repairServerRecord,
   startNextEpoch,
   validateBatch,
 } from '@/contracts/syncServer';
@@ -22,25 +23,32 @@ export function createFakeSyncServer(clock) {
     return accounts.get(uid);
   }
 
-  function storeRecords(account, records) {
-    const storedRecords = records.flatMap(
-      (record) => account.recordsByKey.get(getRecordKey(record))?.record ?? [],
+  const readRecord = ({ storedAt, ...serverRecord }) => repairServerRecord(serverRecord, storedAt);
+
+  function storeBatch(account, batch, readStoredRecord = readRecord) {
+    const storedRecords = batch.records.flatMap(
+      (record) => account.recordsByKey.get(getRecordKey(record)) ?? [],
     );
-    const { state, changedRecords, rejectedRecords } = applyBatch(account.state, records, storedRecords);
-    account.state = state;
-    for (const changed of changedRecords) {
+    const appliedBatch = applyBatch(account.state, batch, storedRecords.map(readStoredRecord));
+    account.state = appliedBatch.state;
+    for (const changed of appliedBatch.changedRecords) {
       const key = getRecordKey(changed.record);
+      const stored = { ...changed, storedAt: clock.getNow() };
       account.recordsByRevision.delete(account.recordsByKey.get(key)?.revision);
-      account.recordsByRevision.set(changed.revision, changed);
-      account.recordsByKey.set(key, changed);
+      account.recordsByRevision.set(changed.revision, stored);
+      account.recordsByKey.set(key, stored);
     }
-    return rejectedRecords;
+    return appliedBatch;
   }
+
+  /** Neither refuses nor repairs a timestamp, as the server of format 1 did not. */
+  const storeRecords = (account, records) =>
+    storeBatch(account, { records, serverTime: Infinity }, (stored) => stored).rejectedRecords;
 
   function listChangesSince({ state, recordsByRevision }, sinceRevision) {
     const changes = [];
     for (let revision = sinceRevision + 1; revision <= state.revision; revision += 1) {
-      if (recordsByRevision.has(revision)) changes.push(recordsByRevision.get(revision));
+      if (recordsByRevision.has(revision)) changes.push(readRecord(recordsByRevision.get(revision)));
       if (changes.length === PULL_QUERY_LIMIT) break;
     }
     return changes;
@@ -52,8 +60,14 @@ export function createFakeSyncServer(clock) {
       const account = getAccount(uid);
       assertCurrentEpoch(account.state, request.dataEpoch);
       const batch = validateBatch(request.records);
-      const rejectedRecords = [...batch.rejectedRecords, ...storeRecords(account, batch.records)];
-      return { dataEpoch: account.state.dataEpoch, serverTime: clock.getNow(), rejectedRecords };
+      const serverTime = clock.getNow();
+      const { rejectedRecords, corrections } = storeBatch(account, { ...request, ...batch, serverTime });
+      return {
+        dataEpoch: account.state.dataEpoch,
+        serverTime,
+        rejectedRecords: [...batch.rejectedRecords, ...rejectedRecords],
+        corrections,
+      };
     },
     pullChanges(uid, data) {
       const { dataEpoch, sinceRevision } = pullRequestSchema.parse(data);
@@ -88,7 +102,8 @@ export function createFakeSyncServer(clock) {
       account.state = { ...account.state, recordCount };
     },
     /** Tombstones included. */
-    listRecords: (uid) => Array.from(getAccount(uid).recordsByKey.values(), ({ record }) => record),
+    listRecords: (uid) =>
+      Array.from(getAccount(uid).recordsByKey.values(), (stored) => readRecord(stored).record),
     /** Stores `records` as they are, as an earlier version of the server did. */
     storeRecords: (uid, records) => storeRecords(getAccount(uid), records),
     /** Skips validation, so it also stands in for a newer version of the app. */

@@ -33,7 +33,9 @@ function createPushScene(
 function rejectFirstRecord(route: Route): Promise<void> {
   const { dataEpoch, records } = route.request().postDataJSON().data;
   const rejectedRecords = [{ type: records[0].type, id: records[0].id, reason: 'tooLarge' }];
-  return route.fulfill({ json: { result: { dataEpoch, serverTime: Date.now(), rejectedRecords } } });
+  return route.fulfill({
+    json: { result: { dataEpoch, serverTime: Date.now(), rejectedRecords, corrections: [] } },
+  });
 }
 
 function rejectToken(route: Route): Promise<void> {

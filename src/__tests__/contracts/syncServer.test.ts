@@ -84,8 +84,15 @@ describe('validateBatch', () => {
 });
 
 describe('applyBatch', () => {
+  const applyRecords = (state, records, storedRecords) =>
+    applyBatch(
+      state,
+      { records, serverTime: 100 },
+      storedRecords.map((record) => ({ revision: 0, record })),
+    );
+
   test('gives a revision only to the records that change', () => {
-    const { state, changedRecords } = applyBatch(
+    const { state, changedRecords } = applyRecords(
       INITIAL_STATE,
       [createTask('same'), createTask('new')],
       [createTask('same')],
@@ -100,13 +107,13 @@ describe('applyBatch', () => {
     const records = [createTask('new'), createTask('old', { status: 'done' }, 20)];
 
     test('rejects a new record', () => {
-      expect(applyBatch(fullState, records, [createTask('old')]).rejectedRecords).toMatchObject([
+      expect(applyRecords(fullState, records, [createTask('old')]).rejectedRecords).toMatchObject([
         { id: 'new', reason: 'accountFull' },
       ]);
     });
 
     test('accepts an edit', () => {
-      expect(applyBatch(fullState, records, [createTask('old')]).changedRecords).toMatchObject([
+      expect(applyRecords(fullState, records, [createTask('old')]).changedRecords).toMatchObject([
         { record: { id: 'old' } },
       ]);
     });
@@ -114,7 +121,7 @@ describe('applyBatch', () => {
 
   test('rejects a merged record that exceeds the size limit', () => {
     const storedRecord = createTask('task', { first: 'x'.repeat(MAX_RECORD_BYTES / 2) });
-    const { rejectedRecords } = applyBatch(
+    const { rejectedRecords } = applyRecords(
       INITIAL_STATE,
       [createTask('task', { second: 'x'.repeat(MAX_RECORD_BYTES / 2) })],
       [storedRecord],

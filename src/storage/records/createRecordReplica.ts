@@ -1,6 +1,7 @@
+import { replaceTimestamps } from '@/contracts/futureTimestamps';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import type { Instant } from '@/contracts/records';
-import type { RejectedRecord } from '@/contracts/syncProtocol';
+import type { RejectedRecord, TimestampCorrection } from '@/contracts/syncProtocol';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
 import { findFieldError } from '@/contracts/validateRecord';
 
@@ -19,6 +20,8 @@ export interface RecordReplica {
   /** Merges records that the server may lack, and returns those that changed, which are now dirty. */
   mergeUnsyncedRecords(records: readonly SyncRecord[]): SyncRecord[];
   markRecordsPushed(sentRecords: readonly SyncRecord[], rejectedRecords: readonly RejectedRecord[]): void;
+  markRecordsDirty(records: readonly SyncRecord[]): void;
+  correctTimestamps(corrections: readonly TimestampCorrection[]): void;
   retryRejectedRecord(type: string, id: string): void;
 }
 
@@ -70,6 +73,24 @@ export function createRecordReplica(
           if (stored?.record !== sent) return [];
           const rejectionReason = reasonsByKey.get(getRecordKey(sent)) ?? null;
           return { ...stored, isDirty: rejectionReason !== null, rejectionReason };
+        }),
+      );
+    },
+
+    markRecordsDirty(records) {
+      commitRecords(
+        records.flatMap(({ type, id }) => {
+          const stored = table.getRow(type, id)?.stored;
+          return stored ? { ...stored, isDirty: true } : [];
+        }),
+      );
+    },
+
+    correctTimestamps(corrections) {
+      commitRecords(
+        corrections.flatMap(({ type, id, replacements }) => {
+          const stored = table.getRow(type, id)?.stored;
+          return stored ? { ...stored, record: replaceTimestamps(stored.record, replacements) } : [];
         }),
       );
     },

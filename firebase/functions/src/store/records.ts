@@ -1,11 +1,13 @@
-import { getFirestore, type DocumentData } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { RecordType } from '@/contracts/records';
-import { createSyncRecord, getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { createSyncRecord, getRecordKey } from '@/contracts/syncRecord';
 import {
   applyBatch,
   assertCurrentEpoch,
   PULL_QUERY_LIMIT,
+  repairServerRecord,
   type AppliedBatch,
+  type PushedBatch,
   type ServerRecord,
 } from '@/contracts/syncServer';
 
@@ -13,19 +15,27 @@ import { getRecordsCollection, getUserDocument } from './references';
 import { readSyncState } from './syncState';
 
 /** Firestore rejects nested arrays and reserved keys, so the record is stored as one JSON string. */
-function toDocumentData({ revision, record }: ServerRecord): DocumentData {
-  return { revision, payload: JSON.stringify(record) };
+function toDocumentData({ revision, record, repair }: ServerRecord): DocumentData {
+  return { revision, payload: JSON.stringify(record), ...(repair && { repair }) };
 }
 
-function toServerRecord({ revision, payload }: DocumentData): ServerRecord {
-  return { revision, record: JSON.parse(payload) };
+/** Skips the documents that do not exist. */
+function toServerRecords(snapshots: readonly DocumentSnapshot[]): ServerRecord[] {
+  return snapshots.flatMap((snapshot) => {
+    if (!snapshot.updateTime) return [];
+    const { revision, payload, repair } = snapshot.data() ?? {};
+    return repairServerRecord(
+      { revision, record: JSON.parse(payload), repair },
+      snapshot.updateTime.toMillis(),
+    );
+  });
 }
 
 /** Merges valid `records` into the account in one transaction. Throws StaleEpochError. */
 export function mergeIntoAccount(
   uid: string,
   dataEpoch: number | null,
-  records: readonly SyncRecord[],
+  { records, hasFormat1Timestamps }: Omit<PushedBatch, 'serverTime'>,
 ): Promise<AppliedBatch> {
   return getFirestore().runTransaction(async (transaction) => {
     const state = await readSyncState(uid, transaction);
@@ -33,12 +43,12 @@ export function mergeIntoAccount(
     const collection = getRecordsCollection(uid, state.dataEpoch);
     const documents = records.map((record) => collection.doc(getRecordKey(record)));
     const snapshots = documents.length > 0 ? await transaction.getAll(...documents) : [];
-    const storedRecords = snapshots.flatMap((snapshot) => {
-      const data = snapshot.data();
-      return data ? [toServerRecord(data).record] : [];
-    });
 
-    const batch = applyBatch(state, records, storedRecords);
+    const batch = applyBatch(
+      state,
+      { records, hasFormat1Timestamps, serverTime: Date.now() },
+      toServerRecords(snapshots),
+    );
     for (const changedRecord of batch.changedRecords) {
       transaction.set(collection.doc(getRecordKey(changedRecord.record)), toDocumentData(changedRecord));
     }
@@ -53,7 +63,7 @@ export async function writeServerRecord(
   dataEpoch: number,
   { type, id, fields }: { type: RecordType; id: string; fields: Record<string, unknown> },
 ): Promise<void> {
-  await mergeIntoAccount(uid, dataEpoch, [createSyncRecord(type, id, fields, Date.now())]);
+  await mergeIntoAccount(uid, dataEpoch, { records: [createSyncRecord(type, id, fields, Date.now())] });
 }
 
 export async function listRecordsAfter(
@@ -66,5 +76,5 @@ export async function listRecordsAfter(
     .orderBy('revision')
     .limit(PULL_QUERY_LIMIT)
     .get();
-  return docs.map((snapshot) => toServerRecord(snapshot.data()));
+  return toServerRecords(docs);
 }

@@ -6,10 +6,14 @@ import { mergeIntoAccount } from '../store/records';
 
 export const pushChanges = createCallable(pushRequestSchema, async (uid, request): Promise<PushResponse> => {
   const validatedBatch = validateBatch(request.records);
-  const appliedBatch = await mergeIntoAccount(uid, request.dataEpoch, validatedBatch.records);
+  const appliedBatch = await mergeIntoAccount(uid, request.dataEpoch, {
+    records: validatedBatch.records,
+    hasFormat1Timestamps: request.hasFormat1Timestamps,
+  });
   return {
     dataEpoch: appliedBatch.state.dataEpoch,
     serverTime: Date.now(),
     rejectedRecords: [...validatedBatch.rejectedRecords, ...appliedBatch.rejectedRecords],
+    corrections: appliedBatch.corrections,
   };
 });
