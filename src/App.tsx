@@ -12,6 +12,7 @@ import { useAccountManager, useAccountState } from '@/context/AccountContext';
 import { AppProviders } from '@/context/AppProviders';
 import { useServices } from '@/context/ServicesContext';
 import { useIsDarkScheme } from '@/context/ThemeContext';
+import { useAccountDeletionEffect } from '@/effects/useAccountDeletionEffect';
 import { SignedOutNavigation, WorkspaceNavigation } from '@/navigation/AppNavigation';
 import { RecoveryScreen } from '@/screens/RecoveryScreen/RecoveryScreen';
 import type { AppServices } from '@/services/AppServices';
@@ -27,6 +28,7 @@ function AppContent(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isLoading = account.status === 'loading' || (!areFontsLoaded && fontError === null);
 
+  useAccountDeletionEffect();
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);

@@ -4,6 +4,7 @@ import type { Entitlement } from '@/contracts/entitlement';
 import type { SyncRecord } from '@/contracts/syncRecord';
 import type { AppServices } from '@/services/AppServices';
 import type { AuthUser, Credentials } from '@/services/auth/Auth';
+import type { KeptCopy } from '@/storage/openRegistry';
 import type { LocalValueStore } from '@/storage/values/LocalValueStore';
 import type { RecordStore } from '@/storage/records/RecordStore';
 import type { SyncStatus } from '@/sync/SyncStatus';
@@ -42,11 +43,34 @@ export class ImportError extends Error {
   }
 }
 
+export type DeletionErrorCode =
+  /** With these three, nothing was deleted. */
+  | 'serverUnreachable'
+  | 'signInRequired'
+  | 'storageFailed'
+  /** The request was sent and no response arrived. A later sync finds the outcome. */
+  | 'unconfirmed'
+  /** The deletion took effect, and the device could not erase its copy. */
+  | 'copyNotErased';
+
+export class DeletionError extends Error {
+  constructor(
+    readonly code: DeletionErrorCode,
+    options: ErrorOptions,
+  ) {
+    super(`The deletion failed with code "${code}"`, options);
+  }
+}
+
+export type AccountDeletionOutcome = 'deleted' | 'notDeleted';
+
 export interface AccountManager {
   state: ReadonlyStore<AccountState>;
   syncStatus: ReadonlyStore<SyncStatus>;
   /** The last one that the server reported, also offline. Null for the guest. */
   entitlement: ReadonlyStore<Entitlement | null>;
+  /** What the device keeps for accounts that are not signed in. */
+  keptCopies: ReadonlyStore<KeptCopy[]>;
   /** Values that outlive every account, such as the appearance. Defaults until `launch` resolves. */
   deviceValues: LocalValueStore;
   /** Opens the last workspace without the network. Call it again to retry after `loadFailed`. */
@@ -58,12 +82,17 @@ export interface AccountManager {
   signIn(credentials: Credentials): Promise<{ movedRecordCount: number }>;
   signUp(credentials: Credentials): Promise<{ movedRecordCount: number }>;
   sendPasswordReset(email: string): Promise<void>;
-  /** Removes the device's copy if it is synced; otherwise keeps it for the account's next sign-in. */
+  /** Keeps the block list for the account's next sign-in, and the records too unless they have synced. */
   signOut(): Promise<{ keptChangeCount: number }>;
   /** Signs out and removes the device's copy, with the changes that have not synced. */
   signOutAndErase(): Promise<void>;
+  eraseKeptCopy(ownerKey: string): Promise<void>;
+  /** Rejects with DeletionError. */
   deleteData(): Promise<void>;
+  /** Rejects with DeletionError, or with AuthError if the password was not verified and nothing was deleted. */
   deleteAccount(password: string): Promise<void>;
+  /** Reports a deleted account, and the outcome of an `unconfirmed` Delete account, also after a relaunch. */
+  subscribeToAccountDeletion(listener: (outcome: AccountDeletionOutcome) => void): () => void;
   /** Returns the text of the export file. */
   exportData(): Promise<string>;
   /**

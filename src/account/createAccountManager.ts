@@ -2,9 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AccountManager, AccountServices } from './AccountManager';
 import { createAccountRuntime } from './createAccountRuntime';
-import { createDeletionOperations } from './createDeletionOperations';
+import { createDeleteAccountOperations } from './createDeleteAccountOperations';
 import { createSignInOperations } from './createSignInOperations';
 import { createTransferOperations } from './createTransferOperations';
+import { deleteData } from './deleteData';
 
 export function createAccountManager(services: AccountServices, queryClient: QueryClient): AccountManager {
   const runtime = createAccountRuntime(services, queryClient);
@@ -15,11 +16,13 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     state: controller.state,
     syncStatus: controller.syncStatus,
     entitlement: controller.entitlement,
+    keptCopies: runtime.keptCopies,
     deviceValues,
     launch,
     dispose,
     ...createSignInOperations(runtime),
-    ...createDeletionOperations(runtime),
+    deleteData: () => runtime.enqueue(() => deleteData(runtime)),
+    ...createDeleteAccountOperations(runtime),
     ...createTransferOperations(runtime),
     syncNow: controller.syncNow,
     listPendingRecords: () => controller.getProfile()?.namespace.replica.listPendingRecords() ?? [],

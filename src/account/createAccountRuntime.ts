@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { NewerFormatError, openRegistry } from '@/storage/openRegistry';
+import { NewerFormatError, openRegistry, type KeptCopy } from '@/storage/openRegistry';
 import { createDeviceValueStore } from '@/storage/values/createDeviceValueStore';
 import type { LocalValueStore } from '@/storage/values/LocalValueStore';
 import { StorageError, wrapStorageErrors } from '@/storage/wrapStorageErrors';
@@ -17,6 +18,7 @@ export interface AccountRuntime {
   services: AccountServices;
   controller: ProfileController;
   deviceValues: LocalValueStore;
+  keptCopies: StoreApi<KeptCopy[]>;
   /** Operations that replace the profile run one at a time. */
   enqueue: SerialQueue['enqueue'];
   /** Throws until `launch` has succeeded. */
@@ -39,7 +41,7 @@ export function createAccountRuntime(appServices: AccountServices, queryClient: 
   const services = { ...appServices, storage: wrapStorageErrors(appServices.storage) };
   const { reportError } = services;
   const { enqueue } = createSerialQueue();
-  const deviceValues = createDeviceValueStore(services.storage, reportError);
+  const deviceValues = createDeviceValueStore(services);
   const controller = createProfileController({
     services,
     queryClient,
@@ -49,6 +51,7 @@ export function createAccountRuntime(appServices: AccountServices, queryClient: 
         await switchProfile(await migrateToEpoch(getContext(), profile, details));
       }),
   });
+  const keptCopies = createStore<KeptCopy[]>(() => []);
   let context: TransitionContext | undefined;
   let isDisposed = false;
 
@@ -64,6 +67,7 @@ export function createAccountRuntime(appServices: AccountServices, queryClient: 
   }
 
   function publishProfile(profile: Profile | null): void {
+    keptCopies.setState(getContext().registry.listKeptCopies(), true);
     if (isDisposed) profile?.namespace.stopRetrying();
     else controller.setProfile(profile);
   }
@@ -98,6 +102,7 @@ export function createAccountRuntime(appServices: AccountServices, queryClient: 
     services,
     controller,
     deviceValues: deviceValues.values,
+    keptCopies,
     enqueue,
     getContext,
     getProfile,

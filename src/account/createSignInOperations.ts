@@ -1,4 +1,4 @@
-import { applyAuthTimeout, AUTH_TIMEOUT_MS, type AuthUser } from '@/services/auth/Auth';
+import { applyAuthTimeout, AUTH_TIMEOUT_MS, AuthError, type AuthUser } from '@/services/auth/Auth';
 import { createSyncApi } from '@/sync/createSyncApi';
 
 import type { AccountManager } from './AccountManager';
@@ -8,7 +8,13 @@ import { openAccountProfile, toSignInError } from './signInTransitions';
 
 type SignInOperations = Pick<
   AccountManager,
-  'continueAsGuest' | 'signIn' | 'signUp' | 'sendPasswordReset' | 'signOut' | 'signOutAndErase'
+  | 'continueAsGuest'
+  | 'signIn'
+  | 'signUp'
+  | 'sendPasswordReset'
+  | 'signOut'
+  | 'signOutAndErase'
+  | 'eraseKeptCopy'
 >;
 
 export function createSignInOperations(runtime: AccountRuntime): SignInOperations {
@@ -40,7 +46,10 @@ export function createSignInOperations(runtime: AccountRuntime): SignInOperation
   async function authenticateUser(request: () => Promise<AuthUser>): Promise<{ movedRecordCount: number }> {
     const deadline = clock.getNow() + AUTH_TIMEOUT_MS;
     try {
-      const user = await applyAuthTimeout(request());
+      const user = await applyAuthTimeout(request()).catch((error: unknown) => {
+        if (error instanceof AuthError && error.code === 'timeout') auth.cancelSignIn();
+        throw error;
+      });
       return {
         movedRecordCount: await enqueue(() => switchToAccount(user, Math.max(deadline - clock.getNow(), 1))),
       };
@@ -49,7 +58,17 @@ export function createSignInOperations(runtime: AccountRuntime): SignInOperation
     }
   }
 
+  async function eraseKeptCopy(ownerKey: string): Promise<void> {
+    const { registry } = getContext();
+    // A sign-in that was queued earlier can have opened the copy.
+    if (registry.listKeptCopies().some((copy) => copy.ownerKey === ownerKey))
+      await registry.discardKeptCopy(ownerKey);
+    await registry.eraseDiscardedNamespaces();
+    runtime.keptCopies.setState(registry.listKeptCopies(), true);
+  }
+
   return {
+    eraseKeptCopy: (ownerKey) => enqueue(() => eraseKeptCopy(ownerKey)),
     continueAsGuest: () =>
       enqueue(async () => {
         if (controller.getProfile()) return;

@@ -3,9 +3,11 @@ import { detachBaseSlots } from '@/contracts/textVersions';
 import { copyDamagedSegments } from '@/storage/segments/damagedSegments';
 import type { Namespace } from '@/storage/openNamespace';
 import type { StoredRecord } from '@/storage/records/StoredRecord';
+import { retryOperation } from '@/utils/retryOperation';
 
+import { listBlockListEntries } from './blockListEntries';
 import type { Profile } from './createProfileController';
-import { moveNamespace } from './moveNamespace';
+import { MAX_WRITE_ATTEMPT_COUNT, moveNamespace } from './moveNamespace';
 import type { TransitionContext } from './profileTransitions';
 
 /** Older than any real write, so that the account's settings win. */
@@ -23,14 +25,19 @@ export async function moveGuestData(
   guest: Namespace,
   { user, namespace: target }: Profile,
 ): Promise<number> {
-  // A launch that finds the target runs the move again.
-  await registry.update({ guestTarget: user });
+  const isRegistered = registry.getNamespaceName(user) !== undefined;
+  const partialCopy = user && !isRegistered ? { uid: user.uid, name: target.name } : null;
+  // A launch that finds `guestTarget` resumes the move, as does the next sign-in that finds `partialCopy`.
+  await retryOperation(() => registry.update({ guestTarget: user, partialCopy }), MAX_WRITE_ATTEMPT_COUNT);
   try {
     const movedRecords = await moveNamespace({
       source: guest,
       target,
       selectRecord: selectGuestRecord,
-      listValues: guest.localValues.listEntries,
+      listValues: () => [
+        ...guest.localValues.listEntries(),
+        ...listBlockListEntries(target.localValues, guest.localValues),
+      ],
       async commitSwitch() {
         await copyDamagedSegments(guest.storage, target.storage);
         if (guest.syncState.getState().hasDamagedData)
@@ -38,6 +45,7 @@ export async function moveGuestData(
         await registry.update({
           session: { user },
           guestTarget: null,
+          partialCopy: null,
           namespaces: [
             [user, target.name],
             [null, null],

@@ -3,6 +3,10 @@ import type { LocalValueEntries } from '@/storage/values/createLocalValueStore';
 import type { Namespace } from '@/storage/openNamespace';
 import { saveInSlices } from '@/storage/records/saveInSlices';
 import type { StoredRecord } from '@/storage/records/StoredRecord';
+import { retryOperation } from '@/utils/retryOperation';
+
+/** A move makes hundreds of writes, so without retries an occasional failure would fail every large one. */
+export const MAX_WRITE_ATTEMPT_COUNT = 10;
 
 interface MoveOptions {
   source: Namespace;
@@ -34,16 +38,18 @@ export async function moveNamespace({
     return storedRecords.flatMap((stored) => selectRecord(stored) ?? []);
   }
 
+  const flush = (): Promise<void> => retryOperation(() => target.records.flush(), MAX_WRITE_ATTEMPT_COUNT);
+
   await source.loadHistory();
   await target.loadHistory();
   // No edit is reported as saved in `source` between the copy and the commit.
   return source.runExclusive(async () => {
     const values = listValues();
     const records = takeUncopiedRecords();
-    await saveInSlices(target.records, records, target.replica.mergeUnsyncedRecords);
+    await saveInSlices({ flush }, records, target.replica.mergeUnsyncedRecords);
     target.localValues.replaceEntries(values);
-    await target.records.flush();
-    await commitSwitch();
+    await flush();
+    await retryOperation(commitSwitch, MAX_WRITE_ATTEMPT_COUNT);
 
     // The screens kept writing to `source` in memory during the copy.
     target.replica.mergeUnsyncedRecords(takeUncopiedRecords());

@@ -3,6 +3,7 @@ import type { AuthUser } from '@/services/auth/Auth';
 import { openNamespace, type Namespace, type StorageServices } from '@/storage/openNamespace';
 import type { Registry } from '@/storage/openRegistry';
 
+import { listBlockListEntries } from './blockListEntries';
 import type { Profile } from './createProfileController';
 
 /** Each transition takes effect with one registry write. If it rejects, the old profile is still usable. */
@@ -11,12 +12,14 @@ export interface TransitionContext {
   registry: Registry;
 }
 
-/** Opens the owner's namespace, or an empty one that the registry does not name yet. */
+/** Opens the owner's namespace, else the partial copy of an earlier move, else an empty one that is not registered. */
 export async function openProfile(
   { services, registry }: TransitionContext,
   user: AuthUser | null,
 ): Promise<Profile> {
-  const name = registry.getNamespaceName(user) ?? registry.createNamespaceName(user);
+  const { partialCopy } = registry.getState();
+  const partialCopyName = user && partialCopy?.uid === user.uid ? partialCopy.name : undefined;
+  const name = registry.getNamespaceName(user) ?? partialCopyName ?? registry.createNamespaceName(user);
   return { user, namespace: await openNamespace(services, name, HISTORY_INDEXES) };
 }
 
@@ -36,23 +39,45 @@ export function registerProfile(
   { registry }: TransitionContext,
   { user, namespace }: Profile,
 ): Promise<void> {
-  return registry.update({ session: { user }, guestTarget: null, namespaces: [[user, namespace.name]] });
+  return registry.update({
+    session: { user },
+    guestTarget: null,
+    partialCopy: null,
+    namespaces: [[user, namespace.name]],
+  });
 }
 
+/** `keptName` is the namespace that the owner's next sign-in opens, or null for none. */
 async function endProfile(
   { registry }: TransitionContext,
   { user, namespace }: Profile,
-  keepsNamespace: boolean,
+  keptName: string | null,
+  changeCount = 0,
 ): Promise<void> {
+  const details = user && keptName !== null ? { email: user.email, changeCount } : undefined;
   await registry.update({
     session: null,
     guestTarget: null,
-    namespaces: keepsNamespace ? [] : [[user, null]],
+    partialCopy: null,
+    namespaces: [[user, keptName, details]],
   });
   namespace.close();
 }
 
-/** Signs out, and discards the namespace unless it holds unsynced records. Resolves to their number. */
+/** Stores the block list in a namespace without records, and resolves to its name. Null if the list is empty. */
+async function saveBlockList(
+  { services, registry }: TransitionContext,
+  { user, namespace }: Profile,
+): Promise<string | null> {
+  const entries = listBlockListEntries(namespace.localValues);
+  if (entries.length === 0) return null;
+  const target = await openNamespace(services, registry.createNamespaceName(user), HISTORY_INDEXES);
+  target.localValues.replaceEntries(entries);
+  await target.records.flush().finally(() => target.close());
+  return target.name;
+}
+
+/** Signs out. Keeps the namespace if it holds unsynced records, else only its block list. Resolves to their number. */
 export async function signOutProfile(context: TransitionContext, profile: Profile): Promise<number> {
   const { namespace } = profile;
   await namespace.loadHistory();
@@ -60,12 +85,13 @@ export async function signOutProfile(context: TransitionContext, profile: Profil
   return namespace.runExclusive(async () => {
     const { replica } = namespace;
     const unsyncedCount = replica.countPendingRecords() + replica.listRejectedRecords().length;
-    await endProfile(context, profile, unsyncedCount > 0);
+    const keptName = unsyncedCount > 0 ? namespace.name : await saveBlockList(context, profile);
+    await endProfile(context, profile, keptName, unsyncedCount);
     return unsyncedCount;
   });
 }
 
 /** Signs out, and discards the namespace whatever it holds. */
 export function discardProfile(context: TransitionContext, profile: Profile): Promise<void> {
-  return profile.namespace.runExclusive(() => endProfile(context, profile, false));
+  return profile.namespace.runExclusive(() => endProfile(context, profile, null));
 }

@@ -1,8 +1,10 @@
 import { AuthError, type AuthUser } from '@/services/auth/Auth';
 import { FunctionError } from '@/services/functions/FunctionsClient';
 import type { Namespace } from '@/storage/openNamespace';
+import { StorageError } from '@/storage/wrapStorageErrors';
 import type { SyncApi } from '@/sync/createSyncApi';
 
+import { listBlockListEntries } from './blockListEntries';
 import type { Profile } from './createProfileController';
 import { confirmEpoch } from './epochTransitions';
 import { moveGuestData } from './moveGuestData';
@@ -24,7 +26,8 @@ export async function openAccountProfile(
   if (!guest) {
     await closeOnFailure(openedProfile.namespace, async () => {
       // A draft or a timer from before the sign-out is discarded.
-      openedProfile.namespace.localValues.replaceEntries([]);
+      const { localValues } = openedProfile.namespace;
+      localValues.replaceEntries(listBlockListEntries(localValues));
       await openedProfile.namespace.records.flush();
       await registerProfile(context, openedProfile);
     });
@@ -61,5 +64,6 @@ export async function restoreProfile(context: TransitionContext): Promise<Profil
 
 export function toSignInError(error: unknown): AuthError {
   if (error instanceof AuthError) return error;
+  if (error instanceof StorageError) return new AuthError('storageFailed', { cause: error });
   return new AuthError(error instanceof FunctionError ? 'network' : 'unknown', { cause: error });
 }

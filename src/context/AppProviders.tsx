@@ -9,7 +9,7 @@ import {
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { ImportError } from '@/account/AccountManager';
+import { DeletionError, ImportError } from '@/account/AccountManager';
 import { createAccountManager } from '@/account/createAccountManager';
 import type { AppServices } from '@/services/AppServices';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
@@ -29,7 +29,8 @@ function createQueryClient(reportError: ReportError): QueryClient {
     mutationCache: new MutationCache({
       onError(error, _variables, _context, { options }) {
         if (error instanceof ImportError) return;
-        reportError(error, String(options.mutationKey?.[0] ?? 'mutation'));
+        const failure = error instanceof DeletionError ? error.cause : error;
+        reportError(failure, String(options.mutationKey?.[0] ?? 'mutation'));
       },
     }),
     // React Query pauses mutations while offline by default; a user's action must succeed or fail at once.

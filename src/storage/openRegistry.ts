@@ -11,19 +11,37 @@ const NAMESPACE_KEY_PATTERN = /^(tidebox\/([^/]+)\/[^/]+)\//;
 
 const userSchema = z.object({ uid: z.string(), email: z.string() });
 const versionSchema = z.object({ formatVersion: z.int() });
+const keptCopyDetailsSchema = z.object({ email: z.string(), changeCount: z.int() });
 const registryStateSchema = z.object({
   /** Null when signed out. A null `user` is the guest. */
-  session: z.object({ user: userSchema.nullable() }).nullable(),
+  session: z
+    .object({
+      user: userSchema.nullable(),
+      /** Delete account has sent its request, and the outcome is not known. */
+      isDeletionPending: z.boolean().optional(),
+    })
+    .nullable(),
   /** The account into which the guest's records are being moved. */
   guestTarget: userSchema.nullable(),
+  /** The namespace that an unfinished move of the guest's records has begun to fill. */
+  partialCopy: z.object({ uid: z.string(), name: z.string() }).nullable().default(null),
   namespacesByOwner: z.record(z.string(), z.string()),
+  keptCopyDetailsByOwner: z.record(z.string(), keptCopyDetailsSchema).default({}),
 });
 
 type RegistryState = z.infer<typeof registryStateSchema>;
+type KeptCopyDetails = z.infer<typeof keptCopyDetailsSchema>;
 
-interface RegistryChanges extends Partial<Pick<RegistryState, 'session' | 'guestTarget'>> {
-  /** A null name discards the owner's namespace. */
-  namespaces?: [owner: AuthUser | null, name: string | null][];
+interface RegistryChanges extends Partial<Pick<RegistryState, 'session' | 'guestTarget' | 'partialCopy'>> {
+  /** A null name discards the owner's namespace. `details` describe one that a sign-out keeps. */
+  namespaces?: [owner: AuthUser | null, name: string | null, details?: KeptCopyDetails][];
+}
+
+/** The namespace of an account that is not signed in. */
+export interface KeptCopy {
+  ownerKey: string;
+  /** Null if format 1 kept the copy, or the registry was rebuilt. */
+  details: KeptCopyDetails | null;
 }
 
 /** The one stored value that names the current user and each owner's namespace. A null owner is the guest. */
@@ -33,6 +51,8 @@ export interface Registry {
   createNamespaceName(owner: AuthUser | null): string;
   /** Applies all of `changes` in one write. */
   update(changes: RegistryChanges): Promise<void>;
+  listKeptCopies(): KeptCopy[];
+  discardKeptCopy(ownerKey: string): Promise<void>;
   /** Erases every namespace that the registry does not name. */
   eraseDiscardedNamespaces(): Promise<void>;
 }
@@ -54,7 +74,29 @@ function recoverState(keys: readonly string[]): RegistryState {
     const [, name, ownerKey] = NAMESPACE_KEY_PATTERN.exec(key) ?? [];
     if (name && ownerKey) namespacesByOwner[ownerKey] = name;
   }
-  return { session: null, guestTarget: null, namespacesByOwner };
+  return {
+    session: null,
+    guestTarget: null,
+    partialCopy: null,
+    namespacesByOwner,
+    keptCopyDetailsByOwner: {},
+  };
+}
+
+/** Without `name` or `details`, the owner's entry for it is removed. */
+function setNamespace(
+  state: RegistryState,
+  ownerKey: string,
+  name: string | null,
+  details?: KeptCopyDetails,
+): RegistryState {
+  const namespacesByOwner = { ...state.namespacesByOwner };
+  const keptCopyDetailsByOwner = { ...state.keptCopyDetailsByOwner };
+  if (name === null) delete namespacesByOwner[ownerKey];
+  else namespacesByOwner[ownerKey] = name;
+  if (details) keptCopyDetailsByOwner[ownerKey] = details;
+  else delete keptCopyDetailsByOwner[ownerKey];
+  return { ...state, namespacesByOwner, keptCopyDetailsByOwner };
 }
 
 export async function openRegistry({
@@ -67,24 +109,34 @@ export async function openRegistry({
   if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
   let state = parseJson(text, registryStateSchema) ?? recoverState(await storage.getAllKeys());
 
+  async function saveState(nextState: RegistryState): Promise<void> {
+    await storage.setItem(REGISTRY_KEY, JSON.stringify({ formatVersion: FORMAT_VERSION, ...nextState }));
+    state = nextState;
+  }
+
   const registry: Registry = {
     getState: () => state,
     getNamespaceName: (owner) => state.namespacesByOwner[getOwnerKey(owner)],
     createNamespaceName: (owner) => `tidebox/${getOwnerKey(owner)}/${createId()}`,
 
-    async update({ namespaces = [], ...changes }) {
-      const namespacesByOwner = { ...state.namespacesByOwner };
-      for (const [owner, name] of namespaces) {
-        if (name === null) delete namespacesByOwner[getOwnerKey(owner)];
-        else namespacesByOwner[getOwnerKey(owner)] = name;
-      }
-      const nextState = { ...state, ...changes, namespacesByOwner };
-      await storage.setItem(REGISTRY_KEY, JSON.stringify({ formatVersion: FORMAT_VERSION, ...nextState }));
-      state = nextState;
+    update({ namespaces = [], ...changes }) {
+      let nextState = { ...state, ...changes };
+      for (const [owner, name, details] of namespaces)
+        nextState = setNamespace(nextState, getOwnerKey(owner), name, details);
+      return saveState(nextState);
     },
 
+    listKeptCopies() {
+      const excludedKeys = [getOwnerKey(null), getOwnerKey(state.session?.user ?? null)];
+      return Object.keys(state.namespacesByOwner)
+        .filter((ownerKey) => !excludedKeys.includes(ownerKey))
+        .map((ownerKey) => ({ ownerKey, details: state.keptCopyDetailsByOwner[ownerKey] ?? null }));
+    },
+
+    discardKeptCopy: (ownerKey) => saveState(setNamespace(state, ownerKey, null)),
+
     async eraseDiscardedNamespaces() {
-      const names = Object.values(state.namespacesByOwner);
+      const names = [...Object.values(state.namespacesByOwner), state.partialCopy?.name];
       const discardedKeys = (await storage.getAllKeys()).filter((key) => {
         const name = NAMESPACE_KEY_PATTERN.exec(key)?.[1];
         return name !== undefined && !names.includes(name);

@@ -60,6 +60,29 @@ test('sends a password reset', async () => {
   );
 });
 
+test('resolves a password reset for an unknown email', async () => {
+  await expect(
+    createEmulatorClient().auth.sendPasswordReset(createCredentials().email),
+  ).resolves.toBeUndefined();
+});
+
+test('a cancelled sign-in does not replace the signed-in user', async () => {
+  const [user, lateUser] = await Promise.all([createTestUser(), createTestUser()]);
+
+  const lateSignIn = user.auth.signIn(lateUser.credentials);
+  user.auth.cancelSignIn();
+
+  await expect(lateSignIn).rejects.toThrow();
+  expect(await new Promise((resolve) => user.auth.subscribe(resolve))).toMatchObject({ uid: user.uid });
+});
+
+test('reports reauthentication of a user who was deleted as invalidCredentials', async () => {
+  const { uid, auth, credentials } = await createTestUser();
+  await getAuth().deleteUser(uid);
+
+  await expect(auth.reauthenticate(credentials)).rejects.toMatchObject({ code: 'invalidCredentials' });
+});
+
 test('reports a sign-out to subscribers', async () => {
   const { auth } = await createTestUser();
   const signedOut = new Promise((resolve) => auth.subscribe((user) => user === null && resolve(user)));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import { StaleEpochError } from '@/contracts/syncServer';
 import { withTimeout } from '@/utils/withTimeout';
 import { AuthError } from '@/services/auth/Auth';
@@ -25,6 +26,8 @@ export function createFakeBackend({ clock }) {
   const accountsByEmail = new Map();
   /** `{ name, request }` for every auth and function call, also one that fails. */
   const calls = [];
+  /** By name, the wrapper that runs the next auth request of that name. */
+  const authInterceptors = new Map();
   let createdUserCount = 0;
 
   const findAccount = (uid) => [...accountsByEmail.values()].find(({ user }) => user.uid === uid);
@@ -37,6 +40,11 @@ export function createFakeBackend({ clock }) {
     const user = { uid: `uid${createdUserCount}`, email };
     accountsByEmail.set(email, { user, password, tokenVersion: 0 });
     return user;
+  }
+
+  function eraseDeletedUser(uid) {
+    const { dataEpoch } = syncServer.getSyncState(uid);
+    syncHandlers.deleteAccountData(uid, { formatVersion: FORMAT_VERSION, dataEpoch });
   }
 
   function createToken({ email, password }) {
@@ -55,6 +63,7 @@ export function createFakeBackend({ clock }) {
   function createClient({ connectivity }) {
     const listeners = new Set();
     let token = null;
+    let expectedEmail = null;
 
     const isTokenValid = () => token !== null && findAccount(token.user.uid)?.tokenVersion === token.version;
 
@@ -67,25 +76,43 @@ export function createFakeBackend({ clock }) {
     const createAuthRequest = (name, handleRequest) => async (request) => {
       calls.push({ name, request });
       if (!connectivity.isOnline()) throw new AuthError('network');
-      return handleRequest(request);
+      const intercept = authInterceptors.get(name) ?? ((runRequest) => runRequest());
+      authInterceptors.delete(name);
+      return intercept(() => handleRequest(request));
     };
 
+    function createSignInRequest(name, getToken) {
+      const sendRequest = createAuthRequest(name, getToken);
+      return async (credentials) => {
+        expectedEmail = credentials.email;
+        const nextToken = await sendRequest(credentials);
+        if (credentials.email !== expectedEmail) throw new AuthError('unknown');
+        return setToken(nextToken);
+      };
+    }
+
     const auth = {
-      signIn: createAuthRequest('signIn', (credentials) => setToken(createToken(credentials))),
-      signUp: createAuthRequest('signUp', (credentials) => {
+      signIn: createSignInRequest('signIn', createToken),
+      signUp: createSignInRequest('signUp', (credentials) => {
         createUser(credentials);
-        return setToken(createToken(credentials));
+        return createToken(credentials);
       }),
+      cancelSignIn() {
+        expectedEmail = null;
+      },
       sendPasswordReset: createAuthRequest('sendPasswordReset', () => {}),
       reauthenticate: createAuthRequest(
         'reauthenticate',
         (credentials) => void setToken(createToken(credentials)),
       ),
-      deleteUser: createAuthRequest('deleteUser', () => {
-        if (!isTokenValid()) throw new AuthError('invalidCredentials');
-        accountsByEmail.delete(token.user.email);
+      async deleteUser() {
+        await createAuthRequest('deleteUser', () => {
+          if (!isTokenValid()) throw new AuthError('invalidCredentials');
+          accountsByEmail.delete(token.user.email);
+          eraseDeletedUser(token.user.uid);
+        })();
         setToken(null);
-      }),
+      },
       async signOut() {
         calls.push({ name: 'signOut' });
         setToken(null);
@@ -131,6 +158,8 @@ export function createFakeBackend({ clock }) {
     revokeUser(uid) {
       findAccount(uid).tokenVersion += 1;
     },
+    /** `intercept` receives a function that runs the next auth request `name` on the server, and returns its response. */
+    interceptNextAuthRequest: (name, intercept) => authInterceptors.set(name, intercept),
     registerFunction,
     /** Makes every call of the function fail as `internal`, and returns the handler that it replaces. */
     failFunction: (name) =>

@@ -4,6 +4,7 @@ export { aiSchedule } from './ai/aiSchedule';
 export { generateInsight } from './ai/generateInsight';
 export { deleteAccountData } from './sync/deleteAccountData';
 export { eraseDeletedUser } from './sync/eraseDeletedUser';
+export { eraseEndedEpoch } from './sync/eraseEndedEpoch';
 export { pullChanges } from './sync/pullChanges';
 export { pushChanges } from './sync/pushChanges';
 

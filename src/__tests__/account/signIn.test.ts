@@ -11,6 +11,7 @@ import {
   disposePhones,
   findStorageKeys,
   listTaskTitles,
+  OTHER_CREDENTIALS,
   relaunchPhone,
   syncPhones,
 } from '@test/support/phones';
@@ -132,7 +133,7 @@ test('a crash at any write of the move loses nothing, and the launch finishes th
 
 test('a full disk fails the sign-in and leaves the guest unchanged', async () => {
   guest.storage.setWritesFailing((key) => key.includes('user-'));
-  await expect(guest.manager.signIn(TEST_CREDENTIALS)).rejects.toMatchObject({ code: 'unknown' });
+  await expect(guest.manager.signIn(TEST_CREDENTIALS)).rejects.toMatchObject({ code: 'storageFailed' });
   await relaunchPhone(guest);
 
   expect(guest.manager.state.getState().user).toBeNull();
@@ -166,9 +167,10 @@ describe('a sign-in that takes 20 seconds', () => {
   let outcome;
 
   beforeEach(() => {
-    const { signIn } = guest.auth;
-    guest.auth.signIn = (credentials) =>
-      new Promise((resolve) => setTimeout(() => resolve(signIn(credentials)), SIGN_IN_DURATION_MS));
+    backend.interceptNextAuthRequest(
+      'signIn',
+      (runRequest) => new Promise((resolve) => setTimeout(() => resolve(runRequest()), SIGN_IN_DURATION_MS)),
+    );
     outcome = guest.manager.signIn(TEST_CREDENTIALS).catch((error) => error);
   });
 
@@ -176,6 +178,14 @@ describe('a sign-in that takes 20 seconds', () => {
     await jest.advanceTimersByTimeAsync(15_000);
 
     expect(await outcome).toMatchObject({ code: 'timeout' });
+  });
+
+  test('does not disturb the next sign-in', async () => {
+    await jest.advanceTimersByTimeAsync(15_000);
+    await guest.manager.signUp(OTHER_CREDENTIALS);
+    await jest.advanceTimersByTimeAsync(SIGN_IN_DURATION_MS);
+
+    expect(guest.getStatus().phase).toBe('synced');
   });
 
   test('changes nothing when it succeeds', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSyncRecord } from '@/contracts/syncRecord';
+import { TEST_NOW } from '@test/fakes/createFakeClock';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
 import {
@@ -100,6 +102,38 @@ describe('signing in', () => {
   });
 });
 
+describe('the first pull of a new phone', () => {
+  async function signInWithPull(handlePull) {
+    const services = await openSignInForm();
+    services.backend.registerFunction('pullChanges', handlePull);
+    await submitCredentials('Sign in');
+    await settleApp(1000);
+  }
+
+  test('shows its progress instead of an empty day', async () => {
+    const records = [createSyncRecord('task', 'a', { title: 'Later' }, TEST_NOW)];
+    const firstPage = {
+      dataEpoch: 0,
+      serverTime: TEST_NOW,
+      records,
+      cursor: 1,
+      hasMore: true,
+      entitlement: null,
+    };
+    await signInWithPull((_uid, { sinceRevision }) =>
+      sinceRevision === 0 ? firstPage : new Promise(() => {}),
+    );
+    expect(screen.getByText('1 item fetched so far.')).toBeOnTheScreen();
+    expect(screen.queryByText('A clear day')).toBeNull();
+  });
+
+  test('still offers planning while it fails', async () => {
+    await signInWithPull(() => Promise.reject(new Error('Injected failure')));
+    expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plan your day')).toBeOnTheScreen();
+  });
+});
+
 describe('creating an account', () => {
   test('refuses a short password', async () => {
     await renderApp({ account: 'none' });
@@ -113,6 +147,14 @@ describe('creating an account', () => {
     await pressControl('Create account');
     await submitCredentials('Create account', { ...TEST_CREDENTIALS, email: 'planner@example' });
     expect(screen.getByText('That doesn’t look like an email address.')).toBeOnTheScreen();
+  });
+
+  test('says that the account exists when the disk is full', async () => {
+    const { storage } = await renderApp({ account: 'none' });
+    await pressControl('Create account');
+    storage.setWritesFailing(true);
+    await submitCredentials('Create account');
+    expect(screen.getByText(/^Your account was created, but/)).toBeOnTheScreen();
   });
 
   describe('as a guest with a task', () => {
@@ -134,8 +176,10 @@ describe('creating an account', () => {
       expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
     });
 
-    test('confirms the move', () => {
-      expect(screen.getByText('Everything from this phone is now in your account.')).toBeOnTheScreen();
+    test('does not claim that the task has been uploaded', () => {
+      expect(
+        screen.getByText('Signed in. What’s on this phone will now sync to your account.'),
+      ).toBeOnTheScreen();
     });
   });
 });

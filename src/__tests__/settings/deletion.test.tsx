@@ -27,7 +27,7 @@ test('reports a failure for an account and keeps its data', async () => {
   await setOffline(services);
   await pressControl('Delete data');
   await pressControl('Delete everything');
-  expect(screen.getByText(/Couldn’t finish deleting/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Nothing was deleted/)).toBeOnTheScreen();
   expect(await readTaskTitles(services)).toEqual(['Book dentist']);
 });
 
@@ -58,4 +58,5 @@ test('deletes the records and the user', async () => {
   await pressControl('Delete my account');
   expect(backend.listRecords(TEST_UID)).toEqual([]);
   expect(backend.hasUser(TEST_UID)).toBe(false);
+  expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
 });

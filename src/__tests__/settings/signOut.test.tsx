@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@test/support/interactions';
 import { isTextStored } from '@test/support/phones';
-import { advanceTime, openLink, renderApp, suspendApp } from '@test/support/renderApp';
+import { advanceTime, openLink, renderApp, suspendApp, TEST_CREDENTIALS } from '@test/support/renderApp';
 
 import { openSettings, setOffline, TEST_UID } from './settingsActions';
 
@@ -70,4 +70,15 @@ test('warns that the copy can be the last one when the server refuses the sign-i
   await advanceTime(services, 65_000);
   await pressControl('Sign out');
   expect(screen.getByText(/this is the last copy/)).toBeOnTheScreen();
+});
+
+test('lists a kept copy on the Welcome screen and erases it', async () => {
+  const services = await openSettings('free');
+  await setOffline(services);
+  for (const label of ['Day starts, 08:00', 'Hour 07', 'Set time', 'Sign out']) await pressControl(label);
+  await pressControl('Sign out of this phone');
+  await pressControl(`Erase the copy of ${TEST_CREDENTIALS.email}`);
+  await pressControl('Erase this copy');
+  expect(screen.queryByText('Kept on this phone')).toBeNull();
+  expect(isTextStored(services, 'Book dentist')).toBe(false);
 });

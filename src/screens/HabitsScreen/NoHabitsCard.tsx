@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Chip, EmptyState, type IconName } from '@/components/ui';
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
+import { Button, Card, Chip, type IconName } from '@/components/ui';
 import { spacing } from '@/theme';
 
 const SUGGESTIONS: { name: string; icon: IconName }[] = [
@@ -15,7 +16,7 @@ const SUGGESTIONS: { name: string; icon: IconName }[] = [
 export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): ReactElement {
   return (
     <Card style={styles.card}>
-      <EmptyState
+      <EmptyRecordsState
         icon="checkmark"
         title="Start with one small habit"
         message="Tick it daily and see your month fill in."
@@ -26,7 +27,7 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
             <Chip key={name} label={name} icon={icon} onPress={() => onAdd(name)} />
           ))}
         </View>
-      </EmptyState>
+      </EmptyRecordsState>
     </Card>
   );
 }

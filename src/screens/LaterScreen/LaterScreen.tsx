@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { CaptureList } from '@/components/capture/CaptureList';
-import { EmptyState, Screen, StackHeader } from '@/components/ui';
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
+import { Screen, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {
@@ -13,7 +14,7 @@ export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {
         moveDate={route.params.date}
         placeholder="Add a thought for later"
         emptyState={
-          <EmptyState
+          <EmptyRecordsState
             icon="file-tray"
             title="Nothing waiting"
             message="Keep thoughts here until they have a day. One tap brings them into your plan."

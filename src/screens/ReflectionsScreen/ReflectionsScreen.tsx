@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, EmptyState, Screen, SkeletonRows, StackHeader } from '@/components/ui';
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
+import { Button, Screen, SkeletonRows, StackHeader } from '@/components/ui';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listClosedDayPlans } from '@/repositories/reflections';
@@ -18,7 +19,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
     [plans],
   );
   const emptyState = (
-    <EmptyState
+    <EmptyRecordsState
       icon="moon"
       tone="routine"
       title="No reflections yet"
@@ -28,7 +29,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
         label="Reflect on today"
         onPress={() => navigation.navigate('Retrospect', undefined, { pop: true })}
       />
-    </EmptyState>
+    </EmptyRecordsState>
   );
   return (
     <Screen>

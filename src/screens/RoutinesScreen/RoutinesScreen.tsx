@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useStartRoutine } from '@/components/routines/useStartRoutine';
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Button, EmptyState, IconButton, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
+import { Button, IconButton, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { getWeekday } from '@/domain/dates/calendarDates';
 import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
@@ -43,14 +44,14 @@ export function RoutinesScreen(): ReactElement {
       <ScreenScrollView>
         <SyncBanner />
         {routines.length === 0 && (
-          <EmptyState
+          <EmptyRecordsState
             icon="repeat"
             tone="routine"
             title="Let a routine lead"
             message="List the steps once. A timer then walks you through them, one at a time."
           >
             <Button label="Create a routine" onPress={openNewRoutine} />
-          </EmptyState>
+          </EmptyRecordsState>
         )}
         {[...todayRoutines, ...otherRoutines].map((routine) => (
           <RoutineCard key={routine.id} routine={routine} onStart={startRoutine} />

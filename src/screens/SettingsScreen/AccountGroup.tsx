@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { KeptCopiesGroup } from '@/components/account/KeptCopiesGroup';
 import { describeSyncStatus } from '@/components/sync/describeSyncStatus';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
@@ -11,13 +12,18 @@ import { SignOutSheet } from './SignOutSheet';
 export function AccountGroup(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
-  const syncDescription = describeSyncStatus(useSyncStatus());
+  const syncStatus = useSyncStatus();
+  const syncDescription = describeSyncStatus(syncStatus);
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
   return (
     <>
       <ListGroup title="Account">
         {user ? (
-          <ListRow icon="person" title={user.email} subtitle="Signed in" />
+          <ListRow
+            icon="person"
+            title={user.email}
+            subtitle={syncStatus.phase === 'signInRequired' ? 'No longer signed in' : 'Signed in'}
+          />
         ) : (
           <ListRow
             icon="person"
@@ -42,6 +48,7 @@ export function AccountGroup(): ReactElement {
           />
         )}
       </ListGroup>
+      <KeptCopiesGroup />
       {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
     </>
   );

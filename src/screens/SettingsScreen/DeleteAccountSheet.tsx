@@ -1,35 +1,38 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { getAuthErrorMessage } from '@/components/account/getAuthErrorMessage';
 import { PasswordField } from '@/components/account/PasswordField';
 import { ConfirmSheet } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
-import { useShowToast } from '@/context/ToastContext';
+import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { AuthError } from '@/services/auth/Auth';
+
+import { getDeletionErrorMessage } from './getDeletionErrorMessage';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
-  const showToast = useShowToast();
+  const isSignInRefused = useSyncStatus().phase === 'signInRequired';
   const [password, setPassword] = useState('');
   const deletion = useMutation({
     mutationFn: async (submittedPassword: string) => {
       if (submittedPassword === '') throw new AuthError('invalidCredentials');
       await accountManager.deleteAccount(submittedPassword);
     },
-    onSuccess: () => showToast({ message: 'Your account has been deleted.' }),
   });
   const { error } = deletion;
   const isPasswordWrong = error instanceof AuthError && error.code === 'invalidCredentials';
-  const passwordError = deletion.variables === '' ? 'Enter your password.' : 'That password isn’t right.';
+  const wrongPasswordMessage = isSignInRefused
+    ? 'That password isn’t right, or the account has already been deleted.'
+    : 'That password isn’t right.';
+  const passwordError = deletion.variables === '' ? 'Enter your password.' : wrongPasswordMessage;
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message="This erases your account and everything in it. It can’t be undone, and it doesn’t cancel a subscription in your app store. Sign out on your other phones to remove their copies."
+      message="This erases your account and everything in it. It can’t be undone, and it doesn’t cancel a subscription in your app store. Your other phones keep their copies until you erase them there."
       confirmLabel="Delete my account"
       isDestructive
       isLoading={deletion.isPending}
-      error={error && !isPasswordWrong ? getAuthErrorMessage(error) : undefined}
+      error={error && !isPasswordWrong ? getDeletionErrorMessage(error, 'account') : undefined}
       onConfirm={() => deletion.mutate(password)}
       onCancel={onClose}
     >

@@ -7,24 +7,20 @@ import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
 import { DATA_DELETED_MESSAGE } from '@/effects/useDataDeletedEffect';
 
-const TEXTS_BY_USER_KIND = {
-  guest: {
-    message:
-      'This erases every task, plan, session, routine, habit and reflection on this phone. It can’t be undone.',
-    error: 'Couldn’t finish deleting. Please try again.',
-  },
-  account: {
-    message:
-      'This erases every task, plan, session, routine, habit and reflection from your account and all your phones. Your account and any subscription stay. It can’t be undone.',
-    error: 'Couldn’t finish deleting. Check that you’re online and signed in, then try again.',
-  },
+import { getDeletionErrorMessage } from './getDeletionErrorMessage';
+
+const MESSAGES_BY_USER_KIND = {
+  guest:
+    'This erases every task, plan, session, routine, habit, reflection and setting that you’ve saved without an account. It can’t be undone.',
+  account:
+    'This erases every task, plan, session, routine, habit, reflection and setting from your account and this phone. Your other phones follow when they next sync. Your account and any subscription stay. It can’t be undone.',
 };
 
 export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
   const accountManager = useAccountManager();
   const showToast = useShowToast();
-  const { message, error } = TEXTS_BY_USER_KIND[useUser() ? 'account' : 'guest'];
+  const message = MESSAGES_BY_USER_KIND[useUser() ? 'account' : 'guest'];
   const deletion = useMutation({
     mutationFn: () => accountManager.deleteData(),
     onSuccess: () => {
@@ -40,7 +36,7 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
       confirmLabel="Delete everything"
       isDestructive
       isLoading={deletion.isPending}
-      error={deletion.isError ? error : undefined}
+      error={deletion.error ? getDeletionErrorMessage(deletion.error, 'data') : undefined}
       onConfirm={() => deletion.mutate()}
       onCancel={onClose}
     />

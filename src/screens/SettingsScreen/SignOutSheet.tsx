@@ -7,34 +7,51 @@ import { useShowToast } from '@/context/ToastContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { endTimer } from '@/domain/timers/transitions';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { blockRulesValue } from '@/repositories/blockList';
 import { hasReflectionDraft } from '@/repositories/reflections';
 import { captureTextValue } from '@/repositories/captureText';
 import { updateTimer } from '@/repositories/timers';
 
-function describeLocalCopy(unsyncedCount: number, shouldErase: boolean): string {
-  if (unsyncedCount === 0) return 'Everything has synced to your account. This phone’s copy will be removed.';
-  const waitingText = `${formatCount(unsyncedCount, 'change')} still waiting to sync.`;
+function describeLocalCopy(
+  unsyncedCount: number | null,
+  isSignInRefused: boolean,
+  shouldErase: boolean,
+): string {
+  // The count is null until the history has loaded.
+  const waitingText =
+    unsyncedCount === null
+      ? 'Some changes may not have synced.'
+      : `${formatCount(unsyncedCount, 'change')} still waiting to sync.`;
+  if (unsyncedCount === 0) {
+    const removalText = 'This phone’s copy will be removed.';
+    return isSignInRefused ? removalText : `Everything has synced to your account. ${removalText}`;
+  }
   return shouldErase
     ? `${waitingText} What’s waiting will be lost, and this can’t be undone.`
-    : `${waitingText} This phone keeps your plans until you next sign in here.`;
+    : `${waitingText} This phone keeps what’s waiting until you sign in here again or erase it.`;
 }
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
   const showToast = useShowToast();
   const { phase, pendingCount, rejectedRecords } = useSyncStatus();
-  const unsyncedCount = pendingCount + rejectedRecords.length;
+  const unsyncedCount = useIsHistoryLoaded() ? pendingCount + rejectedRecords.length : null;
+  const isSignInRefused = phase === 'signInRequired';
   const [shouldErase, setShouldErase] = useState(false);
   const context = useWriteContext();
   const hasTimer = useActiveTimer() !== null;
+  const hasBlockList = context.localValues.getValue(blockRulesValue).length > 0;
   const hasDraft =
     hasReflectionDraft(context) || context.localValues.getValue(captureTextValue).trim() !== '';
   const sentences = [
-    describeLocalCopy(unsyncedCount, shouldErase),
-    phase === 'signInRequired' &&
+    describeLocalCopy(unsyncedCount, isSignInRefused, shouldErase),
+    isSignInRefused &&
       'If the account was deleted, this is the last copy: export your data first to keep it.',
+    hasBlockList &&
+      (shouldErase ? 'Your block list will be erased.' : 'Your block list stays here for your next sign-in.'),
     hasTimer && 'Your timer will end.',
     hasDraft && 'You have a task or reflection that you haven’t saved, and its text will be lost.',
   ];
@@ -57,11 +74,15 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       confirmLabel={shouldErase ? 'Erase and sign out' : 'Sign out of this phone'}
       isDestructive={shouldErase}
       isLoading={signOutMutation.isPending}
-      error={signOutMutation.isError ? 'Couldn’t sign out. Please try again.' : undefined}
+      error={
+        signOutMutation.isError
+          ? 'You’re still signed in, because this phone’s storage failed. Free up some space and try again.'
+          : undefined
+      }
       onConfirm={() => signOutMutation.mutate()}
       onCancel={onClose}
     >
-      {(unsyncedCount > 0 || shouldErase) && (
+      {(unsyncedCount !== 0 || hasBlockList || shouldErase) && (
         <SwitchRow title="Erase this phone’s copy" isOn={shouldErase} onChange={setShouldErase} />
       )}
     </ConfirmSheet>

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getAuthErrorMessage } from '@/components/account/getAuthErrorMessage';
 import { PasswordField } from '@/components/account/PasswordField';
 import { useContinueAsGuest } from '@/components/account/useContinueAsGuest';
 import {
@@ -23,6 +22,7 @@ import type { Credentials } from '@/services/auth/Auth';
 import { spacing } from '@/theme';
 
 import { credentialsSchemas, MIN_PASSWORD_LENGTH, type SignInMode } from './credentialsSchemas';
+import { getSubmissionErrorMessage } from './getSubmissionErrorMessage';
 import { useSubmitCredentials } from './useSubmitCredentials';
 
 const TEXTS_BY_MODE = {
@@ -78,7 +78,11 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
           <Typography tone="secondary">{message}</Typography>
         </View>
         {submission.error && (
-          <Banner icon="alert-circle" tone="danger" message={getAuthErrorMessage(submission.error)} />
+          <Banner
+            icon="alert-circle"
+            tone="danger"
+            message={getSubmissionErrorMessage(submission.error, mode)}
+          />
         )}
         {isReset && submission.isSuccess && (
           <Banner
@@ -134,6 +138,13 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
             icon="swap-horizontal"
             tone="accent"
             message="What you’ve saved on this phone moves into your account."
+          />
+        )}
+        {user && !isReset && !submission.isPending && !submission.isSuccess && (
+          <Banner
+            icon="information-circle"
+            tone="accent"
+            message="A deleted account can’t sign in again. Signing in to another one can remove this phone’s copy, so export it first."
           />
         )}
         <View>

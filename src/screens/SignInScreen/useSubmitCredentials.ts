@@ -17,7 +17,8 @@ export function useSubmitCredentials(mode: SignInMode): UseMutationResult<void, 
     // From the Welcome screen, signing in replaces the navigator and there is nothing to go back to.
     const hasWorkspace = accountManager.state.getState().status === 'ready';
     const { movedRecordCount } = await accountManager[mode](credentials);
-    if (movedRecordCount > 0) showToast({ message: 'Everything from this phone is now in your account.' });
+    if (movedRecordCount > 0)
+      showToast({ message: 'Signed in. What’s on this phone will now sync to your account.' });
     if (hasWorkspace && navigation.isFocused()) navigation.goBack();
   }
 

@@ -30,19 +30,19 @@ const PHASE_EXPLANATIONS: Record<SyncPhase, string> = {
   localOnly:
     'Nothing leaves this phone. With an account, your plans are backed up and follow you to other phones.',
   synced: 'Your plans are on this phone and in your account.',
-  pending: 'They’re saved on this phone and will be sent in a moment.',
+  pending: 'What’s waiting is saved on this phone and will be sent in a moment.',
   syncing: 'You can keep working while this runs.',
   offline: 'Keep planning. Sync picks up again when you’re back online.',
-  retrying: 'The server isn’t answering. Your changes are saved on this phone.',
+  retrying: 'The last try didn’t go through. Your changes are saved on this phone.',
   signInRequired:
-    'You’ve been signed out, and everything is still on this phone. If the account was deleted, export your data in Settings before you sign out.',
+    'The password may have changed, or the account may have been deleted. Nothing on this phone has been removed.',
 };
 
 const MAX_ROW_COUNT = 20;
 
 function RejectedGroup({ records }: { records: readonly RejectedRecord[] }): ReactElement {
   return (
-    <ListGroup title="Couldn’t sync" footer="These stay on this phone, and everything else keeps syncing.">
+    <ListGroup title="Couldn’t sync" footer="These stay on this phone, and don’t hold up anything else.">
       {records.slice(0, MAX_ROW_COUNT).map((record) => (
         <RejectedRow key={getRecordKey(record)} record={record} />
       ))}

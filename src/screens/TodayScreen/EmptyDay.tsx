@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { AllDayEvents } from '@/components/timeline/AllDayEvents';
 import { TimelinePanel } from '@/components/timeline/TimelinePanel';
-import { Button, EmptyState } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
@@ -19,11 +20,15 @@ export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void
       <AllDayEvents date={date} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {isPast ? (
-          <EmptyState icon="moon" title="Nothing was planned" message="This day has no tasks or timeboxes." />
+          <EmptyRecordsState
+            icon="moon"
+            title="Nothing was planned"
+            message="This day has no tasks or timeboxes."
+          />
         ) : (
-          <EmptyState icon="sunny" title="A clear day" message="Pick what matters and give it a time.">
+          <EmptyRecordsState icon="sunny" title="A clear day" message="Pick what matters and give it a time.">
             <Button label="Plan your day" onPress={onPlan} />
-          </EmptyState>
+          </EmptyRecordsState>
         )}
       </ScrollView>
     </TimelinePanel>

@@ -2,19 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { GroupedRow } from '@/components/tasks/GroupedRow';
 import { UnfinishedTaskActions } from '@/components/tasks/UnfinishedTaskActions';
 import { UnfinishedTaskRow } from '@/components/tasks/UnfinishedTaskRow';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Screen,
-  ScreenFooter,
-  SkeletonRows,
-  StackHeader,
-  Typography,
-} from '@/components/ui';
+import { Button, Card, Screen, ScreenFooter, SkeletonRows, StackHeader, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
 import { formatCount } from '@/domain/text/formatCount';
@@ -47,7 +39,7 @@ export function UnfinishedTasksScreen({
     </View>
   );
   const emptyState = isHistoryLoaded ? (
-    <EmptyState
+    <EmptyRecordsState
       icon="checkmark-done"
       title="All caught up"
       message="Nothing is left over from earlier days."

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { KeptCopiesGroup } from '@/components/account/KeptCopiesGroup';
 import { useContinueAsGuest } from '@/components/account/useContinueAsGuest';
 import { Button, Screen, ScreenFooter, ScreenScrollView, Typography } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -25,6 +26,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           </Typography>
           <Typography tone="secondary">Plan in minutes, then do one thing at a time.</Typography>
         </View>
+        <KeptCopiesGroup />
         <DayPreview />
       </ScreenScrollView>
       <ScreenFooter>

@@ -19,6 +19,8 @@ export type AuthErrorCode =
   | 'tooManyRequests'
   | 'network'
   | 'timeout'
+  /** The server accepted the credentials, and the device's storage failed. */
+  | 'storageFailed'
   | 'unknown';
 
 export class AuthError extends Error {
@@ -34,7 +36,10 @@ export class AuthError extends Error {
 export interface Auth {
   signIn(credentials: Credentials): Promise<AuthUser>;
   signUp(credentials: Credentials): Promise<AuthUser>;
+  /** A sign-in or sign-up that is in flight can no longer change the signed-in user. */
+  cancelSignIn(): void;
   signOut(): Promise<void>;
+  /** Also resolves for an `email` without an account. */
   sendPasswordReset(email: string): Promise<void>;
   reauthenticate(credentials: Credentials): Promise<void>;
   deleteUser(): Promise<void>;

@@ -1,4 +1,7 @@
+import { FirebaseError } from 'firebase/app';
 import {
+  AuthErrorCodes,
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   deleteUser,
   EmailAuthProvider,
@@ -12,7 +15,7 @@ import {
 } from 'firebase/auth';
 
 import type { FirebaseClients } from '../firebase/FirebaseClients';
-import type { Auth, AuthUser } from './Auth';
+import type { Auth, AuthUser, Credentials } from './Auth';
 import { toAuthError } from './toAuthError';
 
 function toAuthUser({ uid, email }: User): AuthUser {
@@ -20,6 +23,9 @@ function toAuthUser({ uid, email }: User): AuthUser {
 }
 
 export function createFirebaseAuth(getClients: () => FirebaseClients): Auth {
+  /** The email of the latest sign-in or sign-up, unless it was cancelled. */
+  let expectedEmail: string | null = null;
+
   async function callAuth<Result>(operation: (auth: FirebaseAuth) => Promise<Result>): Promise<Result> {
     try {
       return await operation(getClients().auth);
@@ -28,22 +34,45 @@ export function createFirebaseAuth(getClients: () => FirebaseClients): Auth {
     }
   }
 
+  function authenticateUser(
+    sendRequest: typeof signInWithEmailAndPassword,
+    { email, password }: Credentials,
+  ): Promise<AuthUser> {
+    expectedEmail = email;
+    return callAuth(async (auth) => {
+      // The SDK cannot abort a request, and a late response would replace the user who has signed in since.
+      const unsubscribe = beforeAuthStateChanged(auth, (user) => {
+        if (user?.email === email && email !== expectedEmail) throw new Error('The sign-in was cancelled');
+      });
+      const { user } = await sendRequest(auth, email, password).finally(unsubscribe);
+      return toAuthUser(user);
+    });
+  }
+
   return {
-    signIn: ({ email, password }) =>
-      callAuth(async (auth) => toAuthUser((await signInWithEmailAndPassword(auth, email, password)).user)),
-    signUp: ({ email, password }) =>
-      callAuth(async (auth) =>
-        toAuthUser((await createUserWithEmailAndPassword(auth, email, password)).user),
+    signIn: (credentials) => authenticateUser(signInWithEmailAndPassword, credentials),
+    signUp: (credentials) => authenticateUser(createUserWithEmailAndPassword, credentials),
+    cancelSignIn() {
+      expectedEmail = null;
+    },
+    signOut() {
+      expectedEmail = null;
+      return callAuth(signOut);
+    },
+    sendPasswordReset: (email) =>
+      callAuth((auth) =>
+        sendPasswordResetEmail(auth, email).catch((error: unknown) => {
+          // Only a project without email enumeration protection reports an unknown email.
+          if (!(error instanceof FirebaseError && error.code === AuthErrorCodes.USER_DELETED)) throw error;
+        }),
       ),
-    signOut: () => callAuth(signOut),
-    sendPasswordReset: (email) => callAuth((auth) => sendPasswordResetEmail(auth, email)),
     reauthenticate: ({ email, password }) =>
       callAuth(async (auth) => {
         await auth.authStateReady();
         // An expired sign-in leaves no user to reauthenticate.
         await (auth.currentUser
           ? reauthenticateWithCredential(auth.currentUser, EmailAuthProvider.credential(email, password))
-          : signInWithEmailAndPassword(auth, email, password));
+          : authenticateUser(signInWithEmailAndPassword, { email, password }));
       }),
     deleteUser: () =>
       callAuth(async ({ currentUser }) => {

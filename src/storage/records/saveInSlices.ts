@@ -4,7 +4,7 @@ const SLICE_RECORD_COUNT = 64;
 
 /** Waiting for each slice to be stored frees the JavaScript thread and bounds the size of a write. */
 export async function saveInSlices<Item>(
-  records: RecordStore,
+  records: Pick<RecordStore, 'flush'>,
   items: readonly Item[],
   applySlice: (slice: readonly Item[]) => void,
 ): Promise<void> {

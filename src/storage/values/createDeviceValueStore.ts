@@ -1,5 +1,4 @@
-import type { ReportError } from '@/services/errorLog/ErrorLog';
-import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
+import type { AppServices } from '@/services/AppServices';
 import { createRetryingOperation } from '@/utils/createRetryingOperation';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 
@@ -16,9 +15,13 @@ export interface DeviceValueStore {
 }
 
 /** The local values that belong to no account. */
-export function createDeviceValueStore(storage: KeyValueStorage, reportError: ReportError): DeviceValueStore {
+export function createDeviceValueStore({
+  storage,
+  clock,
+  reportError,
+}: Pick<AppServices, 'storage' | 'clock' | 'reportError'>): DeviceValueStore {
   const { enqueue } = createSerialQueue();
-  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), () =>
+  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), clock, () =>
     saveOperation.startOperation(),
   );
   const saveOperation = createRetryingOperation(

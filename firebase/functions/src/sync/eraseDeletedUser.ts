@@ -3,7 +3,7 @@ import { runWith } from 'firebase-functions/v1';
 
 import { getUserDocument } from '../store/references';
 
-/** Erases what deleteAccountData keeps, and anything that another device pushed before the user was deleted. */
+/** Delete account only deletes the user, so that it takes effect in one step. This erases all of their documents. */
 export const eraseDeletedUser = runWith({ failurePolicy: true, timeoutSeconds: 540 })
   .auth.user()
   .onDelete(({ uid }) => getFirestore().recursiveDelete(getUserDocument(uid)));
