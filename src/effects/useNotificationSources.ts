@@ -11,7 +11,7 @@ import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { getStepReached } from '@/repositories/dayPlans';
 import { isRoutineDone, listRoutines } from '@/repositories/routines';
 import { getSettings } from '@/repositories/settings';
-import { listTitledTimeboxes } from '@/repositories/timeboxes';
+import { listTitledTimeboxes } from '@/repositories/timeboxDetails';
 import { timerValue } from '@/repositories/timers';
 import type { DayReader } from '@/storage/records/RecordStore';
 
@@ -32,7 +32,7 @@ export function useNotificationSources(): NotificationSources | null {
   function selectSources(records: DayReader): NotificationSources {
     const settings = getSettings(records);
     const routines = listRoutines(records);
-    const timeboxes = settings.timeboxReminderOn ? listTitledTimeboxes(records, interval) : [];
+    const timeboxes = settings.timeboxReminderOn ? listTitledTimeboxes(records, interval, timeZone) : [];
     return {
       settings,
       timer,

@@ -3,11 +3,15 @@ import { useEffect } from 'react';
 import { getAutoEndAt, getCountdownPosition } from '@/domain/timers/countdown';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { recordTimerProgress } from '@/repositories/timers';
+import { getTimerTarget, reconcileTimer } from '@/repositories/timerTarget';
 
-/** Records each phase end and the end of the timer, also those that passed while the app was closed. */
+/**
+ * Records each phase end and the end of the timer, also those that passed while the app was closed. A focus
+ * timer follows a check, delete or rename of its task, from this device or from sync.
+ */
 export function useTimerEffect(): void {
   const context = useWriteContext();
   const timer = useActiveTimer();
@@ -17,8 +21,15 @@ export function useTimerEffect(): void {
   const isDue = useCountdownValue(timer, (now) => timer !== null && now >= getAutoEndAt(timer));
   // After days away, the session and its timebox are outside the records that load first.
   const isHistoryLoaded = useIsHistoryLoaded();
+  const target = useRecords((records) =>
+    timer?.kind === 'focus' ? getTimerTarget(records, timer) : undefined,
+  );
 
   useEffect(() => {
     if (isHistoryLoaded && (isDue || phaseIndex > 0)) recordTimerProgress(context);
   }, [context, isHistoryLoaded, isDue, phaseIndex]);
+
+  useEffect(() => {
+    if (isHistoryLoaded && target) reconcileTimer(context);
+  }, [context, isHistoryLoaded, target]);
 }

@@ -1,4 +1,4 @@
-import type { Instant, Timebox } from '@/contracts/records';
+import type { Instant } from '@/contracts/records';
 import type { TimedEvent } from '@/domain/calendar/calendarEvents';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
@@ -13,15 +13,13 @@ import type {
   TimeboxEntry,
 } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
-import { getTimeboxStatus, type TimeboxDetails } from '@/domain/timeboxes/timeboxStatus';
+import { getTimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 import type { TimeAxis } from '@/domain/timeline/timeAxis';
 import type { DayReader } from '@/storage/records/RecordStore';
 
-import { listTimeboxSessions } from './focusSessions';
 import { isRoutineDone, listRoutines } from './routines';
-import { getSettings } from './settings';
-import { getTimeboxTask, getTimeboxTitle, listTimeboxes } from './timeboxes';
+import { getTimeboxDetails } from './timeboxDetails';
+import { getTimeboxTitle, listTimeboxes } from './timeboxes';
 
 export interface Schedule {
   /** The timeboxes, routines and timed events, in order of start. */
@@ -29,16 +27,6 @@ export interface Schedule {
   busyIntervals: readonly BusyInterval[];
   /** Within the working hours, from now on. */
   freeWindows: Interval[];
-}
-
-function getTimeboxDetails(records: DayReader, timebox: Timebox, timeZone: string): TimeboxDetails {
-  const task = getTimeboxTask(records, timebox);
-  return {
-    timebox,
-    task,
-    isOnTaskDay: isOnTaskDay(timebox, task, getSettings(records).workingHours, timeZone),
-    sessions: listTimeboxSessions(records, timebox.id),
-  };
 }
 
 function createTimeboxEntries(records: DayReader, axis: TimeAxis, now: Instant): TimeboxEntry[] {

@@ -1,7 +1,9 @@
 import type { FocusSession } from '@/contracts/records';
 import type { LaunchReader, RecordChange, Undo } from '@/storage/records/RecordStore';
 
+import { combineUndos } from './combineUndos';
 import { setTaskStatus } from './tasks';
+import { getTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** True while the session's task, or its timebox if it has no task, can still be marked done. */
@@ -14,13 +16,10 @@ export function hasOpenWork(records: LaunchReader, { taskId, timeboxId }: FocusS
 export function completeSessionWork(context: WriteContext, { id, taskId, timeboxId }: FocusSession): Undo {
   const changes: RecordChange[] = [
     { operation: 'update', type: 'focusSession', id, fields: { state: 'completed' } },
+    ...(timeboxId ? [getTimeboxChange(timeboxId, { status: 'done' })] : []),
   ];
-  if (timeboxId)
-    changes.push({ operation: 'update', type: 'timebox', id: timeboxId, fields: { status: 'done' } });
-  const undoSession = context.records.write(changes);
-  const undoTask = setTaskStatus(context, taskId ? [taskId] : [], 'done');
-  return () => {
-    undoTask();
-    undoSession();
-  };
+  return combineUndos([
+    context.records.write(changes),
+    setTaskStatus(context, taskId ? [taskId] : [], 'done'),
+  ]);
 }

@@ -1,40 +1,79 @@
-import type { Instant, Task, Timebox } from '@/contracts/records';
-import { isOnTaskDay } from '@/domain/timeboxes/taskDay';
-import type { DayReader, RecordChange } from '@/storage/records/RecordStore';
+import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
+import type { Instant, LocalDate, Task } from '@/contracts/records';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
+import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getFocusedMinutes } from '@/domain/timeboxes/timeboxSessions';
+import {
+  getTimeboxStatus,
+  hasCompletedSession,
+  isTimeboxPending,
+  type TimeboxDetails,
+} from '@/domain/timeboxes/timeboxStatus';
+import type { RecordChange } from '@/storage/records/RecordStore';
 
-import { listTimeboxSessions } from './focusSessions';
-import { getSettings } from './settings';
-import { listTaskTimeboxes } from './timeboxes';
+import { getFixedTimeChanges } from './fixedTimeChanges';
+import { listTaskTimeboxDetails } from './timeboxDetails';
+import {
+  getMoveTimeboxChanges,
+  getRemoveTimeboxChange,
+  getTimeboxChange,
+  listOrphanedTimeboxes,
+} from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** False for a past timebox, and for a current one that was worked on: both stay as history. */
-function isUpcoming(records: DayReader, { id, start, end, status }: Timebox, now: Instant): boolean {
-  return start > now || (end > now && status !== 'done' && listTimeboxSessions(records, id).length === 0);
+function isUpcoming(details: TimeboxDetails, now: Instant): boolean {
+  const { timebox, sessions } = details;
+  if (sessions.length > 0 && getTimeboxStatus(details, now) !== 'planned') return false;
+  return timebox.start > now || (isTimeboxPending(timebox, now) && getFocusedMinutes(sessions) === 0);
 }
 
-function hasCompletedSession(records: DayReader, { id }: Timebox): boolean {
-  return listTimeboxSessions(records, id).some(({ state }) => state === 'completed');
-}
-
-/** For a task that is moved or dropped. */
-export function getRemoveFutureTimeboxChanges(
-  { records, clock }: WriteContext,
-  taskId: string,
+/** Removes the task's upcoming timeboxes, and writes `historyFields` to the others. */
+function getLeaveTimelineChanges(
+  context: WriteContext,
+  task: Task,
+  historyFields: { isDetached: true } | { title: string },
 ): RecordChange[] {
-  const now = clock.getNow();
-  return listTaskTimeboxes(records, taskId)
-    .filter((timebox) => isUpcoming(records, timebox, now))
-    .map(({ id }) => ({ operation: 'delete', type: 'timebox', id }));
+  const now = context.clock.getNow();
+  return [
+    ...listOrphanedTimeboxes(context.records, task.id).map(({ id }) => getRemoveTimeboxChange(id)),
+    ...listTaskTimeboxDetails(context, task.id).map((details) =>
+      isUpcoming(details, now)
+        ? getRemoveTimeboxChange(details.timebox.id)
+        : getTimeboxChange(details.timebox.id, historyFields),
+    ),
+  ];
+}
+
+/** For a task that is moved to `date`. Its fixed time moves with it. */
+export function getMoveTaskTimeboxChanges(
+  context: WriteContext,
+  task: Task,
+  date: LocalDate | null,
+): RecordChange[] {
+  return [
+    ...getLeaveTimelineChanges(context, task, { isDetached: true }),
+    ...getFixedTimeChanges(context, task, date),
+  ];
 }
 
 /** For a task that is deleted. Its past timeboxes take over its title, because reads hide the task. */
-export function getDeleteTaskTimeboxChanges({ records, clock }: WriteContext, task: Task): RecordChange[] {
-  const now = clock.getNow();
-  return listTaskTimeboxes(records, task.id).map((timebox) =>
-    isUpcoming(records, timebox, now)
-      ? { operation: 'delete', type: 'timebox', id: timebox.id }
-      : { operation: 'update', type: 'timebox', id: timebox.id, fields: { title: task.title } },
-  );
+export function getDeleteTaskTimeboxChanges(context: WriteContext, task: Task): RecordChange[] {
+  return getLeaveTimelineChanges(context, task, { title: task.title });
+}
+
+/** A missed timebox stays missed, and one that was already done stays done when the task is unchecked. */
+function getCheckTaskChange(details: TimeboxDetails, now: Instant): RecordChange {
+  const { id, status } = details.timebox;
+  const isFinal = status === 'done' || getTimeboxStatus(details, now) === 'missed';
+  return getTimeboxChange(id, isFinal ? { isDetached: true } : { status: 'done', isDetached: false });
+}
+
+function getReopenTaskChange(details: TimeboxDetails): RecordChange {
+  const { id, isDetached } = details.timebox;
+  const isFinal = isDetached || hasCompletedSession(details);
+  return getTimeboxChange(id, isFinal ? { isDetached: false } : { status: 'planned' });
 }
 
 /** Checking or unchecking a task changes only the timeboxes of its own day; dropping it removes future ones. */
@@ -43,13 +82,29 @@ export function getTaskStatusTimeboxChanges(
   task: Task,
   status: Task['status'],
 ): RecordChange[] {
-  if (status === 'dropped') return getRemoveFutureTimeboxChanges(context, task.id);
-  const { records, clock } = context;
-  const timeboxStatus = status === 'done' ? 'done' : 'planned';
-  const { workingHours } = getSettings(records);
-  return listTaskTimeboxes(records, task.id)
-    .filter((timebox) => timebox.status !== timeboxStatus)
-    .filter((timebox) => isOnTaskDay(timebox, task, workingHours, clock.getTimeZone()))
-    .filter((timebox) => timeboxStatus === 'done' || !hasCompletedSession(records, timebox))
-    .map(({ id }) => ({ operation: 'update', type: 'timebox', id, fields: { status: timeboxStatus } }));
+  if (status === 'dropped') return getLeaveTimelineChanges(context, task, { isDetached: true });
+  const now = context.clock.getNow();
+  // `task.date` differs from the stored one when the same write moves the task, which detaches its timeboxes.
+  if (task.date !== context.records.getRecord('task', task.id)?.date) return [];
+  return listTaskTimeboxDetails(context, task.id)
+    .filter(({ isOnTaskDay }) => isOnTaskDay)
+    .map((details) => (status === 'done' ? getCheckTaskChange(details, now) : getReopenTaskChange(details)));
+}
+
+/** Resizes the task's only upcoming timebox to what its done timeboxes leave of `estimateMinutes`. */
+export function getEstimateTimeboxChanges(
+  context: WriteContext,
+  task: Task,
+  estimateMinutes: number,
+): RecordChange[] {
+  const now = context.clock.getNow();
+  const dayDetails = listTaskTimeboxDetails(context, task.id).filter(({ isOnTaskDay }) => isOnTaskDay);
+  const timeboxes = dayDetails.map(({ timebox }) => timebox);
+  const [timebox, ...laterTimeboxes] = timeboxes.filter((other) => isTimeboxPending(other, now));
+  if (!timebox || laterTimeboxes.length > 0 || estimateMinutes === task.estimateMin) return [];
+
+  const doneMinutes = sumDurationMinutes(timeboxes.filter(({ status }) => status === 'done'));
+  const durationMinutes = Math.min(roundUpDuration(estimateMinutes - doneMinutes), MAX_TIMEBOX_MINUTES);
+  const { id, start } = timebox;
+  return getMoveTimeboxChanges(context, id, { start, end: start + durationMinutes * MINUTE_MS });
 }

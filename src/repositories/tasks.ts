@@ -18,7 +18,8 @@ import { getSettings } from './settings';
 import { assignFreePriorities, writeTaskChanges, type TaskUndo } from './taskPriorities';
 import {
   getDeleteTaskTimeboxChanges,
-  getRemoveFutureTimeboxChanges,
+  getEstimateTimeboxChanges,
+  getMoveTaskTimeboxChanges,
   getTaskStatusTimeboxChanges,
 } from './taskTimeboxChanges';
 import { listTaskTimeboxes } from './timeboxes';
@@ -108,7 +109,7 @@ function getMoveChanges(
       ...(task.priority ? { priority: priorityByTaskId.get(task.id) ?? null } : {}),
       ...(task.date !== null && isCarried(task) ? { carriedFrom: { [task.date]: true } } : {}),
     }),
-    ...getRemoveFutureTimeboxChanges(context, task.id),
+    ...getMoveTaskTimeboxChanges(context, task, date),
   ]);
 }
 
@@ -148,6 +149,7 @@ export function editTask(context: WriteContext, task: Task, edits: Partial<TaskE
   const { date = task.date, status = task.status, notes, ...fields } = edits;
   const changes = [
     getTaskChange(task.id, notes === undefined ? fields : { ...fields, notes: notes || null }),
+    ...getEstimateTimeboxChanges(context, task, fields.estimateMin ?? task.estimateMin),
     ...getMoveChanges(context, [task], date),
     ...getStatusChanges(context, { ...task, date }, status),
   ];

@@ -2,15 +2,20 @@ import { MAX_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { LocalDate, Timebox } from '@/contracts/records';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
+import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
+import { combineUndos } from './combineUndos';
 import { createTasks } from './taskCapture';
-import { getCreateTimeboxChange, getMoveTimeboxChanges } from './timeboxes';
+import { uncheckTimebox } from './timeboxChecks';
+import { findTimeboxDetails } from './timeboxDetails';
+import {
+  getCreateTimeboxChange,
+  getMoveTimeboxChanges,
+  getRemoveTimeboxChange,
+  getTimeboxChange,
+} from './timeboxes';
 import type { WriteContext } from './WriteContext';
-
-function getRemoveChange(id: string): RecordChange {
-  return { operation: 'delete', type: 'timebox', id };
-}
 
 /** A timebox with no task is fixed. */
 export function createTimebox(
@@ -37,33 +42,42 @@ export function createTaskWithTimebox(
   const estimateMin = Math.min(getDurationMinutes(interval), MAX_ESTIMATE_MINUTES);
   const { addedTasks, undo: undoTask } = createTasks(context, [{ title, estimateMin }], date);
   const timeboxUndos = addedTasks.map(({ id }) => createTimebox(context, { taskId: id }, interval));
-  return () => {
-    timeboxUndos.forEach((undoTimebox) => undoTimebox());
-    undoTask();
-  };
+  return combineUndos([undoTask, ...timeboxUndos]);
 }
 
-/** Moves or resizes. */
+/** Moves or resizes. A done timebox that gets another start is reopened. */
 export function moveTimebox(context: WriteContext, id: string, interval: Interval): Undo {
-  return context.records.write(getMoveTimeboxChanges(context, id, interval));
+  const details = findTimeboxDetails(context, id);
+  const isReopened = details && isTimeboxDone(details) && interval.start !== details.timebox.start;
+  return combineUndos([
+    context.records.write(getMoveTimeboxChanges(context, id, interval)),
+    ...(isReopened ? [uncheckTimebox(context, id)] : []),
+  ]);
 }
 
 export function updateTimebox(
   { records }: WriteContext,
   id: string,
-  fields: Partial<Pick<Timebox, 'title' | 'status' | 'isFixed'>>,
+  fields: Partial<Pick<Timebox, 'title' | 'isFixed'>>,
 ): Undo {
-  return records.write([{ operation: 'update', type: 'timebox', id, fields }]);
+  return records.write([getTimeboxChange(id, fields)]);
 }
 
 export function removeTimebox({ records }: WriteContext, id: string): Undo {
-  return records.write([getRemoveChange(id)]);
+  return records.write([getRemoveTimeboxChange(id)]);
 }
 
-/** A task whose timebox no longer fits becomes unplaced. */
+/** A moved timebox no longer includes the minutes of its sessions, which stay with the task. */
 export function applyDayShift(context: WriteContext, { moves, removals }: ShiftPlan): Undo {
+  const sessions = moves.flatMap(({ entry }) => entry.sessions);
   return context.records.write([
     ...moves.flatMap(({ entry, ...interval }) => getMoveTimeboxChanges(context, entry.id, interval)),
-    ...removals.map(({ id }) => getRemoveChange(id)),
+    ...sessions.map(({ id }): RecordChange => ({
+      operation: 'update',
+      type: 'focusSession',
+      id,
+      fields: { timeboxId: null },
+    })),
+    ...removals.map(({ id }) => getRemoveTimeboxChange(id)),
   ]);
 }

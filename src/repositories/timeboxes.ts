@@ -1,15 +1,16 @@
 import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
-import type { Instant, LocalDate, Task, Timebox } from '@/contracts/records';
+import type { Instant, LocalDate, RecordFields, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { chooseTimeboxDate, getTimeboxDate } from '@/domain/dates/planningDate';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
+import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
-import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 import type { DayReader, LaunchReader, RecordChange, RecordIndex } from '@/storage/records/RecordStore';
 
+import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
@@ -27,26 +28,34 @@ export function getTimeboxTitle(records: LaunchReader, timebox: Timebox): string
   return getTimeboxTask(records, timebox)?.title ?? timebox.title ?? '';
 }
 
+/** True for an unused timebox that one device added while another moved or dropped its task. */
+function isOrphaned(records: DayReader, timebox: Timebox): boolean {
+  const { id, date, status, isDetached } = timebox;
+  const task = getTimeboxTask(records, timebox);
+  // Format 1 stored no `date`, and did not mark the timeboxes that a task left behind.
+  if (!task || !date || isDetached || status === 'done') return false;
+  return (task.date !== date || task.status === 'dropped') && listTimeboxSessions(records, id).length === 0;
+}
+
 /** The timeboxes that overlap `interval`, in order. */
 export function listTimeboxes(records: DayReader, interval: Interval): Timebox[] {
   return records
     .listByStart('timebox', { start: interval.start - MAX_TIMEBOX_MINUTES * MINUTE_MS, end: interval.end })
     .filter((timebox) => isOverlapping(timebox, interval) && getTimeboxTitle(records, timebox) !== '')
+    .filter((timebox) => !isOrphaned(records, timebox))
     .sort(compareTimeboxes);
 }
 
-/** Like `listTimeboxes`, with the titles. A timebox whose task is done or dropped counts as done. */
-export function listTitledTimeboxes(records: DayReader, interval: Interval): TitledTimebox[] {
-  return listTimeboxes(records, interval).map((timebox) => {
-    // Another device can place a task while this one finishes it.
-    const task = getTimeboxTask(records, timebox);
-    const status = task && task.status !== 'open' ? 'done' : timebox.status;
-    return { ...timebox, title: getTimeboxTitle(records, timebox), status };
-  });
+export function listTaskTimeboxes(records: DayReader, taskId: string): Timebox[] {
+  return records
+    .listByParent(timeboxesByTask, taskId)
+    .filter((timebox) => !isOrphaned(records, timebox))
+    .sort(compareTimeboxes);
 }
 
-export function listTaskTimeboxes(records: DayReader, taskId: string): Timebox[] {
-  return [...records.listByParent(timeboxesByTask, taskId)].sort(compareTimeboxes);
+/** The task's timeboxes that the other lists hide. */
+export function listOrphanedTimeboxes(records: DayReader, taskId: string): Timebox[] {
+  return records.listByParent(timeboxesByTask, taskId).filter((timebox) => isOrphaned(records, timebox));
 }
 
 /** The open tasks of `date` that have no current or future timebox: priorities first, then in list order. */
@@ -54,23 +63,42 @@ export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Inst
   return sortTasksByPriority(records.listByDate('task', date)).filter(
     ({ id, status }) =>
       status === 'open' &&
-      !records.listByParent(timeboxesByTask, id).some((timebox) => isTimeboxPending(timebox, now)),
+      !listTaskTimeboxes(records, id).some(
+        (timebox) => !timebox.isDetached && isTimeboxPending(timebox, now),
+      ),
   );
 }
 
+export function getTimeboxChange(id: string, fields: Partial<RecordFields<'timebox'>>): RecordChange {
+  return { operation: 'update', type: 'timebox', id, fields };
+}
+
+export function getRemoveTimeboxChange(id: string): RecordChange {
+  return { operation: 'delete', type: 'timebox', id };
+}
+
 interface NewTimebox {
-  taskId?: string;
+  taskId?: string | null;
   /** For a timebox with no task. */
-  title?: string;
+  title?: string | null;
   start: Instant;
   /** The date that it is planned for. Defaults to the stored task's date, else the planning date of `start`. */
-  date?: LocalDate;
+  date?: LocalDate | null;
   /** Rounded up to the 15-minute grid. */
   durationMinutes: number;
   isFixed: boolean;
   source: Timebox['source'];
 }
 
+/** The first id that no timebox has, and that no session of a removed timebox refers to. */
+function findFreeTimeboxId(records: DayReader, taskId: string, date: LocalDate): string {
+  for (let index = 0; ; index += 1) {
+    const id = getTaskTimeboxId(taskId, date, index);
+    if (!records.getRecord('timebox', id) && listTimeboxSessions(records, id).length === 0) return id;
+  }
+}
+
+/** One write can hold one such change for each task and date, because the id is read from the stored records. */
 export function getCreateTimeboxChange(
   { records, clock, createId }: WriteContext,
   { taskId, title, start, date: plannedDate, durationMinutes, isFixed, source }: NewTimebox,
@@ -86,7 +114,7 @@ export function getCreateTimeboxChange(
   return {
     operation: 'upsert',
     type: 'timebox',
-    id: createId(),
+    id: taskId ? findFreeTimeboxId(records, taskId, date) : createId(),
     fields: {
       taskId: taskId ?? null,
       title: title ?? null,
@@ -96,6 +124,7 @@ export function getCreateTimeboxChange(
       source,
       status: 'planned',
       isFixed,
+      isDetached: Boolean(taskId) && date !== preferredDate,
     },
   };
 }
@@ -113,5 +142,8 @@ export function getMoveTimeboxChanges(
   const previousDate = getTimeboxDate(timebox, workingHours, timeZone);
   const date =
     start === timebox.start ? previousDate : chooseTimeboxDate(start, previousDate, workingHours, timeZone);
-  return [{ operation: 'update', type: 'timebox', id, fields: { start, end, date } }];
+  const task = getTimeboxTask(records, timebox);
+  const isOffTaskDay = task !== undefined && (task.date !== date || task.status === 'dropped');
+  const isDetached = isOffTaskDay || (task?.status === 'done' && Boolean(timebox.isDetached));
+  return [getTimeboxChange(id, { start, end, date, isDetached })];
 }

@@ -4,8 +4,9 @@ import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer
 import { timerSchema, type FocusTimer, type RoutineTimer, type Timer } from '@/domain/timers/timer';
 import { endTimer, endTimerIfDue } from '@/domain/timers/transitions';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import type { LaunchReader, RecordChange } from '@/storage/records/RecordStore';
+import type { RecordChange } from '@/storage/records/RecordStore';
 
+import { findSessionTimebox, getCompletedSessionChanges } from './sessionTimeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** This device's latest timer. It stays after its end, for the summary. */
@@ -17,14 +18,13 @@ export const timerValue: LocalValue<Timer | null> = {
 
 export type TimerTransition = (timer: Timer, now: Instant) => Timer;
 
-function getSessionChanges(records: LaunchReader, timer: FocusTimer, now: Instant): RecordChange[] {
-  const blockedAttempts = records.getRecord('focusSession', timer.id)?.blockedAttempts ?? 0;
+function getSessionChanges(context: WriteContext, timer: FocusTimer, now: Instant): RecordChange[] {
+  const blockedAttempts = context.records.getRecord('focusSession', timer.id)?.blockedAttempts ?? 0;
   const fields = { ...getSessionFields(timer, now), blockedAttempts };
-  const changes: RecordChange[] = [{ operation: 'upsert', type: 'focusSession', id: timer.id, fields }];
-  if (fields.state === 'completed' && timer.timeboxId) {
-    changes.push({ operation: 'update', type: 'timebox', id: timer.timeboxId, fields: { status: 'done' } });
-  }
-  return changes;
+  return [
+    { operation: 'upsert', type: 'focusSession', id: timer.id, fields },
+    ...(fields.state === 'completed' ? getCompletedSessionChanges(context, timer) : []),
+  ];
 }
 
 function getRunChanges(timer: RoutineTimer): RecordChange[] {
@@ -36,8 +36,9 @@ function getRunChanges(timer: RoutineTimer): RecordChange[] {
 }
 
 /** The records take the timer's id, so repeating this after a crash creates no duplicate. */
-function saveTimer({ records, localValues }: WriteContext, timer: Timer, now: Instant): void {
-  records.write(timer.kind === 'focus' ? getSessionChanges(records, timer, now) : getRunChanges(timer));
+function saveTimer(context: WriteContext, timer: Timer, now: Instant): void {
+  const { records, localValues } = context;
+  records.write(timer.kind === 'focus' ? getSessionChanges(context, timer, now) : getRunChanges(timer));
   localValues.setValue(timerValue, timer);
 }
 
@@ -62,8 +63,16 @@ function startTimer(context: WriteContext, timer: Timer): void {
   saveTimer(context, timer, timer.startedAt);
 }
 
+/** A session on a task that is not open keeps only its title, because it would end at once. */
 export function startFocusSession(context: WriteContext, options: FocusOptions): void {
-  startTimer(context, createFocusTimer(context.createId(), options, context.clock.getNow()));
+  const { records, clock, createId } = context;
+  const now = clock.getNow();
+  const { taskId } = options;
+  const hasClosedTask = taskId && records.getRecord('task', taskId)?.status !== 'open';
+  const target = hasClosedTask
+    ? { taskId: null, timeboxId: null }
+    : { taskId, timeboxId: findSessionTimebox(records, options, now)?.id };
+  startTimer(context, createFocusTimer(createId(), { ...options, ...target }, now));
 }
 
 export function startRoutineRun(context: WriteContext, routine: Routine): void {

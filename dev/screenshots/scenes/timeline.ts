@@ -11,6 +11,10 @@ const LONG_PRESS_WAIT_MS = 500;
 
 const calendarScene = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
 const timeboxStepScene = { ...calendarScene, link: 'plan?step=timebox' };
+const failedCalendarScene = {
+  createRecords: createMissedTimeboxRecords,
+  localStorage: { ...calendarScene.localStorage, 'fault.calendar': 'throw' },
+};
 
 function createTaskWithTimebox(
   day: PreviewDay,
@@ -103,6 +107,28 @@ export const scenes: Scene[] = [
     createRecords: createMissedTimeboxRecords,
     isMain: true,
     prepare: (page) => pressControls(page, /^Shift the rest of my day/),
+  },
+  {
+    name: 'today-shift-no-room',
+    time: '20:20',
+    createRecords: (day) => [
+      ...createTaskWithTimebox(day, 'Reply to landlord', '18:00', 45),
+      ...createTaskWithTimebox(day, 'Write thesis intro', '15:00', 120),
+      ...createTaskWithTimebox(day, 'Sort the photos', '20:45', 60),
+    ],
+    isMain: true,
+    prepare: (page) => pressControls(page, /^Shift the rest of my day/),
+  },
+  { name: 'today-calendar-failed', ...failedCalendarScene },
+  {
+    name: 'today-shift-calendar-failed',
+    ...failedCalendarScene,
+    prepare: (page) => pressControls(page, 'More', /^Shift the rest of my day/),
+  },
+  {
+    name: 'today-early-start',
+    createRecords: (day) => createTaskWithTimebox(day, 'Write thesis intro', '14:00', 120),
+    prepare: (page) => pressControls(page, 'Start Write thesis intro'),
   },
   { name: 'today-menu', ...calendarScene, isMain: true, prepare: (page) => pressControls(page, 'More') },
   { name: 'today-tasks', ...calendarScene, prepare: (page) => pressControls(page, /needs? a time/) },

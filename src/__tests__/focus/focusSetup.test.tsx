@@ -179,3 +179,8 @@ describe('from a timebox', () => {
     expect(screen.getByText('25:00')).toBeOnTheScreen();
   });
 });
+
+test('set-up says that an early session leaves the timebox unchanged', async () => {
+  await openTimebox({ time: '14:00' });
+  expect(screen.getByText(/^This timebox is still a while off/)).toBeOnTheScreen();
+});

@@ -151,6 +151,26 @@ describe('a timebox', () => {
     await pressControl('Close');
     expect(listTimeboxLabels()).toEqual(['Team lunch, 12:00 – 12:30, planned']);
   });
+
+  test('gets its name back on Undo', async () => {
+    await renderStep((context) => seedTimebox(context, { title: 'Lunch', time: '12:00' }));
+    await pressControl(/^Lunch, 12:00/);
+    await pressControl('Rename');
+    await enterText('Name', 'Team lunch');
+    await pressControl('Save');
+    await pressControl('Undo');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Lunch, 12:00 – 12:30, planned']);
+  });
+
+  test('gets its length back on Undo of a step', async () => {
+    await renderStep(seedReport);
+    await pressControl(/^Report, 10:00/);
+    await pressControl('Decrease timebox length');
+    await pressControl('Undo');
+    await pressControl('Close');
+    expect(listTimeboxLabels()).toEqual(['Report, 10:00 – 11:00, planned']);
+  });
 });
 
 describe('an overlap', () => {

@@ -6,10 +6,10 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
-import { isCheckedWithTask } from '@/domain/timeboxes/timeboxStatus';
+import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useTaskActions } from '@/components/tasks/useTaskActions';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { checkTimebox, uncheckTimebox } from '@/repositories/timeboxChecks';
 import {
   createTaskWithTimebox,
   createTimebox,
@@ -24,6 +24,7 @@ interface TimeboxEdits {
   /** Adds a fixed timebox with no task. */
   reserveTime(title: string, interval: Interval): void;
   moveTimebox(entry: TimeboxEntry, interval: Interval): void;
+  renameTimebox(entry: TimeboxEntry, title: string): void;
   toggleChecked(entry: TimeboxEntry): void;
   removeTimebox(entry: TimeboxEntry): void;
 }
@@ -31,7 +32,6 @@ interface TimeboxEdits {
 /** The timebox writes, each with an Undo toast. */
 export function useTimeboxEdits(): TimeboxEdits {
   const context = useWriteContext();
-  const taskActions = useTaskActions();
   const showUndoToast = useShowUndoToast();
   const formatTime = useFormatTime();
 
@@ -55,19 +55,26 @@ export function useTimeboxEdits(): TimeboxEdits {
         const message =
           interval.start === entry.start
             ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMinutes(interval))}`
-            : `Moved ${formatTaskNames([entry])} to ${formatTime(interval.start)}`;
+            : `${entry.status === 'done' ? 'Reopened and moved' : 'Moved'} ${formatTaskNames([entry])} to ${formatTime(interval.start)}`;
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },
+      renameTimebox(entry, title) {
+        if (title === entry.title) return;
+        showUndoToast(
+          `Renamed to ${formatTaskNames([{ title }])}`,
+          updateTimebox(context, entry.id, { title }),
+        );
+      },
       toggleChecked(entry) {
-        if (entry.task && isCheckedWithTask(entry)) return taskActions.toggleDone(entry.task);
-        const isDone = entry.timebox.status === 'done';
-        const undo = updateTimebox(context, entry.id, { status: isDone ? 'planned' : 'done' });
-        showUndoToast(`${STATUS_VERBS[isDone ? 'open' : 'done']} ${formatTaskNames([entry])}`, undo);
+        const name = `${entry.hasLaterTimebox ? 'this timebox of ' : ''}${formatTaskNames([entry])}`;
+        if (isTimeboxChecked(entry))
+          showUndoToast(`${STATUS_VERBS.open} ${name}`, uncheckTimebox(context, entry.id));
+        else showUndoToast(`${STATUS_VERBS.done} ${name}`, checkTimebox(context, entry.id));
       },
       removeTimebox(entry) {
         const message = `Removed ${formatTaskNames([entry])} from the timeline`;
         showUndoToast(message, removeTimebox(context, entry.id));
       },
     };
-  }, [context, taskActions, showUndoToast, formatTime]);
+  }, [context, showUndoToast, formatTime]);
 }

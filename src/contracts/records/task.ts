@@ -7,7 +7,7 @@ import {
   MAX_TITLE_LENGTH,
   MIN_ESTIMATE_MINUTES,
 } from '../limits';
-import { instantSchema, localDateSchema } from './primitives';
+import { instantSchema, localDateSchema, localTimeSchema } from './primitives';
 
 export const taskFieldsSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
@@ -16,6 +16,8 @@ export const taskFieldsSchema = z.object({
   date: localDateSchema.nullable(),
   /** The dates that the task was carried from, each of which still counts it as planned. */
   carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
+  /** The task's fixed time while no timebox holds it, as in Later. */
+  fixedTime: localTimeSchema.nullish(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
   estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),

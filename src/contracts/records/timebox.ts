@@ -16,6 +16,8 @@ export const timeboxFieldsSchema = z
     /** `active` and `missed` are computed, because a synced `missed` would overwrite `done`. */
     status: z.enum(['planned', 'done']),
     isFixed: z.boolean(),
+    /** True for history: it stays as it is although its task was checked, dropped or moved to another date. */
+    isDetached: z.boolean().nullish(),
   })
   .refine(
     ({ start, end }) =>

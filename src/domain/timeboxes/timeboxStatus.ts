@@ -1,24 +1,33 @@
 import type { FocusSession, Instant, Task, Timebox } from '@/contracts/records';
 import { isSessionInProgress } from '@/domain/focus/focusSessions';
 
+import { getFocusedMinutes } from './timeboxSessions';
+
 export type TimeboxStatus = 'planned' | 'active' | 'done' | 'missed';
 
 export interface TimeboxDetails {
   timebox: Timebox;
   task: Task | undefined;
-  /** False without a task, and when the timebox is outside its task's day. */
+  /** False without a task, and when the timebox's date is not its task's. */
   isOnTaskDay: boolean;
-  /** The sessions that were started on this timebox. */
+  /** True when the task has another timebox after this one. */
+  hasLaterTimebox: boolean;
+  /** The sessions that belong to this timebox. */
   sessions: readonly FocusSession[];
 }
 
-/** Only `done` is stored. A timebox whose session was abandoned stays `planned`. */
+/** The task counts too, because another device can place it while this one checks it. */
+export function isTimeboxDone({ timebox, task, isOnTaskDay }: TimeboxDetails): boolean {
+  return timebox.status === 'done' || (task?.status === 'done' && isOnTaskDay && !timebox.isDetached);
+}
+
+/** Only `done` is stored. A timebox whose session was abandoned after a minute or more stays `planned`. */
 export function getTimeboxStatus(details: TimeboxDetails, now: Instant): TimeboxStatus {
   const { timebox, task, sessions } = details;
   if (sessions.some((session) => isSessionInProgress(session, now))) return 'active';
-  if (timebox.status === 'done' || isTimeboxChecked(details)) return 'done';
-  if (timebox.end <= now && sessions.length === 0 && task?.status === 'open') return 'missed';
-  return 'planned';
+  if (isTimeboxDone(details)) return 'done';
+  const isUnused = timebox.end <= now && getFocusedMinutes(sessions) === 0;
+  return isUnused && task && task.status !== 'dropped' ? 'missed' : 'planned';
 }
 
 /** True for a current or future timebox that is not done. */
@@ -26,11 +35,15 @@ export function isTimeboxPending(timebox: Timebox, now: Instant): boolean {
   return timebox.status === 'planned' && timebox.end > now;
 }
 
-/** True when the timebox's checkbox is its task's, so that a completed session alone leaves it unchecked. */
-export function isCheckedWithTask({ task, isOnTaskDay, sessions }: TimeboxDetails): boolean {
-  return task !== undefined && (isOnTaskDay || sessions.some(({ state }) => state === 'completed'));
+export function hasCompletedSession({ sessions }: TimeboxDetails): boolean {
+  return sessions.some(({ state }) => state === 'completed');
 }
 
+export function isLastOfOpenTask({ task, hasLaterTimebox }: TimeboxDetails): boolean {
+  return task?.status === 'open' && !hasLaterTimebox;
+}
+
+/** A completed session leaves the last timebox of an open task unchecked, so that a check completes the task. */
 export function isTimeboxChecked(details: TimeboxDetails): boolean {
-  return (isCheckedWithTask(details) ? details.task : details.timebox)?.status === 'done';
+  return isTimeboxDone(details) && !(isLastOfOpenTask(details) && hasCompletedSession(details));
 }

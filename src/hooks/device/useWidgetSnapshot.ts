@@ -5,7 +5,7 @@ import type { Entitlement } from '@/contracts/entitlement';
 import { buildWidgetSnapshot, getSnapshotInterval } from '@/domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { isHabitChecked, listActiveHabits } from '@/repositories/habits';
-import { listTitledTimeboxes } from '@/repositories/timeboxes';
+import { listTitledTimeboxes } from '@/repositories/timeboxDetails';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 
@@ -15,7 +15,9 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
   const interval = useMemo(() => getSnapshotInterval(today, timeZone), [today, timeZone]);
-  const timeboxes = usePartialRecords(useDeepSelector((records) => listTitledTimeboxes(records, interval)));
+  const timeboxes = usePartialRecords(
+    useDeepSelector((records) => listTitledTimeboxes(records, interval, timeZone)),
+  );
   const habits = useRecords(listActiveHabits);
   const checkedHabitIds = usePartialRecords((records) =>
     habits.map(({ id }) => id).filter((habitId) => isHabitChecked(records, habitId, today)),

@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import {
   Button,
-  ListGroup,
-  ListRow,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -15,12 +12,10 @@ import {
   Typography,
 } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import type { Timebox } from '@/contracts/records';
 import { getTimeboxFocusMinutes } from '@/domain/focus/focusSessions';
 import type { FocusPlan } from '@/domain/focus/focusTimer';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useIsBlockingEnabled } from '@/hooks/device/useBlocking';
-import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useSettings } from '@/hooks/store/useSettings';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -34,6 +29,7 @@ import { PomodoroCard } from './PomodoroCard';
 import { SetupNotices } from './SetupNotices';
 import { SleepCard } from './SleepCard';
 import { TaskCard } from './TaskCard';
+import { TimeboxCard } from './TimeboxCard';
 import { useFocusTarget } from './useFocusTarget';
 import { useWakeTime } from './useWakeTime';
 
@@ -42,20 +38,6 @@ const FOCUS_MODES = [
   { value: 'pomodoro', label: 'Pomodoro' },
 ] as const;
 const ALL_MODES = [...FOCUS_MODES, { value: 'sleep', label: 'Sleep' }] as const;
-
-function TimeboxCard({ timebox, title }: { timebox: Timebox; title: string }): ReactElement {
-  const formatTime = useFormatTime();
-  const times = `${formatTime(timebox.start)} – ${formatTime(timebox.end)}`;
-  return (
-    <ListGroup>
-      <ListRow
-        icon={getTitleIcon(title)}
-        title={title}
-        subtitle={timebox.status === 'done' ? `${times} · Done` : times}
-      />
-    </ListGroup>
-  );
-}
 
 export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSetup'>): ReactElement {
   const context = useWriteContext();

@@ -1,8 +1,8 @@
 import { useNow } from '@/context/TimeContext';
 import type { Task, Timebox } from '@/contracts/records';
-import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import { usePartialRecords } from '@/hooks/store/useRecords';
-import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes } from '@/repositories/timeboxes';
+import { findSessionTimebox } from '@/repositories/sessionTimeboxes';
+import { getTimeboxTask, getTimeboxTitle } from '@/repositories/timeboxes';
 
 interface FocusTarget {
   task: Task | undefined;
@@ -10,7 +10,7 @@ interface FocusTarget {
   title: string | undefined;
 }
 
-/** A task chosen during one of its timeboxes is focused on in that timebox, so that it is not shown as missed. */
+/** A task chosen during or just before one of its timeboxes is focused on in that timebox, so that it is not shown as missed. */
 export function useFocusTarget(timeboxId: string | undefined, taskId: string | undefined): FocusTarget {
   const now = useNow();
   return usePartialRecords((records) => {
@@ -18,8 +18,6 @@ export function useFocusTarget(timeboxId: string | undefined, taskId: string | u
     if (timebox)
       return { timebox, task: getTimeboxTask(records, timebox), title: getTimeboxTitle(records, timebox) };
     const task = taskId === undefined ? undefined : records.getRecord('task', taskId);
-    const taskTimeboxes = task ? listTaskTimeboxes(records, task.id) : [];
-    const currentTimebox = taskTimeboxes.find((box) => box.start <= now && isTimeboxPending(box, now));
-    return { task, timebox: currentTimebox, title: task?.title };
+    return { task, timebox: findSessionTimebox(records, { taskId: task?.id }, now), title: task?.title };
   });
 }

@@ -11,7 +11,6 @@ import { useNow, useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
-import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import { getDayPrompt } from '@/domain/timeline/dayPrompt';
 import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
@@ -86,7 +85,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
     now,
     isClosed,
     canShift: shiftPlan.moves.length > 0,
-    hasPendingTimeboxes: timeboxEntries.some(({ timebox }) => isTimeboxPending(timebox, now)),
+    hasPendingTimeboxes: timeboxEntries.some(({ status, end }) => status !== 'done' && end > now),
     unplacedCount: unplacedTasks.length,
     unfinishedCount,
   });

@@ -11,7 +11,7 @@ import { formatMinuteRange } from '@/domain/timeline/formatting';
 import { getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { moveTimebox, updateTimebox } from '@/repositories/timeboxEdits';
+import { updateTimebox } from '@/repositories/timeboxEdits';
 
 import { LengthRow } from './LengthRow';
 import { PlaceTaskSheet } from './PlaceTaskSheet';
@@ -50,7 +50,7 @@ export function TimeboxActionRows({
       title,
       interval,
       movedTimebox: entry,
-      save: () => moveTimebox(context, id, interval),
+      save: () => edits.moveTimebox(entry, interval),
     });
   }
 
@@ -125,7 +125,7 @@ export function TimeboxActionRows({
           onClose={closeSheet}
           onSave={(nextTitle) => {
             closeSheet();
-            updateTimebox(context, id, { title: nextTitle });
+            edits.renameTimebox(entry, nextTitle);
           }}
         />
       )}

@@ -1,0 +1,6 @@
+import type { Undo } from '@/storage/records/RecordStore';
+
+/** `undos` are in the order of their writes, and run in reverse. */
+export function combineUndos(undos: readonly Undo[]): Undo {
+  return () => [...undos].reverse().forEach((undo) => undo());
+}

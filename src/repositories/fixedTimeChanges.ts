@@ -1,0 +1,58 @@
+import type { LocalDate, LocalTime, Task } from '@/contracts/records';
+import { getDraftInterval } from '@/domain/capture/draftSchedule';
+import { getDurationMinutes } from '@/domain/dates/intervals';
+import { getLocalTime } from '@/domain/dates/wallClock';
+import type { RecordChange } from '@/storage/records/RecordStore';
+
+import { getSettings } from './settings';
+import { listTaskTimeboxDetails } from './timeboxDetails';
+import { getCreateTimeboxChange } from './timeboxes';
+import type { WriteContext } from './WriteContext';
+
+interface FixedTime {
+  startTime: LocalTime;
+  durationMinutes: number;
+}
+
+/** From the first fixed timebox of the task's day, else from `task.fixedTime`. */
+function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
+  const timebox = listTaskTimeboxDetails(context, task.id).find(
+    (details) => details.isOnTaskDay && details.timebox.isFixed,
+  )?.timebox;
+  if (!timebox) {
+    return task.fixedTime ? { startTime: task.fixedTime, durationMinutes: task.estimateMin } : undefined;
+  }
+  return {
+    startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
+    // A completed session can have cut a done timebox short.
+    durationMinutes: timebox.status === 'done' ? task.estimateMin : getDurationMinutes(timebox),
+  };
+}
+
+/**
+ * Gives `task` a timebox at its fixed time on `date`. In Later, and when that time has passed, the task keeps
+ * it as `fixedTime` for its next move.
+ */
+export function getFixedTimeChanges(
+  context: WriteContext,
+  task: Task,
+  date: LocalDate | null,
+): RecordChange[] {
+  const fixedTime = findFixedTime(context, task);
+  if (!fixedTime) return [];
+  const { startTime, durationMinutes } = fixedTime;
+  const { records, clock } = context;
+  const { workingHours } = getSettings(records);
+  const timing = { now: clock.getNow(), timeZone: clock.getTimeZone(), workingHours };
+  const draft = { title: task.title, startTime, estimateMin: durationMinutes };
+  const interval = date && getDraftInterval(draft, date, timing);
+
+  if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {
+    return [{ operation: 'update', type: 'task', id: task.id, fields: { fixedTime: startTime } }];
+  }
+  const placement = { taskId: task.id, date, start: interval.start, durationMinutes };
+  return [
+    { operation: 'update', type: 'task', id: task.id, fields: { fixedTime: null } },
+    getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' }),
+  ];
+}

@@ -1,0 +1,54 @@
+import type { Timebox } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+import { getTimeboxDate } from '@/domain/dates/planningDate';
+import { isTooEarlyForTimebox } from '@/domain/timeboxes/timeboxSessions';
+import { isTimeboxDone, type TimeboxDetails } from '@/domain/timeboxes/timeboxStatus';
+import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
+import type { DayReader } from '@/storage/records/RecordStore';
+
+import { listTimeboxSessions } from './focusSessions';
+import { getSettings } from './settings';
+import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes, listTimeboxes } from './timeboxes';
+import type { WriteContext } from './WriteContext';
+
+export function getTimeboxDetails(records: DayReader, timebox: Timebox, timeZone: string): TimeboxDetails {
+  const task = getTimeboxTask(records, timebox);
+  const lastTimebox = task && listTaskTimeboxes(records, task.id).at(-1);
+  return {
+    timebox,
+    task,
+    isOnTaskDay: task?.date === getTimeboxDate(timebox, getSettings(records).workingHours, timeZone),
+    hasLaterTimebox: lastTimebox !== undefined && lastTimebox.id !== timebox.id,
+    // A timebox that is moved to a later time leaves its sessions with the task.
+    sessions: listTimeboxSessions(records, timebox.id).filter(
+      ({ startedAt }) => !isTooEarlyForTimebox(startedAt, timebox),
+    ),
+  };
+}
+
+export function findTimeboxDetails(
+  { records, clock }: WriteContext,
+  timeboxId: string,
+): TimeboxDetails | undefined {
+  const timebox = records.getRecord('timebox', timeboxId);
+  return timebox && getTimeboxDetails(records, timebox, clock.getTimeZone());
+}
+
+export function listTaskTimeboxDetails({ records, clock }: WriteContext, taskId: string): TimeboxDetails[] {
+  return listTaskTimeboxes(records, taskId).map((timebox) =>
+    getTimeboxDetails(records, timebox, clock.getTimeZone()),
+  );
+}
+
+/** Like `listTimeboxes`, with the titles. A dropped task's timebox counts as done, so nothing announces it. */
+export function listTitledTimeboxes(
+  records: DayReader,
+  interval: Interval,
+  timeZone: string,
+): TitledTimebox[] {
+  return listTimeboxes(records, interval).map((timebox) => {
+    const details = getTimeboxDetails(records, timebox, timeZone);
+    const status = isTimeboxDone(details) || details.task?.status === 'dropped' ? 'done' : 'planned';
+    return { ...timebox, title: getTimeboxTitle(records, timebox), status };
+  });
+}
