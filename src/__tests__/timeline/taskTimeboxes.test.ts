@@ -63,7 +63,10 @@ describe('a fixed time', () => {
 
   test('returns to its day on Undo', () => {
     moveTasks(phone, [taskId], TOMORROW)();
-    expect([describeTimeboxes(phone), describeTimeboxes(phone, TOMORROW)]).toEqual([['16:00-16:30 planned'], []]);
+    expect([describeTimeboxes(phone), describeTimeboxes(phone, TOMORROW)]).toEqual([
+      ['16:00-16:30 planned'],
+      [],
+    ]);
   });
 
   test('of a format 1 timebox, which has no date, moves too', () => {
