@@ -23,12 +23,10 @@ export function listDayStates(
   return dates.map((date) => getDayState(habit, date, isHabitChecked(records, habit.id, date), today));
 }
 
-/** The habits with a check on one of `dates`, and the active habits that were tracked on one. */
+/** The habits that were tracked or checked on one of `dates`, also if they have been archived since. */
 export function listBoardHabits(records: DayReader, dates: readonly LocalDate[]): Habit[] {
   return listHabits(records).filter((habit) =>
-    dates.some(
-      (date) => (!habit.archived && isDateTracked(habit, date)) || isHabitChecked(records, habit.id, date),
-    ),
+    dates.some((date) => isDateTracked(habit, date) || isHabitChecked(records, habit.id, date)),
   );
 }
 

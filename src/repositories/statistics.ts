@@ -1,3 +1,5 @@
+import type { Instant } from '@/contracts/records';
+import { addRunningFocus } from '@/domain/focus/focusSessions';
 import type { DayRange } from '@/domain/statistics/dayRange';
 import {
   computeFocusStatistics,
@@ -34,9 +36,14 @@ function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
     .sort((first, second) => getEstimateErrorMinutes(second) - getEstimateErrorMinutes(first));
 }
 
-export function getStatistics(records: RecordReader, range: DayRange): Statistics {
+/** With `now`, a running session counts up to that instant. Without it, only its finished periods count. */
+export function getStatistics(records: RecordReader, range: DayRange, now?: Instant): Statistics {
   const dates = range.days.map(({ date }) => date);
-  const sessionsByDay = dates.map((date) => listDaySessions(records, date, range.timeZone));
+  const sessionsByDay = dates.map((date) =>
+    listDaySessions(records, date, range.timeZone).map((session) =>
+      now === undefined ? session : addRunningFocus(session, now),
+    ),
+  );
   const taskTimes = listTaskTimes(records, range);
   return {
     ...computeFocusStatistics(sessionsByDay, range),

@@ -8,7 +8,7 @@ export const tasksByCarriedDate: RecordIndex<'task'> = {
 };
 
 /** The tasks that were carried from `date` and have not returned to it, whatever their status. */
-function listCarriedTasks(records: DayReader, date: LocalDate): Task[] {
+export function listCarriedTasks(records: DayReader, date: LocalDate): Task[] {
   return records.listByParent(tasksByCarriedDate, date).filter((task) => task.date !== date);
 }
 

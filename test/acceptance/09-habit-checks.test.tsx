@@ -19,11 +19,11 @@ test('the second tap removes the check', async () => {
   await pressControl('Stretch today');
   await pressControl('Stretch today');
   expect(screen.getByLabelText('Stretch today')).not.toBeChecked();
-  expect(screen.getByLabelText('Stretch, 0 of 1 day')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stretch, Not ticked yet')).toBeOnTheScreen();
 });
 
 test('tomorrow’s cell is disabled', async () => {
-  await pressControl('Stretch, 0 of 1 day');
+  await pressControl('Stretch, Not ticked yet');
   expect(screen.getByLabelText('Tuesday, 12 January')).toBeEnabled();
   expect(screen.getByLabelText('Wednesday, 13 January')).toBeDisabled();
 });

@@ -32,6 +32,21 @@ test('Undo of an unstar restores the rank', async () => {
   expect((await listStoredTasks(services)).map((task) => task.priority)).toEqual([1, 2]);
 });
 
+test('Undo of an unstar says so when three other tasks have the stars', async () => {
+  await openPrioritize([
+    { title: 'A', priority: 1 },
+    { title: 'B', priority: 2 },
+    { title: 'C', priority: 3 },
+    { title: 'D' },
+  ]);
+  await pressControl('Star A');
+  await pressControl('Star D');
+  await pressControl('Undo');
+  expect(
+    screen.getByText('Couldn’t restore the star of “A”. You already have 3 priorities.'),
+  ).toBeOnTheScreen();
+});
+
 test('taps reorder the unstarred tasks', async () => {
   const services = await openPrioritize([{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
   await pressControl('Reorder C');

@@ -1,5 +1,5 @@
 import { MAX_RECORD_BYTES } from '@/contracts/limits';
-import { isSessionInProgress } from '@/domain/focus/focusSessions';
+import { addRunningFocus, isSessionInProgress } from '@/domain/focus/focusSessions';
 import { getSessionFields } from '@/domain/focus/focusTimer';
 import { endTimer, endTimerIfDue, pauseTimer, resumeTimer } from '@/domain/timers/transitions';
 import { TEST_NOW } from '@test/fakes/createFakeClock';
@@ -34,6 +34,24 @@ describe('session record', () => {
       state: 'running',
       actualMin: 25,
     });
+  });
+
+  test.each([
+    ['in its first round', 10, 10],
+    ['in a break', 28, 25],
+    ['in its second round', 40, 35],
+    ['after its end', 200, 100],
+  ])(
+    'a pomodoro that was last written at its start counts its focus %s',
+    (_name, minutes, expectedMinutes) => {
+      const session = getSessionFields(createTimer(POMODORO), TEST_NOW);
+      expect(addRunningFocus(session, toInstant(minutes)).actualMin).toBe(expectedMinutes);
+    },
+  );
+
+  test('a paused session gains no minutes', () => {
+    const session = getSessionFields(pauseTimer(createTimer(POMODORO), toInstant(10)), toInstant(10));
+    expect(addRunningFocus(session, toInstant(20)).actualMin).toBe(10);
   });
 
   test('a sleep session has no focus minutes', () => {

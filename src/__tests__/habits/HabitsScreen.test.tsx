@@ -116,12 +116,20 @@ describe('editing a habit', () => {
     expect(screen.getByLabelText('Read (archived), 1 of 11 days')).toBeOnTheScreen();
   });
 
+  test('archiving keeps the misses of a month without a check', async () => {
+    await renderHabits([{ name: 'Read', createdDate: '2026-12-01' }]);
+    await pressControl('Read, Start again today');
+    await pressControl('Archive habit');
+    await pressControl('Previous month');
+    expect(screen.getByLabelText('Read (archived), 0 of 31 days')).toBeOnTheScreen();
+  });
+
   test('Undo reverts archiving', async () => {
     await renderHabits([habit]);
     await pressControl('Read, 1-day streak');
     await pressControl('Archive habit');
     await pressControl('Undo');
-    expect(screen.getByLabelText('Read, 1 of 12 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, 1 of 11 days')).toBeOnTheScreen();
   });
 
   test('a restored habit has no misses for the days it was archived', async () => {
@@ -130,7 +138,7 @@ describe('editing a habit', () => {
     await pressControl('Archived habits, 1');
     await pressControl('Restore Read');
     expect(screen.getByLabelText('Read today')).not.toBeChecked();
-    expect(screen.getByLabelText('Read, 1 of 3 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, 1 of 2 days')).toBeOnTheScreen();
   });
 });
 
@@ -185,7 +193,7 @@ describe('a name that another habit has', () => {
 describe('the board', () => {
   test('does not count the days before a habit existed', async () => {
     await renderHabits([{ name: 'Read', createdDate: '2027-01-10', checkedDates: ['2027-01-10'] }]);
-    expect(screen.getByLabelText('Read, 1 of 3 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, 1 of 2 days')).toBeOnTheScreen();
   });
 
   test('shows an earlier month with only the habits that existed in it', async () => {
@@ -213,14 +221,14 @@ describe('the board', () => {
 describe('a habit’s calendar', () => {
   test('checks a day seven days ago', async () => {
     const services = await renderHabits([{ name: 'Read' }]);
-    await pressControl('Read, 0 of 12 days');
+    await pressControl('Read, 0 of 11 days');
     await pressControl('Tuesday, 5 January');
     expect(await readCheckedDates(services)).toEqual(['2027-01-05']);
   });
 
   test('disables a day eight days ago', async () => {
     await renderHabits([{ name: 'Read' }]);
-    await pressControl('Read, 0 of 12 days');
+    await pressControl('Read, 0 of 11 days');
     expect(screen.getByLabelText('Monday, 4 January')).toBeDisabled();
   });
 

@@ -13,6 +13,7 @@ describe('getDayState', () => {
     ['on which it was created', '2027-01-05', 'unchecked'],
     ['on which it was archived', '2027-01-10', 'untracked'],
     ['on which it was restored', '2027-01-15', 'unchecked'],
+    ['that is today', TODAY, 'pending'],
     ['after today', '2027-01-21', 'future'],
   ])('a day without a check %s (%s) is %s', (_, date, expectedState) => {
     expect(getDayState(habit, date, false, TODAY)).toBe(expectedState);
@@ -27,6 +28,10 @@ describe('summarizeMonth', () => {
   test('counts neither untracked nor future days as misses', () => {
     const summary = summarizeMonth(['untracked', 'checked', 'checked', 'unchecked', 'checked', 'future']);
     expect(summary).toEqual({ checkedCount: 3, trackedCount: 4, longestStreak: 2 });
+  });
+
+  test('a perfect record is fully kept before today’s check', () => {
+    expect(getCheckedFraction(summarizeMonth(['checked', 'checked', 'pending']))).toBe(1);
   });
 
   test('a month without tracked days has a fraction of 0', () => {

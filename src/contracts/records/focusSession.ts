@@ -9,6 +9,8 @@ export const POMODORO_LIMITS = {
   cycles: { min: 1, max: 8 },
 } as const;
 
+const intervalsSchema = z.array(z.object({ start: instantSchema, end: instantSchema }));
+
 export const focusSessionFieldsSchema = z.object({
   taskId: recordIdSchema.nullish(),
   timeboxId: recordIdSchema.nullish(),
@@ -25,6 +27,8 @@ export const focusSessionFieldsSchema = z.object({
   /** When the timer ends without further input. Other devices stop showing it as in progress then. */
   autoEndAt: instantSchema.nullish(),
   /** The finished periods of focus, in order. */
-  focusIntervals: z.array(z.object({ start: instantSchema, end: instantSchema })),
+  focusIntervals: intervalsSchema,
+  /** The current and upcoming periods of focus of a running session, which `actualMin` excludes. */
+  pendingIntervals: intervalsSchema.nullish(),
   state: z.enum(['running', 'paused', 'completed', 'abandoned']),
 });

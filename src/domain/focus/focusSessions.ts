@@ -2,6 +2,7 @@ import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/contracts/limits';
 import type { FocusSession, Instant } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { sumIntervalsMs } from '@/domain/timers/countdown';
 import { clamp } from '@/utils/clamp';
 
 /** Sleep is not focus. */
@@ -9,6 +10,19 @@ export function sumFocusMinutes(sessions: readonly FocusSession[]): number {
   return sessions
     .filter(({ mode }) => mode !== 'sleep')
     .reduce((total, session) => total + session.actualMin, 0);
+}
+
+/** Adds the part of `pendingIntervals` that has elapsed at `now`, which no write has recorded yet. */
+export function addRunningFocus(session: FocusSession, now: Instant): FocusSession {
+  if (!session.pendingIntervals) return session;
+  const elapsedIntervals = session.pendingIntervals
+    .filter(({ start }) => start < now)
+    .map(({ start, end }) => ({ start, end: Math.min(end, now) }));
+  return {
+    ...session,
+    actualMin: session.actualMin + Math.floor(sumIntervalsMs(elapsedIntervals) / MINUTE_MS),
+    focusIntervals: [...session.focusIntervals, ...elapsedIntervals],
+  };
 }
 
 export function getSessionAutoEndAt(session: FocusSession): Instant {

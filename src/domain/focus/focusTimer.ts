@@ -61,9 +61,11 @@ function getSessionState(timer: FocusTimer): SessionFields['state'] {
 /** The synced record of `timer`. Only the periods of focus that are over at `now` count. */
 export function getSessionFields(timer: FocusTimer, now: Instant): SessionFields {
   const { taskId, timeboxId, title, mode, plannedMin, blockEnabled, startedAt, endedAt } = timer;
-  const focusIntervals = listPhaseIntervals(timer)
-    .filter(({ phase, end }) => phase.kind === 'focus' && end <= now)
+  const intervals = listPhaseIntervals(timer)
+    .filter(({ phase }) => phase.kind === 'focus')
     .map(({ start, end }) => ({ start, end }));
+  const focusIntervals = intervals.filter(({ end }) => end <= now);
+  const pendingIntervals = intervals.filter(({ end }) => end > now);
   return {
     taskId: taskId ?? null,
     timeboxId: timeboxId ?? null,
@@ -76,6 +78,7 @@ export function getSessionFields(timer: FocusTimer, now: Instant): SessionFields
     autoEndAt: endedAt === null ? getAutoEndAt(timer) : null,
     actualMin: Math.round(sumIntervalsMs(focusIntervals) / MINUTE_MS),
     focusIntervals: focusIntervals.slice(0, MAX_FOCUS_INTERVAL_COUNT),
+    pendingIntervals: pendingIntervals.length > 0 ? pendingIntervals : null,
     state: getSessionState(timer),
   };
 }

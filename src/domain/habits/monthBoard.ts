@@ -6,8 +6,11 @@ import { listDates, parseLocalDate } from '../dates/calendarDates';
 
 export const DAYS_PER_WEEK = 7;
 
-/** An `untracked` day is before the habit was created or while it was archived, and is not a miss. */
-export type DayState = 'checked' | 'unchecked' | 'untracked' | 'future';
+/**
+ * Only an `unchecked` day is a miss. A `pending` day is today before its check, and an `untracked` day is before
+ * the habit was created or while it was archived.
+ */
+export type DayState = 'checked' | 'unchecked' | 'pending' | 'untracked' | 'future';
 
 export interface MonthSummary {
   checkedCount: number;
@@ -38,7 +41,8 @@ export function getDayState(
 ): DayState {
   if (isChecked) return 'checked';
   if (date > today) return 'future';
-  return isDateTracked(habit, date) ? 'unchecked' : 'untracked';
+  if (!isDateTracked(habit, date)) return 'untracked';
+  return date === today ? 'pending' : 'unchecked';
 }
 
 export function summarizeMonth(dayStates: readonly DayState[]): MonthSummary {

@@ -16,6 +16,8 @@ export function sumRecapTotals(habits: readonly RecapHabit[], dayCount: number):
     checkedCount: summaries.reduce((total, { checkedCount }) => total + checkedCount, 0),
     trackedCount: summaries.reduce((total, { trackedCount }) => total + trackedCount, 0),
     longestStreak: Math.max(0, ...summaries.map(({ longestStreak }) => longestStreak)),
-    perfectDayCount: days.filter((day) => day.includes('checked') && !day.includes('unchecked')).length,
+    perfectDayCount: days.filter(
+      (day) => day.includes('checked') && !day.includes('unchecked') && !day.includes('pending'),
+    ).length,
   };
 }

@@ -1,11 +1,13 @@
-import { useTimeZone } from '@/context/TimeContext';
+import { useNow, useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import { sumFocusMinutes } from '@/domain/focus/focusSessions';
+import { addRunningFocus, sumFocusMinutes } from '@/domain/focus/focusSessions';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDaySessions } from '@/repositories/focusSessions';
 
 /** 0 until `date` is loaded. */
 export function useFocusMinutes(date: LocalDate): number {
   const timeZone = useTimeZone();
-  return useDayRecords([date], (records) => sumFocusMinutes(listDaySessions(records, date, timeZone))) ?? 0;
+  const now = useNow();
+  const sessions = useDayRecords([date], (records) => listDaySessions(records, date, timeZone)) ?? [];
+  return sumFocusMinutes(sessions.map((session) => addRunningFocus(session, now)));
 }

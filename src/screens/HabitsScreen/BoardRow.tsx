@@ -14,6 +14,9 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { DayStrip } from './DayStrip';
 
+/** For a habit whose first tracked day of the month is today. */
+const NO_DAYS_TEXT = 'Not ticked yet';
+
 interface BoardRowProps {
   habit: Habit;
   /** Every date of one month. */
@@ -27,9 +30,11 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
   const dayStates = useDayRecords(dates, (records) => listDayStates(records, habit, dates, today)) ?? [];
   const { checkedCount, trackedCount } = summarizeMonth(dayStates);
   const name = habit.archived ? `${habit.name} (archived)` : habit.name;
+  const hasTrackedDays = trackedCount > 0;
+  const countLabel = hasTrackedDays ? `${checkedCount} of ${formatCount(trackedCount, 'day')}` : NO_DAYS_TEXT;
   return (
     <PressableArea
-      accessibilityLabel={`${name}, ${checkedCount} of ${formatCount(trackedCount, 'day')}`}
+      accessibilityLabel={`${name}, ${countLabel}`}
       accessibilityHint="Opens its calendar"
       onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id, monthStart: dates[0] })}
       style={styles.row}
@@ -39,7 +44,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
           {name}
         </Typography>
         <Typography variant="caption" tone="secondary">
-          {checkedCount} of {trackedCount}
+          {hasTrackedDays ? `${checkedCount} of ${trackedCount}` : NO_DAYS_TEXT}
         </Typography>
       </View>
       <DayStrip dayStates={dayStates} tone={tone} />

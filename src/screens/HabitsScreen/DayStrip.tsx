@@ -38,6 +38,7 @@ export function DayStrip({ dayStates, tone }: { dayStates: readonly DayState[]; 
       <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
         <Path d={getStatePath('checked')} fill={tone.base} />
         <Path d={getStatePath('unchecked')} fill={tone.tint} />
+        <Path d={getStatePath('pending')} fill="none" stroke={tone.base} />
         <Path d={getStatePath('untracked')} fill={colors.track} />
         <Path d={getStatePath('future')} fill="none" stroke={colors.track} />
       </Svg>

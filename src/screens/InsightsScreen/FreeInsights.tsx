@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BenefitRow, type Benefit } from '@/components/pro/BenefitRow';
 import { Button, Card, ScreenScrollView, TabHeader, TideIllustration, Typography } from '@/components/ui';
-import { useTimeZone, useToday } from '@/context/TimeContext';
+import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getDayRange } from '@/domain/statistics/dayRange';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
@@ -46,7 +46,7 @@ export function FreeInsights(): ReactElement {
     () => getDayRange(addDaysToDate(today, 1 - FREE_DAY_COUNT), FREE_DAY_COUNT, timeZone),
     [today, timeZone],
   );
-  const statistics = useStatistics(range);
+  const statistics = useStatistics(range, useNow());
   const unlockButton = (
     <Button
       label="Unlock details"

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Button, Card, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
+import { useIs24HourClock, useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import { createInsightRequest } from '@/domain/insights/insightRequests';
 import { getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
 import { formatCount } from '@/domain/text/formatCount';
@@ -25,9 +25,11 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
     () => getComparedRanges({ unit, start }, today, timeZone),
     [unit, start, today, timeZone],
   );
-  const statistics = useStatistics(range);
+  const statistics = useStatistics(range, useNow());
+  // Excludes the running minutes, which would request a new insight every minute.
+  const recordedStatistics = useStatistics(range);
   const previousStatistics = useStatistics(previousRange);
-  if (statistics === null || previousStatistics === null) return null;
+  if (statistics === null || recordedStatistics === null || previousStatistics === null) return null;
 
   const hasSessions = statistics.sessionCount > 0;
   const isCurrent = start === getPeriod(unit, today).start;
@@ -35,11 +37,17 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
 
   return (
     <>
-      {hasSessions ? (
+      {recordedStatistics.sessionCount > 0 && (
         <InsightCard
-          request={createInsightRequest({ unit, start }, statistics, previousStatistics, is24HourClock)}
+          request={createInsightRequest(
+            { unit, start },
+            recordedStatistics,
+            previousStatistics,
+            is24HourClock,
+          )}
         />
-      ) : (
+      )}
+      {!hasSessions && (
         <Card>
           <EmptyState
             icon="stats-chart"

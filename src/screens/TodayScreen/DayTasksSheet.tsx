@@ -8,11 +8,11 @@ import { Button, Sheet, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatLongDate } from '@/domain/dates/formatting';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { listPlannedTasks, NO_PROGRESS } from '@/domain/tasks/progress';
+import { listPlannedTasks } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
-import { getDayCounts } from '@/repositories/taskCounts';
+import { getDayCounts, listCarriedTasks } from '@/repositories/taskCounts';
 import { listDayTasks } from '@/repositories/tasks';
 
 import { DayTaskRow } from './DayTaskRow';
@@ -30,9 +30,9 @@ export function DayTasksSheet({ schedule, unplacedTasks, onClose }: DayTasksShee
   const { date } = schedule.axis;
   const navigation = useNavigation();
   const dayTasks = useDayRecords([date], (records) => listPlannedTasks(listDayTasks(records, date))) ?? [];
-  const { plannedCount, droppedCount } =
-    useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
-  const carriedCount = plannedCount - dayTasks.length;
+  const carriedCount =
+    useDayRecords([date], (records) => listPlannedTasks(listCarriedTasks(records, date)).length) ?? 0;
+  const droppedCount = useDayRecords([date], (records) => getDayCounts(records, date).droppedCount) ?? 0;
   const unlistedTexts = [
     ...(carriedCount > 0 ? [`${formatCount(carriedCount, 'task')} carried over`] : []),
     ...(droppedCount > 0 ? [`${formatCount(droppedCount, 'task')} dropped`] : []),

@@ -44,7 +44,7 @@ function drawDays(context: PosterContext, habit: RecapHabit, area: Frame, weeks:
   });
 
   for (const { state, x, y, checkFraction, continuesStreak } of days) {
-    if (state === 'checked' || state === 'unchecked') canvas.drawCircle(x, y, daySize / 2, trackFill);
+    if (state !== 'untracked' && state !== 'future') canvas.drawCircle(x, y, daySize / 2, trackFill);
     else if (!hasNumbers) canvas.drawCircle(x, y, daySize / 6, trackFill);
     if (checkFraction === 0) continue;
     if (continuesStreak)
