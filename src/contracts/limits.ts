@@ -17,6 +17,7 @@ export const MAX_ROUTINE_STEP_COUNT = 30;
 export const MAX_ROUTINE_STEP_MINUTES = 120;
 /** How long a deleted record keeps its text. */
 export const DELETED_TEXT_RETENTION_DAYS = 30;
+export const DELETED_TEXT_RETENTION_MS = DELETED_TEXT_RETENTION_DAYS * 86_400_000;
 
 /** Holds the longest texts in 3-byte characters, and the steps that two devices add to one routine. */
 export const MAX_RECORD_BYTES = 64_000;

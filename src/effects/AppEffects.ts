@@ -8,6 +8,7 @@ import { useDataDeletedEffect } from './useDataDeletedEffect';
 import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
 import { useClearNotificationsEffect, useNotificationsEffect } from './useNotificationsEffect';
+import { useRecordCleanupEffect } from './useRecordCleanupEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
 import { useTimerEffect } from './useTimerEffect';
 import { useClearWidgetsEffect, useWidgetsEffect } from './useWidgetsEffect';
@@ -33,6 +34,7 @@ export function WorkspaceEffects(): null {
   useIncomingShareEffect();
   useDeleteExportsEffect();
   useDataDeletedEffect();
+  useRecordCleanupEffect();
   return null;
 }
 

@@ -11,6 +11,7 @@ import { LaterScreen } from '@/screens/LaterScreen/LaterScreen';
 import { LegalScreen } from '@/screens/LegalScreen/LegalScreen';
 import { MonthRecapScreen } from '@/screens/MonthRecapScreen/MonthRecapScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen/PaywallScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen/RecentlyDeletedScreen';
 import { ReflectionsScreen } from '@/screens/ReflectionsScreen/ReflectionsScreen';
 import { RetrospectScreen } from '@/screens/RetrospectScreen/RetrospectScreen';
 import { RoutineEditorScreen } from '@/screens/RoutineEditorScreen/RoutineEditorScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
       <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -35,6 +35,7 @@ export type RootParams = {
   Paywall: { feature?: ProFeature } | undefined;
   Legal: { document: 'terms' | 'privacy' };
   Settings: undefined;
+  RecentlyDeleted: undefined;
   SyncSettings: undefined;
   CalendarSettings: undefined;
 };

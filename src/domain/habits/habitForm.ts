@@ -6,7 +6,7 @@ const ARCHIVED_MESSAGE =
   'An archived habit has this name. Restore it from Archived habits, or pick another name';
 
 /** Keeps accents, which distinguish words. Upper case also equates "ß" with "ss". */
-function normalizeName(name: string): string {
+export function normalizeHabitName(name: string): string {
   return name.normalize('NFKC').toUpperCase().trim().replace(/\s+/g, ' ');
 }
 
@@ -19,7 +19,7 @@ export function createHabitFormSchema(
   editedHabitId?: string,
 ): typeof habitDetailsSchema {
   return habitDetailsSchema.superRefine(({ name }, context) => {
-    const matches = habits.filter((habit) => normalizeName(habit.name) === normalizeName(name));
+    const matches = habits.filter((habit) => normalizeHabitName(habit.name) === normalizeHabitName(name));
     if (matches.length === 0 || matches.some(({ id }) => id === editedHabitId)) return;
     const message = matches.every(({ archived }) => archived) ? ARCHIVED_MESSAGE : TAKEN_MESSAGE;
     context.addIssue({ code: 'custom', path: ['name'], message });

@@ -59,6 +59,10 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
         text: 'Calendar events and your block list never leave this phone. The Android blocker checks only which app is in front, and never reads your screen or what you type. A session keeps a count of blocked attempts, without app names.',
       },
       {
+        heading: 'Deleting a task or routine',
+        text: 'It stays in Settings, under Recently deleted, for 30 days, on your phones and in your account. Its text is erased the first time Tidebox opens, or with an account syncs, after that, or when you choose Delete for good. Exports leave that text out. Past timeboxes and focus sessions keep a task’s title.',
+      },
+      {
         heading: 'Deleting your data',
         text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in. Your other phones then stop syncing, and keep their copy until you sign out on them.',
       },

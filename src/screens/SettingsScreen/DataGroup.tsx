@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -10,6 +11,7 @@ import { DeleteDataSheet } from './DeleteDataSheet';
 import { useDataTransfer } from './useDataTransfer';
 
 export function DataGroup(): ReactElement {
+  const navigation = useNavigation();
   const user = useUser();
   const { exportData, importData, isExporting, isImporting, importError } = useDataTransfer();
   const [openSheet, setOpenSheet] = useState<'deleteData' | 'deleteAccount' | null>(null);
@@ -18,6 +20,7 @@ export function DataGroup(): ReactElement {
   return (
     <>
       <ListGroup title="Your data">
+        <ListRow icon="arrow-undo-outline" title="Recently deleted" subtitle="Restore a task or routine" onPress={() => navigation.navigate('RecentlyDeleted')} />
         <ListRow
           icon="share-outline"
           title="Export my data"

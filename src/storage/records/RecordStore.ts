@@ -23,7 +23,7 @@ export type RecordChange = {
   [Type in WritableRecordType]:
     | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
-    | { operation: 'delete' | 'erase'; type: Type; id: string }
+    | { operation: 'delete' | 'erase' | 'eraseIfExpired'; type: Type; id: string }
     | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
 }[WritableRecordType];
 

@@ -1,3 +1,4 @@
+import { DELETED_TEXT_RETENTION_MS } from '@/contracts/limits';
 import { flattenFields, listTextFields, type Fields } from '@/contracts/nestedFields';
 import { getRecordRules } from '@/contracts/recordRules';
 import type { WritableRecordType } from '@/contracts/records';
@@ -24,7 +25,7 @@ interface FieldsChange {
 /** A RecordChange, or an undo: `revert` for an update, with `fields` in stored form, and `addVersion` for `discardVersion`. */
 export type Change = { type: WritableRecordType; id: string } & (
   | FieldsChange
-  | { operation: 'delete' | 'erase' }
+  | { operation: 'delete' | 'erase' | 'eraseIfExpired' }
   | { operation: 'discardVersion' | 'addVersion'; version: OtherVersion }
 );
 
@@ -69,10 +70,12 @@ function applyFieldsChange(
   { operation, fields = {}, seenFields = {} }: FieldsChange,
   origin: WriteOrigin,
 ): SyncRecord {
-  const storedFields = operation === 'revert' ? fields : flattenFields(record.type, fields, record.fields);
+  const isStoredForm = operation === 'revert';
+  const storedFields = isStoredForm ? fields : flattenFields(record.type, fields, record.fields);
   if (!isDeleted(record)) {
     if (operation === 'restore') return record;
-    return writeFields(record, storedFields, origin, listUnseenFields(record, seenFields, origin.deviceId));
+    const storedSeenFields = isStoredForm ? seenFields : flattenFields(record.type, seenFields);
+    return writeFields(record, storedFields, origin, listUnseenFields(record, storedSeenFields, origin.deviceId));
   }
   if (operation === 'update' || operation === 'revert') return record;
   const restoredRecord = writeFields(record, { ...storedFields, deleted: false }, origin);
@@ -95,6 +98,8 @@ export function applyChange(
       return isDeleted(record) ? record : writeFields(record, { deleted: true }, origin);
     case 'erase':
       return eraseRecord(record, origin);
+    case 'eraseIfExpired':
+      return origin.now - record.updatedAt >= DELETED_TEXT_RETENTION_MS ? eraseRecord(record, origin) : record;
     case 'discardVersion':
       return removeVersion(record, change.version);
     case 'addVersion':

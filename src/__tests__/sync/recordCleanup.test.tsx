@@ -1,0 +1,41 @@
+import { createHabit, listHabits } from '@/repositories/habits';
+import { DAY_MS } from '@/storage/records/partitions';
+import { deleteTask, isTextStored } from '@test/support/phones';
+import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
+import { seedTask } from '@test/support/seeds';
+
+function renderWithDeletedTask(account) {
+  return renderApp({ account, seed: (context) => deleteTask(context, seedTask(context, { title: 'Secret' })) });
+}
+
+test('a launch after 29 days keeps the deleted text', async () => {
+  const services = await renderWithDeletedTask('guest');
+  await relaunchApp(services, { afterMs: 29 * DAY_MS });
+
+  expect(isTextStored(services, 'Secret')).toBe(true);
+});
+
+test.each(['guest', 'free'])('a launch after 30 days clears the deleted text of a %s user', async (account) => {
+  const services = await renderWithDeletedTask(account);
+  await relaunchApp(services, { afterMs: 30 * DAY_MS + 1000 });
+
+  expect(isTextStored(services, 'Secret')).toBe(false);
+});
+
+test('an account that cannot sync keeps the text, since another phone may have restored it', async () => {
+  const services = await renderWithDeletedTask('free');
+  services.connectivity.setOnline(false);
+  await relaunchApp(services, { afterMs: 31 * DAY_MS });
+
+  expect(isTextStored(services, 'Secret')).toBe(true);
+});
+
+test('a sync merges two habits of one name', async () => {
+  const services = await renderApp({
+    account: 'free',
+    seed: (context) => ['Read', 'read'].forEach((name) => createHabit(context, { name, color: 'teal' })),
+  });
+  await relaunchApp(services, { afterMs: 1000 });
+
+  expect(listHabits(await readStoredRecords(services))).toHaveLength(1);
+});

@@ -1,0 +1,64 @@
+import { DELETED_TEXT_RETENTION_MS } from '@/contracts/limits';
+import { nestFields } from '@/contracts/nestedFields';
+import { RECORD_RULES } from '@/contracts/recordRules';
+import type { Instant } from '@/contracts/records';
+import type { SyncRecord } from '@/contracts/syncRecord';
+import { listOtherVersions } from '@/contracts/textVersions';
+import type { RecordChange, RecordReader, RecordStore, Undo } from '@/storage/records/RecordStore';
+
+import type { WriteContext } from './WriteContext';
+
+export interface DeletedItem {
+  type: 'task' | 'routine';
+  id: string;
+  title: string;
+  /** A task's notes, or a routine's steps. */
+  preview: string;
+  expiresAt: Instant;
+}
+
+/** For an erased record that holds text which another device wrote meanwhile. */
+const MISSING_TITLE = 'Untitled';
+
+function toDeletedItem(record: SyncRecord): DeletedItem | null {
+  const { type, id } = record;
+  if (type !== 'task' && type !== 'routine') return null;
+  const getText = (field: string): string | undefined =>
+    (record.fields[field] as string | null | undefined) ??
+    listOtherVersions(record).find((version) => version.field === field)?.text;
+  const steps = nestFields(type, record.fields).steps as { title: string }[] | undefined;
+  return {
+    type,
+    id,
+    title: getText(RECORD_RULES[type].titleField) ?? MISSING_TITLE,
+    preview: getText('notes') ?? steps?.map(({ title }) => title).join(' · ') ?? '',
+    expiresAt: record.updatedAt + DELETED_TEXT_RETENTION_MS,
+  };
+}
+
+/** The most recently deleted first. */
+export function listDeletedItems(records: RecordReader): DeletedItem[] {
+  return records
+    .listRestorableRecords()
+    .flatMap((record) => toDeletedItem(record) ?? [])
+    .sort((first, second) => second.expiresAt - first.expiresAt);
+}
+
+/** The title is written only if the record has lost its own. */
+export function restoreDeletedItem({ records }: WriteContext, { type, id, title }: DeletedItem): Undo {
+  const fields = { [RECORD_RULES[type].titleField]: title };
+  return records.write([{ operation: 'restore', type, id, fields }]);
+}
+
+export function eraseDeletedItems({ records }: WriteContext, items: readonly DeletedItem[]): void {
+  // Another device can restore an item while the user confirms.
+  const deletedItems = items.filter(({ type, id }) => !records.getRecord(type, id));
+  records.write(deletedItems.map(({ type, id }) => ({ operation: 'erase', type, id })));
+}
+
+/** Clears the text of every record, of any type, that was deleted DELETED_TEXT_RETENTION_MS ago. */
+export function eraseExpiredText(records: RecordStore): void {
+  records.write(
+    records.listRestorableRecords().map(({ type, id }) => ({ operation: 'eraseIfExpired', type, id }) as RecordChange),
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Chip, IconBadge, Typography } from '@/components/ui';
+import { useNow } from '@/context/TimeContext';
+import { DELETED_TEXT_RETENTION_DAYS } from '@/contracts/limits';
+import { formatCount } from '@/domain/text/formatCount';
+import type { DeletedItem } from '@/repositories/recentlyDeleted';
+import { DAY_MS } from '@/storage/records/partitions';
+import { spacing } from '@/theme';
+
+const TYPE_STYLES = {
+  task: { label: 'Task', icon: 'checkmark-circle-outline', tone: 'accent' },
+  routine: { label: 'Routine', icon: 'repeat', tone: 'routine' },
+} as const;
+
+interface DeletedItemCardProps {
+  item: DeletedItem;
+  onRestore: () => void;
+  onErase: () => void;
+}
+
+export function DeletedItemCard({ item, onRestore, onErase }: DeletedItemCardProps): ReactElement {
+  const { label, icon, tone } = TYPE_STYLES[item.type];
+  const dayCount = Math.min(Math.ceil((item.expiresAt - useNow()) / DAY_MS), DELETED_TEXT_RETENTION_DAYS);
+  const isLastDay = dayCount <= 1;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconBadge name={icon} tone={tone} />
+        <View style={styles.text}>
+          <Typography variant="bodyStrong" numberOfLines={3}>
+            {item.title}
+          </Typography>
+          <Typography variant="caption" tone={isLastDay ? 'danger' : 'secondary'}>
+            {`${label} · ${isLastDay ? 'Last day' : `${formatCount(dayCount, 'day')} left`}`}
+          </Typography>
+        </View>
+      </View>
+      {item.preview !== '' && (
+        <Typography variant="callout" tone="secondary" numberOfLines={2}>
+          {item.preview}
+        </Typography>
+      )}
+      <View style={styles.actions}>
+        <Chip label="Restore" icon="arrow-undo" accessibilityLabel={`Restore ${item.title}`} onPress={onRestore} />
+        <Chip label="Delete for good" tone="danger" accessibilityLabel={`Delete for good: ${item.title}`} onPress={onErase} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md, paddingBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
