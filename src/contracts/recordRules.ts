@@ -57,7 +57,12 @@ export const RECORD_RULES = {
     listFields: ['steps'],
   },
   routineRun: { schema: routineRunFieldsSchema, partitionField: 'date' },
-  habit: { schema: habitFieldsSchema, titleField: 'name', textFields: ['name'], objectFields: ['mergedFrom'] },
+  habit: {
+    schema: habitFieldsSchema,
+    titleField: 'name',
+    textFields: ['name'],
+    objectFields: ['mergedFrom'],
+  },
   habitCheck: {
     schema: habitCheckFieldsSchema,
     partitionField: 'date',

@@ -1,34 +1,30 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccountManager, useUser, useWorkspace } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { mergeDuplicateHabits } from '@/repositories/duplicateHabits';
 import { eraseExpiredText } from '@/repositories/recentlyDeleted';
 
 /**
- * An account cleans up only after a sync, which brings the server's time and the other phones' restores and
- * habits. A guest does so at launch and on each new day.
+ * An account cleans up only just after a sync, which brings the server's time and the other phones' restores
+ * and habits. A guest does so at launch and on each new day.
  */
 export function useRecordCleanupEffect(): void {
+  const { clock } = useServices();
   const { records } = useWorkspace();
-  const { syncStatus } = useAccountManager();
+  const lastSyncedAt = useStore(useAccountManager().syncStatus, (status) => status.lastSyncedAt);
   const isGuest = useUser() === null;
   const isHistoryLoaded = useIsHistoryLoaded();
   const today = useToday();
 
   useEffect(() => {
-    if (isGuest && isHistoryLoaded) eraseExpiredText(records);
-  }, [isGuest, isHistoryLoaded, records, today]);
-
-  useEffect(
-    () =>
-      syncStatus.subscribe(({ lastSyncedAt }, previousStatus) => {
-        if (lastSyncedAt === null || lastSyncedAt === previousStatus.lastSyncedAt) return;
-        if (!records.isHistoryLoaded()) return;
-        eraseExpiredText(records);
-        mergeDuplicateHabits(records);
-      }),
-    [records, syncStatus],
-  );
+    const hasJustSynced = lastSyncedAt !== null && Math.abs(clock.getNow() - lastSyncedAt) < MINUTE_MS;
+    if (!isHistoryLoaded || !(isGuest || hasJustSynced)) return;
+    eraseExpiredText(records);
+    mergeDuplicateHabits(records);
+  }, [clock, records, lastSyncedAt, isGuest, isHistoryLoaded, today]);
 }

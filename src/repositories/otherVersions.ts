@@ -17,19 +17,28 @@ export function getFieldText(records: LaunchReader, { type, id }: TextOwner, fie
   return (Array.isArray(value) ? value.find((item) => item.id === itemId)?.title : value) ?? '';
 }
 
-export function discardOtherVersion({ records }: WriteContext, owner: TextOwner, version: OtherVersion): Undo {
+export function discardOtherVersion(
+  { records }: WriteContext,
+  owner: TextOwner,
+  version: OtherVersion,
+): Undo {
   return records.write([{ operation: 'discardVersion', ...owner, version }]);
 }
 
-/** Stops offering `version`, and sets its field to `text`. */
+/** Stops offering `version`, and replaces `seenText`, which the user had before them, with `text`. */
 export function keepOtherVersion(
   { records }: WriteContext,
   owner: TextOwner,
   version: OtherVersion,
-  text: string,
+  { text, seenText }: { text: string; seenText: string },
 ): Undo {
   return records.write([
     { operation: 'discardVersion', ...owner, version },
-    { operation: 'update', ...owner, fields: { [version.field]: text } } as RecordChange,
+    {
+      operation: 'update',
+      ...owner,
+      fields: { [version.field]: text },
+      seenFields: { [version.field]: seenText },
+    } as RecordChange,
   ]);
 }

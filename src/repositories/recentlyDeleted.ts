@@ -59,6 +59,8 @@ export function eraseDeletedItems({ records }: WriteContext, items: readonly Del
 /** Clears the text of every record, of any type, that was deleted DELETED_TEXT_RETENTION_MS ago. */
 export function eraseExpiredText(records: RecordStore): void {
   records.write(
-    records.listRestorableRecords().map(({ type, id }) => ({ operation: 'eraseIfExpired', type, id }) as RecordChange),
+    records
+      .listRestorableRecords()
+      .map(({ type, id }) => ({ operation: 'eraseIfExpired', type, id }) as RecordChange),
   );
 }

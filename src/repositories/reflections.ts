@@ -4,17 +4,22 @@ import type { DayPlan, LocalDate } from '@/contracts/records';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 import type { DayReader, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
-import { getDayPlanChange } from './dayPlans';
 import type { WriteContext } from './WriteContext';
 
 const ANSWER_NAMES = ['retroWell', 'retroImprove', 'retroNote'] as const;
 
 export type Reflection = Record<(typeof ANSWER_NAMES)[number], string>;
 
+const answersSchema = z
+  .object({ retroWell: z.string(), retroImprove: z.string(), retroNote: z.string() })
+  .partial();
+/** `seenAnswers` holds what the form showed before the first edit of each answer. */
+const draftSchema = answersSchema.extend({ seenAnswers: answersSchema.optional() });
+
 /** A draft holds only the answers that the user edited, so it never reverts another device's. */
-export const reflectionDraftsValue: LocalValue<Record<LocalDate, Partial<Reflection>>> = {
+export const reflectionDraftsValue: LocalValue<Record<LocalDate, z.infer<typeof draftSchema>>> = {
   key: 'reflectionDrafts',
-  schema: z.record(z.string(), z.partialRecord(z.enum(ANSWER_NAMES), z.string())),
+  schema: z.record(z.string(), draftSchema),
   defaultValue: {},
 };
 
@@ -33,18 +38,20 @@ export function isDayClosed(records: DayReader, date: LocalDate): boolean {
 
 export function hasReflectionDraft({ localValues }: WriteContext): boolean {
   return Object.values(localValues.getValue(reflectionDraftsValue)).some((draft) =>
-    Object.values(draft).some(Boolean),
+    ANSWER_NAMES.some((name) => draft[name]),
   );
 }
 
 /** The saved answers, with any draft applied. */
 export function getReflection({ records, localValues }: WriteContext, date: LocalDate): Reflection {
   const plan = records.getRecord('dayPlan', date);
+  const { seenAnswers: _seenAnswers, ...draftAnswers } =
+    localValues.getValue(reflectionDraftsValue)[date] ?? {};
   return {
     retroWell: plan?.retroWell ?? '',
     retroImprove: plan?.retroImprove ?? '',
     retroNote: plan?.retroNote ?? '',
-    ...localValues.getValue(reflectionDraftsValue)[date],
+    ...draftAnswers,
   };
 }
 
@@ -52,9 +59,14 @@ export function saveReflectionDraft(
   { localValues }: WriteContext,
   date: LocalDate,
   answers: Partial<Reflection>,
+  replacedAnswers: Partial<Reflection> = {},
 ): void {
   const drafts = localValues.getValue(reflectionDraftsValue);
-  localValues.setValue(reflectionDraftsValue, { ...drafts, [date]: { ...drafts[date], ...answers } });
+  const seenAnswers = { ...replacedAnswers, ...drafts[date]?.seenAnswers };
+  localValues.setValue(reflectionDraftsValue, {
+    ...drafts,
+    [date]: { ...drafts[date], ...answers, seenAnswers },
+  });
 }
 
 /** Saves the draft into the day's plan, and discards it only once the plan is on the device. */
@@ -62,12 +74,13 @@ export async function closeDay(
   { records, localValues, clock }: WriteContext,
   date: LocalDate,
 ): Promise<void> {
-  const draft = localValues.getValue(reflectionDraftsValue)[date] ?? {};
+  const { seenAnswers, ...draft } = localValues.getValue(reflectionDraftsValue)[date] ?? {};
   const answers = Object.fromEntries(
     Object.entries(draft).map(([name, answer]) => [name, answer.trim() || null]),
   );
   const closedAt = records.getRecord('dayPlan', date)?.closedAt ?? clock.getNow();
-  records.write([getDayPlanChange(date, { ...answers, closedAt })]);
+  const fields = { date, ...answers, closedAt };
+  records.write([{ operation: 'upsert', type: 'dayPlan', id: date, fields, seenFields: seenAnswers }]);
   await records.flush();
   const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);
   localValues.setValue(reflectionDraftsValue, otherDrafts);

@@ -1,7 +1,13 @@
 import { mergeDuplicateHabits } from '@/repositories/duplicateHabits';
 import { archiveHabit, createHabit, listHabits, setHabitChecked } from '@/repositories/habits';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
-import { createAccountPhones, createGuestPhone, disposePhones, syncPhones, TEST_CREDENTIALS } from '@test/support/phones';
+import {
+  createAccountPhones,
+  createGuestPhone,
+  disposePhones,
+  syncPhones,
+  TEST_CREDENTIALS,
+} from '@test/support/phones';
 
 const YESTERDAY = '2027-01-11';
 
@@ -31,7 +37,9 @@ async function signInAndMerge() {
 
 function listCheckedDatesByHabit({ records }) {
   const checks = records.listAll('habitCheck');
-  return listHabits(records).map(({ id }) => checks.flatMap((check) => (check.habitId === id ? check.date : [])).sort());
+  return listHabits(records).map(({ id }) =>
+    checks.flatMap((check) => (check.habitId === id ? check.date : [])).sort(),
+  );
 }
 
 test('a guest’s habit and the account’s become one with both sets of checks', async () => {

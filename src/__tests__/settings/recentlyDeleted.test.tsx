@@ -34,7 +34,9 @@ test('restores a routine with its steps', async () => {
   const services = await openRecentlyDeleted();
   await pressControl(`Restore ${routineFields.name}`);
 
-  expect((await readStoredRecords(services)).listAll('routine')).toMatchObject([{ steps: routineFields.steps }]);
+  expect((await readStoredRecords(services)).listAll('routine')).toMatchObject([
+    { steps: routineFields.steps },
+  ]);
 });
 
 test('erases one item after a confirmation', async () => {

@@ -1,6 +1,7 @@
 import { mergeRecords } from '@/contracts/mergeRecords';
 import { countJsonBytes, createSyncRecord } from '@/contracts/syncRecord';
 import { detachBaseSlots, listOtherVersions } from '@/contracts/textVersions';
+import { closeDay, saveReflectionDraft } from '@/repositories/reflections';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createAccountPhones,
@@ -168,6 +169,15 @@ test('a save from an editor that missed a pulled edit offers that edit', async (
   phoneA.records.write([{ operation: 'update', type: 'task', id: taskId, ...change }]);
 
   await expectNotesAfterSync(['From A', 'From B']);
+});
+
+test('a reflection draft that is saved after another phone’s answer arrived offers that answer', async () => {
+  saveReflectionDraft(phoneA, TEST_TODAY, { retroWell: 'From A' }, { retroWell: '' });
+  writeReflection(phoneB, 'From B');
+  await syncPhones(phones);
+  await closeDay(phoneA, TEST_TODAY);
+
+  expect(listTexts(phoneA, 'dayPlan', TEST_TODAY, 'retroWell')).toEqual(['From A', 'From B']);
 });
 
 test('a guest’s reflection replaces the account’s earlier one and offers it', async () => {

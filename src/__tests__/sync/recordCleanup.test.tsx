@@ -4,8 +4,13 @@ import { deleteTask, isTextStored } from '@test/support/phones';
 import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
+import { setOffline } from '../settings/settingsActions';
+
 function renderWithDeletedTask(account) {
-  return renderApp({ account, seed: (context) => deleteTask(context, seedTask(context, { title: 'Secret' })) });
+  return renderApp({
+    account,
+    seed: (context) => deleteTask(context, seedTask(context, { title: 'Secret' })),
+  });
 }
 
 test('a launch after 29 days keeps the deleted text', async () => {
@@ -15,16 +20,19 @@ test('a launch after 29 days keeps the deleted text', async () => {
   expect(isTextStored(services, 'Secret')).toBe(true);
 });
 
-test.each(['guest', 'free'])('a launch after 30 days clears the deleted text of a %s user', async (account) => {
-  const services = await renderWithDeletedTask(account);
-  await relaunchApp(services, { afterMs: 30 * DAY_MS + 1000 });
+test.each(['guest', 'free'])(
+  'a launch after 30 days clears the deleted text of a %s user',
+  async (account) => {
+    const services = await renderWithDeletedTask(account);
+    await relaunchApp(services, { afterMs: 30 * DAY_MS + 1000 });
 
-  expect(isTextStored(services, 'Secret')).toBe(false);
-});
+    expect(isTextStored(services, 'Secret')).toBe(false);
+  },
+);
 
 test('an account that cannot sync keeps the text, since another phone may have restored it', async () => {
   const services = await renderWithDeletedTask('free');
-  services.connectivity.setOnline(false);
+  await setOffline(services);
   await relaunchApp(services, { afterMs: 31 * DAY_MS });
 
   expect(isTextStored(services, 'Secret')).toBe(true);

@@ -9,7 +9,12 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { discardOtherVersion, getFieldText, keepOtherVersion, type TextOwner } from '@/repositories/otherVersions';
+import {
+  discardOtherVersion,
+  getFieldText,
+  keepOtherVersion,
+  type TextOwner,
+} from '@/repositories/otherVersions';
 import type { LaunchReader } from '@/storage/records/RecordStore';
 import { radii, spacing } from '@/theme';
 
@@ -38,10 +43,17 @@ interface OtherVersionCardProps extends Pick<OtherVersionsProps, 'onTextChange'>
 
 function getExplanation({ field }: OtherVersion, currentText: string): string {
   if (!field.includes('.')) return 'Two edits crossed, and this one was set aside.';
-  return currentText ? `Two edits crossed on the step “${currentText}”.` : 'This step was renamed as it was removed.';
+  return currentText
+    ? `Two edits crossed on the step “${currentText}”.`
+    : 'This step was renamed as it was removed.';
 }
 
-function OtherVersionCard({ owner, version, currentText, onTextChange }: OtherVersionCardProps): ReactElement {
+function OtherVersionCard({
+  owner,
+  version,
+  currentText,
+  onTextChange,
+}: OtherVersionCardProps): ReactElement {
   const styles = useStyles();
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
@@ -49,7 +61,7 @@ function OtherVersionCard({ owner, version, currentText, onTextChange }: OtherVe
   const canJoin = currentText.trim() !== '' && joinedText.length <= (MAX_JOINED_LENGTHS[version.field] ?? 0);
 
   function keepText(text: string, message: string): void {
-    const undo = keepOtherVersion(context, owner, version, text);
+    const undo = keepOtherVersion(context, owner, version, { text, seenText: currentText });
     onTextChange?.(text);
     showUndoToast(message, () => {
       undo();
@@ -75,7 +87,13 @@ function OtherVersionCard({ owner, version, currentText, onTextChange }: OtherVe
       </View>
       <View style={styles.actions}>
         {canJoin && (
-          <Button label="Keep both" size="small" tone="event" style={styles.action} onPress={() => keepText(joinedText, 'Kept both versions')} />
+          <Button
+            label="Keep both"
+            size="small"
+            tone="event"
+            style={styles.action}
+            onPress={() => keepText(joinedText, 'Kept both versions')}
+          />
         )}
         <Button
           label="Use this"
@@ -91,7 +109,9 @@ function OtherVersionCard({ owner, version, currentText, onTextChange }: OtherVe
           tone="event"
           variant="text"
           style={styles.action}
-          onPress={() => showUndoToast('Other version discarded', discardOtherVersion(context, owner, version))}
+          onPress={() =>
+            showUndoToast('Other version discarded', discardOtherVersion(context, owner, version))
+          }
         />
       </View>
     </View>
@@ -99,7 +119,13 @@ function OtherVersionCard({ owner, version, currentText, onTextChange }: OtherVe
 }
 
 /** Offers the text that a write of `field` replaced unseen. Put it under that field; it is usually empty. */
-export function OtherVersions({ type, id, field, editorText, onTextChange }: OtherVersionsProps): ReactElement {
+export function OtherVersions({
+  type,
+  id,
+  field,
+  editorText,
+  onTextChange,
+}: OtherVersionsProps): ReactElement {
   const owner = { type, id };
   const offers = useRecords(
     useDeepSelector((records: LaunchReader) =>

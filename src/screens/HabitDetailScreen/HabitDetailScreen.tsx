@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { HabitSheet } from '@/components/habits/HabitSheet';
+import { OtherVersions } from '@/components/sync/OtherVersions';
 import { Button, EmptyState, IconButton, Screen, ScreenScrollView, StackHeader } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { useRecords } from '@/hooks/store/useRecords';
@@ -38,6 +39,7 @@ export function HabitDetailScreen({ navigation, route }: RootScreenProps<'HabitD
       </StackHeader>
       <ScreenScrollView>
         <HabitSummaryCard habit={habit} />
+        <OtherVersions type="habit" id={habit.id} field="name" />
         <HabitCalendar habit={habit} initialMonthStart={monthStart} />
         {habit.archived ? (
           <Button

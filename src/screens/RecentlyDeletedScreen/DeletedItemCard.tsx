@@ -43,8 +43,18 @@ export function DeletedItemCard({ item, onRestore, onErase }: DeletedItemCardPro
         </Typography>
       )}
       <View style={styles.actions}>
-        <Chip label="Restore" icon="arrow-undo" accessibilityLabel={`Restore ${item.title}`} onPress={onRestore} />
-        <Chip label="Delete for good" tone="danger" accessibilityLabel={`Delete for good: ${item.title}`} onPress={onErase} />
+        <Chip
+          label="Restore"
+          icon="arrow-undo"
+          accessibilityLabel={`Restore ${item.title}`}
+          onPress={onRestore}
+        />
+        <Chip
+          label="Delete for good"
+          tone="danger"
+          accessibilityLabel={`Delete for good: ${item.title}`}
+          onPress={onErase}
+        />
       </View>
     </Card>
   );

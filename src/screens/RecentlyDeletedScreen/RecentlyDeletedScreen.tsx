@@ -3,7 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConfirmSheet, EmptyState, IconButton, Screen, SkeletonRows, StackHeader, Typography } from '@/components/ui';
+import {
+  ConfirmSheet,
+  EmptyState,
+  IconButton,
+  Screen,
+  SkeletonRows,
+  StackHeader,
+  Typography,
+} from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
@@ -12,7 +20,12 @@ import { formatRelativeDate } from '@/domain/dates/formatting';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { eraseDeletedItems, listDeletedItems, restoreDeletedItem, type DeletedItem } from '@/repositories/recentlyDeleted';
+import {
+  eraseDeletedItems,
+  listDeletedItems,
+  restoreDeletedItem,
+  type DeletedItem,
+} from '@/repositories/recentlyDeleted';
 import { spacing } from '@/theme';
 
 import { DeletedItemCard } from './DeletedItemCard';
@@ -68,14 +81,22 @@ export function RecentlyDeletedScreen(): ReactElement {
     <Screen>
       <StackHeader title="Recently deleted">
         {hasItems && (
-          <IconButton icon="trash-outline" accessibilityLabel="Delete all for good" onPress={() => setItemsToErase(items)} />
+          <IconButton
+            icon="trash-outline"
+            accessibilityLabel="Delete all for good"
+            onPress={() => setItemsToErase(items)}
+          />
         )}
       </StackHeader>
       <FlashList
         data={items}
         keyExtractor={({ type, id }) => `${type}:${id}`}
         renderItem={({ item }) => (
-          <DeletedItemCard item={item} onRestore={() => restoreItem(item)} onErase={() => setItemsToErase([item])} />
+          <DeletedItemCard
+            item={item}
+            onRestore={() => restoreItem(item)}
+            onErase={() => setItemsToErase([item])}
+          />
         )}
         ListHeaderComponent={hasItems ? introduction : null}
         ListEmptyComponent={items ? emptyState : <SkeletonRows rowHeight={112} />}

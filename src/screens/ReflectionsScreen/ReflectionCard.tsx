@@ -6,7 +6,7 @@ import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
 import { formatProgress } from '@/domain/tasks/progress';
-import { useDayRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { spacing } from '@/theme';
 
@@ -22,6 +22,7 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
   const progressText = useDayRecords([plan.date], (records) =>
     formatProgress(getDayCounts(records, plan.date)),
   );
+  const hasOtherVersion = useRecords((records) => records.listOtherVersions('dayPlan', plan.id).length > 0);
   const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
   return (
     <PressableArea
@@ -47,6 +48,11 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
             </Typography>
           </View>
         ))}
+        {hasOtherVersion && (
+          <View style={styles.answer}>
+            <Chip label="Other version" icon="git-compare-outline" tone="event" />
+          </View>
+        )}
         {answers.length === 0 && (
           <Typography variant="callout" tone="secondary">
             Closed without notes. Tap to add some.

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { OtherVersions } from '@/components/sync/OtherVersions';
 import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
 import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
@@ -53,6 +54,19 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
   });
   const saveMutation = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
   const submitForm = form.handleSubmit(() => saveMutation.mutate());
+
+  // An answer without a draft follows the edits of other phones.
+  const plan = useDayRecords([date], (records) => records.getRecord('dayPlan', date));
+  useEffect(() => {
+    const reflection = getReflection(context, date);
+    for (const { name } of PROMPTS) form.setValue(name, reflection[name]);
+  }, [context, date, form, plan]);
+
+  function changeAnswer(name: keyof Reflection, answer: string): void {
+    saveReflectionDraft(context, date, { [name]: answer }, { [name]: form.getValues(name) });
+    form.setValue(name, answer, { shouldValidate: true });
+  }
+
   return (
     <>
       <ScreenScrollView>
@@ -64,19 +78,25 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
               control={form.control}
               name={name}
               render={({ field, fieldState }) => (
-                <TextField
-                  ref={field.ref}
-                  label={label}
-                  placeholder={placeholder}
-                  multiline
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  style={styles.answer}
-                  onChangeText={(answer) => {
-                    field.onChange(answer);
-                    saveReflectionDraft(context, date, { [name]: answer });
-                  }}
-                />
+                <>
+                  <TextField
+                    ref={field.ref}
+                    label={label}
+                    placeholder={placeholder}
+                    multiline
+                    value={field.value}
+                    error={fieldState.error?.message}
+                    style={styles.answer}
+                    onChangeText={(answer) => changeAnswer(name, answer)}
+                  />
+                  <OtherVersions
+                    type="dayPlan"
+                    id={date}
+                    field={name}
+                    editorText={field.value}
+                    onTextChange={(answer) => changeAnswer(name, answer)}
+                  />
+                </>
               )}
             />
           ))}

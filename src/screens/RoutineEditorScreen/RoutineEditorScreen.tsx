@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { OtherVersions } from '@/components/sync/OtherVersions';
 import {
   Button,
   Card,
@@ -49,6 +50,11 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
     leaveScreen();
   }
 
+  function reloadRoutine(): void {
+    const storedRoutine = context.records.getRecord('routine', routineId ?? '');
+    form.reset(getInitialValues(storedRoutine, starterId, context.createId), { keepDirtyValues: true });
+  }
+
   function removeRoutine(id: string, name: string): void {
     showUndoToast(`Deleted “${name}”`, deleteRoutine(context, id));
     leaveScreen();
@@ -76,7 +82,13 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
             )}
           />
         </Card>
+        {routine && (
+          <OtherVersions type="routine" id={routine.id} field="name" onTextChange={reloadRoutine} />
+        )}
         <StepList form={form} scrollRef={scrollRef} />
+        {routine && (
+          <OtherVersions type="routine" id={routine.id} field="steps" onTextChange={reloadRoutine} />
+        )}
         <ScheduleGroup control={form.control} />
         {routine && (
           <Button

@@ -20,7 +20,12 @@ export function DataGroup(): ReactElement {
   return (
     <>
       <ListGroup title="Your data">
-        <ListRow icon="arrow-undo-outline" title="Recently deleted" subtitle="Restore a task or routine" onPress={() => navigation.navigate('RecentlyDeleted')} />
+        <ListRow
+          icon="arrow-undo-outline"
+          title="Recently deleted"
+          subtitle="Restore a task or routine"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
         <ListRow
           icon="share-outline"
           title="Export my data"

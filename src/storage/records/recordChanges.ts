@@ -75,7 +75,12 @@ function applyFieldsChange(
   if (!isDeleted(record)) {
     if (operation === 'restore') return record;
     const storedSeenFields = isStoredForm ? seenFields : flattenFields(record.type, seenFields);
-    return writeFields(record, storedFields, origin, listUnseenFields(record, storedSeenFields, origin.deviceId));
+    return writeFields(
+      record,
+      storedFields,
+      origin,
+      listUnseenFields(record, storedSeenFields, origin.deviceId),
+    );
   }
   if (operation === 'update' || operation === 'revert') return record;
   const restoredRecord = writeFields(record, { ...storedFields, deleted: false }, origin);
@@ -99,7 +104,9 @@ export function applyChange(
     case 'erase':
       return eraseRecord(record, origin);
     case 'eraseIfExpired':
-      return origin.now - record.updatedAt >= DELETED_TEXT_RETENTION_MS ? eraseRecord(record, origin) : record;
+      return isDeleted(record) && origin.now - record.updatedAt >= DELETED_TEXT_RETENTION_MS
+        ? eraseRecord(record, origin)
+        : record;
     case 'discardVersion':
       return removeVersion(record, change.version);
     case 'addVersion':
