@@ -1,3 +1,4 @@
+import { mergeRecords } from '@/contracts/mergeRecords';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import { detachBaseSlots } from '@/contracts/textVersions';
 import { copyDamagedSegments } from '@/storage/segments/damagedSegments';
@@ -15,6 +16,9 @@ const GUEST_SETTINGS_TIMESTAMP = 1;
 
 function selectGuestRecord({ record }: StoredRecord): SyncRecord {
   const { type, id, fields } = record;
+  // The account's habits may not be pulled yet, so `mergeGuestHabits` follows the first sync.
+  if (type === 'habit')
+    return mergeRecords(record, createSyncRecord(type, id, { isFromGuest: true }, record.updatedAt));
   if (type === 'dayPlan') return detachBaseSlots(record);
   return type === 'settings' ? createSyncRecord(type, id, fields, GUEST_SETTINGS_TIMESTAMP) : record;
 }

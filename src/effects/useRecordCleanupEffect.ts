@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
-import { mergeDuplicateHabits } from '@/repositories/duplicateHabits';
+import { mergeGuestHabits } from '@/repositories/guestHabits';
 import { eraseExpiredText } from '@/repositories/recentlyDeleted';
 
 /**
@@ -25,6 +25,6 @@ export function useRecordCleanupEffect(): void {
     const hasJustSynced = lastSyncedAt !== null && Math.abs(clock.getNow() - lastSyncedAt) < MINUTE_MS;
     if (!isHistoryLoaded || !(isGuest || hasJustSynced)) return;
     eraseExpiredText(records);
-    mergeDuplicateHabits(records);
+    if (!isGuest) mergeGuestHabits(records);
   }, [clock, records, lastSyncedAt, isGuest, isHistoryLoaded, today]);
 }

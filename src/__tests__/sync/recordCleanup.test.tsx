@@ -1,9 +1,10 @@
-import { createHabit, listHabits } from '@/repositories/habits';
+import { listHabits } from '@/repositories/habits';
 import { DAY_MS } from '@/storage/records/partitions';
 import { deleteTask, isTextStored } from '@test/support/phones';
 import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
+import { seedHabit } from '../habits/seedHabit';
 import { setOffline } from '../settings/settingsActions';
 
 function renderWithDeletedTask(account) {
@@ -38,12 +39,12 @@ test('an account that cannot sync keeps the text, since another phone may have r
   expect(isTextStored(services, 'Secret')).toBe(true);
 });
 
-test('a sync merges two habits of one name', async () => {
+test('a sync merges a guest’s habit into the account’s', async () => {
   const services = await renderApp({
     account: 'free',
-    seed: (context) => ['Read', 'read'].forEach((name) => createHabit(context, { name, color: 'teal' })),
+    seed: (context) =>
+      [false, true].forEach((isFromGuest) => seedHabit(context, { name: 'Read', isFromGuest })),
   });
-  await relaunchApp(services, { afterMs: 1000 });
 
   expect(listHabits(await readStoredRecords(services))).toHaveLength(1);
 });

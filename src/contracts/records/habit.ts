@@ -25,7 +25,9 @@ export const habitFieldsSchema = habitDetailsSchema.extend({
   archived: z.boolean(),
   /** The days in these periods are not misses. */
   archivedPeriods: z.array(archivedPeriodSchema).max(MAX_ARCHIVED_PERIOD_COUNT).nullish(),
-  /** The ids of the habits of the same name that were merged into this one. */
+  /** Set from a guest's move into the account until the next sync has looked for a habit of the same name. */
+  isFromGuest: z.boolean().nullish(),
+  /** The ids of the guests' habits that were merged into this one. */
   mergedFrom: z.record(recordIdSchema, z.literal(true)).optional(),
   createdDate: localDateSchema,
   createdAt: instantSchema,

@@ -22,7 +22,8 @@ function getArchiveFields(habit: Habit, duplicate: Habit): Partial<Habit> {
 
 function getMergeChanges(habit: Habit, duplicate: Habit): RecordChange[] {
   const mergedFrom = { ...duplicate.mergedFrom, [duplicate.id]: true as const };
-  const fields = { ...getArchiveFields(habit, duplicate), mergedFrom };
+  const createdDate = duplicate.createdDate < habit.createdDate ? duplicate.createdDate : habit.createdDate;
+  const fields = { ...getArchiveFields(habit, duplicate), createdDate, mergedFrom };
   return [
     { operation: 'update', type: 'habit', id: habit.id, fields },
     { operation: 'delete', type: 'habit', id: duplicate.id },
@@ -44,16 +45,20 @@ function getMoveCheckChanges(records: RecordReader, habit: Habit): RecordChange[
 }
 
 /**
- * Merges habits of one name, such as a guest's and the account's, into the oldest, which every device selects
- * alike. It also moves the checks that an offline device has since added to a duplicate. Load the history first.
+ * Merges each habit that a guest brought into the account's habit of that name. Other habits may share a name on
+ * purpose. It also moves the checks that arrive after a merge. Call it only once the account's habits are pulled.
  */
-export function mergeDuplicateHabits(records: RecordStore): void {
-  const idsByName = new Map<string, string>();
-  for (const habit of listHabits(records)) {
-    const name = normalizeHabitName(habit.name);
-    const oldestHabit = records.getRecord('habit', idsByName.get(name) ?? '');
-    if (oldestHabit) records.write(getMergeChanges(oldestHabit, habit));
-    else idsByName.set(name, habit.id);
+export function mergeGuestHabits(records: RecordStore): void {
+  const habits = listHabits(records);
+  const unmatchedHabits = new Set(habits.filter((habit) => !habit.isFromGuest));
+  for (const guestHabit of habits.filter((habit) => habit.isFromGuest)) {
+    const name = normalizeHabitName(guestHabit.name);
+    const match = [...unmatchedHabits].find((habit) => normalizeHabitName(habit.name) === name);
+    if (match) unmatchedHabits.delete(match);
+    records.write([
+      { operation: 'update', type: 'habit', id: guestHabit.id, fields: { isFromGuest: null } },
+      ...(match ? getMergeChanges(match, guestHabit) : []),
+    ]);
   }
   records.write(listHabits(records).flatMap((habit) => getMoveCheckChanges(records, habit)));
 }

@@ -1,4 +1,4 @@
-import { mergeDuplicateHabits } from '@/repositories/duplicateHabits';
+import { mergeGuestHabits } from '@/repositories/guestHabits';
 import { archiveHabit, createHabit, listHabits, setHabitChecked } from '@/repositories/habits';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
@@ -31,7 +31,7 @@ async function signInAndMerge() {
   await accountPhone.syncNow();
   await guestPhone.manager.signIn(TEST_CREDENTIALS);
   await guestPhone.syncNow();
-  mergeDuplicateHabits(guestPhone.records);
+  mergeGuestHabits(guestPhone.records);
   await guestPhone.syncNow();
 }
 
@@ -51,15 +51,28 @@ test('a guest’s habit and the account’s become one with both sets of checks'
   expect(listCheckedDatesByHabit(accountPhone)).toEqual([[YESTERDAY, TEST_TODAY]]);
 });
 
-test('a check that an offline phone adds to the merged duplicate moves too', async () => {
-  addHabit(guestPhone, 'Drink water');
-  const duplicate = addHabit(accountPhone, 'Drink water');
-  await signInAndMerge();
-  setHabitChecked(accountPhone, duplicate.id, TEST_TODAY, true);
-  await accountPhone.syncNow();
-  mergeDuplicateHabits(accountPhone.records);
+test('a check that arrives after another phone merged the habit moves too', async () => {
+  addHabit(accountPhone, 'Drink water');
+  const guestHabit = addHabit(guestPhone, 'Drink water');
+  await guestPhone.manager.signIn(TEST_CREDENTIALS);
+  await syncPhones([guestPhone, accountPhone]);
+  mergeGuestHabits(accountPhone.records);
+  setHabitChecked(guestPhone, guestHabit.id, TEST_TODAY, true);
+  await syncPhones([guestPhone, accountPhone]);
+  mergeGuestHabits(accountPhone.records);
 
   expect(listCheckedDatesByHabit(accountPhone)).toEqual([[TEST_TODAY]]);
+});
+
+test.each([
+  ['the account', () => accountPhone],
+  ['the guest', () => guestPhone],
+])('two habits of one name that %s already had stay apart', async (_owner, getPhone) => {
+  ['Medicine', 'Medicine'].forEach((name) => addHabit(getPhone(), name));
+  await signInAndMerge();
+  mergeGuestHabits(guestPhone.records);
+
+  expect(listHabits(guestPhone.records)).toHaveLength(2);
 });
 
 test('two phones that merge at once keep one habit', async () => {
@@ -67,7 +80,7 @@ test('two phones that merge at once keep one habit', async () => {
   phones.forEach((phone) => addHabit(phone, 'Read'));
   await guestPhone.manager.signIn(TEST_CREDENTIALS);
   await syncPhones(phones);
-  phones.forEach(({ records }) => mergeDuplicateHabits(records));
+  phones.forEach(({ records }) => mergeGuestHabits(records));
   await syncPhones(phones);
 
   expect(phones.map(({ records }) => listHabits(records).length)).toEqual([1, 1]);
