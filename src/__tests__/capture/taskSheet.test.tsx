@@ -1,60 +1,89 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { enterText, pressControl } from '@test/support/interactions';
 
-import { listRowTitles, listStoredTasks, openBrainstormWithTasks } from './captureActions';
+import { listStoredTasks, openBrainstormWithTasks } from './captureActions';
 
-let services;
-beforeEach(async () => {
-  services = await openBrainstormWithTasks([{ title: 'Stamps', notes: 'First class' }]);
+async function openSheet(fields = {}, otherTasks = []) {
+  const services = await openBrainstormWithTasks([{ title: 'Stamps', ...fields }, ...otherTasks]);
   await pressControl('Edit Stamps');
-});
+  return services;
+}
 
-test('saves notes, estimate, day and status', async () => {
-  await enterText('Notes', '');
-  await pressControl('45 minutes');
-  await pressControl('Tomorrow');
-  await pressControl('Dropped');
-  await pressControl('Save');
-  expect(await listStoredTasks(services)).toMatchObject([
-    { notes: null, estimateMin: 45, date: '2027-01-13', status: 'dropped' },
-  ]);
-});
-
-test('never parses a saved title', async () => {
-  await enterText('Title', 'Stamps tomorrow 45m');
-  await pressControl('Save');
-  expect(await listStoredTasks(services)).toMatchObject([
-    { title: 'Stamps tomorrow 45m', estimateMin: 30, date: '2027-01-12' },
-  ]);
-});
-
-test('saves on close', async () => {
-  await enterText('Title', 'Envelopes');
-  await pressControl('Close');
-  expect(screen.getByText('Saved “Envelopes”')).toBeVisible();
-  expect(listRowTitles()).toEqual(['Envelopes']);
-});
-
-test('Undo reverts a save', async () => {
-  await enterText('Title', 'Envelopes');
-  await pressControl('Close');
-  await pressControl('Undo');
-  expect(listRowTitles()).toEqual(['Stamps']);
-});
+async function readTask(services) {
+  return (await listStoredTasks(services)).find(({ title }) => title === 'Stamps');
+}
 
 test.each([
-  ['Give the task a title.', ' \u200b'],
-  ['A title holds 200 characters. Put the rest in the notes.', 'a'.repeat(201)],
-])('keeps an invalid title and says: %s', async (message, title) => {
-  await enterText('Title', title);
-  await pressControl('Save');
-  expect(screen.getByText(message)).toBeVisible();
-  expect(screen.getByLabelText('Title').props.value).toBe(title);
+  ['Tomorrow', '2027-01-13'],
+  ['Later', null],
+  ['Friday, 22 January', '2027-01-22'],
+])('the day "%s" is saved at once', async (label, date) => {
+  const services = await openSheet();
+  await pressControl('Day, Today');
+  await pressControl(label);
+  expect(await readTask(services)).toMatchObject({ date });
 });
 
-test('deletes the task', async () => {
+test('a length is saved at once', async () => {
+  const services = await openSheet();
+  await pressControl('Length, 30 min');
+  await pressControl('45 minutes');
+  expect(await readTask(services)).toMatchObject({ estimateMin: 45 });
+});
+
+test('the star makes the task a priority', async () => {
+  const services = await openSheet();
+  await pressControl('Priority');
+  expect(await readTask(services)).toMatchObject({ priority: 1 });
+});
+
+test('a fourth star is refused', async () => {
+  await openSheet(
+    {},
+    [1, 2, 3].map((priority) => ({ title: `Task ${priority}`, priority })),
+  );
+  await pressControl('Priority');
+  expect(screen.getByText('Up to 3 priorities')).toBeOnTheScreen();
+});
+
+test('Done completes the task', async () => {
+  const services = await openSheet();
+  await pressControl('Mark done');
+  expect(await readTask(services)).toMatchObject({ status: 'done' });
+});
+
+test('Reopen reopens a dropped task', async () => {
+  const services = await openSheet({ status: 'dropped' });
+  await pressControl('Reopen');
+  expect(await readTask(services)).toMatchObject({ status: 'open' });
+});
+
+test('Focus opens the setup for the task', async () => {
+  await openSheet();
+  await pressControl('Focus');
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+  expect(screen.getByText('Stamps')).toBeOnTheScreen();
+});
+
+test('Drop drops the task', async () => {
+  const services = await openSheet();
+  await pressControl('Drop or delete');
+  await pressControl('Drop');
+  expect(await readTask(services)).toMatchObject({ status: 'dropped' });
+});
+
+test('Delete deletes the task', async () => {
+  const services = await openSheet();
+  await pressControl('Drop or delete');
   await pressControl('Delete');
-  expect(screen.getByText('Deleted “Stamps”')).toBeVisible();
   expect(await listStoredTasks(services)).toEqual([]);
+});
+
+test('a link in the notes opens', async () => {
+  await openSheet();
+  await enterText('Notes', 'Prices at www.example.com/stamps.');
+  await pressControl('Open example.com/stamps');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/stamps');
 });

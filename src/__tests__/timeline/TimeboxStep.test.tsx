@@ -147,7 +147,7 @@ describe('a timebox', () => {
     await pressControl(/^Lunch, 12:00/);
     await pressControl('Rename');
     await enterText('Name', 'Team lunch');
-    await pressControl('Save');
+    await pressControl('Finish renaming');
     await pressControl('Close');
     expect(listTimeboxLabels()).toEqual(['Team lunch, 12:00 – 12:30, planned']);
   });

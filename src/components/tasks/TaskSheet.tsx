@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useRecords } from '@/hooks/store/useRecords';
 
-import { TaskForm } from './TaskForm';
+import { TaskEditor } from './sheet/TaskEditor';
 
 interface TaskSheetProps {
   taskId: string;
   onClose: () => void;
 }
 
-/** Renders nothing once the task is deleted, here or on another device. */
+/** Stays open with the task's last values when another device deletes it. */
 export function TaskSheet({ taskId, onClose }: TaskSheetProps): ReactElement | null {
-  const task = useRecords((records) => records.getRecord('task', taskId));
-  return task ? <TaskForm key={taskId} task={task} onClose={onClose} /> : null;
+  const storedTask = useRecords((records) => records.getRecord('task', taskId));
+  const [task, setTask] = useState(storedTask);
+  if (storedTask && storedTask !== task) setTask(storedTask);
+  if (task?.id !== taskId) return null;
+  return <TaskEditor key={taskId} task={task} isDeleted={!storedTask} onClose={onClose} />;
 }

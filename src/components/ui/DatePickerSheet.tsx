@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
@@ -19,12 +19,20 @@ import { Typography } from './Typography';
 interface DatePickerSheetProps {
   title: string;
   value: LocalDate | null;
+  /** A chip after Today and Tomorrow. */
+  extraShortcut?: ReactNode;
   /** The caller closes the sheet. */
   onSelect: (date: LocalDate) => void;
   onClose: () => void;
 }
 
-export function DatePickerSheet({ title, value, onSelect, onClose }: DatePickerSheetProps): ReactElement {
+export function DatePickerSheet({
+  title,
+  value,
+  extraShortcut,
+  onSelect,
+  onClose,
+}: DatePickerSheetProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const today = useToday();
@@ -61,6 +69,7 @@ export function DatePickerSheet({ title, value, onSelect, onClose }: DatePickerS
             onPress={() => onSelect(date)}
           />
         ))}
+        {extraShortcut}
       </View>
       <View style={styles.calendar}>
         <PeriodSwitcher

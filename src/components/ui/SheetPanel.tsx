@@ -11,18 +11,41 @@ import { IconButton } from './IconButton';
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
 
-export interface SheetProps {
+interface TitleProps {
   title: string;
   subtitle?: string;
+}
+
+/** `header` replaces the title row, and needs its own close button. */
+export type SheetProps = (TitleProps | { header: ReactNode }) & {
   /** Called by the close button, the scrim, Android's back button and navigation. */
   onClose: () => void;
   children: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+};
+
+function TitleRow({ title, subtitle, onClose }: TitleProps & { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.headerText}>
+        <Typography variant="title" role="heading" numberOfLines={3}>
+          {title}
+        </Typography>
+        {subtitle !== undefined && (
+          <Typography variant="caption" tone="secondary">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
+    </View>
+  );
 }
 
 /** The scrim and the surface of one sheet. */
-export function SheetPanel({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
+export function SheetPanel({ onClose, children, footer, ...headerProps }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -51,19 +74,7 @@ export function SheetPanel({ title, subtitle, onClose, children, footer }: Sheet
           entering={FadeInDown.duration(MOTION_DURATION_MS)}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <View style={styles.header}>
-            <View style={styles.headerText}>
-              <Typography variant="title" role="heading" numberOfLines={3}>
-                {title}
-              </Typography>
-              {subtitle !== undefined && (
-                <Typography variant="caption" tone="secondary">
-                  {subtitle}
-                </Typography>
-              )}
-            </View>
-            <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
-          </View>
+          {'header' in headerProps ? headerProps.header : <TitleRow {...headerProps} onClose={onClose} />}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}

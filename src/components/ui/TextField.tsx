@@ -13,6 +13,8 @@ interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** For text that is edited in place, such as a heading. */
+  isFrameless?: boolean;
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  isFrameless = false,
   error,
   leading,
   trailing,
@@ -49,7 +52,12 @@ export function TextField({
         </Typography>
       )}
       <View
-        style={[styles.frame, isFocused && styles.frameFocused, error !== undefined && styles.frameInvalid]}
+        style={[
+          styles.frame,
+          isFocused && styles.frameFocused,
+          error !== undefined && styles.frameInvalid,
+          isFrameless && styles.frameless,
+        ]}
       >
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
@@ -95,6 +103,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   frameFocused: { borderColor: colors.accent.base },
   frameInvalid: { borderColor: colors.danger.base },
+  frameless: { borderWidth: 0, backgroundColor: 'transparent' },
   leading: { paddingLeft: spacing.md },
   input: {
     fontFamily: textStyles.body.fontFamily,

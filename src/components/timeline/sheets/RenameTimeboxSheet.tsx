@@ -1,38 +1,57 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { DraftBanner } from '@/components/drafts/DraftBanner';
+import { useAutosavedText } from '@/components/drafts/useAutosavedText';
 import { Button, Sheet, TextField } from '@/components/ui';
+import { useShowUndoToast } from '@/context/ToastContext';
+import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { updateTimebox } from '@/repositories/timeboxEdits';
 
 interface RenameTimeboxSheetProps {
+  timeboxId: string;
   title: string;
-  /** The caller closes the sheet. */
-  onSave: (title: string) => void;
   onClose: () => void;
 }
 
-export function RenameTimeboxSheet({ title, onSave, onClose }: RenameTimeboxSheetProps): ReactElement {
-  const [text, setText] = useState(title);
-  const { data: validTitle, error } = timeboxTitleSchema.safeParse(text);
+export function RenameTimeboxSheet({ timeboxId, title, onClose }: RenameTimeboxSheetProps): ReactElement {
+  const context = useWriteContext();
+  const showUndoToast = useShowUndoToast();
+  const name = useAutosavedText({
+    target: { type: 'timebox', id: timeboxId, field: 'title' },
+    storedText: title,
+    schema: timeboxTitleSchema,
+    saveText: (text) => updateTimebox(context, timeboxId, { title: text }),
+  });
 
-  function saveTitle(): void {
-    if (validTitle !== undefined) onSave(validTitle);
+  function closeSheet(): void {
+    onClose();
+    if (name.isEdited) showUndoToast(`Renamed to ${formatTaskNames([{ title }])}`, name.revertEdit);
   }
 
   return (
     <Sheet
       title="Rename"
-      onClose={onClose}
-      footer={<Button label="Save" isDisabled={validTitle === undefined} onPress={saveTitle} />}
+      onClose={closeSheet}
+      footer={
+        <Button
+          label="Done"
+          accessibilityLabel="Finish renaming"
+          isDisabled={name.hasDraft}
+          onPress={closeSheet}
+        />
+      }
     >
       <TextField
+        {...name.inputProps}
         label="Name"
+        placeholder={title}
         autoFocus
-        value={text}
-        error={error?.issues[0]?.message}
         returnKeyType="done"
-        onChangeText={setText}
-        onSubmitEditing={saveTitle}
+        onSubmitEditing={name.hasDraft ? undefined : closeSheet}
       />
+      {name.hasDraft && <DraftBanner onDiscard={name.discardDraft} />}
     </Sheet>
   );
 }

@@ -120,14 +120,7 @@ export function TimeboxActionRows({
       )}
       {openSheet === 'edit' && task && <TaskSheet taskId={task.id} onClose={closeSheet} />}
       {openSheet === 'edit' && !task && (
-        <RenameTimeboxSheet
-          title={title}
-          onClose={closeSheet}
-          onSave={(nextTitle) => {
-            closeSheet();
-            edits.renameTimebox(entry, nextTitle);
-          }}
-        />
+        <RenameTimeboxSheet timeboxId={id} title={title} onClose={closeSheet} />
       )}
     </View>
   );

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+
+import { DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
+import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
+import type { Task } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
+
+import { useTaskActions } from '../useTaskActions';
+import { PropertyRow } from './PropertyRow';
+
+const PRESETS_MINUTES = [10, 15, 30, 45, 60, 90, 120, 180];
+const STEP_MINUTES = 5;
+
+export function LengthRow({ task }: { task: Task }): ReactElement {
+  const actions = useTaskActions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function setEstimate(estimateMin: number): void {
+    if (estimateMin !== task.estimateMin) actions.editTask(task, { estimateMin });
+  }
+
+  return (
+    <>
+      <PropertyRow
+        icon="hourglass-outline"
+        title="Length"
+        value={formatDuration(task.estimateMin)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <Sheet title="Length" onClose={() => setIsPickerOpen(false)}>
+          <DurationChips
+            presetsMinutes={PRESETS_MINUTES}
+            valueMinutes={task.estimateMin}
+            onSelect={(minutes) => {
+              setIsPickerOpen(false);
+              setEstimate(minutes);
+            }}
+          />
+          <ListRow
+            title="Exactly"
+            trailing={
+              <Stepper
+                label="length"
+                value={task.estimateMin}
+                min={MIN_ESTIMATE_MINUTES}
+                max={MAX_ESTIMATE_MINUTES}
+                step={STEP_MINUTES}
+                formatValue={formatDuration}
+                onChange={setEstimate}
+              />
+            }
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

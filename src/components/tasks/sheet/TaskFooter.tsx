@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconButton, ListRow, Sheet } from '@/components/ui';
+import type { Task } from '@/contracts/records';
+import { spacing } from '@/theme';
+
+import { useTaskActions } from '../useTaskActions';
+
+const MENU_BUTTON_SIZE = 52;
+
+export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const actions = useTaskActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  // Merging keeps the timebox when the sheet was opened from FocusSetup itself.
+  const openFocusSetup = (): void => navigation.navigate('FocusSetup', { taskId: task.id }, { merge: true });
+
+  return (
+    <View style={styles.footer}>
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="tinted"
+        size={MENU_BUTTON_SIZE}
+        accessibilityLabel="Drop or delete"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {task.status === 'open' ? (
+        <>
+          <Button
+            label="Done"
+            accessibilityLabel="Mark done"
+            icon="checkmark"
+            variant="tinted"
+            style={styles.button}
+            onPress={() => closeAndRun(() => actions.setStatus([task], 'done'))}
+          />
+          <Button
+            label="Focus"
+            icon="play"
+            style={styles.button}
+            onPress={() => closeAndRun(openFocusSetup)}
+          />
+        </>
+      ) : (
+        <Button
+          label="Reopen"
+          icon="arrow-undo"
+          variant="tinted"
+          style={styles.button}
+          onPress={() => actions.setStatus([task], 'open')}
+        />
+      )}
+      {isMenuOpen && (
+        <Sheet title={task.title} onClose={() => setIsMenuOpen(false)}>
+          <View>
+            {task.status !== 'dropped' && (
+              <ListRow
+                icon="remove-circle-outline"
+                title="Drop"
+                subtitle="You won’t do it, and it stays on record"
+                onPress={() => closeAndRun(() => actions.setStatus([task], 'dropped'))}
+              />
+            )}
+            <ListRow
+              icon="trash-outline"
+              tone="danger"
+              title="Delete"
+              subtitle="It leaves your lists and counts"
+              onPress={() => closeAndRun(() => actions.deleteTask(task))}
+            />
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

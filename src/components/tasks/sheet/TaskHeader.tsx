@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { AutosavedText } from '@/components/drafts/useAutosavedText';
+import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
+import { IconBadge, IconButton, TextField, Typography } from '@/components/ui';
+import type { Task } from '@/contracts/records';
+import { STATUS_VERBS } from '@/domain/tasks/taskMessages';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
+
+import { StarButton } from './StarButton';
+
+const TITLE_PADDING = (MIN_TOUCH_SIZE - textStyles.heading.lineHeight) / 2;
+const MAX_TITLE_LINE_COUNT = 4;
+
+interface TaskHeaderProps {
+  task: Task;
+  isDeleted: boolean;
+  title: AutosavedText;
+  onClose: () => void;
+}
+
+export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <View style={styles.header}>
+      {!isNarrow && <IconBadge name={getTitleIcon(task.title)} variant="solid" size={MIN_TOUCH_SIZE} />}
+      <View style={styles.text}>
+        <TextField
+          {...title.inputProps}
+          label="Title"
+          isLabelHidden
+          isFrameless
+          placeholder={task.title}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.title}
+        />
+        {task.status !== 'open' && (
+          <Typography variant="caption" tone="secondary" style={styles.status}>
+            {STATUS_VERBS[task.status]}
+          </Typography>
+        )}
+      </View>
+      {!isDeleted && task.status !== 'dropped' && <StarButton task={task} />}
+      <IconButton icon="close" variant="surface" accessibilityLabel="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    marginBottom: spacing.lg,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.accent.tint,
+  },
+  text: { flex: 1 },
+  title: {
+    ...textStyles.heading,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: MAX_TITLE_LINE_COUNT * textStyles.heading.lineHeight + 2 * TITLE_PADDING,
+    paddingTop: TITLE_PADDING,
+    paddingBottom: TITLE_PADDING,
+    paddingHorizontal: spacing.xs,
+  },
+  status: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+}));
