@@ -10,7 +10,7 @@ import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
-import { getCreateTimeboxChange } from './timeboxes';
+import { getCreateTimeboxChange, listTaskTimeboxes } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
@@ -47,11 +47,15 @@ export function getDraftTiming({ records, clock }: WriteContext): DraftTiming {
   };
 }
 
-/** Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. */
+/**
+ * Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. A task
+ * or timebox that is already stored under the draft's id in `taskIds` stays as it is.
+ */
 export function createTasks(
   context: WriteContext,
   drafts: readonly ParsedTaskDraft[],
   listDate: LocalDate | null,
+  taskIds: readonly string[] = [],
 ): { addedTasks: AddedTask[]; undo: Undo } {
   const { records, createId } = context;
   const timing = getDraftTiming(context);
@@ -72,10 +76,16 @@ export function createTasks(
   }
 
   const changes: RecordChange[] = [];
-  const addedTasks = drafts.map((draft): AddedTask => {
+  const addedTasks = drafts.flatMap((draft, index): AddedTask | [] => {
     const { title, notes, isStarred = false, isDone = false, estimateMin = DEFAULT_ESTIMATE_MINUTES } = draft;
-    const id = createId();
+    const id = taskIds[index] ?? createId();
     const date = getDraftDate(draft, listDate, today);
+    const interval = getDraftInterval(draft, date ?? today, timing);
+    if (interval && listTaskTimeboxes(records, id).length === 0) {
+      changes.push(...getTimeboxChanges(context, id, date ?? today, interval, isDone));
+    }
+    if (records.getRecord('task', id)) return [];
+
     const { order, freePriorities } = advanceCursor(date);
     const priority = isStarred ? freePriorities.shift() : undefined;
     const status = isDone ? 'done' : 'open';
@@ -84,8 +94,6 @@ export function createTasks(
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
 
-    const interval = getDraftInterval(draft, date ?? today, timing);
-    if (interval) changes.push(...getTimeboxChanges(context, id, date ?? today, interval, isDone));
     const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
     return { id, title, date, isStarRefused: isStarred && !priority, duplicate };
   });

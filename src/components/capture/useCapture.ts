@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { useToday } from '@/context/TimeContext';
-import { useShowUndoToast } from '@/context/ToastContext';
+import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeAddedTasks } from '@/domain/capture/captureMessages';
 import { listTimeConflicts, listTimedDates, type TimeConflict } from '@/domain/capture/draftSchedule';
@@ -11,6 +11,7 @@ import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { isCapturedTimebox, listCaptureTaskIds } from '@/repositories/captureIds';
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/captureText';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
@@ -48,6 +49,7 @@ interface CaptureState {
 export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureState {
   const context = useWriteContext();
   const today = useToday();
+  const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
   const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
   const [literalIds, setLiteralIds] = useLocalValue(literalIdsValue);
@@ -67,9 +69,10 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
     });
     setConflicts([]);
     if (drafts.length === 0) return;
-    const { addedTasks, undo } = createTasks(context, drafts, listDate);
+    const { addedTasks, undo } = createTasks(context, drafts, listDate, listCaptureTaskIds(context, drafts));
     clearSubmittedText();
     resetLiteralIds();
+    if (addedTasks.length === 0) return showToast({ message: `Already added ${formatTaskNames(drafts)}` });
     updateHint(addedTasks, draftParts.flat().length > 0);
 
     const message = describeAddedTasks(addedTasks, listDate, today);
@@ -82,7 +85,7 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
     const latestCapture = parseCapture(getText(), { today, literalIds });
     const timeConflicts = listTimeConflicts(
       latestCapture,
-      listBusyIntervals(),
+      listBusyIntervals().filter(({ id }) => !isCapturedTimebox(context, id)),
       listDate ?? today,
       getDraftTiming(context),
     );

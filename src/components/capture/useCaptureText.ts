@@ -1,9 +1,10 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
+import { captureIdValue } from '@/repositories/captureIds';
 import { captureTextValue } from '@/repositories/captureText';
 
 /** After this long the input has applied the clear, so text that repeats the last task is the user's own. */
@@ -23,9 +24,15 @@ interface CaptureText {
 export function useCaptureText(): CaptureText {
   const { localValues } = useWorkspace();
   const [text, setText] = useLocalValue(captureTextValue);
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const submittedTextRef = useRef('');
   const lastEventAtRef = useRef(0);
+
+  // A layout effect, so that the id is in the same save as the first text.
+  useLayoutEffect(() => {
+    const captureId = localValues.getValue(captureIdValue);
+    localValues.setValue(captureIdValue, text === '' ? null : (captureId ?? createId()));
+  }, [localValues, createId, text]);
 
   function getText(): string {
     return localValues.getValue(captureTextValue);
@@ -47,6 +54,7 @@ export function useCaptureText(): CaptureText {
     lastEventAtRef.current = clock.getNow();
     submittedTextRef.current += getText();
     setText('');
+    localValues.setValue(captureIdValue, null);
   }
 
   return { text, getText, setText, applyInputChange, clearSubmittedText };

@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useShowUndoToast } from '@/context/ToastContext';
@@ -31,7 +37,10 @@ interface DraftForm<Values extends FieldValues> {
   clearDraft: () => void;
 }
 
-export function pickEditedValues<Values extends FieldValues>(baseValues: Values, values: Values): Partial<Values> {
+export function pickEditedValues<Values extends FieldValues>(
+  baseValues: Values,
+  values: Values,
+): Partial<Values> {
   const editedEntries = Object.entries(values).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name]),
   );
@@ -39,7 +48,10 @@ export function pickEditedValues<Values extends FieldValues>(baseValues: Values,
 }
 
 /** Applies the edits of `draft` to `storedValues`, whose other fields can be newer than the draft. */
-function rebaseDraft<Values extends FieldValues>(draft: FormContent<Values>, storedValues: Values): FormContent<Values> {
+function rebaseDraft<Values extends FieldValues>(
+  draft: FormContent<Values>,
+  storedValues: Values,
+): FormContent<Values> {
   return {
     baseValues: { ...storedValues, ...pickEditedValues(draft.values, draft.baseValues) },
     values: { ...storedValues, ...pickEditedValues(draft.baseValues, draft.values) },
@@ -47,7 +59,9 @@ function rebaseDraft<Values extends FieldValues>(draft: FormContent<Values>, sto
 }
 
 /** A form with a Save button, which stores every change as a draft and reopens with it. */
-export function useDraftForm<Values extends FieldValues>(options: DraftFormOptions<Values>): DraftForm<Values> {
+export function useDraftForm<Values extends FieldValues>(
+  options: DraftFormOptions<Values>,
+): DraftForm<Values> {
   const { localValues } = useWorkspace();
   const showUndoToast = useShowUndoToast();
   const [{ target, initialValues }] = useState(options);
@@ -68,7 +82,8 @@ export function useDraftForm<Values extends FieldValues>(options: DraftFormOptio
         callback({ name, values }) {
           // A reset has no `name`.
           if (name === undefined) return;
-          if (Object.keys(pickEditedValues(baseValues, values)).length === 0) removeDraft(localValues, target);
+          if (Object.keys(pickEditedValues(baseValues, values)).length === 0)
+            removeDraft(localValues, target);
           // The form mutates `values`.
           else saveDraft(localValues, target, { baseValues, values: { ...values } });
         },

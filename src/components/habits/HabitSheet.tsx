@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
+import { DraftBanner } from '@/components/drafts/DraftBanner';
+import { pickEditedValues, useDraftForm } from '@/components/drafts/useDraftForm';
 import { Button, Sheet, TextField, Typography } from '@/components/ui';
 import type { HabitDetails } from '@/contracts/records/habit';
 import { createHabitFormSchema } from '@/domain/habits/habitForm';
@@ -30,33 +32,48 @@ export function HabitSheet({
   onClose,
 }: HabitSheetProps): ReactElement {
   const habits = useRecords(listHabits);
-  const { control, handleSubmit, formState } = useForm({
+  const { form, baseValues, hasDraft, isDraftRestored, discardDraft, clearDraft } = useDraftForm({
+    target: { type: 'habit', id: habitId ?? null },
+    initialValues: defaultValues,
     resolver: zodResolver(createHabitFormSchema(habits, habitId)),
-    defaultValues,
   });
-  const { isDirty, dirtyFields, isSubmitting } = formState;
+  const { control, formState } = form;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  function submitDetails(details: HabitDetails): void {
-    const editedEntries = Object.entries(details).filter(([name]) => name in dirtyFields);
-    onSubmit(details, Object.fromEntries(editedEntries));
+  function restoreEmptiedName(): void {
+    if (habitId !== undefined && form.getValues('name').trim() === '') form.setValue('name', baseValues.name);
   }
-  const submitForm = (): void => void handleSubmit(submitDetails)();
+
+  function submitDetails(details: HabitDetails): void {
+    onSubmit(details, pickEditedValues(baseValues, details));
+    clearDraft();
+  }
+
+  function submitForm(): void {
+    restoreEmptiedName();
+    void form.handleSubmit(submitDetails)();
+  }
+
+  function discardAndClose(): void {
+    clearDraft();
+    onClose();
+  }
 
   const footer = isConfirmingDiscard ? (
     <>
       <Typography variant="bodyStrong" role="alert" isCentered>
         Discard your changes?
       </Typography>
-      <Button label="Discard" tone="danger" onPress={onClose} />
+      <Button label="Discard" tone="danger" onPress={discardAndClose} />
       <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
     </>
   ) : (
-    <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+    <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
   );
 
   return (
-    <Sheet title={title} onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose} footer={footer}>
+    <Sheet title={title} onClose={hasDraft ? () => setIsConfirmingDiscard(true) : onClose} footer={footer}>
+      {isDraftRestored && <DraftBanner onDiscard={discardDraft} />}
       <Controller
         control={control}
         name="name"
@@ -64,13 +81,13 @@ export function HabitSheet({
           <TextField
             ref={field.ref}
             label="Name"
-            placeholder="Something small, every day"
+            placeholder={habitId === undefined ? 'Something small, every day' : baseValues.name}
             autoFocus={defaultValues.name === ''}
             returnKeyType="done"
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
-            onBlur={field.onBlur}
+            onBlur={restoreEmptiedName}
             onSubmitEditing={submitForm}
           />
         )}

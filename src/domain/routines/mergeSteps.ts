@@ -37,10 +37,13 @@ export function mergeSteps(
   const editedIds = listIds(editedSteps);
   const storedIds = listIds(storedSteps);
   const isReordered =
-    baseIds.filter((id) => editedIds.includes(id)).join() !== editedIds.filter((id) => baseIds.includes(id)).join();
+    baseIds.filter((id) => editedIds.includes(id)).join() !==
+    editedIds.filter((id) => baseIds.includes(id)).join();
   const ids = isReordered ? mergeOrders(editedIds, storedIds) : mergeOrders(storedIds, editedIds);
   return ids.flatMap((id) => {
-    const versions = [baseSteps, editedSteps, storedSteps].map((steps) => steps.find((step) => step.id === id));
+    const versions = [baseSteps, editedSteps, storedSteps].map((steps) =>
+      steps.find((step) => step.id === id),
+    );
     return mergeStep(...versions) ?? [];
   });
 }
