@@ -62,11 +62,11 @@ describe('a new habit’s name', () => {
 describe('an edit', () => {
   let services;
   async function openSheet() {
-    await pressControl(/^Read, /);
+    await pressControl('Read, 1-day streak');
     await pressControl('Edit habit');
   }
   beforeEach(async () => {
-    const seed = (context) => seedHabit(context, { name: 'Read' });
+    const seed = (context) => seedHabit(context, { name: 'Read', checkedDates: ['2027-01-11'] });
     services = await renderApp({ account: 'free', link: 'habits', seed });
     await openSheet();
   });

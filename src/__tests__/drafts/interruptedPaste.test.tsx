@@ -26,7 +26,7 @@ async function listInterruptedStorages() {
 }
 
 function launchOnStorage(values) {
-  const services = createFakeServices({ storage: createFakeStorage(values) });
+  const services = { ...createFakeServices(), storage: createFakeStorage(values) };
   return renderApp({ services, account: 'none', link: BRAINSTORM_LINK });
 }
 

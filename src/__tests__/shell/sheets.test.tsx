@@ -46,6 +46,7 @@ describe('nested sheets', () => {
 
   test('close together when their task is deleted', async () => {
     await openNestedSheet();
+    await pressControl('Drop or delete');
     await pressControl('Delete');
     expect(countModals()).toBe(0);
   });

@@ -157,7 +157,7 @@ describe('a timebox', () => {
     await pressControl(/^Lunch, 12:00/);
     await pressControl('Rename');
     await enterText('Name', 'Team lunch');
-    await pressControl('Save');
+    await pressControl('Finish renaming');
     await pressControl('Undo');
     await pressControl('Close');
     expect(listTimeboxLabels()).toEqual(['Lunch, 12:00 – 12:30, planned']);
