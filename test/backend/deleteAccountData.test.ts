@@ -1,12 +1,20 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
 import { StaleEpochError } from '@/contracts/syncServer';
 
 import { writeEntitlement } from '../../firebase/functions/src/store/entitlements';
 import { writeServerRecord } from '../../firebase/functions/src/store/records';
-import { getPrivateDocument, getUserDocument } from '../../firebase/functions/src/store/references';
+import {
+  getPrivateDocument,
+  getRecordsCollection,
+  getUserDocument,
+} from '../../firebase/functions/src/store/references';
 import { createTestUser } from './support/createTestUser';
 import { listFirestoreDocuments } from './support/listFirestoreDocuments';
 import { createTaskRecord, createTaskRecords, PRO_ENTITLEMENT } from './support/syncRecords';
 import { waitUntil } from './support/waitUntil';
+
+const LARGE_RECORD_COUNT = 2000;
 
 let user: Awaited<ReturnType<typeof createTestUser>>;
 
@@ -32,6 +40,20 @@ test('erases the records from Firestore in the background', async () => {
 
   await waitForRecordErasure();
   expect(await listFirestoreDocuments(user.uid)).toEqual([]);
+});
+
+test('answers before a large account has been erased', async () => {
+  const records = getRecordsCollection(user.uid, 0);
+  const writer = getFirestore().bulkWriter({ throttling: false });
+  for (let index = 0; index < LARGE_RECORD_COUNT; index += 1)
+    void writer.set(records.doc(`task:large${index}`), {});
+  await writer.close();
+  const hasRecords = async () => !(await records.limit(1).get()).empty;
+
+  await deleteData();
+
+  expect(await hasRecords()).toBe(true);
+  await waitUntil(async () => !(await hasRecords()));
 });
 
 test('keeps the entitlement and the AI usage count', async () => {

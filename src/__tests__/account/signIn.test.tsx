@@ -127,6 +127,12 @@ describe('the first pull of a new phone', () => {
     expect(screen.queryByText('A clear day')).toBeNull();
   });
 
+  test('does not claim the free plan before the entitlement has arrived', async () => {
+    await signInWithPull(() => new Promise(() => {}));
+    await pressControl('Settings');
+    expect(screen.getByText('Your plan shows here once this phone has synced.')).toBeOnTheScreen();
+  });
+
   test('still offers planning while it fails', async () => {
     await signInWithPull(() => Promise.reject(new Error('Injected failure')));
     expect(screen.getByText('Not synced yet')).toBeOnTheScreen();

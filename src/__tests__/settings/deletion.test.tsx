@@ -31,6 +31,19 @@ test('reports a failure for an account and keeps its data', async () => {
   expect(await readTaskTitles(services)).toEqual(['Book dentist']);
 });
 
+test('replaces an unknown outcome with the real one at the next sync', async () => {
+  const services = await openSettings('free');
+  const deleteAccountData = services.backend.failFunction('deleteAccountData');
+  await pressControl('Delete data');
+  await pressControl('Delete everything');
+  expect(screen.getByText(/either deleted in full or untouched/)).toBeOnTheScreen();
+
+  deleteAccountData(TEST_UID, { formatVersion: FORMAT_VERSION, dataEpoch: 0 });
+  await suspendApp(services, 1000);
+  expect(screen.queryByText(/either deleted in full or untouched/)).toBeNull();
+  expect(screen.getByText('Your data has been deleted.')).toBeOnTheScreen();
+});
+
 test('says so when another phone has deleted the data', async () => {
   const services = await openSettings('free');
   await services.functions.callFunction(

@@ -1,12 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui';
-import { useAccountManager } from '@/context/AccountContext';
 import { useColors } from '@/context/ThemeContext';
 import { formatCount } from '@/domain/text/formatCount';
-import { useSyncStatus } from '@/hooks/store/useSyncStatus';
+import { useIsFirstSyncPending, useSyncStatus } from '@/hooks/store/useSyncStatus';
 import type { SyncPhase } from '@/sync/SyncStatus';
 
 type EmptyStateProps = ComponentProps<typeof EmptyState>;
@@ -41,9 +39,6 @@ function FirstSyncState({ children }: Pick<EmptyStateProps, 'children'>): ReactE
 
 /** An EmptyState for records that sync. Until an account's first pull ends, it cannot claim that there are none. */
 export function EmptyRecordsState(props: EmptyStateProps): ReactElement {
-  const isFirstSyncPending = useStore(
-    useAccountManager().syncStatus,
-    ({ phase, lastSyncedAt }) => phase !== 'localOnly' && lastSyncedAt === null,
-  );
+  const isFirstSyncPending = useIsFirstSyncPending();
   return isFirstSyncPending ? <FirstSyncState>{props.children}</FirstSyncState> : <EmptyState {...props} />;
 }

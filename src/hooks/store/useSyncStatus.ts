@@ -18,6 +18,14 @@ export function useStorageFailure(): SyncStatus['storageFailure'] {
   return useStore(useAccountManager().syncStatus, (status) => status.storageFailure);
 }
 
+/** True for an account until its first pull has ended. Until then, a missing record may still arrive. */
+export function useIsFirstSyncPending(): boolean {
+  return useStore(
+    useAccountManager().syncStatus,
+    ({ phase, lastSyncedAt }) => phase !== 'localOnly' && lastSyncedAt === null,
+  );
+}
+
 /** The object and its functions are stable. */
 export function useSyncActions(): SyncActions {
   return useAccountManager();

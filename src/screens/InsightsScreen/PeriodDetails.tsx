@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
-import { Button, Card, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
+import { Button, Card, ListGroup, ListRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useIs24HourClock, useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import { createInsightRequest } from '@/domain/insights/insightRequests';
@@ -49,7 +50,7 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
       )}
       {!hasSessions && (
         <Card>
-          <EmptyState
+          <EmptyRecordsState
             icon="stats-chart"
             title="Not enough data"
             message={
@@ -61,7 +62,7 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
             {isCurrent && (
               <Button label="Start focus" icon="play" onPress={() => navigation.navigate('FocusSetup')} />
             )}
-          </EmptyState>
+          </EmptyRecordsState>
         </Card>
       )}
       {(hasSessions || statistics.plannedCount + statistics.droppedCount > 0) && (

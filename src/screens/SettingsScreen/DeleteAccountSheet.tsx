@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { PasswordField } from '@/components/account/PasswordField';
 import { ConfirmSheet } from '@/components/ui';
@@ -19,7 +19,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       await accountManager.deleteAccount(submittedPassword);
     },
   });
-  const { error } = deletion;
+  const { error, reset } = deletion;
+  // A sync can find the outcome while the sheet still says that it is unknown.
+  useEffect(
+    () => (error ? accountManager.subscribeToAccountDeletion(reset) : undefined),
+    [accountManager, error, reset],
+  );
   const isPasswordWrong = error instanceof AuthError && error.code === 'invalidCredentials';
   const wrongPasswordMessage = isSignInRefused
     ? 'That password isn’t right, or the account has already been deleted.'

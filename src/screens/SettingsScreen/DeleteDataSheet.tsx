@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
 import { useAccountManager, useUser } from '@/context/AccountContext';
@@ -29,6 +29,12 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
       showToast({ message: DATA_DELETED_MESSAGE });
     },
   });
+  const { isError } = deletion;
+  // After a failure, a sync that finds the new epoch replaces the workspace, and the error is no longer true.
+  useEffect(
+    () => (isError ? accountManager.state.subscribe(onClose) : undefined),
+    [accountManager, isError, onClose],
+  );
   return (
     <ConfirmSheet
       title="Delete all your data?"

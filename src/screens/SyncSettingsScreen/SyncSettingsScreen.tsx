@@ -56,7 +56,7 @@ function getExplanation({ phase, storageFailure, hasDamagedData, rejectedRecords
   if (storageFailure === 'read') return 'This phone’s storage isn’t responding. Nothing has been changed.';
   if (hasDamagedData) {
     return phase === 'localOnly'
-      ? 'They were damaged on this phone and have been set aside. Importing an earlier export brings them back.'
+      ? 'They were damaged on this phone and have been set aside. Importing an earlier export can bring them back.'
       : 'They were damaged on this phone and have been set aside. Everything that had synced is fetched again.';
   }
   if (rejectedRecords.length > 0 && phase !== 'signInRequired') return 'See the reason below.';
