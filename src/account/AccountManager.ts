@@ -9,6 +9,8 @@ import type { LocalValueStore } from '@/storage/values/LocalValueStore';
 import type { RecordStore } from '@/storage/records/RecordStore';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
+import type { HeldChangeOperations } from './createHeldChangeOperations';
+
 export type AccountServices = Pick<
   AppServices,
   'storage' | 'clock' | 'createId' | 'connectivity' | 'auth' | 'functions' | 'reportError'
@@ -64,7 +66,7 @@ export class DeletionError extends Error {
 
 export type AccountDeletionOutcome = 'deleted' | 'notDeleted';
 
-export interface AccountManager {
+export interface AccountManager extends HeldChangeOperations {
   state: ReadonlyStore<AccountState>;
   syncStatus: ReadonlyStore<SyncStatus>;
   /** The last one that the server reported, also offline. Null for the guest. */

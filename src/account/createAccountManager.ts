@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AccountManager, AccountServices } from './AccountManager';
 import { createAccountRuntime } from './createAccountRuntime';
 import { createDeleteAccountOperations } from './createDeleteAccountOperations';
+import { createHeldChangeOperations } from './createHeldChangeOperations';
 import { createSignInOperations } from './createSignInOperations';
 import { createTransferOperations } from './createTransferOperations';
 import { deleteData } from './deleteData';
@@ -24,6 +25,7 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     deleteData: () => runtime.enqueue(() => deleteData(runtime)),
     ...createDeleteAccountOperations(runtime),
     ...createTransferOperations(runtime),
+    ...createHeldChangeOperations(runtime),
     syncNow: controller.syncNow,
     listPendingRecords: () => controller.getProfile()?.namespace.replica.listPendingRecords() ?? [],
     retryRejectedRecord: (type, id) => getProfile().namespace.replica.retryRejectedRecord(type, id),

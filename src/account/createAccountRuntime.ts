@@ -41,7 +41,7 @@ export function createAccountRuntime(appServices: AccountServices, queryClient: 
   const services = { ...appServices, storage: wrapStorageErrors(appServices.storage) };
   const { reportError } = services;
   const { enqueue } = createSerialQueue();
-  const deviceValues = createDeviceValueStore(services);
+  const deviceValues = createDeviceValueStore(services.storage, reportError);
   const controller = createProfileController({
     services,
     queryClient,

@@ -49,6 +49,7 @@ function getSyncStatus(namespace: Namespace | undefined, progress: SyncProgress)
     lastSyncedAt: syncState?.lastSyncedAt ?? null,
     storageFailure: namespace?.getStorageFailure() ?? null,
     hasDamagedData: syncState?.hasDamagedData ?? false,
+    deletionNotice: syncState?.deletionNotice ?? null,
   };
 }
 

@@ -1,14 +1,16 @@
+import { mergeRecords } from '@/contracts/mergeRecords';
 import type { StaleEpochDetails } from '@/contracts/syncProtocol';
-import { getCreationTime } from '@/contracts/syncRecord';
+import { getRecordKey, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import { StaleEpochError } from '@/contracts/syncServer';
 import { HISTORY_INDEXES } from '@/repositories/historyIndexes';
+import { listUnsentTextKeys } from '@/repositories/unsentText';
+import { readHeldRecords, writeHeldRecords } from '@/storage/heldRecords';
 import { openNamespace, type Namespace } from '@/storage/openNamespace';
 import type { SyncApi } from '@/sync/createSyncApi';
 import { fetchEpoch } from '@/sync/fetchEpoch';
 
 import type { Profile } from './createProfileController';
 import { listValuesAfterDeletion } from './listValuesAfterDeletion';
-import { moveNamespace } from './moveNamespace';
 import { closeOnFailure, registerProfile, type TransitionContext } from './profileTransitions';
 
 /** An empty namespace for `dataEpoch` that keeps the entitlement and the clock correction. */
@@ -18,8 +20,8 @@ async function openNextEpoch(
   dataEpoch: number | null,
 ): Promise<Namespace> {
   const nextNamespace = await openNamespace(services, registry.createNamespaceName(user), HISTORY_INDEXES);
-  const { entitlement, serverTimeOffsetMs } = namespace.syncState.getState();
-  await nextNamespace.syncState.updateState({ dataEpoch, entitlement, serverTimeOffsetMs });
+  const { entitlement, serverTimeOffsetMs, lastServerTime } = namespace.syncState.getState();
+  await nextNamespace.syncState.updateState({ dataEpoch, entitlement, serverTimeOffsetMs, lastServerTime });
   return nextNamespace;
 }
 
@@ -37,27 +39,59 @@ export async function clearProfile(
   return nextProfile;
 }
 
-/** Delete data on another device: only the unsynced records that were created since are copied. */
+function listUnsyncedRecords({ replica }: Namespace): SyncRecord[] {
+  return replica
+    .listStoredRecords()
+    .flatMap(({ record, isDirty }) => (isDirty && !isDeleted(record) ? record : []));
+}
+
+/** Merges the versions of one record, which a second deletion can hold before the user has decided. */
+function mergeDuplicates(records: readonly SyncRecord[]): SyncRecord[] {
+  const recordsByKey = new Map<string, SyncRecord>();
+  for (const record of records) {
+    const key = getRecordKey(record);
+    recordsByKey.set(key, mergeRecords(recordsByKey.get(key) ?? record, record));
+  }
+  return [...recordsByKey.values()];
+}
+
+/**
+ * Delete data on another device. Only the device's clock could tell whether unsynced work is older than the
+ * deletion, so that work is held until the user decides. Until the registry write, `profile` is intact and in use.
+ */
 export async function migrateToEpoch(
   context: TransitionContext,
   profile: Profile,
-  { dataEpoch, dataDeletedAt }: StaleEpochDetails,
+  { dataEpoch }: StaleEpochDetails,
 ): Promise<Profile> {
-  const { localValues, syncState } = profile.namespace;
-  const deviceDeletedAt = dataDeletedAt - syncState.getState().serverTimeOffsetMs;
+  const source = profile.namespace;
   const target = await openNextEpoch(context, profile, dataEpoch);
-  await closeOnFailure(target, () =>
-    moveNamespace({
-      source: profile.namespace,
-      target,
-      // A record that was ever pulled existed before the deletion, even if a fast clock dates it later.
-      selectRecord: ({ record, isDirty, lastPulledAt }) =>
-        isDirty && lastPulledAt === null && getCreationTime(record) > dataDeletedAt ? record : null,
-      listValues: () =>
-        listValuesAfterDeletion(localValues, deviceDeletedAt, context.services.clock.getTimeZone()),
-      commitSwitch: () => context.registry.update({ namespaces: [[profile.user, target.name]] }),
-    }),
-  );
+
+  async function switchNamespace(): Promise<void> {
+    const unsyncedRecords = new Set(listUnsyncedRecords(source));
+    const heldRecords = mergeDuplicates([...(await readHeldRecords(source.storage)), ...unsyncedRecords]);
+    await writeHeldRecords(target.storage, heldRecords);
+    target.localValues.replaceEntries(listValuesAfterDeletion(source));
+    await target.records.flush();
+    const unsentTextKeys = listUnsentTextKeys(target.localValues);
+    await target.syncState.updateState({
+      deletionNotice: { id: target.name, heldRecordCount: heldRecords.length, unsentTextKeys, isSeen: false },
+    });
+    await context.registry.update({ namespaces: [[profile.user, target.name]] });
+
+    // The screens kept writing to `source` in memory meanwhile, which was after the deletion.
+    target.replica.mergeUnsyncedRecords(
+      listUnsyncedRecords(source).filter((record) => !unsyncedRecords.has(record)),
+    );
+    target.localValues.replaceEntries(listValuesAfterDeletion(source));
+    source.close();
+  }
+
+  await closeOnFailure(target, async () => {
+    await source.loadHistory();
+    await target.loadHistory();
+    await source.runExclusive(switchNamespace);
+  });
   return { ...profile, namespace: target };
 }
 

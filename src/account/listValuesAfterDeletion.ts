@@ -1,38 +1,19 @@
-import type { Instant } from '@/contracts/records';
-import { getLocalDate } from '@/domain/dates/wallClock';
-import { reflectionDraftsValue } from '@/repositories/reflections';
 import { timerValue } from '@/repositories/timers';
-import {
-  changeTimesValue,
-  type LocalValueEntries,
-  type PersistentValueStore,
-} from '@/storage/values/createLocalValueStore';
+import type { Namespace } from '@/storage/openNamespace';
+import type { LocalValueEntries } from '@/storage/values/createLocalValueStore';
+import { hashValues } from '@/storage/values/hashValues';
 
 import { listBlockListEntries } from './blockListEntries';
 
 /**
- * The local values that outlive Delete data on another device: the block list, and those set since `deletedAt`,
- * which is in this device's time. An earlier timer or an earlier day's draft would write a deleted record again.
+ * The local values that outlive Delete data on another device: the block list, and those that changed after the
+ * last pull. The others are certainly older than the deletion. An ended timer would only show a deleted session.
  */
-export function listValuesAfterDeletion(
-  values: PersistentValueStore,
-  deletedAt: Instant,
-  timeZone: string,
-): LocalValueEntries {
-  const changeTimes = values.getValue(changeTimesValue);
-  const isChangedSince = (key: string): boolean => (changeTimes[key] ?? 0) > deletedAt;
-  const timer = values.getValue(timerValue);
-  const deletionDate = getLocalDate(deletedAt, timeZone);
-  const laterDrafts = Object.entries(values.getValue(reflectionDraftsValue)).filter(
-    ([date]) => isChangedSince(reflectionDraftsValue.key) && date >= deletionDate,
-  );
-
-  const valuesByKey = new Map([
-    ...values.listEntries().filter(([key]) => isChangedSince(key)),
-    ...listBlockListEntries(values),
-  ]);
-  valuesByKey.set(changeTimesValue.key, changeTimes);
-  valuesByKey.set(timerValue.key, timer && timer.startedAt > deletedAt ? timer : null);
-  valuesByKey.set(reflectionDraftsValue.key, Object.fromEntries(laterDrafts));
-  return [...valuesByKey];
+export function listValuesAfterDeletion({ localValues, syncState }: Namespace): LocalValueEntries {
+  const { valueHashesAtLastPull } = syncState.getState();
+  const isTimerRunning = localValues.getValue(timerValue)?.endedAt === null;
+  const entries = localValues.listEntries().filter(([key]) => key !== timerValue.key || isTimerRunning);
+  const hashes = hashValues(entries);
+  const changedEntries = entries.filter(([key]) => hashes[key] !== valueHashesAtLastPull[key]);
+  return [...changedEntries, ...listBlockListEntries(localValues)];
 }

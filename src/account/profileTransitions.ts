@@ -83,8 +83,10 @@ export async function signOutProfile(context: TransitionContext, profile: Profil
   await namespace.loadHistory();
   await namespace.records.flush();
   return namespace.runExclusive(async () => {
-    const { replica } = namespace;
-    const unsyncedCount = replica.countPendingRecords() + replica.listRejectedRecords().length;
+    const { replica, syncState } = namespace;
+    const heldRecordCount = syncState.getState().deletionNotice?.heldRecordCount ?? 0;
+    const unsyncedCount =
+      replica.countPendingRecords() + replica.listRejectedRecords().length + heldRecordCount;
     const keptName = unsyncedCount > 0 ? namespace.name : await saveBlockList(context, profile);
     await endProfile(context, profile, keptName, unsyncedCount);
     return unsyncedCount;

@@ -69,7 +69,7 @@ export async function openNamespace(
     onError: (error) => reportError(error, 'loadHistory'),
     onFailureChange: emitter.emit,
   });
-  const localValues = createLocalValueStore(storage, clock, saveOperation.startOperation);
+  const localValues = createLocalValueStore(storage, saveOperation.startOperation);
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
   let isHistoryLoaded = false;

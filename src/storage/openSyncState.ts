@@ -8,6 +8,18 @@ import { parseJson } from '@/utils/parseJson';
 
 const SYNC_STATE_KEY = 'sync';
 
+/** Set when the device learns of Delete data, until the user has been told or has decided. */
+const deletionNoticeSchema = z.object({
+  /** Differs for each deletion. */
+  id: z.string(),
+  heldRecordCount: countSchema,
+  /** The local values whose text may predate the deletion. */
+  unsentTextKeys: z.array(z.string()),
+  isSeen: z.boolean(),
+});
+
+export type DeletionNotice = z.infer<typeof deletionNoticeSchema>;
+
 const syncStateSchema = z.object({
   /** Null until the first response from the server. */
   dataEpoch: countSchema.nullable(),
@@ -21,6 +33,9 @@ const syncStateSchema = z.object({
   lastServerTime: instantSchema.nullable().default(null),
   entitlement: entitlementSchema.nullable().catch(null),
   hasDamagedData: z.boolean(),
+  /** The local values when the last pull was sent. One that still has its hash predates any later Delete data. */
+  valueHashesAtLastPull: z.record(z.string(), z.int()).default({}),
+  deletionNotice: deletionNoticeSchema.nullable().default(null),
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;
@@ -33,6 +48,8 @@ const INITIAL_SYNC_STATE: SyncState = {
   lastServerTime: null,
   entitlement: null,
   hasDamagedData: false,
+  valueHashesAtLastPull: {},
+  deletionNotice: null,
 };
 
 export interface SyncStateStore {

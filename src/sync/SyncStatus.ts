@@ -1,5 +1,6 @@
 import type { Instant } from '@/contracts/records';
 import type { RejectedRecord } from '@/contracts/syncProtocol';
+import type { DeletionNotice } from '@/storage/openSyncState';
 
 export type SyncPhase =
   | 'localOnly'
@@ -23,4 +24,5 @@ export interface SyncStatus {
   storageFailure: 'write' | 'read' | null;
   /** An unparsable segment was replaced, and the user has not dismissed the notice. */
   hasDamagedData: boolean;
+  deletionNotice: DeletionNotice | null;
 }

@@ -6,6 +6,7 @@ import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
 import type { Namespace } from '@/storage/openNamespace';
 import { saveInSlices } from '@/storage/records/saveInSlices';
+import { hashValues } from '@/storage/values/hashValues';
 
 import { fetchEpoch, type SyncContext } from './fetchEpoch';
 import { getServerTimeOffsetMs } from './getServerTimeOffsetMs';
@@ -74,6 +75,7 @@ async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Pro
   const { records, replica, syncState } = namespace;
   assertNotAborted(signal);
   const { dataEpoch, cursor, entitlement, serverTimeOffsetMs } = syncState.getState();
+  const valueHashesAtLastPull = hashValues(namespace.localValues.listEntries());
   const sentAt = clock.getNow();
   const page = await api.pullChanges({ dataEpoch, sinceRevision: cursor });
   assertNotAborted(signal);
@@ -92,6 +94,7 @@ async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Pro
   await syncState.updateState({
     cursor: page.cursor,
     lastServerTime: serverTime,
+    valueHashesAtLastPull,
     serverTimeOffsetMs: getServerTimeOffsetMs(serverTimeOffsetMs, { sentAt, receivedAt, serverTime }),
     ...(!hasEntitlementChanged && { entitlement: page.entitlement }),
     ...(!page.hasMore && { lastSyncedAt: receivedAt }),

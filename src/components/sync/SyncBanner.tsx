@@ -4,11 +4,15 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 
-import { describeSyncStatus } from './describeSyncStatus';
+import { describeSyncStatus, hasHeldChanges } from './describeSyncStatus';
+import { HeldChangesBanner } from './HeldChangesBanner';
 
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const { icon, message, severity } = describeSyncStatus(useSyncStatus());
+  const status = useSyncStatus();
+  const { icon, message, severity } = describeSyncStatus(status);
+  if (severity !== 'error' && hasHeldChanges(status))
+    return <HeldChangesBanner notice={status.deletionNotice} />;
   if (severity === 'info') return null;
   if (severity === 'warning') return <Banner icon={icon} message={message} />;
   const action = { label: 'Details', onPress: () => navigation.navigate('SyncSettings') };

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { formatCount } from '@/domain/text/formatCount';
+import type { DeletionNotice } from '@/storage/openSyncState';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
 export interface SyncDescription {
@@ -45,6 +46,14 @@ function describePhase({ phase, pendingCount, pulledRecordCount }: SyncStatus): 
   }
 }
 
+/** True while the user has to decide about the work that had not synced before Delete data. */
+export function hasHeldChanges(
+  status: SyncStatus,
+): status is SyncStatus & { deletionNotice: DeletionNotice } {
+  const notice = status.deletionNotice;
+  return notice !== null && notice.heldRecordCount + notice.unsentTextKeys.length > 0;
+}
+
 function describeError(message: string): SyncDescription {
   return { icon: 'alert-circle-outline', message, severity: 'error' };
 }
@@ -57,6 +66,9 @@ export function describeSyncStatus(status: SyncStatus): SyncDescription {
   if (status.hasDamagedData) return describeError('Some saved items couldn’t be read');
   if (status.rejectedRecords.length > 0 && status.phase !== 'signInRequired') {
     return describeError(`${formatCount(status.rejectedRecords.length, 'item')} couldn’t sync`);
+  }
+  if (status.phase === 'synced' && hasHeldChanges(status)) {
+    return { icon: 'help-circle-outline', message: 'Synced, apart from changes to review', severity: 'info' };
   }
   return describePhase(status);
 }

@@ -5,7 +5,6 @@ import { useEffect, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui';
 import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
-import { DATA_DELETED_MESSAGE } from '@/effects/useDataDeletedEffect';
 
 import { getDeletionErrorMessage } from './getDeletionErrorMessage';
 
@@ -26,7 +25,7 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
     onSuccess: () => {
       onClose();
       navigation.reset({ routes: [{ name: 'Tabs' }] });
-      showToast({ message: DATA_DELETED_MESSAGE });
+      showToast({ message: 'Your data has been deleted.' });
     },
   });
   const { isError } = deletion;

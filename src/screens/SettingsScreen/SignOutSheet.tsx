@@ -37,8 +37,9 @@ function describeLocalCopy(
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
   const showToast = useShowToast();
-  const { phase, pendingCount, rejectedRecords } = useSyncStatus();
-  const unsyncedCount = useIsHistoryLoaded() ? pendingCount + rejectedRecords.length : null;
+  const { phase, pendingCount, rejectedRecords, deletionNotice } = useSyncStatus();
+  const heldRecordCount = deletionNotice?.heldRecordCount ?? 0;
+  const unsyncedCount = useIsHistoryLoaded() ? pendingCount + rejectedRecords.length + heldRecordCount : null;
   const isSignInRefused = phase === 'signInRequired';
   const [shouldErase, setShouldErase] = useState(false);
   const context = useWriteContext();

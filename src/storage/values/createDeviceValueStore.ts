@@ -1,4 +1,5 @@
-import type { AppServices } from '@/services/AppServices';
+import type { ReportError } from '@/services/errorLog/ErrorLog';
+import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import { createRetryingOperation } from '@/utils/createRetryingOperation';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 
@@ -15,13 +16,9 @@ export interface DeviceValueStore {
 }
 
 /** The local values that belong to no account. */
-export function createDeviceValueStore({
-  storage,
-  clock,
-  reportError,
-}: Pick<AppServices, 'storage' | 'clock' | 'reportError'>): DeviceValueStore {
+export function createDeviceValueStore(storage: KeyValueStorage, reportError: ReportError): DeviceValueStore {
   const { enqueue } = createSerialQueue();
-  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), clock, () =>
+  const values = createLocalValueStore(scopeStorage(storage, DEVICE_SCOPE), () =>
     saveOperation.startOperation(),
   );
   const saveOperation = createRetryingOperation(

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import type { Instant } from '@/contracts/records';
-import type { Clock } from '@/services/clock/Clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import { createEmitter } from '@/utils/createEmitter';
 import { parseJson } from '@/utils/parseJson';
@@ -11,13 +9,6 @@ import type { LocalValue, LocalValueStore } from './LocalValueStore';
 
 const VALUES_KEY = 'values';
 const entriesSchema = z.array(z.tuple([z.string(), z.unknown()]));
-
-/** When each value was last set, in the device's time. As an entry itself, it moves with the others. */
-export const changeTimesValue: LocalValue<Record<string, Instant>> = {
-  key: 'changeTimes',
-  schema: z.record(z.string(), z.number()),
-  defaultValue: {},
-};
 
 export type LocalValueEntries = z.infer<typeof entriesSchema>;
 
@@ -32,7 +23,6 @@ export interface PersistentValueStore extends LocalValueStore {
 
 export function createLocalValueStore(
   storage: KeyValueStorage,
-  clock: Clock,
   requestSave: () => void,
 ): PersistentValueStore {
   const storedText = createChunkedValue(storage, VALUES_KEY);
@@ -57,11 +47,6 @@ export function createLocalValueStore(
     return parsedValues.get(key) as Value;
   }
 
-  function storeValue<Value>({ key }: LocalValue<Value>, value: Value): void {
-    rawValues.set(key, value);
-    parsedValues.set(key, value);
-  }
-
   return {
     subscribe: emitter.subscribe,
     getValue,
@@ -69,8 +54,8 @@ export function createLocalValueStore(
 
     setValue(localValue, value) {
       if (isLoaded && Object.is(getValue(localValue), value)) return;
-      storeValue(localValue, value);
-      storeValue(changeTimesValue, { ...getValue(changeTimesValue), [localValue.key]: clock.getNow() });
+      rawValues.set(localValue.key, value);
+      parsedValues.set(localValue.key, value);
       handleChange();
     },
 
