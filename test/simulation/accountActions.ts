@@ -1,4 +1,7 @@
 import { isWritableRecordType } from '@/contracts/recordRules';
+import { getRecordKey } from '@/contracts/syncRecord';
+
+import { findTexts } from './createTextOracle';
 
 function isInjectedFailure(error) {
   if (error.cause) return isInjectedFailure(error.cause);
@@ -25,7 +28,21 @@ export function signInDevice({ backend }, device, { uid, credentials }) {
   return device.appProcess.manager.signIn(credentials);
 }
 
+/** Answers the question that follows Delete data on another device. */
+export async function keepHeldRecords({ editLog, textOracle }, manager, shouldKeep = () => true) {
+  const heldRecords = await manager.listHeldRecords();
+  const keptRecords = heldRecords.filter(shouldKeep);
+  const discardedRecords = heldRecords.filter((record) => !keptRecords.includes(record));
+  editLog.allowRestore(keptRecords);
+  textOracle.releaseTexts(findTexts(discardedRecords));
+  if (heldRecords.length > 0) await manager.resolveHeldChanges(discardedRecords.map(getRecordKey));
+}
+
 export const accountActions = {
+  reviewHeldRecords: createAccountAction((simulation, _device, { manager }) =>
+    keepHeldRecords(simulation, manager, () => simulation.random.getBoolean(0.7)),
+  ),
+
   continueAsGuest: createAccountAction((_simulation, _device, { manager }) => manager.continueAsGuest()),
 
   signIn: createAccountAction((simulation, device) =>
@@ -34,8 +51,9 @@ export const accountActions = {
 
   signOut: createAccountAction((_simulation, _device, { manager }) => manager.signOut()),
 
-  deleteData: createAccountAction((_simulation, device, appProcess) => {
+  deleteData: createAccountAction(({ textOracle }, device, appProcess) => {
     appProcess.isDeletingData = true;
+    textOracle.releaseDeviceTexts(device, device.getState().user?.uid);
     device.guestEdits.length = 0;
     return appProcess.manager.deleteData();
   }),
@@ -51,7 +69,7 @@ export const accountActions = {
     if (!file) return;
     const records = JSON.parse(file.text).records.filter(({ type }) => isWritableRecordType(type));
     const dataEpoch = uid ? backend.getSyncState(uid).dataEpoch : null;
-    editLog.addImport(records);
+    editLog.allowRestore(records);
     const edits = records.flatMap((record) =>
       editLog.addEdits(record, Object.keys(record.fields), {
         uid,

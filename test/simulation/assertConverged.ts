@@ -23,6 +23,7 @@ function assertNoDuplicates({ name, storage }) {
 async function assertDeviceMatches(device, serverRecords) {
   await device.getState().workspace.records.flush();
   device.connectivity.setOnline(false);
+  device.clockSkewMs = 0;
   await device.launch();
 
   const { manager } = device.appProcess;

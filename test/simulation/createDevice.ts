@@ -6,22 +6,30 @@ import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { createFaultyFunctions, createFaultyStorage } from './faultyServices';
 
-const MAX_CLOCK_SKEW_MS = 3_600_000;
+const HOUR_MS = 3_600_000;
+const YEAR_MS = 365 * 24 * HOUR_MS;
+
+export const pickClockSkewMs = (random) =>
+  random.pickItem([0, 0, -YEAR_MS, YEAR_MS]) + random.getInteger(-HOUR_MS, HOUR_MS);
 
 /** A phone with a skewed clock that runs the real account manager, and that can crash and relaunch. */
 export function createDevice(simulation, name: string) {
   const storage = createFakeStorage();
   const connectivity = createFakeConnectivity();
   const { auth, functions } = simulation.backend.createClient({ connectivity });
-  const clockSkewMs = simulation.random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
-  const clock = { ...simulation.clock, getNow: () => simulation.clock.getNow() + clockSkewMs };
+  const clock = { ...simulation.clock, getNow: () => simulation.clock.getNow() + device.clockSkewMs };
 
   const device = {
     name,
     storage,
     connectivity,
+    auth,
+    clock,
+    clockSkewMs: pickClockSkewMs(simulation.random),
+    /** Set until the device upgrades to the real app. */
+    format1Phone: null,
     appProcess: undefined,
-    /** The edit log entries that move into an account with the guest's records. */
+    /** The entries of the edit log and the text oracle that move into an account with the guest's records. */
     guestEdits: [],
     /** The account's epoch when the last sign-in started. */
     signInEpoch: 0,
@@ -37,6 +45,8 @@ export function createDevice(simulation, name: string) {
       isDeletingData: false,
       /** The epoch of the open workspace, once a pull has shown it. */
       pulledEpoch: null,
+      /** The server has reported Delete data, and the workspace is not replaced yet. */
+      hasStaleEpoch: false,
       undoStack: [],
       manager: undefined,
       crash() {
@@ -56,13 +66,16 @@ export function createDevice(simulation, name: string) {
       functions: {
         callFunction(functionName, request, options) {
           if (functionName === 'pullChanges') appProcess.pulledEpoch = request.dataEpoch;
-          return faultyFunctions.callFunction(functionName, request, options);
+          return faultyFunctions.callFunction(functionName, request, options).catch((error) => {
+            if (error.code === 'failed-precondition') appProcess.hasStaleEpoch = true;
+            throw error;
+          });
         },
       },
     };
     appProcess.manager = createAccountManager(services, new QueryClient());
     appProcess.manager.state.subscribe(({ user }) => {
-      appProcess.pulledEpoch = null;
+      Object.assign(appProcess, { pulledEpoch: null, hasStaleEpoch: false, undoStack: [] });
       if (!user) return;
       for (const edit of device.guestEdits.splice(0)) {
         Object.assign(edit, { uid: user.uid, dataEpoch: device.signInEpoch });

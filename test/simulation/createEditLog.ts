@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 
-import { getCreationTime, getRecordKey } from '@/contracts/syncRecord';
+import { isFutureTimestamp } from '@/contracts/futureTimestamps';
+import { getRecordKey } from '@/contracts/syncRecord';
 import { isSlot } from '@/contracts/textVersions';
 
 export const hasDeterministicId = ({ type }) => ['dayPlan', 'habitCheck', 'settings'].includes(type);
@@ -10,11 +11,10 @@ export const hasDeterministicId = ({ type }) => ['dayPlan', 'habitCheck', 'setti
  * Lists every edit that a device makes, and derives from them what the server must hold in the end. It
  * shares no merge code with the app.
  */
-export function createEditLog() {
+export function createEditLog(clock) {
   const editsByField = new Map();
   const erasedRecords = [];
-  const erasedKeys = new Set();
-  const importedKeys = new Set();
+  const restoredKeys = new Set();
 
   /**
    * `isSaved` is set once the app has reported the edit as stored. An edit with a null `dataEpoch` may be
@@ -24,11 +24,15 @@ export function createEditLog() {
     const userFields = fields.filter((field) => !isSlot(field));
     return userFields.map((field) => {
       const key = getRecordKey(record);
+      const time = record.fieldUpdatedAt[field];
+      // The server replaces a future timestamp with its time at the push.
+      const isFuture = isFutureTimestamp(time, clock.getNow());
       const edit = {
         key,
         field,
         value: record.fields[field],
-        time: record.fieldUpdatedAt[field],
+        minTime: isFuture ? clock.getNow() : time,
+        maxTime: isFuture ? Infinity : time,
         isSaved: false,
         ...details,
       };
@@ -44,9 +48,9 @@ export function createEditLog() {
         (edit) => edit.isSaved && edit.isOrdered && edit.uid === uid && edit.dataEpoch === dataEpoch,
       );
       if (savedEdits.length === 0) continue;
-      const lastSavedTime = Math.max(...savedEdits.map((edit) => edit.time));
+      const lastSavedTime = Math.max(...savedEdits.map((edit) => edit.minTime));
       const allowedValues = edits
-        .filter((edit) => !edit.isOrdered || edit.time >= lastSavedTime)
+        .filter((edit) => !edit.isOrdered || edit.maxTime >= lastSavedTime)
         .map((edit) => edit.value);
       const value = recordsByKey.get(edits[0].key)?.fields[edits[0].field];
       assert(
@@ -58,23 +62,19 @@ export function createEditLog() {
 
   return {
     addEdits,
-    addImport: (records) => records.forEach((record) => importedKeys.add(getRecordKey(record))),
+    /** The user has asked for these records, so they may exist after Delete data. */
+    allowRestore: (records) => records.forEach((record) => restoredKeys.add(getRecordKey(record))),
 
-    wasErased: (record) => erasedKeys.has(getRecordKey(record)),
-
-    addDeletion(uid, records, deletedAt) {
-      records.forEach((record) => erasedKeys.add(getRecordKey(record)));
-      const olderRecords = records.filter(
-        (record) => !hasDeterministicId(record) && getCreationTime(record) <= deletedAt,
-      );
-      erasedRecords.push(...olderRecords.map((record) => ({ uid, key: getRecordKey(record) })));
+    addDeletion(uid, records) {
+      const uniqueRecords = records.filter((record) => !hasDeterministicId(record));
+      erasedRecords.push(...uniqueRecords.map((record) => ({ uid, key: getRecordKey(record) })));
     },
 
     assertAccount(uid, dataEpoch, records) {
       const recordsByKey = new Map(records.map((record) => [getRecordKey(record), record]));
       assertSavedEditsSurvive(uid, dataEpoch, recordsByKey);
       for (const { key } of erasedRecords.filter((erased) => erased.uid === uid)) {
-        assert(!recordsByKey.has(key) || importedKeys.has(key), `Resurrected after Delete data: ${key}`);
+        assert(!recordsByKey.has(key) || restoredKeys.has(key), `Resurrected after Delete data: ${key}`);
       }
     },
   };

@@ -1,72 +1,30 @@
-import { getCreationTime } from '@/contracts/syncRecord';
-
 import { TEST_NOW, TEST_TODAY } from '../fakes/createFakeClock';
-import { hasDeterministicId } from './createEditLog';
+import { undoWrite, writeChanges } from './writeChanges';
 
 const DATES = [TEST_TODAY, '2027-01-11', '2027-01-13', '2026-12-01', '2026-11-01'];
 const QUARTER_HOUR_MS = 900_000;
 
-/** The epoch in which an edit of `record` must survive, or null if Delete data may erase it. */
-function getGuaranteedEpoch({ backend, editLog }, appProcess, user, record) {
-  if (!user || appProcess.isDeletingData) return null;
-  const { dataEpoch, dataDeletedAt } = backend.getSyncState(user.uid);
-  const isCreatedSince =
-    !hasDeterministicId(record) && !editLog.wasErased(record) && getCreationTime(record) > dataDeletedAt;
-  return dataEpoch === 0 || appProcess.pulledEpoch === dataEpoch || isCreatedSince ? dataEpoch : null;
-}
-
-/** Runs `write`, and adds each field that it timestamped to the edit log. */
-async function logEdits(simulation, device, write) {
-  const { appProcess } = device;
-  const { user, workspace } = device.getState();
-  const recordsBefore = new Set(appProcess.manager.listPendingRecords());
-  write();
-
-  const changedRecords = appProcess.manager
-    .listPendingRecords()
-    .filter((record) => !recordsBefore.has(record));
-  const edits = changedRecords.flatMap((record) => {
-    const fields = Object.keys(record.fields).filter(
-      (field) => record.fieldUpdatedAt[field] === record.updatedAt,
-    );
-    const isTimestampReplaced =
-      (hasDeterministicId(record) && !workspace.records.isHistoryLoaded()) ||
-      (record.type === 'settings' && !user);
-    const dataEpoch = getGuaranteedEpoch(simulation, appProcess, user, record);
-    return simulation.editLog.addEdits(record, fields, {
-      uid: user?.uid,
-      dataEpoch,
-      isOrdered: !isTimestampReplaced,
-    });
-  });
-  if (!user && !appProcess.isDeletingData) device.guestEdits.push(...edits);
-
-  const isSaved = await workspace.records.flush().then(
-    () => true,
-    () => false,
-  );
-  edits.forEach((edit) => Object.assign(edit, { isSaved }));
-}
-
-/** `getChanges` receives the random source, the records and a function that creates ids named for their owner. */
+/** `getChanges` receives the random source, the records, and functions that create a text and an id named for its owner. */
 const createEditAction = (getChanges) => (simulation, device) => {
+  const { random, textOracle } = simulation;
   const { user, workspace } = device.getState();
   const createId = () => `${user?.uid ?? 'guest'}-${simulation.createId()}`;
-  const changes = getChanges(simulation.random, workspace.records, createId);
-  return logEdits(simulation, device, () =>
-    device.appProcess.undoStack.push(workspace.records.write(changes)),
-  );
+  const changes = getChanges({
+    random,
+    records: workspace.records,
+    createId,
+    createText: textOracle.createText,
+  });
+  return writeChanges(simulation, device, changes);
 };
 
-const createText = (random) => `Text ${random.getInteger(0, 9999)}`;
-
-function createTasks(random, createId, taskCount) {
+function createTasks({ random, createId, createText }, taskCount) {
   const date = random.pickItem([...DATES, null]);
   return Array.from({ length: taskCount }, (_, order) => ({
     operation: 'upsert',
     type: 'task',
     id: createId(),
-    fields: { title: createText(random), date, order, estimateMin: 30, status: 'open', createdAt: TEST_NOW },
+    fields: { title: createText(), date, order, estimateMin: 30, status: 'open', createdAt: TEST_NOW },
   }));
 }
 
@@ -80,20 +38,21 @@ function pickRecord(random, records, type) {
   return random.pickItem(random.getBoolean(0.7) ? sortedRecords.slice(0, 3) : sortedRecords);
 }
 
-const editSettings = createEditAction((random) => [
-  {
-    operation: 'upsert',
-    type: 'settings',
-    id: 'settings',
-    fields: { defaultFocusMin: random.getInteger(5, 180) },
-  },
-]);
+const editSettings = createEditAction(({ random }) => {
+  const fields = random.pickItem([
+    { defaultFocusMin: random.getInteger(5, 180) },
+    { workingHours: { [random.pickItem(['start', 'end'])]: `${random.getInteger(10, 23)}:00` } },
+    { pomodoro: { [random.pickItem(['work', 'break'])]: random.getInteger(10, 20) } },
+  ]);
+  return [{ operation: 'upsert', type: 'settings', id: 'settings', fields }];
+});
 
 export const editActions = {
   // Each device edits one field just after it has started to sync, so that pulls merge into dirty records.
   editConcurrently: (simulation) =>
     Promise.all(
       simulation.devices.map(async (device) => {
+        if (device.format1Phone) return;
         const { manager } = device.appProcess;
         void manager.syncNow();
         await simulation.scheduler.waitForTurn();
@@ -103,31 +62,69 @@ export const editActions = {
       }),
     ),
 
-  addTask: createEditAction((random, _records, createId) => createTasks(random, createId, 1)),
+  addTask: createEditAction((context) => createTasks(context, 1)),
+
+  editSettings,
 
   // The long paste needs several batches and several pages.
-  pasteTasks: createEditAction((random, _records, createId) =>
-    createTasks(random, createId, random.getBoolean(0.005) ? 600 : random.getInteger(2, 40)),
+  pasteTasks: createEditAction((context) =>
+    createTasks(context, context.random.getBoolean(0.005) ? 600 : context.random.getInteger(2, 40)),
   ),
 
-  editTask: createEditAction((random, records) => {
+  editTask: createEditAction(({ random, records, createText }) => {
     const task = pickRecord(random, records, 'task');
     const fields = random.pickItem([
-      { title: createText(random) },
-      { notes: random.pickItem([createText(random), null]) },
+      { title: createText() },
+      { notes: random.pickItem([createText(), null]) },
       { status: random.pickItem(['open', 'done', 'dropped']) },
       { date: random.pickItem([...DATES, null]), order: random.getInteger(0, 99) },
     ]);
     return task ? [{ operation: 'update', type: 'task', id: task.id, fields }] : [];
   }),
 
-  deleteRecord: createEditAction((random, records) => {
-    const type = random.pickItem(['task', 'task', 'timebox']);
+  editSteps: createEditAction(({ random, records, createId, createText }) => {
+    const routine = pickRecord(random, records, 'routine');
+    const newStep = { id: createId(), title: createText(), minutes: 5 };
+    if (!routine) {
+      const fields = {
+        name: createText(),
+        isReminderOn: false,
+        days: [],
+        steps: [newStep],
+        createdAt: TEST_NOW,
+      };
+      return [{ operation: 'upsert', type: 'routine', id: createId(), fields }];
+    }
+    const pickedStep = random.pickItem(routine.steps);
+    const steps = random.pickItem([
+      [...routine.steps, newStep],
+      routine.steps.map((step) => (step === pickedStep ? { ...step, title: newStep.title } : step)),
+      routine.steps.filter((step) => step !== pickedStep),
+      routine.steps.toReversed(),
+    ]);
+    return [{ operation: 'update', type: 'routine', id: routine.id, fields: { steps } }];
+  }),
+
+  discardOtherVersion: createEditAction(({ random, records }) => {
+    const type = random.pickItem(['task', 'routine', 'dayPlan']);
+    const id = pickRecord(random, records, type)?.id;
+    const version = id && random.pickItem(records.listOtherVersions(type, id));
+    return version ? [{ operation: 'discardVersion', type, id, version }] : [];
+  }),
+
+  editRecentlyDeleted: createEditAction(({ random, records }) => {
+    const record = random.pickItem(records.listRestorableRecords());
+    const operation = random.pickItem(['restore', 'erase']);
+    return record ? [{ operation, type: record.type, id: record.id, fields: {} }] : [];
+  }),
+
+  deleteRecord: createEditAction(({ random, records }) => {
+    const type = random.pickItem(['task', 'task', 'task', 'timebox', 'routine']);
     const entity = pickRecord(random, records, type);
     return entity ? [{ operation: 'delete', type, id: entity.id }] : [];
   }),
 
-  editTimebox: createEditAction((random, records, createId) => {
+  editTimebox: createEditAction(({ random, records, createId }) => {
     const timebox = pickRecord(random, records, 'timebox');
     if (timebox && random.getBoolean(0.8)) {
       const fields = createInterval(random, random.getBoolean() ? timebox.start : undefined);
@@ -143,8 +140,8 @@ export const editActions = {
     return [{ operation: 'upsert', type: 'timebox', id: createId(), fields }];
   }),
 
-  editDeterministicRecord: createEditAction((random) => {
-    const date = random.pickItem(DATES);
+  editDeterministicRecord: createEditAction(({ random, createText }) => {
+    const date = random.pickItem([TEST_TODAY, ...DATES]);
     const change = random.pickItem([
       {
         type: 'habitCheck',
@@ -154,12 +151,11 @@ export const editActions = {
       {
         type: 'dayPlan',
         id: date,
-        fields: { date, [random.pickItem(['retroWell', 'retroNote'])]: createText(random) },
+        fields: { date, [random.pickItem(['retroWell', 'retroNote'])]: createText() },
       },
-      { type: 'settings', id: 'settings', fields: { defaultFocusMin: random.getInteger(5, 180) } },
     ]);
     return [{ operation: 'upsert', ...change }];
   }),
 
-  undo: (simulation, device) => logEdits(simulation, device, () => device.appProcess.undoStack.pop()?.()),
+  undo: undoWrite,
 };
