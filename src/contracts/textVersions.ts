@@ -30,6 +30,10 @@ export function isSlot(field: string): boolean {
   return field.startsWith(SLOT_PREFIX);
 }
 
+function getSlotId(slot: string): string {
+  return slot.slice(SLOT_PREFIX.length, slot.indexOf('.', SLOT_PREFIX.length));
+}
+
 function getSlotField(slot: string): string {
   return slot.slice(slot.indexOf('.', SLOT_PREFIX.length) + 1);
 }
@@ -117,23 +121,40 @@ export function listOtherVersions(record: SyncRecord): OtherVersion[] {
   return [...versionsByKey.values()];
 }
 
+/** Appends its timestamp to the id of each selected slot, so that no other write shares that slot. */
+function detachSlots(record: SyncRecord, isSelected: (slot: string) => boolean): SyncRecord {
+  const getName = (name: string): string =>
+    isSlot(name) && isSelected(name)
+      ? getSlot(`${getSlotId(name)}${getTimestamp(record, name)}`, getSlotField(name))
+      : name;
+  const renameKeys = <Value>(values: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(values).map(([name, value]) => [getName(name), value]));
+  return { ...record, fields: renameKeys(record.fields), fieldUpdatedAt: renameKeys(record.fieldUpdatedAt) };
+}
+
 /**
  * Renames the base slots of `record`. For a record that shares its id, but no history, with the one that it
  * merges into: there the later base slot would replace the earlier.
  */
 export function detachBaseSlots(record: SyncRecord): SyncRecord {
   const explicitRecord = listVersionedFields(record.type, record.fields).reduce(addBaseSlot, record);
-  const renameSlots = <Value>(values: Record<string, Value>): Record<string, Value> =>
-    Object.fromEntries(
-      Object.entries(values).map(([name, value]) => {
-        const isBaseSlot = name.startsWith(getSlot(BASE_SLOT_ID, ''));
-        const slotId = `${BASE_SLOT_ID}${getTimestamp(explicitRecord, name)}`;
-        return [isBaseSlot ? getSlot(slotId, getSlotField(name)) : name, value];
-      }),
-    );
-  return {
-    ...explicitRecord,
-    fields: renameSlots(explicitRecord.fields),
-    fieldUpdatedAt: renameSlots(explicitRecord.fieldUpdatedAt),
-  };
+  return detachSlots(explicitRecord, (slot) => getSlotId(slot) === BASE_SLOT_ID);
+}
+
+/**
+ * Renames the slots of other devices whose timestamp is in `timestamps`. For a record whose timestamps are about
+ * to be replaced: an imported copy of a slot would otherwise overwrite the text that the slot holds by now.
+ */
+export function detachForeignSlots(
+  record: SyncRecord,
+  deviceId: string,
+  timestamps: readonly Instant[],
+): SyncRecord {
+  return detachSlots(
+    record,
+    (slot) =>
+      timestamps.includes(getTimestamp(record, slot)) &&
+      getSlotId(slot) !== BASE_SLOT_ID &&
+      !listDeviceSlots(deviceId, getSlotField(slot)).includes(slot),
+  );
 }

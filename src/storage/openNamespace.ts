@@ -156,7 +156,7 @@ export async function openNamespace(
     storage,
     localValues,
     syncState,
-    replica: createRecordReplica(table, commitRecords),
+    replica: createRecordReplica(table, deviceId, commitRecords),
     records: {
       ...createRecordQueries(table),
       write: createRecordWriter({

@@ -3,6 +3,7 @@ import { mergeRecords } from '@/contracts/mergeRecords';
 import type { Instant } from '@/contracts/records';
 import type { RejectedRecord, TimestampCorrection } from '@/contracts/syncProtocol';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { detachForeignSlots } from '@/contracts/textVersions';
 import { findFieldError } from '@/contracts/validateRecord';
 
 import type { RecordTable } from './createRecordTable';
@@ -27,6 +28,7 @@ export interface RecordReplica {
 
 export function createRecordReplica(
   table: RecordTable,
+  deviceId: string,
   commitRecords: (storedRecords: readonly StoredRecord[]) => void,
 ): RecordReplica {
   function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): SyncRecord[] {
@@ -90,7 +92,13 @@ export function createRecordReplica(
       commitRecords(
         corrections.flatMap(({ type, id, replacements }) => {
           const stored = table.getRow(type, id)?.stored;
-          return stored ? { ...stored, record: replaceTimestamps(stored.record, replacements) } : [];
+          if (!stored) return [];
+          const record = detachForeignSlots(
+            stored.record,
+            deviceId,
+            replacements.map(([previous]) => previous),
+          );
+          return { ...stored, record: replaceTimestamps(record, replacements) };
         }),
       );
     },
