@@ -11,6 +11,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The confirmed action is running. It cannot be stopped, so nothing offers to cancel it. */
   isLoading?: boolean;
   error?: string;
   onConfirm: () => void;
@@ -38,11 +39,11 @@ export function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="text" onPress={onCancel} />
+      {!isLoading && <Button label={cancelLabel} variant="text" onPress={onCancel} />}
     </>
   );
   return (
-    <Sheet title={title} onClose={onCancel} footer={footer}>
+    <Sheet title={title} onClose={isLoading ? undefined : onCancel} footer={footer}>
       <Typography tone="secondary">{message}</Typography>
       {children}
       {error !== undefined && <Banner icon="alert-circle" tone="danger" message={error} />}

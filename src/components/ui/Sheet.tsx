@@ -22,7 +22,7 @@ export function Sheet(props: SheetProps): null {
         </NavigationRouteContext>
       </NavigationContext>
     );
-    setSheet({ id, routeKey: route.key, content, onClose: props.onClose });
+    setSheet({ id, routeKey: route.key, content, onClose: () => props.onClose?.() });
   }, [setSheet, id, navigation, route, props]);
   useLayoutEffect(() => () => removeSheet(id), [removeSheet, id]);
 

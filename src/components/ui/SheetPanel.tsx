@@ -18,14 +18,14 @@ interface TitleProps {
 
 /** `header` replaces the title row, and needs its own close button. */
 export type SheetProps = (TitleProps | { header: ReactNode }) & {
-  /** Called by the close button, the scrim, Android's back button and navigation. */
-  onClose: () => void;
+  /** Called by the close button, the scrim, Android's back button and navigation. If undefined, none closes it. */
+  onClose: (() => void) | undefined;
   children: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
 };
 
-function TitleRow({ title, subtitle, onClose }: TitleProps & { onClose: () => void }): ReactElement {
+function TitleRow({ title, subtitle, onClose }: TitleProps & Pick<SheetProps, 'onClose'>): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -39,7 +39,7 @@ function TitleRow({ title, subtitle, onClose }: TitleProps & { onClose: () => vo
           </Typography>
         )}
       </View>
-      <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
+      {onClose && <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />}
     </View>
   );
 }

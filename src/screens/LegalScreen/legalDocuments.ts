@@ -64,7 +64,7 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
       },
       {
         heading: 'Deleting your data',
-        text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in. Your other phones then stop syncing, and keep their copy until you sign out on them.',
+        text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in. Your other phones then stop syncing, and keep their copy until you erase it there. After you sign out, a phone keeps your block list, and your plans if some haven’t synced. It lists them under your email address until you erase them.',
       },
     ],
   },
