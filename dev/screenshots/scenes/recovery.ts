@@ -80,7 +80,21 @@ async function showOtherVersion(page: Page, ...labels: string[]): Promise<void> 
   await page.getByLabel('Use this').last().scrollIntoViewIfNeeded();
 }
 
+function createTaskConflict({ today }: PreviewDay): SampleRecord[] {
+  const fields = { ...TASK_FIELDS, date: today, title: 'Book dentist', notes: 'Ask for a Friday morning.' };
+  return createConflict('task', 'task', fields, {
+    notes: 'Bring the insurance card.\nParking is behind the bakery.',
+  });
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'other-version-task',
+    link: 'plan?step=brainstorm',
+    isMain: true,
+    createRecords: createTaskConflict,
+    prepare: (page) => showOtherVersion(page, 'Edit Book dentist'),
+  },
   { name: 'recently-deleted', link: 'settings', account: 'free', isMain: true, prepare: openRecentlyDeleted },
   {
     name: 'recently-deleted-confirm',

@@ -42,6 +42,13 @@ test('a delete and its undo leave the earlier edits of an offline phone', async 
   expect(phoneA.records.listOtherVersions('task', taskId)).toEqual([]);
 });
 
+test('a restore from an outdated editor keeps the stored title', () => {
+  deleteTask(phoneA, taskId);
+  phoneA.records.write([{ operation: 'restore', type: 'task', id: taskId, fields: { title: 'Outdated' } }]);
+
+  expect(listTaskTitles(phoneA)).toEqual(['Secret title']);
+});
+
 test('an erase removes the text from the server and from every phone', async () => {
   deleteTask(phoneA, taskId);
   await syncPhones(phones);

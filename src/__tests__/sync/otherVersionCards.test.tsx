@@ -2,10 +2,43 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { pressControl } from '@test/support/interactions';
-import { renderApp } from '@test/support/renderApp';
-import { seedRecord } from '@test/support/seeds';
+import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { seedRecord, seedTask } from '@test/support/seeds';
 
 import { createRoutineFields } from '../routines/createRoutineFields';
+
+describe('the task sheet', () => {
+  let services;
+
+  beforeEach(async () => {
+    const fields = { id: 'task', title: 'Report', notes: 'Visible', 'versions.other0.notes': 'Replaced' };
+    services = await renderApp({
+      link: 'plan?step=brainstorm',
+      seed: (context) => seedTask(context, fields),
+    });
+    await pressControl('Edit Report');
+  });
+
+  test.each([
+    ['Use this', 'Replaced'],
+    ['Keep both', 'Visible\n\nReplaced'],
+    ['Discard', 'Visible'],
+  ])('shows and stores the result of %s', async (label, expectedNotes) => {
+    await pressControl(label);
+
+    expect(screen.queryByText('Other version')).toBeNull();
+    expect(screen.getByLabelText('Notes').props.value).toBe(expectedNotes);
+    expect((await readStoredRecords(services)).getRecord('task', 'task').notes).toBe(expectedNotes);
+  });
+
+  test('offers the version again after Undo', async () => {
+    await pressControl('Use this');
+    await pressControl('Undo');
+
+    expect(screen.getByLabelText('Notes').props.value).toBe('Visible');
+    expect(screen.getByText('Replaced')).toBeOnTheScreen();
+  });
+});
 
 test('Retrospect keeps both versions of an answer', async () => {
   const fields = { id: TEST_TODAY, date: TEST_TODAY, retroWell: 'Ran', 'versions.other0.retroWell': 'Read' };

@@ -83,7 +83,11 @@ function applyFieldsChange(
     );
   }
   if (operation === 'update' || operation === 'revert') return record;
-  const restoredRecord = writeFields(record, { ...storedFields, deleted: false }, origin);
+  // A restore overwrites no edit, so its fields only fill those that an erase cleared.
+  const entries = Object.entries(storedFields).filter(
+    ([field]) => operation === 'upsert' || (record.fields[field] ?? null) === null,
+  );
+  const restoredRecord = writeFields(record, { ...Object.fromEntries(entries), deleted: false }, origin);
   // An erased record stays deleted unless `fields` gives it a title.
   return isDeleted(restoredRecord) ? record : restoredRecord;
 }

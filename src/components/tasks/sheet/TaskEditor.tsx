@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { useAutosavedText, type AutosavedText } from '@/components/drafts/useAutosavedText';
+import { OtherVersions } from '@/components/sync/OtherVersions';
 import { Banner, Divider, Sheet } from '@/components/ui';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { Task } from '@/contracts/records';
@@ -72,7 +73,9 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
         />
       )}
       {title.hasDraft && <DraftBanner onDiscard={title.discardDraft} />}
+      <OtherVersions type="task" id={task.id} field="title" />
       <TaskNotes notes={notes} />
+      <OtherVersions type="task" id={task.id} field="notes" />
       {!isDeleted && (
         <View>
           <DayRow task={task} />

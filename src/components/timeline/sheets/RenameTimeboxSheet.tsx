@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { useAutosavedText } from '@/components/drafts/useAutosavedText';
+import { OtherVersions } from '@/components/sync/OtherVersions';
 import { Button, Sheet, TextField } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
@@ -52,6 +53,7 @@ export function RenameTimeboxSheet({ timeboxId, title, onClose }: RenameTimeboxS
         onSubmitEditing={name.hasDraft ? undefined : closeSheet}
       />
       {name.hasDraft && <DraftBanner onDiscard={name.discardDraft} />}
+      <OtherVersions type="timebox" id={timeboxId} field="title" />
     </Sheet>
   );
 }
