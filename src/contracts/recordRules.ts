@@ -56,7 +56,7 @@ export const RECORD_RULES = {
     textFields: ['name', 'steps'],
     listFields: ['steps'],
   },
-  routineRun: { schema: routineRunFieldsSchema, partitionField: 'date' },
+  routineRun: { schema: routineRunFieldsSchema, textFields: ['name'], partitionField: 'date' },
   habit: {
     schema: habitFieldsSchema,
     titleField: 'name',

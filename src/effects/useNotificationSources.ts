@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 
 import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
-import { listDates } from '@/domain/dates/calendarDates';
+import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { REMINDER_DAY_COUNT, type NotificationSources } from '@/domain/reminders/expectedNotifications';
+import { getOccurrenceId } from '@/domain/routines/routineOccurrences';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { getStepReached } from '@/repositories/dayPlans';
-import { isRoutineDone, listRoutines } from '@/repositories/routines';
+import { listDayRuns, listRoutines } from '@/repositories/routines';
 import { getSettings } from '@/repositories/settings';
 import { listTitledTimeboxes } from '@/repositories/timeboxDetails';
 import { timerValue } from '@/repositories/timers';
@@ -24,6 +25,8 @@ export function useNotificationSources(): NotificationSources | null {
   const [storedTimer] = useLocalValue(timerValue);
   // The last plan reminder depends on the day after it.
   const dates = useMemo(() => listDates(today, REMINDER_DAY_COUNT + 1), [today]);
+  // A run near midnight can belong to an occurrence of the adjacent date.
+  const runDates = useMemo(() => listDates(addDaysToDate(today, -1), 3), [today]);
   const interval = {
     start: getInstant(today, 0, timeZone),
     end: getInstant(today, REMINDER_DAY_COUNT * MINUTES_PER_DAY, timeZone),
@@ -31,15 +34,16 @@ export function useNotificationSources(): NotificationSources | null {
 
   function selectSources(records: DayReader): NotificationSources {
     const settings = getSettings(records);
-    const routines = listRoutines(records);
     const timeboxes = settings.timeboxReminderOn ? listTitledTimeboxes(records, interval, timeZone) : [];
     return {
       settings,
       timer,
       endedTimer: timer ? null : storedTimer,
       openTimeboxes: timeboxes.filter(({ status }) => status === 'planned'),
-      routines,
-      doneRoutineIds: routines.map(({ id }) => id).filter((id) => isRoutineDone(records, id, today)),
+      routines: listRoutines(records),
+      runOccurrenceIds: runDates
+        .flatMap((date) => listDayRuns(records, date))
+        .map(({ routineId, date }) => getOccurrenceId(routineId, date)),
       plannedDates: dates.filter((date) => getStepReached(records, date) === 'done'),
       timeZone,
       is24HourClock,

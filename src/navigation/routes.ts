@@ -20,8 +20,8 @@ export type RootParams = {
   Welcome: undefined;
   SignIn: { mode?: 'signIn' | 'signUp' } | undefined;
   Capture: { text?: string; date?: LocalDate } | undefined;
-  Later: { date: LocalDate };
-  UnfinishedTasks: { date: LocalDate };
+  Later: { date?: LocalDate };
+  UnfinishedTasks: { date?: LocalDate };
   Search: undefined;
   FocusSetup: { timeboxId?: string; taskId?: string } | undefined;
   FocusSession: undefined;

@@ -1,9 +1,10 @@
-import type { Instant } from '@/contracts/records';
+import type { Instant, LocalDate } from '@/contracts/records';
 import type { TimedEvent } from '@/domain/calendar/calendarEvents';
-import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getDayInterval, getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
-import { listRoutineOccurrences } from '@/domain/routines/routineOccurrences';
+import { createRoutineEntries } from '@/domain/routines/routineRuns';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import type {
@@ -17,21 +18,27 @@ import { getTimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 import type { TimeAxis } from '@/domain/timeline/timeAxis';
 import type { DayReader } from '@/storage/records/RecordStore';
 
-import { isRoutineDone, listRoutines } from './routines';
+import { listDayRuns, listRoutines } from './routines';
 import { getTimeboxDetails } from './timeboxDetails';
 import { getTimeboxTitle, listTimeboxes } from './timeboxes';
 
 export interface Schedule {
   /** The timeboxes, routines and timed events, in order of start. */
   entries: readonly ScheduleEntry[];
+  /** Includes the next day, into which a timebox can be moved or extended. */
   busyIntervals: readonly BusyInterval[];
   /** Within the working hours, from now on. */
   freeWindows: Interval[];
 }
 
-function createTimeboxEntries(records: DayReader, axis: TimeAxis, now: Instant): TimeboxEntry[] {
+function createTimeboxEntries(
+  records: DayReader,
+  axis: TimeAxis,
+  interval: Interval,
+  now: Instant,
+): TimeboxEntry[] {
   const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', axis.date));
-  return listTimeboxes(records, axis).map((timebox) => {
+  return listTimeboxes(records, interval).map((timebox) => {
     const details = getTimeboxDetails(records, timebox, axis.timeZone);
     const status = getTimeboxStatus(details, now);
     return {
@@ -49,15 +56,20 @@ function createTimeboxEntries(records: DayReader, axis: TimeAxis, now: Instant):
 }
 
 /** Includes the adjacent dates, because a routine and `axis` can each run past midnight. */
-function createRoutineEntries(records: DayReader, axis: TimeAxis): RoutineEntry[] {
+function listRoutineEntries(records: DayReader, axis: TimeAxis): RoutineEntry[] {
   const routines = listRoutines(records);
-  return [addDaysToDate(axis.date, -1), axis.date, addDaysToDate(axis.date, 1)]
-    .flatMap((date) => listRoutineOccurrences(routines, date, axis.timeZone))
-    .map(({ routine, date, start, end }) => {
-      const id = `${routine.id}-${date}`;
-      const isDone = isRoutineDone(records, routine.id, date);
-      return { kind: 'routine', id, title: routine.name, start, end, routine, isDone, isBusy: !isDone };
-    });
+  return listDates(addDaysToDate(axis.date, -1), 3).flatMap((date) =>
+    createRoutineEntries(routines, listDayRuns(records, date), date, axis.timeZone),
+  );
+}
+
+/** When the last timebox ends that is planned for `date` but starts after its midnight. 0 if there is none. */
+export function getNightTimeboxesEnd(records: DayReader, date: LocalDate, timeZone: string): Instant {
+  const nextDay = getDayInterval(addDaysToDate(date, 1), timeZone);
+  const ends = listTimeboxes(records, nextDay)
+    .filter((timebox) => timebox.date === date && timebox.start >= nextDay.start)
+    .map(({ end }) => Math.min(end, nextDay.end));
+  return Math.max(0, ...ends);
 }
 
 /** The schedule of `axis`. `events` is a parameter because calendar events are not records. */
@@ -67,14 +79,16 @@ export function getDaySchedule(
   events: readonly TimedEvent[],
   now: Instant,
 ): Schedule {
-  const entries = [
+  const twoDays = { start: axis.start, end: getInstant(axis.date, 2 * MINUTES_PER_DAY, axis.timeZone) };
+  const twoDayEntries = [
     ...events.map((event): EventEntry => ({ ...event, kind: 'event' })),
-    ...createRoutineEntries(records, axis),
-    ...createTimeboxEntries(records, axis, now),
+    ...listRoutineEntries(records, axis),
+    ...createTimeboxEntries(records, axis, twoDays, now),
   ]
-    .filter((entry) => isOverlapping(entry, axis))
+    .filter((entry) => isOverlapping(entry, twoDays))
     .sort((first, second) => first.start - second.start);
-  const busyIntervals = entries.filter(({ isBusy }) => isBusy);
+  const entries = twoDayEntries.filter((entry) => isOverlapping(entry, axis));
+  const busyIntervals = twoDayEntries.filter(({ isBusy }) => isBusy);
   const freeWindows = getFreeWindows(getRemainingInterval(axis.workingInterval, now), busyIntervals);
   return { entries, busyIntervals, freeWindows };
 }

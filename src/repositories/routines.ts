@@ -1,7 +1,10 @@
-import type { LocalDate, Routine } from '@/contracts/records';
+import type { LocalDate, Routine, RoutineRun } from '@/contracts/records';
 import type { RoutineForm } from '@/domain/routines/routineForm';
+import { getRunDate } from '@/domain/routines/routineOccurrences';
+import { listBestRuns } from '@/domain/routines/routineRuns';
 import type { DayReader, LaunchReader, Undo } from '@/storage/records/RecordStore';
 
+import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
 /** Sorts after every start time. */
@@ -16,11 +19,19 @@ export function listRoutines(records: LaunchReader): Routine[] {
   );
 }
 
-/** A run in which every step was skipped does not count. */
-export function isRoutineDone(records: DayReader, routineId: string, date: LocalDate): boolean {
-  return records
-    .listByDate('routineRun', date)
-    .some((run) => run.routineId === routineId && run.completedSteps > 0);
+/** Each routine's furthest run of `date`. */
+export function listDayRuns(records: DayReader, date: LocalDate): RoutineRun[] {
+  return listBestRuns(records.listByDate('routineRun', date));
+}
+
+/** The furthest run of `routine` during `planningDate`. */
+export function findRoutineRun(
+  records: DayReader,
+  routine: Routine,
+  planningDate: LocalDate,
+): RoutineRun | undefined {
+  const date = getRunDate(routine, planningDate, getSettings(records).workingHours);
+  return listDayRuns(records, date).find(({ routineId }) => routineId === routine.id);
 }
 
 export function createRoutine({ records, clock, createId }: WriteContext, details: RoutineForm): Undo {

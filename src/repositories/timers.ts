@@ -1,5 +1,6 @@
-import type { Instant, Routine } from '@/contracts/records';
+import type { Instant, LocalDate, Routine } from '@/contracts/records';
 import { createFocusTimer, getSessionFields, type FocusOptions } from '@/domain/focus/focusTimer';
+import { chooseRunDate } from '@/domain/routines/routineOccurrences';
 import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer';
 import { timerSchema, type FocusTimer, type RoutineTimer, type Timer } from '@/domain/timers/timer';
 import { endTimer, endTimerIfDue } from '@/domain/timers/transitions';
@@ -7,6 +8,7 @@ import type { LocalValue } from '@/storage/values/LocalValueStore';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
 import { findSessionTimebox, getCompletedSessionChanges } from './sessionTimeboxes';
+import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
 
 /** This device's latest timer. It stays after its end, for the summary. */
@@ -75,9 +77,13 @@ export function startFocusSession(context: WriteContext, options: FocusOptions):
   startTimer(context, createFocusTimer(createId(), { ...options, ...target }, now));
 }
 
-export function startRoutineRun(context: WriteContext, routine: Routine): void {
-  const { createId, clock } = context;
-  startTimer(context, createRoutineTimer(createId(), routine, clock.getNow(), clock.getTimeZone()));
+/** `routine` must have a step. `occurrenceDate` is the date of the occurrence that was tapped. */
+export function startRoutineRun(context: WriteContext, routine: Routine, occurrenceDate?: LocalDate): void {
+  const { records, createId, clock } = context;
+  const now = clock.getNow();
+  const timeZone = clock.getTimeZone();
+  const date = occurrenceDate ?? chooseRunDate(routine, now, getSettings(records).workingHours, timeZone);
+  startTimer(context, createRoutineTimer(createId(), routine, date, now, timeZone));
 }
 
 export function dismissTimerSummary({ localValues }: WriteContext): void {

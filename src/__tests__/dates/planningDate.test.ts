@@ -5,6 +5,7 @@ import { listDaySessions } from '@/repositories/focusSessions';
 import { updateSettings } from '@/repositories/settings';
 import { getStatistics } from '@/repositories/statistics';
 import { createTimebox, moveTimebox } from '@/repositories/timeboxEdits';
+import { getToday } from '@/repositories/today';
 import { createGuestPhone, disposePhones } from '@test/support/phones';
 import { seedSession } from '@test/support/proSeeds';
 import { seedTask, seedTimebox } from '@test/support/seeds';
@@ -36,6 +37,16 @@ test.each([
   ['00:00', { start: '16:00', end: '00:00' }, WEDNESDAY],
 ])('Wednesday at %s with working hours of %j has the planning date %s', (time, workingHours, expected) => {
   expect(getPlanningDate(Date.parse(`${WEDNESDAY}T${time}Z`), workingHours, LONDON)).toBe(expected);
+});
+
+test('a launch at 00:20 in overnight working hours has the planning date loaded', async () => {
+  updateSettings(phone, { workingHours: NIGHT_HOURS });
+  seedTask(phone, { title: 'Essay' });
+  await phone.records.flush();
+  phone.clock.setNow(Date.parse(`${WEDNESDAY}T00:20Z`));
+  await phone.launch();
+  expect(phone.records.isDayLoaded(getToday(phone))).toBe(true);
+  expect(phone.records.listByDate('task', getToday(phone))).toMatchObject([{ title: 'Essay' }]);
 });
 
 describe('the date of a timebox', () => {

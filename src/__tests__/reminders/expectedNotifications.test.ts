@@ -10,7 +10,7 @@ function listNotifications({ settings, ...sources }, now = NOW) {
     timer: null,
     openTimeboxes: [],
     routines: [],
-    doneRoutineIds: [],
+    runOccurrenceIds: [],
     plannedDates: [],
     timeZone: 'Europe/London',
     is24HourClock: true,
@@ -54,6 +54,18 @@ describe('plan reminder', () => {
 
   test('starts tomorrow once its time has passed', () => {
     expect(listNotifications({ settings }, toInstant('2027-01-12T08:00'))[0].id).toBe('plan-2027-01-13');
+  });
+
+  test('after midnight in overnight working hours opens the plan of the coming day', () => {
+    const nightSettings = {
+      ...settings,
+      planReminderTime: '02:00',
+      workingHours: { start: '16:00', end: '03:00' },
+    };
+    expect(listNotifications({ settings: nightSettings }, toInstant('2027-01-13T00:20'))[0]).toMatchObject({
+      fireAt: toInstant('2027-01-13T02:00'),
+      link: 'plan?date=2027-01-13',
+    });
   });
 
   test('keeps its wall-clock time across a daylight saving change', () => {
@@ -120,11 +132,18 @@ describe('routine reminder', () => {
   });
 
   test('is skipped today after an early run', () => {
-    expect(listRoutineTimes({ doneRoutineIds: ['morning'] })).toEqual([toInstant('2027-01-19T07:30')]);
+    expect(listRoutineTimes({ runOccurrenceIds: ['morning-2027-01-12'] })).toEqual([
+      toInstant('2027-01-19T07:30'),
+    ]);
   });
 
   test('is skipped today while the routine runs', () => {
-    const timer = createRunningTimer({ kind: 'routine', routineId: 'morning', title: 'Morning' });
+    const timer = createRunningTimer({
+      kind: 'routine',
+      routineId: 'morning',
+      title: 'Morning',
+      date: '2027-01-12',
+    });
     expect(listRoutineTimes({ timer })).toEqual([toInstant('2027-01-19T07:30')]);
   });
 });

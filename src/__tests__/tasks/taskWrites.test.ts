@@ -13,6 +13,7 @@ import {
   setTaskStatus,
 } from '@/repositories/tasks';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
+import { getToday } from '@/repositories/today';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createAccountPhones, createGuestPhone, disposePhones, syncPhones } from '@test/support/phones';
 
@@ -76,7 +77,7 @@ describe('adding', () => {
   ])('in working hours of 21:00-02:00, "1am" typed at %s starts at %s', (typedAt, expectedStart) => {
     updateSettings(phone, { workingHours: { start: '21:00', end: '02:00' } });
     phone.clock.setNow(Date.parse(typedAt));
-    const [task] = addTasks(phone, 'Read at 1am');
+    const [task] = addTasks(phone, 'Read at 1am', getToday(phone));
     expect(listTaskTimeboxes(phone.records, task.id)).toMatchObject([{ start: Date.parse(expectedStart) }]);
   });
 

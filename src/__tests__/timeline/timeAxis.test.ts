@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
-import { createTimeAxis, getAxisInstant, getAxisMinute, getNearestMinute } from '@/domain/timeline/timeAxis';
+import { createTimeAxis, getAxisInstant, getAxisMinute, getPickedMinute } from '@/domain/timeline/timeAxis';
 
 import { axis, toInstant } from './fixtures';
 
@@ -46,6 +46,6 @@ describe('working hours of 21:00-02:00', () => {
   });
 
   test('put 01:00 after midnight when it is picked from the evening', () => {
-    expect(getNearestMinute(nightAxis, '01:00', 21 * 60)).toBe(25 * 60);
+    expect(getPickedMinute(nightAxis, '01:00', 21 * 60)).toBe(25 * 60);
   });
 });

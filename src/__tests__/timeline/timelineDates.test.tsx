@@ -70,7 +70,7 @@ test('working hours that cross midnight take a timebox after midnight', async ()
   });
   await pressControl('Place Essay, 1h');
   await pressControl('Hour 01');
-  await pressControl('Place at 01:00');
+  await pressControl('Place at Wed 01:00');
   expect(screen.getByText('1h planned · 4h free')).toBeOnTheScreen();
   expect((await readStoredRecords(services)).listAll('timebox')).toMatchObject([
     { start: toInstant('01:00', '2027-01-13') },

@@ -104,3 +104,12 @@ test('dropping past entries starts the snapshot at the current one', () => {
 
   expect([first.start, second.start]).toEqual([toInstant('12T09:30'), toInstant('12T10:45')]);
 });
+
+test.each([
+  ['13T02:59', 'Tue 12 Jan'],
+  ['13T03:00', 'Wed 13 Jan'],
+])('with working hours of 16:00 to 03:00 the date at %s is %s', (dayAndTime, dateLabel) => {
+  expect(getContent(dayAndTime, { workingHours: { start: '16:00', end: '03:00' } })).toMatchObject({
+    dateLabel,
+  });
+});

@@ -13,6 +13,7 @@ export function createSnapshot(overrides) {
   return buildWidgetSnapshot({
     today: '2027-01-12',
     timeZone: 'Europe/London',
+    workingHours: { start: '08:00', end: '22:00' },
     is24HourClock: true,
     entitlement: { pro: true, productId: 'pro_monthly', expiresAt: null },
     timeboxes: [

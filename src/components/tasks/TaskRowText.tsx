@@ -6,9 +6,10 @@ import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useTimeZone } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getLocalDate } from '@/domain/dates/wallClock';
+import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { usePartialRecords } from '@/hooks/store/useRecords';
+import { useSettings } from '@/hooks/store/useSettings';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
@@ -32,8 +33,11 @@ export function TaskRowText({
 }: TaskRowTextProps): ReactElement {
   const formatTime = useFormatTime();
   const timeZone = useTimeZone();
+  const { workingHours } = useSettings();
   const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
-  const timebox = timeboxes.find(({ start }) => getLocalDate(start, timeZone) === task.date);
+  const timebox = timeboxes.find(
+    (candidate) => getTimeboxDate(candidate, workingHours, timeZone) === task.date,
+  );
   const isOpen = task.status === 'open';
   const details = [
     task.status === 'dropped' && 'Dropped',

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useStartRoutine } from '@/components/routines/useStartRoutine';
 import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
 import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/layout';
@@ -37,7 +36,6 @@ export function TimelineEntries({
   const metrics = useTimelineMetrics();
   const edits = useTimeboxEdits();
   const { requestPlacement, overlapSheet } = useOverlapGuard(busyIntervals);
-  const { startRoutine, confirmationSheet } = useStartRoutine();
   const entries = items.filter((item) => item.kind !== 'proposal');
 
   function dropTimebox(entry: TimeboxEntry, range: MinuteRange): void {
@@ -67,11 +65,7 @@ export function TimelineEntries({
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
     const boxProps = { ...position, overlays: getOverlays(item, slot) };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
-    if (item.kind === 'routine') {
-      return (
-        <RoutineBox key={item.id} entry={item} {...boxProps} onPress={() => startRoutine(item.routine)} />
-      );
-    }
+    if (item.kind === 'routine') return <RoutineBox key={item.id} entry={item} {...boxProps} />;
     return (
       <TimeboxBox
         key={item.id}
@@ -88,7 +82,6 @@ export function TimelineEntries({
     <>
       {layOutItems(axis, items).map(renderItem)}
       {overlapSheet}
-      {confirmationSheet}
     </>
   );
 }

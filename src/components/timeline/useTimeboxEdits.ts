@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 
+import { useTimeZone } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
-import type { LocalDate, Task } from '@/contracts/records';
-import { formatDuration } from '@/domain/dates/formatting';
+import type { Instant, LocalDate, Task } from '@/contracts/records';
+import { formatDayPrefix, formatDuration } from '@/domain/dates/formatting';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
+import { getLocalDate } from '@/domain/dates/wallClock';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
@@ -34,28 +36,37 @@ export function useTimeboxEdits(): TimeboxEdits {
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
   const formatTime = useFormatTime();
+  const timeZone = useTimeZone();
 
   return useMemo(() => {
-    function formatPlacement(title: string, { start, end }: Interval): string {
+    /** Names the day unless `start` is on `obviousDate`. */
+    function formatStart(start: Instant, obviousDate: LocalDate | null): string {
+      return formatDayPrefix(start, obviousDate ? [obviousDate] : [], timeZone) + formatTime(start);
+    }
+    function formatPlacement(title: string, { start, end }: Interval, date: LocalDate | null = null): string {
       const note = end <= context.clock.getNow() ? ', which has passed' : '';
-      return `Placed ${formatTaskNames([{ title }])} at ${formatTime(start)}${note}`;
+      return `Placed ${formatTaskNames([{ title }])} at ${formatStart(start, date)}${note}`;
     }
     return {
-      placeTask: ({ id, title }, interval) =>
-        showUndoToast(formatPlacement(title, interval), createTimebox(context, { taskId: id }, interval)),
+      placeTask: ({ id, title, date }, interval) =>
+        showUndoToast(
+          formatPlacement(title, interval, date),
+          createTimebox(context, { taskId: id }, interval),
+        ),
       placeNewTask: (title, date, interval) =>
         showUndoToast(
-          formatPlacement(title, interval),
+          formatPlacement(title, interval, date),
           createTaskWithTimebox(context, title, date, interval),
         ),
       reserveTime: (title, interval) =>
         showUndoToast(formatPlacement(title, interval), createTimebox(context, { title }, interval)),
       moveTimebox(entry, interval) {
         if (interval.start === entry.start && interval.end === entry.end) return;
+        const startText = formatStart(interval.start, getLocalDate(entry.start, timeZone));
         const message =
           interval.start === entry.start
             ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMinutes(interval))}`
-            : `${entry.status === 'done' ? 'Reopened and moved' : 'Moved'} ${formatTaskNames([entry])} to ${formatTime(interval.start)}`;
+            : `${entry.status === 'done' ? 'Reopened and moved' : 'Moved'} ${formatTaskNames([entry])} to ${startText}`;
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },
       renameTimebox(entry, title) {
@@ -76,5 +87,5 @@ export function useTimeboxEdits(): TimeboxEdits {
         showUndoToast(message, removeTimebox(context, entry.id));
       },
     };
-  }, [context, showUndoToast, formatTime]);
+  }, [context, showUndoToast, formatTime, timeZone]);
 }

@@ -14,6 +14,7 @@ export type Task = Entity<'task'>;
 export type Timebox = Entity<'timebox'>;
 export type FocusSession = Entity<'focusSession'>;
 export type Routine = Entity<'routine'>;
+export type RoutineRun = Entity<'routineRun'>;
 export type Habit = Entity<'habit'>;
 export type DayPlan = Entity<'dayPlan'>;
 export type Insight = Entity<'insight'>;

@@ -24,7 +24,12 @@ export const routineFieldsSchema = z.object({
 
 export const routineRunFieldsSchema = z.object({
   routineId: recordIdSchema,
+  /** The calendar date of its occurrence, else the planning date of its start. */
   date: localDateSchema,
+  /** With `start` and `end`, how the timeline draws the run after its routine is edited. Format 1 stored none. */
+  name: z.string().max(MAX_NAME_LENGTH).nullish(),
+  start: instantSchema.nullish(),
+  end: instantSchema.nullish(),
   completedSteps: countSchema,
   totalSteps: countSchema,
   endedAt: instantSchema,

@@ -31,6 +31,22 @@ export interface DayEvents {
   allDayEvents: readonly AllDayEvent[];
 }
 
+function getEventKey(event: CalendarEvent): string {
+  const time = event.isAllDay ? `${event.firstDate} ${event.lastDate}` : `${event.start} ${event.end}`;
+  return `${time} ${event.title.trim().toLowerCase()}`;
+}
+
+/** Keeps one of the events that have the same title and time, such as an invitation in two calendars. */
+export function removeDuplicateEvents(events: readonly CalendarEvent[]): CalendarEvent[] {
+  const eventsByKey = new Map<string, CalendarEvent>();
+  for (const event of events) {
+    const key = getEventKey(event);
+    // The time is taken if any copy says so.
+    if (!eventsByKey.has(key) || (!event.isAllDay && event.isBusy)) eventsByKey.set(key, event);
+  }
+  return [...eventsByKey.values()];
+}
+
 export function getDayEvents(events: readonly CalendarEvent[], date: LocalDate, timeZone: string): DayEvents {
   const day = getDayInterval(date, timeZone);
   return {

@@ -1,16 +1,11 @@
 import { DEFAULT_ESTIMATE_MINUTES, MAX_TITLE_LENGTH } from '@/contracts/limits';
-import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
+import type { Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
-import {
-  getInstant,
-  getLocalDate,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-  toMinuteOfDay,
-} from '@/domain/dates/wallClock';
+import { getPlanningInstant } from '@/domain/dates/planningDate';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { isCrossingMidnight, type WorkingHours } from '@/domain/dates/workingHours';
+import type { WorkingHours } from '@/domain/dates/workingHours';
 import { truncateText } from '@/domain/text/truncateText';
 
 import type { Capture, ParsedTaskDraft } from './parseCapture';
@@ -30,27 +25,13 @@ export interface DraftTiming {
   workingHours: WorkingHours;
 }
 
-/** In working hours that cross midnight, a time before their end means the coming night. */
-function getDraftStart(
-  date: LocalDate,
-  time: LocalTime,
-  { now, timeZone, workingHours }: DraftTiming,
-): Instant {
-  const start = getInstant(date, toMinuteOfDay(time), timeZone);
-  const isNightTime = isCrossingMidnight(workingHours) && time < workingHours.end;
-  const isLaterTonight = start >= now && date === getLocalDate(now, timeZone);
-  return isNightTime && !isLaterTonight
-    ? getInstant(date, toMinuteOfDay(time) + MINUTES_PER_DAY, timeZone)
-    : start;
-}
-
 export function getDraftInterval(
   draft: ParsedTaskDraft,
   date: LocalDate,
   timing: DraftTiming,
 ): Interval | null {
   if (!draft.startTime) return null;
-  const start = getDraftStart(date, draft.startTime, timing);
+  const start = getPlanningInstant(date, draft.startTime, timing.workingHours, timing.timeZone);
   return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MINUTES) * MINUTE_MS };
 }
 

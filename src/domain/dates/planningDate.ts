@@ -1,9 +1,9 @@
-import type { Instant, LocalDate, Timebox } from '@/contracts/records';
+import type { Instant, LocalDate, LocalTime, Timebox } from '@/contracts/records';
 
 import { addDaysToDate } from './calendarDates';
 import type { Interval } from './intervals';
-import { getDayInterval, getLocalDate, HOUR_MS } from './wallClock';
-import { getPlanningInterval, isCrossingMidnight, type WorkingHours } from './workingHours';
+import { getDayInterval, getInstant, getLocalDate, HOUR_MS, toMinuteOfDay } from './wallClock';
+import { getPlanningInterval, isCrossingMidnight, isOvernightTime, type WorkingHours } from './workingHours';
 
 /** A timebox that starts this close to a date, such as at 00:30 on the next night, can be planned for it. */
 const DATE_MARGIN_MS = 6 * HOUR_MS;
@@ -26,6 +26,25 @@ export function getPlanningDateBounds(
     start: getPlanningInterval(addDaysToDate(date, -1), workingHours, timeZone).end,
     end: getPlanningInterval(date, workingHours, timeZone).end,
   };
+}
+
+/** The calendar date on which `time` occurs during `planningDate`. */
+export function getCalendarDate(
+  planningDate: LocalDate,
+  time: LocalTime,
+  workingHours: WorkingHours,
+): LocalDate {
+  return isOvernightTime(time, workingHours) ? addDaysToDate(planningDate, 1) : planningDate;
+}
+
+/** The instant at which `time` occurs during `planningDate`. */
+export function getPlanningInstant(
+  planningDate: LocalDate,
+  time: LocalTime,
+  workingHours: WorkingHours,
+  timeZone: string,
+): Instant {
+  return getInstant(getCalendarDate(planningDate, time, workingHours), toMinuteOfDay(time), timeZone);
 }
 
 /** The date that `timebox` was planned for. Format 1 stored none, so its start decides. */

@@ -1,4 +1,4 @@
-import type { Instant, LocalDate } from '@/contracts/records';
+import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
 import type { Settings } from '@/contracts/records/settings';
 import { clamp } from '@/utils/clamp';
 
@@ -9,6 +9,11 @@ export type WorkingHours = Settings['workingHours'];
 
 export function isCrossingMidnight({ start, end }: WorkingHours): boolean {
   return end <= start;
+}
+
+/** True for a time after midnight that still belongs to the previous date's working hours. */
+export function isOvernightTime(time: LocalTime, workingHours: WorkingHours): boolean {
+  return isCrossingMidnight(workingHours) && time < workingHours.end;
 }
 
 /** The working hours that begin on `date`. They end on the next day when they cross midnight. */

@@ -1,20 +1,25 @@
-import type { LocalDate } from '@/contracts/records';
+import type { Instant, LocalDate } from '@/contracts/records';
 
 import { addDaysToDate } from '../dates/calendarDates';
-
-/** Before this minute of the day, Retrospect defaults to the previous date. */
-const DAY_ROLLOVER_MINUTE = 5 * 60;
+import { getInstant } from '../dates/wallClock';
+import { NIGHT_END_MINUTE } from '../timeline/timeAxis';
 
 interface ReflectionDateInput {
+  /** The planning date. */
   today: LocalDate;
-  minuteOfDay: number;
-  isYesterdayClosed: boolean;
+  now: Instant;
+  timeZone: string;
+  /** True if yesterday has tasks and is not closed. */
+  isYesterdayOpen: boolean;
 }
 
+/** Before 05:00, the day to look back on is an open yesterday. */
 export function getDefaultReflectionDate({
   today,
-  minuteOfDay,
-  isYesterdayClosed,
+  now,
+  timeZone,
+  isYesterdayOpen,
 }: ReflectionDateInput): LocalDate {
-  return minuteOfDay < DAY_ROLLOVER_MINUTE && !isYesterdayClosed ? addDaysToDate(today, -1) : today;
+  const isNight = now < getInstant(today, NIGHT_END_MINUTE, timeZone);
+  return isNight && isYesterdayOpen ? addDaysToDate(today, -1) : today;
 }

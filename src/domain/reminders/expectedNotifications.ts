@@ -3,9 +3,8 @@ import type { Settings } from '@/contracts/records/settings';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { addDaysToDate, listDates } from '../dates/calendarDates';
-import { getLocalDate } from '../dates/wallClock';
-import { listRoutineOccurrences } from '../routines/routineOccurrences';
-import { isTimerOfRoutine } from '../routines/routineTimer';
+import { getPlanningDate } from '../dates/planningDate';
+import { getOccurrenceId, isOccurrenceNear, listRoutineOccurrences } from '../routines/routineOccurrences';
 import type { Timer } from '../timers/timer';
 import { listTimerAlerts } from '../timers/timerAlerts';
 import type { LocalNotification } from './LocalNotification';
@@ -19,7 +18,7 @@ export const REMINDER_DAY_COUNT = 14;
 export interface NotificationSources {
   settings: Pick<
     Settings,
-    'planReminderOn' | 'planReminderTime' | 'timeboxReminderOn' | 'timeboxReminderLeadMin'
+    'planReminderOn' | 'planReminderTime' | 'timeboxReminderOn' | 'timeboxReminderLeadMin' | 'workingHours'
   >;
   /** The running or paused timer. */
   timer: Timer | null;
@@ -28,8 +27,8 @@ export interface NotificationSources {
   /** The timeboxes that are neither done nor dropped. */
   openTimeboxes: readonly TitledTimebox[];
   routines: readonly Routine[];
-  /** The routines that have already run today. */
-  doneRoutineIds: readonly string[];
+  /** The routine occurrences that already have a run. */
+  runOccurrenceIds: readonly string[];
   plannedDates: readonly LocalDate[];
   timeZone: string;
   is24HourClock: boolean;
@@ -40,7 +39,7 @@ function listPlanReminders(sources: NotificationSources, dates: LocalDate[]): Lo
   if (!settings.planReminderOn) return [];
   return dates
     .filter((date) => !plannedDates.includes(addDaysToDate(date, 1)))
-    .map((date) => createPlanReminder(date, settings.planReminderTime, timeZone));
+    .map((date) => createPlanReminder(date, settings, timeZone));
 }
 
 function listTimeboxReminders(sources: NotificationSources, now: Instant): LocalNotification[] {
@@ -49,30 +48,35 @@ function listTimeboxReminders(sources: NotificationSources, now: Instant): Local
   const runningTimeboxId = timer?.kind === 'focus' ? timer.timeboxId : null;
   return openTimeboxes
     .filter(({ id, end }) => end > now && id !== runningTimeboxId)
-    .map((timebox) =>
-      createTimeboxReminder(timebox, settings.timeboxReminderLeadMin, timeZone, is24HourClock),
-    );
+    .map((timebox) => createTimeboxReminder(timebox, settings, timeZone, is24HourClock));
 }
 
-function listRoutineReminders(sources: NotificationSources, dates: LocalDate[]): LocalNotification[] {
-  const { timer, doneRoutineIds, timeZone } = sources;
+function listRoutineReminders(
+  sources: NotificationSources,
+  today: LocalDate,
+  now: Instant,
+): LocalNotification[] {
+  const { timer, runOccurrenceIds, timeZone } = sources;
   const routines = sources.routines.filter(({ isReminderOn }) => isReminderOn);
   if (routines.length === 0) return [];
-  const todayRoutines = routines.filter(
-    ({ id }) => !isTimerOfRoutine(timer, id) && !doneRoutineIds.includes(id),
-  );
-  return dates
-    .flatMap((date, index) => listRoutineOccurrences(index === 0 ? todayRoutines : routines, date, timeZone))
+  const runningId = timer?.kind === 'routine' ? getOccurrenceId(timer.routineId, timer.date) : null;
+  return listDates(addDaysToDate(today, -1), REMINDER_DAY_COUNT + 1)
+    .flatMap((date) => listRoutineOccurrences(routines, date, timeZone))
+    .filter((occurrence) => occurrence.date >= today || isOccurrenceNear(occurrence, now))
+    .filter(({ routine, date }) => {
+      const id = getOccurrenceId(routine.id, date);
+      return id !== runningId && !runOccurrenceIds.includes(id);
+    })
     .map(createRoutineReminder);
 }
 
 /** The reminders of what is still to do from today on, including those that have already fired. */
 export function listOpenReminders(sources: NotificationSources, now: Instant): LocalNotification[] {
-  const dates = listDates(getLocalDate(now, sources.timeZone), REMINDER_DAY_COUNT);
+  const today = getPlanningDate(now, sources.settings.workingHours, sources.timeZone);
   return [
     ...listTimeboxReminders(sources, now),
-    ...listRoutineReminders(sources, dates),
-    ...listPlanReminders(sources, dates),
+    ...listRoutineReminders(sources, today, now),
+    ...listPlanReminders(sources, listDates(today, REMINDER_DAY_COUNT)),
   ];
 }
 

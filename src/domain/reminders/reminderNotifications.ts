@@ -1,20 +1,26 @@
-import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
+import type { LocalDate } from '@/contracts/records';
+import type { Settings } from '@/contracts/records/settings';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
 import { addDaysToDate } from '../dates/calendarDates';
-import { formatDuration, formatLocalTime } from '../dates/formatting';
+import { formatDuration, formatInterval } from '../dates/formatting';
 import { getDurationMinutes } from '../dates/intervals';
-import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, toMinuteOfDay } from '../dates/wallClock';
-import type { RoutineOccurrence } from '../routines/routineOccurrences';
+import { getPlanningDate, getPlanningInstant } from '../dates/planningDate';
+import { MINUTE_MS } from '../dates/wallClock';
+import { getOccurrenceId, type RoutineOccurrence } from '../routines/routineOccurrences';
 import { formatCount } from '../text/formatCount';
 import type { LocalNotification } from './LocalNotification';
 
-/** It fires on `date` and opens the plan of the following day. */
-export function createPlanReminder(date: LocalDate, time: LocalTime, timeZone: string): LocalNotification {
+/** It fires during the planning date `date` and opens the plan of the following day. */
+export function createPlanReminder(
+  date: LocalDate,
+  { planReminderTime, workingHours }: Pick<Settings, 'planReminderTime' | 'workingHours'>,
+  timeZone: string,
+): LocalNotification {
   return {
     id: `plan-${date}`,
     channel: 'reminders',
-    fireAt: getInstant(date, toMinuteOfDay(time), timeZone),
+    fireAt: getPlanningInstant(date, planReminderTime, workingHours, timeZone),
     title: 'Plan tomorrow',
     body: 'A few minutes now, and tomorrow starts with a plan.',
     link: `plan?date=${addDaysToDate(date, 1)}`,
@@ -23,20 +29,21 @@ export function createPlanReminder(date: LocalDate, time: LocalTime, timeZone: s
 
 export function createTimeboxReminder(
   timebox: TitledTimebox,
-  leadMinutes: number,
+  {
+    timeboxReminderLeadMin: leadMinutes,
+    workingHours,
+  }: Pick<Settings, 'timeboxReminderLeadMin' | 'workingHours'>,
   timeZone: string,
   is24HourClock: boolean,
 ): LocalNotification {
-  const formatTime = (instant: Instant): string =>
-    formatLocalTime(getLocalTime(instant, timeZone), is24HourClock);
   const leadText = leadMinutes === 0 ? 'Starts now' : `Starts in ${formatCount(leadMinutes, 'minute')}`;
   return {
     id: `timebox-${timebox.id}`,
     channel: 'reminders',
     fireAt: timebox.start - leadMinutes * MINUTE_MS,
     title: timebox.title,
-    body: `${leadText} · ${formatTime(timebox.start)} – ${formatTime(timebox.end)}`,
-    link: `today?date=${getLocalDate(timebox.start, timeZone)}&timeboxId=${timebox.id}`,
+    body: `${leadText} · ${formatInterval(timebox, timeZone, is24HourClock)}`,
+    link: `today?date=${getPlanningDate(timebox.start, workingHours, timeZone)}&timeboxId=${timebox.id}`,
   };
 }
 
@@ -44,7 +51,7 @@ export function createRoutineReminder(occurrence: RoutineOccurrence): LocalNotif
   const { routine, date, start } = occurrence;
   const duration = formatDuration(getDurationMinutes(occurrence));
   return {
-    id: `routine-${routine.id}-${date}`,
+    id: `routine-${getOccurrenceId(routine.id, date)}`,
     channel: 'reminders',
     fireAt: start,
     title: routine.name,

@@ -1,24 +1,29 @@
-import type { Instant, RecordFields, Routine } from '@/contracts/records';
-import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
+import type { Instant, LocalDate, RecordFields, Routine } from '@/contracts/records';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { listEndedPhases } from '@/domain/timers/countdown';
 import type { RoutineTimer, Timer } from '@/domain/timers/timer';
 import { createCountdown, createPhase } from '@/domain/timers/transitions';
+
+import { listRoutineOccurrences } from './routineOccurrences';
 
 /** The timer copies the steps, so editing or deleting the routine does not affect a run. */
 export function createRoutineTimer(
   id: string,
   routine: Routine,
+  date: LocalDate,
   now: Instant,
   timeZone: string,
 ): RoutineTimer {
   const phases = routine.steps.map((step) => createPhase('step', step.title, step.minutes * MINUTE_MS));
+  const [occurrence] = listRoutineOccurrences([routine], date, timeZone);
   return {
     ...createCountdown(phases, now),
     id,
     kind: 'routine',
     routineId: routine.id,
     title: routine.name,
-    date: getLocalDate(now, timeZone),
+    date,
+    scheduledInterval: occurrence && { start: occurrence.start, end: occurrence.end },
     isSummaryDismissed: false,
   };
 }
@@ -31,6 +36,8 @@ export function getRunFields(timer: RoutineTimer, endedAt: Instant): RecordField
   return {
     routineId: timer.routineId,
     date: timer.date,
+    name: timer.title,
+    ...(timer.scheduledInterval ?? { start: timer.startedAt, end: endedAt }),
     completedSteps: listEndedPhases(timer, endedAt).filter((phase) => !phase.isSkipped).length,
     totalSteps: timer.phases.length,
     endedAt,

@@ -1,6 +1,6 @@
-import type { Routine } from '@/contracts/records';
-import type { Interval } from '@/domain/dates/intervals';
+import type { LocalDate, Routine, RoutineRun } from '@/contracts/records';
 import type { TimeboxDetails, TimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
+import type { TimeAxis } from '@/domain/timeline/timeAxis';
 
 import type { BusyInterval } from './busyIntervals';
 import { sumDurationMinutes } from './freeWindows';
@@ -18,8 +18,11 @@ export interface TimeboxEntry extends EntryBase, TimeboxDetails {
 
 export interface RoutineEntry extends EntryBase {
   kind: 'routine';
-  routine: Routine;
-  isDone: boolean;
+  /** The date that a run of this entry has. */
+  date: LocalDate;
+  /** Undefined for the run of a deleted routine. */
+  routine: Routine | undefined;
+  run: RoutineRun | undefined;
 }
 
 export interface EventEntry extends EntryBase {
@@ -32,12 +35,12 @@ export function listTimeboxEntries(entries: readonly ScheduleEntry[]): TimeboxEn
   return entries.filter((entry) => entry.kind === 'timebox');
 }
 
-/** The minutes of the timeboxes that fall inside `day`. */
-export function sumPlannedMinutes(entries: readonly ScheduleEntry[], day: Interval): number {
-  return sumDurationMinutes(
-    listTimeboxEntries(entries).map(({ start, end }) => ({
-      start: Math.max(start, day.start),
-      end: Math.min(end, day.end),
-    })),
-  );
+/** The minutes of the timeboxes inside the planning day of `axis`, without those of the previous date's night. */
+export function sumPlannedMinutes(entries: readonly ScheduleEntry[], axis: TimeAxis): number {
+  const isOfPreviousNight = ({ timebox, start }: TimeboxEntry): boolean =>
+    start >= axis.start && (timebox.date ?? axis.date) < axis.date;
+  const intervals = listTimeboxEntries(entries)
+    .filter((entry) => entry.end > axis.planningStart && !isOfPreviousNight(entry))
+    .map(({ start, end }) => ({ start: Math.max(start, axis.planningStart), end: Math.min(end, axis.end) }));
+  return sumDurationMinutes(intervals);
 }

@@ -2,11 +2,9 @@ import type { Instant } from '@/contracts/records';
 import { HOUR_MS } from '@/domain/dates/wallClock';
 import type { Progress } from '@/domain/tasks/progress';
 
-import { getAxisMinute, type TimeAxis } from './timeAxis';
+import { EVENING_START_MINUTE, getAxisMinute, type TimeAxis } from './timeAxis';
 
 export type DayPrompt = 'shift' | 'unplaced' | 'unfinished' | 'reflect' | 'planTomorrow';
-
-const EVENING_START_MINUTE = 18 * 60;
 
 export interface DayState extends Progress {
   axis: TimeAxis;
@@ -24,7 +22,7 @@ export interface DayState extends Progress {
 export function getDayPrompt(state: DayState): DayPrompt | null {
   const { axis, now, isClosed, canShift, hasPendingTimeboxes, unplacedCount, plannedCount, doneCount } =
     state;
-  if (now < axis.start) return unplacedCount > 0 ? 'unplaced' : null;
+  if (now < axis.planningStart) return unplacedCount > 0 ? 'unplaced' : null;
   if (now >= axis.end) return !isClosed && plannedCount > 0 ? 'reflect' : null;
   if (isClosed) return 'planTomorrow';
 

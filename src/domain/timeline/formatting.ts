@@ -1,4 +1,4 @@
-import { formatLocalTime } from '@/domain/dates/formatting';
+import { formatLocalTime, formatStartAndLength } from '@/domain/dates/formatting';
 import { MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 
 import { getAxisTime, type MinuteRange } from './timeAxis';
@@ -23,8 +23,10 @@ export function formatHour(minute: number, is24HourClock: boolean): string {
 }
 
 /** "09:30 – 10:45", "9:30 – 10:45 AM" or "11:30 AM – 12:15 PM". */
-export function formatMinuteRange({ startMinute, endMinute }: MinuteRange, is24HourClock: boolean): string {
+export function formatMinuteRange(range: MinuteRange, is24HourClock: boolean): string {
+  const { startMinute, endMinute, setBackDurationMinutes } = range;
   const start = formatMinute(startMinute, is24HourClock);
+  if (setBackDurationMinutes) return formatStartAndLength(start, setBackDurationMinutes);
   const end = formatMinute(endMinute, is24HourClock);
   const sharesMeridiem = start.slice(-MERIDIEM_LENGTH) === end.slice(-MERIDIEM_LENGTH);
   return `${sharesMeridiem ? formatShortMinute(startMinute, is24HourClock) : start} – ${end}`;

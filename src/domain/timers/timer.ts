@@ -44,6 +44,8 @@ const routineTimerSchema = timerBaseSchema.extend({
   routineId: recordIdSchema,
   title: z.string(),
   date: localDateSchema,
+  /** The occurrence that the run belongs to, if there is one. */
+  scheduledInterval: z.object({ start: instantSchema, end: instantSchema }).nullish(),
 });
 
 export const timerSchema = z.discriminatedUnion('kind', [focusTimerSchema, routineTimerSchema]);

@@ -3,7 +3,9 @@ import type { Habit, Instant, LocalDate } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { formatDate, formatLocalTime } from '@/domain/dates/formatting';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
-import { getDayInterval, getInstant, getLocalTime } from '@/domain/dates/wallClock';
+import { getPlanningDateBounds } from '@/domain/dates/planningDate';
+import { getLocalTime } from '@/domain/dates/wallClock';
+import type { WorkingHours } from '@/domain/dates/workingHours';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
@@ -16,6 +18,7 @@ const SNAPSHOT_DAY_COUNT = 3;
 export interface WidgetSnapshotInput {
   today: LocalDate;
   timeZone: string;
+  workingHours: WorkingHours;
   is24HourClock: boolean;
   entitlement: Entitlement | null;
   /** Those that overlap `getSnapshotInterval`. */
@@ -25,14 +28,21 @@ export interface WidgetSnapshotInput {
   checkedHabitIds: readonly string[];
 }
 
-export function getSnapshotInterval(today: LocalDate, timeZone: string): Interval {
-  const end = getInstant(addDaysToDate(today, SNAPSHOT_DAY_COUNT), 0, timeZone);
-  return { start: getInstant(today, 0, timeZone), end };
+export function getSnapshotInterval(
+  today: LocalDate,
+  workingHours: WorkingHours,
+  timeZone: string,
+): Interval {
+  const lastDate = addDaysToDate(today, SNAPSHOT_DAY_COUNT - 1);
+  return {
+    start: getPlanningDateBounds(today, workingHours, timeZone).start,
+    end: getPlanningDateBounds(lastDate, workingHours, timeZone).end,
+  };
 }
 
 export function buildWidgetSnapshot(input: WidgetSnapshotInput): WidgetSnapshot {
-  const { today, timeZone, entitlement } = input;
-  const { start, end } = getSnapshotInterval(today, timeZone);
+  const { today, workingHours, timeZone, entitlement } = input;
+  const { start, end } = getSnapshotInterval(today, workingHours, timeZone);
   const entries = [
     ...listDates(today, SNAPSHOT_DAY_COUNT).flatMap((date) => buildDayEntries(date, input)),
     { start: end, content: OPEN_APP_NOTICE },
@@ -45,9 +55,9 @@ export function buildWidgetSnapshot(input: WidgetSnapshotInput): WidgetSnapshot 
   return [firstEntry, ...laterEntries, ...expiryEntries];
 }
 
-/** One entry at midnight, and one wherever a timebox starts or ends. */
+/** One entry at the start of the planning day, and one wherever a timebox starts or ends. */
 function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEntry[] {
-  const day = getDayInterval(date, input.timeZone);
+  const day = getPlanningDateBounds(date, input.workingHours, input.timeZone);
   const timeboxes = input.timeboxes.filter((timebox) => isOverlapping(timebox, day));
   const boundaries = timeboxes
     .flatMap(({ start, end }) => [start, end])

@@ -4,6 +4,7 @@ import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
 import type { Entitlement } from '@/contracts/entitlement';
 import { buildWidgetSnapshot, getSnapshotInterval } from '@/domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
+import { useSettings } from '@/hooks/store/useSettings';
 import { isHabitChecked, listActiveHabits } from '@/repositories/habits';
 import { listTitledTimeboxes } from '@/repositories/timeboxDetails';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
@@ -14,7 +15,11 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
   const today = useToday();
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
-  const interval = useMemo(() => getSnapshotInterval(today, timeZone), [today, timeZone]);
+  const { workingHours } = useSettings();
+  const interval = useMemo(
+    () => getSnapshotInterval(today, workingHours, timeZone),
+    [today, workingHours, timeZone],
+  );
   const timeboxes = usePartialRecords(
     useDeepSelector((records) => listTitledTimeboxes(records, interval, timeZone)),
   );
@@ -28,12 +33,13 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
       buildWidgetSnapshot({
         today,
         timeZone,
+        workingHours,
         is24HourClock,
         entitlement,
         timeboxes,
         habits,
         checkedHabitIds,
       }),
-    [today, timeZone, is24HourClock, entitlement, timeboxes, habits, checkedHabitIds],
+    [today, timeZone, workingHours, is24HourClock, entitlement, timeboxes, habits, checkedHabitIds],
   );
 }

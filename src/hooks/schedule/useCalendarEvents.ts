@@ -6,14 +6,13 @@ import { useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import {
   getDayEvents,
+  removeDuplicateEvents,
   type CalendarEvent,
   type DayEvents,
   type TimedEvent,
 } from '@/domain/calendar/calendarEvents';
-import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { isCrossingMidnight } from '@/domain/dates/workingHours';
+import { listDates } from '@/domain/dates/calendarDates';
 import { usePermission } from '@/hooks/device/usePermission';
-import { useSettings } from '@/hooks/store/useSettings';
 import { withTimeout } from '@/utils/withTimeout';
 
 import { useHiddenCalendarIds } from './useHiddenCalendarIds';
@@ -51,11 +50,11 @@ function useVisibleEvents(dates: readonly LocalDate[]): CalendarEvent[] {
     queries: dates.map(getQueryOptions),
     combine: (results) => results.flatMap(({ data }) => data ?? []),
   });
-  return useMemo(() => {
-    // An event that crosses midnight is listed for both dates.
-    const eventsById = new Map(events.map((event) => [event.id, event]));
-    return [...eventsById.values()].filter(({ calendarId }) => !hiddenCalendarIds.includes(calendarId));
-  }, [events, hiddenCalendarIds]);
+  // An event that crosses midnight is listed for both dates, and one can be in several calendars.
+  return useMemo(
+    () => removeDuplicateEvents(events.filter(({ calendarId }) => !hiddenCalendarIds.includes(calendarId))),
+    [events, hiddenCalendarIds],
+  );
 }
 
 /** The result is memoized. */
@@ -65,23 +64,21 @@ export function useCalendarEvents(date: LocalDate): DayEvents {
   return useMemo(() => getDayEvents(events, date, timeZone), [events, date, timeZone]);
 }
 
-/** The schedules of `dates` extend into the next date if the working hours do. */
-function useEventDates(dates: readonly LocalDate[]): LocalDate[] {
-  const { workingHours } = useSettings();
-  const nextDates = isCrossingMidnight(workingHours) ? dates.map((date) => addDaysToDate(date, 1)) : [];
-  return [...new Set([...dates, ...nextDates])];
+/** A schedule includes the next date, into which a timebox or the working hours can extend. */
+function listEventDates(dates: readonly LocalDate[]): LocalDate[] {
+  return [...new Set(dates.flatMap((date) => listDates(date, 2)))];
 }
 
 /** The events for the schedules of `dates`. */
 export function useTimedEvents(dates: readonly LocalDate[]): TimedEvent[] {
-  return useVisibleEvents(useEventDates(dates)).filter((event) => !event.isAllDay);
+  return useVisibleEvents(listEventDates(dates)).filter((event) => !event.isAllDay);
 }
 
 /** Unless it is `ready`, the schedule of `date` can lack events. */
 export function useCalendarStatus(date: LocalDate): CalendarStatus {
   const getQueryOptions = useEventsQueryOptions();
   const permission = usePermission('calendar');
-  const results = useQueries({ queries: useEventDates([date]).map(getQueryOptions) });
+  const results = useQueries({ queries: listEventDates([date]).map(getQueryOptions) });
   if (permission.isLoadingError || results.some(({ isError }) => isError)) return 'failed';
   return permission.status === undefined || results.some(({ isLoading }) => isLoading) ? 'loading' : 'ready';
 }

@@ -6,7 +6,7 @@ import { createTimeAxis, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useSettings } from '@/hooks/store/useSettings';
-import { getDaySchedule, type Schedule } from '@/repositories/daySchedule';
+import { getDaySchedule, getNightTimeboxesEnd, type Schedule } from '@/repositories/daySchedule';
 
 import { useCalendarStatus, useTimedEvents, type CalendarStatus } from './useCalendarEvents';
 
@@ -23,7 +23,11 @@ export function useDaySchedule(date: LocalDate): DaySchedule {
   const now = useNow();
   const timeZone = useTimeZone();
   const { workingHours } = useSettings();
-  const axis = useMemo(() => createTimeAxis(date, workingHours, timeZone), [date, workingHours, timeZone]);
+  const minEnd = useDayRecords([date], (records) => getNightTimeboxesEnd(records, date, timeZone)) ?? 0;
+  const axis = useMemo(
+    () => createTimeAxis(date, workingHours, timeZone, minEnd),
+    [date, workingHours, timeZone, minEnd],
+  );
   const events = useTimedEvents([date]);
   const calendarStatus = useCalendarStatus(date);
   const schedule = useDayRecords(

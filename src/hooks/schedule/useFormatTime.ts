@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 
 import { useIs24HourClock, useTimeZone } from '@/context/TimeContext';
 import type { Instant, LocalTime } from '@/contracts/records';
-import { formatLocalTime } from '@/domain/dates/formatting';
+import { formatInterval, formatLocalTime } from '@/domain/dates/formatting';
+import type { Interval } from '@/domain/dates/intervals';
 import { getLocalTime } from '@/domain/dates/wallClock';
 
 /** Returns a formatter that follows the phone's time zone and its 12 or 24-hour setting. */
@@ -13,4 +14,11 @@ export function useFormatTime(): (time: Instant | LocalTime) => string {
     (time) => formatLocalTime(typeof time === 'number' ? getLocalTime(time, timeZone) : time, is24HourClock),
     [timeZone, is24HourClock],
   );
+}
+
+/** Like `useFormatTime`, for a start and an end. */
+export function useFormatInterval(): (interval: Interval) => string {
+  const timeZone = useTimeZone();
+  const is24HourClock = useIs24HourClock();
+  return (interval) => formatInterval(interval, timeZone, is24HourClock);
 }

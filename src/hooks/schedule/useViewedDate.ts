@@ -1,17 +1,17 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
-import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
-import type { TabParams } from '@/navigation/routes';
 
-type DatedTab = 'Today' | 'Plan';
+type DatedParams = Record<string, { date?: LocalDate } | undefined>;
 
-/** Today is never kept as a route parameter, and a new day clears a past date, so the tab follows midnight. */
-export function useViewedDate(): LocalDate {
-  const navigation = useNavigation<NavigationProp<TabParams, DatedTab>>();
-  const routeDate = useRoute<RouteProp<TabParams, DatedTab>>().params?.date;
-  const today = useToday();
+/**
+ * The route's `date`, else `today`. Today is never kept as a parameter, and a new day clears a past date, so a
+ * screen that was opened for today follows it.
+ */
+export function useViewedDate(today: LocalDate): LocalDate {
+  const navigation = useNavigation<NavigationProp<DatedParams>>();
+  const routeDate = useRoute<RouteProp<DatedParams>>().params?.date;
   const previousTodayRef = useRef(today);
   useEffect(() => {
     const isNewDay = today !== previousTodayRef.current;

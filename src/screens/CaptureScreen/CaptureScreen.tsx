@@ -6,13 +6,15 @@ import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { formatRelativeDate } from '@/domain/dates/formatting';
+import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { RootScreenProps } from '@/navigation/routes';
 import { appendCaptureText } from '@/repositories/captureText';
 
 export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>): ReactElement {
   const { localValues } = useWorkspace();
   const today = useToday();
-  const { date = today, text } = route.params ?? {};
+  const date = useViewedDate(today);
+  const text = route.params?.text;
 
   // Text from a link or another app only fills the input.
   useEffect(() => {

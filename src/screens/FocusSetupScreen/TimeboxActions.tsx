@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useTimeZone, useToday } from '@/context/TimeContext';
-import { getLocalDate } from '@/domain/dates/wallClock';
+import { getPlanningDate } from '@/domain/dates/planningDate';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useRecords } from '@/hooks/store/useRecords';
 import { TimeboxActionRows } from '@/components/timeline/sheets/TimeboxActionRows';
+import { useSettings } from '@/hooks/store/useSettings';
 
 interface TimeboxActionsProps {
   timeboxId: string;
@@ -16,8 +17,11 @@ interface TimeboxActionsProps {
 export function TimeboxActions({ timeboxId, onRemoved }: TimeboxActionsProps): ReactElement | null {
   const today = useToday();
   const timeZone = useTimeZone();
+  const { workingHours } = useSettings();
   const start = useRecords((records) => records.getRecord('timebox', timeboxId)?.start);
-  const schedule = useDaySchedule(start === undefined ? today : getLocalDate(start, timeZone));
+  const schedule = useDaySchedule(
+    start === undefined ? today : getPlanningDate(start, workingHours, timeZone),
+  );
   const entry = listTimeboxEntries(schedule.entries).find(({ id }) => id === timeboxId);
   return entry ? <TimeboxActionRows entry={entry} schedule={schedule} onRemoved={onRemoved} /> : null;
 }

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { CaptureList } from '@/components/capture/CaptureList';
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { Screen, StackHeader } from '@/components/ui';
-import type { RootScreenProps } from '@/navigation/routes';
+import { useToday } from '@/context/TimeContext';
+import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 
-export function LaterScreen({ route }: RootScreenProps<'Later'>): ReactElement {
+export function LaterScreen(): ReactElement {
+  const date = useViewedDate(useToday());
   return (
     <Screen>
       <StackHeader title="Later" />
       <CaptureList
         listDate={null}
-        moveDate={route.params.date}
+        moveDate={date}
         placeholder="Add a thought for later"
         emptyState={
           <EmptyRecordsState

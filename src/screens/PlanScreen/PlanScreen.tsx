@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
-import { useToday } from '@/context/TimeContext';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
 import { useHardwareBack } from '@/hooks/device/useHardwareBack';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -29,12 +30,13 @@ const STEPS = {
 
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
   const context = useWriteContext();
-  const today = useToday();
+  const today = useDeferredToday();
   const previousTodayRef = useRef(today);
-  const date = useViewedDate();
+  const date = useViewedDate(today);
   const stepReached = useDayRecords([date], (records) => getStepReached(records, date));
   const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isTyping = useIsFocused() && isKeyboardVisible && step === 'brainstorm';
   const { subtitle, Step } = STEPS[step];
   const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
   const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];
@@ -52,11 +54,13 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
     navigation.navigate('Today');
   }
 
-  // After midnight the route's step is stale, so the new day's `stepReached` applies.
+  // On a new day the route's step is stale, so that day's `stepReached` applies, unless the user is typing.
   useEffect(() => {
-    if (today !== previousTodayRef.current && date <= today) navigation.setParams({ step: undefined });
+    const isNewDay = today !== previousTodayRef.current && date <= today;
     previousTodayRef.current = today;
-  }, [navigation, date, today]);
+    if (isTyping) navigation.setParams({ step: 'brainstorm' });
+    else if (isNewDay) navigation.setParams({ step: undefined });
+  }, [navigation, date, today, isTyping]);
 
   useHardwareBack(previousStep && (() => navigation.setParams({ step: previousStep })));
 
@@ -72,7 +76,8 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
         <StepBar currentStep={step} onSelect={openStep} />
       </View>
       {stepReached !== null ? (
-        <Step key={date} date={date} onNext={completeStep} />
+        // Brainstorm is not keyed by date, so that its input keeps the focus at midnight.
+        <Step key={step === 'brainstorm' ? step : date} date={date} onNext={completeStep} />
       ) : (
         <View style={styles.skeleton}>
           <SkeletonRows rowCount={5} />

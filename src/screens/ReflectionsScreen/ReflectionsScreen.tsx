@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { Button, Screen, SkeletonRows, StackHeader } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listClosedDayPlans } from '@/repositories/reflections';
@@ -12,6 +13,7 @@ import { spacing } from '@/theme';
 import { ReflectionCard } from './ReflectionCard';
 
 export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>): ReactElement {
+  const today = useToday();
   const { bottom } = useSafeAreaInsets();
   const plans = useHistoryRecords(listClosedDayPlans);
   const sortedPlans = useMemo(
@@ -27,7 +29,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
     >
       <Button
         label="Reflect on today"
-        onPress={() => navigation.navigate('Retrospect', undefined, { pop: true })}
+        onPress={() => navigation.navigate('Retrospect', { date: today }, { pop: true })}
       />
     </EmptyRecordsState>
   );

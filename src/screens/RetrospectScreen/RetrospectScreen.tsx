@@ -11,19 +11,24 @@ import {
 } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
+import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { formatLongDate } from '@/domain/dates/formatting';
-import { getMinuteOfDay } from '@/domain/dates/wallClock';
 import { getDefaultReflectionDate } from '@/domain/planning/reflectionDate';
 import { useAreDaysLoaded, useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { isDayClosed } from '@/repositories/reflections';
+import type { DayReader } from '@/storage/records/RecordStore';
 
 import { DayOutcome } from './DayOutcome';
 import { ReflectionForm } from './ReflectionForm';
 import { UnfinishedGroup } from './UnfinishedGroup';
+
+function isDayOpen(records: DayReader, date: LocalDate): boolean {
+  return !isDayClosed(records, date) && getDayCounts(records, date).plannedCount > 0;
+}
 
 export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrospect'>): ReactElement {
   const { records, clock } = useWriteContext();
@@ -34,16 +39,14 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
   const [defaultDate] = useState(() =>
     getDefaultReflectionDate({
       today,
-      minuteOfDay: getMinuteOfDay(clock.getNow(), clock.getTimeZone()),
-      isYesterdayClosed: isDayClosed(records, yesterday),
+      now: clock.getNow(),
+      timeZone: clock.getTimeZone(),
+      isYesterdayOpen: isDayOpen(records, yesterday),
     }),
   );
   const date = route.params?.date ?? defaultDate;
   const isDayLoaded = useAreDaysLoaded([date]);
-  const isYesterdayOpen = useDayRecords(
-    [yesterday],
-    (reader) => !isDayClosed(reader, yesterday) && getDayCounts(reader, yesterday).plannedCount > 0,
-  );
+  const isYesterdayOpen = useDayRecords([yesterday], (reader) => isDayOpen(reader, yesterday));
 
   function closeScreen(): void {
     navigation.goBack();
@@ -71,6 +74,14 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
           tone="routine"
           message="Yesterday is still open"
           action={{ label: 'Reflect', onPress: () => navigation.setParams({ date: yesterday }) }}
+        />
+      )}
+      {date === yesterday && (
+        <Banner
+          icon="moon"
+          tone="routine"
+          message="You’re looking back on yesterday"
+          action={{ label: 'Go to today', onPress: () => navigation.setParams({ date: today }) }}
         />
       )}
       <DayOutcome date={date} />

@@ -6,13 +6,16 @@ import { Button, Card, Icon, IconBadge, PressableArea, Typography } from '@/comp
 import { useToday } from '@/context/TimeContext';
 import type { Routine } from '@/contracts/records';
 import { formatDays } from '@/domain/routines/routineDays';
-import { formatLastRun, formatStepTotals } from '@/domain/routines/routineLabels';
+import { formatLastRun, formatStepTotals, formatTodayRun } from '@/domain/routines/routineLabels';
+import { getRunDate } from '@/domain/routines/routineOccurrences';
+import { isRunComplete } from '@/domain/routines/routineRuns';
 import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useSettings } from '@/hooks/store/useSettings';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useDayRecords } from '@/hooks/store/useRecords';
-import { isRoutineDone } from '@/repositories/routines';
+import { findRoutineRun } from '@/repositories/routines';
 import { radii, spacing } from '@/theme';
 
 import { getRoutineIcon } from './getRoutineIcon';
@@ -28,18 +31,24 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
   const formatTime = useFormatTime();
   const today = useToday();
   const activeTimer = useActiveTimer();
-  const isDone = useDayRecords([today], (records) => isRoutineDone(records, routine.id, today)) ?? false;
+  const { workingHours } = useSettings();
+  const run = useDayRecords([today], (records) => findRoutineRun(records, routine, today)) ?? undefined;
+  const isDone = isRunComplete(run);
   const isRunning = isTimerOfRoutine(activeTimer, routine.id);
   const { name, steps, days, startTime } = routine;
   const schedule = startTime ? `${formatDays(days)} at ${formatTime(startTime)}` : formatDays(days);
-  const lastRun = isDone ? 'Done today' : formatLastRun(routine.lastRunDate, today);
+  const lastRun = run
+    ? formatTodayRun(run)
+    : formatLastRun(routine.lastRunDate, getRunDate(routine, today, workingHours));
+  const needsSteps = steps.length === 0 && !isRunning;
   const actionLabel = isRunning ? 'Continue' : 'Start';
+  const openEditor = (): void => navigation.navigate('RoutineEditor', { routineId: routine.id });
   return (
     <Card style={styles.card}>
       <PressableArea
         accessibilityLabel={`Edit ${name}`}
         accessibilityHint={schedule}
-        onPress={() => navigation.navigate('RoutineEditor', { routineId: routine.id })}
+        onPress={openEditor}
         style={styles.details}
       >
         <View style={styles.row}>
@@ -69,19 +78,31 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
       <View style={styles.row}>
         <View accessible style={styles.text}>
           <Typography variant="calloutStrong">{formatStepTotals(steps)}</Typography>
-          <Typography variant="caption" tone={isDone || isRunning ? 'routine' : 'secondary'}>
+          <Typography variant="caption" tone={run || isRunning ? 'routine' : 'secondary'}>
             {isRunning ? 'In progress' : lastRun}
           </Typography>
         </View>
-        <Button
-          label={actionLabel}
-          accessibilityLabel={`${actionLabel} ${name}`}
-          icon="play"
-          size="small"
-          tone="routine"
-          variant={isDone && !isRunning ? 'tinted' : 'solid'}
-          onPress={() => onStart(routine)}
-        />
+        {needsSteps ? (
+          <Button
+            label="Add steps"
+            accessibilityLabel={`Add steps to ${name}`}
+            icon="add"
+            size="small"
+            tone="routine"
+            variant="tinted"
+            onPress={openEditor}
+          />
+        ) : (
+          <Button
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} ${name}`}
+            icon="play"
+            size="small"
+            tone="routine"
+            variant={isDone && !isRunning ? 'tinted' : 'solid'}
+            onPress={() => onStart(routine)}
+          />
+        )}
       </View>
     </Card>
   );
@@ -92,7 +113,7 @@ const useStyles = createUseStyles((colors) => ({
   details: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  bar: { flexDirection: 'row', gap: 3, paddingTop: spacing.xs },
+  bar: { flexDirection: 'row', gap: 3, overflow: 'hidden', paddingTop: spacing.xs },
   segment: {
     minWidth: 4,
     height: 6,

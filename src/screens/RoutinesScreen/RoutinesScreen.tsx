@@ -7,9 +7,12 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, IconButton, Screen, ScreenScrollView, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { getWeekday } from '@/domain/dates/calendarDates';
+import { getRunDate } from '@/domain/routines/routineOccurrences';
+import { isRunComplete } from '@/domain/routines/routineRuns';
 import { STARTER_ROUTINES } from '@/domain/routines/starterRoutines';
 import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
-import { isRoutineDone, listRoutines } from '@/repositories/routines';
+import { useSettings } from '@/hooks/store/useSettings';
+import { findRoutineRun, listRoutines } from '@/repositories/routines';
 
 import { RoutineCard } from './RoutineCard';
 import { StarterGroup } from './StarterGroup';
@@ -19,12 +22,17 @@ export function RoutinesScreen(): ReactElement {
   const today = useToday();
   const routines = useRecords(listRoutines);
   const { startRoutine, confirmationSheet } = useStartRoutine();
-  const todayRoutines = routines.filter(({ days }) => days.includes(getWeekday(today)));
+  const { workingHours } = useSettings();
+  const todayRoutines = routines.filter(
+    (routine) =>
+      routine.steps.length > 0 && routine.days.includes(getWeekday(getRunDate(routine, today, workingHours))),
+  );
   const otherRoutines = routines.filter((routine) => !todayRoutines.includes(routine));
   const doneCount =
     useDayRecords(
       [today],
-      (records) => todayRoutines.filter(({ id }) => isRoutineDone(records, id, today)).length,
+      (records) =>
+        todayRoutines.filter((routine) => isRunComplete(findRoutineRun(records, routine, today))).length,
     ) ?? 0;
   const unusedStarters = STARTER_ROUTINES.filter((starter) =>
     routines.every(({ name }) => name !== starter.name),

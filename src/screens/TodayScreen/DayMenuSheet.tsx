@@ -7,8 +7,6 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatLongDate } from '@/domain/dates/formatting';
 
-import { useOpenRetrospect } from './useOpenRetrospect';
-
 interface DayMenuSheetProps {
   date: LocalDate;
   onShift: () => void;
@@ -18,8 +16,11 @@ interface DayMenuSheetProps {
 /** Keeps every action of the day reachable, whichever one the contextual row offers. */
 export function DayMenuSheet({ date, onShift, onClose }: DayMenuSheetProps): ReactElement {
   const navigation = useNavigation();
-  const openRetrospect = useOpenRetrospect();
-  const isToday = date === useToday();
+  const today = useToday();
+  const isToday = date === today;
+
+  // Only a past day is named: without a date, Retrospect offers an open yesterday in the hours after midnight.
+  const openRetrospect = (): void => navigation.navigate('Retrospect', date < today ? { date } : undefined);
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -49,7 +50,7 @@ export function DayMenuSheet({ date, onShift, onClose }: DayMenuSheetProps): Rea
           tone="routine"
           title="Retrospect"
           subtitle="Look back and close the day"
-          onPress={() => closeAndRun(() => openRetrospect(date))}
+          onPress={() => closeAndRun(openRetrospect)}
         />
         <ListRow
           icon="search"

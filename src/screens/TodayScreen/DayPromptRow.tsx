@@ -8,8 +8,6 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
 import type { DayPrompt } from '@/domain/timeline/dayPrompt';
 
-import { useOpenRetrospect } from './useOpenRetrospect';
-
 interface DayPromptRowProps {
   prompt: DayPrompt;
   date: LocalDate;
@@ -29,7 +27,6 @@ export function DayPromptRow({
 }: DayPromptRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const openRetrospect = useOpenRetrospect();
   const planTomorrow = (): void =>
     navigation.navigate('Tabs', { screen: 'Plan', params: { date: addDaysToDate(today, 1) } });
   const banners: Record<DayPrompt, ComponentProps<typeof Banner>> = {
@@ -53,7 +50,7 @@ export function DayPromptRow({
       icon: 'moon',
       tone: 'routine',
       message: date === today ? 'Look back on today' : 'Look back on this day',
-      action: { label: 'Reflect', onPress: () => openRetrospect(date) },
+      action: { label: 'Reflect', onPress: () => navigation.navigate('Retrospect', { date }) },
     },
     planTomorrow: {
       icon: 'checkmark-done',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen } from '@/components/ui';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { TabScreenProps } from '@/navigation/routes';
@@ -8,7 +9,7 @@ import { DayView } from './DayView';
 import { useLinkedTimebox } from './useLinkedTimebox';
 
 export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement {
-  const date = useViewedDate();
+  const date = useViewedDate(useDeferredToday());
   useLinkedTimebox(screenProps);
   return (
     <Screen>

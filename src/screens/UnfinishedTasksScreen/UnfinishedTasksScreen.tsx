@@ -10,17 +10,15 @@ import { Button, Card, Screen, ScreenFooter, SkeletonRows, StackHeader, Typograp
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
 import { formatCount } from '@/domain/text/formatCount';
+import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing, TOAST_HEIGHT } from '@/theme';
 
-export function UnfinishedTasksScreen({
-  navigation,
-  route,
-}: RootScreenProps<'UnfinishedTasks'>): ReactElement {
-  const { date } = route.params;
+export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'UnfinishedTasks'>): ReactElement {
   const today = useToday();
+  const date = useViewedDate(today);
   const isHistoryLoaded = useIsHistoryLoaded();
   const unsortedTasks = usePartialRecords((records) => listUnfinishedTasks(records, date, today));
   const tasks = useMemo(() => sortTasksByLatestDay(unsortedTasks), [unsortedTasks]);

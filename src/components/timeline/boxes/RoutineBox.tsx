@@ -1,14 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PressableArea } from '@/components/ui';
-import { useIs24HourClock } from '@/context/TimeContext';
+import { useStartRoutine } from '@/components/routines/useStartRoutine';
+import { Icon, PressableArea, type IconName } from '@/components/ui';
+import { useIs24HourClock, useNow, useToday } from '@/context/TimeContext';
+import { formatRunProgress } from '@/domain/routines/routineLabels';
+import { getRunDate, isOccurrenceNear } from '@/domain/routines/routineOccurrences';
+import { isRunComplete } from '@/domain/routines/routineRuns';
 import type { RoutineEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatCount } from '@/domain/text/formatCount';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
+import { useSettings } from '@/hooks/store/useSettings';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
+import { RoutineSheet } from '../sheets/RoutineSheet';
 import { BoxContent, getRowHeight } from './BoxContent';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import type { Frame } from '../slotFrame';
@@ -19,39 +25,71 @@ interface RoutineBoxProps {
   range: MinuteRange;
   frame: Frame;
   overlays: BoxOverlays;
-  onPress: () => void;
 }
 
-export function RoutineBox({ entry, range, frame, overlays, onPress }: RoutineBoxProps): ReactElement {
-  const { title, routine, isDone } = entry;
+function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
+  if (run) return isRunComplete(run) ? 'checkmark-circle' : 'contrast';
+  return canStart ? 'play-circle-outline' : 'ellipsis-horizontal-circle-outline';
+}
+
+/** A tap starts a routine that is due today or within three hours, and shows any other in a sheet. */
+export function RoutineBox({ entry, range, frame, overlays }: RoutineBoxProps): ReactElement {
+  const { title, date, routine, run } = entry;
+  const now = useNow();
+  const today = useToday();
+  const { workingHours } = useSettings();
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
+  const { startRoutine, confirmationSheet } = useStartRoutine();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const isDue =
+    routine !== undefined &&
+    (date === getRunDate(routine, today, workingHours) || isOccurrenceNear(entry, now));
+  const startRun = isDue ? () => startRoutine(routine, date) : undefined;
+  const startOnPress = run ? undefined : startRun;
+  const isDone = isRunComplete(run);
+  const stepText =
+    run && !isDone
+      ? formatRunProgress(run)
+      : formatCount(run?.totalSteps ?? routine?.steps.length ?? 0, 'step');
+  const labelParts = [
+    title,
+    formatMinuteRange(range, is24HourClock),
+    'routine',
+    run && (isDone ? 'done' : stepText),
+  ];
   const hasStateIcon = frame.height >= MIN_TOUCH_SIZE * scale;
-  const times = formatMinuteRange(range, is24HourClock);
   return (
-    <PressableArea
-      accessibilityLabel={`${title}, ${times}, routine${isDone ? ', done' : ''}`}
-      accessibilityHint="Starts the routine"
-      onPress={onPress}
-      style={frame}
-    >
-      <BoxSurface tone="routine" height={frame.height} {...overlays} />
-      <BoxContent
-        title={title}
-        detail={`${formatMinute(range.startMinute, is24HourClock)} · ${formatCount(routine.steps.length, 'step')}`}
-        icon="repeat"
-        tone="routine"
-        width={frame.width}
-        height={frame.height}
-        isChecked={isDone}
-        hasTrailingControl={hasStateIcon}
-      />
-      {hasStateIcon && (
-        <View style={[styles.state, { height: getRowHeight(frame.height, scale) }]}>
-          <Icon name={isDone ? 'checkmark-circle' : 'play-circle-outline'} size={29} tone="routine" />
-        </View>
+    <>
+      <PressableArea
+        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        accessibilityHint={startOnPress ? 'Starts the routine' : 'Shows the details'}
+        onPress={startOnPress ?? (() => setIsSheetOpen(true))}
+        style={frame}
+      >
+        <BoxSurface tone="routine" height={frame.height} {...overlays} />
+        <BoxContent
+          title={title}
+          detail={`${formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
+          icon="repeat"
+          tone="routine"
+          width={frame.width}
+          height={frame.height}
+          isChecked={isDone}
+          hasTrailingControl={hasStateIcon}
+        />
+        {hasStateIcon && (
+          <View style={[styles.state, { height: getRowHeight(frame.height, scale) }]}>
+            <Icon name={getStateIcon(entry, isDue)} size={29} tone="routine" />
+          </View>
+        )}
+      </PressableArea>
+      {isSheetOpen && (
+        <RoutineSheet entry={entry} onRunAgain={startRun} onClose={() => setIsSheetOpen(false)} />
       )}
-    </PressableArea>
+      {confirmationSheet}
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ import { Chip, SegmentedControl, Sheet, TextField } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
+import { formatDayPrefix } from '@/domain/dates/formatting';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MINUTES, roundUpDuration } from '@/domain/scheduling/grid';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
@@ -82,7 +83,10 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
   return (
     <Sheet
       title="Add a timebox"
-      subtitle={formatMinuteRange(getMinuteRange(axis, interval), is24HourClock)}
+      subtitle={
+        formatDayPrefix(interval.start, [axis.date], axis.timeZone) +
+        formatMinuteRange(getMinuteRange(axis, interval), is24HourClock)
+      }
       onClose={onClose}
       footer={
         <PlacementButton

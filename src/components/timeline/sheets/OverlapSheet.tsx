@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ConfirmSheet, ListRow, type IconName } from '@/components/ui';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
-import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { useFormatInterval } from '@/hooks/schedule/useFormatTime';
 
 import { getTitleIcon } from '../boxes/getTitleIcon';
 
@@ -22,7 +22,7 @@ function getBusyIcon({ kind, title }: BusyInterval): IconName {
 }
 
 export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetProps): ReactElement {
-  const formatTime = useFormatTime();
+  const formatInterval = useFormatInterval();
   return (
     <ConfirmSheet
       title="That time is taken"
@@ -37,7 +37,7 @@ export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetP
             icon={getBusyIcon(busy)}
             tone={busy.kind === 'timebox' ? 'accent' : busy.kind}
             title={busy.title}
-            subtitle={`${formatTime(busy.start)} – ${formatTime(busy.end)}`}
+            subtitle={formatInterval(busy)}
           />
         ))}
       </View>

@@ -3,10 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, Sheet, TimeGrid, Typography } from '@/components/ui';
 import { useIs24HourClock, useNow } from '@/context/TimeContext';
-import type { Instant } from '@/contracts/records';
+import type { Instant, LocalTime } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { formatDayPrefix } from '@/domain/dates/formatting';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
+import { getLocalDate } from '@/domain/dates/wallClock';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MINUTES } from '@/domain/scheduling/grid';
+import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getSuggestedStart } from '@/domain/timeline/suggestedStart';
 import {
@@ -14,10 +18,10 @@ import {
   getAxisMinute,
   getAxisTime,
   getMinuteRange,
-  getNearestMinute,
+  getPickedMinute,
   getTimeboxInterval,
 } from '@/domain/timeline/timeAxis';
-import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useDaySchedule, type DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { spacing } from '@/theme';
 
 import { LengthRow } from './LengthRow';
@@ -28,7 +32,7 @@ interface TimeboxTimeSheetProps {
   schedule: DaySchedule;
   durationMinutes: number;
   /** The timebox that is being moved. Without it the sheet suggests the first free time. */
-  movedTimebox?: Interval;
+  movedTimebox?: TimeboxEntry;
   /** The caller closes the sheet. */
   onSave: (interval: Interval) => void;
   onClose: () => void;
@@ -43,22 +47,41 @@ export function TimeboxTimeSheet({
   onSave,
   onClose,
 }: TimeboxTimeSheetProps): ReactElement {
-  const { axis, busyIntervals, freeWindows } = schedule;
+  const { axis, freeWindows } = schedule;
   const now = useNow();
   const is24HourClock = useIs24HourClock();
   const [durationMinutes, setDurationMinutes] = useState(initialDurationMinutes);
-  const [start, setStart] = useState<Instant>(
+  const [initialStart] = useState<Instant>(
     () => movedTimebox?.start ?? getSuggestedStart(schedule, initialDurationMinutes, now),
   );
+  const [start, setStart] = useState(initialStart);
   const interval = getTimeboxInterval(start, durationMinutes);
   const range = getMinuteRange(axis, interval);
   const fittingWindows = freeWindows.filter((window) => getDurationMinutes(window) >= durationMinutes);
-  const label = `${movedTimebox ? 'Move to' : 'Place at'} ${formatMinute(range.startMinute, is24HourClock)}`;
+  const previousDate = addDaysToDate(axis.date, -1);
+  const isFromPreviousDate =
+    movedTimebox !== undefined &&
+    (initialStart < axis.planningStart || movedTimebox.timebox.date === previousDate);
+  const { busyIntervals } = useDaySchedule(start < axis.start ? previousDate : axis.date);
+  const obviousDates = movedTimebox
+    ? [axis.date, getLocalDate(movedTimebox.start, axis.timeZone)]
+    : [axis.date];
+  const dayPrefix = formatDayPrefix(start, obviousDates, axis.timeZone);
+  const label = `${movedTimebox ? 'Move to' : 'Place at'} ${dayPrefix}${formatMinute(range.startMinute, is24HourClock)}`;
+
+  function pickTime(time: LocalTime): void {
+    setStart(
+      getAxisInstant(
+        axis,
+        getPickedMinute(axis, time, getAxisMinute(axis, initialStart), isFromPreviousDate),
+      ),
+    );
+  }
 
   return (
     <Sheet
       title={title}
-      subtitle={formatMinuteRange(range, is24HourClock)}
+      subtitle={dayPrefix + formatMinuteRange(range, is24HourClock)}
       onClose={onClose}
       footer={
         <PlacementButton
@@ -89,11 +112,7 @@ export function TimeboxTimeSheet({
           </ScrollView>
         </View>
       )}
-      <TimeGrid
-        value={getAxisTime(range.startMinute)}
-        minuteStep={GRID_MINUTES}
-        onChange={(time) => setStart(getAxisInstant(axis, getNearestMinute(axis, time, range.startMinute)))}
-      />
+      <TimeGrid value={getAxisTime(range.startMinute)} minuteStep={GRID_MINUTES} onChange={pickTime} />
       <LengthRow durationMinutes={durationMinutes} onChange={setDurationMinutes} />
     </Sheet>
   );
