@@ -10,6 +10,7 @@ import type { RecordStore } from '@/storage/records/RecordStore';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
 import type { HeldChangeOperations } from './createHeldChangeOperations';
+import type { DataTransfer } from './transfer/DataTransfer';
 
 export type AccountServices = Pick<
   AppServices,
@@ -33,18 +34,6 @@ export type AccountState =
   /** A null `user` is the guest. */
   | { status: 'ready'; user: AuthUser | null; workspace: Workspace };
 
-export type ImportErrorCode =
-  'notTideboxFile' | 'damaged' | 'newerVersion' | 'tooLarge' | 'offline' | 'signInRequired';
-
-export class ImportError extends Error {
-  constructor(
-    readonly code: ImportErrorCode,
-    message: string,
-  ) {
-    super(message);
-  }
-}
-
 export type DeletionErrorCode =
   /** With these three, nothing was deleted. */
   | 'serverUnreachable'
@@ -66,7 +55,7 @@ export class DeletionError extends Error {
 
 export type AccountDeletionOutcome = 'deleted' | 'notDeleted';
 
-export interface AccountManager extends HeldChangeOperations {
+export interface AccountManager extends DataTransfer, HeldChangeOperations {
   state: ReadonlyStore<AccountState>;
   syncStatus: ReadonlyStore<SyncStatus>;
   /** The last one that the server reported, also offline. Null for the guest. */
@@ -95,13 +84,6 @@ export interface AccountManager extends HeldChangeOperations {
   deleteAccount(password: string): Promise<void>;
   /** Reports a deleted account, and the outcome of an `unconfirmed` Delete account, also after a relaunch. */
   subscribeToAccountDeletion(listener: (outcome: AccountDeletionOutcome) => void): () => void;
-  /** Returns the text of the export file. */
-  exportData(): Promise<string>;
-  /**
-   * Counts the live records that were added or changed. Rejects with ImportError and changes nothing if
-   * `fileText` is not a valid export.
-   */
-  importData(fileText: string): Promise<{ importedRecordCount: number }>;
   /** Resolves after a sync pass. It never rejects: `syncStatus` shows the outcome. */
   syncNow: () => Promise<void>;
   /** The dirty records, oldest first, tombstones included and rejected records excluded. */

@@ -5,8 +5,8 @@ import { createAccountRuntime } from './createAccountRuntime';
 import { createDeleteAccountOperations } from './createDeleteAccountOperations';
 import { createHeldChangeOperations } from './createHeldChangeOperations';
 import { createSignInOperations } from './createSignInOperations';
-import { createTransferOperations } from './createTransferOperations';
 import { deleteData } from './deleteData';
+import { createTransferOperations } from './transfer/createTransferOperations';
 
 export function createAccountManager(services: AccountServices, queryClient: QueryClient): AccountManager {
   const runtime = createAccountRuntime(services, queryClient);

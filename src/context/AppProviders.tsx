@@ -9,8 +9,9 @@ import {
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { DeletionError, ImportError } from '@/account/AccountManager';
+import { DeletionError } from '@/account/AccountManager';
 import { createAccountManager } from '@/account/createAccountManager';
+import { ImportError, TransferAbortedError } from '@/account/transfer/DataTransfer';
 import type { AppServices } from '@/services/AppServices';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 import type { ReportError } from '@/services/errorLog/ErrorLog';
@@ -28,7 +29,7 @@ function createQueryClient(reportError: ReportError): QueryClient {
     queryCache: new QueryCache({ onError: (error, { queryKey }) => reportError(error, String(queryKey[0])) }),
     mutationCache: new MutationCache({
       onError(error, _variables, _context, { options }) {
-        if (error instanceof ImportError) return;
+        if (error instanceof ImportError || error instanceof TransferAbortedError) return;
         const failure = error instanceof DeletionError ? error.cause : error;
         reportError(failure, String(options.mutationKey?.[0] ?? 'mutation'));
       },

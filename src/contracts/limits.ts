@@ -26,5 +26,3 @@ export const MAX_PULL_RECORD_COUNT = 500;
 /** Bounds the serialized records of one push batch or one pull page. */
 export const MAX_BATCH_BYTES = 1_000_000;
 export const MAX_ACCOUNT_RECORD_COUNT = 500_000;
-/** The characters of an import file: room for 200,000 typical records. */
-export const MAX_IMPORT_LENGTH = 100_000_000;

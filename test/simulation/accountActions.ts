@@ -1,5 +1,6 @@
 import { isWritableRecordType } from '@/contracts/recordRules';
 import { getRecordKey } from '@/contracts/syncRecord';
+import { exportText, importText } from '@test/support/transfer';
 
 import { findTexts } from './createTextOracle';
 
@@ -60,7 +61,7 @@ export const accountActions = {
 
   exportData: createAccountAction(async (simulation, device, { manager }) => {
     const { user } = device.getState();
-    simulation.exportFiles.push({ uid: user?.uid, text: await manager.exportData() });
+    simulation.exportFiles.push({ uid: user?.uid, text: await exportText(manager) });
   }),
 
   importData: createAccountAction(async ({ backend, exportFiles, editLog, random }, device, { manager }) => {
@@ -78,7 +79,7 @@ export const accountActions = {
       }),
     );
     if (!uid) device.guestEdits.push(...edits);
-    await manager.importData(file.text);
+    await importText(manager, file.text);
     edits.forEach((edit) => Object.assign(edit, { isSaved: true }));
   }),
 };

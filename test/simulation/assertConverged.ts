@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { omitDeletedText } from '@/contracts/deletedText';
 import { getRecordKey, isDeleted } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
+import { exportText } from '@test/support/transfer';
 
 import { TEST_TODAY } from '../fakes/createFakeClock';
 
@@ -31,7 +32,7 @@ async function assertDeviceMatches(device, serverRecords) {
   const expectedTasks = serverRecords.filter(
     (record) => record.type === 'task' && record.fields.date === TEST_TODAY && !isDeleted(record),
   );
-  const { records } = JSON.parse(await manager.exportData());
+  const { records } = JSON.parse(await exportText(manager));
   // Comparing JSON copies keeps Jest's realms out of the comparison.
   const expectedRecords = JSON.parse(JSON.stringify(serverRecords.map(omitDeletedText)));
   assert.deepEqual(

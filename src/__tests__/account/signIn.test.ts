@@ -16,6 +16,7 @@ import {
   syncPhones,
 } from '@test/support/phones';
 import { seedRecord, seedTask } from '@test/support/seeds';
+import { exportText, importText } from '@test/support/transfer';
 
 const draftValue = { key: 'draft', schema: z.string(), defaultValue: '' };
 
@@ -40,7 +41,7 @@ afterEach(disposePhones);
 test('a guest makes no auth or function call', async () => {
   await relaunchPhone(guest);
   await guest.syncNow();
-  await guest.manager.importData(await guest.manager.exportData());
+  await importText(guest.manager, await exportText(guest.manager));
   await guest.manager.deleteData();
 
   expect(backend.calls).toEqual([]);

@@ -14,6 +14,7 @@ import {
 import exportFile from '@test/fixtures/export-version-1.json';
 import releasedEntities from '@test/fixtures/storage-format-1.entities.json';
 import storedValues from '@test/fixtures/storage-format-1.json';
+import { exportText, importText } from '@test/support/transfer';
 
 // The fixtures are what released versions have written, so they are never regenerated.
 
@@ -54,7 +55,7 @@ describe('storage format 1', () => {
   });
 
   test('keeps every timestamp and tombstone', async () => {
-    const { records } = JSON.parse(await phone.manager.exportData());
+    const { records } = JSON.parse(await exportText(phone.manager));
 
     expect(new Set(records)).toEqual(new Set(exportFile.records.map(migrateRecord)));
   });
@@ -101,7 +102,7 @@ describe('storage format 1', () => {
 
 test('an export of version 1 imports every record except the insights', async () => {
   const phone = await createGuestPhone();
-  await phone.manager.importData(JSON.stringify(exportFile));
+  await importText(phone.manager, JSON.stringify(exportFile));
 
   expect(listEntitiesByType(phone)).toEqual({ ...expectedEntities, insight: [] });
 });

@@ -9,6 +9,7 @@ import {
 } from '@test/support/phones';
 import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 import { seedTasks } from '@test/support/seedTasks';
+import { exportText } from '@test/support/transfer';
 
 const OLD_DATE = '2026-06-01';
 
@@ -33,7 +34,7 @@ async function launchWithoutHistory() {
   return async () => {
     storage.setReadsFailing(false);
     // An export retries the history load without the retry delay.
-    await phone.manager.exportData();
+    await exportText(phone.manager);
   };
 }
 

@@ -19,8 +19,13 @@ export function useShareErrorLog(): () => void {
     mutationKey: ['shareErrorLog'],
     async mutationFn() {
       const entries = await readErrorLog();
-      if (entries.length === 0) showToast({ message: 'No errors so far, so there’s nothing to share.' });
-      else await files.shareJsonFile({ name: 'tidebox-error-log.json', text: serializeErrorLog(entries) });
+      if (entries.length === 0) {
+        showToast({ message: 'No errors so far, so there’s nothing to share.' });
+        return;
+      }
+      const file = files.createJsonFile('tidebox-error-log.json');
+      file.appendText(serializeErrorLog(entries));
+      await file.share();
     },
     onError: () => showToast({ message: 'Couldn’t share the error log. Please try again.' }),
   });

@@ -1,25 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { Banner, ListGroup, ListRow } from '@/components/ui';
+import { ExportSheet } from '@/components/transfer/ExportSheet';
+import { ListGroup, ListRow } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
-import { useColors } from '@/context/ThemeContext';
+import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DeleteDataSheet } from './DeleteDataSheet';
-import { useDataTransfer } from './useDataTransfer';
+import { ImportSheet } from './import/ImportSheet';
 
 export function DataGroup(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
-  const { exportData, importData, isExporting, isImporting, importError } = useDataTransfer();
-  const [openSheet, setOpenSheet] = useState<'deleteData' | 'deleteAccount' | null>(null);
+  const { files } = useServices();
+  const showToast = useShowToast();
+  const pickMutation = useMutation({
+    mutationKey: ['pickFile'],
+    mutationFn: () => files.pickFile(),
+    onError: () => showToast({ message: 'Couldn’t open that file. Please try again.' }),
+  });
+  const [openSheet, setOpenSheet] = useState<'export' | 'deleteData' | 'deleteAccount' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const spinner = <ActivityIndicator color={useColors().accent.base} />;
   return (
     <>
-      <ListGroup title="Your data">
+      <ListGroup
+        title="Your data"
+        footer="An export leaves out drafts, a running timer, your appearance and calendar choices, and Recently deleted. Insights are in the file, but can’t be imported."
+      >
         <ListRow
           icon="arrow-undo-outline"
           title="Recently deleted"
@@ -29,17 +39,16 @@ export function DataGroup(): ReactElement {
         <ListRow
           icon="share-outline"
           title="Export my data"
-          subtitle="One file with everything"
-          {...(isExporting ? { trailing: spinner } : { onPress: exportData })}
+          subtitle="Your plans, history and settings in one file"
+          onPress={() => setOpenSheet('export')}
         />
         <ListRow
           icon="download-outline"
           title="Import"
           subtitle="Adds an export to what’s here"
-          {...(isImporting ? { trailing: spinner } : { onPress: importData })}
+          onPress={() => pickMutation.mutate()}
         />
       </ListGroup>
-      {importError !== undefined && <Banner icon="alert-circle" tone="danger" message={importError} />}
       <ListGroup>
         <ListRow
           icon="trash-outline"
@@ -56,6 +65,8 @@ export function DataGroup(): ReactElement {
           />
         )}
       </ListGroup>
+      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
+      {pickMutation.data && <ImportSheet file={pickMutation.data} onClose={pickMutation.reset} />}
       {openSheet === 'deleteData' && <DeleteDataSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
     </>

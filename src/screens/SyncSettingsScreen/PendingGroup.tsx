@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { describeRecord } from '@/components/sync/describeRecord';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
-
-import { describeRecord } from './describeRecord';
 
 const MAX_ROW_COUNT = 20;
 

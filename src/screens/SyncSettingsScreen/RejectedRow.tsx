@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { describeRecord } from '@/components/sync/describeRecord';
 import { Chip, ListRow } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { WritableRecordType } from '@/contracts/records';
@@ -12,8 +13,6 @@ import { useSyncActions } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { deleteRecord } from '@/repositories/deleteRecord';
 import { spacing } from '@/theme';
-
-import { describeRecord } from './describeRecord';
 
 /** Records that other devices also write to, such as the settings, are left out. */
 const DELETABLE_TYPES: readonly string[] = [

@@ -1,16 +1,20 @@
-export interface TextFile {
-  name: string;
-  text: string;
+export interface OutgoingFile {
+  appendText: (text: string) => void;
+  /** Opens the share sheet. Cancelling the sheet is not an error. */
+  share(): Promise<void>;
 }
 
 export interface PickedFile {
   sizeBytes: number;
-  readText(): Promise<string>;
+  /** Returns fewer than `byteCount` bytes only at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Deletes the app's copy of the file. */
+  release(): void;
 }
 
 export interface Files {
-  /** Opens the share sheet for a JSON file. Cancelling the sheet is not an error. */
-  shareJsonFile(file: TextFile): Promise<void>;
+  /** Creates an empty JSON file, in place of an earlier one of that name. */
+  createJsonFile(name: string): OutgoingFile;
   /** Deletes the phone's copies of the shared files. */
   deleteSharedFiles(): Promise<void>;
   /** Opens the system's file picker, and returns null if the user cancels. */

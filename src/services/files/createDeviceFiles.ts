@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files } from './Files';
@@ -10,11 +10,13 @@ function getExportsDirectory(): Directory {
 
 export function createDeviceFiles(): Files {
   return {
-    async shareJsonFile({ name, text }) {
+    createJsonFile(name) {
       const file = new File(getExportsDirectory(), name);
       file.create({ overwrite: true, intermediates: true });
-      file.write(text);
-      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+      return {
+        appendText: (text) => file.write(text, { append: true }),
+        share: () => shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' }),
+      };
     },
     async deleteSharedFiles() {
       const directory = getExportsDirectory();
@@ -27,7 +29,18 @@ export function createDeviceFiles(): Files {
       if (uri === undefined) return null;
       // The picker's copy in the cache, not the user's own file.
       const file = new File(uri);
-      return { sizeBytes: file.size, readText: () => file.text().finally(() => file.delete()) };
+      const handle = file.open(FileMode.ReadOnly);
+      return {
+        sizeBytes: file.size,
+        async readBytes(offset, byteCount) {
+          handle.offset = offset;
+          return handle.readBytes(byteCount);
+        },
+        release() {
+          handle.close();
+          file.delete();
+        },
+      };
     },
   };
 }

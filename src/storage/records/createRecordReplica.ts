@@ -11,6 +11,7 @@ import type { StoredRecord } from './StoredRecord';
 
 /** The records as sync and the account see them, tombstones included. Load the history before using it. */
 export interface RecordReplica {
+  getStoredRecord(type: string, id: string): StoredRecord | undefined;
   listStoredRecords(): StoredRecord[];
   countPendingRecords(): number;
   /** Oldest first. */
@@ -53,6 +54,7 @@ export function createRecordReplica(
   }
 
   return {
+    getStoredRecord: (type, id) => table.getRow(type, id)?.stored,
     listStoredRecords: () => table.listRows().map((row) => row.stored),
     countPendingRecords: () => table.pendingRows.size,
     listPendingRecords: () =>
