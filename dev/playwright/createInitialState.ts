@@ -36,7 +36,8 @@ export async function createInitialState(
     ...(hasHistory ? createSampleHistory({ now: day.now, timeZone: PREVIEW_TIME_ZONE, isPro }) : []),
     ...(createRecords?.(day) ?? []),
   ];
-  const localValues = createLocalValues?.(day) ?? {};
+  // The backup offer would appear in every scene of a guest with a history.
+  const localValues = { isBackupOfferAnswered: true, ...createLocalValues?.(day) };
   if (account === 'guest') {
     const changes = records.map((record) => ({ operation: 'upsert', ...record }) as RecordChange);
     return { credentials: null, changes, localValues };

@@ -24,7 +24,10 @@ test('a new phone whose first pull failed reports that it never synced', async (
   await newPhone.launch();
   await newPhone.manager.signIn(TEST_CREDENTIALS);
 
-  expect(await newPhone.manager.syncBeforeExport()).toMatchObject({ syncFailure: 'offline', lastSyncedAt: null });
+  expect(await newPhone.manager.syncBeforeExport()).toMatchObject({
+    syncFailure: 'offline',
+    lastSyncedAt: null,
+  });
 });
 
 test('a refused sign-in reports the time of the last sync', async () => {
@@ -39,5 +42,8 @@ test('a refused sign-in reports the time of the last sync', async () => {
 test('a record of a newer version is counted as left out', async () => {
   backend.storeRecords(uid, [createSyncRecord('goal', 'goal1', { deleted: false }, TEST_NOW)]);
 
-  expect(await phones[1].manager.syncBeforeExport()).toMatchObject({ syncFailure: null, unreadableRecordCount: 1 });
+  expect(await phones[1].manager.syncBeforeExport()).toMatchObject({
+    syncFailure: null,
+    unreadableRecordCount: 1,
+  });
 });

@@ -84,7 +84,14 @@ describe('a restore', () => {
 
   test('gives an erased routine the file’s steps', async () => {
     const steps = [{ id: 'step1', title: 'Stretch', minutes: 5 }];
-    const fields = { name: 'Morning', startTime: '07:00', isReminderOn: false, days: [1], steps, createdAt: 1 };
+    const fields = {
+      name: 'Morning',
+      startTime: '07:00',
+      isReminderOn: false,
+      days: [1],
+      steps,
+      createdAt: 1,
+    };
     phone.records.write([{ operation: 'upsert', type: 'routine', id: 'routine1', fields }]);
     const text = await exportText(phone.manager);
     phone.records.write([{ operation: 'erase', type: 'routine', id: 'routine1' }]);
@@ -107,7 +114,9 @@ describe('a restore', () => {
     });
 
     test('leaves out a timebox that was removed from a live task', async () => {
-      phone.records.write([{ operation: 'delete', type: 'timebox', id: phone.records.listAll('timebox')[0].id }]);
+      phone.records.write([
+        { operation: 'delete', type: 'timebox', id: phone.records.listAll('timebox')[0].id },
+      ]);
       await importText(phone.manager, fileText, RESTORE);
 
       expect(phone.records.listAll('timebox')).toEqual([]);
@@ -150,7 +159,11 @@ describe('an import of 200 tasks', () => {
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
     const result = await importText(newPhone.manager, fileText, options);
 
-    expect(result).toMatchObject({ status: 'aborted', effects: { added: { count: 64 } }, remainingCount: 136 });
+    expect(result).toMatchObject({
+      status: 'aborted',
+      effects: { added: { count: 64 } },
+      remainingCount: 136,
+    });
     expect(listTaskTitles(newPhone)).toHaveLength(64);
   });
 });

@@ -86,7 +86,9 @@ describe('an export that cannot sync', () => {
   });
 
   test('says what the file will lack before it shares anything', () => {
-    expect(screen.getByText(/will lack anything changed on your other phones since Tuesday/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/will lack anything changed on your other phones since Tuesday/),
+    ).toBeOnTheScreen();
     expect(services.files.shareJsonFile).not.toHaveBeenCalled();
   });
 

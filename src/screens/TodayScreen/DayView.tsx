@@ -21,6 +21,7 @@ import { isDayClosed } from '@/repositories/reflections';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
+import { BackupOffer } from './BackupOffer';
 import { DayProgress } from './DayProgress';
 import { DayPromptRow } from './DayPromptRow';
 import { DaySwitcher } from './DaySwitcher';
@@ -120,6 +121,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
           )}
           {schedule.calendarStatus === 'failed' && !isShifting && <CalendarErrorBanner />}
           <SyncBanner />
+          {!isShifting && <BackupOffer />}
           <DayProgress date={date} {...counts} onPress={dayActions.onShowTasks} />
         </ScrollView>
       )}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+
+import { ExportSheet } from '@/components/transfer/ExportSheet';
+import { Banner, IconButton, ListGroup, ListRow, Sheet, Typography } from '@/components/ui';
+import { useAccountManager } from '@/context/AccountContext';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+import { radii } from '@/theme';
+
+/** A few days of planning. */
+const MIN_RECORD_COUNT = 30;
+
+const isOfferAnsweredValue: LocalValue<boolean> = {
+  key: 'isBackupOfferAnswered',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
+/** Offers a guest an account or an export, until the guest picks one or dismisses it. */
+export function BackupOffer(): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [isAnswered, setIsAnswered] = useLocalValue(isOfferAnsweredValue);
+  const [openSheet, setOpenSheet] = useState<'choice' | 'export' | null>(null);
+  // Every record of a guest is pending, so this count needs no pass over the history.
+  const hasDataToLose = useStore(
+    useAccountManager().syncStatus,
+    ({ phase, pendingCount }) => phase === 'localOnly' && pendingCount >= MIN_RECORD_COUNT,
+  );
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function openSignUp(): void {
+    setIsAnswered(true);
+    closeSheet();
+    navigation.navigate('SignIn', { mode: 'signUp' });
+  }
+
+  function startExport(): void {
+    setIsAnswered(true);
+    setOpenSheet('export');
+  }
+
+  if (openSheet === 'export') return <ExportSheet onClose={closeSheet} />;
+  if (isAnswered || !hasDataToLose) return null;
+  return (
+    <View style={styles.offer}>
+      <View style={styles.banner}>
+        <Banner
+          icon="cloud-upload-outline"
+          tone="accent"
+          message="Your plans are only on this phone"
+          action={{ label: 'Back up', onPress: () => setOpenSheet('choice') }}
+        />
+      </View>
+      <IconButton
+        icon="close"
+        variant="plain"
+        accessibilityLabel="Dismiss backup suggestion"
+        onPress={() => setIsAnswered(true)}
+      />
+      {openSheet === 'choice' && (
+        <Sheet title="Back up your plans" onClose={closeSheet}>
+          <Typography tone="secondary">
+            If you lose this phone or remove the app, your plans could go with it.
+          </Typography>
+          <ListGroup footer="Both are always in Settings.">
+            <ListRow
+              icon="cloud-upload-outline"
+              title="Create a free account"
+              subtitle="Backs up every change as you go"
+              onPress={openSignUp}
+            />
+            <ListRow
+              icon="share-outline"
+              title="Export a file"
+              subtitle="A copy of your plans as they are now"
+              onPress={startExport}
+            />
+          </ListGroup>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.accent.tint,
+  },
+  banner: { flex: 1 },
+}));
