@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalValue, LocalValueStore } from '@/storage/values/LocalValueStore';
 
 import { captureTextValue } from './captureText';
+import { draftsValue, type Draft } from './drafts';
 import { reflectionDraftsValue } from './reflections';
 import { timerValue } from './timers';
 
@@ -38,6 +39,14 @@ function defineUnsentText<Value>(
   };
 }
 
+/** The edited texts, or else the name of what is being edited. */
+function listDraftTexts({ values, baseValues }: Draft): unknown[] {
+  const editedTexts = Object.keys(values)
+    .filter((name) => typeof values[name] === 'string' && values[name] !== baseValues[name])
+    .map((name) => values[name]);
+  return editedTexts.length > 0 ? editedTexts : [values.title ?? values.name];
+}
+
 /** The local values that hold text which the user has typed and no record holds yet. */
 export const UNSENT_TEXTS: readonly UnsentText[] = [
   defineUnsentText(captureTextValue, 'Task you were typing', (text) => [text]),
@@ -45,6 +54,7 @@ export const UNSENT_TEXTS: readonly UnsentText[] = [
   defineUnsentText(reflectionDraftsValue, 'Reflection you were typing', (drafts) =>
     Object.values(drafts).flatMap((draft) => Object.values(draft)),
   ),
+  defineUnsentText(draftsValue, 'Unfinished edit', (drafts) => Object.values(drafts).flatMap(listDraftTexts)),
   defineUnsentText(timerValue, 'Running timer', (timer) =>
     timer?.endedAt === null ? [timer.kind === 'focus' ? timer.title || 'Focus' : timer.phases[0]?.title] : [],
   ),
