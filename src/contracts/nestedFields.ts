@@ -71,7 +71,7 @@ export function flattenFields(type: string, fields: Fields, storedFields: Fields
   return flatFields;
 }
 
-/** Converts stored fields to the form that the app reads. An empty object is left out, and an empty list is `[]`. */
+/** Converts stored fields to the form that the app reads. An object or a list that holds no value is left out. */
 export function nestFields(type: string, storedFields: Fields): Fields {
   const { objectFields = [], listFields = [] } = getRecordRules(type);
   const fields = { ...storedFields };
@@ -81,7 +81,8 @@ export function nestFields(type: string, storedFields: Fields): Fields {
     if (entries.length > 0) fields[root] = Object.fromEntries(entries);
   }
   for (const root of listFields) {
-    fields[root] = listItems(storedFields, root).map(({ order: _order, ...item }) => item);
+    const isStored = root in storedFields || listNestedEntries(storedFields, root).length > 0;
+    if (isStored) fields[root] = listItems(storedFields, root).map(({ order: _order, ...item }) => item);
   }
   return fields;
 }

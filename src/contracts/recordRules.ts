@@ -38,7 +38,8 @@ export const RECORD_RULES = {
   task: {
     schema: taskFieldsSchema,
     titleField: 'title',
-    textFields: ['title', 'notes'],
+    textFields: ['title', 'notes', 'label', 'steps'],
+    listFields: ['steps'],
     objectFields: ['carriedFrom'],
     partitionField: 'date',
     secondaryPartitionField: 'carriedFrom',

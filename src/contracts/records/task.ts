@@ -7,7 +7,15 @@ import {
   MAX_TITLE_LENGTH,
   MIN_ESTIMATE_MINUTES,
 } from '../limits';
-import { instantSchema, localDateSchema, localTimeSchema } from './primitives';
+import { instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
+
+export const MAX_LABEL_LENGTH = 30;
+
+const taskStepSchema = z.object({
+  id: recordIdSchema,
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  isDone: z.boolean().optional(),
+});
 
 export const taskFieldsSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
@@ -18,6 +26,14 @@ export const taskFieldsSchema = z.object({
   carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
   /** The task's fixed time while no timebox holds it, as in Later. */
   fixedTime: localTimeSchema.nullish(),
+  /** A deadline, apart from the day on which the task is planned. */
+  dueDate: localDateSchema.nullish(),
+  label: z.string().min(1).max(MAX_LABEL_LENGTH).nullish(),
+  /** Stored only when the user picks them. Otherwise both follow from the title. */
+  color: z.string().min(1).max(20).nullish(),
+  icon: z.string().min(1).max(40).nullish(),
+  /** The editor limits the count. A merge of two devices' edits can leave more. */
+  steps: z.array(taskStepSchema).optional(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
   estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),
