@@ -56,6 +56,21 @@ export function repairTimestamps(
   };
 }
 
+/**
+ * Makes the future timestamps of `record` as early as their order allows. For an old copy, such as a backup,
+ * whose values would otherwise be stamped again and replace every edit since.
+ */
+export function backdateFutureTimestamps(record: SyncRecord, serverTime: Instant): SyncRecord {
+  if (!isFutureTimestamp(record.updatedAt, serverTime)) return record;
+  const timestamps = listTimestamps(record);
+  const futureTimestamps = timestamps.filter((timestamp) => isFutureTimestamp(timestamp, serverTime));
+  const latestPastTimestamp = timestamps[timestamps.length - futureTimestamps.length - 1] ?? 0;
+  return replaceTimestamps(
+    record,
+    futureTimestamps.map((timestamp, index) => [timestamp, latestPastTimestamp + 1 + index]),
+  );
+}
+
 interface ReplacementOptions {
   serverTime: Instant;
   /** The `updatedAt` of the server's version, or 0. */

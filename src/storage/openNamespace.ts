@@ -29,6 +29,8 @@ export interface Namespace {
   replica: RecordReplica;
   localValues: PersistentValueStore;
   syncState: SyncStateStore;
+  /** The device's time, corrected by the last response. */
+  estimateServerTime: () => Instant;
   /** Rejects if a read fails; the load is then retried in the background. */
   loadHistory(): Promise<void>;
   startHistoryLoad(): void;
@@ -156,6 +158,7 @@ export async function openNamespace(
     storage,
     localValues,
     syncState,
+    estimateServerTime,
     replica: createRecordReplica(table, deviceId, commitRecords),
     records: {
       ...createRecordQueries(table),

@@ -1,3 +1,4 @@
+import { isFutureTimestamp } from '@/contracts/futureTimestamps';
 import { isWritableRecordType } from '@/contracts/recordRules';
 import { getRecordKey } from '@/contracts/syncRecord';
 import { exportText, importText } from '@test/support/transfer';
@@ -64,22 +65,29 @@ export const accountActions = {
     simulation.exportFiles.push({ uid: user?.uid, text: await exportText(manager) });
   }),
 
-  importData: createAccountAction(async ({ backend, exportFiles, editLog, random }, device, { manager }) => {
-    const uid = device.getState().user?.uid;
-    const file = random.pickItem(exportFiles.filter((candidate) => [uid, undefined].includes(candidate.uid)));
-    if (!file) return;
-    const records = JSON.parse(file.text).records.filter(({ type }) => isWritableRecordType(type));
-    const dataEpoch = uid ? backend.getSyncState(uid).dataEpoch : null;
-    editLog.allowRestore(records);
-    const edits = records.flatMap((record) =>
-      editLog.addEdits(record, Object.keys(record.fields), {
-        uid,
-        dataEpoch,
-        isOrdered: uid !== undefined || record.type !== 'settings',
-      }),
-    );
-    if (!uid) device.guestEdits.push(...edits);
-    await importText(manager, file.text);
-    edits.forEach((edit) => Object.assign(edit, { isSaved: true }));
-  }),
+  importData: createAccountAction(
+    async ({ backend, clock, exportFiles, editLog, random }, device, { manager }) => {
+      const uid = device.getState().user?.uid;
+      const file = random.pickItem(
+        exportFiles.filter((candidate) => [uid, undefined].includes(candidate.uid)),
+      );
+      if (!file) return;
+      const records = JSON.parse(file.text).records.filter(({ type }) => isWritableRecordType(type));
+      const dataEpoch = uid ? backend.getSyncState(uid).dataEpoch : null;
+      editLog.allowRestore(records);
+      const edits = records.flatMap((record) =>
+        editLog.addEdits(record, Object.keys(record.fields), {
+          uid,
+          dataEpoch,
+          // Sign-in backdates a guest's settings, and an import backdates future timestamps.
+          isOrdered:
+            (uid !== undefined || record.type !== 'settings') &&
+            !isFutureTimestamp(record.updatedAt, clock.getNow()),
+        }),
+      );
+      if (!uid) device.guestEdits.push(...edits);
+      await importText(manager, file.text);
+      edits.forEach((edit) => Object.assign(edit, { isSaved: true }));
+    },
+  ),
 };

@@ -1,3 +1,4 @@
+import { backdateFutureTimestamps } from '@/contracts/futureTimestamps';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import { nestFields } from '@/contracts/nestedFields';
 import { getRecordRules } from '@/contracts/recordRules';
@@ -98,16 +99,19 @@ function getImportStep(record: SyncRecord, current: SyncRecord | undefined): Imp
  * it: a timebox that was removed by replanning would otherwise come back beside its replacement.
  */
 export async function planImport(
-  { replica }: Namespace,
+  { replica, syncState, estimateServerTime }: Namespace,
   content: ExportContent,
   { onProgress, signal, shouldRestore = false }: ProgressOptions & { shouldRestore?: boolean },
 ): Promise<ImportStep[]> {
+  // A guest has no server, and its own clock may be the wrong one.
+  const serverTime = syncState.getState().dataEpoch === null ? Infinity : estimateServerTime();
   const steps: ImportStep[] = [];
   const restoreSteps: ImportStep[] = [];
   await forEachSlice(content.records, (slice, completedFraction) => {
     throwIfAborted(signal);
     for (const record of slice) {
-      const step = getImportStep(record, replica.getStoredRecord(record.type, record.id)?.record);
+      const current = replica.getStoredRecord(record.type, record.id)?.record;
+      const step = getImportStep(current ? backdateFutureTimestamps(record, serverTime) : record, current);
       if (step) (step.restoreChange ? restoreSteps : steps).push(step);
     }
     onProgress?.(completedFraction);

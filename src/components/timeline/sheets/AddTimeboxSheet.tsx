@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import { Chip, SegmentedControl, Sheet, TextField } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
@@ -14,7 +13,7 @@ import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getAxisInstant, getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
-import type { LocalValue } from '@/storage/values/LocalValueStore';
+import { timeboxTitleDraftValue } from '@/repositories/unsentText';
 import { spacing } from '@/theme';
 
 import { getTitleIcon } from '../boxes/getTitleIcon';
@@ -31,13 +30,6 @@ const KIND_OPTIONS = [
 
 const RESERVATION_TITLES = ['Lunch', 'Break', 'Commute'];
 
-/** Stored, so that closing the sheet loses no text. */
-const titleDraftValue: LocalValue<string> = {
-  key: 'timeboxTitleDraft',
-  schema: z.string(),
-  defaultValue: '',
-};
-
 interface AddTimeboxSheetProps {
   schedule: DaySchedule;
   initialMinute: number;
@@ -51,7 +43,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
   const is24HourClock = useIs24HourClock();
   const [kind, setKind] = useState<'task' | 'reservation'>('task');
   const [task, setTask] = useState<Task | null>(null);
-  const [text, setText] = useLocalValue(titleDraftValue);
+  const [text, setText] = useLocalValue(timeboxTitleDraftValue);
   const [startMinute, setStartMinute] = useState(initialMinute);
   const [durationMinutes, setDurationMinutes] = useState(DEFAULT_ESTIMATE_MINUTES);
 
