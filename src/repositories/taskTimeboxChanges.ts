@@ -76,13 +76,13 @@ function getReopenTaskChange(details: TimeboxDetails): RecordChange {
   return getTimeboxChange(id, isFinal ? { isDetached: false } : { status: 'planned' });
 }
 
-/** Checking or unchecking a task changes only the timeboxes of its own day; dropping it removes future ones. */
+/** Checking or unchecking a task changes only the timeboxes of its own day; dropping it is like moving it to Later. */
 export function getTaskStatusTimeboxChanges(
   context: WriteContext,
   task: Task,
   status: Task['status'],
 ): RecordChange[] {
-  if (status === 'dropped') return getLeaveTimelineChanges(context, task, { isDetached: true });
+  if (status === 'dropped') return getMoveTaskTimeboxChanges(context, task, null);
   const now = context.clock.getNow();
   // `task.date` differs from the stored one when the same write moves the task, which detaches its timeboxes.
   if (task.date !== context.records.getRecord('task', task.id)?.date) return [];

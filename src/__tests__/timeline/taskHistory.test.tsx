@@ -46,3 +46,12 @@ test('does not offer a timebox that another device added for a done task', async
   });
   expect(screen.getByText('No timebox ahead')).toBeOnTheScreen();
 });
+
+test('a task in Later shows its fixed time', async () => {
+  await renderApp({
+    link: 'plan',
+    seed: (context) => seedTask(context, { title: 'Call grandma', date: null, fixedTime: '16:00' }),
+  });
+  await pressControl(/^Later/);
+  expect(screen.getByText('16:00 · 30 min')).toBeOnTheScreen();
+});

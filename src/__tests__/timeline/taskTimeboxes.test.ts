@@ -45,6 +45,13 @@ describe('a fixed time', () => {
     expect(describeTimeboxes(phone, TOMORROW)).toEqual(['16:00-16:30 planned']);
   });
 
+  test('is kept while its task is dropped', () => {
+    setTaskStatus(phone, [taskId], 'dropped');
+    setTaskStatus(phone, [taskId], 'open');
+    moveTasks(phone, [taskId], TOMORROW);
+    expect(describeTimeboxes(phone, TOMORROW)).toEqual(['16:00-16:30 planned']);
+  });
+
   test('moves on after it was missed', () => {
     phone.clock.setNow(toInstant('18:00'));
     moveTasks(phone, [taskId], TOMORROW);

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PendingMark } from '@/components/sync/PendingMark';
 import { Icon, PressableArea, Typography } from '@/components/ui';
-import { useTimeZone } from '@/context/TimeContext';
+import { useIs24HourClock, useTimeZone } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
-import { formatDuration } from '@/domain/dates/formatting';
+import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { usePartialRecords } from '@/hooks/store/useRecords';
@@ -33,15 +33,17 @@ export function TaskRowText({
 }: TaskRowTextProps): ReactElement {
   const formatTime = useFormatTime();
   const timeZone = useTimeZone();
+  const is24HourClock = useIs24HourClock();
   const { workingHours } = useSettings();
   const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
   const timebox = timeboxes.find(
     (candidate) => getTimeboxDate(candidate, workingHours, timeZone) === task.date,
   );
+  const fixedTime = task.fixedTime && formatLocalTime(task.fixedTime, is24HourClock);
   const isOpen = task.status === 'open';
   const details = [
     task.status === 'dropped' && 'Dropped',
-    listName ?? (timebox && formatTime(timebox.start)),
+    listName ?? (timebox ? formatTime(timebox.start) : fixedTime),
     formatDuration(task.estimateMin),
   ].filter(Boolean);
   const accessibilityDetails = [isStarred && 'Priority', ...details, task.notes && 'Has notes'].filter(

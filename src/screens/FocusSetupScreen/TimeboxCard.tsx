@@ -22,7 +22,10 @@ export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: strin
   const times = formatDayPrefix(timebox.start, [today], timeZone) + formatInterval(timebox);
   const isOutsideSessionWindow =
     (status === 'planned' || status === 'missed') && !isInSessionWindow(now, timebox);
-  const reason = now < timebox.start ? 'This timebox is still a while off' : 'This timebox has passed';
+  const notice =
+    now < timebox.start
+      ? 'This timebox is later on. If you start now, it stays planned.'
+      : 'This timebox has passed. If you start now, the minutes still count.';
   return (
     <>
       <ListGroup>
@@ -32,12 +35,7 @@ export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: strin
           subtitle={status === 'done' ? `${times} · Done` : times}
         />
       </ListGroup>
-      {isOutsideSessionWindow && (
-        <Banner
-          icon="time-outline"
-          message={`${reason}. A session now counts as focus and leaves it as it is.`}
-        />
-      )}
+      {isOutsideSessionWindow && <Banner icon="time-outline" message={notice} />}
     </>
   );
 }
