@@ -17,7 +17,6 @@ import {
   createTimebox,
   moveTimebox,
   removeTimebox,
-  updateTimebox,
 } from '@/repositories/timeboxEdits';
 
 interface TimeboxEdits {
@@ -26,7 +25,6 @@ interface TimeboxEdits {
   /** Adds a fixed timebox with no task. */
   reserveTime(title: string, interval: Interval): void;
   moveTimebox(entry: TimeboxEntry, interval: Interval): void;
-  renameTimebox(entry: TimeboxEntry, title: string): void;
   toggleChecked(entry: TimeboxEntry): void;
   removeTimebox(entry: TimeboxEntry): void;
 }
@@ -68,13 +66,6 @@ export function useTimeboxEdits(): TimeboxEdits {
             ? `${formatTaskNames([entry])} now takes ${formatDuration(getDurationMinutes(interval))}`
             : `${entry.status === 'done' ? 'Reopened and moved' : 'Moved'} ${formatTaskNames([entry])} to ${startText}`;
         showUndoToast(message, moveTimebox(context, entry.id, interval));
-      },
-      renameTimebox(entry, title) {
-        if (title === entry.title) return;
-        showUndoToast(
-          `Renamed to ${formatTaskNames([{ title }])}`,
-          updateTimebox(context, entry.id, { title }),
-        );
       },
       toggleChecked(entry) {
         const name = `${entry.hasLaterTimebox ? 'this timebox of ' : ''}${formatTaskNames([entry])}`;
