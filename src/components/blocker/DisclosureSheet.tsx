@@ -31,7 +31,7 @@ export function DisclosureSheet({ onClose }: { onClose: () => void }): ReactElem
         <ListRow
           icon="phone-portrait"
           title="Stays on this phone"
-          subtitle="Nothing about your apps is sent or shared."
+          subtitle="Tidebox sends nothing about your apps anywhere."
         />
         <ListRow icon="power" title="Your choice" subtitle="Switch it off in Settings at any time." />
       </View>

@@ -56,7 +56,7 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
       },
       {
         heading: 'Calendar and app blocking',
-        text: 'Calendar events and your block list never leave this phone. The Android blocker checks only which app is in front, and never reads your screen or what you type. A session keeps a count of blocked attempts, without app names.',
+        text: 'Calendar events never leave this phone, and your block list leaves it only in an export that you make. The Android blocker checks only which app is in front, and never reads your screen or what you type. A session keeps a count of blocked attempts, without app names.',
       },
       {
         heading: 'Deleting a task or routine',

@@ -133,7 +133,9 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   eagerIndexes.forEach(getBuckets);
   return {
     getRow: (type, id) => tablesByType.get(type)?.rowsById.get(id),
-    listRows: () => [...tablesByType.values()].flatMap(({ rowsById }) => [...rowsById.values()]),
+    // `flatMap` is several times slower on a long history.
+    listRows: () =>
+      ([] as Row[]).concat(...Array.from(tablesByType.values(), ({ rowsById }) => [...rowsById.values()])),
     setRecord,
     listByIndex,
     pendingRows,

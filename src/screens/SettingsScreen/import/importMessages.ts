@@ -24,7 +24,7 @@ const EFFECT_VERBS: [ImportEffect, string][] = [
 ];
 
 function describeErrorCause(error: Error, records: RecordReader): string {
-  if (!(error instanceof ImportError)) return 'Couldn’t read that file. Please pick it again.';
+  if (!(error instanceof ImportError)) return 'Something went wrong. Please pick the file again.';
   if (!error.damagedRecord) return ERROR_MESSAGES[error.code];
   const { index, type, fields } = error.damagedRecord;
   const { title, subtitle } = describeRecord(records, type, fields);
