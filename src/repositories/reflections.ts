@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { DayPlan, LocalDate } from '@/contracts/records';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import type { DayReader, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+import type { DayReader, RecordIndex, RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
@@ -16,8 +16,10 @@ const answersSchema = z
 /** `seenAnswers` holds what the form showed before the first edit of each answer. */
 const draftSchema = answersSchema.extend({ seenAnswers: answersSchema.optional() });
 
+type ReflectionDraft = z.infer<typeof draftSchema>;
+
 /** A draft holds only the answers that the user edited, so it never reverts another device's. */
-export const reflectionDraftsValue: LocalValue<Record<LocalDate, z.infer<typeof draftSchema>>> = {
+export const reflectionDraftsValue: LocalValue<Record<LocalDate, ReflectionDraft>> = {
   key: 'reflectionDrafts',
   schema: z.record(z.string(), draftSchema),
   defaultValue: {},
@@ -36,10 +38,42 @@ export function isDayClosed(records: DayReader, date: LocalDate): boolean {
   return Boolean(records.getRecord('dayPlan', date)?.closedAt);
 }
 
+/** The dates whose draft holds text, in order. */
+export function listDraftDates(drafts: Record<LocalDate, ReflectionDraft>): LocalDate[] {
+  return Object.keys(drafts)
+    .filter((date) => ANSWER_NAMES.some((name) => drafts[date]?.[name]?.trim()))
+    .sort();
+}
+
 export function hasReflectionDraft({ localValues }: WriteContext): boolean {
-  return Object.values(localValues.getValue(reflectionDraftsValue)).some((draft) =>
-    ANSWER_NAMES.some((name) => draft[name]),
-  );
+  return listDraftDates(localValues.getValue(reflectionDraftsValue)).length > 0;
+}
+
+/** An undefined `draft` removes the date's draft. */
+function setDraft({ localValues }: WriteContext, date: LocalDate, draft: ReflectionDraft | undefined): void {
+  const { [date]: _replacedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);
+  localValues.setValue(reflectionDraftsValue, draft ? { ...otherDrafts, [date]: draft } : otherDrafts);
+}
+
+export function discardReflectionDraft(context: WriteContext, date: LocalDate): Undo {
+  const draft = context.localValues.getValue(reflectionDraftsValue)[date];
+  setDraft(context, date, undefined);
+  return () => setDraft(context, date, draft);
+}
+
+/**
+ * Removes the answers that an abandoned edit emptied or left equal to the saved ones. An emptied answer would
+ * look unanswered, and the next save would erase its saved text.
+ */
+export function pruneReflectionDraft(context: WriteContext, date: LocalDate): void {
+  const draft = context.localValues.getValue(reflectionDraftsValue)[date];
+  if (!draft) return;
+  const plan = context.records.getRecord('dayPlan', date);
+  const names = ANSWER_NAMES.filter((name) => draft[name]?.trim() && draft[name].trim() !== plan?.[name]);
+  const pickAnswers = (answers: Partial<Reflection> = {}): Partial<Reflection> =>
+    Object.fromEntries(names.filter((name) => name in answers).map((name) => [name, answers[name]]));
+  const prunedDraft = { ...pickAnswers(draft), seenAnswers: pickAnswers(draft.seenAnswers) };
+  setDraft(context, date, names.length > 0 ? prunedDraft : undefined);
 }
 
 /** The saved answers, with any draft applied. */
@@ -70,10 +104,8 @@ export function saveReflectionDraft(
 }
 
 /** Saves the draft into the day's plan, and discards it only once the plan is on the device. */
-export async function closeDay(
-  { records, localValues, clock }: WriteContext,
-  date: LocalDate,
-): Promise<void> {
+export async function closeDay(context: WriteContext, date: LocalDate): Promise<void> {
+  const { records, localValues, clock } = context;
   const { seenAnswers, ...draft } = localValues.getValue(reflectionDraftsValue)[date] ?? {};
   const answers = Object.fromEntries(
     Object.entries(draft).map(([name, answer]) => [name, answer.trim() || null]),
@@ -82,6 +114,5 @@ export async function closeDay(
   const fields = { date, ...answers, closedAt };
   records.write([{ operation: 'upsert', type: 'dayPlan', id: date, fields, seenFields: seenAnswers }]);
   await records.flush();
-  const { [date]: _savedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);
-  localValues.setValue(reflectionDraftsValue, otherDrafts);
+  setDraft(context, date, undefined);
 }

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import { deleteRoutine, updateRoutine } from '@/repositories/routines';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
-import { createPhone, TEST_CREDENTIALS, disposePhones } from '@test/support/phones';
-import { readStoredRecords, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { writeOnOtherPhone } from '@test/support/otherPhone';
+import { disposePhones } from '@test/support/phones';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 import { seedRecord } from '@test/support/seeds';
 
 import { createRoutineFields } from './createRoutineFields';
@@ -113,6 +115,15 @@ describe('steps', () => {
     expect(listTitles(await saveRoutine(services))).toEqual(['Water', 'Dress']);
   });
 
+  test('return on Undo after Save', async () => {
+    const services = await openEditor();
+    await pressControl(/^Step 2 options/);
+    await pressControl('Remove step');
+    await pressControl('Save routine');
+    await pressControl('Undo');
+    expect(await listStoredRoutines(services)).toEqual([createRoutineFields()]);
+  });
+
   test('return to their index on Undo', async () => {
     const services = await openEditor();
     await pressControl(/^Step 2 options/);
@@ -184,17 +195,7 @@ describe('when another device writes while the editor is open', () => {
     const services = await renderApp({ account: 'free', link: 'routines', seed });
     await pressControl('Edit Morning');
     await enterText('Name', 'Dawn');
-    const phone = createPhone({ clock: services.clock, backend: services.backend });
-    async function writeRemotely() {
-      await phone.launch();
-      await phone.manager.signIn(TEST_CREDENTIALS);
-      await phone.syncNow();
-      write(phone);
-      await phone.syncNow();
-    }
-    await Promise.all([writeRemotely(), settleApp(5000)]);
-    await suspendApp(services, 1000);
-    await settleApp(2000);
+    await writeOnOtherPhone(services, write);
     return services;
   }
 
@@ -205,12 +206,80 @@ describe('when another device writes while the editor is open', () => {
     expect(await saveRoutine(services)).toMatchObject({ name: 'Dawn', days: [1] });
   });
 
+  test('the step that it added survives an edit of another step', async () => {
+    const steps = [...createRoutineFields().steps, { id: 'tea', title: 'Tea', minutes: 3 }];
+    const services = await editNameDuringRemoteWrite((phone) => updateRoutine(phone, 'morning', { steps }));
+    await enterText('Step 1', 'Juice');
+    expect(listTitles(await saveRoutine(services))).toEqual(['Juice', 'Stretch', 'Dress', 'Tea']);
+  });
+
+  test('the name that the save replaces is kept as an other version', async () => {
+    const services = await editNameDuringRemoteWrite((phone) =>
+      updateRoutine(phone, 'morning', { name: 'Sunrise' }),
+    );
+    await pressControl('Save routine');
+    expect((await readStoredRecords(services)).listOtherVersions('routine', 'morning')).toMatchObject([
+      { text: 'Sunrise' },
+    ]);
+  });
+
   test('after its delete the edits are saved as a new routine', async () => {
     const services = await editNameDuringRemoteWrite((phone) => deleteRoutine(phone, 'morning'));
     expect(await saveRoutine(services)).toMatchObject({
       name: 'Dawn',
       id: expect.not.stringMatching('morning'),
     });
+  });
+});
+
+describe('typed text', () => {
+  let services;
+  beforeEach(async () => {
+    services = await openEditor();
+    await enterText('Step 1', 'Tea');
+  });
+
+  async function relaunchAndOpenEditor() {
+    await relaunchApp(services, { link: 'routines' });
+    await pressControl('Edit Morning');
+  }
+
+  test('stays past midnight', async () => {
+    await suspendApp(services, 20 * HOUR_MS);
+    expect(listTitles(await saveRoutine(services))).toEqual(['Tea', 'Stretch', 'Dress']);
+  });
+
+  test('can be saved after process death', async () => {
+    await relaunchAndOpenEditor();
+    expect(listTitles(await saveRoutine(services))).toEqual(['Tea', 'Stretch', 'Dress']);
+  });
+
+  test('can be discarded after process death', async () => {
+    await relaunchAndOpenEditor();
+    await pressControl('Draft, not saved yet. Discard');
+    expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Water');
+  });
+
+  test('returns after Delete and Undo', async () => {
+    await pressControl('Delete routine');
+    await pressControl('Undo');
+    await pressControl('Edit Morning');
+    expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Tea');
+  });
+
+  test.each([[['Save routine']], [['Back', 'Discard changes']]])(
+    'leaves no draft after %j',
+    async (labels) => {
+      for (const label of labels) await pressControl(label);
+      await pressControl('Edit Morning');
+      expect(screen.queryByText('Draft, not saved yet')).toBeNull();
+    },
+  );
+
+  test('that is emptied restores the old name and step', async () => {
+    await enterText('Name', '');
+    await enterText('Step 1', ' ');
+    expect(await saveRoutine(services)).toEqual(createRoutineFields());
   });
 });
 

@@ -11,6 +11,8 @@ import { useWorkspace } from '@/context/AccountContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { draftsValue, getDraftKey, removeDraft, saveDraft, type DraftTarget } from '@/repositories/drafts';
+import type { LocalValueStore } from '@/storage/values/LocalValueStore';
+import { pickEditedValues } from '@/utils/pickEditedValues';
 
 interface DraftFormOptions<Values extends FieldValues> {
   target: DraftTarget;
@@ -24,27 +26,21 @@ interface FormContent<Values> {
   values: Values;
 }
 
-interface DraftForm<Values extends FieldValues> {
+export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** The values that the edit started from. */
   baseValues: Values;
   hasDraft: boolean;
   /** True while the form holds a draft from an earlier mount. */
   isDraftRestored: boolean;
+  /** A key for uncontrolled inputs, which changes when their values are replaced. */
+  resetCount: number;
+  /** Loads `storedValues` into the fields that the user has not edited. */
+  rebaseForm: (storedValues: Values) => void;
   /** Resets the form, with Undo. */
   discardDraft: () => void;
   /** For a form that closes after a save or a confirmed discard. */
   clearDraft: () => void;
-}
-
-export function pickEditedValues<Values extends FieldValues>(
-  baseValues: Values,
-  values: Values,
-): Partial<Values> {
-  const editedEntries = Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name]),
-  );
-  return Object.fromEntries(editedEntries) as Partial<Values>;
 }
 
 /** Applies the edits of `draft` to `storedValues`, whose other fields can be newer than the draft. */
@@ -58,18 +54,32 @@ function rebaseDraft<Values extends FieldValues>(
   };
 }
 
+function storeContent(
+  localValues: LocalValueStore,
+  target: DraftTarget,
+  { baseValues, values }: FormContent<FieldValues>,
+): void {
+  const isEdited = Object.keys(pickEditedValues(baseValues, values)).length > 0;
+  // Copied, because the form mutates `values`.
+  if (isEdited) saveDraft(localValues, target, { baseValues, values: { ...values } });
+  else removeDraft(localValues, target);
+}
+
 /** A form with a Save button, which stores every change as a draft and reopens with it. */
 export function useDraftForm<Values extends FieldValues>(
   options: DraftFormOptions<Values>,
 ): DraftForm<Values> {
   const { localValues } = useWorkspace();
   const showUndoToast = useShowUndoToast();
-  const [{ target, initialValues }] = useState(options);
+  const [target] = useState(options.target);
+  const [initialValues, setInitialValues] = useState(options.initialValues);
   const draft = useLocalValue(draftsValue)[0][getDraftKey(target)] as FormContent<Values> | undefined;
-  const [restoredDraft, setRestoredDraft] = useState(() =>
+  const [restoredDraft] = useState(() =>
     draft && target.id !== null ? rebaseDraft(draft, initialValues) : draft,
   );
-  const baseValues = restoredDraft?.baseValues ?? initialValues;
+  const [baseValues, setBaseValues] = useState(restoredDraft?.baseValues ?? initialValues);
+  const [isRestored, setIsRestored] = useState(draft !== undefined);
+  const [resetCount, setResetCount] = useState(0);
   const form = useForm<Values>({
     defaultValues: (restoredDraft?.values ?? initialValues) as DefaultValues<Values>,
     resolver: options.resolver,
@@ -81,33 +91,41 @@ export function useDraftForm<Values extends FieldValues>(
         formState: { values: true },
         callback({ name, values }) {
           // A reset has no `name`.
-          if (name === undefined) return;
-          if (Object.keys(pickEditedValues(baseValues, values)).length === 0)
-            removeDraft(localValues, target);
-          // The form mutates `values`.
-          else saveDraft(localValues, target, { baseValues, values: { ...values } });
+          if (name !== undefined) storeContent(localValues, target, { baseValues, values });
         },
       }),
     [form, localValues, target, baseValues],
   );
 
-  function loadDraft(content: FormContent<Values> | undefined): void {
-    setRestoredDraft(content);
-    form.reset(content?.values ?? initialValues);
-    if (content) saveDraft(localValues, target, content);
-    else removeDraft(localValues, target);
+  function loadContent(content: FormContent<Values>): void {
+    setBaseValues(content.baseValues);
+    setResetCount((count) => count + 1);
+    form.reset(content.values);
+    storeContent(localValues, target, content);
+  }
+
+  function rebaseForm(storedValues: Values): void {
+    setInitialValues(storedValues);
+    loadContent(rebaseDraft({ baseValues, values: form.getValues() }, storedValues));
   }
 
   function discardDraft(): void {
-    loadDraft(undefined);
-    showUndoToast('Draft discarded', () => loadDraft(draft));
+    const content = { baseValues, values: form.getValues() };
+    setIsRestored(false);
+    loadContent({ baseValues: initialValues, values: initialValues });
+    showUndoToast('Draft discarded', () => {
+      setIsRestored(true);
+      loadContent(content);
+    });
   }
 
   return {
     form,
     baseValues,
     hasDraft: draft !== undefined,
-    isDraftRestored: draft !== undefined && restoredDraft !== undefined,
+    isDraftRestored: draft !== undefined && isRestored,
+    resetCount,
+    rebaseForm,
     discardDraft,
     clearDraft: () => removeDraft(localValues, target),
   };

@@ -3,12 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
-import { pickEditedValues, useDraftForm } from '@/components/drafts/useDraftForm';
+import { useDraftForm } from '@/components/drafts/useDraftForm';
 import { Button, Sheet, TextField, Typography } from '@/components/ui';
 import type { HabitDetails } from '@/contracts/records/habit';
 import { createHabitFormSchema } from '@/domain/habits/habitForm';
 import { useRecords } from '@/hooks/store/useRecords';
 import { listHabits } from '@/repositories/habits';
+import { pickEditedValues } from '@/utils/pickEditedValues';
 
 import { HabitColorPicker } from './HabitColorPicker';
 

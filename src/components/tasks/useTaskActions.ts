@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 
 import { useToday } from '@/context/TimeContext';
+import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
-import type { TaskEdits } from '@/domain/tasks/taskEdits';
+import { formatDuration } from '@/domain/dates/formatting';
+import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatListName, formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
+import { toggleStar } from '@/repositories/taskRanking';
 import { carryOverTasks, deleteTask, editTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
@@ -14,7 +17,8 @@ export interface TaskActions {
   toggleDone(task: Task): void;
   moveTasks(tasks: readonly Task[], date: LocalDate | null): void;
   carryOverTasks(tasks: readonly Task[], date: LocalDate | null): void;
-  editTask(task: Task, edits: Partial<TaskEdits>): void;
+  setEstimate(task: Task, estimateMinutes: number): void;
+  toggleStar(task: Task): void;
   deleteTask(task: Task): void;
 }
 
@@ -26,6 +30,7 @@ function listTaskIds(tasks: readonly Task[]): string[] {
 export function useTaskActions(): TaskActions {
   const context = useWriteContext();
   const today = useToday();
+  const showToast = useShowToast();
   const showUndoToast = useShowTaskUndoToast();
 
   return useMemo(() => {
@@ -43,15 +48,18 @@ export function useTaskActions(): TaskActions {
         showUndoToast(formatMove(tasks, date), moveTasks(context, listTaskIds(tasks), date)),
       carryOverTasks: (tasks, date) =>
         showUndoToast(formatMove(tasks, date), carryOverTasks(context, listTaskIds(tasks), date)),
-      editTask: (task, edits) => {
-        const editedTasks = [{ ...task, ...edits }];
-        const message =
-          edits.date === undefined
-            ? `${edits.status ? STATUS_VERBS[edits.status] : 'Saved'} ${formatTaskNames(editedTasks)}`
-            : formatMove(editedTasks, edits.date);
-        showUndoToast(message, editTask(context, task, edits));
+      setEstimate: (task, estimateMinutes) =>
+        showUndoToast(
+          `Set ${formatTaskNames([task])} to ${formatDuration(estimateMinutes)}`,
+          editTask(context, task, { estimateMin: estimateMinutes }),
+        ),
+      toggleStar(task) {
+        const undo = toggleStar(context, task);
+        if (!undo) showToast({ message: PRIORITY_LIMIT_MESSAGE });
+        // Starring again would not restore the task's rank.
+        else if (task.priority) showUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
       },
       deleteTask: (task) => showUndoToast(`Deleted ${formatTaskNames([task])}`, deleteTask(context, task.id)),
     };
-  }, [context, today, showUndoToast]);
+  }, [context, today, showToast, showUndoToast]);
 }

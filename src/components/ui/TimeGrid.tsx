@@ -1,68 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { LocalTime } from '@/contracts/records';
 import { toLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { PressableArea } from './PressableArea';
+import { NumberGrid } from './NumberGrid';
 import { SegmentedControl } from './SegmentedControl';
-import { Typography } from './Typography';
 
 const MERIDIEM_OPTIONS = [
   { value: 'am', label: 'AM' },
   { value: 'pm', label: 'PM' },
 ] as const;
-
-interface NumberGridProps {
-  title: 'Hour' | 'Minute';
-  numbers: number[];
-  selectedNumber: number;
-  formatNumber: (value: number) => string;
-  onSelect: (value: number) => void;
-}
-
-function NumberGrid({
-  title,
-  numbers,
-  selectedNumber,
-  formatNumber,
-  onSelect,
-}: NumberGridProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
-  return (
-    <View>
-      <Typography variant="captionStrong" tone="secondary">
-        {title}
-      </Typography>
-      <View style={styles.grid}>
-        {numbers.map((value) => (
-          <PressableArea
-            key={value}
-            accessibilityLabel={`${title} ${formatNumber(value)}`}
-            aria-selected={value === selectedNumber}
-            onPress={() => onSelect(value)}
-            style={styles.target}
-          >
-            <View style={[styles.cell, value === selectedNumber && styles.selectedCell]}>
-              <Typography
-                variant="calloutStrong"
-                color={value === selectedNumber ? colors.accent.onBase : undefined}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              >
-                {formatNumber(value)}
-              </Typography>
-            </View>
-          </PressableArea>
-        ))}
-      </View>
-    </View>
-  );
-}
 
 function formatTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -76,7 +26,6 @@ interface TimeGridProps {
 
 /** Picks any time in two taps, with no wheel to scroll. */
 export function TimeGrid({ value, minuteStep, onChange }: TimeGridProps): ReactElement {
-  const styles = useStyles();
   const is24HourClock = useIs24HourClock();
   const hour = Math.floor(toMinuteOfDay(value) / 60);
   const minute = toMinuteOfDay(value) % 60;
@@ -110,16 +59,4 @@ export function TimeGrid({ value, minuteStep, onChange }: TimeGridProps): ReactE
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
-  picker: { gap: spacing.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.xs, marginHorizontal: -2 },
-  target: { flexBasis: '16.66%', flexGrow: 1, height: MIN_TOUCH_SIZE, padding: 2 },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    backgroundColor: colors.surfaceSunken,
-  },
-  selectedCell: { backgroundColor: colors.accent.base },
-}));
+const styles = StyleSheet.create({ picker: { gap: spacing.md } });

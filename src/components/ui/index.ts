@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { MonthGrid } from './MonthGrid';
+export { NumberGrid, type CellMark } from './NumberGrid';
 export { PeriodSwitcher } from './PeriodSwitcher';
 export { PressableArea } from './PressableArea';
 export { ProgressBar } from './ProgressBar';

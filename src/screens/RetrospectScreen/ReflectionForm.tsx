@@ -1,26 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { OtherVersions } from '@/components/sync/OtherVersions';
 import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
 import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
+import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
   closeDay,
+  discardReflectionDraft,
   getReflection,
   isDayClosed,
+  listDraftDates,
+  pruneReflectionDraft,
+  reflectionDraftsValue,
   saveReflectionDraft,
   type Reflection,
 } from '@/repositories/reflections';
 import { spacing } from '@/theme';
+
+import { OtherDraftBanner } from './OtherDraftBanner';
 
 const PROMPTS: { name: keyof Reflection; label: string; placeholder: string }[] = [
   { name: 'retroWell', label: 'What went well?', placeholder: 'Small wins count' },
@@ -55,12 +64,21 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
   const saveMutation = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
   const submitForm = form.handleSubmit(() => saveMutation.mutate());
 
-  // An answer without a draft follows the edits of other phones.
+  const showUndoToast = useShowUndoToast();
+  const [drafts] = useLocalValue(reflectionDraftsValue);
+  const hasDraft = listDraftDates(drafts).includes(date);
+
+  useLayoutEffect(() => pruneReflectionDraft(context, date), [context, date]);
+
+  // The fields follow a discard, and the edits of other phones to an answer without a draft.
   const plan = useDayRecords([date], (records) => records.getRecord('dayPlan', date));
-  useEffect(() => {
+  useLayoutEffect(() => {
     const reflection = getReflection(context, date);
-    for (const { name } of PROMPTS) form.setValue(name, reflection[name]);
-  }, [context, date, form, plan]);
+    for (const { name } of PROMPTS) {
+      if (form.getValues(name) !== reflection[name])
+        form.setValue(name, reflection[name], { shouldValidate: true });
+    }
+  }, [context, date, form, plan, drafts]);
 
   function changeAnswer(name: keyof Reflection, answer: string): void {
     saveReflectionDraft(context, date, { [name]: answer }, { [name]: form.getValues(name) });
@@ -71,6 +89,7 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
     <>
       <ScreenScrollView>
         {header}
+        <OtherDraftBanner date={date} />
         <Card style={styles.prompts}>
           {PROMPTS.map(({ name, label, placeholder }) => (
             <Controller
@@ -100,6 +119,11 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
               )}
             />
           ))}
+          {hasDraft && (
+            <DraftBanner
+              onDiscard={() => showUndoToast('Draft discarded', discardReflectionDraft(context, date))}
+            />
+          )}
         </Card>
         {footer}
       </ScreenScrollView>

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { OtherVersions } from '@/components/sync/OtherVersions';
 import {
   Button,
@@ -16,16 +16,15 @@ import {
   Typography,
 } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
-import { routineFormSchema, type RoutineForm } from '@/domain/routines/routineForm';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
-import { createRoutine, deleteRoutine, updateRoutine } from '@/repositories/routines';
+import { deleteRoutine } from '@/repositories/routines';
 
-import { getInitialValues } from './getInitialValues';
 import { ScheduleGroup } from './ScheduleGroup';
 import { StepList } from './StepList';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useRoutineEditor } from './useRoutineEditor';
 
 export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>): ReactElement {
   const { routineId, starterId } = route.params ?? {};
@@ -33,28 +32,17 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   const showUndoToast = useShowUndoToast();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const routine = useRecords((records) => (routineId ? records.getRecord('routine', routineId) : undefined));
-  const [defaultValues] = useState(() => getInitialValues(routine, starterId, context.createId));
-  const form = useForm<RoutineForm>({ defaultValues, resolver: zodResolver(routineFormSchema) });
-  const { isDirty, dirtyFields, errors, isSubmitSuccessful } = form.formState;
-  const { leaveScreen, confirmationSheet } = useLeaveGuard(isDirty);
+  const editor = useRoutineEditor(routineId, starterId);
+  const { form, baseValues, reloadRoutine } = editor;
+  const { errors, isSubmitSuccessful } = form.formState;
+  const { leaveScreen, confirmationSheet } = useLeaveGuard(editor.hasDraft, editor.clearDraft);
 
-  function saveRoutine(values: RoutineForm): void {
-    // A routine that another device deleted meanwhile is saved as a new one, so the edits are not lost.
-    if (!routine) {
-      createRoutine(context, values);
-    } else {
-      // Only the edited fields are written, so another device's edits of the others survive.
-      const editedEntries = Object.entries(values).filter(([name]) => name in dirtyFields);
-      updateRoutine(context, routine.id, Object.fromEntries(editedEntries));
-    }
+  function closeAfterSave(): void {
+    editor.clearDraft();
     leaveScreen();
   }
 
-  function reloadRoutine(): void {
-    const storedRoutine = context.records.getRecord('routine', routineId ?? '');
-    form.reset(getInitialValues(storedRoutine, starterId, context.createId), { keepDirtyValues: true });
-  }
-
+  // The draft stays, so that it returns with the routine after Undo.
   function removeRoutine(id: string, name: string): void {
     showUndoToast(`Deleted “${name}”`, deleteRoutine(context, id));
     leaveScreen();
@@ -64,6 +52,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
     <Screen>
       <StackHeader title={routineId ? 'Edit routine' : 'New routine'} />
       <ScreenScrollView ref={scrollRef}>
+        {editor.isDraftRestored && <DraftBanner onDiscard={editor.discardDraft} />}
         <Card>
           <Controller
             control={form.control}
@@ -72,12 +61,12 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
               <TextField
                 ref={field.ref}
                 label="Name"
-                placeholder="What do you call it?"
+                placeholder={baseValues.name || 'What do you call it?'}
                 returnKeyType="done"
                 value={field.value}
                 error={fieldState.error?.message}
                 onChangeText={field.onChange}
-                onBlur={field.onBlur}
+                onBlur={editor.restoreEmptiedName}
               />
             )}
           />
@@ -85,7 +74,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
         {routine && (
           <OtherVersions type="routine" id={routine.id} field="name" onTextChange={reloadRoutine} />
         )}
-        <StepList form={form} scrollRef={scrollRef} />
+        <StepList key={editor.resetCount} onRemove={editor.removeStep} form={form} scrollRef={scrollRef} />
         {routine && (
           <OtherVersions type="routine" id={routine.id} field="steps" onTextChange={reloadRoutine} />
         )}
@@ -109,7 +98,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
         <Button
           label="Save routine"
           isDisabled={isSubmitSuccessful}
-          onPress={() => void form.handleSubmit(saveRoutine)()}
+          onPress={() => editor.submitForm(closeAfterSave)}
         />
       </ScreenFooter>
       {confirmationSheet}

@@ -7,7 +7,6 @@ import Sortable from 'react-native-sortables';
 
 import { Button, Card, Typography } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
 import { moveItem } from '@/utils/moveItem';
 import { DEFAULT_STEP_MINUTES, type RoutineForm, type RoutineStep } from '@/domain/routines/routineForm';
@@ -20,11 +19,11 @@ import { StepRow } from './StepRow';
 interface StepListProps {
   form: UseFormReturn<RoutineForm>;
   scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
+  onRemove: (step: RoutineStep, index: number) => void;
 }
 
-export function StepList({ form, scrollRef }: StepListProps): ReactElement {
+export function StepList({ form, scrollRef, onRemove }: StepListProps): ReactElement {
   const { createId } = useServices();
-  const showUndoToast = useShowUndoToast();
   // One field holds the whole array: the grid keeps removed rows mounted, which a field array would re-register.
   const { field, formState } = useController({ control: form.control, name: 'steps' });
   const [addedStepId, setAddedStepId] = useState<string | null>(null);
@@ -53,12 +52,6 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
     if (!addedInputRef.current) return;
     addedInputRef.current.focus();
     setAddedStepId(null);
-  }
-
-  function removeStep(step: RoutineStep, index: number): void {
-    setOpenStepId(null);
-    updateSteps((current) => current.filter(({ id }) => id !== step.id));
-    showUndoToast('Step removed', () => updateSteps((current) => moveItem([step, ...current], 0, index)));
   }
 
   return (
@@ -124,7 +117,10 @@ export function StepList({ form, scrollRef }: StepListProps): ReactElement {
           stepCount={steps.length}
           onChangeMinutes={(minutes) => updateStep(openStep.id, { minutes })}
           onMove={(toIndex) => updateSteps((current) => moveItem(current, openIndex, toIndex))}
-          onRemove={() => removeStep(openStep, openIndex)}
+          onRemove={() => {
+            setOpenStepId(null);
+            onRemove(openStep, openIndex);
+          }}
           onClose={() => setOpenStepId(null)}
         />
       )}

@@ -10,7 +10,7 @@ interface LeaveGuard {
   confirmationSheet: ReactElement | null;
 }
 
-export function useLeaveGuard(hasEdits: boolean): LeaveGuard {
+export function useLeaveGuard(hasEdits: boolean, onDiscard: () => void): LeaveGuard {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,6 +34,7 @@ export function useLeaveGuard(hasEdits: boolean): LeaveGuard {
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard();
         navigation.dispatch(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}

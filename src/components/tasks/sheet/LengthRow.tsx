@@ -15,8 +15,8 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
   const actions = useTaskActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function setEstimate(estimateMin: number): void {
-    if (estimateMin !== task.estimateMin) actions.editTask(task, { estimateMin });
+  function setEstimate(minutes: number): void {
+    if (minutes !== task.estimateMin) actions.setEstimate(task, minutes);
   }
 
   return (

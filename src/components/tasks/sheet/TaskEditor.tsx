@@ -17,6 +17,7 @@ import { LengthRow } from './LengthRow';
 import { TaskFooter } from './TaskFooter';
 import { TaskHeader } from './TaskHeader';
 import { TaskNotes } from './TaskNotes';
+import { TimeRow } from './TimeRow';
 
 interface TaskEditorProps {
   task: Task;
@@ -80,6 +81,12 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
         <View>
           <DayRow task={task} />
           <Divider />
+          {task.status === 'open' && (
+            <>
+              <TimeRow task={task} />
+              <Divider />
+            </>
+          )}
           <LengthRow task={task} />
         </View>
       )}

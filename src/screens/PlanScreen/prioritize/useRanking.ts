@@ -1,14 +1,15 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useShowTaskUndoToast } from '@/components/tasks/useShowTaskUndoToast';
-import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
+import { useTaskActions } from '@/components/tasks/useTaskActions';
+import { useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { moveItem } from '@/utils/moveItem';
-import { listPriorityTasks, PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
+import { listPriorityTasks } from '@/domain/tasks/priorities';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { reorderTask, setPriorities, toggleStar } from '@/repositories/taskRanking';
+import { reorderTask, setPriorities } from '@/repositories/taskRanking';
 import { listDayTasks } from '@/repositories/tasks';
 
 interface RankedSection {
@@ -25,7 +26,7 @@ interface Ranking {
 
 export function useRanking(date: LocalDate): Ranking {
   const context = useWriteContext();
-  const showToast = useShowToast();
+  const actions = useTaskActions();
   const showUndoToast = useShowUndoToast();
   const showTaskUndoToast = useShowTaskUndoToast();
   const dayTasks = useDayRecords([date], (records) => listDayTasks(records, date));
@@ -33,16 +34,6 @@ export function useRanking(date: LocalDate): Ranking {
   const unstarredTasks = useMemo(
     () => (dayTasks ?? []).filter((task) => task.status === 'open' && !priorityTasks.includes(task)),
     [dayTasks, priorityTasks],
-  );
-
-  const onToggleStar = useCallback(
-    (task: Task) => {
-      const undo = toggleStar(context, task);
-      if (!undo) showToast({ message: PRIORITY_LIMIT_MESSAGE });
-      // Starring again would not restore the task's rank.
-      else if (task.priority) showTaskUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
-    },
-    [context, showToast, showTaskUndoToast],
   );
 
   function movePriorityTask(fromIndex: number, toIndex: number): void {
@@ -62,6 +53,6 @@ export function useRanking(date: LocalDate): Ranking {
   return {
     priorities: { tasks: priorityTasks, onMove: movePriorityTask },
     unstarred: { tasks: unstarredTasks, onMove: moveUnstarredTask },
-    onToggleStar,
+    onToggleStar: actions.toggleStar,
   };
 }
