@@ -34,11 +34,6 @@ export function findRoutineRun(
   return listDayRuns(records, date).find(({ routineId }) => routineId === routine.id);
 }
 
-export function createRoutine({ records, clock, createId }: WriteContext, details: RoutineForm): Undo {
-  const fields = { ...details, createdAt: clock.getNow() };
-  return records.write([{ operation: 'upsert', type: 'routine', id: createId(), fields }]);
-}
-
 export function updateRoutine({ records }: WriteContext, id: string, fields: Partial<RoutineForm>): Undo {
   return records.write([{ operation: 'update', type: 'routine', id, fields }]);
 }

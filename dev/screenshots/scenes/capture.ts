@@ -113,7 +113,6 @@ export const scenes: Scene[] = [
     link: BRAINSTORM,
     prepare: (page) => submitLines(page, ['Gym 3pm 1h', 'Dentist at 15:30']),
   },
-  { ...createPressScene('task-sheet', BRAINSTORM, 'Edit Book dentist'), isMain: true },
   { name: 'capture', link: 'capture?text=Pick%20up%20the%20parcel%20at%205pm', createRecords },
   { name: 'capture-empty', link: 'capture' },
   createPressScene('later', BRAINSTORM, /^Later,/),

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, renderApp } from '@test/support/renderApp';
-import { seedTask, seedTaskWithTimebox } from '@test/support/seeds';
+import { seedTask } from '@test/support/seeds';
+import { seedTaskWithTimebox } from '@test/support/timeline';
 
 import { BRAINSTORM_LINK } from './captureActions';
 

@@ -44,6 +44,13 @@ describe('nested sheets', () => {
     expect(screen.getByLabelText('Fixed time')).toBeOnTheScreen();
   });
 
+  test('keep the task’s sheet open when its timebox leaves the day', async () => {
+    await openNestedSheet();
+    await pressControl('Day, Today');
+    await pressControl('Tomorrow');
+    expect(screen.getByLabelText('Day, Tomorrow')).toBeOnTheScreen();
+  });
+
   test('close together when their task is deleted', async () => {
     await openNestedSheet();
     await pressControl('Drop or delete');

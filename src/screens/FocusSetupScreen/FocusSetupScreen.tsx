@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import {
   Button,
@@ -48,6 +49,7 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const { requestStart, confirmationSheet } = useStartTimer();
   const [mode, setMode] = useState<FocusPlan['mode']>('single');
   const [taskId, setTaskId] = useState(route.params?.taskId);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
   const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
   const { task, timebox, title } = useFocusTarget(route.params?.timeboxId, taskId);
@@ -63,6 +65,12 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
     return mode === 'pomodoro' ? { mode, pomodoro } : { mode, minutes };
   }
   const plan = getPlan();
+
+  function editTask(id: string): void {
+    // The screen keeps the task as its target if the edit removes the timebox.
+    setTaskId(id);
+    setEditedTaskId(id);
+  }
 
   function startSession(): void {
     if (!plan) return;
@@ -96,7 +104,11 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
             <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.actionsTitle}>
               This timebox
             </Typography>
-            <TimeboxActions timeboxId={openedTimebox.id} onRemoved={navigation.goBack} />
+            <TimeboxActions
+              timeboxId={openedTimebox.id}
+              onEditTask={editTask}
+              onRemoved={navigation.goBack}
+            />
           </View>
         )}
       </ScreenScrollView>
@@ -117,6 +129,7 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
         )}
       </ScreenFooter>
       {confirmationSheet}
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </Screen>
   );
 }

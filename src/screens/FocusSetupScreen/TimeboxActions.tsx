@@ -10,11 +10,16 @@ import { useSettings } from '@/hooks/store/useSettings';
 
 interface TimeboxActionsProps {
   timeboxId: string;
+  onEditTask: (taskId: string) => void;
   onRemoved: () => void;
 }
 
 /** Move, resize, fix, check and remove, for a screen that has no timeline. */
-export function TimeboxActions({ timeboxId, onRemoved }: TimeboxActionsProps): ReactElement | null {
+export function TimeboxActions({
+  timeboxId,
+  onEditTask,
+  onRemoved,
+}: TimeboxActionsProps): ReactElement | null {
   const today = useToday();
   const timeZone = useTimeZone();
   const { workingHours } = useSettings();
@@ -23,5 +28,7 @@ export function TimeboxActions({ timeboxId, onRemoved }: TimeboxActionsProps): R
     start === undefined ? today : getPlanningDate(start, workingHours, timeZone),
   );
   const entry = listTimeboxEntries(schedule.entries).find(({ id }) => id === timeboxId);
-  return entry ? <TimeboxActionRows entry={entry} schedule={schedule} onRemoved={onRemoved} /> : null;
+  return entry ? (
+    <TimeboxActionRows entry={entry} schedule={schedule} onEditTask={onEditTask} onRemoved={onRemoved} />
+  ) : null;
 }

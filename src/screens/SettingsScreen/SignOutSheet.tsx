@@ -11,6 +11,7 @@ import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { blockRulesValue } from '@/repositories/blockList';
+import { hasEditorDraft } from '@/repositories/drafts';
 import { hasReflectionDraft } from '@/repositories/reflections';
 import { captureTextValue } from '@/repositories/captureText';
 import { updateTimer } from '@/repositories/timers';
@@ -46,7 +47,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
   const hasTimer = useActiveTimer() !== null;
   const hasBlockList = context.localValues.getValue(blockRulesValue).length > 0;
   const hasDraft =
-    hasReflectionDraft(context) || context.localValues.getValue(captureTextValue).trim() !== '';
+    hasEditorDraft(context) ||
+    hasReflectionDraft(context) ||
+    context.localValues.getValue(captureTextValue).trim() !== '';
   const sentences = [
     describeLocalCopy(unsyncedCount, isSignInRefused, shouldErase),
     isSignInRefused &&
@@ -54,7 +57,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     hasBlockList &&
       (shouldErase ? 'Your block list will be erased.' : 'Your block list stays here for your next sign-in.'),
     hasTimer && 'Your timer will end.',
-    hasDraft && 'You have a task or reflection that you haven’t saved, and its text will be lost.',
+    hasDraft && 'You have a draft that you haven’t saved, and its text will be lost.',
   ];
   const signOutMutation = useMutation({
     mutationFn: async () => {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { getDurationMinutes } from '@/domain/dates/intervals';
@@ -25,6 +24,8 @@ interface TimeboxActionRowsProps {
   schedule: DaySchedule;
   /** True inside a sheet, where the rows need no card. */
   isOnSurface?: boolean;
+  /** The caller renders the task's sheet, which outlives the timebox when the task changes its day. */
+  onEditTask: (taskId: string) => void;
   onRemoved: () => void;
 }
 
@@ -32,6 +33,7 @@ export function TimeboxActionRows({
   entry,
   schedule,
   isOnSurface = false,
+  onEditTask,
   onRemoved,
 }: TimeboxActionRowsProps): ReactElement {
   const { id, title, task, timebox } = entry;
@@ -39,7 +41,7 @@ export function TimeboxActionRows({
   const edits = useTimeboxEdits();
   const is24HourClock = useIs24HourClock();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
-  const [openSheet, setOpenSheet] = useState<'move' | 'secondTimebox' | 'edit' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'move' | 'secondTimebox' | 'rename' | null>(null);
   const durationMinutes = getDurationMinutes(entry);
   const Group = isOnSurface ? View : ListGroup;
   const closeSheet = (): void => setOpenSheet(null);
@@ -84,7 +86,11 @@ export function TimeboxActionRows({
             onPress={() => setOpenSheet('secondTimebox')}
           />
         )}
-        <ListRow icon="pencil" title={task ? 'Edit task' : 'Rename'} onPress={() => setOpenSheet('edit')} />
+        <ListRow
+          icon="pencil"
+          title={task ? 'Edit task' : 'Rename'}
+          onPress={() => (task ? onEditTask(task.id) : setOpenSheet('rename'))}
+        />
         <ListRow
           icon="trash"
           tone="danger"
@@ -118,10 +124,7 @@ export function TimeboxActionRows({
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'edit' && task && <TaskSheet taskId={task.id} onClose={closeSheet} />}
-      {openSheet === 'edit' && !task && (
-        <RenameTimeboxSheet timeboxId={id} title={title} onClose={closeSheet} />
-      )}
+      {openSheet === 'rename' && <RenameTimeboxSheet timeboxId={id} title={title} onClose={closeSheet} />}
     </View>
   );
 }

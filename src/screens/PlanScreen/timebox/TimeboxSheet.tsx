@@ -9,10 +9,16 @@ interface TimeboxSheetProps {
   /** Undefined once the timebox has left the day, such as when its task is deleted in a nested sheet. */
   entry: TimeboxEntry | undefined;
   schedule: DaySchedule;
+  onEditTask: (taskId: string) => void;
   onClose: () => void;
 }
 
-export function TimeboxSheet({ entry, schedule, onClose }: TimeboxSheetProps): ReactElement | null {
+export function TimeboxSheet({
+  entry,
+  schedule,
+  onEditTask,
+  onClose,
+}: TimeboxSheetProps): ReactElement | null {
   const isRemoved = entry === undefined;
   const closeSheet = useEffectEvent(onClose);
 
@@ -23,7 +29,13 @@ export function TimeboxSheet({ entry, schedule, onClose }: TimeboxSheetProps): R
   if (isRemoved) return null;
   return (
     <Sheet title={entry.title} onClose={onClose}>
-      <TimeboxActionRows entry={entry} schedule={schedule} isOnSurface onRemoved={onClose} />
+      <TimeboxActionRows
+        entry={entry}
+        schedule={schedule}
+        isOnSurface
+        onEditTask={onEditTask}
+        onRemoved={onClose}
+      />
     </Sheet>
   );
 }

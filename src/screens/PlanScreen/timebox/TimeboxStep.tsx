@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { ProposalBar } from '@/components/timeline/ProposalBar';
 import type { ProposedTimebox } from '@/components/timeline/boxes/ProposalBox';
 import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
@@ -42,6 +43,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
     useDayRecords([date], (records) => getPriorityTaskIds(records.listByDate('task', date))) ?? [];
   const isPro = useIsPro();
   const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(schedule);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
 
@@ -98,8 +100,14 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
         onPressTimebox={setOpenTimeboxId}
       />
       {openTimeboxId !== null && (
-        <TimeboxSheet entry={openEntry} schedule={schedule} onClose={() => setOpenTimeboxId(null)} />
+        <TimeboxSheet
+          entry={openEntry}
+          schedule={schedule}
+          onEditTask={setEditedTaskId}
+          onClose={() => setOpenTimeboxId(null)}
+        />
       )}
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </View>
   );
 }
