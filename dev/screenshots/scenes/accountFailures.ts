@@ -81,6 +81,17 @@ export const scenes: Scene[] = [
   { ...createKeptCopyScene('kept-copy-welcome', 'Sign out of this phone'), isMain: true },
   createKeptCopyScene('kept-copy-erase', 'Sign out of this phone', /^Erase the copy of/),
   {
+    name: 'refused-sign-in-erase',
+    account: 'free',
+    link: 'settings',
+    async prepare(page) {
+      await page.route('**/pullChanges', (route) =>
+        route.fulfill({ status: 401, json: { error: { status: 'UNAUTHENTICATED', message: 'Revoked' } } }),
+      );
+      await pressControls(page, 'Sync', 'Sync now', 'Erase this phone’s copy');
+    },
+  },
+  {
     name: 'sign-up-storage-full',
     account: 'none',
     async prepare(page) {

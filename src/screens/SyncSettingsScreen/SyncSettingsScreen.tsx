@@ -24,6 +24,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import type { SyncPhase, SyncStatus } from '@/sync/SyncStatus';
 
 import { PendingGroup } from './PendingGroup';
+import { RefusedSignInGroup } from './RefusedSignInGroup';
 import { RejectedRow } from './RejectedRow';
 
 const PHASE_EXPLANATIONS: Record<SyncPhase, string> = {
@@ -89,6 +90,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
             )}
           </EmptyState>
         </Card>
+        {status.phase === 'signInRequired' && <RefusedSignInGroup />}
         {!isGuest && (
           <ListGroup>
             <ListRow
