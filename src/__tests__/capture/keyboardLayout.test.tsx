@@ -2,15 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import { pressControl } from '@test/support/interactions';
-import { renderApp } from '@test/support/renderApp';
+import { renderApp, suspendApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
 import { BRAINSTORM_LINK, listRowTitles } from './captureActions';
 
+let services;
+
 beforeEach(async () => {
   useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 260 }));
-  await renderApp({
+  services = await renderApp({
     link: BRAINSTORM_LINK,
     seed: (context) => {
       seedTask(context, { title: 'Stamps' });
@@ -30,4 +33,10 @@ test('Done hides the keyboard', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await pressControl('Hide the keyboard');
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('the input stays mounted when midnight passes', async () => {
+  const input = screen.getByLabelText('Add a task');
+  await suspendApp(services, 15 * HOUR_MS);
+  expect(input).toBeOnTheScreen();
 });

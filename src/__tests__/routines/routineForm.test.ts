@@ -19,3 +19,12 @@ test.each(STARTER_ROUTINES)('accepts the starter $name', (starter) => {
   const steps = starter.steps.map((step, index) => ({ ...step, id: `step-${index}` }));
   expect(routineFormSchema.safeParse(createRoutineFields({ ...starter, steps })).success).toBe(true);
 });
+
+test.each([0, 40])('a routine that a merge left with %i steps can be saved', (stepCount) => {
+  const steps = Array.from({ length: stepCount }, (_, index) => ({
+    id: `step-${index}`,
+    title: 'Read',
+    minutes: 5,
+  }));
+  expect(routineFormSchema.safeParse(createRoutineFields({ steps })).success).toBe(true);
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
@@ -28,7 +29,10 @@ export function PhaseSegments({
   }
 
   return (
-    <View aria-hidden style={styles.segments}>
+    <View
+      aria-hidden
+      style={[styles.segments, countdown.phases.length > MAX_ROUTINE_STEP_COUNT && styles.denseSegments]}
+    >
       {countdown.phases.map(
         (segmentPhase, index) =>
           segmentPhase.kind === kind && (
@@ -47,6 +51,7 @@ export function PhaseSegments({
 
 const useStyles = createUseStyles((colors) => ({
   segments: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs + 2 },
+  denseSegments: { gap: 2 },
   track: {
     flex: 1,
     maxWidth: 44,

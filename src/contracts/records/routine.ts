@@ -15,7 +15,7 @@ export const routineFieldsSchema = z.object({
   isReminderOn: z.boolean(),
   /** 0 is Sunday. */
   days: z.array(z.int().min(0).max(6)).max(7),
-  /** The form limits the count. A merge of two devices' edits can leave more steps, or none. */
+  /** The editor limits the count. A merge of two devices' edits can leave more steps, or none. */
   steps: z.array(routineStepSchema),
   /** The date of the latest run, kept here so that the list reads no history. */
   lastRunDate: localDateSchema.nullish(),

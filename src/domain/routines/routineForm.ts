@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_COUNT, MAX_ROUTINE_STEP_MINUTES } from '@/contracts/limits';
+import { MAX_NAME_LENGTH, MAX_ROUTINE_STEP_MINUTES } from '@/contracts/limits';
 import { routineFieldsSchema, routineStepSchema } from '@/contracts/records/routine';
 
 const TOO_LONG_MESSAGE = `Keep it to ${MAX_NAME_LENGTH} characters.`;
@@ -11,18 +11,16 @@ export const routineFormSchema = routineFieldsSchema
   .pick({ startTime: true, isReminderOn: true, days: true })
   .extend({
     name: z.string().trim().min(1, 'Give the routine a name.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
-    steps: z
-      .array(
-        routineStepSchema.extend({
-          title: z.string().trim().min(1, 'Name this step.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
-          minutes: z
-            .int(MINUTES_MESSAGE)
-            .min(1, MINUTES_MESSAGE)
-            .max(MAX_ROUTINE_STEP_MINUTES, MINUTES_MESSAGE),
-        }),
-      )
-      .min(1)
-      .max(MAX_ROUTINE_STEP_COUNT),
+    // The editor's Add and Remove limit the count. A routine that a merge took outside it must still save.
+    steps: z.array(
+      routineStepSchema.extend({
+        title: z.string().trim().min(1, 'Name this step.').max(MAX_NAME_LENGTH, TOO_LONG_MESSAGE),
+        minutes: z
+          .int(MINUTES_MESSAGE)
+          .min(1, MINUTES_MESSAGE)
+          .max(MAX_ROUTINE_STEP_MINUTES, MINUTES_MESSAGE),
+      }),
+    ),
   })
   .refine(({ startTime, days }) => !startTime || days.length > 0, {
     path: ['days'],
