@@ -14,7 +14,7 @@ const versionedRequestSchema = z.object({ formatVersion: z.literal(FORMAT_VERSIO
 export const pushRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
-  /** The device has not pulled since its upgrade, so `records` can hold timestamps that the server has repaired. */
+  /** The device has not synced since its upgrade, so `records` can hold timestamps that the server has repaired. */
   hasFormat1Timestamps: z.boolean().optional(),
 });
 export const pullRequestSchema = versionedRequestSchema.extend({

@@ -29,8 +29,10 @@ const syncStateSchema = z.object({
   serverTimeOffsetMs: z.int(),
   /** In the device's time. */
   lastSyncedAt: instantSchema.nullable(),
-  /** The server's time of the last pull. Null until the first pull in format 2. */
+  /** The server's time of the last pull. */
   lastServerTime: instantSchema.nullable().default(null),
+  /** True from an upgrade, whose stored state lacks this field, until the server has corrected the records. */
+  hasFormat1Timestamps: z.boolean().default(true),
   entitlement: entitlementSchema.nullable().catch(null),
   hasDamagedData: z.boolean(),
   /** The local values when the last pull was sent. One that still has its hash predates any later Delete data. */
@@ -46,6 +48,7 @@ const INITIAL_SYNC_STATE: SyncState = {
   serverTimeOffsetMs: 0,
   lastSyncedAt: null,
   lastServerTime: null,
+  hasFormat1Timestamps: false,
   entitlement: null,
   hasDamagedData: false,
   valueHashesAtLastPull: {},

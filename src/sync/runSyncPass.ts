@@ -44,8 +44,7 @@ async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): 
   while (pendingRecords.length > 0) {
     assertNotAborted(signal);
     const records = takeBatch(pendingRecords, MAX_PUSH_RECORD_COUNT);
-    const { dataEpoch, lastServerTime } = syncState.getState();
-    const hasFormat1Timestamps = lastServerTime === null;
+    const { dataEpoch, hasFormat1Timestamps } = syncState.getState();
     const { rejectedRecords, corrections } = await api.pushChanges({
       dataEpoch,
       records,
@@ -63,12 +62,13 @@ async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): 
 
 async function pushChanges(context: SyncPassContext): Promise<void> {
   const { namespace } = context;
-  if (namespace.syncState.getState().lastServerTime === null) await markFutureRecordsDirty(namespace);
+  const { hasFormat1Timestamps } = namespace.syncState.getState();
+  if (hasFormat1Timestamps) await markFutureRecordsDirty(namespace);
   const correctionCount = await pushPendingRecords(context);
-  if (correctionCount === 0) return;
   // After a crash, an unsaved correction would be repeated with a later time and beat the edits since.
-  await namespace.records.flush();
-  await pushPendingRecords(context);
+  if (correctionCount > 0 || hasFormat1Timestamps) await namespace.records.flush();
+  if (hasFormat1Timestamps) await namespace.syncState.updateState({ hasFormat1Timestamps: false });
+  if (correctionCount > 0) await pushPendingRecords(context);
 }
 
 async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Promise<PullResponse> {

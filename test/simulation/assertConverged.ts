@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { omitDeletedText } from '@/contracts/deletedText';
+import { migrateRecord } from '@/contracts/migrateRecord';
 import { getRecordKey, isDeleted } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
 import { exportText } from '@test/support/transfer';
@@ -51,7 +52,7 @@ async function assertDeviceMatches(device, serverRecords) {
 }
 
 export async function assertConverged({ accounts, backend, devices, editLog }, uid) {
-  const serverRecords = backend.listRecords(uid);
+  const serverRecords = backend.listRecords(uid).map(migrateRecord);
   const otherUids = accounts.map((account) => account.uid).filter((otherUid) => otherUid !== uid);
   for (const record of serverRecords) {
     assert(validateRecord(record).isValid, `A merge made an invalid record: ${JSON.stringify(record)}`);

@@ -28,6 +28,8 @@ export function createDevice(simulation, name: string) {
     clockSkewMs: pickClockSkewMs(simulation.random),
     /** Set until the device upgrades to the real app. */
     format1Phone: null,
+    /** From the upgrade to the first pull, an edit's timestamp can be lowered with those of format 1. */
+    hasFormat1Timestamps: false,
     appProcess: undefined,
     /** The entries of the edit log and the text oracle that move into an account with the guest's records. */
     guestEdits: [],
@@ -65,7 +67,10 @@ export function createDevice(simulation, name: string) {
       storage: createFaultyStorage(simulation, storage, appProcess),
       functions: {
         callFunction(functionName, request, options) {
-          if (functionName === 'pullChanges') appProcess.pulledEpoch = request.dataEpoch;
+          if (functionName === 'pullChanges') {
+            appProcess.pulledEpoch = request.dataEpoch;
+            device.hasFormat1Timestamps = false;
+          }
           return faultyFunctions.callFunction(functionName, request, options).catch((error) => {
             if (error.code === 'failed-precondition') appProcess.hasStaleEpoch = true;
             throw error;

@@ -107,7 +107,7 @@ export function createFormat1Phone(
       guestTarget: null,
       namespacesByOwner: { [`user-${uid}`]: name },
     };
-    device.format1Phone = null;
+    Object.assign(device, { format1Phone: null, hasFormat1Timestamps: true });
     void device.storage.multiSet([
       ['tidebox-registry', JSON.stringify(registry)],
       [`${name}/manifest`, JSON.stringify({ dated: 1, later: 0, undated: 1 })],

@@ -28,6 +28,7 @@ async function logWrite(simulation, device, write) {
       (field) => record.fieldUpdatedAt[field] === record.updatedAt,
     );
     const isTimestampReplaced =
+      (device.hasFormat1Timestamps && record.id.startsWith('format1')) ||
       (hasDeterministicId(record) && !workspace.records.isHistoryLoaded()) ||
       (record.type === 'settings' && !user);
     const dataEpoch = getGuaranteedEpoch(simulation, appProcess, user);

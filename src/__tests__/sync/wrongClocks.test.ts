@@ -127,7 +127,10 @@ describe('a future timestamp that format 1 stored', () => {
 
     const { values } = upgradedPhone.storage;
     const [syncKey] = findStorageKeys(upgradedPhone, /\/sync$/);
-    values.set(syncKey, JSON.stringify({ ...JSON.parse(values.get(syncKey)), lastServerTime: undefined }));
+    values.set(
+      syncKey,
+      JSON.stringify({ ...JSON.parse(values.get(syncKey)), hasFormat1Timestamps: undefined }),
+    );
     upgradedPhone.connectivity.setOnline(false);
     await relaunchPhone(upgradedPhone);
     advanceClock();
@@ -157,6 +160,23 @@ describe('a future timestamp that format 1 stored', () => {
 
     const expectedTask = { title: 'Later', status: 'done' };
     expect(await syncBothPhones()).toMatchObject([expectedTask, expectedTask]);
+  });
+
+  test('does not lower the first edit of a new phone whose clock is ahead', async () => {
+    const fields = { defaultFocusMin: 50 };
+    backend.storeRecords(uid, [
+      createSyncRecord('settings', 'settings', { defaultFocusMin: 10 }, TEST_NOW + YEAR_MS),
+    ]);
+    skewMs = YEAR_MS / 2;
+    const newPhone = createPhone({ backend, clock: skewedClock });
+    await newPhone.launch();
+    const pushChanges = backend.failFunction('pushChanges');
+    await newPhone.manager.signIn(TEST_CREDENTIALS);
+    newPhone.records.write([{ operation: 'upsert', type: 'settings', id: 'settings', fields }]);
+    backend.registerFunction('pushChanges', pushChanges);
+    await newPhone.syncNow();
+
+    expect(newPhone.records.getRecord('settings', 'settings')).toMatchObject(fields);
   });
 
   test('still loses to the format 1 edit that replaced it', async () => {
