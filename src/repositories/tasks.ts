@@ -4,7 +4,6 @@ import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
 import { canHoldPriority } from '@/domain/tasks/priorities';
-import type { TaskEdits } from '@/domain/tasks/taskEdits';
 import type {
   DayReader,
   LaunchReader,
@@ -144,16 +143,15 @@ export function carryOverTasks(
   return writeTaskChanges(context.records, tasks, changes);
 }
 
-/** `edits` holds only the changed fields, so that another device's edits of the others survive. */
-export function editTask(context: WriteContext, task: Task, edits: Partial<TaskEdits>): TaskUndo {
-  const { date = task.date, status = task.status, notes, ...fields } = edits;
-  const changes = [
-    getTaskChange(task.id, notes === undefined ? fields : { ...fields, notes: notes || null }),
-    ...getEstimateTimeboxChanges(context, task, fields.estimateMin ?? task.estimateMin),
-    ...getMoveChanges(context, [task], date),
-    ...getStatusChanges(context, { ...task, date }, status),
-  ];
-  return writeTaskChanges(context.records, [task], changes);
+export function setTaskEstimate(context: WriteContext, task: Task, estimateMinutes: number): TaskUndo {
+  return writeTaskChanges(
+    context.records,
+    [task],
+    [
+      getTaskChange(task.id, { estimateMin: estimateMinutes }),
+      ...getEstimateTimeboxChanges(context, task, estimateMinutes),
+    ],
+  );
 }
 
 export function deleteTask(context: WriteContext, taskId: string): TaskUndo {

@@ -67,6 +67,10 @@ export function removeTimebox({ records }: WriteContext, id: string): Undo {
   return records.write([getRemoveTimeboxChange(id)]);
 }
 
+export function restoreTimebox({ records }: WriteContext, id: string): void {
+  records.write([{ operation: 'restore', type: 'timebox', id, fields: {} }]);
+}
+
 /** A moved timebox no longer includes the minutes of its sessions, which stay with the task. */
 export function applyDayShift(context: WriteContext, { moves, removals }: ShiftPlan): Undo {
   const sessions = moves.flatMap(({ entry }) => entry.sessions);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
-import { listDeletedItems } from '@/repositories/recentlyDeleted';
 import { removeTimebox } from '@/repositories/timeboxEdits';
 import { enterText, pressControl } from '@test/support/interactions';
 import { writeOnOtherPhone } from '@test/support/otherPhone';
@@ -46,6 +45,25 @@ describe('a rename', () => {
 
   test('can be restored after another phone removes the timebox', async () => {
     await writeOnOtherPhone(services, (phone) => removeTimebox(phone, 'lunch'));
-    expect(listDeletedItems(await readStoredRecords(services))).toMatchObject([{ title: 'Team lunch' }]);
+    await pressControl('Restore');
+    expect(await readTitle()).toBe('Team lunch');
+  });
+});
+
+describe('a new timebox’s name after process death', () => {
+  beforeEach(async () => {
+    await pressControl(/^Add at 09:00/);
+    await enterText('New task', 'Book dentist');
+    await relaunchApp(services, { link: LINK });
+    await pressControl(/^Add at 09:00/);
+  });
+
+  test('is kept', () => {
+    expect(screen.getByLabelText('New task')).toHaveDisplayValue('Book dentist');
+  });
+
+  test('can be discarded', async () => {
+    await pressControl('Draft, not saved yet. Discard');
+    expect(screen.getByLabelText('New task')).toHaveDisplayValue('');
   });
 });

@@ -2,7 +2,7 @@ import { listDates } from '@/domain/dates/calendarDates';
 import { formatProgress } from '@/domain/tasks/progress';
 import { closeDay } from '@/repositories/reflections';
 import { getDayCounts, getPeriodCounts } from '@/repositories/taskCounts';
-import { carryOverTasks, deleteTask, editTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
+import { carryOverTasks, deleteTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createAccountPhones, createGuestPhone, disposePhones, syncPhones } from '@test/support/phones';
 import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
@@ -84,7 +84,7 @@ describe('a task that the task sheet moves to tomorrow', () => {
   beforeEach(() => {
     [taskId] = seedTasks(1);
   });
-  const moveInSheet = () => editTask(phone, phone.records.getRecord('task', taskId), { date: TOMORROW });
+  const moveInSheet = () => moveTasks(phone, [taskId], TOMORROW);
 
   test('counts today if its timebox was missed', () => {
     seedTimebox(phone, { taskId, time: '07:00' });

@@ -1,5 +1,5 @@
 import { createTasks } from '@/repositories/taskCapture';
-import { editTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
+import { setTaskEstimate, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { checkTimebox, uncheckTimebox } from '@/repositories/timeboxChecks';
 import { createTimebox, moveTimebox } from '@/repositories/timeboxEdits';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
@@ -87,20 +87,20 @@ describe('a fixed time', () => {
 describe('a changed estimate', () => {
   test('resizes the only upcoming timebox', () => {
     placeTask('08:00-08:30', '14:00-14:30');
-    editTask(phone, getTask(), { estimateMin: 50 });
+    setTaskEstimate(phone, getTask(), 50);
     expect(describeTimeboxes(phone)).toEqual(['08:00-08:30 missed', '14:00-15:00 planned']);
   });
 
   test('leaves two upcoming timeboxes unchanged', () => {
     placeTask('10:00-10:30', '14:00-14:30');
-    editTask(phone, getTask(), { estimateMin: 90 });
+    setTaskEstimate(phone, getTask(), 90);
     expect(describeTimeboxes(phone)).toEqual(['10:00-10:30 planned', '14:00-14:30 planned']);
   });
 
   test('excludes a done sitting', () => {
     const [firstId] = placeTask('10:00-10:30', '14:00-14:30');
     checkTimebox(phone, firstId);
-    editTask(phone, getTask(), { estimateMin: 90 });
+    setTaskEstimate(phone, getTask(), 90);
     expect(describeTimeboxes(phone)).toEqual(['10:00-10:30 done', '14:00-15:00 planned']);
   });
 });

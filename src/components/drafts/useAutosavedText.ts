@@ -8,6 +8,7 @@ import { draftsValue, getDraftKey, removeDraft, saveDraft, type DraftTarget } fr
 
 interface AutosavedTextOptions {
   target: DraftTarget;
+  /** From a record hook, so that it changes in the same render as the input. */
   storedText: string;
   /** Its output is saved. Input that is too short for it restores the text from before the edit. */
   schema: z.ZodType<string, string>;

@@ -7,7 +7,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatListName, formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { toggleStar } from '@/repositories/taskRanking';
-import { carryOverTasks, deleteTask, editTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
+import { carryOverTasks, deleteTask, moveTasks, setTaskEstimate, setTaskStatus } from '@/repositories/tasks';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
 import { useShowTaskUndoToast } from './useShowTaskUndoToast';
@@ -51,7 +51,7 @@ export function useTaskActions(): TaskActions {
       setEstimate: (task, estimateMinutes) =>
         showUndoToast(
           `Set ${formatTaskNames([task])} to ${formatDuration(estimateMinutes)}`,
-          editTask(context, task, { estimateMin: estimateMinutes }),
+          setTaskEstimate(context, task, estimateMinutes),
         ),
       toggleStar(task) {
         const undo = toggleStar(context, task);

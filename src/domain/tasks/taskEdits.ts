@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
-import { taskFieldsSchema } from '@/contracts/records/task';
 import { toSingleLine } from '@/domain/text/splitLines';
 import { formatCount } from '@/domain/text/formatCount';
 
-/** The fields of the task sheet. */
-export const taskEditsSchema = taskFieldsSchema.pick({ date: true, estimateMin: true, status: true }).extend({
+/** The text fields of the task sheet. */
+export const taskEditsSchema = z.object({
   title: z
     .string()
     .overwrite(toSingleLine)
@@ -20,5 +19,3 @@ export const taskEditsSchema = taskFieldsSchema.pick({ date: true, estimateMin: 
     .trim()
     .max(MAX_NOTES_LENGTH, `Notes hold ${formatCount(MAX_NOTES_LENGTH, 'character')}.`),
 });
-
-export type TaskEdits = z.infer<typeof taskEditsSchema>;

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { Chip, SegmentedControl, Sheet, TextField } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
+import { useShowUndoToast } from '@/context/ToastContext';
 import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
 import { formatDayPrefix } from '@/domain/dates/formatting';
@@ -44,6 +46,8 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
   const [kind, setKind] = useState<'task' | 'reservation'>('task');
   const [task, setTask] = useState<Task | null>(null);
   const [text, setText] = useLocalValue(timeboxTitleDraftValue);
+  const [restoredText] = useState(text);
+  const showUndoToast = useShowUndoToast();
   const [startMinute, setStartMinute] = useState(initialMinute);
   const [durationMinutes, setDurationMinutes] = useState(DEFAULT_ESTIMATE_MINUTES);
 
@@ -59,6 +63,11 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
   function editTitle(nextText: string): void {
     setTask(null);
     setText(nextText);
+  }
+
+  function discardDraft(): void {
+    setText('');
+    showUndoToast('Draft discarded', () => setText(text));
   }
 
   function addTimebox(): void {
@@ -98,6 +107,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
         returnKeyType="done"
         onChangeText={editTitle}
       />
+      {text !== '' && text === restoredText && !selectedTask && <DraftBanner onDiscard={discardDraft} />}
       {kind === 'task' ? (
         <TaskChoices date={axis.date} selectedTaskId={task?.id} onSelect={selectTask} />
       ) : (

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { useAutosavedText } from '@/components/drafts/useAutosavedText';
 import { OtherVersions } from '@/components/sync/OtherVersions';
 import { Button, Sheet, TextField } from '@/components/ui';
-import { useShowUndoToast } from '@/context/ToastContext';
+import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
+import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { updateTimebox } from '@/repositories/timeboxEdits';
+import { restoreTimebox, updateTimebox } from '@/repositories/timeboxEdits';
 
 interface RenameTimeboxSheetProps {
   timeboxId: string;
@@ -16,15 +17,32 @@ interface RenameTimeboxSheetProps {
   onClose: () => void;
 }
 
-export function RenameTimeboxSheet({ timeboxId, title, onClose }: RenameTimeboxSheetProps): ReactElement {
+export function RenameTimeboxSheet({
+  timeboxId,
+  title: entryTitle,
+  onClose,
+}: RenameTimeboxSheetProps): ReactElement {
   const context = useWriteContext();
+  const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
+  // Inside another sheet, `entryTitle` arrives one commit after a keystroke.
+  const title = useRecords((records) => records.getRecord('timebox', timeboxId)?.title) ?? entryTitle;
   const name = useAutosavedText({
     target: { type: 'timebox', id: timeboxId, field: 'title' },
     storedText: title,
     schema: timeboxTitleSchema,
     saveText: (text) => updateTimebox(context, timeboxId, { title: text }),
   });
+
+  // Another device's removal of the timebox unmounts this sheet.
+  const offerRestore = useEffectEvent(() => {
+    if (context.records.getRecord('timebox', timeboxId)) return;
+    showToast({
+      message: `${formatTaskNames([{ title }])} was removed on another device`,
+      action: { label: 'Restore', onPress: () => restoreTimebox(context, timeboxId) },
+    });
+  });
+  useEffect(() => () => offerRestore(), []);
 
   function closeSheet(): void {
     onClose();
