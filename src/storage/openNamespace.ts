@@ -168,6 +168,7 @@ export async function openNamespace(
         commitRecords,
         getNow: estimateServerTime,
       }),
+      estimateServerTime,
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,
       loadDay,

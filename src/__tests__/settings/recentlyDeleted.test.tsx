@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteRoutine } from '@/repositories/routines';
 import { DAY_MS } from '@/storage/records/partitions';
+import { createFakeBackend } from '@test/fakes/createFakeBackend';
+import { createFakeClock } from '@test/fakes/createFakeClock';
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl } from '@test/support/interactions';
 import { deleteTask, isTextStored } from '@test/support/phones';
 import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
@@ -63,4 +66,13 @@ test('counts the days that are left', async () => {
   await pressControl('Recently deleted');
 
   expect(screen.getByText('Task · 20 days left')).toBeOnTheScreen();
+});
+
+test('counts the days by the server’s time once the phone’s clock is a year ahead', async () => {
+  const services = createFakeServices({ backend: createFakeBackend({ clock: createFakeClock() }) });
+  await renderApp({ services, account: 'free', seed: seedDeletedItems });
+  await relaunchApp(services, { afterMs: 365 * DAY_MS, link: 'settings' });
+  await pressControl('Recently deleted');
+
+  expect(screen.getByText('Task · 30 days left')).toBeOnTheScreen();
 });

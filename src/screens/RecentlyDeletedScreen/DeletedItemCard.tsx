@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, IconBadge, Typography } from '@/components/ui';
-import { useNow } from '@/context/TimeContext';
 import { DELETED_TEXT_RETENTION_DAYS } from '@/contracts/limits';
+import type { Instant } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DeletedItem } from '@/repositories/recentlyDeleted';
 import { DAY_MS } from '@/storage/records/partitions';
@@ -16,13 +16,19 @@ const TYPE_STYLES = {
 
 interface DeletedItemCardProps {
   item: DeletedItem;
+  serverTime: Instant;
   onRestore: () => void;
   onErase: () => void;
 }
 
-export function DeletedItemCard({ item, onRestore, onErase }: DeletedItemCardProps): ReactElement {
+export function DeletedItemCard({
+  item,
+  serverTime,
+  onRestore,
+  onErase,
+}: DeletedItemCardProps): ReactElement {
   const { label, icon, tone } = TYPE_STYLES[item.type];
-  const dayCount = Math.min(Math.ceil((item.expiresAt - useNow()) / DAY_MS), DELETED_TEXT_RETENTION_DAYS);
+  const dayCount = Math.min(Math.ceil((item.expiresAt - serverTime) / DAY_MS), DELETED_TEXT_RETENTION_DAYS);
   const isLastDay = dayCount <= 1;
   return (
     <Card style={styles.card}>

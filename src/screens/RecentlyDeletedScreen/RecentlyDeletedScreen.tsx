@@ -56,6 +56,7 @@ export function RecentlyDeletedScreen(): ReactElement {
   const today = useToday();
   const items = useHistoryRecords(useDeepSelector(listDeletedItems));
   const [itemsToErase, setItemsToErase] = useState<DeletedItem[] | null>(null);
+  const serverTime = context.records.estimateServerTime();
   const hasItems = items !== null && items.length > 0;
 
   function restoreItem(item: DeletedItem): void {
@@ -90,10 +91,12 @@ export function RecentlyDeletedScreen(): ReactElement {
       </StackHeader>
       <FlashList
         data={items}
+        extraData={serverTime}
         keyExtractor={({ type, id }) => `${type}:${id}`}
         renderItem={({ item }) => (
           <DeletedItemCard
             item={item}
+            serverTime={serverTime}
             onRestore={() => restoreItem(item)}
             onErase={() => setItemsToErase([item])}
           />

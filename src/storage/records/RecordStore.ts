@@ -1,5 +1,12 @@
 import type { RecordTypeWith } from '@/contracts/recordRules';
-import type { Entity, LocalDate, RecordFields, RecordType, WritableRecordType } from '@/contracts/records';
+import type {
+  Entity,
+  Instant,
+  LocalDate,
+  RecordFields,
+  RecordType,
+  WritableRecordType,
+} from '@/contracts/records';
 import type { SyncRecord } from '@/contracts/syncRecord';
 import type { OtherVersion } from '@/contracts/textVersions';
 import type { Interval } from '@/domain/dates/intervals';
@@ -84,9 +91,12 @@ export interface RecordStore extends RecordReader {
   /**
    * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
    * sets the given fields; `update` and `delete` skip a missing or deleted record. `delete` keeps the text for
-   * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing, if a record would fail its schema.
+   * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing,
+   * if a record would fail its schema.
    */
   write(changes: readonly RecordChange[]): Undo;
+  /** The clock of the records' timestamps. For a guest it is the device's. */
+  estimateServerTime: () => Instant;
   /** Loads one day ahead of the history. */
   loadDay(date: LocalDate): Promise<void>;
   /** Resolves when every earlier write and local value is stored, and rejects when storage fails. */
