@@ -63,6 +63,7 @@ export const scenes: Scene[] = [
       ]);
       await pressControls(page, 'Import this file');
       await page.getByText('1 item added.').waitFor();
+      await page.getByText('1 item added.').waitFor({ state: 'hidden' });
       const essay = createTask('essay', { title: 'Outline the history essay' }, EXPORTED_AT + 1);
       await pickExport(
         page,

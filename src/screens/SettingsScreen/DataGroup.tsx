@@ -39,7 +39,7 @@ export function DataGroup(): ReactElement {
         <ListRow
           icon="share-outline"
           title="Export my data"
-          subtitle="Your plans, history and settings in one file"
+          subtitle="Plans, history and settings"
           onPress={() => setOpenSheet('export')}
         />
         <ListRow
