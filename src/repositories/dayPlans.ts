@@ -4,10 +4,7 @@ import type { DayReader, RecordChange } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';
 
-export function getDayPlanChange(
-  date: LocalDate,
-  fields: Omit<RecordFields<'dayPlan'>, 'date'>,
-): RecordChange {
+function getDayPlanChange(date: LocalDate, fields: Omit<RecordFields<'dayPlan'>, 'date'>): RecordChange {
   return { operation: 'upsert', type: 'dayPlan', id: date, fields: { date, ...fields } };
 }
 

@@ -42,7 +42,8 @@ interface OtherVersionCardProps extends Pick<OtherVersionsProps, 'onTextChange'>
 }
 
 function getExplanation({ field }: OtherVersion, currentText: string): string {
-  if (field === 'title' || field === 'name') return `Two edits crossed, and this ${field} was set aside.`;
+  if (['title', 'name', 'label'].includes(field))
+    return `Two edits crossed, and this ${field} was set aside.`;
   if (!field.includes('.')) return 'Two edits crossed, and this one was set aside.';
   return currentText
     ? `Two edits crossed on the step “${currentText}”.`

@@ -90,6 +90,8 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
           <LengthRow task={task} />
         </View>
       )}
+      <OtherVersions type="task" id={task.id} field="steps" />
+      <OtherVersions type="task" id={task.id} field="label" />
     </Sheet>
   );
 }
