@@ -7,6 +7,7 @@ import { insightFieldsSchema } from './records/insight';
 import { routineFieldsSchema, routineRunFieldsSchema } from './records/routine';
 import { SETTINGS_ID, settingsFieldsSchema } from './records/settings';
 import { taskFieldsSchema } from './records/task';
+import { taskSeriesFieldsSchema } from './records/taskSeries';
 import { timeboxFieldsSchema } from './records/timebox';
 
 export interface RecordRules {
@@ -43,6 +44,12 @@ export const RECORD_RULES = {
     objectFields: ['carriedFrom'],
     partitionField: 'date',
     secondaryPartitionField: 'carriedFrom',
+  },
+  taskSeries: {
+    schema: taskSeriesFieldsSchema,
+    textFields: ['title', 'notes', 'label', 'steps'],
+    listFields: ['steps'],
+    mergeUnits: [['recurrence', 'startDate']],
   },
   timebox: {
     schema: timeboxFieldsSchema,

@@ -4,12 +4,14 @@ import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
 import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
+import { getTaskTemplate } from '@/domain/recurrence/seriesTemplate';
 import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
+import { getCreateSeriesChanges } from './taskSeries';
 import { getCreateTimeboxChange, listTaskTimeboxes } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
@@ -48,7 +50,7 @@ export function getDraftTiming({ records, clock }: WriteContext): DraftTiming {
 }
 
 /**
- * Appends `drafts` in order, with their timeboxes, in one write. A draft with no day goes to `listDate`. A task
+ * Appends `drafts` in order, with their timeboxes and series, in one write. A draft with no day goes to `listDate`. A task
  * or timebox that is already stored under the draft's id in `taskIds` stays as it is.
  */
 export function createTasks(
@@ -93,6 +95,11 @@ export function createTasks(
     if (notes) fields.notes = notes;
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
+    if (draft.recurrence && date) {
+      const time = interval && { startTime: draft.startTime, timeboxMinutes: getDurationMinutes(interval) };
+      const template = { ...getTaskTemplate(fields), ...time };
+      changes.push(...getCreateSeriesChanges(context, id, template, draft.recurrence, date));
+    }
 
     const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
     return { id, title, date, isStarRefused: isStarred && !priority, duplicate };

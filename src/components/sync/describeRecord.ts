@@ -3,6 +3,7 @@ import type { RecordReader } from '@/storage/records/RecordStore';
 
 const TYPE_NAMES: Record<string, string> = {
   task: 'Task',
+  taskSeries: 'Repeating task',
   timebox: 'Timebox',
   focusSession: 'Focus session',
   routine: 'Routine',

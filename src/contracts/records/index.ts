@@ -11,6 +11,7 @@ export type RecordFields<Type extends RecordType> = z.infer<(typeof RECORD_RULES
 export type Entity<Type extends RecordType> = Readonly<RecordFields<Type> & { id: string }>;
 
 export type Task = Entity<'task'>;
+export type TaskSeries = Entity<'taskSeries'>;
 export type Timebox = Entity<'timebox'>;
 export type FocusSession = Entity<'focusSession'>;
 export type Routine = Entity<'routine'>;

@@ -7,7 +7,7 @@ import {
   MAX_TITLE_LENGTH,
   MIN_ESTIMATE_MINUTES,
 } from '../limits';
-import { instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
+import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
 export const MAX_LABEL_LENGTH = 30;
 
@@ -34,6 +34,12 @@ export const taskFieldsSchema = z.object({
   icon: z.string().min(1).max(40).nullish(),
   /** The editor limits the count. A merge of two devices' edits can leave more. */
   steps: z.array(taskStepSchema).optional(),
+  /** Set on an occurrence of a repeating task, with the date for which its series made it. */
+  seriesId: recordIdSchema.nullish(),
+  occurrenceDate: localDateSchema.nullish(),
+  /** Only in a series that repeats after it is done: the occurrence's number, and when it was done or dropped. */
+  occurrenceIndex: countSchema.nullish(),
+  closedDate: localDateSchema.nullish(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
   estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),

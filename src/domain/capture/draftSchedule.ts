@@ -3,6 +3,7 @@ import type { Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getFirstDate } from '@/domain/recurrence/recurrenceDates';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { WorkingHours } from '@/domain/dates/workingHours';
@@ -10,13 +11,18 @@ import { truncateText } from '@/domain/text/truncateText';
 
 import type { Capture, ParsedTaskDraft } from './parseCapture';
 
-/** A time needs a day, so a timed draft typed into Later goes to `today`. */
+/** A time needs a day, so a timed draft typed into Later goes to `today`. So does a repeating one, up to its first date. */
 export function getDraftDate(
   draft: ParsedTaskDraft,
   listDate: LocalDate | null,
   today: LocalDate,
 ): LocalDate | null {
+  if (draft.recurrence) return getFirstDate(draft.recurrence, draft.date ?? listDate ?? today);
   return draft.date ?? listDate ?? (draft.startTime ? today : null);
+}
+
+function getTimedDate(draft: ParsedTaskDraft, defaultDate: LocalDate): LocalDate {
+  return getDraftDate(draft, defaultDate, defaultDate) ?? defaultDate;
 }
 
 export interface DraftTiming {
@@ -37,7 +43,9 @@ export function getDraftInterval(
 
 /** The days on which `drafts` create timeboxes. */
 export function listTimedDates(drafts: readonly ParsedTaskDraft[], defaultDate: LocalDate): LocalDate[] {
-  return [...new Set(drafts.filter((draft) => draft.startTime).map((draft) => draft.date ?? defaultDate))];
+  return [
+    ...new Set(drafts.filter((draft) => draft.startTime).map((draft) => getTimedDate(draft, defaultDate))),
+  ];
 }
 
 export interface TimeConflict {
@@ -57,7 +65,7 @@ export function listTimeConflicts(
   const occupiedIntervals = [...busyIntervals];
   return drafts.flatMap((draft, index) => {
     const partId = draftParts[index]?.find(({ kind }) => kind === 'time')?.id;
-    const interval = getDraftInterval(draft, draft.date ?? defaultDate, timing);
+    const interval = getDraftInterval(draft, getTimedDate(draft, defaultDate), timing);
     if (!partId || !interval || draft.isDone) return [];
     const overlaps = listOverlaps(interval, occupiedIntervals);
     if (overlaps.length > 0) return { title: draft.title, partId, overlaps };

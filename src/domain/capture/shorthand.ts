@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime } from '@/contracts/records';
+import type { Recurrence } from '@/contracts/records/recurrence';
 
 export type ShorthandKind = 'duration' | 'day' | 'time' | 'star';
 
@@ -7,6 +8,7 @@ export interface ShorthandFields {
   date?: LocalDate;
   startTime?: LocalTime;
   isStarred?: boolean;
+  recurrence?: Recurrence;
 }
 
 export interface ShorthandMatch {

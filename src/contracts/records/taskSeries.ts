@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { MAX_TIMEBOX_MINUTES, MIN_TIMEBOX_MINUTES } from '../limits';
+import { instantSchema, localDateSchema, localTimeSchema } from './primitives';
+import { recurrenceSchema } from './recurrence';
+import { taskFieldsSchema } from './task';
+
+/** The template and the schedule of a repeating task. */
+export const taskSeriesFieldsSchema = taskFieldsSchema
+  .pick({ notes: true, label: true, color: true, icon: true, steps: true, estimateMin: true })
+  .extend({
+    /** Null once the series is deleted. */
+    title: taskFieldsSchema.shape.title.nullable(),
+    /** The wall-clock start and the length of each occurrence's fixed timebox. */
+    startTime: localTimeSchema.nullish(),
+    timeboxMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
+    recurrence: recurrenceSchema,
+    /** The date of the task on which `recurrence` was set. Only later occurrences are generated. */
+    startDate: localDateSchema,
+    /** The date of the occurrence that was deleted with the following ones. */
+    deletedFrom: localDateSchema.nullish(),
+    createdAt: instantSchema,
+  });

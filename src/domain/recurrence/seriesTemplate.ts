@@ -1,0 +1,21 @@
+import type { RecordFields, Task } from '@/contracts/records';
+
+type TaskTemplate = Pick<Task, 'title' | 'notes' | 'label' | 'color' | 'icon' | 'steps' | 'estimateMin'>;
+export type TimeTemplate = Pick<RecordFields<'taskSeries'>, 'startTime' | 'timeboxMinutes'>;
+
+/** The values that a series gives to each occurrence. */
+export type SeriesTemplate = TaskTemplate & TimeTemplate;
+
+/** The values that a task and a series share. An unset one is null, and no step is checked. */
+export function getTaskTemplate(source: TaskTemplate): TaskTemplate {
+  const { title, notes = null, label = null, color = null, icon = null, steps = [], estimateMin } = source;
+  return {
+    title,
+    notes,
+    label,
+    color,
+    icon,
+    estimateMin,
+    steps: steps.map((step) => ({ id: step.id, title: step.title })),
+  };
+}
