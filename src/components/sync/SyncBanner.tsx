@@ -12,7 +12,7 @@ export function SyncBanner(): ReactElement | null {
   const status = useSyncStatus();
   const { icon, message, severity } = describeSyncStatus(status);
   if (severity !== 'error' && hasHeldChanges(status))
-    return <HeldChangesBanner notice={status.deletionNotice} />;
+    return <HeldChangesBanner key={status.deletionNotice.id} notice={status.deletionNotice} />;
   if (severity === 'info') return null;
   if (severity === 'warning') return <Banner icon={icon} message={message} />;
   const action = { label: 'Details', onPress: () => navigation.navigate('SyncSettings') };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { describeSyncStatus } from '@/components/sync/describeSyncStatus';
+import { describeSyncStatus, hasHeldChanges } from '@/components/sync/describeSyncStatus';
+import { HeldChangesBanner } from '@/components/sync/HeldChangesBanner';
 import {
   Button,
   Card,
@@ -90,6 +91,9 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
             )}
           </EmptyState>
         </Card>
+        {hasHeldChanges(status) && (
+          <HeldChangesBanner key={status.deletionNotice.id} notice={status.deletionNotice} />
+        )}
         {status.phase === 'signInRequired' && <RefusedSignInGroup />}
         {!isGuest && (
           <ListGroup>
