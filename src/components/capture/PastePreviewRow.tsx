@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Typography } from '@/components/ui';
-import type { ShorthandPart, ParsedTaskDraft } from '@/domain/capture/parseCapture';
+import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
+import type { ShorthandPart } from '@/domain/capture/shorthand';
 import { spacing } from '@/theme';
 
 import { ShorthandChips } from './ShorthandChips';

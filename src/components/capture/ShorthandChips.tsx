@@ -3,8 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip, type IconName } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
-import type { ShorthandPart } from '@/domain/capture/parseCapture';
-import type { ShorthandKind } from '@/domain/capture/shorthand';
+import type { ShorthandKind, ShorthandPart } from '@/domain/capture/shorthand';
 import { formatDuration, formatRelativeDate } from '@/domain/dates/formatting';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { spacing } from '@/theme';

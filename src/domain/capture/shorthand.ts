@@ -16,3 +16,20 @@ export interface ShorthandMatch {
   /** Null when the phrase has the form of `kind` but its value is out of range or ambiguous. */
   fields: ShorthandFields | null;
 }
+
+/** A recognised phrase of a line. */
+export interface ShorthandPart {
+  id: string;
+  kind: ShorthandKind;
+  fields: ShorthandFields;
+  /** The fields are not applied and the phrase stays in the title, until `id` is in `acceptedIds`. */
+  isSuggestion?: boolean;
+}
+
+export interface CaptureOptions {
+  today: LocalDate;
+  /** The ids of the parts and headings that stay text. */
+  literalIds?: readonly string[];
+  /** The ids of the suggestions to apply. */
+  acceptedIds?: readonly string[];
+}
