@@ -1,5 +1,6 @@
 import { omitDeletedText } from '@/contracts/deletedText';
 import { mergeRecords } from '@/contracts/mergeRecords';
+import { createSyncRecord } from '@/contracts/syncRecord';
 import { validateRecord } from '@/contracts/validateRecord';
 import {
   createAccountPhones,
@@ -95,5 +96,38 @@ describe('omitDeletedText', () => {
 
   test('returns a record whose import clears nothing', () => {
     expect(mergeRecords(deletedRecord, omitDeletedText(deletedRecord))).toBe(deletedRecord);
+  });
+});
+
+describe('erasing a routine of format 1', () => {
+  const createSteps = (title) => [{ id: 'step', title, minutes: 5 }];
+
+  beforeEach(async () => {
+    const fields = {
+      name: 'Morning',
+      isReminderOn: false,
+      days: [],
+      createdAt: 1,
+      steps: createSteps('Seen step'),
+    };
+    backend.storeRecords(uid, [createSyncRecord('routine', 'routine', fields, 1)]);
+    await phoneA.syncNow();
+    phoneA.records.write([{ operation: 'erase', type: 'routine', id: 'routine' }]);
+    await phoneA.syncNow();
+  });
+
+  test('clears its steps on the server', () => {
+    expect(JSON.stringify(backend.listRecords(uid))).not.toContain('Seen step');
+  });
+
+  test('leaves the steps that a format 1 phone had not sent', async () => {
+    backend.storeRecords(uid, [
+      createSyncRecord('routine', 'routine', { steps: createSteps('Unseen step') }, 2),
+    ]);
+    await phoneA.syncNow();
+
+    expect(phoneA.records.listRestorableRecords()).toMatchObject([
+      { fields: { steps: createSteps('Unseen step') } },
+    ]);
   });
 });

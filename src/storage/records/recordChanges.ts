@@ -54,7 +54,15 @@ function eraseRecord(record: SyncRecord, origin: WriteOrigin): SyncRecord {
   const clearedText = Object.fromEntries(
     listTextFields(record.type, record.fields).map((field) => [field, null]),
   );
-  const clearedRecord = writeFields(record, { ...clearedText, deleted: true }, origin);
+  // The step array of format 1 has no slots. It keeps its timestamp, so that an unseen later array survives.
+  const clearedArrays = Object.keys(clearedText)
+    .filter((field) => Array.isArray(record.fields[field]))
+    .map((field) => [field, null]);
+  const recordWithoutArrays =
+    clearedArrays.length > 0
+      ? { ...record, fields: { ...record.fields, ...Object.fromEntries(clearedArrays) } }
+      : record;
+  const clearedRecord = writeFields(recordWithoutArrays, { ...clearedText, deleted: true }, origin);
   return listOtherVersions(clearedRecord).reduce(removeVersion, clearedRecord);
 }
 
