@@ -35,6 +35,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       title="Delete your account?"
       message="This erases your account and everything in it. It can’t be undone, and it doesn’t cancel a subscription in your app store. Your other phones keep their copies until you erase them there."
       confirmLabel="Delete my account"
+      // After an unanswered request, "Cancel" would promise to stop it.
+      cancelLabel={deletion.isError ? 'Back to Settings' : undefined}
       isDestructive
       isLoading={deletion.isPending}
       error={error && !isPasswordWrong ? getDeletionErrorMessage(error, 'account') : undefined}

@@ -39,6 +39,8 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }): ReactElem
       title="Delete all your data?"
       message={message}
       confirmLabel="Delete everything"
+      // After an unanswered request, "Cancel" would promise to stop it.
+      cancelLabel={deletion.isError ? 'Back to Settings' : undefined}
       isDestructive
       isLoading={deletion.isPending}
       error={deletion.error ? getDeletionErrorMessage(deletion.error, 'data') : undefined}

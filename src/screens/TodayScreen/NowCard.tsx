@@ -10,6 +10,7 @@ import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { useIsFirstSyncPending } from '@/hooks/store/useSyncStatus';
 
 import { ActiveTimerCard } from './ActiveTimerCard';
 
@@ -21,6 +22,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
   const now = useNow();
   const isNarrowWindow = useIsNarrowWindow();
   const formatTime = useFormatTime();
+  const emptyStatus = useIsFirstSyncPending() ? 'No timebox here yet' : 'No timebox ahead';
   const timeboxEntries = listTimeboxEntries(entries);
   const timebox = getCurrentOrNextTimebox(
     timeboxEntries.filter(({ status }) => status !== 'done').map((entry) => entry.timebox),
@@ -45,7 +47,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
           />
         )
       }
-      status={timeboxTimeText ?? 'No timebox ahead'}
+      status={timeboxTimeText ?? emptyStatus}
       title={entry?.title ?? 'Start focus'}
       detail={getNextEntryLabel(entries, entry, now, formatTime)}
       tone={tone}
