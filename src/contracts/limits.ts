@@ -7,7 +7,7 @@ export const MAX_WEEKLY_TITLE_LENGTH = 40;
 
 export const MAX_PRIORITY_COUNT = 3;
 export const MIN_ESTIMATE_MINUTES = 5;
-export const MAX_ESTIMATE_MINUTES = 480;
+export const MAX_ESTIMATE_MINUTES = 6000;
 export const DEFAULT_ESTIMATE_MINUTES = 30;
 export const MIN_TIMEBOX_MINUTES = 15;
 export const MAX_TIMEBOX_MINUTES = 1440;

@@ -2,6 +2,7 @@ import type { LocalDate, LocalTime, Task } from '@/contracts/records';
 import { getDraftInterval } from '@/domain/capture/draftSchedule';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getLocalTime } from '@/domain/dates/wallClock';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
@@ -20,12 +21,14 @@ function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined
     (details) => details.isOnTaskDay && details.timebox.isFixed,
   )?.timebox;
   if (!timebox) {
-    return task.fixedTime ? { startTime: task.fixedTime, durationMinutes: task.estimateMin } : undefined;
+    return task.fixedTime
+      ? { startTime: task.fixedTime, durationMinutes: getSittingMinutes(task) }
+      : undefined;
   }
   return {
     startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
     // A completed session can have cut a done timebox short.
-    durationMinutes: timebox.status === 'done' ? task.estimateMin : getDurationMinutes(timebox),
+    durationMinutes: timebox.status === 'done' ? getSittingMinutes(task) : getDurationMinutes(timebox),
   };
 }
 
@@ -44,7 +47,7 @@ export function getFixedTimeChanges(
   const { records, clock } = context;
   const { workingHours } = getSettings(records);
   const timing = { now: clock.getNow(), timeZone: clock.getTimeZone(), workingHours };
-  const draft = { title: task.title, startTime, estimateMin: durationMinutes };
+  const draft = { title: task.title, startTime, timeboxMinutes: durationMinutes };
   const interval = date && getDraftInterval(draft, date, timing);
 
   if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {

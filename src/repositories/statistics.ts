@@ -7,6 +7,7 @@ import {
   type Statistics,
   type TaskTime,
 } from '@/domain/statistics/statistics';
+import { getEstimateMinutes } from '@/domain/tasks/taskLength';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { listDaySessions } from './focusSessions';
@@ -25,12 +26,12 @@ function getEstimateErrorMinutes({ estimatedMinutes, actualMin }: TaskTime): num
 function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
   return range.days
     .flatMap(({ date }) => records.listByDate('task', date))
-    .filter(({ status }) => status === 'done')
-    .map(({ id, title, estimateMin }) => ({
-      taskId: id,
-      title,
-      estimatedMinutes: estimateMin,
-      actualMin: sumBy(records.listByIndex(focusSessionsByTask, id), ({ actualMin }) => actualMin),
+    .filter(({ status, estimateMin }) => status === 'done' && estimateMin)
+    .map((task) => ({
+      taskId: task.id,
+      title: task.title,
+      estimatedMinutes: getEstimateMinutes(task),
+      actualMin: sumBy(records.listByIndex(focusSessionsByTask, task.id), ({ actualMin }) => actualMin),
     }))
     .filter(({ actualMin }) => actualMin > 0)
     .sort((first, second) => getEstimateErrorMinutes(second) - getEstimateErrorMinutes(first));

@@ -1,4 +1,3 @@
-import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { LocalDate, RecordFields } from '@/contracts/records';
 import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
@@ -79,7 +78,16 @@ export function createTasks(
 
   const changes: RecordChange[] = [];
   const addedTasks = drafts.flatMap((draft, index): AddedTask | [] => {
-    const { title, notes, isStarred = false, isDone = false, estimateMin = DEFAULT_ESTIMATE_MINUTES } = draft;
+    const {
+      title,
+      notes,
+      isStarred = false,
+      isDone = false,
+      estimateMin,
+      dueDate,
+      label,
+      steps = [],
+    } = draft;
     const id = taskIds[index] ?? createId();
     const date = getDraftDate(draft, listDate, today);
     const interval = getDraftInterval(draft, date ?? today, timing);
@@ -91,8 +99,12 @@ export function createTasks(
     const { order, freePriorities } = advanceCursor(date);
     const priority = isStarred ? freePriorities.shift() : undefined;
     const status = isDone ? 'done' : 'open';
-    const fields: RecordFields<'task'> = { title, date, order, estimateMin, status, createdAt };
+    const fields: RecordFields<'task'> = { title, date, order, status, createdAt };
     if (notes) fields.notes = notes;
+    if (estimateMin) fields.estimateMin = estimateMin;
+    if (dueDate) fields.dueDate = dueDate;
+    if (label) fields.label = label;
+    if (steps.length > 0) fields.steps = steps.map((stepTitle) => ({ id: createId(), title: stepTitle }));
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
     if (draft.recurrence && date) {

@@ -1,6 +1,7 @@
 import type { LocalDate, LocalTime, Task, Timebox } from '@/contracts/records';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
 import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
@@ -36,7 +37,7 @@ export function getTaskInterval(
   const { timeZone, workingHours } = getDraftTiming(context);
   return getTimeboxInterval(
     getPlanningInstant(date, startTime, workingHours, timeZone),
-    timebox ? getDurationMinutes(timebox) : roundUpDuration(task.estimateMin),
+    timebox ? getDurationMinutes(timebox) : roundUpDuration(getSittingMinutes(task)),
   );
 }
 

@@ -1,4 +1,3 @@
-import { MAX_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { LocalDate, Timebox } from '@/contracts/records';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
@@ -39,7 +38,7 @@ export function createTaskWithTimebox(
   date: LocalDate,
   interval: Interval,
 ): Undo {
-  const estimateMin = Math.min(getDurationMinutes(interval), MAX_ESTIMATE_MINUTES);
+  const estimateMin = getDurationMinutes(interval);
   const { addedTasks, undo: undoTask } = createTasks(context, [{ title, estimateMin }], date);
   const timeboxUndos = addedTasks.map(({ id }) => createTimebox(context, { taskId: id }, interval));
   return combineUndos([undoTask, ...timeboxUndos]);

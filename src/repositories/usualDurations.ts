@@ -1,5 +1,6 @@
 import type { Task } from '@/contracts/records';
 import { getSimilarityKey, getUsualDurationMinutes } from '@/domain/arrange/usualDuration';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
@@ -22,6 +23,6 @@ export function addUsualDurations(
   );
   return tasks.map((task) => ({
     ...task,
-    durationMinutes: durationByKey.get(getSimilarityKey(task.title)) ?? task.estimateMin,
+    durationMinutes: durationByKey.get(getSimilarityKey(task.title)) ?? getSittingMinutes(task),
   }));
 }

@@ -190,7 +190,7 @@ describe('an ambiguous phrase stays in the title', () => {
     'Run 400m',
     'Swim 100m',
     'Plank 4 min',
-    'Fast 9h 30m',
+    'Fast 120 hours',
     'Rope 1.5m',
     'Revise 2 x 25 min',
     'Revise 20-30 min',

@@ -50,8 +50,8 @@ describe('adding', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  test('a task with no duration has an estimate of 30 minutes', () => {
-    expect(addTasks(phone, 'Stamps')).toMatchObject([{ estimateMin: 30 }]);
+  test('a task with no duration stores no estimate', () => {
+    expect(addTasks(phone, 'Stamps')[0]).not.toHaveProperty('estimateMin');
   });
 
   test('a time creates a fixed timebox, rounded up to the grid', () => {

@@ -44,7 +44,7 @@ export function TaskRowText({
   const details = [
     task.status === 'dropped' && 'Dropped',
     listName ?? (timebox ? formatTime(timebox.start) : fixedTime),
-    formatDuration(task.estimateMin),
+    task.estimateMin && formatDuration(task.estimateMin),
   ].filter(Boolean);
   const accessibilityDetails = [isStarred && 'Priority', ...details, task.notes && 'Has notes'].filter(
     Boolean,

@@ -24,7 +24,8 @@ export function UnfinishedTaskRow({ task, targetDate }: UnfinishedTaskRowProps):
         {task.title}
       </Typography>
       <Typography variant="caption" tone="secondary">
-        {formatListName(task.date, today)} · {formatDuration(task.estimateMin)}
+        {formatListName(task.date, today)}
+        {task.estimateMin ? ` · ${formatDuration(task.estimateMin)}` : null}
       </Typography>
       <UnfinishedTaskActions tasks={[task]} targetDate={targetDate} />
     </View>

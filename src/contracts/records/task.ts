@@ -42,7 +42,8 @@ export const taskFieldsSchema = z.object({
   closedDate: localDateSchema.nullish(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
-  estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES),
+  /** Stored only when the user sets it. */
+  estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES).nullish(),
   status: z.enum(['open', 'done', 'dropped']),
   createdAt: instantSchema,
 });

@@ -1,4 +1,4 @@
-import { DEFAULT_ESTIMATE_MINUTES, MAX_TITLE_LENGTH } from '@/contracts/limits';
+import { MAX_TITLE_LENGTH } from '@/contracts/limits';
 import type { Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
@@ -7,6 +7,7 @@ import { getFirstDate } from '@/domain/recurrence/recurrenceDates';
 import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { WorkingHours } from '@/domain/dates/workingHours';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { truncateText } from '@/domain/text/truncateText';
 
 import type { Capture, ParsedTaskDraft } from './parseCapture';
@@ -38,7 +39,10 @@ export function getDraftInterval(
 ): Interval | null {
   if (!draft.startTime) return null;
   const start = getPlanningInstant(date, draft.startTime, timing.workingHours, timing.timeZone);
-  return { start, end: start + roundUpDuration(draft.estimateMin ?? DEFAULT_ESTIMATE_MINUTES) * MINUTE_MS };
+  return {
+    start,
+    end: start + roundUpDuration(draft.timeboxMinutes ?? getSittingMinutes(draft)) * MINUTE_MS,
+  };
 }
 
 /** The days on which `drafts` create timeboxes. */

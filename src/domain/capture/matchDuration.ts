@@ -19,7 +19,7 @@ const WRITTEN_DURATIONS = new Map([
   ['for an hour', 60],
 ]);
 
-export function isValidEstimate(totalMinutes: number): boolean {
+function isValidEstimate(totalMinutes: number): boolean {
   return totalMinutes >= MIN_ESTIMATE_MINUTES && totalMinutes <= MAX_ESTIMATE_MINUTES;
 }
 

@@ -1,7 +1,11 @@
+import { MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 import { MINUTES_PER_DAY, toLocalTime } from '@/domain/dates/wallClock';
+import { isLongTask } from '@/domain/tasks/taskLength';
 
-import { isValidEstimate } from './matchDuration';
 import type { ShorthandMatch } from './shorthand';
+
+/** A longer range is more likely a misread one. */
+const MAX_RANGE_MINUTES = 480;
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** "3:30" usually means the afternoon but may not, so a shorter hour needs "am", "pm" or a leading zero. */
@@ -87,10 +91,15 @@ function matchRange(phrase: string): ShorthandMatch | null {
   // In "9:00 - 2 eggs" the number belongs to the title.
   if (!start || !end || !isExplicitTime(end)) return null;
   const range = resolveRange(start, end);
-  if (!range || !isValidEstimate(range.durationMinutes)) return { kind: 'time', fields: null };
+  if (!range || range.durationMinutes < MIN_ESTIMATE_MINUTES || range.durationMinutes > MAX_RANGE_MINUTES)
+    return { kind: 'time', fields: null };
   return {
     kind: 'time',
-    fields: { startTime: toLocalTime(range.startMinute), estimateMin: range.durationMinutes },
+    fields: {
+      startTime: toLocalTime(range.startMinute),
+      estimateMin: range.durationMinutes,
+      ...(isLongTask({ estimateMin: range.durationMinutes }) && { timeboxMinutes: range.durationMinutes }),
+    },
   };
 }
 

@@ -15,6 +15,8 @@ export interface ParsedTaskDraft extends ShorthandFields {
   title: string;
   notes?: string;
   isDone?: boolean;
+  /** The titles of the steps, in order. */
+  steps?: string[];
 }
 
 export interface SkippedHeading {

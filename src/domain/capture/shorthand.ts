@@ -5,7 +5,11 @@ export type ShorthandKind = 'duration' | 'day' | 'time' | 'star';
 
 export interface ShorthandFields {
   estimateMin?: number;
+  /** Overrides the sitting of a long task, as for the range "9:00-17:00". */
+  timeboxMinutes?: number;
   date?: LocalDate;
+  dueDate?: LocalDate;
+  label?: string;
   startTime?: LocalTime;
   isStarred?: boolean;
   recurrence?: Recurrence;

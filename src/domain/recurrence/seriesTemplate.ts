@@ -8,7 +8,15 @@ export type SeriesTemplate = TaskTemplate & TimeTemplate;
 
 /** The values that a task and a series share. An unset one is null, and no step is checked. */
 export function getTaskTemplate(source: TaskTemplate): TaskTemplate {
-  const { title, notes = null, label = null, color = null, icon = null, steps = [], estimateMin } = source;
+  const {
+    title,
+    notes = null,
+    label = null,
+    color = null,
+    icon = null,
+    steps = [],
+    estimateMin = null,
+  } = source;
   return {
     title,
     notes,

@@ -1,6 +1,8 @@
 import type { DayPlan, LocalDate, Task } from '@/contracts/records';
 import { clamp } from '@/utils/clamp';
 
+import { getSittingMinutes } from './taskLength';
+
 export interface Progress {
   /** Excludes the dropped tasks. */
   plannedCount: number;
@@ -47,6 +49,7 @@ export function formatProgress({ plannedCount, doneCount, droppedCount }: Progre
   return `${doneCount === plannedCount ? `${doneCount} done` : doneText}, ${droppedText}`;
 }
 
+/** The time that `tasks` take on one day, where a long task counts one sitting. */
 export function sumEstimateMinutes(tasks: readonly Task[]): number {
-  return tasks.reduce((totalMinutes, task) => totalMinutes + task.estimateMin, 0);
+  return tasks.reduce((totalMinutes, task) => totalMinutes + getSittingMinutes(task), 0);
 }

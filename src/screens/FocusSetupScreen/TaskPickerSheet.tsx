@@ -51,7 +51,7 @@ export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPicke
             key={task.id}
             icon={getTitleIcon(task.title)}
             title={task.title}
-            subtitle={formatDuration(task.estimateMin)}
+            subtitle={task.estimateMin ? formatDuration(task.estimateMin) : undefined}
             isSelected={task.id === selectedTaskId}
             onPress={() => onSelect(task.id)}
           />

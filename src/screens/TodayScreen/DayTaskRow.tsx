@@ -37,9 +37,11 @@ export function DayTaskRow({ task, isPriority, onEdit, onPlace }: DayTaskRowProp
         </Typography>
         <View style={styles.details}>
           {isPriority && <Icon name="star" size={13} tone="priority" />}
-          <Typography variant="caption" tone="secondary">
-            {formatDuration(task.estimateMin)}
-          </Typography>
+          {task.estimateMin ? (
+            <Typography variant="caption" tone="secondary">
+              {formatDuration(task.estimateMin)}
+            </Typography>
+          ) : null}
           <PendingMark type="task" id={task.id} />
         </View>
       </PressableArea>

@@ -4,6 +4,7 @@ import { DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
 import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
+import { getEstimateMinutes } from '@/domain/tasks/taskLength';
 
 import { useTaskActions } from '../useTaskActions';
 import { PropertyRow } from './PropertyRow';
@@ -24,14 +25,15 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
       <PropertyRow
         icon="hourglass-outline"
         title="Length"
-        value={formatDuration(task.estimateMin)}
+        value={task.estimateMin ? formatDuration(task.estimateMin) : 'Not set'}
+        isUnset={!task.estimateMin}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <Sheet title="Length" onClose={() => setIsPickerOpen(false)}>
           <DurationChips
             presetsMinutes={PRESETS_MINUTES}
-            valueMinutes={task.estimateMin}
+            valueMinutes={task.estimateMin ?? 0}
             onSelect={(minutes) => {
               setIsPickerOpen(false);
               setEstimate(minutes);
@@ -42,7 +44,7 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
             trailing={
               <Stepper
                 label="length"
-                value={task.estimateMin}
+                value={getEstimateMinutes(task)}
                 min={MIN_ESTIMATE_MINUTES}
                 max={MAX_ESTIMATE_MINUTES}
                 step={STEP_MINUTES}

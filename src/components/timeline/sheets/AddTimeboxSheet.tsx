@@ -10,6 +10,7 @@ import type { Task } from '@/contracts/records';
 import { formatDayPrefix } from '@/domain/dates/formatting';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MINUTES, roundUpDuration } from '@/domain/scheduling/grid';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getAxisInstant, getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
@@ -57,7 +58,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
 
   function selectTask(nextTask: Task): void {
     setTask(nextTask);
-    setDurationMinutes(roundUpDuration(nextTask.estimateMin));
+    setDurationMinutes(roundUpDuration(getSittingMinutes(nextTask)));
   }
 
   function editTitle(nextText: string): void {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Task } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
 import { TimeboxTimeSheet } from './TimeboxTimeSheet';
@@ -21,7 +22,7 @@ interface PlaceTaskSheetProps {
 export function PlaceTaskSheet({
   task,
   schedule,
-  durationMinutes = roundUpDuration(task.estimateMin),
+  durationMinutes = roundUpDuration(getSittingMinutes(task)),
   onPlaced,
   onClose,
 }: PlaceTaskSheetProps): ReactElement {

@@ -9,6 +9,7 @@ import { useColors } from '@/context/ThemeContext';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -24,15 +25,16 @@ interface TrayChipProps {
 }
 
 export function TrayChip({ task, isPriority, top, onPress, onDrop }: TrayChipProps): ReactElement {
-  const { id, title, estimateMin } = task;
+  const { id, title } = task;
+  const sittingMinutes = getSittingMinutes(task);
   const tone = isPriority ? 'priority' : 'accent';
   const { tint } = useColors()[tone];
   const isDragged = useIsDragged(id);
   const gesture = useTrayGesture(
-    { id, title, tone, startMinute: 0, endMinute: roundUpDuration(estimateMin) },
+    { id, title, tone, startMinute: 0, endMinute: roundUpDuration(sittingMinutes) },
     { chipTop: top, onDrop },
   );
-  const duration = formatDuration(estimateMin);
+  const duration = formatDuration(sittingMinutes);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={isDragged && styles.dragged}>

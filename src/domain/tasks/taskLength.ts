@@ -1,0 +1,24 @@
+import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
+import type { Task } from '@/contracts/records';
+
+const LONG_TASK_THRESHOLD_MINUTES = 180;
+export const MAX_SITTING_MINUTES = 120;
+
+type EstimatedTask = Pick<Task, 'estimateMin'>;
+
+/** The estimate to schedule with. The default is never stored. */
+export function getEstimateMinutes({ estimateMin }: EstimatedTask): number {
+  return estimateMin ?? DEFAULT_ESTIMATE_MINUTES;
+}
+
+export function isLongTask(task: EstimatedTask): boolean {
+  return getEstimateMinutes(task) > LONG_TASK_THRESHOLD_MINUTES;
+}
+
+/** The work that one timebox holds: all of a short task, or one sitting of what `focusedMinutes` leave of a long one. */
+export function getSittingMinutes(task: EstimatedTask, focusedMinutes = 0): number {
+  const estimateMinutes = getEstimateMinutes(task);
+  if (!isLongTask(task)) return estimateMinutes;
+  const remainingMinutes = estimateMinutes - focusedMinutes;
+  return remainingMinutes > 0 ? Math.min(remainingMinutes, MAX_SITTING_MINUTES) : MAX_SITTING_MINUTES;
+}
