@@ -1,5 +1,7 @@
-/** `danger` marks errors, warnings and destructive actions. */
-export type ToneName = 'accent' | 'priority' | 'danger' | 'event' | 'routine';
+import type { PaletteColor } from '@/domain/palette';
+
+/** `priority` is the amber of a star. `danger` is the red of the now line, errors and destructive actions. */
+export type ToneName = 'accent' | 'priority' | 'danger' | 'event' | 'routine' | PaletteColor;
 
 /** `base` has a 4.5:1 contrast on `tint`, on the surface and on the background; `onBase` has it on `base`. */
 export interface Tone {
@@ -34,6 +36,28 @@ export interface Colors extends Record<ToneName, Tone> {
 
 const highlight = { gradient: ['#096965', '#1F66A8'], text: '#FFFFFF' } as const;
 
+const lightPalette: Record<PaletteColor, Tone> = {
+  blue: { base: '#1F66A8', tint: '#DDECFA', onBase: '#FFFFFF' },
+  violet: { base: '#6247B5', tint: '#E9E3FA', onBase: '#FFFFFF' },
+  teal: { base: '#096965', tint: '#D5F0ED', onBase: '#FFFFFF' },
+  coral: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
+  amber: { base: '#945A00', tint: '#FCEDCB', onBase: '#FFFFFF' },
+  pink: { base: '#B02D6E', tint: '#FBE1ED', onBase: '#FFFFFF' },
+  green: { base: '#38701B', tint: '#E1F2D3', onBase: '#FFFFFF' },
+  slate: { base: '#4B5C78', tint: '#E3E8F1', onBase: '#FFFFFF' },
+};
+
+const darkPalette: Record<PaletteColor, Tone> = {
+  blue: { base: '#8CC2F5', tint: '#1B3247', onBase: '#06201E' },
+  violet: { base: '#BBA8F7', tint: '#2F2949', onBase: '#06201E' },
+  teal: { base: '#5FD4CB', tint: '#17403E', onBase: '#06201E' },
+  coral: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
+  amber: { base: '#F7C965', tint: '#42361A', onBase: '#06201E' },
+  pink: { base: '#F79CC6', tint: '#472637', onBase: '#06201E' },
+  green: { base: '#A5DB7E', tint: '#2A3F21', onBase: '#06201E' },
+  slate: { base: '#BCC9DE', tint: '#2D3949', onBase: '#06201E' },
+};
+
 export const lightColors: Colors = {
   gradient: ['#A9E8E4', '#D3E8E8', '#EEF1F2'],
   background: '#EEF1F2',
@@ -49,11 +73,12 @@ export const lightColors: Colors = {
   progress: '#14A398',
   scrim: 'rgba(8, 24, 24, 0.45)',
   shadow: 'rgba(20, 32, 31, 0.14)',
-  accent: { base: '#096965', tint: '#D5F0ED', onBase: '#FFFFFF' },
-  priority: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
-  danger: { base: '#B23A1E', tint: '#FDE6DC', onBase: '#FFFFFF' },
-  event: { base: '#1F66A8', tint: '#DDECFA', onBase: '#FFFFFF' },
-  routine: { base: '#6247B5', tint: '#E9E3FA', onBase: '#FFFFFF' },
+  ...lightPalette,
+  accent: lightPalette.teal,
+  priority: lightPalette.amber,
+  danger: lightPalette.coral,
+  event: lightPalette.blue,
+  routine: lightPalette.violet,
   inverse: { surface: '#14201F', text: '#EDF3F3', accent: '#5FD4CB' },
   highlight,
 };
@@ -73,11 +98,12 @@ export const darkColors: Colors = {
   progress: '#5FD4CB',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.4)',
-  accent: { base: '#5FD4CB', tint: '#17403E', onBase: '#06201E' },
-  priority: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
-  danger: { base: '#FF9C7E', tint: '#45281F', onBase: '#06201E' },
-  event: { base: '#8CC2F5', tint: '#1B3247', onBase: '#06201E' },
-  routine: { base: '#BBA8F7', tint: '#2F2949', onBase: '#06201E' },
+  ...darkPalette,
+  accent: darkPalette.teal,
+  priority: darkPalette.amber,
+  danger: darkPalette.coral,
+  event: darkPalette.blue,
+  routine: darkPalette.violet,
   inverse: { surface: '#EDF3F3', text: '#14201F', accent: '#096965' },
   highlight,
 };

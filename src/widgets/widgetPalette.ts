@@ -1,5 +1,6 @@
+import { PALETTE_COLORS } from '@/domain/palette';
 import { darkColors, lightColors } from '@/theme';
-import { getHabitTone, HABIT_COLORS } from '@/theme/habitColors';
+import { getHabitTone } from '@/theme/habitColors';
 
 type HexColor = `#${string}`;
 
@@ -18,7 +19,7 @@ export interface WidgetPalette {
 
 export function getWidgetPalette(isDarkScheme: boolean): WidgetPalette {
   const colors = isDarkScheme ? darkColors : lightColors;
-  const habitEntries = HABIT_COLORS.map((color) => [color, getHabitTone(color, isDarkScheme).base]);
+  const habitEntries = PALETTE_COLORS.map((color) => [color, getHabitTone(color, isDarkScheme).base]);
   // The theme types every token as a string; these ones are hexadecimal.
   return {
     gradientStart: colors.gradient[0],

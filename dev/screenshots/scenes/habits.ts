@@ -2,7 +2,7 @@ import type { Page, Route } from 'playwright-core';
 import type { LocalDate } from '@/contracts/records';
 import { createSyncRecord } from '@/contracts/syncRecord';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
-import { HABIT_COLORS } from '@/theme/habitColors';
+import { PALETTE_COLORS } from '@/domain/palette';
 
 import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
@@ -40,7 +40,7 @@ function createHabits(habitCount: number, ageInDays: number): (day: PreviewDay) 
       const id = `habit-${index}`;
       const dayCount = Math.max(ageInDays - index, 0);
       const createdDate = addDaysToDate(today, -dayCount);
-      const color = HABIT_COLORS[index % HABIT_COLORS.length] ?? 'teal';
+      const color = PALETTE_COLORS[index % PALETTE_COLORS.length] ?? 'teal';
       const isChecked = (date: LocalDate): boolean =>
         hashToFraction(`${id} ${date}`) < 0.85 - (index % 4) / 10;
       return [

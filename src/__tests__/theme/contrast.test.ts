@@ -1,6 +1,7 @@
+import { PALETTE_COLORS } from '@/domain/palette';
 import { darkColors, lightColors } from '@/theme/colors';
 
-const TONE_NAMES = ['accent', 'priority', 'danger', 'event', 'routine'];
+const TONE_NAMES = ['accent', 'priority', 'danger', 'event', 'routine', ...PALETTE_COLORS];
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useIsDarkScheme } from '@/context/ThemeContext';
+import { PALETTE_COLORS } from '@/domain/palette';
 import { radii, spacing } from '@/theme';
-import { getHabitTone, HABIT_COLORS } from '@/theme/habitColors';
+import { getHabitTone } from '@/theme/habitColors';
 
 interface HabitColorPickerProps {
   value: string;
@@ -19,7 +20,7 @@ export function HabitColorPicker({ value, onChange }: HabitColorPickerProps): Re
         Colour
       </Typography>
       <View role="radiogroup" accessibilityLabel="Colour" style={styles.options}>
-        {HABIT_COLORS.map((color) => {
+        {PALETTE_COLORS.map((color) => {
           const { base, tint, onBase } = getHabitTone(color, isDarkScheme);
           const isSelected = color === value;
           return (

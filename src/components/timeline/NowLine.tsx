@@ -23,12 +23,12 @@ export function NowLine({ minute }: { minute: number }): ReactElement {
       style={[styles.anchor, { top: getMinuteY(minute, minuteHeight) }]}
     >
       <View style={[styles.line, { marginLeft: columnLeft - spacing.sm, marginRight: inset }]} />
-      <TimeMarker minute={minute} tone="priority" />
+      <TimeMarker minute={minute} tone="danger" />
     </View>
   );
 }
 
 const useStyles = createUseStyles((colors) => ({
   anchor: { position: 'absolute', left: 0, right: 0, height: NOW_LINE_HEIGHT, pointerEvents: 'none' },
-  line: { top: -NOW_LINE_HEIGHT / 2, height: NOW_LINE_HEIGHT, backgroundColor: colors.priority.base },
+  line: { top: -NOW_LINE_HEIGHT / 2, height: NOW_LINE_HEIGHT, backgroundColor: colors.danger.base },
 }));

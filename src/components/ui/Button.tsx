@@ -12,7 +12,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'solid' | 'tinted' | 'surface' | 'text';
-  /** `priority` marks a destructive action. */
+  /** `danger` marks a destructive action. */
   tone?: ToneName;
   size?: 'regular' | 'small';
   icon?: IconName;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { ListGroup, ListRow } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 
 import { TaskPickerSheet } from './TaskPickerSheet';
 
@@ -13,11 +13,13 @@ interface TaskCardProps {
 
 export function TaskCard({ task, onChange }: TaskCardProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const appearance = task && getTaskAppearance(task);
   return (
     <>
       <ListGroup>
         <ListRow
-          icon={task ? getTitleIcon(task.title) : 'add'}
+          icon={appearance?.icon ?? 'add'}
+          tone={appearance?.color}
           title={task?.title ?? 'Choose a task'}
           subtitle={task ? 'Tap to change' : 'Optional'}
           onPress={() => setIsPickerOpen(true)}

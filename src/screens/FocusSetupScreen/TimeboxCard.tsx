@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { Banner, ListGroup, ListRow } from '@/components/ui';
 import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import type { Timebox } from '@/contracts/records';
 import { formatDayPrefix } from '@/domain/dates/formatting';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { isInSessionWindow } from '@/domain/timeboxes/timeboxSessions';
 import { getTimeboxStatus } from '@/domain/timeboxes/timeboxStatus';
 import { useFormatInterval } from '@/hooks/schedule/useFormatTime';
-import { usePartialRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 import { getTimeboxDetails } from '@/repositories/timeboxDetails';
 
 export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: string }): ReactElement {
@@ -19,6 +19,8 @@ export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: strin
   const status = usePartialRecords((records) =>
     getTimeboxStatus(getTimeboxDetails(records, timebox, timeZone), now),
   );
+  const task = useRecords((records) => timebox.taskId && records.getRecord('task', timebox.taskId));
+  const { icon, color } = getTaskAppearance(task || { title });
   const times = formatDayPrefix(timebox.start, [today], timeZone) + formatInterval(timebox);
   const isOutsideSessionWindow =
     (status === 'planned' || status === 'missed') && !isInSessionWindow(now, timebox);
@@ -30,7 +32,8 @@ export function TimeboxCard({ timebox, title }: { timebox: Timebox; title: strin
     <>
       <ListGroup>
         <ListRow
-          icon={getTitleIcon(title)}
+          icon={icon}
+          tone={color}
           title={title}
           subtitle={status === 'done' ? `${times} · Done` : times}
         />

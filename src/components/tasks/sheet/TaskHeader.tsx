@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AutosavedText } from '@/components/drafts/useAutosavedText';
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
-import { IconBadge, IconButton, TextField, Typography } from '@/components/ui';
+import { IconButton, TextField, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { STATUS_VERBS } from '@/domain/tasks/taskMessages';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
+import { TaskBadge } from '../TaskBadge';
+import { useTaskTone } from '../useTaskTone';
 import { StarButton } from './StarButton';
 
 const TITLE_PADDING = (MIN_TOUCH_SIZE - textStyles.heading.lineHeight) / 2;
@@ -23,11 +23,11 @@ interface TaskHeaderProps {
 }
 
 export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps): ReactElement {
-  const styles = useStyles();
+  const tone = useTaskTone(task);
   const isNarrow = useIsNarrowWindow();
   return (
-    <View style={styles.header}>
-      {!isNarrow && <IconBadge name={getTitleIcon(task.title)} variant="solid" size={MIN_TOUCH_SIZE} />}
+    <View style={[styles.header, { backgroundColor: tone.tint }]}>
+      {!isNarrow && <TaskBadge task={task} variant="solid" size={MIN_TOUCH_SIZE} />}
       <View style={styles.text}>
         <TextField
           {...title.inputProps}
@@ -53,7 +53,7 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -63,7 +63,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
-    backgroundColor: colors.accent.tint,
   },
   text: { flex: 1 },
   title: {
@@ -75,4 +74,4 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: spacing.xs,
   },
   status: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
-}));
+});

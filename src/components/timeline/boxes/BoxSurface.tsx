@@ -68,7 +68,7 @@ export function BoxSurface({
         <View
           style={[
             styles.nowLine,
-            { top: elapsedHeight - NOW_LINE_HEIGHT / 2, backgroundColor: colors.priority.base },
+            { top: elapsedHeight - NOW_LINE_HEIGHT / 2, backgroundColor: colors.danger.base },
           ]}
         />
       )}

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { Interval } from '@/domain/dates/intervals';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
 import { BoxSurface } from './BoxSurface';
-import { getTitleIcon } from './getTitleIcon';
 import type { Frame } from '../slotFrame';
 
 export interface ProposedTimebox extends Interval {
@@ -37,7 +37,7 @@ export function ProposalBox({
       <BoxContent
         title={title}
         detail={times}
-        icon={getTitleIcon(title)}
+        icon={getTaskAppearance({ title }).icon}
         tone={tone}
         width={frame.width}
         height={frame.height}

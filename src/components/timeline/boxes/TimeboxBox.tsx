@@ -6,6 +6,7 @@ import { CheckCircle, PressableArea } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
@@ -15,7 +16,6 @@ import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from '../drag/DragContext';
 import { useBoxGesture } from '../drag/useBoxGesture';
-import { getTitleIcon } from './getTitleIcon';
 import type { Frame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
@@ -47,7 +47,7 @@ export function TimeboxBox({
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
   const isDragged = useIsDragged(id);
-  const tone = isPriority ? 'priority' : 'accent';
+  const { icon, color: tone } = getTaskAppearance(entry.task ?? entry);
   const isTouchSized = frame.height >= MIN_TOUCH_SIZE * scale;
   const gesture = useBoxGesture({ id, title, tone, ...range }, { frame, isResizable: isTouchSized, onDrop });
 
@@ -77,7 +77,7 @@ export function TimeboxBox({
           <BoxContent
             title={title}
             detail={detail}
-            icon={getTitleIcon(title)}
+            icon={icon}
             tone={tone}
             width={frame.width}
             height={frame.height}

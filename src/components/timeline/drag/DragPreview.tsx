@@ -3,13 +3,13 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { BoxContent } from '../boxes/BoxContent';
 import { getBoxRadius } from '../boxes/BoxSurface';
-import { getTitleIcon } from '../boxes/getTitleIcon';
 import { BOX_GAP, getMinuteY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';
@@ -52,7 +52,7 @@ export function DragPreview(): ReactElement | null {
       <BoxContent
         title={title}
         detail={snappedRange ? formatMinuteRange(snappedRange, is24HourClock) : unsnappedDetail}
-        icon={getTitleIcon(title)}
+        icon={getTaskAppearance({ title }).icon}
         tone={tone}
         width={columnWidth}
         height={height}

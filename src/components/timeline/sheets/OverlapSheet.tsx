@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { ConfirmSheet, ListRow, type IconName } from '@/components/ui';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { useFormatInterval } from '@/hooks/schedule/useFormatTime';
-
-import { getTitleIcon } from '../boxes/getTitleIcon';
 
 interface OverlapSheetProps {
   /** The title of the timebox that is being placed. */
@@ -17,7 +16,7 @@ interface OverlapSheetProps {
 }
 
 function getBusyIcon({ kind, title }: BusyInterval): IconName {
-  if (kind === 'timebox') return getTitleIcon(title);
+  if (kind === 'timebox') return getTaskAppearance({ title }).icon;
   return kind === 'event' ? 'calendar' : 'repeat';
 }
 

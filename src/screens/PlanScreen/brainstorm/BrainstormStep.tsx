@@ -38,7 +38,6 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
       {unfinishedCount > 0 && (
         <Banner
           icon="arrow-redo"
-          tone="priority"
           message={`${unfinishedCount} unfinished from earlier`}
           action={{ label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) }}
         />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { Icon, ListGroup, ListRow } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
 export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] }): ReactElement {
@@ -13,6 +13,7 @@ export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] })
     <ListGroup title="Your timeboxes">
       {timeboxes.map((timebox) => {
         const { id, title, start, isPriority } = timebox;
+        const { icon, color } = getTaskAppearance(timebox.task ?? timebox);
         const details = [
           formatTime(start),
           formatDuration(getDurationMinutes(timebox)),
@@ -21,8 +22,8 @@ export function DayAgenda({ timeboxes }: { timeboxes: readonly TimeboxEntry[] })
         return (
           <ListRow
             key={id}
-            icon={getTitleIcon(title)}
-            tone={isPriority ? 'priority' : 'accent'}
+            icon={icon}
+            tone={color}
             title={title}
             subtitle={details.filter(Boolean).join(' · ')}
             trailing={isPriority && <Icon name="star" size={16} tone="priority" />}
