@@ -8,6 +8,7 @@ import { useDataDeletedEffect } from './useDataDeletedEffect';
 import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
 import { useClearNotificationsEffect, useNotificationsEffect } from './useNotificationsEffect';
+import { useOccurrencesEffect } from './useOccurrencesEffect';
 import { useRecordCleanupEffect } from './useRecordCleanupEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
 import { useTimerEffect } from './useTimerEffect';
@@ -26,6 +27,7 @@ function useDeleteExportsEffect(): void {
 /** Keeps the device equal to the stored state. It is mounted once navigation is ready. */
 export function WorkspaceEffects(): null {
   useStorageFailureEffect();
+  useOccurrencesEffect();
   useTimerEffect();
   useNotificationsEffect();
   useBlockerEffect();

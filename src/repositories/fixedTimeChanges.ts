@@ -16,7 +16,7 @@ interface FixedTime {
 }
 
 /** From the first fixed timebox of the task's day, else from `task.fixedTime`. */
-function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
+export function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
   const timebox = listTaskTimeboxDetails(context, task.id).find(
     (details) => details.isOnTaskDay && details.timebox.isFixed,
   )?.timebox;

@@ -5,6 +5,7 @@ import { checksByHabitMonth } from './habitHistory';
 import { focusSessionsByTask } from './statistics';
 import { tasksByCarriedDate } from './taskCounts';
 import { openDatedTasksIndex, openTitlesIndex } from './tasks';
+import { tasksBySeries } from './taskSeries';
 import { timeboxesByTask } from './timeboxes';
 import { completedSessionsByTitle } from './usualDurations';
 
@@ -13,6 +14,7 @@ export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
   openDatedTasksIndex,
   openTitlesIndex,
   tasksByCarriedDate,
+  tasksBySeries,
   timeboxesByTask,
   sessionsByTimebox,
   focusSessionsByTask,

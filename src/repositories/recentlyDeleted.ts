@@ -6,6 +6,9 @@ import type { SyncRecord } from '@/contracts/syncRecord';
 import { listOtherVersions } from '@/contracts/textVersions';
 import type { RecordChange, RecordReader, RecordStore, Undo } from '@/storage/records/RecordStore';
 
+import { combineUndos } from './combineUndos';
+import { getFixedTimeChanges } from './fixedTimeChanges';
+import { getResumeSeriesChanges } from './taskSeries';
 import type { WriteContext } from './WriteContext';
 
 export interface DeletedItem {
@@ -44,10 +47,18 @@ export function listDeletedItems(records: RecordReader): DeletedItem[] {
     .sort((first, second) => second.expiresAt - first.expiresAt);
 }
 
-/** The title is written only if the record has lost its own. */
-export function restoreDeletedItem({ records }: WriteContext, { type, id, title }: DeletedItem): Undo {
+/** The title is written only if the record has lost its own. A task gets back its fixed time and its series. */
+export function restoreDeletedItem(context: WriteContext, { type, id, title }: DeletedItem): Undo {
+  const { records } = context;
   const fields = { [RECORD_RULES[type].titleField]: title };
-  return records.write([{ operation: 'restore', type, id, fields }]);
+  const undoRestore = records.write([{ operation: 'restore', type, id, fields }]);
+  const task = type === 'task' ? records.getRecord(type, id) : undefined;
+  if (!task) return undoRestore;
+  const timeChanges = task.fixedTime ? getFixedTimeChanges(context, task, task.date) : [];
+  return combineUndos([
+    undoRestore,
+    records.write([...timeChanges, ...getResumeSeriesChanges(records, task)]),
+  ]);
 }
 
 export function eraseDeletedItems({ records }: WriteContext, items: readonly DeletedItem[]): void {

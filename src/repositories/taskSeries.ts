@@ -1,9 +1,26 @@
 import type { LocalDate, Task, TaskSeries } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import type { SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
-import type { LaunchReader, RecordChange } from '@/storage/records/RecordStore';
+import {
+  getOccurrenceTaskId,
+  isOccurrenceTask,
+  isScheduledOccurrence,
+  type OccurrenceTask,
+} from '@/domain/recurrence/occurrences';
+import { findLatestDate } from '@/domain/recurrence/recurrenceDates';
+import { getTaskTemplate, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
+import type { LaunchReader, RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
+import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
+
+export const tasksBySeries: RecordIndex<'task'> = {
+  type: 'task',
+  getKey: (task) => (isOccurrenceTask(task) ? task.seriesId : null),
+};
+
+export function listSeriesTasks(records: RecordReader, seriesId: string): readonly OccurrenceTask[] {
+  return records.listByIndex(tasksBySeries, seriesId) as readonly OccurrenceTask[];
+}
 
 /** The series that continues after `task`. Undefined if it was deleted, or ends with or before `task`. */
 export function getTaskSeries(records: LaunchReader, task: Task): TaskSeries | undefined {
@@ -43,4 +60,83 @@ export function getCreateSeriesChanges(
       fields: { seriesId: taskId, occurrenceDate: startDate, occurrenceIndex },
     },
   ];
+}
+
+interface DueOccurrence {
+  series: TaskSeries;
+  date: LocalDate;
+  task: OccurrenceTask | undefined;
+}
+
+/** Keyed by a series' task list, which the store replaces on each change. Selectors ask on every write. */
+const dueOccurrenceCache = new WeakMap<readonly Task[], DueOccurrence>();
+
+/** The last occurrence of `series` up to `date`, if it is still open and on its date. It supersedes the earlier ones. */
+function findDueOccurrence(
+  records: RecordReader,
+  series: TaskSeries,
+  date: LocalDate,
+): OccurrenceTask | undefined {
+  const tasks = listSeriesTasks(records, series.id);
+  const cached = dueOccurrenceCache.get(tasks);
+  if (cached?.series === series && cached.date === date) return cached.task;
+
+  // The recurrence covers deleted occurrences, and the tasks cover those of an earlier recurrence.
+  const { recurrence, startDate } = series;
+  const dueDate = tasks.reduce(
+    (latest, { occurrenceDate }) =>
+      occurrenceDate > latest && occurrenceDate <= date ? occurrenceDate : latest,
+    (!recurrence.isAfterDone && findLatestDate(recurrence, startDate, date)) || '',
+  );
+  const task = tasks.find((other) => other.occurrenceDate === dueDate && isScheduledOccurrence(other));
+  dueOccurrenceCache.set(tasks, { series, date, task });
+  return task;
+}
+
+/** At most one open task of each series: the one that fell due last, up to `date`. */
+export function listDueOccurrences(records: RecordReader, date: LocalDate): Task[] {
+  return records
+    .listUndated('taskSeries')
+    .flatMap((series) => findDueOccurrence(records, series, date) ?? []);
+}
+
+/** Records when a task that repeats after it is done was closed. A skipped one counts from its own day. */
+export function getClosedDateChanges(
+  context: WriteContext,
+  task: Task,
+  status: Task['status'],
+): RecordChange[] {
+  if (typeof task.occurrenceIndex !== 'number' || status === 'open') return [];
+  const today = getToday(context);
+  const closedDate = status === 'dropped' && task.date && task.date > today ? task.date : today;
+  return [{ operation: 'update', type: 'task', id: task.id, fields: { closedDate } }];
+}
+
+/** Ends the series before `task`, and clears its text, which `task` keeps for a restore. */
+export function getEndSeriesChange({ seriesId, occurrenceDate }: OccurrenceTask): RecordChange {
+  const fields = { deletedFrom: occurrenceDate, title: null, notes: null, label: null, steps: [] };
+  return { operation: 'update', type: 'taskSeries', id: seriesId, fields };
+}
+
+/**
+ * For a deleted `task` that repeats after it is done. An open one takes its series with it. The successor of a
+ * closed one is committed, because it can no longer be derived.
+ */
+export function getDeleteAfterDoneChanges(records: RecordReader, task: Task): RecordChange[] {
+  if (!isOccurrenceTask(task) || typeof task.occurrenceIndex !== 'number') return [];
+  const successor = listSeriesTasks(records, task.seriesId).find(
+    ({ occurrenceIndex }) => (occurrenceIndex ?? -1) > (task.occurrenceIndex ?? -1),
+  );
+  if (!successor) return getTaskRecurrence(records, task)?.isAfterDone ? [getEndSeriesChange(task)] : [];
+  const id = getOccurrenceTaskId(task.seriesId, { ...task, occurrenceIndex: task.occurrenceIndex + 1 });
+  return [{ operation: 'commit', type: 'task', id }];
+}
+
+/** Resumes the series that was deleted with the restored `task`. */
+export function getResumeSeriesChanges(records: LaunchReader, task: Task): RecordChange[] {
+  const series = task.seriesId ? records.getRecord('taskSeries', task.seriesId) : undefined;
+  if (!series?.deletedFrom || series.deletedFrom !== task.occurrenceDate) return [];
+  const { title, notes, label, steps } = getTaskTemplate(task);
+  const fields = { deletedFrom: null, title, notes, label, steps };
+  return [{ operation: 'update', type: 'taskSeries', id: series.id, fields }];
 }

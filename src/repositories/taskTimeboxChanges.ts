@@ -58,9 +58,19 @@ export function getMoveTaskTimeboxChanges(
   ];
 }
 
-/** For a task that is deleted. Its past timeboxes take over its title, because reads hide the task. */
+/**
+ * For a task that is deleted. Its past timeboxes take over its title, because reads hide the task. It keeps an
+ * upcoming fixed time as `fixedTime`, for a restore.
+ */
 export function getDeleteTaskTimeboxChanges(context: WriteContext, task: Task): RecordChange[] {
-  return getLeaveTimelineChanges(context, task, { title: task.title });
+  const now = context.clock.getNow();
+  const hasUpcomingFixedTimebox = listTaskTimeboxDetails(context, task.id).some(
+    (details) => details.timebox.isFixed && isUpcoming(details, now),
+  );
+  return [
+    ...getLeaveTimelineChanges(context, task, { title: task.title }),
+    ...(hasUpcomingFixedTimebox ? getFixedTimeChanges(context, task, null) : []),
+  ];
 }
 
 /** A missed timebox stays missed, and one that was already done stays done when the task is unchecked. */

@@ -1,6 +1,7 @@
 import type { LocalDate, RecordFields, Task } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
+import { isScheduledOccurrence } from '@/domain/recurrence/occurrences';
 import { listFoldedWords } from '@/domain/text/foldText';
 import { getNextOrder, ORDER_STEP, sortTasksByOrder } from '@/domain/tasks/order';
 import { canHoldPriority } from '@/domain/tasks/priorities';
@@ -15,6 +16,7 @@ import type {
 import { isDayClosed } from './reflections';
 import { getSettings } from './settings';
 import { assignFreePriorities, writeTaskChanges, type TaskUndo } from './taskPriorities';
+import { getClosedDateChanges, getDeleteAfterDoneChanges, listDueOccurrences } from './taskSeries';
 import {
   getDeleteTaskTimeboxChanges,
   getEstimateTimeboxChanges,
@@ -25,9 +27,11 @@ import { listTaskTimeboxes } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
+/** Leaves out the occurrences that their series supersedes, so that missed ones do not pile up. */
 export const openDatedTasksIndex: RecordIndex<'task'> = {
   type: 'task',
-  getKey: (task) => (task.status === 'open' && task.date !== null ? 'open' : null),
+  getKey: (task) =>
+    task.status === 'open' && task.date !== null && !isScheduledOccurrence(task) ? 'open' : null,
 };
 
 export const openTitlesIndex: RecordIndex<'task'> = {
@@ -53,6 +57,7 @@ export function listUnfinishedTasks(records: RecordReader, date: LocalDate, toda
   const firstOpenDate = isDayClosed(records, today) ? addDaysToDate(today, 1) : today;
   return records
     .listByIndex(openDatedTasksIndex, 'open')
+    .concat(listDueOccurrences(records, date > today ? date : today))
     .filter((task) => task.date !== null && task.date < date && task.date < firstOpenDate);
 }
 
@@ -73,6 +78,7 @@ function getStatusChanges(context: WriteContext, task: Task, status: Task['statu
   const shouldClearPriority = Boolean(task.priority) && !canHoldPriority({ ...task, status });
   return [
     getTaskChange(task.id, shouldClearPriority ? { status, priority: null } : { status }),
+    ...getClosedDateChanges(context, task, status),
     ...getTaskStatusTimeboxChanges(context, task, status),
   ];
 }
@@ -158,6 +164,7 @@ export function deleteTask(context: WriteContext, taskId: string): TaskUndo {
   const tasks = listTasksById(context.records, [taskId]);
   return writeTaskChanges(context.records, tasks, [
     ...tasks.flatMap((task) => getDeleteTaskTimeboxChanges(context, task)),
+    ...tasks.flatMap((task) => getDeleteAfterDoneChanges(context.records, task)),
     { operation: 'delete', type: 'task', id: taskId },
   ]);
 }

@@ -74,6 +74,7 @@ export async function openNamespace(
   const localValues = createLocalValueStore(storage, saveOperation.startOperation);
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
+  const requestedDates = new Set<LocalDate>();
   let isHistoryLoaded = false;
 
   const syncState = await openSyncState(storage, emitter.emit);
@@ -129,6 +130,9 @@ export async function openNamespace(
   }
 
   async function loadDay(date: LocalDate): Promise<void> {
+    const isNewRequest = !requestedDates.has(date);
+    requestedDates.add(date);
+    if (isNewRequest && isHistoryLoaded) emitter.emit();
     if (isDayLoaded(date)) return;
     try {
       await queue.enqueue(() => segments.loadPartitions(listDayPartitions(date, clock.getTimeZone())));
@@ -172,6 +176,7 @@ export async function openNamespace(
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,
       loadDay,
+      listRequestedDates: () => [...requestedDates],
       flush: saveOperation.runOperation,
       subscribe: emitter.subscribe,
     },

@@ -14,6 +14,8 @@ export const taskSeriesFieldsSchema = taskFieldsSchema
     /** The wall-clock start and the length of each occurrence's fixed timebox. */
     startTime: localTimeSchema.nullish(),
     timeboxMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
+    /** The date of the occurrence on which the time was changed. Only later ones get a generated timebox. */
+    timeChangedDate: localDateSchema.nullish(),
     recurrence: recurrenceSchema,
     /** The date of the task on which `recurrence` was set. Only later occurrences are generated. */
     startDate: localDateSchema,

@@ -1,16 +1,10 @@
 import type { Recurrence } from '@/contracts/records/recurrence';
 import { formatDate } from '@/domain/dates/formatting';
+import { formatDays } from '@/domain/routines/routineDays';
 import { formatCount } from '@/domain/text/formatCount';
 
 export const PERIOD_NAMES = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' } as const;
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-const NAMED_WEEKDAY_SETS: Record<string, string> = {
-  '1,2,3,4,5': 'Weekdays',
-  '6,0': 'Weekends',
-  '1,2,3,4,5,6,0': 'Every day',
-};
 /** A leap year, so that every day of the year exists. */
 const SAMPLE_YEAR = 2024;
 
@@ -26,14 +20,10 @@ function describeDays({
   nthWeekday,
   month,
 }: Recurrence): string | undefined {
-  if (frequency === 'weekly' && weekdays) {
-    return WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday))
-      .map((weekday) => WEEKDAY_NAMES[weekday])
-      .join(', ');
-  }
+  if (frequency === 'weekly' && weekdays) return formatDays(weekdays);
   if (frequency === 'monthly' && nthWeekday) {
     const { ordinal, weekday } = nthWeekday;
-    return `the ${ordinal === -1 ? 'last' : formatOrdinal(ordinal)} ${WEEKDAY_NAMES[weekday]}`;
+    return `the ${ordinal === -1 ? 'last' : formatOrdinal(ordinal)} ${formatDays([weekday])}`;
   }
   if (frequency === 'monthly' && dayOfMonth) return `the ${formatOrdinal(dayOfMonth)}`;
   if (frequency === 'yearly' && dayOfMonth && month) {
@@ -48,10 +38,7 @@ export function describeRecurrence(recurrence: Recurrence): string {
   const periodName = PERIOD_NAMES[frequency];
   if (isAfterDone) return `${formatCount(interval, periodName)} after it’s done`;
   const days = describeDays(recurrence);
-  if (days && frequency === 'weekly' && interval === 1) {
-    const key = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday)).join();
-    return NAMED_WEEKDAY_SETS[key] ?? (weekdays.length === 1 ? `Every ${days}` : days);
-  }
+  if (days && frequency === 'weekly' && interval === 1) return weekdays.length === 1 ? `Every ${days}` : days;
   const period = `Every ${interval === 1 ? periodName : formatCount(interval, periodName)}`;
-  return days ? `${period} on ${days}` : period;
+  return days ? `${period} on ${days.replace(/^(Week|Every)/, (word) => word.toLowerCase())}` : period;
 }

@@ -94,6 +94,20 @@ export function listNextDates(
     .slice(0, count);
 }
 
+/** The dates from `fromDate` to `toDate`, of a series that begins on `startDate`. */
+export function listDatesBetween(
+  recurrence: Recurrence,
+  startDate: LocalDate,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+): LocalDate[] {
+  const { frequency, interval, endDate = toDate } = recurrence;
+  const periodCount = countPeriodsBetween(fromDate, endDate < toDate ? endDate : toDate, frequency);
+  return listDatesAround(recurrence, startDate, fromDate, Math.ceil(periodCount / interval)).filter(
+    (date) => date >= fromDate && date <= toDate,
+  );
+}
+
 /** The last date up to `toDate`, of a series that begins on `startDate`. */
 export function findLatestDate(
   recurrence: Recurrence,

@@ -27,3 +27,16 @@ export function getTaskTemplate(source: TaskTemplate): TaskTemplate {
     steps: steps.map((step) => ({ id: step.id, title: step.title })),
   };
 }
+
+/** The values of `template` that differ from those of `previousTemplate`. */
+export function getChangedValues(
+  previousTemplate: SeriesTemplate,
+  template: SeriesTemplate,
+): Partial<SeriesTemplate> {
+  return Object.fromEntries(
+    Object.entries(template).filter(
+      ([field, value]) =>
+        JSON.stringify(value) !== JSON.stringify(previousTemplate[field as keyof SeriesTemplate]),
+    ),
+  );
+}

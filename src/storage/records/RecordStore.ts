@@ -28,9 +28,9 @@ interface FieldsChange<Type extends WritableRecordType> {
 
 export type RecordChange = {
   [Type in WritableRecordType]:
-    | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
+    | (FieldsChange<Type> & { operation: 'upsert' | 'generate'; fields: RecordFields<Type> })
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
-    | { operation: 'delete' | 'erase' | 'eraseIfExpired'; type: Type; id: string }
+    | { operation: 'delete' | 'erase' | 'eraseIfExpired' | 'commit' | 'discard'; type: Type; id: string }
     | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
 }[WritableRecordType];
 
@@ -63,6 +63,12 @@ export interface LaunchReader {
   listOtherVersions(type: RecordType, id: string): OtherVersion[];
   /** True until the server has accepted the record's last change. */
   isDirty(type: RecordType, id: string): boolean;
+  /** True for a live record that `generate` wrote, until it is edited, pulled or committed. */
+  isProvisional(type: RecordType, id: string): boolean;
+  /** True for a live or deleted record that is not provisional. */
+  isStored(type: RecordType, id: string): boolean;
+  /** True for a live or deleted record that holds more than generated values. */
+  isEdited(type: RecordType, id: string): boolean;
 }
 
 /** The reads that need their days to be loaded. */
@@ -80,6 +86,7 @@ export interface RecordReader extends DayReader {
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
   /** The deleted records of every type that still hold text, in stored form. */
   listRestorableRecords(): SyncRecord[];
+  listProvisional<Type extends RecordType>(type: Type): Entity<Type>[];
   /** Linear in the history of `type`. */
   listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[];
 }
@@ -93,12 +100,15 @@ export interface RecordStore extends RecordReader {
    * sets the given fields; `update` and `delete` skip a missing or deleted record. `delete` keeps the text for
    * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing,
    * if a record would fail its schema.
+   * `generate`, `commit` and `discard` apply only to provisional or missing records, and have no undo.
    */
   write(changes: readonly RecordChange[]): Undo;
   /** The clock of the records' timestamps. For a guest it is the device's. */
   estimateServerTime: () => Instant;
   /** Loads one day ahead of the history. */
   loadDay(date: LocalDate): Promise<void>;
+  /** The dates that `loadDay` has been called with since the launch. */
+  listRequestedDates(): LocalDate[];
   /** Resolves when every earlier write and local value is stored, and rejects when storage fails. */
   flush(): Promise<void>;
   subscribe: (listener: () => void) => () => void;

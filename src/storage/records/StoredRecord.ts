@@ -12,4 +12,6 @@ export interface StoredRecord {
   readonly rejectionReason: RejectionReason | null;
   /** The fields fail this version's schema, so reads hide the record. A newer version may accept them. */
   readonly isInvalid: boolean;
+  /** Generated on this device, and never pushed or exported; see `provisionalRecords.ts`. */
+  readonly isProvisional?: boolean;
 }

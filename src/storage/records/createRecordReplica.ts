@@ -9,7 +9,7 @@ import { findFieldError } from '@/contracts/validateRecord';
 import type { RecordTable } from './createRecordTable';
 import type { StoredRecord } from './StoredRecord';
 
-/** The records as sync and the account see them, tombstones included. Load the history before using it. */
+/** The records as sync and the account see them, with tombstones and without provisional ones. Load the history before using it. */
 export interface RecordReplica {
   getStoredRecord(type: string, id: string): StoredRecord | undefined;
   listStoredRecords(): StoredRecord[];
@@ -32,11 +32,16 @@ export function createRecordReplica(
   deviceId: string,
   commitRecords: (storedRecords: readonly StoredRecord[]) => void,
 ): RecordReplica {
+  function getStoredRecord(type: string, id: string): StoredRecord | undefined {
+    const stored = table.getRow(type, id)?.stored;
+    return stored?.isProvisional ? undefined : stored;
+  }
+
   function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): SyncRecord[] {
     const mergedRecords = new Map<string, StoredRecord>();
     for (const incoming of records) {
       const key = getRecordKey(incoming);
-      const current = mergedRecords.get(key) ?? table.getRow(incoming.type, incoming.id)?.stored;
+      const current = mergedRecords.get(key) ?? getStoredRecord(incoming.type, incoming.id);
       const record = current ? mergeRecords(current.record, incoming) : incoming;
       const isFirstPull = metadata.lastPulledAt !== undefined && current?.lastPulledAt === null;
       if (record === current?.record && !isFirstPull) continue;
@@ -54,8 +59,12 @@ export function createRecordReplica(
   }
 
   return {
-    getStoredRecord: (type, id) => table.getRow(type, id)?.stored,
-    listStoredRecords: () => table.listRows().map((row) => row.stored),
+    getStoredRecord,
+    listStoredRecords: () =>
+      table
+        .listRows()
+        .map((row) => row.stored)
+        .filter((stored) => !stored.isProvisional),
     countPendingRecords: () => table.pendingRows.size,
     listPendingRecords: () =>
       Array.from(table.pendingRows, (row) => row.stored.record).sort((a, b) => a.updatedAt - b.updatedAt),

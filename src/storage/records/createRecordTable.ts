@@ -39,6 +39,8 @@ export interface RecordTable {
   readonly rejectedRows: ReadonlySet<Row>;
   /** Deleted, and still holding text. */
   readonly restorableRows: ReadonlySet<Row>;
+  /** Live and provisional. */
+  readonly provisionalRows: ReadonlySet<Row>;
 }
 
 const EMPTY_LIST: readonly never[] = [];
@@ -76,6 +78,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   const pendingRows = new Set<Row>();
   const rejectedRows = new Set<Row>();
   const restorableRows = new Set<Row>();
+  const provisionalRows = new Set<Row>();
 
   function getTypeTable(type: string): TypeTable {
     let table = tablesByType.get(type);
@@ -116,6 +119,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     row.stored = stored;
     setMembership(pendingRows, row, stored.isDirty && stored.rejectionReason === null);
     setMembership(rejectedRows, row, stored.rejectionReason !== null);
+    setMembership(provisionalRows, row, stored.isProvisional === true && row.entity !== undefined);
     return row;
   }
 
@@ -141,5 +145,6 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     pendingRows,
     rejectedRows,
     restorableRows,
+    provisionalRows,
   };
 }

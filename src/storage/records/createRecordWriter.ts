@@ -4,6 +4,12 @@ import { getRecordKey } from '@/contracts/syncRecord';
 import { findFieldError } from '@/contracts/validateRecord';
 
 import type { RecordTable } from './createRecordTable';
+import {
+  applyProvisionalChange,
+  isDiscarded,
+  isProvisionalChange,
+  type ProvisionalChange,
+} from './provisionalRecords';
 import { applyChange, getInverseChange, type Change } from './recordChanges';
 import type { Undo } from './RecordStore';
 import type { StoredRecord } from './StoredRecord';
@@ -22,7 +28,7 @@ export function createRecordWriter({
   getNow,
   deviceId,
   commitRecords,
-}: RecordWriterOptions): (changes: readonly Change[]) => Undo {
+}: RecordWriterOptions): (changes: readonly (Change | ProvisionalChange)[]) => Undo {
   return function writeChanges(changes) {
     const origin = { now: getNow(), deviceId };
     const stagedRecords = new Map<string, StoredRecord>();
@@ -30,7 +36,13 @@ export function createRecordWriter({
 
     for (const change of changes) {
       const key = getRecordKey(change);
-      const before = stagedRecords.get(key) ?? table.getRow(change.type, change.id)?.stored;
+      const stored = stagedRecords.get(key) ?? table.getRow(change.type, change.id)?.stored;
+      const before = stored && isDiscarded(stored) ? undefined : stored;
+      if (isProvisionalChange(change)) {
+        const after = applyProvisionalChange(before, change);
+        if (after && after !== before) stagedRecords.set(key, after);
+        continue;
+      }
       const record = applyChange(before?.record, change, origin);
       if (!record || record === before?.record) continue;
 

@@ -4,6 +4,7 @@ import { listOtherVersions } from '@/contracts/textVersions';
 
 import type { RecordTable } from './createRecordTable';
 import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
+import { GENERATED_TIMESTAMP } from './provisionalRecords';
 import type { RecordIndex, RecordReader, TimedRecordType } from './RecordStore';
 
 type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
@@ -43,6 +44,20 @@ export function createRecordQueries(table: RecordTable): RecordReader {
     getRecord: <Type extends RecordType>(type: Type, id: string) =>
       table.getRow(type, id)?.entity as Entity<Type> | undefined,
     isDirty: (type, id) => table.getRow(type, id)?.stored.isDirty ?? false,
+    isProvisional(type, id) {
+      const row = table.getRow(type, id);
+      return row !== undefined && table.provisionalRows.has(row);
+    },
+    isStored(type, id) {
+      const row = table.getRow(type, id);
+      return row !== undefined && !row.stored.isProvisional;
+    },
+    isEdited: (type, id) =>
+      (table.getRow(type, id)?.stored.record.updatedAt ?? GENERATED_TIMESTAMP) > GENERATED_TIMESTAMP,
+    listProvisional: <Type extends RecordType>(type: Type) =>
+      [...table.provisionalRows]
+        .filter((row) => row.stored.record.type === type)
+        .map((row) => row.entity as Entity<Type>),
     listOtherVersions(type, id) {
       const row = table.getRow(type, id);
       return row?.entity ? listOtherVersions(row.stored.record) : [];

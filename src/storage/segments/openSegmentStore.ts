@@ -46,6 +46,8 @@ export interface SegmentStore {
 
 /** Combines a loaded record with the row that memory already has for its id. */
 function reconcileRecord(loaded: StoredRecord, row: Row, deviceId: string): StoredRecord {
+  if (loaded.isProvisional) return row.stored;
+  if (row.stored.isProvisional) return loaded;
   const { record } = row.stored;
   // A row without a segment is a write to a deterministic id that came before the load, so it is the later one,
   // and its author saw none of the stored text.

@@ -6,6 +6,7 @@ import { getCreationTime } from '@/contracts/syncRecord';
 import { findFieldError } from '@/contracts/validateRecord';
 import { parseJson } from '@/utils/parseJson';
 
+import { isDiscarded } from '../records/provisionalRecords';
 import type { StoredRecord } from '../records/StoredRecord';
 
 /** Defaults are omitted. */
@@ -30,6 +31,7 @@ function encodeRecord(stored: StoredRecord): EncodedRecord {
     lastPulledAt: stored.lastPulledAt ?? undefined,
     rejectionReason: stored.rejectionReason ?? undefined,
     isInvalid: stored.isInvalid || undefined,
+    isProvisional: stored.isProvisional || undefined,
   };
   return [record.type, record.id, record.fields, createdAt, Object.fromEntries(laterTimestamps), metadata];
 }
@@ -47,6 +49,7 @@ function decodeRecord([type, id, fields, createdAt, laterTimestamps, metadata]: 
     lastPulledAt: metadata.lastPulledAt ?? null,
     rejectionReason: metadata.rejectionReason ?? null,
     isInvalid: metadata.isInvalid === true && findFieldError(record) !== null,
+    isProvisional: metadata.isProvisional,
   };
 }
 
@@ -69,7 +72,7 @@ function isEncodedRecord(value: unknown): value is EncodedRecord {
 const segmentSchema = z.array(z.custom<EncodedRecord>(isEncodedRecord));
 
 export function serializeSegment(storedRecords: readonly StoredRecord[]): string {
-  return JSON.stringify(storedRecords.map(encodeRecord));
+  return JSON.stringify(storedRecords.filter((stored) => !isDiscarded(stored)).map(encodeRecord));
 }
 
 /** Returns undefined if `text` is not a segment. */

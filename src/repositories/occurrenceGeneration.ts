@@ -1,0 +1,194 @@
+import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
+import type { LocalDate, TaskSeries } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import type { Interval } from '@/domain/dates/intervals';
+import { getPlanningInstant } from '@/domain/dates/planningDate';
+import {
+  findAfterDoneOccurrence,
+  getOccurrenceFields,
+  getOccurrenceTaskId,
+  isAfterSeriesEnd,
+  matchesRecurrence,
+  type Occurrence,
+  type OccurrenceTask,
+} from '@/domain/recurrence/occurrences';
+import { findLatestDate, listDatesBetween } from '@/domain/recurrence/recurrenceDates';
+import type { TimeTemplate } from '@/domain/recurrence/seriesTemplate';
+import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
+import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
+import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
+
+import { getSettings } from './settings';
+import { focusSessionsByTask } from './statistics';
+import { listSeriesTasks } from './taskSeries';
+import { timeboxesByTask } from './timeboxes';
+import type { WriteContext } from './WriteContext';
+
+/** How far back a committed occurrence is compared with the recurrence, which another device may have changed. */
+const RECHECK_DAY_COUNT = 31;
+
+export interface GenerationRange {
+  today: LocalDate;
+  /** Every date from `today` to this one is generated. */
+  lastDate: LocalDate;
+  /** Further dates, such as those that the user has opened. */
+  extraDates: readonly LocalDate[];
+}
+
+function listExpectedOccurrences(
+  records: RecordReader,
+  series: TaskSeries,
+  { today, lastDate, extraDates }: GenerationRange,
+): Occurrence[] {
+  const { recurrence, startDate } = series;
+  const tasks = listSeriesTasks(records, series.id);
+  if (recurrence.isAfterDone) {
+    const storedTasks = tasks.filter(({ id }) => !records.isProvisional('task', id));
+    const occurrence = findAfterDoneOccurrence(series, storedTasks);
+    return occurrence ? [occurrence] : [];
+  }
+  // Of the dates that passed while the app was closed, only the latest is generated.
+  const firstDate = findLatestDate(recurrence, startDate, today) ?? today;
+  const laterDates = new Set(
+    [...extraDates, ...tasks.map((task) => task.occurrenceDate)].filter((date) => date > lastDate),
+  );
+  return [
+    ...listDatesBetween(recurrence, startDate, firstDate, lastDate),
+    ...[...laterDates].filter((occurrenceDate) => matchesRecurrence(series, { occurrenceDate })),
+  ]
+    .filter((date) => date > startDate)
+    .map((occurrenceDate) => ({ occurrenceDate }));
+}
+
+/** Null for a series without a time. */
+export function getOccurrenceInterval(
+  { records, clock }: WriteContext,
+  { startTime, timeboxMinutes }: TimeTemplate,
+  date: LocalDate,
+): Interval | null {
+  if (!startTime) return null;
+  const start = getPlanningInstant(date, startTime, getSettings(records).workingHours, clock.getTimeZone());
+  return getTimeboxInterval(start, timeboxMinutes ?? MIN_TIMEBOX_MINUTES);
+}
+
+function getChangesOfTimeboxes(
+  records: RecordReader,
+  taskId: string,
+  operation: 'commit' | 'discard',
+): RecordChange[] {
+  return records
+    .listByParent(timeboxesByTask, taskId)
+    .filter(({ id }) => records.isProvisional('timebox', id))
+    .map(({ id }) => ({ operation, type: 'timebox', id }));
+}
+
+/** Makes the task and its timebox ordinary records, which sync and no longer follow their series. */
+export function getCommitChanges(records: RecordReader, taskId: string): RecordChange[] {
+  return [
+    { operation: 'commit', type: 'task', id: taskId },
+    ...getChangesOfTimeboxes(records, taskId, 'commit'),
+  ];
+}
+
+/** Gives the occurrence `taskId` the timebox of `series` in the current time zone, unless it has an edited one. */
+function getTimeboxChanges(
+  context: WriteContext,
+  series: TaskSeries,
+  taskId: string,
+  date: LocalDate,
+): RecordChange[] {
+  if (series.timeChangedDate && date <= series.timeChangedDate) return [];
+  const interval = getOccurrenceInterval(context, series, date);
+  const discards = getChangesOfTimeboxes(context.records, taskId, 'discard');
+  if (!interval) return discards;
+  const id = getTaskTimeboxId(taskId, date, 0);
+  const fields = { taskId, ...interval, date, source: 'manual', status: 'planned', isFixed: true } as const;
+  return [
+    ...discards.filter((change) => change.id !== id),
+    { operation: 'generate', type: 'timebox', id, fields },
+  ];
+}
+
+/** True if the user changed a timebox of the task or focused on it, which leaves the task itself unedited. */
+function isUsed(records: RecordReader, taskId: string): boolean {
+  return (
+    records.listByParent(focusSessionsByTask, taskId).length > 0 ||
+    records.listByParent(timeboxesByTask, taskId).some(({ id }) => records.isEdited('timebox', id))
+  );
+}
+
+function getRemovalChanges(records: RecordReader, id: string): RecordChange[] {
+  const operation = records.isProvisional('task', id) ? 'discard' : 'erase';
+  return [
+    { operation, type: 'task', id },
+    ...records.listByParent(timeboxesByTask, id).map((timebox): RecordChange => ({
+      operation: records.isProvisional('timebox', timebox.id) ? 'discard' : 'erase',
+      type: 'timebox',
+      id: timebox.id,
+    })),
+  ];
+}
+
+/**
+ * The changes that make the tasks of the series `seriesId` match it within `range`. They change no edited record,
+ * and applying them a second time changes nothing. The history must be loaded.
+ */
+export function getGenerationChanges(
+  context: WriteContext,
+  seriesId: string,
+  range: GenerationRange,
+): RecordChange[] {
+  const { records } = context;
+  const { today } = range;
+  const series = records.getRecord('taskSeries', seriesId);
+  const firstRecheckDate = addDaysToDate(today, -RECHECK_DAY_COUNT);
+  const changes: RecordChange[] = [];
+  const generatedIds = new Set<string>();
+
+  if (series?.title && !series.deletedFrom) {
+    for (const occurrence of listExpectedOccurrences(records, series, range)) {
+      const id = getOccurrenceTaskId(seriesId, occurrence);
+      const date = occurrence.occurrenceDate;
+      if (isAfterSeriesEnd(series, date) || records.isStored('task', id)) continue;
+      generatedIds.add(id);
+      const fields = getOccurrenceFields({ ...series, title: series.title }, occurrence);
+      changes.push({ operation: 'generate', type: 'task', id, fields });
+      changes.push(...getTimeboxChanges(context, series, id, date));
+      if (date < today || isUsed(records, id)) changes.push({ operation: 'commit', type: 'task', id });
+      if (date < today)
+        changes.push({ operation: 'commit', type: 'timebox', id: getTaskTimeboxId(id, date, 0) });
+    }
+  }
+
+  function isObsolete(task: OccurrenceTask): boolean {
+    const { id, occurrenceDate } = task;
+    if (records.isEdited('task', id)) return false;
+    const isCancelled =
+      !series ||
+      isAfterSeriesEnd(series, occurrenceDate) ||
+      (occurrenceDate >= today && records.isProvisional('task', id)) ||
+      (occurrenceDate >= firstRecheckDate && !matchesRecurrence(series, task));
+    return isCancelled && !isUsed(records, id);
+  }
+
+  for (const task of listSeriesTasks(records, seriesId)) {
+    const { id, date, occurrenceDate, status } = task;
+    if (generatedIds.has(id)) continue;
+    if (isObsolete(task)) {
+      changes.push(...getRemovalChanges(records, id));
+    } else if (records.isProvisional('task', id)) {
+      // It is past or used, so it is history that the other devices need.
+      changes.push(...getCommitChanges(records, id));
+    } else if (occurrenceDate < today) {
+      changes.push(...getChangesOfTimeboxes(records, id, 'commit'));
+    } else if (
+      series &&
+      status === 'open' &&
+      date === occurrenceDate &&
+      id === getOccurrenceTaskId(seriesId, task)
+    ) {
+      changes.push(...getTimeboxChanges(context, series, id, occurrenceDate));
+    }
+  }
+  return changes;
+}
