@@ -1,3 +1,5 @@
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+
 import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
@@ -14,6 +16,17 @@ function createLateTimeboxRecords(day: PreviewDay): SampleRecord[] {
   ];
 }
 
+function createYesterdayRecords({ today, now }: PreviewDay): SampleRecord[] {
+  const date = addDaysToDate(today, -1);
+  return [
+    {
+      type: 'task',
+      id: 'bank',
+      fields: { title: 'Call the bank', date, order: 0, estimateMin: 15, status: 'open', createdAt: now },
+    },
+  ];
+}
+
 /** A routine with a partial run today, and one that a merge left without steps. */
 function createRoutineRecords(day: PreviewDay): SampleRecord[] {
   const steps = ['Drink water', 'Stretch', 'Shower'].map((title, index) => ({
@@ -21,6 +34,7 @@ function createRoutineRecords(day: PreviewDay): SampleRecord[] {
     title,
     minutes: 10,
   }));
+  const removedStep = { id: 'removed', title: '', minutes: 5 };
   const sharedFields = { days: [0, 1, 2, 3, 4, 5, 6], isReminderOn: false, createdAt: 0 };
   return [
     {
@@ -31,7 +45,7 @@ function createRoutineRecords(day: PreviewDay): SampleRecord[] {
     {
       type: 'routine',
       id: 'empty',
-      fields: { ...sharedFields, name: 'Wind down', startTime: '21:30', steps: [] },
+      fields: { ...sharedFields, name: 'Wind down', startTime: '21:30', steps: [removedStep] },
     },
     {
       type: 'routineRun',
@@ -57,7 +71,12 @@ export const scenes: Scene[] = [
     createRecords: createLateTimeboxRecords,
     prepare: (page) => pressControls(page, /^Call Mei, /, /^Move, /, 'Hour 00', 'Minute 30'),
   },
-  { name: 'planning-day-retrospect-at-night', link: 'retrospect', time: '00:40', hasHistory: true },
+  {
+    name: 'planning-day-retrospect-at-night',
+    link: 'retrospect',
+    time: '00:40',
+    createRecords: createYesterdayRecords,
+  },
   { name: 'planning-day-routine-list', link: 'routines', createRecords: createRoutineRecords },
   { name: 'planning-day-routine-run', createRecords: createRoutineRecords, prepare: openRoutineSheet },
   {

@@ -1,5 +1,8 @@
 import { TEST_NOW } from '@test/fakes/createFakeClock';
 
+/** A removed step is stored with an empty title, so this is a routine whose last step a merge removed. */
+export const REMOVED_STEPS = [{ id: 'water', title: '', minutes: 1 }];
+
 export function createRoutineFields(fields) {
   return {
     id: 'morning',

@@ -7,7 +7,7 @@ import { pressControl } from '@test/support/interactions';
 import { renderApp, suspendApp } from '@test/support/renderApp';
 import { seedRecord } from '@test/support/seeds';
 
-import { createRoutineFields } from './createRoutineFields';
+import { createRoutineFields, REMOVED_STEPS } from './createRoutineFields';
 
 const createSeed = (fields) => (context) => seedRecord(context, 'routine', createRoutineFields(fields));
 
@@ -55,7 +55,7 @@ test('a 23:45 routine run at 00:03 keeps the coming night’s reminder', async (
 test('a routine that a merge left without steps leads to its editor', async () => {
   // The preset's ScrollView has no native node, which the editor's auto-scroll needs.
   ScrollView.prototype.getScrollableNode.mockReturnValue(1);
-  await renderApp({ link: 'routines', seed: createSeed({ steps: [] }) });
+  await renderApp({ link: 'routines', seed: createSeed({ steps: REMOVED_STEPS }) });
   await pressControl('Add steps to Morning');
   expect(screen.getByLabelText('Delete routine')).toBeOnTheScreen();
 });

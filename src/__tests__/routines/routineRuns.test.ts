@@ -10,7 +10,7 @@ import { startRoutineRun, updateTimer } from '@/repositories/timers';
 import { createGuestPhone, disposePhones } from '@test/support/phones';
 import { seedRecord } from '@test/support/seeds';
 
-import { createRoutineFields } from './createRoutineFields';
+import { createRoutineFields, REMOVED_STEPS } from './createRoutineFields';
 
 const TUESDAY = '2027-01-12';
 const WEDNESDAY = '2027-01-13';
@@ -108,7 +108,7 @@ test('a shorter second run does not replace a complete one', () => {
 });
 
 test('a routine with no steps is not on the timeline', () => {
-  seedRoutine({ startTime: '09:00', steps: [] });
+  seedRoutine({ startTime: '09:00', steps: REMOVED_STEPS });
   expect(listEntries(TUESDAY)).toEqual([]);
 });
 
