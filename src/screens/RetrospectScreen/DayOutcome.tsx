@@ -32,7 +32,9 @@ export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
         />
       </RingGauge>
       <View style={styles.text}>
-        <Typography variant="title">{formatProgress(progress) ?? 'No tasks planned'}</Typography>
+        <Typography variant="title">
+          {formatProgress(progress)?.replace(', ', ',\n') ?? 'No tasks planned'}
+        </Typography>
         <Typography
           variant="calloutStrong"
           tone="accent"
