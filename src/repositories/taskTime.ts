@@ -1,13 +1,13 @@
 import type { LocalDate, LocalTime, Task, Timebox } from '@/contracts/records';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
 import type { Undo } from '@/storage/records/RecordStore';
 
 import { getDraftTiming } from './taskCapture';
+import { getNextSittingMinutes } from './taskProgress';
 import { getTaskChange } from './tasks';
 import { listTaskTimeboxDetails } from './timeboxDetails';
 import {
@@ -37,7 +37,7 @@ export function getTaskInterval(
   const { timeZone, workingHours } = getDraftTiming(context);
   return getTimeboxInterval(
     getPlanningInstant(date, startTime, workingHours, timeZone),
-    timebox ? getDurationMinutes(timebox) : roundUpDuration(getSittingMinutes(task)),
+    timebox ? getDurationMinutes(timebox) : roundUpDuration(getNextSittingMinutes(context.records, task)),
   );
 }
 

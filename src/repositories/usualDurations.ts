@@ -1,7 +1,9 @@
 import type { Task } from '@/contracts/records';
 import { getSimilarityKey, getUsualDurationMinutes } from '@/domain/arrange/usualDuration';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
+import { getEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
+
+import { getNextSittingMinutes } from './taskProgress';
 
 export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
   type: 'focusSession',
@@ -9,7 +11,7 @@ export const completedSessionsByTitle: RecordIndex<'focusSession'> = {
     state === 'completed' && mode !== 'sleep' && taskId && title ? getSimilarityKey(title) : null,
 };
 
-/** Sets `durationMinutes` to each task's usual duration, or to its estimate if it has no similar sessions. */
+/** Sets `durationMinutes` to each task's usual duration, or to its estimate if it has no similar sessions. A long task gets one sitting. */
 export function addUsualDurations(
   records: RecordReader,
   tasks: readonly Task[],
@@ -23,6 +25,8 @@ export function addUsualDurations(
   );
   return tasks.map((task) => ({
     ...task,
-    durationMinutes: durationByKey.get(getSimilarityKey(task.title)) ?? getSittingMinutes(task),
+    durationMinutes: isLongTask(task)
+      ? getNextSittingMinutes(records, task)
+      : (durationByKey.get(getSimilarityKey(task.title)) ?? getEstimateMinutes(task)),
   }));
 }

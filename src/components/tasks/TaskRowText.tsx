@@ -5,13 +5,15 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useIs24HourClock, useTimeZone } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
-import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
+import { formatLocalTime } from '@/domain/dates/formatting';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { useSettings } from '@/hooks/store/useSettings';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
+
+import { useDeadlineAndLength } from './useTaskProgress';
 
 interface TaskRowTextProps {
   task: Task;
@@ -40,11 +42,12 @@ export function TaskRowText({
     (candidate) => getTimeboxDate(candidate, workingHours, timeZone) === task.date,
   );
   const fixedTime = task.fixedTime && formatLocalTime(task.fixedTime, is24HourClock);
+  const deadlineAndLength = useDeadlineAndLength(task);
   const isOpen = task.status === 'open';
   const details = [
     task.status === 'dropped' && 'Dropped',
     listName ?? (timebox ? formatTime(timebox.start) : fixedTime),
-    task.estimateMin && formatDuration(task.estimateMin),
+    deadlineAndLength,
   ].filter(Boolean);
   const accessibilityDetails = [isStarred && 'Priority', ...details, task.notes && 'Has notes'].filter(
     Boolean,

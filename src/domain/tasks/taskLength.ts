@@ -1,5 +1,6 @@
 import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
 
 const LONG_TASK_THRESHOLD_MINUTES = 180;
 export const MAX_SITTING_MINUTES = 120;
@@ -21,4 +22,13 @@ export function getSittingMinutes(task: EstimatedTask, focusedMinutes = 0): numb
   if (!isLongTask(task)) return estimateMinutes;
   const remainingMinutes = estimateMinutes - focusedMinutes;
   return remainingMinutes > 0 ? Math.min(remainingMinutes, MAX_SITTING_MINUTES) : MAX_SITTING_MINUTES;
+}
+
+/** "45 min", or "2h of 10h" once a long task has focused minutes. Null without an estimate. */
+export function formatLengthProgress(task: EstimatedTask, focusedMinutes: number): string | null {
+  if (!task.estimateMin) return null;
+  const estimate = formatDuration(task.estimateMin);
+  return isLongTask(task) && focusedMinutes > 0
+    ? `${formatDuration(focusedMinutes)} of ${estimate}`
+    : estimate;
 }

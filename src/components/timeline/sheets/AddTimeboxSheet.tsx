@@ -10,12 +10,13 @@ import type { Task } from '@/contracts/records';
 import { formatDayPrefix } from '@/domain/dates/formatting';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MINUTES, roundUpDuration } from '@/domain/scheduling/grid';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getAxisInstant, getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { getNextSittingMinutes } from '@/repositories/taskProgress';
 import { timeboxTitleDraftValue } from '@/repositories/unsentText';
 import { spacing } from '@/theme';
 
@@ -43,6 +44,7 @@ interface AddTimeboxSheetProps {
 export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimeboxSheetProps): ReactElement {
   const { axis, busyIntervals } = schedule;
   const edits = useTimeboxEdits();
+  const { records } = useWriteContext();
   const is24HourClock = useIs24HourClock();
   const [kind, setKind] = useState<'task' | 'reservation'>('task');
   const [task, setTask] = useState<Task | null>(null);
@@ -58,7 +60,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
 
   function selectTask(nextTask: Task): void {
     setTask(nextTask);
-    setDurationMinutes(roundUpDuration(getSittingMinutes(nextTask)));
+    setDurationMinutes(roundUpDuration(getNextSittingMinutes(records, nextTask)));
   }
 
   function editTitle(nextText: string): void {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useNextSittingMinutes } from '@/components/tasks/useTaskProgress';
 import type { Task } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
 import { TimeboxTimeSheet } from './TimeboxTimeSheet';
@@ -12,7 +12,7 @@ import { useTimeboxEdits } from '../useTimeboxEdits';
 interface PlaceTaskSheetProps {
   task: Task;
   schedule: DaySchedule;
-  /** Defaults to the task's estimate, rounded up to the grid. */
+  /** Defaults to the task's next sitting, rounded up to the grid. */
   durationMinutes?: number;
   onPlaced?: (interval: Interval) => void;
   onClose: () => void;
@@ -22,11 +22,12 @@ interface PlaceTaskSheetProps {
 export function PlaceTaskSheet({
   task,
   schedule,
-  durationMinutes = roundUpDuration(getSittingMinutes(task)),
+  durationMinutes,
   onPlaced,
   onClose,
 }: PlaceTaskSheetProps): ReactElement {
   const edits = useTimeboxEdits();
+  const sittingMinutes = useNextSittingMinutes(task);
 
   function placeTask(interval: Interval): void {
     onClose();
@@ -38,7 +39,7 @@ export function PlaceTaskSheet({
     <TimeboxTimeSheet
       title={task.title}
       schedule={schedule}
-      durationMinutes={durationMinutes}
+      durationMinutes={durationMinutes ?? roundUpDuration(sittingMinutes)}
       onSave={placeTask}
       onClose={onClose}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useNextSittingMinutes } from '@/components/tasks/useTaskProgress';
 import { useIsDragged } from '@/components/timeline/drag/DragContext';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { Icon, PressableArea } from '@/components/ui';
@@ -9,7 +10,6 @@ import { useColors } from '@/context/ThemeContext';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -26,7 +26,7 @@ interface TrayChipProps {
 
 export function TrayChip({ task, isPriority, top, onPress, onDrop }: TrayChipProps): ReactElement {
   const { id, title } = task;
-  const sittingMinutes = getSittingMinutes(task);
+  const sittingMinutes = useNextSittingMinutes(task);
   const tone = isPriority ? 'priority' : 'accent';
   const { tint } = useColors()[tone];
   const isDragged = useIsDragged(id);

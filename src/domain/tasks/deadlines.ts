@@ -1,0 +1,30 @@
+import type { LocalDate, Task } from '@/contracts/records';
+import { countDaysBetween } from '@/domain/dates/calendarDates';
+import { formatDate } from '@/domain/dates/formatting';
+
+import { formatLengthProgress } from './taskLength';
+
+/** A later deadline is shown as a date. */
+const MAX_COUNTDOWN_DAYS = 14;
+
+/** "Fri 15 Jan", or "15 Jan 2028" in another year. */
+export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
+  const isCurrentYear = dueDate.slice(0, 4) === today.slice(0, 4);
+  return formatDate(dueDate, isCurrentYear ? 'EEE d MMM' : 'd MMM yyyy');
+}
+
+/** "Due today", "Due in 6 days", "Due Fri 12 Feb" or "Was due yesterday". */
+export function formatDeadline(dueDate: LocalDate, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount < -1) return `Was due ${formatDueDate(dueDate, today)}`;
+  if (dayCount === -1) return 'Was due yesterday';
+  if (dayCount === 0) return 'Due today';
+  if (dayCount === 1) return 'Due tomorrow';
+  return dayCount <= MAX_COUNTDOWN_DAYS ? `Due in ${dayCount} days` : `Due ${formatDueDate(dueDate, today)}`;
+}
+
+/** "Due in 6 days · 2h of 10h", or the part that is set. Null without either. Only an open task shows its deadline. */
+export function formatDeadlineAndLength(task: Task, focusedMinutes: number, today: LocalDate): string | null {
+  const deadline = task.status === 'open' && task.dueDate && formatDeadline(task.dueDate, today);
+  return [deadline, formatLengthProgress(task, focusedMinutes)].filter(Boolean).join(' · ') || null;
+}
