@@ -36,6 +36,8 @@ export async function keepHeldRecords({ editLog, textOracle }, manager, shouldKe
   const keptRecords = heldRecords.filter(shouldKeep);
   const discardedRecords = heldRecords.filter((record) => !keptRecords.includes(record));
   editLog.allowRestore(keptRecords);
+  // The new epoch stamps every future timestamp of a kept record again, those of format 1 included.
+  keptRecords.forEach((record) => editLog.addEdits(record, Object.keys(record.fields), { isOrdered: true }));
   textOracle.releaseTexts(findTexts(discardedRecords));
   if (heldRecords.length > 0) await manager.resolveHeldChanges(discardedRecords.map(getRecordKey));
 }

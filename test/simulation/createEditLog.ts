@@ -21,7 +21,8 @@ export function createEditLog(clock) {
    * lost to Delete data, and one that is not `isOrdered` may get another timestamp.
    */
   function addEdits(record, fields, details) {
-    const userFields = fields.filter((field) => !isSlot(field));
+    // Slots and the step array of format 1 change without a timestamp. The text oracle covers them.
+    const userFields = fields.filter((field) => !isSlot(field) && field !== 'steps');
     return userFields.map((field) => {
       const key = getRecordKey(record);
       const time = record.fieldUpdatedAt[field];

@@ -131,3 +131,33 @@ describe('erasing a routine of format 1', () => {
     ]);
   });
 });
+
+test('a step whose addition is undone returns whole with another phone’s rename', async () => {
+  const fields = {
+    name: 'Morning',
+    isReminderOn: false,
+    days: [],
+    createdAt: 1,
+    steps: [{ id: 'first', title: 'Shower', minutes: 5 }],
+  };
+  const writeStep = ({ records }, title) =>
+    records.write([
+      {
+        operation: 'update',
+        type: 'routine',
+        id: 'routine',
+        fields: { steps: [{ id: 'step', title, minutes: 5 }] },
+      },
+    ]);
+  phoneA.records.write([{ operation: 'upsert', type: 'routine', id: 'routine', fields }]);
+  const undo = writeStep(phoneA, 'Stretch');
+  await syncPhones(phones);
+  undo();
+  advanceClock();
+  writeStep(phoneB, 'Yoga');
+  await syncPhones(phones);
+
+  expect(phoneA.records.getRecord('routine', 'routine').steps).toEqual([
+    { id: 'step', title: 'Yoga', minutes: 5 },
+  ]);
+});

@@ -1,5 +1,5 @@
 import { DELETED_TEXT_RETENTION_MS } from '@/contracts/limits';
-import { flattenFields, listTextFields, type Fields } from '@/contracts/nestedFields';
+import { flattenFields, listTextFields, nestFields, type Fields } from '@/contracts/nestedFields';
 import { getRecordRules } from '@/contracts/recordRules';
 import type { WritableRecordType } from '@/contracts/records';
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
@@ -134,6 +134,15 @@ function getUnsetValue(type: WritableRecordType, field: string): unknown {
   return defaults[field] ?? null;
 }
 
+/** True for a property, other than the title, of a list item that `previousFields` lacks. */
+function isAddedItemProperty(type: string, previousFields: Fields, field: string): boolean {
+  const [root = '', itemId, property] = field.split('.');
+  if (property === undefined || property === 'title' || !getRecordRules(type).listFields?.includes(root))
+    return false;
+  const previousItems = (nestFields(type, previousFields)[root] ?? []) as { id: string }[];
+  return !previousItems.some(({ id }) => id === itemId);
+}
+
 /** The change that reverts the step from `before` to `after`. An erased record cannot be restored. */
 export function getInverseChange(change: Change, before: SyncRecord | undefined, after: SyncRecord): Change {
   const { type, id } = change;
@@ -149,6 +158,8 @@ export function getInverseChange(change: Change, before: SyncRecord | undefined,
     .filter(
       (field) => field !== 'deleted' && !isSlot(field) && after.fieldUpdatedAt[field] === after.updatedAt,
     )
+    // An added item is removed by its title alone, so that a rename on another device restores it whole.
+    .filter((field) => !isAddedItemProperty(type, previousFields, field))
     .map((field) => [field, previousFields[field] ?? getUnsetValue(type, field)]);
   return {
     operation: 'revert',
