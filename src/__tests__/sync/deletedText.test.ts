@@ -146,7 +146,7 @@ test('a step whose addition is undone returns whole with another phone’s renam
         operation: 'update',
         type: 'routine',
         id: 'routine',
-        fields: { steps: [{ id: 'step', title, minutes: 5 }] },
+        fields: { steps: [...fields.steps, { id: 'step', title, minutes: 5 }] },
       },
     ]);
   phoneA.records.write([{ operation: 'upsert', type: 'routine', id: 'routine', fields }]);
@@ -158,6 +158,7 @@ test('a step whose addition is undone returns whole with another phone’s renam
   await syncPhones(phones);
 
   expect(phoneA.records.getRecord('routine', 'routine').steps).toEqual([
+    ...fields.steps,
     { id: 'step', title: 'Yoga', minutes: 5 },
   ]);
 });
