@@ -93,7 +93,7 @@ async function submitLines(page: Page, lines: string[]): Promise<void> {
 
 async function searchTasks(page: Page, query: string): Promise<void> {
   await page.getByLabel('Search tasks').click();
-  await page.getByLabel('Search titles and notes').fill(query);
+  await page.getByLabel('Search all tasks').fill(query);
 }
 
 export const scenes: Scene[] = [

@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await reloadWithStorageFault(page, 'stall', OLDEST_SEGMENT_KEY_SUFFIX);
       await pressControls(page, 'Search tasks');
-      await page.getByLabel('Search titles and notes').fill('thesis');
+      await page.getByLabel('Search all tasks').fill('thesis');
     },
   },
   {

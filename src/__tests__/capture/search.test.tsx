@@ -11,13 +11,13 @@ test('search covers the titles and notes of every day', async () => {
     { title: 'Stamps' },
   ]);
   await pressControl('Search tasks');
-  await enterText('Search titles and notes', 'cafe');
+  await enterText('Search all tasks', 'cafe');
   expect(listRowTitles()).toEqual(['Meet the tutor', 'Café rota']);
 });
 
 test('a query with no match suggests fewer words', async () => {
   await openBrainstormWithTasks([{ title: 'Stamps' }]);
   await pressControl('Search tasks');
-  await enterText('Search titles and notes', 'envelopes');
+  await enterText('Search all tasks', 'envelopes');
   expect(screen.getByText('Try fewer words, or just the start of one.')).toBeOnTheScreen();
 });

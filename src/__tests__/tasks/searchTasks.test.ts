@@ -1,4 +1,4 @@
-import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
+import { findMatchingExcerpt, searchTasks } from '@/domain/tasks/searchTasks';
 
 const createTask = (title, fields = {}) => ({ id: title, title, status: 'open', createdAt: 0, ...fields });
 
@@ -31,7 +31,12 @@ test('lists open tasks first, then the newest', () => {
 });
 
 test('finds the line of the notes that matches', () => {
-  expect(findMatchingNotesLine(createTask('Vet', { notes: 'Open at 9\nBooster due' }), 'boost')).toBe(
+  expect(findMatchingExcerpt(createTask('Vet', { notes: 'Open at 9\nBooster due' }), 'boost')).toBe(
     'Booster due',
   );
+});
+
+test.each(['home', '#home', 'washer', 'tap home washer'])('the query %j finds a label or a step', (query) => {
+  const task = createTask('Fix the tap', { label: 'Home', steps: [{ id: 'step', title: 'Buy a washer' }] });
+  expect(searchTasks([task], query)).toEqual([task]);
 });

@@ -28,3 +28,9 @@ export function formatDeadlineAndLength(task: Task, focusedMinutes: number, toda
   const deadline = task.status === 'open' && task.dueDate && formatDeadline(task.dueDate, today);
   return [deadline, formatLengthProgress(task, focusedMinutes)].filter(Boolean).join(' · ') || null;
 }
+
+/** The nearest deadline first, and the tasks without one last. */
+export function compareByDeadline(first: Task, second: Task): number {
+  if (!first.dueDate || !second.dueDate) return Number(!first.dueDate) - Number(!second.dueDate);
+  return Number(first.dueDate > second.dueDate) - Number(first.dueDate < second.dueDate);
+}

@@ -8,7 +8,7 @@ import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { EmptyState, Screen, SkeletonRows, StackHeader, SearchField, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
-import { findMatchingNotesLine, searchTasks } from '@/domain/tasks/searchTasks';
+import { findMatchingExcerpt, searchTasks } from '@/domain/tasks/searchTasks';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
@@ -26,7 +26,11 @@ export function SearchScreen(): ReactElement {
   function renderEmptyState(): ReactElement {
     if (query === '') {
       return (
-        <EmptyState icon="search" title="Find any task" message="Search the titles and notes of every day." />
+        <EmptyState
+          icon="search"
+          title="Find any task"
+          message="Search the titles, notes, steps and labels of every day."
+        />
       );
     }
     if (allTasks === null) return <SkeletonRows />;
@@ -39,7 +43,7 @@ export function SearchScreen(): ReactElement {
     <Screen>
       <StackHeader title="Search" />
       <View style={styles.field}>
-        <SearchField label="Search titles and notes" autoFocus value={text} onChangeText={setText} />
+        <SearchField label="Search all tasks" autoFocus value={text} onChangeText={setText} />
         {tasks.length > 0 && (
           <Typography variant="captionStrong" tone="secondary" aria-live="polite">
             {formatCount(tasks.length, 'task')} found
@@ -54,7 +58,7 @@ export function SearchScreen(): ReactElement {
             <TaskRow
               task={item}
               listName={formatListName(item.date, today)}
-              excerpt={findMatchingNotesLine(item, query)}
+              excerpt={findMatchingExcerpt(item, query)}
               isFirst={index === 0}
               isLast={index === tasks.length - 1}
               onEdit={setEditedTaskId}
