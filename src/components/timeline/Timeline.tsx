@@ -32,6 +32,10 @@ export interface TimelineProposal {
 
 interface TimelineProps {
   schedule: DaySchedule;
+  /** Folds free time into rows, as on Today. The default is the linear grid. */
+  isFolded?: boolean;
+  /** Stays at the top of the panel, above the scrolling day. */
+  header?: ReactNode;
   /** Where the current time opens: 0 is the top of the visible area and 1 its bottom. */
   nowViewFraction: number;
   proposal?: TimelineProposal | null;
@@ -49,6 +53,7 @@ function getCoveredHourMinute(nowMinute: number): number | null {
 /** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
 export function Timeline({
   schedule,
+  header,
   nowViewFraction,
   proposal,
   dock,
@@ -88,6 +93,7 @@ export function Timeline({
 
   return (
     <TimelinePanel>
+      {header}
       <AllDayEvents date={axis.date} />
       <TimelineViewport
         // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.

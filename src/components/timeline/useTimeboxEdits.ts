@@ -11,6 +11,9 @@ import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { combineUndos } from '@/repositories/combineUndos';
+import { moveTasks } from '@/repositories/tasks';
+import { findTaskTimebox } from '@/repositories/taskTime';
 import { checkTimebox, uncheckTimebox } from '@/repositories/timeboxChecks';
 import {
   createTaskWithTimebox,
@@ -21,6 +24,8 @@ import {
 
 interface TimeboxEdits {
   placeTask(task: Task, interval: Interval): void;
+  /** Also moves `task` to `date`, if it is on another day. */
+  placeTaskOnDate(task: Task, date: LocalDate, interval: Interval): void;
   placeNewTask(title: string, date: LocalDate, interval: Interval): void;
   /** Adds a fixed timebox with no task. */
   reserveTime(title: string, interval: Interval): void;
@@ -51,6 +56,15 @@ export function useTimeboxEdits(): TimeboxEdits {
           formatPlacement(title, interval, date),
           createTimebox(context, { taskId: id }, interval),
         ),
+      placeTaskOnDate(task, date, interval) {
+        const moveUndos = task.date === date ? [] : [moveTasks(context, [task.id], date)];
+        // A task with a fixed time gets a timebox from the move itself.
+        const timebox = moveUndos.length > 0 ? findTaskTimebox(context, { ...task, date }) : undefined;
+        const timeboxUndo = timebox
+          ? moveTimebox(context, timebox.id, interval)
+          : createTimebox(context, { taskId: task.id }, interval);
+        showUndoToast(formatPlacement(task.title, interval, date), combineUndos([...moveUndos, timeboxUndo]));
+      },
       placeNewTask: (title, date, interval) =>
         showUndoToast(
           formatPlacement(title, interval, date),

@@ -16,3 +16,13 @@ export function getSuggestedStart(
   const nextStep = ceilToGrid(now);
   return isOnAxis(axis, nextStep) ? nextStep : ceilToGrid(axis.workingInterval.start);
 }
+
+/** A free interval for each of `items` that fits, by id. No two overlap, so they can be applied in any order. */
+export function getSuggestedIntervals(
+  items: readonly { id: string; durationMinutes: number }[],
+  freeWindows: readonly Interval[],
+): Record<string, Interval> {
+  return Object.fromEntries(
+    fillFreeWindows(items, freeWindows).map(({ id, start, end }) => [id, { start, end }]),
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, PressableArea } from '@/components/ui';
+import type { LocalDate, Task } from '@/contracts/records';
+import type { Interval } from '@/domain/dates/intervals';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { TimelineText } from './TimelineText';
+import { useTimeboxEdits } from './useTimeboxEdits';
+
+interface SuggestedTimeChipProps {
+  task: Task;
+  /** The day of `interval`. A task from another day moves to it. */
+  date: LocalDate;
+  /** From `useSuggestedIntervals`. */
+  interval: Interval;
+  onPlaced?: () => void;
+}
+
+/** One tap places `task` at `interval`, with Undo. */
+export function SuggestedTimeChip({ task, date, interval, onPlaced }: SuggestedTimeChipProps): ReactElement {
+  const styles = useStyles();
+  const edits = useTimeboxEdits();
+  const time = useFormatTime()(interval.start);
+
+  function placeTask(): void {
+    edits.placeTaskOnDate(task, date, interval);
+    onPlaced?.();
+  }
+
+  return (
+    <PressableArea
+      accessibilityLabel={`Schedule ${task.title} at ${time}`}
+      isRepeatable={false}
+      onPress={placeTask}
+      style={styles.target}
+    >
+      <View style={styles.chip}>
+        <Icon name="add" size={15} tone="accent" />
+        <TimelineText variant="captionStrong" tone="accent">
+          {time}
+        </TimelineText>
+      </View>
+    </PressableArea>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 32,
+    paddingLeft: spacing.sm + 2,
+    paddingRight: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent.base,
+  },
+}));
