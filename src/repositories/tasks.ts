@@ -160,11 +160,16 @@ export function setTaskEstimate(context: WriteContext, task: Task, estimateMinut
   );
 }
 
-export function deleteTask(context: WriteContext, taskId: string): TaskUndo {
-  const tasks = listTasksById(context.records, [taskId]);
+/** An occurrence is deleted alone, without the following ones. */
+export function deleteTasks(context: WriteContext, taskIds: readonly string[]): TaskUndo {
+  const tasks = listTasksById(context.records, taskIds);
   return writeTaskChanges(context.records, tasks, [
     ...tasks.flatMap((task) => getDeleteTaskTimeboxChanges(context, task)),
     ...tasks.flatMap((task) => getDeleteAfterDoneChanges(context.records, task)),
-    { operation: 'delete', type: 'task', id: taskId },
+    ...taskIds.map((id): RecordChange => ({ operation: 'delete', type: 'task', id })),
   ]);
+}
+
+export function deleteTask(context: WriteContext, taskId: string): TaskUndo {
+  return deleteTasks(context, [taskId]);
 }

@@ -61,7 +61,7 @@ test('confirming a Japanese conversion adds no task and duplicates no text', asy
 
 test.each([
   [140, 'Completed “Stamps”'],
-  [-140, 'Deleted “Stamps”'],
+  [-140, 'Moved “Stamps” to Later'],
 ])('a swipe of %i pt shows %s and opens no sheet', async (distance, message) => {
   const page = await openBrainstorm(['Stamps', 'Tea']);
   await swipeRow(page, 'Stamps', distance);

@@ -21,7 +21,7 @@ const PASTED_LIST = [
 
 type TaskFields = Partial<RecordFields<'task'>> & { title: string };
 
-function toTaskRecords({ today, now }: PreviewDay, tasks: TaskFields[]): SampleRecord[] {
+export function toTaskRecords({ today, now }: PreviewDay, tasks: TaskFields[]): SampleRecord[] {
   return tasks.map((fields, order) => ({
     type: 'task',
     id: `task-${order}`,
@@ -65,10 +65,10 @@ function createUnfinishedRecords(day: PreviewDay): SampleRecord[] {
   ]);
 }
 
-async function dropUnfinishedTask(page: Page): Promise<void> {
+async function completeUnfinishedTask(page: Page): Promise<void> {
   await pressControls(page, /unfinished from earlier/);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await pressControls(page, /^Drop/);
+  await pressControls(page, /^Complete Return/);
 }
 
 function createTextScene(name: string, text: string): Scene {
@@ -122,7 +122,7 @@ export const scenes: Scene[] = [
     name: 'unfinished-empty',
     link: BRAINSTORM,
     createRecords: createUnfinishedRecords,
-    prepare: dropUnfinishedTask,
+    prepare: completeUnfinishedTask,
   },
   {
     name: 'unfinished-loading',
@@ -130,7 +130,7 @@ export const scenes: Scene[] = [
     createRecords: createUnfinishedRecords,
     async prepare(page) {
       await reloadWithStorageFault(page, 'stall', OLDEST_SEGMENT_KEY_SUFFIX);
-      await dropUnfinishedTask(page);
+      await completeUnfinishedTask(page);
     },
   },
   {

@@ -22,10 +22,10 @@ beforeEach(async () => {
   });
 });
 
-test('with the keyboard up, the summary and the rows take the space of the banner and the button', () => {
+test('with the keyboard up, the summary and the rows take the space of the chips and the button', () => {
   expect(screen.getByText('1 task · 30 min')).toBeVisible();
   expect(listRowTitles()).toEqual(['Stamps']);
-  expect(screen.queryByText('1 unfinished from earlier')).toBeNull();
+  expect(screen.queryByLabelText('1 unfinished from earlier')).toBeNull();
   expect(screen.queryByLabelText('Next: Prioritize')).toBeNull();
 });
 

@@ -13,18 +13,18 @@ beforeEach(async () => {
 });
 
 test('unfinished tasks are offered and not moved', () => {
-  expect(screen.getByText('2 unfinished from earlier')).toBeVisible();
+  expect(screen.getByText('2 unfinished')).toBeVisible();
   expect(listRowTitles()).toEqual([]);
 });
 
 test.each([
-  ['Move “Library” to Today', { date: '2027-01-12', status: 'open' }],
-  ['Move “Library” to Later', { date: null, status: 'open' }],
-  ['Mark “Library” done', { date: '2027-01-11', status: 'done' }],
-  ['Drop “Library”', { date: '2027-01-11', status: 'dropped' }],
-])('a row action applies to its task: %s', async (label, expectedFields) => {
+  [['Move Library to Today'], { date: '2027-01-12', status: 'open' }],
+  [['Edit Library', 'Day, Yesterday', 'Later'], { date: null, status: 'open' }],
+  [['Complete Library'], { date: '2027-01-11', status: 'done' }],
+  [['Edit Library', 'Drop or delete', 'Drop'], { date: '2027-01-11', status: 'dropped' }],
+])('a row action applies to its task: %s', async (labels, expectedFields) => {
   await pressControl(/unfinished from earlier/);
-  await pressControl(label);
+  for (const label of labels) await pressControl(label);
   expect((await listStoredTasks(services)).find((task) => task.title === 'Library')).toMatchObject(
     expectedFields,
   );
@@ -32,7 +32,7 @@ test.each([
 
 test('one action moves all unfinished tasks', async () => {
   await pressControl(/unfinished from earlier/);
-  await pressControl('Move 2 tasks to Today');
+  await pressControl('Move all to Today');
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
   await pressControl('Back to planning');
   expect(listRowTitles()).toEqual(['Library', 'Tax form']);

@@ -95,7 +95,7 @@ describe('a screen that stays open overnight', () => {
 
   test.each([
     ['Later', null, 'Later, 1 task', 'Move Stamps to Today'],
-    ['Unfinished', '2027-01-11', /unfinished from earlier/, 'Move “Stamps” to Today'],
+    ['Unfinished', '2027-01-11', /unfinished from earlier/, 'Move Stamps to Today'],
   ])('%s moves a task to the new day', async (_name, date, openLabel, moveLabel) => {
     const services = await renderEvening({
       link: 'plan',

@@ -109,7 +109,7 @@ test('refuses an answer that is too long and keeps its text', async () => {
 
 test('still counts tasks as planned after they move to tomorrow', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
-  await pressControl('Move all to tomorrow');
+  await pressControl('Move all to Tomorrow');
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
   expect((await readStoredRecords(services)).listByDate('task', '2027-01-13')).toHaveLength(2);
 });

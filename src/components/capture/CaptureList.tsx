@@ -3,6 +3,8 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
+import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
@@ -19,8 +21,8 @@ import { CaptureInput } from './CaptureInput';
 interface CaptureListProps {
   /** Null is Later. */
   listDate: LocalDate | null;
-  /** The list that each row's button moves its task to. */
-  moveDate: LocalDate | null;
+  /** The day that each row's chip moves its task to. */
+  moveDate?: LocalDate;
   bottomInset?: number;
   emptyState: ReactElement;
   placeholder?: string;
@@ -51,11 +53,13 @@ export function CaptureList({
     listDate === null ? listOpenTasks(records, null) : listDayTasks(records, listDate),
   );
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
+  const selection = useTaskSelection(tasks);
   const listRef = useRef<FlashListRef<Task>>(null);
   const listHeightRef = useRef(0);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [submitCount, setSubmitCount] = useState(0);
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null;
+  const isTyping =
+    useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null && !selection.isActive;
 
   useEffect(() => {
     if (submitCount > 0) listRef.current?.scrollToEnd({ animated: true });
@@ -75,7 +79,7 @@ export function CaptureList({
 
   return (
     <View style={styles.fill}>
-      <TaskListSummary tasks={tasks} isLoading={isLoading}>
+      <TaskListSummary tasks={tasks} isLoading={isLoading} selection={selection}>
         {isTyping ? (
           <Chip
             label="Done"
@@ -94,6 +98,7 @@ export function CaptureList({
           keyExtractor={(task) => task.id}
           renderItem={({ item, index }) => (
             <TaskRow
+              {...selection.getRowProps(item)}
               task={item}
               isStarred={priorityTaskIds.includes(item.id)}
               isFirst={index === 0}
@@ -104,7 +109,7 @@ export function CaptureList({
           )}
           ListHeaderComponent={isTyping ? null : header}
           ListEmptyComponent={renderEmptyState()}
-          ListFooterComponent={isTyping || tasks.length === 0 ? null : footer}
+          ListFooterComponent={isTyping || selection.isActive || tasks.length === 0 ? null : footer}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -112,12 +117,16 @@ export function CaptureList({
         />
       </View>
       <CaptureDock bottomInset={bottomInset}>
-        <CaptureInput
-          listDate={listDate}
-          placeholder={placeholder}
-          autoFocus={autoFocus}
-          onAdded={() => setSubmitCount((count) => count + 1)}
-        />
+        {selection.isActive ? (
+          <SelectionBar selection={selection} />
+        ) : (
+          <CaptureInput
+            listDate={listDate}
+            placeholder={placeholder}
+            autoFocus={autoFocus}
+            onAdded={() => setSubmitCount((count) => count + 1)}
+          />
+        )}
       </CaptureDock>
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </View>

@@ -1,28 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Chip, IconButton } from '@/components/ui';
+import { Chip } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
 import { usePartialRecords } from '@/hooks/store/useRecords';
+import { listUnfinishedTasks } from '@/repositories/tasks';
 
-/** The links to Search and Later beside the summary of a day's list. */
+/** The links to Unfinished and Later beside the summary of a day's list. */
 export function DayListActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
+  const today = useToday();
+  const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
   const laterCount = usePartialRecords(
     (records) => records.listByDate('task', null).filter((task) => task.status === 'open').length,
   );
   return (
     <>
-      <IconButton
-        icon="search-outline"
-        variant="plain"
-        accessibilityLabel="Search tasks"
-        onPress={() => navigation.navigate('Search')}
-      />
+      {unfinishedCount > 0 && (
+        <Chip
+          icon="arrow-redo"
+          label={`${unfinishedCount} unfinished`}
+          isCompact
+          accessibilityLabel={`${unfinishedCount} unfinished from earlier`}
+          onPress={() => navigation.navigate('UnfinishedTasks', { date })}
+        />
+      )}
       <Chip
-        icon="file-tray-outline"
-        label={laterCount === 0 ? 'Later' : `Later · ${laterCount}`}
+        label={laterCount === 0 ? 'Later' : `Later ${laterCount}`}
+        isCompact
         accessibilityLabel={`Later, ${formatCount(laterCount, 'task')}`}
         onPress={() => navigation.navigate('Later', { date })}
       />

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/ui';
+import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
+import type { TaskSelection } from '@/components/tasks/selection/useTaskSelection';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { listPlannedTasks, sumEstimateMinutes } from '@/domain/tasks/progress';
@@ -11,27 +13,46 @@ import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 interface TaskListSummaryProps {
   tasks: readonly Task[];
   isLoading?: boolean;
+  /** Makes the summary open the selection menu. */
+  selection?: TaskSelection;
   /** The trailing actions. */
   children?: ReactNode;
 }
 
-export function TaskListSummary({ tasks, isLoading, children }: TaskListSummaryProps): ReactElement {
+export function TaskListSummary({
+  tasks,
+  isLoading,
+  selection,
+  children,
+}: TaskListSummaryProps): ReactElement {
   const plannedTasks = listPlannedTasks(tasks);
   const countLabel = formatCount(plannedTasks.length, 'task');
   const emptyLabel = isLoading ? 'Loading…' : 'No tasks yet';
+  const summary =
+    plannedTasks.length === 0
+      ? emptyLabel
+      : `${countLabel} · ${formatDuration(sumEstimateMinutes(plannedTasks))}`;
+  const heading = (
+    <Typography variant="bodyStrong" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+      {summary}
+    </Typography>
+  );
   return (
     <View style={styles.summary}>
-      <Typography
-        variant="heading"
-        role="heading"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.text}
-      >
-        {plannedTasks.length === 0
-          ? emptyLabel
-          : `${countLabel} · ${formatDuration(sumEstimateMinutes(plannedTasks))}`}
-      </Typography>
-      {children}
+      {selection && tasks.length > 0 ? (
+        <SelectionMenu
+          selection={selection}
+          renderTrigger={(triggerProps) => (
+            <PressableArea {...triggerProps} accessibilityHint={summary} style={styles.group}>
+              {heading}
+              <Icon name="chevron-down" size={14} tone="secondary" />
+            </PressableArea>
+          )}
+        />
+      ) : (
+        <View style={styles.group}>{heading}</View>
+      )}
+      <View style={styles.group}>{children}</View>
     </View>
   );
 }
@@ -39,10 +60,10 @@ export function TaskListSummary({ tasks, isLoading, children }: TaskListSummaryP
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
-  text: { flex: 1 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: MIN_TOUCH_SIZE },
 });

@@ -4,14 +4,12 @@ import { Controller } from 'react-hook-form';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { useDraftForm } from '@/components/drafts/useDraftForm';
-import { Button, Sheet, TextField, Typography } from '@/components/ui';
+import { Button, ColorPicker, Sheet, TextField, Typography } from '@/components/ui';
 import type { HabitDetails } from '@/contracts/records/habit';
 import { createHabitFormSchema } from '@/domain/habits/habitForm';
 import { useRecords } from '@/hooks/store/useRecords';
 import { listHabits } from '@/repositories/habits';
 import { pickEditedValues } from '@/utils/pickEditedValues';
-
-import { HabitColorPicker } from './HabitColorPicker';
 
 interface HabitSheetProps {
   title: string;
@@ -96,7 +94,7 @@ export function HabitSheet({
       <Controller
         control={control}
         name="color"
-        render={({ field }) => <HabitColorPicker value={field.value} onChange={field.onChange} />}
+        render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
       />
     </Sheet>
   );

@@ -5,14 +5,22 @@ import { Icon, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { spacing, type ToneName } from '@/theme';
 
-interface SwipeActionPanelProps {
-  side: 'left' | 'right';
+export interface SwipeAction {
   icon: IconName;
   label: string;
   tone: ToneName;
+  run: () => void;
 }
 
-export function SwipeActionPanel({ side, icon, label, tone }: SwipeActionPanelProps): ReactElement {
+interface SwipeActionPanelProps {
+  side: 'left' | 'right';
+  action: SwipeAction;
+}
+
+export function SwipeActionPanel({
+  side,
+  action: { icon, label, tone },
+}: SwipeActionPanelProps): ReactElement {
   const { base, onBase } = useColors()[tone];
   return (
     <View aria-hidden style={[styles.panel, styles[side], { backgroundColor: base }]}>

@@ -4,24 +4,23 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { SwipeActionPanel } from './SwipeActionPanel';
+import { SwipeActionPanel, type SwipeAction } from './SwipeActionPanel';
 
 const SWIPE_THRESHOLD = 96;
 
 interface SwipeableTaskProps {
-  isDone: boolean;
-  onToggleDone: () => void;
-  onDelete: () => void;
+  rightSwipeAction: SwipeAction;
+  leftSwipeAction: SwipeAction;
+  isEnabled: boolean;
   /** True from the start of a drag until the row has closed. */
   onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
-/** A swipe to the right completes or reopens the task, and a swipe to the left deletes it. */
 export function SwipeableTask({
-  isDone,
-  onToggleDone,
-  onDelete,
+  rightSwipeAction,
+  leftSwipeAction,
+  isEnabled,
   onSwipingChange,
   children,
 }: SwipeableTaskProps): ReactElement {
@@ -30,34 +29,28 @@ export function SwipeableTask({
   function runSwipeAction(direction: SwipeDirection): void {
     if (direction === SwipeDirection.RIGHT) {
       swipeableRef.current?.close();
-      onToggleDone();
+      rightSwipeAction.run();
     } else {
       // The list recycles this view for another task, so it closes without an animation.
       swipeableRef.current?.reset();
       // reset() leaves the library's tap gesture enabled, which would cancel presses on the recycled row.
       swipeableRef.current?.close();
       onSwipingChange(false);
-      onDelete();
+      leftSwipeAction.run();
     }
   }
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      enabled={isEnabled}
       leftThreshold={SWIPE_THRESHOLD}
       rightThreshold={SWIPE_THRESHOLD}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={runSwipeAction}
       onSwipeableClose={() => onSwipingChange(false)}
-      renderLeftActions={() => (
-        <SwipeActionPanel
-          side="left"
-          tone="accent"
-          icon={isDone ? 'arrow-undo' : 'checkmark'}
-          label={isDone ? 'Reopen' : 'Done'}
-        />
-      )}
-      renderRightActions={() => <SwipeActionPanel side="right" tone="danger" icon="trash" label="Delete" />}
+      renderLeftActions={() => <SwipeActionPanel side="left" action={rightSwipeAction} />}
+      renderRightActions={() => <SwipeActionPanel side="right" action={leftSwipeAction} />}
     >
       {children}
     </ReanimatedSwipeable>

@@ -1,26 +1,33 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CheckCircle, Chip, Icon, PressableArea } from '@/components/ui';
+import { CheckCircle, Chip } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { spacing } from '@/theme';
 
-import { useTaskActions } from './useTaskActions';
 import { GroupedRow, type RowPosition } from './GroupedRow';
 import { SwipeableTask } from './SwipeableTask';
-import { TaskRowText } from './TaskRowText';
+import type { SwipeAction } from './SwipeActionPanel';
+import { TaskRowContent } from './TaskRowContent';
+import { useTaskActions } from './useTaskActions';
+import { useTaskTone } from './useTaskTone';
 
 interface TaskRowProps extends RowPosition {
   task: Task;
   onEdit: (taskId: string) => void;
   isStarred?: boolean;
-  /** Adds a button that moves an open task to this day, or to Later for null. */
-  moveDate?: LocalDate | null;
+  /** Adds a chip that moves an open task to this day. */
+  moveDate?: LocalDate;
   listName?: string;
   excerpt?: string;
+  /** Defined while the list is selecting, when a press calls `onToggleSelected`. */
+  isSelected?: boolean;
+  /** Also called on a long press. */
+  onToggleSelected?: (taskId: string) => void;
 }
 
 /** Every prop is a primitive or a stable reference, so that a change to one task re-renders one row. */
@@ -30,77 +37,89 @@ export const TaskRow = memo(function TaskRow({
   moveDate,
   isFirst,
   isLast,
-  ...textProps
+  onToggleSelected,
+  ...contentProps
 }: TaskRowProps): ReactElement {
   const styles = useStyles();
   const actions = useTaskActions();
-  const today = useToday();
+  const tone = useTaskTone(task);
   const isSwipingRef = useRef(false);
   const isDone = task.status === 'done';
+  const isOpen = task.status === 'open';
+  const isSelecting = contentProps.isSelected !== undefined;
 
-  function editTaskUnlessSwiping(): void {
-    if (!isSwipingRef.current) onEdit(task.id);
-  }
+  const rightSwipeAction: SwipeAction = {
+    label: isDone ? 'Reopen' : 'Done',
+    icon: isDone ? 'arrow-undo' : 'checkmark',
+    tone: 'accent',
+    run: () => actions.toggleDone(task),
+  };
+  const leftSwipeAction: SwipeAction =
+    isOpen && task.date !== null
+      ? { label: 'Later', icon: 'file-tray', tone: 'slate', run: () => actions.moveTasks([task], null) }
+      : { label: 'Delete', icon: 'trash', tone: 'danger', run: () => actions.deleteTasks([task]) };
 
-  function renderMoveButton(date: LocalDate | null): ReactElement {
-    const listName = formatListName(date, today);
-    const buttonProps = {
-      accessibilityLabel: `Move ${task.title} to ${listName}`,
-      onPress: () => actions.moveTasks([task], date),
-    };
-    return date === null ? (
-      <PressableArea {...buttonProps} style={styles.laterButton}>
-        <Icon name="file-tray-outline" tone="secondary" />
-      </PressableArea>
-    ) : (
-      <View style={styles.dayButton}>
-        <Chip {...buttonProps} icon="arrow-redo" label={listName} />
-      </View>
-    );
+  function runUnlessSwiping(action: ((taskId: string) => void) | undefined): void {
+    if (!isSwipingRef.current) action?.(task.id);
   }
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <SwipeableTask
-        isDone={isDone}
+        rightSwipeAction={rightSwipeAction}
+        leftSwipeAction={leftSwipeAction}
+        isEnabled={!isSelecting}
         onSwipingChange={(isSwiping) => {
           isSwipingRef.current = isSwiping;
         }}
-        onToggleDone={() => actions.toggleDone(task)}
-        onDelete={() => actions.deleteTask(task)}
       >
         <View style={styles.row}>
-          <CheckCircle
-            isChecked={isDone}
-            accessibilityLabel={`Complete ${task.title}`}
-            onToggle={() => actions.toggleDone(task)}
-          />
-          <TaskRowText
-            {...textProps}
+          {!isSelecting && (
+            <CheckCircle
+              isChecked={isDone}
+              color={tone.base}
+              accessibilityLabel={`Complete ${task.title}`}
+              onToggle={() => actions.toggleDone(task)}
+            />
+          )}
+          <TaskRowContent
+            {...contentProps}
             task={task}
-            accessibilityLabel={`Edit ${task.title}`}
-            onPress={editTaskUnlessSwiping}
+            accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
+            onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}
+            onLongPress={onToggleSelected && (() => runUnlessSwiping(onToggleSelected))}
           />
-          {moveDate !== undefined && task.status === 'open' && renderMoveButton(moveDate)}
+          {moveDate && isOpen && !isSelecting && <MoveChip task={task} date={moveDate} />}
         </View>
       </SwipeableTask>
     </GroupedRow>
   );
 });
 
+function MoveChip({ task, date }: { task: Task; date: LocalDate }): ReactElement {
+  const styles = useStyles();
+  const actions = useTaskActions();
+  const isNarrow = useIsNarrowWindow();
+  const dayName = formatListName(date, useToday());
+  return (
+    <View style={styles.moveChip}>
+      <Chip
+        icon={isNarrow ? undefined : 'arrow-redo'}
+        label={dayName}
+        isCompact
+        accessibilityLabel={`Move ${task.title} to ${dayName}`}
+        onPress={() => actions.moveTasks([task], date)}
+      />
+    </View>
+  );
+}
+
 const useStyles = createUseStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
     paddingHorizontal: spacing.xs + 2,
     backgroundColor: colors.surface,
   },
-  laterButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  dayButton: { maxWidth: '45%', paddingHorizontal: spacing.xs + 2 },
+  moveChip: { maxWidth: '40%', paddingRight: spacing.xs },
 }));

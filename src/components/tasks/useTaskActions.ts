@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useToday } from '@/context/TimeContext';
@@ -7,7 +8,14 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import { formatListName, formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { toggleStar } from '@/repositories/taskRanking';
-import { carryOverTasks, deleteTask, moveTasks, setTaskEstimate, setTaskStatus } from '@/repositories/tasks';
+import {
+  carryOverTasks,
+  deleteTask,
+  deleteTasks,
+  moveTasks,
+  setTaskEstimate,
+  setTaskStatus,
+} from '@/repositories/tasks';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
 import { useShowTaskUndoToast } from './useShowTaskUndoToast';
@@ -16,10 +24,10 @@ export interface TaskActions {
   setStatus(tasks: readonly Task[], status: Task['status']): void;
   toggleDone(task: Task): void;
   moveTasks(tasks: readonly Task[], date: LocalDate | null): void;
-  carryOverTasks(tasks: readonly Task[], date: LocalDate | null): void;
   setEstimate(task: Task, estimateMinutes: number): void;
   toggleStar(task: Task): void;
   deleteTask(task: Task): void;
+  deleteTasks(tasks: readonly Task[]): void;
 }
 
 function listTaskIds(tasks: readonly Task[]): string[] {
@@ -32,6 +40,8 @@ export function useTaskActions(): TaskActions {
   const today = useToday();
   const showToast = useShowToast();
   const showUndoToast = useShowTaskUndoToast();
+  // Every move in Retrospect is a carry, even while its day is still open.
+  const writeMove = useRoute().name === 'Retrospect' ? carryOverTasks : moveTasks;
 
   return useMemo(() => {
     function formatMove(tasks: readonly Task[], date: LocalDate | null): string {
@@ -45,9 +55,7 @@ export function useTaskActions(): TaskActions {
       setStatus,
       toggleDone: (task) => setStatus([task], task.status === 'done' ? 'open' : 'done'),
       moveTasks: (tasks, date) =>
-        showUndoToast(formatMove(tasks, date), moveTasks(context, listTaskIds(tasks), date)),
-      carryOverTasks: (tasks, date) =>
-        showUndoToast(formatMove(tasks, date), carryOverTasks(context, listTaskIds(tasks), date)),
+        showUndoToast(formatMove(tasks, date), writeMove(context, listTaskIds(tasks), date)),
       setEstimate: (task, estimateMinutes) =>
         showUndoToast(
           `Set ${formatTaskNames([task])} to ${formatDuration(estimateMinutes)}`,
@@ -60,6 +68,8 @@ export function useTaskActions(): TaskActions {
         else if (task.priority) showUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
       },
       deleteTask: (task) => showUndoToast(`Deleted ${formatTaskNames([task])}`, deleteTask(context, task.id)),
+      deleteTasks: (tasks) =>
+        showUndoToast(`Deleted ${formatTaskNames(tasks)}`, deleteTasks(context, listTaskIds(tasks))),
     };
-  }, [context, today, showToast, showUndoToast]);
+  }, [context, today, showToast, showUndoToast, writeMove]);
 }

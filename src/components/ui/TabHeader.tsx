@@ -13,7 +13,7 @@ const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE
 
 interface TabHeaderProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   /** Makes the title a button that opens a day picker. */
   onPressTitle?: () => void;
   /** Actions, shown before the Settings button. */
@@ -24,9 +24,11 @@ export function TabHeader({ title, subtitle, onPressTitle, children }: TabHeader
   const navigation = useNavigation();
   const text = (
     <>
-      <Typography variant="caption" tone="secondary" {...TEXT_PROPS}>
-        {subtitle}
-      </Typography>
+      {subtitle !== undefined && (
+        <Typography variant="caption" tone="secondary" {...TEXT_PROPS}>
+          {subtitle}
+        </Typography>
+      )}
       <View style={styles.titleRow}>
         <Typography
           variant="display"

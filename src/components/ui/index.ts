@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { CheckCircle, CheckMark } from './CheckCircle';
 export { Chip } from './Chip';
+export { ColorPicker } from './ColorPicker';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DatePickerSheet } from './DatePickerSheet';
 export { Divider } from './Divider';

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
+import { SearchButton } from '@/components/tasks/SearchButton';
 import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
@@ -26,10 +27,11 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
 
   return (
     <Screen>
-      <StackHeader title={`Add to ${formatRelativeDate(date, today)}`} backButton="close" />
+      <StackHeader title={`Add to ${formatRelativeDate(date, today)}`} backButton="close">
+        <SearchButton />
+      </StackHeader>
       <CaptureList
         listDate={date}
-        moveDate={null}
         autoFocus
         summaryActions={<DayListActions date={date} />}
         emptyState={

@@ -5,6 +5,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 interface PlanDateButtonProps {
@@ -14,6 +15,7 @@ interface PlanDateButtonProps {
 
 export function PlanDateButton({ date, onChange }: PlanDateButtonProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const label = formatRelativeDate(date, useToday());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -23,11 +25,11 @@ export function PlanDateButton({ date, onChange }: PlanDateButtonProps): ReactEl
         onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >
-        <Icon name="calendar-outline" size={16} />
+        {!isNarrow && <Icon name="calendar-outline" size={16} />}
         <Typography variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {label}
         </Typography>
-        <Icon name="chevron-down" size={14} />
+        {!isNarrow && <Icon name="chevron-down" size={14} />}
       </PressableArea>
       {isPickerOpen && (
         <DatePickerSheet

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { SearchButton } from '@/components/tasks/SearchButton';
 import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
@@ -22,10 +23,10 @@ import { StepBar } from './StepBar';
 import { TimeboxStep } from './timebox/TimeboxStep';
 
 const STEPS = {
-  brainstorm: { subtitle: 'Get it all out', Step: BrainstormStep },
-  prioritize: { subtitle: 'Pick what matters', Step: PrioritizeStep },
-  timebox: { subtitle: 'Give it a time', Step: TimeboxStep },
-  done: { subtitle: 'Ready to go', Step: FinishStep },
+  brainstorm: BrainstormStep,
+  prioritize: PrioritizeStep,
+  timebox: TimeboxStep,
+  done: FinishStep,
 };
 
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
@@ -37,7 +38,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isTyping = useIsFocused() && isKeyboardVisible && step === 'brainstorm';
-  const { subtitle, Step } = STEPS[step];
+  const Step = STEPS[step];
   const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
   const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];
 
@@ -67,11 +68,12 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   return (
     <Screen>
       <View style={isKeyboardVisible && step === 'brainstorm' && styles.collapsed}>
-        <TabHeader title="Plan" subtitle={subtitle}>
+        <TabHeader title="Plan">
           <PlanDateButton
             date={date}
             onChange={(nextDate) => navigation.setParams({ date: nextDate, step: undefined })}
           />
+          <SearchButton />
         </TabHeader>
         <StepBar currentStep={step} onSelect={openStep} />
       </View>

@@ -1,40 +1,55 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { UnfinishedTaskRow } from '@/components/tasks/UnfinishedTaskRow';
-import { Button, ListGroup } from '@/components/ui';
+import { CarryOverButton } from '@/components/tasks/CarryOverButton';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { useDayRecords } from '@/hooks/store/useRecords';
-import { useTaskActions } from '@/components/tasks/useTaskActions';
 import { listOpenTasks } from '@/repositories/tasks';
+import { spacing } from '@/theme';
 
 /** The list is not virtualized; the next task appears when a row is removed. */
 const MAX_ROW_COUNT = 20;
 
-export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement | null {
+export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement {
   const today = useToday();
-  const taskActions = useTaskActions();
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const tasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
-  if (tasks.length === 0) return null;
+  const visibleTasks = tasks.slice(0, MAX_ROW_COUNT);
   const targetDate = date < today ? today : addDaysToDate(date, 1);
   return (
     <>
-      <ListGroup
-        title={`Still open · ${tasks.length}`}
-        footer="Anything you leave is offered again when you next plan."
-      >
-        {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
-          <UnfinishedTaskRow key={task.id} task={task} targetDate={targetDate} />
-        ))}
-      </ListGroup>
-      {tasks.length > 1 && (
-        <Button
-          label={`Move all to ${targetDate === today ? 'today' : 'tomorrow'}`}
-          variant="tinted"
-          onPress={() => taskActions.carryOverTasks(tasks, targetDate)}
-        />
+      {tasks.length > 0 && (
+        <View style={styles.group}>
+          <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.note}>
+            {`Still open · ${tasks.length}`}
+          </Typography>
+          <View>
+            {visibleTasks.map((task, index) => (
+              <TaskRow
+                key={task.id}
+                task={task}
+                isStarred={Boolean(task.priority)}
+                moveDate={targetDate}
+                isFirst={index === 0}
+                isLast={index === visibleTasks.length - 1}
+                onEdit={setEditedTaskId}
+              />
+            ))}
+          </View>
+          <Typography variant="caption" tone="secondary" style={styles.note}>
+            Anything you leave is offered again when you next plan.
+          </Typography>
+        </View>
       )}
+      {tasks.length > 1 && <CarryOverButton tasks={tasks} targetDate={targetDate} variant="tinted" />}
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm }, note: { paddingHorizontal: spacing.lg } });

@@ -1,15 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
-import { GroupedRow } from '@/components/tasks/GroupedRow';
-import { UnfinishedTaskActions } from '@/components/tasks/UnfinishedTaskActions';
-import { UnfinishedTaskRow } from '@/components/tasks/UnfinishedTaskRow';
-import { Button, Card, Screen, ScreenFooter, SkeletonRows, StackHeader, Typography } from '@/components/ui';
+import { CarryOverButton } from '@/components/tasks/CarryOverButton';
+import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
+import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
+import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { Button, Screen, ScreenFooter, SkeletonRows, StackHeader, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
-import { formatCount } from '@/domain/text/formatCount';
+import { formatListName } from '@/domain/tasks/taskMessages';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -22,19 +25,25 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
   const isHistoryLoaded = useIsHistoryLoaded();
   const unsortedTasks = usePartialRecords((records) => listUnfinishedTasks(records, date, today));
   const tasks = useMemo(() => sortTasksByLatestDay(unsortedTasks), [unsortedTasks]);
+  const selection = useTaskSelection(tasks);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
+
+  function renderFooter(): ReactElement {
+    if (selection.isActive) return <SelectionBar selection={selection} canDrop />;
+    if (tasks.length > 1) return <CarryOverButton tasks={tasks} targetDate={date} />;
+    return (
+      <Button
+        label="Back to planning"
+        variant={tasks.length === 0 ? 'solid' : 'tinted'}
+        onPress={() => navigation.goBack()}
+      />
+    );
+  }
 
   const header = (
-    <View style={styles.header}>
-      <Typography variant="callout" tone="secondary">
-        Plans change. Nothing moves until you choose.
-      </Typography>
-      {tasks.length > 1 && (
-        <Card style={styles.allTasksCard}>
-          <Typography variant="heading">{formatCount(tasks.length, 'task')}, all at once</Typography>
-          <UnfinishedTaskActions tasks={tasks} targetDate={date} />
-        </Card>
-      )}
-    </View>
+    <Typography variant="callout" tone="secondary" style={styles.header}>
+      Plans change. Nothing moves until you choose. Swipe left for Later, or tap a task for more.
+    </Typography>
   );
   const emptyState = isHistoryLoaded ? (
     <EmptyRecordsState
@@ -43,41 +52,41 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
       message="Nothing is left over from earlier days."
     />
   ) : (
-    <SkeletonRows rowHeight={96} />
+    <SkeletonRows />
   );
   return (
     <Screen>
-      <StackHeader title="Unfinished" />
+      <StackHeader title="Unfinished">
+        {tasks.length > 0 && <SelectionMenu selection={selection} />}
+      </StackHeader>
       <FlashList
         data={tasks}
         keyExtractor={(task) => task.id}
         renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === tasks.length - 1}>
-            <View style={styles.row}>
-              <UnfinishedTaskRow task={item} targetDate={date} />
-            </View>
-          </GroupedRow>
+          <TaskRow
+            {...selection.getRowProps(item)}
+            task={item}
+            isStarred={Boolean(item.priority)}
+            listName={formatListName(item.date, today)}
+            moveDate={date}
+            isFirst={index === 0}
+            isLast={index === tasks.length - 1}
+            onEdit={setEditedTaskId}
+          />
         )}
         ListHeaderComponent={tasks.length > 0 ? header : null}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      <ScreenFooter>
-        <Button
-          label="Back to planning"
-          variant={tasks.length === 0 ? 'solid' : 'tinted'}
-          onPress={() => navigation.goBack()}
-        />
-      </ScreenFooter>
+      <ScreenFooter>{renderFooter()}</ScreenFooter>
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Each choice shows a toast, which the last row's buttons must be able to clear.
+  // Each choice shows a toast, which the last row must be able to clear.
   content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_HEIGHT + spacing.md },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  allTasksCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  row: { paddingHorizontal: spacing.lg },
+  header: { paddingBottom: spacing.md },
 });

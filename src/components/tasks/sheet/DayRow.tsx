@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Chip, DatePickerSheet } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
 
+import { TaskDayPicker } from '../TaskDayPicker';
 import { useTaskActions } from '../useTaskActions';
 import { PropertyRow } from './PropertyRow';
 
@@ -27,12 +27,9 @@ export function DayRow({ task }: { task: Task }): ReactElement {
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <DatePickerSheet
+        <TaskDayPicker
           title="Day"
           value={task.date}
-          extraShortcut={
-            <Chip label="Later" isSelected={task.date === null} onPress={() => moveTask(null)} />
-          }
           onSelect={moveTask}
           onClose={() => setIsPickerOpen(false)}
         />

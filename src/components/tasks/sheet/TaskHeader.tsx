@@ -10,6 +10,7 @@ import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } 
 
 import { TaskBadge } from '../TaskBadge';
 import { useTaskTone } from '../useTaskTone';
+import { AppearanceButton } from './AppearanceButton';
 import { StarButton } from './StarButton';
 
 const TITLE_PADDING = (MIN_TOUCH_SIZE - textStyles.heading.lineHeight) / 2;
@@ -26,8 +27,12 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
   const tone = useTaskTone(task);
   const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.header, { backgroundColor: tone.tint }]}>
-      {!isNarrow && <TaskBadge task={task} variant="solid" size={MIN_TOUCH_SIZE} />}
+    <View style={[styles.header, isNarrow && styles.narrowHeader, { backgroundColor: tone.tint }]}>
+      {isDeleted ? (
+        <TaskBadge task={task} variant="solid" size={MIN_TOUCH_SIZE} />
+      ) : (
+        <AppearanceButton task={task} />
+      )}
       <View style={styles.text}>
         <TextField
           {...title.inputProps}
@@ -64,6 +69,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
+  narrowHeader: { gap: spacing.xs, paddingHorizontal: spacing.md },
   text: { flex: 1 },
   title: {
     ...textStyles.heading,

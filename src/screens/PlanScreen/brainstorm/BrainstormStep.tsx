@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,12 +5,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, Button, EmptyState, Typography } from '@/components/ui';
-import { useToday } from '@/context/TimeContext';
+import { Button, EmptyState, Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
-import { usePartialRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { listUnfinishedTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 /** In a shorter window, or with larger text, the banners scroll with the rows and the illustration is left out. */
@@ -24,38 +20,25 @@ interface BrainstormStepProps {
 }
 
 export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElement {
-  const navigation = useNavigation();
-  const today = useToday();
   const bottomInset = useTabBarInset();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
-  const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
-
-  const banners = (
-    <>
-      <SyncBanner />
-      {unfinishedCount > 0 && (
-        <Banner
-          icon="arrow-redo"
-          message={`${unfinishedCount} unfinished from earlier`}
-          action={{ label: 'Review', onPress: () => navigation.navigate('UnfinishedTasks', { date }) }}
-        />
-      )}
-    </>
-  );
   return (
     <>
-      {!isCompact && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
+      {!isCompact && !isKeyboardVisible && (
+        <View style={styles.fixedBanners}>
+          <SyncBanner />
+        </View>
+      )}
       <CaptureList
         listDate={date}
-        moveDate={null}
         bottomInset={bottomInset}
         summaryActions={<DayListActions date={date} />}
         header={
           !isCompact ? undefined : (
             <View style={styles.scrollingBanners}>
-              {banners}
+              <SyncBanner />
               {/* Adds a gap above the first row only when a banner shows. */}
               <View />
             </View>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { TaskRowText } from '@/components/tasks/TaskRowText';
+import { TaskRowContent } from '@/components/tasks/TaskRowContent';
 import { Card, Icon, PressableArea } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
@@ -40,7 +40,7 @@ export const RankedTaskRow = memo(function RankedTaskRow({
           tone={isStarred ? 'priority' : 'secondary'}
         />
       </PressableArea>
-      <TaskRowText
+      <TaskRowContent
         task={task}
         accessibilityLabel={`Reorder ${task.title}`}
         onPress={() => onReorder(task.id)}

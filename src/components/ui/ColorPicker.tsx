@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PressableArea, Typography } from '@/components/ui';
-import { useIsDarkScheme } from '@/context/ThemeContext';
+import { useColors } from '@/context/ThemeContext';
 import { PALETTE_COLORS } from '@/domain/palette';
 import { radii, spacing } from '@/theme';
-import { getHabitTone } from '@/theme/habitColors';
 
-interface HabitColorPickerProps {
+import { Icon } from './Icon';
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+interface ColorPickerProps {
   value: string;
   onChange: (color: string) => void;
 }
 
-export function HabitColorPicker({ value, onChange }: HabitColorPickerProps): ReactElement {
-  const isDarkScheme = useIsDarkScheme();
+export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.field}>
       <Typography variant="captionStrong" tone="secondary" aria-hidden>
@@ -21,7 +23,7 @@ export function HabitColorPicker({ value, onChange }: HabitColorPickerProps): Re
       </Typography>
       <View role="radiogroup" accessibilityLabel="Colour" style={styles.options}>
         {PALETTE_COLORS.map((color) => {
-          const { base, tint, onBase } = getHabitTone(color, isDarkScheme);
+          const { base, tint, onBase } = colors[color];
           const isSelected = color === value;
           return (
             <View key={color} style={styles.option}>

@@ -1,0 +1,69 @@
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+
+import { pressControls } from '../../playwright/pressControls';
+import type { PreviewDay } from '../../playwright/PreviewOptions';
+import type { SampleRecord } from '../../seed/SampleRecord';
+import type { Scene } from '../Scene';
+import { toTaskRecords } from './capture';
+
+const UNFINISHED = /unfinished from earlier/;
+
+function createRecords(day: PreviewDay): SampleRecord[] {
+  const yesterday = addDaysToDate(day.today, -1);
+  const steps = ['Find five sources', 'Outline', 'Introduction', 'Body', 'Proofread'].map((title, index) => ({
+    id: `step-${index}`,
+    title,
+    isDone: index === 0,
+  }));
+  const gymSeries: SampleRecord = {
+    type: 'taskSeries',
+    id: 'task-2',
+    fields: {
+      title: 'Gym',
+      recurrence: { frequency: 'weekly', interval: 1, weekdays: [1, 4, 6] },
+      startDate: day.today,
+      createdAt: day.now,
+    },
+  };
+  const tasks = toTaskRecords(day, [
+    { title: 'History essay', priority: 1, estimateMin: 600, dueDate: addDaysToDate(day.today, 6), steps },
+    { title: 'Lunch with Sam', estimateMin: 45, fixedTime: '13:00' },
+    { title: 'Gym', estimateMin: 60, fixedTime: '17:30', seriesId: gymSeries.id, occurrenceDate: day.today },
+    { title: 'Book dentist', estimateMin: null },
+    { title: 'Descale the kettle', estimateMin: null, label: 'home' },
+    { title: 'Ask Jo about Friday', estimateMin: null, status: 'done' },
+    { title: 'Return the library books', date: yesterday, estimateMin: null },
+    { title: 'Haircut', date: yesterday, estimateMin: null, fixedTime: '15:00' },
+    { title: 'Email the reading group', date: addDaysToDate(day.today, -3), estimateMin: 10 },
+    { title: 'Renew passport', date: null, estimateMin: null },
+    { title: 'Fix dripping tap', date: null, estimateMin: null, label: 'home' },
+  ]);
+  return [...tasks, gymSeries];
+}
+
+function createScene(name: string, ...labels: (string | RegExp)[]): Scene {
+  return {
+    name: `task-rows-${name}`,
+    link: 'plan?step=brainstorm',
+    isMain: true,
+    createRecords,
+    prepare: (page) => pressControls(page, ...labels),
+  };
+}
+
+export const scenes: Scene[] = [
+  createScene('details'),
+  createScene('menu', 'List options'),
+  {
+    ...createScene('selection'),
+    async prepare(page) {
+      await page.getByLabel('Edit History essay').click({ delay: 800 });
+      await pressControls(page, 'Select Gym');
+    },
+  },
+  createScene('sheet', 'Edit History essay'),
+  createScene('icon-picker', 'Edit History essay', 'Icon and colour'),
+  createScene('unfinished', UNFINISHED),
+  createScene('unfinished-selection', UNFINISHED, 'List options', 'Select all tasks'),
+  createScene('passed-appointment', UNFINISHED, 'Move all to Today'),
+];

@@ -1,0 +1,63 @@
+import type { IconName } from '@/components/ui';
+import { useIs24HourClock, useTimeZone } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
+import { formatLocalTime } from '@/domain/dates/formatting';
+import { getTimeboxDate } from '@/domain/dates/planningDate';
+import { describeRecurrence } from '@/domain/recurrence/describeRecurrence';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
+import { useSettings } from '@/hooks/store/useSettings';
+import { getTaskRecurrence } from '@/repositories/taskSeries';
+import { listTaskTimeboxes } from '@/repositories/timeboxes';
+
+import { useDeadlineAndLength } from './useTaskProgress';
+
+interface RowDetail {
+  key: string;
+  icon?: IconName;
+  text?: string;
+  /** Replaces `text` for screen readers. */
+  hint?: string;
+}
+
+/** The start of the task's first timebox on its day, else its `fixedTime`. */
+function useTaskTime(task: Task): string | undefined {
+  const formatTime = useFormatTime();
+  const timeZone = useTimeZone();
+  const is24HourClock = useIs24HourClock();
+  const { workingHours } = useSettings();
+  const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
+  const timebox = timeboxes.find(
+    (candidate) => getTimeboxDate(candidate, workingHours, timeZone) === task.date,
+  );
+  if (timebox) return formatTime(timebox.start);
+  return task.fixedTime ? formatLocalTime(task.fixedTime, is24HourClock) : undefined;
+}
+
+/** The values that the user set on `task`. With a `listName`, the time follows it instead of trailing the row. */
+export function useTaskRowDetails(
+  task: Task,
+  listName: string | undefined,
+): { details: RowDetail[]; trailingTime: string | undefined } {
+  const time = useTaskTime(task);
+  const deadlineAndLength = useDeadlineAndLength(task);
+  const recurrence = useRecords((records) => getTaskRecurrence(records, task));
+  const { status, dueDate, steps = [], label, notes } = task;
+
+  const details: RowDetail[] = [];
+  if (status === 'dropped') details.push({ key: 'status', text: 'Dropped' });
+  if (listName) details.push({ key: 'list', text: time ? `${listName} · ${time}` : listName });
+  if (recurrence) details.push({ key: 'recurrence', icon: 'repeat', text: describeRecurrence(recurrence) });
+  if (deadlineAndLength) {
+    const icon = dueDate && status === 'open' ? 'flag' : undefined;
+    details.push({ key: 'deadline', icon, text: deadlineAndLength });
+  }
+  if (steps.length > 0) {
+    const doneCount = steps.filter((step) => step.isDone).length;
+    const hint = `${doneCount} of ${steps.length} steps done`;
+    details.push({ key: 'steps', icon: 'list', text: `${doneCount}/${steps.length}`, hint });
+  }
+  if (label) details.push({ key: 'label', text: `#${label}` });
+  if (notes) details.push({ key: 'notes', icon: 'document-text-outline', hint: 'Has notes' });
+  return { details, trailingTime: listName ? undefined : time };
+}
