@@ -34,6 +34,12 @@ export function getTaskRecurrence(records: LaunchReader, task: Task): Recurrence
   return getTaskSeries(records, task)?.recurrence;
 }
 
+/** True if the task can be deleted alone or with the following ones. After-done tasks exist one at a time. */
+export function hasDeleteScope(records: LaunchReader, task: Task): boolean {
+  const recurrence = getTaskRecurrence(records, task);
+  return recurrence !== undefined && !recurrence.isAfterDone;
+}
+
 /**
  * Makes the task `taskId`, which is on `startDate`, the first occurrence of a series. The series takes the task's
  * id, so two offline devices create one series.

@@ -2,7 +2,6 @@ import type { LocalDate, Task } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { findLastIndexedTask, isOccurrenceTask, type OccurrenceTask } from '@/domain/recurrence/occurrences';
-import { getFirstDate } from '@/domain/recurrence/recurrenceDates';
 import { getTaskTemplate, type SeriesTemplate, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
@@ -107,17 +106,6 @@ export function deleteFollowing(context: WriteContext, task: Task): Undo {
   ]);
 }
 
-/** The date from which a recurrence that is set on `task` counts. An open task never starts a series in the past. */
-export function getRecurrenceBaseDate({ date, status }: Task, today: LocalDate): LocalDate {
-  return date === null || (status === 'open' && date < today) ? today : date;
-}
-
-/** The date of `task` once it has `recurrence`. A done or dropped task stays on its date. */
-export function getRecurrenceStartDate(task: Task, recurrence: Recurrence, today: LocalDate): LocalDate {
-  const baseDate = getRecurrenceBaseDate(task, today);
-  return task.status === 'open' ? getFirstDate(recurrence, baseDate) : baseDate;
-}
-
 function getRestartSeriesChanges(
   context: WriteContext,
   task: OccurrenceTask,
@@ -142,10 +130,14 @@ function getRestartSeriesChanges(
   ];
 }
 
-/** Makes `task` repeat, or changes the recurrence from `task` on. An open task moves to the first date that fits. */
-export function setRecurrence(context: WriteContext, task: Task, recurrence: Recurrence): Undo {
+/** Makes `task` repeat, or changes the recurrence from `task` on. `task` moves to `startDate`. */
+export function setRecurrence(
+  context: WriteContext,
+  task: Task,
+  recurrence: Recurrence,
+  startDate: LocalDate,
+): Undo {
   const { records } = context;
-  const startDate = getRecurrenceStartDate(task, recurrence, getToday(context));
   const hasSeries = isOccurrenceTask(task) && records.getRecord('taskSeries', task.seriesId) !== undefined;
   if (hasSeries) commitOccurrencesThrough(context, task, true);
   const changes = hasSeries

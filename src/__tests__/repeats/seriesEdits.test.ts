@@ -77,7 +77,7 @@ test.each([
 
 test('a task that gets a recurrence moves to its first date, with its time', async () => {
   await addGeneratedSeries({ recurrence: undefined, startTime: '17:30' });
-  setRecurrence(phone, getTask(phone, 'gym'), { ...WEEKLY, weekdays: [5] });
+  setRecurrence(phone, getTask(phone, 'gym'), { ...WEEKLY, weekdays: [5] }, '2027-01-15');
   await generateOccurrences(phone);
   expect(listTaskDates(phone)).toEqual(['2027-01-15', '2027-01-22']);
   expect(['gym', 'gym_2027-01-22'].flatMap((id) => listStartTimes(phone, id))).toEqual(['17:30', '17:30']);
@@ -85,7 +85,7 @@ test('a task that gets a recurrence moves to its first date, with its time', asy
 
 test('a changed recurrence applies from its occurrence on', async () => {
   await addGeneratedSeries();
-  setRecurrence(phone, getTask(phone, 'gym_2027-01-14'), { ...WEEKLY, weekdays: [5] });
+  setRecurrence(phone, getTask(phone, 'gym_2027-01-14'), { ...WEEKLY, weekdays: [5] }, '2027-01-15');
   await generateOccurrences(phone);
   expect(listTaskDates(phone)).toEqual(['2027-01-12', '2027-01-13', '2027-01-15', '2027-01-22']);
 });
@@ -101,7 +101,7 @@ test('"Never" keeps this occurrence as the last one', async () => {
 test('a stopped series can repeat again', async () => {
   await addGeneratedSeries();
   stopRepeating(phone, getTask(phone, 'gym'));
-  setRecurrence(phone, getTask(phone, 'gym'), { ...DAILY, interval: 7 });
+  setRecurrence(phone, getTask(phone, 'gym'), { ...DAILY, interval: 7 }, '2027-01-12');
   await generateOccurrences(phone);
   expect(listTaskDates(phone)).toEqual(['2027-01-12', '2027-01-19', '2027-01-26']);
 });

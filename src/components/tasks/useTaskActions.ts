@@ -25,6 +25,8 @@ export interface TaskActions {
   toggleDone(task: Task): void;
   moveTasks(tasks: readonly Task[], date: LocalDate | null): void;
   setEstimate(task: Task, estimateMinutes: number): void;
+  /** Drops one occurrence of a repeating task. */
+  skipTask(task: Task): void;
   toggleStar(task: Task): void;
   deleteTask(task: Task): void;
   deleteTasks(tasks: readonly Task[]): void;
@@ -61,6 +63,8 @@ export function useTaskActions(): TaskActions {
           `Set ${formatTaskNames([task])} to ${formatDuration(estimateMinutes)}`,
           setTaskEstimate(context, task, estimateMinutes),
         ),
+      skipTask: (task) =>
+        showUndoToast(`Skipped ${formatTaskNames([task])}`, setTaskStatus(context, [task.id], 'dropped')),
       toggleStar(task) {
         const undo = toggleStar(context, task);
         if (!undo) showToast({ message: PRIORITY_LIMIT_MESSAGE });

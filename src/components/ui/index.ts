@@ -41,3 +41,4 @@ export { TimeGrid } from './TimeGrid';
 export { TimePickerSheet } from './TimePickerSheet';
 export { ToastHost } from './ToastHost';
 export { Typography } from './Typography';
+export { WeekdayPicker } from './WeekdayPicker';

@@ -13,7 +13,7 @@ function formatOrdinal(count: number): string {
 }
 
 /** "Mon, Thu", "the 31st", "the last Fri" or "3 Mar". Undefined if the days follow the first date. */
-function describeDays({
+export function describeDays({
   frequency,
   weekdays,
   dayOfMonth,

@@ -12,6 +12,9 @@ import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { restoreOpenedTask, saveTaskText } from '@/repositories/taskText';
 
+import { EditScopeControl } from '../repeat/EditScopeControl';
+import { RepeatRow } from '../repeat/RepeatRow';
+import { useEditScope } from '../repeat/useEditScope';
 import { DayRow } from './DayRow';
 import { LengthRow } from './LengthRow';
 import { TaskFooter } from './TaskFooter';
@@ -45,6 +48,7 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
   const showUndoToast = useShowUndoToast();
   const title = useTaskText(task, 'title');
   const notes = useTaskText(task, 'notes');
+  const editScope = useEditScope(task);
 
   function closeSheet(): void {
     onClose();
@@ -53,16 +57,24 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
     if (title.hasDraft || notes.hasDraft) {
       showToast({ message: 'That text is too long to save. It’s kept as a draft in the task.' });
     } else if (editedTexts.length > 0) {
-      showUndoToast(`Saved ${formatTaskNames([task])}`, () =>
-        editedTexts.forEach((text) => text.revertEdit()),
-      );
+      showUndoToast(`Saved ${formatTaskNames([task])}`, () => {
+        editedTexts.forEach((text) => text.revertEdit());
+        editScope.applyScope();
+      });
     }
   }
 
   return (
     <Sheet
       header={<TaskHeader task={task} isDeleted={isDeleted} title={title} onClose={closeSheet} />}
-      footer={!isDeleted && <TaskFooter task={task} onClose={onClose} />}
+      footer={
+        !isDeleted && (
+          <>
+            <EditScopeControl editScope={editScope} />
+            <TaskFooter task={task} onClose={onClose} />
+          </>
+        )
+      }
       onClose={closeSheet}
     >
       {isDeleted && (
@@ -88,6 +100,8 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
             </>
           )}
           <LengthRow task={task} />
+          <Divider />
+          <RepeatRow task={task} />
         </View>
       )}
       <OtherVersions type="task" id={task.id} field="steps" />

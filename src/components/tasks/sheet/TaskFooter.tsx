@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { useRecords } from '@/hooks/store/useRecords';
+import { getTaskSeries, hasDeleteScope } from '@/repositories/taskSeries';
 import { spacing } from '@/theme';
 
+import { DeleteScopeRows } from '../repeat/DeleteScopeRows';
 import { useTaskActions } from '../useTaskActions';
 
 const MENU_BUTTON_SIZE = 52;
@@ -14,6 +17,8 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
   const navigation = useNavigation();
   const actions = useTaskActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isRepeating = useRecords((records) => getTaskSeries(records, task) !== undefined);
+  const isDeleteScoped = useRecords((records) => hasDeleteScope(records, task));
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -29,11 +34,20 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
         icon="ellipsis-horizontal"
         variant="tinted"
         size={MENU_BUTTON_SIZE}
-        accessibilityLabel="Drop or delete"
+        accessibilityLabel={isRepeating ? 'Delete' : 'Drop or delete'}
         onPress={() => setIsMenuOpen(true)}
       />
       {task.status === 'open' ? (
         <>
+          {isRepeating && (
+            <Button
+              label="Skip"
+              accessibilityLabel="Skip this one"
+              variant="tinted"
+              style={styles.button}
+              onPress={() => closeAndRun(() => actions.skipTask(task))}
+            />
+          )}
           <Button
             label="Done"
             accessibilityLabel="Mark done"
@@ -61,7 +75,7 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
       {isMenuOpen && (
         <Sheet title={task.title} onClose={() => setIsMenuOpen(false)}>
           <View>
-            {task.status !== 'dropped' && (
+            {task.status !== 'dropped' && !isRepeating && (
               <ListRow
                 icon="remove-circle-outline"
                 title="Drop"
@@ -69,13 +83,21 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
                 onPress={() => closeAndRun(() => actions.setStatus([task], 'dropped'))}
               />
             )}
-            <ListRow
-              icon="trash-outline"
-              tone="danger"
-              title="Delete"
-              subtitle="It leaves your lists and counts"
-              onPress={() => closeAndRun(() => actions.deleteTask(task))}
-            />
+            {isDeleteScoped ? (
+              <DeleteScopeRows task={task} onSelect={onClose} />
+            ) : (
+              <ListRow
+                icon="trash-outline"
+                tone="danger"
+                title="Delete"
+                subtitle={
+                  isRepeating && task.status === 'open'
+                    ? 'It stops repeating'
+                    : 'It leaves your lists and counts'
+                }
+                onPress={() => closeAndRun(() => actions.deleteTask(task))}
+              />
+            )}
           </View>
         </Sheet>
       )}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useColors } from '@/context/ThemeContext';
+import { toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, type ToneName } from '@/theme';
+
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+interface WeekdayPickerProps {
+  /** 0 is Sunday. */
+  days: readonly number[];
+  tone: ToneName;
+  onChange: (days: number[]) => void;
+}
+
+export function WeekdayPicker({ days, tone, onChange }: WeekdayPickerProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <View style={isNarrow ? styles.wrappedDays : styles.days}>
+      {WEEKDAYS.map(({ day, name }) => {
+        const isSelected = days.includes(day);
+        return (
+          <PressableArea
+            key={day}
+            role="checkbox"
+            aria-checked={isSelected}
+            accessibilityLabel={name}
+            onPress={() => onChange(toggleDay(days, day))}
+            style={[styles.target, isNarrow ? styles.wrappedTarget : styles.flexibleTarget]}
+          >
+            <View style={[styles.day, isSelected && { backgroundColor: colors[tone].base }]}>
+              <Typography
+                variant="calloutStrong"
+                color={isSelected ? colors[tone].onBase : colors.textSecondary}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
+                {name.charAt(0)}
+              </Typography>
+            </View>
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  days: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE,
+  },
+  // Seven touch targets do not fit in one row, so the weekend takes a second one.
+  wrappedDays: { flexDirection: 'row', flexWrap: 'wrap' },
+  target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  flexibleTarget: { flex: 1 },
+  wrappedTarget: { width: '20%', paddingVertical: spacing.xs },
+  day: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceSunken,
+  },
+}));
