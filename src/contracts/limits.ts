@@ -13,6 +13,7 @@ export const MIN_TIMEBOX_MINUTES = 15;
 export const MAX_TIMEBOX_MINUTES = 1440;
 export const MIN_FOCUS_MINUTES = 5;
 export const MAX_FOCUS_MINUTES = 180;
+export const MAX_TASK_STEP_COUNT = 30;
 export const MAX_ROUTINE_STEP_COUNT = 30;
 export const MAX_ROUTINE_STEP_MINUTES = 120;
 /** How long a deleted record keeps its text. */

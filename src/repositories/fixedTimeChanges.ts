@@ -2,10 +2,10 @@ import type { LocalDate, LocalTime, Task } from '@/contracts/records';
 import { getDraftInterval } from '@/domain/capture/draftSchedule';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getLocalTime } from '@/domain/dates/wallClock';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
+import { getNextSittingMinutes } from './taskProgress';
 import { listTaskTimeboxDetails } from './timeboxDetails';
 import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
@@ -22,13 +22,14 @@ export function findFixedTime(context: WriteContext, task: Task): FixedTime | un
   )?.timebox;
   if (!timebox) {
     return task.fixedTime
-      ? { startTime: task.fixedTime, durationMinutes: getSittingMinutes(task) }
+      ? { startTime: task.fixedTime, durationMinutes: getNextSittingMinutes(context.records, task) }
       : undefined;
   }
   return {
     startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
     // A completed session can have cut a done timebox short.
-    durationMinutes: timebox.status === 'done' ? getSittingMinutes(task) : getDurationMinutes(timebox),
+    durationMinutes:
+      timebox.status === 'done' ? getNextSittingMinutes(context.records, task) : getDurationMinutes(timebox),
   };
 }
 

@@ -4,6 +4,7 @@ import { sessionsByTimebox } from './focusSessions';
 import { checksByHabitMonth } from './habitHistory';
 import { focusSessionsByTask } from './statistics';
 import { tasksByCarriedDate } from './taskCounts';
+import { openDeadlinesIndex } from './taskDeadlines';
 import { openDatedTasksIndex, openTitlesIndex } from './tasks';
 import { tasksBySeries } from './taskSeries';
 import { timeboxesByTask } from './timeboxes';
@@ -13,6 +14,7 @@ import { completedSessionsByTitle } from './usualDurations';
 export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
   openDatedTasksIndex,
   openTitlesIndex,
+  openDeadlinesIndex,
   tasksByCarriedDate,
   tasksBySeries,
   timeboxesByTask,

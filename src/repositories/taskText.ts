@@ -11,7 +11,7 @@ export function restoreOpenedTask({ records }: WriteContext, { id, title, notes 
 export function saveTaskText(
   { records }: WriteContext,
   id: string,
-  field: 'title' | 'notes',
+  field: 'title' | 'notes' | 'label',
   text: string,
   seenText: string,
 ): void {

@@ -64,3 +64,8 @@ export function removeTaskTime(context: WriteContext, task: Task): Undo {
     ...(timebox ? [getRemoveTimeboxChange(timebox.id)] : []),
   ]);
 }
+
+/** The task's timeboxes keep their length. */
+export function removeTaskEstimate({ records }: WriteContext, task: Task): Undo {
+  return records.write([getTaskChange(task.id, { estimateMin: null })]);
+}

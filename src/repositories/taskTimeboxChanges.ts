@@ -1,8 +1,10 @@
 import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, Task } from '@/contracts/records';
+import { getDurationMinutes } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
 import { roundUpDuration } from '@/domain/scheduling/grid';
+import { getEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
 import { getFocusedMinutes } from '@/domain/timeboxes/timeboxSessions';
 import {
   getTimeboxStatus,
@@ -13,6 +15,7 @@ import {
 import type { RecordChange } from '@/storage/records/RecordStore';
 
 import { getFixedTimeChanges } from './fixedTimeChanges';
+import { getNextSittingMinutes } from './taskProgress';
 import { listTaskTimeboxDetails } from './timeboxDetails';
 import {
   getMoveTimeboxChanges,
@@ -101,7 +104,7 @@ export function getTaskStatusTimeboxChanges(
     .map((details) => (status === 'done' ? getCheckTaskChange(details, now) : getReopenTaskChange(details)));
 }
 
-/** Resizes the task's only upcoming timebox to what its done timeboxes leave of `estimateMinutes`. */
+/** Resizes the task's only upcoming timebox to what its done timeboxes leave of `estimateMinutes`, or to one sitting. */
 export function getEstimateTimeboxChanges(
   context: WriteContext,
   task: Task,
@@ -114,7 +117,14 @@ export function getEstimateTimeboxChanges(
   if (!timebox || laterTimeboxes.length > 0 || estimateMinutes === task.estimateMin) return [];
 
   const doneMinutes = sumDurationMinutes(timeboxes.filter(({ status }) => status === 'done'));
-  const durationMinutes = Math.min(roundUpDuration(estimateMinutes - doneMinutes), MAX_TIMEBOX_MINUTES);
+  const resizedTask = { ...task, estimateMin: estimateMinutes };
+  // A long timebox that holds its whole task, such as a workshop, is not split into sittings.
+  const isUnsplit = isLongTask(task) && getDurationMinutes(timebox) >= getEstimateMinutes(task);
+  const workMinutes =
+    isLongTask(resizedTask) && !isUnsplit
+      ? getNextSittingMinutes(context.records, resizedTask)
+      : estimateMinutes - doneMinutes;
+  const durationMinutes = Math.min(roundUpDuration(workMinutes), MAX_TIMEBOX_MINUTES);
   const { id, start } = timebox;
   return getMoveTimeboxChanges(context, id, { start, end: start + durationMinutes * MINUTE_MS });
 }

@@ -17,6 +17,8 @@ const taskStepSchema = z.object({
   isDone: z.boolean().optional(),
 });
 
+export type TaskStep = z.infer<typeof taskStepSchema>;
+
 export const taskFieldsSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   notes: z.string().max(MAX_NOTES_LENGTH).nullish(),

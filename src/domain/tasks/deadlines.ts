@@ -2,10 +2,12 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { formatDate } from '@/domain/dates/formatting';
 
-import { formatLengthProgress } from './taskLength';
+import { formatLengthProgress, getEstimateMinutes, isLongTask, MAX_SITTING_MINUTES } from './taskLength';
+import { formatTaskNames } from './taskMessages';
 
 /** A later deadline is shown as a date. */
 const MAX_COUNTDOWN_DAYS = 14;
+const NEAR_DEADLINE_DAYS = 3;
 
 /** "Fri 15 Jan", or "15 Jan 2028" in another year. */
 export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
@@ -29,8 +31,24 @@ export function formatDeadlineAndLength(task: Task, focusedMinutes: number, toda
   return [deadline, formatLengthProgress(task, focusedMinutes)].filter(Boolean).join(' · ') || null;
 }
 
+/** "“Essay” · Due in 2 days" or "3 deadlines to plan for". */
+export function describeDueTasks(tasks: readonly Task[], today: LocalDate): string {
+  const dueDate = tasks.length === 1 && tasks[0]?.dueDate;
+  return dueDate
+    ? `${formatTaskNames(tasks)} · ${formatDeadline(dueDate, today)}`
+    : `${tasks.length} deadlines to plan for`;
+}
+
 /** The nearest deadline first, and the tasks without one last. */
 export function compareByDeadline(first: Task, second: Task): number {
   if (!first.dueDate || !second.dueDate) return Number(!first.dueDate) - Number(!second.dueDate);
   return Number(first.dueDate > second.dueDate) - Number(first.dueDate < second.dueDate);
+}
+
+/** True from three days before the deadline, and one day earlier for each further sitting that a long task needs. */
+export function isDeadlineNear(task: Task, focusedMinutes: number, date: LocalDate): boolean {
+  if (!task.dueDate) return false;
+  const remainingMinutes = isLongTask(task) ? getEstimateMinutes(task) - focusedMinutes : 0;
+  const extraSittingCount = Math.max(0, Math.ceil(remainingMinutes / MAX_SITTING_MINUTES) - 1);
+  return countDaysBetween(date, task.dueDate) <= NEAR_DEADLINE_DAYS + extraSittingCount;
 }

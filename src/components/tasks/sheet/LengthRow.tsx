@@ -1,23 +1,56 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
+import { Button, DurationChips, ListRow, Sheet, Stepper, Typography } from '@/components/ui';
+import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getEstimateMinutes } from '@/domain/tasks/taskLength';
+import { getDurationMinutes } from '@/domain/dates/intervals';
+import { getEstimateMinutes, isLongTask, MAX_SITTING_MINUTES } from '@/domain/tasks/taskLength';
+import { formatTaskNames } from '@/domain/tasks/taskMessages';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { findTaskTimebox, removeTaskEstimate } from '@/repositories/taskTime';
 
 import { useTaskActions } from '../useTaskActions';
 import { PropertyRow } from './PropertyRow';
 
-const PRESETS_MINUTES = [10, 15, 30, 45, 60, 90, 120, 180];
-const STEP_MINUTES = 5;
+const SHORT_PRESETS_MINUTES = [10, 15, 30, 45, 60, 90, 120, 180];
+const LONG_PRESETS_MINUTES = [4, 6, 10, 20, 40].map((hours) => hours * 60);
+const SHORT_STEP_MINUTES = 5;
+const LONG_STEP_MINUTES = 30;
+const LONG_STEP_THRESHOLD_MINUTES = 240;
+const SITTINGS_TEXT = `in ${formatDuration(MAX_SITTING_MINUTES)} sittings`;
 
 export function LengthRow({ task }: { task: Task }): ReactElement {
+  const context = useWriteContext();
   const actions = useTaskActions();
+  const showUndoToast = useShowUndoToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const timebox = usePartialRecords(() => findTaskTimebox(context, task));
+  const hasSittings = isLongTask(task) && (!timebox || getDurationMinutes(timebox) <= MAX_SITTING_MINUTES);
+  const estimateText = formatDuration(getEstimateMinutes(task));
+  const lengthText = hasSittings ? `${estimateText}, ${SITTINGS_TEXT}` : estimateText;
 
-  function setEstimate(minutes: number): void {
+  function selectEstimate(minutes: number): void {
+    setIsPickerOpen(false);
     if (minutes !== task.estimateMin) actions.setEstimate(task, minutes);
+  }
+
+  function removeEstimate(): void {
+    setIsPickerOpen(false);
+    showUndoToast(`Removed the length of ${formatTaskNames([task])}`, removeTaskEstimate(context, task));
+  }
+
+  function renderPresets(presetsMinutes: number[]): ReactElement {
+    return (
+      <DurationChips
+        presetsMinutes={presetsMinutes}
+        valueMinutes={task.estimateMin ?? 0}
+        onSelect={selectEstimate}
+      />
+    );
   }
 
   return (
@@ -25,20 +58,28 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
       <PropertyRow
         icon="hourglass-outline"
         title="Length"
-        value={task.estimateMin ? formatDuration(task.estimateMin) : 'Not set'}
+        value={task.estimateMin ? lengthText : 'Not set'}
         isUnset={!task.estimateMin}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <Sheet title="Length" onClose={() => setIsPickerOpen(false)}>
-          <DurationChips
-            presetsMinutes={PRESETS_MINUTES}
-            valueMinutes={task.estimateMin ?? 0}
-            onSelect={(minutes) => {
-              setIsPickerOpen(false);
-              setEstimate(minutes);
-            }}
-          />
+        <Sheet
+          title="Length"
+          subtitle={task.estimateMin ? undefined : `Without one, it’s planned as ${estimateText}`}
+          footer={
+            Boolean(task.estimateMin) && (
+              <Button label="Remove length" variant="text" size="small" onPress={removeEstimate} />
+            )
+          }
+          onClose={() => setIsPickerOpen(false)}
+        >
+          {renderPresets(SHORT_PRESETS_MINUTES)}
+          <View>
+            <Typography variant="captionStrong" tone="secondary">
+              Longer, {SITTINGS_TEXT}
+            </Typography>
+            {renderPresets(LONG_PRESETS_MINUTES)}
+          </View>
           <ListRow
             title="Exactly"
             trailing={
@@ -47,9 +88,13 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
                 value={getEstimateMinutes(task)}
                 min={MIN_ESTIMATE_MINUTES}
                 max={MAX_ESTIMATE_MINUTES}
-                step={STEP_MINUTES}
+                step={
+                  getEstimateMinutes(task) >= LONG_STEP_THRESHOLD_MINUTES
+                    ? LONG_STEP_MINUTES
+                    : SHORT_STEP_MINUTES
+                }
                 formatValue={formatDuration}
-                onChange={setEstimate}
+                onChange={(minutes) => actions.setEstimate(task, minutes)}
               />
             }
           />

@@ -16,10 +16,13 @@ import { EditScopeControl } from '../repeat/EditScopeControl';
 import { RepeatRow } from '../repeat/RepeatRow';
 import { useEditScope } from '../repeat/useEditScope';
 import { DayRow } from './DayRow';
+import { DeadlineRow } from './DeadlineRow';
+import { LabelRow } from './LabelRow';
 import { LengthRow } from './LengthRow';
 import { TaskFooter } from './TaskFooter';
 import { TaskHeader } from './TaskHeader';
 import { TaskNotes } from './TaskNotes';
+import { TaskSteps } from './TaskSteps';
 import { TimeRow } from './TimeRow';
 
 interface TaskEditorProps {
@@ -87,6 +90,8 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
       )}
       {title.hasDraft && <DraftBanner onDiscard={title.discardDraft} />}
       <OtherVersions type="task" id={task.id} field="title" />
+      {!isDeleted && <TaskSteps task={task} />}
+      <OtherVersions type="task" id={task.id} field="steps" />
       <TaskNotes notes={notes} />
       <OtherVersions type="task" id={task.id} field="notes" />
       {!isDeleted && (
@@ -102,9 +107,12 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
           <LengthRow task={task} />
           <Divider />
           <RepeatRow task={task} />
+          <Divider />
+          <DeadlineRow task={task} />
+          <Divider />
+          <LabelRow task={task} />
         </View>
       )}
-      <OtherVersions type="task" id={task.id} field="steps" />
       <OtherVersions type="task" id={task.id} field="label" />
     </Sheet>
   );

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { AutosavedText } from '@/components/drafts/useAutosavedText';
 import { IconButton, TextField, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { formatLengthProgress, isLongTask } from '@/domain/tasks/taskLength';
 import { STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { TaskBadge } from '../TaskBadge';
@@ -26,6 +29,10 @@ interface TaskHeaderProps {
 export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps): ReactElement {
   const tone = useTaskTone(task);
   const isNarrow = useIsNarrowWindow();
+  const focusedMinutes = usePartialRecords((records) => getTaskFocusedMinutes(records, task.id));
+  const progress =
+    isLongTask(task) && focusedMinutes > 0 && `${formatLengthProgress(task, focusedMinutes)} done`;
+  const subtitle = task.status === 'open' ? progress : STATUS_VERBS[task.status];
   return (
     <View style={[styles.header, isNarrow && styles.narrowHeader, { backgroundColor: tone.tint }]}>
       {isDeleted ? (
@@ -46,9 +53,9 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.title}
         />
-        {task.status !== 'open' && (
+        {subtitle && (
           <Typography variant="caption" tone="secondary" style={styles.status}>
-            {STATUS_VERBS[task.status]}
+            {subtitle}
           </Typography>
         )}
       </View>

@@ -1,14 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Button, EmptyState, Typography } from '@/components/ui';
+import { Banner, Button, EmptyState, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
+import { describeDueTasks } from '@/domain/tasks/deadlines';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { listDueTasks } from '@/repositories/taskDeadlines';
 import { spacing } from '@/theme';
+
+import { DueTasksSheet } from './DueTasksSheet';
 
 /** In a shorter window, or with larger text, the banners scroll with the rows and the illustration is left out. */
 const MAX_COMPACT_WINDOW_HEIGHT = 660;
@@ -24,13 +30,25 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
+  const today = useToday();
+  const dueTasks = usePartialRecords((records) => listDueTasks(records, date, today));
+  const [isDueSheetOpen, setIsDueSheetOpen] = useState(false);
+
+  const banners = (
+    <>
+      <SyncBanner />
+      {dueTasks.length > 0 && (
+        <Banner
+          icon="flag-outline"
+          message={describeDueTasks(dueTasks, today)}
+          action={{ label: 'Review', onPress: () => setIsDueSheetOpen(true) }}
+        />
+      )}
+    </>
+  );
   return (
     <>
-      {!isCompact && !isKeyboardVisible && (
-        <View style={styles.fixedBanners}>
-          <SyncBanner />
-        </View>
-      )}
+      {!isCompact && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
       <CaptureList
         listDate={date}
         bottomInset={bottomInset}
@@ -38,7 +56,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
         header={
           !isCompact ? undefined : (
             <View style={styles.scrollingBanners}>
-              <SyncBanner />
+              {banners}
               {/* Adds a gap above the first row only when a banner shows. */}
               <View />
             </View>
@@ -63,6 +81,9 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
           />
         }
       />
+      {isDueSheetOpen && (
+        <DueTasksSheet tasks={dueTasks} date={date} onClose={() => setIsDueSheetOpen(false)} />
+      )}
     </>
   );
 }
