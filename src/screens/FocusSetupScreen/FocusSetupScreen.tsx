@@ -13,13 +13,14 @@ import {
   Typography,
 } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import { getTimeboxFocusMinutes } from '@/domain/focus/focusSessions';
 import type { FocusPlan } from '@/domain/focus/focusTimer';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useIsBlockingEnabled } from '@/hooks/device/useBlocking';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 import { useSettings } from '@/hooks/store/useSettings';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
+import { getFocusTarget } from '@/repositories/focusTarget';
 import { startFocusSession } from '@/repositories/timers';
 import { spacing } from '@/theme';
 
@@ -31,7 +32,6 @@ import { SetupNotices } from './SetupNotices';
 import { SleepCard } from './SleepCard';
 import { TaskCard } from './TaskCard';
 import { TimeboxCard } from './TimeboxCard';
-import { useFocusTarget } from './useFocusTarget';
 import { useWakeTime } from './useWakeTime';
 
 const FOCUS_MODES = [
@@ -43,7 +43,7 @@ const ALL_MODES = [...FOCUS_MODES, { value: 'sleep', label: 'Sleep' }] as const;
 export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSetup'>): ReactElement {
   const context = useWriteContext();
   const now = useNow();
-  const { defaultFocusMin, pomodoro } = useSettings();
+  const { pomodoro } = useSettings();
   const blockEnabled = useIsBlockingEnabled();
   const activeTimer = useActiveTimer();
   const { requestStart, confirmationSheet } = useStartTimer();
@@ -52,12 +52,14 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
   const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
-  const { task, timebox, title } = useFocusTarget(route.params?.timeboxId, taskId);
+  const { task, timebox, title, defaultMinutes } = usePartialRecords((records) =>
+    getFocusTarget(records, { timeboxId: route.params?.timeboxId, taskId }, now),
+  );
 
   const openedTimebox = timebox?.id === route.params?.timeboxId ? timebox : undefined;
   const isTimeboxRunning =
     openedTimebox && activeTimer?.kind === 'focus' && activeTimer.timeboxId === openedTimebox.id;
-  const minutes = chosenMinutes ?? (timebox ? getTimeboxFocusMinutes(timebox, now) : defaultFocusMin);
+  const minutes = chosenMinutes ?? defaultMinutes;
   const isSleep = mode === 'sleep';
 
   function getPlan(): FocusPlan | null {
