@@ -10,8 +10,8 @@ import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { useAreDaysLoaded, useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
-import { listDayTasks, listOpenTasks } from '@/repositories/tasks';
+import { useAreDaysLoaded, usePartialRecords } from '@/hooks/store/useRecords';
+import { listDayTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { TaskListSummary } from './TaskListSummary';
@@ -19,39 +19,28 @@ import { CaptureDock } from './CaptureDock';
 import { CaptureInput } from './CaptureInput';
 
 interface CaptureListProps {
-  /** Null is Later. */
-  listDate: LocalDate | null;
-  /** The day that each row's chip moves its task to. */
-  moveDate?: LocalDate;
+  listDate: LocalDate;
   bottomInset?: number;
   emptyState: ReactElement;
-  placeholder?: string;
   autoFocus?: boolean;
   summaryActions?: ReactNode;
   header?: ReactElement;
   footer?: ReactElement;
 }
 
-/** A list of tasks with its summary above and the input below. With the keyboard up it shows only rows. */
+/** A day's tasks with its summary above and the input below. With the keyboard up it shows only rows. */
 export function CaptureList({
   listDate,
-  moveDate,
   bottomInset,
   emptyState,
-  placeholder = 'Add a task or paste a list',
   autoFocus = false,
   summaryActions,
   header,
   footer,
 }: CaptureListProps): ReactElement {
-  const isDayLoaded = useAreDaysLoaded(listDate === null ? [] : [listDate]);
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const isLoading = listDate === null ? !isHistoryLoaded : !isDayLoaded;
+  const isLoading = !useAreDaysLoaded([listDate]);
   // Partial, so that a task added during the load shows at once.
-  // Later has no end date, so its finished tasks would accumulate.
-  const tasks = usePartialRecords((records) =>
-    listDate === null ? listOpenTasks(records, null) : listDayTasks(records, listDate),
-  );
+  const tasks = usePartialRecords((records) => listDayTasks(records, listDate));
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
   const selection = useTaskSelection(tasks);
   const listRef = useRef<FlashListRef<Task>>(null);
@@ -103,7 +92,6 @@ export function CaptureList({
               isStarred={priorityTaskIds.includes(item.id)}
               isFirst={index === 0}
               isLast={index === tasks.length - 1}
-              moveDate={moveDate}
               onEdit={setEditedTaskId}
             />
           )}
@@ -122,7 +110,7 @@ export function CaptureList({
         ) : (
           <CaptureInput
             listDate={listDate}
-            placeholder={placeholder}
+            placeholder="Add a task or paste a list"
             autoFocus={autoFocus}
             onAdded={() => setSubmitCount((count) => count + 1)}
           />

@@ -16,6 +16,12 @@ export function AddStepField({ taskId, stepCount }: { taskId: string; stepCount:
   const inputRef = useRef<TextInput>(null);
   const { text, setText, submitText } = useStepDraft(taskId);
 
+  // A pasted list, or a keyboard whose Return inserts a line break, submits at once.
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (nextText.split('\n').length > text.split('\n').length) submitText();
+  }
+
   if (stepCount >= MAX_TASK_STEP_COUNT && text === '') {
     return (
       <Typography variant="caption" tone="secondary" style={styles.limitMessage}>
@@ -46,7 +52,7 @@ export function AddStepField({ taskId, stepCount }: { taskId: string; stepCount:
           returnKeyType="next"
           value={text}
           error={parseStepInput(text, stepCount).error}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={submitText}
           onBlur={submitText}
           style={[STEP_INPUT_STYLE, text === '' && styles.emptyInput]}

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 52,
+    minHeight: 48,
     paddingVertical: spacing.sm,
   },
   value: { flex: 1, textAlign: 'right' },

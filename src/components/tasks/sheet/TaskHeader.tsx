@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
-    marginBottom: spacing.lg,
+    marginBottom: spacing.sm,
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderTopLeftRadius: radii.xl,

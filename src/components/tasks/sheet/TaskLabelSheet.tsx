@@ -52,7 +52,7 @@ export function TaskLabelSheet({ task, onClose }: { task: Task; onClose: () => v
   return (
     <Sheet
       title="Label"
-      subtitle="Later groups your tasks by label"
+      subtitle="Groups your tasks in Later"
       footer={
         storedLabel !== '' && (
           <Button label="Remove label" variant="text" size="small" onPress={() => selectLabel('')} />
