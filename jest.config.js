@@ -46,7 +46,12 @@ module.exports = {
       testMatch: ['<rootDir>/(src|test|firebase|modules|plugins|dev)/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(backend|e2e)/'],
     },
-    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/test/backend/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      setupFiles: ['<rootDir>/test/backend/support/setUpFetch.js'],
+      testMatch: ['<rootDir>/test/backend/**/*.test.ts'],
+    },
     createPhoneProject({
       platform: 'android',
       otherPlatform: 'ios',

@@ -1,0 +1,1 @@
+global.fetch = require('./fetchWithoutKeepAlive');
