@@ -10,7 +10,7 @@ import { listSeriesTasks } from './taskSeries';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
-const SLICE_SERIES_COUNT = 4;
+const SLICE_SERIES_COUNT = 2;
 
 /**
  * Returns a function that brings the occurrences of every series up to date, for the reminder horizon and the

@@ -3,10 +3,8 @@ import type { Recurrence } from '@/contracts/records/recurrence';
 import {
   getOccurrenceTaskId,
   isOccurrenceTask,
-  isScheduledOccurrence,
   type OccurrenceTask,
 } from '@/domain/recurrence/occurrences';
-import { findLatestDate } from '@/domain/recurrence/recurrenceDates';
 import { getTaskTemplate, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
 import type { LaunchReader, RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
@@ -66,44 +64,6 @@ export function getCreateSeriesChanges(
       fields: { seriesId: taskId, occurrenceDate: startDate, occurrenceIndex },
     },
   ];
-}
-
-interface DueOccurrence {
-  series: TaskSeries;
-  date: LocalDate;
-  task: OccurrenceTask | undefined;
-}
-
-/** Keyed by a series' task list, which the store replaces on each change. Selectors ask on every write. */
-const dueOccurrenceCache = new WeakMap<readonly Task[], DueOccurrence>();
-
-/** The last occurrence of `series` up to `date`, if it is still open and on its date. It supersedes the earlier ones. */
-function findDueOccurrence(
-  records: RecordReader,
-  series: TaskSeries,
-  date: LocalDate,
-): OccurrenceTask | undefined {
-  const tasks = listSeriesTasks(records, series.id);
-  const cached = dueOccurrenceCache.get(tasks);
-  if (cached?.series === series && cached.date === date) return cached.task;
-
-  // The recurrence covers deleted occurrences, and the tasks cover those of an earlier recurrence.
-  const { recurrence, startDate } = series;
-  const dueDate = tasks.reduce(
-    (latest, { occurrenceDate }) =>
-      occurrenceDate > latest && occurrenceDate <= date ? occurrenceDate : latest,
-    (!recurrence.isAfterDone && findLatestDate(recurrence, startDate, date)) || '',
-  );
-  const task = tasks.find((other) => other.occurrenceDate === dueDate && isScheduledOccurrence(other));
-  dueOccurrenceCache.set(tasks, { series, date, task });
-  return task;
-}
-
-/** At most one open task of each series: the one that fell due last, up to `date`. */
-export function listDueOccurrences(records: RecordReader, date: LocalDate): Task[] {
-  return records
-    .listUndated('taskSeries')
-    .flatMap((series) => findDueOccurrence(records, series, date) ?? []);
 }
 
 /** Records when a task that repeats after it is done was closed. A skipped one counts from its own day. */

@@ -13,10 +13,11 @@ import type {
   RecordReader,
 } from '@/storage/records/RecordStore';
 
+import { listMissedOccurrences } from './dueOccurrences';
 import { isDayClosed } from './reflections';
 import { getSettings } from './settings';
 import { assignFreePriorities, writeTaskChanges, type TaskUndo } from './taskPriorities';
-import { getClosedDateChanges, getDeleteAfterDoneChanges, listDueOccurrences } from './taskSeries';
+import { getClosedDateChanges, getDeleteAfterDoneChanges } from './taskSeries';
 import {
   getDeleteTaskTimeboxChanges,
   getEstimateTimeboxChanges,
@@ -57,7 +58,7 @@ export function listUnfinishedTasks(records: RecordReader, date: LocalDate, toda
   const firstOpenDate = isDayClosed(records, today) ? addDaysToDate(today, 1) : today;
   return records
     .listByIndex(openDatedTasksIndex, 'open')
-    .concat(listDueOccurrences(records, date > today ? date : today))
+    .concat(listMissedOccurrences(records, date > today ? date : today))
     .filter((task) => task.date !== null && task.date < date && task.date < firstOpenDate);
 }
 

@@ -2,9 +2,8 @@ import {
   addDays,
   addMonths,
   differenceInCalendarDays,
+  formatISO,
   getDay,
-  lightFormat,
-  parseISO,
   startOfISOWeek,
 } from 'date-fns';
 
@@ -12,11 +11,12 @@ import type { LocalDate } from '@/contracts/records';
 
 /** For date-fns arithmetic and formatting only: the result is not an instant in the user's time zone. */
 export function parseLocalDate(date: LocalDate): Date {
-  return parseISO(date);
+  // Several times faster than `parseISO`, which matters when hundreds of series are expanded.
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
 function toLocalDate(date: Date): LocalDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
