@@ -19,7 +19,10 @@ function findDueDate(records: RecordReader, series: TaskSeries, date: LocalDate)
   if (date < startDate || recurrence.isAfterDone) {
     // The current recurrence does not describe these dates.
     const dates = listSeriesTasks(records, id).map(({ occurrenceDate }) => occurrenceDate);
-    return dates.filter((other) => other <= date).sort().at(-1);
+    return dates
+      .filter((other) => other <= date)
+      .sort()
+      .at(-1);
   }
   const latestDates = latestDateCache.get(series) ?? new Map<LocalDate, LocalDate | undefined>();
   if (!latestDates.has(date)) latestDates.set(date, findLatestDate(recurrence, startDate, date));
@@ -45,17 +48,22 @@ export function listMissedOccurrences(records: RecordReader, date: LocalDate): T
   });
 }
 
-/** Keeps, of the open occurrences of each series, the one that is due on `today`, else the next one. */
-export function omitSurplusOccurrences(records: RecordReader, tasks: readonly Task[], today: LocalDate): Task[] {
+/**
+ * Keeps, of the open occurrences of each series, the one that is due on `today`, else the next one. If `tasks` has
+ * neither, as when a search matches the notes of a missed one, it keeps the missed ones.
+ */
+export function omitSurplusOccurrences(
+  records: RecordReader,
+  tasks: readonly Task[],
+  today: LocalDate,
+): Task[] {
   const currentTasks = new Map<string, Task>();
   for (const task of tasks) {
     if (!isScheduledOccurrence(task) || isSuperseded(records, task, today)) continue;
     const currentDate = currentTasks.get(task.seriesId)?.date;
     if (!currentDate || task.occurrenceDate < currentDate) currentTasks.set(task.seriesId, task);
   }
-  // An edited occurrence can hold text of its own.
   return tasks.filter(
-    (task) =>
-      !isScheduledOccurrence(task) || currentTasks.get(task.seriesId) === task || records.isEdited('task', task.id),
+    (task) => !isScheduledOccurrence(task) || (currentTasks.get(task.seriesId) ?? task) === task,
   );
 }

@@ -1,10 +1,6 @@
 import type { LocalDate, Task, TaskSeries } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import {
-  getOccurrenceTaskId,
-  isOccurrenceTask,
-  type OccurrenceTask,
-} from '@/domain/recurrence/occurrences';
+import { getOccurrenceTaskId, isOccurrenceTask, type OccurrenceTask } from '@/domain/recurrence/occurrences';
 import { getTaskTemplate, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
 import type { LaunchReader, RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 

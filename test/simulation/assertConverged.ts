@@ -29,7 +29,10 @@ async function assertDeviceMatches(device, serverRecords) {
   await device.launch();
 
   const { manager } = device.appProcess;
-  const firstScreenTasks = device.getState().workspace.records.listByDate('task', TEST_TODAY);
+  const store = device.getState().workspace.records;
+  const firstScreenTasks = store
+    .listByDate('task', TEST_TODAY)
+    .filter(({ id }) => !store.isProvisional('task', id));
   const expectedTasks = serverRecords.filter(
     (record) => record.type === 'task' && record.fields.date === TEST_TODAY && !isDeleted(record),
   );

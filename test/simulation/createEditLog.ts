@@ -5,7 +5,9 @@ import { isFutureTimestamp } from '@/contracts/futureTimestamps';
 import { getRecordKey } from '@/contracts/syncRecord';
 import { isSlot } from '@/contracts/textVersions';
 
-export const hasDeterministicId = ({ type }) => ['dayPlan', 'habitCheck', 'settings'].includes(type);
+/** The id of an occurrence, and of its timebox, holds its date. */
+export const hasDeterministicId = ({ type, id }) =>
+  ['dayPlan', 'habitCheck', 'settings'].includes(type) || /_\d{4}-\d\d-\d\d/.test(id);
 
 /**
  * Lists every edit that a device makes, and derives from them what the server must hold in the end. It

@@ -15,6 +15,7 @@ import { createRandom } from './createRandom';
 import { createScheduler } from './createScheduler';
 import { createTextOracle, findTexts, listReachableTexts } from './createTextOracle';
 import { editActions } from './editActions';
+import { assertOccurrencesConverge, seriesActions } from './seriesActions';
 
 const STEP_COUNT = 600;
 /** The share of steps that let a pending storage or network operation finish. */
@@ -22,6 +23,7 @@ const RESUME_PROBABILITY = 0.85;
 
 const actions = {
   ...editActions,
+  ...seriesActions,
   ...accountActions,
   sync: (_simulation, device) => device.appProcess.manager.syncNow(),
   relaunch: (_simulation, device) => device.launch(),
@@ -50,6 +52,8 @@ const EDIT_WEIGHTS = {
   editTimebox: 20,
   editDeterministicRecord: 20,
   editConcurrently: 12,
+  editSeries: 24,
+  generateOccurrences: 12,
   undo: 14,
 };
 const SHARED_WEIGHTS = {
@@ -173,6 +177,7 @@ export async function runSimulation(seed: number): Promise<void> {
     const reachableTexts = new Set();
     for (const account of simulation.accounts) {
       await syncAllDevices(simulation, account);
+      await assertOccurrencesConverge(simulation);
       listReachableTexts(firstDevice.getState().workspace.records).forEach((text) =>
         reachableTexts.add(text),
       );

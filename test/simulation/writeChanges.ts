@@ -21,7 +21,9 @@ async function logWrite(simulation, device, write) {
 
   const changedRecords = listPendingRecords().filter((record) => !recordsBefore.has(record));
   if (appProcess.hasStaleEpoch) editLog.allowRestore(changedRecords);
-  const entries = changedRecords.flatMap((record) => {
+  // Committing a generated record is not an edit.
+  const editedRecords = changedRecords.filter(({ type, id }) => workspace.records.isEdited(type, id));
+  const entries = editedRecords.flatMap((record) => {
     const key = getRecordKey(record);
     if (record.fields.deleted) textOracle.addDeletedKey(key);
     const fields = Object.keys(record.fields).filter(
@@ -51,6 +53,7 @@ async function logWrite(simulation, device, write) {
 /** The texts that the user sees and removes with `change`, and those that it adds. */
 function diffTexts(records, { operation, type, id, fields, version }) {
   if (operation === 'discardVersion') return { removedTexts: [version.text], addedTexts: [] };
+  if (operation === 'generate') return { removedTexts: [], addedTexts: [] };
   if (operation === 'erase') {
     const record = records.listRestorableRecords().find((candidate) => candidate.id === id);
     return { removedTexts: findTexts(record), addedTexts: [] };
@@ -64,12 +67,13 @@ function diffTexts(records, { operation, type, id, fields, version }) {
   };
 }
 
-export function writeChanges(simulation, device, changes) {
+export function writeChanges(simulation, device, changes, { isUndoable = true } = {}) {
   const { records } = device.getState().workspace;
   const diffs = changes.map((change) => diffTexts(records, change));
   simulation.textOracle.releaseTexts(diffs.flatMap(({ removedTexts }) => removedTexts));
   return logWrite(simulation, device, () => {
     const undo = records.write(changes);
+    if (!isUndoable) return;
     device.appProcess.undoStack.push({ undo, addedTexts: diffs.flatMap(({ addedTexts }) => addedTexts) });
   });
 }

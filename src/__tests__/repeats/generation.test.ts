@@ -1,4 +1,7 @@
+import { createTimeAxis } from '@/domain/timeline/timeAxis';
+import { getDaySchedule } from '@/repositories/daySchedule';
 import { listDeletedItems } from '@/repositories/recentlyDeleted';
+import { getSettings } from '@/repositories/settings';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { deleteTask, listUnfinishedTasks, moveTasks, setTaskStatus } from '@/repositories/tasks';
 import { getToday } from '@/repositories/today';
@@ -57,6 +60,13 @@ test('a day beyond the horizon is generated when it is opened', async () => {
   await phone.records.loadDay('2027-06-01');
   await generateOccurrences(phone);
   expect(listStartTimes(phone, 'gym_2027-06-01')).toEqual(['17:30']);
+});
+
+test('a timed occurrence counts as busy', async () => {
+  const { records, clock } = await createPhoneWithSeries({ startTime: '12:00' });
+  const axis = createTimeAxis('2027-01-20', getSettings(records).workingHours, clock.getTimeZone());
+  const { busyIntervals } = getDaySchedule(records, axis, [], clock.getNow());
+  expect(busyIntervals[0]).toMatchObject({ title: 'Gym', start: Date.parse('2027-01-20T12:00Z') });
 });
 
 test('an idle launch writes nothing', async () => {

@@ -7,6 +7,8 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { useRecords } from '@/hooks/store/useRecords';
+import { getTaskSeries } from '@/repositories/taskSeries';
 import { spacing } from '@/theme';
 
 import { GroupedRow, type RowPosition } from './GroupedRow';
@@ -43,6 +45,7 @@ export const TaskRow = memo(function TaskRow({
   const styles = useStyles();
   const actions = useTaskActions();
   const tone = useTaskTone(task);
+  const isRepeating = useRecords((records) => getTaskSeries(records, task) !== undefined);
   const isSwipingRef = useRef(false);
   const isDone = task.status === 'done';
   const isOpen = task.status === 'open';
@@ -54,10 +57,15 @@ export const TaskRow = memo(function TaskRow({
     tone: 'accent',
     run: () => actions.toggleDone(task),
   };
-  const leftSwipeAction: SwipeAction =
-    isOpen && task.date !== null
+
+  function getLeftSwipeAction(): SwipeAction {
+    if (isOpen && isRepeating) {
+      return { label: 'Skip', icon: 'play-skip-forward', tone: 'slate', run: () => actions.skipTask(task) };
+    }
+    return isOpen && task.date !== null
       ? { label: 'Later', icon: 'file-tray', tone: 'slate', run: () => actions.moveTasks([task], null) }
       : { label: 'Delete', icon: 'trash', tone: 'danger', run: () => actions.deleteTasks([task]) };
+  }
 
   function runUnlessSwiping(action: ((taskId: string) => void) | undefined): void {
     if (!isSwipingRef.current) action?.(task.id);
@@ -67,7 +75,7 @@ export const TaskRow = memo(function TaskRow({
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <SwipeableTask
         rightSwipeAction={rightSwipeAction}
-        leftSwipeAction={leftSwipeAction}
+        leftSwipeAction={getLeftSwipeAction()}
         isEnabled={!isSelecting}
         onSwipingChange={(isSwiping) => {
           isSwipingRef.current = isSwiping;

@@ -1,11 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  formatISO,
-  getDay,
-  startOfISOWeek,
-} from 'date-fns';
+import { addDays, addMonths, differenceInCalendarDays, formatISO, getDay, startOfISOWeek } from 'date-fns';
 
 import type { LocalDate } from '@/contracts/records';
 

@@ -8,7 +8,8 @@ import { Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { useDayRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
+import { isSuperseded } from '@/repositories/dueOccurrences';
 import { listOpenTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
@@ -21,6 +22,10 @@ export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement {
   const tasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
   const visibleTasks = tasks.slice(0, MAX_ROW_COUNT);
   const targetDate = date < today ? today : addDaysToDate(date, 1);
+  // A repeating task that is due again by then would appear twice.
+  const movableTasks = usePartialRecords((records) =>
+    tasks.filter((task) => !isSuperseded(records, task, targetDate)),
+  );
   return (
     <>
       {tasks.length > 0 && (
@@ -34,7 +39,7 @@ export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement {
                 key={task.id}
                 task={task}
                 isStarred={Boolean(task.priority)}
-                moveDate={targetDate}
+                moveDate={movableTasks.includes(task) ? targetDate : undefined}
                 isFirst={index === 0}
                 isLast={index === visibleTasks.length - 1}
                 onEdit={setEditedTaskId}
@@ -46,7 +51,9 @@ export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement {
           </Typography>
         </View>
       )}
-      {tasks.length > 1 && <CarryOverButton tasks={tasks} targetDate={targetDate} variant="tinted" />}
+      {movableTasks.length > 1 && (
+        <CarryOverButton tasks={movableTasks} targetDate={targetDate} variant="tinted" />
+      )}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </>
   );

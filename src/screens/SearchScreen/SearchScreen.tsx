@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { EmptyState, Screen, SkeletonRows, StackHeader, SearchField, Typography } from '@/components/ui';
+import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { findMatchingExcerpt, searchTasks } from '@/domain/tasks/searchTasks';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
+import { omitSurplusOccurrences } from '@/repositories/dueOccurrences';
 import { spacing } from '@/theme';
 
 export function SearchScreen(): ReactElement {
@@ -21,7 +23,11 @@ export function SearchScreen(): ReactElement {
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const query = useDeferredValue(text.trim());
   const allTasks = useHistoryRecords((records) => (query === '' ? [] : records.listAll('task')));
-  const tasks = useMemo(() => searchTasks(allTasks ?? [], query), [allTasks, query]);
+  const { records: store } = useWorkspace();
+  const tasks = useMemo(
+    () => omitSurplusOccurrences(store, searchTasks(allTasks ?? [], query), today),
+    [store, allTasks, query, today],
+  );
 
   function renderEmptyState(): ReactElement {
     if (query === '') {
