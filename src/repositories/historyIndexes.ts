@@ -1,5 +1,6 @@
 import type { AnyRecordIndex } from '@/storage/records/RecordStore';
 
+import { scheduledOccurrencesBySeries } from './dueOccurrences';
 import { sessionsByTimebox } from './focusSessions';
 import { checksByHabitMonth } from './habitHistory';
 import { focusSessionsByTask } from './statistics';
@@ -17,6 +18,7 @@ export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
   openDeadlinesIndex,
   tasksByCarriedDate,
   tasksBySeries,
+  scheduledOccurrencesBySeries,
   timeboxesByTask,
   sessionsByTimebox,
   focusSessionsByTask,

@@ -1,7 +1,7 @@
 import type { LocalDate, Task, TaskSeries } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
 import { getOccurrenceTaskId, isOccurrenceTask, type OccurrenceTask } from '@/domain/recurrence/occurrences';
-import { getTaskTemplate, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
+import { CLEARED_TEXT, getTaskTemplate, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
 import type { LaunchReader, RecordChange, RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { getToday } from './today';
@@ -76,7 +76,7 @@ export function getClosedDateChanges(
 
 /** Ends the series before `task`, and clears its text, which `task` keeps for a restore. */
 export function getEndSeriesChange({ seriesId, occurrenceDate }: OccurrenceTask): RecordChange {
-  const fields = { deletedFrom: occurrenceDate, title: null, notes: null, label: null, steps: [] };
+  const fields = { deletedFrom: occurrenceDate, ...CLEARED_TEXT };
   return { operation: 'update', type: 'taskSeries', id: seriesId, fields };
 }
 

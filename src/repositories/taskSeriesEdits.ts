@@ -2,7 +2,12 @@ import type { LocalDate, Task } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { findLastIndexedTask, isOccurrenceTask, type OccurrenceTask } from '@/domain/recurrence/occurrences';
-import { getTaskTemplate, type SeriesTemplate, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
+import {
+  CLEARED_TEXT,
+  getTaskTemplate,
+  type SeriesTemplate,
+  type TimeTemplate,
+} from '@/domain/recurrence/seriesTemplate';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
@@ -116,7 +121,7 @@ function getRestartSeriesChanges(
   // Above every earlier index, because the next task's id must be unused.
   const lastIndex = findLastIndexedTask(listSeriesTasks(records, task.seriesId))?.occurrenceIndex ?? -1;
   const occurrenceIndex = recurrence.isAfterDone ? lastIndex + 1 : null;
-  const template = getTaskSeries(records, task)
+  const template = getTaskSeries(records, task)?.title
     ? {}
     : { ...getOccurrenceTemplate(context, task), deletedFrom: null, timeChangedDate: startDate };
   return [
@@ -154,5 +159,7 @@ export function stopRepeating(context: WriteContext, task: Task): Undo {
   if (!series || !isOccurrenceTask(task)) return records.write([]);
   commitOccurrencesThrough(context, task, false);
   const recurrence = { ...series.recurrence, endDate: task.occurrenceDate };
-  return records.write([{ operation: 'update', type: 'taskSeries', id: series.id, fields: { recurrence } }]);
+  return records.write([
+    { operation: 'update', type: 'taskSeries', id: series.id, fields: { ...CLEARED_TEXT, recurrence } },
+  ]);
 }

@@ -10,7 +10,7 @@ function createRecords({ now }: PreviewDay): SampleRecord[] {
   const fields = {
     title: 'Gym',
     estimateMin: 60,
-    startTime: '17:30',
+    startTime: '10:00',
     timeboxMinutes: 60,
     recurrence: { frequency: 'weekly' as const, interval: 1, weekdays: [2, 4, 6] },
     startDate: '2027-01-05',
@@ -36,7 +36,7 @@ const REPEAT_ROW = 'Repeat, Tue, Thu, Sat';
 
 export const scenes: Scene[] = [
   { ...createScene('repeat-weekly', [REPEAT_ROW]), isMain: true },
-  createScene('repeat-monthly', [REPEAT_ROW, 'Monthly', 'On the 2nd Tue']),
+  createScene('repeat-monthly', [REPEAT_ROW, 'Month', 'On the 2nd Tue']),
   createScene('repeat-after-done', [REPEAT_ROW, 'After it’s done']),
   createScene('repeat-ends-early', [REPEAT_ROW, 'Ends, Never', 'Monday, 4 January']),
   createScene('repeat-delete', ['Delete']),

@@ -25,13 +25,13 @@ function listPreviewLabels() {
 
 test('the picker shows the next three dates of the chosen weekdays', async () => {
   await openTaskSheet({ recurrence: undefined });
-  for (const label of ['Repeat, Never', 'Weekly', 'Saturday']) await pressControl(label);
+  for (const label of ['Repeat, Never', 'Week', 'Saturday']) await pressControl(label);
   expect(listPreviewLabels()).toEqual(['Tuesday, 12 January', 'Saturday, 16 January', 'Tuesday, 19 January']);
 });
 
 test('a saved repeat shows in its row and generates the next task', async () => {
   const services = await openTaskSheet({ recurrence: undefined });
-  for (const label of ['Repeat, Never', 'Weekly', 'Save repeat']) await pressControl(label);
+  for (const label of ['Repeat, Never', 'Week', 'Save repeat']) await pressControl(label);
   expect(screen.getByLabelText('Repeat, Every Tue')).toBeOnTheScreen();
   expect(await readTasks(services, '2027-01-19')).toMatchObject([{ title: 'Gym' }]);
 });
@@ -45,7 +45,7 @@ test('an end before the first date cannot be saved', async () => {
 test('an edit stays on this one unless the user extends it', async () => {
   const services = await openTaskSheet();
   await enterText('Title', 'Swim');
-  expect(screen.getByLabelText('This one')).toBeChecked();
+  expect(screen.getByLabelText('This one')).toBeSelected();
   expect(await readTasks(services, '2027-01-13')).toMatchObject([{ title: 'Gym' }]);
 });
 

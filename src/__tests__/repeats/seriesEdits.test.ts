@@ -98,6 +98,14 @@ test('"Never" keeps this occurrence as the last one', async () => {
   expect(getTaskRecurrence(phone.records, getTask(phone, 'gym_2027-01-13'))).toBeUndefined();
 });
 
+test('a stopped series can be extended from an earlier occurrence', async () => {
+  await addGeneratedSeries();
+  stopRepeating(phone, getTask(phone, 'gym_2027-01-13'));
+  setRecurrence(phone, getTask(phone, 'gym'), DAILY, '2027-01-12');
+  await generateOccurrences(phone);
+  expect(listTaskDates(phone)).toHaveLength(15);
+});
+
 test('a stopped series can repeat again', async () => {
   await addGeneratedSeries();
   stopRepeating(phone, getTask(phone, 'gym'));

@@ -9,7 +9,7 @@ import { taskFieldsSchema } from './task';
 export const taskSeriesFieldsSchema = taskFieldsSchema
   .pick({ notes: true, label: true, color: true, icon: true, steps: true, estimateMin: true })
   .extend({
-    /** Null once the series is deleted. */
+    /** Null once the series is deleted or stopped. */
     title: taskFieldsSchema.shape.title.nullable(),
     /** The wall-clock start and the length of each occurrence's fixed timebox. */
     startTime: localTimeSchema.nullish(),

@@ -40,3 +40,6 @@ export function getChangedValues(
     ),
   );
 }
+
+/** For a series that generates nothing more, so that no text outlives its tasks. */
+export const CLEARED_TEXT = { title: null, notes: null, label: null, steps: [] };

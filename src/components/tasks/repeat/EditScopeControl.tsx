@@ -1,35 +1,34 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { SegmentedControl, Typography } from '@/components/ui';
+import { Chip, Typography } from '@/components/ui';
 import { COMPACT_FONT_SCALE_LIMIT, MOTION_DURATION_MS, spacing } from '@/theme';
 
 import type { EditScopeState } from './useEditScope';
 
-const SCOPE_OPTIONS = [
-  { value: 'one', label: 'This one' },
-  { value: 'following', label: 'This and following' },
-] as const;
-
 /** Appears with the first edit of a repeating task, and interrupts nothing. */
 export function EditScopeControl({ editScope }: { editScope: EditScopeState }): ReactElement | null {
-  if (!editScope.isAsked) return null;
+  const { isAsked, scope, setScope } = editScope;
+  if (!isAsked) return null;
   return (
-    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} aria-live="polite" style={styles.control}>
+    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} aria-live="polite">
       <Typography variant="captionStrong" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         This task repeats. Save your changes for
       </Typography>
-      <SegmentedControl
-        isOnSurface
-        options={SCOPE_OPTIONS}
-        value={editScope.scope}
-        onChange={editScope.setScope}
-      />
+      <View style={styles.choices}>
+        <Chip label="This one" isSelected={scope === 'one'} onPress={() => setScope('one')} />
+        <Chip
+          label="This and following"
+          icon="repeat"
+          isSelected={scope === 'following'}
+          onPress={() => setScope('following')}
+        />
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { gap: spacing.xs, marginBottom: spacing.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

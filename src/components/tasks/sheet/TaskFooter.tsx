@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useRecords } from '@/hooks/store/useRecords';
 import { getTaskSeries, hasDeleteScope } from '@/repositories/taskSeries';
 import { spacing } from '@/theme';
@@ -19,6 +20,8 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isRepeating = useRecords((records) => getTaskSeries(records, task) !== undefined);
   const isDeleteScoped = useRecords((records) => hasDeleteScope(records, task));
+  // Skip needs their room on a small phone.
+  const hasIcons = !(useIsNarrowWindow() && isRepeating);
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -51,14 +54,14 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
           <Button
             label="Done"
             accessibilityLabel="Mark done"
-            icon="checkmark"
+            icon={hasIcons ? 'checkmark' : undefined}
             variant="tinted"
             style={styles.button}
             onPress={() => closeAndRun(() => actions.setStatus([task], 'done'))}
           />
           <Button
             label="Focus"
-            icon="play"
+            icon={hasIcons ? 'play' : undefined}
             style={styles.button}
             onPress={() => closeAndRun(openFocusSetup)}
           />
