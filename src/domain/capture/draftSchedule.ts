@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '@/contracts/limits';
+import { MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
@@ -19,6 +19,7 @@ export function getDraftDate(
   today: LocalDate,
 ): LocalDate | null {
   if (draft.recurrence) return getFirstDate(draft.recurrence, draft.date ?? listDate ?? today);
+  if (draft.date === null && !draft.startTime) return null;
   return draft.date ?? listDate ?? (draft.startTime ? today : null);
 }
 
@@ -39,10 +40,8 @@ export function getDraftInterval(
 ): Interval | null {
   if (!draft.startTime) return null;
   const start = getPlanningInstant(date, draft.startTime, timing.workingHours, timing.timeZone);
-  return {
-    start,
-    end: start + roundUpDuration(draft.timeboxMinutes ?? getSittingMinutes(draft)) * MINUTE_MS,
-  };
+  const durationMinutes = draft.timeboxMinutes ?? roundUpDuration(getSittingMinutes(draft));
+  return { start, end: start + Math.max(durationMinutes, MIN_TIMEBOX_MINUTES) * MINUTE_MS };
 }
 
 /** The days on which `drafts` create timeboxes. */
@@ -68,9 +67,11 @@ export function listTimeConflicts(
 ): TimeConflict[] {
   const occupiedIntervals = [...busyIntervals];
   return drafts.flatMap((draft, index) => {
-    const partId = draftParts[index]?.find(({ kind }) => kind === 'time')?.id;
-    const interval = getDraftInterval(draft, getTimedDate(draft, defaultDate), timing);
-    if (!partId || !interval || draft.isDone) return [];
+    const partId = draftParts[index]?.find(({ kind, isSuggestion }) => kind === 'time' && !isSuggestion)?.id;
+    const timebox = getDraftInterval(draft, getTimedDate(draft, defaultDate), timing);
+    if (!partId || !timebox || draft.isDone) return [];
+    // "9:00-9:10" does not conflict with 9:10, although its timebox has the minimum length.
+    const interval = draft.timeboxMinutes ? { ...timebox, end: timebox.start + draft.timeboxMinutes * MINUTE_MS } : timebox;
     const overlaps = listOverlaps(interval, occupiedIntervals);
     if (overlaps.length > 0) return { title: draft.title, partId, overlaps };
     occupiedIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });

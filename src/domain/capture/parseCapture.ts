@@ -2,6 +2,7 @@ import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/contracts/limits';
 import { truncateText } from '@/domain/text/truncateText';
 import { splitLines, type SourceLine } from '@/domain/text/splitLines';
 
+import { fitAgenda } from './fitAgenda';
 import { groupLines, type ListItem } from './groupLines';
 import { parseListLines } from './listMarkers';
 import { createLineParser, type LineParser } from './parseLine';
@@ -75,5 +76,5 @@ export function parseCapture(text: string, options: CaptureOptions): Capture {
       capture.draftParts.push(parts);
     }
   }
-  return capture;
+  return { ...capture, drafts: fitAgenda(capture.drafts) };
 }

@@ -1,24 +1,21 @@
 import type { LocalDate, LocalTime } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
+import type { WorkingHours } from '@/domain/dates/workingHours';
 
-export type ShorthandKind = 'duration' | 'day' | 'time' | 'star';
+export type ShorthandKind = 'day' | 'recurrence' | 'time' | 'duration' | 'deadline' | 'label' | 'star';
+export type DateOrder = 'dayFirst' | 'monthFirst';
 
 export interface ShorthandFields {
   estimateMin?: number;
-  /** Overrides the sitting of a long task, as for the range "9:00-17:00". */
+  /** The exact length of the timebox, where the rounded sitting would differ, as for "9:00-17:00" and "9:00-9:20". */
   timeboxMinutes?: number;
-  date?: LocalDate;
+  /** Null is the Later list. */
+  date?: LocalDate | null;
   dueDate?: LocalDate;
   label?: string;
   startTime?: LocalTime;
   isStarred?: boolean;
   recurrence?: Recurrence;
-}
-
-export interface ShorthandMatch {
-  kind: ShorthandKind;
-  /** Null when the phrase has the form of `kind` but its value is out of range or ambiguous. */
-  fields: ShorthandFields | null;
 }
 
 /** A recognised phrase of a line. */
@@ -32,6 +29,13 @@ export interface ShorthandPart {
 
 export interface CaptureOptions {
   today: LocalDate;
+  /** Without it no time counts as past, and "in 30 min" is text. */
+  timeOfDay?: LocalTime;
+  workingHours?: WorkingHours;
+  /** Without it "3/4" is only ever a suggestion. */
+  dateOrder?: DateOrder;
+  /** The list that receives a line with no day. A time has passed only on today's list and in Later (null). */
+  listDate?: LocalDate | null;
   /** The ids of the parts and headings that stay text. */
   literalIds?: readonly string[];
   /** The ids of the suggestions to apply. */

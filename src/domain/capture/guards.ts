@@ -1,0 +1,158 @@
+import {
+  BY_VERBS,
+  DANGLING_WORDS,
+  DAY_NAME_PREFIXES,
+  DETERMINERS,
+  LENGTH_PREFIXES,
+  LENGTH_SUFFIXES,
+  NUMBERED_NOUNS,
+  ON_VERBS,
+  PLANNING_VERBS,
+  PREPARATION,
+  SCHEDULING_REQUEST,
+  TASK_VERBS,
+  TIME_ZONES,
+  TIMED_NOUNS,
+} from './contextWords';
+import type { Phrase } from './grammar/rule';
+import type { PhraseContext } from './phraseContext';
+
+/** A phrase is applied, offered, or left as the title's own words. */
+export type Verdict = 'sure' | 'plausible' | 'text';
+
+export interface GuardInput extends PhraseContext {
+  phrase: Phrase;
+  line: string;
+  /** The line has a time that is more than a bare number. */
+  hasTime: boolean;
+}
+
+/** "4H" and "3M" are names. */
+const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
+const VERSE_REFERENCE = /\b(?:read|study|memori[sz]e|bible|verse|mix|video|lap|mile)\b/i;
+const QUESTION = /^(?:is|was|are) .*\?$/i;
+
+function toVerdict(isSure: boolean): Verdict {
+  return isSure ? 'sure' : 'plausible';
+}
+
+function isNextToDay({ adjacentKinds }: GuardInput): boolean {
+  return adjacentKinds.includes('day') || adjacentKinds.includes('recurrence');
+}
+
+/** False when the word before the phrase needs it, as in "slides for tomorrow" and "until 5pm". */
+function isDetachable({ previousWord, line, isLeading, adjacentKinds }: GuardInput): boolean {
+  const hasDayAndTime = adjacentKinds.some((kind) => kind === 'time' || kind === 'day' || kind === 'recurrence');
+  if (previousWord === 'for' && hasDayAndTime) return !PREPARATION.test(line);
+  if (previousWord === 'for' || previousWord === 'of') return isLeading || SCHEDULING_REQUEST.test(line);
+  return previousWord === 'on' || previousWord === 'at' || !DANGLING_WORDS.has(previousWord);
+}
+
+export function isDeadline({ previousWord, secondPreviousWord }: PhraseContext): boolean {
+  if (previousWord === 'by') return !BY_VERBS.has(secondPreviousWord);
+  return /^(?:due|deadline):?$/.test(previousWord === 'on' ? secondPreviousWord : previousWord);
+}
+
+/** True for the "Sat" of "Sat nav", which an ambiguous phrase is unless its context says otherwise. */
+function isOrdinaryWord({ phrase, text, previousWord, line }: GuardInput): boolean {
+  const isExam = text === 'SAT' && previousWord !== 'on' && /[a-z]/.test(line);
+  const isNamedDay = phrase.clarity !== 'explicit' && DAY_NAME_PREFIXES.has(previousWord) && /^[a-z]+days?\b/i.test(text);
+  const isNumbered = NUMBERED_NOUNS.has(previousWord) && phrase.clarity !== 'contextual' && /^\d/.test(text);
+  return isExam || isNamedDay || isNumbered || DETERMINERS.has(previousWord);
+}
+
+function judgeAmbiguousDay(input: GuardInput, hasPreposition: boolean): Verdict {
+  const { text, isComplete, isLeading, hasTime, line, phrase, adjacentKinds, nextWord } = input;
+  const isWeekday = /^[a-z]+$/i.test(text);
+  if (!isComplete) {
+    if (isLeading && hasPreposition && TASK_VERBS.has(nextWord)) return 'sure';
+    // "Sat football 10am", but not "Sun salutations 7am".
+    if (isLeading && isWeekday && hasTime) return toVerdict(text.toLowerCase() !== 'sun');
+    return isWeekday && hasTime && !/^(?:sun|sat)$/i.test(text) ? 'plausible' : 'text';
+  }
+  const isHeading = isLeading && isWeekday && line[phrase.end] === ':';
+  const isScheduled = adjacentKinds.includes('time') || adjacentKinds.includes('recurrence');
+  return toVerdict(hasPreposition || isHeading || isScheduled || (isWeekday && hasTime));
+}
+
+function judgeContextualDay(input: GuardInput, hasPreposition: boolean): Verdict {
+  const { text, previousWord, nextWord, isComplete, isLeading, hasTime, line, adjacentKinds } = input;
+  if (PLANNING_VERBS.has(previousWord) && /^(?:next|this) /i.test(text)) return toVerdict(hasTime);
+  if (isComplete || hasPreposition || adjacentKinds.includes('time')) return 'sure';
+  // "May 5" and "March 10" can be a name or a verb with a count.
+  const isDate = /\d/.test(text) && !/^(?:(?:may|mar|march) \d+|may the 4th|\d+ may|4th of july|july 4th)$/i.test(text);
+  if (isLeading) return toVerdict(isDate || hasTime || TASK_VERBS.has(nextWord) || /^(?:next|in) /i.test(text));
+  return toVerdict((isDate || hasTime) && SCHEDULING_REQUEST.test(line));
+}
+
+function judgeDay(input: GuardInput): Verdict {
+  const { phrase, previousWord, secondPreviousWord, isComplete, isInSeries, line } = input;
+  if (isOrdinaryWord(input)) return 'text';
+  const hasByParticle = previousWord === 'by' && !isDeadline(input);
+  const isIntroduced = isDeadline(input) || previousWord === 'on' || previousWord === 'for';
+  const hasPreposition = isIntroduced && (isComplete || !ON_VERBS.has(secondPreviousWord));
+  const verdicts = {
+    // In "USA Today subscription" the capital marks a name.
+    explicit: () => toVerdict(isComplete || input.isLeading || !/^To[a-z]+$/.test(input.text)),
+    contextual: () => judgeContextualDay(input, hasPreposition),
+    ambiguous: () => judgeAmbiguousDay(input, hasPreposition),
+    suggested: () => (isComplete || input.hasTime ? ('plausible' as const) : ('text' as const)),
+  };
+  const verdict = verdicts[phrase.clarity]();
+  if (verdict !== 'sure') return verdict;
+  return toVerdict((isDeadline(input) || hasByParticle || isDetachable(input)) && !isInSeries && !QUESTION.test(line));
+}
+
+function judgeRecurrence(input: GuardInput): Verdict {
+  const { phrase, text, previousWord, nextWord, isComplete, isLeading, hasTime } = input;
+  if (phrase.clarity === 'explicit') return toVerdict(previousWord === 'for' || isDetachable(input));
+  if (phrase.clarity === 'contextual' && /^(?:reminder|alarm|alert|event)s?$/.test(nextWord)) return 'sure';
+  if (isOrdinaryWord(input)) return 'text';
+  if (phrase.clarity === 'suggested' || !isDetachable(input)) return 'plausible';
+  // "Weekly review" is a title, and "Mondays gym 7am" a repeat.
+  const isPlural = text.toLowerCase().endsWith('s');
+  return toVerdict(isComplete || (isPlural && (previousWord === 'on' || (isLeading && hasTime))));
+}
+
+function judgeTime(input: GuardInput): Verdict {
+  const { phrase, text, previousWord, nextWord, isComplete, isLeading, line } = input;
+  const isTimetableEntry = isLeading && text.includes(':');
+  const isAnchored = isTimetableEntry || (isNextToDay(input) && (isComplete || isLeading));
+  if (phrase.clarity !== 'explicit') {
+    if (NUMBERED_NOUNS.has(previousWord) || (!isComplete && !isAnchored && !(isLeading && /^at /i.test(text)))) return 'text';
+    if (phrase.clarity === 'suggested') return 'plausible';
+    // Alone, "3:16" and "12.30" are rarely times.
+    if (phrase.clarity === 'ambiguous' && !isAnchored) return /^\d\d?(?:\.|:\d[^05])/.test(text) ? 'text' : 'plausible';
+    if (!isAnchored && /^\d/.test(text) && VERSE_REFERENCE.test(line)) return 'plausible';
+  }
+  const namesNoun = DETERMINERS.has(previousWord) || (!isLeading && !isAnchored && /^\d/.test(text) && TIMED_NOUNS.has(nextWord));
+  const isAttached = !isDetachable(input) && previousWord !== 'from';
+  return toVerdict((!namesNoun || SCHEDULING_REQUEST.test(line)) && !isAttached && !input.isInSeries && !TIME_ZONES.has(nextWord));
+}
+
+function judgeDuration({ phrase, text, previousWord, nextWord, isComplete, isLeading, isInSeries }: GuardInput): Verdict {
+  const isQualified = [DETERMINERS, DANGLING_WORDS, LENGTH_PREFIXES].some((words) => words.has(previousWord));
+  if (isQualified || isInSeries || LENGTH_SUFFIXES.has(nextWord) || UPPER_CASE_UNIT_LETTER.test(text)) return 'text';
+  if (phrase.clarity === 'suggested') return isComplete ? 'plausible' : 'text';
+  return toVerdict(isComplete || (isLeading && phrase.clarity !== 'ambiguous'));
+}
+
+/** Decides from the words around a phrase whether it means what its form says. */
+export function judgePhrase(input: GuardInput): Verdict {
+  const { phrase, previousWord, nextWord, isLeading } = input;
+  switch (phrase.kind) {
+    case 'day':
+    case 'deadline':
+      return judgeDay(input);
+    case 'recurrence':
+      return judgeRecurrence(input);
+    case 'time':
+      return judgeTime(input);
+    case 'duration':
+      return judgeDuration(input);
+    case 'label':
+      return toVerdict(!DETERMINERS.has(previousWord) && !DANGLING_WORDS.has(previousWord));
+    case 'star':
+      return nextWord === '' || isLeading ? 'sure' : 'text';
+  }
+}

@@ -1,0 +1,87 @@
+import type { Phrase } from './grammar/rule';
+import { isDeadline, judgePhrase, type GuardInput } from './guards';
+import { listPhraseContexts } from './phraseContext';
+
+/** A phrase that can become a part. Its offsets include its preposition. */
+export interface Candidate extends Phrase {
+  isSure: boolean;
+}
+
+const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from']);
+/** In "Turn the heating on tomorrow" the title keeps "on". */
+const PARTICLE_VERB = /\b(?:turn|switch|put|try|log|sign|move|carry)\b/i;
+const DEADLINE_PREFIX = /(?:is )?(?:due:? (?:on |by )?|deadline:? |by )$/i;
+const START_PREFIX = /(?:(?:starting|beginning) (?:on |from )?|from )$/i;
+const END_PREFIX = /(?:until|till?|through|ending) $/i;
+const MAX_PREFIX_LENGTH = 16;
+
+/** The offset at which `prefix` starts before `phrase`, or undefined. */
+function findPrefix(line: string, phrase: Phrase, prefix: RegExp): number | undefined {
+  const length = prefix.exec(line.slice(Math.max(0, phrase.start - MAX_PREFIX_LENGTH), phrase.start))?.[0].length;
+  return length === undefined ? undefined : phrase.start - length;
+}
+
+function getStartWithPreposition({ phrase, previousWord, text, line }: GuardInput): number {
+  const isParticle = previousWord === 'on' && /^(?:to|this|next|at|in|every|\d)/i.test(text) && PARTICLE_VERB.test(line) && !/^\d.*[a-z]{3}/i.test(text);
+  const hasPreposition = PREPOSITIONS.has(previousWord) && !isParticle && phrase.kind !== 'label' && phrase.kind !== 'star';
+  return phrase.start - (hasPreposition ? previousWord.length + 1 : 0);
+}
+
+function toDeadline(phrase: Phrase, start: number, isSure: boolean): Candidate {
+  const dueDate = phrase.fields?.date;
+  const alternativeDate = phrase.alternative?.date;
+  return {
+    ...phrase,
+    kind: 'deadline',
+    fields: dueDate ? { dueDate } : null,
+    alternative: alternativeDate ? { dueDate: alternativeDate } : undefined,
+    dayPart: undefined,
+    start,
+    isSure,
+  };
+}
+
+/** Applies the guards to `phrases`, and turns a day into a deadline or a repeat's bound where its preposition says so. */
+export function listCandidates(line: string, phrases: readonly Phrase[]): Candidate[] {
+  const contexts = listPhraseContexts(line, phrases);
+  const hasTime = phrases.some(({ kind, clarity }) => kind === 'time' && (clarity === 'explicit' || clarity === 'contextual'));
+  const candidates: Candidate[] = [];
+  let hasRecurrence = false;
+  phrases.forEach((phrase, index) => {
+    const context = contexts[index]!;
+    const input: GuardInput = { ...context, phrase, line, hasTime };
+    const last = candidates.at(-1);
+    const adjacentIndex = (['time', 'day'] as const).some((kind) => context.adjacentKinds.includes(kind)) ? index - 1 : -1;
+    const followsDeadline = phrases[adjacentIndex]?.end === phrase.start - 1 && isDeadline(contexts[adjacentIndex]!);
+
+    if (phrase.kind === 'day' && hasRecurrence) {
+      const endDate = phrase.fields?.date;
+      const recurrence = last?.fields?.recurrence;
+      if (endDate && recurrence && findPrefix(line, phrase, END_PREFIX) === last.end + 1) {
+        Object.assign(last, { end: phrase.end, fields: { recurrence: { ...recurrence, endDate } } });
+        return;
+      }
+      const start = findPrefix(line, phrase, START_PREFIX);
+      if (start !== undefined) {
+        candidates.push({ ...phrase, start, isSure: phrase.clarity !== 'suggested' });
+        return;
+      }
+    }
+
+    const verdict = judgePhrase(input);
+    // A deadline has no time, so the title keeps "by 5pm" of "by Friday 5pm" and "by 5pm Friday".
+    if (phrase.kind === 'time' && (followsDeadline || isDeadline(context))) {
+      if (last?.kind === 'deadline' && followsDeadline) last.start = phrases[index - 1]!.start;
+      return;
+    }
+    if (verdict === 'text') return;
+    const isSure = verdict === 'sure';
+    if (phrase.kind === 'day' && (followsDeadline || isDeadline(context))) {
+      candidates.push(toDeadline(phrase, findPrefix(line, phrase, DEADLINE_PREFIX) ?? phrase.start, isSure));
+    } else {
+      candidates.push({ ...phrase, start: getStartWithPreposition(input), isSure });
+      hasRecurrence ||= phrase.kind === 'recurrence' && isSure;
+    }
+  });
+  return candidates;
+}
