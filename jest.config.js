@@ -10,7 +10,9 @@ const TRANSFORMED_PACKAGES = [
   '@firebase',
 ];
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+/** Jest's resolver picks the wrong one of chrono-node's `exports` patterns. Node and Metro pick the right one. */
+const chronoMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+const moduleNameMapper = { ...chronoMapper, '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
 const nodeProject = {
   testEnvironment: 'node',
@@ -24,6 +26,7 @@ function createPhoneProject({ platform, otherPlatform, testMatch }) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    moduleNameMapper: chronoMapper,
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`, '<rootDir>/test/e2e/'],
     testEnvironment: '<rootDir>/test/setup/PhoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',

@@ -8,6 +8,7 @@ export function createFakeClock({ now = TEST_NOW, timeZone = 'Europe/London', is
     getNow: () => now,
     getTimeZone: () => timeZone,
     is24HourClock: () => is24HourClock,
+    getDateOrder: () => 'dayFirst' as const,
     setNow(nextNow) {
       now = nextNow;
     },

@@ -105,15 +105,15 @@ describe('typing', () => {
 
   test('the hint shows until shorthand is used', async () => {
     await openBrainstorm();
-    expect(screen.getByText(/^Try ending with/)).toBeVisible();
+    expect(screen.getByText(/^Try adding/)).toBeVisible();
     await addTask('Revise 45m');
-    expect(screen.queryByText(/^Try ending with/)).toBeNull();
+    expect(screen.queryByText(/^Try adding/)).toBeNull();
   });
 
   test('the hint hides after five tasks without shorthand', async () => {
     await openBrainstorm();
     for (const title of ['A1', 'B2', 'C3', 'D4', 'E5']) await addTask(title);
-    expect(screen.queryByText(/^Try ending with/)).toBeNull();
+    expect(screen.queryByText(/^Try adding/)).toBeNull();
   });
 
   test('a duplicate of an open task is added with a hint', async () => {
@@ -128,7 +128,7 @@ describe('shorthand', () => {
   test('a tap on a chip turns it back into text', async () => {
     await openBrainstorm();
     await typeText('Read USA Today 20m');
-    await pressControl('Today. Keep as text');
+    await pressControl('Today, Tue 12 Jan. Keep as text');
     await pressControl('Add task');
     expect(listRowTitles()).toEqual(['Read USA Today']);
     expect(screen.getByText('1 task · 20 min')).toBeVisible();

@@ -50,16 +50,14 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
     return hasConflicts ? () => input?.focus() : undefined;
   }, [hasConflicts]);
 
-  function markLiteral(id: string): void {
-    actions.markLiteral(id);
+  function togglePart(id: string): void {
+    actions.togglePart(id);
     if (!hasPreview) inputRef.current?.focus();
   }
 
   return (
     <Card isFloating style={[styles.card, isFocused && styles.focusedCard, limitError && styles.refusedCard]}>
-      {hasPreview && (
-        <PastePreview capture={capture} onMarkLiteral={markLiteral} onClear={actions.clearText} />
-      )}
+      {hasPreview && <PastePreview capture={capture} onTogglePart={togglePart} onClear={actions.clearText} />}
       {limitError && (
         <View style={styles.limitError}>
           <FieldError message={describeLimitError(limitError)} style={styles.refusalText} />
@@ -97,7 +95,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
       </View>
       {parts.length > 0 && (
         <View style={styles.chips}>
-          <ShorthandChips parts={parts} onMarkLiteral={markLiteral} />
+          <ShorthandChips parts={parts} onTogglePart={togglePart} />
         </View>
       )}
       {isHintVisible && (
@@ -111,6 +109,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           cancelLabel="Add without a timebox"
           onConfirm={actions.addTasksWithOverlap}
           onCancel={actions.addTasksWithoutConflictingTimes}
+          onClose={actions.dismissConflicts}
         />
       )}
     </Card>

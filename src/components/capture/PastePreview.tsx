@@ -13,11 +13,11 @@ const MAX_LIST_HEIGHT = 240;
 
 interface PastePreviewProps {
   capture: Capture;
-  onMarkLiteral: (id: string) => void;
+  onTogglePart: (id: string) => void;
   onClear: () => void;
 }
 
-export function PastePreview({ capture, onMarkLiteral, onClear }: PastePreviewProps): ReactElement {
+export function PastePreview({ capture, onTogglePart, onClear }: PastePreviewProps): ReactElement {
   const styles = useStyles();
   const { drafts, draftParts, skippedHeadings } = capture;
   const doneCount = drafts.filter((draft) => draft.isDone).length;
@@ -33,7 +33,7 @@ export function PastePreview({ capture, onMarkLiteral, onClear }: PastePreviewPr
           accessibilityLabel={`Keep ${text} as a task`}
           variant="text"
           size="small"
-          onPress={() => onMarkLiteral(id)}
+          onPress={() => onTogglePart(id)}
         />
       </View>
     );
@@ -55,7 +55,7 @@ export function PastePreview({ capture, onMarkLiteral, onClear }: PastePreviewPr
             <PastePreviewRow
               draft={item}
               parts={draftParts[index - skippedHeadings.length] ?? []}
-              onMarkLiteral={onMarkLiteral}
+              onTogglePart={onTogglePart}
             />
           ) : (
             renderHeading(item)

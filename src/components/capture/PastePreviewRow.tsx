@@ -11,10 +11,10 @@ import { ShorthandChips } from './ShorthandChips';
 interface PastePreviewRowProps {
   draft: ParsedTaskDraft;
   parts: readonly ShorthandPart[];
-  onMarkLiteral: (partId: string) => void;
+  onTogglePart: (partId: string) => void;
 }
 
-export function PastePreviewRow({ draft, parts, onMarkLiteral }: PastePreviewRowProps): ReactElement {
+export function PastePreviewRow({ draft, parts, onTogglePart }: PastePreviewRowProps): ReactElement {
   return (
     <View>
       <View
@@ -39,7 +39,7 @@ export function PastePreviewRow({ draft, parts, onMarkLiteral }: PastePreviewRow
       </View>
       {parts.length > 0 && (
         <View style={styles.chips}>
-          <ShorthandChips parts={parts} onMarkLiteral={onMarkLiteral} />
+          <ShorthandChips parts={parts} onTogglePart={onTogglePart} />
         </View>
       )}
     </View>

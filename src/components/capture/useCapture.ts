@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { z } from 'zod';
 
 import { useToday } from '@/context/TimeContext';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
@@ -9,22 +8,15 @@ import { describeAddedTasks } from '@/domain/capture/captureMessages';
 import { listTimeConflicts, listTimedDates, type TimeConflict } from '@/domain/capture/draftSchedule';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
-import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { isCapturedTimebox, listCaptureTaskIds } from '@/repositories/captureIds';
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/captureText';
-import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 import { useCaptureHint } from './useCaptureHint';
+import { useCaptureOptions } from './useCaptureOptions';
 import { useCaptureText } from './useCaptureText';
 import { useListBusyIntervals } from './useListBusyIntervals';
-
-const literalIdsValue: LocalValue<string[]> = {
-  key: 'captureLiteralIds',
-  schema: z.array(z.string()),
-  defaultValue: [],
-};
 
 interface UseCaptureOptions {
   listDate: LocalDate | null;
@@ -40,8 +32,9 @@ interface CaptureState {
   conflicts: TimeConflict[];
   changeText: (text: string) => void;
   clearText: () => void;
-  markLiteral: (id: string) => void;
+  togglePart: (id: string) => void;
   submitText: () => void;
+  dismissConflicts: () => void;
   addTasksWithOverlap: () => void;
   addTasksWithoutConflictingTimes: () => void;
 }
@@ -52,28 +45,27 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
   const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
-  const [literalIds, setLiteralIds] = useLocalValue(literalIdsValue);
+  const { options, togglePart, pruneChoices } = useCaptureOptions(listDate);
   const { hint, updateHint, clearDuplicateHint } = useCaptureHint();
   const [conflicts, setConflicts] = useState<TimeConflict[]>([]);
-  const capture = useMemo(() => parseCapture(text, { today, literalIds }), [text, today, literalIds]);
+  const capture = useMemo(() => parseCapture(text, options), [text, options]);
   const listBusyIntervals = useListBusyIntervals(listTimedDates(capture.drafts, listDate ?? today));
-
-  function resetLiteralIds(): void {
-    if (literalIds.length > 0) setLiteralIds([]);
-  }
 
   function addTasks(extraLiteralIds: readonly string[] = []): void {
     const { drafts, draftParts } = parseCapture(getText(), {
-      today,
-      literalIds: [...literalIds, ...extraLiteralIds],
+      ...options,
+      literalIds: [...(options.literalIds ?? []), ...extraLiteralIds],
     });
     setConflicts([]);
     if (drafts.length === 0) return;
     const { addedTasks, undo } = createTasks(context, drafts, listDate, listCaptureTaskIds(context, drafts));
     clearSubmittedText();
-    resetLiteralIds();
+    pruneChoices('');
     if (addedTasks.length === 0) return showToast({ message: `Already added ${formatTaskNames(drafts)}` });
-    updateHint(addedTasks, draftParts.flat().length > 0);
+    updateHint(
+      addedTasks,
+      draftParts.flat().some((part) => !part.isSuggestion),
+    );
 
     const message = describeAddedTasks(addedTasks, listDate, today);
     if (message) showUndoToast(message, undo);
@@ -82,7 +74,7 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
   }
 
   function submitText(): void {
-    const latestCapture = parseCapture(getText(), { today, literalIds });
+    const latestCapture = parseCapture(getText(), options);
     const timeConflicts = listTimeConflicts(
       latestCapture,
       listBusyIntervals().filter(({ id }) => !isCapturedTimebox(context, id)),
@@ -96,12 +88,12 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
   function changeText(inputText: string): void {
     clearDuplicateHint();
     if (applyInputChange(inputText) === 'return') submitText();
-    else if (inputText === '') resetLiteralIds();
+    else pruneChoices(getText());
   }
 
   function clearText(): void {
     setText('');
-    resetLiteralIds();
+    pruneChoices('');
     showUndoToast('Cleared the text', () => appendCaptureText(context.localValues, text));
   }
 
@@ -112,8 +104,9 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
     conflicts,
     changeText,
     clearText,
-    markLiteral: (id) => setLiteralIds([...literalIds, id]),
+    togglePart: (id) => togglePart(id, capture),
     submitText,
+    dismissConflicts: () => setConflicts([]),
     addTasksWithOverlap: () => addTasks(),
     addTasksWithoutConflictingTimes: () => addTasks(conflicts.map(({ partId }) => partId)),
   };

@@ -17,6 +17,8 @@ interface ChipProps {
   tone?: ToneName;
   isSelected?: boolean;
   isCompact?: boolean;
+  /** Marks a suggestion. */
+  isDashed?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,13 +30,18 @@ export function Chip({
   tone = 'accent',
   isSelected,
   isCompact,
+  isDashed,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const { base, tint, onBase } = useColors()[tone];
   const color = isSelected ? onBase : base;
   const chip = (
     <View
-      style={[styles.chip, isCompact && styles.compactChip, { backgroundColor: isSelected ? base : tint }]}
+      style={[
+        styles.chip,
+        isCompact && styles.compactChip,
+        isDashed ? [styles.dashedChip, { borderColor: base }] : { backgroundColor: isSelected ? base : tint },
+      ]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Typography variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
@@ -68,5 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compactChip: { paddingHorizontal: spacing.sm },
+  dashedChip: { borderWidth: 1, borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

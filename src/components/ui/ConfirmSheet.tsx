@@ -16,6 +16,8 @@ interface ConfirmSheetProps {
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called when the sheet is closed without a choice. Defaults to `onCancel`. */
+  onClose?: () => void;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function ConfirmSheet({
   error,
   onConfirm,
   onCancel,
+  onClose = onCancel,
   children,
 }: ConfirmSheetProps): ReactElement {
   const footer = (
@@ -43,7 +46,7 @@ export function ConfirmSheet({
     </>
   );
   return (
-    <Sheet title={title} onClose={isLoading ? undefined : onCancel} footer={footer}>
+    <Sheet title={title} onClose={isLoading ? undefined : onClose} footer={footer}>
       <Typography tone="secondary">{message}</Typography>
       {children}
       {error !== undefined && <Banner icon="alert-circle" tone="danger" message={error} />}

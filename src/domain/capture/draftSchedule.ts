@@ -71,7 +71,9 @@ export function listTimeConflicts(
     const timebox = getDraftInterval(draft, getTimedDate(draft, defaultDate), timing);
     if (!partId || !timebox || draft.isDone) return [];
     // "9:00-9:10" does not conflict with 9:10, although its timebox has the minimum length.
-    const interval = draft.timeboxMinutes ? { ...timebox, end: timebox.start + draft.timeboxMinutes * MINUTE_MS } : timebox;
+    const interval = draft.timeboxMinutes
+      ? { ...timebox, end: timebox.start + draft.timeboxMinutes * MINUTE_MS }
+      : timebox;
     const overlaps = listOverlaps(interval, occupiedIntervals);
     if (overlaps.length > 0) return { title: draft.title, partId, overlaps };
     occupiedIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });

@@ -8,7 +8,11 @@ import type { ShorthandFields } from './shorthand';
 export function fitAgenda<Draft extends ShorthandFields>(drafts: readonly Draft[]): Draft[] {
   const startMinutesByDate = new Map<ShorthandFields['date'], Set<number>>();
   for (const { date, startTime } of drafts) {
-    if (startTime) startMinutesByDate.set(date, (startMinutesByDate.get(date) ?? new Set<number>()).add(toMinuteOfDay(startTime)));
+    if (startTime)
+      startMinutesByDate.set(
+        date,
+        (startMinutesByDate.get(date) ?? new Set<number>()).add(toMinuteOfDay(startTime)),
+      );
   }
   return drafts.map((draft) => {
     if (!draft.startTime || draft.timeboxMinutes) return draft;

@@ -22,7 +22,10 @@ export type Verdict = 'sure' | 'plausible' | 'text';
 
 export interface GuardInput extends PhraseContext {
   phrase: Phrase;
-  line: string;
+  /** The character after the phrase. */
+  nextCharacter: string;
+  /** Tests the whole line, once for each `pattern`. */
+  matchesLine: (pattern: RegExp) => boolean;
   /** The line has a time that is more than a bare number. */
   hasTime: boolean;
 }
@@ -30,6 +33,7 @@ export interface GuardInput extends PhraseContext {
 /** "4H" and "3M" are names. */
 const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
 const VERSE_REFERENCE = /\b(?:read|study|memori[sz]e|bible|verse|mix|video|lap|mile)\b/i;
+const LOWER_CASE_LETTER = /[a-z]/;
 const QUESTION = /^(?:is|was|are) .*\?$/i;
 
 function toVerdict(isSure: boolean): Verdict {
@@ -41,10 +45,12 @@ function isNextToDay({ adjacentKinds }: GuardInput): boolean {
 }
 
 /** False when the word before the phrase needs it, as in "slides for tomorrow" and "until 5pm". */
-function isDetachable({ previousWord, line, isLeading, adjacentKinds }: GuardInput): boolean {
-  const hasDayAndTime = adjacentKinds.some((kind) => kind === 'time' || kind === 'day' || kind === 'recurrence');
-  if (previousWord === 'for' && hasDayAndTime) return !PREPARATION.test(line);
-  if (previousWord === 'for' || previousWord === 'of') return isLeading || SCHEDULING_REQUEST.test(line);
+function isDetachable({ previousWord, matchesLine, isLeading, adjacentKinds }: GuardInput): boolean {
+  const hasDayAndTime = adjacentKinds.some(
+    (kind) => kind === 'time' || kind === 'day' || kind === 'recurrence',
+  );
+  if (previousWord === 'for' && hasDayAndTime) return !matchesLine(PREPARATION);
+  if (previousWord === 'for' || previousWord === 'of') return isLeading || matchesLine(SCHEDULING_REQUEST);
   return previousWord === 'on' || previousWord === 'at' || !DANGLING_WORDS.has(previousWord);
 }
 
@@ -54,15 +60,16 @@ export function isDeadline({ previousWord, secondPreviousWord }: PhraseContext):
 }
 
 /** True for the "Sat" of "Sat nav", which an ambiguous phrase is unless its context says otherwise. */
-function isOrdinaryWord({ phrase, text, previousWord, line }: GuardInput): boolean {
-  const isExam = text === 'SAT' && previousWord !== 'on' && /[a-z]/.test(line);
-  const isNamedDay = phrase.clarity !== 'explicit' && DAY_NAME_PREFIXES.has(previousWord) && /^[a-z]+days?\b/i.test(text);
+function isOrdinaryWord({ phrase, text, previousWord, matchesLine }: GuardInput): boolean {
+  const isExam = text === 'SAT' && previousWord !== 'on' && matchesLine(LOWER_CASE_LETTER);
+  const isNamedDay =
+    phrase.clarity !== 'explicit' && DAY_NAME_PREFIXES.has(previousWord) && /^[a-z]+days?\b/i.test(text);
   const isNumbered = NUMBERED_NOUNS.has(previousWord) && phrase.clarity !== 'contextual' && /^\d/.test(text);
   return isExam || isNamedDay || isNumbered || DETERMINERS.has(previousWord);
 }
 
 function judgeAmbiguousDay(input: GuardInput, hasPreposition: boolean): Verdict {
-  const { text, isComplete, isLeading, hasTime, line, phrase, adjacentKinds, nextWord } = input;
+  const { text, isComplete, isLeading, hasTime, nextCharacter, adjacentKinds, nextWord } = input;
   const isWeekday = /^[a-z]+$/i.test(text);
   if (!isComplete) {
     if (isLeading && hasPreposition && TASK_VERBS.has(nextWord)) return 'sure';
@@ -70,23 +77,25 @@ function judgeAmbiguousDay(input: GuardInput, hasPreposition: boolean): Verdict 
     if (isLeading && isWeekday && hasTime) return toVerdict(text.toLowerCase() !== 'sun');
     return isWeekday && hasTime && !/^(?:sun|sat)$/i.test(text) ? 'plausible' : 'text';
   }
-  const isHeading = isLeading && isWeekday && line[phrase.end] === ':';
+  const isHeading = isLeading && isWeekday && nextCharacter === ':';
   const isScheduled = adjacentKinds.includes('time') || adjacentKinds.includes('recurrence');
   return toVerdict(hasPreposition || isHeading || isScheduled || (isWeekday && hasTime));
 }
 
 function judgeContextualDay(input: GuardInput, hasPreposition: boolean): Verdict {
-  const { text, previousWord, nextWord, isComplete, isLeading, hasTime, line, adjacentKinds } = input;
+  const { text, previousWord, nextWord, isComplete, isLeading, hasTime, matchesLine, adjacentKinds } = input;
   if (PLANNING_VERBS.has(previousWord) && /^(?:next|this) /i.test(text)) return toVerdict(hasTime);
   if (isComplete || hasPreposition || adjacentKinds.includes('time')) return 'sure';
   // "May 5" and "March 10" can be a name or a verb with a count.
-  const isDate = /\d/.test(text) && !/^(?:(?:may|mar|march) \d+|may the 4th|\d+ may|4th of july|july 4th)$/i.test(text);
-  if (isLeading) return toVerdict(isDate || hasTime || TASK_VERBS.has(nextWord) || /^(?:next|in) /i.test(text));
-  return toVerdict((isDate || hasTime) && SCHEDULING_REQUEST.test(line));
+  const isDate =
+    /\d/.test(text) && !/^(?:(?:may|mar|march) \d+|may the 4th|\d+ may|4th of july|july 4th)$/i.test(text);
+  if (isLeading)
+    return toVerdict(isDate || hasTime || TASK_VERBS.has(nextWord) || /^(?:next|in) /i.test(text));
+  return toVerdict((isDate || hasTime) && matchesLine(SCHEDULING_REQUEST));
 }
 
 function judgeDay(input: GuardInput): Verdict {
-  const { phrase, previousWord, secondPreviousWord, isComplete, isInSeries, line } = input;
+  const { phrase, previousWord, secondPreviousWord, isComplete, isInSeries, matchesLine } = input;
   if (isOrdinaryWord(input)) return 'text';
   const hasByParticle = previousWord === 'by' && !isDeadline(input);
   const isIntroduced = isDeadline(input) || previousWord === 'on' || previousWord === 'for';
@@ -100,7 +109,9 @@ function judgeDay(input: GuardInput): Verdict {
   };
   const verdict = verdicts[phrase.clarity]();
   if (verdict !== 'sure') return verdict;
-  return toVerdict((isDeadline(input) || hasByParticle || isDetachable(input)) && !isInSeries && !QUESTION.test(line));
+  return toVerdict(
+    (isDeadline(input) || hasByParticle || isDetachable(input)) && !isInSeries && !matchesLine(QUESTION),
+  );
 }
 
 function judgeRecurrence(input: GuardInput): Verdict {
@@ -115,24 +126,45 @@ function judgeRecurrence(input: GuardInput): Verdict {
 }
 
 function judgeTime(input: GuardInput): Verdict {
-  const { phrase, text, previousWord, nextWord, isComplete, isLeading, line } = input;
+  const { phrase, text, previousWord, nextWord, isComplete, isLeading, matchesLine } = input;
   const isTimetableEntry = isLeading && text.includes(':');
   const isAnchored = isTimetableEntry || (isNextToDay(input) && (isComplete || isLeading));
   if (phrase.clarity !== 'explicit') {
-    if (NUMBERED_NOUNS.has(previousWord) || (!isComplete && !isAnchored && !(isLeading && /^at /i.test(text)))) return 'text';
+    if (
+      NUMBERED_NOUNS.has(previousWord) ||
+      (!isComplete && !isAnchored && !(isLeading && /^at /i.test(text)))
+    )
+      return 'text';
     if (phrase.clarity === 'suggested') return 'plausible';
     // Alone, "3:16" and "12.30" are rarely times.
-    if (phrase.clarity === 'ambiguous' && !isAnchored) return /^\d\d?(?:\.|:\d[^05])/.test(text) ? 'text' : 'plausible';
-    if (!isAnchored && /^\d/.test(text) && VERSE_REFERENCE.test(line)) return 'plausible';
+    if (phrase.clarity === 'ambiguous' && !isAnchored)
+      return /^\d\d?(?:\.|:\d[^05])/.test(text) ? 'text' : 'plausible';
+    if (!isAnchored && /^\d/.test(text) && matchesLine(VERSE_REFERENCE)) return 'plausible';
   }
-  const namesNoun = DETERMINERS.has(previousWord) || (!isLeading && !isAnchored && /^\d/.test(text) && TIMED_NOUNS.has(nextWord));
+  const namesNoun =
+    DETERMINERS.has(previousWord) ||
+    (!isLeading && !isAnchored && /^\d/.test(text) && TIMED_NOUNS.has(nextWord));
   const isAttached = !isDetachable(input) && previousWord !== 'from';
-  return toVerdict((!namesNoun || SCHEDULING_REQUEST.test(line)) && !isAttached && !input.isInSeries && !TIME_ZONES.has(nextWord));
+  return toVerdict(
+    (!namesNoun || matchesLine(SCHEDULING_REQUEST)) &&
+      !isAttached &&
+      !input.isInSeries &&
+      !TIME_ZONES.has(nextWord),
+  );
 }
 
-function judgeDuration({ phrase, text, previousWord, nextWord, isComplete, isLeading, isInSeries }: GuardInput): Verdict {
+function judgeDuration({
+  phrase,
+  text,
+  previousWord,
+  nextWord,
+  isComplete,
+  isLeading,
+  isInSeries,
+}: GuardInput): Verdict {
   const isQualified = [DETERMINERS, DANGLING_WORDS, LENGTH_PREFIXES].some((words) => words.has(previousWord));
-  if (isQualified || isInSeries || LENGTH_SUFFIXES.has(nextWord) || UPPER_CASE_UNIT_LETTER.test(text)) return 'text';
+  if (isQualified || isInSeries || LENGTH_SUFFIXES.has(nextWord) || UPPER_CASE_UNIT_LETTER.test(text))
+    return 'text';
   if (phrase.clarity === 'suggested') return isComplete ? 'plausible' : 'text';
   return toVerdict(isComplete || (isLeading && phrase.clarity !== 'ambiguous'));
 }

@@ -17,13 +17,19 @@ const MAX_PREFIX_LENGTH = 16;
 
 /** The offset at which `prefix` starts before `phrase`, or undefined. */
 function findPrefix(line: string, phrase: Phrase, prefix: RegExp): number | undefined {
-  const length = prefix.exec(line.slice(Math.max(0, phrase.start - MAX_PREFIX_LENGTH), phrase.start))?.[0].length;
+  const length = prefix.exec(line.slice(Math.max(0, phrase.start - MAX_PREFIX_LENGTH), phrase.start))?.[0]
+    .length;
   return length === undefined ? undefined : phrase.start - length;
 }
 
-function getStartWithPreposition({ phrase, previousWord, text, line }: GuardInput): number {
-  const isParticle = previousWord === 'on' && /^(?:to|this|next|at|in|every|\d)/i.test(text) && PARTICLE_VERB.test(line) && !/^\d.*[a-z]{3}/i.test(text);
-  const hasPreposition = PREPOSITIONS.has(previousWord) && !isParticle && phrase.kind !== 'label' && phrase.kind !== 'star';
+function getStartWithPreposition({ phrase, previousWord, text, matchesLine }: GuardInput): number {
+  const isParticle =
+    previousWord === 'on' &&
+    /^(?:to|this|next|at|in|every|\d)/i.test(text) &&
+    matchesLine(PARTICLE_VERB) &&
+    !/^\d.*[a-z]{3}/i.test(text);
+  const hasPreposition =
+    PREPOSITIONS.has(previousWord) && !isParticle && phrase.kind !== 'label' && phrase.kind !== 'star';
   return phrase.start - (hasPreposition ? previousWord.length + 1 : 0);
 }
 
@@ -44,15 +50,26 @@ function toDeadline(phrase: Phrase, start: number, isSure: boolean): Candidate {
 /** Applies the guards to `phrases`, and turns a day into a deadline or a repeat's bound where its preposition says so. */
 export function listCandidates(line: string, phrases: readonly Phrase[]): Candidate[] {
   const contexts = listPhraseContexts(line, phrases);
-  const hasTime = phrases.some(({ kind, clarity }) => kind === 'time' && (clarity === 'explicit' || clarity === 'contextual'));
+  const hasTime = phrases.some(
+    ({ kind, clarity }) => kind === 'time' && (clarity === 'explicit' || clarity === 'contextual'),
+  );
   const candidates: Candidate[] = [];
+  const lineMatches = new Map<RegExp, boolean>();
+  function matchesLine(pattern: RegExp): boolean {
+    if (!lineMatches.has(pattern)) lineMatches.set(pattern, pattern.test(line));
+    return lineMatches.get(pattern)!;
+  }
+
   let hasRecurrence = false;
   phrases.forEach((phrase, index) => {
     const context = contexts[index]!;
-    const input: GuardInput = { ...context, phrase, line, hasTime };
+    const input: GuardInput = { ...context, phrase, hasTime, matchesLine, nextCharacter: line.charAt(phrase.end) };
     const last = candidates.at(-1);
-    const adjacentIndex = (['time', 'day'] as const).some((kind) => context.adjacentKinds.includes(kind)) ? index - 1 : -1;
-    const followsDeadline = phrases[adjacentIndex]?.end === phrase.start - 1 && isDeadline(contexts[adjacentIndex]!);
+    const adjacentIndex = (['time', 'day'] as const).some((kind) => context.adjacentKinds.includes(kind))
+      ? index - 1
+      : -1;
+    const followsDeadline =
+      phrases[adjacentIndex]?.end === phrase.start - 1 && isDeadline(contexts[adjacentIndex]!);
 
     if (phrase.kind === 'day' && hasRecurrence) {
       const endDate = phrase.fields?.date;

@@ -26,7 +26,9 @@ export interface PhraseContext {
 }
 
 function getGap(line: string, first: Phrase | undefined, second: Phrase | undefined): string | null {
-  return first && second && second.start - first.end <= MAX_GAP_LENGTH ? line.slice(first.end, second.start) : null;
+  return first && second && second.start - first.end <= MAX_GAP_LENGTH
+    ? line.slice(first.end, second.start)
+    : null;
 }
 
 function getWordBefore(line: string, end: number, minStart: number): string {
@@ -52,12 +54,16 @@ export function listPhraseContexts(line: string, phrases: readonly Phrase[]): Ph
     const gapStart = previous?.end ?? 0;
     isLeading &&= ADJACENT_GAP.test(line.slice(gapStart, phrase.start));
     const previousWord = getWordBefore(line, phrase.start, gapStart);
-    const followingText = line.slice(phrase.end, Math.min(phrase.end + MAX_WORD_LENGTH, next?.start ?? line.length));
+    const followingText = line.slice(
+      phrase.end,
+      Math.min(phrase.end + MAX_WORD_LENGTH, next?.start ?? line.length),
+    );
     const nextWord = LEADING_WORD.exec(followingText)?.[1]?.toLowerCase() ?? '';
     return {
       text: line.slice(phrase.start, phrase.end),
       previousWord,
-      secondPreviousWord: previousWord && getWordBefore(line, phrase.start - previousWord.length - 1, gapStart),
+      secondPreviousWord:
+        previousWord && getWordBefore(line, phrase.start - previousWord.length - 1, gapStart),
       nextWord,
       isLeading,
       isComplete: !/^[\w$£€%"]/.test(nextWord) || CONNECTIVES.has(nextWord),

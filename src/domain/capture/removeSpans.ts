@@ -23,7 +23,8 @@ function joinText(textBefore: string, textAfter: string): string {
   const after = isBracketed ? textAfter.slice(1) : textAfter;
   const head = trimSeparators(before, 'end');
   const tail = trimSeparators(after, 'start');
-  if (head === '') return trimSeparators(tail.replace(/^[.!?]+(?= |$)/, ''), 'start').replace(LEADING_WORD, '');
+  if (head === '')
+    return trimSeparators(tail.replace(/^[.!?]+(?= |$)/, ''), 'start').replace(LEADING_WORD, '');
   if (FINAL_PUNCTUATION.test(tail)) return head.replace(TRAILING_VERB, '') + tail.replaceAll('.', '');
   if (head.endsWith('(')) return head + tail;
   if (/^(?:[)"”]|[.!?]+ )/.test(tail)) return head + tail;
@@ -39,7 +40,11 @@ export function removeSpans(line: string, spans: readonly Span[]): string {
     const previousEnd = spans[index - 1]?.end ?? 0;
     const gap = line.slice(previousEnd, spans[index]!.start);
     const isBetweenSpans = index > 0 && trimSeparators(gap, 'end') === '';
-    if (!isBetweenSpans) tail = index > 0 && trimSeparators(gap, 'start') === '(' && tail.startsWith(')') ? tail.slice(1) : joinText(gap, tail);
+    if (!isBetweenSpans)
+      tail =
+        index > 0 && trimSeparators(gap, 'start') === '(' && tail.startsWith(')')
+          ? tail.slice(1)
+          : joinText(gap, tail);
   }
   return tail;
 }

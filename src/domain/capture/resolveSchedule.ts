@@ -37,22 +37,31 @@ function isOvernight(time: LocalTime, workingHours: WorkingHours | undefined): b
 
 /** True if `time` is over on the current planning day, which can extend past midnight. */
 export function hasTimePassed(time: LocalTime, { timeOfDay, workingHours }: CaptureOptions): boolean {
-  const toDayMinute = (value: LocalTime): number => toMinuteOfDay(value) + (isOvernight(value, workingHours) ? MINUTES_PER_DAY : 0);
+  const toDayMinute = (value: LocalTime): number =>
+    toMinuteOfDay(value) + (isOvernight(value, workingHours) ? MINUTES_PER_DAY : 0);
   return timeOfDay !== undefined && toDayMinute(time) < toDayMinute(timeOfDay);
 }
 
 /** The morning starts with the working hours, if they start in the morning. */
 export function getDayPartTime(dayPart: DayPart, { workingHours }: CaptureOptions): LocalTime {
   const start = workingHours?.start;
-  return dayPart === 'morning' && start && start >= NIGHT_END && start < '12:00' ? start : DAY_PART_TIMES[dayPart];
+  return dayPart === 'morning' && start && start >= NIGHT_END && start < '12:00'
+    ? start
+    : DAY_PART_TIMES[dayPart];
 }
 
 /** The readings of `phrase`, the likelier one first. */
-function listReadings(phrase: Phrase, startTime: LocalTime, dayPart: DayPart | undefined, line: string): LocalTime[] {
+function listReadings(
+  phrase: Phrase,
+  startTime: LocalTime,
+  dayPart: DayPart | undefined,
+  line: string,
+): LocalTime[] {
   if (!phrase.isMeridiemOpen) return [startTime];
   const minute = toMinuteOfDay(startTime) % HALF_DAY_MINUTES;
   const [amTime, pmTime] = [toLocalTime(minute), toLocalTime(minute + HALF_DAY_MINUTES)];
-  if (dayPart) return [dayPart === 'morning' || (dayPart === 'night' && amTime < NIGHT_END) ? amTime : pmTime];
+  if (dayPart)
+    return [dayPart === 'morning' || (dayPart === 'night' && amTime < NIGHT_END) ? amTime : pmTime];
   if (amTime < NIGHT_END) return [pmTime];
   if (MORNING_TASK.test(line)) return [amTime];
   if (EVENING_TASK.test(line)) return [pmTime];
@@ -60,7 +69,11 @@ function listReadings(phrase: Phrase, startTime: LocalTime, dayPart: DayPart | u
 }
 
 /** The fields of a time for each of its readings, the applied one first. They have a date if the time moves the day. */
-export function resolveTime(phrase: Phrase, context: TimeContext, options: CaptureOptions): ShorthandFields[] {
+export function resolveTime(
+  phrase: Phrase,
+  context: TimeContext,
+  options: CaptureOptions,
+): ShorthandFields[] {
   const { today, listDate = null, workingHours } = options;
   const { line, date, recurrence, isDone, previousTime } = context;
   const dayPart = phrase.dayPart ?? context.dayPart;
@@ -71,16 +84,30 @@ export function resolveTime(phrase: Phrase, context: TimeContext, options: Captu
   // A timetable's "9:00 Standup" stays in the morning, and so does a repeat.
   const canSwitch = isLive && !recurrence && !(phrase.start === 0 && /^\d/.test(line));
   const [likelierTime = '', otherTime] = readings;
-  const isOtherNext = canSwitch && otherTime && hasTimePassed(likelierTime, options) && !hasTimePassed(otherTime, options);
-  const isOtherInOrder = phrase.start === 0 && previousTime && otherTime && previousTime >= '12:00' && likelierTime < previousTime && previousTime < otherTime;
+  const isOtherNext =
+    canSwitch && otherTime && hasTimePassed(likelierTime, options) && !hasTimePassed(otherTime, options);
+  const isOtherInOrder =
+    phrase.start === 0 &&
+    previousTime &&
+    otherTime &&
+    previousTime >= '12:00' &&
+    likelierTime < previousTime &&
+    previousTime < otherTime;
   if (isOtherNext || isOtherInOrder) readings.reverse();
 
   return readings.map((startTime) => {
     const fields = { ...phrase.fields, startTime };
-    const isAfterMidnight = dayPart === 'night' && startTime < NIGHT_END && !isOvernight(startTime, workingHours) && !recurrence;
-    const isOver = isLive && date === undefined && hasTimePassed(startTime, options) && (!recurrence || getFirstDate(recurrence, today) === today);
+    const isAfterMidnight =
+      dayPart === 'night' && startTime < NIGHT_END && !isOvernight(startTime, workingHours) && !recurrence;
+    const isOver =
+      isLive &&
+      date === undefined &&
+      hasTimePassed(startTime, options) &&
+      (!recurrence || getFirstDate(recurrence, today) === today);
     if (isAfterMidnight || isOver) return { ...fields, date: addDaysToDate(baseDate, 1) };
-    return phrase.isFromNow && date === undefined && listDate && listDate !== today ? { ...fields, date: today } : fields;
+    return phrase.isFromNow && date === undefined && listDate && listDate !== today
+      ? { ...fields, date: today }
+      : fields;
   });
 }
 

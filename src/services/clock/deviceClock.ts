@@ -1,8 +1,11 @@
 import { format } from 'date-fns';
 import { getTimezoneOffset } from 'date-fns-tz';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Clock } from './Clock';
+
+/** These write the month before the day, with the year first or last. */
+const MONTH_FIRST_REGIONS = new Set(['US', 'CA', 'PH', 'PR', 'CN', 'TW', 'JP', 'KR', 'HU', 'LT']);
 
 export const deviceClock: Clock = {
   getNow: () => Date.now(),
@@ -14,4 +17,5 @@ export const deviceClock: Clock = {
     return isSupported ? timeZone : format(new Date(), 'xxx');
   },
   is24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  getDateOrder: () => (MONTH_FIRST_REGIONS.has(getLocales()[0].regionCode ?? '') ? 'monthFirst' : 'dayFirst'),
 };

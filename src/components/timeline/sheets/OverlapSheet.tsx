@@ -13,6 +13,7 @@ interface OverlapSheetProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  onClose?: () => void;
 }
 
 function getBusyIcon({ kind, title }: BusyInterval): IconName {

@@ -15,12 +15,22 @@ const LAST_DAY = `((?: ?[-–] ?| to )${DAY})?`;
 const MONTHS_PER_YEAR = 12;
 
 /** A date whose weekday is not the typed one is only suggested. */
-function toDateValue(date: LocalDate | undefined, clarity: Clarity, weekdayName?: string, dayPart?: string): PhraseValue {
+function toDateValue(
+  date: LocalDate | undefined,
+  clarity: Clarity,
+  weekdayName?: string,
+  dayPart?: string,
+): PhraseValue {
   if (!date || !weekdayName || clarity === 'suggested') return toDayValue(date, clarity, dayPart);
   return toDayValue(date, getWeekday(date) === parseWeekday(weekdayName) ? 'explicit' : 'suggested', dayPart);
 }
 
-function resolveWrittenDate(day: string, month: string, year: string | undefined, today: LocalDate): LocalDate | undefined {
+function resolveWrittenDate(
+  day: string,
+  month: string,
+  year: string | undefined,
+  today: LocalDate,
+): LocalDate | undefined {
   return resolveDate([day, month, year].filter(Boolean).join(' '), today);
 }
 
@@ -31,7 +41,8 @@ function parseNumericDate(
   // "3.4" is a number, "3-4" a range and "1.2.10" a version.
   if (separator !== '/' && year?.length !== 4) return null;
   const phrase = [first, second, year].filter(Boolean).join('/');
-  const isOrderOpen = Number(first) !== Number(second) && Math.max(Number(first), Number(second)) <= MONTHS_PER_YEAR;
+  const isOrderOpen =
+    Number(first) !== Number(second) && Math.max(Number(first), Number(second)) <= MONTHS_PER_YEAR;
   const date = resolveDate(phrase, today, dateOrder ?? 'dayFirst');
   if (phrase === '24/7' || (!date && !year)) return null;
   if (isOrderOpen && !dateOrder) return toDayValue(date, 'suggested');
@@ -44,14 +55,26 @@ export const DATE_RULES: Rule[] = [
   createRule(
     `${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}(?:\\.? | of |-)?(${MONTH})${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}`,
     ([, leadingWeekday, day = '', lastDay, month = '', year, weekday, dayPart], { today }) =>
-      toDateValue(resolveWrittenDate(day, month, year, today), lastDay ? 'suggested' : 'contextual', leadingWeekday ?? weekday, dayPart),
+      toDateValue(
+        resolveWrittenDate(day, month, year, today),
+        lastDay ? 'suggested' : 'contextual',
+        leadingWeekday ?? weekday,
+        dayPart,
+      ),
   ),
   createRule(
     `${WEEKDAY_PREFIX}(${MONTH})\\.? ?(?:the )?(${DAY})([-–]${DAY})?${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}(?! ?(?:[ap]\\.?m|min(?:ute)?s?|hours?)\\b)`,
     ([, leadingWeekday, month = '', day = '', lastDay, year, weekday, dayPart], { today }) =>
-      toDateValue(resolveWrittenDate(day, month, year, today), lastDay ? 'suggested' : 'contextual', leadingWeekday ?? weekday, dayPart),
+      toDateValue(
+        resolveWrittenDate(day, month, year, today),
+        lastDay ? 'suggested' : 'contextual',
+        leadingWeekday ?? weekday,
+        dayPart,
+      ),
   ),
-  createRule('\\d{4}[-/]\\d\\d[-/]\\d\\d', ([phrase = ''], { today }) => toDayValue(resolveDate(phrase, today), 'contextual')),
+  createRule('\\d{4}[-/]\\d\\d[-/]\\d\\d', ([phrase = ''], { today }) =>
+    toDayValue(resolveDate(phrase, today), 'contextual'),
+  ),
   createRule(`${WEEKDAY_PREFIX}(\\d\\d?)([/.-])(\\d\\d?)(?:\\3(\\d{4}|\\d\\d))?`, parseNumericDate),
   createRule('(\\d\\d?)\\.(0[1-9]|1[0-2])\\.(?= )', ([, day, month], { today }) =>
     toDayValue(resolveDate(`${day}/${month}`, today, 'dayFirst'), 'ambiguous'),
@@ -60,7 +83,11 @@ export const DATE_RULES: Rule[] = [
     `${WEEKDAY_PREFIX}(?:the |(?=\\d))(${ORDINAL})(?: (?:of )?(this|next|the) month)?`,
     ([, weekdayName, ordinal = '', month], { today }) => {
       const fromDate = month === 'next' ? addMonthsToDate(getMonthStart(today), 1) : today;
-      return toDateValue(resolveDayOfMonth(ordinal, fromDate), month ? 'contextual' : 'ambiguous', weekdayName);
+      return toDateValue(
+        resolveDayOfMonth(ordinal, fromDate),
+        month ? 'contextual' : 'ambiguous',
+        weekdayName,
+      );
     },
   ),
 ];

@@ -37,18 +37,32 @@ function addOffset(date: LocalDate, offset: string): LocalDate | undefined {
 function toNextWeekValue(today: LocalDate, weekday: number, clarity: Clarity, dayPart?: string): PhraseValue {
   const date = getWeekdayOfWeek(today, 1, weekday);
   const nearerDate = getNextWeekday(today, weekday);
-  return { ...toDayValue(date, clarity, dayPart), alternative: nearerDate < date ? { date: nearerDate } : undefined };
+  return {
+    ...toDayValue(date, clarity, dayPart),
+    alternative: nearerDate < date ? { date: nearerDate } : undefined,
+  };
 }
 
-function toNamedWeekValue(today: LocalDate, week: string, weekdayName: string, dayPart?: string): PhraseValue {
-  const date = getWeekdayOfWeek(today, week === 'this' ? 0 : week === 'next' ? 1 : parseCount(week), parseWeekday(weekdayName));
+function toNamedWeekValue(
+  today: LocalDate,
+  week: string,
+  weekdayName: string,
+  dayPart?: string,
+): PhraseValue {
+  const date = getWeekdayOfWeek(
+    today,
+    week === 'this' ? 0 : week === 'next' ? 1 : parseCount(week),
+    parseWeekday(weekdayName),
+  );
   return toDayValue(date < today ? undefined : date, 'explicit', dayPart);
 }
 
 /** Days that are relative to today. */
 export const DAY_RULES: Rule[] = [
-  createRule(`(?:(?:later )?today|((?:the )?day after )?(${TOMORROW}))${DAY_PART_SUFFIX}`, ([, dayAfter, tomorrow, dayPart], { today }) =>
-    toDayValue(addDaysToDate(today, dayAfter ? 2 : tomorrow ? 1 : 0), 'explicit', dayPart),
+  createRule(
+    `(?:(?:later )?today|((?:the )?day after )?(${TOMORROW}))${DAY_PART_SUFFIX}`,
+    ([, dayAfter, tomorrow, dayPart], { today }) =>
+      toDayValue(addDaysToDate(today, dayAfter ? 2 : tomorrow ? 1 : 0), 'explicit', dayPart),
   ),
   createRule(`(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`, ([, dayPart = 'night'], { today }) =>
     toDayValue(today, 'explicit', dayPart),
@@ -57,11 +71,13 @@ export const DAY_RULES: Rule[] = [
 
   createRule(
     `(${WEEKDAY})${DAY_PART_SUFFIX},? (?:(?:of )?(this|next) week|in (${COUNT}) weeks)`,
-    ([, name = '', dayPart, week, weekCount = ''], { today }) => toNamedWeekValue(today, week ?? weekCount, name, dayPart),
+    ([, name = '', dayPart, week, weekCount = ''], { today }) =>
+      toNamedWeekValue(today, week ?? weekCount, name, dayPart),
   ),
   createRule(
     `(?:(this|next) week|in (${COUNT}) weeks),? (?:on )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
-    ([, week, weekCount = '', name = '', dayPart], { today }) => toNamedWeekValue(today, week ?? weekCount, name, dayPart),
+    ([, week, weekCount = '', name = '', dayPart], { today }) =>
+      toNamedWeekValue(today, week ?? weekCount, name, dayPart),
   ),
   createRule(`(?:the )?(${WEEKDAY}) after next`, ([, name = ''], { today }) =>
     toDayValue(getWeekdayOfWeek(today, 2, parseWeekday(name)), 'suggested'),
@@ -72,7 +88,11 @@ export const DAY_RULES: Rule[] = [
       const weekday = parseWeekday(name);
       const isFullName = name.endsWith('day');
       if (!modifier) {
-        return toDayValue(getNextWeekday(today, weekday), isFullName || dayPart ? 'contextual' : 'ambiguous', dayPart);
+        return toDayValue(
+          getNextWeekday(today, weekday),
+          isFullName || dayPart ? 'contextual' : 'ambiguous',
+          dayPart,
+        );
       }
       const clarity = isFullName ? 'explicit' : 'contextual';
       if (modifier.endsWith('next')) return toNextWeekValue(today, weekday, clarity, dayPart);
@@ -96,20 +116,32 @@ export const DAY_RULES: Rule[] = [
 
   createRule('next (week|weekend|month)', ([, period], { today }) => {
     if (period === 'weekend') return toNextWeekValue(today, SATURDAY, 'contextual');
-    const date = period === 'week' ? getWeekdayOfWeek(today, 1, MONDAY) : addMonthsToDate(getMonthStart(today), 1);
+    const date =
+      period === 'week' ? getWeekdayOfWeek(today, 1, MONDAY) : addMonthsToDate(getMonthStart(today), 1);
     return toDayValue(date, 'contextual');
   }),
   createRule('(?:this(?: coming)?|(?:at|on|over) the) weekend', (_, { today }) =>
-    toDayValue(getWeekdayFrom(today, SUNDAY) === today ? today : getWeekdayFrom(today, SATURDAY), 'contextual'),
+    toDayValue(
+      getWeekdayFrom(today, SUNDAY) === today ? today : getWeekdayFrom(today, SATURDAY),
+      'contextual',
+    ),
   ),
-  createRule('(?:the )?end of (?:the |this |(next ))?(day|week|month)|eod', ([, next, period = 'day'], { today }) => {
-    if (period === 'day') return toDayValue(today, 'ambiguous');
-    if (period === 'week') {
-      return toDayValue(next ? getWeekdayOfWeek(today, 1, FRIDAY) : getWeekdayFrom(today, FRIDAY), 'ambiguous');
-    }
-    return toDayValue(addDaysToDate(addMonthsToDate(getMonthStart(today), next ? 2 : 1), -1), 'ambiguous');
-  }),
+  createRule(
+    '(?:the )?end of (?:the |this |(next ))?(day|week|month)|eod',
+    ([, next, period = 'day'], { today }) => {
+      if (period === 'day') return toDayValue(today, 'ambiguous');
+      if (period === 'week') {
+        return toDayValue(
+          next ? getWeekdayOfWeek(today, 1, FRIDAY) : getWeekdayFrom(today, FRIDAY),
+          'ambiguous',
+        );
+      }
+      return toDayValue(addDaysToDate(addMonthsToDate(getMonthStart(today), next ? 2 : 1), -1), 'ambiguous');
+    },
+  ),
 
   // No day to plan on, but a time in the same line is not today's.
-  createRule(`yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`, () => toDayValue(undefined, 'contextual')),
+  createRule(`yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`, () =>
+    toDayValue(undefined, 'contextual'),
+  ),
 ];

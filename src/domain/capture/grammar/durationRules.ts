@@ -25,7 +25,8 @@ function getClarity(phrase: string, totalMinutes: number, hasPrefix: boolean): C
   if (hasPrefix) return 'explicit';
   if (WHOLE_DAY_MINUTES.includes(totalMinutes) || phrase === 'an hour') return 'suggested';
   // "10m rope" and "7 minute workout" name a thing.
-  const canNameThing = /(?:minute|[2-9] hour)$/.test(phrase) || (/^\d+ ?m$/.test(phrase) && totalMinutes % 15 !== 0);
+  const canNameThing =
+    /(?:minute|[2-9] hour)$/.test(phrase) || (/^\d+ ?m$/.test(phrase) && totalMinutes % 15 !== 0);
   return canNameThing ? 'ambiguous' : 'contextual';
 }
 
@@ -41,12 +42,16 @@ function parseDuration([phrase = '', prefix, ...groups]: (string | undefined)[])
 }
 
 export const DURATION_RULES: Rule[] = [
-  createRule(`(?:in |(?=.{1,20} from now))${LENGTH}(?: from now|['’]?s? time)?`, ([, ...groups], { timeOfDay }) => {
-    const delayMinutes = parseLength(groups);
-    if (!timeOfDay || !(delayMinutes < MINUTES_PER_DAY)) return { kind: 'duration', fields: null, clarity: 'contextual' };
-    const startTime = toLocalTime((toMinuteOfDay(timeOfDay) + delayMinutes) % MINUTES_PER_DAY);
-    return { kind: 'time', fields: { startTime }, clarity: 'contextual', isFromNow: true };
-  }),
+  createRule(
+    `(?:in |(?=.{1,20} from now))${LENGTH}(?: from now|['’]?s? time)?`,
+    ([, ...groups], { timeOfDay }) => {
+      const delayMinutes = parseLength(groups);
+      if (!timeOfDay || !(delayMinutes < MINUTES_PER_DAY))
+        return { kind: 'duration', fields: null, clarity: 'contextual' };
+      const startTime = toLocalTime((toMinuteOfDay(timeOfDay) + delayMinutes) % MINUTES_PER_DAY);
+      return { kind: 'time', fields: { startTime }, clarity: 'contextual', isFromNow: true };
+    },
+  ),
   createRule(`\\d{1,3}(?: ?[-–] ?| to )\\d{1,3} ?(?:${MINUTE_UNIT}|${HOUR_UNIT})`, () => ({
     kind: 'duration',
     fields: null,

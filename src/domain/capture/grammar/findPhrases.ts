@@ -10,7 +10,14 @@ import { RANGE_RULE, TIME_RULES } from './timeRules';
 import { MONTH, NUMBER_WORD, ORDINAL, TOMORROW, WEEKDAY } from './vocabulary';
 
 /** The first rule that matches wins, so a longer form precedes a form that it starts with. */
-const RULES: Rule[] = [...RECURRENCE_RULES, ...DATE_RULES, ...DAY_RULES, RANGE_RULE, ...TIME_RULES, ...DURATION_RULES];
+const RULES: Rule[] = [
+  ...RECURRENCE_RULES,
+  ...DATE_RULES,
+  ...DAY_RULES,
+  RANGE_RULE,
+  ...TIME_RULES,
+  ...DURATION_RULES,
+];
 
 /** Every rule starts with a digit, a symbol or one of these words. Other words skip the rules. */
 const FIRST_WORD = new RegExp(
@@ -20,16 +27,22 @@ const FIRST_WORD = new RegExp(
 /** The comma of "1,500" does not end a word. */
 const WORD = /(?:[^ (,]|,(?=\d))+/g;
 /** "#42" is a number and "#ff8800" a colour. */
-const LABEL = new RegExp(`#(?!\\d|(?=[a-f]*\\d)[\\da-f]{3,8}\\b)([^ #.,;:!?()"”]{1,${MAX_LABEL_LENGTH}})${WORD_END}`, 'iy');
+const LABEL = new RegExp(
+  `#(?!\\d|(?=[a-f]*\\d)[\\da-f]{3,8}\\b)([^ #.,;:!?()"”]{1,${MAX_LABEL_LENGTH}})${WORD_END}`,
+  'iy',
+);
 
 export type PhraseFinder = (line: string) => Phrase[];
 
 function matchSymbol(line: string, word: string, start: number): Phrase | null {
-  if (word === '!') return { kind: 'star', fields: { isStarred: true }, clarity: 'contextual', start, end: start + 1 };
+  if (word === '!')
+    return { kind: 'star', fields: { isStarred: true }, clarity: 'contextual', start, end: start + 1 };
   if (!word.startsWith('#')) return null;
   LABEL.lastIndex = start;
   const label = LABEL.exec(line)?.[1];
-  return label ? { kind: 'label', fields: { label }, clarity: 'explicit', start, end: LABEL.lastIndex } : null;
+  return label
+    ? { kind: 'label', fields: { label }, clarity: 'explicit', start, end: LABEL.lastIndex }
+    : null;
 }
 
 /** The finder lists a line's phrases by their form alone. It caches their values, because a list repeats them. */
@@ -46,7 +59,14 @@ export function createPhraseFinder(options: CaptureOptions): PhraseFinder {
       const match = pattern.exec(line);
       if (!match) continue;
       const key = `${ruleIndex}:${match[0]}`;
-      if (!values.has(key)) values.set(key, parse(match.map((group) => group?.toLowerCase()), options));
+      if (!values.has(key))
+        values.set(
+          key,
+          parse(
+            match.map((group) => group?.toLowerCase()),
+            options,
+          ),
+        );
       const value = values.get(key);
       if (value) return { ...value, start, end: start + match[0].length };
     }

@@ -67,11 +67,13 @@ const WEEKDAY_LIST = `${WEEKDAY}s?${NEXT_WEEKDAY}{0,6}`;
 const WEEKDAY_OR_RANGE = new RegExp(`(${WEEKDAY})s?(?:(?:${RANGE_SEPARATOR})(${WEEKDAY}))?`, 'g');
 
 function parseWeekdayList(text: string): number[] {
-  const weekdays = [...text.matchAll(WEEKDAY_OR_RANGE)].flatMap(([, firstName = '', lastName = firstName]) => {
-    const first = parseWeekday(firstName);
-    const dayCount = ((parseWeekday(lastName) - first + 7) % 7) + 1;
-    return Array.from({ length: dayCount }, (_, offset) => (first + offset) % 7);
-  });
+  const weekdays = [...text.matchAll(WEEKDAY_OR_RANGE)].flatMap(
+    ([, firstName = '', lastName = firstName]) => {
+      const first = parseWeekday(firstName);
+      const dayCount = ((parseWeekday(lastName) - first + 7) % 7) + 1;
+      return Array.from({ length: dayCount }, (_, offset) => (first + offset) % 7);
+    },
+  );
   return [...new Set(weekdays)].sort();
 }
 
@@ -120,17 +122,26 @@ export const RECURRENCE_RULES: Rule[] = [
       toValue(getPeriodRecurrence(period, parseInterval(interval), list), 'explicit', dayPart),
   ),
   createRule(`${EVERY} (${DAY_PART})`, ([, dayPart]) => toValue(DAILY, 'explicit', dayPart)),
-  createRule(`${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () => toValue(YEARLY, 'explicit')),
-  createRule(`${EVERY}(?= \\d\\d?(?:st|nd|rd|th)(?:$|[.,]| (?:of the month|at|to) ?))`, () => toValue(MONTHLY, 'explicit')),
+  createRule(`${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () =>
+    toValue(YEARLY, 'explicit'),
+  ),
+  createRule(`${EVERY}(?= \\d\\d?(?:st|nd|rd|th)(?:$|[.,]| (?:of the month|at|to) ?))`, () =>
+    toValue(MONTHLY, 'explicit'),
+  ),
   createRule(
     `(?:(${Object.keys(ADVERB_PERIODS).join('|')})|once (?:a|per) ${PERIOD})(?: on (${WEEKDAY_LIST}))?`,
-    ([, adverb = '', period = ADVERB_PERIODS[adverb]!, list]) => toValue(getPeriodRecurrence(period, 1, list), 'contextual'),
+    ([, adverb = '', period = ADVERB_PERIODS[adverb]!, list]) =>
+      toValue(getPeriodRecurrence(period, 1, list), 'contextual'),
   ),
   createRule(`(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`, ([, list = '', dayPart]) =>
     toWeekdaysValue(list, 1, 'contextual', dayPart),
   ),
-  createRule(`(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) => toWeekdaysValue(list, 1, 'contextual', dayPart)),
-  createRule(`(${WEEKDAY_LIST}) (?:of )?(?:${EVERY} week|weekly)`, ([, list = '']) => toWeekdaysValue(list, 1, 'explicit')),
+  createRule(`(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) =>
+    toWeekdaysValue(list, 1, 'contextual', dayPart),
+  ),
+  createRule(`(${WEEKDAY_LIST}) (?:of )?(?:${EVERY} week|weekly)`, ([, list = '']) =>
+    toWeekdaysValue(list, 1, 'explicit'),
+  ),
   // "Monday and Friday" can also mean one week only.
   createRule(`${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) => toWeekdaysValue(list, 1, 'suggested')),
 ];

@@ -32,8 +32,13 @@ const NOTATIONS: Record<string, ClockTime['notation']> = { ':': 'colon', '.': 'd
 
 /** `text` matches `CLOCK`. Null for "25:00" and "13am". */
 function parseClockTime(text: string): ClockTime | null {
-  const clockText = text.endsWith('midnight') ? '12am' : /noon|midday/.test(text) ? '12pm' : text.replace('-', ' ');
-  const [, offset, hourText, separator = '', minuteText = '0', oclock, meridiem] = CLOCK_FIELDS.exec(clockText) ?? [];
+  const clockText = text.endsWith('midnight')
+    ? '12am'
+    : /noon|midday/.test(text)
+      ? '12pm'
+      : text.replace('-', ' ');
+  const [, offset, hourText, separator = '', minuteText = '0', oclock, meridiem] =
+    CLOCK_FIELDS.exec(clockText) ?? [];
   if (!hourText) return null;
   const hour = parseCount(hourText);
   if (hour > 23 || (meridiem === 'a' && hour > 12)) return null;
@@ -41,7 +46,11 @@ function parseClockTime(text: string): ClockTime | null {
   const minuteOfDay = hour * 60 + minute;
   if (meridiem) {
     const exactMinute = (hour % 12) * 60 + minute + (meridiem === 'p' ? HALF_DAY_MINUTES : 0);
-    return { minuteOfDay, exactMinuteOfDay: (exactMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY, notation: 'words' };
+    return {
+      minuteOfDay,
+      exactMinuteOfDay: (exactMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY,
+      notation: 'words',
+    };
   }
   const is24Hour = hour > 12 || hourText.startsWith('0') || separator === 'h';
   const notation = oclock || offset ? 'words' : (NOTATIONS[separator] ?? 'bare');
@@ -58,7 +67,8 @@ function getClarity({ minuteOfDay, exactMinuteOfDay, notation }: ClockTime, hasA
   if (notation === 'words' || (hasAt && (notation === 'colon' || notation === 'letter'))) return 'explicit';
   if (notation === 'colon') return isOnGrid ? 'contextual' : 'ambiguous';
   // "1h30" is a length, and "10h30" can be one.
-  if (notation === 'letter') return minuteOfDay < 7 * 60 ? null : minuteOfDay < 13 * 60 ? 'ambiguous' : 'contextual';
+  if (notation === 'letter')
+    return minuteOfDay < 7 * 60 ? null : minuteOfDay < 13 * 60 ? 'ambiguous' : 'contextual';
   // "at 15.30" and "at 20" can be prices.
   if (hasAt) return isOnGrid && exactMinuteOfDay === undefined ? 'contextual' : 'ambiguous';
   return notation === 'dot' && isOnGrid ? 'ambiguous' : null;
@@ -84,12 +94,15 @@ function getElapsedMinutes(fromMinute: number, toMinute: number, periodMinutes: 
 }
 
 /** A side with two readings takes the one closest to the other side, as in "11-1pm" or "12:30-1:30". */
-function parseRange([, prefix, startText = '', separator, endText = '', dayPart]: (string | undefined)[]): PhraseValue | null {
+function parseRange([, prefix, startText = '', separator, endText = '', dayPart]: (
+  string | undefined
+)[]): PhraseValue | null {
   const start = parseClockTime(startText);
   const end = parseClockTime(endText);
   if (!start || !end || (separator === ' and ') !== (prefix === 'between')) return null;
   // In "9:00 - 2 eggs" the number belongs to the title.
-  if (end.notation === 'bare' && start.notation !== 'bare' && separator?.includes(' ') && !prefix) return null;
+  if (end.notation === 'bare' && start.notation !== 'bare' && separator?.includes(' ') && !prefix)
+    return null;
   const isExact = start.exactMinuteOfDay !== undefined && end.exactMinuteOfDay !== undefined;
   const estimateMin = getElapsedMinutes(
     start.exactMinuteOfDay ?? start.minuteOfDay,
@@ -100,7 +113,8 @@ function parseRange([, prefix, startText = '', separator, endText = '', dayPart]
     end.exactMinuteOfDay === undefined
       ? getDefaultMinute(start, 6)
       : getElapsedMinutes(estimateMin, end.exactMinuteOfDay, MINUTES_PER_DAY);
-  const isMarked = dayPart !== undefined || [start, end].some(({ notation }) => notation !== 'bare' && notation !== 'dot');
+  const isMarked =
+    dayPart !== undefined || [start, end].some(({ notation }) => notation !== 'bare' && notation !== 'dot');
   if (estimateMin < MIN_ESTIMATE_MINUTES || estimateMin > MAX_RANGE_MINUTES) {
     return { kind: 'time', fields: null, clarity: 'suggested' };
   }
@@ -108,7 +122,11 @@ function parseRange([, prefix, startText = '', separator, endText = '', dayPart]
   const needsOwnLength = estimateMin % GRID_MINUTES !== 0 || isLongTask({ estimateMin });
   return {
     kind: 'time',
-    fields: { startTime: toLocalTime(startMinute), estimateMin, ...(needsOwnLength && { timeboxMinutes: estimateMin }) },
+    fields: {
+      startTime: toLocalTime(startMinute),
+      estimateMin,
+      ...(needsOwnLength && { timeboxMinutes: estimateMin }),
+    },
     clarity: isMarked ? 'explicit' : prefix ? 'ambiguous' : 'suggested',
     dayPart: toDayPart(dayPart),
     isMeridiemOpen: start.exactMinuteOfDay === undefined && end.exactMinuteOfDay === undefined,
@@ -122,5 +140,8 @@ export const RANGE_RULE: Rule = createRule(
 
 export const TIME_RULES: Rule[] = [
   createRule('at ([01]?\\d|2[0-3])h', ([, hour]) => parseTime(['', 'at', `${hour}h00`])),
-  createRule(`((?:at (?:about |around )?|around |@ ?))?(${CLOCK})${DAY_PART_SUFFIX}(?: sharp|-?ish)?`, parseTime),
+  createRule(
+    `((?:at (?:about |around )?|around |@ ?))?(${CLOCK})${DAY_PART_SUFFIX}(?: sharp|-?ish)?`,
+    parseTime,
+  ),
 ];

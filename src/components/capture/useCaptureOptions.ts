@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { useServices } from '@/context/ServicesContext';
+import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
+import type { LocalDate } from '@/contracts/records';
+import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
+import { getPhraseId } from '@/domain/capture/parseLine';
+import type { CaptureOptions } from '@/domain/capture/shorthand';
+import { getLocalTime } from '@/domain/dates/wallClock';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import { useSettings } from '@/hooks/store/useSettings';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+
+const literalIdsValue: LocalValue<string[]> = {
+  key: 'captureLiteralIds',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
+const acceptedIdsValue: LocalValue<string[]> = { ...literalIdsValue, key: 'captureAcceptedIds' };
+
+interface CaptureOptionsState {
+  options: CaptureOptions;
+  /** Applies the suggestion `id` of `capture`, or keeps its part `id` as text. */
+  togglePart: (id: string, capture: Capture) => void;
+  /** Forgets the choices whose phrase is not in `text`. */
+  pruneChoices: (text: string) => void;
+}
+
+/** The parser's options: the phone's time and locale, and the chips that the user tapped. */
+export function useCaptureOptions(listDate: LocalDate | null): CaptureOptionsState {
+  const { clock } = useServices();
+  const today = useToday();
+  const timeOfDay = getLocalTime(useNow(), useTimeZone());
+  const { workingHours } = useSettings();
+  const [literalIds, setLiteralIds] = useLocalValue(literalIdsValue);
+  const [acceptedIds, setAcceptedIds] = useLocalValue(acceptedIdsValue);
+  const options = useMemo(
+    () => ({
+      today,
+      timeOfDay,
+      workingHours,
+      dateOrder: clock.getDateOrder(),
+      listDate,
+      literalIds,
+      acceptedIds,
+    }),
+    [today, timeOfDay, workingHours, clock, listDate, literalIds, acceptedIds],
+  );
+
+  function togglePart(id: string, { draftParts }: Capture): void {
+    if (draftParts.flat().some((part) => part.id === id && part.isSuggestion))
+      setAcceptedIds([...acceptedIds, id]);
+    else if (acceptedIds.includes(id)) setAcceptedIds(acceptedIds.filter((acceptedId) => acceptedId !== id));
+    else setLiteralIds([...literalIds, id]);
+  }
+
+  function pruneChoices(text: string): void {
+    if (literalIds.length + acceptedIds.length === 0) return;
+    const { draftParts, skippedHeadings } = parseCapture(text, {
+      ...options,
+      literalIds: [],
+      acceptedIds: [],
+    });
+    const currentIds = new Set([...draftParts.flat(), ...skippedHeadings].map(({ id }) => id));
+    const isCurrent = (id: string): boolean => currentIds.has(getPhraseId(id));
+    if (!literalIds.every(isCurrent)) setLiteralIds(literalIds.filter(isCurrent));
+    if (!acceptedIds.every(isCurrent)) setAcceptedIds(acceptedIds.filter(isCurrent));
+  }
+
+  return { options, togglePart, pruneChoices };
+}
