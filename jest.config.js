@@ -12,7 +12,11 @@ const TRANSFORMED_PACKAGES = [
 
 /** Jest's resolver picks the wrong one of chrono-node's `exports` patterns. Node and Metro pick the right one. */
 const chronoMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
-const moduleNameMapper = { ...chronoMapper, '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const moduleNameMapper = {
+  ...chronoMapper,
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
 
 const nodeProject = {
   testEnvironment: 'node',

@@ -68,7 +68,7 @@ describe('list markers', () => {
   });
 
   test.each([
-    '-5 degrees tonight, cover the plants',
+    '-5 degrees outside, cover the plants',
     '-v flag needs docs',
     '+44 20 7946 0000',
     '1.5 kg flour',

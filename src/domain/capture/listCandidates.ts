@@ -63,7 +63,13 @@ export function listCandidates(line: string, phrases: readonly Phrase[]): Candid
   let hasRecurrence = false;
   phrases.forEach((phrase, index) => {
     const context = contexts[index]!;
-    const input: GuardInput = { ...context, phrase, hasTime, matchesLine, nextCharacter: line.charAt(phrase.end) };
+    const input: GuardInput = {
+      ...context,
+      phrase,
+      hasTime,
+      matchesLine,
+      nextCharacter: line.charAt(phrase.end),
+    };
     const last = candidates.at(-1);
     const adjacentIndex = (['time', 'day'] as const).some((kind) => context.adjacentKinds.includes(kind))
       ? index - 1
