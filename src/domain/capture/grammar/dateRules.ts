@@ -8,6 +8,8 @@ import { createRule, type Clarity, type PhraseValue, type Rule } from './rule';
 import { DAY_PART_SUFFIX, MONTH, ORDINAL, parseWeekday, WEEKDAY } from './vocabulary';
 
 const DAY = `(?:${ORDINAL}|\\d\\d?)`;
+const WEEKDAY_START = `this|next|${WEEKDAY}`;
+const ORDINAL_START = `twenty|thirty|${ORDINAL}`;
 const WEEKDAY_PREFIX = `(?:(?:this |next )?(${WEEKDAY})\\.?,? )?`;
 const WEEKDAY_SUFFIX = `(?:,? (${WEEKDAY}))?`;
 const YEAR_SUFFIX = '(?:,? ((?:19|20)\\d\\d))?';
@@ -52,7 +54,7 @@ function parseNumericDate(
 
 /** Days that name a date. They precede `DAY_RULES`, so that "Fri 15 Jan" is one phrase. */
 export const DATE_RULES: Rule[] = [
-  createRule(
+  createRule(`${WEEKDAY_START}|the|\\d|${ORDINAL_START}`, 
     `${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}(?:\\.? | of |-)?(${MONTH})${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}`,
     ([, leadingWeekday, day = '', lastDay, month = '', year, weekday, dayPart], { today }) =>
       toDateValue(
@@ -62,7 +64,7 @@ export const DATE_RULES: Rule[] = [
         dayPart,
       ),
   ),
-  createRule(
+  createRule(`${WEEKDAY_START}|${MONTH}`, 
     `${WEEKDAY_PREFIX}(${MONTH})\\.? ?(?:the )?(${DAY})([-–]${DAY})?${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}(?! ?(?:[ap]\\.?m|min(?:ute)?s?|hours?)\\b)`,
     ([, leadingWeekday, month = '', day = '', lastDay, year, weekday, dayPart], { today }) =>
       toDateValue(
@@ -72,14 +74,14 @@ export const DATE_RULES: Rule[] = [
         dayPart,
       ),
   ),
-  createRule('\\d{4}[-/]\\d\\d[-/]\\d\\d', ([phrase = ''], { today }) =>
+  createRule('\\d', '\\d{4}[-/]\\d\\d[-/]\\d\\d', ([phrase = ''], { today }) =>
     toDayValue(resolveDate(phrase, today), 'contextual'),
   ),
-  createRule(`${WEEKDAY_PREFIX}(\\d\\d?)([/.-])(\\d\\d?)(?:\\3(\\d{4}|\\d\\d))?`, parseNumericDate),
-  createRule('(\\d\\d?)\\.(0[1-9]|1[0-2])\\.(?= )', ([, day, month], { today }) =>
+  createRule(`${WEEKDAY_START}|\\d`, `${WEEKDAY_PREFIX}(\\d\\d?)([/.-])(\\d\\d?)(?:\\3(\\d{4}|\\d\\d))?`, parseNumericDate),
+  createRule('\\d', '(\\d\\d?)\\.(0[1-9]|1[0-2])\\.(?= )', ([, day, month], { today }) =>
     toDayValue(resolveDate(`${day}/${month}`, today, 'dayFirst'), 'ambiguous'),
   ),
-  createRule(
+  createRule(`${WEEKDAY_START}|the|\\d`, 
     `${WEEKDAY_PREFIX}(?:the |(?=\\d))(${ORDINAL})(?: (?:of )?(this|next|the) month)?`,
     ([, weekdayName, ordinal = '', month], { today }) => {
       const fromDate = month === 'next' ? addMonthsToDate(getMonthStart(today), 1) : today;

@@ -59,30 +59,30 @@ function toNamedWeekValue(
 
 /** Days that are relative to today. */
 export const DAY_RULES: Rule[] = [
-  createRule(
+  createRule(`later|today|the|day|${TOMORROW}`, 
     `(?:(?:later )?today|((?:the )?day after )?(${TOMORROW}))${DAY_PART_SUFFIX}`,
     ([, dayAfter, tomorrow, dayPart], { today }) =>
       toDayValue(addDaysToDate(today, dayAfter ? 2 : tomorrow ? 1 : 0), 'explicit', dayPart),
   ),
-  createRule(`(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`, ([, dayPart = 'night'], { today }) =>
+  createRule('later|tonight|tonite|this', `(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`, ([, dayPart = 'night'], { today }) =>
     toDayValue(today, 'explicit', dayPart),
   ),
-  createRule('some ?day', () => ({ kind: 'day', fields: { date: null }, clarity: 'contextual' })),
+  createRule('some|someday', 'some ?day', () => ({ kind: 'day', fields: { date: null }, clarity: 'contextual' })),
 
-  createRule(
+  createRule(WEEKDAY, 
     `(${WEEKDAY})${DAY_PART_SUFFIX},? (?:(?:of )?(this|next) week|in (${COUNT}) weeks)`,
     ([, name = '', dayPart, week, weekCount = ''], { today }) =>
       toNamedWeekValue(today, week ?? weekCount, name, dayPart),
   ),
-  createRule(
+  createRule('this|next|in', 
     `(?:(this|next) week|in (${COUNT}) weeks),? (?:on )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
     ([, week, weekCount = '', name = '', dayPart], { today }) =>
       toNamedWeekValue(today, week ?? weekCount, name, dayPart),
   ),
-  createRule(`(?:the )?(${WEEKDAY}) after next`, ([, name = ''], { today }) =>
+  createRule(`the|${WEEKDAY}`, `(?:the )?(${WEEKDAY}) after next`, ([, name = ''], { today }) =>
     toDayValue(getWeekdayOfWeek(today, 2, parseWeekday(name)), 'suggested'),
   ),
-  createRule(
+  createRule(`this|the|next|coming|upcoming|${WEEKDAY}`, 
     `(?:(this|(?:the )?next|(?:this |the )?(?:up)?coming) )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
     ([, modifier, name = '', dayPart], { today }) => {
       const weekday = parseWeekday(name);
@@ -101,7 +101,7 @@ export const DAY_RULES: Rule[] = [
     },
   ),
 
-  createRule(
+  createRule(`in|an?|${COUNT}`, 
     `(?:in )?(${OFFSET}) (?:from|on) (now|today|${TOMORROW}|${WEEKDAY})`,
     ([, offset = '', origin = ''], { today }) => {
       const weekday = parseWeekday(origin);
@@ -110,23 +110,23 @@ export const DAY_RULES: Rule[] = [
       return toDayValue(addOffset(originDate, offset), 'explicit');
     },
   ),
-  createRule(`in (${OFFSET})(?:['’]?s? time)?`, ([, offset = ''], { today }) =>
+  createRule('in', `in (${OFFSET})(?:['’]?s? time)?`, ([, offset = ''], { today }) =>
     toDayValue(addOffset(today, offset), SPAN_OFFSET.test(offset) ? 'suggested' : 'contextual'),
   ),
 
-  createRule('next (week|weekend|month)', ([, period], { today }) => {
+  createRule('next', 'next (week|weekend|month)', ([, period], { today }) => {
     if (period === 'weekend') return toNextWeekValue(today, SATURDAY, 'contextual');
     const date =
       period === 'week' ? getWeekdayOfWeek(today, 1, MONDAY) : addMonthsToDate(getMonthStart(today), 1);
     return toDayValue(date, 'contextual');
   }),
-  createRule('(?:this(?: coming)?|(?:at|on|over) the) weekend', (_, { today }) =>
+  createRule('this|at|on|over', '(?:this(?: coming)?|(?:at|on|over) the) weekend', (_, { today }) =>
     toDayValue(
       getWeekdayFrom(today, SUNDAY) === today ? today : getWeekdayFrom(today, SATURDAY),
       'contextual',
     ),
   ),
-  createRule(
+  createRule('the|end|eod', 
     '(?:the )?end of (?:the |this |(next ))?(day|week|month)|eod',
     ([, next, period = 'day'], { today }) => {
       if (period === 'day') return toDayValue(today, 'ambiguous');
@@ -141,7 +141,7 @@ export const DAY_RULES: Rule[] = [
   ),
 
   // No day to plan on, but a time in the same line is not today's.
-  createRule(`yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`, () =>
+  createRule('yesterday|last|in', `yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`, () =>
     toDayValue(undefined, 'contextual'),
   ),
 ];

@@ -10,6 +10,7 @@ const HOUR_UNIT = '(?:hours?|hrs?|h)';
 const MINUTE_UNIT = '(?:minutes?|mins?|m)';
 /** Captures the hours, a half, the minutes after hours in two forms, and minutes alone. */
 const LENGTH = `(?:(\\d{1,3}(?:[.,]\\d\\d?)? ?|(?:${NUMBER_WORD}|an) )${HOUR_UNIT}(?:( and a half)|(\\d\\d)|,? ?(?:and )?(\\d\\d?) ?${MINUTE_UNIT})?|(\\d{1,4} ?|(?:five|ten) )${MINUTE_UNIT}|half an hour)`;
+const LENGTH_START = `\\d|an|half|${NUMBER_WORD}`;
 /** As in "24h pharmacy" and "48 hours". */
 const WHOLE_DAY_MINUTES = [1, 2, 3].map((dayCount) => dayCount * MINUTES_PER_DAY);
 
@@ -42,7 +43,7 @@ function parseDuration([phrase = '', prefix, ...groups]: (string | undefined)[])
 }
 
 export const DURATION_RULES: Rule[] = [
-  createRule(
+  createRule(`in|${LENGTH_START}`, 
     `(?:in |(?=.{1,20} from now))${LENGTH}(?: from now|['’]?s? time)?`,
     ([, ...groups], { timeOfDay }) => {
       const delayMinutes = parseLength(groups);
@@ -52,10 +53,10 @@ export const DURATION_RULES: Rule[] = [
       return { kind: 'time', fields: { startTime }, clarity: 'contextual', isFromNow: true };
     },
   ),
-  createRule(`\\d{1,3}(?: ?[-–] ?| to )\\d{1,3} ?(?:${MINUTE_UNIT}|${HOUR_UNIT})`, () => ({
+  createRule('\\d', `\\d{1,3}(?: ?[-–] ?| to )\\d{1,3} ?(?:${MINUTE_UNIT}|${HOUR_UNIT})`, () => ({
     kind: 'duration',
     fields: null,
     clarity: 'contextual',
   })),
-  createRule(`(for (?:about )?|~ ?)?${LENGTH}`, parseDuration),
+  createRule(`for|~|${LENGTH_START}`, `(for (?:about )?|~ ?)?${LENGTH}`, parseDuration),
 ];

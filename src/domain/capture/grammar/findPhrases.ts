@@ -7,7 +7,6 @@ import { DURATION_RULES } from './durationRules';
 import { RECURRENCE_RULES } from './recurrenceRules';
 import { WORD_END, type Phrase, type PhraseValue, type Rule } from './rule';
 import { RANGE_RULE, TIME_RULES } from './timeRules';
-import { MONTH, NUMBER_WORD, ORDINAL, TOMORROW, WEEKDAY } from './vocabulary';
 
 /** The first rule that matches wins, so a longer form precedes a form that it starts with. */
 const RULES: Rule[] = [
@@ -19,11 +18,9 @@ const RULES: Rule[] = [
   ...DURATION_RULES,
 ];
 
-/** Every rule starts with a digit, a symbol or one of these words. Other words skip the rules. */
-const FIRST_WORD = new RegExp(
-  `^(?:[\\d@~]|(?:${WEEKDAY}s?|${MONTH}|${NUMBER_WORD}|${ORDINAL}|${TOMORROW}|twenty|thirty|an?|the|at|in|on|of|for|from|over|around|between|this|next|last|later|(?:up)?coming|every|each|once|day|end|eod|some|someday|today|toni(?:ght|te)|yesterday|half|quarter|noon|midday|midnight|everyday|week(?:day|end)s|(?:dai|night|(?:bi)?week|fortnight|month|quarter|year|annual)ly)(?![a-z]))`,
-  'i',
-);
+/** A word's leading letters, or else its first character. */
+const FIRST_TOKEN = /^(?:[a-z]+|.)/;
+const ANY_FIRST_TOKEN = new RegExp(RULES.map(({ firstToken }) => firstToken.source).join('|'));
 /** The comma of "1,500" does not end a word. */
 const WORD = /(?:[^ (,]|,(?=\d))+/g;
 /** "#42" is a number and "#ff8800" a colour. */
@@ -33,6 +30,11 @@ const LABEL = new RegExp(
 );
 
 export type PhraseFinder = (line: string) => Phrase[];
+
+function listRules(word: string): Rule[] {
+  const token = FIRST_TOKEN.exec(word.toLowerCase())?.[0] ?? '';
+  return ANY_FIRST_TOKEN.test(token) ? RULES.filter(({ firstToken }) => firstToken.test(token)) : [];
+}
 
 function matchSymbol(line: string, word: string, start: number): Phrase | null {
   if (word === '!')
@@ -47,28 +49,23 @@ function matchSymbol(line: string, word: string, start: number): Phrase | null {
 
 /** The finder lists a line's phrases by their form alone. It caches their values, because a list repeats them. */
 export function createPhraseFinder(options: CaptureOptions): PhraseFinder {
-  const canStartRule = new Map<string, boolean>();
-  const values = new Map<string, PhraseValue | null>();
+  const rulesByWord = new Map<string, Rule[]>();
+  const valuesByRule = new Map(RULES.map((rule) => [rule, new Map<string, PhraseValue | null>()]));
 
   function matchRules(line: string, word: string, start: number): Phrase | null {
-    if (!canStartRule.has(word)) canStartRule.set(word, FIRST_WORD.test(word));
-    if (!canStartRule.get(word)) return null;
-    for (let ruleIndex = 0; ruleIndex < RULES.length; ruleIndex += 1) {
-      const { pattern, parse } = RULES[ruleIndex]!;
-      pattern.lastIndex = start;
-      const match = pattern.exec(line);
+    // All numbers share their rules.
+    const key = word >= '0' && word < ':' ? '0' : word;
+    let rules = rulesByWord.get(key);
+    if (!rules) rulesByWord.set(key, (rules = listRules(word)));
+    for (const rule of rules) {
+      rule.pattern.lastIndex = start;
+      const match = rule.pattern.exec(line);
       if (!match) continue;
-      const key = `${ruleIndex}:${match[0]}`;
-      if (!values.has(key))
-        values.set(
-          key,
-          parse(
-            match.map((group) => group?.toLowerCase()),
-            options,
-          ),
-        );
-      const value = values.get(key);
-      if (value) return { ...value, start, end: start + match[0].length };
+      const values = valuesByRule.get(rule)!;
+      const [text] = match;
+      if (!values.has(text)) values.set(text, rule.parse(match.map((group) => group?.toLowerCase()), options));
+      const value = values.get(text);
+      if (value) return { ...value, start, end: start + text.length };
     }
     return null;
   }

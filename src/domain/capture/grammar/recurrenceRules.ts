@@ -60,7 +60,9 @@ const WEEK_ORDINALS: Record<string, 1 | 2 | 3 | 4 | -1> = {
 const EVERY = '(?:every|each)';
 const INTERVAL = `(?:(other|second|2nd|alternate|${COUNT}) |single )?`;
 const PERIOD = `(${Object.keys(PERIODS).join('|')})`;
-const NTH_WEEKDAY = `(${Object.keys(WEEK_ORDINALS).join('|')}) (${WEEKDAY})`;
+const ADVERB = Object.keys(ADVERB_PERIODS).join('|');
+const WEEK_ORDINAL = Object.keys(WEEK_ORDINALS).join('|');
+const NTH_WEEKDAY = `(${WEEK_ORDINAL}) (${WEEKDAY})`;
 const RANGE_SEPARATOR = ' ?[-–] ?| (?:to|through|thru) ';
 const NEXT_WEEKDAY = `(?:(?:,? (?:and|&) |, ?| ?/ ?|${RANGE_SEPARATOR}| )${WEEKDAY}s?)`;
 const WEEKDAY_LIST = `${WEEKDAY}s?${NEXT_WEEKDAY}{0,6}`;
@@ -107,41 +109,41 @@ function toWeekdaysValue(list: string, interval: number, clarity: Clarity, dayPa
 
 /** The date of "5 March every year" and "monthly on the 1st" is a day phrase, which the repeat then follows. */
 export const RECURRENCE_RULES: Rule[] = [
-  createRule(`(?:${EVERY} |the )?${NTH_WEEKDAY} (?:of |in )?(?:the|${EVERY}) month`, parseNthWeekday),
-  createRule(`(?:${EVERY} month|monthly) on the ${NTH_WEEKDAY}`, parseNthWeekday),
-  createRule(`(?:the )?(?:last day|end) of ${EVERY} month|(?:${EVERY} |the )?last day of the month`, () =>
+  createRule(`${EVERY}|the|\\d|${WEEK_ORDINAL}`, `(?:${EVERY} |the )?${NTH_WEEKDAY} (?:of |in )?(?:the|${EVERY}) month`, parseNthWeekday),
+  createRule(`${EVERY}|monthly`, `(?:${EVERY} month|monthly) on the ${NTH_WEEKDAY}`, parseNthWeekday),
+  createRule(`${EVERY}|the|last|end`, `(?:the )?(?:last day|end) of ${EVERY} month|(?:${EVERY} |the )?last day of the month`, () =>
     toValue({ ...MONTHLY, dayOfMonth: 31 }, 'explicit'),
   ),
-  createRule(`${EVERY} ${INTERVAL}(${WEEKDAY_LIST})${DAY_PART_SUFFIX}`, ([, interval, list = '', dayPart]) =>
+  createRule(EVERY, `${EVERY} ${INTERVAL}(${WEEKDAY_LIST})${DAY_PART_SUFFIX}`, ([, interval, list = '', dayPart]) =>
     toWeekdaysValue(list, parseInterval(interval), 'explicit', dayPart),
   ),
-  createRule(`${EVERY} ${NTH_WEEKDAY}`, parseNthWeekday),
-  createRule(
+  createRule(EVERY, `${EVERY} ${NTH_WEEKDAY}`, parseNthWeekday),
+  createRule(`${EVERY}|day|of|once`, 
     `(?:(?:day )?of |once )?${EVERY} ${INTERVAL}${PERIOD}s?(?: on (${WEEKDAY_LIST}))?${DAY_PART_SUFFIX}`,
     ([, interval, period = '', list, dayPart]) =>
       toValue(getPeriodRecurrence(period, parseInterval(interval), list), 'explicit', dayPart),
   ),
-  createRule(`${EVERY} (${DAY_PART})`, ([, dayPart]) => toValue(DAILY, 'explicit', dayPart)),
-  createRule(`${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () =>
+  createRule(EVERY, `${EVERY} (${DAY_PART})`, ([, dayPart]) => toValue(DAILY, 'explicit', dayPart)),
+  createRule(EVERY, `${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () =>
     toValue(YEARLY, 'explicit'),
   ),
-  createRule(`${EVERY}(?= \\d\\d?(?:st|nd|rd|th)(?:$|[.,]| (?:of the month|at|to) ?))`, () =>
+  createRule(EVERY, `${EVERY}(?= \\d\\d?(?:st|nd|rd|th)(?:$|[.,]| (?:of the month|at|to) ?))`, () =>
     toValue(MONTHLY, 'explicit'),
   ),
-  createRule(
-    `(?:(${Object.keys(ADVERB_PERIODS).join('|')})|once (?:a|per) ${PERIOD})(?: on (${WEEKDAY_LIST}))?`,
+  createRule(`${ADVERB}|once`, 
+    `(?:(${ADVERB})|once (?:a|per) ${PERIOD})(?: on (${WEEKDAY_LIST}))?`,
     ([, adverb = '', period = ADVERB_PERIODS[adverb]!, list]) =>
       toValue(getPeriodRecurrence(period, 1, list), 'contextual'),
   ),
-  createRule(`(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`, ([, list = '', dayPart]) =>
+  createRule(`${FULL_WEEKDAY}s`, `(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`, ([, list = '', dayPart]) =>
     toWeekdaysValue(list, 1, 'contextual', dayPart),
   ),
-  createRule(`(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) =>
+  createRule(`${WEEKDAY}s?`, `(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) =>
     toWeekdaysValue(list, 1, 'contextual', dayPart),
   ),
-  createRule(`(${WEEKDAY_LIST}) (?:of )?(?:${EVERY} week|weekly)`, ([, list = '']) =>
+  createRule(`${WEEKDAY}s?`, `(${WEEKDAY_LIST}) (?:of )?(?:${EVERY} week|weekly)`, ([, list = '']) =>
     toWeekdaysValue(list, 1, 'explicit'),
   ),
   // "Monday and Friday" can also mean one week only.
-  createRule(`${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) => toWeekdaysValue(list, 1, 'suggested')),
+  createRule(WEEKDAY, `${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) => toWeekdaysValue(list, 1, 'suggested')),
 ];

@@ -29,6 +29,8 @@ export interface Phrase extends PhraseValue {
 }
 
 export interface Rule {
+  /** Matches the first token of every phrase of `pattern`, so that other words skip the rule. */
+  firstToken: RegExp;
   pattern: RegExp;
   /** `groups` are the lower-case match and its captures. Null passes the text to the next rule. */
   parse: (groups: (string | undefined)[], options: CaptureOptions) => PhraseValue | null;
@@ -38,6 +40,6 @@ export interface Rule {
 export const WORD_END = '(?=$|[ ;!?)"”]|[.,:](?!\\d))';
 
 /** The rule matches whole words, in any letter case, at the pattern's `lastIndex`. */
-export function createRule(source: string, parse: Rule['parse']): Rule {
-  return { pattern: new RegExp(`(?:${source})${WORD_END}`, 'iy'), parse };
+export function createRule(firstTokenSource: string, source: string, parse: Rule['parse']): Rule {
+  return { firstToken: new RegExp(`^(?:${firstTokenSource})$`), pattern: new RegExp(`(?:${source})${WORD_END}`, 'iy'), parse };
 }

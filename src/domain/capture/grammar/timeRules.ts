@@ -15,6 +15,7 @@ const OCLOCK = " ?o['’ ]?clock";
 const MINUTE_WORDS: Record<string, number> = { fifteen: 15, thirty: 30, 'forty five': 45 };
 const MINUTE_OFFSETS: Record<string, number> = { 'half past': 30, 'quarter past': 15, 'quarter to': -15 };
 const CLOCK = `(?:(?:12 ?)?(?:noon|midday|midnight)|(?:(?:half past|(?:a )?quarter (?:past|to)) )?(?:\\d\\d?(?:[:.h][0-5]\\d| ?[0-5]\\d(?=${MERIDIEM}))?|${NUMBER_WORD}(?: (?:fifteen|thirty|forty[ -]five))?)(?:${OCLOCK})?${MERIDIEM}?)`;
+const CLOCK_START = `\\d|noon|midday|midnight|half|a|quarter|${NUMBER_WORD}`;
 const CLOCK_FIELDS = new RegExp(
   `^(?:a )?(?:(half past|quarter past|quarter to) )?(\\d\\d?|${NUMBER_WORD})([:.h ])?(\\d\\d|fifteen|thirty|forty five)?(${OCLOCK})? ?(?:([ap])[. ]?m\\.?)?$`,
 );
@@ -133,14 +134,14 @@ function parseRange([, prefix, startText = '', separator, endText = '', dayPart]
   };
 }
 
-export const RANGE_RULE: Rule = createRule(
+export const RANGE_RULE: Rule = createRule(`from|between|at|${CLOCK_START}`, 
   `(?:(from|between|at) )?(${CLOCK})( ?[-–—~] ?| (?:to|until|till?|and) )(${CLOCK})${DAY_PART_SUFFIX}(?! (?:min(?:ute)?s?|hours?|hrs?)\\b)`,
   parseRange,
 );
 
 export const TIME_RULES: Rule[] = [
-  createRule('at ([01]?\\d|2[0-3])h', ([, hour]) => parseTime(['', 'at', `${hour}h00`])),
-  createRule(
+  createRule('at', 'at ([01]?\\d|2[0-3])h', ([, hour]) => parseTime(['', 'at', `${hour}h00`])),
+  createRule(`at|around|@|${CLOCK_START}`, 
     `((?:at (?:about |around )?|around |@ ?))?(${CLOCK})${DAY_PART_SUFFIX}(?: sharp|-?ish)?`,
     parseTime,
   ),
