@@ -15,7 +15,9 @@ test('a tap applies a suggestion', async () => {
   await typeText('Email Jo fri');
   await pressControl('Fri 15 Jan. Apply suggestion');
   await pressControl('Add task');
-  expect(await listStoredRecords(services, 'task')).toMatchObject([{ title: 'Email Jo', date: '2027-01-15' }]);
+  expect(await listStoredRecords(services, 'task')).toMatchObject([
+    { title: 'Email Jo', date: '2027-01-15' },
+  ]);
 });
 
 test('"Keep as text" ends when its phrase is deleted', async () => {
@@ -48,7 +50,8 @@ test('an agenda is added without a conflict, and its range keeps its minutes', a
 
 test('closing "That time is taken" returns to the text', async () => {
   await openBrainstorm({
-    seed: (context) => seedTimebox(context, { title: 'Lunch', date: '2027-01-13', time: '12:00', durationMinutes: 60 }),
+    seed: (context) =>
+      seedTimebox(context, { title: 'Lunch', date: '2027-01-13', time: '12:00', durationMinutes: 60 }),
   });
   await addTask('Dentist tomorrow at 12:30');
   await pressControl('Close');

@@ -91,7 +91,11 @@ describe('times', () => {
   });
 
   test('an agenda’s timebox ends where the next one starts', () => {
-    expect(parseDraft('9:00 Standup\n9:15 Email')).toEqual({ title: 'Standup', startTime: '09:00', timeboxMinutes: 15 });
+    expect(parseDraft('9:00 Standup\n9:15 Email')).toEqual({
+      title: 'Standup',
+      startTime: '09:00',
+      timeboxMinutes: 15,
+    });
   });
 
   test('an agenda continues into the evening', () => {
@@ -113,7 +117,10 @@ describe('repeats', () => {
     ['5 March every year', { frequency: 'yearly', month: 3, dayOfMonth: 5 }],
     ['daily until 1 March', { frequency: 'daily', endDate: '2027-03-01' }],
   ])('parses %j', (phrase, recurrence) => {
-    expect(parseDraft(`Swim ${phrase}`)).toMatchObject({ title: 'Swim', recurrence: { interval: 1, ...recurrence } });
+    expect(parseDraft(`Swim ${phrase}`)).toMatchObject({
+      title: 'Swim',
+      recurrence: { interval: 1, ...recurrence },
+    });
   });
 });
 

@@ -54,7 +54,8 @@ function parseNumericDate(
 
 /** Days that name a date. They precede `DAY_RULES`, so that "Fri 15 Jan" is one phrase. */
 export const DATE_RULES: Rule[] = [
-  createRule(`${WEEKDAY_START}|the|\\d|${ORDINAL_START}`, 
+  createRule(
+    `${WEEKDAY_START}|the|\\d|${ORDINAL_START}`,
     `${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}(?:\\.? | of |-)?(${MONTH})${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}`,
     ([, leadingWeekday, day = '', lastDay, month = '', year, weekday, dayPart], { today }) =>
       toDateValue(
@@ -64,7 +65,8 @@ export const DATE_RULES: Rule[] = [
         dayPart,
       ),
   ),
-  createRule(`${WEEKDAY_START}|${MONTH}`, 
+  createRule(
+    `${WEEKDAY_START}|${MONTH}`,
     `${WEEKDAY_PREFIX}(${MONTH})\\.? ?(?:the )?(${DAY})([-–]${DAY})?${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}(?! ?(?:[ap]\\.?m|min(?:ute)?s?|hours?)\\b)`,
     ([, leadingWeekday, month = '', day = '', lastDay, year, weekday, dayPart], { today }) =>
       toDateValue(
@@ -77,11 +79,16 @@ export const DATE_RULES: Rule[] = [
   createRule('\\d', '\\d{4}[-/]\\d\\d[-/]\\d\\d', ([phrase = ''], { today }) =>
     toDayValue(resolveDate(phrase, today), 'contextual'),
   ),
-  createRule(`${WEEKDAY_START}|\\d`, `${WEEKDAY_PREFIX}(\\d\\d?)([/.-])(\\d\\d?)(?:\\3(\\d{4}|\\d\\d))?`, parseNumericDate),
+  createRule(
+    `${WEEKDAY_START}|\\d`,
+    `${WEEKDAY_PREFIX}(\\d\\d?)([/.-])(\\d\\d?)(?:\\3(\\d{4}|\\d\\d))?`,
+    parseNumericDate,
+  ),
   createRule('\\d', '(\\d\\d?)\\.(0[1-9]|1[0-2])\\.(?= )', ([, day, month], { today }) =>
     toDayValue(resolveDate(`${day}/${month}`, today, 'dayFirst'), 'ambiguous'),
   ),
-  createRule(`${WEEKDAY_START}|the|\\d`, 
+  createRule(
+    `${WEEKDAY_START}|the|\\d`,
     `${WEEKDAY_PREFIX}(?:the |(?=\\d))(${ORDINAL})(?: (?:of )?(this|next|the) month)?`,
     ([, weekdayName, ordinal = '', month], { today }) => {
       const fromDate = month === 'next' ? addMonthsToDate(getMonthStart(today), 1) : today;

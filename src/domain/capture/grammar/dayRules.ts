@@ -59,22 +59,31 @@ function toNamedWeekValue(
 
 /** Days that are relative to today. */
 export const DAY_RULES: Rule[] = [
-  createRule(`later|today|the|day|${TOMORROW}`, 
+  createRule(
+    `later|today|the|day|${TOMORROW}`,
     `(?:(?:later )?today|((?:the )?day after )?(${TOMORROW}))${DAY_PART_SUFFIX}`,
     ([, dayAfter, tomorrow, dayPart], { today }) =>
       toDayValue(addDaysToDate(today, dayAfter ? 2 : tomorrow ? 1 : 0), 'explicit', dayPart),
   ),
-  createRule('later|tonight|tonite|this', `(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`, ([, dayPart = 'night'], { today }) =>
-    toDayValue(today, 'explicit', dayPart),
+  createRule(
+    'later|tonight|tonite|this',
+    `(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`,
+    ([, dayPart = 'night'], { today }) => toDayValue(today, 'explicit', dayPart),
   ),
-  createRule('some|someday', 'some ?day', () => ({ kind: 'day', fields: { date: null }, clarity: 'contextual' })),
+  createRule('some|someday', 'some ?day', () => ({
+    kind: 'day',
+    fields: { date: null },
+    clarity: 'contextual',
+  })),
 
-  createRule(WEEKDAY, 
+  createRule(
+    WEEKDAY,
     `(${WEEKDAY})${DAY_PART_SUFFIX},? (?:(?:of )?(this|next) week|in (${COUNT}) weeks)`,
     ([, name = '', dayPart, week, weekCount = ''], { today }) =>
       toNamedWeekValue(today, week ?? weekCount, name, dayPart),
   ),
-  createRule('this|next|in', 
+  createRule(
+    'this|next|in',
     `(?:(this|next) week|in (${COUNT}) weeks),? (?:on )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
     ([, week, weekCount = '', name = '', dayPart], { today }) =>
       toNamedWeekValue(today, week ?? weekCount, name, dayPart),
@@ -82,7 +91,8 @@ export const DAY_RULES: Rule[] = [
   createRule(`the|${WEEKDAY}`, `(?:the )?(${WEEKDAY}) after next`, ([, name = ''], { today }) =>
     toDayValue(getWeekdayOfWeek(today, 2, parseWeekday(name)), 'suggested'),
   ),
-  createRule(`this|the|next|coming|upcoming|${WEEKDAY}`, 
+  createRule(
+    `this|the|next|coming|upcoming|${WEEKDAY}`,
     `(?:(this|(?:the )?next|(?:this |the )?(?:up)?coming) )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
     ([, modifier, name = '', dayPart], { today }) => {
       const weekday = parseWeekday(name);
@@ -101,7 +111,8 @@ export const DAY_RULES: Rule[] = [
     },
   ),
 
-  createRule(`in|an?|${COUNT}`, 
+  createRule(
+    `in|an?|${COUNT}`,
     `(?:in )?(${OFFSET}) (?:from|on) (now|today|${TOMORROW}|${WEEKDAY})`,
     ([, offset = '', origin = ''], { today }) => {
       const weekday = parseWeekday(origin);
@@ -126,7 +137,8 @@ export const DAY_RULES: Rule[] = [
       'contextual',
     ),
   ),
-  createRule('the|end|eod', 
+  createRule(
+    'the|end|eod',
     '(?:the )?end of (?:the |this |(next ))?(day|week|month)|eod',
     ([, next, period = 'day'], { today }) => {
       if (period === 'day') return toDayValue(today, 'ambiguous');
@@ -141,7 +153,9 @@ export const DAY_RULES: Rule[] = [
   ),
 
   // No day to plan on, but a time in the same line is not today's.
-  createRule('yesterday|last|in', `yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`, () =>
-    toDayValue(undefined, 'contextual'),
+  createRule(
+    'yesterday|last|in',
+    `yesterday|last (?:${FULL_WEEKDAY}|night)|in ${MONTH}(?! (?:the )?\\d)`,
+    () => toDayValue(undefined, 'contextual'),
   ),
 ];

@@ -43,7 +43,8 @@ function parseDuration([phrase = '', prefix, ...groups]: (string | undefined)[])
 }
 
 export const DURATION_RULES: Rule[] = [
-  createRule(`in|${LENGTH_START}`, 
+  createRule(
+    `in|${LENGTH_START}`,
     `(?:in |(?=.{1,20} from now))${LENGTH}(?: from now|['’]?s? time)?`,
     ([, ...groups], { timeOfDay }) => {
       const delayMinutes = parseLength(groups);

@@ -63,7 +63,14 @@ export function createPhraseFinder(options: CaptureOptions): PhraseFinder {
       if (!match) continue;
       const values = valuesByRule.get(rule)!;
       const [text] = match;
-      if (!values.has(text)) values.set(text, rule.parse(match.map((group) => group?.toLowerCase()), options));
+      if (!values.has(text))
+        values.set(
+          text,
+          rule.parse(
+            match.map((group) => group?.toLowerCase()),
+            options,
+          ),
+        );
       const value = values.get(text);
       if (value) return { ...value, start, end: start + text.length };
     }

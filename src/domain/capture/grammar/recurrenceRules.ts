@@ -109,16 +109,25 @@ function toWeekdaysValue(list: string, interval: number, clarity: Clarity, dayPa
 
 /** The date of "5 March every year" and "monthly on the 1st" is a day phrase, which the repeat then follows. */
 export const RECURRENCE_RULES: Rule[] = [
-  createRule(`${EVERY}|the|\\d|${WEEK_ORDINAL}`, `(?:${EVERY} |the )?${NTH_WEEKDAY} (?:of |in )?(?:the|${EVERY}) month`, parseNthWeekday),
-  createRule(`${EVERY}|monthly`, `(?:${EVERY} month|monthly) on the ${NTH_WEEKDAY}`, parseNthWeekday),
-  createRule(`${EVERY}|the|last|end`, `(?:the )?(?:last day|end) of ${EVERY} month|(?:${EVERY} |the )?last day of the month`, () =>
-    toValue({ ...MONTHLY, dayOfMonth: 31 }, 'explicit'),
+  createRule(
+    `${EVERY}|the|\\d|${WEEK_ORDINAL}`,
+    `(?:${EVERY} |the )?${NTH_WEEKDAY} (?:of |in )?(?:the|${EVERY}) month`,
+    parseNthWeekday,
   ),
-  createRule(EVERY, `${EVERY} ${INTERVAL}(${WEEKDAY_LIST})${DAY_PART_SUFFIX}`, ([, interval, list = '', dayPart]) =>
-    toWeekdaysValue(list, parseInterval(interval), 'explicit', dayPart),
+  createRule(`${EVERY}|monthly`, `(?:${EVERY} month|monthly) on the ${NTH_WEEKDAY}`, parseNthWeekday),
+  createRule(
+    `${EVERY}|the|last|end`,
+    `(?:the )?(?:last day|end) of ${EVERY} month|(?:${EVERY} |the )?last day of the month`,
+    () => toValue({ ...MONTHLY, dayOfMonth: 31 }, 'explicit'),
+  ),
+  createRule(
+    EVERY,
+    `${EVERY} ${INTERVAL}(${WEEKDAY_LIST})${DAY_PART_SUFFIX}`,
+    ([, interval, list = '', dayPart]) => toWeekdaysValue(list, parseInterval(interval), 'explicit', dayPart),
   ),
   createRule(EVERY, `${EVERY} ${NTH_WEEKDAY}`, parseNthWeekday),
-  createRule(`${EVERY}|day|of|once`, 
+  createRule(
+    `${EVERY}|day|of|once`,
     `(?:(?:day )?of |once )?${EVERY} ${INTERVAL}${PERIOD}s?(?: on (${WEEKDAY_LIST}))?${DAY_PART_SUFFIX}`,
     ([, interval, period = '', list, dayPart]) =>
       toValue(getPeriodRecurrence(period, parseInterval(interval), list), 'explicit', dayPart),
@@ -130,13 +139,16 @@ export const RECURRENCE_RULES: Rule[] = [
   createRule(EVERY, `${EVERY}(?= \\d\\d?(?:st|nd|rd|th)(?:$|[.,]| (?:of the month|at|to) ?))`, () =>
     toValue(MONTHLY, 'explicit'),
   ),
-  createRule(`${ADVERB}|once`, 
+  createRule(
+    `${ADVERB}|once`,
     `(?:(${ADVERB})|once (?:a|per) ${PERIOD})(?: on (${WEEKDAY_LIST}))?`,
     ([, adverb = '', period = ADVERB_PERIODS[adverb]!, list]) =>
       toValue(getPeriodRecurrence(period, 1, list), 'contextual'),
   ),
-  createRule(`${FULL_WEEKDAY}s`, `(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`, ([, list = '', dayPart]) =>
-    toWeekdaysValue(list, 1, 'contextual', dayPart),
+  createRule(
+    `${FULL_WEEKDAY}s`,
+    `(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`,
+    ([, list = '', dayPart]) => toWeekdaysValue(list, 1, 'contextual', dayPart),
   ),
   createRule(`${WEEKDAY}s?`, `(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) =>
     toWeekdaysValue(list, 1, 'contextual', dayPart),
@@ -145,5 +157,7 @@ export const RECURRENCE_RULES: Rule[] = [
     toWeekdaysValue(list, 1, 'explicit'),
   ),
   // "Monday and Friday" can also mean one week only.
-  createRule(WEEKDAY, `${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) => toWeekdaysValue(list, 1, 'suggested')),
+  createRule(WEEKDAY, `${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) =>
+    toWeekdaysValue(list, 1, 'suggested'),
+  ),
 ];

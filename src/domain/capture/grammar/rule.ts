@@ -41,5 +41,9 @@ export const WORD_END = '(?=$|[ ;!?)"”]|[.,:](?!\\d))';
 
 /** The rule matches whole words, in any letter case, at the pattern's `lastIndex`. */
 export function createRule(firstTokenSource: string, source: string, parse: Rule['parse']): Rule {
-  return { firstToken: new RegExp(`^(?:${firstTokenSource})$`), pattern: new RegExp(`(?:${source})${WORD_END}`, 'iy'), parse };
+  return {
+    firstToken: new RegExp(`^(?:${firstTokenSource})$`),
+    pattern: new RegExp(`(?:${source})${WORD_END}`, 'iy'),
+    parse,
+  };
 }

@@ -134,14 +134,16 @@ function parseRange([, prefix, startText = '', separator, endText = '', dayPart]
   };
 }
 
-export const RANGE_RULE: Rule = createRule(`from|between|at|${CLOCK_START}`, 
+export const RANGE_RULE: Rule = createRule(
+  `from|between|at|${CLOCK_START}`,
   `(?:(from|between|at) )?(${CLOCK})( ?[-–—~] ?| (?:to|until|till?|and) )(${CLOCK})${DAY_PART_SUFFIX}(?! (?:min(?:ute)?s?|hours?|hrs?)\\b)`,
   parseRange,
 );
 
 export const TIME_RULES: Rule[] = [
   createRule('at', 'at ([01]?\\d|2[0-3])h', ([, hour]) => parseTime(['', 'at', `${hour}h00`])),
-  createRule(`at|around|@|${CLOCK_START}`, 
+  createRule(
+    `at|around|@|${CLOCK_START}`,
     `((?:at (?:about |around )?|around |@ ?))?(${CLOCK})${DAY_PART_SUFFIX}(?: sharp|-?ish)?`,
     parseTime,
   ),
