@@ -61,9 +61,17 @@ export const scenes: Scene[] = [
       await pressControls(page, 'Select Gym');
     },
   },
-  createScene('sheet', 'Edit History essay'),
   createScene('icon-picker', 'Edit History essay', 'Icon and colour'),
-  createScene('unfinished', UNFINISHED),
+  createScene('later-selection', /^Later,/, 'List options', 'Select all tasks'),
+  createScene('bulk-label', 'List options', 'Select all tasks', 'Label selected tasks'),
+  {
+    ...createScene('search-selection'),
+    async prepare(page) {
+      await pressControls(page, 'Search tasks');
+      await page.getByLabel('Search all tasks').fill('the');
+      await page.getByLabel('Edit Return the library books').click({ delay: 800 });
+    },
+  },
   createScene('unfinished-selection', UNFINISHED, 'List options', 'Select all tasks'),
   createScene('passed-appointment', UNFINISHED, 'Move all to Today'),
 ];

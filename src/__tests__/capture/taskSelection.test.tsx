@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/support/interactions';
+import { enterText, pressControl } from '@test/support/interactions';
 import { settleApp } from '@test/support/renderApp';
 
 import { listRowTitles, listStoredTasks, openBrainstormWithTasks } from './captureActions';
@@ -57,6 +57,24 @@ describe('in Brainstorm', () => {
     expect(await listStoredValues(services, 'status')).toEqual(['done', 'done', 'open']);
   });
 
+  test('Label sets one label on the selected tasks', async () => {
+    await selectTasks('Stamps', 'Tea');
+    await pressControl('Label selected tasks');
+    await enterText('Label name', ' #home ');
+    await pressControl('Apply label');
+
+    expect(await listStoredValues(services, 'label')).toEqual(['home', 'home', undefined]);
+  });
+
+  test('Label refuses a label over the limit', async () => {
+    await selectTasks('Stamps');
+    await pressControl('Label selected tasks');
+    await enterText('Label name', 'a'.repeat(31));
+
+    expect(screen.getByText('A label holds 30 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Apply label')).toBeDisabled();
+  });
+
   test('one Undo restores every deleted task', async () => {
     await selectTasks('Stamps', 'Tea');
     await pressControl('Delete selected tasks');
@@ -66,6 +84,26 @@ describe('in Brainstorm', () => {
 
     expect(listRowTitles()).toEqual(TITLES);
   });
+});
+
+test('Select all in Later covers only the tasks that match the query', async () => {
+  const services = await openTasks({ date: null });
+  await pressControl('Later, 3 tasks');
+  await enterText('Search Later', 'tea');
+  for (const label of ['List options', 'Select all tasks', 'Complete selected tasks'])
+    await pressControl(label);
+
+  expect(await listStoredValues(services, 'status')).toEqual(['open', 'done', 'open']);
+});
+
+test('Search reopens a selection of done tasks', async () => {
+  const services = await openTasks({ date: '2027-01-05', status: 'done', notes: 'errand' });
+  await pressControl('Search tasks');
+  await enterText('Search all tasks', 'errand');
+  await selectTasks('Stamps', 'Vet');
+  await pressControl('Reopen selected tasks');
+
+  expect(await listStoredValues(services, 'status')).toEqual(['open', 'done', 'open']);
 });
 
 test('Unfinished drops the selected tasks', async () => {

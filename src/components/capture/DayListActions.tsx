@@ -5,12 +5,14 @@ import { Chip } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listUnfinishedTasks } from '@/repositories/tasks';
 
 /** The links to Unfinished and Later beside the summary of a day's list. */
 export function DayListActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const today = useToday();
   const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
   const laterCount = usePartialRecords(
@@ -20,7 +22,7 @@ export function DayListActions({ date }: { date: LocalDate }): ReactElement {
     <>
       {unfinishedCount > 0 && (
         <Chip
-          icon="arrow-redo"
+          icon={isNarrow ? undefined : 'arrow-redo'}
           label={`${unfinishedCount} unfinished`}
           isCompact
           accessibilityLabel={`${unfinishedCount} unfinished from earlier`}

@@ -8,13 +8,14 @@ import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { listPlannedTasks, sumEstimateMinutes } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface TaskListSummaryProps {
   tasks: readonly Task[];
   isLoading?: boolean;
-  /** Makes the summary open the selection menu. */
-  selection?: TaskSelection;
+  /** A press on the summary opens its menu. */
+  selection: TaskSelection;
   /** The trailing actions. */
   children?: ReactNode;
 }
@@ -25,13 +26,15 @@ export function TaskListSummary({
   selection,
   children,
 }: TaskListSummaryProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const plannedTasks = listPlannedTasks(tasks);
   const countLabel = formatCount(plannedTasks.length, 'task');
   const emptyLabel = isLoading ? 'Loading…' : 'No tasks yet';
-  const summary =
-    plannedTasks.length === 0
-      ? emptyLabel
-      : `${countLabel} · ${formatDuration(sumEstimateMinutes(plannedTasks))}`;
+  // A narrow window has no room for the duration beside the actions.
+  const plannedLabel = isNarrow
+    ? countLabel
+    : `${countLabel} · ${formatDuration(sumEstimateMinutes(plannedTasks))}`;
+  const summary = plannedTasks.length === 0 ? emptyLabel : plannedLabel;
   const heading = (
     <Typography variant="bodyStrong" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
       {summary}
@@ -39,7 +42,7 @@ export function TaskListSummary({
   );
   return (
     <View style={styles.summary}>
-      {selection && tasks.length > 0 ? (
+      {tasks.length > 0 ? (
         <SelectionMenu
           selection={selection}
           renderTrigger={(triggerProps) => (

@@ -66,12 +66,17 @@ export function TaskRowContent({
           </Typography>
         )}
         <View style={styles.details}>
-          {details.map(({ key, icon, text }) => (
+          {details.map(({ key, icon, text }, index) => (
             <View key={key} style={[styles.inline, styles.shrinking]}>
               {icon && <Icon name={icon} size={13} tone="secondary" />}
               {text !== undefined && (
                 <Typography variant="caption" tone="secondary" style={styles.shrinking}>
                   {text}
+                </Typography>
+              )}
+              {index < details.length - 1 && (
+                <Typography variant="caption" tone="secondary">
+                  ·
                 </Typography>
               )}
             </View>
@@ -98,6 +103,6 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   closedTitle: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm + 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   time: { paddingRight: spacing.sm },
 });

@@ -6,7 +6,13 @@ import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
-import { formatListName, formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
+import {
+  describeLabelChange,
+  formatListName,
+  formatTaskNames,
+  STATUS_VERBS,
+} from '@/domain/tasks/taskMessages';
+import { setTaskLabels } from '@/repositories/taskLabels';
 import { toggleStar } from '@/repositories/taskRanking';
 import {
   carryOverTasks,
@@ -24,6 +30,7 @@ export interface TaskActions {
   setStatus(tasks: readonly Task[], status: Task['status']): void;
   toggleDone(task: Task): void;
   moveTasks(tasks: readonly Task[], date: LocalDate | null): void;
+  setLabel(tasks: readonly Task[], label: string | null): void;
   setEstimate(task: Task, estimateMinutes: number): void;
   /** Drops one occurrence of a repeating task. */
   skipTask(task: Task): void;
@@ -58,6 +65,8 @@ export function useTaskActions(): TaskActions {
       toggleDone: (task) => setStatus([task], task.status === 'done' ? 'open' : 'done'),
       moveTasks: (tasks, date) =>
         showUndoToast(formatMove(tasks, date), writeMove(context, listTaskIds(tasks), date)),
+      setLabel: (tasks, label) =>
+        showUndoToast(describeLabelChange(tasks, label), setTaskLabels(context, tasks, label)),
       setEstimate: (task, estimateMinutes) =>
         showUndoToast(
           `Set ${formatTaskNames([task])} to ${formatDuration(estimateMinutes)}`,

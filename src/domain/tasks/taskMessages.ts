@@ -26,6 +26,11 @@ export function formatListName(date: LocalDate | null, today: LocalDate): string
   return date === null ? 'Later' : formatRelativeDate(date, today);
 }
 
+export function describeLabelChange(tasks: readonly Task[], label: string | null): string {
+  const taskNames = formatTaskNames(tasks);
+  return label ? `Labelled ${taskNames} #${label}` : `Removed the label of ${taskNames}`;
+}
+
 export function describeUnrestoredPriorities(tasks: readonly Task[]): string {
   const starText = tasks.length === 1 ? 'the star' : 'the stars';
   return `Couldn’t restore ${starText} of ${formatTaskNames(tasks)}. You already have ${MAX_PRIORITY_COUNT} priorities.`;

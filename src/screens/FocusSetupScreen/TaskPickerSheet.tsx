@@ -1,10 +1,10 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { Icon, ListRow, SearchField, Sheet, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { foldText } from '@/domain/text/foldText';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -49,7 +49,7 @@ export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPicke
         {matches.slice(0, MAX_ROW_COUNT).map((task) => (
           <ChoiceRow
             key={task.id}
-            icon={getTitleIcon(task.title)}
+            icon={getTaskAppearance(task).icon}
             title={task.title}
             subtitle={task.estimateMin ? formatDuration(task.estimateMin) : undefined}
             isSelected={task.id === selectedTaskId}

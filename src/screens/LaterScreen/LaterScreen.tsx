@@ -14,6 +14,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CaptureDock } from '@/components/capture/CaptureDock';
 import { CaptureInput } from '@/components/capture/CaptureInput';
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
+import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
+import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
+import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { EmptyState, Screen, SearchField, SkeletonRows, StackHeader } from '@/components/ui';
@@ -41,6 +44,11 @@ export function LaterScreen(): ReactElement {
   const query = useDeferredValue(searchText.trim());
   const { tasks, groups, selectedGroup, items } = useLaterItems(labelKey, query);
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
+  const visibleTasks = useMemo(
+    () => items.flatMap((item) => (item.type === 'task' ? item.task : [])),
+    [items],
+  );
+  const selection = useTaskSelection(visibleTasks);
 
   const scrollToNewestTask = useEffectEvent(() => {
     const newestTaskId = sortTasksByOrder(tasks).at(-1)?.id;
@@ -65,6 +73,7 @@ export function LaterScreen(): ReactElement {
     if (item.type === 'heading') return <LabelHeading group={item.group} />;
     return (
       <TaskRow
+        {...selection.getRowProps(item.task)}
         task={item.task}
         isStarred={priorityTaskIds.includes(item.id)}
         excerpt={findMatchingExcerpt(item.task, query)}
@@ -96,7 +105,9 @@ export function LaterScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Later" />
+      <StackHeader title="Later">
+        {visibleTasks.length > 0 && <SelectionMenu selection={selection} />}
+      </StackHeader>
       {tasks.length > 0 && (
         <View style={styles.search}>
           <SearchField label="Search Later" value={searchText} onChangeText={setSearchText} />
@@ -120,12 +131,16 @@ export function LaterScreen(): ReactElement {
         />
       </View>
       <CaptureDock>
-        <CaptureInput
-          listDate={null}
-          placeholder="Add a thought for later"
-          autoFocus={false}
-          onAdded={showAddedTask}
-        />
+        {selection.isActive ? (
+          <SelectionBar selection={selection} />
+        ) : (
+          <CaptureInput
+            listDate={null}
+            placeholder="Add a thought for later"
+            autoFocus={false}
+            onAdded={showAddedTask}
+          />
+        )}
       </CaptureDock>
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </Screen>

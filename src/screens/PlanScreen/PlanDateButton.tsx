@@ -29,7 +29,7 @@ export function PlanDateButton({ date, onChange }: PlanDateButtonProps): ReactEl
         <Typography variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {label}
         </Typography>
-        {!isNarrow && <Icon name="chevron-down" size={14} />}
+        <Icon name="chevron-down" size={14} />
       </PressableArea>
       {isPickerOpen && (
         <DatePickerSheet

@@ -4,9 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
+import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
+import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { EmptyState, Screen, SkeletonRows, StackHeader, SearchField, Typography } from '@/components/ui';
+import {
+  EmptyState,
+  Screen,
+  ScreenFooter,
+  SkeletonRows,
+  StackHeader,
+  SearchField,
+  Typography,
+} from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
 import { findMatchingExcerpt, searchTasks } from '@/domain/tasks/searchTasks';
@@ -28,6 +39,7 @@ export function SearchScreen(): ReactElement {
     () => omitSurplusOccurrences(store, searchTasks(allTasks ?? [], query), today),
     [store, allTasks, query, today],
   );
+  const selection = useTaskSelection(tasks);
 
   function renderEmptyState(): ReactElement {
     if (query === '') {
@@ -47,7 +59,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Search" />
+      <StackHeader title="Search">{tasks.length > 0 && <SelectionMenu selection={selection} />}</StackHeader>
       <View style={styles.field}>
         <SearchField label="Search all tasks" autoFocus value={text} onChangeText={setText} />
         {tasks.length > 0 && (
@@ -62,6 +74,8 @@ export function SearchScreen(): ReactElement {
           keyExtractor={(task) => task.id}
           renderItem={({ item, index }) => (
             <TaskRow
+              {...selection.getRowProps(item)}
+              isStarred={Boolean(item.priority)}
               task={item}
               listName={formatListName(item.date, today)}
               excerpt={findMatchingExcerpt(item, query)}
@@ -80,6 +94,11 @@ export function SearchScreen(): ReactElement {
           }}
         />
       </KeyboardAvoidingView>
+      {selection.isActive && (
+        <ScreenFooter>
+          <SelectionBar selection={selection} />
+        </ScreenFooter>
+      )}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </Screen>
   );

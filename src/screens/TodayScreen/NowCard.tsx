@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getTitleIcon } from '@/components/timeline/boxes/getTitleIcon';
 import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { IconBadge, IconButton } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
 import { listTimeboxEntries, type ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
@@ -32,7 +32,8 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
   const activeEntry = timeboxEntries.find(({ status }) => status === 'active');
 
   const openSetup = (): void => navigation.navigate('FocusSetup', entry && { timeboxId: entry.id });
-  const tone = entry?.isPriority ? 'priority' : 'accent';
+  const appearance = entry && getTaskAppearance(entry.task ?? entry);
+  const tone = appearance?.color ?? 'accent';
   const timeboxTimeText =
     entry &&
     (entry.start <= now ? `Now, until ${formatTime(entry.end)}` : `Next at ${formatTime(entry.start)}`);
@@ -40,11 +41,7 @@ export function NowCard({ entries }: { entries: readonly ScheduleEntry[] }): Rea
     <TimerCardLayout
       leading={
         !isNarrowWindow && (
-          <IconBadge
-            name={entry ? getTitleIcon(entry.title) : 'timer-outline'}
-            tone={tone}
-            size={BADGE_SIZE}
-          />
+          <IconBadge name={appearance?.icon ?? 'timer-outline'} tone={tone} size={BADGE_SIZE} />
         )
       }
       status={timeboxTimeText ?? emptyStatus}

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Card, Chip, Icon, IconButton, PressableArea, Typography, type IconName } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, type ToneName } from '@/theme';
 
 import { TaskDayPicker } from '../TaskDayPicker';
 import { useBulkMove } from '../useBulkMove';
 import { useTaskActions } from '../useTaskActions';
+import { BulkLabelSheet } from './BulkLabelSheet';
 import type { TaskSelection } from './useTaskSelection';
 
 interface SelectionBarProps {
@@ -84,6 +85,7 @@ export function SelectionBar({ selection, canDrop = false }: SelectionBarProps):
       </View>
       <View style={styles.actions}>
         {renderAction('Move', 'calendar-outline', () => setOpenPicker('day'))}
+        {renderAction('Label', 'pricetag-outline', () => setOpenPicker('label'))}
         {areAllDone
           ? renderAction('Reopen', 'arrow-undo-outline', () =>
               endAndRun(() => actions.setStatus(tasks, 'open')),
@@ -100,6 +102,13 @@ export function SelectionBar({ selection, canDrop = false }: SelectionBarProps):
       {openPicker === 'day' && (
         <TaskDayPicker title="Move to" onSelect={moveSelectedTasks} onClose={() => setOpenPicker(null)} />
       )}
+      {openPicker === 'label' && (
+        <BulkLabelSheet
+          tasks={tasks}
+          onSelect={(label) => endAndRun(() => actions.setLabel(tasks, label))}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
       {bulkMove.sheet}
     </Card>
   );
@@ -115,5 +124,13 @@ const useStyles = createUseStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   count: { flex: 1 },
   actions: { flexDirection: 'row' },
-  action: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 }));

@@ -23,12 +23,16 @@ export function AppearanceSheet({ task, onChange, onClose }: AppearanceSheetProp
       title="Icon and colour"
       subtitle={isCustom ? 'Chosen by you' : 'Chosen from the title'}
       footer={
-        <Button
-          label="Match the title"
-          variant="tinted"
-          isDisabled={!isCustom}
-          onPress={() => onChange({ icon: null, color: null })}
-        />
+        <View style={styles.footer}>
+          <Button
+            label="Match the title"
+            variant="tinted"
+            isDisabled={!isCustom}
+            onPress={() => onChange({ icon: null, color: null })}
+            style={styles.button}
+          />
+          <Button label="Done" onPress={onClose} style={styles.button} />
+        </View>
       }
       onClose={onClose}
     >
@@ -62,6 +66,8 @@ export function AppearanceSheet({ task, onChange, onClose }: AppearanceSheetProp
 }
 
 const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
   field: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '16.66%', height: MIN_TOUCH_SIZE + 2, alignItems: 'center', justifyContent: 'center' },

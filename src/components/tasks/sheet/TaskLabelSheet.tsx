@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAutosavedText } from '@/components/drafts/useAutosavedText';
-import { Button, Chip, Icon, Sheet, TextField, Typography } from '@/components/ui';
+import { Button, Icon, Sheet, TextField } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Task } from '@/contracts/records';
-import { getLabelKey, listLabels } from '@/domain/tasks/labels';
+import { listLabels } from '@/domain/tasks/labels';
 import { taskEditsSchema } from '@/domain/tasks/taskEdits';
-import { formatTaskNames } from '@/domain/tasks/taskMessages';
+import { describeLabelChange } from '@/domain/tasks/taskMessages';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { saveTaskText } from '@/repositories/taskText';
-import { spacing } from '@/theme';
 
-const MAX_OFFERED_LABEL_COUNT = 20;
+import { LabelChips } from '../LabelChips';
 
 /** Offers the labels in use. Typing narrows them, and saves a new one. */
 export function TaskLabelSheet({ task, onClose }: { task: Task; onClose: () => void }): ReactElement {
@@ -30,18 +28,11 @@ export function TaskLabelSheet({ task, onClose }: { task: Task; onClose: () => v
     schema: taskEditsSchema.shape.label,
     saveText: saveLabel,
   });
-  const queryKey = storedLabel === originalLabel ? '' : getLabelKey(storedLabel);
-  const offeredLabels = labels
-    .filter((label) => getLabelKey(label).includes(queryKey))
-    .slice(0, MAX_OFFERED_LABEL_COUNT);
 
   function closeWithLabel(label: string): void {
     onClose();
     if (label === originalLabel) return;
-    const taskName = formatTaskNames([task]);
-    showUndoToast(label ? `Labelled ${taskName} #${label}` : `Removed the label of ${taskName}`, () =>
-      saveLabel(originalLabel, label),
-    );
+    showUndoToast(describeLabelChange([task], label), () => saveLabel(originalLabel, label));
   }
 
   function selectLabel(label: string): void {
@@ -71,27 +62,12 @@ export function TaskLabelSheet({ task, onClose }: { task: Task; onClose: () => v
         leading={<Icon name="pricetag-outline" tone="secondary" />}
         onSubmitEditing={() => inputProps.error === undefined && closeWithLabel(storedLabel)}
       />
-      {offeredLabels.length > 0 && (
-        <View>
-          <Typography variant="captionStrong" tone="secondary">
-            Your labels
-          </Typography>
-          <View style={styles.labels}>
-            {offeredLabels.map((label) => (
-              <Chip
-                key={label}
-                label={label}
-                isSelected={getLabelKey(label) === getLabelKey(storedLabel)}
-                onPress={() => selectLabel(label)}
-              />
-            ))}
-          </View>
-        </View>
-      )}
+      <LabelChips
+        labels={labels}
+        query={storedLabel === originalLabel ? '' : storedLabel}
+        selectedLabel={storedLabel}
+        onSelect={selectLabel}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

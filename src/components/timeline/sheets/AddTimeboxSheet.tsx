@@ -10,6 +10,7 @@ import type { Task } from '@/contracts/records';
 import { formatDayPrefix } from '@/domain/dates/formatting';
 import { listOverlaps } from '@/domain/scheduling/busyIntervals';
 import { GRID_MINUTES, roundUpDuration } from '@/domain/scheduling/grid';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getAxisInstant, getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
@@ -20,7 +21,6 @@ import { getNextSittingMinutes } from '@/repositories/taskProgress';
 import { timeboxTitleDraftValue } from '@/repositories/unsentText';
 import { spacing } from '@/theme';
 
-import { getTitleIcon } from '../boxes/getTitleIcon';
 import { LengthRow } from './LengthRow';
 import { PlacementButton } from './PlacementButton';
 import { StepperRow } from './StepperRow';
@@ -119,7 +119,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
             <Chip
               key={preset}
               label={preset}
-              icon={getTitleIcon(preset)}
+              icon={getTaskAppearance({ title: preset }).icon}
               isSelected={preset === text}
               onPress={() => editTitle(preset)}
             />
