@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getMinuteHeight, GRID_PADDING } from '@/components/timeline/useTimelineMetrics';
 import { toMinuteOfDay } from '@/domain/dates/wallClock';
 
 import { seedTask, seedTimebox } from './seeds';
@@ -27,16 +28,13 @@ export function listTimeboxLabels() {
     .map(({ props }) => props.accessibilityLabel);
 }
 
-function getCellStyle(minute) {
-  return StyleSheet.flatten(
-    screen.getByTestId(`timeline-cell-${minute}`, { includeHiddenElements: true }).props.style,
-  );
+function getDistance(minutes) {
+  return minutes * getMinuteHeight(Dimensions.get('window').fontScale);
 }
 
-/** The y of `time`'s line in the timeline's content. */
+/** The y of `time`'s line on the linear grid. */
 export function getTimeY(time) {
-  const { top, height } = getCellStyle(0);
-  return top + (toMinuteOfDay(time) * height) / 30;
+  return GRID_PADDING + getDistance(toMinuteOfDay(time));
 }
 
 export function getTop(element) {
@@ -53,10 +51,6 @@ async function dragView(id, { touchY, distance, finalState = State.END }) {
     ]),
   );
   await settleApp(DROP_DURATION_MS);
-}
-
-function getDistance(minutes) {
-  return (minutes * getCellStyle(0).height) / 30;
 }
 
 export function dragTimebox(id, minutes, { finalState } = {}) {

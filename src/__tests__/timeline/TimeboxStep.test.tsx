@@ -26,6 +26,48 @@ function seedReportAndLunch(context) {
   seedTimebox(context, { title: 'Lunch', time: '11:00' });
 }
 
+test('the grid runs from 00:00 to 24:00', async () => {
+  await renderStep();
+  expect(screen.getByText('00:00')).toBeOnTheScreen();
+  expect(screen.getByText('24:00')).toBeOnTheScreen();
+});
+
+describe('a suggested time', () => {
+  function seedTwoTrayTasks(context) {
+    seedTask(context, { title: 'Essay', estimateMin: 600, order: 0 });
+    seedTask(context, { title: 'Call', estimateMin: 20, order: 1 });
+  }
+
+  test('places one sitting of a long task', async () => {
+    await renderStep(seedTwoTrayTasks);
+    await pressControl('Schedule Essay at 09:00');
+    expect(listTimeboxLabels()).toEqual(['Essay, 09:00 – 11:00, planned']);
+  });
+
+  test('stays when a later one is applied first', async () => {
+    await renderStep(seedTwoTrayTasks);
+    await pressControl('Schedule Call at 11:00');
+    expect(screen.getByLabelText('Schedule Essay at 09:00')).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo', async () => {
+    await renderStep(seedTrayTask);
+    await pressControl('Schedule Call at 09:00');
+    await pressControl('Undo');
+    expect(listTimeboxLabels()).toEqual([]);
+  });
+
+  test('is not offered when the working hours are full', async () => {
+    await renderStep((context) => {
+      seedTimebox(context, { title: 'Conference', time: '09:00', durationMinutes: 420 });
+      seedTimebox(context, { title: 'Dinner', time: '16:00', durationMinutes: 360 });
+      seedTrayTask(context);
+    });
+    expect(screen.queryByLabelText(/^Schedule Call/)).toBeNull();
+    expect(screen.getByText('Pick a time')).toBeOnTheScreen();
+  });
+});
+
 describe('the tray', () => {
   test('a dropped task snaps to the grid, in start and in length', async () => {
     await renderStep(seedTrayTask);

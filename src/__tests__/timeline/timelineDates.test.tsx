@@ -54,8 +54,8 @@ test.each([
   });
   await dragTaskFromTray('call', '15:00');
   expect(getTop(screen.getByLabelText('Now, 15:00'))).toBe(getTimeY('15:00'));
-  // A box is inset by one point.
-  expect(getTop(screen.getByLabelText('Call, 15:00 – 15:30, planned'))).toBe(getTimeY('15:00') + 1);
+  // A box is inset by two points.
+  expect(getTop(screen.getByLabelText('Call, 15:00 – 15:30, planned'))).toBe(getTimeY('15:00') + 2);
   expect((await readStoredRecords(services)).listAll('timebox')).toMatchObject([{ start: now }]);
 });
 
@@ -79,15 +79,16 @@ test('working hours that cross midnight take a timebox after midnight', async ()
 
 test('a timebox that crosses midnight is drawn from 00:00 on the next day', async () => {
   await renderApp({
-    link: 'today?date=2027-01-13',
+    link: 'plan?step=timebox&date=2027-01-13',
     seed: (context) => seedTaskWithTimebox(context, 'Essay', '23:30', { durationMinutes: 90 }),
   });
-  expect(getTop(screen.getByLabelText('Essay, 23:30 – 01:00, planned'))).toBe(getTimeY('00:00') + 1);
+  expect(getTop(screen.getByLabelText('Essay, 23:30 – 01:00, planned'))).toBe(getTimeY('00:00') + 2);
 });
 
 test('times follow a 12-hour clock', async () => {
   await renderApp({
     services: createServices({ is24HourClock: false }),
+    link: 'plan?step=timebox',
     seed: (context) => seedTaskWithTimebox(context, 'Lunch', '11:30', { durationMinutes: 60 }),
   });
   expect(listTimeboxLabels()).toEqual(['Lunch, 11:30 AM – 12:30 PM, planned']);

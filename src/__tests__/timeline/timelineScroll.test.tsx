@@ -22,7 +22,10 @@ function expectScrolledTo(time) {
 }
 
 beforeEach(async () => {
-  services = await renderApp({ seed: (context) => seedTaskWithTimebox(context, 'Report', '10:00') });
+  services = await renderApp({
+    link: 'plan?step=timebox',
+    seed: (context) => seedTaskWithTimebox(context, 'Report', '10:00'),
+  });
   fireEvent(screen.getByTestId('timeline-visible-area'), 'layout', {
     nativeEvent: { layout: { height: VISIBLE_HEIGHT } },
   });

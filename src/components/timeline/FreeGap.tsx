@@ -9,7 +9,7 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
 import { useIsDragging } from './drag/DragContext';
-import { getSlotFrame } from './slotFrame';
+import { getGridFrame } from './slotFrame';
 import { TimelineText } from './TimelineText';
 import { usePanelColor } from './usePanelColor';
 import { useTimelineMetrics } from './useTimelineMetrics';
@@ -30,17 +30,12 @@ export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () =>
     columnIndex: 0,
     columnCount: 1,
   };
-  const frame = getSlotFrame(slot, metrics);
+  const frame = getGridFrame(slot, metrics);
   return (
     <PressableArea
       accessibilityLabel={`Add at ${formatMinute(startMinute, useIs24HourClock())}, ${label}`}
       onPress={onPress}
-      style={[
-        frame,
-        styles.gap,
-        { top: frame.top + 1, height: frame.height - 2, backgroundColor },
-        isDragging && styles.hidden,
-      ]}
+      style={[frame, styles.gap, { backgroundColor }, isDragging && styles.hidden]}
     >
       <Icon name="add" size={16} tone="accent" />
       <TimelineText variant="captionStrong" tone="accent">

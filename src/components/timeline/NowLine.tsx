@@ -6,21 +6,20 @@ import { formatMinute } from '@/domain/timeline/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
-import { getMinuteY } from './slotFrame';
 import { TimeMarker } from './TimeMarker';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-export const NOW_LINE_HEIGHT = 1.5;
+export const NOW_LINE_HEIGHT = 2;
 
 /** Drawn under the boxes, which mark the current time themselves. */
-export function NowLine({ minute }: { minute: number }): ReactElement {
+export function NowLine({ minute, top }: { minute: number; top: number }): ReactElement {
   const styles = useStyles();
-  const { minuteHeight, inset, columnLeft } = useTimelineMetrics();
+  const { inset, columnLeft } = useTimelineMetrics();
   return (
     <View
       accessible
       accessibilityLabel={`Now, ${formatMinute(minute, useIs24HourClock())}`}
-      style={[styles.anchor, { top: getMinuteY(minute, minuteHeight) }]}
+      style={[styles.anchor, { top }]}
     >
       <View style={[styles.line, { marginLeft: columnLeft - spacing.sm, marginRight: inset }]} />
       <TimeMarker minute={minute} tone="danger" />

@@ -1,28 +1,26 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SkeletonRows } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import { getDurationMinutes } from '@/domain/dates/intervals';
-import { getFreeWindows } from '@/domain/scheduling/freeWindows';
+import type { Instant } from '@/contracts/records';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
-import { getAxisMinute, getMinuteRange, isOnAxis } from '@/domain/timeline/timeAxis';
+import { getFreeWindows } from '@/domain/scheduling/freeWindows';
+import { getAxisMinute, isOnAxis } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { spacing } from '@/theme';
 
-import { AddTimeboxSheet } from './sheets/AddTimeboxSheet';
 import { AllDayEvents } from './AllDayEvents';
-import { FreeGap, GAP_BUTTON_DURATION_MINUTES } from './FreeGap';
-import { HourGrid } from './HourGrid';
-import { NowLine } from './NowLine';
 import type { ProposedTimebox } from './boxes/ProposalBox';
+import { FoldedBackground } from './FoldedBackground';
+import { GridBackground } from './GridBackground';
+import { NowLine } from './NowLine';
+import { AddTimeboxSheet } from './sheets/AddTimeboxSheet';
 import { TimelineEntries } from './TimelineEntries';
 import { TimelinePanel } from './TimelinePanel';
 import { TimelineViewport } from './TimelineViewport';
 import { useResumeTimestamp } from './useResumeTimestamp';
-
-/** The now line's time covers an hour label that is this close. */
-const LABEL_MARGIN_MINUTES = 11;
+import { useTimelineLayout } from './useTimelineLayout';
 
 export interface TimelineProposal {
   timeboxes: readonly ProposedTimebox[];
@@ -45,14 +43,19 @@ interface TimelineProps {
   onPressTimebox: (timeboxId: string) => void;
 }
 
-function getCoveredHourMinute(nowMinute: number): number | null {
-  const hourMinute = Math.round(nowMinute / 60) * 60;
-  return Math.abs(hourMinute - nowMinute) <= LABEL_MARGIN_MINUTES ? hourMinute : null;
+/** The current time, from when it must be brought back into view. */
+function useRevealedNow({ axis, calendarStatus }: DaySchedule, isFolded: boolean): Instant | undefined {
+  const [openedAt] = useState(useNow());
+  const resumedAt = useResumeTimestamp();
+  // Events arrive after the first layout, and on a folded axis they move the now line down.
+  const instant = resumedAt ?? (isFolded && calendarStatus === 'ready' ? openedAt : undefined);
+  return instant !== undefined && isOnAxis(axis, instant) ? instant : undefined;
 }
 
 /** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
 export function Timeline({
   schedule,
+  isFolded = false,
   header,
   nowViewFraction,
   proposal,
@@ -63,7 +66,16 @@ export function Timeline({
   const { axis, entries, isLoaded, calendarStatus } = schedule;
   const now = useNow();
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
-  const resumedAt = useResumeTimestamp();
+  const revealedNow = useRevealedNow(schedule, isFolded);
+  const items = useMemo(
+    () => [
+      ...entries.filter(({ id }) => !proposal?.replacedIds.includes(id)),
+      ...(proposal?.timeboxes ?? []),
+    ],
+    [entries, proposal],
+  );
+  const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
+  const layout = useTimelineLayout(axis, items, { isFolded, nowMinute });
 
   if (!isLoaded) {
     return (
@@ -75,16 +87,7 @@ export function Timeline({
     );
   }
 
-  const items = [
-    ...entries.filter(({ id }) => !proposal?.replacedIds.includes(id)),
-    ...(proposal?.timeboxes ?? []),
-  ];
-  const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
-  const revealedNow = resumedAt !== undefined && isOnAxis(axis, resumedAt) ? resumedAt : undefined;
-  const gaps =
-    proposal || calendarStatus !== 'ready'
-      ? []
-      : getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries);
+  const isFreeTimeKnown = !proposal && calendarStatus === 'ready';
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const initialAnchor =
     nowMinute === null
@@ -99,30 +102,35 @@ export function Timeline({
         // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.
         key={refreshControl ? 'refreshable' : 'static'}
         axis={axis}
+        layout={layout}
+        nowMinute={nowMinute}
         initialAnchor={initialAnchor}
         revealedInstant={proposal ? proposal.timeboxes[0]?.start : revealedNow}
         dock={dock}
         refreshControl={refreshControl}
       >
-        <HourGrid
-          endMinute={axis.endMinute}
-          coveredMinute={nowMinute === null ? null : getCoveredHourMinute(nowMinute)}
-          onPressCell={setNewTimeboxMinute}
-        />
-        {gaps
-          .filter((gap) => getDurationMinutes(gap) >= GAP_BUTTON_DURATION_MINUTES)
-          .map((gap) => getMinuteRange(axis, gap))
-          .map((range) => (
-            <FreeGap
-              key={range.startMinute}
-              range={range}
-              onPress={() => setNewTimeboxMinute(range.startMinute)}
-            />
-          ))}
-        {nowMinute !== null && <NowLine minute={nowMinute} />}
+        {isFolded ? (
+          <FoldedBackground
+            axis={axis}
+            layout={layout}
+            nowMinute={nowMinute}
+            freeFromMinute={isFreeTimeKnown ? getAxisMinute(axis, now) : Infinity}
+            onAdd={setNewTimeboxMinute}
+          />
+        ) : (
+          <GridBackground
+            axis={axis}
+            gaps={
+              isFreeTimeKnown ? getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries) : []
+            }
+            nowMinute={nowMinute}
+            onAdd={setNewTimeboxMinute}
+          />
+        )}
+        {nowMinute !== null && <NowLine minute={nowMinute} top={layout.getMinuteY(nowMinute)} />}
         <TimelineEntries
           schedule={schedule}
-          items={items}
+          layout={layout}
           nowMinute={nowMinute}
           onPressTimebox={onPressTimebox}
         />

@@ -2,25 +2,26 @@ import type { ReactElement } from 'react';
 
 import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
-import { layOutItems, listStripedIntervals, type Slot } from '@/domain/timeline/layout';
+import { listStripedIntervals, type Slot } from '@/domain/timeline/layout';
 import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
 import type { BoxOverlays } from './boxes/BoxSurface';
 import { EventBox } from './boxes/EventBox';
-import { ProposalBox, type ProposedTimebox } from './boxes/ProposalBox';
+import { ProposalBox } from './boxes/ProposalBox';
 import { RoutineBox } from './boxes/RoutineBox';
 import { BOX_GAP, getSlotFrame } from './slotFrame';
 import { TimeboxBox } from './boxes/TimeboxBox';
 import { useOverlapGuard } from './sheets/useOverlapGuard';
+import { useDragController } from './drag/DragContext';
+import { useStableCallback } from './useStableCallback';
+import type { TimelineItem, TimelineLayout } from './useTimelineLayout';
 import { useTimeboxEdits } from './useTimeboxEdits';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
-export type TimelineItem = ScheduleEntry | ProposedTimebox;
-
 interface TimelineEntriesProps {
   schedule: DaySchedule;
-  items: readonly TimelineItem[];
+  layout: TimelineLayout;
   /** Null on any day but today. */
   nowMinute: number | null;
   onPressTimebox: (timeboxId: string) => void;
@@ -28,7 +29,7 @@ interface TimelineEntriesProps {
 
 export function TimelineEntries({
   schedule,
-  items,
+  layout: { isFolded, placedItems, getMinuteY },
   nowMinute,
   onPressTimebox,
 }: TimelineEntriesProps): ReactElement {
@@ -36,34 +37,39 @@ export function TimelineEntries({
   const metrics = useTimelineMetrics();
   const edits = useTimeboxEdits();
   const { requestPlacement, overlapSheet } = useOverlapGuard(busyIntervals);
-  const entries = items.filter((item) => item.kind !== 'proposal');
+  const entries = placedItems.map(({ item }) => item).filter((item) => item.kind !== 'proposal');
+  const { revealInstant } = useDragController();
+  const openTimebox = useStableCallback(onPressTimebox);
 
-  function dropTimebox(entry: TimeboxEntry, range: MinuteRange): void {
+  const dropTimebox = useStableCallback((entry: TimeboxEntry, range: MinuteRange) => {
     const interval = getDropInterval(axis, range, entry);
-    const save = (): void => edits.moveTimebox(entry, interval);
+    function save(): void {
+      edits.moveTimebox(entry, interval);
+      // The axis folds again, which can take the box out of view.
+      if (isFolded && interval.start !== entry.start) revealInstant(interval.start);
+    }
     if (entry.isBusy) requestPlacement({ title: entry.title, interval, movedTimebox: entry, save });
     else save();
-  }
+  });
 
   function getOverlays(entry: ScheduleEntry, slot: Slot): BoxOverlays {
+    const getOffset = (minute: number): number =>
+      getMinuteY(minute) - getMinuteY(slot.startMinute) - BOX_GAP / 2;
     const stripes = listStripedIntervals(entry, entries).map((interval) => {
       const { startMinute, endMinute } = getMinuteRange(axis, interval);
       return {
-        top: (startMinute - slot.startMinute) * metrics.minuteHeight,
-        height: Math.max(endMinute - startMinute, 0) * metrics.minuteHeight,
+        top: getOffset(startMinute),
+        height: Math.max(getOffset(endMinute) - getOffset(startMinute), 0),
       };
     });
     const isCurrent = nowMinute !== null && nowMinute >= slot.startMinute && nowMinute < slot.endMinute;
-    const elapsedHeight = isCurrent
-      ? Math.max((nowMinute - slot.startMinute) * metrics.minuteHeight - BOX_GAP / 2, 0)
-      : null;
-    return { stripes, elapsedHeight };
+    return { stripes, elapsedHeight: isCurrent ? Math.max(getOffset(nowMinute), 0) : null };
   }
 
   function renderItem({ item, slot }: { item: TimelineItem; slot: Slot }): ReactElement {
-    const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics) };
+    const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics, getMinuteY) };
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
-    const boxProps = { ...position, overlays: getOverlays(item, slot) };
+    const boxProps = { ...position, isFolded, overlays: getOverlays(item, slot) };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
     if (item.kind === 'routine') return <RoutineBox key={item.id} entry={item} {...boxProps} />;
     return (
@@ -71,16 +77,16 @@ export function TimelineEntries({
         key={item.id}
         entry={item}
         {...boxProps}
-        onPress={() => onPressTimebox(item.id)}
-        onToggle={() => edits.toggleChecked(item)}
-        onDrop={(range) => dropTimebox(item, range)}
+        onPress={openTimebox}
+        onToggle={edits.toggleChecked}
+        onDrop={dropTimebox}
       />
     );
   }
 
   return (
     <>
-      {layOutItems(axis, items).map(renderItem)}
+      {placedItems.map(renderItem)}
       {overlapSheet}
     </>
   );

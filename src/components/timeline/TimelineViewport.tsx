@@ -1,5 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -14,9 +22,11 @@ import { DragPreview } from './drag/DragPreview';
 import { DropOutline } from './drag/DropOutline';
 import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
-import { getMinuteY } from './slotFrame';
+import { UnfoldedGrid } from './drag/UnfoldedGrid';
+import { BOX_ROW_HEIGHT } from './boxes/BoxContent';
+import type { TimelineLayout } from './useTimelineLayout';
 import { usePanelColor } from './usePanelColor';
-import { GRID_PADDING, useTimelineMetrics } from './useTimelineMetrics';
+import { GRID_PADDING } from './useTimelineMetrics';
 
 /** The timeline fades out behind the dock and the tab bar. */
 const FADE_HEIGHT = 48;
@@ -30,6 +40,8 @@ interface ScrollAnchor {
 
 interface TimelineViewportProps {
   axis: TimeAxis;
+  layout: TimelineLayout;
+  nowMinute: number | null;
   /** Applied once, when the timeline is first laid out. */
   initialAnchor: ScrollAnchor;
   /** Scrolled into view whenever it changes. */
@@ -42,6 +54,8 @@ interface TimelineViewportProps {
 /** Scrolls the timeline, floats the dock above the tab bar, and hosts the drags between the two. */
 export function TimelineViewport({
   axis,
+  layout,
+  nowMinute,
   initialAnchor,
   revealedInstant,
   dock,
@@ -50,9 +64,12 @@ export function TimelineViewport({
 }: TimelineViewportProps): ReactElement {
   const panelColor = usePanelColor();
   const tabBarInset = useTabBarInset();
-  const { minuteHeight } = useTimelineMetrics();
+  const { isFolded, getMinuteY } = layout;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const controller = useCreateDragController(axis, scrollRef);
+  // State, so that a scroll follows the layout of the write that asked for it.
+  const [revealRequest, setRevealRequest] = useState<{ instant: Instant }>();
+  const revealInstant = useCallback((instant: Instant) => setRevealRequest({ instant }), []);
+  const controller = useCreateDragController(axis, isFolded, revealInstant);
   const { scrollY, visibleHeight } = controller.values;
   const [dockHeight, setDockHeight] = useState(tabBarInset);
   const hasScrolled = useRef(false);
@@ -60,19 +77,26 @@ export function TimelineViewport({
   useAutoScroll(scrollRef, controller);
   useToastBottomInset(dock ? dockHeight + spacing.sm : 0);
 
-  const revealInstant = useEffectEvent(controller.revealInstant);
-  useEffect(() => {
-    if (revealedInstant !== undefined && hasScrolled.current) revealInstant(revealedInstant);
-  }, [revealedInstant]);
+  const scrollIntoView = useEffectEvent((instant: Instant | undefined) => {
+    if (instant === undefined || !hasScrolled.current) return;
+    const y = getMinuteY(getAxisMinute(axis, instant));
+    const viewportY = y - scrollY.get();
+    const height = visibleHeight.get();
+    if (viewportY >= 0 && viewportY <= height - BOX_ROW_HEIGHT) return;
+    scrollRef.current?.scrollTo({ y: Math.max(0, y - height / 4) });
+  });
+  useEffect(() => scrollIntoView(revealedInstant), [revealedInstant]);
+  useEffect(() => scrollIntoView(revealRequest?.instant), [revealRequest]);
 
-  function measureVisibleArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function measureVisibleArea(event: LayoutChangeEvent): void {
+    const { height } = event.nativeEvent.layout;
     // A tab that is not shown can report no height.
-    if (layout.height === 0) return;
-    visibleHeight.set(layout.height);
+    if (height === 0) return;
+    visibleHeight.set(height);
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const anchorY = getMinuteY(getAxisMinute(axis, initialAnchor.instant), minuteHeight);
-    const y = anchorY - Math.max(layout.height * initialAnchor.viewFraction, GRID_PADDING);
+    const anchorY = getMinuteY(getAxisMinute(axis, initialAnchor.instant));
+    const y = anchorY - Math.max(height * initialAnchor.viewFraction, isFolded ? spacing.xs : GRID_PADDING);
     scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
   }
 
@@ -87,13 +111,14 @@ export function TimelineViewport({
             refreshControl={refreshControl}
             onScroll={onScroll}
             contentContainerStyle={{
-              height: getMinuteY(axis.endMinute, minuteHeight) + GRID_PADDING + dockHeight,
+              height: getMinuteY(axis.endMinute) + GRID_PADDING + dockHeight,
             }}
           >
             {children}
-            <DropOutline />
+            {!isFolded && <DropOutline />}
           </Animated.ScrollView>
         </View>
+        {isFolded && <UnfoldedGrid layout={layout} nowMinute={nowMinute} />}
         <LinearGradient
           colors={[`${panelColor}00`, panelColor]}
           locations={[0, FADE_HEIGHT / (dockHeight + FADE_OVERHANG)]}

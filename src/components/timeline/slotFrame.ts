@@ -4,7 +4,7 @@ import { spacing } from '@/theme';
 import { GRID_PADDING, type TimelineMetrics } from './useTimelineMetrics';
 
 /** The space between two boxes that follow each other. */
-export const BOX_GAP = 2;
+export const BOX_GAP = 4;
 
 export interface Frame {
   position: 'absolute';
@@ -14,18 +14,29 @@ export interface Frame {
   height: number;
 }
 
-export function getMinuteY(minute: number, minuteHeight: number): number {
+/** The y of `minute` on the linear grid. */
+export function getGridY(minute: number, minuteHeight: number): number {
   'worklet';
   return GRID_PADDING + minute * minuteHeight;
 }
 
-export function getSlotFrame(slot: Slot, { minuteHeight, columnLeft, columnWidth }: TimelineMetrics): Frame {
+export function getSlotFrame(
+  slot: Slot,
+  { columnLeft, columnWidth }: TimelineMetrics,
+  getMinuteY: (minute: number) => number,
+): Frame {
   const columnStride = (columnWidth + spacing.xs) / slot.columnCount;
+  // Whole points, so that a rounding error cannot put a box under a height threshold.
+  const top = Math.round(getMinuteY(slot.startMinute));
   return {
     position: 'absolute',
-    top: getMinuteY(slot.startMinute, minuteHeight) + BOX_GAP / 2,
+    top: top + BOX_GAP / 2,
     left: columnLeft + slot.columnIndex * columnStride,
     width: columnStride - spacing.xs,
-    height: (slot.endMinute - slot.startMinute) * minuteHeight - BOX_GAP,
+    height: Math.round(getMinuteY(slot.endMinute)) - top - BOX_GAP,
   };
+}
+
+export function getGridFrame(slot: Slot, metrics: TimelineMetrics): Frame {
+  return getSlotFrame(slot, metrics, (minute) => getGridY(minute, metrics.minuteHeight));
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useIs24HourClock } from '@/context/TimeContext';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 import { clamp } from '@/utils/clamp';
@@ -12,6 +13,7 @@ export const GRID_PADDING = spacing.xl;
 
 const HOUR_HEIGHT = 96;
 const LABEL_WIDTH = 48;
+const TWELVE_HOUR_LABEL_WIDTH = 60;
 
 export interface TimelineMetrics {
   /** The system's font scale, from 1 to TIMELINE_FONT_SCALE_LIMIT. */
@@ -24,14 +26,24 @@ export interface TimelineMetrics {
   columnWidth: number;
 }
 
+function getScale(fontScale: number): number {
+  return clamp(fontScale, 1, TIMELINE_FONT_SCALE_LIMIT);
+}
+
+/** On the linear grid. */
+export function getMinuteHeight(fontScale: number): number {
+  return (HOUR_HEIGHT * getScale(fontScale)) / 60;
+}
+
 export function useTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
+  const labelWidth = useIs24HourClock() ? LABEL_WIDTH : TWELVE_HOUR_LABEL_WIDTH;
   return useMemo(() => {
-    const scale = clamp(fontScale, 1, TIMELINE_FONT_SCALE_LIMIT);
+    const scale = getScale(fontScale);
     const inset = isNarrowWindow ? spacing.md : spacing.gutter;
-    const columnLeft = inset + LABEL_WIDTH * scale;
-    const minuteHeight = (HOUR_HEIGHT * scale) / 60;
+    const columnLeft = inset + labelWidth * scale;
+    const minuteHeight = getMinuteHeight(fontScale);
     return { scale, minuteHeight, inset, columnLeft, columnWidth: width - columnLeft - inset };
-  }, [width, fontScale, isNarrowWindow]);
+  }, [width, fontScale, isNarrowWindow, labelWidth]);
 }

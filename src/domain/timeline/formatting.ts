@@ -1,4 +1,4 @@
-import { formatLocalTime, formatStartAndLength } from '@/domain/dates/formatting';
+import { formatDuration, formatLocalTime, formatStartAndLength } from '@/domain/dates/formatting';
 import { MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 
 import { getAxisTime, type MinuteRange } from './timeAxis';
@@ -20,6 +20,14 @@ export function formatHour(minute: number, is24HourClock: boolean): string {
   const time = formatMinute(minute, is24HourClock);
   if (!is24HourClock) return time.replace(':00', '');
   return minute === MINUTES_PER_DAY ? '24:00' : time;
+}
+
+/** "45 min" or "Until 10:45", for a box whose start is in the gutter. */
+export function formatLengthOrEnd(range: MinuteRange, is24HourClock: boolean): string {
+  const durationMinutes = range.setBackDurationMinutes ?? range.endMinute - range.startMinute;
+  return durationMinutes < 60 || range.setBackDurationMinutes
+    ? formatDuration(durationMinutes)
+    : `Until ${formatMinute(range.endMinute, is24HourClock)}`;
 }
 
 /** "09:30 – 10:45", "9:30 – 10:45 AM" or "11:30 AM – 12:15 PM". */

@@ -8,14 +8,19 @@ import { TimelineText } from '../TimelineText';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 /** The height of a 30-minute box, which holds a title and a detail line. */
-export const BOX_ROW_HEIGHT = 46;
+export const BOX_ROW_HEIGHT = 44;
+export const BOX_PADDING = spacing.sm + 2;
+export const BADGE_SIZE = 32;
 
+const MAX_CENTERED_HEIGHT = 64;
 const TALL_BOX_HEIGHT = 88;
 const MIN_BADGE_WIDTH = 190;
 
 interface BoxContentProps {
   title: string;
   detail: string;
+  /** Follows `detail`, after a repeat icon. */
+  repeatNote?: string;
   icon: IconName;
   tone: ToneName;
   width: number;
@@ -23,19 +28,23 @@ interface BoxContentProps {
   isPriority?: boolean;
   isChecked?: boolean;
   isMuted?: boolean;
+  isBadgeTinted?: boolean;
+  /** Keeps the title to one line, so that the now line passes under the text. */
+  hasNowLine?: boolean;
   /** Reserves width for a control at the right edge. */
   hasTrailingControl?: boolean;
 }
 
 /** The height of the row that holds the text: a tall box keeps it at the top, and any other centres it. */
 export function getRowHeight(boxHeight: number, scale: number): number {
-  return boxHeight < TALL_BOX_HEIGHT * scale ? boxHeight : BOX_ROW_HEIGHT * scale + spacing.sm;
+  return boxHeight <= MAX_CENTERED_HEIGHT * scale ? boxHeight : BOX_ROW_HEIGHT * scale + BOX_PADDING;
 }
 
 /** The icon and text of any box. A box under 30 minutes has one line. */
 export function BoxContent({
   title,
   detail,
+  repeatNote,
   icon,
   tone,
   width,
@@ -43,12 +52,14 @@ export function BoxContent({
   isPriority = false,
   isChecked = false,
   isMuted = false,
+  isBadgeTinted = isMuted,
+  hasNowLine = false,
   hasTrailingControl = false,
 }: BoxContentProps): ReactElement {
   const { scale } = useTimelineMetrics();
   const isWide = width >= MIN_BADGE_WIDTH * scale;
   const isSingleLine = height < (BOX_ROW_HEIGHT - spacing.sm) * scale;
-  const titleLineCount = height >= TALL_BOX_HEIGHT * scale ? 2 : 1;
+  const titleLineCount = height >= TALL_BOX_HEIGHT * scale && !hasNowLine ? 2 : 1;
   const titleRow = (
     <View style={styles.titleRow}>
       <TimelineText
@@ -89,11 +100,19 @@ export function BoxContent({
         hasTrailingControl && { paddingRight: MIN_TOUCH_SIZE },
       ]}
     >
-      {isWide && <IconBadge name={icon} tone={tone} variant={isMuted ? 'tinted' : 'solid'} size={30} />}
+      {isWide && (
+        <IconBadge name={icon} tone={tone} variant={isBadgeTinted ? 'tinted' : 'solid'} size={BADGE_SIZE} />
+      )}
       <View style={styles.text}>
         {titleRow}
         <TimelineText variant="micro" tone="secondary">
           {detail}
+          {repeatNote !== undefined && (
+            <>
+              {' · '}
+              <Icon name="repeat" size={12} tone="secondary" /> {repeatNote}
+            </>
+          )}
         </TimelineText>
       </View>
     </View>
@@ -101,9 +120,9 @@ export function BoxContent({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2, paddingHorizontal: spacing.md - 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: BOX_PADDING, paddingHorizontal: BOX_PADDING },
   tallRow: { paddingVertical: spacing.sm },
-  smallIcon: { width: 30, alignItems: 'center' },
+  smallIcon: { width: BADGE_SIZE, alignItems: 'center' },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },

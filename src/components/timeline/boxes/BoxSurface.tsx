@@ -26,12 +26,12 @@ export interface BoxOverlays {
 interface BoxSurfaceProps extends Partial<BoxOverlays> {
   tone: ToneName;
   height: number;
-  variant?: 'filled' | 'current' | 'missed' | 'proposed' | 'dropTarget';
+  variant?: 'filled' | 'current' | 'missed' | 'event' | 'proposed' | 'dropTarget';
 }
 
 const STRIPE_PERIOD = 9;
 /** Above this the now line would strike through the title, as if the task were done. */
-const TEXT_AREA_HEIGHT = 70;
+const TEXT_AREA_HEIGHT = 48;
 
 export function getBoxRadius(height: number): number {
   return height < BOX_ROW_HEIGHT ? radii.sm - 4 : radii.md;
@@ -56,6 +56,7 @@ export function BoxSurface({
     filled: { backgroundColor: tint, outline: null },
     current: { backgroundColor: tint, outline: styles.solidOutline },
     missed: { backgroundColor: missedColor, outline: null },
+    event: { backgroundColor: panelColor, outline: styles.eventOutline },
     proposed: { backgroundColor: panelColor, outline: styles.dashedOutline },
     dropTarget: { backgroundColor: 'transparent', outline: styles.dashedOutline },
   }[variant];
@@ -96,6 +97,7 @@ export function BoxSurface({
           ))}
         </Svg>
       )}
+      {variant === 'event' && <View style={[styles.eventEdge, { backgroundColor: base }]} />}
       {outline && <View style={[StyleSheet.absoluteFill, outline, { borderRadius, borderColor: base }]} />}
     </View>
   );
@@ -103,8 +105,10 @@ export function BoxSurface({
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', pointerEvents: 'none' },
-  elapsed: { position: 'absolute', left: 0, right: 0, opacity: 0.1 },
+  elapsed: { position: 'absolute', left: 0, right: 0, opacity: 0.14 },
   nowLine: { position: 'absolute', left: 0, right: 0, height: NOW_LINE_HEIGHT },
   solidOutline: { borderWidth: 2 },
+  eventOutline: { borderWidth: 1, opacity: 0.35 },
+  eventEdge: { position: 'absolute', top: 0, bottom: 0, width: 4 },
   dashedOutline: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

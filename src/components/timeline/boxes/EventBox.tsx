@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { PressableArea } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { EventEntry } from '@/domain/scheduling/scheduleEntries';
-import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
+import { formatLengthOrEnd, formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
+import { PinnedRow } from './PinnedRow';
 import { EventSheet } from '../sheets/EventSheet';
+import { getItemAppearance } from './itemAppearance';
+import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
 
 interface EventBoxProps {
@@ -16,12 +19,24 @@ interface EventBoxProps {
   range: MinuteRange;
   frame: Frame;
   overlays: BoxOverlays;
+  isFolded: boolean;
 }
 
-export function EventBox({ entry: { title, isBusy }, range, frame, overlays }: EventBoxProps): ReactElement {
+export const EventBox = memoDeep(function EventBox({
+  entry,
+  range,
+  frame,
+  overlays,
+  isFolded,
+}: EventBoxProps): ReactElement {
+  const { title, isBusy } = entry;
+  const appearance = getItemAppearance(entry);
   const is24HourClock = useIs24HourClock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const times = formatMinuteRange(range, is24HourClock);
+  const timing = isFolded
+    ? formatLengthOrEnd(range, is24HourClock)
+    : formatMinute(range.startMinute, is24HourClock);
   return (
     <>
       <PressableArea
@@ -29,19 +44,21 @@ export function EventBox({ entry: { title, isBusy }, range, frame, overlays }: E
         onPress={() => setIsSheetOpen(true)}
         style={frame}
       >
-        <BoxSurface tone="event" height={frame.height} {...overlays} />
-        <BoxContent
-          title={title}
-          detail={`${formatMinute(range.startMinute, is24HourClock)} · Calendar`}
-          icon="calendar"
-          tone="event"
-          width={frame.width}
-          height={frame.height}
-        />
+        <BoxSurface tone={appearance.tone} height={frame.height} variant="event" {...overlays} />
+        <PinnedRow frame={frame}>
+          <BoxContent
+            {...appearance}
+            detail={`${timing} · Calendar`}
+            width={frame.width}
+            height={frame.height}
+            isBadgeTinted
+            hasNowLine={overlays.elapsedHeight !== null}
+          />
+        </PinnedRow>
       </PressableArea>
       {isSheetOpen && (
         <EventSheet title={title} times={times} isBusy={isBusy} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
-}
+});

@@ -2,19 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
-import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
 import { BoxSurface } from './BoxSurface';
+import { getItemAppearance } from './itemAppearance';
+import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
 
 export interface ProposedTimebox extends Interval {
   kind: 'proposal';
   id: string;
   title: string;
+  /** Gives the box its icon and colour. Without it they come from `title`. */
+  task?: Task;
   isPriority: boolean;
 }
 
@@ -24,25 +28,17 @@ interface ProposalBoxProps {
   frame: Frame;
 }
 
-export function ProposalBox({
-  proposal: { title, isPriority },
+export const ProposalBox = memoDeep(function ProposalBox({
+  proposal,
   range,
   frame,
 }: ProposalBoxProps): ReactElement {
   const times = formatMinuteRange(range, useIs24HourClock());
-  const tone = isPriority ? 'priority' : 'accent';
+  const appearance = getItemAppearance(proposal);
   return (
-    <View accessible accessibilityLabel={`${title}, ${times}, proposed`} style={frame}>
-      <BoxSurface tone={tone} height={frame.height} variant="proposed" />
-      <BoxContent
-        title={title}
-        detail={times}
-        icon={getTaskAppearance({ title }).icon}
-        tone={tone}
-        width={frame.width}
-        height={frame.height}
-        isPriority={isPriority}
-      />
+    <View accessible accessibilityLabel={`${proposal.title}, ${times}, proposed`} style={frame}>
+      <BoxSurface tone={appearance.tone} height={frame.height} variant="proposed" />
+      <BoxContent {...appearance} detail={times} width={frame.width} height={frame.height} />
     </View>
   );
-}
+});

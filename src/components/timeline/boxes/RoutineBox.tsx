@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useStartRoutine } from '@/components/routines/useStartRoutine';
 import { Icon, PressableArea, type IconName } from '@/components/ui';
@@ -15,8 +14,11 @@ import { useSettings } from '@/hooks/store/useSettings';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { RoutineSheet } from '../sheets/RoutineSheet';
-import { BoxContent, getRowHeight } from './BoxContent';
+import { BoxContent } from './BoxContent';
+import { PinnedControl, PinnedRow } from './PinnedRow';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
+import { getItemAppearance } from './itemAppearance';
+import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
@@ -25,6 +27,7 @@ interface RoutineBoxProps {
   range: MinuteRange;
   frame: Frame;
   overlays: BoxOverlays;
+  isFolded: boolean;
 }
 
 function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
@@ -33,7 +36,13 @@ function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
 }
 
 /** A tap starts a routine that is due today or within three hours, and shows any other in a sheet. */
-export function RoutineBox({ entry, range, frame, overlays }: RoutineBoxProps): ReactElement {
+export const RoutineBox = memoDeep(function RoutineBox({
+  entry,
+  range,
+  frame,
+  overlays,
+  isFolded,
+}: RoutineBoxProps): ReactElement {
   const { title, date, routine, run } = entry;
   const now = useNow();
   const today = useToday();
@@ -60,6 +69,7 @@ export function RoutineBox({ entry, range, frame, overlays }: RoutineBoxProps): 
     run && (isDone ? 'done' : stepText),
   ];
   const hasStateIcon = frame.height >= MIN_TOUCH_SIZE * scale;
+  const appearance = getItemAppearance(entry);
   return (
     <>
       <PressableArea
@@ -68,21 +78,22 @@ export function RoutineBox({ entry, range, frame, overlays }: RoutineBoxProps): 
         onPress={startOnPress ?? (() => setIsSheetOpen(true))}
         style={frame}
       >
-        <BoxSurface tone="routine" height={frame.height} {...overlays} />
-        <BoxContent
-          title={title}
-          detail={`${formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
-          icon="repeat"
-          tone="routine"
-          width={frame.width}
-          height={frame.height}
-          isChecked={isDone}
-          hasTrailingControl={hasStateIcon}
-        />
+        <BoxSurface tone={appearance.tone} height={frame.height} {...overlays} />
+        <PinnedRow frame={frame}>
+          <BoxContent
+            {...appearance}
+            detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
+            width={frame.width}
+            height={frame.height}
+            isChecked={isDone}
+            hasNowLine={overlays.elapsedHeight !== null}
+            hasTrailingControl={hasStateIcon}
+          />
+        </PinnedRow>
         {hasStateIcon && (
-          <View style={[styles.state, { height: getRowHeight(frame.height, scale) }]}>
-            <Icon name={getStateIcon(entry, isDue)} size={29} tone="routine" />
-          </View>
+          <PinnedControl frame={frame}>
+            <Icon name={getStateIcon(entry, isDue)} size={29} tone={appearance.tone} />
+          </PinnedControl>
         )}
       </PressableArea>
       {isSheetOpen && (
@@ -91,14 +102,4 @@ export function RoutineBox({ entry, range, frame, overlays }: RoutineBoxProps): 
       {confirmationSheet}
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  state: {
-    position: 'absolute',
-    right: 0,
-    width: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -6,21 +6,25 @@ import { CheckCircle, PressableArea } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
-import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
-import { BoxContent, getRowHeight } from './BoxContent';
+import { BoxContent } from './BoxContent';
+import { PinnedControl, PinnedRow } from './PinnedRow';
+import { useTaskNotes } from './useTaskNotes';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from '../drag/DragContext';
 import { useBoxGesture } from '../drag/useBoxGesture';
+import { getItemAppearance } from './itemAppearance';
+import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 /** A narrower box omits the check, so that its title stays readable. */
 const MIN_CHECK_WIDTH = 128;
+const MIN_RESIZABLE_MINUTES = 30;
 
 interface TimeboxBoxProps {
   entry: TimeboxEntry;
@@ -28,28 +32,36 @@ interface TimeboxBoxProps {
   range: MinuteRange;
   frame: Frame;
   overlays: BoxOverlays;
-  onPress: () => void;
-  onToggle: () => void;
-  onDrop: (range: MinuteRange) => void;
+  isFolded: boolean;
+  onPress: (timeboxId: string) => void;
+  onToggle: (entry: TimeboxEntry) => void;
+  onDrop: (entry: TimeboxEntry, range: MinuteRange) => void;
 }
 
-export function TimeboxBox({
+export const TimeboxBox = memoDeep(function TimeboxBox({
   entry,
   range,
   frame,
   overlays,
+  isFolded,
   onPress,
   onToggle,
   onDrop,
 }: TimeboxBoxProps): ReactElement {
-  const { id, title, status, isPriority } = entry;
+  const { id, title, status } = entry;
   const colors = useColors();
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
   const isDragged = useIsDragged(id);
-  const { icon, color: tone } = getTaskAppearance(entry.task ?? entry);
+  const appearance = getItemAppearance(entry);
+  const color = colors[appearance.tone].base;
+  const { notes, repeatNote } = useTaskNotes(entry.task);
   const isTouchSized = frame.height >= MIN_TOUCH_SIZE * scale;
-  const gesture = useBoxGesture({ id, title, tone, ...range }, { frame, isResizable: isTouchSized, onDrop });
+  const isResizable = isTouchSized && range.endMinute - range.startMinute >= MIN_RESIZABLE_MINUTES;
+  const gesture = useBoxGesture(
+    { id, ...appearance, ...range },
+    { frame, isResizable, onDrop: (dropRange) => onDrop(entry, dropRange) },
+  );
 
   const isChecked = isTimeboxChecked(entry);
   const hasCheck = isTouchSized && frame.width >= MIN_CHECK_WIDTH;
@@ -57,6 +69,7 @@ export function TimeboxBox({
   const inactiveVariant = status === 'missed' ? 'missed' : 'filled';
   const { detail, accessibilityLabel } = describeTimebox(entry, range, {
     is24HourClock,
+    isFolded,
     isOverlapping: overlays.stripes.length > 0,
   });
 
@@ -65,45 +78,49 @@ export function TimeboxBox({
       <View collapsable={false} style={[frame, isDragged && styles.dragged]}>
         <PressableArea
           accessibilityLabel={accessibilityLabel}
-          onPress={isDragged ? undefined : onPress}
+          onPress={isDragged ? undefined : () => onPress(id)}
+          accessibilityHint={[...notes, repeatNote].filter(Boolean).join(', ')}
           style={styles.box}
         >
           <BoxSurface
-            tone={tone}
+            tone={appearance.tone}
             height={frame.height}
             variant={isCurrent ? 'current' : inactiveVariant}
             {...overlays}
           />
-          <BoxContent
-            title={title}
-            detail={detail}
-            icon={icon}
-            tone={tone}
-            width={frame.width}
-            height={frame.height}
-            isPriority={isPriority}
-            isChecked={isChecked}
-            isMuted={status === 'missed'}
-            hasTrailingControl={hasCheck}
-          />
-          {isTouchSized && status !== 'done' && (
-            <View style={[styles.grip, { backgroundColor: colors[tone].base }]} />
-          )}
+          <PinnedRow frame={frame}>
+            <BoxContent
+              {...appearance}
+              detail={[detail, ...notes].join(' · ')}
+              repeatNote={repeatNote}
+              width={frame.width}
+              height={frame.height}
+              hasNowLine={overlays.elapsedHeight !== null}
+              isChecked={isChecked}
+              isMuted={status === 'missed'}
+              hasTrailingControl={hasCheck}
+            />
+          </PinnedRow>
+          {isResizable && status !== 'done' && <View style={[styles.grip, { backgroundColor: color }]} />}
         </PressableArea>
         {hasCheck && (
-          <View style={[styles.check, { height: getRowHeight(frame.height, scale) }]}>
-            <CheckCircle isChecked={isChecked} accessibilityLabel={`Done: ${title}`} onToggle={onToggle} />
-          </View>
+          <PinnedControl frame={frame}>
+            <CheckCircle
+              isChecked={isChecked}
+              accessibilityLabel={`Done: ${title}`}
+              color={color}
+              onToggle={() => onToggle(entry)}
+            />
+          </PinnedControl>
         )}
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { flex: 1 },
   dragged: { opacity: 0.3 },
-  check: { position: 'absolute', top: 0, right: 0, justifyContent: 'center' },
   grip: {
     position: 'absolute',
     bottom: 3,
@@ -111,6 +128,6 @@ const styles = StyleSheet.create({
     width: 24,
     height: 3,
     borderRadius: radii.pill,
-    opacity: 0.3,
+    opacity: 0.2,
   },
 });

@@ -5,13 +5,12 @@ import { createRequiredContext } from '@/context/createRequiredContext';
 import type { Instant } from '@/contracts/records';
 import type { DragMode, DragOrigin } from '@/domain/timeline/dragGeometry';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
-import type { ToneName } from '@/theme';
+
+import type { BoxAppearance } from '../boxes/itemAppearance';
 
 /** A timebox, or a task from the tray, whose range then starts at minute 0. Worklets copy it: keep it plain. */
-export interface DragSubject extends MinuteRange {
+export interface DragSubject extends MinuteRange, BoxAppearance {
   id: string;
-  title: string;
-  tone: ToneName;
 }
 
 /** The drag as React sees it. It changes when the snapped time does, never on each frame. */
@@ -28,7 +27,7 @@ export interface DragSession extends DragOrigin {
   id: string;
   /** `settling` is the short animation from the finger to the snapped time. */
   phase: 'dragging' | 'settling' | 'ended';
-  /** The point of the scrolling content that the finger holds. */
+  /** The point of the linear grid that the finger holds. */
   originContentY: number;
   /** Converts a gesture's `absoluteY`. */
   viewportTop: number;
@@ -42,6 +41,9 @@ export interface DragValues {
   session: SharedValue<DragSession>;
   settleProgress: SharedValue<number>;
   scrollY: SharedValue<number>;
+  /** The offset of the linear grid: `scrollY`, or that of the UnfoldedGrid over a folded timeline. */
+  gridScrollY: SharedValue<number>;
+  isFolded: boolean;
   /** The height of the viewport above the dock. */
   visibleHeight: SharedValue<number>;
   minuteHeight: number;

@@ -3,14 +3,13 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
-import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { BoxContent } from '../boxes/BoxContent';
 import { getBoxRadius } from '../boxes/BoxSurface';
-import { BOX_GAP, getMinuteY } from '../slotFrame';
+import { BOX_GAP, getGridY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';
 import { getPreviewRange } from './dragRanges';
@@ -30,13 +29,13 @@ export function DragPreview(): ReactElement | null {
       height: (endMinute - startMinute) * minuteHeight - BOX_GAP,
       transform: [
         { translateX: offsetFraction * spacing.sm },
-        { translateY: getMinuteY(startMinute, minuteHeight) + BOX_GAP / 2 - values.scrollY.get() },
+        { translateY: getGridY(startMinute, minuteHeight) + BOX_GAP / 2 - values.gridScrollY.get() },
       ],
     };
   });
   if (!subject) return null;
 
-  const { title, tone } = subject;
+  const { title, icon, tone, isPriority } = subject;
   const { startMinute, endMinute } = snappedRange ?? subject;
   const height = (endMinute - startMinute) * minuteHeight - BOX_GAP;
   const frameStyle = {
@@ -52,11 +51,11 @@ export function DragPreview(): ReactElement | null {
       <BoxContent
         title={title}
         detail={snappedRange ? formatMinuteRange(snappedRange, is24HourClock) : unsnappedDetail}
-        icon={getTaskAppearance({ title }).icon}
+        icon={icon}
         tone={tone}
         width={columnWidth}
         height={height}
-        isPriority={tone === 'priority'}
+        isPriority={isPriority}
       />
     </Animated.View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { BoxSurface } from '../boxes/BoxSurface';
-import { getMinuteY } from '../slotFrame';
+import { getGridY } from '../slotFrame';
 import { TimeMarker } from '../TimeMarker';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';
@@ -19,7 +19,7 @@ export function DropOutline(): ReactElement | null {
     if (!range) return { opacity: 0 };
     return {
       opacity: 1,
-      top: getMinuteY(range.startMinute, minuteHeight),
+      top: getGridY(range.startMinute, minuteHeight),
       height: (range.endMinute - range.startMinute) * minuteHeight,
     };
   });

@@ -3,10 +3,10 @@ import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import type { DragValues } from './DragContext';
 
-function getDeltaMinutes({ session, scrollY, minuteHeight }: DragValues): number {
+function getDeltaMinutes({ session, gridScrollY, minuteHeight }: DragValues): number {
   'worklet';
   const { pointerY, originContentY } = session.get();
-  return (pointerY + scrollY.get() - originContentY) / minuteHeight;
+  return (pointerY + gridScrollY.get() - originContentY) / minuteHeight;
 }
 
 /** Null while a task from the tray is over the tray, where a drop cancels. */

@@ -5,7 +5,7 @@ import { scrollTo, useFrameCallback, type AnimatedRef } from 'react-native-reani
 import { getAutoScrollSpeed } from '@/domain/timeline/dragGeometry';
 import { clamp } from '@/utils/clamp';
 
-import { getMinuteY } from '../slotFrame';
+import { getGridY } from '../slotFrame';
 import { GRID_PADDING } from '../useTimelineMetrics';
 import type { DragController } from './DragContext';
 
@@ -19,8 +19,8 @@ export function useAutoScroll(
   scrollRef: AnimatedRef<Animated.ScrollView>,
   { values, store }: DragController,
 ): void {
-  const { session, scrollY, visibleHeight, minuteHeight, axisEndMinute } = values;
-  const contentHeight = getMinuteY(axisEndMinute, minuteHeight) + GRID_PADDING;
+  const { session, gridScrollY, isFolded, visibleHeight, minuteHeight, axisEndMinute } = values;
+  const contentHeight = getGridY(axisEndMinute, minuteHeight) + GRID_PADDING;
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const { phase, mode, pointerY, minPointerY, maxPointerY } = session.get();
@@ -30,9 +30,15 @@ export function useAutoScroll(
     const approachDistance = speed < 0 ? maxPointerY - pointerY : pointerY - minPointerY;
     if (speed === 0 || approachDistance < MIN_APPROACH_DISTANCE) return;
     const distance = speed * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
-    const nextScrollY = clamp(scrollY.get() + distance, 0, contentHeight - height);
-    scrollY.set(nextScrollY);
-    scrollTo(scrollRef, 0, nextScrollY, false);
+    // An unfolded grid can start beyond either end of the day, and must not jump back.
+    const scrollY = gridScrollY.get();
+    const nextScrollY = clamp(
+      scrollY + distance,
+      Math.min(scrollY, 0),
+      Math.max(scrollY, contentHeight - height),
+    );
+    gridScrollY.set(nextScrollY);
+    if (!isFolded) scrollTo(scrollRef, 0, nextScrollY, false);
   }, false);
 
   useEffect(

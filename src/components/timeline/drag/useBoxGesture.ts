@@ -2,7 +2,7 @@ import type { PanGesture } from 'react-native-gesture-handler';
 
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
-import type { Frame } from '../slotFrame';
+import { BOX_GAP, getGridY, type Frame } from '../slotFrame';
 import { useDragController, type DragSubject } from './DragContext';
 import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from './useDragGesture';
 
@@ -19,15 +19,21 @@ export function useBoxGesture(
   subject: DragSubject,
   { frame, isResizable, onDrop }: BoxGestureOptions,
 ): PanGesture {
-  const { scrollY } = useDragController().values;
+  const { scrollY, isFolded, minuteHeight, axisEndMinute } = useDragController().values;
   const { top, height } = frame;
   const resizeZoneTop = height - Math.min(MAX_RESIZE_ZONE_HEIGHT, height / 3);
+  const gridTop = getGridY(Math.max(subject.startMinute, 0), minuteHeight) + BOX_GAP / 2;
+  const gridBottom = getGridY(Math.min(subject.endMinute, axisEndMinute), minuteHeight) - BOX_GAP / 2;
 
   function getDragOrigin(touchY: number): DragOrigin {
     'worklet';
-    const originContentY = top + touchY;
+    const pointerY = top + touchY - scrollY.get();
     const mode = isResizable && touchY >= resizeZoneTop ? 'resize' : 'move';
-    return { mode, originContentY, pointerY: originContentY - scrollY.get() };
+    if (!isFolded) return { mode, pointerY, originContentY: top + touchY };
+    // The box changes its height as it unfolds, so the finger keeps its distance from the edge that it drags.
+    const originContentY =
+      mode === 'resize' ? gridBottom - (height - touchY) : Math.min(gridTop + touchY, gridBottom);
+    return { mode, pointerY, originContentY };
   }
 
   const createGesture = useDragGesture(subject, { getDragOrigin, onDrop });

@@ -1,14 +1,10 @@
 import { useMemo, useState } from 'react';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedReaction, useSharedValue, type AnimatedRef } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
 
-import type { Instant } from '@/contracts/records';
-import { getAxisMinute, type MinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
+import type { MinuteRange, TimeAxis } from '@/domain/timeline/timeAxis';
 
-import { BOX_ROW_HEIGHT } from '../boxes/BoxContent';
-import { getMinuteY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { NO_DRAG, type DragController, type DragSession } from './DragContext';
 import { getDropRange } from './dragRanges';
@@ -28,18 +24,30 @@ const ENDED_SESSION: DragSession = {
 
 export function useCreateDragController(
   axis: TimeAxis,
-  scrollRef: AnimatedRef<Animated.ScrollView>,
+  isFolded: boolean,
+  revealInstant: DragController['revealInstant'],
 ): DragController {
   const { minuteHeight } = useTimelineMetrics();
   const [store] = useState(() => createStore(() => NO_DRAG));
   const session = useSharedValue(ENDED_SESSION);
   const settleProgress = useSharedValue(0);
   const scrollY = useSharedValue(0);
+  const unfoldedScrollY = useSharedValue(0);
+  const gridScrollY = isFolded ? unfoldedScrollY : scrollY;
   const visibleHeight = useSharedValue(0);
   const axisEndMinute = axis.endMinute;
   const values = useMemo(
-    () => ({ session, settleProgress, scrollY, visibleHeight, minuteHeight, axisEndMinute }),
-    [session, settleProgress, scrollY, visibleHeight, minuteHeight, axisEndMinute],
+    () => ({
+      session,
+      settleProgress,
+      scrollY,
+      gridScrollY,
+      isFolded,
+      visibleHeight,
+      minuteHeight,
+      axisEndMinute,
+    }),
+    [session, settleProgress, scrollY, gridScrollY, isFolded, visibleHeight, minuteHeight, axisEndMinute],
   );
 
   function setSnappedRange(snappedRange: MinuteRange | null): void {
@@ -57,14 +65,5 @@ export function useCreateDragController(
     [values],
   );
 
-  return useMemo(() => {
-    function revealInstant(instant: Instant): void {
-      const y = getMinuteY(getAxisMinute(axis, instant), minuteHeight);
-      const viewportY = y - scrollY.get();
-      const height = visibleHeight.get();
-      if (viewportY >= 0 && viewportY <= height - BOX_ROW_HEIGHT) return;
-      scrollRef.current?.scrollTo({ y: Math.max(0, y - height / 4) });
-    }
-    return { values, store, revealInstant };
-  }, [values, store, axis, minuteHeight, scrollY, visibleHeight, scrollRef]);
+  return useMemo(() => ({ values, store, revealInstant }), [values, store, revealInstant]);
 }

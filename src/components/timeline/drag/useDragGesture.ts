@@ -33,7 +33,7 @@ export function useDragGesture(
   { getDragOrigin, onDrop }: DragOptions,
 ): () => PanGesture {
   const { values, store } = useDragController();
-  const { session, settleProgress } = values;
+  const { session, settleProgress, gridScrollY, isFolded } = values;
   const toastStore = useToastStore();
   const { id, startMinute, endMinute } = subject;
 
@@ -65,6 +65,7 @@ export function useDragGesture(
         if (session.get().phase !== 'ended') return;
         const origin = getDragOrigin(y);
         const { pointerY } = origin;
+        if (isFolded) gridScrollY.set(origin.originContentY - pointerY);
         settleProgress.set(0);
         session.set({
           ...origin,

@@ -6,7 +6,6 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
 import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 export function PlannedTime({
@@ -14,18 +13,21 @@ export function PlannedTime({
 }: {
   schedule: DaySchedule;
 }): ReactElement {
-  const isNarrowWindow = useIsNarrowWindow();
-  const plannedMin = sumPlannedMinutes(entries, axis);
+  const plannedMinutes = sumPlannedMinutes(entries, axis);
   const freeMinutes = sumDurationMinutes(freeWindows);
   return (
     <View style={styles.summary}>
       <Typography variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {formatDuration(plannedMin)} planned{isNarrowWindow ? '\n' : ' · '}
-        {formatDuration(freeMinutes)} free
+        {formatDuration(plannedMinutes)} planned · {formatDuration(freeMinutes)} free
       </Typography>
-      <ProgressBar fraction={plannedMin / Math.max(plannedMin + freeMinutes, 1)} />
+      <View style={styles.bar}>
+        <ProgressBar fraction={plannedMinutes / Math.max(plannedMinutes + freeMinutes, 1)} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1, gap: spacing.xs + 2 } });
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bar: { flex: 1 },
+});

@@ -1,42 +1,49 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useDragController } from '@/components/timeline/drag/DragContext';
 import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { useOverlapGuard } from '@/components/timeline/sheets/useOverlapGuard';
+import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
-import { TrayChip } from './TrayChip';
+import { TrayCard } from './TrayCard';
 
 interface TaskTrayProps {
   schedule: DaySchedule;
   tasks: readonly Task[];
   priorityTaskIds: readonly string[];
+  /** Shown while a task is left to place. */
+  arrangeButton: ReactNode;
   onFinish: () => void;
 }
 
 function describeTray(taskCount: number, hasTimeboxes: boolean): { title: string; hint: string } {
-  if (taskCount > 0)
-    return { title: `${taskCount} left to place`, hint: 'Drag one up, or tap to pick a time' };
+  if (taskCount > 0) return { title: `${taskCount} left to place`, hint: 'Tap a time, or drag' };
   if (hasTimeboxes)
     return { title: 'Everything has a time', hint: 'Hold a timebox to move it, or its edge to resize' };
   return { title: 'No tasks to place', hint: 'Tap a free time to add one' };
 }
 
-export function TaskTray({ schedule, tasks, priorityTaskIds, onFinish }: TaskTrayProps): ReactElement {
+export function TaskTray({
+  schedule,
+  tasks,
+  priorityTaskIds,
+  arrangeButton,
+  onFinish,
+}: TaskTrayProps): ReactElement {
   const edits = useTimeboxEdits();
   const { revealInstant } = useDragController();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
-  const [chipTop, setChipTop] = useState(0);
-  const isSingleRow = useIsShortWindow() && tasks.length > 0;
+  const [cardTop, setCardTop] = useState(0);
+  const suggestedIntervals = useSuggestedIntervals(schedule, tasks);
   const { title, hint } = describeTray(
     tasks.length,
     schedule.entries.some(({ kind }) => kind === 'timebox'),
@@ -47,40 +54,39 @@ export function TaskTray({ schedule, tasks, priorityTaskIds, onFinish }: TaskTra
     requestPlacement({ title: task.title, interval, save: () => edits.placeTask(task, interval) });
   }
 
-  const finishButton = (
-    <Button label="Finish" accessibilityLabel="Next: Finish" size="small" onPress={onFinish} />
-  );
   return (
-    <Card isFloating style={[styles.tray, isSingleRow && styles.singleRowTray]}>
-      {!isSingleRow && (
-        <View style={styles.header}>
-          <View aria-live="polite" style={styles.text}>
-            <TimelineText variant="bodyStrong">{title}</TimelineText>
-            <TimelineText variant="caption" tone="secondary" numberOfLines={2}>
-              {hint}
-            </TimelineText>
-          </View>
-          {finishButton}
+    <Card isFloating style={styles.tray}>
+      <View style={styles.header}>
+        <View aria-live="polite" style={styles.text}>
+          <TimelineText variant="calloutStrong" adjustsFontSizeToFit>
+            {title}
+          </TimelineText>
+          <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
+            {hint}
+          </TimelineText>
         </View>
-      )}
+        {tasks.length > 0 && arrangeButton}
+        <Button label="Finish" accessibilityLabel="Next: Finish" size="small" onPress={onFinish} />
+      </View>
       {tasks.length > 0 && (
-        <View onLayout={({ nativeEvent }) => setChipTop(nativeEvent.layout.y)} style={styles.chipRow}>
+        <View onLayout={({ nativeEvent }) => setCardTop(nativeEvent.layout.y)}>
           <FlatList
             horizontal
             data={tasks}
             showsHorizontalScrollIndicator={false}
-            contentContainerStyle={[styles.chips, isSingleRow && styles.singleRowChips]}
+            contentContainerStyle={styles.cards}
             renderItem={({ item: task }) => (
-              <TrayChip
+              <TrayCard
                 task={task}
+                date={schedule.axis.date}
                 isPriority={priorityTaskIds.includes(task.id)}
-                top={chipTop}
+                suggestedInterval={suggestedIntervals[task.id]}
+                top={cardTop}
                 onPress={() => setPickedTask(task)}
                 onDrop={(range) => dropTask(task, range)}
               />
             )}
           />
-          {isSingleRow && finishButton}
         </View>
       )}
       {overlapSheet}
@@ -97,11 +103,14 @@ export function TaskTray({ schedule, tasks, priorityTaskIds, onFinish }: TaskTra
 }
 
 const styles = StyleSheet.create({
-  tray: { paddingHorizontal: 0, paddingVertical: spacing.md },
-  singleRowTray: { paddingVertical: 0, paddingRight: spacing.sm, paddingBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  tray: { gap: spacing.sm, marginHorizontal: -spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
   text: { flex: 1 },
-  chipRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  singleRowChips: { paddingHorizontal: spacing.sm },
+  cards: { gap: spacing.xs + 2, paddingHorizontal: spacing.sm },
 });

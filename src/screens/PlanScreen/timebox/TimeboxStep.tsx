@@ -7,17 +7,16 @@ import type { ProposedTimebox } from '@/components/timeline/boxes/ProposalBox';
 import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
 import { Timeline } from '@/components/timeline/Timeline';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
-import { Button } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { formatCount } from '@/domain/text/formatCount';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
 
 import { useAiArrange, type ArrangeProposal } from './useAiArrange';
+import { ArrangeButton } from './ArrangeButton';
 import { CalendarPrompt } from './CalendarPrompt';
 import { PlannedTime } from './PlannedTime';
 import { TaskTray } from './TaskTray';
@@ -41,20 +40,16 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const unplacedTasks = useUnplacedTasks(date);
   const priorityTaskIds =
     useDayRecords([date], (records) => getPriorityTaskIds(records.listByDate('task', date))) ?? [];
-  const isPro = useIsPro();
   const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(schedule);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
 
-  const proposedTimeboxes = (proposal?.placements ?? []).map(({ taskId, start, end }): ProposedTimebox => ({
-    kind: 'proposal',
-    id: taskId,
-    title: unplacedTasks.find(({ id }) => id === taskId)?.title ?? '',
-    start,
-    end,
-    isPriority: priorityTaskIds.includes(taskId),
-  }));
+  const proposedTimeboxes = (proposal?.placements ?? []).map(({ taskId, start, end }): ProposedTimebox => {
+    const task = unplacedTasks.find(({ id }) => id === taskId);
+    const isPriority = priorityTaskIds.includes(taskId);
+    return { kind: 'proposal', id: taskId, title: task?.title ?? '', task, start, end, isPriority };
+  });
 
   const dock = proposal ? (
     <ProposalBar
@@ -71,25 +66,19 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
       onReject={rejectProposal}
     />
   ) : (
-    <TaskTray schedule={schedule} tasks={unplacedTasks} priorityTaskIds={priorityTaskIds} onFinish={onNext} />
+    <TaskTray
+      schedule={schedule}
+      tasks={unplacedTasks}
+      priorityTaskIds={priorityTaskIds}
+      arrangeButton={<ArrangeButton isLoading={isArranging} onPress={arrangeTasks} />}
+      onFinish={onNext}
+    />
   );
 
   return (
     <View style={styles.step}>
       <View style={styles.top}>
-        <View style={styles.summary}>
-          <PlannedTime schedule={schedule} />
-          <Button
-            label="AI arrange"
-            accessibilityLabel={isPro ? 'AI arrange' : 'AI arrange, Pro'}
-            icon={isPro ? 'sparkles' : 'lock-closed'}
-            variant="surface"
-            size="small"
-            isLoading={isArranging}
-            isDisabled={proposal !== null}
-            onPress={arrangeTasks}
-          />
-        </View>
+        <PlannedTime schedule={schedule} />
         {!proposal && (schedule.calendarStatus === 'failed' ? <CalendarErrorBanner /> : <CalendarPrompt />)}
       </View>
       <Timeline
@@ -114,6 +103,5 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
 
 const styles = StyleSheet.create({
   step: { flex: 1 },
-  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

@@ -10,15 +10,15 @@ const ORIGIN_OFFSET = 8;
 const ACTIVATION_DISTANCE = 10;
 
 interface TrayGestureOptions {
-  /** The distance from the top of the dock to the top of the chip. */
-  chipTop: number;
+  /** The distance from the top of the dock to the top of the card. */
+  cardTop: number;
   onDrop: (range: MinuteRange) => void;
 }
 
 /** A task leaves the tray after a long press or an upward pull. A sideways swipe scrolls the tray. */
 export function useTrayGesture(
   subject: DragSubject,
-  { chipTop, onDrop }: TrayGestureOptions,
+  { cardTop, onDrop }: TrayGestureOptions,
 ): ComposedGesture {
   const { visibleHeight } = useDragController().values;
 
@@ -27,7 +27,7 @@ export function useTrayGesture(
     return {
       mode: 'place',
       originContentY: GRID_PADDING + ORIGIN_OFFSET,
-      pointerY: visibleHeight.get() + chipTop + touchY,
+      pointerY: visibleHeight.get() + cardTop + touchY,
     };
   }
 

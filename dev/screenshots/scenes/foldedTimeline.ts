@@ -1,0 +1,40 @@
+import type { Page } from 'playwright-core';
+
+import type { PreviewDay } from '../../playwright/PreviewOptions';
+import type { SampleRecord } from '../../seed/SampleRecord';
+import type { Scene } from '../Scene';
+
+function createLongTaskRecords({ today, now, toInstant }: PreviewDay): SampleRecord[] {
+  const task = { date: today, order: 0, status: 'open', createdAt: now } as const;
+  const timebox = { source: 'manual', status: 'planned', isFixed: false } as const;
+  return [
+    {
+      type: 'task',
+      id: 'essay',
+      fields: { ...task, title: 'History essay', estimateMin: 600, dueDate: '2026-10-28', priority: 1 },
+    },
+    {
+      type: 'timebox',
+      id: 'essay-box',
+      fields: { ...timebox, taskId: 'essay', start: toInstant('08:00'), end: toInstant('16:00') },
+    },
+  ];
+}
+
+/** Leaves the mouse button down, so that the image shows the drag in progress. */
+async function startTimeboxDrag(page: Page): Promise<void> {
+  await page.getByText('Research seminar', { exact: true }).waitFor();
+  await page.getByLabel(/^Write thesis intro, \d/).hover({ position: { x: 120, y: 24 } });
+  await page.mouse.down();
+  await page.getByTestId('drag-preview').waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'folded-dragging',
+    hasHistory: true,
+    localStorage: { 'permission.calendar': 'granted' },
+    prepare: startTimeboxDrag,
+  },
+  { name: 'folded-tall-box', time: '14:20', createRecords: createLongTaskRecords, isMain: true },
+];

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { MIN_TOUCH_SIZE } from '@/theme';
+import { clamp } from '@/utils/clamp';
+
+import { useDragController } from '../drag/DragContext';
+import type { Frame } from '../slotFrame';
+import { useTimelineMetrics } from '../useTimelineMetrics';
+import { getRowHeight } from './BoxContent';
+
+/** The height of a row with a title of two lines. */
+const MAX_ROW_HEIGHT = 74;
+
+interface PinnedRowProps {
+  frame: Frame;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function ScrollFollower({
+  frame: { top },
+  maxOffset,
+  style,
+  children,
+}: PinnedRowProps & { maxOffset: number }): ReactElement {
+  const { scrollY } = useDragController().values;
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clamp(scrollY.get() - top, 0, maxOffset) }],
+  }));
+  return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
+}
+
+/** Keeps `children` in view while the top of a tall box scrolls out. A short box runs no worklet. */
+export function PinnedRow(props: PinnedRowProps): ReactElement {
+  const maxOffset = props.frame.height - MAX_ROW_HEIGHT * useTimelineMetrics().scale;
+  if (maxOffset <= 0) return <View style={props.style}>{props.children}</View>;
+  return <ScrollFollower {...props} maxOffset={maxOffset} />;
+}
+
+/** The control at the right edge of a box, level with its title. */
+export function PinnedControl({ frame, children }: Omit<PinnedRowProps, 'style'>): ReactElement {
+  const height = getRowHeight(frame.height, useTimelineMetrics().scale);
+  return (
+    <PinnedRow frame={frame} style={[styles.control, { height }]}>
+      {children}
+    </PinnedRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,111 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useIs24HourClock } from '@/context/TimeContext';
+import { formatMinuteRange } from '@/domain/timeline/formatting';
+import type { Slot } from '@/domain/timeline/layout';
+
+import { BoxContent } from '../boxes/BoxContent';
+import { BoxSurface } from '../boxes/BoxSurface';
+import { getItemAppearance } from '../boxes/itemAppearance';
+import { HourLines } from '../HourLines';
+import { NowLine } from '../NowLine';
+import { getGridFrame, getGridY } from '../slotFrame';
+import { usePanelColor } from '../usePanelColor';
+import type { TimelineItem, TimelineLayout } from '../useTimelineLayout';
+import { useTimelineMetrics } from '../useTimelineMetrics';
+import { useDragController } from './DragContext';
+import { DropOutline } from './DropOutline';
+
+const UNFOLD_DURATION_MS = 220;
+
+interface UnfoldedGridProps {
+  layout: TimelineLayout;
+  nowMinute: number | null;
+}
+
+interface UnfoldedBoxProps {
+  item: TimelineItem;
+  slot: Slot;
+  foldedTop: number;
+  unfoldProgress: SharedValue<number>;
+}
+
+/** Slides from its position on the folded axis to its position on the grid. */
+function UnfoldedBox({ item, slot, foldedTop, unfoldProgress }: UnfoldedBoxProps): ReactElement {
+  const { scrollY, gridScrollY } = useDragController().values;
+  const frame = getGridFrame(slot, useTimelineMetrics());
+  const { top, width, height } = frame;
+  const appearance = getItemAppearance(item);
+  const offsetStyle = useAnimatedStyle(() => {
+    const distance = foldedTop - scrollY.get() - (top - gridScrollY.get());
+    return { transform: [{ translateY: distance * (1 - unfoldProgress.get()) }] };
+  });
+  const isEvent = item.kind === 'event';
+  return (
+    <Animated.View style={[frame, offsetStyle]}>
+      <BoxSurface tone={appearance.tone} height={height} variant={isEvent ? 'event' : 'filled'} />
+      <BoxContent
+        {...appearance}
+        detail={formatMinuteRange(slot, useIs24HourClock())}
+        width={width}
+        height={height}
+        isBadgeTinted={isEvent}
+      />
+    </Animated.View>
+  );
+}
+
+function GridOverlay({
+  layout,
+  nowMinute,
+  draggedId,
+}: UnfoldedGridProps & { draggedId: string }): ReactElement {
+  const backgroundColor = usePanelColor();
+  const { gridScrollY, minuteHeight, axisEndMinute } = useDragController().values;
+  const unfoldProgress = useSharedValue(0);
+  useEffect(() => unfoldProgress.set(withTiming(1, { duration: UNFOLD_DURATION_MS })), [unfoldProgress]);
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -gridScrollY.get() }] }));
+  return (
+    <Animated.View
+      testID="unfolded-grid"
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor }]}
+    >
+      <Animated.View style={[{ height: getGridY(axisEndMinute, minuteHeight) }, scrollStyle]}>
+        <HourLines endMinute={axisEndMinute} nowMinute={nowMinute} />
+        {nowMinute !== null && <NowLine minute={nowMinute} top={getGridY(nowMinute, minuteHeight)} />}
+        {layout.placedItems
+          .filter(({ item }) => item.id !== draggedId)
+          .map(({ item, slot }) => (
+            <UnfoldedBox
+              key={item.id}
+              item={item}
+              slot={slot}
+              foldedTop={layout.getMinuteY(slot.startMinute)}
+              unfoldProgress={unfoldProgress}
+            />
+          ))}
+        <DropOutline />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+/**
+ * The linear grid that covers a folded timeline during a drag. It scrolls by a transform, so the dragged time
+ * can be under the finger in the first frame, and the view that owns the gesture stays where it is.
+ */
+export function UnfoldedGrid(props: UnfoldedGridProps): ReactElement | null {
+  const draggedId = useStore(useDragController().store, ({ subject }) => subject?.id);
+  return draggedId === undefined ? null : <GridOverlay {...props} draggedId={draggedId} />;
+}
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

@@ -1,0 +1,36 @@
+import { DEFAULT_ESTIMATE_MINUTES } from '@/contracts/limits';
+import { formatDuration } from '@/domain/dates/formatting';
+import { GRID_MINUTES } from '@/domain/scheduling/grid';
+
+import { formatMinute } from './formatting';
+import type { MinuteRange } from './timeAxis';
+
+interface GapContext {
+  workingRange: MinuteRange;
+  isFree: boolean;
+  is24HourClock: boolean;
+}
+
+interface GapDescription {
+  label: string;
+  /** The start that a tap on the gap proposes. */
+  addMinute: number;
+  isOffHours: boolean;
+}
+
+export function describeGap(
+  { startMinute, endMinute }: MinuteRange,
+  { workingRange, isFree, is24HourClock }: GapContext,
+): GapDescription {
+  const addMinute = Math.ceil(startMinute / GRID_MINUTES) * GRID_MINUTES;
+  if (endMinute === workingRange.startMinute) {
+    return {
+      label: `Day starts at ${formatMinute(endMinute, is24HourClock)}`,
+      addMinute: Math.max(addMinute, endMinute - DEFAULT_ESTIMATE_MINUTES),
+      isOffHours: true,
+    };
+  }
+  if (startMinute === workingRange.endMinute) return { label: 'Day ends', addMinute, isOffHours: true };
+  const length = formatDuration(endMinute - startMinute);
+  return { label: isFree ? `${length} free` : length, addMinute, isOffHours: false };
+}
