@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_CAPTURE_LINE_COUNT } from '@/domain/capture/parseCapture';
+import { MAX_CAPTURE_LINE_COUNT } from '@/domain/capture/captureLimits';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 import type { WriteContext } from './WriteContext';

@@ -104,7 +104,13 @@ export function createTasks(
     if (estimateMin) fields.estimateMin = estimateMin;
     if (dueDate) fields.dueDate = dueDate;
     if (label) fields.label = label;
-    if (steps.length > 0) fields.steps = steps.map((stepTitle) => ({ id: createId(), title: stepTitle }));
+    if (steps.length > 0) {
+      fields.steps = steps.map((stepTitle, stepIndex) => ({
+        id: createId(),
+        title: stepTitle,
+        ...(draft.doneStepIndexes?.includes(stepIndex) && { isDone: true }),
+      }));
+    }
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
     if (draft.recurrence && date) {
@@ -114,7 +120,7 @@ export function createTasks(
     }
 
     const duplicate = isDone ? undefined : findOpenTaskByTitle(records, title);
-    return { id, title, date, isStarRefused: isStarred && !priority, duplicate };
+    return { id, title, date, isDone, isStarRefused: isStarred && !priority, duplicate };
   });
   return { addedTasks, undo: records.write(changes) };
 }

@@ -10,14 +10,6 @@ import type { Scene } from '../Scene';
 
 const BRAINSTORM = 'plan?step=brainstorm';
 const PRIORITIZE = 'plan?step=prioritize';
-const PASTED_LIST = [
-  'Errands:',
-  '- [ ] Stamps',
-  '- [x] Bin bags',
-  '- [ ] Ring the vet tomorrow 10m',
-  '  ask about the booster',
-  '- [ ] Collect the parcel',
-].join('\n');
 
 type TaskFields = Partial<RecordFields<'task'>> & { title: string };
 
@@ -99,7 +91,6 @@ async function searchTasks(page: Page, query: string): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'brainstorm-empty', link: BRAINSTORM, isMain: true },
   { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
-  { ...createTextScene('brainstorm-paste', PASTED_LIST), isMain: true },
   createTextScene('brainstorm-refused', 'Task\n'.repeat(1200)),
   { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
   {

@@ -99,7 +99,7 @@ test('keeping every part as text restores the line', () => {
 });
 
 test('markers, line endings and space variants never change the tasks', () => {
-  const marker = fc.constantFrom('', '- ', '* [ ] ', '•\t', '12. ', '☐ ', '\ufeff');
+  const marker = fc.constantFrom('', '- ', '* [ ] ', '•\t', '☐ ', '\ufeff');
   const lineEnding = fc.constantFrom('\n', '\r\n', '\r', '\u2028', '\n\n');
   const space = fc.constantFrom(' ', '  ', '\u00a0', '\u3000', ' \u200b', '\t');
   fc.assert(

@@ -35,7 +35,7 @@ test('sending a paste again after process death at any write stores each task an
   expect(storages.length).toBeGreaterThan(2);
   for (const values of storages) {
     const services = await launchOnStorage(values);
-    await pressControl('Add 70 tasks');
+    await pressControl('Add the list');
     const records = await readStoredRecords(services);
     expect([records.listAll('task').length, records.listAll('timebox').length]).toEqual([70, 1]);
     screen.unmount();

@@ -6,12 +6,11 @@ import { Button, Card, FieldError, getInputDirectionStyle, IconButton, Typograph
 import type { LocalDate } from '@/contracts/records';
 import { describeLimitError } from '@/domain/capture/captureMessages';
 import { summarizeConflicts } from '@/domain/capture/draftSchedule';
-import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useInputColors } from '@/hooks/layout/useInputColors';
 import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
-import { PastePreview } from './PastePreview';
+import { PastePreview } from './paste/PastePreview';
 import { ShorthandChips } from './ShorthandChips';
 import { useCapture } from './useCapture';
 
@@ -34,12 +33,18 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
   const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { text, capture, hint, conflicts, ...actions } = useCapture({ listDate, onAdded });
+  const {
+    text,
+    capture,
+    hint,
+    conflicts,
+    listDate: chosenDate,
+    ...actions
+  } = useCapture({ viewedDate: listDate, onAdded });
 
-  const { drafts, draftParts, skippedHeadings, limitError } = capture;
-  const hasPreview = drafts.length > 1 || skippedHeadings.length > 0 || drafts[0]?.notes !== undefined;
-  const parts = hasPreview ? [] : (draftParts[0] ?? []);
-  const isHintVisible = hint !== null && !hasPreview && !limitError && parts.length === 0;
+  const { drafts, draftParts, isList, limitError } = capture;
+  const parts = isList ? [] : (draftParts[0] ?? []);
+  const isHintVisible = hint !== null && !isList && !limitError && parts.length === 0;
   const visibleLineCount = drafts.length > 1 ? PASTE_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
   const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
@@ -52,12 +57,22 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
 
   function togglePart(id: string): void {
     actions.togglePart(id);
-    if (!hasPreview) inputRef.current?.focus();
+    if (!isList) inputRef.current?.focus();
   }
 
   return (
     <Card isFloating style={[styles.card, isFocused && styles.focusedCard, limitError && styles.refusedCard]}>
-      {hasPreview && <PastePreview capture={capture} onTogglePart={togglePart} onClear={actions.clearText} />}
+      <PastePreview
+        text={text}
+        capture={capture}
+        viewedDate={listDate}
+        listDate={chosenDate}
+        onChooseList={actions.chooseList}
+        onChooseRole={actions.chooseHeadingRole}
+        onTogglePart={togglePart}
+        onSubmit={actions.submitText}
+        onClear={actions.clearText}
+      />
       {limitError && (
         <View style={styles.limitError}>
           <FieldError message={describeLimitError(limitError)} style={styles.refusalText} />
@@ -85,7 +100,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
         <IconButton
           icon="arrow-up"
           variant="solid"
-          accessibilityLabel={drafts.length > 1 ? `Add ${formatCount(drafts.length, 'task')}` : 'Add task'}
+          accessibilityLabel={isList ? 'Add the list' : 'Add task'}
           isDisabled={drafts.length === 0}
           onPress={() => {
             inputRef.current?.focus();

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useToday } from '@/context/TimeContext';
@@ -6,6 +6,7 @@ import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeAddedTasks } from '@/domain/capture/captureMessages';
 import { listTimeConflicts, listTimedDates, type TimeConflict } from '@/domain/capture/draftSchedule';
+import type { HeadingRole } from '@/domain/capture/headingRoles';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -13,46 +14,67 @@ import { isCapturedTimebox, listCaptureTaskIds } from '@/repositories/captureIds
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/captureText';
 
+import { usePasteChoices } from './paste/usePasteChoices';
 import { useCaptureHint } from './useCaptureHint';
 import { useCaptureOptions } from './useCaptureOptions';
 import { useCaptureText } from './useCaptureText';
 import { useListBusyIntervals } from './useListBusyIntervals';
 
 interface UseCaptureOptions {
-  listDate: LocalDate | null;
-  /** Called when the list of `listDate` has received a task. */
+  /** The list in view. Null is Later. */
+  viewedDate: LocalDate | null;
+  /** Called when the list of `viewedDate` has received a task. */
   onAdded: () => void;
 }
 
 interface CaptureState {
   text: string;
   capture: Capture;
+  /** The list that receives the tasks with no day. */
+  listDate: LocalDate | null;
   hint: string | null;
   /** Not empty while the user is asked about an overlap. */
   conflicts: TimeConflict[];
   changeText: (text: string) => void;
   clearText: () => void;
   togglePart: (id: string) => void;
+  chooseList: (listDate: LocalDate | null) => void;
+  chooseHeadingRole: (headingId: string, role: HeadingRole) => void;
   submitText: () => void;
   dismissConflicts: () => void;
   addTasksWithOverlap: () => void;
   addTasksWithoutConflictingTimes: () => void;
 }
 
-export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureState {
+export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureState {
   const context = useWriteContext();
   const today = useToday();
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
   const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
-  const { options, togglePart, pruneChoices } = useCaptureOptions(listDate);
+  const [pasteChoices, setPasteChoices] = usePasteChoices();
+  const chosenDate = pasteChoices?.listDate;
+  // A choice made before midnight can name a day that is over.
+  const listDate =
+    chosenDate === undefined || (chosenDate !== null && chosenDate < today) ? viewedDate : chosenDate;
+  const { options, togglePart, pruneChoices } = useCaptureOptions(listDate, pasteChoices?.headingRoles);
   const { hint, updateHint, clearDuplicateHint } = useCaptureHint();
   const [conflicts, setConflicts] = useState<TimeConflict[]>([]);
   const capture = useMemo(() => parseCapture(text, options), [text, options]);
   const listBusyIntervals = useListBusyIntervals(listTimedDates(capture.drafts, listDate ?? today));
 
+  useLayoutEffect(() => {
+    if (!capture.isList && pasteChoices) setPasteChoices(null);
+  }, [capture.isList, pasteChoices, setPasteChoices]);
+
+  function restoreText(removedText: string): void {
+    appendCaptureText(context.localValues, removedText);
+    setPasteChoices(pasteChoices);
+  }
+
   function addTasks(extraLiteralIds: readonly string[] = []): void {
-    const { drafts, draftParts } = parseCapture(getText(), {
+    const submittedText = getText();
+    const { drafts, draftParts, isList } = parseCapture(submittedText, {
       ...options,
       literalIds: [...(options.literalIds ?? []), ...extraLiteralIds],
     });
@@ -67,10 +89,16 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
       draftParts.flat().some((part) => !part.isSuggestion),
     );
 
-    const message = describeAddedTasks(addedTasks, listDate, today);
-    if (message) showUndoToast(message, undo);
-    else AccessibilityInfo.announceForAccessibility(`Added ${formatTaskNames(addedTasks)}`);
-    if (addedTasks.some((task) => task.date === listDate)) onAdded();
+    const message = describeAddedTasks(addedTasks, { drafts, isList }, viewedDate, today);
+    if (message) {
+      showUndoToast(message, () => {
+        undo();
+        restoreText(submittedText);
+      });
+    } else {
+      AccessibilityInfo.announceForAccessibility(`Added ${formatTaskNames(addedTasks)}`);
+    }
+    if (addedTasks.some((task) => task.date === viewedDate)) onAdded();
   }
 
   function submitText(): void {
@@ -94,17 +122,21 @@ export function useCapture({ listDate, onAdded }: UseCaptureOptions): CaptureSta
   function clearText(): void {
     setText('');
     pruneChoices('');
-    showUndoToast('Cleared the text', () => appendCaptureText(context.localValues, text));
+    showUndoToast('Cleared the text', () => restoreText(text));
   }
 
   return {
     text,
     capture,
+    listDate,
     hint,
     conflicts,
     changeText,
     clearText,
     togglePart: (id) => togglePart(id, capture),
+    chooseList: (date) => setPasteChoices({ ...pasteChoices, listDate: date }),
+    chooseHeadingRole: (id, role) =>
+      setPasteChoices({ ...pasteChoices, headingRoles: { ...pasteChoices?.headingRoles, [id]: role } }),
     submitText,
     dismissConflicts: () => setConflicts([]),
     addTasksWithOverlap: () => addTasks(),

@@ -28,7 +28,10 @@ interface CaptureOptionsState {
 }
 
 /** The parser's options: the phone's time and locale, and the chips that the user tapped. */
-export function useCaptureOptions(listDate: LocalDate | null): CaptureOptionsState {
+export function useCaptureOptions(
+  listDate: LocalDate | null,
+  headingRoles: CaptureOptions['headingRoles'],
+): CaptureOptionsState {
   const { clock } = useServices();
   const today = useToday();
   const timeOfDay = getLocalTime(useNow(), useTimeZone());
@@ -44,8 +47,9 @@ export function useCaptureOptions(listDate: LocalDate | null): CaptureOptionsSta
       listDate,
       literalIds,
       acceptedIds,
+      headingRoles,
     }),
-    [today, timeOfDay, workingHours, clock, listDate, literalIds, acceptedIds],
+    [today, timeOfDay, workingHours, clock, listDate, literalIds, acceptedIds, headingRoles],
   );
 
   function togglePart(id: string, { draftParts }: Capture): void {
@@ -57,12 +61,12 @@ export function useCaptureOptions(listDate: LocalDate | null): CaptureOptionsSta
 
   function pruneChoices(text: string): void {
     if (literalIds.length + acceptedIds.length === 0) return;
-    const { draftParts, skippedHeadings } = parseCapture(text, {
+    const { draftParts } = parseCapture(text, {
       ...options,
       literalIds: [],
       acceptedIds: [],
     });
-    const currentIds = new Set([...draftParts.flat(), ...skippedHeadings].map(({ id }) => id));
+    const currentIds = new Set(draftParts.flat().map(({ id }) => id));
     const isCurrent = (id: string): boolean => currentIds.has(getPhraseId(id));
     if (!literalIds.every(isCurrent)) setLiteralIds(literalIds.filter(isCurrent));
     if (!acceptedIds.every(isCurrent)) setAcceptedIds(acceptedIds.filter(isCurrent));

@@ -2,6 +2,9 @@ import { useLayoutEffect, useRef } from 'react';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
+import { findTextLimitError } from '@/domain/capture/captureLimits';
+import { describeLimitError } from '@/domain/capture/captureMessages';
 import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { captureIdValue } from '@/repositories/captureIds';
@@ -15,8 +18,8 @@ interface CaptureText {
   /** Reads the text as of the last event, because a handler's closure can be stale. */
   getText: () => string;
   setText: (text: string) => void;
-  /** Stores what the input reports, unless the change is a Return keystroke. */
-  applyInputChange: (inputText: string) => 'changed' | 'return';
+  /** Stores what the input reports, unless the change is a Return keystroke or exceeds the text limit. */
+  applyInputChange: (inputText: string) => 'changed' | 'return' | 'refused';
   clearSubmittedText: () => void;
 }
 
@@ -25,6 +28,7 @@ export function useCaptureText(): CaptureText {
   const { localValues } = useWorkspace();
   const [text, setText] = useLocalValue(captureTextValue);
   const { clock, createId } = useServices();
+  const showToast = useShowToast();
   const submittedTextRef = useRef('');
   const lastEventAtRef = useRef(0);
 
@@ -38,7 +42,12 @@ export function useCaptureText(): CaptureText {
     return localValues.getValue(captureTextValue);
   }
 
-  function applyInputChange(inputText: string): 'changed' | 'return' {
+  function applyInputChange(inputText: string): 'changed' | 'return' | 'refused' {
+    const limitError = findTextLimitError(inputText);
+    if (limitError) {
+      showToast({ message: describeLimitError(limitError) });
+      return 'refused';
+    }
     const isRecent = clock.getNow() - lastEventAtRef.current < MISSED_CLEAR_TIMEOUT_MS;
     lastEventAtRef.current = clock.getNow();
     if (!isRecent || !isKeystrokeAfterMissedClear(submittedTextRef.current, getText(), inputText)) {

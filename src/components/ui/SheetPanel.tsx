@@ -23,6 +23,8 @@ export type SheetProps = (TitleProps | { header: ReactNode }) & {
   children: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** For a virtualized list, which cannot be nested in a ScrollView. `children` then get no padding. */
+  hasOwnScrollView?: boolean;
 };
 
 function TitleRow({ title, subtitle, onClose }: TitleProps & Pick<SheetProps, 'onClose'>): ReactElement {
@@ -45,7 +47,13 @@ function TitleRow({ title, subtitle, onClose }: TitleProps & Pick<SheetProps, 'o
 }
 
 /** The scrim and the surface of one sheet. */
-export function SheetPanel({ onClose, children, footer, ...headerProps }: SheetProps): ReactElement {
+export function SheetPanel({
+  onClose,
+  children,
+  footer,
+  hasOwnScrollView,
+  ...headerProps
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -75,13 +83,17 @@ export function SheetPanel({ onClose, children, footer, ...headerProps }: SheetP
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {'header' in headerProps ? headerProps.header : <TitleRow {...headerProps} onClose={onClose} />}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {hasOwnScrollView ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

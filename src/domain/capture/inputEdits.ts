@@ -15,3 +15,8 @@ export function isKeystrokeAfterMissedClear(submittedText: string, typedText: st
   const unclearedText = submittedText + typedText;
   return submittedText !== '' && text.length === unclearedText.length + 1 && text.startsWith(unclearedText);
 }
+
+/** True for a paste or a share that adds lines, and false for a keystroke or a deletion. */
+export function isMultilineInsertion(previousText: string, text: string): boolean {
+  return text.length > previousText.length + 1 && countLineFeeds(text) > countLineFeeds(previousText);
+}

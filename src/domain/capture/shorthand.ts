@@ -2,6 +2,8 @@ import type { LocalDate, LocalTime } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
 import type { WorkingHours } from '@/domain/dates/workingHours';
 
+import type { HeadingRole } from './headingRoles';
+
 export type ShorthandKind = 'day' | 'recurrence' | 'time' | 'duration' | 'deadline' | 'label' | 'star';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -36,8 +38,10 @@ export interface CaptureOptions {
   dateOrder?: DateOrder;
   /** The list that receives a line with no day. A time has passed only on today's list and in Later (null). */
   listDate?: LocalDate | null;
-  /** The ids of the parts and headings that stay text. */
+  /** The ids of the parts that stay text. */
   literalIds?: readonly string[];
   /** The ids of the suggestions to apply. */
   acceptedIds?: readonly string[];
+  /** The roles that the user chose, by heading id. */
+  headingRoles?: Readonly<Record<string, HeadingRole>>;
 }

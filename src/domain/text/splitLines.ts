@@ -20,10 +20,12 @@ function removeInvisibleCharacters(line: string): string {
 
 /** Lists the lines that hold visible text. */
 export function splitLines(text: string): SourceLine[] {
-  return text
-    .split(LINE_ENDING)
-    .map((line, index) => ({ lineNumber: index + 1, text: removeInvisibleCharacters(line).trimEnd() }))
-    .filter((line) => line.text !== '');
+  const lines: SourceLine[] = [];
+  text.split(LINE_ENDING).forEach((line, index) => {
+    const visibleText = line && removeInvisibleCharacters(line).trimEnd();
+    if (visibleText !== '') lines.push({ lineNumber: index + 1, text: visibleText });
+  });
+  return lines;
 }
 
 /** The visible words of `text`, separated by single spaces. */

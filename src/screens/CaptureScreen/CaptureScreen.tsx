@@ -6,6 +6,9 @@ import { SearchButton } from '@/components/tasks/SearchButton';
 import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToday } from '@/context/TimeContext';
+import { useShowToast } from '@/context/ToastContext';
+import { findTextLimitError } from '@/domain/capture/captureLimits';
+import { describeLimitError } from '@/domain/capture/captureMessages';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -13,6 +16,7 @@ import { appendCaptureText } from '@/repositories/captureText';
 
 export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>): ReactElement {
   const { localValues } = useWorkspace();
+  const showToast = useShowToast();
   const today = useToday();
   const date = useViewedDate(today);
   const text = route.params?.text;
@@ -21,9 +25,12 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
   useEffect(() => {
     if (!text) return;
     // A link that repeats the parameter delivers an array.
-    appendCaptureText(localValues, [text].flat().join('\n'));
+    const incomingText = [text].flat().join('\n');
+    const limitError = findTextLimitError(incomingText);
+    if (limitError) showToast({ message: describeLimitError(limitError) });
+    else appendCaptureText(localValues, incomingText);
     navigation.setParams({ text: undefined });
-  }, [text, localValues, navigation]);
+  }, [text, localValues, navigation, showToast]);
 
   return (
     <Screen>
