@@ -2,6 +2,7 @@ import type { LocalDate, LocalTime, Task } from '@/contracts/records';
 import { getDraftInterval } from '@/domain/capture/draftSchedule';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getLocalTime } from '@/domain/dates/wallClock';
+import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
@@ -22,14 +23,14 @@ export function findFixedTime(context: WriteContext, task: Task): FixedTime | un
   )?.timebox;
   if (!timebox) {
     return task.fixedTime
-      ? { startTime: task.fixedTime, durationMinutes: getNextSittingMinutes(context.records, task) }
+      ? { startTime: task.fixedTime, durationMinutes: roundUpDuration(getNextSittingMinutes(context.records, task)) }
       : undefined;
   }
   return {
     startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
     // A completed session can have cut a done timebox short.
     durationMinutes:
-      timebox.status === 'done' ? getNextSittingMinutes(context.records, task) : getDurationMinutes(timebox),
+      timebox.status === 'done' ? roundUpDuration(getNextSittingMinutes(context.records, task)) : getDurationMinutes(timebox),
   };
 }
 
@@ -54,7 +55,7 @@ export function getFixedTimeChanges(
   if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {
     return [{ operation: 'update', type: 'task', id: task.id, fields: { fixedTime: startTime } }];
   }
-  const placement = { taskId: task.id, date, start: interval.start, durationMinutes };
+  const placement = { taskId: task.id, date, start: interval.start, durationMinutes, isDurationExact: true };
   return [
     { operation: 'update', type: 'task', id: task.id, fields: { fixedTime: null } },
     getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' }),

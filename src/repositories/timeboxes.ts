@@ -84,8 +84,9 @@ interface NewTimebox {
   start: Instant;
   /** The date that it is planned for. Defaults to the stored task's date, else the planning date of `start`. */
   date?: LocalDate | null;
-  /** Rounded up to the 15-minute grid. */
+  /** Rounded up to the 15-minute grid, unless `isDurationExact`. */
   durationMinutes: number;
+  isDurationExact?: boolean;
   isFixed: boolean;
   source: Timebox['source'];
 }
@@ -101,9 +102,9 @@ function findFreeTimeboxId(records: DayReader, taskId: string, date: LocalDate):
 /** One write can hold one such change for each task and date, because the id is read from the stored records. */
 export function getCreateTimeboxChange(
   { records, clock, createId }: WriteContext,
-  { taskId, title, start, date: plannedDate, durationMinutes, isFixed, source }: NewTimebox,
+  { taskId, title, start, date: plannedDate, durationMinutes, isDurationExact, isFixed, source }: NewTimebox,
 ): RecordChange {
-  const end = start + roundUpDuration(durationMinutes) * MINUTE_MS;
+  const end = start + (isDurationExact ? durationMinutes : roundUpDuration(durationMinutes)) * MINUTE_MS;
   const preferredDate = plannedDate ?? (taskId ? records.getRecord('task', taskId)?.date : null);
   const date = chooseTimeboxDate(
     start,
