@@ -23,14 +23,19 @@ export function findFixedTime(context: WriteContext, task: Task): FixedTime | un
   )?.timebox;
   if (!timebox) {
     return task.fixedTime
-      ? { startTime: task.fixedTime, durationMinutes: roundUpDuration(getNextSittingMinutes(context.records, task)) }
+      ? {
+          startTime: task.fixedTime,
+          durationMinutes: roundUpDuration(getNextSittingMinutes(context.records, task)),
+        }
       : undefined;
   }
   return {
     startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
     // A completed session can have cut a done timebox short.
     durationMinutes:
-      timebox.status === 'done' ? roundUpDuration(getNextSittingMinutes(context.records, task)) : getDurationMinutes(timebox),
+      timebox.status === 'done'
+        ? roundUpDuration(getNextSittingMinutes(context.records, task))
+        : getDurationMinutes(timebox),
   };
 }
 

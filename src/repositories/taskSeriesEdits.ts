@@ -8,7 +8,6 @@ import {
   type SeriesTemplate,
   type TimeTemplate,
 } from '@/domain/recurrence/seriesTemplate';
-import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
@@ -27,7 +26,7 @@ export function getOccurrenceTemplate(context: WriteContext, task: Task): Series
   return {
     ...getTaskTemplate(task),
     startTime: fixedTime?.startTime ?? null,
-    timeboxMinutes: fixedTime ? roundUpDuration(fixedTime.durationMinutes) : null,
+    timeboxMinutes: fixedTime?.durationMinutes ?? null,
   };
 }
 
@@ -65,7 +64,13 @@ function getRetimeChanges(context: WriteContext, task: Task, time: TimeTemplate)
   const interval = getOccurrenceInterval(context, time, date);
   if (!interval) return timebox?.isFixed ? [getRemoveTimeboxChange(timebox.id)] : [];
   if (timebox) return getMoveTimeboxChanges(context, timebox.id, interval);
-  const placement = { taskId, date, start: interval.start, durationMinutes: getDurationMinutes(interval) };
+  const placement = {
+    taskId,
+    date,
+    start: interval.start,
+    durationMinutes: getDurationMinutes(interval),
+    isDurationExact: true,
+  };
   return [getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' })];
 }
 

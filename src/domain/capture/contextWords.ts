@@ -33,6 +33,9 @@ export const DAY_NAME_PREFIXES =
 /** The day after one of these is the task's subject, as in "Plan next week". */
 export const PLANNING_VERBS = toSet('plan review organise organize prepare prep schedule');
 
+/** The word after one of these is its object, as in "Pay quarterly". */
+export const OBJECT_VERBS = toSet('do finish pay schedule send submit');
+
 /** These take "on" or "by" themselves, as in "work on Monday slides" and "drop by tomorrow". */
 export const ON_VERBS = toSet('work focus comment report notes feedback check up based');
 export const BY_VERBS = toSet('stop drop swing come pop go pass');
@@ -59,7 +62,10 @@ export const TIME_ZONES = toSet(
 
 /** In such a request "for Friday" says when. In "Prepare slides for Friday" it does not. */
 export const SCHEDULING_REQUEST =
-  /\b(?:remind|alarm|alert|notif|(?:to|on|in|into) (?:my |the )?(?:calend[ae]r|diary|schedule|agenda)|(?:appointment|meeting|event) for)|^(?:\S+ ){0,4}(?:add|set(?! up)|mark|put|create|schedule|scheduled) /i;
+  /\b(?:remind|alarm|alert|notif|(?:to|on|in|into) (?:my |the )?(?:calend[ae]r|diary|schedule|agenda)|(?:appointment|meeting|event)(?: with(?: \S+){1,3})? for)|^(?:\S+ ){0,4}(?:add|set(?! up)|mark|put|create|schedule|scheduled) /i;
+
+/** In such a request "to Friday" says when. In "Move the dentist to Friday" the move is the task. */
+export const ADD_REQUEST = /^(?:please )?(?:add|set) (?!.* from )/i;
 
 /** Such a task is done before the time that follows "for", as in "Book a table for Friday at 8". */
 export const PREPARATION =

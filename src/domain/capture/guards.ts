@@ -1,4 +1,5 @@
 import {
+  ADD_REQUEST,
   BY_VERBS,
   DANGLING_WORDS,
   DAY_NAME_PREFIXES,
@@ -6,6 +7,7 @@ import {
   LENGTH_PREFIXES,
   LENGTH_SUFFIXES,
   NUMBERED_NOUNS,
+  OBJECT_VERBS,
   ON_VERBS,
   PLANNING_VERBS,
   PREPARATION,
@@ -34,6 +36,9 @@ export interface GuardInput extends PhraseContext {
 const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
 const VERSE_REFERENCE = /\b(?:read|study|memori[sz]e|bible|verse|mix|video|lap|mile)\b/i;
 const LOWER_CASE_LETTER = /[a-z]/;
+const POSSESSIVE = /['’]s$/i;
+/** In "Lose 5 kg in 2 months" the offset is a target. */
+const GOAL = /^(?:lose|gain|save|learn|reach) .* in /i;
 const QUESTION = /^(?:is|was|are) .*\?$/i;
 
 function toVerdict(isSure: boolean): Verdict {
@@ -50,6 +55,7 @@ function isDetachable({ previousWord, matchesLine, isLeading, adjacentKinds }: G
     (kind) => kind === 'time' || kind === 'day' || kind === 'recurrence',
   );
   if (previousWord === 'for' && hasDayAndTime) return !matchesLine(PREPARATION);
+  if (previousWord === 'to') return matchesLine(ADD_REQUEST);
   if (previousWord === 'for' || previousWord === 'of') return isLeading || matchesLine(SCHEDULING_REQUEST);
   return previousWord === 'on' || previousWord === 'at' || !DANGLING_WORDS.has(previousWord);
 }
@@ -85,17 +91,23 @@ function judgeAmbiguousDay(input: GuardInput, hasPreposition: boolean): Verdict 
 function judgeContextualDay(input: GuardInput, hasPreposition: boolean): Verdict {
   const { text, previousWord, nextWord, isComplete, isLeading, hasTime, matchesLine, adjacentKinds } = input;
   if (PLANNING_VERBS.has(previousWord) && /^(?:next|this) /i.test(text)) return toVerdict(hasTime);
+  if (/^in /i.test(text) && matchesLine(GOAL)) return 'plausible';
   if (isComplete || hasPreposition || adjacentKinds.includes('time')) return 'sure';
   // "May 5" and "March 10" can be a name or a verb with a count.
   const isDate =
     /\d/.test(text) && !/^(?:(?:may|mar|march) \d+|may the 4th|\d+ may|4th of july|july 4th)$/i.test(text);
-  if (isLeading)
-    return toVerdict(isDate || hasTime || TASK_VERBS.has(nextWord) || /^(?:next|in) /i.test(text));
+  if (isLeading) return toVerdict(isDate || hasTime || TASK_VERBS.has(nextWord) || /^in /i.test(text));
   return toVerdict((isDate || hasTime) && matchesLine(SCHEDULING_REQUEST));
 }
 
 function judgeDay(input: GuardInput): Verdict {
   const { phrase, previousWord, secondPreviousWord, isComplete, isInSeries, matchesLine } = input;
+  if (POSSESSIVE.test(input.text) || DETERMINERS.has(previousWord)) {
+    // "Remind me about tomorrow’s meeting at 10" is tomorrow, and "Plan tomorrow’s lesson at 3" is not.
+    const isEventDay =
+      phrase.clarity !== 'ambiguous' && phrase.clarity !== 'suggested' && matchesLine(SCHEDULING_REQUEST);
+    return isEventDay ? toVerdict(input.hasTime) : 'text';
+  }
   if (isOrdinaryWord(input)) return 'text';
   const hasByParticle = previousWord === 'by' && !isDeadline(input);
   const isIntroduced = isDeadline(input) || previousWord === 'on' || previousWord === 'for';
@@ -119,7 +131,8 @@ function judgeRecurrence(input: GuardInput): Verdict {
   if (phrase.clarity === 'explicit') return toVerdict(previousWord === 'for' || isDetachable(input));
   if (phrase.clarity === 'contextual' && /^(?:reminder|alarm|alert|event)s?$/.test(nextWord)) return 'sure';
   if (isOrdinaryWord(input)) return 'text';
-  if (phrase.clarity === 'suggested' || !isDetachable(input)) return 'plausible';
+  if (phrase.clarity === 'suggested' || !isDetachable(input) || OBJECT_VERBS.has(previousWord))
+    return 'plausible';
   // "Weekly review" is a title, and "Mondays gym 7am" a repeat.
   const isPlural = text.toLowerCase().endsWith('s');
   return toVerdict(isComplete || (isPlural && (previousWord === 'on' || (isLeading && hasTime))));

@@ -7,7 +7,7 @@ export interface Candidate extends Phrase {
   isSure: boolean;
 }
 
-const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from']);
+const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from', 'to']);
 /** In "Turn the heating on tomorrow" the title keeps "on". */
 const PARTICLE_VERB = /\b(?:turn|switch|put|try|log|sign|move|carry)\b/i;
 const DEADLINE_PREFIX = /(?:is )?(?:due:? (?:on |by )?|deadline:? |by )$/i;
@@ -29,7 +29,11 @@ function getStartWithPreposition({ phrase, previousWord, text, matchesLine }: Gu
     matchesLine(PARTICLE_VERB) &&
     !/^\d.*[a-z]{3}/i.test(text);
   const hasPreposition =
-    PREPOSITIONS.has(previousWord) && !isParticle && phrase.kind !== 'label' && phrase.kind !== 'star';
+    PREPOSITIONS.has(previousWord) &&
+    !/['’]s$/.test(text) &&
+    !isParticle &&
+    phrase.kind !== 'label' &&
+    phrase.kind !== 'star';
   return phrase.start - (hasPreposition ? previousWord.length + 1 : 0);
 }
 

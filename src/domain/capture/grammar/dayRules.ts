@@ -29,6 +29,13 @@ function getNextWeekday(today: LocalDate, weekday: number): LocalDate {
   return getWeekdayFrom(addDaysToDate(today, 1), weekday);
 }
 
+/** `name` is a weekday, tomorrow, "today" or "now". */
+function resolveDayName(name: string, today: LocalDate): LocalDate {
+  if (name === 'now' || name === 'today') return today;
+  const weekday = parseWeekday(name);
+  return weekday === -1 ? addDaysToDate(today, 1) : getNextWeekday(today, weekday);
+}
+
 function addOffset(date: LocalDate, offset: string): LocalDate | undefined {
   return resolveDate(`in ${offset.replace('a fortnight', '2 weeks')}`, date);
 }
@@ -69,6 +76,11 @@ export const DAY_RULES: Rule[] = [
     'later|tonight|tonite|this',
     `(?:later )?(?:toni(?:ght|te)|this (${DAY_PART}))`,
     ([, dayPart = 'night'], { today }) => toDayValue(today, 'explicit', dayPart),
+  ),
+  createRule(
+    `today|${TOMORROW}|${FULL_WEEKDAY}`,
+    `(today|${TOMORROW}|${FULL_WEEKDAY})['’]s`,
+    ([, name = ''], { today }) => toDayValue(resolveDayName(name, today), 'contextual'),
   ),
   createRule('some|someday', 'some ?day', () => ({
     kind: 'day',
@@ -114,14 +126,10 @@ export const DAY_RULES: Rule[] = [
   createRule(
     `in|an?|${COUNT}`,
     `(?:in )?(${OFFSET}) (?:from|on) (now|today|${TOMORROW}|${WEEKDAY})`,
-    ([, offset = '', origin = ''], { today }) => {
-      const weekday = parseWeekday(origin);
-      const dayCount = origin === 'now' || origin === 'today' ? 0 : 1;
-      const originDate = weekday === -1 ? addDaysToDate(today, dayCount) : getNextWeekday(today, weekday);
-      return toDayValue(addOffset(originDate, offset), 'explicit');
-    },
+    ([, offset = '', origin = ''], { today }) =>
+      toDayValue(addOffset(resolveDayName(origin, today), offset), 'explicit'),
   ),
-  createRule('in', `in (${OFFSET})(?:['’]?s? time)?`, ([, offset = ''], { today }) =>
+  createRule('in|after', `(?:in|after) (${OFFSET})(?:['’]?s? time)?`, ([, offset = ''], { today }) =>
     toDayValue(addOffset(today, offset), SPAN_OFFSET.test(offset) ? 'suggested' : 'contextual'),
   ),
 

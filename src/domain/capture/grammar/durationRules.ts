@@ -24,10 +24,13 @@ function parseLength([hours, half, attachedMinutes, unitMinutes, minutes]: (stri
 
 function getClarity(phrase: string, totalMinutes: number, hasPrefix: boolean): Clarity {
   if (hasPrefix) return 'explicit';
-  if (WHOLE_DAY_MINUTES.includes(totalMinutes) || phrase === 'an hour') return 'suggested';
-  // "10m rope" and "7 minute workout" name a thing.
+  if (WHOLE_DAY_MINUTES.includes(totalMinutes) || /^(?:an|\d\d) hour$/.test(phrase)) return 'suggested';
+  // "10m rope", "5 min rice" and "40 hours training" name a thing.
   const canNameThing =
-    /(?:minute|[2-9] hour)$/.test(phrase) || (/^\d+ ?m$/.test(phrase) && totalMinutes % 15 !== 0);
+    /(?:minute|[^1] hour)$/.test(phrase) ||
+    totalMinutes < 10 ||
+    totalMinutes > 8 * 60 ||
+    (/^\d+ ?m$/.test(phrase) && totalMinutes % 15 !== 0);
   return canNameThing ? 'ambiguous' : 'contextual';
 }
 

@@ -25,7 +25,7 @@ const ANY_FIRST_TOKEN = new RegExp(RULES.map(({ firstToken }) => firstToken.sour
 const WORD = /(?:[^ (,]|,(?=\d))+/g;
 /** "#42" is a number and "#ff8800" a colour. */
 const LABEL = new RegExp(
-  `#(?!\\d|(?=[a-f]*\\d)[\\da-f]{3,8}\\b)([^ #.,;:!?()"”]{1,${MAX_LABEL_LENGTH}})${WORD_END}`,
+  `#(?!\\d|(?=[a-f]*\\d)[\\da-f]{3,8}\\b)([^ #.,;:!?()"”]{2,${MAX_LABEL_LENGTH}})${WORD_END}`,
   'iy',
 );
 
