@@ -26,6 +26,7 @@ interface TaskRowProps extends RowPosition {
   moveDate?: LocalDate;
   listName?: string;
   excerpt?: string;
+  isLabelHidden?: boolean;
   /** Defined while the list is selecting, when a press calls `onToggleSelected`. */
   isSelected?: boolean;
   /** Also called on a long press. */

@@ -22,6 +22,8 @@ interface TaskRowContentProps {
   /** For lists that mix days: starts the details, followed by the task's time. */
   listName?: string;
   excerpt?: string;
+  /** For a row under its label's heading. */
+  isLabelHidden?: boolean;
 }
 
 /** The pressable part of a row: badge, title, star, details and time. */
@@ -31,10 +33,14 @@ export function TaskRowContent({
   isSelected,
   listName,
   excerpt,
+  isLabelHidden = false,
   ...pressableProps
 }: TaskRowContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
-  const { details, trailingTime } = useTaskRowDetails(task, listName);
+  const { details, trailingTime } = useTaskRowDetails(
+    isLabelHidden ? { ...task, label: null } : task,
+    listName,
+  );
   const isOpen = task.status === 'open';
   const hints = [isStarred && 'Priority', trailingTime, ...details.map(({ text, hint }) => hint ?? text)];
   return (

@@ -5,7 +5,7 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { MOTION_DURATION_MS, radii, spacing } from '@/theme';
+import { MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { PressableArea } from './PressableArea';
@@ -74,7 +74,8 @@ export function SheetPanel({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
+        // Keeps the header's buttons clear of a toast, whose Undo would be where Close is.
+        style={[styles.frame, { paddingTop: insets.top + TOAST_HEIGHT }]}
       >
         <Animated.View
           aria-modal

@@ -77,6 +77,7 @@ export function LaterScreen(): ReactElement {
         task={item.task}
         isStarred={priorityTaskIds.includes(item.id)}
         excerpt={findMatchingExcerpt(item.task, query)}
+        isLabelHidden
         isFirst={item.isFirst}
         isLast={item.isLast}
         moveDate={date}
