@@ -9,6 +9,7 @@ interface ExportMetadata {
 
 const EXPORT_DIRECTORY = 'dist';
 const NON_PRODUCT_SOURCE = /^\/(dev|test|benchmarks|src\/__tests__)\//;
+const UNUSED_GRAMMAR = /\/chrono-node\/.*\/locales\/(?!en\/)/;
 
 function readJson<Value>(exportPath: string): Value {
   return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, exportPath), 'utf8'));
@@ -31,7 +32,7 @@ for (const platform of ['android', 'ios']) {
   // Without this, a change in the format of the paths would make the next check pass on anything.
   if (!sources.includes('/src/App.tsx'))
     throw new Error(`The ${platform} source map does not list /src/App.tsx`);
-  const nonProductSources = sources.filter((source) => NON_PRODUCT_SOURCE.test(source));
+  const nonProductSources = sources.filter((source) => NON_PRODUCT_SOURCE.test(source) || UNUSED_GRAMMAR.test(source));
   if (nonProductSources.length > 0)
     throw new Error(`The ${platform} bundle holds ${nonProductSources.join(', ')}`);
 

@@ -33,6 +33,7 @@ function getTimeboxChanges(
     date,
     start: interval.start,
     durationMinutes: getDurationMinutes(interval),
+    isDurationExact: true,
     isFixed: true,
     source: 'manual',
   });

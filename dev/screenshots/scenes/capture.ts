@@ -91,6 +91,8 @@ async function searchTasks(page: Page, query: string): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'brainstorm-empty', link: BRAINSTORM, isMain: true },
   { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
+  createTextScene('brainstorm-chips-suggestion', 'Lecture every mon and fri 10-12'),
+  createTextScene('brainstorm-chips-wrapped', 'Essay next Friday at 8 2h due 28 Oct #uni !'),
   createTextScene('brainstorm-refused', 'Task\n'.repeat(1200)),
   { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
   {
