@@ -32,7 +32,9 @@ for (const platform of ['android', 'ios']) {
   // Without this, a change in the format of the paths would make the next check pass on anything.
   if (!sources.includes('/src/App.tsx'))
     throw new Error(`The ${platform} source map does not list /src/App.tsx`);
-  const nonProductSources = sources.filter((source) => NON_PRODUCT_SOURCE.test(source) || UNUSED_GRAMMAR.test(source));
+  const nonProductSources = sources.filter(
+    (source) => NON_PRODUCT_SOURCE.test(source) || UNUSED_GRAMMAR.test(source),
+  );
   if (nonProductSources.length > 0)
     throw new Error(`The ${platform} bundle holds ${nonProductSources.join(', ')}`);
 
