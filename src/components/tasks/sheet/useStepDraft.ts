@@ -50,7 +50,9 @@ export function useStepDraft(taskId: string): StepDraft {
         titles.length === 1
           ? formatTaskNames(titles.map((title) => ({ title })))
           : formatCount(titles.length, 'step');
-      showUndoToast(`Added ${stepNames}`, addSteps(context, taskId, titles));
+      // A long paste pushes the input and its error out of view.
+      const limitNote = remainingText === '' ? '' : '. The rest is over the limit and kept below.';
+      showUndoToast(`Added ${stepNames}${limitNote}`, addSteps(context, taskId, titles));
     }
     setText(remainingText);
   }
