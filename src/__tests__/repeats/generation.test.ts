@@ -167,6 +167,11 @@ describe('a task that repeats after it is done', () => {
     expect([listTaskDates(phone), listUnfinishedDates(phone)]).toEqual([['2027-01-12'], ['2027-01-12']]);
   });
 
+  test('continues from a task that was captured as done', async () => {
+    const phone = await createPhoneWithSeries({ recurrence: THREE_DAYS_AFTER_DONE, isDone: true });
+    expect(listTaskDates(phone)).toEqual(['2027-01-12', '2027-01-15']);
+  });
+
   test('counts from the day on which it was done', async () => {
     expect(listTaskDates(await createPhoneWithDoneTask())).toEqual(['2027-01-12', '2027-01-23']);
   });

@@ -53,9 +53,11 @@ export function findAfterDoneOccurrence(
   tasks: readonly Task[],
 ): Occurrence | undefined {
   const task = findLastIndexedTask(tasks);
-  if (!task?.closedDate || task.status === 'open') return undefined;
+  // A task that was captured as done has no `closedDate`.
+  const closedDate = task?.closedDate ?? task?.date;
+  if (!task || !closedDate || task.status === 'open') return undefined;
   return {
-    occurrenceDate: addPeriods(task.closedDate, recurrence.frequency, recurrence.interval),
+    occurrenceDate: addPeriods(closedDate, recurrence.frequency, recurrence.interval),
     occurrenceIndex: (task.occurrenceIndex ?? 0) + 1,
   };
 }
