@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 
 import { pressControls } from '../../playwright/pressControls';
@@ -41,6 +43,13 @@ function createRecords(day: PreviewDay): SampleRecord[] {
   return [...tasks, gymSeries];
 }
 
+async function longPressRow(page: Page, title: string): Promise<void> {
+  await page.getByLabel(`Edit ${title}`).last().hover();
+  await page.mouse.down();
+  await page.getByText('1 selected').waitFor();
+  await page.mouse.up();
+}
+
 function createScene(name: string, ...labels: (string | RegExp)[]): Scene {
   return {
     name: `task-rows-${name}`,
@@ -53,11 +62,17 @@ function createScene(name: string, ...labels: (string | RegExp)[]): Scene {
 
 export const scenes: Scene[] = [
   createScene('details'),
+  createScene('prioritize', 'Step 2: Prioritize'),
+  {
+    ...createScene('retrospect'),
+    link: 'retrospect',
+    prepare: (page) => page.getByLabel('Edit Gym').last().hover(),
+  },
   createScene('menu', 'List options'),
   {
     ...createScene('selection'),
     async prepare(page) {
-      await page.getByLabel('Edit History essay').click({ delay: 800 });
+      await longPressRow(page, 'History essay');
       await pressControls(page, 'Select Gym');
     },
   },
@@ -69,7 +84,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await pressControls(page, 'Search tasks');
       await page.getByLabel('Search all tasks').fill('the');
-      await page.getByLabel('Edit Return the library books').click({ delay: 800 });
+      await longPressRow(page, 'Return the library books');
     },
   },
   createScene('unfinished-selection', UNFINISHED, 'List options', 'Select all tasks'),
