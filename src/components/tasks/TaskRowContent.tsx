@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingMark } from '@/components/sync/PendingMark';
@@ -10,6 +10,9 @@ import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 import { SelectionMark } from './selection/SelectionMark';
 import { TaskBadge } from './TaskBadge';
 import { useTaskRowDetails } from './useTaskRowDetails';
+
+const NO_BREAK_SPACE = '\u00a0';
+const SEPARATOR = `${NO_BREAK_SPACE}· `;
 
 interface TaskRowContentProps {
   task: Task;
@@ -24,6 +27,8 @@ interface TaskRowContentProps {
   excerpt?: string;
   /** For a row under its label's heading. */
   isLabelHidden?: boolean;
+  /** Puts the time among the details, for a row that ends in a control. */
+  isTimeInline?: boolean;
 }
 
 /** The pressable part of a row: badge, title, star, details and time. */
@@ -34,12 +39,14 @@ export function TaskRowContent({
   listName,
   excerpt,
   isLabelHidden = false,
+  isTimeInline = listName !== undefined,
   ...pressableProps
 }: TaskRowContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
   const { details, trailingTime } = useTaskRowDetails(
     isLabelHidden ? { ...task, label: null } : task,
     listName,
+    isTimeInline,
   );
   const isOpen = task.status === 'open';
   const hints = [isStarred && 'Priority', trailingTime, ...details.map(({ text, hint }) => hint ?? text)];
@@ -71,23 +78,18 @@ export function TaskRowContent({
             {excerpt}
           </Typography>
         )}
-        <View style={styles.details}>
-          {details.map(({ key, icon, text }, index) => (
-            <View key={key} style={[styles.inline, styles.shrinking]}>
-              {icon && <Icon name={icon} size={13} tone="secondary" />}
-              {text !== undefined && (
-                <Typography variant="caption" tone="secondary" style={styles.shrinking}>
-                  {text}
-                </Typography>
-              )}
-              {index < details.length - 1 && (
-                <Typography variant="caption" tone="secondary">
-                  ·
-                </Typography>
-              )}
-            </View>
-          ))}
-        </View>
+        {details.length > 0 && (
+          <Typography variant="caption" tone="secondary">
+            {details.map(({ key, icon, text }, index) => (
+              <Fragment key={key}>
+                {index > 0 && SEPARATOR}
+                {icon && <Icon name={icon} size={12} tone="secondary" />}
+                {icon && NO_BREAK_SPACE}
+                {text}
+              </Fragment>
+            ))}
+          </Typography>
+        )}
       </View>
       {trailingTime !== undefined && (
         <Typography
@@ -104,11 +106,10 @@ export function TaskRowContent({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', minHeight: 54 },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', minHeight: 56 },
   text: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.sm + 2, paddingRight: spacing.sm },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   closedTitle: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   time: { paddingRight: spacing.sm },
 });

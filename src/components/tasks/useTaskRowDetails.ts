@@ -34,10 +34,11 @@ function useTaskTime(task: Task): string | undefined {
   return task.fixedTime ? formatLocalTime(task.fixedTime, is24HourClock) : undefined;
 }
 
-/** The values that the user set on `task`. With a `listName`, the time follows it instead of trailing the row. */
+/** The values that the user set on `task`. The time is one of the `details` if `isTimeInline`. */
 export function useTaskRowDetails(
   task: Task,
   listName: string | undefined,
+  isTimeInline: boolean,
 ): { details: RowDetail[]; trailingTime: string | undefined } {
   const time = useTaskTime(task);
   const deadlineAndLength = useDeadlineAndLength(task);
@@ -46,7 +47,8 @@ export function useTaskRowDetails(
 
   const details: RowDetail[] = [];
   if (status === 'dropped') details.push({ key: 'status', text: 'Dropped' });
-  if (listName) details.push({ key: 'list', text: time ? `${listName} · ${time}` : listName });
+  if (listName) details.push({ key: 'list', text: listName });
+  if (time && isTimeInline) details.push({ key: 'time', text: time });
   if (recurrence) details.push({ key: 'recurrence', icon: 'repeat', text: describeRecurrence(recurrence) });
   if (deadlineAndLength) {
     const icon = dueDate && status === 'open' ? 'flag' : undefined;
@@ -59,5 +61,5 @@ export function useTaskRowDetails(
   }
   if (label) details.push({ key: 'label', text: `#${label}` });
   if (notes) details.push({ key: 'notes', icon: 'document-text-outline', hint: 'Has notes' });
-  return { details, trailingTime: listName ? undefined : time };
+  return { details, trailingTime: isTimeInline ? undefined : time };
 }
