@@ -2,26 +2,25 @@ import { listTextFields } from './nestedFields';
 import { isDeleted, type SyncRecord } from './syncRecord';
 import { listSlots } from './textVersions';
 
-/** The stored fields of `record` that hold text, those of its other versions included. */
-function listFilledTextFields(record: SyncRecord): string[] {
-  return [...listTextFields(record.type, record.fields), ...listSlots(record)].filter(
-    (field) => record.fields[field],
-  );
+/** The stored text fields of `record`, and their slots. */
+function listTextFieldsAndSlots(record: SyncRecord): string[] {
+  return [...listTextFields(record.type, record.fields), ...listSlots(record)];
 }
 
 export function hasDeletedText(record: SyncRecord): boolean {
-  return isDeleted(record) && listFilledTextFields(record).length > 0;
+  return isDeleted(record) && listTextFieldsAndSlots(record).some((field) => record.fields[field]);
 }
 
 /**
  * Returns a deleted record without its text, and a live one as it is. The fields are omitted, not null, so that
- * importing the result clears nothing.
+ * importing the result clears nothing. That includes a cleared field: without its slots it would count as the
+ * base slot, and replace an other version.
  */
 export function omitDeletedText(record: SyncRecord): SyncRecord {
   if (!hasDeletedText(record)) return record;
   const fields = { ...record.fields };
   const fieldUpdatedAt = { ...record.fieldUpdatedAt };
-  for (const field of listFilledTextFields(record)) {
+  for (const field of listTextFieldsAndSlots(record)) {
     delete fields[field];
     delete fieldUpdatedAt[field];
   }

@@ -1,7 +1,9 @@
 import { omitDeletedText } from '@/contracts/deletedText';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import { createSyncRecord } from '@/contracts/syncRecord';
+import { listOtherVersions } from '@/contracts/textVersions';
 import { validateRecord } from '@/contracts/validateRecord';
+import { writeFields } from '@/storage/records/writeFields';
 import {
   createAccountPhones,
   deleteTask,
@@ -79,6 +81,17 @@ test('an erase leaves text restorable that its author had not seen', async () =>
   await syncPhones(phones);
 
   expect(JSON.stringify(phoneA.records.listRestorableRecords())).toContain('Unseen');
+});
+
+test('importing a deleted task whose notes were cleared keeps their other version', () => {
+  const task = createSyncRecord('task', 'task', { title: 'Report', notes: 'Old', deleted: true }, 1);
+  const format1Edit = createSyncRecord('task', 'task', { notes: 'Unseen' }, 2);
+  const clearedTask = writeFields(task, { notes: null }, { now: 3, deviceId: 'b' });
+  const storedTask = mergeRecords(clearedTask, format1Edit);
+
+  const importedTask = mergeRecords(storedTask, omitDeletedText(storedTask));
+
+  expect(listOtherVersions(importedTask)).toEqual([{ field: 'notes', text: 'Unseen' }]);
 });
 
 describe('omitDeletedText', () => {
