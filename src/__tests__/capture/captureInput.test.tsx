@@ -105,15 +105,15 @@ describe('typing', () => {
 
   test('the hint shows until shorthand is used', async () => {
     await openBrainstorm();
-    expect(screen.getByText(/^Try adding/)).toBeVisible();
+    expect(screen.getByText(/^Try Friday/)).toBeVisible();
     await addTask('Revise 45m');
-    expect(screen.queryByText(/^Try adding/)).toBeNull();
+    expect(screen.queryByText(/^Try Friday/)).toBeNull();
   });
 
   test('the hint hides after five tasks without shorthand', async () => {
     await openBrainstorm();
     for (const title of ['A1', 'B2', 'C3', 'D4', 'E5']) await addTask(title);
-    expect(screen.queryByText(/^Try adding/)).toBeNull();
+    expect(screen.queryByText(/^Try Friday/)).toBeNull();
   });
 
   test('a duplicate of an open task is added with a hint', async () => {

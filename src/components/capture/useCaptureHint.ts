@@ -6,7 +6,7 @@ import { describeDuplicates, type AddedTask } from '@/domain/capture/captureMess
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 
-const SHORTHAND_HINT = 'Try adding Friday 3pm, every Mon, 20m or #home';
+const SHORTHAND_HINT = 'Try Friday 3pm, every Mon, 20m or #home';
 /** The shorthand hint stays until the user has used shorthand or added this many times without it. */
 const MAX_HINT_COUNT = 5;
 const hintCountValue: LocalValue<number> = { key: 'captureHintCount', schema: z.int(), defaultValue: 0 };
