@@ -5,7 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
-import { getPhraseId } from '@/domain/capture/parseLine';
+import { getPhraseId } from '@/domain/capture/PartCollector';
 import type { CaptureOptions } from '@/domain/capture/shorthand';
 import { getLocalTime } from '@/domain/dates/wallClock';
 import { useLocalValue } from '@/hooks/store/useLocalValue';

@@ -71,6 +71,6 @@ export const ADD_REQUEST = /^(?:please )?(?:add|set) (?!.* from )/i;
 export const PREPARATION =
   /^(?:prep|prepare|pack|buy|print|order|revise|study|finish|(?:book|reserve) (?:a )?(?:table|taxi|cab|room|tickets?))\b/i;
 
-export const MORNING_TASK = /\b(?:breakfast|brunch|wake|sunrise|morning|stand-?up)\b/i;
+export const MORNING_TASK = /\b(?:breakfast|brunch|lunch|wake|sunrise|morning|stand-?up)\b/i;
 export const EVENING_TASK =
   /\b(?:dinner|supper|drinks|pub|party|film|movie|cinema|concert|bed|bedtime|evening|night)\b/i;

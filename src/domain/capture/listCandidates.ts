@@ -67,19 +67,11 @@ export function listCandidates(line: string, phrases: readonly Phrase[]): Candid
   let hasRecurrence = false;
   phrases.forEach((phrase, index) => {
     const context = contexts[index]!;
-    const input: GuardInput = {
-      ...context,
-      phrase,
-      hasTime,
-      matchesLine,
-      nextCharacter: line.charAt(phrase.end),
-    };
+    const nextCharacter = line.charAt(phrase.end);
+    const input: GuardInput = Object.assign(context, { phrase, hasTime, matchesLine, nextCharacter });
     const last = candidates.at(-1);
-    const adjacentIndex = (['time', 'day'] as const).some((kind) => context.adjacentKinds.includes(kind))
-      ? index - 1
-      : -1;
     const followsDeadline =
-      phrases[adjacentIndex]?.end === phrase.start - 1 && isDeadline(contexts[adjacentIndex]!);
+      index > 0 && phrases[index - 1]!.end === phrase.start - 1 && isDeadline(contexts[index - 1]!);
 
     if (phrase.kind === 'day' && hasRecurrence) {
       const endDate = phrase.fields?.date;

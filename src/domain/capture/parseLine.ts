@@ -2,8 +2,15 @@ import type { LocalDate, LocalTime } from '@/contracts/records';
 
 import { createPhraseFinder } from './grammar/findPhrases';
 import { listCandidates, type Candidate } from './listCandidates';
+import { PartCollector, type PartChoices } from './PartCollector';
 import { removeSpans } from './removeSpans';
-import { anchorRecurrence, getDayPartTime, hasTimePassed, resolveTime } from './resolveSchedule';
+import {
+  anchorRecurrence,
+  getDayPartTime,
+  hasTimePassed,
+  resolveTime,
+  type TimeContext,
+} from './resolveSchedule';
 import type { CaptureOptions, ShorthandFields, ShorthandKind, ShorthandPart } from './shorthand';
 
 const FULL_WIDTH_ASCII = /[！-～]/g;
@@ -27,12 +34,11 @@ interface ParsedLine {
 
 export type LineParser = (line: LineInput) => ParsedLine;
 
+type Selection = Partial<Record<ShorthandKind, Candidate>>;
+
 /** A line has one part of each kind: the last sure one, unless one leads the line as in "Tomorrow: …". */
-function selectCandidates(
-  line: string,
-  candidates: readonly Candidate[],
-): Partial<Record<ShorthandKind, Candidate>> {
-  const selection: Partial<Record<ShorthandKind, Candidate>> = {};
+function selectCandidates(line: string, candidates: readonly Candidate[]): Selection {
+  const selection: Selection = {};
   const getRank = ({ isSure, fields, start, end, kind }: Candidate): number =>
     !fields ? 0 : !isSure ? 1 : start === 0 && (kind === 'time' || line[end] === ':') ? 3 : 2;
   for (const candidate of candidates) {
@@ -44,21 +50,48 @@ function selectCandidates(
   return selection;
 }
 
-/** The id includes the word before the phrase, so that a choice for "USA Today" is not one for "Pay rent Today". */
-function getPartId(line: string, lineNumber: number, { start, end }: Candidate): string {
-  return `${lineNumber}:${line.slice(line.lastIndexOf(' ', start - 2) + 1, end)}`;
-}
+/** Adds the day, the repeat and the time, which depend on each other. */
+function addSchedule(
+  collector: PartCollector,
+  { day, recurrence, time }: Selection,
+  { line, date: headingDate, isDone, previousTime }: Omit<TimeContext, 'dayPart' | 'recurrence'>,
+  options: CaptureOptions,
+): void {
+  const { fields } = collector;
+  const hasDay = day !== undefined && collector.addCandidate(day);
+  const repeat = recurrence?.fields?.recurrence;
+  const anchoredRepeat = repeat && fields.date ? anchorRecurrence(repeat, fields.date) : repeat;
+  const hasRecurrence =
+    recurrence !== undefined &&
+    collector.addCandidate(recurrence, [anchoredRepeat && { recurrence: anchoredRepeat }]);
+  const dayPartSource = hasDay && day.dayPart ? day : hasRecurrence ? recurrence : undefined;
+  const dayPart = dayPartSource?.dayPart;
 
-/** The id of the part from which an alternative, or the time of "tomorrow morning", is derived. */
-export function getPhraseId(partId: string): string {
-  return partId.replace(/:(?:alternative|time)$/, '');
+  if (time?.fields) {
+    // A time whose day is still open would land on the wrong one.
+    const namedDay = day ?? (recurrence?.clarity === 'suggested' ? recurrence : undefined);
+    const isDayOpen = namedDay !== undefined && !hasDay && !hasRecurrence && !collector.isLiteral(namedDay);
+    const date = fields.date ?? headingDate;
+    const context = { line, date, dayPart, recurrence: fields.recurrence, isDone, previousTime };
+    collector.addCandidate(
+      time,
+      resolveTime(time, context, options),
+      time.isSure && !isDayOpen && fields.date !== null,
+    );
+  } else if (dayPartSource && dayPart) {
+    const startTime = getDayPartTime(dayPart, options);
+    const isOver = fields.date === options.today && hasTimePassed(startTime, options);
+    if (!isOver) collector.addImpliedTime(dayPartSource, { startTime }, dayPart !== 'night');
+  }
 }
 
 /** One parser reads the lines of a text in order, because a time in an agenda follows the one above it. */
 export function createLineParser(options: CaptureOptions): LineParser {
   const findPhrases = createPhraseFinder(options);
-  const literalIds = new Set(options.literalIds);
-  const acceptedIds = new Set(options.acceptedIds);
+  const choices: PartChoices = {
+    literalIds: new Set(options.literalIds),
+    acceptedIds: new Set(options.acceptedIds),
+  };
   const startTimes = new Map<number, LocalTime | undefined>();
 
   return ({ text, lineNumber, isDone = false, headingDate }) => {
@@ -66,91 +99,22 @@ export function createLineParser(options: CaptureOptions): LineParser {
     const phrases = findPhrases(line);
     if (phrases.length === 0) return { title: text, fields: {}, parts: [] };
 
-    const { day, recurrence, time, deadline, duration, label, star } = selectCandidates(
-      line,
-      listCandidates(line, phrases),
+    const selection = selectCandidates(line, listCandidates(line, phrases));
+    const collector = new PartCollector(line, lineNumber, choices);
+    const previousTime = startTimes.get(lineNumber - 1);
+    addSchedule(
+      collector,
+      selection,
+      { line, date: headingDate ?? undefined, isDone, previousTime },
+      options,
     );
-    const fields: ShorthandFields = {};
-    const parts: ShorthandPart[] = [];
-    const spans: Candidate[] = [];
-
-    /** Adds a part for the first of `readings`, and a suggestion for the second. Returns true if it is applied. */
-    function addPart(
-      id: string,
-      kind: ShorthandKind,
-      readings: (ShorthandFields | null | undefined)[],
-      isSure: boolean,
-    ): boolean {
-      const [firstReading, alternative] = readings;
-      if (!firstReading || literalIds.has(id)) return false;
-      if (!isSure && !acceptedIds.has(id)) {
-        parts.push({ id, kind, fields: firstReading, isSuggestion: true });
-        return false;
-      }
-      const alternativeId = `${id}:alternative`;
-      const reading = alternative && acceptedIds.has(alternativeId) ? alternative : firstReading;
-      parts.push({ id, kind, fields: reading });
-      if (alternative && reading === firstReading)
-        parts.push({ id: alternativeId, kind, fields: alternative, isSuggestion: true });
-      Object.assign(fields, reading);
-      return true;
+    for (const candidate of [selection.duration, selection.deadline, selection.label, selection.star]) {
+      if (candidate) collector.addCandidate(candidate);
     }
 
-    function addCandidate(
-      candidate: Candidate | undefined,
-      readings = [candidate?.fields, candidate?.alternative],
-      isSure = candidate?.isSure,
-    ): boolean {
-      if (
-        !candidate ||
-        !addPart(getPartId(line, lineNumber, candidate), candidate.kind, readings, isSure === true)
-      )
-        return false;
-      spans.push(candidate);
-      return true;
-    }
-
-    const hasDay = addCandidate(day);
-    const repeat = recurrence?.fields?.recurrence;
-    const hasRecurrence = addCandidate(recurrence, [
-      repeat && { recurrence: fields.date ? anchorRecurrence(repeat, fields.date) : repeat },
-    ]);
-    const dayPartSource = hasDay && day?.dayPart ? day : hasRecurrence ? recurrence : undefined;
-    const dayPart = dayPartSource?.dayPart;
-
-    if (time?.fields) {
-      // A time whose day is still open would land on the wrong one.
-      const openDay = day ?? (recurrence?.clarity === 'suggested' ? recurrence : undefined);
-      const isDayOpen =
-        openDay !== undefined &&
-        !hasDay &&
-        !hasRecurrence &&
-        !literalIds.has(getPartId(line, lineNumber, openDay));
-      const date = fields.date ?? headingDate ?? undefined;
-      const previousTime = startTimes.get(lineNumber - 1);
-      const readings = resolveTime(
-        time,
-        { line, date, dayPart, recurrence: fields.recurrence, isDone, previousTime },
-        options,
-      );
-      addCandidate(time, readings, time.isSure && !isDayOpen && fields.date !== null);
-    } else if (dayPartSource && dayPart) {
-      const startTime = getDayPartTime(dayPart, options);
-      const isOver = fields.date === options.today && hasTimePassed(startTime, options);
-      if (!isOver)
-        addPart(
-          `${getPartId(line, lineNumber, dayPartSource)}:time`,
-          'time',
-          [{ startTime }],
-          dayPart !== 'night',
-        );
-    }
-    for (const candidate of [duration, deadline, label, star]) addCandidate(candidate);
-
-    const title = removeSpans(
-      text,
-      spans.sort((first, second) => first.start - second.start),
-    );
+    const { fields, parts, appliedCandidates } = collector;
+    const spans = appliedCandidates.sort((first, second) => first.start - second.start);
+    const title = removeSpans(text, spans);
     if (spans.length > 0 && !TITLE_CHARACTER.test(title)) return { title: text, fields: {}, parts: [] };
     startTimes.set(lineNumber, fields.startTime);
     return { title, fields, parts };

@@ -104,7 +104,10 @@ export function resolveTime(
       date === undefined &&
       hasTimePassed(startTime, options) &&
       (!recurrence || getFirstDate(recurrence, today) === today);
-    if (isAfterMidnight || isOver) return { ...fields, date: addDaysToDate(baseDate, 1) };
+    if (isAfterMidnight || isOver) {
+      const nextDate = addDaysToDate(baseDate, 1);
+      return { ...fields, date: recurrence ? getFirstDate(recurrence, nextDate) : nextDate };
+    }
     return phrase.isFromNow && date === undefined && listDate && listDate !== today
       ? { ...fields, date: today }
       : fields;
