@@ -2,12 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, PressableArea, Typography, type IconName } from '@/components/ui';
+import { Card, Icon, IconButton, PressableArea, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
+import type { LocalDate } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import type { TabParams } from './routes';
 
@@ -23,56 +25,86 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const bottom = useTabBarOffset();
+  const isNarrow = useIsNarrowWindow();
+  const tabParams: { date?: LocalDate } | undefined = state.routes[state.index]?.params;
   useToastBottomInset(useTabBarInset());
   return (
-    <Card isFloating role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const icons = TAB_ICONS[route.name as keyof TabParams];
-        return (
-          <PressableArea
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityLabel={route.name}
-            // A second tap clears the params, which returns the tab to today.
-            onPress={() => navigation.navigate(route.name, isSelected ? undefined : route.params)}
-            style={styles.tab}
-          >
-            <View style={[styles.iconField, isSelected && styles.selectedIconField]}>
-              <Icon
-                name={isSelected ? icons.selected : icons.unselected}
-                color={isSelected ? colors.accent.onBase : colors.textSecondary}
-              />
-            </View>
-            <Typography
-              variant={isSelected ? 'microStrong' : 'micro'}
-              tone={isSelected ? 'primary' : 'secondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+    <View style={[styles.row, isNarrow && styles.narrowRow, { bottom }]}>
+      <Card isFloating role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icons = TAB_ICONS[route.name as keyof TabParams];
+          return (
+            <PressableArea
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityLabel={route.name}
+              // A second tap clears the params, which returns the tab to today.
+              onPress={() => navigation.navigate(route.name, isSelected ? undefined : route.params)}
+              style={styles.tab}
             >
-              {route.name}
-            </Typography>
-          </PressableArea>
-        );
-      })}
-    </Card>
+              <View style={[styles.iconField, isSelected && styles.selectedIconField]}>
+                <Icon
+                  name={isSelected ? icons.selected : icons.unselected}
+                  color={isSelected ? colors.accent.onBase : colors.textSecondary}
+                />
+              </View>
+              <Typography
+                variant={isSelected ? 'microStrong' : 'micro'}
+                tone={isSelected ? 'primary' : 'secondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
+                {route.name}
+              </Typography>
+            </PressableArea>
+          );
+        })}
+      </Card>
+      <View style={styles.addButton}>
+        <IconButton
+          icon="add"
+          variant="solid"
+          size={isNarrow ? MIN_TOUCH_SIZE : 56}
+          accessibilityLabel="Quick capture"
+          onPress={() => navigation.navigate('Capture', { date: tabParams?.date })}
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createUseStyles((colors) => ({
-  bar: {
+  row: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  narrowRow: { left: spacing.xs + 2, right: spacing.xs + 2, gap: spacing.xs },
+  addButton: { borderRadius: radii.pill, boxShadow: `0 6px 18px ${colors.shadow}` },
+  bar: {
+    flex: 1,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     paddingVertical: 0,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Sized by its label, so that the longest one fits on a narrow phone.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   iconField: {
     width: 34,
     height: 34,

@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
     name: 'focus-setup-timebox',
     hasHistory: true,
     isMain: true,
-    prepare: (page) => pressControls(page, `Start ${TITLE}`),
+    prepare: (page) => pressControls(page, new RegExp(`^${TITLE}, (Now|Next)`)),
   },
   {
     name: 'focus-task-picker',

@@ -106,7 +106,7 @@ export const scenes: Scene[] = [
     name: 'today-shift-preview',
     createRecords: createMissedTimeboxRecords,
     isMain: true,
-    prepare: (page) => pressControls(page, /^Shift the rest of my day/),
+    prepare: (page) => pressControls(page, 'Shift my day'),
   },
   {
     name: 'today-shift-no-room',
@@ -117,7 +117,7 @@ export const scenes: Scene[] = [
       ...createTaskWithTimebox(day, 'Sort the photos', '20:45', 60),
     ],
     isMain: true,
-    prepare: (page) => pressControls(page, /^Shift the rest of my day/),
+    prepare: (page) => pressControls(page, 'Shift my day'),
   },
   { name: 'today-calendar-failed', ...failedCalendarScene },
   {
@@ -128,10 +128,15 @@ export const scenes: Scene[] = [
   {
     name: 'today-early-start',
     createRecords: (day) => createTaskWithTimebox(day, 'Write thesis intro', '14:00', 120),
-    prepare: (page) => pressControls(page, 'Start Write thesis intro'),
+    prepare: (page) => pressControls(page, 'Write thesis intro, Next at 14:00'),
   },
   { name: 'today-menu', ...calendarScene, isMain: true, prepare: (page) => pressControls(page, 'More') },
-  { name: 'today-tasks', ...calendarScene, prepare: (page) => pressControls(page, /needs? a time/) },
+  {
+    name: 'today-anytime',
+    isMain: true,
+    ...calendarScene,
+    prepare: (page) => pressControls(page, /^Anytime/),
+  },
   { name: 'timebox', hasHistory: true, link: timeboxStepScene.link, isMain: true },
   { name: 'timebox-dragging', ...timeboxStepScene, time: '11:40', prepare: startTaskDrag },
   {

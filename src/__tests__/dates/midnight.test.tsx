@@ -33,14 +33,14 @@ describe('with working hours of 16:00 to 03:00', () => {
 
   test('Today is still Tuesday at 00:20, and nothing is unfinished', async () => {
     await renderNight({ seed: seedEssay });
-    expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
-    expect(screen.queryByText(/unfinished/)).toBeNull();
+    expect(screen.getByText('Tue 12 Jan')).toBeOnTheScreen();
+    expect(screen.queryByText('From yesterday')).toBeNull();
   });
 
   test('Today becomes Wednesday at 03:00', async () => {
     const services = await renderNight({ dateTime: `${WEDNESDAY}T02:59` });
     await suspendApp(services, MINUTE_MS);
-    expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+    expect(screen.getByText('Wed 13 Jan')).toBeOnTheScreen();
   });
 
   test('an open proposal survives midnight', async () => {
@@ -110,8 +110,7 @@ describe('a screen that stays open overnight', () => {
   describe('with a task sheet open on Today', () => {
     beforeEach(async () => {
       const services = await renderEvening({ seed: (context) => seedTask(context, { title: 'Stamps' }) });
-      await pressControl(/^0 of 1 done/);
-      await pressControl(/^Edit Stamps/);
+      await pressControl('Open Stamps');
       await enterText('Notes', 'First class');
       await suspendApp(services, 2 * HOUR_MS);
     });
@@ -120,10 +119,9 @@ describe('a screen that stays open overnight', () => {
       expect(screen.getByLabelText('Notes')).toHaveDisplayValue('First class');
     });
 
-    test('shows the new day once the sheets are closed', async () => {
+    test('shows the new day once the sheet is closed', async () => {
       await pressControl('Close');
-      await pressControl('Close');
-      expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+      expect(screen.getByText('Wed 13 Jan')).toBeOnTheScreen();
     });
   });
 });
@@ -131,14 +129,14 @@ describe('a screen that stays open overnight', () => {
 describe('Retrospect at 04:30', () => {
   const renderDawn = (options) => renderApp({ services: createServicesAt(`${WEDNESDAY}T04:30`), ...options });
 
-  test('opens today from "Look back on today"', async () => {
+  test('opens today from "Close the day"', async () => {
     await renderDawn({
       seed(context) {
         seedTask(context, { title: 'Bank' });
         seedTask(context, { title: 'Bake', date: WEDNESDAY, status: 'done' });
       },
     });
-    await pressControl('Look back on today. Reflect');
+    await pressControl('Close the day');
     expect(screen.getByRole('heading', { name: 'Wednesday, 13 January' })).toBeOnTheScreen();
   });
 

@@ -107,6 +107,6 @@ describe('Finish', () => {
     await renderApp({ link: 'plan?step=done&date=2027-01-13' });
     await pressControl('Finish planning');
     await pressControl('View');
-    expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Show Wednesday, 13 January')).toBeSelected();
   });
 });

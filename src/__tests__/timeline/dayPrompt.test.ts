@@ -6,33 +6,35 @@ const defaultState = {
   axis,
   now: toInstant('10:00'),
   isClosed: false,
-  canShift: false,
-  hasPendingTimeboxes: true,
-  unplacedCount: 0,
-  unfinishedCount: 0,
+  isBehind: false,
+  timeboxStart: null,
+  hasAnytimeTask: true,
+  focusedMinutes: 0,
+  firstTaskCreatedAt: toInstant('08:00'),
   plannedCount: 3,
-  doneCount: 1,
+  doneCount: 0,
+};
+const evening = { now: toInstant('19:00') };
+const emptyDay = { plannedCount: 0, hasAnytimeTask: false, firstTaskCreatedAt: Infinity };
+const lateAxis = {
+  ...axis,
+  workingInterval: { start: toInstant('16:00'), end: toInstant('03:00', '2027-01-13') },
 };
 
 test.each([
-  ['nothing while every open task has a pending timebox', {}, null],
-  ['the unplaced tasks', { unplacedCount: 2 }, 'unplaced'],
-  ['the unfinished tasks of earlier days', { unfinishedCount: 2 }, 'unfinished'],
-  ['the shift before the unplaced tasks', { unplacedCount: 2, canShift: true }, 'shift'],
-  ['the reflection in the evening', { now: toInstant('19:00') }, 'reflect'],
-  [
-    'the reflection, not the shift, in the last working hour',
-    { now: toInstant('21:00'), canShift: true },
-    'reflect',
-  ],
-  ['the reflection once everything is done', { doneCount: 3 }, 'reflect'],
+  ['the top task without a timebox', {}, 'task'],
+  ['the next timebox before a task', { timeboxStart: toInstant('11:00') }, 'timebox'],
+  ['the shift before the next timebox', { isBehind: true, timeboxStart: toInstant('11:00') }, 'shift'],
+  ['the current timebox before the shift', { isBehind: true, timeboxStart: toInstant('09:30') }, 'timebox'],
+  ['closing the day in the evening', evening, 'closeDay'],
+  ['a remaining timebox in the evening', { ...evening, timeboxStart: toInstant('20:00') }, 'timebox'],
+  ['no shift in the last working hour', { now: toInstant('21:00'), isBehind: true }, 'closeDay'],
+  ['closing the day once everything is done', { doneCount: 3 }, 'closeDay'],
   ['tomorrow once the day is closed', { isClosed: true }, 'planTomorrow'],
-  [
-    'the reflection for an earlier day that is not closed',
-    { now: toInstant('10:00', '2027-01-13') },
-    'reflect',
-  ],
-  ['no reflection for a later day', { now: toInstant('21:30', '2027-01-11') }, null],
+  ['focus on an empty evening', { ...evening, ...emptyDay }, 'focus'],
+  ['closing a day that had only focus', { ...evening, ...emptyDay, focusedMinutes: 25 }, 'closeDay'],
+  ['a task that was captured this evening', { ...evening, firstTaskCreatedAt: toInstant('18:55') }, 'task'],
+  ['a task early in working hours that end at night', { ...evening, axis: lateAxis }, 'task'],
 ])('offers %s', (_name, overrides, expected) => {
   expect(getDayPrompt({ ...defaultState, ...overrides })).toBe(expected);
 });

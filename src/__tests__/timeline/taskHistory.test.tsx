@@ -44,7 +44,7 @@ test('does not offer a timebox that another device added for a done task', async
     seed: (context) =>
       seedTimebox(context, { taskId: seedTask(context, { title: 'Report', status: 'done' }), time: '10:00' }),
   });
-  expect(screen.getByText('No timebox ahead')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Start Report')).toBeNull();
 });
 
 test('a task in Later shows its fixed time', async () => {

@@ -37,7 +37,7 @@ test.each([
 ])('Today shows the new date when the app %s across midnight', async (_name, advanceClock, link) => {
   const services = await renderBeforeMidnight(link);
   await advanceClock(services, FOUR_MINUTES_MS);
-  expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+  expect(screen.getByText('Wed 13 Jan')).toBeOnTheScreen();
   expect(listTimeboxLabels()).toEqual(['Gym, 07:00 – 07:30, planned']);
   expect(screen.getByLabelText('Now, 00:02')).toBeOnTheScreen();
 });

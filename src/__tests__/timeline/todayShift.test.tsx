@@ -14,7 +14,7 @@ describe('"Shift the rest of my day"', () => {
         seedTaskWithTimebox(context, 'Report', '09:15');
       },
     });
-    await pressControl('Shift the rest of my day. Preview');
+    await pressControl('Shift my day');
   }
   const initialLabels = ['Email, 08:00 – 08:30, missed', 'Report, 09:15 – 09:45, planned'];
 
@@ -63,10 +63,10 @@ describe('"Shift the rest of my day"', () => {
         seedRecord(context, 'settings', { id: 'settings', workingHours: { start: '08:00', end: '10:15' } });
       },
     });
-    await pressControl('Shift the rest of my day. Preview');
+    await pressControl('Shift my day');
     expect(screen.getByText('Off the timeline, still on your list: “Thesis”')).toBeOnTheScreen();
     await pressControl('Shift');
-    expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
+    expect(screen.getByText('Anytime · 1')).toBeOnTheScreen();
   });
 });
 

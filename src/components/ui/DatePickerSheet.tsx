@@ -10,6 +10,7 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Chip } from './Chip';
+import { DayMarks } from './DayMarks';
 import { MonthGrid } from './MonthGrid';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { PressableArea } from './PressableArea';
@@ -54,6 +55,9 @@ export function DatePickerSheet({
         >
           {formatDate(date, 'd')}
         </Typography>
+        <View style={styles.marks}>
+          <DayMarks date={date} maxCount={3} color={isSelected ? colors.accent.onBase : undefined} />
+        </View>
       </PressableArea>
     );
   }
@@ -94,6 +98,7 @@ const useStyles = createUseStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  marks: { position: 'absolute', bottom: 6 },
   today: { borderWidth: 1.5, borderColor: colors.accent.base },
   selectedDay: { backgroundColor: colors.accent.base },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -14,21 +14,30 @@ const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
+  /** Puts the subtitle after the title, in a lower header. */
+  isInline?: boolean;
   /** Makes the title a button that opens a day picker. */
   onPressTitle?: () => void;
   /** Actions, shown before the Settings button. */
   children?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, onPressTitle, children }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  title,
+  subtitle,
+  isInline,
+  onPressTitle,
+  children,
+}: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const subtitleText = subtitle !== undefined && (
+    <Typography variant="caption" tone="secondary" style={isInline && styles.inlineSubtitle} {...TEXT_PROPS}>
+      {subtitle}
+    </Typography>
+  );
   const text = (
     <>
-      {subtitle !== undefined && (
-        <Typography variant="caption" tone="secondary" {...TEXT_PROPS}>
-          {subtitle}
-        </Typography>
-      )}
+      {!isInline && subtitleText}
       <View style={styles.titleRow}>
         <Typography
           variant="display"
@@ -39,12 +48,13 @@ export function TabHeader({ title, subtitle, onPressTitle, children }: TabHeader
         >
           {title}
         </Typography>
-        {onPressTitle && <Icon name="chevron-down" size={18} tone="secondary" />}
+        {isInline && subtitleText}
+        {onPressTitle && <Icon name="chevron-down" size={isInline ? 14 : 18} tone="secondary" />}
       </View>
     </>
   );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isInline && styles.inlineHeader]}>
       {onPressTitle ? (
         <PressableArea
           accessibilityLabel="Choose a day"
@@ -75,7 +85,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  text: { flex: 1 },
+  inlineHeader: { gap: spacing.xs + 2, paddingBottom: spacing.xs },
+  inlineSubtitle: { flexShrink: 100, paddingLeft: spacing.xs },
+  text: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ export { Chip } from './Chip';
 export { ColorPicker } from './ColorPicker';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DatePickerSheet } from './DatePickerSheet';
+export { DayMarks } from './DayMarks';
 export { Divider } from './Divider';
 export { DurationChips } from './DurationChips';
 export { EmptyState } from './EmptyState';

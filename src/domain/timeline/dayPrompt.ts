@@ -2,38 +2,49 @@ import type { Instant } from '@/contracts/records';
 import { HOUR_MS } from '@/domain/dates/wallClock';
 import type { Progress } from '@/domain/tasks/progress';
 
-import { EVENING_START_MINUTE, getAxisMinute, type TimeAxis } from './timeAxis';
+import { EVENING_START_MINUTE, getAxisInstant, type TimeAxis } from './timeAxis';
 
-export type DayPrompt = 'shift' | 'unplaced' | 'unfinished' | 'reflect' | 'planTomorrow';
+/** Working hours that end late postpone the evening. */
+const MAX_EVENING_DURATION_MS = 4 * HOUR_MS;
+
+export type DayPrompt = 'timebox' | 'shift' | 'closeDay' | 'planTomorrow' | 'task' | 'focus';
 
 export interface DayState extends Progress {
   axis: TimeAxis;
   now: Instant;
   isClosed: boolean;
-  /** True when shifting the day would move at least one timebox. */
-  canShift: boolean;
-  hasPendingTimeboxes: boolean;
-  unplacedCount: number;
-  /** The open tasks of earlier days. */
-  unfinishedCount: number;
+  /** True when shifting the day would move a timebox that has ended. */
+  isBehind: boolean;
+  /** The start of the current or next timebox. Null without one. */
+  timeboxStart: Instant | null;
+  hasAnytimeTask: boolean;
+  focusedMinutes: number;
+  /** The earliest `createdAt` of the day's tasks. Infinity without a task. */
+  firstTaskCreatedAt: Instant;
 }
 
-/** The single prompt that Today shows under its top card. */
-export function getDayPrompt(state: DayState): DayPrompt | null {
-  const { axis, now, isClosed, canShift, hasPendingTimeboxes, unplacedCount, plannedCount, doneCount } =
-    state;
-  if (now < axis.planningStart) return unplacedCount > 0 ? 'unplaced' : null;
-  if (now >= axis.end) return !isClosed && plannedCount > 0 ? 'reflect' : null;
-  if (isClosed) return 'planTomorrow';
+function getEveningStart(axis: TimeAxis): Instant {
+  const { end } = axis.workingInterval;
+  const start = Math.max(getAxisInstant(axis, EVENING_START_MINUTE), end - MAX_EVENING_DURATION_MS);
+  return Math.min(start, end - HOUR_MS);
+}
 
-  const { workingInterval } = axis;
-  const hasLastWorkingHourBegun = now >= workingInterval.end - HOUR_MS;
-  if (hasLastWorkingHourBegun) return 'reflect';
-  if (canShift) return 'shift';
-  const isEvening = now >= workingInterval.start && getAxisMinute(axis, now) >= EVENING_START_MINUTE;
-  const isEverythingDone = plannedCount > 0 && doneCount === plannedCount;
-  if (isEverythingDone || (isEvening && !hasPendingTimeboxes)) return 'reflect';
-  if (unplacedCount > 0) return 'unplaced';
-  if (isEvening) return 'reflect';
-  return state.unfinishedCount > 0 ? 'unfinished' : null;
+function shouldCloseDay(state: DayState): boolean {
+  const { axis, now, plannedCount, doneCount, focusedMinutes, firstTaskCreatedAt } = state;
+  if (plannedCount > 0 && doneCount === plannedCount) return true;
+  const eveningStart = getEveningStart(axis);
+  // Tasks that were only just captured give nothing to look back on.
+  const hasActivity = doneCount > 0 || focusedMinutes > 0 || firstTaskCreatedAt < eveningStart;
+  return now >= eveningStart && hasActivity;
+}
+
+/** What Today's top card offers while no timer runs. */
+export function getDayPrompt(state: DayState): DayPrompt {
+  const { axis, now, isClosed, isBehind, timeboxStart } = state;
+  if (timeboxStart !== null && timeboxStart <= now) return 'timebox';
+  if (isBehind && !isClosed && now < axis.workingInterval.end - HOUR_MS) return 'shift';
+  if (timeboxStart !== null) return 'timebox';
+  if (isClosed) return 'planTomorrow';
+  if (shouldCloseDay(state)) return 'closeDay';
+  return state.hasAnytimeTask ? 'task' : 'focus';
 }

@@ -13,7 +13,7 @@ interface DayMenuSheetProps {
   onClose: () => void;
 }
 
-/** Keeps every action of the day reachable, whichever one the contextual row offers. */
+/** Keeps every action of the day reachable, whichever one the top card offers. */
 export function DayMenuSheet({ date, onShift, onClose }: DayMenuSheetProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();

@@ -3,42 +3,43 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
 import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
+import { TimelinePanel } from '@/components/timeline/TimelinePanel';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
-import { getDayPrompt } from '@/domain/timeline/dayPrompt';
-import { NO_PROGRESS } from '@/domain/tasks/progress';
+import { formatProgress, NO_PROGRESS, type Progress } from '@/domain/tasks/progress';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
-import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
-import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
-import { getDayCounts } from '@/repositories/taskCounts';
+import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { isDayClosed } from '@/repositories/reflections';
-import { listUnfinishedTasks } from '@/repositories/tasks';
+import { getDayCounts } from '@/repositories/taskCounts';
 import { spacing } from '@/theme';
 
+import { Anytime } from './anytime/Anytime';
+import { useAnytimeTasks } from './anytime/useAnytimeTasks';
 import { BackupOffer } from './BackupOffer';
-import { DayProgress } from './DayProgress';
-import { DayPromptRow } from './DayPromptRow';
-import { DaySwitcher } from './DaySwitcher';
-import { DayTasksSheet } from './DayTasksSheet';
 import { EmptyDay } from './EmptyDay';
-import { NowCard } from './NowCard';
+import { OtherDayActions } from './OtherDayActions';
 import { ShiftBar } from './ShiftBar';
-import { TodayHeader } from './TodayHeader';
+import { TopCard } from './topCard/TopCard';
 import { useDayShift } from './useDayShift';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 const NOW_VIEW_FRACTION = 0.38;
-/** With large text the summary scrolls, so that the timeline keeps its share of the screen. */
-const SUMMARY_HEIGHT_FRACTION = 0.38;
+/** With banners or large text the summary scrolls, so that the panel keeps its share of the screen. */
+const SUMMARY_HEIGHT_FRACTION = 0.28;
 
 interface DayViewProps {
   date: LocalDate;
+  isShifting: boolean;
+  onShiftingChange: (isShifting: boolean) => void;
   onSelectDate: (date: LocalDate) => void;
 }
 
@@ -56,48 +57,74 @@ function getShiftProposal({ moves, removals }: ShiftPlan): TimelineProposal {
   };
 }
 
-export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
+/** "1 of 7 done · 23 min focused", or the parts that apply. */
+function formatSummary(progress: Progress, focusedMinutes: number): string {
+  const focusText = focusedMinutes > 0 && `${formatDuration(focusedMinutes)} focused`;
+  return [formatProgress(progress), focusText].filter(Boolean).join(' · ');
+}
+
+export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: DayViewProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const today = useToday();
-  const isShortWindow = useIsShortWindow();
   const windowHeight = useWindowDimensions().height;
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
-  const counts = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const anytimeTasks = useAnytimeTasks(schedule, unplacedTasks);
+  const progress = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
-  const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
+  const focusedMinutes = useFocusMinutes(date);
   const shiftPlan = useDayShift(schedule, unplacedTasks);
   const summaryRefreshControl = useSyncRefreshControl();
   const timelineRefreshControl = useSyncRefreshControl();
-  const [isShifting, setIsShifting] = useState(false);
-  const [isTaskListOpen, setIsTaskListOpen] = useState(false);
+  const [isAnytimeExpanded, setIsAnytimeExpanded] = useState(false);
+  const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
 
-  const timeboxEntries = listTimeboxEntries(schedule.entries);
   const isEmpty =
-    schedule.isLoaded &&
-    schedule.entries.length === 0 &&
-    counts.plannedCount + counts.droppedCount === 0 &&
-    !isShifting;
-  const needsPlan = date >= today && timeboxEntries.length === 0 && !isClosed;
-  const prompt = getDayPrompt({
-    ...counts,
-    axis: schedule.axis,
-    now,
-    isClosed,
-    canShift: shiftPlan.moves.length > 0,
-    hasPendingTimeboxes: timeboxEntries.some(({ status, end }) => status !== 'done' && end > now),
-    unplacedCount: unplacedTasks.length,
-    unfinishedCount,
-  });
-  const dayActions = { onShift: () => setIsShifting(true), onShowTasks: () => setIsTaskListOpen(true) };
+    schedule.isLoaded && schedule.entries.length + progress.plannedCount + progress.droppedCount === 0;
+  const needsPlan =
+    date === today && !isClosed && progress.plannedCount + listTimeboxEntries(schedule.entries).length === 0;
   const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
-  const planButton = needsPlan && <Button label="Plan your day" icon="create-outline" onPress={openPlan} />;
+
+  function renderPanel(): ReactElement {
+    const anytime = !isShifting && (
+      <Anytime
+        schedule={schedule}
+        openTasks={anytimeTasks}
+        summary={formatSummary(progress, focusedMinutes)}
+        isExpanded={isAnytimeExpanded}
+        onToggle={() => setIsAnytimeExpanded(!isAnytimeExpanded)}
+        onEditTask={setEditedTaskId}
+      />
+    );
+    if (anytime && isAnytimeExpanded) return <TimelinePanel>{anytime}</TimelinePanel>;
+    if (anytime && isEmpty) return <EmptyDay date={date} header={anytime} onPlan={openPlan} />;
+    const dock = isShifting ? (
+      <ShiftBar
+        plan={shiftPlan}
+        calendarStatus={schedule.calendarStatus}
+        onClose={() => onShiftingChange(false)}
+      />
+    ) : (
+      needsPlan && <Button label="Plan your day" icon="create-outline" onPress={openPlan} />
+    );
+    return (
+      <Timeline
+        isFolded
+        schedule={schedule}
+        header={anytime}
+        nowViewFraction={NOW_VIEW_FRACTION}
+        proposal={isShifting ? getShiftProposal(shiftPlan) : null}
+        dock={dock}
+        refreshControl={timelineRefreshControl}
+        onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
+      />
+    );
+  }
 
   return (
     <>
-      <TodayHeader date={date} onSelectDate={onSelectDate} onShift={dayActions.onShift} />
-      {!(isShifting && isShortWindow) && (
+      {!isShifting && (
         <ScrollView
           testID="day-summary"
           refreshControl={summaryRefreshControl}
@@ -106,59 +133,29 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactElement {
           contentContainerStyle={styles.summaryContent}
         >
           {date === today ? (
-            <NowCard entries={schedule.entries} />
-          ) : (
-            <DaySwitcher date={date} onSelect={onSelectDate} />
-          )}
-          {prompt && !isShifting && (
-            <DayPromptRow
-              prompt={prompt}
-              date={date}
-              unplacedCount={unplacedTasks.length}
-              unfinishedCount={unfinishedCount}
-              {...dayActions}
+            <TopCard
+              schedule={schedule}
+              progress={progress}
+              focusedMinutes={focusedMinutes}
+              topTask={anytimeTasks[0]}
+              overdueCount={shiftPlan.moves.filter(({ entry }) => entry.end <= now).length}
+              onShift={() => onShiftingChange(true)}
             />
+          ) : (
+            <OtherDayActions date={date} isEmpty={isEmpty} onPlan={openPlan} onSelectDate={onSelectDate} />
           )}
-          {schedule.calendarStatus === 'failed' && !isShifting && <CalendarErrorBanner />}
+          {schedule.calendarStatus === 'failed' && <CalendarErrorBanner />}
           <SyncBanner />
-          {!isShifting && <BackupOffer />}
-          <DayProgress date={date} {...counts} onPress={dayActions.onShowTasks} />
+          <BackupOffer />
         </ScrollView>
       )}
-      {isEmpty ? (
-        <EmptyDay date={date} onPlan={openPlan} />
-      ) : (
-        <Timeline
-          schedule={schedule}
-          nowViewFraction={NOW_VIEW_FRACTION}
-          proposal={isShifting ? getShiftProposal(shiftPlan) : null}
-          dock={
-            isShifting ? (
-              <ShiftBar
-                plan={shiftPlan}
-                calendarStatus={schedule.calendarStatus}
-                onClose={() => setIsShifting(false)}
-              />
-            ) : (
-              planButton
-            )
-          }
-          refreshControl={timelineRefreshControl}
-          onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
-        />
-      )}
-      {isTaskListOpen && (
-        <DayTasksSheet
-          schedule={schedule}
-          unplacedTasks={unplacedTasks}
-          onClose={() => setIsTaskListOpen(false)}
-        />
-      )}
+      {renderPanel()}
+      {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 0, flexShrink: 0 },
-  summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm + 2 },
+  summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },
 });

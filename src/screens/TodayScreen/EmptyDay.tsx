@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
@@ -11,14 +11,28 @@ import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
-export function EmptyDay({ date, onPlan }: { date: LocalDate; onPlan: () => void }): ReactElement {
+interface EmptyDayProps {
+  date: LocalDate;
+  header: ReactNode;
+  onPlan: () => void;
+}
+
+export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement {
   const isPast = date < useToday();
   const paddingBottom = useTabBarInset();
   const refreshControl = useSyncRefreshControl();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <TimelinePanel>
+      {header}
       <AllDayEvents date={date} />
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        ref={scrollRef}
+        // Where the state does not fit, its text and button matter more than its drawing.
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {isPast ? (
           <EmptyRecordsState
             icon="moon"

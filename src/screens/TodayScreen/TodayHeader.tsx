@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { DatePickerSheet, IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
-import { formatDate, formatLongDate, formatRelativeDate } from '@/domain/dates/formatting';
+import { formatDate, formatRelativeDate } from '@/domain/dates/formatting';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 
 import { DayMenuSheet } from './DayMenuSheet';
@@ -16,32 +15,26 @@ interface TodayHeaderProps {
   onShift: () => void;
 }
 
-/** On a narrow window, only short names fit beside the three buttons. */
-function getHeading(
-  date: LocalDate,
-  today: LocalDate,
-  isNarrow: boolean,
-): { title: string; subtitle: string } {
-  const isNamedDay = Math.abs(countDaysBetween(today, date)) <= (isNarrow ? 0 : 1);
-  if (!isNamedDay) return { title: formatDate(date, 'd MMM'), subtitle: formatDate(date, 'EEEE') };
-  const subtitle = isNarrow ? formatDate(date, 'EEE, d MMM') : formatLongDate(date);
-  return { title: formatRelativeDate(date, today), subtitle };
+function getHeading(date: LocalDate, today: LocalDate): { title: string; subtitle: string } {
+  if (date === today) return { title: 'Today', subtitle: formatDate(date, 'EEE d MMM') };
+  const isAdjacentDay = Math.abs(countDaysBetween(today, date)) === 1;
+  const subtitle = isAdjacentDay ? formatRelativeDate(date, today) : formatDate(date, 'EEE');
+  return { title: formatDate(date, 'd MMM'), subtitle };
 }
 
 export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): ReactElement {
-  const navigation = useNavigation();
-  const heading = getHeading(date, useToday(), useIsNarrowWindow());
+  const { title, subtitle } = getHeading(date, useToday());
+  const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<'menu' | 'datePicker' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <TabHeader {...heading} onPressTitle={() => setOpenSheet('datePicker')}>
-        <IconButton
-          icon="add"
-          variant="solid"
-          accessibilityLabel="Quick capture"
-          onPress={() => navigation.navigate('Capture', { date })}
-        />
+      <TabHeader
+        isInline
+        title={title}
+        subtitle={isNarrow ? undefined : subtitle}
+        onPressTitle={() => setOpenSheet('datePicker')}
+      >
         <IconButton
           icon="ellipsis-horizontal"
           accessibilityLabel="More"

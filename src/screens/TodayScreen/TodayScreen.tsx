@@ -1,22 +1,38 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen } from '@/components/ui';
+import type { LocalDate } from '@/contracts/records';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { DayView } from './DayView';
+import { TodayHeader } from './TodayHeader';
 import { useLinkedTimebox } from './useLinkedTimebox';
+import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement {
   const date = useViewedDate(useDeferredToday());
+  /** The date whose shift is being previewed. */
+  const [shiftDate, setShiftDate] = useState<LocalDate | null>(null);
+  const isShifting = shiftDate === date;
   useLinkedTimebox(screenProps);
+
+  function selectDate(nextDate: LocalDate): void {
+    setShiftDate(null);
+    screenProps.navigation.setParams({ date: nextDate });
+  }
+
   return (
     <Screen>
+      <TodayHeader date={date} onSelectDate={selectDate} onShift={() => setShiftDate(date)} />
+      {!isShifting && <WeekStrip date={date} onSelectDate={selectDate} />}
       <DayView
         key={date}
         date={date}
-        onSelectDate={(nextDate) => screenProps.navigation.setParams({ date: nextDate })}
+        isShifting={isShifting}
+        onShiftingChange={(shouldShift) => setShiftDate(shouldShift ? date : null)}
+        onSelectDate={selectDate}
       />
     </Screen>
   );

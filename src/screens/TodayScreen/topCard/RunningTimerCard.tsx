@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/ui';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
+import { useRecords } from '@/hooks/store/useRecords';
 import { getPhaseEndAt } from '@/domain/timers/countdown';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import type { Timer } from '@/domain/timers/timer';
 import { useCurrentPhase } from '@/hooks/timers/useCountdownValue';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { TimerCardLayout } from '@/components/timers/TimerCardLayout';
 import { TIMER_ROUTES } from '@/components/timers/timerRoutes';
 import { usePauseAction } from '@/components/timers/usePauseAction';
 import { PHASE_TONES } from '@/components/timers/usePhaseColor';
 
+import { CardLayout } from './CardLayout';
 import { CompactCountdownRing } from './CompactCountdownRing';
 
 export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel?: string }): ReactElement {
   const navigation = useNavigation();
-  const { icon, label, onPress } = usePauseAction(timer);
+  const pauseAction = usePauseAction(timer);
+  const task = useRecords((records) =>
+    timer.kind === 'focus' && timer.taskId ? records.getRecord('task', timer.taskId) : undefined,
+  );
   const formatTime = useFormatTime();
   const { phase, phaseIndex } = useCurrentPhase(timer);
   const phaseEndAt = getPhaseEndAt(timer, phaseIndex);
@@ -27,18 +31,17 @@ export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel
     step: `Step ${phaseIndex + 1} of ${timer.phases.length}`,
   }[phase.kind];
   const isRoutine = timer.kind === 'routine';
+  const tone = task && phase.kind === 'focus' ? getTaskAppearance(task).color : PHASE_TONES[phase.kind];
   return (
-    <TimerCardLayout
-      leading={<CompactCountdownRing countdown={timer} phase={phase} />}
+    <CardLayout
+      tone={tone}
+      icon="timer"
+      leading={<CompactCountdownRing countdown={timer} phase={phase} tone={tone} />}
       status={phaseEndAt === null ? 'Paused' : `${activity} until ${formatTime(phaseEndAt)}`}
       title={isRoutine ? phase.title : getTimerTitle(timer)}
       detail={isRoutine ? timer.title : nextLabel}
-      tone={PHASE_TONES[phase.kind]}
       onPress={() => navigation.navigate(TIMER_ROUTES[timer.kind])}
-    >
-      {phase.kind !== 'sleep' && (
-        <IconButton variant="tinted" icon={icon} accessibilityLabel={label} onPress={onPress} />
-      )}
-    </TimerCardLayout>
+      action={phase.kind === 'sleep' ? undefined : pauseAction}
+    />
   );
 }

@@ -4,8 +4,10 @@ import { RingGauge, Typography } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
 import { useRemainingMinutes } from '@/hooks/timers/useCountdownValue';
-import { CARD_RING_SIZE } from '@/components/timers/TimerCardLayout';
-import { usePhaseColor } from '@/components/timers/usePhaseColor';
+import type { ToneName } from '@/theme';
+
+import { CARD_CIRCLE_SIZE } from './CardLayout';
+import { useCardColors } from './useCardColors';
 
 /** Three digits do not fit inside the ring. */
 const MAX_SHOWN_MINUTES = 99;
@@ -14,16 +16,18 @@ const MAX_SHOWN_MINUTES = 99;
 export function CompactCountdownRing({
   countdown,
   phase,
+  tone,
 }: {
   countdown: Countdown;
   phase: Phase;
+  tone: ToneName;
 }): ReactElement {
-  const color = usePhaseColor(phase.kind);
+  const { accent, text } = useCardColors(tone);
   const remainingMinutes = useRemainingMinutes(countdown);
   const fraction = (remainingMinutes * MINUTE_MS) / phase.durationMs;
   return (
-    <RingGauge fraction={fraction} size={CARD_RING_SIZE} strokeWidth={6} color={color}>
-      <Typography variant="calloutStrong" allowFontScaling={false}>
+    <RingGauge fraction={fraction} size={CARD_CIRCLE_SIZE} strokeWidth={4} color={accent}>
+      <Typography variant="captionStrong" color={text} allowFontScaling={false}>
         {remainingMinutes > MAX_SHOWN_MINUTES
           ? `${Math.round(remainingMinutes / 60)}h`
           : `${remainingMinutes}m`}

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/ui';
 import type { FocusSession } from '@/contracts/records';
 import { getSessionAutoEndAt } from '@/domain/focus/focusSessions';
 import { getSessionTitle } from '@/domain/timers/formatting';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { CARD_RING_SIZE, TimerCardLayout } from '@/components/timers/TimerCardLayout';
+
+import { CardLayout } from './CardLayout';
 
 /** Has no controls, because only the device that started a session runs it. */
 export function RemoteSessionCard({ session }: { session: FocusSession }): ReactElement {
   const formatTime = useFormatTime();
   const isPaused = session.state === 'paused';
   return (
-    <TimerCardLayout
-      leading={<IconBadge name="phone-portrait-outline" size={CARD_RING_SIZE} />}
+    <CardLayout
+      icon="phone-portrait-outline"
       status={isPaused ? 'Paused on another device' : 'Running on another device'}
       title={getSessionTitle(session)}
       detail={isPaused ? 'Resume it there' : `Until ${formatTime(getSessionAutoEndAt(session))}`}

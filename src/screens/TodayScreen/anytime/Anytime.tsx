@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
+import { Button, Typography } from '@/components/ui';
+import { useToday } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { listPlannedTasks } from '@/domain/tasks/progress';
+import { formatCount } from '@/domain/text/formatCount';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
+import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
+import { listActiveHabits } from '@/repositories/habits';
+import { listCarriedTasks } from '@/repositories/taskCounts';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
+
+import { AnytimeHeading } from './AnytimeHeading';
+import { AnytimeRow } from './AnytimeRow';
+import { HabitChips } from './HabitChips';
+
+/** More than a day can hold. It bounds the work on a very long list. */
+const MAX_SUGGESTION_COUNT = 100;
+
+interface AnytimeProps {
+  schedule: DaySchedule;
+  openTasks: readonly Task[];
+  summary: string;
+  /** Expanded, it fills the panel and also lists the done tasks. */
+  isExpanded: boolean;
+  onToggle: () => void;
+  onEditTask: (taskId: string) => void;
+}
+
+/** The rows that leave the timeline its share of the screen. The habits count as one. */
+function useCollapsedRowCount(): number {
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const isShortWindow = useIsShortWindow();
+  if (isShortWindow) return 1;
+  return hasLargeText ? 2 : 3;
+}
+
+/** The tasks without a time, and today's habits. */
+export function Anytime(props: AnytimeProps): ReactElement | null {
+  const { schedule, openTasks, summary, isExpanded, onToggle, onEditTask } = props;
+  const { date } = schedule.axis;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const tabBarInset = useTabBarInset();
+  const rowCount = useCollapsedRowCount();
+  const habits = useRecords((records) => (date === today ? listActiveHabits(records) : []));
+  const dayTasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
+  const carriedCount =
+    useDayRecords([date], (records) => listPlannedTasks(listCarriedTasks(records, date)).length) ?? 0;
+  const collapsedTasks = openTasks.slice(0, Math.max(1, habits.length > 0 ? rowCount - 1 : rowCount));
+  const suggestedIntervals = useSuggestedIntervals(
+    schedule,
+    isExpanded ? openTasks.slice(0, MAX_SUGGESTION_COUNT) : collapsedTasks,
+  );
+
+  const priorityTaskIds = getPriorityTaskIds(dayTasks);
+  const timedTaskIds = new Set(listTimeboxEntries(schedule.entries).map(({ task }) => task?.id));
+  const doneTasks = dayTasks.filter(({ id, status }) => status === 'done' && !timedTaskIds.has(id));
+  const hasUnfinishedTasks = openTasks.some((task) => task.date !== date);
+  const hasHabitRow = habits.length > 0 && (isExpanded || collapsedTasks.length < rowCount);
+  const hasHiddenContent =
+    openTasks.length + doneTasks.length + carriedCount > collapsedTasks.length ||
+    hasUnfinishedTasks ||
+    (habits.length > 0 && !hasHabitRow);
+  if (!isExpanded && openTasks.length + habits.length === 0 && summary === '') return null;
+
+  function getTitle(): string {
+    if (openTasks.length > 0) return `Anytime · ${openTasks.length.toLocaleString('en-US')}`;
+    return isExpanded || hasHabitRow || hasHiddenContent ? 'Anytime' : 'Your day';
+  }
+
+  function renderTask(task: Task): ReactElement {
+    return (
+      <AnytimeRow
+        key={task.id}
+        task={task}
+        date={date}
+        isStarred={task.date === date ? priorityTaskIds.includes(task.id) : Boolean(task.priority)}
+        hasPastTimebox={timedTaskIds.has(task.id)}
+        suggestedInterval={suggestedIntervals[task.id]}
+        onEdit={onEditTask}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      {carriedCount > 0 && (
+        <Typography variant="caption" tone="secondary" style={styles.note}>
+          {formatCount(carriedCount, 'task')} carried over
+        </Typography>
+      )}
+      {hasUnfinishedTasks && (
+        <Button
+          label="Review unfinished tasks"
+          variant="text"
+          onPress={() => navigation.navigate('UnfinishedTasks', { date })}
+        />
+      )}
+    </>
+  );
+  return (
+    <View style={isExpanded ? styles.expanded : styles.collapsed}>
+      <AnytimeHeading
+        title={getTitle()}
+        summary={summary}
+        isExpanded={isExpanded}
+        onToggle={isExpanded || hasHiddenContent ? onToggle : undefined}
+      />
+      {!isExpanded && collapsedTasks.map(renderTask)}
+      {hasHabitRow && <HabitChips habits={habits} date={date} />}
+      {isExpanded && (
+        <FlashList
+          data={[...openTasks, ...doneTasks]}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => renderTask(item)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={footer}
+          contentContainerStyle={{ paddingBottom: tabBarInset }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  collapsed: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  note: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  expanded: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { useNow, useToday } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { compareByCreation } from '@/domain/tasks/order';
+import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { listUnfinishedTasks } from '@/repositories/tasks';
+
+/** The latest day first, and within a day its priorities. */
+function compareUnfinishedTasks(first: Task, second: Task): number {
+  if (first.date !== second.date) return (first.date ?? '') > (second.date ?? '') ? -1 : 1;
+  return Number(!first.priority) - Number(!second.priority) || compareByCreation(first, second);
+}
+
+/** `unplacedTasks`, followed on today by the unfinished tasks of earlier days. */
+export function useAnytimeTasks({ axis, entries }: DaySchedule, unplacedTasks: readonly Task[]): Task[] {
+  const today = useToday();
+  const now = useNow();
+  const unfinishedTasks = usePartialRecords((records) =>
+    axis.date === today ? listUnfinishedTasks(records, today, today) : [],
+  );
+  return useMemo(() => {
+    // Yesterday's task can have a timebox that runs past midnight.
+    const placedTaskIds = new Set(
+      listTimeboxEntries(entries)
+        .filter(({ timebox }) => isTimeboxPending(timebox, now))
+        .map(({ task }) => task?.id),
+    );
+    const earlierTasks = unfinishedTasks.filter(({ id }) => !placedTaskIds.has(id));
+    return [...unplacedTasks, ...earlierTasks.sort(compareUnfinishedTasks)];
+  }, [entries, now, unplacedTasks, unfinishedTasks]);
+}
