@@ -5,7 +5,7 @@ import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer
 import { timerSchema, type FocusTimer, type RoutineTimer, type Timer } from '@/domain/timers/timer';
 import { endTimer, endTimerIfDue } from '@/domain/timers/transitions';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import type { RecordChange } from '@/storage/records/RecordStore';
+import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { findSessionTimebox, getCompletedSessionChanges } from './sessionTimeboxes';
 import { getSettings } from './settings';
@@ -57,6 +57,16 @@ export function updateTimer(context: WriteContext, transition: TimerTransition):
 /** Records the phases that have ended since the last write. */
 export function recordTimerProgress(context: WriteContext): void {
   updateTimer(context, (timer) => timer);
+}
+
+/** Ends `timer`, the active one. Undo continues it as if it had not ended, unless another timer has started since. */
+export function endFocusSession(context: WriteContext, timer: FocusTimer): Undo {
+  updateTimer(context, endTimer);
+  return () => {
+    if (context.localValues.getValue(timerValue)?.id !== timer.id) return;
+    const now = context.clock.getNow();
+    saveTimer(context, endTimerIfDue(timer, now), now);
+  };
 }
 
 /** Ends the active timer first, since only one runs at a time. */

@@ -8,3 +8,4 @@ export {
   TOAST_HEIGHT,
 } from './metrics';
 export { fontFamilies, textStyles, type TextVariant } from './typography';
+export { sceneColors, sunsetColors, tideColors } from './tideColors';

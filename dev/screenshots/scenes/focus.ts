@@ -4,6 +4,12 @@ import { pressControls } from '../../playwright/pressControls';
 import type { Scene } from '../Scene';
 
 const TITLE = 'Write thesis intro';
+const OTHER_TITLES = ['Reply to emails', 'Book dentist', 'Lunch with Sam', 'Read chapter 4', 'Gym'];
+const STEPS = [
+  { id: 'read', title: 'Reread the notes', isDone: true },
+  { id: 'outline', title: 'Outline section 2' },
+  { id: 'draft', title: 'Draft the opening' },
+];
 const SINGLE = { mode: 'single', minutes: 45 } as const;
 const POMODORO = { mode: 'pomodoro', pomodoro: { work: 25, break: 5, cycles: 4 } } as const;
 
@@ -16,8 +22,27 @@ function createSessionScene(name: string, elapsedMinutes: number, options: Parti
       {
         type: 'task',
         id: 'thesis',
-        fields: { title: TITLE, date: today, order: 0, estimateMin: 45, status: 'open', createdAt: now },
+        fields: {
+          title: TITLE,
+          date: today,
+          order: 0,
+          estimateMin: 45,
+          status: 'open',
+          createdAt: now,
+          steps: STEPS,
+        },
       },
+      ...OTHER_TITLES.map((title, index) => ({
+        type: 'task' as const,
+        id: `other${index}`,
+        fields: {
+          title,
+          date: today,
+          order: index + 1,
+          status: index === 0 ? ('done' as const) : ('open' as const),
+          createdAt: now,
+        },
+      })),
     ],
     createLocalValues: ({ now }) => ({
       timer: createFocusTimer(
@@ -74,7 +99,13 @@ export const scenes: Scene[] = [
   },
   createSessionScene('focus-break', 26.5, { plan: POMODORO }),
   { ...createSessionScene('focus-paused', 12, {}), prepare: (page) => pressControls(page, 'Pause') },
-  { ...createSessionScene('focus-end-question', 12, {}), prepare: (page) => pressControls(page, 'End') },
+  { ...createSessionScene('focus-ended', 12, {}), prepare: (page) => pressControls(page, 'End') },
+  {
+    ...createSessionScene('focus-done', 32, {}),
+    isMain: true,
+    prepare: (page) => pressControls(page, 'Done'),
+  },
+  { ...createSessionScene('focus-blocking-off', 20, { blockEnabled: true }), account: 'pro' },
   { ...createSessionScene('focus-summary', 50, {}), isMain: true },
   { ...createSessionScene('focus-card', 17, {}), link: 'today' },
   { ...createSessionScene('focus-card-ended', 50, {}), link: 'today' },

@@ -38,11 +38,20 @@ export const scenes: Scene[] = [
   },
   { name: 'retrospect', hasHistory: true, link: 'retrospect', time: '21:00', isMain: true },
   {
-    name: 'retrospect-unfinished',
-    hasHistory: true,
+    name: 'retrospect-closed',
     link: 'retrospect',
     time: '21:00',
-    prepare: (page) => page.getByText('Still open ·').evaluate((element) => element.scrollIntoView()),
+    createRecords: ({ today, now }) => [
+      {
+        type: 'dayPlan',
+        id: today,
+        fields: {
+          date: today,
+          closedAt: now,
+          retroWell: 'Started before nine, and left the phone in the kitchen.',
+        },
+      },
+    ],
   },
   {
     name: 'reflections',

@@ -118,7 +118,6 @@ test('ending the session stops blocking', async () => {
   const { blocker } = await renderSession();
 
   await pressControl('End');
-  await pressControl('End session');
 
   expect(blocker.getSession()).toBeNull();
 });

@@ -67,10 +67,9 @@ describe('in Unfinished, with a passed appointment', () => {
 });
 
 describe('in Retrospect', () => {
-  test('Move all leaves a passed appointment on its day', async () => {
+  test('ending the day leaves a passed appointment on its day', async () => {
     const services = await openDay('retrospect', { date: TODAY, time: '06:00' });
-    await pressControl('Move all to Tomorrow');
-    await pressControl('Move 1 task to Tomorrow');
+    await pressControl('Move 1 to tomorrow and end the day');
 
     expect(await listTitles(services, TODAY)).toEqual(['Dentist']);
   });
@@ -78,9 +77,9 @@ describe('in Retrospect', () => {
   test.each([
     ['an upcoming appointment', { time: '20:00' }],
     ['a passed timebox that is not fixed', { time: '06:00', isFixed: false }],
-  ])('Move all includes %s', async (_name, timeboxFields) => {
+  ])('ending the day moves %s', async (_name, timeboxFields) => {
     const services = await openDay('retrospect', { date: TODAY, ...timeboxFields });
-    await pressControl('Move all to Tomorrow');
+    await pressControl('Move 2 to tomorrow and end the day');
 
     expect(await listTitles(services, TOMORROW)).toEqual(['Dentist', 'Stamps']);
   });

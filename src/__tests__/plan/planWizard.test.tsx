@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
-import { seedTask, seedTimebox } from '@test/support/seeds';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 
 function seedDay(context) {
   const taskId = seedTask(context, { title: 'Write intro', priority: 1 });
@@ -54,6 +54,36 @@ test('keeps the chosen day across a visit to another tab', async () => {
 test('ignores a malformed date in a link', async () => {
   await renderApp({ link: 'plan?date=2027-13-45' });
   expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+});
+
+describe('once today is over', () => {
+  const WORKING_DAY_MS = 13 * 3_600_000;
+
+  test('opens on tomorrow when today is closed', async () => {
+    const plan = { id: TEST_TODAY, date: TEST_TODAY, closedAt: TEST_NOW };
+    await renderApp({ link: 'plan', seed: (context) => seedRecord(context, 'dayPlan', plan) });
+    expect(screen.getByLabelText('Day to plan: Tomorrow')).toBeOnTheScreen();
+  });
+
+  test('opens on tomorrow after the working hours', async () => {
+    const services = await renderApp({ link: 'plan' });
+    await pressControl('Habits');
+    await suspendApp(services, WORKING_DAY_MS);
+    await pressControl('Plan');
+    expect(screen.getByLabelText('Day to plan: Tomorrow')).toBeOnTheScreen();
+  });
+
+  test('keeps the day that is in view when the working hours end', async () => {
+    const services = await renderApp({ link: 'plan' });
+    await suspendApp(services, WORKING_DAY_MS);
+    expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+  });
+
+  test('opens on today when a link asks for it', async () => {
+    const services = await renderApp();
+    await relaunchApp(services, { afterMs: WORKING_DAY_MS, link: `plan?date=${TEST_TODAY}` });
+    expect(screen.getByLabelText('Day to plan: Today')).toBeOnTheScreen();
+  });
 });
 
 describe('after midnight', () => {

@@ -38,13 +38,12 @@ test('only the last alert of a completed timer stays', async () => {
 
 test('closing the summary dismisses the last alert', async () => {
   const services = await runPomodoroInBackground(120);
-  await pressControl('Continue later');
+  await pressControl('Close');
   expect(listDeliveredTitles(services)).toEqual([]);
 });
 
 test('ending a timer early dismisses its alerts', async () => {
   const services = await runPomodoroInBackground(31);
   await pressControl('End');
-  await pressControl('End session');
   expect(listDeliveredTitles(services)).toEqual([]);
 });

@@ -5,8 +5,10 @@ import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClo
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
 import { seedSession } from '@test/support/proSeeds';
-import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
+import { advanceTime, readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 import { seedRecord, seedTask } from '@test/support/seeds';
+
+const END_DAY_LABEL = 'Move 2 to tomorrow and end the day';
 
 function seedDay(context) {
   seedTask(context, { title: 'Write intro', status: 'done' });
@@ -78,7 +80,7 @@ test('links to yesterday while it is open and has tasks', async () => {
 test('ends the day with the answers', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
   await enterText('What went well?', ' The intro ');
-  await pressControl('Save and end the day');
+  await pressControl(END_DAY_LABEL);
   expect(await readDayPlan(services)).toMatchObject({
     retroWell: 'The intro',
     closedAt: TEST_NOW,
@@ -109,9 +111,26 @@ test('refuses an answer that is too long and keeps its text', async () => {
 
 test('still counts tasks as planned after they move to tomorrow', async () => {
   const services = await renderApp({ link: 'retrospect', seed: seedDay });
-  await pressControl('Move all to Tomorrow');
+  await pressControl(END_DAY_LABEL);
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
   expect((await readStoredRecords(services)).listByDate('task', '2027-01-13')).toHaveLength(2);
+});
+
+test('returns to Today after the sunset, with an Undo for the move', async () => {
+  const services = await renderApp({ link: 'retrospect', seed: seedDay });
+  await pressControl(END_DAY_LABEL);
+  await advanceTime(services, 1000);
+  await pressControl('Undo');
+  expect(screen.queryByLabelText('What went well?')).toBeNull();
+  expect((await readStoredRecords(services)).listByDate('task', TEST_TODAY)).toHaveLength(3);
+});
+
+test('moves one task to a chosen day', async () => {
+  const services = await renderApp({ link: 'retrospect', seed: seedDay });
+  await pressControl('Day for Book dentist: Tomorrow');
+  await pressControl(/^Friday, 15 January/);
+  const tasks = (await readStoredRecords(services)).listByDate('task', '2027-01-15');
+  expect(tasks).toMatchObject([{ title: 'Book dentist' }]);
 });
 
 test('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
@@ -119,7 +138,7 @@ test('closes Tuesday, not Wednesday, at 00:40 on Wednesday', async () => {
     clock: createFakeClock({ now: Date.parse('2027-01-13T00:40:00Z') }),
   });
   await renderApp({ services, link: 'retrospect', seed: seedDay });
-  await pressControl('Save and end the day');
+  await pressControl('Move 2 to today and end the day');
   expect(await readDayPlan(services, '2027-01-12')).toHaveProperty('closedAt');
   expect(await readDayPlan(services, '2027-01-13')).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 import { PALETTE_COLORS } from '@/domain/palette';
 import { darkColors, lightColors } from '@/theme/colors';
+import { sceneColors, sunsetColors, tideColors } from '@/theme/tideColors';
 
 const TONE_NAMES = ['accent', 'priority', 'danger', 'event', 'routine', ...PALETTE_COLORS];
 
@@ -19,6 +20,12 @@ function getContrast(firstColor, secondColor) {
 function listLowContrastPairs(pairs) {
   return pairs.filter(([foreground, background]) => getContrast(foreground, background) < 4.5);
 }
+
+test('text is readable on the tide and on the sunset', () => {
+  const tideBackgrounds = Object.values(tideColors).flatMap(({ sky, water }) => [...sky, water]);
+  const pairs = [...tideBackgrounds, ...sunsetColors.sky].map((background) => [sceneColors.text, background]);
+  expect(listLowContrastPairs(pairs)).toEqual([]);
+});
 
 describe.each([
   ['light', lightColors],

@@ -48,7 +48,6 @@ test('adding 5 minutes moves the alert', async () => {
 test('ending the session early cancels the alert', async () => {
   const services = await renderSession({ services: createPermittedServices() });
   await pressControl('End');
-  await pressControl('End session');
   expect(listAlertTimes(services)).toEqual([]);
 });
 

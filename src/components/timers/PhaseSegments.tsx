@@ -1,25 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_ROUTINE_STEP_COUNT } from '@/contracts/limits';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { Countdown, Phase } from '@/domain/timers/timer';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useCurrentPhase, useRemainingMinutes } from '@/hooks/timers/useCountdownValue';
-import { radii, spacing } from '@/theme';
+import { radii, sceneColors, spacing } from '@/theme';
 
-import { usePhaseColor } from './usePhaseColor';
-
-/** One bar for each phase of `kind`. It advances by the minute; the header carries the position as text. */
+/** One bar for each phase of `kind`, if there are several. It advances by the minute. */
 export function PhaseSegments({
   countdown,
   kind,
 }: {
   countdown: Countdown;
   kind: Phase['kind'];
-}): ReactElement {
-  const styles = useStyles();
-  const backgroundColor = usePhaseColor(kind);
+}): ReactElement | null {
   const { phase, phaseIndex } = useCurrentPhase(countdown);
   const remainingMinutes = useRemainingMinutes(countdown);
 
@@ -28,9 +23,12 @@ export function PhaseSegments({
     return index < phaseIndex ? 1 : 0;
   }
 
+  const segmentCount = countdown.phases.filter((segmentPhase) => segmentPhase.kind === kind).length;
+  if (segmentCount < 2) return null;
   return (
     <View
-      aria-hidden
+      role="progressbar"
+      accessibilityLabel={phase.title}
       style={[styles.segments, countdown.phases.length > MAX_ROUTINE_STEP_COUNT && styles.denseSegments]}
     >
       {countdown.phases.map(
@@ -38,9 +36,7 @@ export function PhaseSegments({
           segmentPhase.kind === kind && (
             <View key={index} style={styles.track}>
               {index <= phaseIndex && (
-                <View
-                  style={[styles.fill, { backgroundColor, width: `${getElapsedFraction(index) * 100}%` }]}
-                />
+                <View style={[styles.fill, { width: `${getElapsedFraction(index) * 100}%` }]} />
               )}
             </View>
           ),
@@ -49,8 +45,8 @@ export function PhaseSegments({
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
-  segments: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs + 2 },
+const styles = StyleSheet.create({
+  segments: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs + 2, marginTop: spacing.md },
   denseSegments: { gap: 2 },
   track: {
     flex: 1,
@@ -58,7 +54,7 @@ const useStyles = createUseStyles((colors) => ({
     height: 6,
     borderRadius: radii.pill,
     overflow: 'hidden',
-    backgroundColor: colors.track,
+    backgroundColor: sceneColors.control,
   },
-  fill: { height: '100%', minWidth: 6, borderRadius: radii.pill },
-}));
+  fill: { height: '100%', minWidth: 6, borderRadius: radii.pill, backgroundColor: sceneColors.text },
+});

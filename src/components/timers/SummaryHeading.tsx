@@ -1,38 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { IconBadge, RingGauge, Typography, type IconName } from '@/components/ui';
-import type { Phase } from '@/domain/timers/timer';
+import { IconBadge, Typography, type IconName } from '@/components/ui';
+import { useColors } from '@/context/ThemeContext';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
-import { spacing } from '@/theme';
+import { MOTION_DURATION_MS, radii, spacing, type ToneName } from '@/theme';
 
-import { PHASE_TONES, usePhaseColor } from './usePhaseColor';
+// Reanimated skips entering animations under Reduce Motion.
+const BADGE_ANIMATION = ZoomIn.duration(2 * MOTION_DURATION_MS);
 
 interface SummaryHeadingProps {
   icon: IconName;
-  phaseKind: Phase['kind'];
-  /** The share of the timer that was completed, from 0 to 1. */
-  fraction: number;
+  tone: ToneName;
   title: string;
   message: string;
 }
 
-export function SummaryHeading({
-  icon,
-  phaseKind,
-  fraction,
-  title,
-  message,
-}: SummaryHeadingProps): ReactElement {
-  const color = usePhaseColor(phaseKind);
-  const size = useIsShortWindow() ? 96 : 156;
+export function SummaryHeading({ icon, tone, title, message }: SummaryHeadingProps): ReactElement {
+  const { tint } = useColors()[tone];
+  const isShort = useIsShortWindow();
+  const size = isShort ? 52 : 96;
   return (
-    <View style={styles.heading}>
-      <RingGauge fraction={fraction} size={size} strokeWidth={size / 15} color={color}>
-        <IconBadge name={icon} tone={PHASE_TONES[phaseKind]} variant="solid" size={size * 0.66} />
-      </RingGauge>
+    <View style={[styles.heading, { gap: isShort ? spacing.sm : spacing.lg }]}>
+      <Animated.View
+        entering={BADGE_ANIMATION}
+        style={[styles.halo, { padding: size / 6, backgroundColor: tint }]}
+      >
+        <IconBadge name={icon} tone={tone} variant="solid" size={size} />
+      </Animated.View>
       <View style={styles.text}>
-        <Typography variant="display" role="heading" isCentered>
+        <Typography variant={isShort ? 'title' : 'display'} role="heading" isCentered numberOfLines={3}>
           {title}
         </Typography>
         <Typography tone="secondary" isCentered>
@@ -44,6 +42,7 @@ export function SummaryHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.sm },
-  text: { alignSelf: 'stretch', gap: spacing.xs },
+  heading: { alignItems: 'center', paddingBottom: spacing.xs },
+  halo: { borderRadius: radii.pill },
+  text: { alignSelf: 'stretch', gap: 2 },
 });

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, PressableArea, Typography, type IconName } from '@/components/ui';
-import { useColors } from '@/context/ThemeContext';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import type { PaletteColor } from '@/domain/palette';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, type ToneName } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, radii, sceneColors, spacing, tideColors } from '@/theme';
 
 interface TimerControlProps {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
   accessibilityHint?: string;
-  /** Makes it the screen's primary control. */
-  tone?: ToneName;
+  /** Makes it the screen's primary control, with its icon in this colour. */
+  primaryColor?: PaletteColor;
   /** True accepts both taps of a double tap. By default a double tap on Done ends one step, not two. */
   isRepeatable?: boolean;
   onPress: () => void;
@@ -24,15 +23,14 @@ export function TimerControl({
   label,
   accessibilityLabel = label,
   accessibilityHint,
-  tone,
+  primaryColor,
   isRepeatable = false,
   onPress,
 }: TimerControlProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
   const sizes = useIsShortWindow() ? { primary: 60, secondary: 48 } : { primary: 80, secondary: 56 };
-  const size = tone ? sizes.primary : sizes.secondary;
-  const backgroundColor = tone ? colors[tone].base : colors.surface;
+  const size = primaryColor ? sizes.primary : sizes.secondary;
+  const backgroundColor = primaryColor ? sceneColors.text : sceneColors.control;
+  const iconColor = primaryColor ? tideColors[primaryColor].water : sceneColors.text;
   return (
     <PressableArea
       accessibilityLabel={accessibilityLabel}
@@ -42,11 +40,11 @@ export function TimerControl({
       style={styles.control}
     >
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-        <Icon name={icon} size={Math.round(size * 0.42)} color={tone ? colors[tone].onBase : colors.text} />
+        <Icon name={icon} size={Math.round(size * 0.42)} color={iconColor} />
       </View>
       <Typography
-        variant="caption"
-        tone="secondary"
+        variant="captionStrong"
+        color={sceneColors.text}
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
@@ -56,12 +54,11 @@ export function TimerControl({
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
+const styles = StyleSheet.create({
   control: { flex: 1, maxWidth: 104, alignItems: 'center', gap: spacing.xs + 2 },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    boxShadow: `0 2px 8px ${colors.shadow}`,
   },
-}));
+});

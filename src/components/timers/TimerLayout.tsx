@@ -1,71 +1,124 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, StackHeader, Typography } from '@/components/ui';
+import { Icon, Typography, type IconName } from '@/components/ui';
+import type { PaletteColor } from '@/domain/palette';
+import type { Timer } from '@/domain/timers/timer';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
-import { spacing } from '@/theme';
+import { darkColors, radii, sceneColors, spacing, tideColors } from '@/theme';
+
+import { CountdownDigits } from './CountdownDigits';
+import { PhaseSegments } from './PhaseSegments';
+import { Tide } from './Tide';
 
 interface TimerLayoutProps {
-  headerTitle: string;
-  headerAction: ReactNode;
+  timer: Timer;
+  icon: IconName;
+  color: PaletteColor;
+  header: ReactNode;
   title: string;
   subtitle: string;
   /** Stay in view while large text makes the rest scroll. */
   controls: ReactNode;
+  /** The cards above the controls. */
   children: ReactNode;
 }
 
 export function TimerLayout({
-  headerTitle,
-  headerAction,
+  timer,
+  icon,
+  color,
+  header,
   title,
   subtitle,
   controls,
   children,
 }: TimerLayoutProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isShort = useIsShortWindow();
   const [controlsHeight, setControlsHeight] = useState(0);
-  useToastBottomInset(controlsHeight);
+  const [cardsHeight, setCardsHeight] = useState(0);
+  useToastBottomInset(controlsHeight + cardsHeight + spacing.sm);
+  const { sky, water } = tideColors[color];
+  const badgeSize = isShort ? 48 : 72;
   return (
-    <Screen>
-      <StackHeader title={headerTitle} backButton="minimize">
-        {headerAction}
-      </StackHeader>
+    <LinearGradient colors={sky} style={[styles.screen, { paddingTop: top + spacing.sm }]}>
+      {isFocused && <StatusBar style="light" />}
+      <Tide countdown={timer} color={water} />
+      {header}
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { gap: isShort ? spacing.md : spacing.xl }]}
+        contentContainerStyle={[styles.content, { paddingTop: isShort ? spacing.xs : spacing.xxl }]}
       >
-        <View aria-live="polite" style={styles.heading}>
-          <Typography variant={isShort ? 'title' : 'display'} isCentered numberOfLines={2}>
+        <View style={styles.clock}>
+          <View
+            style={[
+              styles.badge,
+              { width: badgeSize, height: badgeSize, backgroundColor: darkColors[color].base },
+            ]}
+          >
+            <Icon name={icon} size={badgeSize / 2} color={sky[1]} />
+          </View>
+          <Typography
+            variant={isShort ? 'title' : 'display'}
+            color={sceneColors.text}
+            role="heading"
+            aria-live="polite"
+            isCentered
+            numberOfLines={2}
+          >
             {title}
           </Typography>
-          <Typography variant="callout" tone="secondary" isCentered>
+          <CountdownDigits countdown={timer} />
+          <Typography variant="calloutStrong" color={sceneColors.text} aria-live="polite" isCentered>
             {subtitle}
           </Typography>
+          <PhaseSegments countdown={timer} kind={timer.kind === 'routine' ? 'step' : 'focus'} />
         </View>
-        {children}
+        <View onLayout={(event) => setCardsHeight(event.nativeEvent.layout.height)} style={styles.cards}>
+          {children}
+        </View>
       </ScrollView>
       <View
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
-        style={[styles.controls, { paddingBottom: bottom + (isShort ? spacing.md : spacing.xl) }]}
+        style={[
+          styles.controls,
+          { paddingTop: isShort ? spacing.md : spacing.xl, paddingBottom: bottom + spacing.md },
+        ]}
       >
         {controls}
       </View>
-    </Screen>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
-  heading: { gap: spacing.xs },
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  clock: { gap: spacing.xs },
+  badge: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  cards: { gap: spacing.sm },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.md,
   },
 });

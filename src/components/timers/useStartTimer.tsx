@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
+import { useToastStore } from '@/context/ToastContext';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
@@ -13,12 +14,15 @@ interface TimerStarter {
 }
 
 export function useStartTimer(): TimerStarter {
+  const toastStore = useToastStore();
   const activeTimer = useActiveTimer();
   const { status, requestPermission } = useNotificationPermission();
   const [pendingStart, setPendingStart] = useState<{ start: () => void; activeTitle: string } | null>(null);
 
   function requestStart(start: () => void, { hasAlerts }: { hasAlerts: boolean }): void {
     function startAndRequestPermission(): void {
+      // An Undo of the previous timer's end cannot work once it is replaced.
+      toastStore.setState({ toast: null });
       start();
       if (hasAlerts && status === 'undetermined') void requestPermission();
     }

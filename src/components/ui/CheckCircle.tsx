@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
-import { MIN_TOUCH_SIZE, radii } from '@/theme';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii } from '@/theme';
 
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
+
+// Reanimated skips entering animations under Reduce Motion.
+const CHECK_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
 interface CheckMarkProps {
   isChecked: boolean;
@@ -19,16 +23,25 @@ interface CheckCircleProps extends CheckMarkProps {
   onToggle: () => void;
   accessibilityLabel: string;
   isDisabled?: boolean;
+  /** False ignores the second tap of a double tap, for a check that then stands for another item. */
+  isRepeatable?: boolean;
 }
 
 /** The drawing alone, for a row that is itself the checkbox. */
 export function CheckMark({ isChecked, size = 24, color }: CheckMarkProps): ReactElement {
   const colors = useColors();
+  // A mark that mounts checked does not animate.
+  const [wasUnchecked, setWasUnchecked] = useState(!isChecked);
+  if (!isChecked && !wasUnchecked) setWasUnchecked(true);
   const borderColor = color ?? (isChecked ? colors.accent.base : colors.textSecondary);
   const backgroundColor = isChecked ? borderColor : 'transparent';
   return (
     <View style={[styles.circle, { width: size, height: size, borderColor, backgroundColor }]}>
-      {isChecked && <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />}
+      {isChecked && (
+        <Animated.View entering={wasUnchecked ? CHECK_ANIMATION : undefined}>
+          <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -37,6 +50,7 @@ export function CheckCircle({
   onToggle,
   accessibilityLabel,
   isDisabled = false,
+  isRepeatable,
   ...markProps
 }: CheckCircleProps): ReactElement {
   return (
@@ -45,6 +59,7 @@ export function CheckCircle({
       aria-checked={markProps.isChecked}
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onToggle}
       style={styles.target}
     >

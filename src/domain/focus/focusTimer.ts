@@ -16,7 +16,7 @@ import { createCountdown, createPhase } from '@/domain/timers/transitions';
 const MAX_FOCUS_INTERVAL_COUNT = 300;
 
 export type FocusPlan =
-  | { mode: 'single'; minutes: number }
+  | { mode: 'single'; minutes: number; leadingBreakMinutes?: number }
   | { mode: 'pomodoro'; pomodoro: Settings['pomodoro'] }
   | { mode: 'sleep'; wakeAt: Instant };
 
@@ -29,7 +29,11 @@ type SessionFields = Omit<RecordFields<'focusSession'>, 'blockedAttempts'>;
 /** The last pomodoro cycle has no break. */
 export function listFocusPhases(plan: FocusPlan, now: Instant): Phase[] {
   if (plan.mode === 'sleep') return [createPhase('sleep', 'Sleep', Math.max(0, plan.wakeAt - now))];
-  if (plan.mode === 'single') return [createPhase('focus', 'Focus', plan.minutes * MINUTE_MS)];
+  if (plan.mode === 'single') {
+    const focusPhase = createPhase('focus', 'Focus', plan.minutes * MINUTE_MS);
+    if (!plan.leadingBreakMinutes) return [focusPhase];
+    return [createPhase('break', 'Break', plan.leadingBreakMinutes * MINUTE_MS), focusPhase];
+  }
   const { work, break: breakMinutes, cycles } = plan.pomodoro;
   return Array.from({ length: cycles }, (_, index) => [
     createPhase('focus', `Focus ${index + 1} of ${cycles}`, work * MINUTE_MS),

@@ -1,87 +1,98 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SummaryHeading } from '@/components/timers/SummaryHeading';
-import {
-  Banner,
-  Button,
-  Screen,
-  ScreenFooter,
-  ScreenScrollView,
-  StackHeader,
-  StatTiles,
-} from '@/components/ui';
+import { useStartFocus } from '@/components/timers/useStartFocus';
+import { Banner, Button, Screen, ScreenFooter, ScreenScrollView, StackHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { FocusSession } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
+import { formatLengthProgress, isLongTask } from '@/domain/tasks/taskLength';
+import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
-import { isCompleted, sumIntervalsMs, sumPhasesMs } from '@/domain/timers/countdown';
+import { sumIntervalsMs } from '@/domain/timers/countdown';
 import { formatDurationMs, getTimerTitle } from '@/domain/timers/formatting';
 import type { FocusTimer } from '@/domain/timers/timer';
-import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
-import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
+import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
 
-export function SessionSummary({
-  timer,
-  session,
-}: {
+import { ContinueOptions } from './ContinueOptions';
+import { DayProgressCard } from './DayProgressCard';
+import { getSessionAppearance } from './getSessionAppearance';
+import { useNextTarget } from './useNextTarget';
+
+const BREAK_MINUTES = 5;
+
+interface SessionSummaryProps {
   timer: FocusTimer;
   session: FocusSession;
-}): ReactElement {
+}
+
+export function SessionSummary({ timer, session }: SessionSummaryProps): ReactElement {
   const navigation = useNavigation();
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
-  const formatTime = useFormatTime();
   const today = useToday();
-  const todayMinutes = useFocusMinutes(today);
+  const { startFocus, confirmationSheet } = useStartFocus();
+  const task = useRecords((records) => (timer.taskId ? records.getRecord('task', timer.taskId) : undefined));
   const canMarkDone = useRecords((records) => hasOpenWork(records, session));
-  const elapsedMs = sumIntervalsMs(timer.pastIntervals);
-  const fraction = elapsedMs / sumPhasesMs(timer.phases);
-
-  function returnToToday(): void {
-    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-  }
+  const taskProgress = usePartialRecords((records) =>
+    task && isLongTask(task) ? formatLengthProgress(task, getTaskFocusedMinutes(records, task.id)) : null,
+  );
+  const nextTarget = useNextTarget(timer);
+  const isSleep = timer.mode === 'sleep';
+  const isComplete = session.state === 'completed' || task?.status === 'done';
+  const title = getTimerTitle(timer);
+  const { icon, color } = getSessionAppearance(timer, task);
+  const focusText = `${session.actualMin === 0 ? 'Under a minute' : formatDuration(session.actualMin)} focused`;
 
   function markWorkDone(): void {
-    showUndoToast(`Completed “${getTimerTitle(timer)}”`, completeSessionWork(context, session));
-    returnToToday();
+    showUndoToast(`Completed ${formatTaskNames([{ title }])}`, completeSessionWork(context, session));
   }
 
   return (
     <Screen>
-      <StackHeader title={isCompleted(timer) ? 'Session complete' : 'Session ended'} backButton="close" />
+      <StackHeader title={isComplete ? 'Session complete' : 'Session ended'} backButton="close" />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {timer.mode === 'sleep' ? (
+        {isSleep ? (
           <SummaryHeading
-            icon="moon"
-            phaseKind="sleep"
-            fraction={fraction}
-            title={`${formatDurationMs(elapsedMs)} of rest`}
+            icon={icon}
+            tone={color}
+            title={`${formatDurationMs(sumIntervalsMs(timer.pastIntervals))} of rest`}
             message="Sleep stays out of your focus totals."
           />
         ) : (
-          <>
-            <SummaryHeading
-              icon={isCompleted(timer) ? 'checkmark' : 'flag'}
-              phaseKind="focus"
-              fraction={fraction}
-              title={`${formatDuration(session.actualMin)} focused`}
-              message={timer.title ?? (isCompleted(timer) ? 'You saw it through.' : 'Every minute counts.')}
-            />
-            <StatTiles
-              stats={[
-                { value: formatTime(session.startedAt), label: 'Started' },
-                { value: formatDuration(session.plannedMin), label: 'Planned' },
-                { value: formatDuration(todayMinutes), label: 'Today' },
-              ]}
-            />
-          </>
+          <SummaryHeading
+            // The animation plays again when the work is marked done.
+            key={String(canMarkDone)}
+            icon={isComplete && !canMarkDone ? 'checkmark' : icon}
+            tone={color}
+            title={title}
+            message={[focusText, taskProgress].filter(Boolean).join(' · ')}
+          />
         )}
+        {canMarkDone && (
+          <Button
+            label={task ? 'Mark task done' : 'Mark done'}
+            icon="checkmark"
+            variant="surface"
+            size="small"
+            tone={color}
+            style={styles.doneButton}
+            onPress={markWorkDone}
+          />
+        )}
+        {task?.status === 'open' && (
+          <ContinueOptions
+            task={task}
+            onContinueNow={(minutes) => startFocus({ taskId: task.id }, { minutes })}
+          />
+        )}
+        {!isSleep && <DayProgressCard date={today} />}
         {session.blockedAttempts > 0 && (
           <Banner
             icon="shield-checkmark"
@@ -91,21 +102,33 @@ export function SessionSummary({
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        {canMarkDone ? (
+        {nextTarget && !isSleep ? (
           <>
             <Button
-              label={session.taskId ? 'Mark task done' : 'Mark done'}
-              icon="checkmark"
-              onPress={markWorkDone}
+              label={`Start ${formatTaskNames([nextTarget])}`}
+              icon="play"
+              onPress={() => startFocus(nextTarget)}
             />
-            <Button label="Continue later" variant="text" onPress={returnToToday} />
+            <Button
+              label={`Take ${BREAK_MINUTES} minutes first`}
+              icon="cafe-outline"
+              variant="tinted"
+              onPress={() => startFocus(nextTarget, { leadingBreakMinutes: BREAK_MINUTES })}
+            />
           </>
         ) : (
-          <Button label="Back to Today" onPress={returnToToday} />
+          <Button
+            label="Back to Today"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
+          />
         )}
       </ScreenFooter>
+      {confirmationSheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  doneButton: { alignSelf: 'center' },
+});

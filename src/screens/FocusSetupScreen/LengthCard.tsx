@@ -2,10 +2,11 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, DurationChips, IconButton } from '@/components/ui';
+import { Card, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useNow } from '@/context/TimeContext';
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/contracts/limits';
+import { formatDuration } from '@/domain/dates/formatting';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -13,7 +14,6 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { PlanFigure } from './PlanFigure';
 
 const STEP_MINUTES = 5;
-const PRESETS_MINUTES = [15, 25, 45, 60];
 
 interface LengthCardProps {
   minutes: number;
@@ -26,23 +26,7 @@ export function LengthCard({ minutes, onChange }: LengthCardProps): ReactElement
   const endAt = useNow() + minutes * MINUTE_MS;
   return (
     <Card style={styles.card}>
-      <View style={styles.figureRow}>
-        <IconButton
-          icon="remove"
-          variant="tinted"
-          accessibilityLabel="Shorter"
-          isDisabled={minutes <= MIN_FOCUS_MINUTES}
-          onPress={() => onChange((Math.ceil(minutes / STEP_MINUTES) - 1) * STEP_MINUTES)}
-        />
-        <PlanFigure value={String(minutes)} caption={`minutes, until ${formatTime(endAt)}`} />
-        <IconButton
-          icon="add"
-          variant="tinted"
-          accessibilityLabel="Longer"
-          isDisabled={minutes >= MAX_FOCUS_MINUTES}
-          onPress={() => onChange((Math.floor(minutes / STEP_MINUTES) + 1) * STEP_MINUTES)}
-        />
-      </View>
+      <PlanFigure value={String(minutes)} caption={`minutes, until ${formatTime(endAt)}`} />
       <Slider
         accessibilityLabel="Session length in minutes"
         value={minutes}
@@ -56,13 +40,19 @@ export function LengthCard({ minutes, onChange }: LengthCardProps): ReactElement
         onValueChange={onChange}
         style={styles.slider}
       />
-      <DurationChips presetsMinutes={PRESETS_MINUTES} valueMinutes={minutes} isCentered onSelect={onChange} />
+      <View aria-hidden style={styles.limits}>
+        {[MIN_FOCUS_MINUTES, MAX_FOCUS_MINUTES].map((limit) => (
+          <Typography key={limit} variant="caption" tone="secondary">
+            {formatDuration(limit)}
+          </Typography>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.md },
-  figureRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  card: { paddingBottom: spacing.md },
+  limits: { flexDirection: 'row', justifyContent: 'space-between' },
   slider: { height: MIN_TOUCH_SIZE },
 });

@@ -21,6 +21,7 @@ import { PlanDateButton } from './PlanDateButton';
 import { PrioritizeStep } from './prioritize/PrioritizeStep';
 import { StepBar } from './StepBar';
 import { TimeboxStep } from './timebox/TimeboxStep';
+import { useDefaultPlanDate } from './useDefaultPlanDate';
 
 const STEPS = {
   brainstorm: BrainstormStep,
@@ -32,8 +33,9 @@ const STEPS = {
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
   const context = useWriteContext();
   const today = useDeferredToday();
-  const previousTodayRef = useRef(today);
-  const date = useViewedDate(today);
+  const defaultDate = useDefaultPlanDate(today);
+  const previousDefaultDateRef = useRef(defaultDate);
+  const date = useViewedDate(today, defaultDate);
   const stepReached = useDayRecords([date], (records) => getStepReached(records, date));
   const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -57,11 +59,11 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
 
   // On a new day the route's step is stale, so that day's `stepReached` applies, unless the user is typing.
   useEffect(() => {
-    const isNewDay = today !== previousTodayRef.current && date <= today;
-    previousTodayRef.current = today;
+    const isNewDay = defaultDate !== previousDefaultDateRef.current && date <= defaultDate;
+    previousDefaultDateRef.current = defaultDate;
     if (isTyping) navigation.setParams({ step: 'brainstorm' });
     else if (isNewDay) navigation.setParams({ step: undefined });
-  }, [navigation, date, today, isTyping]);
+  }, [navigation, date, defaultDate, isTyping]);
 
   useHardwareBack(previousStep && (() => navigation.setParams({ step: previousStep })));
 

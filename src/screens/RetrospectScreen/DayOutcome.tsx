@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Icon, RingGauge, Typography } from '@/components/ui';
+import { TaskBadgeList } from '@/components/tasks/TaskBadgeList';
+import { Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
-import { formatDuration } from '@/domain/dates/formatting';
+import { formatDuration, formatLongDate } from '@/domain/dates/formatting';
 import { formatProgress, NO_PROGRESS, type Progress } from '@/domain/tasks/progress';
 import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { useDayRecords } from '@/hooks/store/useRecords';
+import { isDayClosed } from '@/repositories/reflections';
 import { getDayCounts } from '@/repositories/taskCounts';
-import { spacing } from '@/theme';
+import { listDayTasks } from '@/repositories/tasks';
+import { sceneColors } from '@/theme';
+
+import { Sunset } from './Sunset';
 
 function getEncouragement({ plannedCount, doneCount, droppedCount }: Progress): string {
   if (plannedCount + droppedCount === 0) return 'An unplanned day counts too.';
@@ -19,35 +24,31 @@ function getEncouragement({ plannedCount, doneCount, droppedCount }: Progress): 
 
 export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
   const progress = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
+  const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
+  const doneTasks =
+    useDayRecords([date], (records) =>
+      listDayTasks(records, date).filter(({ status }) => status === 'done'),
+    ) ?? [];
   const focusMinutes = useFocusMinutes(date);
-  const { plannedCount, doneCount, droppedCount } = progress;
-  const fraction = plannedCount === 0 ? 0 : doneCount / plannedCount;
+  const color = sceneColors.text;
   return (
-    <Card accessible style={styles.card}>
-      <RingGauge fraction={fraction} size={84} strokeWidth={9}>
-        <Icon
-          name={fraction === 1 && droppedCount === 0 ? 'checkmark-done' : 'moon'}
-          size={28}
-          tone="accent"
-        />
-      </RingGauge>
-      <View style={styles.text}>
-        <Typography variant="title">
-          {formatProgress(progress)?.replace(', ', ',\n') ?? 'No tasks planned'}
-        </Typography>
-        <Typography
-          variant="calloutStrong"
-          tone="accent"
-        >{`${formatDuration(focusMinutes)} focused`}</Typography>
-        <Typography variant="caption" tone="secondary">
-          {getEncouragement(progress)}
-        </Typography>
-      </View>
-    </Card>
+    <Sunset hasSunSet={isClosed} footer={doneTasks.length > 0 && <TaskBadgeList tasks={doneTasks} />}>
+      <Typography variant="captionStrong" color={color}>
+        {formatLongDate(date)}
+      </Typography>
+      <Typography variant="display" color={color}>
+        {formatProgress(progress)?.replace(', ', ',\n') ?? 'No tasks planned'}
+      </Typography>
+      <Typography
+        variant="calloutStrong"
+        color={color}
+      >{`${formatDuration(focusMinutes)} focused`}</Typography>
+      <Typography variant="callout" color={color} style={styles.encouragement}>
+        {getEncouragement(progress)}
+      </Typography>
+    </Sunset>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: 2 },
-});
+// The padding keeps the last line off the sun.
+const styles = StyleSheet.create({ encouragement: { paddingRight: 72 } });

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { OtherVersions } from '@/components/sync/OtherVersions';
 import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
-import { Banner, Button, Card, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
+import { Banner, Button, ListGroup, ScreenFooter, ScreenScrollView } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { MAX_REFLECTION_LENGTH } from '@/contracts/limits';
 import type { LocalDate } from '@/contracts/records';
@@ -17,25 +16,44 @@ import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
-  closeDay,
   discardReflectionDraft,
   getReflection,
-  isDayClosed,
   listDraftDates,
   pruneReflectionDraft,
   reflectionDraftsValue,
   saveReflectionDraft,
   type Reflection,
 } from '@/repositories/reflections';
-import { spacing } from '@/theme';
 
 import { OtherDraftBanner } from './OtherDraftBanner';
+import { PromptField } from './PromptField';
+import { UnfinishedGroup } from './UnfinishedGroup';
+import { useCarryOver } from './useCarryOver';
+import { useEndDay } from './useEndDay';
 
-const PROMPTS: { name: keyof Reflection; label: string; placeholder: string }[] = [
-  { name: 'retroWell', label: 'What went well?', placeholder: 'Small wins count' },
-  { name: 'retroImprove', label: 'What could go better?', placeholder: 'One thing to try next time' },
-  { name: 'retroNote', label: 'A note for yourself', placeholder: 'Anything else on your mind' },
-];
+const PROMPTS = [
+  {
+    name: 'retroWell',
+    label: 'What went well?',
+    placeholder: 'Small wins count',
+    icon: 'sunny',
+    tone: 'amber',
+  },
+  {
+    name: 'retroImprove',
+    label: 'What could go better?',
+    placeholder: 'One thing to try next time',
+    icon: 'trending-up',
+    tone: 'violet',
+  },
+  {
+    name: 'retroNote',
+    label: 'A note for yourself',
+    placeholder: 'Anything else on your mind',
+    icon: 'pencil',
+    tone: 'blue',
+  },
+] as const;
 
 const answerSchema = z
   .string()
@@ -49,20 +67,18 @@ const reflectionSchema = z.object({
 interface ReflectionFormProps {
   date: LocalDate;
   header: ReactNode;
-  footer: ReactNode;
-  onSaved: () => void;
 }
 
-export function ReflectionForm({ date, header, footer, onSaved }: ReflectionFormProps): ReactElement {
+export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElement {
   const context = useWriteContext();
-  const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
+  const scrollViewRef = useRef<ComponentRef<typeof ScreenScrollView>>(null);
+  const carryOver = useCarryOver(date);
+  const { label: submitLabel, status, endDay } = useEndDay(date, carryOver);
   const form = useForm<Reflection>({
     resolver: zodResolver(reflectionSchema),
     mode: 'onChange',
     defaultValues: getReflection(context, date),
   });
-  const saveMutation = useMutation({ mutationFn: () => closeDay(context, date), onSuccess: onSaved });
-  const submitForm = form.handleSubmit(() => saveMutation.mutate());
 
   const showUndoToast = useShowUndoToast();
   const [drafts] = useLocalValue(reflectionDraftsValue);
@@ -80,6 +96,14 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
     }
   }, [context, date, form, plan, drafts]);
 
+  function submitReflection(): void {
+    if (status === 'success') return;
+    // Brings the sunset into view.
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: 0 });
+    endDay();
+  }
+
   function changeAnswer(name: keyof Reflection, answer: string): void {
     saveReflectionDraft(context, date, { [name]: answer }, { [name]: form.getValues(name) });
     form.setValue(name, answer, { shouldValidate: true });
@@ -87,25 +111,23 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         {header}
         <OtherDraftBanner date={date} />
-        <Card style={styles.prompts}>
-          {PROMPTS.map(({ name, label, placeholder }) => (
+        <UnfinishedGroup {...carryOver} />
+        <ListGroup title="A few words, if you like">
+          {PROMPTS.map(({ name, ...promptProps }) => (
             <Controller
               key={name}
               control={form.control}
               name={name}
               render={({ field, fieldState }) => (
-                <>
-                  <TextField
+                <View>
+                  <PromptField
+                    {...promptProps}
                     ref={field.ref}
-                    label={label}
-                    placeholder={placeholder}
-                    multiline
                     value={field.value}
                     error={fieldState.error?.message}
-                    style={styles.answer}
                     onChangeText={(answer) => changeAnswer(name, answer)}
                   />
                   <OtherVersions
@@ -115,31 +137,26 @@ export function ReflectionForm({ date, header, footer, onSaved }: ReflectionForm
                     editorText={field.value}
                     onTextChange={(answer) => changeAnswer(name, answer)}
                   />
-                </>
+                </View>
               )}
             />
           ))}
-          {hasDraft && (
-            <DraftBanner
-              onDiscard={() => showUndoToast('Draft discarded', discardReflectionDraft(context, date))}
-            />
-          )}
-        </Card>
-        {footer}
+        </ListGroup>
+        {hasDraft && (
+          <DraftBanner
+            onDiscard={() => showUndoToast('Draft discarded', discardReflectionDraft(context, date))}
+          />
+        )}
       </ScreenScrollView>
       <ScreenFooter>
-        {saveMutation.isError && <Banner icon="alert-circle" tone="danger" message={SAVE_FAILED_MESSAGE} />}
+        {status === 'error' && <Banner icon="alert-circle" tone="danger" message={SAVE_FAILED_MESSAGE} />}
         <Button
-          label={isClosed && !saveMutation.isPending ? 'Save reflection' : 'Save and end the day'}
-          isLoading={saveMutation.isPending}
-          onPress={() => void submitForm()}
+          label={submitLabel}
+          icon={status === 'success' ? 'checkmark' : undefined}
+          isLoading={status === 'pending'}
+          onPress={() => void form.handleSubmit(submitReflection)()}
         />
       </ScreenFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  prompts: { gap: spacing.lg },
-  answer: { minHeight: 72 },
-});

@@ -1,19 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import {
-  Banner,
-  IconButton,
-  Screen,
-  ScreenScrollView,
-  SkeletonRows,
-  StackHeader,
-  Typography,
-} from '@/components/ui';
+import { Banner, IconButton, Screen, ScreenScrollView, SkeletonRows, StackHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
-import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { formatLongDate } from '@/domain/dates/formatting';
 import { getDefaultReflectionDate } from '@/domain/planning/reflectionDate';
 import { useAreDaysLoaded, useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -24,7 +14,6 @@ import type { DayReader } from '@/storage/records/RecordStore';
 
 import { DayOutcome } from './DayOutcome';
 import { ReflectionForm } from './ReflectionForm';
-import { UnfinishedGroup } from './UnfinishedGroup';
 
 function isDayOpen(records: DayReader, date: LocalDate): boolean {
   return !isDayClosed(records, date) && getDayCounts(records, date).plannedCount > 0;
@@ -32,7 +21,6 @@ function isDayOpen(records: DayReader, date: LocalDate): boolean {
 
 export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrospect'>): ReactElement {
   const { records, clock } = useWriteContext();
-  const showToast = useShowToast();
   const today = useToday();
   const yesterday = addDaysToDate(today, -1);
   // Chosen once, so that midnight does not change the day under an open form.
@@ -48,26 +36,8 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
   const isDayLoaded = useAreDaysLoaded([date]);
   const isYesterdayOpen = useDayRecords([yesterday], (reader) => isDayOpen(reader, yesterday));
 
-  function closeScreen(): void {
-    navigation.goBack();
-    if (date !== today) return showToast({ message: 'Reflection saved.' });
-    const openTomorrowPlan = (): void =>
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Plan', params: { date: addDaysToDate(today, 1) } },
-        { pop: true },
-      );
-    showToast({
-      message: 'Day closed. Rest well.',
-      action: { label: 'Plan tomorrow', onPress: openTomorrowPlan },
-    });
-  }
-
   const header = (
     <>
-      <Typography variant="title" role="heading">
-        {formatLongDate(date)}
-      </Typography>
       {date === today && isYesterdayOpen && (
         <Banner
           icon="moon"
@@ -98,13 +68,7 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
         />
       </StackHeader>
       {isDayLoaded ? (
-        <ReflectionForm
-          key={date}
-          date={date}
-          header={header}
-          footer={<UnfinishedGroup date={date} />}
-          onSaved={closeScreen}
-        />
+        <ReflectionForm key={date} date={date} header={header} />
       ) : (
         <ScreenScrollView>
           <SkeletonRows rowHeight={112} />

@@ -1,62 +1,85 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CarryOverButton } from '@/components/tasks/CarryOverButton';
-import { TaskRow } from '@/components/tasks/TaskRow';
+import { TaskDayPicker } from '@/components/tasks/TaskDayPicker';
+import { TaskRowContent } from '@/components/tasks/TaskRowContent';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { Typography } from '@/components/ui';
+import { useTaskActions } from '@/components/tasks/useTaskActions';
+import { CheckCircle, Chip, ListGroup } from '@/components/ui';
+import { useColors } from '@/context/ThemeContext';
 import { useToday } from '@/context/TimeContext';
-import type { LocalDate } from '@/contracts/records';
-import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
-import { isSuperseded } from '@/repositories/dueOccurrences';
-import { listOpenTasks } from '@/repositories/tasks';
+import type { Task } from '@/contracts/records';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
+import { formatListName } from '@/domain/tasks/taskMessages';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
+
+import type { CarryOver } from './useCarryOver';
 
 /** The list is not virtualized; the next task appears when a row is removed. */
 const MAX_ROW_COUNT = 20;
 
-export function UnfinishedGroup({ date }: { date: LocalDate }): ReactElement {
+export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOver): ReactElement {
   const today = useToday();
+  const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
+  const actions = useTaskActions();
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
-  const tasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
-  const visibleTasks = tasks.slice(0, MAX_ROW_COUNT);
-  const targetDate = date < today ? today : addDaysToDate(date, 1);
-  // A repeating task that is due again by then would appear twice.
-  const movableTasks = usePartialRecords((records) =>
-    tasks.filter((task) => !isSuperseded(records, task, targetDate)),
-  );
+  const [movedTask, setMovedTask] = useState<Task | null>(null);
+
+  function renderRow(task: Task): ReactElement {
+    const destination = carriedTasks.includes(task) ? formatListName(targetDate, today) : 'Stays';
+    return (
+      <View key={task.id} style={styles.row}>
+        <CheckCircle
+          isChecked={false}
+          color={colors[getTaskAppearance(task).color].base}
+          accessibilityLabel={`Complete ${task.title}`}
+          onToggle={() => actions.toggleDone(task)}
+        />
+        <TaskRowContent
+          task={task}
+          isStarred={Boolean(task.priority)}
+          accessibilityLabel={`Edit ${task.title}`}
+          onPress={() => setEditedTaskId(task.id)}
+        />
+        <View style={styles.destination}>
+          <Chip
+            label={destination}
+            trailingIcon={isNarrow ? undefined : 'chevron-down'}
+            isCompact
+            accessibilityLabel={`Day for ${task.title}: ${destination}`}
+            onPress={() => setMovedTask(task)}
+          />
+        </View>
+      </View>
+    );
+  }
+
   return (
     <>
-      {tasks.length > 0 && (
-        <View style={styles.group}>
-          <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.note}>
-            {`Still open · ${tasks.length}`}
-          </Typography>
-          <View>
-            {visibleTasks.map((task, index) => (
-              <TaskRow
-                key={task.id}
-                task={task}
-                isStarred={Boolean(task.priority)}
-                moveDate={movableTasks.includes(task) ? targetDate : undefined}
-                isFirst={index === 0}
-                isLast={index === visibleTasks.length - 1}
-                onEdit={setEditedTaskId}
-              />
-            ))}
-          </View>
-          <Typography variant="caption" tone="secondary" style={styles.note}>
-            Anything you leave is offered again when you next plan.
-          </Typography>
-        </View>
+      {openTasks.length > 0 && (
+        <ListGroup title={`Still open · ${openTasks.length}`}>
+          {openTasks.slice(0, MAX_ROW_COUNT).map(renderRow)}
+        </ListGroup>
       )}
-      {movableTasks.length > 1 && (
-        <CarryOverButton tasks={movableTasks} targetDate={targetDate} variant="tinted" />
+      {movedTask && (
+        <TaskDayPicker
+          title="Move to which day?"
+          onSelect={(date) => {
+            setMovedTask(null);
+            if (date !== movedTask.date) actions.moveTasks([movedTask], date);
+          }}
+          onClose={() => setMovedTask(null)}
+        />
       )}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm }, note: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  // The check's touch target is larger than its drawing, which lines up with the card's padding.
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -10, marginRight: -spacing.xs },
+  destination: { maxWidth: '40%' },
+});

@@ -37,8 +37,7 @@ export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: I
       <ScreenScrollView contentContainerStyle={styles.content}>
         <SummaryHeading
           icon={isCompleted(timer) ? 'checkmark' : 'flag'}
-          phaseKind="step"
-          fraction={completedSteps / totalSteps}
+          tone="routine"
           title={`${completedSteps} of ${formatCount(totalSteps, 'step')} done`}
           message={`${timer.title} · ${formatDurationMs(sumIntervalsMs(timer.pastIntervals))}`}
         />

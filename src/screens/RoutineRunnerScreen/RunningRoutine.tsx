@@ -2,13 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 
-import { CountdownRing } from '@/components/timers/CountdownRing';
-import { EndTimerSheet } from '@/components/timers/EndTimerSheet';
-import { PhaseSegments } from '@/components/timers/PhaseSegments';
 import { TimerControl } from '@/components/timers/TimerControl';
+import { TimerHeader, TimerHeaderText } from '@/components/timers/TimerHeader';
 import { TimerLayout } from '@/components/timers/TimerLayout';
 import { usePauseAction } from '@/components/timers/usePauseAction';
-import { IconButton } from '@/components/ui';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { getAutoEndAt, isPaused } from '@/domain/timers/countdown';
 import type { RoutineTimer } from '@/domain/timers/timer';
 import { endPhase, extendPhase } from '@/domain/timers/transitions';
@@ -17,6 +15,7 @@ import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
+import { EndRoutineSheet } from './EndRoutineSheet';
 import { NextStepCard } from './NextStepCard';
 
 /** Prevents the screen from locking while it is mounted. */
@@ -34,7 +33,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
   const { phase, phaseIndex } = useCurrentPhase(timer);
   const stepLabel = `Step ${phaseIndex + 1}`;
-  const endLabel = `${isPaused(timer) ? 'Resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
+  const endLabel = `${isPaused(timer) ? 'Paused, resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
 
   function endStep({ isSkipped }: { isSkipped: boolean }): void {
     updateTimer(context, (current, now) => endPhase(current, now, { phaseIndex, isSkipped }));
@@ -62,7 +61,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
         label="Done"
         accessibilityLabel="Step done"
         accessibilityHint={stepLabel}
-        tone="routine"
+        primaryColor="violet"
         onPress={() => endStep({ isSkipped: false })}
       />
     </>
@@ -70,25 +69,23 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
 
   return (
     <TimerLayout
-      headerTitle={timer.title}
-      headerAction={
-        <IconButton icon="stop" accessibilityLabel="End" onPress={() => setIsEndSheetOpen(true)} />
+      timer={timer}
+      icon={getTaskAppearance(phase).icon}
+      color="violet"
+      header={
+        <TimerHeader
+          action={{ icon: 'stop', accessibilityLabel: 'End', onPress: () => setIsEndSheetOpen(true) }}
+        >
+          <TimerHeaderText>{timer.title}</TimerHeaderText>
+        </TimerHeader>
       }
       title={phase.title}
       subtitle={`${stepLabel} of ${timer.phases.length} · ${endLabel}`}
       controls={controls}
     >
       {isFocused && !isPaused(timer) && <KeepAwake />}
-      <CountdownRing countdown={timer} phase={phase} />
-      {timer.phases.length > 1 && <PhaseSegments countdown={timer} kind="step" />}
       <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} />
-      {isEndSheetOpen && (
-        <EndTimerSheet
-          noun="routine"
-          message="The steps you’ve done so far are logged."
-          onClose={() => setIsEndSheetOpen(false)}
-        />
-      )}
+      {isEndSheetOpen && <EndRoutineSheet onClose={() => setIsEndSheetOpen(false)} />}
     </TimerLayout>
   );
 }

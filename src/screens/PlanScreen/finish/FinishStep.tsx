@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
-import { Banner, Button, EmptyState, ListGroup, StatTiles, Typography } from '@/components/ui';
+import { Banner, Button, EmptyState, ListGroup, Typography } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
@@ -12,6 +12,7 @@ import { listTimeboxEntries, sumPlannedMinutes } from '@/domain/scheduling/sched
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
+import { formatCount } from '@/domain/text/formatCount';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
@@ -21,6 +22,7 @@ import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { spacing } from '@/theme';
 
 import { DayAgenda } from './DayAgenda';
+import { DayPicture } from './DayPicture';
 
 const FOOTER_HEIGHT = 64;
 
@@ -32,14 +34,21 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const tabBarInset = useTabBarInset();
   useToastBottomInset(tabBarInset + FOOTER_HEIGHT);
   const tasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
-  const { entries, axis } = useDaySchedule(date);
+  const schedule = useDaySchedule(date);
+  const { entries, axis } = schedule;
   const timeboxes = listTimeboxEntries(entries);
   const unplacedCount = useDayRecords([date], (records) => listUnplacedTasks(records, date, now).length) ?? 0;
   const priorityCount = getPriorityTaskIds(tasks).length;
   const { plannedCount, droppedCount } =
     useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
-  const plannedMin = sumPlannedMinutes(entries, axis);
+  const plannedMinutes = sumPlannedMinutes(entries, axis);
+  const totals = [
+    plannedCount > 0 && formatCount(plannedCount, 'task'),
+    droppedCount > 0 && `${droppedCount} dropped`,
+    priorityCount > 0 && `${priorityCount} starred`,
+    plannedMinutes > 0 && `${formatDuration(plannedMinutes)} timeboxed`,
+  ];
   const dayName = formatRelativeDate(date, today);
 
   function openStep(step: 'brainstorm' | 'timebox'): void {
@@ -76,20 +85,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
                 {formatLongDate(date)}
               </Typography>
             </View>
-            <StatTiles
-              stats={[
-                {
-                  value: String(plannedCount),
-                  label: plannedCount === 1 ? 'Task' : 'Tasks',
-                  detail: droppedCount > 0 ? `${droppedCount} dropped` : undefined,
-                },
-                {
-                  value: String(priorityCount),
-                  label: priorityCount === 1 ? 'Priority' : 'Priorities',
-                },
-                { value: formatDuration(plannedMin), label: 'Timeboxed' },
-              ]}
-            />
+            <DayPicture schedule={schedule} caption={totals.filter(Boolean).join(' · ')} />
           </>
         )}
         {unplacedCount > 0 && (

@@ -5,19 +5,13 @@ import { endTimer } from '@/domain/timers/transitions';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateTimer } from '@/repositories/timers';
 
-interface EndTimerSheetProps {
-  noun: 'session' | 'routine';
-  message: string;
-  onClose: () => void;
-}
-
-export function EndTimerSheet({ noun, message, onClose }: EndTimerSheetProps): ReactElement {
+export function EndRoutineSheet({ onClose }: { onClose: () => void }): ReactElement {
   const context = useWriteContext();
   return (
     <ConfirmSheet
-      title={`End this ${noun}?`}
-      message={message}
-      confirmLabel={`End ${noun}`}
+      title="End this routine?"
+      message="The steps you’ve done so far are logged."
+      confirmLabel="End routine"
       cancelLabel="Keep going"
       onConfirm={() => updateTimer(context, endTimer)}
       onCancel={onClose}

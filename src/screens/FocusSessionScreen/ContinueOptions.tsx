@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTaskActions } from '@/components/tasks/useTaskActions';
+import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
+import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
+import { Chip, Typography } from '@/components/ui';
+import { useNow, useToday } from '@/context/TimeContext';
+import type { Task } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { formatRelativeDate } from '@/domain/dates/formatting';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getRemainingInterval } from '@/domain/dates/workingHours';
+import { ceilToGrid } from '@/domain/scheduling/grid';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { spacing } from '@/theme';
+
+const EXTRA_MINUTES = 10;
+/** An earlier suggestion would duplicate continuing now. */
+const MIN_SUGGESTION_DELAY_MS = 30 * MINUTE_MS;
+
+interface ContinueOptionsProps {
+  task: Task;
+  onContinueNow: (minutes: number) => void;
+}
+
+/** Says when the open `task` continues, or offers times for it. */
+export function ContinueOptions({ task, onContinueNow }: ContinueOptionsProps): ReactElement {
+  const today = useToday();
+  const now = useNow();
+  const formatTime = useFormatTime();
+  const { moveTasks } = useTaskActions();
+  const { placeTaskOnDate } = useTimeboxEdits();
+  const schedule = useDaySchedule(today);
+  const earliestStart = ceilToGrid(now + MIN_SUGGESTION_DELAY_MS);
+  const freeWindows = schedule.freeWindows.map((window) => getRemainingInterval(window, earliestStart));
+  const interval = useSuggestedIntervals({ ...schedule, freeWindows }, [task])[task.id];
+  const laterEntry = listTimeboxEntries(schedule.entries).find(
+    (entry) => entry.task?.id === task.id && entry.status === 'planned' && entry.start > now,
+  );
+
+  function getPlannedText(): string | null {
+    if (laterEntry) return `Continues today at ${formatTime(laterEntry.start)}`;
+    return task.date !== null && task.date > today
+      ? `Planned for ${formatRelativeDate(task.date, today)}`
+      : null;
+  }
+  const plannedText = getPlannedText();
+
+  return (
+    <View>
+      <Typography variant="captionStrong" tone="secondary" role="heading" isCentered>
+        {plannedText ?? 'Keep going on this'}
+      </Typography>
+      <View style={styles.chips}>
+        <Chip icon="add" label={`${EXTRA_MINUTES} min now`} onPress={() => onContinueNow(EXTRA_MINUTES)} />
+        {plannedText === null && interval && (
+          <Chip
+            label={`Today ${formatTime(interval.start)}`}
+            onPress={() => placeTaskOnDate(task, today, interval)}
+          />
+        )}
+        {plannedText === null && (
+          <Chip label="Tomorrow" onPress={() => moveTasks([task], addDaysToDate(today, 1))} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xs + 2 },
+});

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, Icon, Typography } from '@/components/ui';
+import { useColors } from '@/context/ThemeContext';
+import type { Interval } from '@/domain/dates/intervals';
+import type { ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
+
+const ICON_SIZE = 14;
+const BLOCK_GAP = 2;
+const MIN_BLOCK_WIDTH = 4;
+
+/** From the first entry to the last, or the working hours of a day without entries. */
+function getDrawnInterval({ entries, axis }: DaySchedule): Interval {
+  if (entries.length === 0) return axis.workingInterval;
+  return {
+    start: Math.max(axis.start, Math.min(...entries.map(({ start }) => start))),
+    end: Math.min(axis.end, Math.max(...entries.map(({ end }) => end))),
+  };
+}
+
+function EntryBlock({
+  entry,
+  left,
+  width,
+}: {
+  entry: ScheduleEntry;
+  left: number;
+  width: number;
+}): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  if (entry.kind === 'event') return <View style={[styles.block, styles.event, { left, width }]} />;
+  const { icon, color } =
+    entry.kind === 'routine'
+      ? ({ icon: 'repeat', color: 'routine' } as const)
+      : getTaskAppearance(entry.task ?? entry);
+  return (
+    <View style={[styles.block, { left, width, backgroundColor: colors[color].base }]}>
+      {width >= ICON_SIZE + BLOCK_GAP && <Icon name={icon} size={ICON_SIZE} color={colors[color].onBase} />}
+    </View>
+  );
+}
+
+/** The day as one bar, with a block for each timebox, routine and event. */
+export function DayPicture({ schedule, caption }: { schedule: DaySchedule; caption: string }): ReactElement {
+  const styles = useStyles();
+  const formatTime = useFormatTime();
+  const [barWidth, setBarWidth] = useState(0);
+  const { start, end } = getDrawnInterval(schedule);
+  const getOffset = (instant: number): number =>
+    (clamp(instant, start, end) - start) * (barWidth / (end - start));
+  return (
+    <Card accessible accessibilityLabel={caption} style={styles.card}>
+      <Typography variant="calloutStrong">{caption}</Typography>
+      <View onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)} style={styles.bar}>
+        {schedule.entries.map((entry) => (
+          <EntryBlock
+            key={entry.id}
+            entry={entry}
+            left={getOffset(entry.start)}
+            width={Math.max(MIN_BLOCK_WIDTH, getOffset(entry.end) - getOffset(entry.start) - BLOCK_GAP)}
+          />
+        ))}
+      </View>
+      <View style={styles.times}>
+        {[start, end].map((instant) => (
+          <Typography
+            key={instant}
+            variant="micro"
+            tone="secondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {formatTime(instant)}
+          </Typography>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
+  bar: { height: 52, borderRadius: radii.sm / 2, backgroundColor: colors.surfaceSunken },
+  block: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm / 2,
+  },
+  event: { borderWidth: 1.5, borderColor: colors.event.base },
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,29 @@
+import { useNow, useToday } from '@/context/TimeContext';
+import type { LocalDate, Task } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { useDayRecords } from '@/hooks/store/useRecords';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { isPassedAppointment } from '@/repositories/passedAppointments';
+import { isDayClosed } from '@/repositories/reflections';
+import { listOpenTasks } from '@/repositories/tasks';
+
+export interface CarryOver {
+  openTasks: readonly Task[];
+  /** The subset of `openTasks` that ending the day moves to `targetDate`. Empty once the day is closed. */
+  carriedTasks: readonly Task[];
+  targetDate: LocalDate;
+}
+
+export function useCarryOver(date: LocalDate): CarryOver {
+  const context = useWriteContext();
+  const today = useToday();
+  // An appointment can pass while the screen is open.
+  useNow();
+  const openTasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
+  const isClosed = useDayRecords([date], (records) => isDayClosed(records, date));
+  return {
+    openTasks,
+    carriedTasks: isClosed ? [] : openTasks.filter((task) => !isPassedAppointment(context, task)),
+    targetDate: date < today ? today : addDaysToDate(date, 1),
+  };
+}
