@@ -111,6 +111,7 @@ describe('after midnight', () => {
 describe('Finish', () => {
   test('summarizes the day', async () => {
     await renderApp({ link: 'plan?step=done', seed: seedDay });
+    expect(screen.getByLabelText('2 tasks, 1 starred, 1h 15m timeboxed')).toBeOnTheScreen();
     expect(screen.getByText('10:00 · 1h 15m · Priority')).toBeOnTheScreen();
     expect(screen.getByText('1 task needs a time')).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ test('Search lists one open occurrence of a series', async () => {
 test('Retrospect does not offer to move a task that is due again tomorrow', async () => {
   await renderApp({ seed: addSeries, link: 'retrospect' });
   expect(screen.getByText('Still open · 1')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Move Gym to Tomorrow')).toBeNull();
+  expect(screen.getByLabelText('Day for Gym: Stays')).toBeOnTheScreen();
 });
 
 test('a timed occurrence stands on the timeline of a day months ahead', async () => {

@@ -11,19 +11,14 @@ import { useTaskActions } from './useTaskActions';
 interface CarryOverButtonProps {
   tasks: readonly Task[];
   targetDate: LocalDate;
-  variant?: 'solid' | 'tinted';
 }
 
-export function CarryOverButton({ tasks, targetDate, variant }: CarryOverButtonProps): ReactElement {
+export function CarryOverButton({ tasks, targetDate }: CarryOverButtonProps): ReactElement {
   const dayName = formatListName(targetDate, useToday());
   const { requestMove, sheet } = useBulkMove(useTaskActions().moveTasks);
   return (
     <>
-      <Button
-        label={`Move all to ${dayName}`}
-        variant={variant}
-        onPress={() => requestMove(tasks, targetDate)}
-      />
+      <Button label={`Move all to ${dayName}`} onPress={() => requestMove(tasks, targetDate)} />
       {sheet}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 const BACK_WAVE = 'M0 30 C12 8 24 4 38 18 S62 34 76 16 S94 0 100 10 V61 H0 Z';
@@ -14,16 +15,14 @@ interface WavesProps {
 /** The water's surface, as wide as its parent. The caller fills the area below it with `frontColor`. */
 export function Waves({ height, frontColor, backColor, backOpacity }: WavesProps): ReactElement {
   return (
-    // The negative margin hides the seam that fractional pixels leave below the drawing.
-    <Svg
-      width="100%"
-      height={height}
-      viewBox="0 0 100 60"
-      preserveAspectRatio="none"
-      style={{ marginBottom: -1 }}
-    >
-      <Path d={BACK_WAVE} fill={backColor} fillOpacity={backOpacity} />
-      <Path d={FRONT_WAVE} fill={frontColor} />
-    </Svg>
+    <View aria-hidden style={styles.waves}>
+      <Svg width="100%" height={height} viewBox="0 0 100 60" preserveAspectRatio="none">
+        <Path d={BACK_WAVE} fill={backColor} fillOpacity={backOpacity} />
+        <Path d={FRONT_WAVE} fill={frontColor} />
+      </Svg>
+    </View>
   );
 }
+
+// The negative margin hides the seam that fractional pixels leave below the drawing.
+const styles = StyleSheet.create({ waves: { marginBottom: -1 } });

@@ -13,8 +13,11 @@ import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
 import { ceilToGrid } from '@/domain/scheduling/grid';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { isSuperseded } from '@/repositories/dueOccurrences';
 import { spacing } from '@/theme';
 
 const EXTRA_MINUTES = 10;
@@ -33,6 +36,9 @@ export function ContinueOptions({ task, onContinueNow }: ContinueOptionsProps): 
   const formatTime = useFormatTime();
   const { moveTasks } = useTaskActions();
   const { placeTaskOnDate } = useTimeboxEdits();
+  const isNarrow = useIsNarrowWindow();
+  const tomorrow = addDaysToDate(today, 1);
+  const isDueTomorrow = usePartialRecords((records) => isSuperseded(records, task, tomorrow));
   const schedule = useDaySchedule(today);
   const earliestStart = ceilToGrid(now + MIN_SUGGESTION_DELAY_MS);
   const freeWindows = schedule.freeWindows.map((window) => getRemainingInterval(window, earliestStart));
@@ -55,15 +61,23 @@ export function ContinueOptions({ task, onContinueNow }: ContinueOptionsProps): 
         {plannedText ?? 'Keep going on this'}
       </Typography>
       <View style={styles.chips}>
-        <Chip icon="add" label={`${EXTRA_MINUTES} min now`} onPress={() => onContinueNow(EXTRA_MINUTES)} />
+        <Chip
+          isDashed
+          isCompact
+          icon={isNarrow ? undefined : 'add'}
+          label={`${EXTRA_MINUTES} min now`}
+          onPress={() => onContinueNow(EXTRA_MINUTES)}
+        />
         {plannedText === null && interval && (
           <Chip
+            isDashed
+            isCompact
             label={`Today ${formatTime(interval.start)}`}
             onPress={() => placeTaskOnDate(task, today, interval)}
           />
         )}
-        {plannedText === null && (
-          <Chip label="Tomorrow" onPress={() => moveTasks([task], addDaysToDate(today, 1))} />
+        {plannedText === null && !isDueTomorrow && (
+          <Chip isDashed isCompact label="Tomorrow" onPress={() => moveTasks([task], tomorrow)} />
         )}
       </View>
     </View>

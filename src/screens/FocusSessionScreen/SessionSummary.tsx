@@ -19,6 +19,7 @@ import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { completeSessionWork, hasOpenWork } from '@/repositories/focusCompletion';
 import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
+import { spacing, TOAST_HEIGHT } from '@/theme';
 
 import { ContinueOptions } from './ContinueOptions';
 import { DayProgressCard } from './DayProgressCard';
@@ -129,6 +130,7 @@ export function SessionSummary({ timer, session }: SessionSummaryProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  // The padding leaves room for the Undo toast.
+  content: { justifyContent: 'center', paddingBottom: TOAST_HEIGHT + spacing.md },
   doneButton: { alignSelf: 'center' },
 });

@@ -27,7 +27,7 @@ interface SunsetProps {
 
 export function Sunset({ hasSunSet, footer, children }: SunsetProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const translateY = hasSunSet ? SUN_SIZE * 0.55 : 0;
+  const translateY = hasSunSet ? SUN_SIZE * 0.4 : 0;
   return (
     <View accessible style={styles.card}>
       <LinearGradient colors={sunsetColors.sky} locations={[0, 0.7, 1]}>
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   sun: {
     position: 'absolute',
     right: spacing.xl,
-    bottom: -spacing.sm,
+    bottom: -spacing.md,
     width: SUN_SIZE,
     height: SUN_SIZE,
     borderRadius: radii.pill,

@@ -1,8 +1,9 @@
 import { useNow, useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import { useDayRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { isSuperseded } from '@/repositories/dueOccurrences';
 import { isPassedAppointment } from '@/repositories/passedAppointments';
 import { isDayClosed } from '@/repositories/reflections';
 import { listOpenTasks } from '@/repositories/tasks';
@@ -21,9 +22,12 @@ export function useCarryOver(date: LocalDate): CarryOver {
   useNow();
   const openTasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date));
-  return {
-    openTasks,
-    carriedTasks: isClosed ? [] : openTasks.filter((task) => !isPassedAppointment(context, task)),
-    targetDate: date < today ? today : addDaysToDate(date, 1),
-  };
+  const targetDate = date < today ? today : addDaysToDate(date, 1);
+  // A repeating task that is due again by `targetDate` would appear twice.
+  const movableTasks = usePartialRecords((records) =>
+    openTasks.filter(
+      (task) => !isPassedAppointment(context, task) && !isSuperseded(records, task, targetDate),
+    ),
+  );
+  return { openTasks, carriedTasks: isClosed ? [] : movableTasks, targetDate };
 }

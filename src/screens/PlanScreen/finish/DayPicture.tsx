@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, Icon, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import type { Interval } from '@/domain/dates/intervals';
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import type { ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
 import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
@@ -16,12 +17,14 @@ const ICON_SIZE = 14;
 const BLOCK_GAP = 2;
 const MIN_BLOCK_WIDTH = 4;
 
-/** From the first entry to the last, or the working hours of a day without entries. */
+/** From the first entry to the last in whole hours, or the working hours of a day without entries. */
 function getDrawnInterval({ entries, axis }: DaySchedule): Interval {
   if (entries.length === 0) return axis.workingInterval;
+  const startHour = Math.floor((Math.min(...entries.map(({ start }) => start)) - axis.start) / HOUR_MS);
+  const endHour = Math.ceil((Math.max(...entries.map(({ end }) => end)) - axis.start) / HOUR_MS);
   return {
-    start: Math.max(axis.start, Math.min(...entries.map(({ start }) => start))),
-    end: Math.min(axis.end, Math.max(...entries.map(({ end }) => end))),
+    start: axis.start + Math.max(0, startHour) * HOUR_MS,
+    end: Math.min(axis.end, axis.start + endHour * HOUR_MS),
   };
 }
 
@@ -49,17 +52,35 @@ function EntryBlock({
 }
 
 /** The day as one bar, with a block for each timebox, routine and event. */
-export function DayPicture({ schedule, caption }: { schedule: DaySchedule; caption: string }): ReactElement {
+export function DayPicture({
+  schedule,
+  totals,
+}: {
+  schedule: DaySchedule;
+  totals: readonly string[];
+}): ReactElement {
   const styles = useStyles();
   const formatTime = useFormatTime();
   const [barWidth, setBarWidth] = useState(0);
   const { start, end } = getDrawnInterval(schedule);
+  const middle = (start + end) / 2;
   const getOffset = (instant: number): number =>
     (clamp(instant, start, end) - start) * (barWidth / (end - start));
   return (
-    <Card accessible accessibilityLabel={caption} style={styles.card}>
-      <Typography variant="calloutStrong">{caption}</Typography>
+    <Card accessible accessibilityLabel={totals.join(', ')} style={styles.card}>
+      <View style={styles.totals}>
+        {totals.map((total) => (
+          <Typography key={total} variant="calloutStrong">
+            {total}
+          </Typography>
+        ))}
+      </View>
       <View onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)} style={styles.bar}>
+        {schedule.entries.length === 0 && (
+          <Typography variant="caption" tone="secondary" isCentered>
+            Nothing has a time yet
+          </Typography>
+        )}
         {schedule.entries.map((entry) => (
           <EntryBlock
             key={entry.id}
@@ -70,7 +91,7 @@ export function DayPicture({ schedule, caption }: { schedule: DaySchedule; capti
         ))}
       </View>
       <View style={styles.times}>
-        {[start, end].map((instant) => (
+        {[start, middle, end].map((instant) => (
           <Typography
             key={instant}
             variant="micro"
@@ -87,7 +108,12 @@ export function DayPicture({ schedule, caption }: { schedule: DaySchedule; capti
 
 const useStyles = createUseStyles((colors) => ({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
-  bar: { height: 52, borderRadius: radii.sm / 2, backgroundColor: colors.surfaceSunken },
+  bar: {
+    minHeight: 52,
+    justifyContent: 'center',
+    borderRadius: radii.sm / 2,
+    backgroundColor: colors.surfaceSunken,
+  },
   block: {
     position: 'absolute',
     top: 0,
@@ -97,5 +123,6 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.sm / 2,
   },
   event: { borderWidth: 1.5, borderColor: colors.event.base },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

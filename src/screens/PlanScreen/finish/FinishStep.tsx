@@ -48,7 +48,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
     droppedCount > 0 && `${droppedCount} dropped`,
     priorityCount > 0 && `${priorityCount} starred`,
     plannedMinutes > 0 && `${formatDuration(plannedMinutes)} timeboxed`,
-  ];
+  ].filter((total) => total !== false);
   const dayName = formatRelativeDate(date, today);
 
   function openStep(step: 'brainstorm' | 'timebox'): void {
@@ -85,7 +85,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
                 {formatLongDate(date)}
               </Typography>
             </View>
-            <DayPicture schedule={schedule} caption={totals.filter(Boolean).join(' · ')} />
+            <DayPicture schedule={schedule} totals={totals} />
           </>
         )}
         {unplacedCount > 0 && (
