@@ -33,7 +33,7 @@ export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
   const color = sceneColors.text;
   return (
     <Sunset hasSunSet={isClosed} footer={doneTasks.length > 0 && <TaskBadgeList tasks={doneTasks} />}>
-      <Typography variant="captionStrong" color={color}>
+      <Typography variant="captionStrong" role="heading" color={color}>
         {formatLongDate(date)}
       </Typography>
       <Typography variant="display" color={color}>

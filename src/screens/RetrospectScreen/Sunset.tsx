@@ -29,7 +29,7 @@ export function Sunset({ hasSunSet, footer, children }: SunsetProps): ReactEleme
   const isMotionReduced = useReducedMotion();
   const translateY = hasSunSet ? SUN_SIZE * 0.4 : 0;
   return (
-    <View accessible style={styles.card}>
+    <View style={styles.card}>
       <LinearGradient colors={sunsetColors.sky} locations={[0, 0.7, 1]}>
         {STARS.map(({ top, right, size }) => (
           <View key={top} style={[styles.star, { top, right, width: size, height: size }]} />
