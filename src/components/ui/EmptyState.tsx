@@ -1,25 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ToneName } from '@/theme';
+import { spacing } from '@/theme';
 
-import type { IconName } from './Icon';
-import { TideIllustration } from './TideIllustration';
+import { TideIllustration, type TideIllustrationProps } from './TideIllustration';
 import { Typography } from './Typography';
 
-interface EmptyStateProps {
-  icon: IconName;
-  tone?: ToneName;
+type EmptyStateProps = TideIllustrationProps & {
   title: string;
   message: string;
   /** The actions. */
   children?: ReactNode;
-}
+};
 
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ title, message, children, ...illustration }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <TideIllustration icon={icon} tone={tone} />
+      <TideIllustration {...illustration} />
       <View style={styles.text}>
         <Typography variant="title" role="heading" isCentered>
           {title}

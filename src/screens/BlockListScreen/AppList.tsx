@@ -49,7 +49,7 @@ export function AppList({ apps, query }: AppListProps): ReactElement {
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={
         <EmptyState
-          icon="search"
+          drawing="buoy"
           title="No apps found"
           message={items.length === 0 ? 'Apps that you install appear here.' : 'Try a different name.'}
         />

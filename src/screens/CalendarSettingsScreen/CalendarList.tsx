@@ -44,8 +44,7 @@ export function CalendarList(): ReactElement {
   if (query.data.length === 0) {
     return (
       <EmptyState
-        icon="calendar-outline"
-        tone="event"
+        drawing="signpost"
         title="No calendars on this phone"
         message="Add an account in your calendar app, and its calendars appear here."
       />

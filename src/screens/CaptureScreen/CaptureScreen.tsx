@@ -42,7 +42,11 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
         autoFocus
         summaryActions={<DayListActions date={date} />}
         emptyState={
-          <EmptyState icon="bulb" title="Catch the thought" message="Type it, press Return, and carry on." />
+          <EmptyState
+            drawing="bottle"
+            title="Catch the thought"
+            message="Type it, press Return, and carry on."
+          />
         }
       />
     </Screen>

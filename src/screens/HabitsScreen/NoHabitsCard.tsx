@@ -17,7 +17,7 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
   return (
     <Card style={styles.card}>
       <EmptyRecordsState
-        icon="checkmark"
+        drawing="sprout"
         title="Start with one small habit"
         message="Tick it daily and see your month fill in."
       >

@@ -51,7 +51,7 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
       {!hasSessions && (
         <Card>
           <EmptyRecordsState
-            icon="stats-chart"
+            drawing="gauge"
             title="Not enough data"
             message={
               isCurrent

@@ -92,12 +92,12 @@ export function LaterScreen(): ReactElement {
       const message = selectedGroup
         ? 'Try fewer words, or search all labels.'
         : 'Try fewer words, or just the start of one.';
-      return <EmptyState icon="search" title="No matches" message={message} />;
+      return <EmptyState drawing="buoy" title="No matches" message={message} />;
     }
     if (isKeyboardVisible) return null;
     return (
       <EmptyRecordsState
-        icon="file-tray"
+        drawing="anchor"
         title="Nothing waiting"
         message="Keep thoughts here until they have a day. One tap brings them into your plan."
       />

@@ -73,7 +73,7 @@ export function RecentlyDeletedScreen(): ReactElement {
   );
   const emptyState = (
     <EmptyState
-      icon="trash"
+      drawing="chest"
       title="Nothing to restore"
       message={`Delete a task or routine by mistake, and you’ll find it here for ${DELETED_TEXT_RETENTION_DAYS} days.`}
     />

@@ -22,8 +22,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
   );
   const emptyState = (
     <EmptyRecordsState
-      icon="moon"
-      tone="routine"
+      drawing="logbook"
       title="No reflections yet"
       message="Take two minutes at the end of a day, and it will be kept here."
     >

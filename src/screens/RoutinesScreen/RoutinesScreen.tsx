@@ -53,8 +53,7 @@ export function RoutinesScreen(): ReactElement {
         <SyncBanner />
         {routines.length === 0 && (
           <EmptyRecordsState
-            icon="repeat"
-            tone="routine"
+            drawing="steppingStones"
             title="Let a routine lead"
             message="List the steps once. A timer then walks you through them, one at a time."
           >

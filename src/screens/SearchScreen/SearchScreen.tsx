@@ -45,7 +45,7 @@ export function SearchScreen(): ReactElement {
     if (query === '') {
       return (
         <EmptyState
-          icon="search"
+          drawing="lighthouse"
           title="Find any task"
           message="Search the titles, notes, steps and labels of every day."
         />
@@ -53,7 +53,7 @@ export function SearchScreen(): ReactElement {
     }
     if (allTasks === null) return <SkeletonRows />;
     return (
-      <EmptyState icon="search" title="No matches" message="Try fewer words, or just the start of one." />
+      <EmptyState drawing="buoy" title="No matches" message="Try fewer words, or just the start of one." />
     );
   }
 

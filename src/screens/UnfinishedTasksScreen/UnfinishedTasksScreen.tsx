@@ -47,7 +47,7 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
   );
   const emptyState = isHistoryLoaded ? (
     <EmptyRecordsState
-      icon="checkmark-done"
+      drawing="sailboat"
       title="All caught up"
       message="Nothing is left over from earlier days."
     />

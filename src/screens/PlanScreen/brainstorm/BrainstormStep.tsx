@@ -68,7 +68,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
               {EMPTY_MESSAGE}
             </Typography>
           ) : (
-            <EmptyState icon="bulb" title="What’s on your mind?" message={EMPTY_MESSAGE} />
+            <EmptyState drawing="kite" title="What’s on your mind?" message={EMPTY_MESSAGE} />
           )
         }
         footer={

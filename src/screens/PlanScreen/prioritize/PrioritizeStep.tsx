@@ -51,8 +51,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
     return (
       <ScreenScrollView>
         <EmptyState
-          icon="star"
-          tone="priority"
+          drawing="stars"
           title="Nothing to rank yet"
           message="Add a few tasks first, then star the ones that matter most."
         >
