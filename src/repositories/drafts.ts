@@ -35,6 +35,11 @@ export function getDraftKey({ type, id, field }: DraftTarget): string {
   return [type, id, field].join('/');
 }
 
+/** The "Add a step" input of a task. */
+export function getStepDraftTarget(taskId: string): DraftTarget {
+  return { type: 'task', id: taskId, field: 'newStep' };
+}
+
 export function saveDraft(
   localValues: LocalValueStore,
   target: DraftTarget,
@@ -49,9 +54,14 @@ export function removeDraft(localValues: LocalValueStore, target: DraftTarget): 
   if (draft) localValues.setValue(draftsValue, otherDrafts);
 }
 
-/** Ignores the draft of a deleted record, which is kept only for a restore. */
-export function hasEditorDraft({ records, localValues }: WriteContext): boolean {
-  return Object.values(localValues.getValue(draftsValue)).some(
-    ({ target: { type, id } }) => id === null || records.getRecord(type as RecordType, id) !== undefined,
+/** A deleted habit cannot be restored, so its draft becomes that of a new habit, unless there is one already. */
+export function adoptDeletedHabitDraft({ records, localValues }: WriteContext): void {
+  const drafts = localValues.getValue(draftsValue);
+  const newTarget: DraftTarget = { type: 'habit', id: null };
+  const draft = Object.values(drafts).find(
+    ({ target: { type, id } }) => type === 'habit' && id !== null && !records.getRecord('habit', id),
   );
+  if (!draft || drafts[getDraftKey(newTarget)]) return;
+  saveDraft(localValues, newTarget, { baseValues: { ...draft.baseValues, name: '' }, values: draft.values });
+  removeDraft(localValues, { type: 'habit', id: draft.target.id });
 }

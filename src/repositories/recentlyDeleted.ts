@@ -8,6 +8,7 @@ import type { RecordChange, RecordReader, RecordStore, Undo } from '@/storage/re
 
 import { combineUndos } from './combineUndos';
 import { getFixedTimeChanges } from './fixedTimeChanges';
+import { resolveRestoredPriority } from './taskPriorities';
 import { getResumeSeriesChanges } from './taskSeries';
 import type { WriteContext } from './WriteContext';
 
@@ -54,6 +55,7 @@ export function restoreDeletedItem(context: WriteContext, { type, id, title }: D
   const undoRestore = records.write([{ operation: 'restore', type, id, fields }]);
   const task = type === 'task' ? records.getRecord(type, id) : undefined;
   if (!task) return undoRestore;
+  resolveRestoredPriority(records, task);
   const timeChanges = task.fixedTime ? getFixedTimeChanges(context, task, task.date) : [];
   return combineUndos([
     undoRestore,

@@ -45,10 +45,6 @@ export function listDraftDates(drafts: Record<LocalDate, ReflectionDraft>): Loca
     .sort();
 }
 
-export function hasReflectionDraft({ localValues }: WriteContext): boolean {
-  return listDraftDates(localValues.getValue(reflectionDraftsValue)).length > 0;
-}
-
 /** An undefined `draft` removes the date's draft. */
 function setDraft({ localValues }: WriteContext, date: LocalDate, draft: ReflectionDraft | undefined): void {
   const { [date]: _replacedDraft, ...otherDrafts } = localValues.getValue(reflectionDraftsValue);

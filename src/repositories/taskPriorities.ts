@@ -41,7 +41,7 @@ export function assignFreePriorities(
 }
 
 /**
- * Runs after an undo. `keptIds` held the priorities of `date` just before it and keep them, so only the free
+ * Runs after an undo or a restore. `keptIds` held the priorities of `date` just before it and keep them, so only the free
  * ranks go to the tasks that it starred again. Returns those that do not fit.
  */
 function resolvePriorityConflicts(records: RecordStore, date: LocalDate | null, keptIds: string[]): Task[] {
@@ -60,6 +60,12 @@ function resolvePriorityConflicts(records: RecordStore, date: LocalDate | null, 
     .map(({ id }) => id);
   records.write(getSetPrioritiesChanges(records, date, priorityTaskIds));
   return unrestoredTasks;
+}
+
+/** Call it after a restore of `task`, which keeps its priority only if its list has a free one. */
+export function resolveRestoredPriority(records: RecordStore, task: Task): void {
+  const otherTasks = records.listByDate('task', task.date).filter(({ id }) => id !== task.id);
+  resolvePriorityConflicts(records, task.date, getPriorityTaskIds(otherTasks));
 }
 
 /** Writes `changes` to `tasks`. The undo never takes a priority from another task. */

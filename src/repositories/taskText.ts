@@ -1,10 +1,14 @@
 import type { Task } from '@/contracts/records';
 
+import { resolveRestoredPriority } from './taskPriorities';
 import type { WriteContext } from './WriteContext';
 
 /** Restores a `task` that another device deleted while its sheet was open, even if its text was erased. */
 export function restoreOpenedTask({ records }: WriteContext, { id, title, notes }: Task): void {
+  if (records.getRecord('task', id)) return;
   records.write([{ operation: 'restore', type: 'task', id, fields: { title, notes } }]);
+  const restoredTask = records.getRecord('task', id);
+  if (restoredTask) resolveRestoredPriority(records, restoredTask);
 }
 
 /** Stored text other than `seenText` that another device wrote is kept as an other version. */

@@ -74,11 +74,19 @@ function listTasksById(records: LaunchReader, taskIds: readonly string[]): Task[
   return taskIds.flatMap((id) => records.getRecord('task', id) ?? []);
 }
 
+/** A done task counts on its date. Without one, the days that it was carried from would count only a miss. */
+function getDoneInLaterChanges(context: WriteContext, { id, date, carriedFrom }: Task): RecordChange[] {
+  if (date !== null || !carriedFrom) return [];
+  const today = getToday(context);
+  return [getTaskChange(id, { date: today, order: getNextOrder(context.records.listByDate('task', today)) })];
+}
+
 function getStatusChanges(context: WriteContext, task: Task, status: Task['status']): RecordChange[] {
   if (task.status === status) return [];
   const shouldClearPriority = Boolean(task.priority) && !canHoldPriority({ ...task, status });
   return [
     getTaskChange(task.id, shouldClearPriority ? { status, priority: null } : { status }),
+    ...(status === 'done' ? getDoneInLaterChanges(context, task) : []),
     ...getClosedDateChanges(context, task, status),
     ...getTaskStatusTimeboxChanges(context, task, status),
   ];

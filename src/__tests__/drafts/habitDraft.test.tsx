@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
+import { deleteRecord } from '@/repositories/deleteRecord';
 import { updateHabit } from '@/repositories/habits';
 import { enterText, pressControl } from '@test/support/interactions';
 import { writeOnOtherPhone } from '@test/support/otherPhone';
@@ -86,5 +87,24 @@ describe('an edit', () => {
     await openSheet();
     await pressControl('Save');
     expect(await readHabit(services)).toMatchObject({ name: 'Read a chapter', color: 'green' });
+  });
+
+  describe('of a habit that another phone deletes', () => {
+    beforeEach(async () => {
+      const { id } = await readHabit(services);
+      await enterText('Name', 'Read a chapter');
+      await writeOnOtherPhone(services, (phone) => deleteRecord(phone, 'habit', id));
+    });
+
+    test('can be added as a new habit', async () => {
+      await pressControl('Add as a new habit');
+      expect(await readHabit(services)).toMatchObject({ name: 'Read a chapter' });
+    });
+
+    test('is the draft of a new habit after process death', async () => {
+      await relaunchApp(services, { link: 'habits' });
+      await pressControl('New habit');
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Read a chapter');
+    });
   });
 });

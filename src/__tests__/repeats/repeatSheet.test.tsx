@@ -57,6 +57,14 @@ test('"This and following" also covers the edits that come after it', async () =
   expect(await readTasks(services, '2027-01-13')).toMatchObject([{ title: 'Swim' }]);
 });
 
+test('"This and following" covers a step that closing the sheet adds', async () => {
+  const services = await openTaskSheet();
+  await enterText('Add a step', 'Stretch');
+  await pressControl('This and following');
+  await pressControl('Close');
+  expect(await readTasks(services, '2027-01-13')).toMatchObject([{ steps: [{ title: 'Stretch' }] }]);
+});
+
 test('going back to "This one" restores the following tasks', async () => {
   const services = await openTaskSheet();
   await enterText('Title', 'Swim');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { timeboxTitleDraftValue } from '@/repositories/unsentText';
 import { pressControl } from '@test/support/interactions';
 import { isTextStored } from '@test/support/phones';
 import { advanceTime, openLink, renderApp, suspendApp, TEST_CREDENTIALS } from '@test/support/renderApp';
@@ -31,6 +32,13 @@ test('ends a running session and syncs its minutes first', async () => {
 test('warns about an unsaved draft', async () => {
   await renderApp({ account: 'free', link: 'capture?text=Half%20a%20thought' });
   await openLink('settings');
+  await pressControl('Sign out');
+  expect(screen.getByText(/its text will be lost/)).toBeOnTheScreen();
+});
+
+test('warns about the title of a timebox that was not added', async () => {
+  const seed = ({ localValues }) => localValues.setValue(timeboxTitleDraftValue, 'Lunch with Sam');
+  await renderApp({ account: 'free', link: 'settings', seed });
   await pressControl('Sign out');
   expect(screen.getByText(/its text will be lost/)).toBeOnTheScreen();
 });

@@ -46,7 +46,9 @@ function applyTaskAction(phone, task, { actionName, date }) {
   if (actionName === 'check' || actionName === 'drop') {
     const checkedStatus = task.status === 'done' ? 'open' : 'done';
     const status = actionName === 'drop' ? 'dropped' : checkedStatus;
-    return { undo: setTaskStatus(phone, [task.id], status), fields: { status } };
+    const isCarriedToLater = task.date === null && DATES.some((carriedDate) => task[carriedDate]);
+    const fields = status === 'done' && isCarriedToLater ? { status, date: TEST_TODAY } : { status };
+    return { undo: setTaskStatus(phone, [task.id], status), fields };
   }
   const undo = (actionName === 'carry' ? carryOverTasks : moveTasks)(phone, [task.id], date);
   const isCarry =

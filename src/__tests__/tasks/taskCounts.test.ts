@@ -120,6 +120,17 @@ describe('a period', () => {
     expect(readPeriod(THIS_WEEK)).toBe('1 of 1 done');
   });
 
+  test('is complete when a task is carried to Later and finished there', () => {
+    const taskIds = seedTasks(1, { date: YESTERDAY });
+    carryOverTasks(phone, taskIds, null);
+    setTaskStatus(phone, taskIds, 'done');
+    expect([readDay(YESTERDAY), readDay(), readPeriod(THIS_WEEK)]).toEqual([
+      '0 of 1 done',
+      '1 of 1 done',
+      '1 of 1 done',
+    ]);
+  });
+
   test('counts a task once that is carried from Friday to Tuesday', () => {
     carryOverTasks(phone, seedTasks(1, { date: '2027-01-08' }), TEST_TODAY);
     expect(readPeriod(listDates('2027-01-06', 7))).toBe('0 of 1 done');

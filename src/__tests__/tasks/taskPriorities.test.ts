@@ -1,6 +1,8 @@
 import { listPriorityTasks } from '@/domain/tasks/priorities';
+import { listDeletedItems, restoreDeletedItem } from '@/repositories/recentlyDeleted';
 import { toggleStar } from '@/repositories/taskRanking';
 import { carryOverTasks, deleteTask, moveTasks, setTaskStatus } from '@/repositories/tasks';
+import { restoreOpenedTask } from '@/repositories/taskText';
 import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createGuestPhone, disposePhones } from '@test/support/phones';
 import { seedTask } from '@test/support/seeds';
@@ -84,4 +86,28 @@ test('reopening a task in Later takes no star from another', () => {
   toggleStarById('added');
   setTaskStatus(phone, ['a'], 'open');
   expect(listStarredIds(null)).toEqual(['b', 'c', 'added']);
+});
+
+describe.each([
+  ['Recently deleted', () => restoreDeletedItem(phone, listDeletedItems(phone.records)[0])],
+  ['its open sheet', () => restoreOpenedTask(phone, { id: 'first', title: 'first' })],
+])('a starred task that is restored from %s', (_source, restoreTask) => {
+  beforeEach(() => {
+    seedTasks({ first: 1, second: 2, other: null, another: null });
+    deleteTask(phone, 'first');
+    toggleStarById('other');
+  });
+
+  test('takes no star from a full list', () => {
+    toggleStarById('another');
+    const expectedIds = listStarredIds();
+    restoreTask();
+    expect(listStarredIds()).toEqual(expectedIds);
+  });
+
+  test('gets a rank of its own if one is free', () => {
+    restoreTask();
+    const priorityTasks = listPriorityTasks(phone.records.listByDate('task', TEST_TODAY));
+    expect(priorityTasks.map(({ priority }) => priority)).toEqual([1, 2, 3]);
+  });
 });

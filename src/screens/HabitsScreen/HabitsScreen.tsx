@@ -4,6 +4,7 @@ import { HabitSheet } from '@/components/habits/HabitSheet';
 import { ListGroup, Screen, ScreenScrollView } from '@/components/ui';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { adoptDeletedHabitDraft } from '@/repositories/drafts';
 import { createHabit, listActiveHabits } from '@/repositories/habits';
 import { getLeastUsedColor } from '@/theme/habitColors';
 
@@ -20,12 +21,17 @@ export function HabitsScreen(): ReactElement {
   /** The initial name in the new habit's sheet, or null while the sheet is closed. */
   const [newHabitName, setNewHabitName] = useState<string | null>(null);
 
+  function openNewHabitSheet(name: string): void {
+    adoptDeletedHabitDraft(context);
+    setNewHabitName(name);
+  }
+
   return (
     <Screen>
-      <HabitsHeader habits={habits} onAdd={() => setNewHabitName('')} />
+      <HabitsHeader habits={habits} onAdd={() => openNewHabitSheet('')} />
       <ScreenScrollView>
         {habits.length === 0 ? (
-          <NoHabitsCard onAdd={setNewHabitName} />
+          <NoHabitsCard onAdd={openNewHabitSheet} />
         ) : (
           <ListGroup>
             {habits.map((habit) => (

@@ -11,10 +11,8 @@ import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { blockRulesValue } from '@/repositories/blockList';
-import { hasEditorDraft } from '@/repositories/drafts';
-import { hasReflectionDraft } from '@/repositories/reflections';
-import { captureTextValue } from '@/repositories/captureText';
-import { updateTimer } from '@/repositories/timers';
+import { timerValue, updateTimer } from '@/repositories/timers';
+import { listUnsentTextKeys } from '@/repositories/unsentText';
 
 function describeLocalCopy(
   unsyncedCount: number | null,
@@ -46,10 +44,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
   const context = useWriteContext();
   const hasTimer = useActiveTimer() !== null;
   const hasBlockList = context.localValues.getValue(blockRulesValue).length > 0;
-  const hasDraft =
-    hasEditorDraft(context) ||
-    hasReflectionDraft(context) ||
-    context.localValues.getValue(captureTextValue).trim() !== '';
+  const hasDraft = listUnsentTextKeys(context.localValues).some((key) => key !== timerValue.key);
   const sentences = [
     describeLocalCopy(unsyncedCount, isSignInRefused, shouldErase),
     isSignInRefused &&

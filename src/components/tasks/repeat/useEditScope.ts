@@ -3,9 +3,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Task } from '@/contracts/records';
 import { getChangedValues, type SeriesTemplate } from '@/domain/recurrence/seriesTemplate';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { combineUndos } from '@/repositories/combineUndos';
+import { draftsValue, getDraftKey, getStepDraftTarget } from '@/repositories/drafts';
 import { getTaskSeries } from '@/repositories/taskSeries';
 import { applyToFollowing, getOccurrenceTemplate } from '@/repositories/taskSeriesEdits';
 import type { Undo } from '@/storage/records/RecordStore';
@@ -17,7 +19,7 @@ export interface EditScopeState {
   isAsked: boolean;
   scope: EditScope;
   setScope: (scope: EditScope) => void;
-  /** Passes on the stored task's latest values. Only an undo that runs after the sheet has closed needs to call it. */
+  /** Passes on the stored task's latest values. Only a write that runs after the sheet has closed needs to call it. */
   applyScope: () => void;
 }
 
@@ -32,6 +34,7 @@ export function useEditScope(task: Task): EditScopeState {
   );
   const [initialTemplate, setInitialTemplate] = useState(template);
   if ((template === null) !== (initialTemplate === null)) setInitialTemplate(template);
+  const [drafts] = useLocalValue(draftsValue);
   const [scope, setScope] = useState<EditScope>('one');
   const appliedRef = useRef<{ template: SeriesTemplate; undos: Undo[] } | null>(null);
 
@@ -56,9 +59,13 @@ export function useEditScope(task: Task): EditScopeState {
     setScope(nextScope);
   }
 
+  // Closing the sheet adds the step that is being typed, which is too late to ask.
+  const isTypingStep = getDraftKey(getStepDraftTarget(taskId)) in drafts;
   const isAsked =
     template !== null &&
     initialTemplate !== null &&
-    (scope === 'following' || Object.keys(getChangedValues(initialTemplate, template)).length > 0);
+    (scope === 'following' ||
+      isTypingStep ||
+      Object.keys(getChangedValues(initialTemplate, template)).length > 0);
   return { isAsked, scope, setScope: changeScope, applyScope };
 }

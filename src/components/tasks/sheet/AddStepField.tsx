@@ -10,11 +10,17 @@ import { MIN_TOUCH_SIZE, spacing, textStyles } from '@/theme';
 import { STEP_INPUT_STYLE } from './TaskStepRow';
 import { useStepDraft } from './useStepDraft';
 
+interface AddStepFieldProps {
+  taskId: string;
+  stepCount: number;
+  onStepsChange: () => void;
+}
+
 /** Return adds the step and keeps the keyboard up for the next one. */
-export function AddStepField({ taskId, stepCount }: { taskId: string; stepCount: number }): ReactElement {
+export function AddStepField({ taskId, stepCount, onStepsChange }: AddStepFieldProps): ReactElement {
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
-  const { text, setText, submitText } = useStepDraft(taskId);
+  const { text, setText, submitText } = useStepDraft(taskId, onStepsChange);
 
   // A pasted list, or a keyboard whose Return inserts a line break, submits at once.
   function changeText(nextText: string): void {

@@ -90,7 +90,7 @@ export function TaskEditor({ task, isDeleted, onClose }: TaskEditorProps): React
       )}
       {title.hasDraft && <DraftBanner onDiscard={title.discardDraft} />}
       <OtherVersions type="task" id={task.id} field="title" />
-      {!isDeleted && <TaskSteps task={task} />}
+      {!isDeleted && <TaskSteps task={task} onStepsChange={editScope.applyScope} />}
       <OtherVersions type="task" id={task.id} field="steps" />
       <TaskNotes notes={notes} />
       <OtherVersions type="task" id={task.id} field="notes" />

@@ -15,7 +15,13 @@ import { AddStepField } from './AddStepField';
 import { StepMenuSheet } from './StepMenuSheet';
 import { TaskStepRow } from './TaskStepRow';
 
-export function TaskSteps({ task }: { task: Task }): ReactElement {
+interface TaskStepsProps {
+  task: Task;
+  /** Called when steps are added, and when that is undone. */
+  onStepsChange: () => void;
+}
+
+export function TaskSteps({ task, onStepsChange }: TaskStepsProps): ReactElement {
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
   const tone = useTaskTone(task);
@@ -62,7 +68,7 @@ export function TaskSteps({ task }: { task: Task }): ReactElement {
           )}
         />
       )}
-      <AddStepField taskId={task.id} stepCount={steps.length} />
+      <AddStepField taskId={task.id} stepCount={steps.length} onStepsChange={onStepsChange} />
       {menuStep && (
         <StepMenuSheet
           title={menuStep.title}

@@ -9,10 +9,10 @@ import { useWriteContext } from '@/hooks/store/useWriteContext';
 import {
   draftsValue,
   getDraftKey,
+  getStepDraftTarget,
   removeDraft,
   saveDraft,
   type Draft,
-  type DraftTarget,
 } from '@/repositories/drafts';
 import { addSteps, listTaskSteps } from '@/repositories/taskSteps';
 
@@ -23,13 +23,16 @@ interface StepDraft {
   submitText: () => void;
 }
 
-/** The text of "Add a step", which is stored on the device until it is submitted or the sheet closes. */
-export function useStepDraft(taskId: string): StepDraft {
+/**
+ * The text of "Add a step", which is stored on the device until it is submitted or the sheet closes.
+ * `onStepsChange` follows a submit and its undo, both of which can run after the sheet has closed.
+ */
+export function useStepDraft(taskId: string, onStepsChange: () => void): StepDraft {
   const context = useWriteContext();
   const { localValues, records } = context;
   const showUndoToast = useShowUndoToast();
   const [drafts] = useLocalValue(draftsValue);
-  const target: DraftTarget = { type: 'task', id: taskId, field: 'newStep' };
+  const target = getStepDraftTarget(taskId);
 
   function getText(allDrafts: Record<string, Draft>): string {
     return String(allDrafts[getDraftKey(target)]?.values.text ?? '');
@@ -52,7 +55,12 @@ export function useStepDraft(taskId: string): StepDraft {
           : formatCount(titles.length, 'step');
       // A long paste pushes the input and its error out of view.
       const limitNote = remainingText === '' ? '' : '. The rest is over the limit and kept below.';
-      showUndoToast(`Added ${stepNames}${limitNote}`, addSteps(context, taskId, titles));
+      const undo = addSteps(context, taskId, titles);
+      onStepsChange();
+      showUndoToast(`Added ${stepNames}${limitNote}`, () => {
+        undo();
+        onStepsChange();
+      });
     }
     setText(remainingText);
   }
