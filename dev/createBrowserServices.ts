@@ -22,6 +22,7 @@ export function createBrowserServices({
     storage: AsyncStorage,
     clock: deviceClock,
     createId: randomUUID,
+    installationId: 'browser',
     connectivity: browserConnectivity,
     auth,
     functions,

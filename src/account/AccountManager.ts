@@ -14,7 +14,7 @@ import type { DataTransfer } from './transfer/DataTransfer';
 
 export type AccountServices = Pick<
   AppServices,
-  'storage' | 'clock' | 'createId' | 'connectivity' | 'auth' | 'functions' | 'reportError'
+  'storage' | 'clock' | 'createId' | 'installationId' | 'connectivity' | 'auth' | 'functions' | 'reportError'
 >;
 
 type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;

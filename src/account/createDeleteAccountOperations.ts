@@ -1,26 +1,20 @@
-import { applyAuthTimeout, AuthError, type Auth, type Credentials } from '@/services/auth/Auth';
-import { FunctionError } from '@/services/functions/FunctionsClient';
-import { createSyncApi } from '@/sync/createSyncApi';
+import type { AccountStatusResponse } from '@/contracts/syncProtocol';
+import { applyAuthTimeout, AUTH_TIMEOUT_MS } from '@/services/auth/Auth';
+import { createRetryingOperation } from '@/utils/createRetryingOperation';
 import { retryOperation } from '@/utils/retryOperation';
 
-import { DeletionError, type AccountDeletionOutcome, type AccountManager } from './AccountManager';
+import {
+  DeletionError,
+  type AccountDeletionOutcome,
+  type AccountManager,
+  type DeletionErrorCode,
+} from './AccountManager';
 import type { AccountRuntime } from './createAccountRuntime';
 import { discardProfile } from './profileTransitions';
 
 const MAX_RETRY_COUNT = 2;
 
 type DeleteAccountOperations = Pick<AccountManager, 'deleteAccount' | 'subscribeToAccountDeletion'>;
-
-/** `credentials` were accepted a moment ago, so their refusal means that an earlier request deleted the user. */
-async function deleteUserIfPresent(auth: Auth, credentials: Credentials): Promise<void> {
-  try {
-    await applyAuthTimeout(auth.reauthenticate(credentials));
-  } catch (error) {
-    if (error instanceof AuthError && error.code === 'invalidCredentials') return;
-    throw error;
-  }
-  await applyAuthTimeout(auth.deleteUser());
-}
 
 /** Deleting the user is the only request that changes the server, whose trigger then erases the documents. */
 export function createDeleteAccountOperations(runtime: AccountRuntime): DeleteAccountOperations {
@@ -37,6 +31,27 @@ export function createDeleteAccountOperations(runtime: AccountRuntime): DeleteAc
     return session?.isDeletionPending ? session.user?.uid : undefined;
   }
 
+  /** Only the server knows. A refused sign-in can also mean a changed password or a disabled user. */
+  async function isUserDeleted(uid: string): Promise<boolean> {
+    const options = { uid: null, timeoutMs: AUTH_TIMEOUT_MS };
+    const status = await functions.callFunction<AccountStatusResponse>('getAccountStatus', { uid }, options);
+    return status.isDeleted;
+  }
+
+  async function deleteUser(uid: string): Promise<void> {
+    await applyAuthTimeout(auth.deleteUser()).catch((error: unknown) => {
+      reportError(error, 'deleteUser');
+      return retryOperation(async () => {
+        if (!(await isUserDeleted(uid))) await applyAuthTimeout(auth.deleteUser());
+      }, MAX_RETRY_COUNT);
+    });
+  }
+
+  function failDeletion(code: DeletionErrorCode, cause: unknown): never {
+    controller.startSync();
+    throw new DeletionError(code, { cause });
+  }
+
   async function eraseDeletedAccount(): Promise<void> {
     await discardProfile(getContext(), getProfile());
     await switchProfile(null);
@@ -47,44 +62,35 @@ export function createDeleteAccountOperations(runtime: AccountRuntime): DeleteAc
   async function deleteAccount(password: string): Promise<void> {
     const { user } = getProfile();
     if (!user) throw new Error('deleteAccount() needs a signed-in user');
-    const credentials = { email: user.email, password };
-    await applyAuthTimeout(auth.reauthenticate(credentials));
+    await applyAuthTimeout(auth.reauthenticate({ email: user.email, password }));
     await setDeletionPending(true).catch((cause: unknown) => {
       throw new DeletionError('storageFailed', { cause });
     });
 
     // A push in flight could store records after the trigger has erased the others.
     controller.stopSync();
-    try {
-      await applyAuthTimeout(auth.deleteUser()).catch((error: unknown) => {
-        reportError(error, 'deleteUser');
-        return retryOperation(() => deleteUserIfPresent(auth, credentials), MAX_RETRY_COUNT);
-      });
-      await eraseDeletedAccount();
-    } catch (cause) {
-      controller.startSync();
-      throw new DeletionError(cause instanceof AuthError ? 'unconfirmed' : 'copyNotErased', { cause });
-    }
+    await deleteUser(user.uid).catch((cause: unknown) => failDeletion('unconfirmed', cause));
+    await eraseDeletedAccount().catch((cause: unknown) => failDeletion('copyNotErased', cause));
   }
 
-  /** After a request whose response was lost, a refused sign-in means that the user was deleted. */
   async function resolvePendingDeletion(): Promise<void> {
     const uid = getPendingUid();
     if (uid === undefined) return;
-    try {
-      await createSyncApi(functions, uid).pushChanges({ dataEpoch: null, records: [] });
-    } catch (error) {
-      if (error instanceof FunctionError && error.code === 'unauthenticated') return eraseDeletedAccount();
-      throw error;
-    }
+    if (await isUserDeleted(uid)) return eraseDeletedAccount();
     await setDeletionPending(false);
     listeners.forEach((listener) => listener('notDeleted'));
   }
 
+  // A refused sign-in is the last change of phase, so a failed attempt needs a retry of its own.
+  const resolveOperation = createRetryingOperation(() => enqueue(resolvePendingDeletion), {
+    onError: (error) => reportError(error, 'resolvePendingDeletion'),
+  });
+
   controller.syncStatus.subscribe(({ phase }, previousStatus) => {
     const hasServerAnswered = phase === 'synced' || phase === 'signInRequired';
-    if (!hasServerAnswered || phase === previousStatus.phase || getPendingUid() === undefined) return;
-    enqueue(resolvePendingDeletion).catch((error: unknown) => reportError(error, 'resolvePendingDeletion'));
+    if (hasServerAnswered && phase !== previousStatus.phase && getPendingUid() !== undefined) {
+      resolveOperation.startOperation();
+    }
   });
 
   return {

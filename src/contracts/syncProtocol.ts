@@ -22,6 +22,7 @@ export const pullRequestSchema = versionedRequestSchema.extend({
   sinceRevision: countSchema,
 });
 export const deleteDataRequestSchema = versionedRequestSchema.extend({ dataEpoch: countSchema });
+export const accountStatusRequestSchema = z.object({ uid: z.string().min(1).max(128) });
 
 /** The `details` of the `failed-precondition` error that answers a stale `dataEpoch`. */
 export const staleEpochDetailsSchema = z.object({ dataEpoch: countSchema, dataDeletedAt: instantSchema });
@@ -67,4 +68,8 @@ export interface PullResponse {
 
 export interface DeleteDataResponse {
   dataEpoch: number;
+}
+
+export interface AccountStatusResponse {
+  isDeleted: boolean;
 }

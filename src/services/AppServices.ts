@@ -18,6 +18,8 @@ export interface AppServices extends ErrorLog {
   storage: KeyValueStorage;
   clock: Clock;
   createId: () => string;
+  /** Random. Two phones that were restored from one backup have different ones. */
+  installationId: string;
   connectivity: Connectivity;
   auth: Auth;
   functions: FunctionsClient;

@@ -10,6 +10,7 @@ import { deviceClock } from './clock/deviceClock';
 import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
 import { createErrorLog } from './errorLog/createErrorLog';
 import { createDeviceFiles } from './files/createDeviceFiles';
+import { loadInstallationId } from './files/loadInstallationId';
 import { createDeviceIncomingShares } from './incomingShares/createDeviceIncomingShares';
 import { createDeviceNotifier } from './notifier/createDeviceNotifier';
 import { createDeviceSharing } from './sharing/createDeviceSharing';
@@ -25,6 +26,7 @@ export function createDeviceServices({
     storage: AsyncStorage,
     clock: deviceClock,
     createId: randomUUID,
+    installationId: loadInstallationId(errorLog.reportError),
     connectivity: createDeviceConnectivity(),
     auth,
     functions,

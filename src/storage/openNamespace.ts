@@ -43,9 +43,19 @@ export interface Namespace {
   close(): void;
 }
 
-const DEVICE_ID_LENGTH = 10;
+const DEVICE_ID_PART_LENGTH = 6;
 
-export type StorageServices = Pick<AppServices, 'storage' | 'clock' | 'createId' | 'reportError'>;
+export type StorageServices = Pick<
+  AppServices,
+  'storage' | 'clock' | 'createId' | 'installationId' | 'reportError'
+>;
+
+/** Both parameters end in a random id. A backup copies `namespaceName` to another phone, but not `installationId`. */
+function getDeviceId(namespaceName: string, installationId: string): string {
+  return [namespaceName, installationId]
+    .map((id) => id.replace(/\W/g, '').slice(-DEVICE_ID_PART_LENGTH))
+    .join('');
+}
 
 /**
  * Resolves when the first screen's records are loaded, and rejects if a read fails. `indexes` are filled as
@@ -58,8 +68,7 @@ export async function openNamespace(
 ): Promise<Namespace> {
   const { clock, createId, reportError } = services;
   const storage = scopeStorage(services.storage, name);
-  // `name` ends in a random id that this device created.
-  const deviceId = name.replace(/\W/g, '').slice(-DEVICE_ID_LENGTH);
+  const deviceId = getDeviceId(name, services.installationId);
   const queue = createSerialQueue();
   const emitter = createEmitter();
   const table = createRecordTable([...PARTITION_INDEXES, ...(indexes as RecordIndex<RecordType>[])]);

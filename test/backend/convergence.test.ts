@@ -32,6 +32,7 @@ async function createClient(credentials) {
     storage: createFakeStorage(),
     clock: { ...createFakeClock(), getNow: Date.now },
     createId: randomUUID,
+    installationId: randomUUID(),
     reportError: jest.fn(),
     connectivity: createFakeConnectivity(),
   };

@@ -31,6 +31,7 @@ export function createFakeBackend({ clock }) {
   let createdUserCount = 0;
 
   const findAccount = (uid) => [...accountsByEmail.values()].find(({ user }) => user.uid === uid);
+  handlers.set('getAccountStatus', (_callerUid, { uid }) => ({ isDeleted: !findAccount(uid) }));
 
   function createUser({ email, password }) {
     if (!z.email().safeParse(email).success) throw new AuthError('invalidEmail');
@@ -128,10 +129,11 @@ export function createFakeBackend({ clock }) {
     const functions = {
       async callFunction(name, request, { uid, timeoutMs }) {
         calls.push({ name, request });
-        if (token?.user.uid !== uid)
+        if (uid !== null && token?.user.uid !== uid)
           throw new FunctionError('unauthenticated', `User ${uid} is not signed in`);
         if (!connectivity.isOnline()) throw new FunctionError('unavailable', 'The network is offline');
-        if (!isTokenValid()) throw new FunctionError('unauthenticated', 'The token was revoked');
+        if (uid !== null && !isTokenValid())
+          throw new FunctionError('unauthenticated', 'The token was revoked');
         if (!handlers.has(name))
           throw new FunctionError('unavailable', `Function "${name}" is not registered`);
         try {

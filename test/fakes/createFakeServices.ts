@@ -29,6 +29,7 @@ export function createFakeServices({
     storage: createFakeStorage(),
     clock,
     createId: randomUUID,
+    installationId: randomUUID(),
     connectivity,
     auth,
     functions,

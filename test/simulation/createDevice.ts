@@ -62,6 +62,7 @@ export function createDevice(simulation, name: string) {
       clock,
       connectivity,
       createId: simulation.createId,
+      installationId: name,
       // Every injected fault is reported, and the edit log checks its outcome.
       reportError() {},
       storage: createFaultyStorage(simulation, storage, appProcess),

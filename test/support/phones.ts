@@ -27,6 +27,7 @@ export function createPhone({
     storage,
     clock,
     createId,
+    installationId: randomUUID(),
     connectivity,
     ...backend.createClient({ connectivity }),
   };

@@ -35,7 +35,10 @@ async function verifyCaller({ auth }: CallableRequest): Promise<string> {
   }
 }
 
-function parseRequest<Request>(schema: z.ZodType<Request>, { data, rawRequest }: CallableRequest): Request {
+export function parseRequest<Request>(
+  schema: z.ZodType<Request>,
+  { data, rawRequest }: CallableRequest,
+): Request {
   const byteCount = rawRequest.rawBody.length;
   if (byteCount > MAX_REQUEST_BYTES) {
     throw new HttpsError(

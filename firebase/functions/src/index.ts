@@ -5,6 +5,7 @@ export { generateInsight } from './ai/generateInsight';
 export { deleteAccountData } from './sync/deleteAccountData';
 export { eraseDeletedUser } from './sync/eraseDeletedUser';
 export { eraseEndedEpoch } from './sync/eraseEndedEpoch';
+export { getAccountStatus } from './sync/getAccountStatus';
 export { pullChanges } from './sync/pullChanges';
 export { pushChanges } from './sync/pushChanges';
 

@@ -104,6 +104,29 @@ describe('when the connection drops before the request arrives', () => {
   });
 });
 
+describe('when the request never arrived and the sign-in is revoked meanwhile', () => {
+  beforeEach(async () => {
+    failDeletionRequest({ isApplied: false, isOnlineAfterwards: false });
+    await expect(deleteAccount()).rejects.toMatchObject({ code: 'unconfirmed' });
+    backend.revokeUser(uid);
+  });
+
+  test('reports that nothing was deleted', async () => {
+    await reconnect();
+
+    expect(outcomes).toEqual(['notDeleted']);
+    expectAllThere();
+  });
+
+  test('reports nothing while the account’s status is unknown', async () => {
+    backend.failFunction('getAccountStatus');
+    await reconnect();
+
+    expect(outcomes).toEqual([]);
+    expectAllThere();
+  });
+});
+
 describe('when the connection drops before the response arrives', () => {
   beforeEach(async () => {
     failDeletionRequest({ isApplied: true, isOnlineAfterwards: false });
@@ -112,6 +135,14 @@ describe('when the connection drops before the response arrives', () => {
 
   test('finishes on reconnect', async () => {
     await reconnect();
+
+    expectAllGone();
+  });
+
+  test('finishes after a failed request for the account’s status', async () => {
+    backend.dropNextResponse('getAccountStatus');
+    await reconnect();
+    await jest.advanceTimersByTimeAsync(3000);
 
     expectAllGone();
   });

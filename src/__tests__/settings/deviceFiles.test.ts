@@ -3,7 +3,9 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { createDeviceFiles } from '@/services/files/createDeviceFiles';
+import { loadInstallationId } from '@/services/files/loadInstallationId';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => String(Math.random()) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
@@ -34,6 +36,9 @@ jest.mock('expo-file-system', () => {
         },
         close() {},
       };
+    }
+    textSync() {
+      return contents.get(this.uri);
     }
     async text() {
       return contents.get(this.uri);
@@ -70,6 +75,10 @@ test('deletes the shared files', async () => {
   await shareText('private');
   await createDeviceFiles().deleteSharedFiles();
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+test('the installation id is the same at the next launch', () => {
+  expect(loadInstallationId(jest.fn())).toBe(loadInstallationId(jest.fn()));
 });
 
 describe('a picked file', () => {

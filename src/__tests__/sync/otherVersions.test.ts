@@ -3,9 +3,11 @@ import { countJsonBytes, createSyncRecord } from '@/contracts/syncRecord';
 import { detachBaseSlots, listOtherVersions } from '@/contracts/textVersions';
 import { closeDay, saveReflectionDraft } from '@/repositories/reflections';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
 import {
   createAccountPhones,
   createGuestPhone,
+  createPhone,
   disposePhones,
   relaunchPhone,
   syncPhones,
@@ -217,4 +219,17 @@ describe('text of format 1', () => {
 
     expect(listOtherVersions(merged)).toEqual([{ field: 'retroWell', text: 'Guest' }]);
   });
+});
+
+test('a phone that was restored from a backup of another keeps that phone’s text', async () => {
+  const storage = createFakeStorage(Object.fromEntries(phoneA.storage.values));
+  const restoredPhone = createPhone({ clock, backend, storage });
+  await restoredPhone.launch();
+  await restoredPhone.manager.signIn(TEST_CREDENTIALS);
+  updateTask(phoneA, taskId, { notes: 'Old phone' });
+  advanceClock();
+  updateTask(restoredPhone, taskId, { notes: 'New phone' });
+  await syncPhones([phoneA, restoredPhone]);
+
+  expect(phoneA.records.listOtherVersions('task', taskId)).toEqual([{ field: 'notes', text: 'Old phone' }]);
 });

@@ -1,5 +1,5 @@
 export type FunctionName =
-  'pushChanges' | 'pullChanges' | 'deleteAccountData' | 'aiSchedule' | 'generateInsight';
+  'pushChanges' | 'pullChanges' | 'deleteAccountData' | 'getAccountStatus' | 'aiSchedule' | 'generateInsight';
 
 /** The callable protocol's status names. A network failure is `unavailable`. */
 export type FunctionErrorCode =
@@ -24,8 +24,11 @@ export class FunctionError extends Error {
 }
 
 export interface CallOptions {
-  /** The call fails as `unauthenticated` if another user is signed in, so data never crosses accounts. */
-  uid: string;
+  /**
+   * The call fails as `unauthenticated` if another user is signed in, so data never crosses accounts. Null for a
+   * function that needs no sign-in.
+   */
+  uid: string | null;
   timeoutMs: number;
 }
 

@@ -6,6 +6,14 @@ import type { FirebaseClients } from '../firebase/FirebaseClients';
 import { FunctionError, type CallOptions, type FunctionName, type FunctionsClient } from './FunctionsClient';
 import { toFunctionError } from './toFunctionError';
 
+async function assertSignedIn(auth: FirebaseClients['auth'], uid: string): Promise<void> {
+  await auth.authStateReady();
+  // httpsCallable hides a failed token refresh, so a network failure would read as an expired sign-in.
+  await auth.currentUser?.getIdToken();
+  if (auth.currentUser?.uid !== uid)
+    throw new FunctionError('unauthenticated', `User "${uid}" is not signed in`);
+}
+
 export function createFirebaseFunctions(getClients: () => FirebaseClients): FunctionsClient {
   async function sendRequest<Response>(
     name: FunctionName,
@@ -14,12 +22,7 @@ export function createFirebaseFunctions(getClients: () => FirebaseClients): Func
   ): Promise<Response> {
     try {
       const { auth, functions } = getClients();
-      await auth.authStateReady();
-      // httpsCallable hides a failed token refresh, so a network failure would read as an expired sign-in.
-      await auth.currentUser?.getIdToken();
-      if (auth.currentUser?.uid !== uid) {
-        throw new FunctionError('unauthenticated', `${name} requires user "${uid}" to be signed in`);
-      }
+      if (uid !== null) await assertSignedIn(auth, uid);
       const response = await httpsCallable<unknown, Response>(functions, name, { timeout: timeoutMs })(
         request,
       );
