@@ -41,6 +41,14 @@ describe('foldAxis', () => {
     expect(listRowStarts(['08:00-09:00', '10:00-22:00'], '09:40')).toContain('09:40');
   });
 
+  test.each([
+    ['a box', '08:00', '08:50'],
+    ['a gap', '09:05', '09:40'],
+  ])('keeps the later boxes still while time passes in %s', (_name, firstTime, secondTime) => {
+    const getLaterBoxY = (nowTime) => getFoldedY(foldDay(['08:00-09:00', '12:00-13:00'], nowTime), 12 * 60);
+    expect(getLaterBoxY(secondTime)).toBe(getLaterBoxY(firstTime));
+  });
+
   test('makes the shortest box tall enough for a check, also inside a longer one', () => {
     const foldedAxis = foldDay(['09:00-11:00', '09:05-09:20']);
     expect(getHeight(foldedAxis, '09:05-09:20')).toBeGreaterThan(MIN_TOUCH_SIZE);

@@ -73,14 +73,19 @@ function splitGapAtNow(gap: MinuteRange, nowMinute: number | null): (MinuteRange
   });
 }
 
+function containsMinute({ startMinute, endMinute }: MinuteRange, minute: number | null): boolean {
+  return minute !== null && minute >= startMinute && minute < endMinute;
+}
+
 function getBoxHeight(box: MinuteRange, nowMinute: number | null): number {
-  const isCurrent = nowMinute !== null && nowMinute >= box.startMinute && nowMinute < box.endMinute;
-  return BOX_BASE_HEIGHT + getLength(box) * BOX_MINUTE_HEIGHT + (isCurrent ? CURRENT_BOX_EXTRA_HEIGHT : 0);
+  const extraHeight = containsMinute(box, nowMinute) ? CURRENT_BOX_EXTRA_HEIGHT : 0;
+  return BOX_BASE_HEIGHT + getLength(box) * BOX_MINUTE_HEIGHT + extraHeight;
 }
 
 /** Each long gap becomes one row, and each box gets at least the height for its duration, also where boxes overlap. */
 export function foldAxis(input: FoldInput): FoldedAxis {
   const { boxes, nowMinute } = input;
+  const freeNowMinute = boxes.some((box) => containsMinute(box, nowMinute)) ? null : nowMinute;
   const gaps = listGaps(input).flatMap((gap) => splitGapAtNow(gap, nowMinute));
   const minutes = [...new Set([...boxes, ...gaps].flatMap((range) => [range.startMinute, range.endMinute]))];
   const yByMinute = new Map([[0, 0]]);
@@ -91,10 +96,12 @@ export function foldAxis(input: FoldInput): FoldedAxis {
   for (const endMinute of minutes.sort((first, second) => first - second).slice(1)) {
     const gap = gaps.find((candidate) => candidate.endMinute === endMinute);
     if (gap) {
-      if (startMinute === nowMinute) y += NOW_LINE_MARGIN;
-      if (gap.isRow) gapRows.push({ startMinute, endMinute, top: y });
-      y += gap.isRow ? GAP_ROW_HEIGHT : getLength(gap) * SHORT_GAP_MINUTE_HEIGHT;
-      if (endMinute === nowMinute) y += NOW_LINE_MARGIN;
+      const topMargin = startMinute === freeNowMinute ? NOW_LINE_MARGIN : 0;
+      const margins = topMargin + (endMinute === freeNowMinute ? NOW_LINE_MARGIN : 0);
+      // Beside the now line a short gap is only its margin, so that the boxes below do not move each minute.
+      const shortGapHeight = margins > 0 ? 0 : getLength(gap) * SHORT_GAP_MINUTE_HEIGHT;
+      if (gap.isRow) gapRows.push({ startMinute, endMinute, top: y + topMargin });
+      y += margins + (gap.isRow ? GAP_ROW_HEIGHT : shortGapHeight);
     } else {
       const boxBottoms = boxes
         .filter((box) => box.endMinute === endMinute)

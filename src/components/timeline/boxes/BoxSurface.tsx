@@ -6,9 +6,7 @@ import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { radii, type ToneName } from '@/theme';
 
 import { BOX_ROW_HEIGHT } from './BoxContent';
-import { NOW_LINE_HEIGHT } from '../NowLine';
 import { usePanelColor } from '../usePanelColor';
-import { useTimelineMetrics } from '../useTimelineMetrics';
 
 /** A striped band, in points from the top of the box. */
 export interface Stripe {
@@ -30,8 +28,6 @@ interface BoxSurfaceProps extends Partial<BoxOverlays> {
 }
 
 const STRIPE_PERIOD = 9;
-/** Above this the now line would strike through the title, as if the task were done. */
-const TEXT_AREA_HEIGHT = 48;
 
 export function getBoxRadius(height: number): number {
   return height < BOX_ROW_HEIGHT ? radii.sm - 4 : radii.md;
@@ -47,7 +43,6 @@ export function BoxSurface({
 }: BoxSurfaceProps): ReactElement {
   const colors = useColors();
   const panelColor = usePanelColor();
-  const { scale } = useTimelineMetrics();
   const missedColor = useIsDarkScheme() ? colors.surface : colors.surfaceSunken;
   const patternId = useId();
   const { base, tint } = colors[tone];
@@ -64,14 +59,6 @@ export function BoxSurface({
     <View style={[StyleSheet.absoluteFill, styles.surface, { borderRadius, backgroundColor }]}>
       {elapsedHeight !== null && (
         <View style={[styles.elapsed, { height: elapsedHeight, backgroundColor: base }]} />
-      )}
-      {elapsedHeight !== null && elapsedHeight > TEXT_AREA_HEIGHT * scale && (
-        <View
-          style={[
-            styles.nowLine,
-            { top: elapsedHeight - NOW_LINE_HEIGHT / 2, backgroundColor: colors.danger.base },
-          ]}
-        />
       )}
       {stripes.length > 0 && (
         <Svg testID="overlap-stripes" width="100%" height={height}>
@@ -106,7 +93,6 @@ export function BoxSurface({
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', pointerEvents: 'none' },
   elapsed: { position: 'absolute', left: 0, right: 0, opacity: 0.14 },
-  nowLine: { position: 'absolute', left: 0, right: 0, height: NOW_LINE_HEIGHT },
   solidOutline: { borderWidth: 2 },
   eventOutline: { borderWidth: 1, opacity: 0.35 },
   eventEdge: { position: 'absolute', top: 0, bottom: 0, width: 4 },

@@ -7,6 +7,7 @@ import { formatLengthOrEnd, formatMinute, formatMinuteRange } from '@/domain/tim
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
+import { BoxNowLine } from './BoxNowLine';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { PinnedRow } from './PinnedRow';
 import { EventSheet } from '../sheets/EventSheet';
@@ -45,6 +46,9 @@ export const EventBox = memoDeep(function EventBox({
         style={frame}
       >
         <BoxSurface tone={appearance.tone} height={frame.height} variant="event" {...overlays} />
+        {overlays.elapsedHeight !== null && (
+          <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
+        )}
         <PinnedRow frame={frame}>
           <BoxContent
             {...appearance}

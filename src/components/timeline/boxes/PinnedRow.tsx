@@ -13,6 +13,11 @@ import { getRowHeight } from './BoxContent';
 /** The height of a row with a title of two lines. */
 const MAX_ROW_HEIGHT = 74;
 
+/** How far the row of a box at `frame` can follow the scroll. */
+export function getMaxPinOffset(frame: Frame, scale: number): number {
+  return Math.max(frame.height - MAX_ROW_HEIGHT * scale, 0);
+}
+
 interface PinnedRowProps {
   frame: Frame;
   style?: StyleProp<ViewStyle>;
@@ -34,8 +39,8 @@ function ScrollFollower({
 
 /** Keeps `children` in view while the top of a tall box scrolls out. A short box runs no worklet. */
 export function PinnedRow(props: PinnedRowProps): ReactElement {
-  const maxOffset = props.frame.height - MAX_ROW_HEIGHT * useTimelineMetrics().scale;
-  if (maxOffset <= 0) return <View style={props.style}>{props.children}</View>;
+  const maxOffset = getMaxPinOffset(props.frame, useTimelineMetrics().scale);
+  if (maxOffset === 0) return <View style={props.style}>{props.children}</View>;
   return <ScrollFollower {...props} maxOffset={maxOffset} />;
 }
 

@@ -16,6 +16,7 @@ import { MIN_TOUCH_SIZE } from '@/theme';
 import { RoutineSheet } from '../sheets/RoutineSheet';
 import { BoxContent } from './BoxContent';
 import { PinnedControl, PinnedRow } from './PinnedRow';
+import { BoxNowLine } from './BoxNowLine';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
@@ -79,6 +80,9 @@ export const RoutineBox = memoDeep(function RoutineBox({
         style={frame}
       >
         <BoxSurface tone={appearance.tone} height={frame.height} {...overlays} />
+        {overlays.elapsedHeight !== null && (
+          <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
+        )}
         <PinnedRow frame={frame}>
           <BoxContent
             {...appearance}

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, radii } from '@/theme';
 import { BoxContent } from './BoxContent';
 import { PinnedControl, PinnedRow } from './PinnedRow';
 import { useTaskNotes } from './useTaskNotes';
+import { BoxNowLine } from './BoxNowLine';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from '../drag/DragContext';
@@ -88,6 +89,9 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
             variant={isCurrent ? 'current' : inactiveVariant}
             {...overlays}
           />
+          {overlays.elapsedHeight !== null && (
+            <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
+          )}
           <PinnedRow frame={frame}>
             <BoxContent
               {...appearance}

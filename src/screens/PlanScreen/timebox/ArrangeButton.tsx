@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui';
+import { Chip, IconButton } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { MIN_TOUCH_SIZE } from '@/theme';
@@ -19,27 +19,36 @@ export function ArrangeButton({
   const colors = useColors();
   const isPro = useIsPro();
   const { width, fontScale } = useWindowDimensions();
-  const buttonProps = {
-    accessibilityLabel: isPro ? 'AI arrange' : 'AI arrange, Pro',
-    variant: 'tinted',
-    onPress,
-  } as const;
-  if (width >= MIN_LABELED_WIDTH * fontScale) {
+  const accessibilityLabel = isPro ? 'AI arrange' : 'AI arrange, Pro';
+  if (isLoading) {
     return (
-      <Button
-        {...buttonProps}
-        label="AI arrange"
-        icon={isPro ? 'sparkles' : 'lock-closed'}
-        size="small"
-        isLoading={isLoading}
+      <ActivityIndicator
+        accessibilityLabel={accessibilityLabel}
+        aria-busy
+        color={colors.accent.base}
+        style={styles.spinner}
       />
     );
   }
-  if (isLoading)
+  if (width < MIN_LABELED_WIDTH * fontScale) {
     return (
-      <ActivityIndicator accessibilityLabel="Arranging" color={colors.accent.base} style={styles.spinner} />
+      <IconButton
+        icon="sparkles"
+        variant="tinted"
+        accessibilityLabel={accessibilityLabel}
+        onPress={onPress}
+      />
     );
-  return <IconButton {...buttonProps} icon="sparkles" />;
+  }
+  return (
+    <Chip
+      label="Arrange"
+      icon={isPro ? 'sparkles' : 'lock-closed'}
+      isCompact
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE } });

@@ -9,6 +9,9 @@ import { useSuggestedIntervals } from '@/components/timeline/useSuggestedInterva
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { formatDuration } from '@/domain/dates/formatting';
+import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
+import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { spacing } from '@/theme';
@@ -24,8 +27,13 @@ interface TaskTrayProps {
   onFinish: () => void;
 }
 
+function formatPlannedTime({ axis, entries, freeWindows }: DaySchedule): string {
+  const plannedTime = formatDuration(sumPlannedMinutes(entries, axis));
+  return `${plannedTime} planned · ${formatDuration(sumDurationMinutes(freeWindows))} free`;
+}
+
 function describeTray(taskCount: number, hasTimeboxes: boolean): { title: string; hint: string } {
-  if (taskCount > 0) return { title: `${taskCount} left to place`, hint: 'Tap a time, or drag' };
+  if (taskCount > 0) return { title: `${taskCount} left to place`, hint: 'Tap a time, or drag a task up' };
   if (hasTimeboxes)
     return { title: 'Everything has a time', hint: 'Hold a timebox to move it, or its edge to resize' };
   return { title: 'No tasks to place', hint: 'Tap a free time to add one' };
@@ -54,6 +62,11 @@ export function TaskTray({
     requestPlacement({ title: task.title, interval, save: () => edits.placeTask(task, interval) });
   }
 
+  const hintText = (
+    <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
+      {hint}
+    </TimelineText>
+  );
   return (
     <Card isFloating style={styles.tray}>
       <View style={styles.header}>
@@ -62,8 +75,9 @@ export function TaskTray({
             {title}
           </TimelineText>
           <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
-            {hint}
+            {formatPlannedTime(schedule)}
           </TimelineText>
+          {tasks.length === 0 && hintText}
         </View>
         {tasks.length > 0 && arrangeButton}
         <Button label="Finish" accessibilityLabel="Next: Finish" size="small" onPress={onFinish} />
@@ -75,6 +89,8 @@ export function TaskTray({
             data={tasks}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.cards}
+            ListFooterComponent={hintText}
+            ListFooterComponentStyle={styles.hint}
             renderItem={({ item: task }) => (
               <TrayCard
                 task={task}
@@ -103,14 +119,21 @@ export function TaskTray({
 }
 
 const styles = StyleSheet.create({
-  tray: { gap: spacing.sm, marginHorizontal: -spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  tray: {
+    gap: spacing.xs,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: 0,
+    paddingTop: spacing.xs + 2,
+    paddingBottom: spacing.sm,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md + 2,
     paddingRight: spacing.sm,
   },
   text: { flex: 1 },
+  hint: { justifyContent: 'center', maxWidth: 120, paddingHorizontal: spacing.sm },
   cards: { gap: spacing.xs + 2, paddingHorizontal: spacing.sm },
 });

@@ -18,7 +18,6 @@ import { spacing } from '@/theme';
 import { useAiArrange, type ArrangeProposal } from './useAiArrange';
 import { ArrangeButton } from './ArrangeButton';
 import { CalendarPrompt } from './CalendarPrompt';
-import { PlannedTime } from './PlannedTime';
 import { TaskTray } from './TaskTray';
 import { TimeboxSheet } from './TimeboxSheet';
 
@@ -78,7 +77,6 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   return (
     <View style={styles.step}>
       <View style={styles.top}>
-        <PlannedTime schedule={schedule} />
         {!proposal && (schedule.calendarStatus === 'failed' ? <CalendarErrorBanner /> : <CalendarPrompt />)}
       </View>
       <Timeline
@@ -102,6 +100,6 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
-  top: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  step: { flex: 1, gap: spacing.xs },
+  top: { paddingHorizontal: spacing.gutter },
 });
