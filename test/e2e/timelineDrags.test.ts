@@ -85,6 +85,15 @@ test('a task leaves the tray on an upward pull, and shows the snapped time', asy
   expect(await listTimeboxLabels(page)).toContain('Call, 11:45 – 12:15, planned');
 });
 
+test('a timebox stays under the finger when Today unfolds', async () => {
+  const page = await openApp({ createRecords });
+  const point = await getReportPoint(page);
+  const foldedBox = await page.getByLabel(REPORT_LABEL).boundingBox();
+  await startDrag(page, createMousePointer(page), point);
+  await page.getByTestId('unfolded-grid').waitFor();
+  expect((await page.getByTestId('drag-preview').boundingBox()).y).toBeCloseTo(foldedBox.y, 0);
+});
+
 test('a drop on a timebox asks before it overlaps', async () => {
   const page = await openTimeboxStep();
   await performDrag(
