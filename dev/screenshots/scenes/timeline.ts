@@ -66,7 +66,7 @@ async function startTaskDrag(page: Page): Promise<void> {
   await page.getByLabel(/^Place Read chapter 4/).hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_WAIT_MS);
-  await page.mouse.move(220, 445, { steps: 8 });
+  await page.mouse.move(220, 380, { steps: 8 });
 }
 
 export const scenes: Scene[] = [
@@ -157,6 +157,7 @@ export const scenes: Scene[] = [
     ...timeboxStepScene,
     prepare: async (page) => {
       await startTaskDrag(page);
+      await page.getByLabel(/^Research seminar, \d/).hover({ force: true });
       await page.mouse.up();
       await page.getByText('That time is taken').waitFor();
     },

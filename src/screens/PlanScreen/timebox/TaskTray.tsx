@@ -14,6 +14,7 @@ import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
 import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { TrayCard } from './TrayCard';
@@ -27,9 +28,9 @@ interface TaskTrayProps {
   onFinish: () => void;
 }
 
-function formatPlannedTime({ axis, entries, freeWindows }: DaySchedule): string {
+function formatPlannedTime({ axis, entries, freeWindows }: DaySchedule, separator: string): string {
   const plannedTime = formatDuration(sumPlannedMinutes(entries, axis));
-  return `${plannedTime} planned · ${formatDuration(sumDurationMinutes(freeWindows))} free`;
+  return `${plannedTime} planned${separator}${formatDuration(sumDurationMinutes(freeWindows))} free`;
 }
 
 function describeTray(taskCount: number, hasTimeboxes: boolean): { title: string; hint: string } {
@@ -46,6 +47,7 @@ export function TaskTray({
   arrangeButton,
   onFinish,
 }: TaskTrayProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const edits = useTimeboxEdits();
   const { revealInstant } = useDragController();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
@@ -75,7 +77,7 @@ export function TaskTray({
             {title}
           </TimelineText>
           <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
-            {formatPlannedTime(schedule)}
+            {formatPlannedTime(schedule, isNarrowWindow && tasks.length > 0 ? '\n' : ' · ')}
           </TimelineText>
           {tasks.length === 0 && hintText}
         </View>

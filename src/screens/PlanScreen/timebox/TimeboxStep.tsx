@@ -100,6 +100,6 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1, gap: spacing.xs },
+  step: { flex: 1, gap: spacing.xs + 2 },
   top: { paddingHorizontal: spacing.gutter },
 });

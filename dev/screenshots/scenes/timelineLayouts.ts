@@ -29,6 +29,16 @@ async function startTimeboxDrag(page: Page): Promise<void> {
   await page.getByTestId('drag-preview').waitFor();
 }
 
+function createTrayRecords({ today, now }: PreviewDay): SampleRecord[] {
+  return ['Write thesis intro', 'Call the bank', 'Gym', 'Buy groceries', 'Read chapter 4'].map(
+    (title, order) => ({
+      type: 'task',
+      id: `task-${order}`,
+      fields: { title, date: today, order, status: 'open', createdAt: now },
+    }),
+  );
+}
+
 export const scenes: Scene[] = [
   {
     name: 'folded-dragging',
@@ -37,4 +47,6 @@ export const scenes: Scene[] = [
     prepare: startTimeboxDrag,
   },
   { name: 'folded-tall-box', time: '14:20', createRecords: createLongTaskRecords, isMain: true },
+  { name: 'tray-suggestions', link: 'plan?step=timebox', createRecords: createTrayRecords, isMain: true },
+  { name: 'tray-no-free-time', link: 'plan?step=timebox', time: '21:20', createRecords: createTrayRecords },
 ];
