@@ -27,3 +27,7 @@ export const MAX_PULL_RECORD_COUNT = 500;
 /** Bounds the serialized records of one push batch or one pull page. */
 export const MAX_BATCH_BYTES = 1_000_000;
 export const MAX_ACCOUNT_RECORD_COUNT = 500_000;
+/** Bounds an account's serialized records. It holds over 20 years at 30 KB a day. */
+export const MAX_ACCOUNT_BYTES = 250_000_000;
+/** Stored records may grow this far past MAX_ACCOUNT_BYTES, so that a full account can still check and delete them. */
+export const ACCOUNT_EDIT_RESERVE_BYTES = 10_000_000;

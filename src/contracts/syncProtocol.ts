@@ -16,6 +16,8 @@ export const pushRequestSchema = versionedRequestSchema.extend({
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
   /** The device has not synced since its upgrade, so `records` can hold timestamps that the server has repaired. */
   hasFormat1Timestamps: z.boolean().optional(),
+  /** Asks for the first pull page after the merge, which saves a call to `pullChanges`. */
+  sinceRevision: countSchema.optional(),
 });
 export const pullRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
@@ -55,6 +57,8 @@ export interface PushResponse {
   serverTime: Instant;
   rejectedRecords: RejectedRecord[];
   corrections: TimestampCorrection[];
+  /** Answers the request's `sinceRevision`. */
+  page?: PullResponse;
 }
 
 export interface PullResponse {

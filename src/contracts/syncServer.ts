@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { listTimestampReplacements, repairTimestamps, type TimestampRepair } from './futureTimestamps';
-import { MAX_ACCOUNT_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_RECORD_BYTES } from './limits';
+import {
+  ACCOUNT_EDIT_RESERVE_BYTES,
+  MAX_ACCOUNT_BYTES,
+  MAX_ACCOUNT_RECORD_COUNT,
+  MAX_PULL_RECORD_COUNT,
+  MAX_RECORD_BYTES,
+} from './limits';
 import { mergeRecords } from './mergeRecords';
 import { migrateRecord } from './migrateRecord';
 import type { Instant } from './records';
@@ -17,6 +23,8 @@ export interface AccountSyncState {
   /** The revision of the last changed record. */
   revision: number;
   recordCount: number;
+  /** The serialized size of the records. It omits what format 1 stored, which kept no count. */
+  byteCount: number;
 }
 
 export interface ServerRecord {
@@ -48,6 +56,7 @@ export const INITIAL_ACCOUNT_SYNC_STATE: AccountSyncState = {
   dataDeletedAt: 0,
   revision: 0,
   recordCount: 0,
+  byteCount: 0,
 };
 
 /** One more than a page, so that `createPullPage` can tell whether another page follows. */
@@ -93,6 +102,15 @@ export function repairServerRecord(serverRecord: ServerRecord, storedAt: Instant
   return { ...serverRecord, ...repairTimestamps(serverRecord.record, storedAt) };
 }
 
+function exceedsQuota(
+  { recordCount, byteCount }: Pick<AccountSyncState, 'recordCount' | 'byteCount'>,
+  { isNewRecord, addedBytes }: { isNewRecord: boolean; addedBytes: number },
+): boolean {
+  if (isNewRecord)
+    return recordCount >= MAX_ACCOUNT_RECORD_COUNT || byteCount + addedBytes > MAX_ACCOUNT_BYTES;
+  return addedBytes > 0 && byteCount + addedBytes > MAX_ACCOUNT_BYTES + ACCOUNT_EDIT_RESERVE_BYTES;
+}
+
 /** Merges `records` into `storedRecords`, their stored versions, and gives each change the next revision. */
 export function applyBatch(
   state: AccountSyncState,
@@ -103,7 +121,7 @@ export function applyBatch(
   const corrections: TimestampCorrection[] = [];
   const changedRecords: ServerRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
-  let { revision, recordCount } = state;
+  let { revision, recordCount, byteCount } = state;
 
   for (const record of records) {
     const stored = storedRecordsByKey.get(getRecordKey(record));
@@ -126,17 +144,25 @@ export function applyBatch(
     const mergedRecord = storedRecord ? mergeRecords(storedRecord, record) : record;
     if (mergedRecord === storedRecord) continue;
 
-    if (!storedRecord && recordCount >= MAX_ACCOUNT_RECORD_COUNT) {
+    const recordBytes = countJsonBytes(mergedRecord);
+    const addedBytes = recordBytes - (stored ? countJsonBytes(stored.record) : 0);
+    if (exceedsQuota({ recordCount, byteCount }, { isNewRecord: !stored, addedBytes })) {
       rejectedRecords.push({ type: record.type, id: record.id, reason: 'accountFull' });
-    } else if (countJsonBytes(mergedRecord) > MAX_RECORD_BYTES) {
+    } else if (recordBytes > MAX_RECORD_BYTES) {
       rejectedRecords.push({ type: record.type, id: record.id, reason: 'tooLarge' });
     } else {
       revision += 1;
       if (!storedRecord) recordCount += 1;
+      byteCount = Math.max(byteCount + addedBytes, 0);
       changedRecords.push({ ...stored, revision, record: mergedRecord });
     }
   }
-  return { state: { ...state, revision, recordCount }, changedRecords, rejectedRecords, corrections };
+  return {
+    state: { ...state, revision, recordCount, byteCount },
+    changedRecords,
+    rejectedRecords,
+    corrections,
+  };
 }
 
 /** `candidates` are the first PULL_QUERY_LIMIT records after `sinceRevision`, in revision order. */
@@ -157,5 +183,5 @@ export function createPullPage(
 
 /** The state after Delete data. The revision keeps counting. */
 export function startNextEpoch(state: AccountSyncState, now: Instant): AccountSyncState {
-  return { ...state, dataEpoch: state.dataEpoch + 1, dataDeletedAt: now, recordCount: 0 };
+  return { ...state, dataEpoch: state.dataEpoch + 1, dataDeletedAt: now, recordCount: 0, byteCount: 0 };
 }

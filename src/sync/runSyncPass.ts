@@ -1,10 +1,12 @@
 import { isFutureTimestamp } from '@/contracts/futureTimestamps';
 import { MAX_PUSH_RECORD_COUNT } from '@/contracts/limits';
 import { isWritableRecordType } from '@/contracts/recordRules';
+import type { Instant } from '@/contracts/records';
 import type { PullResponse } from '@/contracts/syncProtocol';
 import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
 import type { Namespace } from '@/storage/openNamespace';
+import type { SyncState } from '@/storage/openSyncState';
 import { saveInSlices } from '@/storage/records/saveInSlices';
 import { hashValues } from '@/storage/values/hashValues';
 
@@ -16,6 +18,33 @@ interface SyncPassContext extends SyncContext {
   signal: AbortSignal;
   /** Called after each page that is not the last. */
   onPullProgress: (pulledRecordCount: number) => void;
+}
+
+/** The device's state when it requested a pull page. */
+interface RequestSnapshot {
+  state: SyncState;
+  valueHashes: SyncState['valueHashesAtLastPull'];
+  sentAt: Instant;
+}
+
+interface ReceivedPage extends RequestSnapshot {
+  page: PullResponse;
+  receivedAt: Instant;
+}
+
+interface PushResult {
+  /** The records whose timestamps the server corrected. They are still pending. */
+  correctionCount: number;
+  /** Comes with the last batch. */
+  receivedPage?: ReceivedPage;
+}
+
+function createRequestSnapshot({ namespace, clock }: SyncPassContext): RequestSnapshot {
+  return {
+    state: namespace.syncState.getState(),
+    valueHashes: hashValues(namespace.localValues.listEntries()),
+    sentAt: clock.getNow(),
+  };
 }
 
 function assertNotAborted(signal: AbortSignal): void {
@@ -36,50 +65,59 @@ async function markFutureRecordsDirty({ records, replica, syncState }: Namespace
   await saveInSlices(records, futureRecords, replica.markRecordsDirty);
 }
 
-/** Resolves to the number of records whose timestamps the server corrected. They are still pending. */
-async function pushPendingRecords({ namespace, api, signal }: SyncPassContext): Promise<number> {
-  const { replica, syncState } = namespace;
-  const pendingRecords = replica.listPendingRecords();
-  let correctionCount = 0;
+async function pushPendingRecords(context: SyncPassContext): Promise<PushResult> {
+  const { namespace, api, clock, signal } = context;
+  const pendingRecords = namespace.replica.listPendingRecords();
+  const result: PushResult = { correctionCount: 0 };
   while (pendingRecords.length > 0) {
     assertNotAborted(signal);
     const records = takeBatch(pendingRecords, MAX_PUSH_RECORD_COUNT);
-    const { dataEpoch, hasFormat1Timestamps } = syncState.getState();
-    const { rejectedRecords, corrections } = await api.pushChanges({
+    pendingRecords.splice(0, records.length);
+    const snapshot = createRequestSnapshot(context);
+    const { dataEpoch, hasFormat1Timestamps, cursor } = snapshot.state;
+    const { rejectedRecords, corrections, page } = await api.pushChanges({
       dataEpoch,
       records,
       hasFormat1Timestamps,
+      ...(pendingRecords.length === 0 && { sinceRevision: cursor }),
     });
     assertNotAborted(signal);
+    result.receivedPage = page && { ...snapshot, page, receivedAt: clock.getNow() };
+    result.correctionCount += corrections.length;
     // A corrected record differs from the sent one, so it stays dirty.
-    replica.correctTimestamps(corrections);
-    replica.markRecordsPushed(records, rejectedRecords);
-    correctionCount += corrections.length;
-    pendingRecords.splice(0, records.length);
+    namespace.replica.correctTimestamps(corrections);
+    namespace.replica.markRecordsPushed(records, rejectedRecords);
   }
-  return correctionCount;
+  return result;
 }
 
-async function pushChanges(context: SyncPassContext): Promise<void> {
+/** Resolves to the page that came with the last push, if there was one. */
+async function pushChanges(context: SyncPassContext): Promise<ReceivedPage | undefined> {
   const { namespace } = context;
   const { hasFormat1Timestamps } = namespace.syncState.getState();
   if (hasFormat1Timestamps) await markFutureRecordsDirty(namespace);
-  const correctionCount = await pushPendingRecords(context);
+  const { correctionCount, receivedPage } = await pushPendingRecords(context);
   // After a crash, an unsaved correction would be repeated with a later time and beat the edits since.
   if (correctionCount > 0 || hasFormat1Timestamps) await namespace.records.flush();
   if (hasFormat1Timestamps) await namespace.syncState.updateState({ hasFormat1Timestamps: false });
-  if (correctionCount > 0) await pushPendingRecords(context);
+  return correctionCount > 0 ? (await pushPendingRecords(context)).receivedPage : receivedPage;
 }
 
-async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Promise<PullResponse> {
+async function requestPage(context: SyncPassContext): Promise<ReceivedPage> {
+  assertNotAborted(context.signal);
+  const snapshot = createRequestSnapshot(context);
+  const { dataEpoch, cursor } = snapshot.state;
+  const page = await context.api.pullChanges({ dataEpoch, sinceRevision: cursor });
+  return { ...snapshot, page, receivedAt: context.clock.getNow() };
+}
+
+async function storePage(
+  { namespace, signal }: SyncPassContext,
+  { page, state, valueHashes, sentAt, receivedAt }: ReceivedPage,
+): Promise<PullResponse> {
+  assertNotAborted(signal);
   const { records, replica, syncState } = namespace;
-  assertNotAborted(signal);
-  const { dataEpoch, cursor, entitlement, serverTimeOffsetMs } = syncState.getState();
-  const valueHashesAtLastPull = hashValues(namespace.localValues.listEntries());
-  const sentAt = clock.getNow();
-  const page = await api.pullChanges({ dataEpoch, sinceRevision: cursor });
-  assertNotAborted(signal);
-  const receivedAt = clock.getNow();
+  const { entitlement, serverTimeOffsetMs } = state;
   const { serverTime } = page;
 
   await saveInSlices(records, page.records, (slice) =>
@@ -94,7 +132,7 @@ async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Pro
   await syncState.updateState({
     cursor: page.cursor,
     lastServerTime: serverTime,
-    valueHashesAtLastPull,
+    valueHashesAtLastPull: valueHashes,
     serverTimeOffsetMs: getServerTimeOffsetMs(serverTimeOffsetMs, { sentAt, receivedAt, serverTime }),
     ...(!hasEntitlementChanged && { entitlement: page.entitlement }),
     ...(!page.hasMore && { lastSyncedAt: receivedAt }),
@@ -102,13 +140,13 @@ async function pullPage({ namespace, api, clock, signal }: SyncPassContext): Pro
   return page;
 }
 
-async function pullPages(context: SyncPassContext): Promise<void> {
+async function pullPages(context: SyncPassContext, firstPage?: ReceivedPage): Promise<void> {
   let pulledRecordCount = 0;
-  let page = await pullPage(context);
+  let page = await storePage(context, firstPage ?? (await requestPage(context)));
   while (page.hasMore) {
     pulledRecordCount += page.records.length;
     context.onPullProgress(pulledRecordCount);
-    page = await pullPage(context);
+    page = await storePage(context, await requestPage(context));
   }
 }
 
@@ -117,6 +155,6 @@ export async function runSyncPass(context: SyncPassContext): Promise<void> {
   await context.namespace.loadHistory();
   assertNotAborted(context.signal);
   if (context.namespace.syncState.getState().dataEpoch === null) await fetchEpoch(context);
-  await pushChanges(context);
-  await pullPages(context);
+  const firstPage = await pushChanges(context);
+  await pullPages(context, firstPage);
 }

@@ -1,4 +1,9 @@
-import { MAX_ACCOUNT_RECORD_COUNT, MAX_PUSH_RECORD_COUNT, MAX_RECORD_BYTES } from '@/contracts/limits';
+import {
+  MAX_ACCOUNT_BYTES,
+  MAX_ACCOUNT_RECORD_COUNT,
+  MAX_PUSH_RECORD_COUNT,
+  MAX_RECORD_BYTES,
+} from '@/contracts/limits';
 import { createSyncRecord } from '@/contracts/syncRecord';
 
 import { getRecordsCollection, getUserDocument } from '../../firebase/functions/src/store/references';
@@ -149,18 +154,38 @@ test('ignores an entitlement in the request or in a record’s fields', async ()
   expect((await user.pullRecords()).entitlement).toBeNull();
 });
 
-test('refuses new records in a full account, and accepts edits', async () => {
-  const task = createTaskRecord('a');
-  await user.pushRecords([task]);
-  await getUserDocument(user.uid).update({ recordCount: MAX_ACCOUNT_RECORD_COUNT });
+test('returns a pull page for a sinceRevision', async () => {
+  await user.pushRecords([createTaskRecord('a')]);
+  const request = { dataEpoch: 0, records: [createTaskRecord('b')], sinceRevision: 0 };
 
-  const { rejectedRecords } = await user.pushRecords([
-    editRecord(task, { status: 'done' }, 2000),
-    createTaskRecord('b'),
-  ]);
+  const { page } = await user.callFunction('pushChanges', request);
 
-  expect(rejectedRecords).toEqual([{ type: 'task', id: 'b', reason: 'accountFull' }]);
+  expect(page).toMatchObject({ records: [{ id: 'a' }, { id: 'b' }], cursor: 2, hasMore: false });
 });
+
+test('starts the byte count of an account that format 1 stored', async () => {
+  await getUserDocument(user.uid).set({ dataEpoch: 0, dataDeletedAt: 0, revision: 0, recordCount: 0 });
+
+  await user.pushRecords([createTaskRecord('a')]);
+
+  expect((await getUserDocument(user.uid).get()).get('byteCount')).toBeGreaterThan(0);
+});
+
+test.each([{ recordCount: MAX_ACCOUNT_RECORD_COUNT }, { byteCount: MAX_ACCOUNT_BYTES }])(
+  'refuses new records at %j, and accepts edits',
+  async (usage) => {
+    const task = createTaskRecord('a');
+    await user.pushRecords([task]);
+    await getUserDocument(user.uid).update(usage);
+
+    const { rejectedRecords } = await user.pushRecords([
+      editRecord(task, { status: 'done' }, 2000),
+      createTaskRecord('b'),
+    ]);
+
+    expect(rejectedRecords).toEqual([{ type: 'task', id: 'b', reason: 'accountFull' }]);
+  },
+);
 
 test('refuses a batch over the record limit, and names the limit', async () => {
   await expect(user.pushRecords(createTaskRecords(MAX_PUSH_RECORD_COUNT + 1))).rejects.toMatchObject({

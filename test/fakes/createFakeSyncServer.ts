@@ -54,6 +54,16 @@ export function createFakeSyncServer(clock) {
     return changes;
   }
 
+  function readPullPage(account, { dataEpoch, sinceRevision }) {
+    assertCurrentEpoch(account.state, dataEpoch);
+    return {
+      ...createPullPage(listChangesSince(account, sinceRevision), sinceRevision),
+      dataEpoch: account.state.dataEpoch,
+      serverTime: clock.getNow(),
+      entitlement: account.entitlement,
+    };
+  }
+
   const handlers = {
     pushChanges(uid, data) {
       const request = pushRequestSchema.parse(data);
@@ -67,19 +77,10 @@ export function createFakeSyncServer(clock) {
         serverTime,
         rejectedRecords: [...batch.rejectedRecords, ...rejectedRecords],
         corrections,
+        ...(request.sinceRevision !== undefined && { page: readPullPage(account, request) }),
       };
     },
-    pullChanges(uid, data) {
-      const { dataEpoch, sinceRevision } = pullRequestSchema.parse(data);
-      const account = getAccount(uid);
-      assertCurrentEpoch(account.state, dataEpoch);
-      return {
-        ...createPullPage(listChangesSince(account, sinceRevision), sinceRevision),
-        dataEpoch: account.state.dataEpoch,
-        serverTime: clock.getNow(),
-        entitlement: account.entitlement,
-      };
-    },
+    pullChanges: (uid, data) => readPullPage(getAccount(uid), pullRequestSchema.parse(data)),
     deleteAccountData(uid, data) {
       const account = getAccount(uid);
       assertCurrentEpoch(account.state, deleteDataRequestSchema.parse(data).dataEpoch);

@@ -68,8 +68,8 @@ export function createDevice(simulation, name: string) {
       storage: createFaultyStorage(simulation, storage, appProcess),
       functions: {
         callFunction(functionName, request, options) {
-          if (functionName === 'pullChanges') {
-            appProcess.pulledEpoch = request.dataEpoch;
+          if (request.sinceRevision !== undefined) appProcess.pulledEpoch = request.dataEpoch;
+          if (functionName === 'pullChanges' || request.hasFormat1Timestamps === false) {
             device.hasFormat1Timestamps = false;
           }
           return faultyFunctions.callFunction(functionName, request, options).catch((error) => {

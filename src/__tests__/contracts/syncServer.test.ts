@@ -1,4 +1,10 @@
-import { MAX_ACCOUNT_RECORD_COUNT, MAX_BATCH_BYTES, MAX_RECORD_BYTES } from '@/contracts/limits';
+import {
+  ACCOUNT_EDIT_RESERVE_BYTES,
+  MAX_ACCOUNT_BYTES,
+  MAX_ACCOUNT_RECORD_COUNT,
+  MAX_BATCH_BYTES,
+  MAX_RECORD_BYTES,
+} from '@/contracts/limits';
 import { countJsonBytes, createSyncRecord } from '@/contracts/syncRecord';
 import {
   applyBatch,
@@ -102,22 +108,48 @@ describe('applyBatch', () => {
     expect(state).toMatchObject({ revision: 1, recordCount: 1 });
   });
 
-  describe('in a full account', () => {
-    const fullState = { ...INITIAL_STATE, recordCount: MAX_ACCOUNT_RECORD_COUNT };
-    const records = [createTask('new'), createTask('old', { status: 'done' }, 20)];
+  test('counts the bytes of an edited record once', () => {
+    const editedTask = createTask('task', { notes: 'Longer' }, 20);
+    const { state } = applyRecords(INITIAL_STATE, [createTask('task')], []);
 
-    test('rejects a new record', () => {
-      expect(applyRecords(fullState, records, [createTask('old')]).rejectedRecords).toMatchObject([
-        { id: 'new', reason: 'accountFull' },
-      ]);
+    expect(applyRecords(state, [editedTask], [createTask('task')]).state.byteCount).toBe(
+      countJsonBytes(editedTask),
+    );
+  });
+
+  describe('when the reserve for edits is used up', () => {
+    const state = { ...INITIAL_STATE, byteCount: MAX_ACCOUNT_BYTES + ACCOUNT_EDIT_RESERVE_BYTES };
+    const applyTitle = (title) =>
+      applyRecords(state, [createTask('task', { title }, 20)], [createTask('task')]);
+
+    test('rejects an edit that grows a record', () => {
+      expect(applyTitle('Plan the week').rejectedRecords).toMatchObject([{ reason: 'accountFull' }]);
     });
 
-    test('accepts an edit', () => {
-      expect(applyRecords(fullState, records, [createTask('old')]).changedRecords).toMatchObject([
-        { record: { id: 'old' } },
-      ]);
+    test('accepts an edit that shrinks a record', () => {
+      expect(applyTitle('P').changedRecords).toHaveLength(1);
     });
   });
+
+  describe.each([{ recordCount: MAX_ACCOUNT_RECORD_COUNT }, { byteCount: MAX_ACCOUNT_BYTES }])(
+    'in a full account, with %j',
+    (usage) => {
+      const fullState = { ...INITIAL_STATE, ...usage };
+      const records = [createTask('new'), createTask('old', { deleted: true }, 20)];
+
+      test('rejects a new record', () => {
+        expect(applyRecords(fullState, records, [createTask('old')]).rejectedRecords).toMatchObject([
+          { id: 'new', reason: 'accountFull' },
+        ]);
+      });
+
+      test('accepts an edit', () => {
+        expect(applyRecords(fullState, records, [createTask('old')]).changedRecords).toMatchObject([
+          { record: { id: 'old' } },
+        ]);
+      });
+    },
+  );
 
   test('rejects a merged record that exceeds the size limit', () => {
     const storedRecord = createTask('task', { first: 'x'.repeat(MAX_RECORD_BYTES / 2) });

@@ -32,8 +32,18 @@ test('writes are pushed together a second after the first', async () => {
   seedTask(phone, { title: 'Second' });
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(listCallNames()).toEqual(['pushChanges', 'pullChanges']);
+  expect(listCallNames()).toEqual(['pushChanges']);
   expect(backend.listRecords(uid)).toHaveLength(2);
+});
+
+test('a push also brings the changes of other phones', async () => {
+  const fields = { title: 'Remote', date: null, order: 0, status: 'open', createdAt: 1 };
+  backend.writeServerRecord(uid, 'task', 'remote', fields);
+  seedTask(phone, { title: 'First' });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listCallNames()).toEqual(['pushChanges']);
+  expect(phone.records.getRecord('task', 'remote').title).toBe('Remote');
 });
 
 test('the phase is pending until the writes are pushed', async () => {

@@ -28,7 +28,8 @@ const REASON_MESSAGES: Record<RejectionReason, string> = {
   invalid: 'The server couldn’t accept one of its details.',
   tooLarge: 'It’s too long. Shorten its text.',
   readOnlyType: 'This kind of item can’t be changed from a phone.',
-  accountFull: 'Your account is full. Export your data, then use Delete data to make room.',
+  accountFull:
+    'Your account is full, so this is saved on this phone only. Export your data, then use Delete data to make room.',
 };
 
 export function RejectedRow({ record }: { record: RejectedRecord }): ReactElement {

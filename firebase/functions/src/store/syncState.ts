@@ -6,5 +6,6 @@ import { getUserDocument } from './references';
 export async function readSyncState(uid: string, transaction?: Transaction): Promise<AccountSyncState> {
   const document = getUserDocument(uid);
   const snapshot = await (transaction ? transaction.get(document) : document.get());
-  return (snapshot.data() as AccountSyncState | undefined) ?? INITIAL_ACCOUNT_SYNC_STATE;
+  // A document of format 1 has no byteCount.
+  return { ...INITIAL_ACCOUNT_SYNC_STATE, ...snapshot.data() };
 }

@@ -3,6 +3,7 @@ import { validateBatch } from '@/contracts/syncServer';
 
 import { createCallable } from '../createCallable';
 import { mergeIntoAccount } from '../store/records';
+import { readPullPage } from './pullChanges';
 
 export const pushChanges = createCallable(pushRequestSchema, async (uid, request): Promise<PushResponse> => {
   const validatedBatch = validateBatch(request.records);
@@ -10,10 +11,13 @@ export const pushChanges = createCallable(pushRequestSchema, async (uid, request
     records: validatedBatch.records,
     hasFormat1Timestamps: request.hasFormat1Timestamps,
   });
+  const { dataEpoch } = appliedBatch.state;
+  const { sinceRevision } = request;
   return {
-    dataEpoch: appliedBatch.state.dataEpoch,
+    dataEpoch,
     serverTime: Date.now(),
     rejectedRecords: [...validatedBatch.rejectedRecords, ...appliedBatch.rejectedRecords],
     corrections: appliedBatch.corrections,
+    ...(sinceRevision !== undefined && { page: await readPullPage(uid, { dataEpoch, sinceRevision }) }),
   };
 });
