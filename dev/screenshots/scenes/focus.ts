@@ -23,7 +23,7 @@ function createSessionScene(name: string, elapsedMinutes: number, options: Parti
         type: 'task',
         id: 'thesis',
         fields: {
-          title: TITLE,
+          title: options.title ?? TITLE,
           date: today,
           order: 0,
           estimateMin: 45,

@@ -160,6 +160,7 @@ describe('from a timebox', () => {
 
   test('removing the timebox returns to Today', async () => {
     await openTimebox({ time: '14:00' });
+    await pressControl('Edit this timebox');
     await pressControl('Remove from timeline');
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });

@@ -132,11 +132,13 @@ describe('a timebox', () => {
   test('opens focus set-up with its actions on a tap', async () => {
     await renderApp({ seed: seedReport });
     await pressControl('Report, 09:00 – 10:00, planned');
+    await pressControl('Edit this timebox');
     expect(screen.getByLabelText('Move, 09:00 – 10:00')).toBeOnTheScreen();
   });
 
   test('opens from a link at launch', async () => {
     await renderApp({ seed: seedReport, link: 'today?timeboxId=Report' });
+    await pressControl('Edit this timebox');
     expect(screen.getByLabelText('Move, 09:00 – 10:00')).toBeOnTheScreen();
   });
 

@@ -5,6 +5,9 @@ import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { useStartTimer } from '@/components/timers/useStartTimer';
 import {
   Button,
+  Icon,
+  ListGroup,
+  ListRow,
   Screen,
   ScreenFooter,
   ScreenScrollView,
@@ -51,6 +54,7 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const [taskId, setTaskId] = useState(route.params?.taskId);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
+  const [areActionsExpanded, setAreActionsExpanded] = useState(false);
   const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
   const { task, timebox, title, defaultMinutes } = usePartialRecords((records) =>
     getFocusTarget(records, { timeboxId: route.params?.timeboxId, taskId }, now),
@@ -59,6 +63,7 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const openedTimebox = timebox?.id === route.params?.timeboxId ? timebox : undefined;
   const isTimeboxRunning =
     openedTimebox && activeTimer?.kind === 'focus' && activeTimer.timeboxId === openedTimebox.id;
+  const areActionsShown = areActionsExpanded || isTimeboxRunning;
   const minutes = chosenMinutes ?? defaultMinutes;
   const isSleep = mode === 'sleep';
 
@@ -101,7 +106,18 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
             <SetupNotices hasAlerts={!isSleep} />
           </>
         )}
-        {openedTimebox && (
+        {openedTimebox && !areActionsShown && (
+          <ListGroup>
+            <ListRow
+              icon="create"
+              title="Edit this timebox"
+              subtitle="Move, resize, check or remove"
+              trailing={<Icon name="chevron-down" size={18} tone="secondary" />}
+              onPress={() => setAreActionsExpanded(true)}
+            />
+          </ListGroup>
+        )}
+        {openedTimebox && areActionsShown && (
           <View style={styles.actions}>
             <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.actionsTitle}>
               This timebox

@@ -10,7 +10,7 @@ import { useCurrentPhase } from '@/hooks/timers/useCountdownValue';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { TIMER_ROUTES } from '@/components/timers/timerRoutes';
 import { usePauseAction } from '@/components/timers/usePauseAction';
-import { PHASE_TONES } from '@/components/timers/usePhaseColor';
+import { PHASE_TONES } from '@/components/timers/phaseTones';
 
 import { CardLayout } from './CardLayout';
 import { CompactCountdownRing } from './CompactCountdownRing';
