@@ -11,7 +11,8 @@ import { listStoredSessions, renderSession } from './focusSupport';
 
 async function openSetup(options) {
   const services = await renderApp(options);
-  await pressControl('Start focus');
+  await pressControl('More');
+  await pressControl('Focus without a task');
   return services;
 }
 
