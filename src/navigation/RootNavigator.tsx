@@ -21,6 +21,7 @@ import { SettingsScreen } from '@/screens/SettingsScreen/SettingsScreen';
 import { SignInScreen } from '@/screens/SignInScreen/SignInScreen';
 import { SyncSettingsScreen } from '@/screens/SyncSettingsScreen/SyncSettingsScreen';
 import { UnfinishedTasksScreen } from '@/screens/UnfinishedTasksScreen/UnfinishedTasksScreen';
+import { UpcomingScreen } from '@/screens/UpcomingScreen/UpcomingScreen';
 
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Later" component={LaterScreen} />
       <Stack.Screen name="UnfinishedTasks" component={UnfinishedTasksScreen} />
+      <Stack.Screen name="Upcoming" component={UpcomingScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="BlockList" component={BlockListScreen} />
       <Stack.Screen name="Retrospect" component={RetrospectScreen} />

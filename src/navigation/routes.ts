@@ -23,6 +23,7 @@ export type RootParams = {
   Later: { date?: LocalDate };
   UnfinishedTasks: { date?: LocalDate };
   Search: undefined;
+  Upcoming: undefined;
   FocusSetup: { timeboxId?: string; taskId?: string } | undefined;
   FocusSession: undefined;
   BlockList: undefined;

@@ -5,7 +5,7 @@ import { sessionsByTimebox } from './focusSessions';
 import { checksByHabitMonth } from './habitHistory';
 import { focusSessionsByTask } from './statistics';
 import { tasksByCarriedDate } from './taskCounts';
-import { openDeadlinesIndex } from './taskDeadlines';
+import { openDeadlinesIndex, openTasksByDueDate } from './taskDeadlines';
 import { openDatedTasksIndex, openTitlesIndex } from './tasks';
 import { tasksBySeries } from './taskSeries';
 import { timeboxesByTask } from './timeboxes';
@@ -16,6 +16,7 @@ export const HISTORY_INDEXES: readonly AnyRecordIndex[] = [
   openDatedTasksIndex,
   openTitlesIndex,
   openDeadlinesIndex,
+  openTasksByDueDate,
   tasksByCarriedDate,
   tasksBySeries,
   scheduledOccurrencesBySeries,

@@ -14,6 +14,15 @@ export const openDeadlinesIndex: RecordIndex<'task'> = {
   getKey: ({ status, dueDate }) => (status === 'open' && dueDate ? 'open' : null),
 };
 
+export const openTasksByDueDate: RecordIndex<'task'> = {
+  type: 'task',
+  getKey: ({ status, dueDate }) => (status === 'open' && dueDate) || null,
+};
+
+export function listTasksDueOn(records: RecordReader, date: LocalDate): readonly Task[] {
+  return records.listByIndex(openTasksByDueDate, date);
+}
+
 export function setTaskDeadline({ records }: WriteContext, taskId: string, dueDate: LocalDate | null): Undo {
   return records.write([getTaskChange(taskId, { dueDate })]);
 }

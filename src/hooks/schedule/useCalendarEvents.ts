@@ -43,7 +43,7 @@ function useEventsQueryOptions(): (date: LocalDate) => UseQueryOptions<CalendarE
 }
 
 /** The events of the chosen calendars, or none without the permission. */
-function useVisibleEvents(dates: readonly LocalDate[]): CalendarEvent[] {
+export function useVisibleEvents(dates: readonly LocalDate[]): CalendarEvent[] {
   const getQueryOptions = useEventsQueryOptions();
   const [hiddenCalendarIds] = useHiddenCalendarIds();
   const events = useQueries({

@@ -15,6 +15,7 @@ import { formatDuration } from '@/domain/dates/formatting';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { formatProgress, NO_PROGRESS, type Progress } from '@/domain/tasks/progress';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useFocusMinutes } from '@/hooks/schedule/useFocusMinutes';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -58,9 +59,9 @@ function getShiftProposal({ moves, removals }: ShiftPlan): TimelineProposal {
 }
 
 /** "1 of 7 done · 23 min focused", or the parts that apply. */
-function formatSummary(progress: Progress, focusedMinutes: number): string {
+function formatSummary(progress: Progress, focusedMinutes: number, isStacked: boolean): string {
   const focusText = focusedMinutes > 0 && `${formatDuration(focusedMinutes)} focused`;
-  return [formatProgress(progress), focusText].filter(Boolean).join(' · ');
+  return [formatProgress(progress), focusText].filter(Boolean).join(isStacked ? '\n' : ' · ');
 }
 
 export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: DayViewProps): ReactElement {
@@ -68,6 +69,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   const now = useNow();
   const today = useToday();
   const windowHeight = useWindowDimensions().height;
+  const isNarrow = useIsNarrowWindow();
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
   const anytimeTasks = useAnytimeTasks(schedule, unplacedTasks);
@@ -91,7 +93,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
       <Anytime
         schedule={schedule}
         openTasks={anytimeTasks}
-        summary={formatSummary(progress, focusedMinutes)}
+        summary={formatSummary(progress, focusedMinutes, isNarrow)}
         isExpanded={isAnytimeExpanded}
         onToggle={() => setIsAnytimeExpanded(!isAnytimeExpanded)}
         onEditTask={setEditedTaskId}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { DatePickerSheet, IconButton, TabHeader } from '@/components/ui';
@@ -23,6 +24,7 @@ function getHeading(date: LocalDate, today: LocalDate): { title: string; subtitl
 }
 
 export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): ReactElement {
+  const navigation = useNavigation();
   const { title, subtitle } = getHeading(date, useToday());
   const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<'menu' | 'datePicker' | null>(null);
@@ -35,6 +37,11 @@ export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): 
         subtitle={isNarrow ? undefined : subtitle}
         onPressTitle={() => setOpenSheet('datePicker')}
       >
+        <IconButton
+          icon="calendar-outline"
+          accessibilityLabel="Upcoming"
+          onPress={() => navigation.navigate('Upcoming')}
+        />
         <IconButton
           icon="ellipsis-horizontal"
           accessibilityLabel="More"
