@@ -2,15 +2,15 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, IconButton, PressableArea, Typography, type IconName } from '@/components/ui';
+import { Card, Icon, PressableArea, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
-import type { LocalDate } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
+import { AddButton } from './AddButton';
 import type { TabParams } from './routes';
 
 const TAB_ICONS: Record<keyof TabParams, { selected: IconName; unselected: IconName }> = {
@@ -26,7 +26,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const bottom = useTabBarOffset();
   const isNarrow = useIsNarrowWindow();
-  const tabParams: { date?: LocalDate } | undefined = state.routes[state.index]?.params;
   useToastBottomInset(useTabBarInset());
   return (
     <View style={[styles.row, isNarrow && styles.narrowRow, { bottom }]}>
@@ -63,15 +62,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           );
         })}
       </Card>
-      <View style={styles.addButton}>
-        <IconButton
-          icon="add"
-          variant="solid"
-          size={isNarrow ? MIN_TOUCH_SIZE : 56}
-          accessibilityLabel="Quick capture"
-          onPress={() => navigation.navigate('Capture', { date: tabParams?.date })}
-        />
-      </View>
+      <AddButton route={state.routes[state.index]} />
     </View>
   );
 }
@@ -87,7 +78,6 @@ const useStyles = createUseStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   narrowRow: { left: spacing.xs + 2, right: spacing.xs + 2, gap: spacing.xs },
-  addButton: { borderRadius: radii.pill, boxShadow: `0 6px 18px ${colors.shadow}` },
   bar: {
     flex: 1,
     height: TAB_BAR_HEIGHT,

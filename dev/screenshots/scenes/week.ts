@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 
 import { pressControls } from '../../playwright/pressControls';

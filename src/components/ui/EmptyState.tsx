@@ -9,14 +9,22 @@ import { Typography } from './Typography';
 type EmptyStateProps = TideIllustrationProps & {
   title: string;
   message: string;
+  /** Omits the drawing, where there is no room for it. */
+  isCompact?: boolean;
   /** The actions. */
   children?: ReactNode;
 };
 
-export function EmptyState({ title, message, children, ...illustration }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  isCompact,
+  children,
+  ...illustration
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <TideIllustration {...illustration} />
+      {!isCompact && <TideIllustration {...illustration} />}
       <View style={styles.text}>
         <Typography variant="title" role="heading" isCentered>
           {title}

@@ -6,8 +6,9 @@ import { useColors } from '@/context/ThemeContext';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 
 /** Fades out the content that scrolls under the floating tab bar, which would show in the gap below it. */
-export function TabBarFade(): ReactElement {
-  const { background } = useColors();
+export function TabBarFade({ color }: { color?: string }): ReactElement {
+  const colors = useColors();
+  const background = color ?? colors.background;
   const height = useTabBarInset();
   return (
     <LinearGradient

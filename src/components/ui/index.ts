@@ -34,6 +34,7 @@ export { StackHeader } from './StackHeader';
 export { StatTiles } from './StatTiles';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
+export { TabBarFade } from './TabBarFade';
 export { TabHeader } from './TabHeader';
 export { getInputDirectionStyle } from './textDirection';
 export { TextField } from './TextField';

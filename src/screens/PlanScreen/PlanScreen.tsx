@@ -33,13 +33,14 @@ const STEPS = {
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
   const context = useWriteContext();
   const today = useDeferredToday();
-  const defaultDate = useDefaultPlanDate(today);
+  const isFocused = useIsFocused();
+  const defaultDate = useDefaultPlanDate(today, isFocused);
   const previousDefaultDateRef = useRef(defaultDate);
   const date = useViewedDate(today, defaultDate);
   const stepReached = useDayRecords([date], (records) => getStepReached(records, date));
   const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isTyping = useIsFocused() && isKeyboardVisible && step === 'brainstorm';
+  const isTyping = isFocused && isKeyboardVisible && step === 'brainstorm';
   const Step = STEPS[step];
   const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
   const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useNow, useTimeZone } from '@/context/TimeContext';
@@ -13,17 +12,16 @@ import { isDayClosed } from '@/repositories/reflections';
  * Tomorrow once `today` is closed or its working hours are over, else `today`. While Plan is in view it changes
  * only with `today`, so that the end of the working hours does not replace the day that the user is planning.
  */
-export function useDefaultPlanDate(today: LocalDate): LocalDate {
+export function useDefaultPlanDate(today: LocalDate, isPlanShown: boolean): LocalDate {
   const now = useNow();
   const timeZone = useTimeZone();
-  const isFocused = useIsFocused();
   const { workingHours } = useSettings();
   const isClosed = useDayRecords([today], (records) => isDayClosed(records, today));
   const isOver = isClosed || now >= getWorkingInterval(today, workingHours, timeZone).end;
   const date = isOver ? addDaysToDate(today, 1) : today;
 
   const [shown, setShown] = useState({ today, date });
-  const isStale = shown.today !== today || (!isFocused && shown.date !== date);
+  const isStale = shown.today !== today || (!isPlanShown && shown.date !== date);
   if (isStale) setShown({ today, date });
   return isStale ? date : shown.date;
 }

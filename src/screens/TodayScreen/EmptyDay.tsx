@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
@@ -11,6 +11,9 @@ import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
+/** The drawing, the text and the button. */
+const FULL_STATE_HEIGHT = 280;
+
 interface EmptyDayProps {
   date: LocalDate;
   header: ReactNode;
@@ -21,26 +24,32 @@ export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement 
   const isPast = date < useToday();
   const paddingBottom = useTabBarInset();
   const refreshControl = useSyncRefreshControl();
-  const scrollRef = useRef<ScrollView>(null);
+  const [isCompact, setIsCompact] = useState(false);
   return (
     <TimelinePanel>
       {header}
       <AllDayEvents date={date} />
       <ScrollView
-        ref={scrollRef}
-        // Where the state does not fit, its text and button matter more than its drawing.
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onLayout={({ nativeEvent }) =>
+          setIsCompact(nativeEvent.layout.height - paddingBottom < FULL_STATE_HEIGHT)
+        }
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {isPast ? (
           <EmptyRecordsState
+            isCompact={isCompact}
             icon="moon"
             title="Nothing was planned"
             message="This day has no tasks or timeboxes."
           />
         ) : (
-          <EmptyRecordsState icon="sunny" title="A clear day" message="Pick what matters and give it a time.">
+          <EmptyRecordsState
+            isCompact={isCompact}
+            icon="sunny"
+            title="A clear day"
+            message="Pick what matters and give it a time."
+          >
             <Button label="Plan your day" onPress={onPlan} />
           </EmptyRecordsState>
         )}

@@ -3,8 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { usePanelColor } from '@/components/timeline/usePanelColor';
 import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
-import { Button, Typography } from '@/components/ui';
+import { Button, TabBarFade, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
@@ -53,6 +54,7 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const tabBarInset = useTabBarInset();
+  const panelColor = usePanelColor();
   const rowCount = useCollapsedRowCount();
   const habits = useRecords((records) => (date === today ? listActiveHabits(records) : []));
   const dayTasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
@@ -130,6 +132,7 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
           contentContainerStyle={{ paddingBottom: tabBarInset }}
         />
       )}
+      {isExpanded && <TabBarFade color={panelColor} />}
     </View>
   );
 }
