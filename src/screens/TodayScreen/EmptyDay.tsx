@@ -39,14 +39,14 @@ export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement 
         {isPast ? (
           <EmptyRecordsState
             isCompact={isCompact}
-            icon="moon"
+            drawing="moon"
             title="Nothing was planned"
             message="This day has no tasks or timeboxes."
           />
         ) : (
           <EmptyRecordsState
             isCompact={isCompact}
-            icon="sunny"
+            drawing="sunrise"
             title="A clear day"
             message="Pick what matters and give it a time."
           >
