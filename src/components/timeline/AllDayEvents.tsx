@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '@/components/ui';
+import { Icon } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useCalendarEvents } from '@/hooks/schedule/useCalendarEvents';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { TimelineText } from './TimelineText';
 import { useTimelineMetrics } from './useTimelineMetrics';
@@ -22,7 +22,10 @@ export function AllDayEvents({ date }: { date: LocalDate }): ReactElement | null
       </TimelineText>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.events}>
         {allDayEvents.map(({ id, title }) => (
-          <Chip key={id} label={title} icon="calendar" tone="event" />
+          <View key={id} style={styles.event}>
+            <Icon name="calendar" size={14} tone="slate" />
+            <TimelineText variant="captionStrong">{title}</TimelineText>
+          </View>
         ))}
       </ScrollView>
     </View>
@@ -36,6 +39,16 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+  },
+  event: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.track,
   },
   events: { gap: spacing.sm, paddingRight: spacing.gutter },
 }));

@@ -9,6 +9,7 @@ import Animated, {
 import { useStore } from 'zustand';
 
 import { useIs24HourClock } from '@/context/TimeContext';
+import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import type { Slot } from '@/domain/timeline/layout';
 
@@ -58,6 +59,7 @@ function UnfoldedBox({ item, slot, foldedTop, unfoldProgress }: UnfoldedBoxProps
         width={width}
         height={height}
         isBadgeTinted={isEvent}
+        isChecked={item.kind === 'timebox' && isTimeboxChecked(item)}
       />
     </Animated.View>
   );
