@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import type { TabScreenProps } from '@/navigation/routes';
 
@@ -16,6 +17,7 @@ export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement 
   /** The date whose shift is being previewed. */
   const [shiftDate, setShiftDate] = useState<LocalDate | null>(null);
   const isShifting = shiftDate === date;
+  const isShortWindow = useIsShortWindow();
   useLinkedTimebox(screenProps);
 
   function selectDate(nextDate: LocalDate): void {
@@ -26,7 +28,7 @@ export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement 
   return (
     <Screen>
       <TodayHeader date={date} onSelectDate={selectDate} onShift={() => setShiftDate(date)} />
-      {!isShifting && <WeekStrip date={date} onSelectDate={selectDate} />}
+      {!(isShifting && isShortWindow) && <WeekStrip date={date} onSelectDate={selectDate} />}
       <DayView
         key={date}
         date={date}
