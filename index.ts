@@ -6,11 +6,12 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDevicePersistence } from '@/services/firebase/createDevicePersistence';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { initializeFirebase } from '@/services/firebase/initializeFirebase';
-import { readFirebaseSettings } from '@/services/firebase/readFirebaseSettings';
+import { readReleaseSettings } from '@/services/readReleaseSettings';
 
-const firebaseSettings = readFirebaseSettings();
-const services = createDeviceServices(
+const { firebaseSettings, operator } = readReleaseSettings();
+const deviceServices = createDeviceServices(
   createFirebaseServices(() => initializeFirebase(firebaseSettings, createDevicePersistence())),
 );
+const services = { ...deviceServices, operator };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -16,7 +16,7 @@ import { createBrowserWidgets } from './standIns/createBrowserWidgets';
 export function createBrowserServices({
   auth,
   functions,
-}: Pick<AppServices, 'auth' | 'functions'>): Omit<AppServices, 'billing'> {
+}: Pick<AppServices, 'auth' | 'functions'>): Omit<AppServices, 'billing' | 'operator'> {
   return {
     ...createErrorLog(AsyncStorage, deviceClock),
     storage: AsyncStorage,

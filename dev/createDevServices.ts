@@ -8,7 +8,9 @@ import { createDevBilling } from './standIns/createDevBilling';
 
 /** Connects a platform's services to the emulators and the billing stand-in at `host`. */
 export function createDevServices(
-  createPlatformServices: (firebase: Pick<AppServices, 'auth' | 'functions'>) => Omit<AppServices, 'billing'>,
+  createPlatformServices: (
+    firebase: Pick<AppServices, 'auth' | 'functions'>,
+  ) => Omit<AppServices, 'billing' | 'operator'>,
   host: string,
   persistence: Persistence,
 ): AppServices {
@@ -18,6 +20,11 @@ export function createDevServices(
   return {
     ...services,
     billing: createDevBilling(services, host),
+    operator: {
+      name: '[operator name]',
+      contactEmail: '[contact address]',
+      modelProvider: '[model provider]',
+    },
     reportError(error, source) {
       // The log omits the message, which a developer needs.
       console.warn(source ?? 'reportError', error);

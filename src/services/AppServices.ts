@@ -1,3 +1,5 @@
+import type { Operator } from '@/domain/legal/legalDocuments';
+
 import type { Auth } from './auth/Auth';
 import type { Billing } from './billing/Billing';
 import type { Blocker } from './blocker/Blocker';
@@ -31,5 +33,6 @@ export interface AppServices extends ErrorLog {
   sharing: Sharing;
   incomingShares: IncomingShares;
   files: Files;
+  operator: Operator;
   openSystemSettings: () => Promise<void>;
 }

@@ -19,7 +19,7 @@ import { createDeviceWidgets } from './widgets/createDeviceWidgets';
 export function createDeviceServices({
   auth,
   functions,
-}: Pick<AppServices, 'auth' | 'functions'>): AppServices {
+}: Pick<AppServices, 'auth' | 'functions'>): Omit<AppServices, 'operator'> {
   const errorLog = createErrorLog(AsyncStorage, deviceClock);
   return {
     ...errorLog,

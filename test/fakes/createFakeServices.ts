@@ -43,6 +43,7 @@ export function createFakeServices({
     files: createFakeFiles(),
     reportError: jest.fn(errorLog.reportError),
     readErrorLog: errorLog.readErrorLog,
+    operator: { name: 'Test operator', contactEmail: 'contact@example.com', modelProvider: 'Test provider' },
     openSystemSettings: jest.fn(async () => {}),
   };
 }

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Screen, ScreenScrollView, StackHeader, Typography } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { createPrivacyPolicy, createTerms } from '@/domain/legal/legalDocuments';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { LEGAL_DOCUMENTS } from './legalDocuments';
+const DOCUMENT_FACTORIES = { terms: createTerms, privacy: createPrivacyPolicy };
 
 export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
-  const { title, sections } = LEGAL_DOCUMENTS[route.params.document];
+  const { operator } = useServices();
+  const { title, sections } = DOCUMENT_FACTORIES[route.params.document](operator);
   return (
     <Screen>
       <StackHeader title={title} />
@@ -19,7 +22,7 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
               <Typography variant="bodyStrong" role="heading">
                 {heading}
               </Typography>
-              <Typography variant="callout" tone="secondary">
+              <Typography variant="callout" tone="secondary" selectable>
                 {text}
               </Typography>
             </View>

@@ -3,7 +3,7 @@ import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClients } from './FirebaseClients';
-import type { FirebaseSettings } from './readFirebaseSettings';
+import type { FirebaseSettings } from '../readReleaseSettings';
 
 /** Each `appName` has its own signed-in user. */
 export function initializeFirebase(

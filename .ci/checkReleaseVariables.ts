@@ -1,4 +1,4 @@
-// Runs the Expo CLI as EAS does on a developer's machine: without .env and the Firebase variables.
+// Runs the Expo CLI as EAS does on a developer's machine: without .env and the variables of .env.example.
 import assert from 'node:assert/strict';
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 import { readFileSync } from 'node:fs';

@@ -1,14 +1,24 @@
-import type { RootParams } from '@/navigation/routes';
+/** Who runs this deployment of Tidebox. */
+export interface Operator {
+  name: string;
+  contactEmail: string;
+  /** The company behind LANGUAGE_MODEL_URL. */
+  modelProvider: string;
+}
 
-interface LegalDocument {
+export interface LegalDocument {
   title: string;
   sections: readonly { heading: string; text: string }[];
 }
 
-export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocument> = {
-  terms: {
+export function createTerms({ name, contactEmail }: Operator): LegalDocument {
+  return {
     title: 'Terms of use',
     sections: [
+      {
+        heading: 'Who provides Tidebox',
+        text: `Tidebox is provided by ${name}. Write to ${contactEmail} with any question.`,
+      },
       {
         heading: 'Your plans are yours',
         text: 'What you write in Tidebox belongs to you. You can export it or delete it in Settings at any time. Without an account it exists only on this phone, so keep an export if it matters to you.',
@@ -30,10 +40,17 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
         text: 'Your phone can delay reminders or switch off app blocking, so don’t rely on Tidebox for anything critical, such as medication. It gives no medical advice.',
       },
     ],
-  },
-  privacy: {
+  };
+}
+
+export function createPrivacyPolicy({ name, contactEmail, modelProvider }: Operator): LegalDocument {
+  return {
     title: 'Privacy',
     sections: [
+      {
+        heading: 'Who is responsible',
+        text: `Tidebox is run by ${name}. Write to ${contactEmail} to ask about your data, or to have it corrected or deleted.`,
+      },
       {
         heading: 'Without an account',
         text: 'Your data stays on this phone, and in its backup if you back up an iPhone. Tidebox has no adverts, analytics or tracking.',
@@ -48,7 +65,7 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
       },
       {
         heading: 'AI arrange',
-        text: 'When you tap AI arrange, the titles, priorities and durations of your unplaced tasks go to a language model provider, with your free times and working hours. Your email address, notes, reflections and calendar titles never do.',
+        text: `When you tap AI arrange, the titles, priorities, durations and deadlines of your unplaced tasks go to a language model run by ${modelProvider}, with your free times and working hours. Your email address, notes, reflections and calendar titles never do.`,
       },
       {
         heading: 'Insights',
@@ -67,5 +84,30 @@ export const LEGAL_DOCUMENTS: Record<RootParams['Legal']['document'], LegalDocum
         text: 'In Settings, Delete data erases your records here and on the server, and keeps your Pro status and a count of the day’s AI requests. Delete account erases those too, with your sign-in. Your other phones then stop syncing, and keep their copy until you erase it there. After you sign out, a phone keeps your block list, and your plans if some haven’t synced. It lists them under your email address until you erase them.',
       },
     ],
-  },
-};
+  };
+}
+
+/** Google Play requires a way to request deletion without the app. */
+export function createDeletionGuide({ name, contactEmail }: Operator): LegalDocument {
+  return {
+    title: 'Delete your account',
+    sections: [
+      {
+        heading: 'In the app',
+        text: 'Open Tidebox, go to Settings, choose Delete account and enter your password. To erase your plans and keep the account, choose Delete data instead.',
+      },
+      {
+        heading: 'Without the app',
+        text: `Write to ${contactEmail} from the email address that you sign in with, and ask ${name} to delete your Tidebox account. Never send your password.`,
+      },
+      {
+        heading: 'What is deleted',
+        text: 'Your sign-in and email address, and your tasks, timeboxes, focus sessions, routines, habits, reflections, settings, insights and Pro status. Erasing starts as soon as the account is deleted, and can’t be undone.',
+      },
+      {
+        heading: 'What stays',
+        text: 'Your other phones keep their copy until you erase it there or uninstall Tidebox, and so do any exports that you made. A subscription continues until you cancel it in the store where you bought it.',
+      },
+    ],
+  };
+}
