@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { BillingError } from '@/services/billing/Billing';
 import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
@@ -38,6 +39,29 @@ test('the selected plan is purchased', async () => {
   await pressControl('Subscribe for $4.99 a month');
   expect(billing.purchasedProductIds).toEqual(['pro_monthly']);
   expect(screen.getByText('Welcome to Tidebox Pro')).toBeOnTheScreen();
+});
+
+describe('reopened during a slow purchase', () => {
+  let billing, rejectPurchase;
+
+  beforeEach(async () => {
+    ({ billing } = await renderPaywall());
+    billing.purchaseProduct = jest.fn(() => new Promise((_resolve, reject) => (rejectPurchase = reject)));
+    await pressControl(SUBSCRIBE_LABEL);
+    await pressControl('Close');
+    await openLink('pro');
+  });
+
+  test('it starts no second purchase', async () => {
+    await pressControl(SUBSCRIBE_LABEL);
+    expect(billing.purchaseProduct).toHaveBeenCalledTimes(1);
+  });
+
+  test('it shows how the purchase ends', async () => {
+    rejectPurchase(new BillingError('cancelled'));
+    await settleApp();
+    expect(screen.getByText('Purchase cancelled. You weren’t charged.')).toBeOnTheScreen();
+  });
 });
 
 test('the tapped feature is listed first', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient, type MutationState } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useAccountManager, useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -9,6 +10,8 @@ import { getBillingErrorCode } from '@/services/billing/Billing';
 import type { BillingOutcome } from './billingMessages';
 
 type BillingAction = { type: 'purchase'; productId: string } | { type: 'restore' };
+
+const MUTATION_KEY = ['billingAction'];
 
 export interface BillingActions {
   /** Sends a guest to sign in instead, because only an account can hold an entitlement. */
@@ -22,6 +25,7 @@ export function useBillingActions(): BillingActions {
   const { billing, clock, reportError } = useServices();
   const accountManager = useAccountManager();
   const user = useUser();
+  const queryClient = useQueryClient();
 
   async function purchaseProduct(productId: string, uid: string): Promise<Entitlement | null> {
     // Prevents a second charge for Pro that this device has not pulled yet.
@@ -35,7 +39,8 @@ export function useBillingActions(): BillingActions {
     });
   }
 
-  const { mutate, data, error, isPending, variables } = useMutation({
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
     async mutationFn(action: BillingAction & { uid: string }): Promise<BillingOutcome | undefined> {
       const isPurchase = action.type === 'purchase';
       const entitlement = isPurchase
@@ -46,14 +51,23 @@ export function useBillingActions(): BillingActions {
     },
   });
 
+  // An action outlives the Paywall that started it, so its state is read from the shared cache.
+  const latestAction = useMutationState<MutationState<BillingOutcome | undefined, Error, BillingAction>>({
+    filters: { mutationKey: MUTATION_KEY },
+  }).at(-1);
+  const [settledActionOnOpen] = useState(latestAction?.status === 'pending' ? undefined : latestAction);
+  const currentAction =
+    latestAction?.submittedAt === settledActionOnOpen?.submittedAt ? undefined : latestAction;
+
   function runAction(action: BillingAction): void {
     if (user === null) navigation.navigate('SignIn');
-    else if (!isPending) mutate({ ...action, uid: user.uid });
+    else if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0)
+      mutate({ ...action, uid: user.uid });
   }
 
   return {
     runAction,
-    pendingType: isPending ? variables.type : undefined,
-    outcome: error ? getBillingErrorCode(error) : data,
+    pendingType: currentAction?.status === 'pending' ? currentAction.variables?.type : undefined,
+    outcome: currentAction?.error ? getBillingErrorCode(currentAction.error) : currentAction?.data,
   };
 }
