@@ -12,8 +12,9 @@ export function listBlockListEntries(...stores: LocalValueStore[]): LocalValueEn
     .flatMap((store) => store.getValue(blockRulesValue))
     .filter((rule, index, allRules) => !hasBlockRule(allRules.slice(0, index), rule.packageName));
   if (rules.length === 0) return [];
+  const switchValues = stores.flatMap((store) => store.getValue(blockingSwitchValue) ?? []);
   return [
     [blockRulesValue.key, rules],
-    [blockingSwitchValue.key, stores.some((store) => store.getValue(blockingSwitchValue))],
+    [blockingSwitchValue.key, switchValues.length === 0 ? null : switchValues.includes(true)],
   ];
 }

@@ -10,8 +10,9 @@ export const blockRulesValue: LocalValue<BlockRule[]> = {
   defaultValue: [],
 };
 
-export const blockingSwitchValue: LocalValue<boolean> = {
+/** Null until the user sets the switch. Sessions then block whenever the block list has an app. */
+export const blockingSwitchValue: LocalValue<boolean | null> = {
   key: 'blockingSwitch',
-  schema: z.boolean(),
-  defaultValue: false,
+  schema: z.boolean().nullable(),
+  defaultValue: null,
 };

@@ -45,6 +45,13 @@ export const scenes: Scene[] = [
     prepare: createPressSequence(/^Block list/),
   },
   {
+    name: 'block-list-switched-off',
+    ...settingsScene,
+    createLocalValues: () => ({ ...createBlockList(), blockingSwitch: false }),
+    localStorage: SERVICE_RUNNING,
+    prepare: createPressSequence(/^Block list/),
+  },
+  {
     name: 'block-list-no-match',
     ...settingsScene,
     prepare: async (page) => {

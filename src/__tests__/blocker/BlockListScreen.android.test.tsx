@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { blockRulesValue } from '@/repositories/blockList';
+import { blockingSwitchValue, blockRulesValue } from '@/repositories/blockList';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
 import { advanceTime, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
@@ -128,7 +128,7 @@ test('the banner is refreshed on return from system settings', async () => {
 
   await suspendApp(services, 5000);
 
-  expect(screen.getByText('Accessibility is on, so blocking is ready')).toBeOnTheScreen();
+  expect(screen.getByText('Accessibility is on. Choose the apps to block')).toBeOnTheScreen();
 });
 
 test('with the service on, the banner opens system settings without the disclosure', async () => {
@@ -171,7 +171,7 @@ describe('a service that the system has killed', () => {
 
     await advanceTime(services, 2000);
 
-    expect(screen.getByText('Accessibility is on, so blocking is ready')).toBeOnTheScreen();
+    expect(screen.getByText('Accessibility is on. Choose the apps to block')).toBeOnTheScreen();
   });
 });
 
@@ -188,4 +188,25 @@ test('without Pro the button opens the Paywall', async () => {
   await pressControl('Unlock with Pro');
 
   expect(screen.getByRole('heading', { name: 'Tidebox Pro' })).toBeOnTheScreen();
+});
+
+test('choosing an app is enough for sessions to block it', async () => {
+  await openBlockList();
+
+  await pressControl('Chat');
+
+  expect(screen.getByText('Each session you start blocks these apps')).toBeOnTheScreen();
+});
+
+test('blocking that was switched off can be switched on from the banner', async () => {
+  await openBlockList({
+    seed(context) {
+      seedBlockList(context);
+      context.localValues.setValue(blockingSwitchValue, false);
+    },
+  });
+
+  await pressControl(/^Blocking is switched off/);
+
+  expect(screen.getByText('Each session you start blocks these apps')).toBeOnTheScreen();
 });

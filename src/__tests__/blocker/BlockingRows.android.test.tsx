@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { blockRulesValue } from '@/repositories/blockList';
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
 
@@ -14,6 +15,19 @@ test('the switch value persists across a relaunch', async () => {
   await pressControl('Start focus');
 
   expect(screen.getByRole('switch', { name: 'Block distracting apps' })).toBeChecked();
+});
+
+test('a session blocks by default once apps are chosen', async () => {
+  const rules = [{ packageName: 'example.videos', label: 'Videos' }];
+  const services = await renderApp({
+    account: 'pro',
+    seed: ({ localValues }) => localValues.setValue(blockRulesValue, rules),
+  });
+  await pressControl('Start focus');
+
+  await pressControl('Start');
+
+  expect((await readStoredRecords(services)).listAll('focusSession')).toMatchObject([{ blockEnabled: true }]);
 });
 
 test('without Pro a session does not block, although the switch was left on', async () => {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ProLockChip } from '@/components/pro/ProLockChip';
 import { ListRow } from '@/components/ui';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsBlockingEnabled } from '@/hooks/device/useBlocking';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
@@ -12,7 +13,9 @@ export function BlockListLinkRow(): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const [rules] = useLocalValue(blockRulesValue);
-  const summary = rules.length === 0 ? 'Choose apps' : formatCount(rules.length, 'app');
+  const isBlockingEnabled = useIsBlockingEnabled();
+  const appSummary = isBlockingEnabled ? formatCount(rules.length, 'app') : 'Off';
+  const summary = rules.length === 0 ? 'Choose apps' : appSummary;
   return (
     <ListRow
       icon="apps"

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
-import { blockingSwitchValue } from '@/repositories/blockList';
+import { blockingSwitchValue, blockRulesValue } from '@/repositories/blockList';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import type { BlockerServiceStatus } from '@/services/blocker/Blocker';
@@ -21,7 +21,8 @@ export function useIsBlockingEnabled(): boolean {
   const { blocker } = useServices();
   const isPro = useIsPro();
   const [isSwitchOn] = useLocalValue(blockingSwitchValue);
-  return blocker.isSupported && isPro && isSwitchOn;
+  const [rules] = useLocalValue(blockRulesValue);
+  return blocker.isSupported && isPro && (isSwitchOn ?? rules.length > 0);
 }
 
 /** Undefined until the system has answered. */
