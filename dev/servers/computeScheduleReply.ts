@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { fillFreeWindows } from '@/domain/scheduling/fillFreeWindows';
 
-const instantSchema = z.string().transform(Date.parse);
+const instantSchema = z.number().transform((minutes) => minutes * MINUTE_MS);
 const dataSchema = z.object({
-  tasks: z.array(z.object({ taskNumber: z.int(), priority: z.int().nullable(), durationMinutes: z.int() })),
+  tasks: z.array(z.object({ task: z.int(), priority: z.int().nullable(), durationMinutes: z.int() })),
   freeWindows: z.array(z.object({ start: instantSchema, end: instantSchema })),
 });
 
@@ -17,10 +18,9 @@ export function computeScheduleReply(data: unknown): object {
       .sort((first, second) => second.durationMinutes - first.durationMinutes),
   ];
   return {
-    placements: fillFreeWindows(sortedTasks, freeWindows).map(({ taskNumber, start, end }) => ({
-      taskNumber,
-      start: new Date(start).toISOString(),
-      end: new Date(end).toISOString(),
+    placements: fillFreeWindows(sortedTasks, freeWindows).map(({ task, start }) => ({
+      task,
+      start: start / MINUTE_MS,
     })),
   };
 }

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { MAX_PRIORITY_COUNT, MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from './limits';
 import { instantSchema, recordIdSchema } from './records/primitives';
 
-/** The app's timeout for `aiSchedule` and `generateInsight`. */
-export const AI_TIMEOUT_MS = 10_000;
+/** The app's timeout for `aiSchedule`. */
+export const SCHEDULE_TIMEOUT_MS = 10_000;
 /** A day has at most 100 slots of 15 minutes, so further tasks or windows cannot be used. */
 export const MAX_SCHEDULE_ITEM_COUNT = 100;
 
@@ -26,10 +26,12 @@ const scheduleTaskSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullable(),
   durationMinutes: z.int().min(MIN_TIMEBOX_MINUTES),
+  /** From the arranged day to the deadline; negative when overdue. */
+  dueInDays: z.int().nullish(),
 });
 
 export const scheduleRequestSchema = z.object({
-  /** In priority order, then list order. */
+  /** In priority order, then by deadline, then in list order. */
   tasks: z.array(scheduleTaskSchema).min(1).max(MAX_SCHEDULE_ITEM_COUNT),
   freeWindows: z.array(intervalSchema).min(1).max(MAX_SCHEDULE_ITEM_COUNT),
   workingHours: intervalSchema,

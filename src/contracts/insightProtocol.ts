@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { insightFieldsSchema } from './records/insight';
 import { countSchema } from './records/primitives';
 
+/** The app's timeout for `generateInsight`. Its reply is prose, and no other action waits for it. */
+export const INSIGHT_TIMEOUT_MS = 30_000;
+
 /** Numbers only, so that no text of the user can reach the model. */
 const insightFiguresSchema = z.object({
   focusMinutes: countSchema,

@@ -10,6 +10,8 @@ import { z } from 'zod';
 import { MAX_BATCH_BYTES } from '@/contracts/limits';
 import { StaleEpochError } from '@/contracts/syncServer';
 
+import { MAX_CALLABLE_INSTANCES } from './instanceLimits';
+
 /** The largest request is a full push batch and its envelope. */
 const MAX_REQUEST_BYTES = MAX_BATCH_BYTES + 1000;
 
@@ -57,7 +59,7 @@ export function createCallable<Request, Response>(
   handleRequest: (uid: string, request: Request) => Promise<Response>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Response>> {
-  return onCall(options, async (call) => {
+  return onCall({ maxInstances: MAX_CALLABLE_INSTANCES, ...options }, async (call) => {
     const uid = await verifyCaller(call);
     const request = parseRequest(requestSchema, call);
     try {

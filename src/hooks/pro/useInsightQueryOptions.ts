@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { AI_TIMEOUT_MS } from '@/contracts/aiSchedule';
-import type { InsightRequest, InsightResponse } from '@/contracts/insightProtocol';
+import { INSIGHT_TIMEOUT_MS, type InsightRequest, type InsightResponse } from '@/contracts/insightProtocol';
 import { getFiguresKey } from '@/domain/insights/insightRequests';
 import { useSyncActions } from '@/hooks/store/useSyncStatus';
 
@@ -24,14 +23,14 @@ export function useInsightQueryOptions(): (request: InsightRequest) => InsightQu
       queryKey: ['insight', uid, request.period, request.periodStart, getFiguresKey(request.figures)],
       async queryFn() {
         if (uid === undefined) throw new Error('generateInsight needs a signed-in user');
-        const options = { uid, timeoutMs: AI_TIMEOUT_MS };
+        const options = { uid, timeoutMs: INSIGHT_TIMEOUT_MS };
         const response = await functions.callFunction<InsightResponse>('generateInsight', request, options);
         // The pull stores the insight record that the server has just written.
         void syncNow();
         return response;
       },
       staleTime: Infinity,
-      // Each attempt counts towards the daily limit.
+      // An attempt that timed out here can still count towards the daily limit.
       retry: false,
     }),
     [functions, syncNow, uid],

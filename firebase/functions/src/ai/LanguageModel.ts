@@ -7,9 +7,12 @@ export interface Prompt<Reply> {
   instructions: string;
   data: object;
   replySchema: z.ZodType<Reply>;
+  maxOutputTokens: number;
+  /** Covers the response body too. */
+  timeoutMs: number;
 }
 
 export interface LanguageModel {
-  /** Resolves with a reply that satisfies `replySchema`, and rejects otherwise. */
+  /** Resolves with a reply that satisfies `replySchema`, and rejects otherwise. No error holds text of the prompt or the reply. */
   generateReply<Reply>(prompt: Prompt<Reply>): Promise<Reply>;
 }

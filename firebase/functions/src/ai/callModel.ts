@@ -3,7 +3,7 @@ import { warn } from 'firebase-functions/logger';
 import { isProActive } from '@/contracts/entitlement';
 
 import { readEntitlement } from '../store/entitlements';
-import { countRequest, type AiFunctionName } from './dailyLimits';
+import { countRequest, refundRequest, type AiFunctionName } from './dailyLimits';
 import type { LanguageModel } from './LanguageModel';
 import { createConfiguredModel } from './languageModelConfig';
 
@@ -17,12 +17,13 @@ export async function callModel<Result>(
     throw new HttpsError('permission-denied', `${functionName} needs an active Pro entitlement`);
   }
   const model = createConfiguredModel();
-  // A failed request counts too, because the provider may bill it.
-  await countRequest(uid, functionName);
+  // Counted first, so that concurrent requests cannot pass the limit.
+  const usageDate = await countRequest(uid, functionName);
   try {
     return await sendPrompt(model);
   } catch (error) {
     warn(`${functionName} got no valid reply: ${String(error)}`);
+    await refundRequest(uid, functionName, usageDate);
     throw new HttpsError('unavailable', 'The language model gave no valid reply');
   }
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { InsightRequest, InsightResponse } from '@/contracts/insightProtocol';
+import { INSIGHT_TIMEOUT_MS, type InsightRequest, type InsightResponse } from '@/contracts/insightProtocol';
 import { MAX_WEEKLY_TITLE_LENGTH } from '@/contracts/limits';
 import { MAX_INSIGHT_TEXT_LENGTH } from '@/contracts/records/insight';
+import { truncateText } from '@/domain/text/truncateText';
 
 import type { LanguageModel } from './LanguageModel';
 
@@ -14,10 +15,21 @@ The text is read on later days too, so do not write "today", "tomorrow" or "this
 Write clock times as 14:00 if is24HourClock is true, and otherwise as 2:00 PM.
 If the schema has a title, write a phrase of at most ${MAX_WEEKLY_TITLE_LENGTH} characters that celebrates the week's progress.`;
 
-const dayReplySchema = z.object({ text: z.string().trim().min(1).max(MAX_INSIGHT_TEXT_LENGTH) });
-const weekReplySchema = dayReplySchema.extend({
-  title: z.string().trim().min(1).max(MAX_WEEKLY_TITLE_LENGTH),
-});
+/** Leaves 5 s of the app's timeout for the network and Firestore. */
+const MODEL_TIMEOUT_MS = INSIGHT_TIMEOUT_MS - 5000;
+const MAX_OUTPUT_TOKENS = 500;
+
+/** Models count characters poorly, so text over `maxLength` is truncated instead of refused. */
+function createTextSchema(maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .transform((text) => truncateText(text, maxLength));
+}
+
+const dayReplySchema = z.object({ text: createTextSchema(MAX_INSIGHT_TEXT_LENGTH) });
+const weekReplySchema = dayReplySchema.extend({ title: createTextSchema(MAX_WEEKLY_TITLE_LENGTH) });
 
 export function composeInsight(
   model: LanguageModel,
@@ -28,5 +40,7 @@ export function composeInsight(
     instructions: INSTRUCTIONS,
     data: { period, figures, is24HourClock },
     replySchema: period === 'week' ? weekReplySchema : dayReplySchema,
+    maxOutputTokens: MAX_OUTPUT_TOKENS,
+    timeoutMs: MODEL_TIMEOUT_MS,
   });
 }

@@ -1,35 +1,60 @@
 import { z } from 'zod';
+import { parseJson } from '@/utils/parseJson';
 
 import type { LanguageModel, Prompt } from './LanguageModel';
+import { toPortableSchema } from './toPortableSchema';
 
 export interface ChatCompletionsSettings {
   url: string;
   modelName: string;
   apiKey: string;
-  /** Covers the response body too. */
-  timeoutMs: number;
 }
 
 const choiceSchema = z.object({
   message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+  finish_reason: z.string().nullish(),
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
 
+const identifierSchema = z
+  .string()
+  .regex(/^[\w.[\]-]{1,100}$/)
+  .optional()
+  .catch(undefined);
+/** Omits `message`, which can quote the request, and with it the user's text. */
+const errorBodySchema = z.object({
+  error: z.object({ type: identifierSchema, code: identifierSchema, param: identifierSchema }),
+});
+
 function createRequestBody(
   modelName: string,
-  { name, instructions, data, replySchema }: Prompt<unknown>,
+  { name, instructions, data, replySchema, maxOutputTokens }: Prompt<unknown>,
 ): object {
   return {
     model: modelName,
+    max_completion_tokens: maxOutputTokens,
     messages: [
       { role: 'system', content: instructions },
       { role: 'user', content: JSON.stringify(data) },
     ],
     response_format: {
       type: 'json_schema',
-      json_schema: { name, strict: true, schema: z.toJSONSchema(replySchema) },
+      json_schema: { name, strict: true, schema: toPortableSchema(replySchema) },
     },
   };
+}
+
+function parseReply<Reply>({ name, replySchema }: Prompt<Reply>, body: string): Reply {
+  const choice = parseJson(body, completionSchema)?.choices[0];
+  if (!choice) throw new Error(`The response to "${name}" is not a chat completion`);
+  const { message, finish_reason: finishReason } = choice;
+  if (finishReason === 'length' || finishReason === 'content_filter') {
+    throw new Error(`The reply to "${name}" ended with finish_reason "${finishReason}"`);
+  }
+  if (message.refusal || !message.content) throw new Error(`The model refused the prompt "${name}"`);
+  const reply = parseJson(message.content, replySchema);
+  if (!reply) throw new Error(`The reply to "${name}" does not match replySchema`);
+  return reply;
 }
 
 export function createChatCompletionsModel(settings: ChatCompletionsSettings): LanguageModel {
@@ -39,12 +64,14 @@ export function createChatCompletionsModel(settings: ChatCompletionsSettings): L
         method: 'POST',
         headers: { Authorization: `Bearer ${settings.apiKey}`, 'Content-Type': 'application/json' },
         body: JSON.stringify(createRequestBody(settings.modelName, prompt)),
-        signal: AbortSignal.timeout(settings.timeoutMs),
+        signal: AbortSignal.timeout(prompt.timeoutMs),
       });
-      if (!response.ok) throw new Error(`The model endpoint answered with status ${response.status}`);
-      const { content, refusal } = completionSchema.parse(await response.json()).choices[0].message;
-      if (refusal || !content) throw new Error(`The model refused the prompt "${prompt.name}"`);
-      return prompt.replySchema.parse(JSON.parse(content));
+      const body = await response.text();
+      if (!response.ok) {
+        const details = JSON.stringify(parseJson(body, errorBodySchema)?.error ?? {});
+        throw new Error(`The model endpoint answered with status ${response.status} and error ${details}`);
+      }
+      return parseReply(prompt, body);
     },
   };
 }

@@ -1,12 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 import { defineSecret, defineString } from 'firebase-functions/params';
-import { AI_TIMEOUT_MS } from '@/contracts/aiSchedule';
 
 import { createChatCompletionsModel } from './createChatCompletionsModel';
 import type { LanguageModel } from './LanguageModel';
-
-/** Leaves 3 s of the app's timeout for the network and Firestore. */
-const MODEL_TIMEOUT_MS = AI_TIMEOUT_MS - 3000;
 
 const modelUrl = defineString('LANGUAGE_MODEL_URL', {
   default: '',
@@ -25,6 +21,5 @@ export function createConfiguredModel(): LanguageModel {
     url: modelUrl.value(),
     modelName: modelName.value(),
     apiKey: modelKey.value(),
-    timeoutMs: MODEL_TIMEOUT_MS,
   });
 }
