@@ -1,25 +1,41 @@
-import type { ScheduleTask } from '@/contracts/aiSchedule';
-import type { Instant, LocalDate } from '@/contracts/records';
+import type { Instant, LocalDate, Task } from '@/contracts/records';
+import type { ArrangeTask } from '@/domain/arrange/arrangeTasks';
 import type { Placement } from '@/domain/arrange/placements';
+import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { isLongTask } from '@/domain/tasks/taskLength';
 import type { RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { getCreateTimeboxChange, listUnplacedTasks } from './timeboxes';
 import { addUsualDurations } from './usualDurations';
 import type { WriteContext } from './WriteContext';
 
-/** The unplaced tasks of `date`, with only the fields that may leave the device for the model. */
-export function listScheduleTasks(records: RecordReader, date: LocalDate, now: Instant): ScheduleTask[] {
-  const tasks = listUnplacedTasks(records, date, now);
+function getDifferingEstimate(task: Task & { durationMinutes: number }): number | undefined {
+  if (!task.estimateMin || isLongTask(task)) return undefined;
+  return roundUpDuration(task.estimateMin) === roundUpDuration(task.durationMinutes)
+    ? undefined
+    : task.estimateMin;
+}
+
+/** The unplaced tasks of `date`, without their notes: priorities first, then by deadline, then in list order. */
+export function listScheduleTasks(records: RecordReader, date: LocalDate, now: Instant): ArrangeTask[] {
   const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', date));
-  return addUsualDurations(records, tasks).map(({ id, title, durationMinutes }) => ({
-    id,
-    title,
-    priority: priorityTaskIds.includes(id) ? priorityTaskIds.indexOf(id) + 1 : null,
-    durationMinutes: roundUpDuration(durationMinutes),
+  const tasks = addUsualDurations(records, listUnplacedTasks(records, date, now)).map((task) => ({
+    id: task.id,
+    title: task.title,
+    priority: priorityTaskIds.includes(task.id) ? priorityTaskIds.indexOf(task.id) + 1 : null,
+    durationMinutes: roundUpDuration(task.durationMinutes),
+    dueInDays: task.dueDate ? countDaysBetween(date, task.dueDate) : null,
+    typedMinutes: getDifferingEstimate(task),
   }));
+  const lastRank = Number.MAX_SAFE_INTEGER;
+  return tasks.sort(
+    (first, second) =>
+      (first.priority ?? lastRank) - (second.priority ?? lastRank) ||
+      (first.dueInDays ?? lastRank) - (second.dueInDays ?? lastRank),
+  );
 }
 
 export function acceptPlacements(context: WriteContext, placements: readonly Placement[]): Undo {

@@ -59,7 +59,12 @@ test('the proposal has no box over the 10:00 event or the routine, even if the r
     ['Call', '11:30', '12:30'],
     ['Tidy', '12:30', '13:30'],
   ]);
-  expect(listProposedTimeboxes()).toEqual(['Write, 09:00 – 10:00', 'Tidy, 12:30 – 13:30']);
-  expect(screen.getByText('2 tasks did not fit')).toBeOnTheScreen();
+  expect(listProposedTimeboxes()).toEqual([
+    'Write, 09:00 – 10:00',
+    'Read, 11:00 – 12:00',
+    'Tidy, 12:30 – 13:30',
+    'Call, 13:30 – 14:30',
+  ]);
+  expect(screen.queryByText(/did not fit/)).toBeNull();
   expect(screen.queryByText('Arranged offline')).toBeNull();
 });

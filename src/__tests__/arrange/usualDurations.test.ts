@@ -58,8 +58,29 @@ test.each([
 
 test('a task to schedule has its priority and its usual duration rounded up, and no notes', () => {
   seedSessions('Write', [50]);
-  const id = seedTask(phone, { title: 'Write report', notes: 'Private', priority: 1 });
+  const id = seedTask(phone, { title: 'Write report', notes: 'Private', priority: 1, estimateMin: null });
   expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toEqual([
-    { id, title: 'Write report', priority: 1, durationMinutes: 60 },
+    { id, title: 'Write report', priority: 1, durationMinutes: 60, dueInDays: null },
+  ]);
+});
+
+test('tasks are ordered by priority, then by deadline', () => {
+  seedTask(phone, { title: 'Undated' });
+  seedTask(phone, { title: 'Due later', dueDate: '2027-01-20' });
+  seedTask(phone, { title: 'Overdue', dueDate: '2027-01-11' });
+  seedTask(phone, { title: 'Priority', priority: 1 });
+  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([
+    { title: 'Priority' },
+    { title: 'Overdue', dueInDays: -1 },
+    { title: 'Due later', dueInDays: 8 },
+    { title: 'Undated' },
+  ]);
+});
+
+test('a long task gets one sitting instead of its usual duration', () => {
+  seedSessions('Write', [45]);
+  seedTask(phone, { title: 'Write thesis', estimateMin: 600 });
+  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([
+    { durationMinutes: 120, typedMinutes: undefined },
   ]);
 });

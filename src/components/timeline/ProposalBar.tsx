@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card } from '@/components/ui';
@@ -15,6 +15,8 @@ interface ProposalBarProps {
   canAccept: boolean;
   onAccept: () => void;
   onReject: () => void;
+  /** Shown between the notes and the buttons. */
+  children?: ReactNode;
 }
 
 /** Accepts or rejects the outlined timeboxes of AI arrange and of a shifted day. */
@@ -26,6 +28,7 @@ export function ProposalBar({
   canAccept,
   onAccept,
   onReject,
+  children,
 }: ProposalBarProps): ReactElement {
   useHardwareBack(onReject);
   return (
@@ -40,6 +43,7 @@ export function ProposalBar({
           </TimelineText>
         ))}
       </View>
+      {children}
       {canAccept ? (
         <View style={styles.actions}>
           <Button

@@ -18,6 +18,7 @@ import { spacing } from '@/theme';
 import { useAiArrange, type ArrangeProposal } from './useAiArrange';
 import { ArrangeButton } from './ArrangeButton';
 import { CalendarPrompt } from './CalendarPrompt';
+import { LengthChoiceList } from './LengthChoiceList';
 import { TaskTray } from './TaskTray';
 import { TimeboxSheet } from './TimeboxSheet';
 
@@ -25,9 +26,10 @@ import { TimeboxSheet } from './TimeboxSheet';
 const NOW_VIEW_FRACTION = 0.1;
 
 function listProposalNotes(proposal: ArrangeProposal): string[] {
-  const { placements, unplacedCount, isOffline, hasCalendarError } = proposal;
+  const { placements, unplacedCount, modelFailure, hasCalendarError } = proposal;
   const notes: string[] = [];
-  if (isOffline) notes.push('Arranged offline');
+  if (modelFailure === 'unreachable') notes.push('Arranged offline');
+  if (modelFailure === 'dailyLimit') notes.push('Daily AI limit reached, so this is in order of priority');
   if (hasCalendarError) notes.push('Your calendar couldn’t be read, so check for clashes');
   if (unplacedCount > 0) notes.push(`${formatCount(unplacedCount, 'task')} did not fit`);
   if (placements.length === 0) notes.push('Shorten a task, or extend your working hours in Settings');
@@ -39,7 +41,8 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const unplacedTasks = useUnplacedTasks(date);
   const priorityTaskIds =
     useDayRecords([date], (records) => getPriorityTaskIds(records.listByDate('task', date))) ?? [];
-  const { arrangeTasks, isArranging, proposal, acceptProposal, rejectProposal } = useAiArrange(schedule);
+  const { arrangeTasks, isArranging, proposal, toggleLength, acceptProposal, rejectProposal } =
+    useAiArrange(schedule);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
@@ -63,7 +66,9 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
       canAccept={proposedTimeboxes.length > 0}
       onAccept={acceptProposal}
       onReject={rejectProposal}
-    />
+    >
+      <LengthChoiceList choices={proposal.lengthChoices} onToggle={toggleLength} />
+    </ProposalBar>
   ) : (
     <TaskTray
       schedule={schedule}

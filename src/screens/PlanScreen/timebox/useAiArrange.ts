@@ -1,28 +1,16 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useNow } from '@/context/TimeContext';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
-import {
-  AI_TIMEOUT_MS,
-  MAX_SCHEDULE_ITEM_COUNT,
-  scheduleResponseSchema,
-  type ScheduleRequest,
-  type ScheduleTask,
-} from '@/contracts/aiSchedule';
-import {
-  arrangeTasksLocally,
-  selectValidPlacements,
-  shiftPlacements,
-  type Placement,
-} from '@/domain/arrange/placements';
+import { arrangeTasks } from '@/domain/arrange/arrangeTasks';
+import { applyTypedLengths, listLengthChoices, type LengthChoice } from '@/domain/arrange/lengthChoices';
+import type { Placement } from '@/domain/arrange/placements';
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
-import type { AppServices } from '@/services/AppServices';
-import { FunctionError } from '@/services/functions/FunctionsClient';
 import type { CalendarStatus } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useProGate } from '@/hooks/pro/useProGate';
@@ -30,20 +18,16 @@ import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords'
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
+import { requestArrangement, type Arrangement, type ArrangeRequest } from './requestArrangement';
+
 const NO_TASKS_MESSAGE = 'Every task already has a time';
 const NO_TIME_MESSAGE = 'No free time left in your working hours';
-
-interface Arrangement {
-  tasks: ScheduleTask[];
-  /** Null when the model could not be used. */
-  modelPlacements: Placement[] | null;
-}
 
 export interface ArrangeProposal {
   placements: Placement[];
   unplacedCount: number;
-  /** True when the local fill made the placements. */
-  isOffline: boolean;
+  lengthChoices: LengthChoice[];
+  modelFailure: Arrangement['failure'];
   /** True when the placements can overlap events that could not be read. */
   hasCalendarError: boolean;
 }
@@ -52,38 +36,10 @@ interface AiArrange {
   arrangeTasks: () => void;
   isArranging: boolean;
   proposal: ArrangeProposal | null;
+  /** Switches a task of `lengthChoices` between its usual duration and its typed length. */
+  toggleLength: (taskId: string) => void;
   acceptProposal: () => void;
   rejectProposal: () => void;
-}
-
-/** Resolves with the model's valid placements, or with null without a network, and on any failure. */
-async function requestPlacements(
-  { functions, reportError }: AppServices,
-  uid: string | undefined,
-  request: ScheduleRequest,
-): Promise<Placement[] | null> {
-  if (uid === undefined || !onlineManager.isOnline()) return null;
-  try {
-    const tasks = request.tasks.slice(0, MAX_SCHEDULE_ITEM_COUNT);
-    const options = { uid, timeoutMs: AI_TIMEOUT_MS };
-    const response = await functions.callFunction('aiSchedule', { ...request, tasks }, options);
-    const taskIds = tasks.map(({ id }) => id);
-    return selectValidPlacements(scheduleResponseSchema.parse(response), taskIds, request.freeWindows);
-  } catch (error) {
-    if (!(error instanceof FunctionError)) reportError(error, 'aiArrange');
-    return null;
-  }
-}
-
-/** Resolves with null when `request` has no task or no free window. */
-async function createArrangement(
-  services: AppServices,
-  uid: string | undefined,
-  request: ScheduleRequest,
-): Promise<Arrangement | null> {
-  const { tasks, freeWindows } = request;
-  if (tasks.length === 0 || freeWindows.length === 0) return null;
-  return { tasks, modelPlacements: await requestPlacements(services, uid, request) };
 }
 
 /** The request waits for the history and the calendar, and is made without either if its read fails. */
@@ -109,6 +65,7 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
 
   // A press is queued, because the inputs can still be loading and the Paywall can replace the workspace.
   const [isQueued, setIsQueued] = useState(false);
+  const [typedTaskIds, setTypedTaskIds] = useState<string[]>([]);
   const {
     mutate,
     reset,
@@ -116,7 +73,10 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
     isPending,
   } = useMutation({
     mutationKey: ['aiArrange'],
-    mutationFn: (request: ScheduleRequest) => createArrangement(services, uid, request),
+    mutationFn: async (request: ArrangeRequest) =>
+      request.tasks.length > 0 && request.freeWindows.length > 0
+        ? requestArrangement(services, uid, request)
+        : null,
     onMutate: () => setIsQueued(false),
     onSuccess(result, { tasks }) {
       if (result === null) showToast({ message: tasks.length === 0 ? NO_TASKS_MESSAGE : NO_TIME_MESSAGE });
@@ -132,6 +92,7 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
 
   const rejectProposal = useCallback(() => {
     setIsQueued(false);
+    setTypedTaskIds([]);
     reset();
   }, [reset]);
   // A proposal belongs to one day and one workspace, so the cleanup discards it.
@@ -141,17 +102,23 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
   const proposal = useMemo(() => {
     if (!arrangement) return null;
     const tasks = arrangement.tasks.filter(({ id }) => taskIds.includes(id));
-    const modelPlacements = arrangement.modelPlacements?.filter(({ taskId }) => taskIds.includes(taskId));
-    const placements = modelPlacements
-      ? shiftPlacements(modelPlacements, freeWindows)
-      : selectValidPlacements(arrangeTasksLocally(tasks, freeWindows), taskIds, freeWindows);
+    const placements = arrangeTasks(
+      applyTypedLengths(tasks, typedTaskIds),
+      arrangement.modelPlacements,
+      freeWindows,
+    );
     return {
       placements,
       unplacedCount: tasks.length - placements.length,
-      isOffline: arrangement.modelPlacements === null,
+      lengthChoices: listLengthChoices(tasks, typedTaskIds, placements),
+      modelFailure: arrangement.failure,
       hasCalendarError,
     };
-  }, [arrangement, taskIds, freeWindows, hasCalendarError]);
+  }, [arrangement, taskIds, typedTaskIds, freeWindows, hasCalendarError]);
+
+  function toggleLength(taskId: string): void {
+    setTypedTaskIds((ids) => (ids.includes(taskId) ? ids.filter((id) => id !== taskId) : [...ids, taskId]));
+  }
 
   function acceptProposal(): void {
     const placements = proposal?.placements ?? [];
@@ -163,6 +130,7 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
     arrangeTasks: () => runWithPro(() => setIsQueued(true)),
     isArranging: isQueued || isPending,
     proposal,
+    toggleLength,
     acceptProposal,
     rejectProposal,
   };

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TimelineText } from '@/components/timeline/TimelineText';
+import { Chip } from '@/components/ui';
+import type { LengthChoice } from '@/domain/arrange/lengthChoices';
+import { formatDuration } from '@/domain/dates/formatting';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+/** Keeps the proposed timeboxes visible above a long list. */
+const MAX_WINDOW_FRACTION = 0.16;
+
+interface LengthChoiceListProps {
+  choices: readonly LengthChoice[];
+  onToggle: (taskId: string) => void;
+}
+
+function describeChoice({ selection, usualMinutes, typedMinutes }: LengthChoice): string {
+  const usual = formatDuration(usualMinutes);
+  const typed = formatDuration(typedMinutes);
+  return {
+    usual: `${usual}, your usual; you said ${typed}`,
+    typed: `${typed}, as you said`,
+    typedWithoutRoom: `No room for the ${typed} you said`,
+    onlyTypedFits: `${typed}, as you said; no room for your usual ${usual}`,
+  }[selection];
+}
+
+export function LengthChoiceList({ choices, onToggle }: LengthChoiceListProps): ReactElement | null {
+  const { height } = useWindowDimensions();
+  if (choices.length === 0) return null;
+  return (
+    <ScrollView style={{ maxHeight: height * MAX_WINDOW_FRACTION }} persistentScrollbar>
+      {choices.map((choice) => {
+        const { taskId, title, selection, usualMinutes, typedMinutes } = choice;
+        const label = `Use ${formatDuration(selection === 'usual' ? typedMinutes : usualMinutes)}`;
+        return (
+          <View key={taskId} style={styles.row}>
+            <View style={styles.text}>
+              <TimelineText variant="captionStrong">{title}</TimelineText>
+              <TimelineText variant="caption" tone="secondary" numberOfLines={3}>
+                {describeChoice(choice)}
+              </TimelineText>
+            </View>
+            {selection !== 'onlyTypedFits' && (
+              <Chip
+                label={label}
+                accessibilityLabel={`${label} for ${title}`}
+                onPress={() => onToggle(taskId)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1 },
+});
