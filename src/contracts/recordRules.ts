@@ -54,7 +54,7 @@ export const RECORD_RULES = {
   timebox: {
     schema: timeboxFieldsSchema,
     textFields: ['title'],
-    mergeUnits: [['start', 'end', 'date']],
+    mergeUnits: [['start', 'end', 'date', 'startTime']],
     partitionField: 'start',
   },
   focusSession: { schema: focusSessionFieldsSchema, textFields: ['title'], partitionField: 'startedAt' },

@@ -5,6 +5,7 @@ import { REMINDER_DAY_COUNT } from '@/domain/reminders/expectedNotifications';
 import { yieldToEventLoop } from '@/utils/forEachSlice';
 
 import { getGenerationChanges, type GenerationRange } from './occurrenceGeneration';
+import { getTravelChanges, occurrenceTimeZoneValue } from './occurrenceTravel';
 import { getSettings } from './settings';
 import { listSeriesTasks } from './taskSeries';
 import { getToday } from './today';
@@ -17,7 +18,7 @@ const SLICE_SERIES_COUNT = 2;
  * days that were opened. It skips each series whose inputs are unchanged, and yields between slices.
  */
 export function createOccurrenceGenerator(context: WriteContext, signal?: AbortSignal): () => Promise<void> {
-  const { records, clock } = context;
+  const { records, localValues, clock } = context;
   const inputsBySeriesId = new Map<string, unknown[]>();
 
   function getRange(): GenerationRange {
@@ -39,7 +40,9 @@ export function createOccurrenceGenerator(context: WriteContext, signal?: AbortS
     const seriesIds = listSeriesIds();
     if (seriesIds.size === 0) return false;
     const range = getRange();
-    const sharedInput = JSON.stringify([range, clock.getTimeZone(), getSettings(records).workingHours]);
+    const timeZone = clock.getTimeZone();
+    const hasTimeZoneChanged = localValues.getValue(occurrenceTimeZoneValue) !== timeZone;
+    const sharedInput = JSON.stringify([range, timeZone, getSettings(records).workingHours]);
     const listInputs = (id: string): unknown[] => [
       sharedInput,
       records.getRecord('taskSeries', id),
@@ -50,8 +53,13 @@ export function createOccurrenceGenerator(context: WriteContext, signal?: AbortS
       if (!shallow(listInputs(id), inputsBySeriesId.get(id))) staleIds.push(id);
       if (staleIds.length === SLICE_SERIES_COUNT) break;
     }
-    if (staleIds.length === 0) return false;
+    if (staleIds.length === 0) {
+      if (hasTimeZoneChanged) localValues.setValue(occurrenceTimeZoneValue, timeZone);
+      return false;
+    }
     try {
+      if (hasTimeZoneChanged)
+        records.write(staleIds.flatMap((id) => getTravelChanges(context, id, range.today)));
       records.write(staleIds.flatMap((id) => getGenerationChanges(context, id, range)));
     } finally {
       // Also after an error, so that one series cannot block the others.

@@ -16,6 +16,11 @@ interface FixedTime {
   durationMinutes: number;
 }
 
+/** The length of a fixed timebox for `task` while it has none. */
+export function getNewTimeboxMinutes({ records }: WriteContext, task: Task): number {
+  return task.fixedMinutes ?? roundUpDuration(getNextSittingMinutes(records, task));
+}
+
 /** From the first fixed timebox of the task's day, else from `task.fixedTime`. */
 export function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
   const timebox = listTaskTimeboxDetails(context, task.id).find(
@@ -23,10 +28,7 @@ export function findFixedTime(context: WriteContext, task: Task): FixedTime | un
   )?.timebox;
   if (!timebox) {
     return task.fixedTime
-      ? {
-          startTime: task.fixedTime,
-          durationMinutes: roundUpDuration(getNextSittingMinutes(context.records, task)),
-        }
+      ? { startTime: task.fixedTime, durationMinutes: getNewTimeboxMinutes(context, task) }
       : undefined;
   }
   return {
@@ -58,11 +60,12 @@ export function getFixedTimeChanges(
   const interval = date && getDraftInterval(draft, date, timing);
 
   if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {
-    return [{ operation: 'update', type: 'task', id: task.id, fields: { fixedTime: startTime } }];
+    const fields = { fixedTime: startTime, fixedMinutes: durationMinutes };
+    return [{ operation: 'update', type: 'task', id: task.id, fields }];
   }
   const placement = { taskId: task.id, date, start: interval.start, durationMinutes, isDurationExact: true };
   return [
-    { operation: 'update', type: 'task', id: task.id, fields: { fixedTime: null } },
+    { operation: 'update', type: 'task', id: task.id, fields: { fixedTime: null, fixedMinutes: null } },
     getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' }),
   ];
 }

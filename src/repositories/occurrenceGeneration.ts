@@ -102,7 +102,15 @@ function getTimeboxChanges(
   const discards = getChangesOfTimeboxes(context.records, taskId, 'discard');
   if (!interval) return discards;
   const id = getTaskTimeboxId(taskId, date, 0);
-  const fields = { taskId, ...interval, date, source: 'manual', status: 'planned', isFixed: true } as const;
+  const fields = {
+    taskId,
+    ...interval,
+    date,
+    startTime: series.startTime,
+    source: 'manual',
+    status: 'planned',
+    isFixed: true,
+  } as const;
   return [
     ...discards.filter((change) => change.id !== id),
     { operation: 'generate', type: 'timebox', id, fields },

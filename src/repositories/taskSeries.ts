@@ -28,6 +28,15 @@ export function getTaskRecurrence(records: LaunchReader, task: Task): Recurrence
   return getTaskSeries(records, task)?.recurrence;
 }
 
+/** The number of series of `tasks` that have not ended by today. */
+export function countActiveSeries(context: WriteContext, tasks: readonly Task[]): number {
+  const today = getToday(context);
+  const activeSeries = tasks
+    .flatMap((task) => getTaskSeries(context.records, task) ?? [])
+    .filter(({ recurrence: { endDate } }) => endDate === undefined || endDate > today);
+  return new Set(activeSeries.map(({ id }) => id)).size;
+}
+
 /** True if the task can be deleted alone or with the following ones. After-done tasks exist one at a time. */
 export function hasDeleteScope(records: LaunchReader, task: Task): boolean {
   const recurrence = getTaskRecurrence(records, task);

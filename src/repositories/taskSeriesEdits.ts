@@ -59,7 +59,8 @@ function listStoredFollowingTasks(context: WriteContext, task: OccurrenceTask): 
 
 function getRetimeChanges(context: WriteContext, task: Task, time: TimeTemplate): RecordChange[] {
   const { id: taskId, date } = task;
-  if (date === null) return [getTaskChange(taskId, { fixedTime: time.startTime })];
+  if (date === null)
+    return [getTaskChange(taskId, { fixedTime: time.startTime, fixedMinutes: time.timeboxMinutes })];
   const timebox = findTaskTimebox(context, task);
   const interval = getOccurrenceInterval(context, time, date);
   if (!interval) return timebox?.isFixed ? [getRemoveTimeboxChange(timebox.id)] : [];

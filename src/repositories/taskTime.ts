@@ -1,13 +1,12 @@
 import type { LocalDate, LocalTime, Task, Timebox } from '@/contracts/records';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
-import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
 import type { Undo } from '@/storage/records/RecordStore';
 
+import { getNewTimeboxMinutes } from './fixedTimeChanges';
 import { getDraftTiming } from './taskCapture';
-import { getNextSittingMinutes } from './taskProgress';
 import { getTaskChange } from './tasks';
 import { listTaskTimeboxDetails } from './timeboxDetails';
 import {
@@ -37,7 +36,7 @@ export function getTaskInterval(
   const { timeZone, workingHours } = getDraftTiming(context);
   return getTimeboxInterval(
     getPlanningInstant(date, startTime, workingHours, timeZone),
-    timebox ? getDurationMinutes(timebox) : roundUpDuration(getNextSittingMinutes(context.records, task)),
+    timebox ? getDurationMinutes(timebox) : getNewTimeboxMinutes(context, task),
   );
 }
 
@@ -47,20 +46,29 @@ export function setTaskTime(context: WriteContext, task: Task, startTime: LocalT
   if (date === null) return context.records.write([getTaskChange(taskId, { fixedTime: startTime })]);
   const timebox = findTaskTimebox(context, task);
   const interval = getTaskInterval(context, task, date, startTime);
-  const placement = { taskId, date, start: interval.start, durationMinutes: getDurationMinutes(interval) };
+  const placement = {
+    taskId,
+    date,
+    start: interval.start,
+    durationMinutes: getDurationMinutes(interval),
+    isDurationExact: true,
+  };
   const timeboxChanges = timebox
     ? [
         ...getMoveTimeboxChanges(context, timebox.id, interval),
         getTimeboxChange(timebox.id, { isFixed: true }),
       ]
     : [getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' })];
-  return context.records.write([getTaskChange(taskId, { fixedTime: null }), ...timeboxChanges]);
+  return context.records.write([
+    getTaskChange(taskId, { fixedTime: null, fixedMinutes: null }),
+    ...timeboxChanges,
+  ]);
 }
 
 export function removeTaskTime(context: WriteContext, task: Task): Undo {
   const timebox = findTaskTimebox(context, task);
   return context.records.write([
-    getTaskChange(task.id, { fixedTime: null }),
+    getTaskChange(task.id, { fixedTime: null, fixedMinutes: null }),
     ...(timebox ? [getRemoveTimeboxChange(timebox.id)] : []),
   ]);
 }

@@ -163,7 +163,7 @@ export function setTaskEstimate(context: WriteContext, task: Task, estimateMinut
     context.records,
     [task],
     [
-      getTaskChange(task.id, { estimateMin: estimateMinutes }),
+      getTaskChange(task.id, { estimateMin: estimateMinutes, fixedMinutes: null }),
       ...getEstimateTimeboxChanges(context, task, estimateMinutes),
     ],
   );

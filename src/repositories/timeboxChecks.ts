@@ -12,7 +12,7 @@ function isLastOfDoneTask({ timebox, task, isOnTaskDay, hasLaterTimebox }: Timeb
   return task?.status === 'done' && !hasLaterTimebox && (isOnTaskDay || !timebox.isDetached);
 }
 
-/** Completes the task too, unless it has a later timebox. */
+/** Completes the task too, unless it has a later timebox or is a long task with work left. */
 export function checkTimebox(context: WriteContext, id: string): Undo {
   const details = findTimeboxDetails(context, id);
   if (!details?.task || !isLastOfOpenTask(details)) {

@@ -8,6 +8,7 @@ import type { DayReader } from '@/storage/records/RecordStore';
 
 import { listTimeboxSessions } from './focusSessions';
 import { getSettings } from './settings';
+import { isPartialSitting } from './taskProgress';
 import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes, listTimeboxes } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
@@ -19,6 +20,7 @@ export function getTimeboxDetails(records: DayReader, timebox: Timebox, timeZone
     task,
     isOnTaskDay: task?.date === getTimeboxDate(timebox, getSettings(records).workingHours, timeZone),
     hasLaterTimebox: lastTimebox !== undefined && lastTimebox.id !== timebox.id,
+    isPartialSitting: task !== undefined && isPartialSitting(records, task, timebox),
     // A timebox that is moved to a later time leaves its sessions with the task.
     sessions: listTimeboxSessions(records, timebox.id).filter(
       ({ startedAt }) => !isTooEarlyForTimebox(startedAt, timebox),

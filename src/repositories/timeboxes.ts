@@ -2,7 +2,7 @@ import { MAX_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, RecordFields, Task, Timebox } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { chooseTimeboxDate, getTimeboxDate } from '@/domain/dates/planningDate';
-import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getLocalTime, MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
@@ -122,6 +122,7 @@ export function getCreateTimeboxChange(
       start,
       end,
       date,
+      startTime: getLocalTime(start, clock.getTimeZone()),
       source,
       status: 'planned',
       isFixed,
@@ -130,7 +131,7 @@ export function getCreateTimeboxChange(
   };
 }
 
-/** Moves or resizes. `start`, `end` and `date` are always written together, because they merge as one unit. */
+/** Moves or resizes. `start`, `end`, `date` and `startTime` are always written together, because they merge as one unit. */
 export function getMoveTimeboxChanges(
   { records, clock }: WriteContext,
   id: string,
@@ -146,5 +147,5 @@ export function getMoveTimeboxChanges(
   const task = getTimeboxTask(records, timebox);
   const isOffTaskDay = task !== undefined && (task.date !== date || task.status === 'dropped');
   const isDetached = isOffTaskDay || (task?.status === 'done' && Boolean(timebox.isDetached));
-  return [getTimeboxChange(id, { start, end, date, isDetached })];
+  return [getTimeboxChange(id, { start, end, date, startTime: getLocalTime(start, timeZone), isDetached })];
 }

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { enterText } from '@test/support/interactions';
-import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { readStoredRecords, renderApp, settleApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
 export const BRAINSTORM_LINK = 'plan?step=brainstorm';
@@ -23,6 +24,12 @@ export const getInput = () => screen.getByLabelText('Add a task');
 
 export async function typeText(text) {
   await enterText('Add a task', text);
+}
+
+/** Swipes the only row. */
+export async function swipeRow(direction) {
+  act(() => screen.UNSAFE_getByType(ReanimatedSwipeable).props.onSwipeableWillOpen(direction));
+  await settleApp();
 }
 
 /** FlashList positions each of its cells absolutely, with a `top` style. */

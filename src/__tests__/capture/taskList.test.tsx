@@ -1,22 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
-import ReanimatedSwipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { screen } from '@testing-library/react-native';
+import { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { addTask } from '@test/support/addTask';
 import { pressControl } from '@test/support/interactions';
 import { settleApp } from '@test/support/renderApp';
 
-import { listRowTitles, listStoredTasks, openBrainstormWithTasks, typeText } from './captureActions';
+import {
+  listRowTitles,
+  listStoredTasks,
+  openBrainstormWithTasks,
+  swipeRow,
+  typeText,
+} from './captureActions';
 
 // Each row renders one CheckCircle, so its calls count the row renders.
 jest.mock('@/components/ui/CheckCircle', () => ({
   CheckCircle: jest.fn(jest.requireActual('@/components/ui/CheckCircle').CheckCircle),
 }));
-
-async function swipeRow(direction) {
-  act(() => screen.UNSAFE_getByType(ReanimatedSwipeable).props.onSwipeableWillOpen(direction));
-  await settleApp();
-}
 
 describe('with 1,000 rows', () => {
   beforeEach(async () => {

@@ -4,6 +4,7 @@ import { listDeletedItems } from '@/repositories/recentlyDeleted';
 import { getSettings } from '@/repositories/settings';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { deleteTask, listUnfinishedTasks, moveTasks, setTaskStatus } from '@/repositories/tasks';
+import { setTaskTime } from '@/repositories/taskTime';
 import { getToday } from '@/repositories/today';
 import { createGuestPhone, disposePhones, relaunchPhone, TEST_CREDENTIALS } from '@test/support/phones';
 import {
@@ -132,6 +133,32 @@ test('07:30 stays 07:30 after travel', async () => {
   phone.clock.setTimeZone('Asia/Tokyo');
   await generateOccurrences(phone);
   expect(listStartTimes(phone, 'gym_2027-01-14')).toEqual(['07:30']);
+});
+
+describe('after travel', () => {
+  async function changeTimeZone(phone) {
+    phone.clock.setTimeZone('America/New_York');
+    await openOn(phone, '2027-01-12');
+  }
+
+  test('the first task keeps its wall-clock time', async () => {
+    const phone = await createPhoneWithSeries({ startTime: '07:30', date: '2027-01-13' });
+    await changeTimeZone(phone);
+    expect(listStartTimes(phone, 'gym')).toEqual(['07:30']);
+  });
+
+  test('a retimed occurrence keeps its own wall-clock time', async () => {
+    const phone = await createPhoneWithSeries({ startTime: '07:30' });
+    setTaskTime(phone, getTask(phone, 'gym_2027-01-14'), '18:00');
+    await changeTimeZone(phone);
+    expect(listStartTimes(phone, 'gym_2027-01-14')).toEqual(['18:00']);
+  });
+
+  test('a past occurrence keeps its instant', async () => {
+    const phone = await createPhoneWithSeries({ startTime: '07:30', date: '2027-01-11' });
+    await changeTimeZone(phone);
+    expect(listStartTimes(phone, 'gym')).toEqual(['02:30']);
+  });
 });
 
 test('a moved occurrence is not generated again on its own date', async () => {

@@ -4,9 +4,9 @@ import { checkTimebox, uncheckTimebox } from '@/repositories/timeboxChecks';
 import { createTimebox, moveTimebox } from '@/repositories/timeboxEdits';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createGuestPhone, disposePhones } from '@test/support/phones';
-import { seedTask, seedTimebox } from '@test/support/seeds';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 
-import { toInstant, toInterval } from './fixtures';
+import { createSession, toInstant, toInterval } from './fixtures';
 import { describeTimeboxes, listEntries, TOMORROW } from './timeboxSupport';
 
 let phone;
@@ -29,6 +29,23 @@ function placeTask(...timeRanges) {
 describe('a fixed time', () => {
   beforeEach(() => {
     taskId = createTasks(phone, [{ title: 'Call grandma', startTime: '16:00' }], TEST_TODAY).addedTasks[0].id;
+  });
+
+  test('keeps its length through Later', () => {
+    const draft = { title: 'Workshop', startTime: '09:00', estimateMin: 480, timeboxMinutes: 480 };
+    const [{ id }] = createTasks(phone, [draft], TEST_TODAY).addedTasks;
+    moveTasks(phone, [id], null);
+    moveTasks(phone, [id], TOMORROW);
+    expect(listEntries(phone, TOMORROW)).toMatchObject([
+      { start: toInstant('09:00', TOMORROW), end: toInstant('17:00', TOMORROW) },
+    ]);
+  });
+
+  test('takes a length that was set in Later', () => {
+    moveTasks(phone, [taskId], null);
+    setTaskEstimate(phone, getTask(), 60);
+    moveTasks(phone, [taskId], TOMORROW);
+    expect(listEntries(phone, TOMORROW)).toMatchObject([{ end: toInstant('17:00', TOMORROW) }]);
   });
 
   test('moves with its task to another day', () => {
@@ -102,6 +119,34 @@ describe('a changed estimate', () => {
     checkTimebox(phone, firstId);
     setTaskEstimate(phone, getTask(), 90);
     expect(describeTimeboxes(phone)).toEqual(['10:00-10:30 done', '14:00-15:00 planned']);
+  });
+});
+
+describe('checking a timebox of a long task', () => {
+  beforeEach(() => {
+    taskId = seedTask(phone, { title: 'Essay', estimateMin: 240 });
+  });
+
+  test('finishes only that sitting while work is left', () => {
+    checkTimebox(phone, placeTask('10:00-12:00')[0]);
+    expect([describeTimeboxes(phone), getTask().status]).toEqual([['10:00-12:00 done'], 'open']);
+  });
+
+  test('completes the task if the timebox holds all of it', () => {
+    checkTimebox(phone, placeTask('10:00-14:00')[0]);
+    expect(getTask().status).toBe('done');
+  });
+
+  test('completes the task if the sittings of the day hold all of it', () => {
+    placeTask('10:00-12:00', '14:00-16:00').forEach((id) => checkTimebox(phone, id));
+    expect(getTask().status).toBe('done');
+  });
+
+  test('completes the task if earlier focus covers the rest', () => {
+    const fields = { taskId, blockEnabled: false, blockedAttempts: 0, focusIntervals: [] };
+    seedRecord(phone, 'focusSession', createSession('06:00-08:00', fields));
+    checkTimebox(phone, placeTask('10:00-12:00')[0]);
+    expect(getTask().status).toBe('done');
   });
 });
 

@@ -7,6 +7,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { PRIORITY_LIMIT_MESSAGE } from '@/domain/tasks/priorities';
 import {
+  describeDeletion,
   describeLabelChange,
   formatListName,
   formatTaskNames,
@@ -14,14 +15,8 @@ import {
 } from '@/domain/tasks/taskMessages';
 import { setTaskLabels } from '@/repositories/taskLabels';
 import { toggleStar } from '@/repositories/taskRanking';
-import {
-  carryOverTasks,
-  deleteTask,
-  deleteTasks,
-  moveTasks,
-  setTaskEstimate,
-  setTaskStatus,
-} from '@/repositories/tasks';
+import { carryOverTasks, deleteTasks, moveTasks, setTaskEstimate, setTaskStatus } from '@/repositories/tasks';
+import { countActiveSeries } from '@/repositories/taskSeries';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
 import { useShowTaskUndoToast } from './useShowTaskUndoToast';
@@ -60,6 +55,12 @@ export function useTaskActions(): TaskActions {
       const message = `${STATUS_VERBS[status]} ${formatTaskNames(tasks)}`;
       showUndoToast(message, setTaskStatus(context, listTaskIds(tasks), status));
     }
+    function deleteWithToast(tasks: readonly Task[]): void {
+      const seriesCount = countActiveSeries(context, tasks);
+      const undo = deleteTasks(context, listTaskIds(tasks));
+      const continuingCount = countActiveSeries(context, tasks);
+      showUndoToast(describeDeletion(tasks, continuingCount, seriesCount - continuingCount), undo);
+    }
     return {
       setStatus,
       toggleDone: (task) => setStatus([task], task.status === 'done' ? 'open' : 'done'),
@@ -80,9 +81,8 @@ export function useTaskActions(): TaskActions {
         // Starring again would not restore the task's rank.
         else if (task.priority) showUndoToast(`Unstarred ${formatTaskNames([task])}`, undo);
       },
-      deleteTask: (task) => showUndoToast(`Deleted ${formatTaskNames([task])}`, deleteTask(context, task.id)),
-      deleteTasks: (tasks) =>
-        showUndoToast(`Deleted ${formatTaskNames(tasks)}`, deleteTasks(context, listTaskIds(tasks))),
+      deleteTask: (task) => deleteWithToast([task]),
+      deleteTasks: deleteWithToast,
     };
   }, [context, today, showToast, showUndoToast, writeMove]);
 }

@@ -46,7 +46,7 @@ export function useTaskRowDetails(
   const { status, dueDate, steps = [], label, notes } = task;
 
   const details: RowDetail[] = [];
-  if (status === 'dropped') details.push({ key: 'status', text: 'Dropped' });
+  if (status === 'dropped') details.push({ key: 'status', text: recurrence ? 'Skipped' : 'Dropped' });
   if (listName) details.push({ key: 'list', text: listName });
   if (time && isTimeInline) details.push({ key: 'time', text: time });
   if (recurrence) details.push({ key: 'recurrence', icon: 'repeat', text: describeRecurrence(recurrence) });

@@ -8,7 +8,7 @@ import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { getLocalDate } from '@/domain/dates/wallClock';
 import type { TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatTaskNames, STATUS_VERBS } from '@/domain/tasks/taskMessages';
-import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
+import { hasLaterWork, isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { combineUndos } from '@/repositories/combineUndos';
@@ -82,7 +82,7 @@ export function useTimeboxEdits(): TimeboxEdits {
         showUndoToast(message, moveTimebox(context, entry.id, interval));
       },
       toggleChecked(entry) {
-        const name = `${entry.hasLaterTimebox ? 'this timebox of ' : ''}${formatTaskNames([entry])}`;
+        const name = `${hasLaterWork(entry) ? 'this timebox of ' : ''}${formatTaskNames([entry])}`;
         if (isTimeboxChecked(entry))
           showUndoToast(`${STATUS_VERBS.open} ${name}`, uncheckTimebox(context, entry.id));
         else showUndoToast(`${STATUS_VERBS.done} ${name}`, checkTimebox(context, entry.id));

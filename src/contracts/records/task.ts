@@ -4,8 +4,10 @@ import {
   MAX_ESTIMATE_MINUTES,
   MAX_NOTES_LENGTH,
   MAX_PRIORITY_COUNT,
+  MAX_TIMEBOX_MINUTES,
   MAX_TITLE_LENGTH,
   MIN_ESTIMATE_MINUTES,
+  MIN_TIMEBOX_MINUTES,
 } from '../limits';
 import { countSchema, instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
@@ -28,6 +30,8 @@ export const taskFieldsSchema = z.object({
   carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
   /** The task's fixed time while no timebox holds it, as in Later. */
   fixedTime: localTimeSchema.nullish(),
+  /** The length of the timebox that `fixedTime` was taken from. */
+  fixedMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
   /** A deadline, apart from the day on which the task is planned. */
   dueDate: localDateSchema.nullish(),
   label: z.string().min(1).max(MAX_LABEL_LENGTH).nullish(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TIMEBOX_MINUTES, MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from '../limits';
-import { instantSchema, localDateSchema, recordIdSchema } from './primitives';
+import { instantSchema, localDateSchema, localTimeSchema, recordIdSchema } from './primitives';
 
 export const timeboxFieldsSchema = z
   .object({
@@ -12,6 +12,8 @@ export const timeboxFieldsSchema = z
     end: instantSchema,
     /** The planning date that it was made for. Format 1 stored none. */
     date: localDateSchema.nullish(),
+    /** The wall-clock time of `start` where it was set. A repeating task's timebox returns to it after travel. */
+    startTime: localTimeSchema.nullish(),
     source: z.enum(['manual', 'ai']),
     /** `active` and `missed` are computed, because a synced `missed` would overwrite `done`. */
     status: z.enum(['planned', 'done']),

@@ -31,6 +31,23 @@ export function describeLabelChange(tasks: readonly Task[], label: string | null
   return label ? `Labelled ${taskNames} #${label}` : `Removed the label of ${taskNames}`;
 }
 
+/** The counts are those of the series of `tasks` that continue, and of those that the deletion ended. */
+export function describeDeletion(
+  tasks: readonly Task[],
+  continuingCount: number,
+  endedCount: number,
+): string {
+  const describeSeries = (count: number, adverb: string): string =>
+    `${tasks.length === 1 ? 'It' : count} ${adverb} ${count === 1 ? 'repeats' : 'repeat'}`;
+  return [
+    `Deleted ${formatTaskNames(tasks)}`,
+    continuingCount > 0 && describeSeries(continuingCount, 'still'),
+    endedCount > 0 && describeSeries(endedCount, 'no longer'),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
 export function describeUnrestoredPriorities(tasks: readonly Task[]): string {
   const starText = tasks.length === 1 ? 'the star' : 'the stars';
   return `Couldn’t restore ${starText} of ${formatTaskNames(tasks)}. You already have ${MAX_PRIORITY_COUNT} priorities.`;

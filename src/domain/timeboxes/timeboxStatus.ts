@@ -12,6 +12,8 @@ export interface TimeboxDetails {
   isOnTaskDay: boolean;
   /** True when the task has another timebox after this one. */
   hasLaterTimebox: boolean;
+  /** True when its task is long and has work left after it. */
+  isPartialSitting: boolean;
   /** The sessions that belong to this timebox. */
   sessions: readonly FocusSession[];
 }
@@ -39,8 +41,13 @@ export function hasCompletedSession({ sessions }: TimeboxDetails): boolean {
   return sessions.some(({ state }) => state === 'completed');
 }
 
-export function isLastOfOpenTask({ task, hasLaterTimebox }: TimeboxDetails): boolean {
-  return task?.status === 'open' && !hasLaterTimebox;
+/** True when a check or an uncheck of the timebox leaves the status of its task unchanged. */
+export function hasLaterWork({ task, hasLaterTimebox, isPartialSitting }: TimeboxDetails): boolean {
+  return hasLaterTimebox || (task?.status === 'open' && isPartialSitting);
+}
+
+export function isLastOfOpenTask(details: TimeboxDetails): boolean {
+  return details.task?.status === 'open' && !hasLaterWork(details);
 }
 
 /** A completed session leaves the last timebox of an open task unchecked, so that a check completes the task. */
