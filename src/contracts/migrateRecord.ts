@@ -26,7 +26,7 @@ function splitObjectField(record: SyncRecord, field: string): SyncRecord {
  */
 export function migrateRecord(record: SyncRecord): SyncRecord {
   if (record.type === 'timebox' && !Object.hasOwn(record.fields, 'date')) {
-    return replaceField(record, 'start', { start: record.fields.start, date: null });
+    return replaceField(record, 'start', { start: record.fields.start, date: null, startTime: null });
   }
   return (getRecordRules(record.type).objectFields ?? []).reduce(splitObjectField, record);
 }

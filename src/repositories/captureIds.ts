@@ -29,7 +29,8 @@ export function listCaptureTaskIds(
     const [storedTask] = taskIndex === -1 ? [] : unmatchedTasks.splice(taskIndex, 1);
     if (storedTask) return storedTask.id;
     const id = ids[draftIndex];
-    return id !== undefined && !records.getRecord('task', id) ? id : createId();
+    // The id of an undone task is not reused, because its record keeps its old fields.
+    return id !== undefined && !records.isStored('task', id) ? id : createId();
   });
 }
 

@@ -199,3 +199,13 @@ test('ten million blank lines are refused without being split', () => {
   splitSpy.mockRestore();
   expect([limitError.reason, splitCount]).toEqual(['textTooLong', 0]);
 });
+
+test.each([
+  ['Tuesday:', '2027-01-12'],
+  ['Tue', '2027-01-12'],
+  ['Tuesday errands:', '2027-01-12'],
+  ['Next Tuesday:', '2027-01-19'],
+  ['Tue 19 Jan:', '2027-01-19'],
+])('the heading %j pasted on a Tuesday is %s', (heading, date) => {
+  expect(listDrafts(`${heading}\n- Swim`)).toMatchObject([{ title: 'Swim', date }]);
+});

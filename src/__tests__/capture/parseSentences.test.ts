@@ -26,6 +26,10 @@ describe('days', () => {
     ['this weekend', '2027-01-16'],
     ['in 2 weeks', '2027-01-26'],
     ['DAY AFTER TOMORROW.', '2027-01-14'],
+    ['on wensday', '2027-01-13'],
+    ['febuary 8', '2027-02-08'],
+    ['on 19 th march', '2027-03-19'],
+    ['next month on the 10th', '2027-02-10'],
     ['someday', null],
   ])('parses %j', (phrase, date) => {
     expect(parseDraft(`Call Jo ${phrase}`)).toEqual({ title: 'Call Jo', date });
@@ -48,6 +52,7 @@ describe('times', () => {
     ['Call at 3', { startTime: '15:00' }],
     ['Call at 6:30', { startTime: '18:30' }],
     ['Call 3.15pm', { startTime: '15:15' }],
+    ['Call at 1430 hrs', { startTime: '14:30' }],
     ['Call at 15h30', { startTime: '15:30' }],
     ['Call at half past three', { startTime: '15:30' }],
     ['Call tonight at 9:30', { date: today, startTime: '21:30' }],
@@ -149,6 +154,22 @@ test.each([
   expect(parseDraft(text).title).toBe(title);
 });
 
+test.each([
+  ['Remind me about Friday’s party', { date: '2027-01-15' }],
+  ['Remind me of tomorrows class at 11am', { date: '2027-01-13', startTime: '11:00' }],
+  ['Remind me about tonight’s gig at 8', { date: today, startTime: '20:00' }],
+  ['Set an alarm for 7 tomorrow morning', { date: '2027-01-13', startTime: '07:00' }],
+  ['Add a trip starting 10 May', { title: 'Add a trip', date: '2027-05-10' }],
+  ['Party Friday night at 8 put it in', { date: '2027-01-15', startTime: '20:00' }],
+  ['Set an annual reminder on 12 October', { recurrence: { frequency: 'yearly', month: 10 } }],
+])('parses the request %j', (text, fields) => {
+  expect(parseDraft(text)).toMatchObject(fields);
+});
+
+test('a count before a part of a day sets no time', () => {
+  expect(parseDraft('Cook for 6 tomorrow evening')).toEqual({ title: 'Cook for 6', date: '2027-01-13' });
+});
+
 describe('suggestions', () => {
   test.each([
     ['Lunch 12-1', { title: 'Lunch', startTime: '12:00', estimateMin: 60 }],
@@ -190,6 +211,10 @@ test.each([
   'Fix #42',
   'Try colour #ff8800',
   'Call 3pm EST',
+  'Watch The Day After Tomorrow',
+  'Watch 60 Minutes',
+  'Cancel USA Today',
+  'Sell the bike at 12',
 ])('%j applies nothing', (text) => {
   expect(parseDraft(text)).toEqual({ title: text });
 });

@@ -109,6 +109,32 @@ describe('the toast', () => {
     expect([await listStoredTasks(services), getInput().props.value]).toEqual([[], text]);
   });
 
+  test.each(['Ring the vet', 'https://example.com/recipe'])(
+    'has an Undo for the one pasted line %j',
+    async (text) => {
+      const services = await pasteText(text);
+      for (const label of ['Add task', 'Undo']) await pressControl(label);
+      expect([await listStoredTasks(services), getInput().props.value]).toEqual([[], text]);
+    },
+  );
+
+  test('is absent for a line that was typed word by word', async () => {
+    await pasteText('Ring ');
+    await addTask('Ring vet');
+    expect(screen.queryByLabelText('Undo')).toBeNull();
+  });
+
+  test.each([
+    ['an empty input', '', []],
+    ['newer text', 'Milk', ['Milk']],
+  ])('has an Undo that returns the tapped chips to %s', async (_, newerText, newerTitles) => {
+    await pasteText('Stamps\nWatch Friday');
+    for (const label of [/^Watch, Fri/, /Keep as text$/, 'Add 2 tasks']) await pressControl(label);
+    await typeText(newerText);
+    for (const label of ['Undo', /^Add \d tasks$/]) await pressControl(label);
+    expect(listRowTitles()).toEqual([...newerTitles, 'Stamps', 'Watch Friday']);
+  });
+
   test('leaves a text that can be added again after Undo', async () => {
     const services = await pasteText(LIST);
     for (const label of ['Add 3 tasks', 'Undo', 'Add 3 tasks']) await pressControl(label);

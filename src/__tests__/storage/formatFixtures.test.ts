@@ -20,7 +20,7 @@ import { exportText, importText } from '@test/support/transfer';
 
 const expectedEntities = {
   ...releasedEntities,
-  timebox: releasedEntities.timebox.map((timebox) => ({ ...timebox, date: null })),
+  timebox: releasedEntities.timebox.map((timebox) => ({ ...timebox, date: null, startTime: null })),
 };
 const RECORD_TYPES = Object.keys(expectedEntities);
 

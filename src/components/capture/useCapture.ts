@@ -7,10 +7,11 @@ import type { LocalDate } from '@/contracts/records';
 import { describeAddedTasks } from '@/domain/capture/captureMessages';
 import { listTimeConflicts, listTimedDates, type TimeConflict } from '@/domain/capture/draftSchedule';
 import type { HeadingRole } from '@/domain/capture/headingRoles';
+import { offsetLineId } from '@/domain/capture/inputEdits';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { isCapturedTimebox, listCaptureTaskIds } from '@/repositories/captureIds';
+import { captureIdValue, isCapturedTimebox, listCaptureTaskIds } from '@/repositories/captureIds';
 import { createTasks, getDraftTiming } from '@/repositories/taskCapture';
 import { appendCaptureText } from '@/repositories/captureText';
 
@@ -51,13 +52,16 @@ export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureS
   const today = useToday();
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
-  const { text, getText, setText, applyInputChange, clearSubmittedText } = useCaptureText();
+  const { text, getText, setText, applyInputChange, clearSubmittedText, hasPastedText } = useCaptureText();
   const [pasteChoices, setPasteChoices] = usePasteChoices();
   const chosenDate = pasteChoices?.listDate;
   // A choice made before midnight can name a day that is over.
   const listDate =
     chosenDate === undefined || (chosenDate !== null && chosenDate < today) ? viewedDate : chosenDate;
-  const { options, togglePart, pruneChoices } = useCaptureOptions(listDate, pasteChoices?.headingRoles);
+  const { options, togglePart, pruneChoices, restoreChoices } = useCaptureOptions(
+    listDate,
+    pasteChoices?.headingRoles,
+  );
   const { hint, updateHint, clearDuplicateHint } = useCaptureHint();
   const [conflicts, setConflicts] = useState<TimeConflict[]>([]);
   const capture = useMemo(() => parseCapture(text, options), [text, options]);
@@ -67,9 +71,16 @@ export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureS
     if (!capture.isList && pasteChoices) setPasteChoices(null);
   }, [capture.isList, pasteChoices, setPasteChoices]);
 
-  function restoreText(removedText: string): void {
-    appendCaptureText(context.localValues, removedText);
-    setPasteChoices(pasteChoices);
+  /** With its `captureId`, the text still finds the tasks that an interrupted submit added. */
+  function restoreText(removedText: string, captureId: string | null): void {
+    const lineCount = appendCaptureText(context.localValues, removedText);
+    if (captureId) context.localValues.setValue(captureIdValue, captureId);
+    restoreChoices(lineCount);
+    const roleEntries = Object.entries(pasteChoices?.headingRoles ?? {});
+    const headingRoles = Object.fromEntries(
+      roleEntries.map(([id, role]) => [offsetLineId(id, lineCount), role]),
+    );
+    setPasteChoices(pasteChoices && { ...pasteChoices, headingRoles });
   }
 
   function addTasks(extraLiteralIds: readonly string[] = []): void {
@@ -81,6 +92,9 @@ export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureS
     setConflicts([]);
     if (drafts.length === 0) return;
     const { addedTasks, undo } = createTasks(context, drafts, listDate, listCaptureTaskIds(context, drafts));
+    const interruptedCaptureId =
+      addedTasks.length < drafts.length ? context.localValues.getValue(captureIdValue) : null;
+    const isPaste = isList || hasPastedText();
     clearSubmittedText();
     pruneChoices('');
     if (addedTasks.length === 0) return showToast({ message: `Already added ${formatTaskNames(drafts)}` });
@@ -89,11 +103,11 @@ export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureS
       draftParts.flat().some((part) => !part.isSuggestion),
     );
 
-    const message = describeAddedTasks(addedTasks, { drafts, isList }, viewedDate, today);
+    const message = describeAddedTasks(addedTasks, { drafts, isPaste }, viewedDate, today);
     if (message) {
       showUndoToast(message, () => {
         undo();
-        restoreText(submittedText);
+        restoreText(submittedText, interruptedCaptureId);
       });
     } else {
       AccessibilityInfo.announceForAccessibility(`Added ${formatTaskNames(addedTasks)}`);
@@ -120,9 +134,10 @@ export function useCapture({ viewedDate, onAdded }: UseCaptureOptions): CaptureS
   }
 
   function clearText(): void {
+    const captureId = context.localValues.getValue(captureIdValue);
     setText('');
     pruneChoices('');
-    showUndoToast('Cleared the text', () => restoreText(text));
+    showUndoToast('Cleared the text', () => restoreText(text, captureId));
   }
 
   return {

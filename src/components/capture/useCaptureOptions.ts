@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
 
+import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
+import { offsetLineId } from '@/domain/capture/inputEdits';
 import { parseCapture, type Capture } from '@/domain/capture/parseCapture';
 import { getPhraseId } from '@/domain/capture/PartCollector';
 import type { CaptureOptions } from '@/domain/capture/shorthand';
@@ -25,6 +27,8 @@ interface CaptureOptionsState {
   togglePart: (id: string, capture: Capture) => void;
   /** Forgets the choices whose phrase is not in `text`. */
   pruneChoices: (text: string) => void;
+  /** Adds the choices of this render again, for their text that now has `lineCount` lines above it. */
+  restoreChoices: (lineCount: number) => void;
 }
 
 /** The parser's options: the phone's time and locale, and the chips that the user tapped. */
@@ -33,6 +37,7 @@ export function useCaptureOptions(
   headingRoles: CaptureOptions['headingRoles'],
 ): CaptureOptionsState {
   const { clock } = useServices();
+  const { localValues } = useWorkspace();
   const today = useToday();
   const timeOfDay = getLocalTime(useNow(), useTimeZone());
   const { workingHours } = useSettings();
@@ -72,5 +77,17 @@ export function useCaptureOptions(
     if (!acceptedIds.every(isCurrent)) setAcceptedIds(acceptedIds.filter(isCurrent));
   }
 
-  return { options, togglePart, pruneChoices };
+  function restoreChoices(lineCount: number): void {
+    for (const [value, ids] of [
+      [literalIdsValue, literalIds],
+      [acceptedIdsValue, acceptedIds],
+    ] as const) {
+      localValues.setValue(value, [
+        ...localValues.getValue(value),
+        ...ids.map((id) => offsetLineId(id, lineCount)),
+      ]);
+    }
+  }
+
+  return { options, togglePart, pruneChoices, restoreChoices };
 }

@@ -5,7 +5,11 @@ import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import { findTextLimitError } from '@/domain/capture/captureLimits';
 import { describeLimitError } from '@/domain/capture/captureMessages';
-import { isKeystrokeAfterMissedClear, isReturnKeystroke } from '@/domain/capture/inputEdits';
+import {
+  isKeystrokeAfterMissedClear,
+  isPasteInsertion,
+  isReturnKeystroke,
+} from '@/domain/capture/inputEdits';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { captureIdValue } from '@/repositories/captureIds';
 import { captureTextValue } from '@/repositories/captureText';
@@ -21,6 +25,8 @@ interface CaptureText {
   /** Stores what the input reports, unless the change is a Return keystroke or exceeds the text limit. */
   applyInputChange: (inputText: string) => 'changed' | 'return' | 'refused';
   clearSubmittedText: () => void;
+  /** True if any of the text was pasted or shared. */
+  hasPastedText: () => boolean;
 }
 
 /** The stored draft, kept consistent with a native input whose state can be newer than JavaScript's. */
@@ -31,6 +37,16 @@ export function useCaptureText(): CaptureText {
   const showToast = useShowToast();
   const submittedTextRef = useRef('');
   const lastEventAtRef = useRef(0);
+  const pasteRef = useRef({ previousText: '', hasPaste: false });
+
+  // It compares stored texts, because a share does not pass through the input.
+  useLayoutEffect(() => {
+    const { previousText, hasPaste } = pasteRef.current;
+    pasteRef.current = {
+      previousText: text,
+      hasPaste: text !== '' && (hasPaste || isPasteInsertion(previousText, text)),
+    };
+  }, [text]);
 
   // A layout effect, so that the id is in the same save as the first text.
   useLayoutEffect(() => {
@@ -66,5 +82,12 @@ export function useCaptureText(): CaptureText {
     localValues.setValue(captureIdValue, null);
   }
 
-  return { text, getText, setText, applyInputChange, clearSubmittedText };
+  return {
+    text,
+    getText,
+    setText,
+    applyInputChange,
+    clearSubmittedText,
+    hasPastedText: () => pasteRef.current.hasPaste,
+  };
 }

@@ -12,7 +12,7 @@ import {
   type CaptureLimitError,
 } from './captureLimits';
 import { getDraftDate } from './draftSchedule';
-import type { Capture, ParsedTaskDraft } from './parseCapture';
+import type { ParsedTaskDraft } from './parseCapture';
 
 /** More names than this overflow a toast. */
 const MAX_NAMED_LIST_COUNT = 3;
@@ -96,7 +96,7 @@ export function describeOverflow(
 /** Null for one typed task added to the list of `viewedDate`, because its new row is the confirmation. */
 export function describeAddedTasks(
   tasks: readonly AddedTask[],
-  { drafts, isList }: Pick<Capture, 'drafts' | 'isList'>,
+  { drafts, isPaste }: { drafts: readonly ParsedTaskDraft[]; isPaste: boolean },
   viewedDate: LocalDate | null,
   today: LocalDate,
 ): string | null {
@@ -107,7 +107,7 @@ export function describeAddedTasks(
   const refusedCount = listedTasks.filter((task) => task.isStarRefused).length;
   const dates = listedTasks.map((task) => task.date);
   const lists = dates.every((date) => date === viewedDate) ? '' : describeLists(dates, today);
-  if (!isList && lists === '' && refusedCount === 0 && unlistedCount === 0) return null;
+  if (!isPaste && lists === '' && refusedCount === 0 && unlistedCount === 0) return null;
 
   const unstarredText = listedTasks.length === 1 ? ' without a star' : `, ${refusedCount} without a star`;
   return [

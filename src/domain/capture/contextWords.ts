@@ -28,7 +28,7 @@ export const TASK_VERBS =
 /** With a weekday they form a name. */
 export const DAY_NAME_PREFIXES =
   toSet(`black good casual cyber easter palm ash shrove maundy holy first second third
-  fourth taco meatless giving super bowl ruby freaky fat throwback tgi mothering remembrance pancake business`);
+  fourth taco meatless giving super bowl ruby freaky fat throwback tgi mothering remembrance pancake business blue manic bloody`);
 
 /** The day after one of these is the task's subject, as in "Plan next week". */
 export const PLANNING_VERBS = toSet('plan review organise organize prepare prep schedule');
@@ -62,7 +62,7 @@ export const TIME_ZONES = toSet(
 
 /** In such a request "for Friday" says when. In "Prepare slides for Friday" it does not. */
 export const SCHEDULING_REQUEST =
-  /\b(?:remind|alarm|alert|notif|(?:to|on|in|into) (?:my |the )?(?:calend[ae]r|diary|schedule|agenda)|(?:appointment|meeting|event)(?: with(?: \S+){1,3})? for)|^(?:\S+ ){0,4}(?:add|set(?! up)|mark|put|create|schedule|scheduled) /i;
+  /\b(?:remind|alarm|alert|notif|repeats? (?:daily|weekly|monthly|every)|(?:to|on|in|into) (?:my |the )?(?:calend[ae]r|diary|schedule|agenda)|(?:appointment|meeting|event)(?: with(?: \S+){1,3})? for)|^(?:\S+ ){0,4}(?:add|set(?! up)|mark|put|create|schedule|scheduled) /i;
 
 /** In such a request "to Friday" says when. In "Move the dentist to Friday" the move is the task. */
 export const ADD_REQUEST = /^(?:please )?(?:add|set) (?!.* from )/i;
@@ -70,6 +70,17 @@ export const ADD_REQUEST = /^(?:please )?(?:add|set) (?!.* from )/i;
 /** Such a task is done before the time that follows "for", as in "Book a table for Friday at 8". */
 export const PREPARATION =
   /^(?:prep|prepare|pack|buy|print|order|revise|study|finish|(?:book|reserve) (?:a )?(?:table|taxi|cab|room|tickets?))\b/i;
+
+/** The capitalised words of such a task are a work's name, as in "Watch Edge of Tomorrow". */
+export const MEDIA_TASK = /^(?:(?:re)?watch|(?:re)?read|listen to|stream|rent|subscribe to) /i;
+/** Before "Today" they name a publication. */
+export const PUBLICATION_PREFIXES = toSet('usa psychology india history physics christianity');
+
+/** In such a task "at 12" is a price. */
+export const SALE_TASK = /^(?:sell|price|bid) /i;
+
+/** The number after "for" and one of these is an hour, as in "alarm for 7 tomorrow morning". */
+export const SCHEDULED_NOUNS = toSet('alarm reminder alert meeting appointment');
 
 export const MORNING_TASK = /\b(?:breakfast|brunch|lunch|wake|sunrise|morning|stand-?up)\b/i;
 export const EVENING_TASK =

@@ -4,9 +4,10 @@ import { MAX_LABEL_LENGTH } from '@/contracts/records/task';
 import { truncateText } from '@/domain/text/truncateText';
 
 import { listDescendants, type ListItem } from './groupLines';
-import { findHeadingDay, listHeadingRoles, rankHeadingRoles, type HeadingRole } from './headingRoles';
+import { listHeadingRoles, rankHeadingRoles, resolveHeadingDay } from './headingRoles';
 import type { Capture, CaptureHeading, ParsedTaskDraft } from './parseCapture';
 import type { LineParser } from './parseLine';
+import type { CaptureOptions } from './shorthand';
 
 const FINAL_COLON = /(\S) ?[:：]$/;
 
@@ -40,11 +41,11 @@ function canHoldSteps(item: ListItem): boolean {
   );
 }
 
-/** Turns an outline into drafts. `chosenRoles` holds the user's choices, by heading id. */
+/** Turns an outline into drafts. */
 export function createDrafts(
   rootItems: readonly ListItem[],
   parseLine: LineParser,
-  chosenRoles: Readonly<Record<string, HeadingRole>>,
+  { today, headingRoles: chosenRoles = {} }: CaptureOptions,
 ): Drafts {
   const capture: Drafts = { drafts: [], draftParts: [], headings: [] };
 
@@ -84,7 +85,7 @@ export function createDrafts(
 
   function addSection(item: ListItem, values: HeadingValues): void {
     const text = getItemText(item);
-    const day = findHeadingDay(text, parseLine);
+    const day = resolveHeadingDay(text, parseLine, today);
     const context = { text, day, canHoldSteps: canHoldSteps(item) };
     // Only a task can keep the heading's own notes and check.
     const roles = listHeadingRoles(context).filter(

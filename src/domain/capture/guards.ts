@@ -6,11 +6,15 @@ import {
   DETERMINERS,
   LENGTH_PREFIXES,
   LENGTH_SUFFIXES,
+  MEDIA_TASK,
   NUMBERED_NOUNS,
   OBJECT_VERBS,
   ON_VERBS,
   PLANNING_VERBS,
   PREPARATION,
+  PUBLICATION_PREFIXES,
+  SALE_TASK,
+  SCHEDULED_NOUNS,
   SCHEDULING_REQUEST,
   TASK_VERBS,
   TIME_ZONES,
@@ -36,7 +40,9 @@ export interface GuardInput extends PhraseContext {
 const UPPER_CASE_UNIT_LETTER = /\d ?[HM](?![A-Za-z])/;
 const VERSE_REFERENCE = /\b(?:read|study|memori[sz]e|bible|verse|mix|video|lap|mile)\b/i;
 const LOWER_CASE_LETTER = /[a-z]/;
-const POSSESSIVE = /['’]s$/i;
+/** Unlike weekdays and months, these have a capital only in a name or in Title Case. */
+const CAPITALIZED_COMMON_WORD =
+  /\b(?:To(?:day|night|morrow)|Minutes|Hours|Days|First|Fourth|Fifth|Midnight|Noon)\b/;
 /** In "Lose 5 kg in 2 months" the offset is a target. */
 const GOAL = /^(?:lose|gain|save|learn|reach) .* in /i;
 const QUESTION = /^(?:is|was|are) .*\?$/i;
@@ -56,7 +62,7 @@ function isDetachable({ previousWord, matchesLine, isLeading, adjacentKinds }: G
   );
   if (previousWord === 'for' && hasDayAndTime) return !matchesLine(PREPARATION);
   if (previousWord === 'to') return matchesLine(ADD_REQUEST);
-  if (previousWord === 'for' || previousWord === 'of') return isLeading || matchesLine(SCHEDULING_REQUEST);
+  if (['for', 'of', 'starting'].includes(previousWord)) return isLeading || matchesLine(SCHEDULING_REQUEST);
   return previousWord === 'on' || previousWord === 'at' || !DANGLING_WORDS.has(previousWord);
 }
 
@@ -102,11 +108,14 @@ function judgeContextualDay(input: GuardInput, hasPreposition: boolean): Verdict
 
 function judgeDay(input: GuardInput): Verdict {
   const { phrase, previousWord, secondPreviousWord, isComplete, isInSeries, matchesLine } = input;
-  if (POSSESSIVE.test(input.text) || DETERMINERS.has(previousWord)) {
+  if (phrase.isPossessive || DETERMINERS.has(previousWord)) {
     // "Remind me about tomorrow’s meeting at 10" is tomorrow, and "Plan tomorrow’s lesson at 3" is not.
     const isEventDay =
       phrase.clarity !== 'ambiguous' && phrase.clarity !== 'suggested' && matchesLine(SCHEDULING_REQUEST);
-    return isEventDay ? toVerdict(input.hasTime) : 'text';
+    const isSubject =
+      phrase.isPossessive === true &&
+      /^(?:me|reminder) (?:about|of|for)$/.test(`${secondPreviousWord} ${previousWord}`);
+    return isEventDay ? toVerdict(input.hasTime || isSubject) : 'text';
   }
   if (isOrdinaryWord(input)) return 'text';
   const hasByParticle = previousWord === 'by' && !isDeadline(input);
@@ -141,14 +150,17 @@ function judgeRecurrence(input: GuardInput): Verdict {
 function judgeTime(input: GuardInput): Verdict {
   const { phrase, text, previousWord, nextWord, isComplete, isLeading, matchesLine } = input;
   const isTimetableEntry = isLeading && text.includes(':');
-  const isAnchored = isTimetableEntry || (isNextToDay(input) && (isComplete || isLeading));
+  const endsClause = isComplete || (/^at /i.test(text) && TASK_VERBS.has(nextWord));
+  const isAnchored = isTimetableEntry || (isNextToDay(input) && (endsClause || isLeading));
   if (phrase.clarity !== 'explicit') {
     if (
       NUMBERED_NOUNS.has(previousWord) ||
       (!isComplete && !isAnchored && !(isLeading && /^at /i.test(text)))
     )
       return 'text';
-    if (phrase.clarity === 'suggested') return 'plausible';
+    if (phrase.clarity === 'suggested')
+      return toVerdict(isAnchored && previousWord === 'for' && SCHEDULED_NOUNS.has(input.secondPreviousWord));
+    if (!isAnchored && matchesLine(SALE_TASK)) return 'plausible';
     // Alone, "3:16" and "12.30" are rarely times.
     if (phrase.clarity === 'ambiguous' && !isAnchored)
       return /^\d\d?(?:\.|:\d[^05])/.test(text) ? 'text' : 'plausible';
@@ -182,9 +194,15 @@ function judgeDuration({
   return toVerdict(isComplete || (isLeading && phrase.clarity !== 'ambiguous'));
 }
 
+function isInName({ text, previousWord, matchesLine }: GuardInput): boolean {
+  if (text === 'Today' && PUBLICATION_PREFIXES.has(previousWord)) return true;
+  return CAPITALIZED_COMMON_WORD.test(text) && matchesLine(MEDIA_TASK);
+}
+
 /** Decides from the words around a phrase whether it means what its form says. */
 export function judgePhrase(input: GuardInput): Verdict {
   const { phrase, previousWord, nextWord, isLeading } = input;
+  if (phrase.kind !== 'label' && isInName(input)) return 'plausible';
   switch (phrase.kind) {
     case 'day':
     case 'deadline':

@@ -1,5 +1,6 @@
 import { MAX_LABEL_LENGTH } from '@/contracts/records/task';
 import type { LocalDate } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
 
 import type { ListItem } from './groupLines';
 import type { LineParser } from './parseLine';
@@ -16,6 +17,9 @@ const POSSIBLE_DAY =
 /** In a task, "for tomorrow" and "tomorrow's" name no day. In a heading they do. */
 const FOR_BEFORE_DAY = /\bfor (?=tomorrow\b|[a-z]{2,6}day\b)/i;
 const POSSESSIVE_DAY = /^(tomorrow|[a-z]{2,6}day)['’]s (.+)/i;
+/** A heading with one of these names its week or date itself. */
+const EXPLICIT_WEEK = /\d|\b(?:next|week|days|(?:up)?coming|of)\b/i;
+const DAYS_PER_WEEK = 7;
 const LATER_NAME = /^later$/i;
 const ACTION_VERBS = new Set(
   `apply arrange ask book bring build buy call cancel check clean collect cook do draft email finish fix get make
@@ -33,7 +37,7 @@ export interface HeadingDay {
 }
 
 /** The day that `text` names, unless it also has a clock time or other shorthand. */
-export function findHeadingDay(text: string, parseLine: LineParser): HeadingDay | undefined {
+function findHeadingDay(text: string, parseLine: LineParser): HeadingDay | undefined {
   if (LATER_NAME.test(text)) return { date: null, remainder: '' };
   const dayText = text.replace(FOR_BEFORE_DAY, '').replace(POSSESSIVE_DAY, '$2 $1');
   // "Fri" and "15/01" are certain only after "on".
@@ -49,6 +53,17 @@ export function findHeadingDay(text: string, parseLine: LineParser): HeadingDay 
     return { date, remainder };
   }
   return undefined;
+}
+
+/** Above a list, the name of today's weekday means today. In a line it means the next such day. */
+export function resolveHeadingDay(
+  text: string,
+  parseLine: LineParser,
+  today: LocalDate,
+): HeadingDay | undefined {
+  const day = findHeadingDay(text, parseLine);
+  const isTodaysWeekday = day?.date === addDaysToDate(today, DAYS_PER_WEEK) && !EXPLICIT_WEEK.test(text);
+  return isTodaysWeekday ? { ...day, date: today } : day;
 }
 
 export function isDayName(text: string, parseLine: LineParser): boolean {

@@ -7,7 +7,7 @@ export interface Candidate extends Phrase {
   isSure: boolean;
 }
 
-const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from', 'to']);
+const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from', 'to', 'starting']);
 /** In "Turn the heating on tomorrow" the title keeps "on". */
 const PARTICLE_VERB = /\b(?:turn|switch|put|try|log|sign|move|carry)\b/i;
 const DEADLINE_PREFIX = /(?:is )?(?:due:? (?:on |by )?|deadline:? |by )$/i;
@@ -30,7 +30,7 @@ function getStartWithPreposition({ phrase, previousWord, text, matchesLine }: Gu
     !/^\d.*[a-z]{3}/i.test(text);
   const hasPreposition =
     PREPOSITIONS.has(previousWord) &&
-    !/['’]s$/.test(text) &&
+    !phrase.isPossessive &&
     !isParticle &&
     phrase.kind !== 'label' &&
     phrase.kind !== 'star';

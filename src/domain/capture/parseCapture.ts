@@ -51,7 +51,7 @@ export function parseCapture(text: string, options: CaptureOptions): Capture {
   const parseLine = createLineParser(options);
   const listLines = parseListLines(removeChatHeaders(lines, options.today));
   const items = groupLines(listLines, (heading) => isDayName(heading, parseLine));
-  const { drafts, draftParts, headings } = createDrafts(items, parseLine, options.headingRoles ?? {});
+  const { drafts, draftParts, headings } = createDrafts(items, parseLine, options);
   const isList = drafts.length > 1 || headings.length > 0 || drafts[0]?.notes !== undefined;
   return { drafts: fitAgenda(drafts), draftParts, headings, isList };
 }

@@ -66,13 +66,13 @@ function addSchedule(
     collector.addCandidate(recurrence, [anchoredRepeat && { recurrence: anchoredRepeat }]);
   const dayPartSource = hasDay && day.dayPart ? day : hasRecurrence ? recurrence : undefined;
   const dayPart = dayPartSource?.dayPart;
+  const date = fields.date ?? headingDate;
+  const context = { line, date, dayPart, recurrence: fields.recurrence, isDone, previousTime };
 
   if (time?.fields) {
     // A time whose day is still open would land on the wrong one.
     const namedDay = day ?? (recurrence?.clarity === 'suggested' ? recurrence : undefined);
     const isDayOpen = namedDay !== undefined && !hasDay && !hasRecurrence && !collector.isLiteral(namedDay);
-    const date = fields.date ?? headingDate;
-    const context = { line, date, dayPart, recurrence: fields.recurrence, isDone, previousTime };
     collector.addCandidate(
       time,
       resolveTime(time, context, options),
@@ -80,8 +80,10 @@ function addSchedule(
     );
   } else if (dayPartSource && dayPart) {
     const startTime = getDayPartTime(dayPart, options);
-    const isOver = fields.date === options.today && hasTimePassed(startTime, options);
-    if (!isOver) collector.addImpliedTime(dayPartSource, { startTime }, dayPart !== 'night');
+    if (fields.date === options.today && hasTimePassed(startTime, options)) return;
+    const impliedTime = { ...dayPartSource, fields: { startTime } };
+    const [timeFields = {}] = resolveTime(impliedTime, context, options);
+    collector.addImpliedTime(dayPartSource, timeFields, dayPart !== 'night');
   }
 }
 

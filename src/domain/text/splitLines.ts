@@ -28,6 +28,11 @@ export function splitLines(text: string): SourceLine[] {
   return lines;
 }
 
+/** Includes blank lines. */
+export function countLines(text: string): number {
+  return text === '' ? 0 : text.split(LINE_ENDING).length;
+}
+
 /** The visible words of `text`, separated by single spaces. */
 export function toSingleLine(text: string): string {
   return splitLines(text)

@@ -33,7 +33,8 @@ function resolveWrittenDate(
   year: string | undefined,
   today: LocalDate,
 ): LocalDate | undefined {
-  return resolveDate([day, month, year].filter(Boolean).join(' '), today);
+  // The abbreviation also resolves a misspelt month.
+  return resolveDate([day, month.slice(0, 3), year].filter(Boolean).join(' '), today);
 }
 
 function parseNumericDate(
@@ -56,7 +57,7 @@ function parseNumericDate(
 export const DATE_RULES: Rule[] = [
   createRule(
     `${WEEKDAY_START}|the|\\d|${ORDINAL_START}`,
-    `${WEEKDAY_PREFIX}(?:the )?(${DAY})${LAST_DAY}(?:\\.? | of |-)?(${MONTH})${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}`,
+    `${WEEKDAY_PREFIX}(?:the )?(${DAY})(?: (?:st|nd|rd|th))?${LAST_DAY}(?:\\.? | of |-)?(${MONTH})${YEAR_SUFFIX}${WEEKDAY_SUFFIX}${DAY_PART_SUFFIX}`,
     ([, leadingWeekday, day = '', lastDay, month = '', year, weekday, dayPart], { today }) =>
       toDateValue(
         resolveWrittenDate(day, month, year, today),
@@ -86,6 +87,9 @@ export const DATE_RULES: Rule[] = [
   ),
   createRule('\\d', '(\\d\\d?)\\.(0[1-9]|1[0-2])\\.(?= )', ([, day, month], { today }) =>
     toDayValue(resolveDate(`${day}/${month}`, today, 'dayFirst'), 'ambiguous'),
+  ),
+  createRule('next', `next month,? on the (${ORDINAL})`, ([, ordinal = ''], { today }) =>
+    toDayValue(resolveDayOfMonth(ordinal, addMonthsToDate(getMonthStart(today), 1)), 'contextual'),
   ),
   createRule(
     `${WEEKDAY_START}|the|\\d`,

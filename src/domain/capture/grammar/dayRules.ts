@@ -78,9 +78,14 @@ export const DAY_RULES: Rule[] = [
     ([, dayPart = 'night'], { today }) => toDayValue(today, 'explicit', dayPart),
   ),
   createRule(
-    `today|${TOMORROW}|${FULL_WEEKDAY}`,
-    `(today|${TOMORROW}|${FULL_WEEKDAY})['’]s`,
-    ([, name = ''], { today }) => toDayValue(resolveDayName(name, today), 'contextual'),
+    `(?:today|tonight|${TOMORROW})s?|${FULL_WEEKDAY}`,
+    `(today|tonight|${TOMORROW})['’]?s|(${FULL_WEEKDAY})['’]s`,
+    ([, relativeName, name = relativeName ?? ''], { today }) => ({
+      ...(name === 'tonight'
+        ? toDayValue(today, 'contextual', 'night')
+        : toDayValue(resolveDayName(name, today), 'contextual')),
+      isPossessive: true,
+    }),
   ),
   createRule('some|someday', 'some ?day', () => ({
     kind: 'day',

@@ -132,6 +132,7 @@ export const RECURRENCE_RULES: Rule[] = [
     ([, interval, period = '', list, dayPart]) =>
       toValue(getPeriodRecurrence(period, parseInterval(interval), list), 'explicit', dayPart),
   ),
+  createRule('annual', 'annual(?= (?:reminder|alarm|alert)\\b)', () => toValue(YEARLY, 'contextual')),
   createRule(EVERY, `${EVERY} (${DAY_PART})`, ([, dayPart]) => toValue(DAILY, 'explicit', dayPart)),
   createRule(EVERY, `${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () =>
     toValue(YEARLY, 'explicit'),
@@ -146,8 +147,8 @@ export const RECURRENCE_RULES: Rule[] = [
       toValue(getPeriodRecurrence(period, 1, list), 'contextual'),
   ),
   createRule(
-    `${FULL_WEEKDAY}s`,
-    `(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`,
+    `all|${FULL_WEEKDAY}s`,
+    `(?:all )?(${FULL_WEEKDAY}s${NEXT_WEEKDAY}{0,6})${DAY_PART_SUFFIX}`,
     ([, list = '', dayPart]) => toWeekdaysValue(list, 1, 'contextual', dayPart),
   ),
   createRule(`${WEEKDAY}s?`, `(${WEEKDAY_LIST}) (${DAY_PART})s`, ([, list = '', dayPart]) =>

@@ -16,6 +16,8 @@ export interface PhraseValue {
   /** The second reading, which is offered as a suggestion. */
   alternative?: ShorthandFields;
   dayPart?: DayPart;
+  /** As in "tomorrow’s", with or without the apostrophe. */
+  isPossessive?: boolean;
   /** `fields.startTime` is the default reading of a time that could also be 12 hours later or earlier. */
   isMeridiemOpen?: boolean;
   /** `fields.startTime` counts from now, as in "in 30 min", so the list's day does not apply. */

@@ -4,7 +4,7 @@ import { GRID_MINUTES } from '@/domain/scheduling/grid';
 import { isLongTask } from '@/domain/tasks/taskLength';
 
 import { createRule, type Clarity, type PhraseValue, type Rule } from './rule';
-import { DAY_PART, NUMBER_WORD, parseCount, toDayPart } from './vocabulary';
+import { DAY_PART, NUMBER_WORD, parseCount, toDayPart, TOMORROW, WEEKDAY } from './vocabulary';
 
 export const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** A longer range is more likely a misread one. */
@@ -141,10 +141,19 @@ export const RANGE_RULE: Rule = createRule(
 );
 
 export const TIME_RULES: Rule[] = [
+  createRule('at', 'at ([01]\\d|2[0-3])([0-5]\\d) ?(?:hrs|hours)', ([, hour, minute]) =>
+    parseTime(['', 'at', `${hour}h${minute}`]),
+  ),
   createRule('at', 'at ([01]?\\d|2[0-3])h', ([, hour]) => parseTime(['', 'at', `${hour}h00`])),
   createRule(
     `at|around|@|${CLOCK_START}`,
     `((?:at (?:about |around )?|around |@ ?))?(${CLOCK})${DAY_PART_SUFFIX}(?: sharp|-?ish)?`,
     parseTime,
+  ),
+  // The number of "for 7 tomorrow morning" can also be a count of people.
+  createRule(
+    `\\d|${NUMBER_WORD}`,
+    `(?:[1-9]|1[0-2]|${NUMBER_WORD})(?= (?:on )?(?:this|${TOMORROW}|${WEEKDAY}) ${DAY_PART})`,
+    ([hour]) => ({ ...parseTime(['', 'at', hour])!, clarity: 'suggested' }),
   ),
 ];

@@ -1,14 +1,16 @@
 import type { DayPart } from './rule';
 
-const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+/** From Sunday on. Each also matches the misspellings in `FULL_WEEKDAY`. */
+const WEEKDAY_PREFIXES = [/^sun/, /^mon/, /^te?u/, /^we/, /^th/, /^f/, /^sat/];
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const UNIT_ORDINALS = 'first|second|third|fourth|fifth|sixth|seventh|eighth|ninth';
 
 // Sources of regular expressions. Only DAY_PART_SUFFIX has a capture.
-export const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const FULL_WEEKDAY =
+  '(?:mon|tues?|te?us|wed(?:nes|ens|ns|es)|wen(?:d?e?s)|thur?s|thur|thrus|fri|fir|sat[ue]r|sun)day';
 export const WEEKDAY = `(?:${FULL_WEEKDAY}|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)`;
 export const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember|t)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+  '(?:jan(?:uary|urary)?|feb(?:r?uary|rary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember|t)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 export const TOMORROW = '(?:tomm?orr?ow|tmrw?|tmw)';
 export const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
 export const COUNT = `(?:\\d{1,3}|${NUMBER_WORD})`;
@@ -18,7 +20,7 @@ export const DAY_PART_SUFFIX = `(?: (?:in the |at |early |late )?(${DAY_PART}))?
 
 /** 0 is Sunday. `name` is in lower case. */
 export function parseWeekday(name: string): number {
-  return WEEKDAY_PREFIXES.indexOf(name.slice(0, 3));
+  return WEEKDAY_PREFIXES.findIndex((prefix) => prefix.test(name));
 }
 
 /** `text` matches `COUNT`, or is an article, which counts as 1. */
