@@ -127,10 +127,10 @@ describe('typing', () => {
 describe('shorthand', () => {
   test('a tap on a chip turns it back into text', async () => {
     await openBrainstorm();
-    await typeText('Read USA Today 20m');
+    await typeText('Proofread Cats Today 20m');
     await pressControl('Today, Tue 12 Jan. Keep as text');
     await pressControl('Add task');
-    expect(listRowTitles()).toEqual(['Read USA Today']);
+    expect(listRowTitles()).toEqual(['Proofread Cats Today']);
     expect(screen.getByText('1 task · 20 min')).toBeVisible();
   });
 
