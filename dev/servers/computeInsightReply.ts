@@ -1,7 +1,6 @@
 import { insightRequestSchema, type InsightFigures } from '@/contracts/insightProtocol';
 import { formatDuration, formatLocalTime } from '@/domain/dates/formatting';
 import { toLocalTime } from '@/domain/dates/wallClock';
-import { getPeakIndex } from '@/domain/statistics/chartValues';
 
 const dataSchema = insightRequestSchema.omit({ periodStart: true });
 
@@ -23,7 +22,7 @@ function getTitleNoun({
 
 export function computeInsightReply(data: unknown): object {
   const { period, figures, is24HourClock } = dataSchema.parse(data);
-  const peakHour = getPeakIndex(figures.focusMinutesByHour);
+  const peakHour = figures.focusMinutesByHour.indexOf(Math.max(...figures.focusMinutesByHour));
   const peakTime = formatLocalTime(toLocalTime(peakHour * 60), is24HourClock);
   const overrunMinutes = figures.actualMin - figures.estimatedMinutes;
   const suggestion =

@@ -30,6 +30,8 @@ function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
     .map((task) => ({
       taskId: task.id,
       title: task.title,
+      icon: task.icon,
+      color: task.color,
       estimatedMinutes: getEstimateMinutes(task),
       actualMin: sumBy(records.listByIndex(focusSessionsByTask, task.id), ({ actualMin }) => actualMin),
     }))

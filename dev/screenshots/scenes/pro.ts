@@ -93,6 +93,7 @@ export const scenes: Scene[] = [
     isMain: true,
     prepare: (page) => page.getByText('Unlock details').waitFor(),
   },
+  { name: 'insights-free-empty', link: 'insights' },
   {
     name: 'insights-expired',
     account: 'free',

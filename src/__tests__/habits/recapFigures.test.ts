@@ -21,3 +21,7 @@ test('a single habit shows its best weekday instead of perfect days', () => {
 test('a month without a perfect day shows its best weekday instead of a zero', () => {
   expect(listFigures('x--', '-x-', '-x-')[2]).toBe('Sat best day');
 });
+
+test('equal weekdays have no best day', () => {
+  expect(listFigures('xxx-')[2]).toBe('4 days in all');
+});

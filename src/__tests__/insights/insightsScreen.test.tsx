@@ -21,6 +21,10 @@ function seedHistory(context) {
   seedSession(context, '2026-12-29T09:00', 100);
   seedSession(context, '2027-01-05T09:30', 90, { taskId, title: 'Write essay', blockedAttempts: 3 });
   seedSession(context, '2027-01-10T23:00', 45);
+}
+
+function seedHistoryWithThisWeek(context) {
+  seedHistory(context);
   seedSession(context, '2027-01-11T14:00', 20);
 }
 
@@ -45,7 +49,27 @@ function registerFailingInsightFunction({ backend }, code) {
 }
 
 describe('with Pro', () => {
-  test('Week opens on the latest week that has a title', async () => {
+  test('Week opens on this week once it has a session', async () => {
+    await renderInsights({ seed: seedHistoryWithThisWeek });
+    expect(screen.getByText('week 2027-01-11 had 20 minutes')).toBeOnTheScreen();
+  });
+
+  test('a chart names its best day', async () => {
+    await renderInsights();
+    expect(screen.getByText('Best day: Tuesday, 1h 30m')).toBeOnTheScreen();
+  });
+
+  test('equal days have no best day', async () => {
+    await renderInsights({
+      seed(context) {
+        seedSession(context, '2027-01-05T09:00', 25);
+        seedSession(context, '2027-01-06T09:00', 25);
+      },
+    });
+    expect(screen.getByText('2 days reached 25 min')).toBeOnTheScreen();
+  });
+
+  test('Week opens on last week while this week has no session', async () => {
     await renderInsights();
     expect(screen.getByText('4 – 10 January')).toBeOnTheScreen();
     expect(screen.getByText('Steady Tide')).toBeOnTheScreen();
@@ -110,7 +134,7 @@ describe('with Pro', () => {
   });
 
   test('opening an earlier day generates its missing insight', async () => {
-    await renderInsights();
+    await renderInsights({ seed: seedHistoryWithThisWeek });
     await pressControl('Day');
     await pressControl('Previous day');
     expect(screen.getByText('day 2027-01-11 had 20 minutes')).toBeOnTheScreen();
@@ -214,11 +238,18 @@ describe('after Pro expires', () => {
 
 describe.each(['guest', 'free'])('a %s user', (account) => {
   test('sees the totals of the last 7 days', async () => {
-    await renderInsights({ account });
+    await renderInsights({ account, seed: seedHistoryWithThisWeek });
     expect(screen.getByText('1h 5m')).toBeOnTheScreen();
   });
 
-  test('sees no chart', async () => {
+  test('sees the total of each of those days, and of no earlier day', async () => {
+    await renderInsights({ account, seed: seedHistoryWithThisWeek });
+    expect(screen.getByText('2 of 7 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sunday, 45 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tuesday, 0 minutes')).toBeOnTheScreen();
+  });
+
+  test('sees no chart by hour', async () => {
     await renderInsights({ account });
     expect(screen.queryByText('Focus by hour')).toBeNull();
   });

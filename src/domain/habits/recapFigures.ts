@@ -1,5 +1,6 @@
 import { addDaysToDate } from '../dates/calendarDates';
 import { formatDate } from '../dates/formatting';
+import { getPeakIndex } from '../statistics/chartValues';
 import { DAYS_PER_WEEK } from './monthBoard';
 import type { MonthRecap } from './MonthRecap';
 import { sumRecapTotals } from './recapTotals';
@@ -9,8 +10,8 @@ export interface RecapFigure {
   label: string;
 }
 
-/** The weekday with the most checks in the first `dayCount` days, such as "Fri". */
-function getBestWeekday({ monthStart, habits }: MonthRecap, dayCount: number): string {
+/** The weekday with the most checks in the first `dayCount` days, such as "Fri". Null for a tie. */
+function getBestWeekday({ monthStart, habits }: MonthRecap, dayCount: number): string | null {
   const checkedDayIndexes = habits.flatMap(({ dayStates }) =>
     dayStates.slice(0, dayCount).flatMap((state, index) => (state === 'checked' ? index : [])),
   );
@@ -19,12 +20,20 @@ function getBestWeekday({ monthStart, habits }: MonthRecap, dayCount: number): s
     { length: DAYS_PER_WEEK },
     (_, offset) => checkedDayIndexes.filter((index) => index % DAYS_PER_WEEK === offset).length,
   );
-  const bestOffset = checkCounts.indexOf(Math.max(...checkCounts));
-  return formatDate(addDaysToDate(monthStart, bestOffset), 'EEE');
+  const bestOffset = getPeakIndex(checkCounts);
+  return bestOffset === null ? null : formatDate(addDaysToDate(monthStart, bestOffset), 'EEE');
+}
+
+/** The best weekday, or the days since the month began if no weekday leads. The whole month decides which. */
+function getCalendarFigure(recap: MonthRecap, dayCount: number): RecapFigure {
+  if (getBestWeekday(recap, recap.elapsedDayCount) === null) {
+    return { value: String(dayCount), label: dayCount === 1 ? 'day in all' : 'days in all' };
+  }
+  return { value: getBestWeekday(recap, dayCount) ?? '–', label: 'best day' };
 }
 
 /**
- * The three figures of the first `dayCount` days. The best weekday replaces perfect days where those would
+ * The three figures of the first `dayCount` days. A calendar figure replaces perfect days where those would
  * repeat a single habit's ticks or show a zero.
  */
 export function listRecapFigures(recap: MonthRecap, dayCount: number): RecapFigure[] {
@@ -36,6 +45,6 @@ export function listRecapFigures(recap: MonthRecap, dayCount: number): RecapFigu
     { value: String(longestStreak), label: longestStreak === 1 ? 'day in a row' : 'days in a row' },
     hasPerfectDays
       ? { value: String(perfectDayCount), label: perfectDayCount === 1 ? 'perfect day' : 'perfect days' }
-      : { value: getBestWeekday(recap, dayCount), label: 'best day' },
+      : getCalendarFigure(recap, dayCount),
   ];
 }

@@ -1,9 +1,11 @@
 const FIRST_DAYTIME_HOUR = 6;
 const LAST_DAYTIME_HOUR = 21;
 
-/** The index of the first maximum. */
-export function getPeakIndex(values: readonly number[]): number {
-  return values.indexOf(Math.max(...values));
+/** The index of the maximum, or null if several values share it. */
+export function getPeakIndex(values: readonly number[]): number | null {
+  const maximum = Math.max(...values);
+  const index = values.indexOf(maximum);
+  return index === values.lastIndexOf(maximum) ? index : null;
 }
 
 /** The daytime hours, extended to every hour that has focus. */

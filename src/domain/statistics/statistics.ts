@@ -17,6 +17,8 @@ export interface FocusStatistics {
 export interface TaskTime {
   taskId: string;
   title: string;
+  icon?: string | null;
+  color?: string | null;
   estimatedMinutes: number;
   actualMin: number;
 }

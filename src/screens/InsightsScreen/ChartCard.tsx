@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
-import { getPeakIndex } from '@/domain/statistics/chartValues';
 import { formatCount } from '@/domain/text/formatCount';
 import { spacing } from '@/theme';
 
@@ -12,15 +11,23 @@ import { DurationBar } from './DurationBar';
 
 interface ChartCardProps {
   title: string;
-  /** Introduces the tallest bar: "Best hour". */
-  peakLabel: string;
+  /** What one bar stands for. */
+  unit: 'hour' | 'day';
   bars: readonly Bar[];
 }
 
+function describePeak(bars: readonly Bar[], maximumMinutes: number, unit: string): string {
+  const [peak, ...equalBars] = bars.filter(({ minutes }) => minutes === maximumMinutes);
+  const duration = formatDuration(maximumMinutes);
+  return peak && equalBars.length === 0
+    ? `Best ${unit}: ${peak.name}, ${duration}`
+    : `${formatCount(equalBars.length + 1, unit)} reached ${duration}`;
+}
+
 /** A bar chart with two text alternatives: a label for screen readers, and a list that replaces it. */
-export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElement {
+export function ChartCard({ title, unit, bars }: ChartCardProps): ReactElement {
   const [isListShown, setIsListShown] = useState(false);
-  const peak = bars[getPeakIndex(bars.map(({ minutes }) => minutes))]!;
+  const maximumMinutes = Math.max(...bars.map(({ minutes }) => minutes));
   const nonZeroBars = bars.filter(({ minutes }) => minutes > 0);
   const description = nonZeroBars
     .map(({ name, minutes }) => `${name}, ${formatCount(minutes, 'minute')}`)
@@ -33,7 +40,7 @@ export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElem
             {title}
           </Typography>
           <Typography variant="caption" tone="secondary">
-            {`${peakLabel}: ${peak.name}, ${formatDuration(peak.minutes)}`}
+            {describePeak(bars, maximumMinutes, unit)}
           </Typography>
         </View>
         <IconButton
@@ -45,7 +52,7 @@ export function ChartCard({ title, peakLabel, bars }: ChartCardProps): ReactElem
       </View>
       {isListShown ? (
         nonZeroBars.map(({ name, minutes }) => (
-          <DurationBar key={name} label={name} minutes={minutes} maximumMinutes={peak.minutes} />
+          <DurationBar key={name} label={name} minutes={minutes} maximumMinutes={maximumMinutes} />
         ))
       ) : (
         <View accessible role="img" accessibilityLabel={`${title}: ${description}`}>

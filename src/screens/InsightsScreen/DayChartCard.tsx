@@ -18,5 +18,5 @@ export function DayChartCard({ weekStart, focusMinutesByDay }: DayChartCardProps
     axisLabel: formatDate(date, 'EEE'),
     minutes: focusMinutesByDay[index] ?? 0,
   }));
-  return <ChartCard title="Focus by day" peakLabel="Best day" bars={bars} />;
+  return <ChartCard title="Focus by day" unit="day" bars={bars} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskBadge } from '@/components/tasks/TaskBadge';
 import { Card, Divider, Typography } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import { describeEstimateError } from '@/domain/statistics/formatting';
@@ -45,6 +46,7 @@ export function EstimateCard({ statistics }: { statistics: Statistics }): ReactE
             accessibilityLabel={`${task.title}: estimated ${estimated}, took ${actual}`}
             style={styles.task}
           >
+            <TaskBadge task={task} size={28} />
             <Typography variant="callout" numberOfLines={1} style={styles.taskTitle}>
               {task.title}
             </Typography>

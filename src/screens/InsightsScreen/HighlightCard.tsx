@@ -11,11 +11,19 @@ interface HighlightCardProps {
   icon: IconName;
   label: string;
   title?: string;
+  titleVariant?: 'title' | 'display';
   message: string;
   children?: ReactNode;
 }
 
-export function HighlightCard({ icon, label, title, message, children }: HighlightCardProps): ReactElement {
+export function HighlightCard({
+  icon,
+  label,
+  title,
+  titleVariant = 'title',
+  message,
+  children,
+}: HighlightCardProps): ReactElement {
   const { gradient, text } = useColors().highlight;
   return (
     <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
@@ -32,7 +40,7 @@ export function HighlightCard({ icon, label, title, message, children }: Highlig
         </Typography>
       </View>
       {title !== undefined && (
-        <Typography variant="title" role="heading" color={text}>
+        <Typography variant={titleVariant} role="heading" color={text}>
           {title}
         </Typography>
       )}

@@ -21,5 +21,5 @@ export function HourChartCard({
     axisLabel: hour % labelStep === 0 ? formatAxisHour(hour, is24HourClock) : undefined,
     minutes: focusMinutesByHour[hour] ?? 0,
   }));
-  return <ChartCard title="Focus by hour" peakLabel="Best hour" bars={bars} />;
+  return <ChartCard title="Focus by hour" unit="hour" bars={bars} />;
 }

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PeriodSwitcher, ScreenScrollView, SegmentedControl, TabHeader } from '@/components/ui';
-import { useTimeZone, useToday } from '@/context/TimeContext';
+import { useNow, useTimeZone, useToday } from '@/context/TimeContext';
 import {
   addPeriods,
   formatPeriodDates,
@@ -24,15 +24,26 @@ const UNIT_OPTIONS = [
   { value: 'week', label: 'Week' },
 ] as const;
 
-/** The latest week that has a title. Without one: last week if it is about to get one, else this week. */
-function useInitialWeek(): Period {
+function useHasSessions({ unit, start }: Period): boolean {
   const today = useToday();
   const timeZone = useTimeZone();
-  const lastWeek = useMemo(() => addPeriods(getPeriod('week', today), -1), [today]);
-  const { range } = useMemo(() => getComparedRanges(lastWeek, today, timeZone), [lastWeek, today, timeZone]);
-  const hasLastWeekSessions = (useStatistics(range)?.sessionCount ?? 0) > 0;
+  const { range } = useMemo(
+    () => getComparedRanges({ unit, start }, today, timeZone),
+    [unit, start, today, timeZone],
+  );
+  return (useStatistics(range, useNow())?.sessionCount ?? 0) > 0;
+}
+
+/** The later of this week and last week that has a session, else the latest week that has a title. */
+function useInitialWeek(): Period {
+  const today = useToday();
+  const thisWeek = getPeriod('week', today);
+  const lastWeek = addPeriods(thisWeek, -1);
+  const hasThisWeekSessions = useHasSessions(thisWeek);
+  const hasLastWeekSessions = useHasSessions(lastWeek);
   const titledWeekStart = useHistoryRecords((records) => findLatestTitledWeekStart(records, today));
-  return getPeriod('week', titledWeekStart ?? (hasLastWeekSessions ? lastWeek.start : today));
+  if (hasThisWeekSessions) return thisWeek;
+  return hasLastWeekSessions ? lastWeek : getPeriod('week', titledWeekStart ?? today);
 }
 
 export function ProInsights(): ReactElement {

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BenefitRow } from '@/components/pro/BenefitRow';
 import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary';
 import {
   Button,
@@ -21,6 +20,7 @@ import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
+import { BenefitRow } from './BenefitRow';
 import { PaywallIllustration } from './PaywallIllustration';
 import { PlanPicker } from './PlanPicker';
 import { getHeadline, listProBenefits } from './proBenefits';

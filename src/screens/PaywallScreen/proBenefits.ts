@@ -1,5 +1,6 @@
-import type { Benefit } from '@/components/pro/BenefitRow';
 import type { ProFeature } from '@/navigation/routes';
+
+import type { Benefit } from './BenefitRow';
 
 interface ProBenefit extends Benefit {
   feature: ProFeature;
