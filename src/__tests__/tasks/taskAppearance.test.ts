@@ -12,7 +12,7 @@ const TITLES_BY_ICON = {
   hammer: ['Fix dripping tap', 'Repair bike'],
   'code-slash': ['Fix login bug', 'Run the tests'],
   barbell: ['Gym', 'Run', 'Morning run', 'Go for a run', 'Run 5k', '10k run', 'Yoga class', 'GYM!'],
-  walk: ['Lunch walk', 'Hike with Jo'],
+  walk: ['Lunch walk', 'Hike with Jo', '10,000 steps'],
   paw: ['Walk the dog', 'Vet appointment'],
   car: ['School run', 'Pick up the kids', 'Driving lesson'],
   medkit: ['Book dentist', 'Ask Dr Lee about results', 'Eye exam', 'Take meds'],
@@ -23,6 +23,8 @@ const TITLES_BY_ICON = {
   airplane: ['Book flights', 'Renew passport'],
   leaf: ['Repot the basil', 'Water the plants'],
   'musical-notes': ['Piano lesson'],
+  water: ['Drink water', '8 glasses of water', 'Cold shower', 'Floss'],
+  'phone-portrait': ['No phone in bed', 'Put the phone away', 'Phone off by ten'],
   calendar: ['Book a table'],
 };
 

@@ -5,6 +5,12 @@ import type { TaskIcon } from './taskIcons';
  * "run", "book" or "post", matches only as the first word or in a phrase.
  */
 export const TITLE_KEYWORDS: readonly (readonly [TaskIcon, RegExp])[] = [
+  // A habit about the phone is no call.
+  [
+    'phone-portrait',
+    /\b(no (phones?|screens?|scrolling)|phone (away|off|down|free)|screen time|social media)\b/,
+  ],
+
   // A leading verb outranks its object: "Call the dentist" is a call.
   ['call', /^(call|ring|facetime|phone(?! (bill|case|charger|contract)))\b/],
   ['mail', /^(e-?mail|reply|respond|text(?! ?book)|message|write (to|back))\b/],
@@ -16,6 +22,7 @@ export const TITLE_KEYWORDS: readonly (readonly [TaskIcon, RegExp])[] = [
   // Phrases whose words have another meaning alone.
   ['car', /\b(school run|driving (lesson|test)|(pick up|drop off) (the )?(kids|children))\b/],
   ['cart', /\b(errands?|(grocery|food|supermarket) (run|shop))\b/],
+  ['walk', /\b\d[\d,]{3,} steps\b|\b\d+k steps\b/],
   ['paw', /\b(dog|cat|puppy|kitten|vet|litter)s?\b/],
   ['medkit', /\b((blood|eye) tests?|eye exam|check-?up|flu (jab|shot))\b/],
   ['home', /\b(spring clean(ing)?|(make|change) (the )?(bed|sheets))\b/],
@@ -52,6 +59,7 @@ export const TITLE_KEYWORDS: readonly (readonly [TaskIcon, RegExp])[] = [
   ['color-palette', /\b(design|drawing|sketch|paint|painting)\b|^draw\b(?! up)/],
   ['home', /\b(cleaning|laundry|dishes|dishwasher|washing|ironing|chores|bins?|recycling|trash|rubbish)\b/],
   ['leaf', /\b(garden|gardening|plants?|repot|lawn|weeding|meditate|meditation)\b/],
+  ['water', /^water$|\b(drink( more)? water|of water|hydrate|shower|bath|floss|teeth)\b/],
   ['cut', /\b(haircut|hairdresser|barber)s?\b/],
   ['film', /\b(cinema|movie|film)s?\b/],
   ['cafe', /\b(coffee|tea)\b|\b(break|rest)$/],

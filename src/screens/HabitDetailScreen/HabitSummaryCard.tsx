@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HabitBadge } from '@/components/habits/HabitBadge';
 import { Card, Icon, Typography } from '@/components/ui';
 import type { Habit } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
@@ -15,6 +16,7 @@ export function HabitSummaryCard({ habit }: { habit: Habit }): ReactElement {
   return (
     <Card style={[styles.card, { backgroundColor: base, borderColor: base }]}>
       <View style={styles.text}>
+        <HabitBadge habit={habit} size={40} />
         <Typography variant="title" role="heading" color={onBase}>
           {habit.name}
         </Typography>

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableArea, Typography } from '@/components/ui';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit, LocalDate } from '@/contracts/records';
 import { summarizeMonth } from '@/domain/habits/monthBoard';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -40,6 +41,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
       style={styles.row}
     >
       <View style={styles.labels}>
+        <Icon name={getTaskAppearance({ title: habit.name }).icon} size={14} color={tone.base} />
         <Typography variant="caption" numberOfLines={1} style={styles.name}>
           {name}
         </Typography>
@@ -53,7 +55,7 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs / 2, paddingBottom: spacing.xs },
-  labels: { flexDirection: 'row', gap: spacing.md },
+  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingBottom: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HabitBadge } from '@/components/habits/HabitBadge';
 import { CheckCircle, Icon, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Habit } from '@/contracts/records';
@@ -34,25 +35,30 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
         accessibilityLabel={streakText === null ? habit.name : `${habit.name}, ${streakText}`}
         accessibilityHint="Opens its calendar"
         onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
-        style={styles.text}
+        style={styles.details}
       >
-        <Typography variant="bodyStrong" numberOfLines={2}>
-          {habit.name}
-        </Typography>
-        {streak === null ? (
-          <View style={styles.streakSkeleton} />
-        ) : (
-          <View style={styles.streak}>
-            {streak > 0 && <Icon name={isChecked ? 'flame' : 'flame-outline'} size={13} color={tone.base} />}
-            <Typography variant="caption" tone="secondary">
-              {streakText}
-            </Typography>
-          </View>
-        )}
+        <HabitBadge habit={habit} size={40} />
+        <View style={styles.text}>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {habit.name}
+          </Typography>
+          {streak === null ? (
+            <View style={styles.streakSkeleton} />
+          ) : (
+            <View style={styles.streak}>
+              {streak > 0 && (
+                <Icon name={isChecked ? 'flame' : 'flame-outline'} size={13} color={tone.base} />
+              )}
+              <Typography variant="caption" tone="secondary">
+                {streakText}
+              </Typography>
+            </View>
+          )}
+        </View>
       </PressableArea>
       <CheckCircle
         accessibilityLabel={`${habit.name} today`}
-        size={40}
+        size={32}
         color={tone.base}
         isChecked={isChecked}
         onToggle={() => setHabitChecked(context, habit.id, today, !isChecked)}
@@ -63,6 +69,7 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
 
 const useStyles = createUseStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: spacing.sm },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   streakSkeleton: {

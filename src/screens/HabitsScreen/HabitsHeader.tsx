@@ -26,7 +26,7 @@ export function HabitsHeader({ habits, onAdd }: HabitsHeaderProps): ReactElement
     ) ?? 0;
   return (
     <TabHeader title="Habits" subtitle={formatProgress(checkedCount, habits.length)}>
-      <IconButton icon="add" variant="solid" accessibilityLabel="New habit" onPress={onAdd} />
+      <IconButton icon="add" accessibilityLabel="New habit" onPress={onAdd} />
     </TabHeader>
   );
 }

@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
-import { Button, Card, Chip, type IconName } from '@/components/ui';
+import { Button, Card, Chip } from '@/components/ui';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { spacing } from '@/theme';
 
-const SUGGESTIONS: { name: string; icon: IconName }[] = [
-  { name: 'Drink water', icon: 'water-outline' },
-  { name: 'Read 10 pages', icon: 'book-outline' },
-  { name: 'Stretch', icon: 'body-outline' },
-  { name: 'No phone in bed', icon: 'moon-outline' },
-];
+const SUGGESTED_NAMES = ['Drink water', 'Read 10 pages', 'Stretch', 'No phone in bed'];
 
 /** `onAdd` receives the name of the chosen suggestion, or an empty name. */
 export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): ReactElement {
@@ -23,8 +19,13 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
       >
         <Button label="Add a habit" icon="add" onPress={() => onAdd('')} />
         <View style={styles.suggestions}>
-          {SUGGESTIONS.map(({ name, icon }) => (
-            <Chip key={name} label={name} icon={icon} onPress={() => onAdd(name)} />
+          {SUGGESTED_NAMES.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              icon={getTaskAppearance({ title: name }).icon}
+              onPress={() => onAdd(name)}
+            />
           ))}
         </View>
       </EmptyRecordsState>

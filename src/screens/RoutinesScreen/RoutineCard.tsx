@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Icon, IconBadge, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
@@ -10,15 +10,15 @@ import { formatLastRun, formatStepTotals, formatTodayRun } from '@/domain/routin
 import { getRunDate } from '@/domain/routines/routineOccurrences';
 import { isRunComplete } from '@/domain/routines/routineRuns';
 import { isTimerOfRoutine } from '@/domain/routines/routineTimer';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useSettings } from '@/hooks/store/useSettings';
 import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { findRoutineRun } from '@/repositories/routines';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { getRoutineIcon } from './getRoutineIcon';
+import { StepPreview } from './StepPreview';
 
 interface RoutineCardProps {
   routine: Routine;
@@ -26,7 +26,6 @@ interface RoutineCardProps {
 }
 
 export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const formatTime = useFormatTime();
   const today = useToday();
@@ -52,7 +51,12 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
         style={styles.details}
       >
         <View style={styles.row}>
-          <IconBadge name={getRoutineIcon(startTime)} tone="routine" size={44} />
+          <IconBadge
+            name={isDone ? 'checkmark' : getRoutineIcon(startTime)}
+            tone="routine"
+            variant={isDone ? 'solid' : 'tinted'}
+            size={44}
+          />
           <View style={styles.text}>
             <Typography variant="heading" numberOfLines={2}>
               {name}
@@ -63,17 +67,7 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
           </View>
           <Icon name="chevron-forward" size={18} tone="secondary" />
         </View>
-        <View style={styles.bar}>
-          {steps.map((step) => (
-            <View
-              key={step.id}
-              style={[styles.segment, isDone && styles.doneSegment, { flex: step.minutes }]}
-            />
-          ))}
-        </View>
-        <Typography variant="caption" tone="secondary" numberOfLines={2}>
-          {steps.map((step) => step.title).join('  ›  ')}
-        </Typography>
+        <StepPreview steps={steps} />
       </PressableArea>
       <View style={styles.row}>
         <View accessible style={styles.text}>
@@ -108,18 +102,9 @@ export function RoutineCard({ routine, onStart }: RoutineCardProps): ReactElemen
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  details: { gap: spacing.sm },
+  details: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  bar: { flexDirection: 'row', gap: 3, overflow: 'hidden', paddingTop: spacing.xs },
-  segment: {
-    minWidth: 4,
-    height: 6,
-    borderRadius: radii.pill,
-    opacity: 0.3,
-    backgroundColor: colors.routine.base,
-  },
-  doneSegment: { opacity: 1 },
-}));
+});

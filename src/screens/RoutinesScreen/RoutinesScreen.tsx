@@ -47,7 +47,7 @@ export function RoutinesScreen(): ReactElement {
           todayRoutines.length > 0 ? `${doneCount} of ${todayRoutines.length} today` : 'One step at a time'
         }
       >
-        <IconButton icon="add" variant="solid" accessibilityLabel="New routine" onPress={openNewRoutine} />
+        <IconButton icon="add" accessibilityLabel="New routine" onPress={openNewRoutine} />
       </TabHeader>
       <ScreenScrollView>
         <SyncBanner />

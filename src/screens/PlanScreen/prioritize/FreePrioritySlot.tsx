@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Typography } from '@/components/ui';
+import { IconBadge, Typography } from '@/components/ui';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
@@ -9,8 +9,8 @@ export function FreePrioritySlot({ priorityCount }: { priorityCount: number }): 
   const styles = useStyles();
   return (
     <View style={styles.slot}>
-      <Icon name="star-outline" size={24} tone="priority" />
-      <Typography variant="caption" style={styles.text}>
+      <IconBadge name="star" tone="priority" size={32} />
+      <Typography variant="callout" tone="secondary" style={styles.text}>
         {priorityCount === 0 ? 'Star the task that matters most' : 'Star another, or stop here'}
       </Typography>
     </View>
@@ -26,10 +26,7 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.priority.base,
-    backgroundColor: colors.priority.tint,
+    backgroundColor: colors.surfaceTranslucent,
   },
   text: { flex: 1 },
 }));
