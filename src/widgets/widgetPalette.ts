@@ -13,13 +13,13 @@ export interface WidgetPalette {
   textSecondary: HexColor;
   accent: HexColor;
   onAccent: HexColor;
-  /** By habit colour key. */
-  habits: Record<string, HexColor>;
+  /** By the colour key of a task or habit. */
+  tones: Record<string, HexColor>;
 }
 
 export function getWidgetPalette(isDarkScheme: boolean): WidgetPalette {
   const colors = isDarkScheme ? darkColors : lightColors;
-  const habitEntries = PALETTE_COLORS.map((color) => [color, getHabitTone(color, isDarkScheme).base]);
+  const toneEntries = PALETTE_COLORS.map((color) => [color, getHabitTone(color, isDarkScheme).base]);
   // The theme types every token as a string; these ones are hexadecimal.
   return {
     gradientStart: colors.gradient[0],
@@ -29,6 +29,6 @@ export function getWidgetPalette(isDarkScheme: boolean): WidgetPalette {
     textSecondary: colors.textSecondary,
     accent: colors.accent.base,
     onAccent: colors.accent.onBase,
-    habits: Object.fromEntries(habitEntries),
+    tones: Object.fromEntries(toneEntries),
   } as WidgetPalette;
 }

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry, NativeModules } from 'react-native';
 
@@ -120,4 +121,14 @@ test('clearing leaves no title in storage', async () => {
 test('the pin request names the widget', async () => {
   await expect(widgets.requestPinWidget()).resolves.toBe(true);
   expect(nativeModule.requestPinWidget).toHaveBeenCalledWith('TodayWidget');
+});
+
+test('the timebox is drawn with the icon and colour of its task', async () => {
+  await widgets.updateSnapshot(createSnapshot());
+
+  const drawnProps = listDrawnProps();
+  expect(drawnProps.find(({ font }) => font === 'Ionicons').icon.codePointAt(0)).toBe(
+    Ionicons.glyphMap['document-text'],
+  );
+  expect(drawnProps.find(({ text }) => text === 'Now, until 10:45').color).toBe(lightColors.violet.base);
 });

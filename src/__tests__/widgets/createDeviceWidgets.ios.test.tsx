@@ -112,3 +112,9 @@ test('the locked widget opens the Paywall', async () => {
 test('the placeholder renders without props', () => {
   expect(listTexts(renderProps({}))).toEqual(['Open Tidebox']);
 });
+
+test('the timebox is drawn with the symbol and colour of its task', async () => {
+  const symbol = (await renderCurrentEntry()).find(({ props }) => props.systemName === 'doc.text.fill');
+
+  expect(JSON.stringify(symbol.props)).toContain(lightColors.violet.base);
+});

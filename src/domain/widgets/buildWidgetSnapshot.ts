@@ -6,6 +6,7 @@ import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { getPlanningDateBounds } from '@/domain/dates/planningDate';
 import { getLocalTime } from '@/domain/dates/wallClock';
 import type { WorkingHours } from '@/domain/dates/workingHours';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { getCurrentOrNextTimebox } from '@/domain/timeboxes/currentTimebox';
 import type { TitledTimebox } from '@/domain/timeboxes/timeboxTitle';
 
@@ -107,7 +108,7 @@ function buildHeadline(
   }
   const timebox = getCurrentOrNextTimebox(dayTimeboxes, now);
   if (!timebox) {
-    return { label: 'Nothing more planned', title: 'Reflect on your day', url: 'tidebox://retrospect' };
+    return { label: 'Nothing more planned', title: 'Open Retrospect', url: 'tidebox://retrospect' };
   }
 
   const isCurrent = timebox.start <= now;
@@ -119,5 +120,6 @@ function buildHeadline(
     label: isCurrent ? `Now, until ${time}` : `Next, at ${time}`,
     title: timebox.title,
     url: `tidebox://today?timeboxId=${timebox.id}`,
+    appearance: getTaskAppearance(timebox),
   };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Instant } from '@/contracts/records';
 import { instantSchema } from '@/contracts/records/primitives';
+import { PALETTE_COLORS } from '@/domain/palette';
+import { TASK_ICONS, type TaskIcon } from '@/domain/tasks/taskIcons';
 
 /** The name of the widget in app.json, on both platforms. */
 export const WIDGET_NAME = 'TodayWidget';
@@ -10,7 +12,15 @@ export const WIDGET_NAME = 'TodayWidget';
 const dayContentSchema = z.object({
   kind: z.literal('day'),
   dateLabel: z.string(),
-  headline: z.object({ label: z.string(), title: z.string(), url: z.string() }),
+  headline: z.object({
+    label: z.string(),
+    title: z.string(),
+    url: z.string(),
+    /** Only a timebox has one. */
+    appearance: z
+      .object({ icon: z.enum(Object.keys(TASK_ICONS) as TaskIcon[]), color: z.enum(PALETTE_COLORS) })
+      .optional(),
+  }),
   habitSummary: z.string(),
   /** Shown in place of an empty `habits`. */
   habitHint: z.string(),

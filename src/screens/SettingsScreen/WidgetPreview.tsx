@@ -17,6 +17,7 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
   const { gradient } = useColors();
   const isDarkScheme = useIsDarkScheme();
   const { dateLabel, headline, habitSummary, habitHint, habits } = content;
+  const { appearance } = headline;
   return (
     <LinearGradient
       accessible
@@ -32,9 +33,19 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
           <IconBadge name="add" variant="solid" size={34} />
         </View>
         <View>
-          <Typography variant="captionStrong" tone="accent" numberOfLines={2}>
-            {headline.label}
-          </Typography>
+          <View style={styles.iconRow}>
+            {appearance && (
+              <IconBadge name={appearance.icon} tone={appearance.color} variant="solid" size={20} />
+            )}
+            <Typography
+              variant="captionStrong"
+              tone={appearance?.color ?? 'accent'}
+              numberOfLines={2}
+              style={styles.rowText}
+            >
+              {headline.label}
+            </Typography>
+          </View>
           <Typography variant="heading" numberOfLines={2}>
             {headline.title}
           </Typography>
@@ -50,7 +61,7 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
           </Typography>
         )}
         {habits.slice(0, VISIBLE_HABIT_COUNT).map(({ name, color, isChecked }, index) => (
-          <View key={index} style={styles.habitRow}>
+          <View key={index} style={styles.iconRow}>
             <Icon
               name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
               color={getHabitTone(color, isDarkScheme).base}
@@ -76,6 +87,6 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  habitRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   rowText: { flex: 1 },
 }));

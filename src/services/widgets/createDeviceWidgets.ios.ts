@@ -1,6 +1,7 @@
 import { createWidget } from 'expo-widgets';
 
 import { WIDGET_NAME } from '@/domain/widgets/widgetSnapshot';
+import { TASK_SYMBOLS } from '@/widgets/ios/taskSymbols';
 import { TodayWidget } from '@/widgets/ios/TodayWidget';
 import { getWidgetPalette } from '@/widgets/widgetPalette';
 
@@ -13,7 +14,10 @@ export function createDeviceWidgets(): Widgets {
   return {
     async updateSnapshot(snapshot) {
       widget.updateTimeline(
-        snapshot.map(({ start, content }) => ({ date: new Date(start), props: { content, palettes } })),
+        snapshot.map(({ start, content }) => ({
+          date: new Date(start),
+          props: { content, palettes, taskSymbols: TASK_SYMBOLS },
+        })),
       );
     },
     requestPinWidget: async () => false,

@@ -6,13 +6,14 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { WidgetPalette } from '../widgetPalette';
 import { HabitsCard } from './HabitsCard';
+import { TaskIconWidget } from './TaskIconWidget';
 import { WidgetIcon } from './WidgetIcon';
 import { getFrameStyle, getLinkProps } from './widgetProps';
 import { WidgetText } from './WidgetText';
 
 const TITLE_LINE_HEIGHT = 25;
 /** The padding, the date row and the headline's label. */
-const RESERVED_HEIGHT = 84;
+const RESERVED_HEIGHT = 86;
 
 interface DayWidgetProps {
   content: DayContent;
@@ -22,7 +23,8 @@ interface DayWidgetProps {
 
 /** A width of 0 with `flex` gives LinearLayout children equal widths, whatever their text. */
 export function DayWidget({ content, palette, widgetHeight }: DayWidgetProps): ReactElement {
-  const { label, title, url } = content.headline;
+  const { label, title, url, appearance } = content.headline;
+  const labelColor = (appearance && palette.tones[appearance.color]) ?? palette.accent;
   const titleLineCount = Math.max(1, Math.floor((widgetHeight - RESERVED_HEIGHT) / TITLE_LINE_HEIGHT));
   return (
     <FlexWidget style={{ ...getFrameStyle(palette), flexDirection: 'row', flexGap: spacing.xs }}>
@@ -53,7 +55,12 @@ export function DayWidget({ content, palette, widgetHeight }: DayWidgetProps): R
             paddingBottom: spacing.xs,
           }}
         >
-          <WidgetText text={label} variant="captionStrong" color={palette.accent} />
+          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: spacing.xs }}>
+            {appearance && (
+              <TaskIconWidget icon={appearance.icon} color={labelColor} glyphColor={palette.onAccent} />
+            )}
+            <WidgetText text={label} variant="captionStrong" color={labelColor} />
+          </FlexWidget>
           <WidgetText text={title} variant="heading" color={palette.text} maxLines={titleLineCount} />
         </FlexWidget>
       </FlexWidget>

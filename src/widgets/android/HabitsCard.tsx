@@ -47,7 +47,7 @@ export function HabitsCard({ content, palette, widgetHeight }: HabitsCardProps):
           <WidgetIcon
             name={isChecked ? 'check' : null}
             size={18}
-            color={palette.habits[color] ?? palette.accent}
+            color={palette.tones[color] ?? palette.accent}
             strokeColor={palette.onAccent}
           />
           <WidgetText text={name} variant="captionStrong" color={palette.text} />

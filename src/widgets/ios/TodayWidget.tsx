@@ -18,10 +18,12 @@ import type { ReactElement } from 'react';
 import type { WidgetContent } from '@/domain/widgets/widgetSnapshot';
 
 import type { WidgetPalette } from '../widgetPalette';
+import type { TaskSymbols } from './taskSymbols';
 
 export interface TodayWidgetProps {
   content: WidgetContent;
   palettes: { light: WidgetPalette; dark: WidgetPalette };
+  taskSymbols: TaskSymbols;
 }
 
 /**
@@ -76,6 +78,9 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
       />
     </Link>
   );
+  const appearance = content.headline.appearance;
+  const taskSymbol = appearance && props.taskSymbols?.[appearance.icon];
+  const labelColor = (appearance && palette.tones[appearance.color]) ?? palette.accent;
   const headline = (
     <VStack alignment="leading" spacing={2} modifiers={[fill]}>
       <HStack>
@@ -85,7 +90,10 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
         {isSmall ? null : addButton}
       </HStack>
       <Spacer minLength={0} />
-      {renderText(content.headline.label, 13, palette.accent, 1)}
+      <HStack spacing={4}>
+        {taskSymbol ? <Image systemName={taskSymbol} size={13} color={labelColor} /> : null}
+        {renderText(content.headline.label, 13, labelColor, 1)}
+      </HStack>
       {renderText(content.headline.title, 18, palette.text, 2)}
       {isSmall ? renderText(content.habitSummary, 12, palette.textSecondary, 1) : null}
     </VStack>
@@ -107,7 +115,7 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
             <Image
               systemName={habit.isChecked ? 'checkmark.circle.fill' : 'circle'}
               size={14}
-              color={palette.habits[habit.color] ?? palette.accent}
+              color={palette.tones[habit.color] ?? palette.accent}
               modifiers={[accessibilityLabel(habit.isChecked ? 'Done' : 'Not done')]}
             />
             {renderText(habit.name, 13, palette.text, 1)}
