@@ -19,6 +19,8 @@ export interface PreviewOptions {
   createLocalValues?: (day: PreviewDay) => Record<string, unknown>;
   /** Raw entries, for the stand-ins. */
   localStorage?: Record<string, string>;
+  /** Emulates a phone's browser, with touch and a viewport that can zoom out. */
+  isMobile?: boolean;
   /** A deep link without its scheme, such as `plan?step=timebox`. */
   link?: string;
   /** The browser's clock starts at this date and time, in UTC, and runs on. */

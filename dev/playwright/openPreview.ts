@@ -32,6 +32,8 @@ export async function openPreview(
   const context = await browser.newContext({
     viewport: phone.viewport,
     deviceScaleFactor,
+    hasTouch: options.isMobile,
+    isMobile: options.isMobile,
     locale: 'en-GB',
     timezoneId: PREVIEW_TIME_ZONE,
     storageState: { cookies: [], origins: [{ origin, localStorage }] },

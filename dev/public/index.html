@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, minimum-scale=1, viewport-fit=cover"
+    />
     <link rel="icon" href="data:," />
     <title>Tidebox</title>
     <style>
@@ -12,6 +15,9 @@
         height: 100%;
       }
       body {
+        /* A touch browser zooms out to fit a screen that slides in, which doubles `innerHeight`. React Navigation
+           copies that into this height through `--vh`. The viewport's `minimum-scale` prevents the zoom. */
+        height: 100% !important;
         overflow: hidden;
       }
       #root {
