@@ -1,23 +1,39 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+
+import type { Undo } from '@/storage/records/RecordStore';
 
 import { createRequiredContext } from './createRequiredContext';
 
 export interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  /** `isAvailable` is called after each write, and the toast is dismissed once it returns false. */
+  action?: { label: string; onPress: () => void; isAvailable?: () => boolean };
+}
+
+/** The distances that the toast must clear. */
+interface ToastInsets {
+  fromWindowBottom: number;
+  fromKeyboardTop: number;
 }
 
 interface ToastState {
   toast: Toast | null;
   /** The mounted hosts, oldest first. Only the last draws the toast, because a sheet covers the others. */
   hostIds: readonly string[];
-  /** The distances from the bottom of the window that the toast must clear, by component. */
-  bottomInsets: Readonly<Record<string, number>>;
+  /** By the id of the component that registered them. */
+  bottomInsets: Readonly<Record<string, ToastInsets>>;
+  /** Does nothing if a later toast has replaced `toast`. */
+  dismissToast: (toast: Toast) => void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
-  return createStore<ToastState>(() => ({ toast: null, hostIds: [], bottomInsets: {} }));
+  return createStore<ToastState>((setState) => ({
+    toast: null,
+    hostIds: [],
+    bottomInsets: {},
+    dismissToast: (toast) => setState((state) => (state.toast === toast ? { toast: null } : state)),
+  }));
 }
 
 export const [ToastContext, useToastStore] = createRequiredContext<StoreApi<ToastState>>('ToastContext');
@@ -27,10 +43,23 @@ export function useShowToast(): (toast: Toast) => void {
   return useCallback((toast) => store.setState({ toast }), [store]);
 }
 
-export function useShowUndoToast(): (message: string, undo: () => void) => void {
+function createUndoToast(message: string, undo: Undo): Toast {
+  return { message, action: { label: 'Undo', onPress: undo, isAvailable: undo.isAvailable } };
+}
+
+export function useShowUndoToast(): (message: string, undo: Undo) => void {
   const showToast = useShowToast();
-  return useCallback(
-    (message, undo) => showToast({ message, action: { label: 'Undo', onPress: undo } }),
-    [showToast],
-  );
+  return useCallback((message, undo) => showToast(createUndoToast(message, undo)), [showToast]);
+}
+
+/** For an `undo` that sets the calling component's state. The toast is dismissed when the component unmounts. */
+export function useShowLocalUndoToast(): (message: string, undo: Undo) => void {
+  const store = useToastStore();
+  const [toast, setToast] = useState<Toast>();
+  useEffect(() => toast && (() => store.getState().dismissToast(toast)), [store, toast]);
+  return (message, undo) => {
+    const undoToast = createUndoToast(message, undo);
+    setToast(undoToast);
+    store.setState({ toast: undoToast });
+  };
 }

@@ -6,6 +6,7 @@ import { SheetHost } from '@/components/ui';
 import { WorkspaceContext } from '@/context/AccountContext';
 import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { SignedOutEffects, WorkspaceEffects } from '@/effects/AppEffects';
+import { ToastDismissalEffect } from '@/effects/ToastDismissalEffect';
 
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
@@ -41,6 +42,7 @@ export function WorkspaceNavigation({ workspace }: { workspace: Workspace }): Re
           <RootNavigator />
         </SheetHost>
         {isReady && <WorkspaceEffects />}
+        {isReady && <ToastDismissalEffect />}
       </NavigationContainer>
     </WorkspaceContext>
   );

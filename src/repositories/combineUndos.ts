@@ -2,5 +2,7 @@ import type { Undo } from '@/storage/records/RecordStore';
 
 /** `undos` are in the order of their writes, and run in reverse. */
 export function combineUndos(undos: readonly Undo[]): Undo {
-  return () => [...undos].reverse().forEach((undo) => undo());
+  return Object.assign(() => [...undos].reverse().forEach((undo) => undo()), {
+    isAvailable: () => undos.some((undo) => undo.isAvailable?.() ?? true),
+  });
 }

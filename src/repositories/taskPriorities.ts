@@ -2,10 +2,10 @@ import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { sortTasksByLatestDay } from '@/domain/tasks/order';
 import { getPriorityTaskIds, listFreePriorities, listPriorityTasks } from '@/domain/tasks/priorities';
-import type { DayReader, RecordChange, RecordStore } from '@/storage/records/RecordStore';
+import type { DayReader, RecordChange, RecordStore, Undo } from '@/storage/records/RecordStore';
 
 /** An `Undo` that returns the tasks whose priority it could not restore, because their list is full. */
-export type TaskUndo = () => Task[];
+export type TaskUndo = Undo<Task[]>;
 
 /** The priority task ids, in rank order, of each list that has a starred task among `tasks`. */
 function getPriorityIdsByDate(records: DayReader, tasks: readonly Task[]): Map<LocalDate | null, string[]> {
@@ -75,11 +75,12 @@ export function writeTaskChanges(
   changes: readonly RecordChange[],
 ): TaskUndo {
   const undo = records.write(changes);
-  return () => {
+  function undoTaskChanges(): Task[] {
     const priorityIdsByDate = getPriorityIdsByDate(records, tasks);
     undo();
     return [...priorityIdsByDate]
       .flatMap(([date, keptIds]) => resolvePriorityConflicts(records, date, keptIds))
       .filter(({ id }) => tasks.some((task) => task.id === id));
-  };
+  }
+  return Object.assign(undoTaskChanges, { isAvailable: undo.isAvailable });
 }

@@ -5,6 +5,7 @@ export {
   MOTION_DURATION_MS,
   radii,
   spacing,
+  TOAST_CLEARANCE,
   TOAST_HEIGHT,
 } from './metrics';
 export { fontFamilies, textStyles, type TextVariant } from './typography';

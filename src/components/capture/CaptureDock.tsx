@@ -22,7 +22,7 @@ export function CaptureDock({ bottomInset, children }: CaptureDockProps): ReactE
   const spacerStyle = useAnimatedStyle(() => ({
     height: Math.max(minBottomInset, spacing.sm - keyboardOffset.get()),
   }));
-  useToastBottomInset(minBottomInset + dockHeight);
+  useToastBottomInset(minBottomInset + dockHeight, spacing.sm + dockHeight);
   return (
     <>
       <View onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} style={styles.dock}>

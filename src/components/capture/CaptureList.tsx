@@ -12,7 +12,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { useAreDaysLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { TaskListSummary } from './TaskListSummary';
 import { CaptureDock } from './CaptureDock';
@@ -123,5 +123,5 @@ export function CaptureList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
 });

@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 
 import { useWorkspace } from '@/context/AccountContext';
-import { useShowUndoToast } from '@/context/ToastContext';
+import { useShowLocalUndoToast } from '@/context/ToastContext';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { draftsValue, getDraftKey, removeDraft, saveDraft, type DraftTarget } from '@/repositories/drafts';
 import type { LocalValueStore } from '@/storage/values/LocalValueStore';
@@ -70,7 +70,7 @@ export function useDraftForm<Values extends FieldValues>(
   options: DraftFormOptions<Values>,
 ): DraftForm<Values> {
   const { localValues } = useWorkspace();
-  const showUndoToast = useShowUndoToast();
+  const showUndoToast = useShowLocalUndoToast();
   const [target] = useState(options.target);
   const [initialValues, setInitialValues] = useState(options.initialValues);
   const draft = useLocalValue(draftsValue)[0][getDraftKey(target)] as FormContent<Values> | undefined;

@@ -9,11 +9,13 @@ export function useShowTaskUndoToast(): (message: string, undo: TaskUndo) => voi
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
   return useCallback(
-    (message, undo) =>
-      showUndoToast(message, () => {
+    (message, undo) => {
+      function undoAndReport(): void {
         const unrestoredTasks = undo();
         if (unrestoredTasks.length > 0) showToast({ message: describeUnrestoredPriorities(unrestoredTasks) });
-      }),
+      }
+      showUndoToast(message, Object.assign(undoAndReport, { isAvailable: undo.isAvailable }));
+    },
     [showToast, showUndoToast],
   );
 }

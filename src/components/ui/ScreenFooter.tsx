@@ -12,7 +12,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  useToastBottomInset(height);
+  useToastBottomInset(height, height - bottom);
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View

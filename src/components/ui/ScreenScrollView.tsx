@@ -5,12 +5,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { TabBarFade } from './TabBarFade';
 
-/** Leaves room for a ScreenFooter between the focused input and the keyboard. */
-const KEYBOARD_OFFSET = 96;
+/** Leaves room for a ScreenFooter and a toast between the focused input and the keyboard. */
+const KEYBOARD_OFFSET = 76 + TOAST_CLEARANCE;
 
 /** Scrolling content with the gutter, kept clear of the keyboard, the tab bar and the home indicator. */
 export function ScreenScrollView({
@@ -20,7 +20,7 @@ export function ScreenScrollView({
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const tabBarInset = useTabBarInset();
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = isInTab ? tabBarInset : bottom + spacing.gutter;
+  const paddingBottom = (isInTab ? tabBarInset : bottom) + TOAST_CLEARANCE;
   return (
     <>
       <KeyboardAwareScrollView

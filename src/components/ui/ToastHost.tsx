@@ -16,17 +16,22 @@ import { Typography } from './Typography';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/** Draws the current toast at the bottom, or at the top when a sheet or the keyboard is in the way. */
+/** Draws the current toast above the keyboard and the bottom controls, or in the space that a sheet leaves at the top. */
 export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): ReactElement | null {
   const styles = useStyles();
   const { inverse } = useColors();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const store = useToastStore();
   const hostId = useId();
   const toast = useStore(store, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   const bottomInset = useStore(store, (state) =>
-    Math.max(insets.bottom + spacing.sm, ...Object.values(state.bottomInsets)),
+    Math.max(
+      Math.max(insets.bottom, keyboardHeight) + spacing.sm,
+      ...Object.values(state.bottomInsets).map(({ fromWindowBottom, fromKeyboardTop }) =>
+        keyboardHeight > 0 ? keyboardHeight + fromKeyboardTop : fromWindowBottom,
+      ),
+    ),
   );
 
   useEffect(() => {
@@ -44,14 +49,20 @@ export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): R
 
   if (!toast) return null;
   const { message, action } = toast;
-  const position =
-    isOverSheet || isKeyboardVisible ? { top: insets.top + spacing.sm } : { bottom: bottomInset };
+  const position = isOverSheet ? { top: insets.top } : { bottom: bottomInset };
   return (
-    <View style={[styles.anchor, position]}>
+    <View testID="toast" style={[styles.anchor, position]}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
-        <Typography variant="callout" color={inverse.text} numberOfLines={3} style={styles.message}>
-          {message}
-        </Typography>
+        <PressableArea
+          accessibilityLabel="Hide message"
+          accessibilityHint={message}
+          onPress={() => store.setState({ toast: null })}
+          style={styles.message}
+        >
+          <Typography variant="callout" color={inverse.text} numberOfLines={3}>
+            {message}
+          </Typography>
+        </PressableArea>
         {action && (
           <PressableArea
             accessibilityLabel={action.label}
@@ -82,6 +93,12 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.inverse.surface,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  message: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+  },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));

@@ -3,15 +3,17 @@ import { useEffect, useId } from 'react';
 
 import { useToastStore } from '@/context/ToastContext';
 
-/** Keeps toasts `bottomInset` points above the bottom of the window while the calling screen is focused. */
-export function useToastBottomInset(bottomInset: number): void {
+/** Keeps toasts above a bottom control while the calling screen is focused. `fromKeyboardTop` is for one that rises with the keyboard. */
+export function useToastBottomInset(fromWindowBottom: number, fromKeyboardTop = 0): void {
   const store = useToastStore();
   const id = useId();
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
-    store.setState(({ bottomInsets }) => ({ bottomInsets: { ...bottomInsets, [id]: bottomInset } }));
+    store.setState(({ bottomInsets }) => ({
+      bottomInsets: { ...bottomInsets, [id]: { fromWindowBottom, fromKeyboardTop } },
+    }));
     return () =>
       store.setState(({ bottomInsets: { [id]: _removed, ...bottomInsets } }) => ({ bottomInsets }));
-  }, [store, id, isFocused, bottomInset]);
+  }, [store, id, isFocused, fromWindowBottom, fromKeyboardTop]);
 }

@@ -26,7 +26,7 @@ import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { findMatchingExcerpt } from '@/domain/tasks/searchTasks';
 import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { LabelFilter } from './LabelFilter';
 import { LabelHeading } from './LabelHeading';
@@ -151,5 +151,5 @@ export function LaterScreen(): ReactElement {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
 });

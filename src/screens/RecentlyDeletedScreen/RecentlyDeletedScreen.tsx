@@ -26,7 +26,7 @@ import {
   restoreDeletedItem,
   type DeletedItem,
 } from '@/repositories/recentlyDeleted';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { DeletedItemCard } from './DeletedItemCard';
 
@@ -103,7 +103,7 @@ export function RecentlyDeletedScreen(): ReactElement {
         )}
         ListHeaderComponent={hasItems ? introduction : null}
         ListEmptyComponent={items ? emptyState : <SkeletonRows rowHeight={112} />}
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + spacing.gutter }}
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottom + TOAST_CLEARANCE }}
       />
       {itemsToErase && <EraseSheet items={itemsToErase} onClose={() => setItemsToErase(null)} />}
     </Screen>

@@ -25,7 +25,7 @@ import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { omitSurplusOccurrences } from '@/repositories/dueOccurrences';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 export function SearchScreen(): ReactElement {
   const today = useToday();
@@ -90,7 +90,7 @@ export function SearchScreen(): ReactElement {
           keyboardDismissMode="on-drag"
           contentContainerStyle={{
             paddingHorizontal: spacing.gutter,
-            paddingBottom: bottom + spacing.gutter,
+            paddingBottom: bottom + TOAST_CLEARANCE,
           }}
         />
       </KeyboardAvoidingView>

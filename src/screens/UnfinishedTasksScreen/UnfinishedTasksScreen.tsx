@@ -17,7 +17,7 @@ import { useViewedDate } from '@/hooks/schedule/useViewedDate';
 import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import type { RootScreenProps } from '@/navigation/routes';
 import { listUnfinishedTasks } from '@/repositories/tasks';
-import { spacing, TOAST_HEIGHT } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'UnfinishedTasks'>): ReactElement {
   const today = useToday();
@@ -87,6 +87,6 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
 
 const styles = StyleSheet.create({
   // Each choice shows a toast, which the last row must be able to clear.
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_HEIGHT + spacing.md },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
   header: { paddingBottom: spacing.md },
 });

@@ -35,7 +35,11 @@ export type RecordChange = {
 }[WritableRecordType];
 
 /** Reverts one write with a later write, so it also works after a sync. */
-export type Undo = () => void;
+export interface Undo<Result = void> {
+  (): Result;
+  /** False once the undo would change nothing, as after a delete on another device. If absent, it always works. */
+  isAvailable?: () => boolean;
+}
 
 /**
  * A secondary in-memory index. Declare it as a module constant: the store builds it on first use, or during

@@ -29,6 +29,11 @@ export function createRecordWriter({
   deviceId,
   commitRecords,
 }: RecordWriterOptions): (changes: readonly (Change | ProvisionalChange)[]) => Undo {
+  function isEffective(change: Change): boolean {
+    const record = table.getRow(change.type, change.id)?.stored.record;
+    return applyChange(record, change, { now: getNow(), deviceId }) !== record;
+  }
+
   return function writeChanges(changes) {
     const origin = { now: getNow(), deviceId };
     const stagedRecords = new Map<string, StoredRecord>();
@@ -60,6 +65,8 @@ export function createRecordWriter({
 
     commitRecords([...stagedRecords.values()]);
     inverseChanges.reverse();
-    return () => void writeChanges(inverseChanges);
+    return Object.assign(() => void writeChanges(inverseChanges), {
+      isAvailable: () => inverseChanges.some(isEffective),
+    });
   };
 }

@@ -8,7 +8,7 @@ import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { FreePrioritySlot } from './FreePrioritySlot';
 import { RANKED_ROW_GAP, RankedTaskRow } from './RankedTaskRow';
@@ -121,7 +121,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
   // A dragged row stays above the virtualized rows.
   header: { zIndex: 1 },
   priorities: { gap: RANKED_ROW_GAP, marginBottom: spacing.sm },
