@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 import { useWorkspace } from '@/context/AccountContext';
 import { useToastStore, type Toast } from '@/context/ToastContext';
 
-/** A navigation this soon after a toast is part of the same action, such as an editor that closes on Delete. */
+/** A navigation this soon after a toast is part of the same action, such as Finish opening Today. */
 const NAVIGATION_GRACE_MS = 300;
 
+/** A toast stays when its screen closes, because the screen below shows the result of the action. */
 function useDismissOnNavigation(toast: Toast | null): void {
   const store = useToastStore();
   const container = useContext(NavigationContainerRefContext);
@@ -15,11 +16,15 @@ function useDismissOnNavigation(toast: Toast | null): void {
     if (!toast || !container) return;
     let isGracePeriod = true;
     const timeout = setTimeout(() => (isGracePeriod = false), NAVIGATION_GRACE_MS);
-    let toastRouteKey = container.getCurrentRoute()?.key;
+    const getLocation = (): { routeKey?: string; stackIndex: number } => ({
+      routeKey: container.getCurrentRoute()?.key,
+      stackIndex: container.getRootState()?.index ?? 0,
+    });
+    let toastLocation = getLocation();
     const unsubscribe = container.addListener('state', () => {
-      const routeKey = container.getCurrentRoute()?.key;
-      if (isGracePeriod) toastRouteKey = routeKey;
-      else if (routeKey !== toastRouteKey) store.getState().dismissToast(toast);
+      const location = getLocation();
+      if (isGracePeriod || location.stackIndex < toastLocation.stackIndex) toastLocation = location;
+      else if (location.routeKey !== toastLocation.routeKey) store.getState().dismissToast(toast);
     });
     return () => {
       clearTimeout(timeout);
@@ -52,7 +57,7 @@ function useDismissUnavailableAction(toast: Toast | null): void {
 }
 
 /**
- * Dismisses the toast when the user leaves its screen, or when its action can no longer work. It is a
+ * Dismisses the toast when the user opens another screen, or when its action can no longer work. It is a
  * component of its own, so that a toast does not rerun the other effects' hooks.
  */
 export function ToastDismissalEffect(): null {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 
 import { useDraftForm, type DraftForm } from '@/components/drafts/useDraftForm';
-import { useShowLocalUndoToast } from '@/context/ToastContext';
+import { useShowUndoToast } from '@/context/ToastContext';
 import { routineFormSchema, type RoutineForm, type RoutineStep } from '@/domain/routines/routineForm';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { restoreRoutineStep, saveRoutine } from '@/repositories/routineEdits';
@@ -23,7 +23,7 @@ export function useRoutineEditor(
   starterId: string | undefined,
 ): RoutineEditor {
   const context = useWriteContext();
-  const showUndoToast = useShowLocalUndoToast();
+  const showUndoToast = useShowUndoToast();
   const savedRoutineIdRef = useRef<string>(null);
 
   function readValues(): RoutineForm {
