@@ -7,7 +7,7 @@ import { createRequiredContext } from './createRequiredContext';
 
 export interface Toast {
   message: string;
-  /** `isAvailable` is called after each write, and the toast is dismissed once it returns false. */
+  /** `isAvailable` is called after each write and navigation, and the toast is dismissed once it returns false. */
   action?: { label: string; onPress: () => void; isAvailable?: () => boolean };
 }
 

@@ -35,6 +35,7 @@ function useDismissOnNavigation(toast: Toast | null): void {
 
 function useDismissUnavailableAction(toast: Toast | null): void {
   const store = useToastStore();
+  const container = useContext(NavigationContainerRefContext);
   const { records, localValues } = useWorkspace();
   useEffect(() => {
     const isAvailable = toast?.action?.isAvailable;
@@ -42,9 +43,13 @@ function useDismissUnavailableAction(toast: Toast | null): void {
     const dismissIfUnavailable = (): void => {
       if (!isAvailable()) store.getState().dismissToast(toast);
     };
-    const unsubscribes = [records, localValues].map((source) => source.subscribe(dismissIfUnavailable));
-    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [store, records, localValues, toast]);
+    const unsubscribes = [
+      records.subscribe(dismissIfUnavailable),
+      localValues.subscribe(dismissIfUnavailable),
+      container?.addListener('state', dismissIfUnavailable),
+    ];
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
+  }, [store, container, records, localValues, toast]);
 
   // After sign-in, sign-out or Delete data, an action would write to the closed workspace.
   useEffect(

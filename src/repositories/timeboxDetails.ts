@@ -51,6 +51,7 @@ export function listTitledTimeboxes(
   return listTimeboxes(records, interval).map((timebox) => {
     const details = getTimeboxDetails(records, timebox, timeZone);
     const status = isTimeboxDone(details) || details.task?.status === 'dropped' ? 'done' : 'planned';
-    return { ...timebox, title: getTimeboxTitle(records, timebox), status };
+    const { icon, color } = details.task ?? {};
+    return { ...timebox, title: getTimeboxTitle(records, timebox), icon, color, status };
   });
 }

@@ -62,11 +62,13 @@ export function recordTimerProgress(context: WriteContext): void {
 /** Ends `timer`, the active one. Undo continues it as if it had not ended, unless another timer has started since. */
 export function endFocusSession(context: WriteContext, timer: FocusTimer): Undo {
   updateTimer(context, endTimer);
-  return () => {
-    if (context.localValues.getValue(timerValue)?.id !== timer.id) return;
+  const isAvailable = (): boolean => context.localValues.getValue(timerValue)?.id === timer.id;
+  function restoreTimer(): void {
+    if (!isAvailable()) return;
     const now = context.clock.getNow();
     saveTimer(context, endTimerIfDue(timer, now), now);
-  };
+  }
+  return Object.assign(restoreTimer, { isAvailable });
 }
 
 /** Ends the active timer first, since only one runs at a time. */

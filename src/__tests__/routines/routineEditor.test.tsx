@@ -124,6 +124,15 @@ describe('steps', () => {
     expect(await listStoredRoutines(services)).toEqual([createRoutineFields()]);
   });
 
+  test('offer no Undo after the edit is discarded', async () => {
+    await openEditor();
+    await pressControl(/^Step 2 options/);
+    await pressControl('Remove step');
+    await pressControl('Back');
+    await pressControl('Discard changes');
+    expect(screen.queryByLabelText('Undo')).toBeNull();
+  });
+
   test('return to their index on Undo', async () => {
     const services = await openEditor();
     await pressControl(/^Step 2 options/);

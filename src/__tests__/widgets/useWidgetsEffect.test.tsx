@@ -34,6 +34,16 @@ test('the widget shows the next timebox with the title of its task', async () =>
   });
 });
 
+test('the widget shows the icon and colour that the user chose for the task', async () => {
+  const appearance = { icon: 'heart', color: 'green' };
+  const { widgets } = await renderDay({
+    seed: (context) =>
+      seedTimebox(context, { taskId: seedTask(context, { title: 'Essay', ...appearance }), time: '10:00' }),
+  });
+
+  expect(widgets.getContent(TEST_NOW).headline.appearance).toEqual(appearance);
+});
+
 test('the widget shows tomorrow without the app being opened again', async () => {
   const { widgets } = await renderDay();
 

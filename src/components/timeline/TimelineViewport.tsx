@@ -15,7 +15,7 @@ import type { Instant } from '@/contracts/records';
 import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { DragContext } from './drag/DragContext';
 import { DragPreview } from './drag/DragPreview';
@@ -111,7 +111,7 @@ export function TimelineViewport({
             refreshControl={refreshControl}
             onScroll={onScroll}
             contentContainerStyle={{
-              height: getMinuteY(axis.endMinute) + GRID_PADDING + dockHeight,
+              height: getMinuteY(axis.endMinute) + TOAST_CLEARANCE + dockHeight,
             }}
           >
             {children}

@@ -27,7 +27,7 @@ export function ReflectionsScreen({ navigation }: RootScreenProps<'Reflections'>
       message="Take two minutes at the end of a day, and it will be kept here."
     >
       <Button
-        label="Reflect on today"
+        label="Open Retrospect"
         onPress={() => navigation.navigate('Retrospect', { date: today }, { pop: true })}
       />
     </EmptyRecordsState>

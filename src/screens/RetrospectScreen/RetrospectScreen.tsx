@@ -43,7 +43,7 @@ export function RetrospectScreen({ navigation, route }: RootScreenProps<'Retrosp
           icon="moon"
           tone="routine"
           message="Yesterday is still open"
-          action={{ label: 'Reflect', onPress: () => navigation.setParams({ date: yesterday }) }}
+          action={{ label: 'Open', onPress: () => navigation.setParams({ date: yesterday }) }}
         />
       )}
       {date === yesterday && (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useDraftForm, type DraftForm } from '@/components/drafts/useDraftForm';
@@ -23,6 +24,7 @@ export function useRoutineEditor(
   starterId: string | undefined,
 ): RoutineEditor {
   const context = useWriteContext();
+  const navigation = useNavigation();
   const showUndoToast = useShowUndoToast();
   const savedRoutineIdRef = useRef<string>(null);
 
@@ -65,13 +67,15 @@ export function useRoutineEditor(
     setSteps(form.getValues('steps').filter(({ id }) => id !== step.id));
     const removedStep = restoreEmptiedTitle(step);
     if (removedStep.title.trim() === '') return;
-    showUndoToast('Step removed', () => {
+    const restoreStep = (): void => {
       // The toast outlives the editor.
       const savedRoutineId = savedRoutineIdRef.current;
       if (savedRoutineId) return restoreRoutineStep(context, savedRoutineId, removedStep, index);
       const otherSteps = form.getValues('steps').filter(({ id }) => id !== step.id);
       setSteps(moveItem([removedStep, ...otherSteps], 0, index));
-    });
+    };
+    const isAvailable = (): boolean => navigation.isFocused() || Boolean(savedRoutineIdRef.current);
+    showUndoToast('Step removed', Object.assign(restoreStep, { isAvailable }));
   }
 
   return {
