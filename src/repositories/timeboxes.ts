@@ -5,6 +5,7 @@ import { chooseTimeboxDate, getTimeboxDate } from '@/domain/dates/planningDate';
 import { getLocalTime, MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
+import { isLongTask } from '@/domain/tasks/taskLength';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
@@ -58,15 +59,22 @@ export function listOrphanedTimeboxes(records: DayReader, taskId: string): Timeb
   return records.listByParent(timeboxesByTask, taskId).filter((timebox) => isOrphaned(records, timebox));
 }
 
-/** The open tasks of `date` that have no current or future timebox: priorities first, then in list order. */
+/**
+ * The open tasks of `date` that have no current or future timebox: priorities first, then in list order, and last the
+ * long tasks that have had a sitting on `date`.
+ */
 export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Instant): Task[] {
-  return sortTasksByPriority(records.listByDate('task', date)).filter(
+  const hasDoneSitting = (task: Task): boolean =>
+    isLongTask(task) &&
+    listTaskTimeboxes(records, task.id).some((timebox) => timebox.date === date && timebox.status === 'done');
+  const tasks = sortTasksByPriority(records.listByDate('task', date)).filter(
     ({ id, status }) =>
       status === 'open' &&
       !listTaskTimeboxes(records, id).some(
         (timebox) => !timebox.isDetached && isTimeboxPending(timebox, now),
       ),
   );
+  return tasks.sort((first, second) => Number(hasDoneSitting(first)) - Number(hasDoneSitting(second)));
 }
 
 export function getTimeboxChange(id: string, fields: Partial<RecordFields<'timebox'>>): RecordChange {

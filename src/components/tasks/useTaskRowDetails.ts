@@ -20,7 +20,7 @@ interface RowDetail {
   hint?: string;
 }
 
-/** The start of the task's first timebox on its day, else its `fixedTime`. */
+/** The start of the task's first timebox on its day, else its `fixedTime`. An open task skips its done sittings. */
 function useTaskTime(task: Task): string | undefined {
   const formatTime = useFormatTime();
   const timeZone = useTimeZone();
@@ -28,7 +28,9 @@ function useTaskTime(task: Task): string | undefined {
   const { workingHours } = useSettings();
   const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
   const timebox = timeboxes.find(
-    (candidate) => getTimeboxDate(candidate, workingHours, timeZone) === task.date,
+    (candidate) =>
+      getTimeboxDate(candidate, workingHours, timeZone) === task.date &&
+      (task.status !== 'open' || candidate.status !== 'done'),
   );
   if (timebox) return formatTime(timebox.start);
   return task.fixedTime ? formatLocalTime(task.fixedTime, is24HourClock) : undefined;

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useNow, useToday } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { isDeadlineNear } from '@/domain/tasks/deadlines';
 import { compareByCreation } from '@/domain/tasks/order';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
@@ -30,6 +31,12 @@ export function useAnytimeTasks({ axis, entries }: DaySchedule, unplacedTasks: r
         .map(({ task }) => task?.id),
     );
     const earlierTasks = unfinishedTasks.filter(({ id }) => !placedTaskIds.has(id));
-    return [...unplacedTasks, ...earlierTasks.sort(compareUnfinishedTasks)];
-  }, [entries, now, unplacedTasks, unfinishedTasks]);
+    // The collapsed list shows only its first rows, which must not hide a deadline.
+    const isDueSoon = (task: Task): boolean => isDeadlineNear(task, 0, today);
+    earlierTasks.sort(
+      (first, second) =>
+        Number(isDueSoon(second)) - Number(isDueSoon(first)) || compareUnfinishedTasks(first, second),
+    );
+    return [...unplacedTasks, ...earlierTasks];
+  }, [entries, now, today, unplacedTasks, unfinishedTasks]);
 }
