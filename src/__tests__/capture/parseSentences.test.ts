@@ -76,6 +76,7 @@ describe('times', () => {
     ['Lunch at 11:30', '12:00', '2027-01-13', '11:30'],
     ['Gym every Tuesday 7am', '21:10', '2027-01-19', '07:00'],
     ['Gym every day 7am', '21:10', '2027-01-13', '07:00'],
+    ['In 30 min check the oven', '08:10', undefined, '08:40'],
     ['Check the oven in 30 min', '08:10', undefined, '08:40'],
     ['Check the oven in 30 min', '23:45', '2027-01-13', '00:15'],
   ])('%j typed at %s is the next occurrence', (text, timeOfDay, date, startTime) => {
@@ -136,6 +137,9 @@ test.each([
   ['Essay due 28 Oct 10h', { title: 'Essay', dueDate: '2027-10-28', estimateMin: 600 }],
   ['Essay by Friday 5pm', { title: 'Essay by 5pm', dueDate: '2027-01-15' }],
   ['Drop by tomorrow', { title: 'Drop by', date: '2027-01-13' }],
+  ['10h write essay', { title: 'write essay', estimateMin: 600 }],
+  ['ESSAY 10H', { title: 'ESSAY', estimateMin: 600 }],
+  ['Read 30 Minutes', { title: 'Read', estimateMin: 30 }],
   ['30 min reading', { title: 'reading', estimateMin: 30 }],
   ['Descale #home the kettle', { title: 'Descale the kettle', label: 'home' }],
 ])('parses the deadline, length or label of %j', (text, draft) => {
@@ -160,6 +164,7 @@ test.each([
   ['Remind me about tonight’s gig at 8', { date: today, startTime: '20:00' }],
   ['Set an alarm for 7 tomorrow morning', { date: '2027-01-13', startTime: '07:00' }],
   ['Add a trip starting 10 May', { title: 'Add a trip', date: '2027-05-10' }],
+  ['Watch the match Tomorrow 3pm', { date: '2027-01-13', startTime: '15:00' }],
   ['Party Friday night at 8 put it in', { date: '2027-01-15', startTime: '20:00' }],
   ['Set an annual reminder on 12 October', { recurrence: { frequency: 'yearly', month: 10 } }],
 ])('parses the request %j', (text, fields) => {
@@ -174,6 +179,7 @@ describe('suggestions', () => {
   test.each([
     ['Lunch 12-1', { title: 'Lunch', startTime: '12:00', estimateMin: 60 }],
     ['Email Jo fri', { title: 'Email Jo', date: '2027-01-15' }],
+    ['Fri call Sam', { title: 'call Sam', date: '2027-01-15' }],
     ['Dentist 3/4', { title: 'Dentist', date: '2027-04-03' }],
     ['Slides for Friday', { title: 'Slides', date: '2027-01-15' }],
     ['Dentist 3/4 3pm', { title: 'Dentist', date: '2027-04-03', startTime: '15:00' }],

@@ -87,6 +87,7 @@ function judgeAmbiguousDay(input: GuardInput, hasPreposition: boolean): Verdict 
     if (isLeading && hasPreposition && TASK_VERBS.has(nextWord)) return 'sure';
     // "Sat football 10am", but not "Sun salutations 7am".
     if (isLeading && isWeekday && hasTime) return toVerdict(text.toLowerCase() !== 'sun');
+    if (isLeading && isWeekday && TASK_VERBS.has(nextWord)) return 'plausible';
     return isWeekday && hasTime && !/^(?:sun|sat)$/i.test(text) ? 'plausible' : 'text';
   }
   const isHeading = isLeading && isWeekday && nextCharacter === ':';
@@ -155,7 +156,7 @@ function judgeTime(input: GuardInput): Verdict {
   if (phrase.clarity !== 'explicit') {
     if (
       NUMBERED_NOUNS.has(previousWord) ||
-      (!isComplete && !isAnchored && !(isLeading && /^at /i.test(text)))
+      (!isComplete && !isAnchored && !(isLeading && /^(?:at|in) /i.test(text)))
     )
       return 'text';
     if (phrase.clarity === 'suggested')
@@ -186,15 +187,21 @@ function judgeDuration({
   isComplete,
   isLeading,
   isInSeries,
+  matchesLine,
 }: GuardInput): Verdict {
   const isQualified = [DETERMINERS, DANGLING_WORDS, LENGTH_PREFIXES].some((words) => words.has(previousWord));
-  if (isQualified || isInSeries || LENGTH_SUFFIXES.has(nextWord) || UPPER_CASE_UNIT_LETTER.test(text))
-    return 'text';
-  if (phrase.clarity === 'suggested') return isComplete ? 'plausible' : 'text';
-  return toVerdict(isComplete || (isLeading && phrase.clarity !== 'ambiguous'));
+  if (isQualified || isInSeries || LENGTH_SUFFIXES.has(nextWord)) return 'text';
+  const canBeName = UPPER_CASE_UNIT_LETTER.test(text) && matchesLine(LOWER_CASE_LETTER);
+  if (phrase.clarity === 'suggested' || canBeName) return isComplete ? 'plausible' : 'text';
+  return toVerdict(
+    isComplete ||
+      (isLeading && (phrase.clarity !== 'ambiguous' || (/h$/i.test(text) && TASK_VERBS.has(nextWord)))),
+  );
 }
 
-function isInName({ text, previousWord, matchesLine }: GuardInput): boolean {
+function isInName({ phrase, text, previousWord, adjacentKinds, matchesLine }: GuardInput): boolean {
+  const isReadingLength = phrase.kind === 'duration' && previousWord === 'read';
+  if (isReadingLength || adjacentKinds.includes('time')) return false;
   if (text === 'Today' && PUBLICATION_PREFIXES.has(previousWord)) return true;
   return CAPITALIZED_COMMON_WORD.test(text) && matchesLine(MEDIA_TASK);
 }
