@@ -44,8 +44,10 @@ async function relaunchOffline(services, afterMs) {
   await relaunchApp(services, { afterMs, link: 'insights' });
 }
 
-function registerFailingInsightFunction({ backend }, code) {
-  backend.registerFunction('generateInsight', () => Promise.reject(new FunctionError(code, 'Failed')));
+function registerFailingInsightFunction({ backend }, code, details) {
+  backend.registerFunction('generateInsight', () =>
+    Promise.reject(new FunctionError(code, 'Failed', details)),
+  );
 }
 
 describe('with Pro', () => {
@@ -183,9 +185,15 @@ describe('with Pro', () => {
   });
 
   test('the daily limit is explained', async () => {
-    registerFailingInsightFunction(await renderInsights(), 'resource-exhausted');
+    registerFailingInsightFunction(await renderInsights(), 'resource-exhausted', { reason: 'dailyLimit' });
     await pressControl('Previous week');
     expect(screen.getByText(/daily limit/)).toBeOnTheScreen();
+  });
+
+  test('a busy server offers a retry', async () => {
+    registerFailingInsightFunction(await renderInsights(), 'resource-exhausted');
+    await pressControl('Previous week');
+    expect(screen.getByText('Try again')).toBeOnTheScreen();
   });
 
   test('offline, the chart is shown', async () => {

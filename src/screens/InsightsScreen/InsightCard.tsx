@@ -9,7 +9,7 @@ import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
-import { FunctionError } from '@/services/functions/FunctionsClient';
+import { isDailyLimitError } from '@/services/functions/isDailyLimitError';
 
 import { HighlightCard } from './HighlightCard';
 import { InsightSkeleton } from './InsightSkeleton';
@@ -51,7 +51,7 @@ export function InsightCard({ request }: { request: InsightRequest }): ReactElem
         <InsightSkeleton {...CARD_HEADERS[request.period]} />
       );
     }
-    if (error instanceof FunctionError && error.code === 'resource-exhausted') {
+    if (isDailyLimitError(error)) {
       return (
         <Banner
           icon="time-outline"
