@@ -60,7 +60,7 @@ function setSlot(record: SyncRecord, slot: string, text: unknown, timestamp: Ins
   return {
     ...record,
     updatedAt: Math.max(record.updatedAt, timestamp),
-    fields: { ...record.fields, [slot]: text || null },
+    fields: { ...record.fields, [slot]: text },
     fieldUpdatedAt: { ...record.fieldUpdatedAt, [slot]: timestamp },
   };
 }
@@ -92,7 +92,7 @@ export function addVersion(
   const slot =
     slots.find((candidate) => !record.fields[candidate]) ??
     slots.reduce((a, b) => (getTimestamp(record, b) < getTimestamp(record, a) ? b : a));
-  return setSlot(record, slot, text, timestamp);
+  return setSlot(record, slot, text || null, timestamp);
 }
 
 /** Empties the slots of `field` that hold `text`. Returns `record` itself if none does. */
@@ -115,7 +115,7 @@ export function listOtherVersions(record: SyncRecord): OtherVersion[] {
   for (const slot of slots) {
     const field = getSlotField(slot);
     const text = record.fields[slot];
-    if (typeof text !== 'string' || text === record.fields[field]) continue;
+    if (typeof text !== 'string' || text === '' || text === record.fields[field]) continue;
     versionsByKey.set(`${field}:${text}`, { field, text });
   }
   return [...versionsByKey.values()];
