@@ -145,6 +145,17 @@ export const scenes: Scene[] = [
   },
   { name: 'prioritize', link: PRIORITIZE, createRecords, isMain: true },
   { name: 'prioritize-empty', link: PRIORITIZE },
+  {
+    name: 'prioritize-all-done',
+    link: PRIORITIZE,
+    createRecords: ({ today, now }) => [
+      {
+        type: 'task',
+        id: 'done',
+        fields: { title: 'Essay', date: today, order: 0, estimateMin: 30, status: 'done', createdAt: now },
+      },
+    ],
+  },
   createPressScene('prioritize-reorder', PRIORITIZE, 'Reorder Book dentist'),
   {
     name: 'prioritize-limit',

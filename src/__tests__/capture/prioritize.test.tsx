@@ -22,6 +22,11 @@ test('a star makes the task a priority', async () => {
   expect(screen.getByText('1 of 3')).toBeVisible();
 });
 
+test('a day whose tasks are all done is not asked for its first tasks', async () => {
+  await openPrioritize([{ title: 'Essay', status: 'done' }]);
+  expect(screen.getByText('Nothing left to rank')).toBeVisible();
+});
+
 test('Undo of an unstar restores the rank', async () => {
   const services = await openPrioritize([
     { title: 'A', priority: 1 },

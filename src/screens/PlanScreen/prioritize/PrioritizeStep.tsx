@@ -8,6 +8,7 @@ import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
+import { useDayRecords } from '@/hooks/store/useRecords';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { FreePrioritySlot } from './FreePrioritySlot';
@@ -19,6 +20,15 @@ import { useRanking } from './useRanking';
 
 /** Sortable.Grid mounts every row. The rows after these are virtualized, and move through ReorderSheet. */
 const MAX_DRAGGABLE_COUNT = 30;
+
+const NO_TASKS_TEXT = {
+  title: 'Nothing to rank yet',
+  message: 'Add a few tasks first, then star the ones that matter most.',
+};
+const ALL_FINISHED_TEXT = {
+  title: 'Nothing left to rank',
+  message: 'None of this day’s tasks is still open.',
+};
 
 interface PrioritizeStepProps {
   date: LocalDate;
@@ -32,6 +42,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   const [footerHeight, setFooterHeight] = useState(0);
   const [reorderedTaskId, setReorderedTaskId] = useState<string | null>(null);
   const { priorities, unstarred, onToggleStar } = useRanking(date);
+  const hasTasks = useDayRecords([date], (records) => records.listByDate('task', date).length > 0);
   useToastBottomInset(footerHeight);
 
   const renderRow = useCallback(
@@ -50,11 +61,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   if (priorities.tasks.length + unstarred.tasks.length === 0) {
     return (
       <ScreenScrollView>
-        <EmptyState
-          drawing="stars"
-          title="Nothing to rank yet"
-          message="Add a few tasks first, then star the ones that matter most."
-        >
+        <EmptyState drawing="stars" {...(hasTasks ? ALL_FINISHED_TEXT : NO_TASKS_TEXT)}>
           <Button label="Add tasks" onPress={() => navigation.navigate('Capture', { date })} />
           <Button label="Next: Timebox" variant="text" onPress={onNext} />
         </EmptyState>
