@@ -1,34 +1,37 @@
-import type { LocalNotification } from '@/domain/reminders/LocalNotification';
+import type { LocalNotification, NotificationResponse } from '@/domain/reminders/LocalNotification';
 import type { Notifier } from '@/services/notifier/Notifier';
 
 import { createBrowserPermission } from './createBrowserPermission';
+import { createNotificationBanner, showTimerStatusStrip } from './notificationViews';
 
-const BANNER_DURATION_MS = 10_000;
-const BANNER_STYLE = `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 10000; padding: 12px 16px;
-  border: 0; border-radius: 16px; background: #262626; color: white; font: 14px/20px system-ui;
-  text-align: left; white-space: pre-line; cursor: pointer;`;
+const BANNER_DURATION_MS = 30_000;
 
 /** Shows each notification as a banner in the page. Pending notifications last until the page reloads. */
 export function createBrowserNotifier(): Notifier {
   const pending = new Map<string, { notification: LocalNotification; timeout: number }>();
-  const tapListeners = new Set<(link: string) => void>();
-  const banner = document.createElement('button');
-  banner.style.cssText = BANNER_STYLE;
-  let bannerNotification: LocalNotification | undefined;
-  let bannerTimeout: number | undefined;
+  const responseListeners = new Set<(response: NotificationResponse) => void>();
+  let delivered: { notification: LocalNotification; banner: HTMLElement; timeout: number } | null = null;
+  let removeTimerStatus: (() => void) | null = null;
+
+  function emitResponse(response: NotificationResponse): void {
+    responseListeners.forEach((listener) => listener(response));
+  }
+
+  function removeBanner(): void {
+    window.clearTimeout(delivered?.timeout);
+    delivered?.banner.remove();
+    delivered = null;
+  }
 
   function deliverNotification(notification: LocalNotification): void {
-    const { id, title, body, link } = notification;
-    bannerNotification = notification;
-    pending.delete(id);
-    banner.textContent = `${title}\n${body}`;
-    banner.onclick = () => {
-      banner.remove();
-      tapListeners.forEach((listener) => listener(link));
-    };
+    pending.delete(notification.id);
+    removeBanner();
+    const banner = createNotificationBanner(notification, (action) => {
+      removeBanner();
+      emitResponse({ notification, action });
+    });
     document.body.append(banner);
-    window.clearTimeout(bannerTimeout);
-    bannerTimeout = window.setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+    delivered = { notification, banner, timeout: window.setTimeout(removeBanner, BANNER_DURATION_MS) };
   }
 
   async function cancelNotification(id: string): Promise<void> {
@@ -45,18 +48,26 @@ export function createBrowserNotifier(): Notifier {
     },
     cancelNotification,
     listPendingNotifications: async () => [...pending.values()].map(({ notification }) => notification),
-    listDeliveredNotifications: async () =>
-      bannerNotification && banner.isConnected ? [bannerNotification] : [],
-    dismissNotification: async () => banner.remove(),
-    dismissDeliveredNotifications: async () => banner.remove(),
+    listDeliveredNotifications: async () => (delivered ? [delivered.notification] : []),
+    async dismissNotification(id) {
+      if (delivered?.notification.id === id) removeBanner();
+    },
+    dismissDeliveredNotifications: async () => removeBanner(),
+    async presentTimerStatus(status) {
+      removeTimerStatus?.();
+      if (status === null || localStorage.getItem('standIn.notifier.isTimerStatusHidden') === 'true') return;
+      removeTimerStatus = showTimerStatusStrip(status, () =>
+        emitResponse({ notification: status, action: null }),
+      );
+    },
     hasExactAlarmSetting: async () =>
       localStorage.getItem('standIn.notifier.hasExactAlarmSetting') === 'true',
     openExactAlarmSettings: async () => window.alert('A phone opens “Alarms & reminders” here.'),
     // A delivery replaces the banner, so it leaves nothing stale.
     subscribeToDeliveries: () => () => {},
-    subscribeToTaps(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
+    subscribeToResponses(listener) {
+      responseListeners.add(listener);
+      return () => responseListeners.delete(listener);
     },
   };
 }

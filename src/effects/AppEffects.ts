@@ -7,11 +7,13 @@ import { useBlockerEffect, useClearBlockerEffect } from './useBlockerEffect';
 import { useDataDeletedEffect } from './useDataDeletedEffect';
 import { useIncomingShareEffect } from './useIncomingShareEffect';
 import { useInsightsEffect } from './useInsightsEffect';
+import { useNotificationResponseEffect } from './useNotificationResponseEffect';
 import { useClearNotificationsEffect, useNotificationsEffect } from './useNotificationsEffect';
 import { useOccurrencesEffect } from './useOccurrencesEffect';
 import { useRecordCleanupEffect } from './useRecordCleanupEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
 import { useTimerEffect } from './useTimerEffect';
+import { useTimerStatusEffect } from './useTimerStatusEffect';
 import { useClearWidgetsEffect, useWidgetsEffect } from './useWidgetsEffect';
 
 /** An export cannot be deleted right after sharing, when the receiving app may still be reading it. */
@@ -30,6 +32,8 @@ export function WorkspaceEffects(): null {
   useOccurrencesEffect();
   useTimerEffect();
   useNotificationsEffect();
+  useNotificationResponseEffect();
+  useTimerStatusEffect();
   useBlockerEffect();
   useWidgetsEffect();
   useInsightsEffect();

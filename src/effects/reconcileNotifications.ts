@@ -1,7 +1,8 @@
 import { diffNotifications } from '@/domain/reminders/diffNotifications';
-import type { NotificationSources } from '@/domain/reminders/expectedNotifications';
+import type { NotificationSources } from '@/domain/reminders/NotificationSources';
 import type { LocalNotification } from '@/domain/reminders/LocalNotification';
 import { listStaleNotifications } from '@/domain/reminders/staleNotifications';
+import type { TimerStatus } from '@/domain/reminders/timerStatus';
 import type { Clock } from '@/services/clock/Clock';
 import type { Notifier } from '@/services/notifier/Notifier';
 import { createSerialQueue, type SerialQueue } from '@/utils/createSerialQueue';
@@ -47,11 +48,16 @@ export function dismissStaleNotifications(
   });
 }
 
-/** Also removes the delivered notifications, which show the titles of the account's tasks. */
+export function presentTimerStatus(notifier: Notifier, status: TimerStatus | null): Promise<void> {
+  return enqueuePass(notifier, () => notifier.presentTimerStatus(status));
+}
+
+/** Also removes the delivered notifications and the timer status, which show the titles of the account's tasks. */
 export function clearNotifications(notifier: Notifier): Promise<void> {
   return enqueuePass(notifier, async () => {
     const pending = await notifier.listPendingNotifications();
     await Promise.all(pending.map(({ id }) => notifier.cancelNotification(id)));
     await notifier.dismissDeliveredNotifications();
+    await notifier.presentTimerStatus(null);
   });
 }

@@ -1,16 +1,15 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
-import {
-  listExpectedNotifications,
-  type NotificationSources,
-} from '@/domain/reminders/expectedNotifications';
+import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
+import type { NotificationSources } from '@/domain/reminders/NotificationSources';
+import { listEarlyReminderKeys } from '@/domain/reminders/timeboxNotifications';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useOnForeground } from '@/hooks/device/useOnForeground';
+import { earlyReminderKeysValue } from '@/repositories/reminderSources';
 
 import {
   clearNotifications,
@@ -57,30 +56,34 @@ function useDismissOnWorkspaceChange(): void {
   }, [notifier, workspace, handleFailure]);
 }
 
-/** Keeps the pending notifications equal to the stored state, and opens the link of a tapped one. */
+/** Keeps the pending notifications equal to the stored state. */
 export function useNotificationsEffect(): void {
   const { notifier, clock } = useServices();
   const { status } = useNotificationPermission();
   const sources = useNotificationSources();
   const today = useToday();
   const handleFailure = useFailureHandler();
-  const linkTo = useLinkTo();
+  const { localValues } = useWorkspace();
   const isFirstPassRef = useRef(true);
 
   const updateNotifications = useCallback(() => {
     if (sources === null || status === undefined) return;
-    const expected = status === 'granted' ? listExpectedNotifications(sources, clock.getNow()) : [];
+    const now = clock.getNow();
+    const expected = status === 'granted' ? listExpectedNotifications(sources, now) : [];
+    const earlyReminderKeys = listEarlyReminderKeys(sources, expected, now);
+    if (earlyReminderKeys.join() !== sources.earlyReminderKeys.join()) {
+      localValues.setValue(earlyReminderKeysValue, earlyReminderKeys);
+    }
     // A force stop on Android removes the alarms, although expo-notifications still lists them as pending.
     const options = { shouldRescheduleAll: isFirstPassRef.current };
     isFirstPassRef.current = false;
     reconcileNotifications(notifier, clock, expected, options).catch(handleFailure);
-  }, [notifier, clock, sources, status, handleFailure]);
+  }, [notifier, clock, localValues, sources, status, handleFailure]);
 
   // A new day and a resume extend the schedule, and retry a failed pass.
   useEffect(updateNotifications, [updateNotifications, today]);
   useOnForeground(updateNotifications);
 
-  useEffect(() => notifier.subscribeToTaps((link) => linkTo(`/${link}`)), [notifier, linkTo]);
   useDismissStaleNotifications(sources);
   useDismissOnWorkspaceChange();
 }

@@ -8,7 +8,7 @@ import type { PlanStep } from '@/domain/planning/planSteps';
 export type ProFeature = 'aiArrange' | 'insights' | 'blocking' | 'widgets';
 
 export type TabParams = {
-  Today: { date?: LocalDate; timeboxId?: string } | undefined;
+  Today: { date?: LocalDate; timeboxId?: string; action?: 'shift' } | undefined;
   Plan: { date?: LocalDate; step?: PlanStep } | undefined;
   Routines: undefined;
   Habits: undefined;

@@ -20,7 +20,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
-jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
+jest.mock('expo-widgets', () => ({
+  createWidget: () => ({ updateTimeline: jest.fn() }),
+  createLiveActivity: () => ({ getInstances: () => [] }),
+}));
 
 require('react-native').NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 

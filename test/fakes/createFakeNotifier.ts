@@ -5,9 +5,10 @@ const IOS_PENDING_LIMIT = 64;
 export function createFakeNotifier() {
   const pending = new Map();
   let delivered = [];
+  let timerStatus = null;
   let deliveryListener = null;
-  let tapListener = null;
-  let launchLink = null;
+  let responseListener = null;
+  let launchResponse = null;
 
   const getPendingNotifications = () =>
     [...pending.values()].sort((first, second) => first.fireAt - second.fireAt);
@@ -31,6 +32,9 @@ export function createFakeNotifier() {
     async dismissDeliveredNotifications() {
       delivered = [];
     },
+    async presentTimerStatus(status) {
+      timerStatus = status;
+    },
     hasExactAlarmSetting: jest.fn(async () => false),
     openExactAlarmSettings: jest.fn(async () => {}),
     subscribeToDeliveries(listener) {
@@ -39,17 +43,18 @@ export function createFakeNotifier() {
         deliveryListener = null;
       };
     },
-    subscribeToTaps(listener) {
-      tapListener = listener;
-      if (launchLink !== null) listener(launchLink);
-      launchLink = null;
+    subscribeToResponses(listener) {
+      responseListener = listener;
+      if (launchResponse !== null) listener(launchResponse);
+      launchResponse = null;
       return () => {
-        tapListener = null;
+        responseListener = null;
       };
     },
 
     /** Soonest first. */
     getPendingNotifications,
+    getTimerStatus: () => timerStatus,
     getDeliveredNotifications: () => delivered,
     /** Delivers the notifications that are due at `now`, and returns them. */
     deliverNotifications(now) {
@@ -60,10 +65,10 @@ export function createFakeNotifier() {
     },
     /** Emits the event that follows a delivery while the app is in the foreground. */
     emitDeliveryEvent: () => deliveryListener?.(),
-    /** While the app is closed, the tap is kept for its next launch. */
-    tapNotification({ link }) {
-      if (tapListener) tapListener(link);
-      else launchLink = link;
+    /** `action` presses a button. While the app is closed, the response is kept for its next launch. */
+    tapNotification(notification, action = null) {
+      if (responseListener) responseListener({ notification, action });
+      else launchResponse = { notification, action };
     },
   };
 }

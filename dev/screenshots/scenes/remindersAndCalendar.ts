@@ -16,15 +16,62 @@ function createFaultScene(name: string, fault: string): Scene {
   return { name, link, localStorage, prepare: openCalendarSettings };
 }
 
+/** A day with one timebox at 09:30, opened at 09:00. */
+function createTimeboxScene(name: string, permission: string, options: Partial<Scene> = {}): Scene {
+  return {
+    name,
+    time: '09:00',
+    localStorage: { 'permission.notifications': permission, 'standIn.notifier.isTimerStatusHidden': 'false' },
+    createRecords: ({ today, now, toInstant }) => [
+      {
+        type: 'task',
+        id: 'intro',
+        fields: {
+          title: 'Write thesis intro',
+          date: today,
+          order: 0,
+          estimateMin: 45,
+          status: 'open',
+          createdAt: now,
+        },
+      },
+      {
+        type: 'timebox',
+        id: 'box',
+        fields: {
+          taskId: 'intro',
+          start: toInstant('09:30'),
+          end: toInstant('10:15'),
+          source: 'manual',
+          status: 'planned',
+          isFixed: false,
+        },
+      },
+    ],
+    ...options,
+  };
+}
+
 export const scenes: Scene[] = [
+  createTimeboxScene('reminders-offer-today', 'undetermined', { isMain: true }),
+  createTimeboxScene('reminders-offer-finish', 'undetermined', { link: 'plan?step=done' }),
+  createTimeboxScene('reminders-buttons', 'granted', { prepare: (page) => page.clock.fastForward('30:05') }),
+  createTimeboxScene('reminders-nudge', 'granted', { prepare: (page) => page.clock.fastForward('40:05') }),
+  createTimeboxScene('reminders-timer-status', 'granted', {
+    prepare: async (page) => {
+      await page.clock.fastForward('30:05');
+      await page.locator('body > div > button', { hasText: /^Start$/ }).click();
+      await page.getByRole('button', { name: 'Pause' }).waitFor();
+    },
+  }),
   {
     name: 'reminders-on',
     link,
     isMain: true,
     prepare: async (page) => {
       await page.getByLabel(PLAN_REMINDER).click();
-      await page.getByLabel(TIMEBOX_REMINDER).click();
       await page.getByLabel('10 minutes before').click();
+      await page.getByLabel(/^Remind me of deadlines/).scrollIntoViewIfNeeded();
     },
   },
   {

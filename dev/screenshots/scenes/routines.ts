@@ -55,6 +55,13 @@ export const scenes: Scene[] = [
   { ...listScene, name: 'routine-runner', isMain: true, prepare: openRunner },
   {
     ...listScene,
+    name: 'routine-runner-alerts-off',
+    isMain: true,
+    localStorage: { 'permission.notifications': 'denied' },
+    prepare: openRunner,
+  },
+  {
+    ...listScene,
     name: 'routine-summary',
     // The last alert would cover the header.
     localStorage: { 'permission.notifications': 'denied' },

@@ -14,6 +14,7 @@ import { tapNotification } from '@test/support/tapNotification';
 
 const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
 const TIMEBOX_SWITCH = 'Remind me when a timebox starts';
+const OFFER = 'Get reminded to start on time. Allow';
 const SETTINGS_LINK = 'Notifications are off. Open settings';
 
 const useWriteContext = jest.spyOn(writeContextModule, 'useWriteContext');
@@ -59,6 +60,32 @@ describe('permission', () => {
     expect(screen.getByLabelText(PLAN_SWITCH)).toBeChecked();
     expect(listPendingTimes(services)[0]).toBe('2027-01-13T08:00');
   });
+
+  test.each(['today', 'plan?step=done'])('is offered on %s once a task has a time', async (link) => {
+    const services = await renderReminders({ permission: 'undetermined', link, seed: seedAfternoonTask });
+    await pressControl(OFFER);
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00', '2027-01-12T14:10']);
+  });
+
+  test('is not offered without a timebox', async () => {
+    await renderReminders({ permission: 'undetermined', link: 'today' });
+    expect(screen.queryByLabelText(OFFER)).not.toBeOnTheScreen();
+  });
+
+  test.each([OFFER, 'Dismiss reminder suggestion'])(
+    'is not offered again after a refusal through "%s", although Android could still ask',
+    async (label) => {
+      const services = await renderReminders({
+        permission: 'undetermined',
+        link: 'today',
+        seed: seedAfternoonTask,
+      });
+      services.notifier.setPermissionAnswer('undetermined');
+      await pressControl(label);
+      await relaunchApp(services);
+      expect(screen.queryByLabelText(OFFER)).not.toBeOnTheScreen();
+    },
+  );
 
   test.each([PLAN_SWITCH, TIMEBOX_SWITCH])(
     'a refusal reverts "%s" and links to the system settings',
@@ -121,6 +148,26 @@ describe('plan reminder', () => {
     expect(listPendingTimes(services)[0]).toBe('2027-01-13T10:00');
   });
 
+  test.each([
+    ['is skipped when tomorrow’s tasks all have a time', {}, 0, '2027-01-13T10:00'],
+    ['stays while a task of tomorrow has no time', {}, 1, '2027-01-12T10:00'],
+    ['stays when tomorrow has only a repeating task', { seriesId: 'series' }, 0, '2027-01-12T10:00'],
+  ])('%s', async (_, taskFields, untimedCount, expectedTime) => {
+    const date = '2027-01-13';
+    const seed = (context) => {
+      const taskId = seedTask(context, { title: 'Write intro', date, ...taskFields });
+      seedTimebox(context, { taskId, date, time: '14:00' });
+      if (untimedCount > 0) seedTask(context, { title: 'Call Sam', date });
+    };
+    const services = await renderReminders({ settings: { ...settings, planReminderTime: '10:00' }, seed });
+    expect(listPendingTimes(services)[0]).toBe(expectedTime);
+  });
+
+  test('is labelled by its hour', async () => {
+    await renderReminders({ settings: { ...settings, planReminderTime: '20:00' } });
+    expect(screen.getByLabelText('Remind me each evening to plan tomorrow')).toBeChecked();
+  });
+
   test('is cancelled by its switch', async () => {
     const services = await renderReminders({ settings });
     await pressControl(PLAN_SWITCH);
@@ -129,7 +176,7 @@ describe('plan reminder', () => {
 });
 
 describe('timebox reminder', () => {
-  const options = { settings: { timeboxReminderOn: true }, seed: seedAfternoonTask };
+  const options = { settings: { timeboxNudgeOn: false }, seed: seedAfternoonTask };
 
   async function moveTimeboxToThreePm() {
     const start = Date.parse('2027-01-12T15:00Z');
@@ -182,6 +229,22 @@ describe('timebox reminder', () => {
     expect(listPendingTimes(services)).toEqual(['2027-01-12T13:50']);
   });
 
+  test('fires at the start of a timebox that is added inside the lead time', async () => {
+    const services = await renderReminders({
+      settings: { timeboxReminderLeadMin: 30, timeboxNudgeOn: false },
+    });
+    await writeInApp((context) => seedTimebox(context, { title: 'Call Sam', time: '09:15' }));
+    expect(listPendingTimes(services)).toEqual(['2027-01-12T09:15']);
+  });
+
+  test('does not fire again at the start after it has fired early', async () => {
+    const settings = { timeboxReminderLeadMin: 30, timeboxNudgeOn: false };
+    const services = await renderReminders({ ...options, settings });
+    services.notifier.deliverNotifications(Date.parse('2027-01-12T13:30Z'));
+    await relaunchApp(services, { afterMs: 4.75 * HOUR_MS });
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+
   test('opens its timebox when tapped on another screen', async () => {
     const services = await renderReminders(options);
     await tapNotification(services, services.notifier.getPendingNotifications()[0]);
@@ -192,7 +255,10 @@ describe('timebox reminder', () => {
 
   describe('that cannot be scheduled', () => {
     async function turnOnWithSchedulingFailure() {
-      const services = await renderReminders({ seed: seedAfternoonTask });
+      const services = await renderReminders({
+        settings: { timeboxReminderOn: false, timeboxNudgeOn: false },
+        seed: seedAfternoonTask,
+      });
       services.notifier.scheduleNotification.mockRejectedValueOnce(new Error('alarm limit'));
       await pressControl(TIMEBOX_SWITCH);
       return services;
@@ -211,6 +277,14 @@ describe('timebox reminder', () => {
   });
 });
 
+test('the deadline switch schedules a reminder for a task in Later', async () => {
+  const seed = (context) =>
+    seedTask(context, { title: 'File tax return', date: null, dueDate: '2027-01-15' });
+  const services = await renderReminders({ seed });
+  await pressControl(/^Remind me of deadlines/);
+  expect(listPendingTimes(services)).toEqual(['2027-01-15T08:00']);
+});
+
 describe('a delivered reminder', () => {
   async function renderWithDeliveredReminder(settings, durationMs) {
     const services = await renderReminders({ settings, seed: seedAfternoonTask });
@@ -223,7 +297,10 @@ describe('a delivered reminder', () => {
   const renderWithTimeboxReminder = () =>
     renderWithDeliveredReminder({ timeboxReminderOn: true }, 5 * HOUR_MS);
   const renderWithPlanReminder = () =>
-    renderWithDeliveredReminder({ planReminderOn: true, planReminderTime: '10:00' }, HOUR_MS);
+    renderWithDeliveredReminder(
+      { planReminderOn: true, planReminderTime: '10:00', timeboxReminderOn: false },
+      HOUR_MS,
+    );
 
   test('is dismissed when its task is checked', async () => {
     const { notifier } = await renderWithTimeboxReminder();

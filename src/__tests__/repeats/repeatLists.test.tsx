@@ -43,6 +43,9 @@ test('timed occurrences are reminded', async () => {
       });
     },
   });
-  const fireTimes = services.notifier.getPendingNotifications().map(({ fireAt }) => fireAt);
+  const reminders = services.notifier
+    .getPendingNotifications()
+    .filter(({ category }) => category === 'timebox');
+  const fireTimes = reminders.map(({ fireAt }) => fireAt);
   expect(fireTimes).toEqual([Date.parse('2027-01-14T17:30Z'), Date.parse('2027-01-21T17:30Z')]);
 });

@@ -14,6 +14,8 @@ interface ReminderSwitchRowProps {
   tone?: ToneName;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  /** For a screen that shows one NotificationsOffBanner for several rows. */
+  isBannerHidden?: boolean;
   /** The reminder's options, shown while it is on. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ interface ReminderSwitchRowProps {
 export function ReminderSwitchRow({
   isOn,
   onChange,
+  isBannerHidden = false,
   children,
   ...rowProps
 }: ReminderSwitchRowProps): ReactElement {
@@ -46,7 +49,7 @@ export function ReminderSwitchRow({
         isOn={isActive}
         onChange={(shouldTurnOn) => (shouldTurnOn ? void turnOnReminder() : onChange(false))}
       />
-      {isPermissionMissing && (wasRefused || (isOn && status === 'denied')) && (
+      {!isBannerHidden && isPermissionMissing && (wasRefused || (isOn && status === 'denied')) && (
         <View style={styles.banner}>
           <NotificationsOffBanner />
         </View>

@@ -18,6 +18,7 @@ export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { MonthGrid } from './MonthGrid';
 export { NumberGrid, type CellMark } from './NumberGrid';
+export { OfferBanner } from './OfferBanner';
 export { PeriodSwitcher } from './PeriodSwitcher';
 export { PressableArea } from './PressableArea';
 export { ProgressBar } from './ProgressBar';

@@ -15,6 +15,10 @@ const settingsSchema = z.object({
   planReminderTime: localTimeSchema,
   timeboxReminderOn: z.boolean(),
   timeboxReminderLeadMin: z.int().min(0).max(60),
+  /** Applies only with `timeboxReminderOn`. */
+  timeboxNudgeOn: z.boolean(),
+  dayStartReminderOn: z.boolean(),
+  deadlineReminderOn: z.boolean(),
   defaultFocusMin: z.int().min(MIN_FOCUS_MINUTES).max(MAX_FOCUS_MINUTES),
   pomodoro: z.object({
     work: createRangeSchema(POMODORO_LIMITS.work),
@@ -38,8 +42,11 @@ export const settingsFieldsSchema = settingsSchema
 export const DEFAULT_SETTINGS: Settings = {
   planReminderOn: false,
   planReminderTime: '08:00',
-  timeboxReminderOn: false,
+  timeboxReminderOn: true,
   timeboxReminderLeadMin: 0,
+  timeboxNudgeOn: true,
+  dayStartReminderOn: false,
+  deadlineReminderOn: false,
   defaultFocusMin: 25,
   pomodoro: { work: 25, break: 5, cycles: 4 },
   workingHours: { start: '08:00', end: '22:00' },

@@ -13,7 +13,9 @@ export interface NotificationChanges {
 }
 
 export function isSameNotification(first: LocalNotification, second: LocalNotification): boolean {
-  return (['id', 'fireAt', 'title', 'body', 'link'] as const).every((key) => first[key] === second[key]);
+  return (['id', 'fireAt', 'title', 'body', 'link', 'category'] as const).every(
+    (key) => first[key] === second[key],
+  );
 }
 
 /**

@@ -1,10 +1,11 @@
 import type { Instant } from '@/contracts/records';
 
 import { isCompleted, listEndedPhases, SECOND_MS } from '../timers/countdown';
-import { getTimerAlertId } from '../timers/timerAlerts';
+import { getLastAlertId, getTimerAlertId } from '../timers/timerAlerts';
 import { isSameNotification } from './diffNotifications';
-import { listOpenReminders, type NotificationSources } from './expectedNotifications';
+import { listOpenReminders } from './expectedNotifications';
 import type { LocalNotification } from './LocalNotification';
+import type { NotificationSources } from './NotificationSources';
 
 /** The alert that announced the current phase, or the completion of a timer whose summary is still unread. */
 function getCurrentAlertId({ timer, endedTimer }: NotificationSources, now: Instant): string | null {
@@ -13,7 +14,7 @@ function getCurrentAlertId({ timer, endedTimer }: NotificationSources, now: Inst
     return getTimerAlertId(timer, listEndedPhases(timer, now + SECOND_MS).length - 1);
   }
   if (!endedTimer || !isCompleted(endedTimer) || endedTimer.isSummaryDismissed) return null;
-  return getTimerAlertId(endedTimer, endedTimer.phases.length - 1);
+  return getLastAlertId(endedTimer);
 }
 
 /** The `delivered` notifications that are no longer true at `now`. */

@@ -13,7 +13,7 @@ export interface TimerAlert {
   link: string;
 }
 
-const TIMER_LINKS = { focus: 'focus', routine: 'routine-runner' } as const;
+export const TIMER_LINKS = { focus: 'focus', routine: 'routine-runner' } as const;
 
 function getAlertText(timer: Timer, nextPhase: Phase | undefined): Pick<TimerAlert, 'title' | 'body'> {
   if (!nextPhase) {
@@ -31,6 +31,10 @@ function getAlertText(timer: Timer, nextPhase: Phase | undefined): Pick<TimerAle
 
 export function getTimerAlertId(timer: Timer, phaseIndex: number): string {
   return `timer-${timer.id}-${phaseIndex}`;
+}
+
+export function getLastAlertId(timer: Timer): string {
+  return getTimerAlertId(timer, timer.phases.length - 1);
 }
 
 /** One alert for each phase that ends after `now`. A paused timer and a sleep session have none. */

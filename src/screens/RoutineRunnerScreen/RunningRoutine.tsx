@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 
+import { TimerAlertsOffBanner } from '@/components/reminders/TimerAlertsOffBanner';
 import { TimerControl } from '@/components/timers/TimerControl';
 import { TimerHeader, TimerHeaderText } from '@/components/timers/TimerHeader';
 import { TimerLayout } from '@/components/timers/TimerLayout';
@@ -84,6 +85,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
       controls={controls}
     >
       {isFocused && !isPaused(timer) && <KeepAwake />}
+      <TimerAlertsOffBanner />
       <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} />
       {isEndSheetOpen && <EndRoutineSheet onClose={() => setIsEndSheetOpen(false)} />}
     </TimerLayout>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Typography } from '@/components/ui';
+import { Chip, Divider, SwitchRow, Typography } from '@/components/ui';
+import { NUDGE_DELAY_MINUTES } from '@/domain/reminders/timeboxNotifications';
 import { useSettings } from '@/hooks/store/useSettings';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { updateSettings } from '@/repositories/settings';
@@ -10,14 +11,15 @@ import { ReminderSwitchRow } from '@/components/reminders/ReminderSwitchRow';
 
 const LEAD_OPTIONS_MINUTES = [0, 5, 10, 30];
 
-/** The timebox reminder's switch and lead time, for a ListGroup. */
+/** The timebox reminder's switch, lead time and nudge, for a ListGroup. */
 export function TimeboxReminderRows(): ReactElement {
   const context = useWriteContext();
-  const { timeboxReminderOn, timeboxReminderLeadMin } = useSettings();
+  const { timeboxReminderOn, timeboxReminderLeadMin, timeboxNudgeOn } = useSettings();
   return (
     <ReminderSwitchRow
       icon="notifications"
       title="Remind me when a timebox starts"
+      isBannerHidden
       isOn={timeboxReminderOn}
       onChange={(isOn) => updateSettings(context, { timeboxReminderOn: isOn })}
     >
@@ -37,6 +39,14 @@ export function TimeboxReminderRows(): ReactElement {
           ))}
         </View>
       </View>
+      <Divider />
+      <SwitchRow
+        icon="hand-left"
+        title="Nudge me if I haven’t started"
+        subtitle={`Once, ${NUDGE_DELAY_MINUTES} minutes in`}
+        isOn={timeboxNudgeOn}
+        onChange={(isOn) => updateSettings(context, { timeboxNudgeOn: isOn })}
+      />
     </ReminderSwitchRow>
   );
 }

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { ExportSheet } from '@/components/transfer/ExportSheet';
-import { Banner, IconButton, ListGroup, ListRow, Sheet, Typography } from '@/components/ui';
+import { ListGroup, ListRow, OfferBanner, Sheet, Typography } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
-import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
-import { radii } from '@/theme';
 
 /** A few days of planning. */
 const MIN_RECORD_COUNT = 30;
@@ -23,7 +20,6 @@ const isOfferAnsweredValue: LocalValue<boolean> = {
 
 /** Offers a guest an account or an export, until the guest picks one or dismisses it. */
 export function BackupOffer(): ReactElement | null {
-  const styles = useStyles();
   const navigation = useNavigation();
   const [isAnswered, setIsAnswered] = useLocalValue(isOfferAnsweredValue);
   const [openSheet, setOpenSheet] = useState<'choice' | 'export' | null>(null);
@@ -48,20 +44,13 @@ export function BackupOffer(): ReactElement | null {
   if (openSheet === 'export') return <ExportSheet onClose={closeSheet} />;
   if (isAnswered || !hasDataToLose) return null;
   return (
-    <View style={styles.offer}>
-      <View style={styles.banner}>
-        <Banner
-          icon="cloud-upload-outline"
-          tone="accent"
-          message="Your plans are only on this phone"
-          action={{ label: 'Back up', onPress: () => setOpenSheet('choice') }}
-        />
-      </View>
-      <IconButton
-        icon="close"
-        variant="plain"
-        accessibilityLabel="Dismiss backup suggestion"
-        onPress={() => setIsAnswered(true)}
+    <>
+      <OfferBanner
+        icon="cloud-upload-outline"
+        message="Your plans are only on this phone"
+        action={{ label: 'Back up', onPress: () => setOpenSheet('choice') }}
+        dismissLabel="Dismiss backup suggestion"
+        onDismiss={() => setIsAnswered(true)}
       />
       {openSheet === 'choice' && (
         <Sheet title="Back up your plans" onClose={closeSheet}>
@@ -84,16 +73,6 @@ export function BackupOffer(): ReactElement | null {
           </ListGroup>
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createUseStyles((colors) => ({
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.md,
-    backgroundColor: colors.accent.tint,
-  },
-  banner: { flex: 1 },
-}));

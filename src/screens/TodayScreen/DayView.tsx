@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
@@ -148,6 +149,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
           )}
           {schedule.calendarStatus === 'failed' && <CalendarErrorBanner />}
           <SyncBanner />
+          <ReminderOffer schedule={schedule} />
           <BackupOffer />
         </ScrollView>
       )}

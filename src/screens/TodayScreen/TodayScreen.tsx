@@ -9,6 +9,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 
 import { DayView } from './DayView';
 import { TodayHeader } from './TodayHeader';
+import { useLinkedShift } from './useLinkedShift';
 import { useLinkedTimebox } from './useLinkedTimebox';
 import { WeekStrip } from './WeekStrip';
 
@@ -19,6 +20,7 @@ export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement 
   const isShifting = shiftDate === date;
   const isShortWindow = useIsShortWindow();
   useLinkedTimebox(screenProps);
+  useLinkedShift(screenProps, () => setShiftDate(date));
 
   function selectDate(nextDate: LocalDate): void {
     setShiftDate(null);

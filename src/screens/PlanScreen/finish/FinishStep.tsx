@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { Banner, Button, EmptyState, ListGroup, Typography } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -96,6 +97,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
             action={{ label: 'Place', onPress: () => openStep('timebox') }}
           />
         )}
+        <ReminderOffer schedule={schedule} />
         <ListGroup>
           <PlanReminderRows />
         </ListGroup>

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { OfferBanner } from '@/components/ui';
+import { useNow } from '@/context/TimeContext';
+import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useDeviceValue } from '@/hooks/store/useLocalValue';
+import { useSettings } from '@/hooks/store/useSettings';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
+
+const isDismissedValue: LocalValue<boolean> = {
+  key: 'isReminderOfferDismissed',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
+/** Gives the reason for the notification permission while `schedule` has a timebox ahead, until it is answered. */
+export function ReminderOffer({ schedule }: { schedule: DaySchedule }): ReactElement | null {
+  const now = useNow();
+  const { timeboxReminderOn } = useSettings();
+  const { status, requestPermission } = useNotificationPermission();
+  const [isDismissed, setIsDismissed] = useDeviceValue(isDismissedValue);
+  if (!timeboxReminderOn || status !== 'undetermined' || isDismissed) return null;
+  const timeboxes = listTimeboxEntries(schedule.entries);
+  if (!timeboxes.some((timebox) => timebox.status === 'planned' && timebox.start > now)) return null;
+  return (
+    <OfferBanner
+      icon="notifications-outline"
+      message="Get reminded to start on time"
+      action={{ label: 'Allow', onPress: () => void requestPermission() }}
+      dismissLabel="Dismiss reminder suggestion"
+      onDismiss={() => setIsDismissed(true)}
+    />
+  );
+}
