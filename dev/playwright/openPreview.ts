@@ -25,6 +25,9 @@ export async function openPreview(
   const day = createPreviewDay(options);
   const initialState = await createInitialState(options, day);
   const localStorage = Object.entries({
+    // The reminder offer and the lock screen's timer appear only in the scenes that ask for them.
+    'permission.notifications': 'granted',
+    'standIn.notifier.isTimerStatusHidden': 'true',
     ...options.localStorage,
     ...(initialState && { [INITIAL_STATE_KEY]: JSON.stringify(initialState) }),
   }).map(([name, value]) => ({ name, value }));
