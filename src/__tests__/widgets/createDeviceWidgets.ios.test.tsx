@@ -118,3 +118,16 @@ test('the timebox is drawn with the symbol and colour of its task', async () => 
 
   expect(JSON.stringify(symbol.props)).toContain(lightColors.violet.base);
 });
+
+test('the Lock Screen size shows only the headline, and opens it', async () => {
+  const nodes = await renderCurrentEntry({}, { widgetFamily: 'accessoryRectangular' });
+
+  expect(listTexts(nodes)).toEqual(['Now, until 10:45', 'Write']);
+  expect(getWidgetUrl(nodes)).toBe('tidebox://today?timeboxId=write');
+});
+
+test('the Lock Screen size of the locked widget opens the Paywall', async () => {
+  const nodes = await renderCurrentEntry({ entitlement: null }, { widgetFamily: 'accessoryRectangular' });
+
+  expect(getWidgetUrl(nodes)).toBe('tidebox://pro?feature=widgets');
+});

@@ -20,6 +20,7 @@ export function createSnapshot(overrides) {
       createTimebox('Write', '12T09:30', '12T10:45'),
       createTimebox('Walk', '12T13:00', '12T13:30'),
     ],
+    topTasks: [],
     habits: [
       { id: 'water', name: 'Drink water', color: 'blue' },
       { id: 'read', name: 'Read', color: 'violet' },

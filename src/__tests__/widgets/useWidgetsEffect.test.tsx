@@ -44,6 +44,22 @@ test('the widget shows the icon and colour that the user chose for the task', as
   expect(widgets.getContent(TEST_NOW).headline.appearance).toEqual(appearance);
 });
 
+test('the widget shows the top Anytime task once no timebox is ahead', async () => {
+  const { widgets } = await renderDay({
+    seed: (context) => {
+      seedTimebox(context, { title: 'Dentist', time: '10:00' });
+      seedTask(context, { title: 'Call Sam' });
+      seedTask(context, { title: 'Buy milk' });
+    },
+  });
+
+  expect(widgets.getContent(TEST_NOW).headline.title).toBe('Dentist');
+  expect(widgets.getContent(TEST_NOW + 2 * HOUR_MS).headline).toMatchObject({
+    label: 'Anytime',
+    title: 'Call Sam',
+  });
+});
+
 test('the widget shows tomorrow without the app being opened again', async () => {
   const { widgets } = await renderDay();
 

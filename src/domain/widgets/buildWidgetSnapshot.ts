@@ -1,5 +1,5 @@
 import { isProActive, type Entitlement } from '@/contracts/entitlement';
-import type { Habit, Instant, LocalDate } from '@/contracts/records';
+import type { Habit, Instant, LocalDate, Task } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { formatDate, formatLocalTime } from '@/domain/dates/formatting';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
@@ -14,7 +14,7 @@ import { LOCKED_NOTICE, OPEN_APP_NOTICE } from './widgetNotices';
 import type { DayContent, WidgetEntry, WidgetSnapshot } from './widgetSnapshot';
 
 /** The number of days for which the widget is correct without the app being opened. */
-const SNAPSHOT_DAY_COUNT = 3;
+export const SNAPSHOT_DAY_COUNT = 3;
 
 export interface WidgetSnapshotInput {
   today: LocalDate;
@@ -24,6 +24,8 @@ export interface WidgetSnapshotInput {
   entitlement: Entitlement | null;
   /** Those that overlap `getSnapshotInterval`. */
   timeboxes: readonly TitledTimebox[];
+  /** The first open task of each date that has one. */
+  topTasks: readonly Task[];
   habits: readonly Habit[];
   /** The habits that are checked on `today`. */
   checkedHabitIds: readonly string[];
@@ -63,6 +65,7 @@ function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEnt
   const boundaries = timeboxes
     .flatMap(({ start, end }) => [start, end])
     .filter((instant) => instant > day.start && instant < day.end);
+  const topTask = input.topTasks.find((task) => task.date === date);
   const sharedContent = {
     kind: 'day' as const,
     dateLabel: formatDate(date, 'EEE d MMM'),
@@ -74,7 +77,7 @@ function buildDayEntries(date: LocalDate, input: WidgetSnapshotInput): WidgetEnt
     .sort((first, second) => first - second)
     .map((start) => ({
       start,
-      content: { ...sharedContent, headline: buildHeadline(timeboxes, start, input) },
+      content: { ...sharedContent, headline: buildHeadline(timeboxes, topTask, start, input) },
     }));
 }
 
@@ -100,13 +103,22 @@ function buildHabitContent(
 /** Uses clock times, because a widget cannot keep a countdown current. */
 function buildHeadline(
   dayTimeboxes: readonly TitledTimebox[],
+  topTask: Task | undefined,
   now: Instant,
   { timeZone, is24HourClock }: WidgetSnapshotInput,
 ): DayContent['headline'] {
+  const timebox = getCurrentOrNextTimebox(dayTimeboxes, now);
+  if (!timebox && topTask) {
+    return {
+      label: 'Anytime',
+      title: topTask.title,
+      url: 'tidebox://today',
+      appearance: getTaskAppearance(topTask),
+    };
+  }
   if (dayTimeboxes.length === 0) {
     return { label: 'Nothing planned', title: 'Plan your day', url: 'tidebox://plan' };
   }
-  const timebox = getCurrentOrNextTimebox(dayTimeboxes, now);
   if (!timebox) {
     return { label: 'Nothing more planned', title: 'Open Retrospect', url: 'tidebox://retrospect' };
   }

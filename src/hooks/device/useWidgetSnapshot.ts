@@ -2,11 +2,17 @@ import { useMemo } from 'react';
 
 import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
 import type { Entitlement } from '@/contracts/entitlement';
-import { buildWidgetSnapshot, getSnapshotInterval } from '@/domain/widgets/buildWidgetSnapshot';
+import { listDates } from '@/domain/dates/calendarDates';
+import {
+  buildWidgetSnapshot,
+  getSnapshotInterval,
+  SNAPSHOT_DAY_COUNT,
+} from '@/domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { useSettings } from '@/hooks/store/useSettings';
 import { isHabitChecked, listActiveHabits } from '@/repositories/habits';
 import { listTitledTimeboxes } from '@/repositories/timeboxDetails';
+import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
 
@@ -23,6 +29,12 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
   const timeboxes = usePartialRecords(
     useDeepSelector((records) => listTitledTimeboxes(records, interval, timeZone)),
   );
+  // The widget shows one only when no timebox is ahead, which is every day's state at `interval.end`.
+  const topTasks = usePartialRecords((records) =>
+    listDates(today, SNAPSHOT_DAY_COUNT).flatMap((date) =>
+      listUnplacedTasks(records, date, interval.end).slice(0, 1),
+    ),
+  );
   const habits = useRecords(listActiveHabits);
   const checkedHabitIds = usePartialRecords((records) =>
     habits.map(({ id }) => id).filter((habitId) => isHabitChecked(records, habitId, today)),
@@ -37,9 +49,10 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
         is24HourClock,
         entitlement,
         timeboxes,
+        topTasks,
         habits,
         checkedHabitIds,
       }),
-    [today, timeZone, workingHours, is24HourClock, entitlement, timeboxes, habits, checkedHabitIds],
+    [today, timeZone, workingHours, is24HourClock, entitlement, timeboxes, topTasks, habits, checkedHabitIds],
   );
 }

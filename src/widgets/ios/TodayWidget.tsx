@@ -55,6 +55,31 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
     return <Text modifiers={[textFont, foregroundStyle(color), lineLimit(lineCount)]}>{text}</Text>;
   }
 
+  // The Lock Screen draws in one tint, and removes the background, so this size sets no colour.
+  if (environment.widgetFamily === 'accessoryRectangular') {
+    const summary =
+      content.kind === 'day'
+        ? content.headline
+        : { label: 'Tidebox', title: content.title, url: content.url };
+    const icon = content.kind === 'day' ? content.headline.appearance?.icon : undefined;
+    const iconSymbol = icon && props.taskSymbols?.[icon];
+    return (
+      <VStack
+        alignment="leading"
+        spacing={1}
+        modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' }), gradient, widgetURL(summary.url)]}
+      >
+        <HStack spacing={4}>
+          {iconSymbol ? <Image systemName={iconSymbol} size={12} /> : null}
+          <Text modifiers={[font({ size: 13, design: 'rounded' }), lineLimit(1)]}>{summary.label}</Text>
+        </HStack>
+        <Text modifiers={[font({ size: 15, weight: 'bold', design: 'rounded' }), lineLimit(2)]}>
+          {summary.title}
+        </Text>
+      </VStack>
+    );
+  }
+
   if (content.kind === 'notice') {
     const symbol = content.icon === 'lock' ? 'lock.circle.fill' : 'sun.max.circle.fill';
     return (
