@@ -21,6 +21,12 @@ export interface DeletedItem {
   expiresAt: Instant;
 }
 
+interface RestoreResult {
+  undo: Undo;
+  /** The task had a priority, and its list has no free one. */
+  isPriorityLost: boolean;
+}
+
 /** For an erased record that holds text which another device wrote meanwhile. */
 const MISSING_TITLE = 'Untitled';
 
@@ -49,18 +55,19 @@ export function listDeletedItems(records: RecordReader): DeletedItem[] {
 }
 
 /** The title is written only if the record has lost its own. A task gets back its fixed time and its series. */
-export function restoreDeletedItem(context: WriteContext, { type, id, title }: DeletedItem): Undo {
+export function restoreDeletedItem(context: WriteContext, { type, id, title }: DeletedItem): RestoreResult {
   const { records } = context;
   const fields = { [RECORD_RULES[type].titleField]: title };
   const undoRestore = records.write([{ operation: 'restore', type, id, fields }]);
   const task = type === 'task' ? records.getRecord(type, id) : undefined;
-  if (!task) return undoRestore;
-  resolveRestoredPriority(records, task);
+  if (!task) return { undo: undoRestore, isPriorityLost: false };
+  const isPriorityLost = resolveRestoredPriority(records, task);
   const timeChanges = task.fixedTime ? getFixedTimeChanges(context, task, task.date) : [];
-  return combineUndos([
+  const undo = combineUndos([
     undoRestore,
     records.write([...timeChanges, ...getResumeSeriesChanges(records, task)]),
   ]);
+  return { undo, isPriorityLost };
 }
 
 export function eraseDeletedItems({ records }: WriteContext, items: readonly DeletedItem[]): void {

@@ -62,10 +62,11 @@ function resolvePriorityConflicts(records: RecordStore, date: LocalDate | null, 
   return unrestoredTasks;
 }
 
-/** Call it after a restore of `task`, which keeps its priority only if its list has a free one. */
-export function resolveRestoredPriority(records: RecordStore, task: Task): void {
+/** Call it after a restore of `task`. Returns true if it lost its priority, because its list is full. */
+export function resolveRestoredPriority(records: RecordStore, task: Task): boolean {
   const otherTasks = records.listByDate('task', task.date).filter(({ id }) => id !== task.id);
-  resolvePriorityConflicts(records, task.date, getPriorityTaskIds(otherTasks));
+  const unrestoredTasks = resolvePriorityConflicts(records, task.date, getPriorityTaskIds(otherTasks));
+  return unrestoredTasks.some(({ id }) => id === task.id);
 }
 
 /** Writes `changes` to `tasks`. The undo never takes a priority from another task. */

@@ -33,6 +33,18 @@ test('restores a task with its notes, and says where to', async () => {
   expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ notes: 'Ask for Friday' }]);
 });
 
+test('says so when a task is restored without its star', async () => {
+  function seed(context) {
+    deleteTask(context, seedTask(context, { title: 'Book dentist', priority: 1 }));
+    for (const priority of [1, 2, 3]) seedTask(context, { title: 'Priority', priority });
+  }
+  await renderApp({ link: 'settings', seed });
+  await pressControl('Recently deleted');
+  await pressControl('Restore Book dentist');
+
+  expect(screen.getByText('Restored to Today, without its star')).toBeOnTheScreen();
+});
+
 test('restores a routine with its steps', async () => {
   const services = await openRecentlyDeleted();
   await pressControl(`Restore ${routineFields.name}`);

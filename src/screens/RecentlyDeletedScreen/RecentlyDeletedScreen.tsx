@@ -60,10 +60,11 @@ export function RecentlyDeletedScreen(): ReactElement {
   const hasItems = items !== null && items.length > 0;
 
   function restoreItem(item: DeletedItem): void {
-    const undo = restoreDeletedItem(context, item);
+    const { undo, isPriorityLost } = restoreDeletedItem(context, item);
     const date = context.records.getRecord('task', item.id)?.date;
     const listName = date ? formatRelativeDate(date, today) : 'Later';
-    showUndoToast(`Restored to ${item.type === 'task' ? listName : 'Routines'}`, undo);
+    const starNote = isPriorityLost ? ', without its star' : '';
+    showUndoToast(`Restored to ${item.type === 'task' ? listName : 'Routines'}${starNote}`, undo);
   }
 
   const introduction = (
