@@ -72,7 +72,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
         {isEmpty ? (
           <EmptyState
-            icon="leaf"
+            drawing="palm"
             title="Nothing planned yet"
             message="Add a few tasks, or finish and keep the day free."
           >
