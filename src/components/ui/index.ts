@@ -39,7 +39,6 @@ export { TabBarFade } from './TabBarFade';
 export { TabHeader } from './TabHeader';
 export { getInputDirectionStyle } from './textDirection';
 export { TextField } from './TextField';
-export { TideIllustration } from './TideIllustration';
 export { TimeGrid } from './TimeGrid';
 export { TimePickerSheet } from './TimePickerSheet';
 export { ToastHost } from './ToastHost';
