@@ -4,7 +4,7 @@ import { foldText } from '@/domain/text/foldText';
 import { compareByDeadline } from './deadlines';
 
 /** The key of the tasks without a label. A label is never empty. */
-export const NO_LABEL_KEY = '';
+const NO_LABEL_KEY = '';
 
 export interface LabelGroup {
   /** Equal for labels that differ only in case or accents. */
