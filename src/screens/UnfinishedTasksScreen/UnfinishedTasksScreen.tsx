@@ -42,7 +42,7 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
 
   const header = (
     <Typography variant="callout" tone="secondary" style={styles.header}>
-      Plans change. Nothing moves until you choose. Swipe left for Later, or tap a task for more.
+      Plans change. Nothing moves until you choose. Swipe a task left to set it aside, or tap it for more.
     </Typography>
   );
   const emptyState = isHistoryLoaded ? (
