@@ -18,9 +18,12 @@ test('dragging a step by its handle reorders the saved routine', async () => {
   await page.mouse.up();
   await page.getByLabel('Step 3', { exact: true }).and(page.locator('[value="Drink water"]')).waitFor();
   await pressControls(page, 'Save routine');
+  await page.getByLabel('Save routine').waitFor({ state: 'detached' });
+  await pressControls(page, 'Edit Morning reset');
 
-  const stepsText = await page.getByText('›').textContent();
-  expect(stepsText.split('›').map((title) => title.trim())).toEqual([
+  const stepInputs = page.getByLabel(/^Step \d$/);
+  await stepInputs.first().waitFor();
+  expect(await stepInputs.evaluateAll((inputs) => inputs.map((input) => input.value))).toEqual([
     'Stretch',
     'Wash and dress',
     'Drink water',
