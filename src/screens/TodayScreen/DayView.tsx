@@ -47,10 +47,11 @@ interface DayViewProps {
 
 function getShiftProposal({ moves, removals }: ShiftPlan): TimelineProposal {
   return {
-    timeboxes: moves.map(({ entry: { id, title, isPriority }, start, end }) => ({
+    timeboxes: moves.map(({ entry: { id, title, task, isPriority }, start, end }) => ({
       kind: 'proposal',
       id,
       title,
+      task,
       isPriority,
       start,
       end,
