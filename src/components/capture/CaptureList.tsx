@@ -25,6 +25,7 @@ interface CaptureListProps {
   autoFocus?: boolean;
   summaryActions?: ReactNode;
   header?: ReactElement;
+  /** Rendered in the dock, above the input, where no toast covers it. */
   footer?: ReactElement;
 }
 
@@ -97,7 +98,6 @@ export function CaptureList({
           )}
           ListHeaderComponent={isTyping ? null : header}
           ListEmptyComponent={renderEmptyState()}
-          ListFooterComponent={isTyping || selection.isActive || tasks.length === 0 ? null : footer}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -105,6 +105,7 @@ export function CaptureList({
         />
       </View>
       <CaptureDock bottomInset={bottomInset}>
+        {!isTyping && !selection.isActive && tasks.length > 0 && footer}
         {selection.isActive ? (
           <SelectionBar selection={selection} />
         ) : (

@@ -16,7 +16,7 @@ import type { LocalDate, Task } from '@/contracts/records';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import type { UpcomingDay, UpcomingItem } from '@/domain/planning/upcoming';
 import { useCalendarStatus } from '@/hooks/schedule/useCalendarEvents';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { DayHeading } from './DayHeading';
 import { ItemRow } from './ItemRow';
@@ -88,7 +88,7 @@ export function UpcomingScreen(): ReactElement {
         renderItem={({ item }) => renderRow(item)}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.gutter }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + TOAST_CLEARANCE }}
       />
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
       {movedTask && (

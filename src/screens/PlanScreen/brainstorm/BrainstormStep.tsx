@@ -91,5 +91,5 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
 const styles = StyleSheet.create({
   fixedBanners: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollingBanners: { gap: spacing.sm },
-  nextButton: { marginTop: spacing.md },
+  nextButton: { marginBottom: spacing.sm },
 });

@@ -19,7 +19,7 @@ import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { listActiveHabits } from '@/repositories/habits';
 import { listCarriedTasks } from '@/repositories/taskCounts';
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { AnytimeHeading } from './AnytimeHeading';
 import { AnytimeRow } from './AnytimeRow';
@@ -129,7 +129,7 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
           renderItem={({ item }) => renderTask(item)}
           maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={footer}
-          contentContainerStyle={{ paddingBottom: tabBarInset }}
+          contentContainerStyle={{ paddingBottom: tabBarInset + TOAST_CLEARANCE }}
         />
       )}
       {isExpanded && <TabBarFade color={panelColor} />}
