@@ -54,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 tone={isSelected ? 'primary' : 'secondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE_LIMIT}
               >
                 {route.name}
               </Typography>

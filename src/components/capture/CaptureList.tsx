@@ -25,8 +25,9 @@ interface CaptureListProps {
   autoFocus?: boolean;
   summaryActions?: ReactNode;
   header?: ReactElement;
-  /** Rendered in the dock, above the input, where no toast covers it. */
   footer?: ReactElement;
+  /** Renders `footer` above the input, where no toast covers it, instead of after the last row. */
+  isFooterDocked?: boolean;
 }
 
 /** A day's tasks with its summary above and the input below. With the keyboard up it shows only rows. */
@@ -38,6 +39,7 @@ export function CaptureList({
   summaryActions,
   header,
   footer,
+  isFooterDocked = false,
 }: CaptureListProps): ReactElement {
   const isLoading = !useAreDaysLoaded([listDate]);
   // Partial, so that a task added during the load shows at once.
@@ -50,6 +52,7 @@ export function CaptureList({
   const [submitCount, setSubmitCount] = useState(0);
   const isTyping =
     useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null && !selection.isActive;
+  const visibleFooter = isTyping || selection.isActive || tasks.length === 0 ? null : footer;
 
   useEffect(() => {
     if (submitCount > 0) listRef.current?.scrollToEnd({ animated: true });
@@ -98,6 +101,7 @@ export function CaptureList({
           )}
           ListHeaderComponent={isTyping ? null : header}
           ListEmptyComponent={renderEmptyState()}
+          ListFooterComponent={isFooterDocked ? null : visibleFooter}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -105,7 +109,7 @@ export function CaptureList({
         />
       </View>
       <CaptureDock bottomInset={bottomInset}>
-        {!isTyping && !selection.isActive && tasks.length > 0 && footer}
+        {isFooterDocked && visibleFooter}
         {selection.isActive ? (
           <SelectionBar selection={selection} />
         ) : (

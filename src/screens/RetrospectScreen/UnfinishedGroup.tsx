@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TaskDayPicker } from '@/components/tasks/TaskDayPicker';
 import { TaskRowContent } from '@/components/tasks/TaskRowContent';
@@ -18,11 +18,15 @@ import type { CarryOver } from './useCarryOver';
 
 /** The list is not virtualized; the next task appears when a row is removed. */
 const MAX_ROW_COUNT = 20;
+/** Below this window width, at a `fontScale` of 1, the chip moves under the title. */
+const MIN_WIDTH_FOR_INLINE_CHIP = 300;
 
 export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOver): ReactElement {
   const today = useToday();
   const colors = useColors();
   const isNarrow = useIsNarrowWindow();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_INLINE_CHIP;
   const actions = useTaskActions();
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [movedTask, setMovedTask] = useState<Task | null>(null);
@@ -37,20 +41,22 @@ export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOv
           accessibilityLabel={`Complete ${task.title}`}
           onToggle={() => actions.toggleDone(task)}
         />
-        <TaskRowContent
-          task={task}
-          isStarred={Boolean(task.priority)}
-          accessibilityLabel={`Edit ${task.title}`}
-          onPress={() => setEditedTaskId(task.id)}
-        />
-        <View style={styles.destination}>
-          <Chip
-            label={destination}
-            trailingIcon={isNarrow ? undefined : 'chevron-down'}
-            isCompact
-            accessibilityLabel={`Day for ${task.title}: ${destination}`}
-            onPress={() => setMovedTask(task)}
+        <View style={isStacked ? styles.stackedContent : styles.inlineContent}>
+          <TaskRowContent
+            task={task}
+            isStarred={Boolean(task.priority)}
+            accessibilityLabel={`Edit ${task.title}`}
+            onPress={() => setEditedTaskId(task.id)}
           />
+          <View style={isStacked ? styles.stackedDestination : styles.inlineDestination}>
+            <Chip
+              label={destination}
+              trailingIcon={isNarrow ? undefined : 'chevron-down'}
+              isCompact
+              accessibilityLabel={`Day for ${task.title}: ${destination}`}
+              onPress={() => setMovedTask(task)}
+            />
+          </View>
         </View>
       </View>
     );
@@ -81,5 +87,8 @@ export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOv
 const styles = StyleSheet.create({
   // The check's touch target is larger than its drawing, which lines up with the card's padding.
   row: { flexDirection: 'row', alignItems: 'center', marginLeft: -10, marginRight: -spacing.xs },
-  destination: { maxWidth: '40%' },
+  inlineContent: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  inlineDestination: { maxWidth: '48%' },
+  stackedContent: { flex: 1 },
+  stackedDestination: { alignSelf: 'flex-start', paddingBottom: spacing.xs },
 });

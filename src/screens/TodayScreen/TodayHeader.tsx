@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { DatePickerSheet, IconButton, TabHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { formatDate, formatRelativeDate } from '@/domain/dates/formatting';
-import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 
 import { DayMenuSheet } from './DayMenuSheet';
+
+/** The window width, at a `fontScale` of 1, from which the subtitle fits beside the title. */
+const MIN_WIDTH_FOR_SUBTITLE = 375;
 
 interface TodayHeaderProps {
   date: LocalDate;
@@ -26,7 +29,7 @@ function getHeading(date: LocalDate, today: LocalDate): { title: string; subtitl
 export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { title, subtitle } = getHeading(date, useToday());
-  const isNarrow = useIsNarrowWindow();
+  const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'menu' | 'datePicker' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -34,7 +37,7 @@ export function TodayHeader({ date, onSelectDate, onShift }: TodayHeaderProps): 
       <TabHeader
         isInline
         title={title}
-        subtitle={isNarrow ? undefined : subtitle}
+        subtitle={width / fontScale < MIN_WIDTH_FOR_SUBTITLE ? undefined : subtitle}
         onPressTitle={() => setOpenSheet('datePicker')}
       >
         <IconButton

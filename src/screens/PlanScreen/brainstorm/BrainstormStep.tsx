@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 
 import { DueTasksSheet } from './DueTasksSheet';
 
-/** In a shorter window, or with larger text, the banners scroll with the rows and the illustration is left out. */
+/** In a shorter window, or with larger text, the banners and Next scroll with the rows, and the illustration is left out. */
 const MAX_COMPACT_WINDOW_HEIGHT = 660;
 const EMPTY_MESSAGE = 'Type a task and press Return, then the next. Don’t sort yet, just get it all out.';
 
@@ -71,6 +71,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
             <EmptyState drawing="kite" title="What’s on your mind?" message={EMPTY_MESSAGE} />
           )
         }
+        isFooterDocked={!isCompact}
         footer={
           <Button
             label="Next: Prioritize"
@@ -91,5 +92,5 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
 const styles = StyleSheet.create({
   fixedBanners: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollingBanners: { gap: spacing.sm },
-  nextButton: { marginBottom: spacing.sm },
+  nextButton: { marginVertical: spacing.sm },
 });

@@ -27,6 +27,8 @@ import { HabitChips } from './HabitChips';
 
 /** More than a day can hold. It bounds the work on a very long list. */
 const MAX_SUGGESTION_COUNT = 100;
+/** Below this window height, at a `fontScale` of 1, a single row would leave no height for the timeline. */
+const MIN_HEIGHT_FOR_ROWS = 440;
 
 interface AnytimeProps {
   schedule: DaySchedule;
@@ -40,10 +42,11 @@ interface AnytimeProps {
 
 /** The rows that leave the timeline its share of the screen. The habits count as one. */
 function useCollapsedRowCount(): number {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+  const { height, fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
+  if (height / fontScale < MIN_HEIGHT_FOR_ROWS) return 0;
   if (isShortWindow) return 1;
-  return hasLargeText ? 2 : 3;
+  return fontScale > COMPACT_FONT_SCALE_LIMIT ? 2 : 3;
 }
 
 /** The tasks without a time, and today's habits. */
@@ -60,7 +63,7 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
   const dayTasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
   const carriedCount =
     useDayRecords([date], (records) => listPlannedTasks(listCarriedTasks(records, date)).length) ?? 0;
-  const collapsedTasks = openTasks.slice(0, Math.max(1, habits.length > 0 ? rowCount - 1 : rowCount));
+  const collapsedTasks = openTasks.slice(0, habits.length > 0 && rowCount > 1 ? rowCount - 1 : rowCount);
   const suggestedIntervals = useSuggestedIntervals(
     schedule,
     isExpanded ? openTasks.slice(0, MAX_SUGGESTION_COUNT) : collapsedTasks,
