@@ -78,7 +78,16 @@ function createTaskRecords(
   records.push({
     type: 'timebox',
     id,
-    fields: { taskId: id, start, end, date, source: 'manual', status: timeboxStatus, isFixed: false },
+    fields: {
+      taskId: id,
+      start,
+      end,
+      date,
+      startTime,
+      source: 'manual',
+      status: timeboxStatus,
+      isFixed: false,
+    },
   });
   if (isDone && (task.priority || order === 0)) records.push(createSession(context, id, task, start));
   return records;
@@ -94,6 +103,7 @@ function createLunchTimebox({ timeZone }: SampleContext, date: LocalDate): Sampl
       start,
       end: start + 45 * MINUTE_MS,
       date,
+      startTime: '12:30',
       source: 'manual',
       status: 'planned',
       isFixed: true,

@@ -24,6 +24,8 @@ async function launchWithSyncedTask() {
   await launchSignedIn(phone, credentials);
   await addTasksInBrainstorm([TITLE]);
   await waitForFirestoreTasks(uid, 1);
+  // Until the phone has stored the response, the task counts as unsynced, and Delete data elsewhere asks about it.
+  await waitFor(() => expect(isTextStored(phone, '"isDirty":true')).toBe(false));
   return { uid, credentials, phone };
 }
 

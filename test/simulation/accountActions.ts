@@ -18,7 +18,8 @@ const createAccountAction = (runOperation) => async (simulation, device) => {
   try {
     await runOperation(simulation, device, appProcess);
   } catch (error) {
-    if (!isInjectedFailure(error)) throw error;
+    // An operation that outlives a simulated crash would have ended with its process.
+    if (appProcess.isAlive && !isInjectedFailure(error)) throw error;
   } finally {
     appProcess.isBusy = false;
     appProcess.isDeletingData = false;
