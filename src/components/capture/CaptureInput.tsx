@@ -8,7 +8,7 @@ import { describeLimitError } from '@/domain/capture/captureMessages';
 import { summarizeConflicts } from '@/domain/capture/draftSchedule';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useInputColors } from '@/hooks/layout/useInputColors';
-import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { PastePreview } from './paste/PastePreview';
 import { ShorthandChips } from './ShorthandChips';
@@ -114,7 +114,13 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
         </View>
       )}
       {isHintVisible && (
-        <Typography variant="micro" tone="secondary" aria-live="polite" style={styles.hint}>
+        <Typography
+          variant="micro"
+          tone="secondary"
+          aria-live="polite"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.hint}
+        >
           {hint}
         </Typography>
       )}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
@@ -17,6 +17,9 @@ import { spacing, TOAST_CLEARANCE } from '@/theme';
 import { TaskListSummary } from './TaskListSummary';
 import { CaptureDock } from './CaptureDock';
 import { CaptureInput } from './CaptureInput';
+
+/** Below this window width, at a `fontScale` of 1, the long placeholder wraps. */
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 280;
 
 interface CaptureListProps {
   listDate: LocalDate;
@@ -41,6 +44,9 @@ export function CaptureList({
   footer,
   isFooterDocked = false,
 }: CaptureListProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const placeholder =
+    width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER ? 'Add a task' : 'Add a task or paste a list';
   const isLoading = !useAreDaysLoaded([listDate]);
   // Partial, so that a task added during the load shows at once.
   const tasks = usePartialRecords((records) => listDayTasks(records, listDate));
@@ -115,7 +121,7 @@ export function CaptureList({
         ) : (
           <CaptureInput
             listDate={listDate}
-            placeholder="Add a task or paste a list"
+            placeholder={placeholder}
             autoFocus={autoFocus}
             onAdded={() => setSubmitCount((count) => count + 1)}
           />

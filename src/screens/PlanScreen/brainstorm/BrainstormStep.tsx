@@ -5,18 +5,19 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, Button, EmptyState, Typography } from '@/components/ui';
+import { Banner, Button, Chip, EmptyState, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeDueTasks } from '@/domain/tasks/deadlines';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listDueTasks } from '@/repositories/taskDeadlines';
+import { listDayTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { DueTasksSheet } from './DueTasksSheet';
 
-/** In a shorter window, or with larger text, the banners and Next scroll with the rows, and the illustration is left out. */
+/** In a shorter window, or with larger text, the banners and links scroll with the rows, and the illustration is left out. */
 const MAX_COMPACT_WINDOW_HEIGHT = 660;
 const EMPTY_MESSAGE = 'Type a task and press Return, then the next. Don’t sort yet, just get it all out.';
 
@@ -32,6 +33,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
   const today = useToday();
   const dueTasks = usePartialRecords((records) => listDueTasks(records, date, today));
+  const hasTasks = usePartialRecords((records) => listDayTasks(records, date).length > 0);
   const [isDueSheetOpen, setIsDueSheetOpen] = useState(false);
 
   const banners = (
@@ -46,13 +48,27 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
       )}
     </>
   );
+  const links = <DayListActions date={date} />;
+  // In the compact layout Next sits beside the summary, where no toast covers it, and the links follow the rows.
+  const nextChip = (
+    <Chip label="Next" trailingIcon="arrow-forward" accessibilityLabel="Next: Prioritize" onPress={onNext} />
+  );
+  const nextButton = (
+    <Button
+      label="Next: Prioritize"
+      trailingIcon="arrow-forward"
+      variant="tinted"
+      onPress={onNext}
+      style={styles.nextButton}
+    />
+  );
   return (
     <>
       {!isCompact && !isKeyboardVisible && <View style={styles.fixedBanners}>{banners}</View>}
       <CaptureList
         listDate={date}
         bottomInset={bottomInset}
-        summaryActions={<DayListActions date={date} />}
+        summaryActions={isCompact && hasTasks ? nextChip : links}
         header={
           !isCompact ? undefined : (
             <View style={styles.scrollingBanners}>
@@ -72,15 +88,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
           )
         }
         isFooterDocked={!isCompact}
-        footer={
-          <Button
-            label="Next: Prioritize"
-            trailingIcon="arrow-forward"
-            variant="tinted"
-            onPress={onNext}
-            style={styles.nextButton}
-          />
-        }
+        footer={isCompact ? <View style={styles.scrollingLinks}>{links}</View> : nextButton}
       />
       {isDueSheetOpen && (
         <DueTasksSheet tasks={dueTasks} date={date} onClose={() => setIsDueSheetOpen(false)} />
@@ -92,5 +100,6 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
 const styles = StyleSheet.create({
   fixedBanners: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollingBanners: { gap: spacing.sm },
+  scrollingLinks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.xs },
   nextButton: { marginVertical: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, IconButton } from '@/components/ui';
@@ -10,6 +10,9 @@ import { usePermission } from '@/hooks/device/usePermission';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 import { radii } from '@/theme';
 
+/** Below this window height, at a `fontScale` of 1, the prompt would leave no height for the grid. */
+const MIN_WINDOW_HEIGHT = 500;
+
 const isPromptAnsweredValue: LocalValue<boolean> = {
   key: 'isCalendarPromptAnswered',
   schema: z.boolean(),
@@ -19,6 +22,7 @@ const isPromptAnsweredValue: LocalValue<boolean> = {
 /** Offers calendar access beside a timeline until the user answers. */
 export function CalendarPrompt(): ReactElement | null {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   const { openSystemSettings } = useServices();
   const { status, requestPermission } = usePermission('calendar');
   const [isAnswered, setIsAnswered] = useDeviceValue(isPromptAnsweredValue);
@@ -36,7 +40,7 @@ export function CalendarPrompt(): ReactElement | null {
 
   const isAwaitingAnswer = status === 'undetermined' && !isAnswered;
   const isVisible = isAwaitingAnswer || (wasRefused && status !== 'granted');
-  if (!isVisible) return null;
+  if (!isVisible || height / fontScale < MIN_WINDOW_HEIGHT) return null;
   return (
     <View style={styles.prompt}>
       <View style={styles.banner}>

@@ -19,7 +19,7 @@ import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { listActiveHabits } from '@/repositories/habits';
 import { listCarriedTasks } from '@/repositories/taskCounts';
-import { COMPACT_FONT_SCALE_LIMIT, spacing, TOAST_CLEARANCE } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { AnytimeHeading } from './AnytimeHeading';
 import { AnytimeRow } from './AnytimeRow';
@@ -45,8 +45,7 @@ function useCollapsedRowCount(): number {
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   if (height / fontScale < MIN_HEIGHT_FOR_ROWS) return 0;
-  if (isShortWindow) return 1;
-  return fontScale > COMPACT_FONT_SCALE_LIMIT ? 2 : 3;
+  return isShortWindow ? 1 : 2;
 }
 
 /** The tasks without a time, and today's habits. */
