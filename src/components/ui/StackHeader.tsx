@@ -29,7 +29,7 @@ export function StackHeader({ title, backButton = 'back', children }: StackHeade
         variant="heading"
         role="heading"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.title}
       >
