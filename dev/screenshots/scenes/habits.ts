@@ -91,6 +91,12 @@ async function pullHabitTombstone(route: Route): Promise<void> {
   await route.fulfill({ json: { result: { ...result, records } } });
 }
 
+async function deleteHabitRemotely(page: Page): Promise<void> {
+  await page.route('**/pullChanges', pullHabitTombstone);
+  await page.clock.fastForward('01:05');
+  await page.getByText('This habit is gone').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'habits', link, hasHistory: true, isMain: true },
   { name: 'habits-empty', link, isMain: true },
@@ -116,9 +122,19 @@ export const scenes: Scene[] = [
     createRecords: createHabits(1, 9),
     async prepare(page) {
       await pressControls(page, /^Meditate, .* days$/);
-      await page.route('**/pullChanges', pullHabitTombstone);
-      await page.clock.fastForward('01:05');
-      await page.getByText('This habit is gone').waitFor();
+      await deleteHabitRemotely(page);
+    },
+  },
+  {
+    name: 'habit-deleted-while-editing',
+    link,
+    account: 'free',
+    isMain: true,
+    createRecords: createHabits(1, 9),
+    async prepare(page) {
+      await pressControls(page, /^Meditate, .* days$/, 'Edit habit');
+      await page.getByLabel('Name', { exact: true }).fill('Meditate for ten minutes');
+      await deleteHabitRemotely(page);
     },
   },
   {
