@@ -50,6 +50,7 @@ export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPicke
           <ChoiceRow
             key={task.id}
             icon={getTaskAppearance(task).icon}
+            tone={getTaskAppearance(task).color}
             title={task.title}
             subtitle={task.estimateMin ? formatDuration(task.estimateMin) : undefined}
             isSelected={task.id === selectedTaskId}
