@@ -62,7 +62,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
         <Typography variant="caption" tone="secondary" isCentered style={styles.hint}>
           {habit.archived
             ? 'Restore this habit to tick it again.'
-            : `Tap to change the last ${EDITABLE_PAST_DAY_COUNT} days.`}
+            : `Tap today or any of the ${EDITABLE_PAST_DAY_COUNT} days before.`}
         </Typography>
       </Card>
       {summary && summary.trackedCount > 0 && (

@@ -67,7 +67,11 @@ export function HabitDetailScreen({ navigation, route }: RootScreenProps<'HabitD
           )}
         </ScreenScrollView>
       ) : (
-        <EmptyState icon="checkmark" title="This habit is gone" message="It was removed on another device." />
+        <EmptyState
+          icon="trash-outline"
+          title="This habit is gone"
+          message="It was removed on another device."
+        />
       )}
       {editedHabit && (
         <HabitSheet

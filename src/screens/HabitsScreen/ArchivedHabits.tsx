@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, ListGroup, ListRow, Sheet } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Habit } from '@/contracts/records';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { listHabits, restoreHabit } from '@/repositories/habits';
@@ -41,6 +42,8 @@ export function ArchivedHabits(): ReactElement | null {
             {habits.map((habit) => (
               <ListRow
                 key={habit.id}
+                icon={getTaskAppearance({ title: habit.name }).icon}
+                tone={getTaskAppearance({ title: habit.name, color: habit.color }).color}
                 title={habit.name}
                 trailing={
                   <Button

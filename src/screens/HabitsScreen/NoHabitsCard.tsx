@@ -15,13 +15,14 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
       <EmptyRecordsState
         drawing="sprout"
         title="Start with one small habit"
-        message="Tick it daily and see your month fill in."
+        message="Tick it daily and watch your month fill with colour."
       >
         <Button label="Add a habit" icon="add" onPress={() => onAdd('')} />
         <View style={styles.suggestions}>
           {SUGGESTED_NAMES.map((name) => (
             <Chip
               key={name}
+              isDashed
               label={name}
               icon={getTaskAppearance({ title: name }).icon}
               onPress={() => onAdd(name)}
