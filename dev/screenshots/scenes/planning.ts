@@ -25,7 +25,7 @@ const countScene = { createRecords: createCountRecords, time: '21:00' };
 export const scenes: Scene[] = [
   { name: 'finish', hasHistory: true, link: 'plan?step=done', isMain: true },
   { name: 'counts-today', ...countScene, isMain: true },
-  { name: 'counts-tasks', ...countScene, prepare: (page) => pressControls(page, /2 dropped/) },
+  { name: 'counts-tasks', ...countScene, prepare: (page) => pressControls(page, /^Anytime/) },
   { name: 'counts-retrospect', ...countScene, link: 'retrospect', isMain: true },
   { name: 'counts-finish', ...countScene, link: 'plan?step=done' },
   { name: 'counts-insights', ...countScene, link: 'insights' },
