@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
   { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
   createTextScene('brainstorm-chips-suggestion', 'Lecture every mon and fri 10-12'),
   createTextScene('brainstorm-chips-wrapped', 'Essay next Friday at 8 2h due 28 Oct #uni !'),
-  createTextScene('brainstorm-refused', 'Task\n'.repeat(1200)),
+  createTextScene('brainstorm-refused', 'A line without an end '.repeat(200)),
   { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
   {
     name: 'brainstorm-duplicate',
