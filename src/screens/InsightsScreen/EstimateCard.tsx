@@ -47,7 +47,7 @@ export function EstimateCard({ statistics }: { statistics: Statistics }): ReactE
             style={styles.task}
           >
             <TaskBadge task={task} size={28} />
-            <Typography variant="callout" numberOfLines={1} style={styles.taskTitle}>
+            <Typography variant="callout" numberOfLines={2} style={styles.taskTitle}>
               {task.title}
             </Typography>
             <Typography variant="caption" tone="secondary">
