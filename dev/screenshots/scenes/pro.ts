@@ -15,6 +15,9 @@ function waitForPlans(page: Page): Promise<void> {
 }
 
 async function openEarlierWeek(page: Page, expectedText: RegExp): Promise<void> {
+  // Last week's insight already exists, so only the week before it needs a request.
+  await page.getByLabel('Previous week').click();
+  await page.getByText('Last week', { exact: true }).waitFor();
   await page.getByLabel('Previous week').click();
   await page.getByText(expectedText).waitFor();
 }
