@@ -220,6 +220,8 @@ test.each([
   'Watch The Day After Tomorrow',
   'Watch 60 Minutes',
   'Cancel USA Today',
+  'monday.com account setup',
+  'Send Jo friday.pdf',
   'Sell the bike at 12',
 ])('%j applies nothing', (text) => {
   expect(parseDraft(text)).toEqual({ title: text });

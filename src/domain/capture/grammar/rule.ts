@@ -38,8 +38,8 @@ export interface Rule {
   parse: (groups: (string | undefined)[], options: CaptureOptions) => PhraseValue | null;
 }
 
-/** Unlike `\b`, it rejects "tomorrow’s", "sun-dried", "3.5" and "24/7". */
-export const WORD_END = '(?=$|[ ;!?)"”]|[.,:](?!\\d))';
+/** Unlike `\b`, it rejects "tomorrow’s", "sun-dried", "3.5", "monday.com" and "24/7". */
+export const WORD_END = '(?=$|[ ;!?)"”]|[,:](?!\\d)|\\.(?!\\w))';
 
 /** The rule matches whole words, in any letter case, at the pattern's `lastIndex`. */
 export function createRule(firstTokenSource: string, source: string, parse: Rule['parse']): Rule {
