@@ -57,7 +57,8 @@ test('no Android library exports a content provider', () => {
 });
 
 test('the installed packages contain every patch', () => {
-  execFileSync('sh', ['-c', 'git apply --reverse --check patches/*.patch']);
+  // react-native-android-widget ships CRLF line endings, which patch-package keeps in unchanged lines.
+  execFileSync('sh', ['-c', 'git apply --reverse --check --ignore-whitespace patches/*.patch']);
 });
 
 test('expo-calendar is built from source, because its prebuilt library lacks the patch', () => {
