@@ -18,6 +18,9 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+/** The files that Metro passes through React Compiler. */
+const APP_SOURCE_PATTERN = '^(?!.*/(node_modules|__tests__)/).*/src/.*\\.tsx?$';
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper,
@@ -36,7 +39,13 @@ function createPhoneProject({ platform, otherPlatform, testMatch }) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/setUpPhone.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      [APP_SOURCE_PATTERN]: [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import appJson from '../app.json';
 
-const { name, slug, scheme, version, android, ios } = appJson.expo;
+const { name, slug, scheme, version, experiments, android, ios } = appJson.expo;
 
 /** This project only serves JavaScript. Icons and config plugins belong to the root's native build. */
 const config: ExpoConfig = {
@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   slug,
   scheme,
   version,
+  experiments,
   platforms: ['android', 'ios', 'web'],
   userInterfaceStyle: 'automatic',
   android: { package: android.package },

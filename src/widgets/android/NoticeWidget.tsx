@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 

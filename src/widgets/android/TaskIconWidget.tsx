@@ -1,3 +1,5 @@
+'use no memo';
+
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { FlexWidget, IconWidget, type HexColor } from 'react-native-android-widget';

@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { TextWidget, type HexColor } from 'react-native-android-widget';
 

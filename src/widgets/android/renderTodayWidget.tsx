@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import type { WidgetRepresentation } from 'react-native-android-widget';
 
@@ -7,7 +9,7 @@ import { getWidgetPalette } from '../widgetPalette';
 import { DayWidget } from './DayWidget';
 import { NoticeWidget } from './NoticeWidget';
 
-/** The library calls these components as plain functions, so they cannot use hooks or fragments. */
+/** The library calls these components as plain functions, so they cannot use hooks, fragments or React Compiler. */
 export function renderTodayWidget(content: WidgetContent, widgetHeight: number): WidgetRepresentation {
   function renderScheme(isDarkScheme: boolean): ReactElement {
     const palette = getWidgetPalette(isDarkScheme);
