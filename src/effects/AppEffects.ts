@@ -13,7 +13,6 @@ import { useOccurrencesEffect } from './useOccurrencesEffect';
 import { useRecordCleanupEffect } from './useRecordCleanupEffect';
 import { useStorageFailureEffect } from './useStorageFailureEffect';
 import { useTimerEffect } from './useTimerEffect';
-import { useTimerStatusEffect } from './useTimerStatusEffect';
 import { useClearWidgetsEffect, useWidgetsEffect } from './useWidgetsEffect';
 
 /** An export cannot be deleted right after sharing, when the receiving app may still be reading it. */
@@ -33,7 +32,6 @@ export function WorkspaceEffects(): null {
   useTimerEffect();
   useNotificationsEffect();
   useNotificationResponseEffect();
-  useTimerStatusEffect();
   useBlockerEffect();
   useWidgetsEffect();
   useInsightsEffect();

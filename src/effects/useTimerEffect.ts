@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { getAutoEndAt, getCountdownPosition } from '@/domain/timers/countdown';
-import { useActiveTimer } from '@/hooks/timers/useActiveTimer';
+import { getAutoEndAt } from '@/domain/timers/countdown';
+import { useActivePhaseIndex, useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -15,9 +15,7 @@ import { getTimerTarget, reconcileTimer } from '@/repositories/timerTarget';
 export function useTimerEffect(): void {
   const context = useWriteContext();
   const timer = useActiveTimer();
-  const phaseIndex = useCountdownValue(timer, (now) =>
-    timer ? getCountdownPosition(timer, now).phaseIndex : 0,
-  );
+  const phaseIndex = useActivePhaseIndex();
   const isDue = useCountdownValue(timer, (now) => timer !== null && now >= getAutoEndAt(timer));
   // After days away, the session and its timebox are outside the records that load first.
   const isHistoryLoaded = useIsHistoryLoaded();

@@ -1,11 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { listExpectedNotifications } from '@/domain/reminders/expectedNotifications';
+import { getExpectedNotifications } from '@/domain/reminders/expectedNotifications';
 
 const toInstant = (dateTime) => Date.parse(`${dateTime}:00Z`);
 const NOW = toInstant('2027-01-12T07:00');
 
-function listNotifications({ settings, ...sources }, now = NOW) {
+function getExpected({ settings, ...sources }, now = NOW) {
   const defaults = {
     timer: null,
     openTimeboxes: [],
@@ -20,10 +20,14 @@ function listNotifications({ settings, ...sources }, now = NOW) {
     timeZone: 'Europe/London',
     is24HourClock: true,
   };
-  return listExpectedNotifications(
+  return getExpectedNotifications(
     { ...defaults, ...sources, settings: { ...DEFAULT_SETTINGS, timeboxNudgeOn: false, ...settings } },
     now,
   );
+}
+
+function listNotifications(sources, now) {
+  return getExpected(sources, now).pending;
 }
 
 function createTimebox(id, start) {
@@ -255,4 +259,9 @@ describe('with more than 60 candidates', () => {
     expect(notifications).toHaveLength(60);
     expect(notifications[0]).toMatchObject({ channel: 'timers', fireAt: NOW + 180 * MINUTE_MS });
   });
+});
+
+test('the lock screen status comes with the alerts of its timer', () => {
+  const { pending, timerStatus } = getExpected({ timer: createRunningTimer({ title: 'Write intro' }) });
+  expect(timerStatus).toMatchObject({ id: pending[0].id, summary: 'Session until 10:00' });
 });

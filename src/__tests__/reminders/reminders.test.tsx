@@ -1,127 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/dates/wallClock';
-import * as writeContextModule from '@/hooks/store/useWriteContext';
 import { recordStepReached } from '@/repositories/dayPlans';
-import { updateSettings } from '@/repositories/settings';
 import { setTaskStatus } from '@/repositories/tasks';
 import { moveTimebox } from '@/repositories/timeboxEdits';
-import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl } from '@test/support/interactions';
-import { readStoredRecords, relaunchApp, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
+import { relaunchApp, suspendApp } from '@test/support/renderApp';
 import { seedTask, seedTimebox } from '@test/support/seeds';
 import { tapNotification } from '@test/support/tapNotification';
 
-const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
-const TIMEBOX_SWITCH = 'Remind me when a timebox starts';
-const OFFER = 'Get reminded to start on time. Allow';
-const SETTINGS_LINK = 'Notifications are off. Open settings';
-
-const useWriteContext = jest.spyOn(writeContextModule, 'useWriteContext');
-
-/** Writes to the running app's store, as any screen or a sync would. */
-async function writeInApp(write) {
-  act(() => void write(useWriteContext.mock.results.at(-1).value));
-  await settleApp();
-}
-
-function renderReminders({ permission = 'granted', settings, seed, link = 'settings', account } = {}) {
-  const services = createFakeServices();
-  services.notifier.setPermissionStatus(permission);
-  return renderApp({
-    services,
-    account,
-    link,
-    seed: (context) => {
-      if (settings) updateSettings(context, settings);
-      seed?.(context);
-    },
-  });
-}
-
-function seedAfternoonTask(context) {
-  seedTask(context, { id: 'task', title: 'Write intro' });
-  seedTimebox(context, { id: 'box', taskId: 'task', time: '14:00' });
-}
-
-const formatFireTimes = (notifications) =>
-  notifications.map(({ fireAt }) => new Date(fireAt).toISOString().slice(0, 16));
-const listPendingTimes = ({ notifier }) => formatFireTimes(notifier.getPendingNotifications());
-
-describe('permission', () => {
-  test('is not requested at launch', async () => {
-    const { notifier } = await renderReminders({ permission: 'undetermined', link: 'today' });
-    expect(notifier.requestPermission).not.toHaveBeenCalled();
-  });
-
-  test('is requested by the switch, which then schedules the reminders', async () => {
-    const services = await renderReminders({ permission: 'undetermined' });
-    await pressControl(PLAN_SWITCH);
-    expect(screen.getByLabelText(PLAN_SWITCH)).toBeChecked();
-    expect(listPendingTimes(services)[0]).toBe('2027-01-13T08:00');
-  });
-
-  test.each(['today', 'plan?step=done'])('is offered on %s once a task has a time', async (link) => {
-    const services = await renderReminders({ permission: 'undetermined', link, seed: seedAfternoonTask });
-    await pressControl(OFFER);
-    expect(listPendingTimes(services)).toEqual(['2027-01-12T14:00', '2027-01-12T14:10']);
-  });
-
-  test('is not offered without a timebox', async () => {
-    await renderReminders({ permission: 'undetermined', link: 'today' });
-    expect(screen.queryByLabelText(OFFER)).not.toBeOnTheScreen();
-  });
-
-  test.each([OFFER, 'Dismiss reminder suggestion'])(
-    'is not offered again after a refusal through "%s", although Android could still ask',
-    async (label) => {
-      const services = await renderReminders({
-        permission: 'undetermined',
-        link: 'today',
-        seed: seedAfternoonTask,
-      });
-      services.notifier.setPermissionAnswer('undetermined');
-      await pressControl(label);
-      await relaunchApp(services);
-      expect(screen.queryByLabelText(OFFER)).not.toBeOnTheScreen();
-    },
-  );
-
-  test.each([PLAN_SWITCH, TIMEBOX_SWITCH])(
-    'a refusal reverts "%s" and links to the system settings',
-    async (label) => {
-      const services = await renderReminders({ permission: 'undetermined' });
-      services.notifier.setPermissionAnswer('denied');
-      await pressControl(label);
-      await pressControl(SETTINGS_LINK);
-      expect(screen.getByLabelText(label)).not.toBeChecked();
-      expect(services.openSystemSettings).toHaveBeenCalled();
-      expect((await readStoredRecords(services)).listAll('settings')).toEqual([]);
-    },
-  );
-
-  test('revoking it in the system settings shows the reminder as off, with a link to them', async () => {
-    const services = await renderReminders({ settings: { planReminderOn: true } });
-    services.notifier.setPermissionStatus('denied');
-    await suspendApp(services, 1000);
-    expect(screen.getByLabelText(PLAN_SWITCH)).not.toBeChecked();
-    expect(screen.getByLabelText(SETTINGS_LINK)).toBeOnTheScreen();
-  });
-
-  test('revoking it in the system settings cancels the reminders', async () => {
-    const services = await renderReminders({ settings: { planReminderOn: true } });
-    services.notifier.setPermissionStatus('denied');
-    await suspendApp(services, 1000);
-    expect(listPendingTimes(services)).toEqual([]);
-  });
-
-  test('allowing it in the system settings schedules the reminders on resume', async () => {
-    const services = await renderReminders({ permission: 'denied', settings: { planReminderOn: true } });
-    services.notifier.setPermissionStatus('granted');
-    await suspendApp(services, 1000);
-    expect(listPendingTimes(services)).toHaveLength(13);
-  });
-});
+import { formatFireTimes, listPendingTimes, PLAN_SWITCH, renderReminders, seedAfternoonTask, TIMEBOX_SWITCH, writeInApp } from './reminderSupport';
 
 describe('plan reminder', () => {
   const settings = { planReminderOn: true, planReminderTime: '08:00' };
@@ -331,21 +219,6 @@ describe('a delivered reminder', () => {
     const services = await renderWithPlanReminder();
     await relaunchApp(services, { afterMs: 20 * HOUR_MS });
     expect(services.notifier.getDeliveredNotifications()).toEqual([]);
-  });
-});
-
-describe('exact alarms', () => {
-  test('Settings has no row where the permission is granted at install', async () => {
-    await renderReminders();
-    expect(screen.queryByText('Alerts arriving late?')).not.toBeOnTheScreen();
-  });
-
-  test('Settings links to the system setting where the user grants the permission', async () => {
-    const services = createFakeServices();
-    services.notifier.hasExactAlarmSetting.mockResolvedValue(true);
-    await renderApp({ services, link: 'settings' });
-    await pressControl(/^Alerts arriving late/);
-    expect(services.notifier.openExactAlarmSettings).toHaveBeenCalledTimes(1);
   });
 });
 

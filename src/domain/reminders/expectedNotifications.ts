@@ -9,11 +9,19 @@ import type { LocalNotification } from './LocalNotification';
 import type { NotificationSources } from './NotificationSources';
 import { listRoutineReminders } from './routineReminders';
 import { listTimeboxNotifications } from './timeboxNotifications';
+import { getTimerStatus, type TimerStatus } from './timerStatus';
 
 /** iOS holds 64 pending notifications, and can lose even the earliest beyond that. */
 const MAX_PENDING_NOTIFICATION_COUNT = 60;
 /** A repeating trigger cannot skip a day, so each reminder is scheduled by date for this many days. */
 export const REMINDER_DAY_COUNT = 14;
+
+interface ExpectedNotifications {
+  /** Every timer alert, then the soonest reminders. */
+  pending: LocalNotification[];
+  /** It is shown at once and is never pending, so the limit does not count it. */
+  timerStatus: TimerStatus | null;
+}
 
 function listTimerNotifications(timer: Timer, now: Instant): LocalNotification[] {
   return listTimerAlerts(timer, now).map((alert) =>
@@ -34,11 +42,14 @@ export function listOpenReminders(sources: NotificationSources, now: Instant): L
   ];
 }
 
-/** The notifications that should be pending at `now`: every timer alert, then the soonest reminders. */
-export function listExpectedNotifications(sources: NotificationSources, now: Instant): LocalNotification[] {
+/** Everything that the app should show outside itself at `now`. */
+export function getExpectedNotifications(sources: NotificationSources, now: Instant): ExpectedNotifications {
   const alerts = sources.timer ? listTimerNotifications(sources.timer, now) : [];
   const reminders = listOpenReminders(sources, now)
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => first.fireAt - second.fireAt);
-  return [...alerts, ...reminders].slice(0, MAX_PENDING_NOTIFICATION_COUNT);
+  return {
+    pending: [...alerts, ...reminders].slice(0, MAX_PENDING_NOTIFICATION_COUNT),
+    timerStatus: getTimerStatus(sources, now),
+  };
 }

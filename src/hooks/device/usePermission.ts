@@ -15,7 +15,8 @@ export interface PermissionState {
 
 /** The status is read again on each resume, because the user can change it in the system settings. */
 export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionState {
-  const { [serviceName]: service, reportError } = useServices();
+  const { reportError } = useServices();
+  const service = useServices()[serviceName];
   const queryClient = useQueryClient();
   const { data: status, isLoadingError } = useQuery({
     queryKey: ['permission', serviceName],
