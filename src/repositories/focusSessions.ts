@@ -1,14 +1,12 @@
 import type { FocusSession, Instant, LocalDate } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningDateBounds } from '@/domain/dates/planningDate';
-import { MINUTE_MS, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import { isSessionInProgress } from '@/domain/focus/focusSessions';
 import type { DayReader, RecordIndex } from '@/storage/records/RecordStore';
 
 import { getSettings } from './settings';
 import type { WriteContext } from './WriteContext';
-
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 export const sessionsByTimebox: RecordIndex<'focusSession'> = {
   type: 'focusSession',

@@ -1,4 +1,5 @@
 import type { LocalDate, Routine, RoutineRun } from '@/contracts/records';
+import { toMinuteOfDay } from '@/domain/dates/wallClock';
 import type { RoutineForm } from '@/domain/routines/routineForm';
 import { getRunDate } from '@/domain/routines/routineOccurrences';
 import { listBestRuns } from '@/domain/routines/routineRuns';
@@ -14,7 +15,7 @@ const NO_START_TIME = '24:00';
 export function listRoutines(records: LaunchReader): Routine[] {
   return [...records.listUndated('routine')].sort(
     (first, second) =>
-      (first.startTime ?? NO_START_TIME).localeCompare(second.startTime ?? NO_START_TIME) ||
+      toMinuteOfDay(first.startTime ?? NO_START_TIME) - toMinuteOfDay(second.startTime ?? NO_START_TIME) ||
       first.createdAt - second.createdAt,
   );
 }

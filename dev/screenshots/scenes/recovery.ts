@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { createSyncRecord } from '@/contracts/syncRecord';
-import { DAY_MS } from '@/storage/records/partitions';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 
 import { pressControls } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';

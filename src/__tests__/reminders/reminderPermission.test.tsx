@@ -4,7 +4,15 @@ import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 
-import { listPendingTimes, OFFER, PLAN_SWITCH, renderReminders, seedAfternoonTask, SETTINGS_LINK, TIMEBOX_SWITCH } from './reminderSupport';
+import {
+  listPendingTimes,
+  OFFER,
+  PLAN_SWITCH,
+  renderReminders,
+  seedAfternoonTask,
+  SETTINGS_LINK,
+  TIMEBOX_SWITCH,
+} from './reminderSupport';
 
 describe('permission', () => {
   test('is not requested at launch', async () => {

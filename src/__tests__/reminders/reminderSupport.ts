@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import * as writeContextModule from '@/hooks/store/useWriteContext';
 import { updateSettings } from '@/repositories/settings';

@@ -9,7 +9,15 @@ import { relaunchApp, suspendApp } from '@test/support/renderApp';
 import { seedTask, seedTimebox } from '@test/support/seeds';
 import { tapNotification } from '@test/support/tapNotification';
 
-import { formatFireTimes, listPendingTimes, PLAN_SWITCH, renderReminders, seedAfternoonTask, TIMEBOX_SWITCH, writeInApp } from './reminderSupport';
+import {
+  formatFireTimes,
+  listPendingTimes,
+  PLAN_SWITCH,
+  renderReminders,
+  seedAfternoonTask,
+  TIMEBOX_SWITCH,
+  writeInApp,
+} from './reminderSupport';
 
 describe('plan reminder', () => {
   const settings = { planReminderOn: true, planReminderTime: '08:00' };

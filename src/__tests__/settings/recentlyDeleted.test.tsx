@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteRoutine } from '@/repositories/routines';
-import { DAY_MS } from '@/storage/records/partitions';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import { createFakeBackend } from '@test/fakes/createFakeBackend';
 import { createFakeClock } from '@test/fakes/createFakeClock';
 import { createFakeServices } from '@test/fakes/createFakeServices';

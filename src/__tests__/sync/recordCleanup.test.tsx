@@ -1,5 +1,5 @@
 import { listHabits } from '@/repositories/habits';
-import { DAY_MS } from '@/storage/records/partitions';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import { deleteTask, isTextStored } from '@test/support/phones';
 import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';

@@ -1,6 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, formatISO, getDay, startOfISOWeek } from 'date-fns';
+import { addMonths, formatISO } from 'date-fns';
 
 import type { LocalDate } from '@/contracts/records';
+
+export const DAY_MS = 86_400_000;
 
 /** For date-fns arithmetic and formatting only: the result is not an instant in the user's time zone. */
 export function parseLocalDate(date: LocalDate): Date {
@@ -8,16 +10,21 @@ export function parseLocalDate(date: LocalDate): Date {
   return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
-function toLocalDate(date: Date): LocalDate {
-  return formatISO(date, { representation: 'date' });
+/** The days since 1970-01-01. Arithmetic on them needs no time zone, which a local Date looks up on each call. */
+export function toEpochDay(date: LocalDate): number {
+  return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8))) / DAY_MS;
+}
+
+export function fromEpochDay(epochDay: number): LocalDate {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(to), parseLocalDate(from));
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
@@ -26,12 +33,12 @@ export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
 
 /** 0 is Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return getDay(parseLocalDate(date));
+  return new Date(toEpochDay(date) * DAY_MS).getUTCDay();
 }
 
 /** Weeks run from Monday to Sunday. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(parseLocalDate(date)));
+  return addDaysToDate(date, -((getWeekday(date) + 6) % 7));
 }
 
 export function getMonthStart(date: LocalDate): LocalDate {
@@ -39,5 +46,5 @@ export function getMonthStart(date: LocalDate): LocalDate {
 }
 
 export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonths(parseLocalDate(date), monthCount));
+  return formatISO(addMonths(parseLocalDate(date), monthCount), { representation: 'date' });
 }

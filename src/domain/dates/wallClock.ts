@@ -1,20 +1,19 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
-
 import type { Instant, LocalDate, LocalTime } from '@/contracts/records';
 
-import { addDaysToDate } from './calendarDates';
+import { DAY_MS, fromEpochDay, toEpochDay } from './calendarDates';
 import type { Interval } from './intervals';
+import { getUtcOffsetMs } from './utcOffset';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const MINUTES_PER_DAY = 1440;
 
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return fromEpochDay(Math.floor((instant + getUtcOffsetMs(instant, timeZone)) / DAY_MS));
 }
 
 export function getLocalTime(instant: Instant, timeZone: string): LocalTime {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  return toLocalTime(getMinuteOfDay(instant, timeZone));
 }
 
 export function toMinuteOfDay(time: LocalTime): number {
@@ -29,27 +28,22 @@ export function toLocalTime(minuteOfDay: number): LocalTime {
 
 /** Wall-clock minutes, which differ from elapsed minutes on a 23 or 25-hour day. */
 export function getMinuteOfDay(instant: Instant, timeZone: string): number {
-  return toMinuteOfDay(getLocalTime(instant, timeZone));
+  const wallMs = instant + getUtcOffsetMs(instant, timeZone);
+  return Math.floor((wallMs - Math.floor(wallMs / DAY_MS) * DAY_MS) / MINUTE_MS);
 }
 
-function computeInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
-  const targetDate = addDaysToDate(date, Math.floor(minuteOfDay / MINUTES_PER_DAY));
-  const instant = fromZonedTime(`${targetDate}T${toLocalTime(minuteOfDay)}:00`, timeZone).getTime();
-  // date-fns-tz resolves a skipped time backward, which can land on the previous day.
-  const skippedMinutes =
-    (minuteOfDay - getMinuteOfDay(instant, timeZone) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return instant + skippedMinutes * MINUTE_MS;
-}
-
-/** Selectors ask for the same few times on every write, and Intl is slow in Hermes. */
-const instantCache = new Map<string, Instant>();
-
-/** A `minuteOfDay` of 1440 or more is on a following day. A time that the clocks skip moves forward. */
+/**
+ * A `minuteOfDay` of 1440 or more is on a following day. A time that the clocks skip moves forward, and one that
+ * they repeat is its first occurrence.
+ */
 export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
-  const key = `${date} ${minuteOfDay} ${timeZone}`;
-  const instant = instantCache.get(key) ?? computeInstant(date, minuteOfDay, timeZone);
-  instantCache.set(key, instant);
-  return instant;
+  const wallMs = toEpochDay(date) * DAY_MS + minuteOfDay * MINUTE_MS;
+  const earlierOffsetMs = getUtcOffsetMs(wallMs - DAY_MS, timeZone);
+  const laterOffsetMs = getUtcOffsetMs(wallMs + DAY_MS, timeZone);
+  const offsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (candidateMs) => getUtcOffsetMs(wallMs - candidateMs, timeZone) === candidateMs,
+  );
+  return wallMs - (offsetMs ?? earlierOffsetMs);
 }
 
 export function getDayInterval(date: LocalDate, timeZone: string): Interval {

@@ -6,7 +6,7 @@ import { DELETED_TEXT_RETENTION_DAYS } from '@/contracts/limits';
 import type { Instant } from '@/contracts/records';
 import { formatCount } from '@/domain/text/formatCount';
 import type { DeletedItem } from '@/repositories/recentlyDeleted';
-import { DAY_MS } from '@/storage/records/partitions';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import { spacing } from '@/theme';
 
 const TYPE_STYLES = {

@@ -1,6 +1,7 @@
 import type { Instant, LocalDate, RecordType } from '@/contracts/records';
 import type { Fields } from '@/contracts/nestedFields';
 import { getRecordRules, isRecordType } from '@/contracts/recordRules';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
 import { getDayInterval } from '@/domain/dates/wallClock';
 
@@ -11,7 +12,6 @@ export type Partition = string;
 
 export const LATER_PARTITION = 'later';
 export const UNDATED_PARTITION = 'undated';
-export const DAY_MS = 86_400_000;
 
 function getUtcDate(instant: Instant): string {
   return new Date(instant).toISOString().slice(0, 10);

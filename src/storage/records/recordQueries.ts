@@ -1,9 +1,10 @@
 import { RECORD_RULES, RECORD_TYPES } from '@/contracts/recordRules';
 import type { Entity, Instant, RecordType } from '@/contracts/records';
 import { listOtherVersions } from '@/contracts/textVersions';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 
 import type { RecordTable } from './createRecordTable';
-import { DAY_MS, getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
+import { getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
 import { GENERATED_TIMESTAMP } from './provisionalRecords';
 import type { RecordIndex, RecordReader, TimedRecordType } from './RecordStore';
 
