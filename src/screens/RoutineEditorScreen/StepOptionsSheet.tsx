@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, DurationChips, ListRow, Sheet, Stepper } from '@/components/ui';
+import { StepMenuSheet } from '@/components/steps/StepMenuSheet';
+import { Button, DurationChips, ListRow, Stepper } from '@/components/ui';
 import { MAX_ROUTINE_STEP_MINUTES } from '@/contracts/limits';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
-import { spacing } from '@/theme';
 
 const PRESETS_MINUTES = [1, 2, 5, 10, 15, 20, 30, 45, 60, MAX_ROUTINE_STEP_MINUTES];
 
@@ -28,11 +28,13 @@ export function StepOptionsSheet({
   onRemove,
   onClose,
 }: StepOptionsSheetProps): ReactElement {
-  const moveButtonProps = { variant: 'tinted', size: 'small', style: styles.moveButton } as const;
   return (
-    <Sheet
+    <StepMenuSheet
       title={step.title.trim() || 'New step'}
-      subtitle={`Step ${index + 1} of ${stepCount}`}
+      index={index}
+      stepCount={stepCount}
+      onMove={onMove}
+      onRemove={stepCount > 1 ? onRemove : undefined}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
@@ -56,39 +58,6 @@ export function StepOptionsSheet({
           onSelect={onChangeMinutes}
         />
       </View>
-      {stepCount > 1 && (
-        <>
-          <View style={styles.moveButtons}>
-            <Button
-              {...moveButtonProps}
-              label="Move up"
-              icon="arrow-up"
-              isDisabled={index === 0}
-              onPress={() => onMove(index - 1)}
-            />
-            <Button
-              {...moveButtonProps}
-              label="Move down"
-              icon="arrow-down"
-              isDisabled={index === stepCount - 1}
-              onPress={() => onMove(index + 1)}
-            />
-          </View>
-          <Button
-            label="Remove step"
-            icon="trash-outline"
-            variant="text"
-            tone="danger"
-            size="small"
-            onPress={onRemove}
-          />
-        </>
-      )}
-    </Sheet>
+    </StepMenuSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  moveButtons: { flexDirection: 'row', gap: spacing.sm },
-  moveButton: { flexGrow: 1, flexShrink: 1 },
-});

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { StepMenuSheet } from '@/components/steps/StepMenuSheet';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Task } from '@/contracts/records';
 import type { TaskStep } from '@/contracts/records/task';
@@ -12,7 +13,6 @@ import { spacing } from '@/theme';
 
 import { useTaskTone } from '../useTaskTone';
 import { AddStepField } from './AddStepField';
-import { StepMenuSheet } from './StepMenuSheet';
 import { TaskStepRow } from './TaskStepRow';
 
 interface TaskStepsProps {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Sheet } from '@/components/ui';
@@ -9,11 +9,15 @@ interface StepMenuSheetProps {
   index: number;
   stepCount: number;
   onMove: (toIndex: number) => void;
-  onRemove: () => void;
+  /** Without it the step cannot be removed. */
+  onRemove?: () => void;
   onClose: () => void;
+  /** Further options, above the actions. */
+  children?: ReactNode;
+  footer?: ReactNode;
 }
 
-/** It stays open after a move, so that the move can be repeated. */
+/** The actions for a step of a task or a routine. It stays open after a move, so that the move can be repeated. */
 export function StepMenuSheet({
   title,
   index,
@@ -21,9 +25,12 @@ export function StepMenuSheet({
   onMove,
   onRemove,
   onClose,
+  children,
+  footer,
 }: StepMenuSheetProps): ReactElement {
   return (
-    <Sheet title={title} subtitle={`Step ${index + 1} of ${stepCount}`} onClose={onClose}>
+    <Sheet title={title} subtitle={`Step ${index + 1} of ${stepCount}`} onClose={onClose} footer={footer}>
+      {children}
       {stepCount > 1 && (
         <View style={styles.moveButtons}>
           <Button
@@ -46,14 +53,16 @@ export function StepMenuSheet({
           />
         </View>
       )}
-      <Button
-        label="Remove step"
-        icon="trash-outline"
-        variant="text"
-        tone="danger"
-        size="small"
-        onPress={onRemove}
-      />
+      {onRemove && (
+        <Button
+          label="Remove step"
+          icon="trash-outline"
+          variant="text"
+          tone="danger"
+          size="small"
+          onPress={onRemove}
+        />
+      )}
     </Sheet>
   );
 }
