@@ -17,7 +17,7 @@ export function GroupedRow({
 }: RowPosition & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View style={[styles.row, isFirst && styles.firstRow, isLast ? styles.lastRow : styles.overlappedRow]}>
       {children}
       {!isLast && <View style={styles.divider} />}
     </View>
@@ -42,5 +42,7 @@ const useStyles = createUseStyles((colors) => ({
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
   },
+  // FlashList ignores a 1 px change in a row's height. The row extends under the next one, so that no gap shows.
+  overlappedRow: { paddingBottom: 1, marginBottom: -1 },
   divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.divider },
 }));
