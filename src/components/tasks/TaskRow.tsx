@@ -93,7 +93,7 @@ export const TaskRow = memo(function TaskRow({
           )}
           <TaskRowContent
             {...contentProps}
-            isTimeInline={moveDate !== undefined || contentProps.listName !== undefined}
+            isTimeInline={moveDate !== undefined}
             task={task}
             accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
             onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}

@@ -39,14 +39,14 @@ export function TaskRowContent({
   listName,
   excerpt,
   isLabelHidden = false,
-  isTimeInline = listName !== undefined,
+  isTimeInline = false,
   ...pressableProps
 }: TaskRowContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
   const { details, trailingTime } = useTaskRowDetails(
     isLabelHidden ? { ...task, label: null } : task,
     listName,
-    isTimeInline,
+    isTimeInline || listName !== undefined,
   );
   const isOpen = task.status === 'open';
   const hints = [isStarred && 'Priority', trailingTime, ...details.map(({ text, hint }) => hint ?? text)];

@@ -24,13 +24,14 @@ export function SelectionBar({ selection, canDrop = false }: SelectionBarProps):
   const styles = useStyles();
   const actions = useTaskActions();
   const [openPicker, setOpenPicker] = useState<'day' | 'label' | null>(null);
-  const bulkMove = useBulkMove((movedTasks, date) => endAndRun(() => actions.moveTasks(movedTasks, date)));
   const areAllDone = tasks.length > 0 && tasks.every(({ status }) => status === 'done');
 
   function endAndRun(action: () => void): void {
     endSelection();
     action();
   }
+
+  const bulkMove = useBulkMove((movedTasks, date) => endAndRun(() => actions.moveTasks(movedTasks, date)));
 
   function moveSelectedTasks(date: LocalDate | null): void {
     setOpenPicker(null);

@@ -47,7 +47,7 @@ export function TaskStepRow({ taskId, step, index, color, onOpenMenu }: TaskStep
     storedText: title,
     schema: taskEditsSchema.shape.step,
     saveText(nextTitle, seenTitle) {
-      titleBeforeEditRef.current ??= title;
+      if (titleBeforeEditRef.current === null) titleBeforeEditRef.current = title;
       renameStep(context, taskId, step.id, { title: nextTitle, seenTitle });
     },
   });
