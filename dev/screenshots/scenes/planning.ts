@@ -29,6 +29,7 @@ export const scenes: Scene[] = [
   { name: 'counts-retrospect', ...countScene, link: 'retrospect', isMain: true },
   { name: 'counts-finish', ...countScene, link: 'plan?step=done' },
   { name: 'counts-insights', ...countScene, link: 'insights' },
+  { name: 'plan-late-evening', link: 'plan', time: '22:30' },
   { name: 'finish-empty', link: 'plan?step=done' },
   {
     name: 'date-picker',

@@ -35,7 +35,7 @@ test('six taps give a task a day and a fixed timebox', async () => {
     'Edit Stamps',
     'Day, Today',
     'Friday, 22 January',
-    'Time, Any time',
+    'Time, Anytime',
     'Hour 15',
     'Minute :40',
   );
@@ -43,23 +43,23 @@ test('six taps give a task a day and a fixed timebox', async () => {
 });
 
 test('the first slot is the next free time', async () => {
-  await pressControls('Edit Stamps', 'Time, Any time');
+  await pressControls('Edit Stamps', 'Time, Anytime');
   expect(screen.getAllByLabelText(/^Free at/)[0]).toHaveTextContent('09:30');
 });
 
 test('a free slot is saved in one tap', async () => {
-  await pressControls('Edit Stamps', 'Time, Any time', 'Free at 10:00');
+  await pressControls('Edit Stamps', 'Time, Anytime', 'Free at 10:00');
   expect(await listTimeboxes()).toEqual([{ start: '2027-01-12T10:00', isFixed: true }]);
 });
 
 test('past and busy hours are marked', async () => {
-  await pressControls('Edit Stamps', 'Time, Any time');
+  await pressControls('Edit Stamps', 'Time, Anytime');
   for (const label of ['Hour 08, past', 'Hour 09, busy', 'Hour 10'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('a busy time asks first', async () => {
-  await pressControls('Edit Stamps', 'Time, Any time', 'Hour 09, busy', 'Minute :15, busy');
+  await pressControls('Edit Stamps', 'Time, Anytime', 'Hour 09, busy', 'Minute :15, busy');
   expect(await listTimeboxes()).toEqual([]);
   await pressControl('Overlap anyway');
   expect(await listTimeboxes()).toHaveLength(1);
@@ -76,7 +76,7 @@ test('the time can be removed', async () => {
 });
 
 test('a time that is set in Later applies once the task has a day', async () => {
-  await pressControls('Edit Stamps', 'Day, Today', 'Later', 'Time, Any time', 'Hour 07', 'Minute :30');
+  await pressControls('Edit Stamps', 'Day, Today', 'Later', 'Time, Anytime', 'Hour 07', 'Minute :30');
   await pressControls('Day, Later', 'Tomorrow');
   expect(await listTimeboxes()).toEqual([{ start: '2027-01-13T07:30', isFixed: true }]);
 });

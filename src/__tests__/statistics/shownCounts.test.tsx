@@ -42,3 +42,13 @@ test('Insights includes a running session', async () => {
   await renderRunningSession('insights');
   expect(screen.getByText('12 min')).toBeOnTheScreen();
 });
+
+test('Finish counts the done tasks', async () => {
+  await renderTasks('plan?step=done', ['done', 'open', 'dropped']);
+  expect(screen.getByLabelText('2 tasks, 1 done, 1 dropped')).toBeOnTheScreen();
+});
+
+test('Finish offers to continue a day that has a done task', async () => {
+  await renderTasks('plan?step=done', ['done', 'open']);
+  expect(screen.getByLabelText('Continue my day')).toBeOnTheScreen();
+});

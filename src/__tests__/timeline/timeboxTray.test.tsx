@@ -61,7 +61,7 @@ describe('the tray', () => {
     await renderStep(seedTrayTask);
     await dragTaskFromTray('call', null);
     expect(listTimeboxLabels()).toEqual([]);
-    expect(screen.getByText('1 left to place')).toBeOnTheScreen();
+    expect(screen.getByText('1 to place')).toBeOnTheScreen();
   });
 
   test('a tap suggests the first free time', async () => {

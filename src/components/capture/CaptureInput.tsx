@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { OverlapSheet } from '@/components/timeline/sheets/OverlapSheet';
 import { Button, Card, FieldError, getInputDirectionStyle, IconButton, Typography } from '@/components/ui';
@@ -8,6 +8,7 @@ import { describeLimitError } from '@/domain/capture/captureMessages';
 import { summarizeConflicts } from '@/domain/capture/draftSchedule';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useInputColors } from '@/hooks/layout/useInputColors';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { PastePreview } from './paste/PastePreview';
@@ -31,6 +32,7 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
   const styles = useStyles();
   const inputColors = useInputColors();
   const { fontScale } = useWindowDimensions();
+  const isShortForText = useIsShortForText();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -44,7 +46,8 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
 
   const { drafts, draftParts, isList, limitError } = capture;
   const parts = isList ? [] : (draftParts[0] ?? []);
-  const isHintVisible = hint !== null && !isList && !limitError && parts.length === 0;
+  const hasRoomForHint = isFocused || !isShortForText;
+  const isHintVisible = hint !== null && hasRoomForHint && !isList && !limitError && parts.length === 0;
   const visibleLineCount = drafts.length > 1 ? PASTE_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
   const maxHeight = visibleLineCount * textStyles.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
@@ -109,9 +112,13 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
         />
       </View>
       {parts.length > 0 && (
-        <View style={styles.chips}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          persistentScrollbar
+          style={[styles.chips, isShortForText && styles.shortChips]}
+        >
           <ShorthandChips parts={parts} onTogglePart={togglePart} />
-        </View>
+        </ScrollView>
       )}
       {isHintVisible && (
         <Typography
@@ -155,6 +162,8 @@ const useStyles = createUseStyles((colors) => ({
     color: colors.text,
     textAlignVertical: 'top',
   },
-  chips: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+  chips: { flexGrow: 0, marginTop: -spacing.xs, marginBottom: spacing.xs },
+  // The half row shows that there are more.
+  shortChips: { maxHeight: 2.5 * MIN_TOUCH_SIZE },
   hint: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },
 }));

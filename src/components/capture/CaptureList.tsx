@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
@@ -10,6 +10,7 @@ import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useAreDaysLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
@@ -17,9 +18,6 @@ import { spacing, TOAST_CLEARANCE } from '@/theme';
 import { TaskListSummary } from './TaskListSummary';
 import { CaptureDock } from './CaptureDock';
 import { CaptureInput } from './CaptureInput';
-
-/** Below this window width, at a `fontScale` of 1, the long placeholder wraps. */
-const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 280;
 
 interface CaptureListProps {
   listDate: LocalDate;
@@ -44,9 +42,7 @@ export function CaptureList({
   footer,
   isFooterDocked = false,
 }: CaptureListProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const placeholder =
-    width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER ? 'Add a task' : 'Add a task or paste a list';
+  const placeholder = useIsNarrowForText() ? 'Add a task' : 'Add a task or paste a list';
   const isLoading = !useAreDaysLoaded([listDate]);
   // Partial, so that a task added during the load shows at once.
   const tasks = usePartialRecords((records) => listDayTasks(records, listDate));

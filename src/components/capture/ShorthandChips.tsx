@@ -5,6 +5,7 @@ import { Chip, type IconName } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { describePart } from '@/domain/capture/describePart';
 import type { ShorthandKind, ShorthandPart } from '@/domain/capture/shorthand';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { spacing } from '@/theme';
 
@@ -25,6 +26,7 @@ interface ShorthandChipsProps {
 }
 
 export function ShorthandChips({ parts, onTogglePart }: ShorthandChipsProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const today = useToday();
   const formatTime = useFormatTime();
 
@@ -35,6 +37,7 @@ export function ShorthandChips({ parts, onTogglePart }: ShorthandChipsProps): Re
         key={part.id}
         icon="add"
         isDashed
+        isCompact={isNarrow}
         label={`${label}?`}
         accessibilityLabel={`${label}. Apply suggestion`}
         onPress={() => onTogglePart(part.id)}
@@ -44,6 +47,7 @@ export function ShorthandChips({ parts, onTogglePart }: ShorthandChipsProps): Re
         key={part.id}
         icon={SHORTHAND_ICONS[part.kind]}
         trailingIcon="close"
+        isCompact={isNarrow}
         tone={part.kind === 'star' ? 'priority' : 'accent'}
         label={label}
         accessibilityLabel={`${label}. Keep as text`}

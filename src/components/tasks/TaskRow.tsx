@@ -6,6 +6,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useRecords } from '@/hooks/store/useRecords';
 import { getTaskSeries } from '@/repositories/taskSeries';
@@ -110,11 +111,12 @@ function MoveChip({ task, date }: { task: Task; date: LocalDate }): ReactElement
   const styles = useStyles();
   const actions = useTaskActions();
   const isNarrow = useIsNarrowWindow();
+  const isNarrowForText = useIsNarrowForText();
   const dayName = formatListName(date, useToday());
   return (
     <View style={styles.moveChip}>
       <Chip
-        icon={isNarrow ? undefined : 'arrow-redo'}
+        icon={isNarrow || isNarrowForText ? undefined : 'arrow-redo'}
         label={dayName}
         isCompact
         accessibilityLabel={`Move ${task.title} to ${dayName}`}

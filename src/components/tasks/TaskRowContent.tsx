@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
@@ -13,6 +14,7 @@ import { useTaskRowDetails } from './useTaskRowDetails';
 
 const NO_BREAK_SPACE = '\u00a0';
 const SEPARATOR = `${NO_BREAK_SPACE}· `;
+const SPACE_BEFORE_MINUTES = / (?=min\b|\d+m\b)/g;
 
 interface TaskRowContentProps {
   task: Task;
@@ -43,6 +45,7 @@ export function TaskRowContent({
   ...pressableProps
 }: TaskRowContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const titleLineCount = useIsNarrowForText() ? 3 : 2;
   const { details, trailingTime } = useTaskRowDetails(
     isLabelHidden ? { ...task, label: null } : task,
     listName,
@@ -65,7 +68,7 @@ export function TaskRowContent({
           <Typography
             variant="bodyStrong"
             tone={isOpen ? 'primary' : 'secondary'}
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
             style={[styles.shrinking, !isOpen && styles.closedTitle]}
           >
             {task.title}
@@ -85,7 +88,7 @@ export function TaskRowContent({
                 {index > 0 && SEPARATOR}
                 {icon && <Icon name={icon} size={12} tone="secondary" />}
                 {icon && NO_BREAK_SPACE}
-                {text}
+                {text?.replace(SPACE_BEFORE_MINUTES, NO_BREAK_SPACE)}
               </Fragment>
             ))}
           </Typography>

@@ -11,7 +11,7 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  variant?: 'solid' | 'tinted' | 'translucent' | 'surface' | 'plain';
+  variant?: 'solid' | 'tinted' | 'translucent' | 'plain';
   size?: number;
   isDisabled?: boolean;
 }
@@ -29,7 +29,6 @@ export function IconButton({
     solid: { backgroundColor: colors.accent.base, color: colors.accent.onBase },
     tinted: { backgroundColor: colors.accent.tint, color: colors.accent.base },
     translucent: { backgroundColor: colors.surfaceTranslucent, color: colors.text },
-    surface: { backgroundColor: colors.surfaceRaised, color: colors.text },
     plain: { backgroundColor: 'transparent', color: colors.text },
   }[variant];
   return (

@@ -58,6 +58,6 @@ const useStyles = createUseStyles((colors) => ({
   control: { flexDirection: 'row', borderRadius: radii.xl, backgroundColor: colors.surfaceTranslucent },
   controlOnSurface: { backgroundColor: colors.surfaceSunken },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.xl },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.xl },
   selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

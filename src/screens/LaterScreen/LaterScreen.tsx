@@ -137,7 +137,7 @@ export function LaterScreen(): ReactElement {
         ) : (
           <CaptureInput
             listDate={null}
-            placeholder="Add a thought for later"
+            placeholder="Add a thought"
             autoFocus={false}
             onAdded={showAddedTask}
           />

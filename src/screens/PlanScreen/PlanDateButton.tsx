@@ -5,6 +5,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -16,6 +17,10 @@ interface PlanDateButtonProps {
 export function PlanDateButton({ date, onChange }: PlanDateButtonProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
+  const isNarrowForText = useIsNarrowForText();
+  // The icons give way to the screen's title, first the calendar and then the chevron.
+  const hasCalendarIcon = !isNarrow && !isNarrowForText;
+  const hasChevron = !isNarrow || !isNarrowForText;
   const label = formatRelativeDate(date, useToday());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -23,13 +28,13 @@ export function PlanDateButton({ date, onChange }: PlanDateButtonProps): ReactEl
       <PressableArea
         accessibilityLabel={`Day to plan: ${label}`}
         onPress={() => setIsPickerOpen(true)}
-        style={styles.button}
+        style={[styles.button, isNarrow && styles.narrowButton]}
       >
-        {!isNarrow && <Icon name="calendar-outline" size={16} />}
+        {hasCalendarIcon && <Icon name="calendar-outline" size={16} />}
         <Typography variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {label}
         </Typography>
-        <Icon name="chevron-down" size={14} />
+        {hasChevron && <Icon name="chevron-down" size={14} />}
       </PressableArea>
       {isPickerOpen && (
         <DatePickerSheet
@@ -56,4 +61,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceTranslucent,
   },
+  narrowButton: { gap: 2, paddingHorizontal: spacing.sm + 1 },
 }));

@@ -71,7 +71,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   return (
     <Screen>
       <View style={isKeyboardVisible && step === 'brainstorm' && styles.collapsed}>
-        <TabHeader title="Plan">
+        <TabHeader title="Plan" isInline>
           <PlanDateButton
             date={date}
             onChange={(nextDate) => navigation.setParams({ date: nextDate, step: undefined })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PressableArea, Typography } from '@/components/ui';
 import { isStepAfter, PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 const STEP_LABELS: Record<PlanStep, string> = {
@@ -20,6 +21,7 @@ interface StepBarProps {
 
 export function StepBar({ currentStep, onSelect }: StepBarProps): ReactElement {
   const styles = useStyles();
+  const isNarrowForText = useIsNarrowForText();
   return (
     <View role="tablist" style={styles.bar}>
       {PLAN_STEPS.map((step, index) => {
@@ -31,7 +33,7 @@ export function StepBar({ currentStep, onSelect }: StepBarProps): ReactElement {
             aria-selected={isCurrent}
             accessibilityLabel={`Step ${index + 1}: ${STEP_LABELS[step]}`}
             onPress={() => onSelect(step)}
-            style={styles.step}
+            style={[styles.step, isNarrowForText ? styles.labelWidthStep : styles.equalWidthStep]}
           >
             <View style={[styles.track, !isStepAfter(step, currentStep) && styles.filledTrack]} />
             <Typography
@@ -52,7 +54,9 @@ export function StepBar({ currentStep, onSelect }: StepBarProps): ReactElement {
 
 const useStyles = createUseStyles((colors) => ({
   bar: { flexDirection: 'row', gap: spacing.xs + 2, paddingHorizontal: spacing.gutter },
-  step: { flex: 1, minHeight: MIN_TOUCH_SIZE, gap: spacing.xs + 2, paddingTop: spacing.xs },
+  step: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs + 2, paddingTop: spacing.xs },
+  equalWidthStep: { flex: 1 },
+  labelWidthStep: { flexGrow: 1, flexShrink: 1 },
   track: { height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
   filledTrack: { backgroundColor: colors.accent.base },
 }));

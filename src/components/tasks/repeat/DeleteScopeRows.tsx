@@ -34,6 +34,7 @@ export function DeleteScopeRows({ task, onSelect }: { task: Task; onSelect: () =
         tone="danger"
         title="Delete this one"
         subtitle="It keeps repeating"
+        trailing={false}
         onPress={deleteOne}
       />
       {isHistoryLoaded && (
@@ -42,6 +43,7 @@ export function DeleteScopeRows({ task, onSelect }: { task: Task; onSelect: () =
           tone="danger"
           title="Delete this and following"
           subtitle="It stops repeating, and the earlier ones stay"
+          trailing={false}
           onPress={deleteSeries}
         />
       )}

@@ -21,6 +21,7 @@ import { PERIOD_NAMES } from '@/domain/recurrence/describeRecurrence';
 import { getFirstDate } from '@/domain/recurrence/recurrenceDates';
 import { fillDays, listPreviewDates, resetDays } from '@/domain/recurrence/recurrenceForm';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { spacing } from '@/theme';
 
 import { NextDates } from './NextDates';
@@ -42,6 +43,7 @@ interface RepeatSheetProps {
 }
 
 export function RepeatSheet({ task, series, onSave, onStop, onClose }: RepeatSheetProps): ReactElement {
+  const isShortForText = useIsShortForText();
   const today = useToday();
   const isOpen = task.status === 'open';
   // An open task moves to the first date, which is never in the past. A finished one stays where it is.
@@ -71,9 +73,12 @@ export function RepeatSheet({ task, series, onSave, onStop, onClose }: RepeatShe
     setRecurrence({ ...recurrence, endDate: date });
   }
 
+  const nextDates = <NextDates dates={dates} isAfterDone={isAfterDone} />;
+  // In a short window the preview scrolls with the form. Its error stays beside the disabled Save.
+  const isPreviewDocked = !isShortForText || dates.length === 0;
   const footer = (
     <>
-      <NextDates dates={dates} isAfterDone={isAfterDone} />
+      {isPreviewDocked && nextDates}
       <View style={styles.buttons}>
         {series && <Button label="Stop repeating" variant="tinted" style={styles.button} onPress={onStop} />}
         <Button
@@ -139,6 +144,7 @@ export function RepeatSheet({ task, series, onSave, onStop, onClose }: RepeatShe
           onPress={() => setOpenPicker('end')}
         />
       </View>
+      {!isPreviewDocked && nextDates}
       {openPicker === 'start' && (
         <DatePickerSheet
           title="Starts"
@@ -162,5 +168,5 @@ export function RepeatSheet({ task, series, onSave, onStop, onClose }: RepeatShe
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

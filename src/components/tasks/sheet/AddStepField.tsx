@@ -7,8 +7,8 @@ import { MAX_TASK_STEP_COUNT } from '@/contracts/limits';
 import { parseStepInput, STEP_LIMIT_MESSAGE } from '@/domain/tasks/taskSteps';
 import { MIN_TOUCH_SIZE, spacing, textStyles } from '@/theme';
 
-import { STEP_INPUT_STYLE } from './TaskStepRow';
 import { useStepDraft } from './useStepDraft';
+import { useStepInputStyle } from './useStepInputStyle';
 
 interface AddStepFieldProps {
   taskId: string;
@@ -19,6 +19,7 @@ interface AddStepFieldProps {
 /** Return adds the step and keeps the keyboard up for the next one. */
 export function AddStepField({ taskId, stepCount, onStepsChange }: AddStepFieldProps): ReactElement {
   const colors = useColors();
+  const inputStyle = useStepInputStyle();
   const inputRef = useRef<TextInput>(null);
   const { text, setText, submitText } = useStepDraft(taskId, onStepsChange);
 
@@ -61,7 +62,7 @@ export function AddStepField({ taskId, stepCount, onStepsChange }: AddStepFieldP
           onChangeText={changeText}
           onSubmitEditing={submitText}
           onBlur={submitText}
-          style={[STEP_INPUT_STYLE, text === '' && styles.emptyInput]}
+          style={[inputStyle, text === '' && styles.emptyInput]}
         />
       </View>
     </View>

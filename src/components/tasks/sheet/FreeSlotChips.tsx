@@ -29,10 +29,16 @@ export function FreeSlotChips({ schedule, durationMinutes, onSelect }: FreeSlotC
       <Typography variant="captionStrong" tone="secondary">
         Next free for {formatDuration(durationMinutes)}
       </Typography>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
         {times.map((time, index) => (
           <Chip
             key={index}
+            isDashed
             label={formatTime(time)}
             accessibilityLabel={`Free at ${formatTime(time)}`}
             onPress={() => onSelect(time)}
@@ -49,5 +55,11 @@ export function FreeSlotChips({ schedule, durationMinutes, onSelect }: FreeSlotC
 }
 
 const styles = StyleSheet.create({
-  chips: { alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  scrollView: { marginHorizontal: -spacing.gutter },
+  chips: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.gutter,
+  },
 });

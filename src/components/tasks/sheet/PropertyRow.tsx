@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, PressableArea, Typography, type IconName } from '@/components/ui';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface PropertyRowProps {
   icon: IconName;
   title: string;
   value: string;
-  /** Dims a `value` that stands for none, such as "Any time". */
+  /** Dims a `value` that stands for none, such as "Anytime". */
   isUnset?: boolean;
   onPress: () => void;
 }
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
   },
   value: { flex: 1, textAlign: 'right' },

@@ -40,6 +40,6 @@ const useStyles = createUseStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceTranslucent,
   },
 }));

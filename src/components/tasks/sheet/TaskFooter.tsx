@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components/ui';
 import type { Task } from '@/contracts/records';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useRecords } from '@/hooks/store/useRecords';
 import { getTaskSeries, hasDeleteScope } from '@/repositories/taskSeries';
@@ -20,8 +21,10 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isRepeating = useRecords((records) => getTaskSeries(records, task) !== undefined);
   const isDeleteScoped = useRecords((records) => hasDeleteScope(records, task));
-  // Skip needs their room on a small phone.
-  const hasIcons = !(useIsNarrowWindow() && isRepeating);
+  const isNarrow = useIsNarrowWindow();
+  const isNarrowForText = useIsNarrowForText();
+  // Skip needs their room on a small phone, and large text on any.
+  const hasIcons = !isNarrowForText && !(isNarrow && isRepeating);
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -82,6 +85,7 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
               <ListRow
                 icon="remove-circle-outline"
                 title="Drop"
+                trailing={false}
                 subtitle="You won’t do it, and it stays on record"
                 onPress={() => closeAndRun(() => actions.setStatus([task], 'dropped'))}
               />
@@ -93,6 +97,7 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
                 icon="trash-outline"
                 tone="danger"
                 title="Delete"
+                trailing={false}
                 subtitle={
                   isRepeating && task.status === 'open'
                     ? 'It stops repeating'
@@ -110,5 +115,5 @@ export function TaskFooter({ task, onClose }: { task: Task; onClose: () => void 
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
 });

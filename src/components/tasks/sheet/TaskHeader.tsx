@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AutosavedText } from '@/components/drafts/useAutosavedText';
 import { IconButton, TextField, Typography } from '@/components/ui';
@@ -16,7 +16,6 @@ import { useTaskTone } from '../useTaskTone';
 import { AppearanceButton } from './AppearanceButton';
 import { StarButton } from './StarButton';
 
-const TITLE_PADDING = (MIN_TOUCH_SIZE - textStyles.heading.lineHeight) / 2;
 const MAX_TITLE_LINE_COUNT = 4;
 
 interface TaskHeaderProps {
@@ -33,6 +32,11 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
   const progress =
     isLongTask(task) && focusedMinutes > 0 && `${formatLengthProgress(task, focusedMinutes)} done`;
   const subtitle = task.status === 'open' ? progress : STATUS_VERBS[task.status];
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = textStyles.heading.lineHeight * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
+  // Padding makes the input 44 pt tall. Above a subtitle all of it is on top, so that long titles cannot overlap it.
+  const paddingTop = (MIN_TOUCH_SIZE - lineHeight) / (subtitle ? 1 : 2);
+  const maxHeight = paddingTop + MAX_TITLE_LINE_COUNT * lineHeight;
   return (
     <View style={[styles.header, isNarrow && styles.narrowHeader, { backgroundColor: tone.tint }]}>
       {isDeleted ? (
@@ -40,7 +44,7 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
       ) : (
         <AppearanceButton task={task} />
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, Boolean(subtitle) && styles.raisedText]}>
         <TextField
           {...title.inputProps}
           label="Title"
@@ -51,7 +55,7 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.title}
+          style={[styles.title, { paddingTop, maxHeight }]}
         />
         {subtitle && (
           <Typography variant="caption" tone="secondary" style={styles.status}>
@@ -60,7 +64,7 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
         )}
       </View>
       {!isDeleted && task.status !== 'dropped' && <StarButton task={task} />}
-      <IconButton icon="close" variant="surface" accessibilityLabel="Close" onPress={onClose} />
+      <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
     </View>
   );
 }
@@ -78,13 +82,13 @@ const styles = StyleSheet.create({
   },
   narrowHeader: { gap: spacing.xs, paddingHorizontal: spacing.md },
   text: { flex: 1 },
+  raisedText: { marginTop: -spacing.lg },
   title: {
     ...textStyles.heading,
     minHeight: MIN_TOUCH_SIZE,
-    maxHeight: MAX_TITLE_LINE_COUNT * textStyles.heading.lineHeight + 2 * TITLE_PADDING,
-    paddingTop: TITLE_PADDING,
-    paddingBottom: TITLE_PADDING,
+    paddingBottom: 0,
     paddingHorizontal: spacing.xs,
+    textAlignVertical: 'top',
   },
-  status: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+  status: { paddingHorizontal: spacing.xs },
 });

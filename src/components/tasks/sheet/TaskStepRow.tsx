@@ -13,18 +13,9 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { getStepTitleField, listTaskSteps, renameStep, setStepDone } from '@/repositories/taskSteps';
-import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
-const INPUT_PADDING = (MIN_TOUCH_SIZE - textStyles.body.lineHeight) / 2;
-
-/** Aligns the first line of a step's input with its 44 pt neighbours. */
-export const STEP_INPUT_STYLE = {
-  lineHeight: textStyles.body.lineHeight,
-  minHeight: MIN_TOUCH_SIZE,
-  paddingTop: INPUT_PADDING,
-  paddingBottom: INPUT_PADDING,
-  paddingHorizontal: 0,
-};
+import { useStepInputStyle } from './useStepInputStyle';
 
 interface TaskStepRowProps {
   taskId: string;
@@ -36,6 +27,7 @@ interface TaskStepRowProps {
 
 export function TaskStepRow({ taskId, step, index, color, onOpenMenu }: TaskStepRowProps): ReactElement {
   const styles = useStyles();
+  const inputStyle = useStepInputStyle();
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
   // The grid passes `step` one render late, which would move the cursor.
@@ -87,7 +79,7 @@ export function TaskStepRow({ taskId, step, index, color, onOpenMenu }: TaskStep
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           onBlur={finishRename}
-          style={[STEP_INPUT_STYLE, isDone && styles.doneInput]}
+          style={[inputStyle, isDone && styles.doneInput]}
         />
         {text.hasDraft && <DraftBanner onDiscard={text.discardDraft} />}
       </View>

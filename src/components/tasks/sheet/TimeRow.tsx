@@ -35,7 +35,7 @@ export function TimeRow({ task }: { task: Task }): ReactElement {
       <PropertyRow
         icon="time-outline"
         title="Time"
-        value={time === null ? 'Any time' : formatTime(time)}
+        value={time === null ? 'Anytime' : formatTime(time)}
         isUnset={time === null}
         onPress={() => setIsPickerOpen(true)}
       />

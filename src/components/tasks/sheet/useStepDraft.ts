@@ -54,7 +54,7 @@ export function useStepDraft(taskId: string, onStepsChange: () => void): StepDra
           ? formatTaskNames(titles.map((title) => ({ title })))
           : formatCount(titles.length, 'step');
       // A long paste pushes the input and its error out of view.
-      const limitNote = remainingText === '' ? '' : '. The rest is over the limit and kept below.';
+      const limitNote = remainingText === '' ? '' : '. The rest is kept below.';
       const undo = addSteps(context, taskId, titles);
       onStepsChange();
       showUndoToast(`Added ${stepNames}${limitNote}`, () => {

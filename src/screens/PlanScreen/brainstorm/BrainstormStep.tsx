@@ -5,10 +5,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CaptureList } from '@/components/capture/CaptureList';
 import { DayListActions } from '@/components/capture/DayListActions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, Button, Chip, EmptyState, Typography } from '@/components/ui';
+import { Banner, Button, Chip, EmptyState } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { describeDueTasks } from '@/domain/tasks/deadlines';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listDueTasks } from '@/repositories/taskDeadlines';
@@ -17,7 +18,7 @@ import { spacing } from '@/theme';
 
 import { DueTasksSheet } from './DueTasksSheet';
 
-/** In a shorter window, or with larger text, the banners and links scroll with the rows, and the illustration is left out. */
+/** In a shorter window, or with larger text, the banners and links scroll with the rows. */
 const MAX_COMPACT_WINDOW_HEIGHT = 660;
 const EMPTY_MESSAGE = 'Type a task and press Return, then the next. Don’t sort yet, just get it all out.';
 
@@ -31,6 +32,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
+  const isShortForText = useIsShortForText();
   const today = useToday();
   const dueTasks = usePartialRecords((records) => listDueTasks(records, date, today));
   const hasTasks = usePartialRecords((records) => listDayTasks(records, date).length > 0);
@@ -79,13 +81,12 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
           )
         }
         emptyState={
-          isCompact ? (
-            <Typography variant="callout" tone="secondary">
-              {EMPTY_MESSAGE}
-            </Typography>
-          ) : (
-            <EmptyState drawing="kite" title="What’s on your mind?" message={EMPTY_MESSAGE} />
-          )
+          <EmptyState
+            drawing="kite"
+            title="What’s on your mind?"
+            message={EMPTY_MESSAGE}
+            isCompact={isShortForText}
+          />
         }
         isFooterDocked={!isCompact}
         footer={isCompact ? <View style={styles.scrollingLinks}>{links}</View> : nextButton}

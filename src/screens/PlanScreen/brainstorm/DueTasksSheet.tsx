@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
@@ -8,6 +8,7 @@ import { useToday } from '@/context/TimeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
+import { spacing } from '@/theme';
 
 /** A sheet is not virtualized. */
 const MAX_ROW_COUNT = 20;
@@ -24,7 +25,7 @@ export function DueTasksSheet({ tasks, date, onClose }: DueTasksSheetProps): Rea
   const shownTasks = tasks.slice(0, MAX_ROW_COUNT);
   return (
     <Sheet title="Deadlines" subtitle="Not in this plan yet" onClose={onClose}>
-      <View>
+      <View style={styles.rows}>
         {shownTasks.map((task, index) => (
           <TaskRow
             key={task.id}
@@ -47,3 +48,8 @@ export function DueTasksSheet({ tasks, date, onClose }: DueTasksSheetProps): Rea
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The rows have their own padding.
+  rows: { marginHorizontal: -spacing.md },
+});

@@ -14,6 +14,7 @@ import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { NO_PROGRESS } from '@/domain/tasks/progress';
 import { describeUnplacedCount } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
@@ -29,6 +30,7 @@ const FOOTER_HEIGHT = 64;
 
 export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
   const navigation = useNavigation();
+  const isShortForText = useIsShortForText();
   const showToast = useShowToast();
   const today = useToday();
   const now = useNow();
@@ -40,16 +42,18 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const timeboxes = listTimeboxEntries(entries);
   const unplacedCount = useDayRecords([date], (records) => listUnplacedTasks(records, date, now).length) ?? 0;
   const priorityCount = getPriorityTaskIds(tasks).length;
-  const { plannedCount, droppedCount } =
+  const { plannedCount, doneCount, droppedCount } =
     useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
   const plannedMinutes = sumPlannedMinutes(entries, axis);
   const totals = [
     plannedCount > 0 && formatCount(plannedCount, 'task'),
+    doneCount > 0 && `${doneCount} done`,
     droppedCount > 0 && `${droppedCount} dropped`,
     priorityCount > 0 && `${priorityCount} starred`,
     plannedMinutes > 0 && `${formatDuration(plannedMinutes)} timeboxed`,
   ].filter((total) => total !== false);
+  const todayLabel = doneCount > 0 ? 'Continue my day' : 'Start my day';
   const dayName = formatRelativeDate(date, today);
 
   function openStep(step: 'brainstorm' | 'timebox'): void {
@@ -73,6 +77,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
         {isEmpty ? (
           <EmptyState
             drawing="palm"
+            isCompact={isShortForText}
             title="Nothing planned yet"
             message="Add a few tasks, or finish and keep the day free."
           >
@@ -105,7 +110,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         <Button
-          label={date === today ? 'Start my day' : 'Finish planning'}
+          label={date === today ? todayLabel : 'Finish planning'}
           trailingIcon="arrow-forward"
           onPress={finishPlanning}
         />

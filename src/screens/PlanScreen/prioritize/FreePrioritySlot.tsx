@@ -9,7 +9,7 @@ export function FreePrioritySlot({ priorityCount }: { priorityCount: number }): 
   const styles = useStyles();
   return (
     <View style={styles.slot}>
-      <IconBadge name="star" tone="priority" size={32} />
+      <IconBadge name="star-outline" tone="priority" size={32} />
       <Typography variant="callout" tone="secondary" style={styles.text}>
         {priorityCount === 0 ? 'Star the task that matters most' : 'Star another, or stop here'}
       </Typography>
@@ -24,7 +24,8 @@ const useStyles = createUseStyles((colors) => ({
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    // Centres the badge under the rows' stars.
+    paddingHorizontal: spacing.md + 1,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceTranslucent,
   },

@@ -6,6 +6,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
 import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -37,6 +38,7 @@ interface PrioritizeStepProps {
 
 export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElement {
   const navigation = useNavigation();
+  const isShortForText = useIsShortForText();
   const tabBarInset = useTabBarInset();
   const listRef = useAnimatedRef<FlatList<Task>>();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -61,7 +63,11 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   if (priorities.tasks.length + unstarred.tasks.length === 0) {
     return (
       <ScreenScrollView>
-        <EmptyState drawing="stars" {...(hasTasks ? ALL_FINISHED_TEXT : NO_TASKS_TEXT)}>
+        <EmptyState
+          drawing="stars"
+          isCompact={isShortForText}
+          {...(hasTasks ? ALL_FINISHED_TEXT : NO_TASKS_TEXT)}
+        >
           <Button label="Add tasks" onPress={() => navigation.navigate('Capture', { date })} />
           <Button label="Next: Timebox" variant="text" onPress={onNext} />
         </EmptyState>
@@ -69,6 +75,8 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
     );
   }
 
+  // In a short window the slot would push the tasks to star out of view, so it only asks for the first.
+  const slotCount = isShortForText ? 1 : MAX_PRIORITY_COUNT;
   const header = (
     <>
       <PriorityGroupHeading
@@ -83,7 +91,7 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
             renderItem={({ item }) => renderRow(item, { isStarred: true, isDraggable: true })}
           />
         )}
-        {priorities.tasks.length < MAX_PRIORITY_COUNT && unstarred.tasks.length > 0 && (
+        {priorities.tasks.length < slotCount && unstarred.tasks.length > 0 && (
           <FreePrioritySlot priorityCount={priorities.tasks.length} />
         )}
       </View>

@@ -45,6 +45,7 @@ export function LengthChoiceList({ choices, onToggle }: LengthChoiceListProps): 
             {selection !== 'onlyTypedFits' && (
               <Chip
                 label={label}
+                isCompact
                 accessibilityLabel={`${label} for ${title}`}
                 onPress={() => onToggle(taskId)}
               />
@@ -58,5 +59,5 @@ export function LengthChoiceList({ choices, onToggle }: LengthChoiceListProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -34,7 +34,7 @@ function formatPlannedTime({ axis, entries, freeWindows }: DaySchedule, separato
 }
 
 function describeTray(taskCount: number, hasTimeboxes: boolean): { title: string; hint: string } {
-  if (taskCount > 0) return { title: `${taskCount} left to place`, hint: 'Tap a time, or drag a task up' };
+  if (taskCount > 0) return { title: `${taskCount} to place`, hint: 'Tap a time, or drag a task up' };
   if (hasTimeboxes)
     return { title: 'Everything has a time', hint: 'Hold a timebox to move it, or its edge to resize' };
   return { title: 'No tasks to place', hint: 'Tap a free time to add one' };
@@ -73,7 +73,7 @@ export function TaskTray({
     <Card isFloating style={styles.tray}>
       <View style={styles.header}>
         <View aria-live="polite" style={styles.text}>
-          <TimelineText variant="calloutStrong" adjustsFontSizeToFit>
+          <TimelineText variant="calloutStrong" numberOfLines={2}>
             {title}
           </TimelineText>
           <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
