@@ -92,7 +92,7 @@ export function LaterScreen(): ReactElement {
       const message = selectedGroup
         ? 'Try fewer words, or search all labels.'
         : 'Try fewer words, or just the start of one.';
-      return <EmptyState drawing="buoy" title="No matches" message={message} />;
+      return <EmptyState drawing="buoy" title="No matches" message={message} isCompact={isKeyboardVisible} />;
     }
     if (isKeyboardVisible) return null;
     return (
