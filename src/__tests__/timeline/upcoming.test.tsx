@@ -89,3 +89,13 @@ test('the date picker marks a day that has a task', async () => {
   await pressControl('Choose a day');
   expect(screen.getByTestId('day-mark-2027-01-28')).toBeOnTheScreen();
 });
+
+test('says how to add a task when no day holds anything', async () => {
+  await renderUpcoming();
+  expect(screen.getByText('Clear days ahead')).toBeOnTheScreen();
+});
+
+test('shows no empty state when a day holds a task', async () => {
+  await renderUpcoming({ seed: seedCall });
+  expect(screen.queryByText('Clear days ahead')).toBeNull();
+});

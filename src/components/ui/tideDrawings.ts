@@ -167,6 +167,17 @@ export const TIDE_DRAWINGS = {
       ['sun', getCirclePath(104, 32, 9)],
     ],
   },
+  calendar: {
+    tone: 'accent',
+    shapes: [
+      ['sun', getCirclePath(146, 44, 14)],
+      ['soft', getCloudPath(30, 56)],
+      ['base', 'M74 32h52a8 8 0 0 1 8 8v70H66V40a8 8 0 0 1 8-8z'],
+      ['cutout', 'M72 52h56v58H72z'],
+      ['base', 'M84 25v10M116 25v10', 5],
+      ['soft', [84, 100, 116].map((x) => getCirclePath(x, 66, 4) + getCirclePath(x, 82, 4)).join('')],
+    ],
+  },
   signpost: {
     tone: 'event',
     shapes: [

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
@@ -16,11 +16,16 @@ import { useSettings } from '@/hooks/store/useSettings';
 import { useIsFirstSyncPending } from '@/hooks/store/useSyncStatus';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
+/** Column widths at a `fontScale` of 1. They give each day a bar of the same length, so that loads compare. */
+const NAME_WIDTH = 92;
+const LOAD_WIDTH = 48;
+
 /** The day's name, its load against the working hours, and a button that adds to it. */
 export function DayHeading({ day: { date, items, load } }: { day: UpcomingDay }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const navigation = useNavigation();
+  const scale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
   const name = formatRelativeDate(date, useToday());
   const workingMinutes = getDurationMinutes(
     getWorkingInterval(date, useSettings().workingHours, useTimeZone()),
@@ -45,7 +50,12 @@ export function DayHeading({ day: { date, items, load } }: { day: UpcomingDay })
         onPress={() => navigation.navigate('Tabs', { screen: 'Today', params: { date } }, { pop: true })}
         style={styles.day}
       >
-        <Typography variant="bodyStrong" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        <Typography
+          variant="bodyStrong"
+          role="heading"
+          style={{ minWidth: NAME_WIDTH * scale }}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {name}
         </Typography>
         <View style={styles.track}>
@@ -54,7 +64,12 @@ export function DayHeading({ day: { date, items, load } }: { day: UpcomingDay })
           ))}
           {loadMinutes < workingMinutes && <View style={{ flex: workingMinutes - loadMinutes }} />}
         </View>
-        <Typography variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        <Typography
+          variant="caption"
+          tone="secondary"
+          style={[styles.load, { minWidth: LOAD_WIDTH * scale }]}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {loadText}
         </Typography>
       </PressableArea>
@@ -81,6 +96,7 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.track,
   },
+  load: { textAlign: 'right' },
   addButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { GroupedRow, type RowPosition } from '@/components/tasks/GroupedRow';
 import { SearchButton } from '@/components/tasks/SearchButton';
@@ -62,6 +63,11 @@ export function UpcomingScreen(): ReactElement {
     );
   }
 
+  const isEmpty =
+    calendarStatus === 'ready' && days.length > 0 && days.every(({ items }) => items.length === 0);
+  const header = isEmpty ? (
+    <EmptyRecordsState drawing="calendar" title="Clear days ahead" message="Tap + to add a task to a day." />
+  ) : null;
   const footer =
     days.length === 0 ? (
       <SkeletonRows rowCount={3} />
@@ -86,6 +92,7 @@ export function UpcomingScreen(): ReactElement {
         keyExtractor={({ key }) => key}
         getItemType={(row) => ('day' in row ? 'day' : row.item.kind)}
         renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + TOAST_CLEARANCE }}
