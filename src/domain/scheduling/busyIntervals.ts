@@ -1,3 +1,4 @@
+import type { Routine, Task } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 
 /** A calendar event, a routine or a timebox that takes up time. */
@@ -5,6 +6,8 @@ export interface BusyInterval extends Interval {
   kind: 'event' | 'routine' | 'timebox';
   id: string;
   title: string;
+  task?: Task;
+  routine?: Routine;
 }
 
 /**

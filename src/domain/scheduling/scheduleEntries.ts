@@ -5,7 +5,7 @@ import type { TimeAxis } from '@/domain/timeline/timeAxis';
 import type { BusyInterval } from './busyIntervals';
 import { sumDurationMinutes } from './freeWindows';
 
-interface EntryBase extends BusyInterval {
+interface EntryBase extends Omit<BusyInterval, 'task' | 'routine'> {
   /** False for what is done, and for an event that its calendar marks as free. */
   isBusy: boolean;
 }

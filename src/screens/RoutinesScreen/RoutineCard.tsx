@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRoutineIcon } from '@/components/routines/getRoutineIcon';
 import { Button, Card, Icon, IconBadge, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { Routine } from '@/contracts/records';
@@ -17,7 +18,6 @@ import { useDayRecords } from '@/hooks/store/useRecords';
 import { findRoutineRun } from '@/repositories/routines';
 import { spacing } from '@/theme';
 
-import { getRoutineIcon } from './getRoutineIcon';
 import { StepPreview } from './StepPreview';
 
 interface RoutineCardProps {

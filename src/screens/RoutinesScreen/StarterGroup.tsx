@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { getRoutineIcon } from '@/components/routines/getRoutineIcon';
 import { ListGroup, ListRow } from '@/components/ui';
 import { formatStepTotals } from '@/domain/routines/routineLabels';
 import type { StarterRoutine } from '@/domain/routines/starterRoutines';
-
-import { getRoutineIcon } from './getRoutineIcon';
 
 export function StarterGroup({ starters }: { starters: readonly StarterRoutine[] }): ReactElement {
   const navigation = useNavigation();

@@ -1,4 +1,6 @@
+import { getRoutineIcon } from '@/components/routines/getRoutineIcon';
 import type { IconName } from '@/components/ui';
+import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import type { ToneName } from '@/theme';
 
@@ -11,10 +13,12 @@ export interface BoxAppearance {
   isPriority: boolean;
 }
 
-export function getItemAppearance(item: TimelineItem): BoxAppearance {
+export function getItemAppearance(item: TimelineItem | BusyInterval): BoxAppearance {
   const { title } = item;
   if (item.kind === 'event') return { title, icon: 'calendar', tone: 'slate', isPriority: false };
-  if (item.kind === 'routine') return { title, icon: 'repeat', tone: 'routine', isPriority: false };
+  if (item.kind === 'routine') {
+    return { title, icon: getRoutineIcon(item.routine?.startTime), tone: 'routine', isPriority: false };
+  }
   const { icon, color } = getTaskAppearance(item.task ?? item);
-  return { title, icon, tone: color, isPriority: item.isPriority };
+  return { title, icon, tone: color, isPriority: 'isPriority' in item && item.isPriority };
 }

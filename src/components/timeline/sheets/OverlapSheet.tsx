@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ConfirmSheet, ListRow, type IconName } from '@/components/ui';
+import { ConfirmSheet, ListRow } from '@/components/ui';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
-import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { useFormatInterval } from '@/hooks/schedule/useFormatTime';
+
+import { getItemAppearance } from '../boxes/itemAppearance';
 
 interface OverlapSheetProps {
   /** The title of the timebox that is being placed. */
@@ -14,11 +15,6 @@ interface OverlapSheetProps {
   onConfirm: () => void;
   onCancel: () => void;
   onClose?: () => void;
-}
-
-function getBusyIcon({ kind, title }: BusyInterval): IconName {
-  if (kind === 'timebox') return getTaskAppearance({ title }).icon;
-  return kind === 'event' ? 'calendar' : 'repeat';
 }
 
 export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetProps): ReactElement {
@@ -31,15 +27,18 @@ export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetP
       {...confirmProps}
     >
       <View>
-        {overlaps.map((busy) => (
-          <ListRow
-            key={busy.id}
-            icon={getBusyIcon(busy)}
-            tone={busy.kind === 'timebox' ? 'accent' : busy.kind}
-            title={busy.title}
-            subtitle={formatInterval(busy)}
-          />
-        ))}
+        {overlaps.map((busy) => {
+          const { icon, tone } = getItemAppearance(busy);
+          return (
+            <ListRow
+              key={busy.id}
+              icon={icon}
+              tone={tone}
+              title={busy.title}
+              subtitle={formatInterval(busy)}
+            />
+          );
+        })}
       </View>
     </ConfirmSheet>
   );

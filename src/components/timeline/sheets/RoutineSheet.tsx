@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getRoutineIcon } from '@/components/routines/getRoutineIcon';
 import { Button, ListRow, Sheet } from '@/components/ui';
 import { useNow, useTimeZone } from '@/context/TimeContext';
 import { formatDuration, formatLongDate } from '@/domain/dates/formatting';
@@ -57,13 +58,13 @@ export function RoutineSheet({ entry, onRunAgain, onClose }: RoutineSheetProps):
           icon={isRunComplete(run) ? 'checkmark' : 'flag'}
           tone="routine"
           title={`${formatRunProgress(run)} done`}
-          subtitle={`Finished at ${formatTime(run.endedAt)}`}
+          subtitle={`${isRunComplete(run) ? 'Finished' : 'Ended'} at ${formatTime(run.endedAt)}`}
         />
       )}
       {!run && routine && (
         <View>
           <ListRow
-            icon={end < now ? 'remove' : 'repeat'}
+            icon={end < now ? 'remove' : getRoutineIcon(routine.startTime)}
             tone="routine"
             title={end < now ? 'Not run' : 'Coming up'}
             subtitle={formatStepTotals(routine.steps)}

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Typography } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { listDayTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { useUnplacedTasks } from '../useUnplacedTasks';
 
-/** The tray and Today's task list hold the rest. */
+/** The tray and Anytime hold the rest. */
 const MAX_CHOICE_COUNT = 12;
 
 interface TaskChoicesProps {
@@ -32,14 +33,19 @@ export function TaskChoices({ date, selectedTaskId, onSelect }: TaskChoicesProps
         {hasUnplacedTasks ? 'Not placed yet' : 'More time for'}
       </Typography>
       <View style={styles.chips}>
-        {tasks.slice(0, MAX_CHOICE_COUNT).map((task) => (
-          <Chip
-            key={task.id}
-            label={task.title}
-            isSelected={task.id === selectedTaskId}
-            onPress={() => onSelect(task)}
-          />
-        ))}
+        {tasks.slice(0, MAX_CHOICE_COUNT).map((task) => {
+          const { icon, color } = getTaskAppearance(task);
+          return (
+            <Chip
+              key={task.id}
+              label={task.title}
+              icon={icon}
+              tone={color}
+              isSelected={task.id === selectedTaskId}
+              onPress={() => onSelect(task)}
+            />
+          );
+        })}
       </View>
     </View>
   );
