@@ -6,6 +6,7 @@ import { formatMinute } from '@/domain/timeline/formatting';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
+import { useIsDragging } from './drag/DragContext';
 import { TimeMarker } from './TimeMarker';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
@@ -15,6 +16,8 @@ export const NOW_LINE_HEIGHT = 2;
 export function NowLine({ minute, top }: { minute: number; top: number }): ReactElement {
   const styles = useStyles();
   const { inset, columnLeft } = useTimelineMetrics();
+  // The drop's own time takes over the gutter during a drag.
+  const isDragging = useIsDragging();
   return (
     <View
       accessible
@@ -22,7 +25,7 @@ export function NowLine({ minute, top }: { minute: number; top: number }): React
       style={[styles.anchor, { top }]}
     >
       <View style={[styles.line, { marginLeft: columnLeft - spacing.sm, marginRight: inset }]} />
-      <TimeMarker minute={minute} tone="danger" />
+      {!isDragging && <TimeMarker minute={minute} tone="danger" />}
     </View>
   );
 }

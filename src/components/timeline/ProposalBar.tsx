@@ -33,7 +33,7 @@ export function ProposalBar({
   useHardwareBack(onReject);
   return (
     <Card isFloating style={styles.bar}>
-      <View aria-live="polite">
+      <View aria-live="polite" style={styles.text}>
         <TimelineText variant="bodyStrong" numberOfLines={2}>
           {title}
         </TimelineText>
@@ -64,6 +64,7 @@ export function ProposalBar({
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingVertical: spacing.md },
+  text: { gap: 2 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

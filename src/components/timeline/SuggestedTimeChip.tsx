@@ -5,8 +5,9 @@ import { Icon, PressableArea } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { TimelineText } from './TimelineText';
 import { useTimeboxEdits } from './useTimeboxEdits';
@@ -24,6 +25,8 @@ interface SuggestedTimeChipProps {
 export function SuggestedTimeChip({ task, date, interval, onPlaced }: SuggestedTimeChipProps): ReactElement {
   const styles = useStyles();
   const edits = useTimeboxEdits();
+  // In a narrow window the task's title needs the icon's width.
+  const isCompact = useIsNarrowWindow();
   const time = useFormatTime()(interval.start);
 
   function placeTask(): void {
@@ -39,8 +42,8 @@ export function SuggestedTimeChip({ task, date, interval, onPlaced }: SuggestedT
       style={styles.target}
     >
       <View style={styles.chip}>
-        <Icon name="add" size={15} tone="accent" />
-        <TimelineText variant="captionStrong" tone="accent">
+        {!isCompact && <Icon name="add" size={15} tone="accent" />}
+        <TimelineText variant="captionStrong" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {time}
         </TimelineText>
       </View>
@@ -53,10 +56,10 @@ const useStyles = createUseStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 32,
-    paddingLeft: spacing.sm + 2,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.sm + 2,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderStyle: 'dashed',

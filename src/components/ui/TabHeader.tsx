@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -30,6 +31,7 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const subtitleText = subtitle !== undefined && (
     <Typography variant="caption" tone="secondary" style={isInline && styles.inlineSubtitle} {...TEXT_PROPS}>
       {subtitle}
@@ -44,7 +46,8 @@ export function TabHeader({
           role="heading"
           adjustsFontSizeToFit
           style={styles.title}
-          {...TEXT_PROPS}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE_LIMIT}
         >
           {title}
         </Typography>

@@ -28,7 +28,8 @@ export function describeShift(
   const shortenedEntries = moves
     .filter((move) => getDurationMinutes(move) < getDurationMinutes(move.entry))
     .map(({ entry }) => entry);
-  const notes = [`The last one ends at ${formatTime(Math.max(...moves.map(({ end }) => end)))}`];
+  const endTime = formatTime(Math.max(...moves.map(({ end }) => end)));
+  const notes = [`${moves.length === 1 ? 'It' : 'The last one'} ends at ${endTime}`];
   if (shortenedEntries.length > 0) {
     notes.push(`Shortened by the time you focused: ${formatTitles(shortenedEntries)}`);
   }

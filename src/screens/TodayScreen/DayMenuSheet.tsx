@@ -39,7 +39,6 @@ export function DayMenuSheet({ date, onShift, onClose }: DayMenuSheetProps): Rea
         {isToday && (
           <ListRow
             icon="play-forward"
-            tone="priority"
             title="Shift the rest of my day"
             subtitle="Move what slipped into free time"
             onPress={() => closeAndRun(onShift)}

@@ -63,5 +63,10 @@ export const AnytimeRow = memo(function AnytimeRow(props: AnytimeRowProps): Reac
 
 const styles = StyleSheet.create({
   // The check's circle, not its touch target, lines up with the heading.
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm + 2, paddingRight: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.sm + 2,
+    paddingRight: spacing.gutter,
+  },
 });

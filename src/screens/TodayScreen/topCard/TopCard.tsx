@@ -95,7 +95,7 @@ export function TopCard(props: TopCardProps): ReactElement {
             icon="moon"
             status={progress.doneCount > 0 && openCount === 0 ? 'Nothing left to do' : 'Time to look back'}
             title="Close the day"
-            detail={openCount > 0 ? `${formatCount(openCount, 'task')} still open` : 'See how it went'}
+            detail={openCount > 0 ? `${openCount} from today still open` : 'See how it went'}
             onPress={() => navigation.navigate('Retrospect', { date })}
           />
         );
