@@ -1,3 +1,4 @@
+import { SMALL_PHONE } from '../../dev/playwright/phones';
 import { openApp } from './support/openApp';
 import {
   createMousePointer,
@@ -92,6 +93,45 @@ test('a timebox stays under the finger when Today unfolds', async () => {
   await startDrag(page, createMousePointer(page), point);
   await page.getByTestId('unfolded-grid').waitFor();
   expect((await page.getByTestId('drag-preview').boundingBox()).y).toBeCloseTo(foldedBox.y, 0);
+});
+
+describe('Today on a small phone', () => {
+  async function scrollBy(page, distance) {
+    await page.getByTestId('timeline').evaluate((element, top) => element.scrollBy({ top }), distance);
+    // The header follows the scroll event by a frame or two.
+    await (await page.getByTestId('timeline-header').elementHandle()).waitForElementState('stable');
+  }
+  const getHeaderY = async (page) => (await page.getByTestId('timeline-header').boundingBox()).y;
+
+  async function openToday() {
+    const page = await openApp({ createRecords }, SMALL_PHONE);
+    await page.getByLabel(/^Schedule Call/).click({ trial: true });
+    return page;
+  }
+
+  test('Anytime scrolls away with the day', async () => {
+    const page = await openToday();
+    const initialY = await getHeaderY(page);
+    await scrollBy(page, 60);
+    expect(await getHeaderY(page)).toBeCloseTo(initialY - 60, 0);
+  });
+
+  test('Anytime stays in view while earlier hours scroll in', async () => {
+    const page = await openToday();
+    const initialY = await getHeaderY(page);
+    await scrollBy(page, -40);
+    expect(await getHeaderY(page)).toBeCloseTo(initialY, 0);
+  });
+
+  test('a timebox stays under the finger after Anytime has scrolled away', async () => {
+    const page = await openToday();
+    await scrollBy(page, 60);
+    const point = await getReportPoint(page);
+    const foldedBox = await page.getByLabel(REPORT_LABEL).boundingBox();
+    await startDrag(page, createMousePointer(page), point);
+    await page.getByTestId('unfolded-grid').waitFor();
+    expect((await page.getByTestId('drag-preview').boundingBox()).y).toBeCloseTo(foldedBox.y, 0);
+  });
 });
 
 test('a drop on a timebox asks before it overlaps', async () => {

@@ -7,8 +7,6 @@ import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
 import type { Scene } from '../Scene';
 
-const LONG_PRESS_WAIT_MS = 500;
-
 const calendarScene = { hasHistory: true, localStorage: { 'permission.calendar': 'granted' } };
 const timeboxStepScene = { ...calendarScene, link: 'plan?step=timebox' };
 const failedCalendarScene = {
@@ -63,14 +61,23 @@ function createOverlappingRecords(day: PreviewDay): SampleRecord[] {
 
 /** Leaves the mouse button down, so that the image shows the drag in progress. */
 async function startTaskDrag(page: Page): Promise<void> {
+  // The suggested times change the cards' layout when they arrive.
+  await page.getByLabel(/^Schedule Read chapter 4/).waitFor();
   await page.getByLabel(/^Place Read chapter 4/).hover();
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+  await page.getByTestId('drag-preview').waitFor();
   await page.mouse.move(220, 380, { steps: 8 });
+}
+
+async function scrollPastAnytime(page: Page): Promise<void> {
+  await page.getByText('Research seminar', { exact: true }).waitFor();
+  const header = await page.getByTestId('timeline-header').boundingBox();
+  await page.getByTestId('timeline').evaluate((element, top) => element.scrollBy({ top }), header?.height);
 }
 
 export const scenes: Scene[] = [
   { name: 'today', ...calendarScene, time: '10:17', isMain: true },
+  { name: 'today-scrolled', ...calendarScene, time: '10:17', prepare: scrollPastAnytime },
   { name: 'today-empty', isMain: true },
   { name: 'today-events-only', localStorage: calendarScene.localStorage, date: '2026-10-20' },
   { name: 'today-past-empty', link: 'today?date=2026-10-21' },

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
+import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatHour } from '@/domain/timeline/formatting';
 import { getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
-import { spacing, textStyles } from '@/theme';
+import { textStyles } from '@/theme';
 
 import { FoldedGap } from './FoldedGap';
 import { TimelineText } from './TimelineText';
@@ -12,7 +13,7 @@ import type { TimelineLayout } from './useTimelineLayout';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** From the top of a row to the centre of its time label. */
-const LABEL_OFFSET = spacing.lg + 2;
+const LABEL_OFFSET = GAP_ROW_HEIGHT / 2;
 /** The now line's time covers a label whose centre is this close. */
 const LABEL_MARGIN = 18;
 

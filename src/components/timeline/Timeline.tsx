@@ -3,7 +3,6 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SkeletonRows } from '@/components/ui';
 import { useNow } from '@/context/TimeContext';
-import type { Instant } from '@/contracts/records';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
 import { getAxisMinute, isOnAxis } from '@/domain/timeline/timeAxis';
@@ -32,7 +31,7 @@ interface TimelineProps {
   schedule: DaySchedule;
   /** Folds free time into rows, as on Today. The default is the linear grid. */
   isFolded?: boolean;
-  /** Stays at the top of the panel, above the scrolling day. */
+  /** Above a folded day. It leaves with a scroll down and returns with a scroll up. */
   header?: ReactNode;
   /** Where the current time opens: 0 is the top of the visible area and 1 its bottom. */
   nowViewFraction: number;
@@ -41,15 +40,6 @@ interface TimelineProps {
   dock?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
   onPressTimebox: (timeboxId: string) => void;
-}
-
-/** The current time, from when it must be brought back into view. */
-function useRevealedNow({ axis, calendarStatus }: DaySchedule, isFolded: boolean): Instant | undefined {
-  const [openedAt] = useState(useNow());
-  const resumedAt = useResumeTimestamp();
-  // Events arrive after the first layout, and on a folded axis they move the now line down.
-  const instant = resumedAt ?? (isFolded && calendarStatus === 'ready' ? openedAt : undefined);
-  return instant !== undefined && isOnAxis(axis, instant) ? instant : undefined;
 }
 
 /** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
@@ -66,7 +56,8 @@ export function Timeline({
   const { axis, entries, isLoaded, calendarStatus } = schedule;
   const now = useNow();
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
-  const revealedNow = useRevealedNow(schedule, isFolded);
+  const resumedAt = useResumeTimestamp();
+  const revealedNow = resumedAt !== undefined && isOnAxis(axis, resumedAt) ? resumedAt : undefined;
   const items = useMemo(
     () => [
       ...entries.filter(({ id }) => !proposal?.replacedIds.includes(id)),
@@ -89,15 +80,16 @@ export function Timeline({
 
   const isFreeTimeKnown = !proposal && calendarStatus === 'ready';
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
+  const proposalStart = proposal?.timeboxes[0]?.start;
   const initialAnchor =
     nowMinute === null
-      ? { instant: Math.min(firstStart, axis.workingInterval.start), viewFraction: 0 }
-      : { instant: now, viewFraction: nowViewFraction };
+      ? { instant: proposalStart ?? Math.min(firstStart, axis.workingInterval.start), viewFraction: 0 }
+      : { instant: proposalStart ?? now, viewFraction: nowViewFraction };
+  const allDayEvents = <AllDayEvents date={axis.date} />;
 
   return (
     <TimelinePanel>
-      {header}
-      <AllDayEvents date={axis.date} />
+      {!isFolded && allDayEvents}
       <TimelineViewport
         // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.
         key={refreshControl ? 'refreshable' : 'static'}
@@ -105,7 +97,15 @@ export function Timeline({
         layout={layout}
         nowMinute={nowMinute}
         initialAnchor={initialAnchor}
-        revealedInstant={proposal ? proposal.timeboxes[0]?.start : revealedNow}
+        // On a folded axis, events move the rows after them.
+        isLayoutPending={isFolded && calendarStatus === 'loading'}
+        revealedInstant={proposal ? proposalStart : revealedNow}
+        header={
+          <>
+            {header}
+            {allDayEvents}
+          </>
+        }
         dock={dock}
         refreshControl={refreshControl}
       >

@@ -1,18 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
-import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Instant } from '@/contracts/records';
-import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
@@ -23,29 +14,16 @@ import { DropOutline } from './drag/DropOutline';
 import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
 import { UnfoldedGrid } from './drag/UnfoldedGrid';
-import { BOX_ROW_HEIGHT } from './boxes/BoxContent';
-import type { TimelineLayout } from './useTimelineLayout';
 import { usePanelColor } from './usePanelColor';
-import { GRID_PADDING } from './useTimelineMetrics';
+import { useTimelineScroll, type TimelineScrollOptions } from './useTimelineScroll';
 
-/** The timeline fades out behind the dock and the tab bar. */
-const FADE_HEIGHT = 48;
-const FADE_OVERHANG = spacing.md;
+/** The timeline fades out over this height, and is hidden from the top edge of the dock or the tab bar. */
+const FADE_HEIGHT = spacing.xl;
 
-interface ScrollAnchor {
-  instant: Instant;
-  /** Where `instant` appears: 0 is the top of the visible area and 1 its bottom. */
-  viewFraction: number;
-}
-
-interface TimelineViewportProps {
-  axis: TimeAxis;
-  layout: TimelineLayout;
+interface TimelineViewportProps extends TimelineScrollOptions {
   nowMinute: number | null;
-  /** Applied once, when the timeline is first laid out. */
-  initialAnchor: ScrollAnchor;
-  /** Scrolled into view whenever it changes. */
-  revealedInstant?: Instant;
+  /** Above a folded day. It leaves with a scroll down and returns with a scroll up. */
+  header?: ReactNode;
   dock?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
@@ -53,15 +31,14 @@ interface TimelineViewportProps {
 
 /** Scrolls the timeline, floats the dock above the tab bar, and hosts the drags between the two. */
 export function TimelineViewport({
-  axis,
-  layout,
   nowMinute,
-  initialAnchor,
-  revealedInstant,
+  header,
   dock,
   refreshControl,
   children,
+  ...scrollOptions
 }: TimelineViewportProps): ReactElement {
+  const { axis, layout } = scrollOptions;
   const panelColor = usePanelColor();
   const tabBarInset = useTabBarInset();
   const { isFolded, getMinuteY } = layout;
@@ -70,35 +47,19 @@ export function TimelineViewport({
   const [revealRequest, setRevealRequest] = useState<{ instant: Instant }>();
   const revealInstant = useCallback((instant: Instant) => setRevealRequest({ instant }), []);
   const controller = useCreateDragController(axis, isFolded, revealInstant);
-  const { scrollY, visibleHeight } = controller.values;
-  const [dockHeight, setDockHeight] = useState(tabBarInset);
-  const hasScrolled = useRef(false);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
+  const [measuredDockHeight, setDockHeight] = useState<number>();
+  const dockHeight = measuredDockHeight ?? tabBarInset;
+  const { onScroll, measureHeader, measureVisibleArea } = useTimelineScroll(scrollRef, controller.values, {
+    ...scrollOptions,
+    // The dock's height extends the content, and with it the scroll range.
+    isLayoutPending: scrollOptions.isLayoutPending || measuredDockHeight === undefined,
+    revealRequest,
+  });
+  const { visibleTop } = controller.values;
+  const headerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: visibleTop.get() }] }));
+  const fadeAreaHeight = dockHeight + FADE_HEIGHT - (dock ? 0 : spacing.md);
   useAutoScroll(scrollRef, controller);
   useToastBottomInset(dock ? dockHeight + spacing.sm : 0);
-
-  const scrollIntoView = useEffectEvent((instant: Instant | undefined) => {
-    if (instant === undefined || !hasScrolled.current) return;
-    const y = getMinuteY(getAxisMinute(axis, instant));
-    const viewportY = y - scrollY.get();
-    const height = visibleHeight.get();
-    if (viewportY >= 0 && viewportY <= height - BOX_ROW_HEIGHT) return;
-    scrollRef.current?.scrollTo({ y: Math.max(0, y - height / 4) });
-  });
-  useEffect(() => scrollIntoView(revealedInstant), [revealedInstant]);
-  useEffect(() => scrollIntoView(revealRequest?.instant), [revealRequest]);
-
-  function measureVisibleArea(event: LayoutChangeEvent): void {
-    const { height } = event.nativeEvent.layout;
-    // A tab that is not shown can report no height.
-    if (height === 0) return;
-    visibleHeight.set(height);
-    if (hasScrolled.current) return;
-    hasScrolled.current = true;
-    const anchorY = getMinuteY(getAxisMinute(axis, initialAnchor.instant));
-    const y = anchorY - Math.max(height * initialAnchor.viewFraction, isFolded ? spacing.xs : GRID_PADDING);
-    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
-  }
 
   return (
     <DragContext value={controller}>
@@ -110,19 +71,27 @@ export function TimelineViewport({
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
             onScroll={onScroll}
-            contentContainerStyle={{
-              height: getMinuteY(axis.endMinute) + TOAST_CLEARANCE + dockHeight,
-            }}
           >
-            {children}
-            {!isFolded && <DropOutline />}
+            {isFolded && (
+              <Animated.View
+                testID="timeline-header"
+                onLayout={measureHeader}
+                style={[styles.header, { backgroundColor: panelColor }, headerStyle]}
+              >
+                {header}
+              </Animated.View>
+            )}
+            <View style={{ height: getMinuteY(axis.endMinute) + TOAST_CLEARANCE + dockHeight }}>
+              {children}
+              {!isFolded && <DropOutline />}
+            </View>
           </Animated.ScrollView>
         </View>
         {isFolded && <UnfoldedGrid layout={layout} nowMinute={nowMinute} />}
         <LinearGradient
           colors={[`${panelColor}00`, panelColor]}
-          locations={[0, FADE_HEIGHT / (dockHeight + FADE_OVERHANG)]}
-          style={[styles.fade, { height: dockHeight + FADE_OVERHANG }]}
+          locations={[0, FADE_HEIGHT / fadeAreaHeight]}
+          style={[styles.fade, { height: fadeAreaHeight }]}
         />
         <View testID="timeline-visible-area" onLayout={measureVisibleArea} style={styles.visibleArea} />
         <View
@@ -139,6 +108,8 @@ export function TimelineViewport({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  // An empty header keeps the first row clear of the panel's rounded corners.
+  header: { zIndex: 1, minHeight: spacing.sm },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   visibleArea: { flex: 1, pointerEvents: 'none' },
   dock: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },

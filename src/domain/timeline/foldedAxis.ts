@@ -6,8 +6,8 @@ import type { MinuteRange } from './timeAxis';
 
 const MIN_ROW_GAP_MINUTES = 45;
 export const GAP_ROW_HEIGHT = 44;
-const SHORT_GAP_MINUTE_HEIGHT = 0.25;
-const BOX_MINUTE_HEIGHT = 0.5;
+const SHORT_GAP_MINUTE_HEIGHT = 0.15;
+const BOX_MINUTE_HEIGHT = 0.3;
 /** A box is this tall plus BOX_MINUTE_HEIGHT for each minute, so the shortest one holds a check. */
 const BOX_BASE_HEIGHT = 44;
 /** Leaves room for the now line under the text of the current box. */

@@ -34,7 +34,7 @@ import { TopCard } from './topCard/TopCard';
 import { useDayShift } from './useDayShift';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
-const NOW_VIEW_FRACTION = 0.38;
+const NOW_VIEW_FRACTION = 0.3;
 /** With banners or large text the summary scrolls, so that the panel keeps its share of the screen. */
 const SUMMARY_HEIGHT_FRACTION = 0.28;
 
@@ -103,20 +103,35 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
     );
     if (anytime && isAnytimeExpanded) return <TimelinePanel>{anytime}</TimelinePanel>;
     if (anytime && isEmpty) return <EmptyDay date={date} header={anytime} onPlan={openPlan} />;
-    const dock = isShifting ? (
+    const header = anytime && (
+      <>
+        {anytime}
+        {needsPlan && (
+          <Button
+            label="Plan your day"
+            icon="create-outline"
+            variant="tinted"
+            size="small"
+            onPress={openPlan}
+            style={styles.planButton}
+          />
+        )}
+      </>
+    );
+    const dock = isShifting && (
       <ShiftBar
         plan={shiftPlan}
         calendarStatus={schedule.calendarStatus}
         onClose={() => onShiftingChange(false)}
       />
-    ) : (
-      needsPlan && <Button label="Plan your day" icon="create-outline" onPress={openPlan} />
     );
     return (
       <Timeline
+        // A shift changes the height of the panel, so the timeline opens again.
+        key={isShifting ? 'shift' : 'day'}
         isFolded
         schedule={schedule}
-        header={anytime}
+        header={header}
         nowViewFraction={NOW_VIEW_FRACTION}
         proposal={isShifting ? getShiftProposal(shiftPlan) : null}
         dock={dock}
@@ -162,5 +177,6 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 0, flexShrink: 0 },
+  planButton: { marginHorizontal: spacing.gutter, marginTop: spacing.lg, marginBottom: spacing.xs },
   summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },
 });

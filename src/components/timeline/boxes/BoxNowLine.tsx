@@ -16,11 +16,11 @@ const TEXT_AREA_HEIGHT = 48;
 export function BoxNowLine({ frame, elapsedHeight }: { frame: Frame; elapsedHeight: number }): ReactElement {
   const styles = useStyles();
   const { scale } = useTimelineMetrics();
-  const { scrollY } = useDragController().values;
+  const { visibleTop } = useDragController().values;
   const { top } = frame;
   const maxPinOffset = getMaxPinOffset(frame, scale);
   const visibilityStyle = useAnimatedStyle(() => {
-    const textBottom = clamp(scrollY.get() - top, 0, maxPinOffset) + TEXT_AREA_HEIGHT * scale;
+    const textBottom = clamp(visibleTop.get() - top, 0, maxPinOffset) + TEXT_AREA_HEIGHT * scale;
     return { opacity: elapsedHeight > textBottom ? 1 : 0 };
   });
   return (

@@ -30,9 +30,9 @@ function ScrollFollower({
   style,
   children,
 }: PinnedRowProps & { maxOffset: number }): ReactElement {
-  const { scrollY } = useDragController().values;
+  const { visibleTop } = useDragController().values;
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: clamp(scrollY.get() - top, 0, maxOffset) }],
+    transform: [{ translateY: clamp(visibleTop.get() - top, 0, maxOffset) }],
   }));
   return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
 }

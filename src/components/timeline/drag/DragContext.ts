@@ -40,7 +40,10 @@ export interface DragSession extends DragOrigin {
 export interface DragValues {
   session: SharedValue<DragSession>;
   settleProgress: SharedValue<number>;
+  /** The y in the day that is at the top of the viewport. */
   scrollY: SharedValue<number>;
+  /** The first y in the day that the header does not cover. The header is translated by the same amount. */
+  visibleTop: SharedValue<number>;
   /** The offset of the linear grid: `scrollY`, or that of the UnfoldedGrid over a folded timeline. */
   gridScrollY: SharedValue<number>;
   isFolded: boolean;

@@ -32,6 +32,7 @@ export function useCreateDragController(
   const session = useSharedValue(ENDED_SESSION);
   const settleProgress = useSharedValue(0);
   const scrollY = useSharedValue(0);
+  const visibleTop = useSharedValue(0);
   const unfoldedScrollY = useSharedValue(0);
   const gridScrollY = isFolded ? unfoldedScrollY : scrollY;
   const visibleHeight = useSharedValue(0);
@@ -41,13 +42,24 @@ export function useCreateDragController(
       session,
       settleProgress,
       scrollY,
+      visibleTop,
       gridScrollY,
       isFolded,
       visibleHeight,
       minuteHeight,
       axisEndMinute,
     }),
-    [session, settleProgress, scrollY, gridScrollY, isFolded, visibleHeight, minuteHeight, axisEndMinute],
+    [
+      session,
+      settleProgress,
+      scrollY,
+      visibleTop,
+      gridScrollY,
+      isFolded,
+      visibleHeight,
+      minuteHeight,
+      axisEndMinute,
+    ],
   );
 
   function setSnappedRange(snappedRange: MinuteRange | null): void {

@@ -13,7 +13,6 @@ import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
@@ -27,8 +26,9 @@ import { HabitChips } from './HabitChips';
 
 /** More than a day can hold. It bounds the work on a very long list. */
 const MAX_SUGGESTION_COUNT = 100;
-/** Below this window height, at a `fontScale` of 1, a single row would leave no height for the timeline. */
-const MIN_HEIGHT_FOR_ROWS = 440;
+/** Window heights at a `fontScale` of 1. */
+const MIN_HEIGHT_FOR_TWO_ROWS = 600;
+const MIN_HEIGHT_FOR_THREE_ROWS = 740;
 
 interface AnytimeProps {
   schedule: DaySchedule;
@@ -43,9 +43,9 @@ interface AnytimeProps {
 /** The rows that leave the timeline its share of the screen. The habits count as one. */
 function useCollapsedRowCount(): number {
   const { height, fontScale } = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
-  if (height / fontScale < MIN_HEIGHT_FOR_ROWS) return 0;
-  return isShortWindow ? 1 : 2;
+  const scaledHeight = height / fontScale;
+  if (scaledHeight >= MIN_HEIGHT_FOR_THREE_ROWS) return 3;
+  return scaledHeight >= MIN_HEIGHT_FOR_TWO_ROWS ? 2 : 1;
 }
 
 /** The tasks without a time, and today's habits. */

@@ -1,0 +1,138 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import {
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+} from 'react-native-reanimated';
+
+import type { Instant } from '@/contracts/records';
+import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
+import { getAlignedScrollY, getHeaderTop } from '@/domain/timeline/scrollPosition';
+import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
+import { TOAST_CLEARANCE } from '@/theme';
+
+import { BOX_ROW_HEIGHT } from './boxes/BoxContent';
+import type { DragValues } from './drag/DragContext';
+import { BOX_GAP } from './slotFrame';
+import type { TimelineLayout } from './useTimelineLayout';
+import { GRID_PADDING, useTimelineMetrics } from './useTimelineMetrics';
+
+const REVEAL_VIEW_FRACTION = 0.25;
+
+interface ScrollAnchor {
+  instant: Instant;
+  /** Where `instant` appears: 0 is the top of the visible area and 1 its bottom. */
+  viewFraction: number;
+}
+
+export interface TimelineScrollOptions {
+  axis: TimeAxis;
+  layout: TimelineLayout;
+  /** Applied when the timeline is first laid out, and again when `isLayoutPending` or the font scale changes. */
+  initialAnchor: ScrollAnchor;
+  /** True while items that would move `initialAnchor` are loading. */
+  isLayoutPending: boolean;
+  /** Scrolled into view whenever it changes. */
+  revealedInstant?: Instant;
+}
+
+interface TimelineScroll {
+  onScroll: ScrollHandlerProcessed;
+  measureHeader: (event: LayoutChangeEvent) => void;
+  measureVisibleArea: (event: LayoutChangeEvent) => void;
+}
+
+/** Where the top edge cuts no row. A now line in free time follows the end of a row. */
+function listRowEdges({ placedItems, gapRows, getMinuteY }: TimelineLayout, scale: number): number[] {
+  const boxEdges = placedItems.flatMap(({ slot }) => [
+    getMinuteY(slot.startMinute),
+    getMinuteY(slot.endMinute),
+  ]);
+  const gapEdges = gapRows.flatMap(({ top }) => [top, top + GAP_ROW_HEIGHT * scale]);
+  return [0, ...[...boxEdges, ...gapEdges].map((y) => y - BOX_GAP / 2)];
+}
+
+/** Positions the timeline and its header, and keeps the scroll values in `values` current. */
+export function useTimelineScroll(
+  scrollRef: AnimatedRef<Animated.ScrollView>,
+  values: DragValues,
+  options: TimelineScrollOptions & { revealRequest: { instant: Instant } | undefined },
+): TimelineScroll {
+  const { axis, layout, initialAnchor, isLayoutPending, revealedInstant, revealRequest } = options;
+  const { isFolded, getMinuteY } = layout;
+  const { scrollY, visibleTop, visibleHeight } = values;
+  const { scale } = useTimelineMetrics();
+  const headerHeight = useSharedValue(0);
+  // Only the folded timeline has a header.
+  const [isHeaderMeasured, setIsHeaderMeasured] = useState(!isFolded);
+  const [isAreaMeasured, setIsAreaMeasured] = useState(false);
+  const isMeasured = isHeaderMeasured && isAreaMeasured;
+
+  function applyOffset(y: number, height: number): void {
+    'worklet';
+    scrollY.set(y - height);
+    visibleTop.set(getHeaderTop(visibleTop.get(), y, height));
+  }
+
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    applyOffset(contentOffset.y, headerHeight.get()),
+  );
+
+  /** Jumps, so that the whole header shows, with a row directly under it. */
+  function jumpToRow(anchorY: number, viewFraction: number): void {
+    const height = Math.max(visibleHeight.get() - headerHeight.get(), BOX_ROW_HEIGHT);
+    const y = getAlignedScrollY({
+      anchorY,
+      viewFraction,
+      visibleHeight: height,
+      maxScrollY: getMinuteY(axis.endMinute) + TOAST_CLEARANCE - height,
+      rowEdges: listRowEdges(layout, scale),
+    });
+    visibleTop.set(y);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
+  const scrollToInitialAnchor = useEffectEvent(() => {
+    const { instant, viewFraction } = initialAnchor;
+    const anchorY = getMinuteY(getAxisMinute(axis, instant));
+    if (isFolded) return jumpToRow(anchorY, viewFraction);
+    const y = anchorY - Math.max(visibleHeight.get() * viewFraction, GRID_PADDING);
+    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+  });
+
+  const scrollIntoView = useEffectEvent((instant: Instant | undefined) => {
+    if (instant === undefined || !isMeasured) return;
+    const y = getMinuteY(getAxisMinute(axis, instant));
+    const height = visibleHeight.get();
+    if (y >= visibleTop.get() && y <= scrollY.get() + height - BOX_ROW_HEIGHT) return;
+    if (isFolded) return jumpToRow(y, REVEAL_VIEW_FRACTION);
+    scrollRef.current?.scrollTo({ y: Math.max(0, y - height * REVEAL_VIEW_FRACTION) });
+  });
+
+  useEffect(() => {
+    if (isMeasured) scrollToInitialAnchor();
+  }, [isMeasured, isLayoutPending, scale]);
+  useEffect(() => scrollIntoView(revealedInstant), [revealedInstant]);
+  useEffect(() => scrollIntoView(revealRequest?.instant), [revealRequest]);
+
+  function measureHeader({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A tab that is not shown can report no size.
+    if (width === 0) return;
+    applyOffset(scrollY.get() + headerHeight.get(), height);
+    headerHeight.set(height);
+    setIsHeaderMeasured(true);
+  }
+
+  function measureVisibleArea({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    if (height === 0) return;
+    visibleHeight.set(height);
+    setIsAreaMeasured(true);
+  }
+
+  return { onScroll, measureHeader, measureVisibleArea };
+}
