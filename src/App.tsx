@@ -7,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui';
 import { useAccountManager, useAccountState } from '@/context/AccountContext';
 import { AppProviders } from '@/context/AppProviders';
 import { useServices } from '@/context/ServicesContext';
@@ -42,10 +41,7 @@ function AppContent(): ReactElement | null {
     <ErrorBoundary
       onError={(error) => reportError(error, 'render')}
       fallbackRender={({ resetErrorBoundary }) => (
-        <>
-          <RecoveryScreen reason="crashed" onRetry={() => resetErrorBoundary()} />
-          <ToastHost />
-        </>
+        <RecoveryScreen reason="crashed" onRetry={() => resetErrorBoundary()} />
       )}
     >
       <StatusBar style={isDarkScheme ? 'light' : 'dark'} />
@@ -54,7 +50,6 @@ function AppContent(): ReactElement | null {
       )}
       {account.status === 'signedOut' && <SignedOutNavigation />}
       {account.status === 'ready' && <WorkspaceNavigation workspace={account.workspace} />}
-      <ToastHost />
     </ErrorBoundary>
   );
 }

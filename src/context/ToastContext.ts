@@ -11,27 +11,37 @@ export interface Toast {
   action?: { label: string; onPress: () => void; isAvailable?: () => boolean };
 }
 
-/** The distances that the toast must clear. */
-interface ToastInsets {
-  fromWindowBottom: number;
-  fromKeyboardTop: number;
+/** In ascending precedence. A dock is inside a screen, and a sheet covers both. */
+const TOAST_LAYERS = ['screen', 'dock', 'sheet'] as const;
+export type ToastLayer = (typeof TOAST_LAYERS)[number];
+
+interface ToastHostEntry {
+  id: string;
+  layer: ToastLayer;
 }
 
 interface ToastState {
   toast: Toast | null;
-  /** The mounted hosts, oldest first. Only the last draws the toast, because a sheet covers the others. */
-  hostIds: readonly string[];
-  /** By the id of the component that registered them. */
-  bottomInsets: Readonly<Record<string, ToastInsets>>;
+  /** The mounted hosts by layer, then oldest first. Only the last draws the toast. */
+  hosts: readonly ToastHostEntry[];
+  /** Returns the function that removes `host`. */
+  addHost: (host: ToastHostEntry) => () => void;
   /** Does nothing if a later toast has replaced `toast`. */
   dismissToast: (toast: Toast) => void;
+}
+
+function compareLayers(first: ToastHostEntry, second: ToastHostEntry): number {
+  return TOAST_LAYERS.indexOf(first.layer) - TOAST_LAYERS.indexOf(second.layer);
 }
 
 export function createToastStore(): StoreApi<ToastState> {
   return createStore<ToastState>((setState) => ({
     toast: null,
-    hostIds: [],
-    bottomInsets: {},
+    hosts: [],
+    addHost(host) {
+      setState(({ hosts }) => ({ hosts: [...hosts, host].sort(compareLayers) }));
+      return () => setState(({ hosts }) => ({ hosts: hosts.filter(({ id }) => id !== host.id) }));
+    },
     dismissToast: (toast) => setState((state) => (state.toast === toast ? { toast: null } : state)),
   }));
 }

@@ -6,8 +6,7 @@ import { Card, Icon, PressableArea, Typography, type IconName } from '@/componen
 import { useColors } from '@/context/ThemeContext';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
-import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '@/hooks/layout/useTabBarInset';
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/hooks/layout/useTabBarInset';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AddButton } from './AddButton';
@@ -26,7 +25,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const bottom = useTabBarOffset();
   const isNarrow = useIsNarrowWindow();
-  useToastBottomInset(useTabBarInset());
   return (
     <View style={[styles.row, isNarrow && styles.narrowRow, { bottom }]}>
       <Card isFloating role="tablist" style={styles.bar}>

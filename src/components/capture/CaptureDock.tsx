@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
+import { ToastStrip } from '@/components/ui';
 import { spacing } from '@/theme';
 
 interface CaptureDockProps {
@@ -17,17 +17,14 @@ interface CaptureDockProps {
 export function CaptureDock({ bottomInset, children }: CaptureDockProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   const minBottomInset = bottomInset ?? safeArea.bottom + spacing.md;
-  const [dockHeight, setDockHeight] = useState(0);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const spacerStyle = useAnimatedStyle(() => ({
     height: Math.max(minBottomInset, spacing.sm - keyboardOffset.get()),
   }));
-  useToastBottomInset(minBottomInset + dockHeight, spacing.sm + dockHeight);
   return (
     <>
-      <View onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)} style={styles.dock}>
-        {children}
-      </View>
+      <ToastStrip />
+      <View style={styles.dock}>{children}</View>
       <Animated.View style={spacerStyle} />
     </>
   );

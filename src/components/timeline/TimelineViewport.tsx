@@ -3,9 +3,9 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 
+import { ToastStrip } from '@/components/ui';
 import type { Instant } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { DragContext } from './drag/DragContext';
@@ -59,7 +59,6 @@ export function TimelineViewport({
   const headerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: visibleTop.get() }] }));
   const fadeAreaHeight = dockHeight + FADE_HEIGHT - (dock ? 0 : spacing.md);
   useAutoScroll(scrollRef, controller);
-  useToastBottomInset(dock ? dockHeight + spacing.sm : 0);
 
   return (
     <DragContext value={controller}>
@@ -94,11 +93,9 @@ export function TimelineViewport({
           style={[styles.fade, { height: fadeAreaHeight }]}
         />
         <View testID="timeline-visible-area" onLayout={measureVisibleArea} style={styles.visibleArea} />
-        <View
-          onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
-          style={[styles.dock, { paddingBottom: tabBarInset }]}
-        >
-          {dock}
+        <View onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)} style={styles.dock}>
+          {dock && <ToastStrip style={{ backgroundColor: panelColor }} />}
+          <View style={[styles.dockContent, { paddingBottom: tabBarInset }]}>{dock}</View>
         </View>
         <DragPreview />
       </View>
@@ -112,5 +109,6 @@ const styles = StyleSheet.create({
   header: { zIndex: 1, minHeight: spacing.sm },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   visibleArea: { flex: 1, pointerEvents: 'none' },
-  dock: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
+  dock: { pointerEvents: 'box-none' },
+  dockContent: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
 });

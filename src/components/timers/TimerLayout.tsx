@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Typography, type IconName } from '@/components/ui';
+import { Icon, ToastStrip, Typography, type IconName } from '@/components/ui';
 import type { PaletteColor } from '@/domain/palette';
 import type { Timer } from '@/domain/timers/timer';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { darkColors, radii, sceneColors, spacing, tideColors } from '@/theme';
 
 import { CountdownDigits } from './CountdownDigits';
@@ -42,9 +41,6 @@ export function TimerLayout({
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isShort = useIsShortWindow();
-  const [controlsHeight, setControlsHeight] = useState(0);
-  const [cardsHeight, setCardsHeight] = useState(0);
-  useToastBottomInset(controlsHeight + cardsHeight + spacing.sm);
   const { sky, water } = tideColors[color];
   const badgeSize = isShort ? 48 : 72;
   return (
@@ -81,12 +77,12 @@ export function TimerLayout({
           </Typography>
           <PhaseSegments countdown={timer} kind={timer.kind === 'routine' ? 'step' : 'focus'} />
         </View>
-        <View onLayout={(event) => setCardsHeight(event.nativeEvent.layout.height)} style={styles.cards}>
-          {children}
+        <View>
+          <ToastStrip style={styles.toastStrip} />
+          <View style={styles.cards}>{children}</View>
         </View>
       </ScrollView>
       <View
-        onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
         style={[
           styles.controls,
           { paddingTop: isShort ? spacing.md : spacing.xl, paddingBottom: bottom + spacing.md },
@@ -114,6 +110,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
+  // Only the clock is above it, and the tide stays visible.
+  toastStrip: { paddingHorizontal: 0, backgroundColor: 'transparent' },
   cards: { gap: spacing.sm },
   controls: {
     flexDirection: 'row',

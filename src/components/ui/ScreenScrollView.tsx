@@ -28,7 +28,7 @@ export function ScreenScrollView({
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         {...scrollProps}
-        contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+        contentContainerStyle={[styles.content, contentContainerStyle, { paddingBottom }]}
       />
       {isInTab && <TabBarFade />}
     </>

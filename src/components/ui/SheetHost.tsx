@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { createSheetStore, SheetContext, type SheetEntry, type SheetStore } from './sheetStore';
-import { ToastHost } from './ToastHost';
 
 /** True for another screen or a new parameter value. Screens clear their own parameters, such as at midnight. */
 function isNewDestination(previousRoute: Route<string>, route: Route<string> | undefined): boolean {
@@ -62,7 +61,6 @@ function SheetModal({ sheets }: { sheets: readonly SheetEntry[] }): ReactElement
               {sheet.content}
             </View>
           ))}
-        <ToastHost isOverSheet />
       </GestureHandlerRootView>
     </Modal>
   );

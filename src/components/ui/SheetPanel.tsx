@@ -9,6 +9,7 @@ import { MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { PressableArea } from './PressableArea';
+import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
 interface TitleProps {
@@ -74,11 +75,13 @@ export function SheetPanel({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        // Keeps the header's buttons clear of a toast, whose Undo would be where Close is.
-        style={[styles.frame, { paddingTop: insets.top + TOAST_HEIGHT }]}
+        aria-modal
+        style={[styles.frame, { paddingTop: insets.top }]}
       >
+        <View style={styles.toastArea}>
+          <ToastHost layer="sheet" />
+        </View>
         <Animated.View
-          aria-modal
           onAccessibilityEscape={onClose}
           entering={FadeInDown.duration(MOTION_DURATION_MS)}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -104,7 +107,9 @@ export function SheetPanel({
 
 const useStyles = createUseStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end' },
+  frame: { flex: 1, justifyContent: 'space-between' },
+  // Reserved without a toast too, so that a tall sheet keeps its size.
+  toastArea: { minHeight: TOAST_HEIGHT, pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.xl,

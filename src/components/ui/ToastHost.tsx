@@ -1,12 +1,10 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useColors } from '@/context/ThemeContext';
-import { useToastStore } from '@/context/ToastContext';
+import { useToastStore, type ToastLayer } from '@/context/ToastContext';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
@@ -16,28 +14,21 @@ import { Typography } from './Typography';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/** Draws the current toast above the keyboard and the bottom controls, or in the space that a sheet leaves at the top. */
-export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): ReactElement | null {
+interface ToastHostProps {
+  layer: ToastLayer;
+  /** For the view around the toast, which is mounted only while this host draws one. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Draws the current toast, unless a host with a higher `layer` or a newer one is mounted. */
+export function ToastHost({ layer, style }: ToastHostProps): ReactElement | null {
   const styles = useStyles();
   const { inverse } = useColors();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const store = useToastStore();
-  const hostId = useId();
-  const toast = useStore(store, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-  const bottomInset = useStore(store, (state) =>
-    Math.max(
-      Math.max(insets.bottom, keyboardHeight) + spacing.sm,
-      ...Object.values(state.bottomInsets).map(({ fromWindowBottom, fromKeyboardTop }) =>
-        keyboardHeight > 0 ? keyboardHeight + fromKeyboardTop : fromWindowBottom,
-      ),
-    ),
-  );
+  const id = useId();
+  const toast = useStore(store, (state) => (state.hosts.at(-1)?.id === id ? state.toast : null));
 
-  useEffect(() => {
-    store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () => store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [store, hostId]);
+  useEffect(() => store.getState().addHost({ id, layer }), [store, id, layer]);
 
   useEffect(() => {
     if (!toast) return;
@@ -49,9 +40,8 @@ export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): R
 
   if (!toast) return null;
   const { message, action } = toast;
-  const position = isOverSheet ? { top: insets.top } : { bottom: bottomInset };
   return (
-    <View testID="toast" style={[styles.anchor, position]}>
+    <View testID="toast" style={[styles.host, style]}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
         <PressableArea
           accessibilityLabel="Hide message"
@@ -83,7 +73,7 @@ export function ToastHost({ isOverSheet = false }: { isOverSheet?: boolean }): R
 }
 
 const useStyles = createUseStyles((colors) => ({
-  anchor: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  host: { paddingHorizontal: spacing.gutter },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,7 +81,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingLeft: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.inverse.surface,
-    boxShadow: `0 6px 18px ${colors.shadow}`,
   },
   message: {
     flex: 1,

@@ -42,5 +42,6 @@ export { TextField } from './TextField';
 export { TimeGrid } from './TimeGrid';
 export { TimePickerSheet } from './TimePickerSheet';
 export { ToastHost } from './ToastHost';
+export { ToastStrip } from './ToastStrip';
 export { Typography } from './Typography';
 export { WeekdayPicker } from './WeekdayPicker';

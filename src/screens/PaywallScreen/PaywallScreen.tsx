@@ -67,7 +67,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   return (
     <Screen>
       <StackHeader title="Tidebox Pro" backButton="close" />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView>
         {!isShortWindow && <PaywallIllustration />}
         <View style={styles.titles}>
           <Typography variant="title" role="heading" isCentered>
@@ -109,7 +109,6 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
 const styles = StyleSheet.create({
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
-  content: { paddingBottom: 0 },
   titles: { gap: spacing.xs },
   benefits: { gap: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -spacing.md },

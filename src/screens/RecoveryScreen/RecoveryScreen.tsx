@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, EmptyState, Screen, ScreenScrollView } from '@/components/ui';
+import { Button, EmptyState, Screen, ScreenScrollView, ToastHost } from '@/components/ui';
 import { useShareErrorLog } from '@/hooks/device/useShareErrorLog';
+import { spacing } from '@/theme';
 
 const EXPLANATIONS = {
   crashed: {
@@ -32,6 +34,7 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactElement {
   const shareErrorLog = useShareErrorLog();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -42,6 +45,7 @@ export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactE
           )}
         </EmptyState>
       </ScreenScrollView>
+      <ToastHost layer="screen" style={{ paddingBottom: bottom + spacing.sm }} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
+import { TOAST_CLEARANCE } from '@/theme';
 
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
@@ -22,7 +23,7 @@ interface EmptyDayProps {
 
 export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement {
   const isPast = date < useToday();
-  const paddingBottom = useTabBarInset();
+  const tabBarInset = useTabBarInset();
   const refreshControl = useSyncRefreshControl();
   const [isCompact, setIsCompact] = useState(false);
   return (
@@ -31,10 +32,10 @@ export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement 
       <AllDayEvents date={date} />
       <ScrollView
         onLayout={({ nativeEvent }) =>
-          setIsCompact(nativeEvent.layout.height - paddingBottom < FULL_STATE_HEIGHT)
+          setIsCompact(nativeEvent.layout.height - tabBarInset < FULL_STATE_HEIGHT)
         }
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: tabBarInset + TOAST_CLEARANCE }]}
       >
         {isPast ? (
           <EmptyRecordsState

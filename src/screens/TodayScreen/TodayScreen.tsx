@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useDeferredToday } from '@/components/timeline/useDeferredToday';
+import { usePanelColor } from '@/components/timeline/usePanelColor';
 import { Screen } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
@@ -19,6 +20,7 @@ export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement 
   const [shiftDate, setShiftDate] = useState<LocalDate | null>(null);
   const isShifting = shiftDate === date;
   const isShortWindow = useIsShortWindow();
+  const panelColor = usePanelColor();
   useLinkedTimebox(screenProps);
   useLinkedShift(screenProps, () => setShiftDate(date));
 
@@ -28,7 +30,7 @@ export function TodayScreen(screenProps: TabScreenProps<'Today'>): ReactElement 
   }
 
   return (
-    <Screen>
+    <Screen bottomColor={panelColor}>
       <TodayHeader date={date} onSelectDate={selectDate} onShift={() => setShiftDate(date)} />
       {!(isShifting && isShortWindow) && <WeekStrip date={date} onSelectDate={selectDate} />}
       <DayView

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
-import { Banner, Button, EmptyState, ListGroup, Typography } from '@/components/ui';
+import { Banner, Button, EmptyState, ListGroup, ToastStrip, Typography } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { LocalDate } from '@/contracts/records';
@@ -18,15 +18,12 @@ import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { DayAgenda } from './DayAgenda';
 import { DayPicture } from './DayPicture';
-
-const FOOTER_HEIGHT = 64;
 
 export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -35,7 +32,6 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
   const today = useToday();
   const now = useNow();
   const tabBarInset = useTabBarInset();
-  useToastBottomInset(tabBarInset + FOOTER_HEIGHT);
   const tasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
   const schedule = useDaySchedule(date);
   const { entries, axis } = schedule;
@@ -108,6 +104,7 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
         </ListGroup>
         {timeboxes.length > 0 && <DayAgenda timeboxes={timeboxes} />}
       </ScrollView>
+      <ToastStrip />
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         <Button
           label={date === today ? todayLabel : 'Finish planning'}
@@ -120,6 +117,6 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
   footer: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });

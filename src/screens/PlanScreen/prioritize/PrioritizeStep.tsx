@@ -3,12 +3,11 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button, EmptyState, ScreenScrollView } from '@/components/ui';
+import { Button, EmptyState, ScreenScrollView, ToastStrip } from '@/components/ui';
 import { MAX_PRIORITY_COUNT } from '@/contracts/limits';
 import type { LocalDate, Task } from '@/contracts/records';
 import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { useToastBottomInset } from '@/hooks/layout/useToastBottomInset';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
@@ -41,11 +40,9 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
   const isShortForText = useIsShortForText();
   const tabBarInset = useTabBarInset();
   const listRef = useAnimatedRef<FlatList<Task>>();
-  const [footerHeight, setFooterHeight] = useState(0);
   const [reorderedTaskId, setReorderedTaskId] = useState<string | null>(null);
   const { priorities, unstarred, onToggleStar } = useRanking(date);
   const hasTasks = useDayRecords([date], (records) => records.listByDate('task', date).length > 0);
-  useToastBottomInset(footerHeight);
 
   const renderRow = useCallback(
     (task: Task, { isStarred = false, isDraggable = false } = {}) => (
@@ -118,10 +115,8 @@ export function PrioritizeStep({ date, onNext }: PrioritizeStepProps): ReactElem
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.content}
       />
-      <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: tabBarInset }]}
-      >
+      <ToastStrip />
+      <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         <Button label="Next: Timebox" trailingIcon="arrow-forward" onPress={onNext} />
       </View>
       {reorderedTaskId !== null && (
