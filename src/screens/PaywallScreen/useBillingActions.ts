@@ -55,9 +55,12 @@ export function useBillingActions(): BillingActions {
   const latestAction = useMutationState<MutationState<BillingOutcome | undefined, Error, BillingAction>>({
     filters: { mutationKey: MUTATION_KEY },
   }).at(-1);
-  const [settledActionOnOpen] = useState(latestAction?.status === 'pending' ? undefined : latestAction);
-  const currentAction =
-    latestAction?.submittedAt === settledActionOnOpen?.submittedAt ? undefined : latestAction;
+  const latestSubmittedAt = latestAction?.submittedAt;
+  const isPending = latestAction?.status === 'pending';
+  // The outcome of an action that settled before this Paywall opened is not shown.
+  const [staleSubmittedAt] = useState(isPending ? undefined : latestSubmittedAt);
+  const { variables, error, data } = latestAction ?? {};
+  const outcome = error ? getBillingErrorCode(error) : data;
 
   function runAction(action: BillingAction): void {
     if (user === null) navigation.navigate('SignIn');
@@ -67,7 +70,7 @@ export function useBillingActions(): BillingActions {
 
   return {
     runAction,
-    pendingType: currentAction?.status === 'pending' ? currentAction.variables?.type : undefined,
-    outcome: currentAction?.error ? getBillingErrorCode(currentAction.error) : currentAction?.data,
+    pendingType: isPending ? variables?.type : undefined,
+    outcome: latestSubmittedAt === staleSubmittedAt ? undefined : outcome,
   };
 }

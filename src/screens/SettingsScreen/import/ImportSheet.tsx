@@ -32,10 +32,10 @@ export function ImportSheet({ file, onClose }: ImportSheetProps): ReactElement {
     // The mutation cache would keep a file's records in memory for five minutes.
     gcTime: 0,
     async mutationFn() {
-      contentRef.current ??= await readExportFile(file, startStage('Reading the file')).finally(() =>
-        file.release(),
-      );
-      const content = contentRef.current;
+      const content =
+        contentRef.current ??
+        (await readExportFile(file, startStage('Reading the file')).finally(() => file.release()));
+      contentRef.current = content;
       const summary = await accountManager.previewImport(content, startStage('Comparing with your data'));
       return { content, summary };
     },
