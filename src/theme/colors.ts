@@ -27,6 +27,8 @@ export interface Colors extends Record<ToneName, Tone> {
   /** The unfilled part of a progress bar, ring or switch. */
   track: string;
   progress: string;
+  /** A chart's bars other than the peak, which takes the accent. */
+  chartBar: string;
   /** The yellow of the drawings. Never for text. */
   sun: string;
   scrim: string;
@@ -73,6 +75,7 @@ export const lightColors: Colors = {
   divider: 'rgba(20, 32, 31, 0.09)',
   track: 'rgba(20, 32, 31, 0.11)',
   progress: '#14A398',
+  chartBar: '#14A398',
   sun: '#F6B94B',
   scrim: 'rgba(8, 24, 24, 0.45)',
   shadow: 'rgba(20, 32, 31, 0.14)',
@@ -99,6 +102,7 @@ export const darkColors: Colors = {
   divider: 'rgba(237, 243, 243, 0.1)',
   track: 'rgba(237, 243, 243, 0.14)',
   progress: '#5FD4CB',
+  chartBar: '#43908B',
   sun: '#F7C965',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.4)',

@@ -135,7 +135,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await page.context().setOffline(true);
       await page.getByText('Unlock details').click();
-      await page.getByText(/Plans appear/).waitFor();
+      await page.getByText(/Prices appear/).waitFor();
     },
   },
   { ...createPlansFailureScene('paywall-unavailable', 501, /aren’t available/), isMain: true },

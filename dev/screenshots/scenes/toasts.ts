@@ -8,17 +8,17 @@ export const scenes: Scene[] = [
     link: 'plan?step=brainstorm',
     prepare: (page) => pressControls(page, /^Complete Read/),
   },
-  { name: 'toast-above-tab-bar', hasHistory: true, prepare: (page) => pressControls(page, /^Complete /) },
+  { name: 'toast-above-tab-bar', hasHistory: true, prepare: (page) => pressControls(page, /^Check off /) },
   {
     name: 'toast-above-tray',
     hasHistory: true,
     link: 'plan?step=brainstorm',
-    prepare: (page) => pressControls(page, /^Complete Read/, /Timebox$/),
+    prepare: (page) => pressControls(page, /^Complete Read/, 'Step 3: Timebox'),
   },
   {
     name: 'toast-above-sheet',
     hasHistory: true,
     link: 'plan?step=brainstorm',
-    prepare: (page) => pressControls(page, /^Complete Read/, /^Edit Read/),
+    prepare: (page) => pressControls(page, /^Complete Read/, /^Edit /),
   },
 ];

@@ -136,7 +136,7 @@ test('plans that fail to load can be retried', async () => {
   services.billing.plansError = 'failed';
   await renderPaywall({ services });
   services.billing.plansError = null;
-  await pressControl('The plans didn’t load. Try again');
+  await pressControl('The prices didn’t load. Try again');
   expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeOnTheScreen();
 });
 
@@ -144,7 +144,7 @@ test('offline, the plans appear on reconnect', async () => {
   const { connectivity } = await renderApp({ account: 'free' });
   act(() => connectivity.setOnline(false));
   await openLink('pro');
-  expect(screen.getByText(/Plans appear when you reconnect/)).toBeOnTheScreen();
+  expect(screen.getByText(/Prices appear when you reconnect/)).toBeOnTheScreen();
   act(() => connectivity.setOnline(true));
   await settleApp();
   expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeOnTheScreen();

@@ -38,7 +38,7 @@ function EraseKeptCopySheet({ copy, onClose }: { copy: KeptCopy; onClose: () => 
       onConfirm={() => erasure.mutate()}
       onCancel={onClose}
     >
-      <ListRow icon="archive-outline" title={owner} subtitle={content} />
+      <ListRow icon="archive-outline" title={content} subtitle={owner} />
     </ConfirmSheet>
   );
 }
@@ -56,8 +56,8 @@ export function KeptCopiesGroup(): ReactElement | null {
           return (
             <ListRow
               key={copy.ownerKey}
-              title={owner}
-              subtitle={content}
+              title={content}
+              subtitle={owner}
               trailing={
                 <Chip
                   label="Erase"

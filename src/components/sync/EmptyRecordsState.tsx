@@ -15,13 +15,16 @@ const BLOCKED_MESSAGES: Partial<Record<SyncPhase, string>> = {
   signInRequired: 'Sign in again to fetch what’s in your account.',
 };
 
-function FirstSyncState({ children }: Pick<EmptyStateProps, 'children'>): ReactElement {
+function FirstSyncState({
+  isCompact,
+  children,
+}: Pick<EmptyStateProps, 'isCompact' | 'children'>): ReactElement {
   const { phase, pulledRecordCount } = useSyncStatus();
   const colors = useColors();
   const blockedMessage = BLOCKED_MESSAGES[phase];
   if (blockedMessage !== undefined) {
     return (
-      <EmptyState icon="cloud-offline" title="Not synced yet" message={blockedMessage}>
+      <EmptyState isCompact={isCompact} icon="cloud-offline" title="Not synced yet" message={blockedMessage}>
         {children}
       </EmptyState>
     );
@@ -31,7 +34,7 @@ function FirstSyncState({ children }: Pick<EmptyStateProps, 'children'>): ReactE
       ? 'Fetching what’s in your account.'
       : `${formatCount(pulledRecordCount, 'item')} fetched so far.`;
   return (
-    <EmptyState icon="cloud-download" title="Getting your plans" message={message}>
+    <EmptyState isCompact={isCompact} icon="cloud-download" title="Getting your plans" message={message}>
       <ActivityIndicator color={colors.accent.base} />
     </EmptyState>
   );
@@ -40,5 +43,5 @@ function FirstSyncState({ children }: Pick<EmptyStateProps, 'children'>): ReactE
 /** An EmptyState for records that sync. Until an account's first pull ends, it cannot claim that there are none. */
 export function EmptyRecordsState(props: EmptyStateProps): ReactElement {
   const isFirstSyncPending = useIsFirstSyncPending();
-  return isFirstSyncPending ? <FirstSyncState>{props.children}</FirstSyncState> : <EmptyState {...props} />;
+  return isFirstSyncPending ? <FirstSyncState {...props} /> : <EmptyState {...props} />;
 }

@@ -47,9 +47,10 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={isLoading ? undefined : onClose} footer={footer}>
+      {/* First, so that a long message cannot push it out of view. */}
+      {error !== undefined && <Banner icon="alert-circle" tone="danger" message={error} />}
       <Typography tone="secondary">{message}</Typography>
       {children}
-      {error !== undefined && <Banner icon="alert-circle" tone="danger" message={error} />}
     </Sheet>
   );
 }

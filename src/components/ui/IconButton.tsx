@@ -11,7 +11,7 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  variant?: 'solid' | 'tinted' | 'translucent' | 'plain';
+  variant?: 'solid' | 'tinted' | 'translucent' | 'sunken' | 'plain';
   size?: number;
   isDisabled?: boolean;
 }
@@ -29,6 +29,7 @@ export function IconButton({
     solid: { backgroundColor: colors.accent.base, color: colors.accent.onBase },
     tinted: { backgroundColor: colors.accent.tint, color: colors.accent.base },
     translucent: { backgroundColor: colors.surfaceTranslucent, color: colors.text },
+    sunken: { backgroundColor: colors.surfaceSunken, color: colors.text },
     plain: { backgroundColor: 'transparent', color: colors.text },
   }[variant];
   return (

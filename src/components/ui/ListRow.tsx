@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   text: { flex: 1 },
   value: { maxWidth: '38%', textAlign: 'right' },
 });

@@ -42,7 +42,7 @@ function TitleRow({ title, subtitle, onClose }: TitleProps & Pick<SheetProps, 'o
           </Typography>
         )}
       </View>
-      {onClose && <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />}
+      {onClose && <IconButton icon="close" variant="sunken" accessibilityLabel="Close" onPress={onClose} />}
     </View>
   );
 }
@@ -119,8 +119,10 @@ const useStyles = createUseStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    padding: spacing.md,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
     paddingLeft: spacing.gutter,
+    paddingRight: spacing.lg,
   },
   headerText: { flex: 1, paddingTop: spacing.sm },
   scroll: { flexGrow: 0 },

@@ -25,7 +25,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
             {label}
           </Typography>
           {detail !== undefined && (
-            <Typography variant="micro" tone="accent">
+            <Typography variant="microStrong" tone="secondary">
               {detail}
             </Typography>
           )}

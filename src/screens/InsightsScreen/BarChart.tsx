@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui';
-import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
+import { useColors } from '@/context/ThemeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getAxisMaximumMinutes, getPeakIndex } from '@/domain/statistics/chartValues';
 import { spacing, textStyles } from '@/theme';
@@ -31,8 +31,6 @@ const AXIS_LABEL_PROPS = {
 
 export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
   const colors = useColors();
-  // The dark scheme's progress colour equals its accent, which marks the peak.
-  const barOpacity = useIsDarkScheme() ? 0.6 : 1;
   const [width, setWidth] = useState(0);
   const values = bars.map(({ minutes }) => minutes);
   const maximumMinutes = getAxisMaximumMinutes(values);
@@ -42,7 +40,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
 
   function getBarColor(minutes: number, index: number): string {
     if (minutes === 0) return colors.track;
-    return index === peakIndex ? colors.accent.base : colors.progress;
+    return index === peakIndex ? colors.accent.base : colors.chartBar;
   }
 
   return (
@@ -69,7 +67,6 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
                 height={height}
                 r={Math.min(BAR_RADIUS, height / 2)}
                 color={getBarColor(minutes, index)}
-                opacity={minutes === 0 || index === peakIndex ? 1 : barOpacity}
               />
             );
           })}

@@ -46,14 +46,16 @@ export function EstimateCard({ statistics }: { statistics: Statistics }): ReactE
             accessibilityLabel={`${task.title}: estimated ${estimated}, took ${actual}`}
             style={styles.task}
           >
-            <TaskBadge task={task} size={28} />
-            <Typography variant="callout" numberOfLines={2} style={styles.taskTitle}>
-              {task.title}
-            </Typography>
-            <Typography variant="caption" tone="secondary">
-              {`${estimated} → `}
-              <Typography variant="captionStrong">{actual}</Typography>
-            </Typography>
+            <TaskBadge task={task} size={32} />
+            <View style={styles.taskText}>
+              <Typography variant="calloutStrong" numberOfLines={2}>
+                {task.title}
+              </Typography>
+              <Typography variant="caption" tone="secondary">
+                {`${estimated} → `}
+                <Typography variant="captionStrong">{actual}</Typography>
+              </Typography>
+            </View>
           </View>
         );
       })}
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   divider: { marginTop: spacing.xs },
   task: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  taskTitle: { flex: 1 },
+  taskText: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useIs24HourClock, useNow, useTimeZone, useToday } from '@/context/TimeC
 import { createInsightRequest } from '@/domain/insights/insightRequests';
 import { getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 
 import { DayChartCard } from './DayChartCard';
 import { EstimateCard } from './EstimateCard';
@@ -18,6 +19,7 @@ import { useStatistics } from './useStatistics';
 
 export function PeriodDetails({ unit, start }: Period): ReactElement | null {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const { blocker } = useServices();
   const today = useToday();
   const timeZone = useTimeZone();
@@ -51,6 +53,7 @@ export function PeriodDetails({ unit, start }: Period): ReactElement | null {
       {!hasSessions && (
         <Card>
           <EmptyRecordsState
+            isCompact={isShortWindow}
             drawing="gauge"
             title="Not enough data"
             message={

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSubscriptionSummary } from '@/components/pro/useSubscriptionSummary';
 import {
@@ -16,7 +16,6 @@ import {
 import { useServices } from '@/context/ServicesContext';
 import type { SubscriptionPlan } from '@/domain/billing/subscriptionPlans';
 import { useIsPro } from '@/hooks/pro/useEntitlement';
-import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -27,6 +26,8 @@ import { getHeadline, listProBenefits } from './proBenefits';
 import { PurchaseControls } from './PurchaseControls';
 import { useBillingActions } from './useBillingActions';
 import { useCloseOnUnlock } from './useCloseOnUnlock';
+
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
 function LinkButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
@@ -53,7 +54,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const [selectedPeriod, setSelectedPeriod] = useState<SubscriptionPlan['period']>('year');
   const selectedPlan =
     plansQuery.data?.find(({ period }) => period === selectedPeriod) ?? plansQuery.data?.[0];
-  const isShortWindow = useIsShortWindow();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MAX_COMPACT_WINDOW_HEIGHT;
   useCloseOnUnlock();
 
   const planPicker = !isPro && (
@@ -68,7 +70,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     <Screen>
       <StackHeader title="Tidebox Pro" backButton="close" />
       <ScreenScrollView>
-        {!isShortWindow && <PaywallIllustration />}
+        {!isCompact && <PaywallIllustration />}
         <View style={styles.titles}>
           <Typography variant="title" role="heading" isCentered>
             {isPro ? 'You have Pro' : getHeadline(tappedFeature)}
@@ -77,14 +79,14 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             {summary ?? 'Planning, timers and habits stay free.'}
           </Typography>
         </View>
-        {/* On a small phone the choice of plan must be visible beside the button that buys it. */}
-        {isShortWindow && planPicker}
+        {/* On a small phone or with large text, the choice of plan must be visible beside the button that buys it. */}
+        {isCompact && planPicker}
         <Card style={styles.benefits}>
           {listProBenefits(blocker.isSupported, tappedFeature).map((benefit) => (
             <BenefitRow key={benefit.feature} benefit={benefit} />
           ))}
         </Card>
-        {!isShortWindow && planPicker}
+        {!isCompact && planPicker}
         <View style={styles.links}>
           {!isPro && selectedPlan && (
             <LinkButton

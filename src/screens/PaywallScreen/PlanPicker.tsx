@@ -37,7 +37,9 @@ export function PlanPicker({ plansQuery, selectedPlan, onSelect }: PlanPickerPro
   }
   if (isFetching) return <SkeletonRows rowCount={1} rowHeight={96} />;
   if (isPaused) {
-    return <Banner icon="cloud-offline-outline" message="You’re offline. Plans appear when you reconnect." />;
+    return (
+      <Banner icon="cloud-offline-outline" message="You’re offline. Prices appear when you reconnect." />
+    );
   }
   if (getBillingErrorCode(error) === 'unavailable') {
     return (
@@ -52,7 +54,7 @@ export function PlanPicker({ plansQuery, selectedPlan, onSelect }: PlanPickerPro
     <Banner
       icon="alert-circle"
       tone="danger"
-      message="The plans didn’t load"
+      message="The prices didn’t load"
       action={{ label: 'Try again', onPress: () => void refetch() }}
     />
   );

@@ -46,7 +46,7 @@ export function PurchaseControls(props: PurchaseControlsProps): ReactElement {
         </>
       ) : (
         <Button
-          label={isLoadingPlans ? 'Loading plans' : restoreLabel}
+          label={isLoadingPlans ? 'Loading prices' : restoreLabel}
           isLoading={isLoadingPlans || pendingType === 'restore'}
           onPress={() => runAction({ type: 'restore' })}
         />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Icon, PressableArea, Typography } from '@/components/ui';
+import { REFLECTION_PROMPTS } from '@/components/reflections/reflectionPrompts';
+import { Card, Chip, IconBadge, PressableArea, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { DayPlan } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
@@ -10,12 +11,6 @@ import { useDayRecords, useRecords } from '@/hooks/store/useRecords';
 import { getDayCounts } from '@/repositories/taskCounts';
 import { spacing } from '@/theme';
 
-const ANSWER_ICONS = [
-  { name: 'retroWell', icon: 'sunny', tone: 'accent' },
-  { name: 'retroImprove', icon: 'trending-up', tone: 'routine' },
-  { name: 'retroNote', icon: 'document-text', tone: 'event' },
-] as const;
-
 export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () => void }): ReactElement {
   const isThisYear = plan.date.slice(0, 4) === useToday().slice(0, 4);
   const title = formatDate(plan.date, isThisYear ? 'EEEE, d MMM' : 'EEE, d MMM yyyy');
@@ -23,7 +18,7 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
     formatProgress(getDayCounts(records, plan.date)),
   );
   const hasOtherVersion = useRecords((records) => records.listOtherVersions('dayPlan', plan.id).length > 0);
-  const answers = ANSWER_ICONS.filter(({ name }) => plan[name]);
+  const answers = REFLECTION_PROMPTS.filter(({ name }) => plan[name]);
   return (
     <PressableArea
       accessibilityLabel={`Reflection for ${title}`}
@@ -40,9 +35,7 @@ export function ReflectionCard({ plan, onPress }: { plan: DayPlan; onPress: () =
         </View>
         {answers.map(({ name, icon, tone }) => (
           <View key={name} style={styles.answer}>
-            <View style={styles.icon}>
-              <Icon name={icon} size={16} tone={tone} />
-            </View>
+            <IconBadge name={icon} tone={tone} size={26} />
             <Typography variant="callout" tone="secondary" numberOfLines={3} style={styles.text}>
               {plan[name]}
             </Typography>
@@ -69,6 +62,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1 },
   answer: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: 2 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingTop: 2 },
 });

@@ -39,10 +39,11 @@ export function DayOutcome({ date }: { date: LocalDate }): ReactElement {
       <Typography variant="display" color={color}>
         {formatProgress(progress)?.replace(', ', ',\n') ?? 'No tasks planned'}
       </Typography>
-      <Typography
-        variant="calloutStrong"
-        color={color}
-      >{`${formatDuration(focusMinutes)} focused`}</Typography>
+      {focusMinutes > 0 && (
+        <Typography variant="calloutStrong" color={color}>
+          {`${formatDuration(focusMinutes)} focused`}
+        </Typography>
+      )}
       <Typography variant="callout" color={color} style={styles.encouragement}>
         {getEncouragement(progress)}
       </Typography>

@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
+import { REFLECTION_PROMPTS } from '@/components/reflections/reflectionPrompts';
 import { OtherVersions } from '@/components/sync/OtherVersions';
 import { SAVE_FAILED_MESSAGE } from '@/components/sync/storageMessages';
 import { Banner, Button, ListGroup, ScreenFooter, ScreenScrollView } from '@/components/ui';
@@ -30,30 +31,6 @@ import { PromptField } from './PromptField';
 import { UnfinishedGroup } from './UnfinishedGroup';
 import { useCarryOver } from './useCarryOver';
 import { useEndDay } from './useEndDay';
-
-const PROMPTS = [
-  {
-    name: 'retroWell',
-    label: 'What went well?',
-    placeholder: 'Small wins count',
-    icon: 'sunny',
-    tone: 'amber',
-  },
-  {
-    name: 'retroImprove',
-    label: 'What could go better?',
-    placeholder: 'One thing to try next time',
-    icon: 'trending-up',
-    tone: 'violet',
-  },
-  {
-    name: 'retroNote',
-    label: 'A note for yourself',
-    placeholder: 'Anything else on your mind',
-    icon: 'pencil',
-    tone: 'blue',
-  },
-] as const;
 
 const answerSchema = z
   .string()
@@ -90,7 +67,7 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
   const plan = useDayRecords([date], (records) => records.getRecord('dayPlan', date));
   useLayoutEffect(() => {
     const reflection = getReflection(context, date);
-    for (const { name } of PROMPTS) {
+    for (const { name } of REFLECTION_PROMPTS) {
       if (form.getValues(name) !== reflection[name])
         form.setValue(name, reflection[name], { shouldValidate: true });
     }
@@ -116,7 +93,7 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
         <OtherDraftBanner date={date} />
         <UnfinishedGroup {...carryOver} />
         <ListGroup title="A few words, if you like">
-          {PROMPTS.map(({ name, ...promptProps }) => (
+          {REFLECTION_PROMPTS.map(({ name, ...promptProps }) => (
             <Controller
               key={name}
               control={form.control}

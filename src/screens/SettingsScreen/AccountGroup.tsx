@@ -21,8 +21,8 @@ export function AccountGroup(): ReactElement {
         {user ? (
           <ListRow
             icon="person"
-            title={user.email}
-            subtitle={syncStatus.phase === 'signInRequired' ? 'No longer signed in' : 'Signed in'}
+            title={syncStatus.phase === 'signInRequired' ? 'No longer signed in' : 'Signed in'}
+            subtitle={user.email}
           />
         ) : (
           <ListRow

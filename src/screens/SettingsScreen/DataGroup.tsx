@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { ExportSheet } from '@/components/transfer/ExportSheet';
+import { ExportRow } from '@/components/transfer/ExportRow';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -22,7 +22,7 @@ export function DataGroup(): ReactElement {
     mutationFn: () => files.pickFile(),
     onError: () => showToast({ message: 'Couldn’t open that file. Please try again.' }),
   });
-  const [openSheet, setOpenSheet] = useState<'export' | 'deleteData' | 'deleteAccount' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'deleteData' | 'deleteAccount' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
@@ -36,12 +36,7 @@ export function DataGroup(): ReactElement {
           subtitle="Restore a task or routine"
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
-        <ListRow
-          icon="share-outline"
-          title="Export my data"
-          subtitle="Plans, history and settings"
-          onPress={() => setOpenSheet('export')}
-        />
+        <ExportRow title="Export my data" subtitle="Plans, history and settings" />
         <ListRow
           icon="download-outline"
           title="Import"
@@ -65,7 +60,6 @@ export function DataGroup(): ReactElement {
           />
         )}
       </ListGroup>
-      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
       {pickMutation.data && <ImportSheet file={pickMutation.data} onClose={pickMutation.reset} />}
       {openSheet === 'deleteData' && <DeleteDataSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}

@@ -43,6 +43,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           footer="Free time is counted, and tasks are arranged, within these working hours."
         >
           <WorkingHoursRows />
+        </ListGroup>
+        <ListGroup>
           <CalendarSettingsRow />
           <ListRow icon="book" title="Reflections" onPress={() => navigation.navigate('Reflections')} />
         </ListGroup>

@@ -82,7 +82,11 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       onCancel={onClose}
     >
       {(unsyncedCount !== 0 || hasBlockList || shouldErase) && (
-        <SwitchRow title="Erase this phone’s copy" isOn={shouldErase} onChange={setShouldErase} />
+        <SwitchRow
+          title={unsyncedCount === 0 && hasBlockList ? 'Erase the block list too' : 'Erase this phone’s copy'}
+          isOn={shouldErase}
+          onChange={setShouldErase}
+        />
       )}
     </ConfirmSheet>
   );

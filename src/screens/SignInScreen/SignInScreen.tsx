@@ -28,7 +28,7 @@ import { useSubmitCredentials } from './useSubmitCredentials';
 const TEXTS_BY_MODE = {
   signIn: {
     title: 'Sign in',
-    message: 'Your plans follow you to every phone that you sign in on.',
+    message: 'Pick up your plans on any phone.',
     submitLabel: 'Sign in',
   },
   signUp: {

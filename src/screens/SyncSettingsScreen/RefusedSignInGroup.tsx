@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { ExportSheet } from '@/components/transfer/ExportSheet';
+import { ExportRow } from '@/components/transfer/ExportRow';
 import { ConfirmSheet, ListGroup, ListRow } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -29,26 +29,19 @@ function EraseCopySheet({ onClose }: { onClose: () => void }): ReactElement {
 
 /** What a user can do with the phone's copy when the account may no longer exist. */
 export function RefusedSignInGroup(): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'export' | 'erase' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isEraseSheetOpen, setIsEraseSheetOpen] = useState(false);
   return (
     <>
       <ListGroup title="If you can’t sign in">
-        <ListRow
-          icon="share-outline"
-          title="Export this phone’s copy"
-          subtitle="A file that you can import later"
-          onPress={() => setOpenSheet('export')}
-        />
+        <ExportRow title="Export this phone’s copy" subtitle="A file that you can import later" />
         <ListRow
           icon="trash-outline"
           tone="danger"
           title="Erase this phone’s copy"
-          onPress={() => setOpenSheet('erase')}
+          onPress={() => setIsEraseSheetOpen(true)}
         />
       </ListGroup>
-      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
-      {openSheet === 'erase' && <EraseCopySheet onClose={closeSheet} />}
+      {isEraseSheetOpen && <EraseCopySheet onClose={() => setIsEraseSheetOpen(false)} />}
     </>
   );
 }

@@ -19,6 +19,7 @@ import type { RejectedRecord } from '@/contracts/syncProtocol';
 import { getRecordKey } from '@/contracts/syncRecord';
 import { formatRelativeDate } from '@/domain/dates/formatting';
 import { getLocalDate } from '@/domain/dates/wallClock';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { useSyncActions, useSyncStatus } from '@/hooks/store/useSyncStatus';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -71,6 +72,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
   const today = useToday();
   const timeZone = useTimeZone();
   const formatTime = useFormatTime();
+  const isShortWindow = useIsShortWindow();
   const { icon, message, severity } = describeSyncStatus(status);
   const isGuest = status.phase === 'localOnly';
   const formatInstant = (instant: Instant): string =>
@@ -81,6 +83,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
       <ScreenScrollView>
         <Card>
           <EmptyState
+            isCompact={isShortWindow}
             icon={icon}
             tone={severity === 'error' ? 'danger' : 'accent'}
             title={message}
@@ -95,6 +98,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
           <HeldChangesBanner key={status.deletionNotice.id} notice={status.deletionNotice} />
         )}
         {status.phase === 'signInRequired' && <RefusedSignInGroup />}
+        {status.rejectedRecords.length > 0 && <RejectedGroup records={status.rejectedRecords} />}
         {!isGuest && (
           <ListGroup>
             <ListRow
@@ -103,7 +107,6 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
             />
           </ListGroup>
         )}
-        {status.rejectedRecords.length > 0 && <RejectedGroup records={status.rejectedRecords} />}
         {!isGuest && status.pendingCount > 0 && <PendingGroup records={listPendingRecords()} />}
       </ScreenScrollView>
       <ScreenFooter>
