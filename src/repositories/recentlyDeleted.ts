@@ -4,6 +4,7 @@ import { RECORD_RULES } from '@/contracts/recordRules';
 import type { Instant } from '@/contracts/records';
 import type { SyncRecord } from '@/contracts/syncRecord';
 import { listOtherVersions } from '@/contracts/textVersions';
+import type { AppearanceSource } from '@/domain/tasks/taskAppearance';
 import type { RecordChange, RecordReader, RecordStore, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
@@ -12,10 +13,9 @@ import { resolveRestoredPriority } from './taskPriorities';
 import { getResumeSeriesChanges } from './taskSeries';
 import type { WriteContext } from './WriteContext';
 
-export interface DeletedItem {
+export interface DeletedItem extends AppearanceSource {
   type: 'task' | 'routine';
   id: string;
-  title: string;
   /** A task's notes, or a routine's steps. */
   preview: string;
   expiresAt: Instant;
@@ -41,6 +41,8 @@ function toDeletedItem(record: SyncRecord): DeletedItem | null {
     type,
     id,
     title: getText(RECORD_RULES[type].titleField) ?? MISSING_TITLE,
+    icon: record.fields.icon as string | null | undefined,
+    color: record.fields.color as string | null | undefined,
     preview: getText('notes') ?? steps?.map(({ title }) => title).join(' · ') ?? '',
     expiresAt: record.updatedAt + DELETED_TEXT_RETENTION_MS,
   };

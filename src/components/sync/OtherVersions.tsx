@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button, Icon, Typography } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
@@ -33,9 +33,10 @@ interface OtherVersionsProps extends TextOwner {
   editorText?: string;
   /** Called after the stored text has changed, for an editor that holds its own copy. */
   onTextChange?: (text: string) => void;
+  cardStyle?: StyleProp<ViewStyle>;
 }
 
-interface OtherVersionCardProps extends Pick<OtherVersionsProps, 'onTextChange'> {
+interface OtherVersionCardProps extends Pick<OtherVersionsProps, 'onTextChange' | 'cardStyle'> {
   owner: TextOwner;
   version: OtherVersion;
   currentText: string;
@@ -55,6 +56,7 @@ function OtherVersionCard({
   version,
   currentText,
   onTextChange,
+  cardStyle,
 }: OtherVersionCardProps): ReactElement {
   const styles = useStyles();
   const context = useWriteContext();
@@ -72,7 +74,7 @@ function OtherVersionCard({
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, cardStyle]}>
       <View style={styles.header}>
         <Icon name="git-compare-outline" size={20} tone="event" />
         <View style={styles.heading}>
@@ -127,6 +129,7 @@ export function OtherVersions({
   field,
   editorText,
   onTextChange,
+  cardStyle,
 }: OtherVersionsProps): ReactElement {
   const owner = { type, id };
   const offers = useRecords(
@@ -146,6 +149,7 @@ export function OtherVersions({
           version={version}
           currentText={editorText ?? storedText}
           onTextChange={onTextChange}
+          cardStyle={cardStyle}
         />
       ))}
     </>

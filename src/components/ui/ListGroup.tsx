@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
@@ -10,11 +11,14 @@ import { Typography } from './Typography';
 interface ListGroupProps {
   title?: string;
   footer?: string;
+  /** True inside a sheet, where the card needs an outline to be visible. */
+  isOnSurface?: boolean;
   children: ReactNode;
 }
 
 /** A card of rows with a divider between its direct children. */
-export function ListGroup({ title, footer, children }: ListGroupProps): ReactElement {
+export function ListGroup({ title, footer, isOnSurface, children }: ListGroupProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -22,7 +26,7 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactEle
           {title}
         </Typography>
       )}
-      <Card style={styles.card}>
+      <Card style={[styles.card, isOnSurface && styles.cardOnSurface]}>
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (
@@ -41,8 +45,9 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
   group: { gap: spacing.sm },
   card: { paddingVertical: spacing.xs },
+  cardOnSurface: { borderColor: colors.divider },
   note: { paddingHorizontal: spacing.lg },
-});
+}));

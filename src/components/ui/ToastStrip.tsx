@@ -28,7 +28,7 @@ export function ToastStrip({ layer = 'dock', bottomInset = 0, style }: ToastStri
     minHeight: reservedHeight,
     marginTop: -reservedHeight,
     paddingTop: spacing.sm,
-    paddingBottom: bottomInset + spacing.xs,
+    paddingBottom: bottomInset + spacing.sm,
     backgroundColor: background,
   };
   return <ToastHost layer={layer} style={[stripStyle, style]} />;

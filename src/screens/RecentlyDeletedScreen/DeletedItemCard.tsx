@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskBadge } from '@/components/tasks/TaskBadge';
 import { Card, Chip, IconBadge, Typography } from '@/components/ui';
 import { DELETED_TEXT_RETENTION_DAYS } from '@/contracts/limits';
 import type { Instant } from '@/contracts/records';
@@ -8,11 +9,6 @@ import { formatCount } from '@/domain/text/formatCount';
 import type { DeletedItem } from '@/repositories/recentlyDeleted';
 import { DAY_MS } from '@/domain/dates/calendarDates';
 import { spacing } from '@/theme';
-
-const TYPE_STYLES = {
-  task: { label: 'Task', icon: 'checkmark-circle-outline', tone: 'accent' },
-  routine: { label: 'Routine', icon: 'repeat', tone: 'routine' },
-} as const;
 
 interface DeletedItemCardProps {
   item: DeletedItem;
@@ -27,13 +23,14 @@ export function DeletedItemCard({
   onRestore,
   onErase,
 }: DeletedItemCardProps): ReactElement {
-  const { label, icon, tone } = TYPE_STYLES[item.type];
+  const isTask = item.type === 'task';
+  const label = isTask ? 'Task' : 'Routine';
   const dayCount = Math.min(Math.ceil((item.expiresAt - serverTime) / DAY_MS), DELETED_TEXT_RETENTION_DAYS);
   const isLastDay = dayCount <= 1;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconBadge name={icon} tone={tone} />
+        {isTask ? <TaskBadge task={item} /> : <IconBadge name="repeat" tone="routine" />}
         <View style={styles.text}>
           <Typography variant="bodyStrong" numberOfLines={3}>
             {item.title}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
@@ -25,6 +25,7 @@ import {
   saveReflectionDraft,
   type Reflection,
 } from '@/repositories/reflections';
+import { spacing } from '@/theme';
 
 import { OtherDraftBanner } from './OtherDraftBanner';
 import { PromptField } from './PromptField';
@@ -112,6 +113,7 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
                     id={date}
                     field={name}
                     editorText={field.value}
+                    cardStyle={styles.otherVersion}
                     onTextChange={(answer) => changeAnswer(name, answer)}
                   />
                 </View>
@@ -137,3 +139,5 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({ otherVersion: { marginBottom: spacing.md } });

@@ -83,7 +83,7 @@ export function SyncSettingsScreen({ navigation }: RootScreenProps<'SyncSettings
       <ScreenScrollView>
         <Card>
           <EmptyState
-            isCompact={isShortWindow}
+            isCompact={isShortWindow && severity === 'error'}
             icon={icon}
             tone={severity === 'error' ? 'danger' : 'accent'}
             title={message}

@@ -57,7 +57,7 @@ export function BackupOffer(): ReactElement | null {
           <Typography tone="secondary">
             If you lose this phone or remove the app, your plans could go with it.
           </Typography>
-          <ListGroup footer="Both are always in Settings.">
+          <ListGroup isOnSurface footer="Both are always in Settings.">
             <ListRow
               icon="cloud-upload-outline"
               title="Create a free account"

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { AllDayEvents } from '@/components/timeline/AllDayEvents';
 import { TimelinePanel } from '@/components/timeline/TimelinePanel';
-import { Button } from '@/components/ui';
+import { usePanelColor } from '@/components/timeline/usePanelColor';
+import { Button, TabBarFade } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
@@ -24,6 +25,7 @@ interface EmptyDayProps {
 export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement {
   const isPast = date < useToday();
   const tabBarInset = useTabBarInset();
+  const panelColor = usePanelColor();
   const refreshControl = useSyncRefreshControl();
   const [isCompact, setIsCompact] = useState(false);
   return (
@@ -55,6 +57,7 @@ export function EmptyDay({ date, header, onPlan }: EmptyDayProps): ReactElement 
           </EmptyRecordsState>
         )}
       </ScrollView>
+      <TabBarFade color={panelColor} />
     </TimelinePanel>
   );
 }

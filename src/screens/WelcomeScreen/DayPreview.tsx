@@ -9,7 +9,7 @@ import { radii, spacing, type ToneName } from '@/theme';
 const STEPS: { title: string; caption: string; icon: IconName; tone: ToneName }[] = [
   { title: 'Brainstorm', caption: 'Get it all out of your head', icon: 'bulb', tone: 'routine' },
   { title: 'Prioritize', caption: 'Star the three that matter', icon: 'star', tone: 'priority' },
-  { title: 'Timebox', caption: 'Give each a time, then focus', icon: 'timer', tone: 'accent' },
+  { title: 'Timebox', caption: 'Give each one a time', icon: 'timer', tone: 'accent' },
   { title: 'Retrospect', caption: 'Close the day kindly', icon: 'moon', tone: 'event' },
 ];
 

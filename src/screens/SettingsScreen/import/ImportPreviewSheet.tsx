@@ -60,7 +60,7 @@ export function ImportPreviewSheet({
   return (
     <Sheet title="Import this file?" subtitle="Your newer edits are kept" onClose={onClose} footer={footer}>
       {hasChanges && (
-        <ListGroup>
+        <ListGroup isOnSurface>
           {rows.map(({ effect, verb, icon, tone }) => (
             <ListRow
               key={effect}
@@ -79,7 +79,7 @@ export function ImportPreviewSheet({
         </ListGroup>
       )}
       {canRestore && (
-        <ListGroup title="Deleted since this export">
+        <ListGroup isOnSurface title="Deleted since this export">
           <SwitchRow
             icon="arrow-undo-outline"
             title={`Restore ${formatCount(effects.restored.count, 'item')}`}
