@@ -12,7 +12,7 @@ import type { Task } from '@/contracts/records';
 import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { CarryOver } from './useCarryOver';
 
@@ -33,31 +33,33 @@ export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOv
 
   function renderRow(task: Task): ReactElement {
     const destination = carriedTasks.includes(task) ? formatListName(targetDate, today) : 'Stays';
+    const destinationChip = (
+      <Chip
+        label={destination}
+        trailingIcon={isNarrow ? undefined : 'chevron-down'}
+        isCompact
+        accessibilityLabel={`Day for ${task.title}: ${destination}`}
+        onPress={() => setMovedTask(task)}
+      />
+    );
     return (
-      <View key={task.id} style={styles.row}>
-        <CheckCircle
-          isChecked={false}
-          color={colors[getTaskAppearance(task).color].base}
-          accessibilityLabel={`Complete ${task.title}`}
-          onToggle={() => actions.toggleDone(task)}
-        />
-        <View style={isStacked ? styles.stackedContent : styles.inlineContent}>
+      <View key={task.id} style={styles.item}>
+        <View style={styles.row}>
+          <CheckCircle
+            isChecked={false}
+            color={colors[getTaskAppearance(task).color].base}
+            accessibilityLabel={`Complete ${task.title}`}
+            onToggle={() => actions.toggleDone(task)}
+          />
           <TaskRowContent
             task={task}
             isStarred={Boolean(task.priority)}
             accessibilityLabel={`Edit ${task.title}`}
             onPress={() => setEditedTaskId(task.id)}
           />
-          <View style={isStacked ? styles.stackedDestination : styles.inlineDestination}>
-            <Chip
-              label={destination}
-              trailingIcon={isNarrow ? undefined : 'chevron-down'}
-              isCompact
-              accessibilityLabel={`Day for ${task.title}: ${destination}`}
-              onPress={() => setMovedTask(task)}
-            />
-          </View>
+          {!isStacked && <View style={styles.inlineDestination}>{destinationChip}</View>}
         </View>
+        {isStacked && <View style={styles.stackedDestination}>{destinationChip}</View>}
       </View>
     );
   }
@@ -86,9 +88,8 @@ export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOv
 
 const styles = StyleSheet.create({
   // The check's touch target is larger than its drawing, which lines up with the card's padding.
-  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -10, marginRight: -spacing.xs },
-  inlineContent: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  inlineDestination: { maxWidth: '48%' },
-  stackedContent: { flex: 1 },
-  stackedDestination: { alignSelf: 'flex-start', paddingBottom: spacing.xs },
+  item: { marginLeft: -10, marginRight: -spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  inlineDestination: { maxWidth: '40%' },
+  stackedDestination: { alignSelf: 'flex-start', marginLeft: MIN_TOUCH_SIZE, paddingBottom: spacing.xs },
 });
