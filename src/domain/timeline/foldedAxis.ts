@@ -9,7 +9,7 @@ export const GAP_ROW_HEIGHT = 44;
 const SHORT_GAP_MINUTE_HEIGHT = 0.15;
 const BOX_MINUTE_HEIGHT = 0.3;
 /** A box is this tall plus BOX_MINUTE_HEIGHT for each minute, so the shortest one holds a check. */
-const BOX_BASE_HEIGHT = 44;
+const BOX_BASE_HEIGHT = 45;
 /** Leaves room for the now line under the text of the current box. */
 const CURRENT_BOX_EXTRA_HEIGHT = 28;
 /** The time labels of two overlapping boxes are at least this far apart. */
