@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 
-import { pressControls } from '../../playwright/pressControls';
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
 import type { Scene } from '../Scene';
@@ -43,6 +43,8 @@ function createRecords(day: PreviewDay): SampleRecord[] {
 }
 
 async function longPressRow(page: Page, title: string): Promise<void> {
+  // A row that is still moving would leave the pointer.
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.getByLabel(`Edit ${title}`).last().hover();
   await page.mouse.down();
   await page.getByText('1 selected').waitFor();

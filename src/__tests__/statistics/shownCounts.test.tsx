@@ -45,7 +45,7 @@ test('Insights includes a running session', async () => {
 
 test('Finish counts the done tasks', async () => {
   await renderTasks('plan?step=done', ['done', 'open', 'dropped']);
-  expect(screen.getByLabelText('2 tasks, 1 done, 1 dropped')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 2 done, 1 dropped')).toBeOnTheScreen();
 });
 
 test('Finish offers to continue a day that has a done task', async () => {

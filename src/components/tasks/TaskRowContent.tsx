@@ -45,11 +45,11 @@ export function TaskRowContent({
   ...pressableProps
 }: TaskRowContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
-  const titleLineCount = useIsNarrowForText() ? 3 : 2;
+  const isNarrowForText = useIsNarrowForText();
   const { details, trailingTime } = useTaskRowDetails(
     isLabelHidden ? { ...task, label: null } : task,
     listName,
-    isTimeInline || listName !== undefined,
+    isTimeInline || isNarrowForText || listName !== undefined,
   );
   const isOpen = task.status === 'open';
   const hints = [isStarred && 'Priority', trailingTime, ...details.map(({ text, hint }) => hint ?? text)];
@@ -68,7 +68,7 @@ export function TaskRowContent({
           <Typography
             variant="bodyStrong"
             tone={isOpen ? 'primary' : 'secondary'}
-            numberOfLines={titleLineCount}
+            numberOfLines={isNarrowForText ? 3 : 2}
             style={[styles.shrinking, !isOpen && styles.closedTitle]}
           >
             {task.title}

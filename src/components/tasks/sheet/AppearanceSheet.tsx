@@ -67,7 +67,7 @@ export function AppearanceSheet({ task, onChange, onClose }: AppearanceSheetProp
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
   field: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '16.66%', height: MIN_TOUCH_SIZE + 2, alignItems: 'center', justifyContent: 'center' },

@@ -42,9 +42,10 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
     useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isEmpty = plannedCount === 0 && timeboxes.length === 0;
   const plannedMinutes = sumPlannedMinutes(entries, axis);
+  const taskTotal =
+    doneCount > 0 ? `${doneCount} of ${plannedCount} done` : formatCount(plannedCount, 'task');
   const totals = [
-    plannedCount > 0 && formatCount(plannedCount, 'task'),
-    doneCount > 0 && `${doneCount} done`,
+    plannedCount > 0 && taskTotal,
     droppedCount > 0 && `${droppedCount} dropped`,
     priorityCount > 0 && `${priorityCount} starred`,
     plannedMinutes > 0 && `${formatDuration(plannedMinutes)} timeboxed`,
