@@ -10,6 +10,9 @@ import { hashToFraction } from '../../seed/hashToFraction';
 import type { SampleRecord } from '../../seed/SampleRecord';
 import type { Scene } from '../Scene';
 
+const SCROLL_STEP = 200;
+const SCROLL_INTERVAL_MS = 100;
+const MAX_SCROLL_COUNT = 50;
 const HABIT_NAMES = [
   'Meditate',
   'Walk outside before looking at any screen, even when it is raining',
@@ -61,12 +64,25 @@ async function enterHabitName(page: Page, name: string): Promise<void> {
   await page.getByLabel('Name', { exact: true }).fill(name);
 }
 
+/** The list mounts a row only near the viewport, so this scrolls until the control `label` exists. */
+async function scrollToControl(page: Page, label: string): Promise<void> {
+  const control = page.getByLabel(label, { exact: true });
+  await page.mouse.move(SCROLL_STEP, SCROLL_STEP);
+  for (let count = 0; count < MAX_SCROLL_COUNT && (await control.count()) === 0; count += 1) {
+    await page.mouse.wheel(0, SCROLL_STEP);
+    await page.waitForTimeout(SCROLL_INTERVAL_MS);
+  }
+  await control.scrollIntoViewIfNeeded();
+}
+
 async function openRecap(page: Page): Promise<void> {
+  await scrollToControl(page, 'Replay month');
   await pressControls(page, 'Replay month');
   await page.locator('[role="img"][aria-busy="false"]').waitFor();
 }
 
 async function openPreviousRecap(page: Page): Promise<void> {
+  await scrollToControl(page, 'Previous month');
   await pressControls(page, 'Previous month');
   await openRecap(page);
 }
@@ -80,6 +96,7 @@ function createRecapAssetScene(name: string, handleIconRequest: (route: Route) =
     hasHistory: true,
     async prepare(page) {
       await page.route(/icon\.png/, handleIconRequest);
+      await scrollToControl(page, 'Replay month');
       await pressControls(page, 'Replay month');
     },
   };
@@ -101,6 +118,12 @@ export const scenes: Scene[] = [
   { name: 'habits', link, hasHistory: true, isMain: true },
   { name: 'habits-empty', link, isMain: true },
   { name: 'habits-new', link, prepare: (page) => pressControls(page, 'Stretch'), isMain: true },
+  {
+    name: 'habits-board',
+    link,
+    createRecords: createHabits(20, 80),
+    prepare: (page) => scrollToControl(page, 'Replay month'),
+  },
   { name: 'habits-started-this-month', link, createRecords: createHabits(3, 9) },
   {
     name: 'habits-archived',

@@ -18,7 +18,18 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 const SHARE_ERROR = 'The image couldn’t be shared. Try again.';
+/** The sizes that setUpPhone.js reports to FlashList. */
+const ROW_HEIGHT = 56;
+const VIEWPORT = { width: 390, height: 844 };
 const REPLAY_DURATION_MS = 3500;
+
+/** The list mounts only the rows near the viewport, and each habit has two. */
+async function scrollToBoardFooter(habitCount) {
+  const y = Math.max(0, 2 * habitCount * ROW_HEIGHT - VIEWPORT.height / 2);
+  const nativeEvent = { contentOffset: { x: 0, y }, layoutMeasurement: VIEWPORT, contentSize: VIEWPORT };
+  fireEvent.scroll(screen.getByLabelText('Habit 0 🌊 today'), { nativeEvent });
+  await settleApp();
+}
 
 async function openRecap(habitCount = 1) {
   const services = await renderApp({
@@ -29,6 +40,7 @@ async function openRecap(habitCount = 1) {
       }
     },
   });
+  await scrollToBoardFooter(habitCount);
   await pressControl('Replay month');
   await settleApp();
   return services;
@@ -44,13 +56,6 @@ async function shareImage() {
   fireEvent(image, 'load');
   await settleApp();
   return uri;
-}
-
-// CanvasKit rejects an Array from Jest's realm as a gradient's colours, but accepts one flat Float32Array.
-for (const name of ['MakeLinearGradient', 'MakeRadialGradient']) {
-  const makeGradient = global.CanvasKit.Shader[name];
-  global.CanvasKit.Shader[name] = (origin, extent, colors, ...options) =>
-    makeGradient(origin, extent, Float32Array.from(colors.flatMap((color) => [...color])), ...options);
 }
 
 beforeEach(() => {

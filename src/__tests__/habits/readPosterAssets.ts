@@ -9,6 +9,13 @@ const FONT_PATHS = {
   Nunito_800ExtraBold: 'node_modules/@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
 };
 
+// CanvasKit rejects an Array from Jest's realm as a gradient's colours, but accepts one flat Float32Array.
+for (const name of ['MakeLinearGradient', 'MakeRadialGradient']) {
+  const makeGradient = global.CanvasKit.Shader[name];
+  global.CanvasKit.Shader[name] = (origin, extent, colors, ...options) =>
+    makeGradient(origin, extent, Float32Array.from(colors.flatMap((color) => [...color])), ...options);
+}
+
 const readData = (path) => Skia.Data.fromBytes(new Uint8Array(readFileSync(path)));
 
 /** Jest replaces asset modules with numbers, so the poster's files are read from disk. */

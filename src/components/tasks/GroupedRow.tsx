@@ -9,17 +9,23 @@ export interface RowPosition {
   isLast: boolean;
 }
 
+interface GroupedRowProps extends RowPosition {
+  hasDivider?: boolean;
+  children: ReactNode;
+}
+
 /** One segment of a card, for virtualized lists whose rows share no parent view. */
 export function GroupedRow({
   isFirst,
   isLast,
+  hasDivider = !isLast,
   children,
-}: RowPosition & { children: ReactNode }): ReactElement {
+}: GroupedRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast ? styles.lastRow : styles.overlappedRow]}>
       {children}
-      {!isLast && <View style={styles.divider} />}
+      {hasDivider && <View style={styles.divider} />}
     </View>
   );
 }

@@ -55,7 +55,12 @@ export const BoardRow = memo(function BoardRow({ habit, dates }: BoardRowProps):
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingBottom: spacing.sm },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: spacing.xs,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
 });

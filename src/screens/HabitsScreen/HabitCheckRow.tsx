@@ -57,6 +57,8 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
         </View>
       </PressableArea>
       <CheckCircle
+        // The list recycles rows, and a recycled mark would animate as if it had been checked.
+        key={habit.id}
         accessibilityLabel={`${habit.name} today`}
         size={32}
         color={tone.base}
@@ -68,9 +70,15 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
 });
 
 const useStyles = createUseStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: spacing.sm },
+  text: { flex: 1, minHeight: 60, justifyContent: 'center', paddingVertical: spacing.sm },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   streakSkeleton: {
     width: 88,
