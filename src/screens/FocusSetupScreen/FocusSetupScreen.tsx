@@ -51,16 +51,17 @@ export function FocusSetupScreen({ navigation, route }: RootScreenProps<'FocusSe
   const activeTimer = useActiveTimer();
   const { requestStart, confirmationSheet } = useStartTimer();
   const [mode, setMode] = useState<FocusPlan['mode']>('single');
-  const [taskId, setTaskId] = useState(route.params?.taskId);
+  const { taskId: initialTaskId, timeboxId } = route.params ?? {};
+  const [taskId, setTaskId] = useState(initialTaskId);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
   const [areActionsExpanded, setAreActionsExpanded] = useState(false);
   const { wakeTime, wakeAt, setWakeTime } = useWakeTime();
   const { task, timebox, title, defaultMinutes } = usePartialRecords((records) =>
-    getFocusTarget(records, { timeboxId: route.params?.timeboxId, taskId }, now),
+    getFocusTarget(records, { timeboxId, taskId }, now),
   );
 
-  const openedTimebox = timebox?.id === route.params?.timeboxId ? timebox : undefined;
+  const openedTimebox = timebox?.id === timeboxId ? timebox : undefined;
   const isTimeboxRunning =
     openedTimebox && activeTimer?.kind === 'focus' && activeTimer.timeboxId === openedTimebox.id;
   const areActionsShown = areActionsExpanded || isTimeboxRunning;

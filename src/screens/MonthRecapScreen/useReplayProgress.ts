@@ -8,6 +8,18 @@ import { clamp } from '@/utils/clamp';
 const START_DELAY_MS = 400;
 const MAX_REPLAY_DURATION_MS = 4500;
 
+/** Calls `onFrame` on each frame with the elapsed fraction of `durationMs`. Returns a function that cancels the loop. */
+function startFrameLoop(durationMs: number, onFrame: (fraction: number) => void): () => void {
+  let startTime: number | undefined;
+  let frameId = requestAnimationFrame(function advanceFrame(frameTime) {
+    startTime ??= frameTime + START_DELAY_MS;
+    const fraction = clamp((frameTime - startTime) / durationMs, 0, 1);
+    onFrame(fraction);
+    if (fraction < 1) frameId = requestAnimationFrame(advanceFrame);
+  });
+  return () => cancelAnimationFrame(frameId);
+}
+
 /** Runs from 0 to `dayCount` once after mounting. With reduced motion it starts at `dayCount`. */
 export function useReplayProgress(dayCount: number): number {
   const isMotionReduced = useReducedMotion();
@@ -16,14 +28,7 @@ export function useReplayProgress(dayCount: number): number {
   useEffect(() => {
     if (isMotionReduced) return;
     const durationMs = Math.min(dayCount * MOTION_DURATION_MS, MAX_REPLAY_DURATION_MS);
-    let startTime: number | undefined;
-    let frameId = requestAnimationFrame(function advanceFrame(frameTime) {
-      startTime ??= frameTime + START_DELAY_MS;
-      const nextFraction = clamp((frameTime - startTime) / durationMs, 0, 1);
-      setFraction(nextFraction);
-      if (nextFraction < 1) frameId = requestAnimationFrame(advanceFrame);
-    });
-    return () => cancelAnimationFrame(frameId);
+    return startFrameLoop(durationMs, setFraction);
   }, [dayCount, isMotionReduced]);
 
   return isMotionReduced ? dayCount : fraction * dayCount;
