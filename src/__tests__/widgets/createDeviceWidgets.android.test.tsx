@@ -132,3 +132,16 @@ test('the timebox is drawn with the icon and colour of its task', async () => {
   );
   expect(drawnProps.find(({ text }) => text === 'Now, until 10:45').color).toBe(lightColors.violet.base);
 });
+
+test('only a right-to-left name is aligned to the right', async () => {
+  const habits = [
+    { id: 'read', name: 'Read', color: 'violet' },
+    { id: 'walk', name: 'הליכה', color: 'blue' },
+  ];
+
+  await widgets.updateSnapshot(createSnapshot({ habits }));
+
+  expect(listDrawnProps().filter(({ textAlign }) => textAlign === 'right')).toMatchObject([
+    { text: 'הליכה' },
+  ]);
+});

@@ -131,3 +131,17 @@ test('the Lock Screen size of the locked widget opens the Paywall', async () => 
 
   expect(getWidgetUrl(nodes)).toBe('tidebox://pro?feature=widgets');
 });
+
+test('only a right-to-left name is aligned to the right', async () => {
+  const habits = [
+    { id: 'read', name: 'Read', color: 'violet' },
+    { id: 'walk', name: 'הליכה', color: 'blue' },
+  ];
+
+  const nodes = await renderCurrentEntry({ habits });
+
+  const alignedNodes = nodes.filter(({ props }) =>
+    props.modifiers?.some(({ alignment }) => alignment === 'trailing'),
+  );
+  expect(listTexts(alignedNodes)).toEqual(['הליכה']);
+});

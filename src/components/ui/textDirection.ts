@@ -1,8 +1,7 @@
 import { isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nManager, Platform, type TextStyle } from 'react-native';
 
-/** The Unicode blocks from Hebrew to Arabic Extended, and their presentation forms. */
-const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+import { isRightToLeft } from '@/domain/text/isRightToLeft';
 
 function findFirstLetter(content: ReactNode): string | undefined {
   if (typeof content === 'string') return /\p{L}/u.exec(content)?.[0];
@@ -13,7 +12,7 @@ function findFirstLetter(content: ReactNode): string | undefined {
 
 /** React Native aligns a Text by the app's layout direction. This aligns it by the first letter of `content`. */
 export function getTextDirectionStyle(content: ReactNode): TextStyle | undefined {
-  if (!RTL_LETTER_PATTERN.test(findFirstLetter(content) ?? '')) return undefined;
+  if (!isRightToLeft(findFirstLetter(content) ?? '')) return undefined;
   // Both platforms swap 'left' and 'right' in a right-to-left layout.
   return { writingDirection: 'rtl', textAlign: I18nManager.isRTL ? 'left' : 'right' };
 }

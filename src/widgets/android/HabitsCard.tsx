@@ -44,7 +44,13 @@ export function HabitsCard({ content, palette, widgetHeight }: HabitsCardProps):
       {habits.map(({ name, color, isChecked }, index) => (
         <FlexWidget
           key={index}
-          style={{ height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', flexGap: spacing.sm }}
+          style={{
+            width: 'match_parent',
+            height: ROW_HEIGHT,
+            flexDirection: 'row',
+            alignItems: 'center',
+            flexGap: spacing.sm,
+          }}
         >
           <WidgetIcon
             name={isChecked ? 'check' : null}

@@ -11,6 +11,7 @@ import {
   multilineTextAlignment,
   padding,
   widgetURL,
+  type ViewModifier,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
@@ -24,6 +25,8 @@ export interface TodayWidgetProps {
   content: WidgetContent;
   palettes: { light: WidgetPalette; dark: WidgetPalette };
   taskSymbols: TaskSymbols;
+  /** The titles and names in `content` to align right. The extension cannot import `isRightToLeft`. */
+  rightToLeftTexts: string[];
 }
 
 /**
@@ -50,9 +53,15 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
     'widget',
   );
 
+  function listDirectionModifiers(text: string): ViewModifier[] {
+    if (!props.rightToLeftTexts?.includes(text)) return [];
+    return [multilineTextAlignment('trailing'), frame({ maxWidth: Infinity, alignment: 'trailing' })];
+  }
+
   function renderText(text: string, size: number, color: string, lineCount: number): ReactElement {
     const textFont = font({ size, weight: size > 15 ? 'heavy' : 'semibold', design: 'rounded' });
-    return <Text modifiers={[textFont, foregroundStyle(color), lineLimit(lineCount)]}>{text}</Text>;
+    const modifiers = [textFont, foregroundStyle(color), lineLimit(lineCount)];
+    return <Text modifiers={modifiers.concat(listDirectionModifiers(text))}>{text}</Text>;
   }
 
   // The Lock Screen draws in one tint, and removes the background, so this size sets no colour.
@@ -73,7 +82,11 @@ export function TodayWidget(props: Partial<TodayWidgetProps>, environment: Widge
           {iconSymbol ? <Image systemName={iconSymbol} size={12} /> : null}
           <Text modifiers={[font({ size: 13, design: 'rounded' }), lineLimit(1)]}>{summary.label}</Text>
         </HStack>
-        <Text modifiers={[font({ size: 15, weight: 'bold', design: 'rounded' }), lineLimit(2)]}>
+        <Text
+          modifiers={[font({ size: 15, weight: 'bold', design: 'rounded' }), lineLimit(2)].concat(
+            listDirectionModifiers(summary.title),
+          )}
+        >
           {summary.title}
         </Text>
       </VStack>

@@ -1,11 +1,13 @@
 import {
   Skia,
   TextAlign,
+  TextDirection,
   type SkCanvas,
   type SkParagraph,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
+import { isRightToLeft } from '@/domain/text/isRightToLeft';
 import { fontFamilies } from '@/theme';
 
 interface PosterTextStyle {
@@ -13,7 +15,8 @@ interface PosterTextStyle {
   size: number;
   color: string;
   weight?: 'bold' | 'extraBold';
-  align?: 'Left' | 'Center' | 'Right';
+  /** 'Start', the default, is the right edge for right-to-left text. */
+  align?: 'Start' | 'Center' | 'Right';
   letterSpacing?: number;
 }
 
@@ -31,9 +34,10 @@ export function createTextDrawer(fonts: SkTypefaceFontProvider): DrawText {
   const paragraphs = new Map<string, SkParagraph>();
 
   function createParagraph(text: string, style: PosterTextStyle): SkParagraph {
-    const { width, size, color, weight = 'bold', align = 'Left', letterSpacing = 0 } = style;
+    const { width, size, color, weight = 'bold', align = 'Start', letterSpacing = 0 } = style;
+    const textDirection = isRightToLeft(text) ? TextDirection.RTL : TextDirection.LTR;
     const paragraph = Skia.ParagraphBuilder.Make(
-      { maxLines: 1, ellipsis: '…', textAlign: TextAlign[align] },
+      { maxLines: 1, ellipsis: '…', textAlign: TextAlign[align], textDirection },
       fonts,
     )
       .pushStyle({

@@ -79,7 +79,7 @@ export function drawHabitTile(
   const width = frame.width - 2 * padding;
   const textInset = padding * 0.25;
   const textY = frame.y + padding + textSize * 0.5;
-  const countWidth = textSize * 1.5;
+  const countWidth = textSize * 1.8;
   const { checkedCount } = summarizeMonth(habit.dayStates.slice(0, Math.ceil(progress)));
   drawText(canvas, habit.name, x + textInset, textY, {
     width: width - 2 * textInset - countWidth,
