@@ -10,6 +10,8 @@ import { radii, spacing } from '@/theme';
 import { getHabitTone } from '@/theme/habitColors';
 
 const VISIBLE_HABIT_COUNT = 4;
+/** The preview is a picture of fixed proportions, so its text does not scale. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1 };
 
 /** A picture of the medium widget, whose native views cannot be mounted in the app. */
 export function WidgetPreview({ content }: { content: DayContent }): ReactElement {
@@ -27,7 +29,13 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
     >
       <View style={styles.column}>
         <View style={styles.dateRow}>
-          <Typography variant="caption" tone="secondary" numberOfLines={1} style={styles.rowText}>
+          <Typography
+            {...TEXT_PROPS}
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.rowText}
+          >
             {dateLabel}
           </Typography>
           <IconBadge name="add" variant="solid" size={34} />
@@ -38,6 +46,7 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
               <IconBadge name={appearance.icon} tone={appearance.color} variant="solid" size={20} />
             )}
             <Typography
+              {...TEXT_PROPS}
               variant="captionStrong"
               tone={appearance?.color ?? 'accent'}
               numberOfLines={2}
@@ -46,17 +55,17 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
               {headline.label}
             </Typography>
           </View>
-          <Typography variant="heading" numberOfLines={2}>
+          <Typography {...TEXT_PROPS} variant="heading" numberOfLines={2}>
             {headline.title}
           </Typography>
         </View>
       </View>
       <View style={styles.card}>
-        <Typography variant="micro" tone="secondary" numberOfLines={1}>
+        <Typography {...TEXT_PROPS} variant="micro" tone="secondary" numberOfLines={1}>
           {habitSummary}
         </Typography>
         {habits.length === 0 && (
-          <Typography variant="captionStrong" tone="accent">
+          <Typography {...TEXT_PROPS} variant="captionStrong" tone="accent">
             {habitHint}
           </Typography>
         )}
@@ -66,7 +75,7 @@ export function WidgetPreview({ content }: { content: DayContent }): ReactElemen
               name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
               color={getHabitTone(color, isDarkScheme).base}
             />
-            <Typography variant="captionStrong" numberOfLines={1} style={styles.rowText}>
+            <Typography {...TEXT_PROPS} variant="captionStrong" numberOfLines={1} style={styles.rowText}>
               {name}
             </Typography>
           </View>
