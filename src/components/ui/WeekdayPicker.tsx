@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
 import { toggleDay, WEEKDAYS } from '@/domain/routines/routineDays';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
-import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, type ToneName } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, type ToneName } from '@/theme';
 
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
@@ -20,9 +19,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ days, tone, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={isNarrow ? styles.wrappedDays : styles.days}>
+    <View style={styles.days}>
       {WEEKDAYS.map(({ day, name }) => {
         const isSelected = days.includes(day);
         return (
@@ -32,7 +30,7 @@ export function WeekdayPicker({ days, tone, onChange }: WeekdayPickerProps): Rea
             aria-checked={isSelected}
             accessibilityLabel={name}
             onPress={() => onChange(toggleDay(days, day))}
-            style={[styles.target, isNarrow ? styles.wrappedTarget : styles.flexibleTarget]}
+            style={styles.target}
           >
             <View style={[styles.day, isSelected && { backgroundColor: colors[tone].base }]}>
               <Typography
@@ -51,20 +49,17 @@ export function WeekdayPicker({ days, tone, onChange }: WeekdayPickerProps): Rea
 }
 
 const useStyles = createUseStyles((colors) => ({
+  // On a narrow phone the row extends into its parent's padding, so that each day keeps a full touch target.
   days: {
     flexDirection: 'row',
     alignSelf: 'center',
     width: '100%',
     minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE,
   },
-  // Seven touch targets do not fit in one row, so the weekend takes a second one.
-  wrappedDays: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  flexibleTarget: { flex: 1 },
-  wrappedTarget: { width: '20%', paddingVertical: spacing.xs },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   day: {
-    width: 40,
-    height: 40,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -16,10 +17,12 @@ import {
   Typography,
 } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
+import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { deleteRoutine } from '@/repositories/routines';
+import { spacing } from '@/theme';
 
 import { ScheduleGroup } from './ScheduleGroup';
 import { StepList } from './StepList';
@@ -30,6 +33,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   const { routineId, starterId } = route.params ?? {};
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
+  const isNarrow = useIsNarrowWindow();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const routine = useRecords((records) => (routineId ? records.getRecord('routine', routineId) : undefined));
   const editor = useRoutineEditor(routineId, starterId);
@@ -51,7 +55,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   return (
     <Screen>
       <StackHeader title={routineId ? 'Edit routine' : 'New routine'} />
-      <ScreenScrollView ref={scrollRef}>
+      <ScreenScrollView ref={scrollRef} contentContainerStyle={isNarrow && styles.narrowContent}>
         {editor.isDraftRestored && <DraftBanner onDiscard={editor.discardDraft} />}
         <Card>
           <Controller
@@ -105,3 +109,8 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The cards extend into the gutter, to hold the seven weekdays' touch targets in one row.
+  narrowContent: { paddingHorizontal: spacing.xs },
+});

@@ -103,6 +103,7 @@ export function StepList({ form, scrollRef, onRemove }: StepListProps): ReactEle
             tone="routine"
             size="small"
             onPress={addStep}
+            style={styles.addButton}
           />
         ) : (
           <Typography variant="caption" tone="secondary" isCentered>
@@ -132,4 +133,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   header: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
   card: { gap: spacing.sm, paddingLeft: 0, paddingRight: spacing.md, paddingBottom: spacing.sm },
+  addButton: { marginLeft: spacing.md },
 });

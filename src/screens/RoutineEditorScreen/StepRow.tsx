@@ -6,8 +6,9 @@ import { Chip, Icon, TextField } from '@/components/ui';
 import { formatDuration } from '@/domain/dates/formatting';
 import type { RoutineStep } from '@/domain/routines/routineForm';
 import { formatCount } from '@/domain/text/formatCount';
+import { toSingleLine } from '@/domain/text/splitLines';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 /** The height of a TextField without its error. */
 const HANDLE_HEIGHT = 51;
@@ -57,10 +58,14 @@ export function StepRow({
           isLabelHidden
           placeholder={label}
           defaultValue={step.title}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           error={error}
           trailing={optionsChip}
-          onChangeText={onChangeTitle}
+          // The input wraps, so it accepts pasted line breaks, which a title does not have.
+          onChangeText={(text) => onChangeTitle(toSingleLine(text))}
           style={styles.input}
         />
       </View>
@@ -77,6 +82,6 @@ const useStyles = createUseStyles((colors) => ({
   },
   handle: { width: MIN_TOUCH_SIZE, height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1 },
-  input: { paddingRight: spacing.xs },
+  input: { lineHeight: textStyles.body.lineHeight, paddingRight: spacing.xs, textAlignVertical: 'center' },
   options: { paddingRight: spacing.xs + 2 },
 }));
