@@ -31,6 +31,13 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, a checkbox takes its corner radius from its style, and is transparent while unchecked. */
+      input[type='checkbox'] + div {
+        border-radius: inherit;
+      }
+      input[type='checkbox']:not(:checked) + div {
+        background-color: transparent;
+      }
     </style>
   </head>
   <body>

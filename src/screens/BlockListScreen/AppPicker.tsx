@@ -7,6 +7,7 @@ import { Button, EmptyState, SkeletonRows, SearchField, Typography } from '@/com
 import { useServices } from '@/context/ServicesContext';
 import { formatCount } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { DEVICE_QUERY_OPTIONS } from '@/hooks/device/useBlocking';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { blockRulesValue } from '@/repositories/blockList';
@@ -16,6 +17,7 @@ import { AppList } from './AppList';
 
 export function AppPicker(): ReactElement {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const { blocker } = useServices();
   const [rules] = useLocalValue(blockRulesValue);
   const [query, setQuery] = useState('');
@@ -31,7 +33,9 @@ export function AppPicker(): ReactElement {
         <Typography variant="heading" role="heading" aria-live="polite">
           {rules.length === 0 ? 'What pulls you away?' : `${formatCount(rules.length, 'app')} chosen`}
         </Typography>
-        <SearchField label="Search apps" value={query} onChangeText={setQuery} />
+        {!appsQuery.isLoadingError && (
+          <SearchField label="Search apps" value={query} onChangeText={setQuery} />
+        )}
       </View>
       {appsQuery.isPending && (
         <View style={styles.skeleton}>
@@ -39,8 +43,13 @@ export function AppPicker(): ReactElement {
         </View>
       )}
       {appsQuery.isLoadingError && (
-        <ScrollView>
-          <EmptyState icon="apps" title="Couldn’t list your apps" message="Your block list hasn’t changed.">
+        <ScrollView contentContainerStyle={styles.error}>
+          <EmptyState
+            isCompact={isShort}
+            icon="apps"
+            title="Couldn’t list your apps"
+            message="Your block list hasn’t changed."
+          >
             <Button label="Try again" onPress={() => void appsQuery.refetch()} />
           </EmptyState>
         </ScrollView>
@@ -59,5 +68,6 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  error: { paddingHorizontal: spacing.xs },
   skeleton: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 }));

@@ -1,17 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import {
-  Button,
-  CheckMark,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  PressableArea,
-  SkeletonRows,
-} from '@/components/ui';
+import { Banner, Button, EmptyState, ListGroup, SkeletonRows } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useHiddenCalendarIds } from '@/hooks/schedule/useHiddenCalendarIds';
+
+import { CalendarRow } from './CalendarRow';
 
 /** The device's calendars by account, each with a checkbox that shows its events. */
 export function CalendarList(): ReactElement {
@@ -54,25 +48,22 @@ export function CalendarList(): ReactElement {
   const accountNames = [...new Set(query.data.map(({ accountName }) => accountName))];
   return (
     <>
+      <Banner
+        icon="calendar-outline"
+        message="Events from the ticked calendars appear on your timeline and count as busy time."
+      />
       {accountNames.map((accountName) => (
         <ListGroup key={accountName} title={accountName}>
           {query.data
             .filter((deviceCalendar) => deviceCalendar.accountName === accountName)
             .map(({ id, title, color }) => (
-              <PressableArea
+              <CalendarRow
                 key={id}
-                role="checkbox"
-                aria-checked={!hiddenIds.includes(id)}
-                accessibilityLabel={`Show ${title}`}
-                onPress={() => toggleCalendar(id)}
-              >
-                <ListRow
-                  title={title}
-                  trailing={
-                    <CheckMark size={28} color={color ?? undefined} isChecked={!hiddenIds.includes(id)} />
-                  }
-                />
-              </PressableArea>
+                title={title}
+                color={color}
+                isShown={!hiddenIds.includes(id)}
+                onToggle={() => toggleCalendar(id)}
+              />
             ))}
         </ListGroup>
       ))}

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Banner,
   Button,
   EmptyState,
   Screen,
@@ -42,15 +41,7 @@ export function CalendarSettingsScreen(): ReactElement {
       <StackHeader title="Calendar" />
       <ScreenScrollView>
         {status === undefined && !isLoadingError && <SkeletonRows />}
-        {status === 'granted' && (
-          <>
-            <Banner
-              icon="calendar-outline"
-              message="Events from the ticked calendars appear on your timeline and count as busy time."
-            />
-            <CalendarList />
-          </>
-        )}
+        {status === 'granted' && <CalendarList />}
         {isPermissionMissing && (
           <View style={styles.explanation}>
             <EmptyState icon="calendar-outline" tone="event" {...(isDenied ? DENIED_TEXT : REQUEST_TEXT)} />
