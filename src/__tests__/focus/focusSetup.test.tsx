@@ -114,7 +114,7 @@ describe('without a timebox', () => {
     const services = createFakeServices();
     services.notifier.setPermissionStatus('denied');
     await openSetup({ services });
-    expect(screen.getByText(/you won’t hear when time is up/)).toBeOnTheScreen();
+    expect(screen.getByText('You won’t hear when time is up')).toBeOnTheScreen();
   });
 });
 

@@ -151,5 +151,5 @@ test('the routine runner warns while its alerts cannot be delivered', async () =
   await tapNotification(services, reminder, 'start');
   services.notifier.setPermissionStatus('denied');
   await suspendApp(services, 1000);
-  expect(screen.getByText('Notifications are off, so you won’t hear when time is up')).toBeOnTheScreen();
+  expect(screen.getByText('You won’t hear when time is up')).toBeOnTheScreen();
 });

@@ -110,6 +110,19 @@ test('a run that is ended early is logged with the steps done', async () => {
   expect(await listStoredRuns(services)).toMatchObject([{ completedSteps: 1, totalSteps: 3 }]);
 });
 
+test('a run of every step is summarised as complete', async () => {
+  const services = await startRoutine();
+  await suspendApp(services, 13 * MINUTE_MS);
+  expect(screen.getByText('Routine complete')).toBeOnTheScreen();
+});
+
+test('a run with a skipped step is not summarised as complete', async () => {
+  const services = await startRoutine();
+  await pressControl('Skip step');
+  await suspendApp(services, 13 * MINUTE_MS);
+  expect(screen.getByText('Routine ended')).toBeOnTheScreen();
+});
+
 test('the list shows the run once the summary is closed', async () => {
   const services = await startRoutine();
   await suspendApp(services, 13 * MINUTE_MS);

@@ -4,12 +4,16 @@ import { Banner } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 
+interface NotificationsOffBannerProps {
+  message?: string;
+  actionLabel?: string;
+}
+
 /** Renders nothing while notifications are allowed. */
 export function NotificationsOffBanner({
   message = 'Notifications are off',
-}: {
-  message?: string;
-}): ReactElement | null {
+  actionLabel = 'Open settings',
+}: NotificationsOffBannerProps): ReactElement | null {
   const { openSystemSettings } = useServices();
   const { status } = useNotificationPermission();
   if (status === undefined || status === 'granted') return null;
@@ -18,7 +22,7 @@ export function NotificationsOffBanner({
       icon="notifications-off-outline"
       tone="danger"
       message={message}
-      action={{ label: 'Open settings', onPress: () => void openSystemSettings() }}
+      action={{ label: actionLabel, onPress: () => void openSystemSettings() }}
     />
   );
 }

@@ -8,5 +8,5 @@ import { NotificationsOffBanner } from './NotificationsOffBanner';
 export function TimerAlertsOffBanner(): ReactElement | null {
   const { status } = useNotificationPermission();
   if (status !== 'denied') return null;
-  return <NotificationsOffBanner message="Notifications are off, so you won’t hear when time is up" />;
+  return <NotificationsOffBanner message="You won’t hear when time is up" actionLabel="Allow" />;
 }

@@ -1,6 +1,6 @@
 import type { Instant, LocalDate, RecordFields, Routine } from '@/contracts/records';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { listEndedPhases } from '@/domain/timers/countdown';
+import { isCompleted, listEndedPhases } from '@/domain/timers/countdown';
 import type { RoutineTimer, Timer } from '@/domain/timers/timer';
 import { createCountdown, createPhase } from '@/domain/timers/transitions';
 
@@ -42,4 +42,8 @@ export function getRunFields(timer: RoutineTimer, endedAt: Instant): RecordField
     totalSteps: timer.phases.length,
     endedAt,
   };
+}
+
+export function isEveryStepDone(timer: RoutineTimer): boolean {
+  return isCompleted(timer) && timer.phases.every(({ isSkipped }) => !isSkipped);
 }

@@ -18,7 +18,7 @@ export const TIMER_LINKS = { focus: 'focus', routine: 'routine-runner' } as cons
 function getAlertText(timer: Timer, nextPhase: Phase | undefined): Pick<TimerAlert, 'title' | 'body'> {
   if (!nextPhase) {
     return timer.kind === 'routine'
-      ? { title: 'Routine complete', body: timer.title }
+      ? { title: 'Routine finished', body: timer.title }
       : { title: 'Session complete', body: timer.title ?? 'Well done. Take a breather.' };
   }
   const length = formatCount(Math.round(nextPhase.durationMs / MINUTE_MS), 'minute');

@@ -76,7 +76,13 @@ export function RunningSession({ timer }: { timer: FocusTimer }): ReactElement {
         onPress={() => updateTimer(context, (current, now) => extendPhase(current, now, EXTENSION_MINUTES))}
       />
       {isBreak ? (
-        <TimerControl icon="play-skip-forward" label="Skip break" primaryColor={color} onPress={skipBreak} />
+        <TimerControl
+          icon="play-skip-forward"
+          label="Skip"
+          accessibilityLabel="Skip break"
+          primaryColor={color}
+          onPress={skipBreak}
+        />
       ) : (
         <TimerControl icon="checkmark" label="Done" primaryColor={color} onPress={finishSession} />
       )}

@@ -80,7 +80,7 @@ export function SessionSummary({ timer, session }: SessionSummaryProps): ReactEl
           <Button
             label={task ? 'Mark task done' : 'Mark done'}
             icon="checkmark"
-            variant="surface"
+            variant="tinted"
             size="small"
             tone={color}
             style={styles.doneButton}

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { useTaskTone } from '@/components/tasks/useTaskTone';
-import { Card, CheckCircle, IconButton, Typography } from '@/components/ui';
+import { TimerCard } from '@/components/timers/TimerCard';
+import { CheckCircle, IconButton, Typography } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Task } from '@/contracts/records';
+import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { setStepDone } from '@/repositories/taskSteps';
@@ -29,7 +31,7 @@ export function TaskStepCard({ task }: { task: Task }): ReactElement {
   return (
     <>
       {step && (
-        <Card style={styles.card}>
+        <TimerCard color={getTaskAppearance(task).color} style={styles.card}>
           <CheckCircle
             isChecked={Boolean(step.isDone)}
             color={tone.base}
@@ -51,7 +53,7 @@ export function TaskStepCard({ task }: { task: Task }): ReactElement {
             accessibilityLabel="All steps"
             onPress={() => setIsSheetOpen(true)}
           />
-        </Card>
+        </TimerCard>
       )}
       {isSheetOpen && <TaskSheet taskId={task.id} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -59,12 +61,6 @@ export function TaskStepCard({ task }: { task: Task }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.sm,
-  },
+  card: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
   text: { flex: 1 },
 });

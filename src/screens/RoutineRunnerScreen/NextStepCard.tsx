@@ -1,17 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconBadge, Typography } from '@/components/ui';
+import { TaskBadge } from '@/components/tasks/TaskBadge';
+import { TimerCard } from '@/components/timers/TimerCard';
+import { IconBadge, Typography } from '@/components/ui';
+import type { PaletteColor } from '@/domain/palette';
 import { formatDurationMs } from '@/domain/timers/formatting';
 import type { Phase } from '@/domain/timers/timer';
 import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { spacing } from '@/theme';
 
-export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): ReactElement {
+interface NextStepCardProps {
+  nextPhase: Phase | undefined;
+  tideColor: PaletteColor;
+}
+
+export function NextStepCard({ nextPhase, tideColor }: NextStepCardProps): ReactElement {
   const isShort = useIsShortWindow();
   return (
-    <Card accessible style={[styles.card, { paddingVertical: isShort ? spacing.sm : spacing.md }]}>
-      <IconBadge name={nextPhase ? 'arrow-forward' : 'flag'} tone="routine" />
+    <TimerCard
+      accessible
+      color={tideColor}
+      style={[styles.card, { paddingVertical: isShort ? spacing.sm : spacing.md }]}
+    >
+      {nextPhase ? (
+        <TaskBadge task={nextPhase} variant="solid" />
+      ) : (
+        <IconBadge name="flag" tone={tideColor} variant="solid" />
+      )}
       <View style={styles.text}>
         <Typography variant="micro" tone="secondary">
           {nextPhase ? 'Up next' : 'Last step'}
@@ -25,11 +41,11 @@ export function NextStepCard({ nextPhase }: { nextPhase: Phase | undefined }): R
           {formatDurationMs(nextPhase.durationMs)}
         </Typography>
       )}
-    </Card>
+    </TimerCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: spacing.md },
   text: { flex: 1 },
 });

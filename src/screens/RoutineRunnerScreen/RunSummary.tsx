@@ -13,30 +13,31 @@ import {
   StackHeader,
 } from '@/components/ui';
 import type { Instant } from '@/contracts/records';
-import { getRunFields } from '@/domain/routines/routineTimer';
+import { getRunFields, isEveryStepDone } from '@/domain/routines/routineTimer';
 import { formatCount } from '@/domain/text/formatCount';
-import { isCompleted, listEndedPhases, sumIntervalsMs } from '@/domain/timers/countdown';
+import { listEndedPhases, sumIntervalsMs } from '@/domain/timers/countdown';
 import { formatDurationMs } from '@/domain/timers/formatting';
 import type { Phase, RoutineTimer } from '@/domain/timers/timer';
 
 function StepResultRow({ phase, hasEnded }: { phase: Phase; hasEnded: boolean }): ReactElement {
   const { title, durationMs, isSkipped } = phase;
-  if (!hasEnded) return <ListRow icon="remove" tone="routine" title={title} value="Not done" />;
+  if (!hasEnded) return <ListRow icon="remove" tone="slate" title={title} value="Not done" />;
   if (isSkipped)
-    return <ListRow icon="play-skip-forward-outline" tone="routine" title={title} value="Skipped" />;
-  return <ListRow icon="checkmark" title={title} value={formatDurationMs(durationMs)} />;
+    return <ListRow icon="play-skip-forward-outline" tone="slate" title={title} value="Skipped" />;
+  return <ListRow icon="checkmark" tone="routine" title={title} value={formatDurationMs(durationMs)} />;
 }
 
 export function RunSummary({ timer, endedAt }: { timer: RoutineTimer; endedAt: Instant }): ReactElement {
   const navigation = useNavigation();
   const { completedSteps, totalSteps } = getRunFields(timer, endedAt);
   const endedStepCount = listEndedPhases(timer, endedAt).length;
+  const isComplete = isEveryStepDone(timer);
   return (
     <Screen>
-      <StackHeader title={isCompleted(timer) ? 'Routine complete' : 'Routine ended'} backButton="close" />
+      <StackHeader title={isComplete ? 'Routine complete' : 'Routine ended'} backButton="close" />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <SummaryHeading
-          icon={isCompleted(timer) ? 'checkmark' : 'flag'}
+          icon={isComplete ? 'checkmark' : 'flag'}
           tone="routine"
           title={`${completedSteps} of ${formatCount(totalSteps, 'step')} done`}
           message={`${timer.title} · ${formatDurationMs(sumIntervalsMs(timer.pastIntervals))}`}

@@ -33,6 +33,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   const pauseAction = usePauseAction(timer);
   const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
   const { phase, phaseIndex } = useCurrentPhase(timer);
+  const { icon, color } = getTaskAppearance(phase);
   const stepLabel = `Step ${phaseIndex + 1}`;
   const endLabel = `${isPaused(timer) ? 'Paused, resume by' : 'Finish at'} ${formatTime(getAutoEndAt(timer))}`;
 
@@ -62,7 +63,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
         label="Done"
         accessibilityLabel="Step done"
         accessibilityHint={stepLabel}
-        primaryColor="violet"
+        primaryColor={color}
         onPress={() => endStep({ isSkipped: false })}
       />
     </>
@@ -71,8 +72,8 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
   return (
     <TimerLayout
       timer={timer}
-      icon={getTaskAppearance(phase).icon}
-      color="violet"
+      icon={icon}
+      color={color}
       header={
         <TimerHeader
           action={{ icon: 'stop', accessibilityLabel: 'End', onPress: () => setIsEndSheetOpen(true) }}
@@ -86,7 +87,7 @@ export function RunningRoutine({ timer }: { timer: RoutineTimer }): ReactElement
     >
       {isFocused && !isPaused(timer) && <KeepAwake />}
       <TimerAlertsOffBanner />
-      <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} />
+      <NextStepCard nextPhase={timer.phases[phaseIndex + 1]} tideColor={color} />
       {isEndSheetOpen && <EndRoutineSheet onClose={() => setIsEndSheetOpen(false)} />}
     </TimerLayout>
   );

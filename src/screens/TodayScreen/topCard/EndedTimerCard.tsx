@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { isEveryStepDone } from '@/domain/routines/routineTimer';
 import { isCompleted } from '@/domain/timers/countdown';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import type { Timer } from '@/domain/timers/timer';
@@ -15,11 +16,12 @@ export function EndedTimerCard({ timer }: { timer: Timer }): ReactElement {
   const navigation = useNavigation();
   const context = useWriteContext();
   const isRoutine = timer.kind === 'routine';
+  const isComplete = timer.kind === 'routine' ? isEveryStepDone(timer) : isCompleted(timer);
   return (
     <CardLayout
       tone={isRoutine ? 'routine' : 'accent'}
-      icon={isCompleted(timer) ? 'checkmark' : 'flag'}
-      status={`${isRoutine ? 'Routine' : 'Session'} ${isCompleted(timer) ? 'complete' : 'ended'}`}
+      icon={isComplete ? 'checkmark' : 'flag'}
+      status={`${isRoutine ? 'Routine' : 'Session'} ${isComplete ? 'complete' : 'ended'}`}
       title={getTimerTitle(timer)}
       detail="See how it went"
       onPress={() => navigation.navigate(TIMER_ROUTES[timer.kind])}
