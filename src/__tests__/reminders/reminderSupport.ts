@@ -8,7 +8,7 @@ import { seedTask, seedTimebox } from '@test/support/seeds';
 
 export const PLAN_SWITCH = 'Remind me each morning to plan tomorrow';
 export const TIMEBOX_SWITCH = 'Remind me when a timebox starts';
-export const OFFER = 'Get reminded to start on time. Allow';
+export const OFFER = 'Get timebox reminders. Allow';
 export const SETTINGS_LINK = 'Notifications are off. Open settings';
 
 const useWriteContext = jest.spyOn(writeContextModule, 'useWriteContext');

@@ -28,7 +28,7 @@ export function ReminderOffer({ schedule }: { schedule: DaySchedule }): ReactEle
   return (
     <OfferBanner
       icon="notifications-outline"
-      message="Get reminded to start on time"
+      message="Get timebox reminders"
       action={{ label: 'Allow', onPress: () => void requestPermission() }}
       dismissLabel="Dismiss reminder suggestion"
       onDismiss={() => setIsDismissed(true)}
