@@ -4,7 +4,7 @@ import { createSyncRecord } from '@/contracts/syncRecord';
 import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { PALETTE_COLORS } from '@/domain/palette';
 
-import { pressControls } from '../../playwright/pressControls';
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import { hashToFraction } from '../../seed/hashToFraction';
 import type { SampleRecord } from '../../seed/SampleRecord';
@@ -95,9 +95,10 @@ function createRecapAssetScene(name: string, handleIconRequest: (route: Route) =
     link,
     hasHistory: true,
     async prepare(page) {
-      await page.route(/icon\.png/, handleIconRequest);
+      await page.route(/\/icon(\.\w+)?\.png/, handleIconRequest);
       await scrollToControl(page, 'Replay month');
       await pressControls(page, 'Replay month');
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
     },
   };
 }

@@ -65,7 +65,7 @@ const TITLES_BY_ICON = {
   paw: ['Walk the dog', 'Vet appointment'],
   car: ['School run', 'Pick up the kids', 'Driving lesson', 'Change tyres'],
   medkit: ['Book dentist', 'Ask Dr Lee about results', 'Eye exam', 'Take meds', 'Iron supplement'],
-  restaurant: ['Lunch with Sam', 'Meal prep', 'Learn to make bread', 'Boil eggs'],
+  restaurant: ['No sugar', 'Lunch with Sam', 'Meal prep', 'Learn to make bread', 'Boil eggs'],
   cafe: ['Coffee with Ana', 'Break'],
   people: ['Team meeting', 'Stand-up', 'Job interview', 'Sync with Priya'],
   gift: ['Plan birthday party', 'Christmas presents'],
@@ -78,9 +78,9 @@ const TITLES_BY_ICON = {
   football: ['Golf course'],
   film: ['Edit video', 'Watch Netflix'],
   'game-controller': ['Board game night'],
-  heart: ['Date night', 'Visit grandma'],
+  heart: ['Gratitude', 'Date night', 'Visit grandma'],
   briefcase: ['Night shift', 'Submit timesheet'],
-  bed: ['Go to bed'],
+  bed: ['Bed by 11', 'Lights out', 'Go to bed'],
 };
 
 test.each(Object.entries(TITLES_BY_ICON).flatMap(([icon, titles]) => titles.map((title) => [title, icon])))(

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import { DraftBanner } from '@/components/drafts/DraftBanner';
 import { useDraftForm } from '@/components/drafts/useDraftForm';
@@ -10,6 +10,8 @@ import { createHabitFormSchema } from '@/domain/habits/habitForm';
 import { useRecords } from '@/hooks/store/useRecords';
 import { listHabits } from '@/repositories/habits';
 import { pickEditedValues } from '@/utils/pickEditedValues';
+
+import { HabitBadge } from './HabitBadge';
 
 interface HabitSheetProps {
   title: string;
@@ -37,6 +39,7 @@ export function HabitSheet({
     resolver: zodResolver(createHabitFormSchema(habits, habitId)),
   });
   const { control, formState } = form;
+  const color = useWatch({ control, name: 'color' });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function restoreEmptiedName(): void {
@@ -80,6 +83,7 @@ export function HabitSheet({
           <TextField
             ref={field.ref}
             label="Name"
+            leading={<HabitBadge habit={{ name: field.value, color }} size={32} />}
             placeholder={habitId === undefined ? 'Something small, every day' : baseValues.name}
             autoFocus={defaultValues.name === ''}
             returnKeyType="done"

@@ -91,10 +91,12 @@ export const TITLE_KEYWORDS: readonly (readonly [TaskIcon, RegExp])[] = [
   ],
   ['leaf', /\b(garden|gardening|plants?|repot|lawn|weeding|meditate|meditation)\b/],
   ['water', /^water$|\b(drink( more)? water|of water|hydrate|shower|bath|floss|teeth|skincare)\b/],
+  ['heart', /\bgratitude\b/],
+  ['restaurant', /^no (sugar|sweets|snacks|snacking|takeaways?)\b/],
   ['cut', /\b(haircut|hairdresser|barber)s?\b/],
   ['film', /\b(cinema|movie|film)s?\b/],
   ['cafe', /\b(coffee|tea)\b|\b(break|rest)$/],
-  ['bed', /\b(nap|sleep|bedtime|go to bed)\b/],
+  ['bed', /\b(nap|sleep|bedtime|go to bed|bed by|lights out)\b/],
 
   // General verbs apply only when nothing more specific does.
   ['mail', /^(send|post)\b/],

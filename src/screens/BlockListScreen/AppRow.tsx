@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   icon: { width: ICON_SIZE, height: ICON_SIZE, borderRadius: radii.sm },
   text: { flex: 1 },
   indicator: { pointerEvents: 'none' },
-  checkbox: { width: 24, height: 24, borderRadius: spacing.sm },
+  checkbox: { width: 24, height: 24, borderRadius: spacing.xs },
 });

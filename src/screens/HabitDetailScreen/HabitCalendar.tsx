@@ -10,7 +10,6 @@ import { EDITABLE_PAST_DAY_COUNT, isDateEditable } from '@/domain/habits/editabl
 import { getCheckedFraction, summarizeMonth } from '@/domain/habits/monthBoard';
 import { formatCount } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
-import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { listDayStates } from '@/repositories/habitHistory';
@@ -28,7 +27,6 @@ interface HabitCalendarProps {
 export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps): ReactElement {
   const context = useWriteContext();
   const today = useToday();
-  const isNarrow = useIsNarrowWindow();
   const tone = useHabitTone(habit.color);
   const { monthStart, dates, selectMonth } = useSelectedMonth(initialMonthStart);
   const dayStates = useDayRecords(dates, (records) => listDayStates(records, habit, dates, today));
@@ -50,7 +48,7 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
 
   return (
     <>
-      <Card style={[styles.card, isNarrow && styles.wideCard]}>
+      <Card style={styles.card}>
         <View style={styles.switcher}>
           <MonthSwitcher monthStart={monthStart} onChange={selectMonth} />
         </View>
@@ -80,8 +78,6 @@ export function HabitCalendar({ habit, initialMonthStart }: HabitCalendarProps):
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },
-  // Extends into the gutter, to hold the grid's seven touch targets.
-  wideCard: { marginHorizontal: -spacing.lg },
   switcher: { paddingLeft: spacing.sm },
   hint: { padding: spacing.sm },
 });

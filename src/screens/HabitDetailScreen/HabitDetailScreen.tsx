@@ -6,6 +6,7 @@ import { Button, EmptyState, IconButton, Screen, ScreenScrollView, StackHeader }
 import { useShowUndoToast } from '@/context/ToastContext';
 import type { Habit } from '@/contracts/records';
 import type { HabitDetails } from '@/contracts/records/habit';
+import { useWeekRowGutter } from '@/hooks/layout/useWeekRowGutter';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -18,6 +19,7 @@ export function HabitDetailScreen({ navigation, route }: RootScreenProps<'HabitD
   const { habitId, monthStart = null } = route.params;
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
+  const gutter = useWeekRowGutter();
   const habit = useRecords((records) => records.getRecord('habit', habitId));
   /** The habit as it was when its sheet opened. The sheet stays open if another device deletes it. */
   const [editedHabit, setEditedHabit] = useState<Habit | null>(null);
@@ -45,7 +47,7 @@ export function HabitDetailScreen({ navigation, route }: RootScreenProps<'HabitD
         )}
       </StackHeader>
       {habit ? (
-        <ScreenScrollView>
+        <ScreenScrollView contentContainerStyle={{ paddingHorizontal: gutter }}>
           <HabitSummaryCard habit={habit} />
           <OtherVersions type="habit" id={habit.id} field="name" />
           <HabitCalendar habit={habit} initialMonthStart={monthStart} />

@@ -15,7 +15,7 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
       <EmptyRecordsState
         drawing="sprout"
         title="Start with one small habit"
-        message="Tick it daily and watch your month fill with colour."
+        message="Tick it daily and watch your month fill up."
       >
         <Button label="Add a habit" icon="add" onPress={() => onAdd('')} />
         <View style={styles.suggestions}>
@@ -35,6 +35,6 @@ export function NoHabitsCard({ onAdd }: { onAdd: (name: string) => void }): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0 },
+  card: { paddingHorizontal: 0, paddingVertical: spacing.xs },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
 });

@@ -77,7 +77,7 @@ export function MonthRecapScreen({ route }: RootScreenProps<'MonthRecap'>): Reac
       )}
       <Screen>
         <StackHeader title={`${formatDate(monthStart, 'MMMM')} recap`} backButton="close">
-          {!isMotionReduced && (
+          {recap && assets && !isMotionReduced && (
             <IconButton
               icon="refresh"
               accessibilityLabel="Replay again"

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -17,12 +16,11 @@ import {
   Typography,
 } from '@/components/ui';
 import { useShowUndoToast } from '@/context/ToastContext';
-import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { useWeekRowGutter } from '@/hooks/layout/useWeekRowGutter';
 import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { deleteRoutine } from '@/repositories/routines';
-import { spacing } from '@/theme';
 
 import { ScheduleGroup } from './ScheduleGroup';
 import { StepList } from './StepList';
@@ -33,7 +31,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   const { routineId, starterId } = route.params ?? {};
   const context = useWriteContext();
   const showUndoToast = useShowUndoToast();
-  const isNarrow = useIsNarrowWindow();
+  const gutter = useWeekRowGutter();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const routine = useRecords((records) => (routineId ? records.getRecord('routine', routineId) : undefined));
   const editor = useRoutineEditor(routineId, starterId);
@@ -55,7 +53,7 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
   return (
     <Screen>
       <StackHeader title={routineId ? 'Edit routine' : 'New routine'} />
-      <ScreenScrollView ref={scrollRef} contentContainerStyle={isNarrow && styles.narrowContent}>
+      <ScreenScrollView ref={scrollRef} contentContainerStyle={{ paddingHorizontal: gutter }}>
         {editor.isDraftRestored && <DraftBanner onDiscard={editor.discardDraft} />}
         <Card>
           <Controller
@@ -109,8 +107,3 @@ export function RoutineEditorScreen({ route }: RootScreenProps<'RoutineEditor'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The cards extend into the gutter, to hold the seven weekdays' touch targets in one row.
-  narrowContent: { paddingHorizontal: spacing.xs },
-});
