@@ -8,7 +8,7 @@
  */
 import { listTextFields, type Fields } from './nestedFields';
 import type { Instant } from './records/primitives';
-import type { SyncRecord } from './syncRecord';
+import { getCreationTime, type SyncRecord } from './syncRecord';
 
 export interface OtherVersion {
   /** In stored form, such as `notes` or `steps.<id>.title`. */
@@ -19,8 +19,6 @@ export interface OtherVersion {
 const SLOT_PREFIX = 'versions.';
 /** Holds the text that a field had before its first slot: that of the record's creation, or of format 1. */
 const BASE_SLOT_ID = 'base';
-/** A device fills a further slot only while its earlier text is still offered, and then reuses the oldest. */
-const MAX_SLOT_COUNT_PER_DEVICE = 3;
 
 function getSlot(slotId: string, field: string): string {
   return `${SLOT_PREFIX}${slotId}.${field}`;
@@ -46,10 +44,14 @@ function listFieldSlots(record: SyncRecord, field: string): string[] {
   return listSlots(record).filter((slot) => getSlotField(slot) === field);
 }
 
-function listDeviceSlots(deviceId: string, field: string): string[] {
-  return Array.from({ length: MAX_SLOT_COUNT_PER_DEVICE }, (_, index) =>
-    getSlot(`${deviceId}${index}`, field),
-  );
+/** The slots that `deviceId` has filled for `field`, then its next one. */
+function listDeviceSlots(record: SyncRecord, deviceId: string, field: string): string[] {
+  const slots: string[] = [];
+  for (let index = 0; ; index += 1) {
+    const slot = getSlot(`${deviceId}${index}`, field);
+    slots.push(slot);
+    if (!Object.hasOwn(record.fields, slot)) return slots;
+  }
 }
 
 function getTimestamp(record: SyncRecord, field: string): Instant {
@@ -81,18 +83,35 @@ export function alignSlots(record: SyncRecord, other: SyncRecord): SyncRecord {
   return listSlots(other).map(getSlotField).reduce(addBaseSlot, record);
 }
 
-/** Stores `text` in a slot of `deviceId`. `timestamp` must be later than that of any of its slots for `field`. */
+/** Stores `text` in an empty slot of `deviceId`. `timestamp` must be later than that of any of its slots for `field`. */
 export function addVersion(
   record: SyncRecord,
   { field, text }: OtherVersion,
   deviceId: string,
   timestamp: Instant,
 ): SyncRecord {
-  const slots = listDeviceSlots(deviceId, field);
-  const slot =
-    slots.find((candidate) => !record.fields[candidate]) ??
-    slots.reduce((a, b) => (getTimestamp(record, b) < getTimestamp(record, a) ? b : a));
+  const slot = listDeviceSlots(record, deviceId, field).find((candidate) => !record.fields[candidate])!;
   return setSlot(record, slot, text || null, timestamp);
+}
+
+/**
+ * Gives the text that format 1 wrote after `syncedAt` the slots of a current write: one of `deviceId`, and a base
+ * slot that is emptied as of `syncedAt`, so that the text which its author had seen is not offered.
+ */
+export function addFormat1Versions(record: SyncRecord, deviceId: string, syncedAt: Instant): SyncRecord {
+  const seenAt = Math.max(syncedAt, getCreationTime(record));
+  return listVersionedFields(record.type, record.fields)
+    .filter((field) => getTimestamp(record, field) > seenAt && listFieldSlots(record, field).length === 0)
+    .reduce((result, field) => {
+      const version = { field, text: String(record.fields[field] ?? '') };
+      const baseSlot = getSlot(BASE_SLOT_ID, field);
+      return addVersion(
+        setSlot(result, baseSlot, null, seenAt),
+        version,
+        deviceId,
+        getTimestamp(record, field),
+      );
+    }, record);
 }
 
 /** Empties the slots of `field` that hold `text`. Returns `record` itself if none does. */
@@ -103,7 +122,9 @@ export function removeVersion(record: SyncRecord, { field, text }: OtherVersion)
 }
 
 export function isWrittenByDevice(record: SyncRecord, field: string, deviceId: string): boolean {
-  return listDeviceSlots(deviceId, field).some((slot) => record.fields[slot] === record.fields[field]);
+  return listDeviceSlots(record, deviceId, field).some(
+    (slot) => record.fields[slot] === record.fields[field],
+  );
 }
 
 /** Newest first, and each text of a field once. */
@@ -155,6 +176,6 @@ export function detachForeignSlots(
     (slot) =>
       timestamps.includes(getTimestamp(record, slot)) &&
       getSlotId(slot) !== BASE_SLOT_ID &&
-      !listDeviceSlots(deviceId, getSlotField(slot)).includes(slot),
+      !listDeviceSlots(record, deviceId, getSlotField(slot)).includes(slot),
   );
 }

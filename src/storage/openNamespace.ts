@@ -13,7 +13,8 @@ import { createRecordTable } from './records/createRecordTable';
 import { createRecordWriter } from './records/createRecordWriter';
 import { replaceDamagedSegment } from './segments/damagedSegments';
 import { openSegmentStore } from './segments/openSegmentStore';
-import { openSyncState, type SyncStateStore } from './openSyncState';
+import { getLastSyncServerTime, openSyncState, type SyncStateStore } from './openSyncState';
+import { migrateUnsyncedText } from './records/migrateUnsyncedText';
 import { listDayPartitions } from './records/partitions';
 import { createRecordQueries, PARTITION_INDEXES } from './records/recordQueries';
 import type { AnyRecordIndex, RecordIndex, RecordStore } from './records/RecordStore';
@@ -87,10 +88,15 @@ export async function openNamespace(
   let isHistoryLoaded = false;
 
   const syncState = await openSyncState(storage, emitter.emit);
+  const launchState = syncState.getState();
   const segments = await openSegmentStore({
     storage,
     table,
     deviceId,
+    migrateStoredRecord: (stored) =>
+      launchState.hasFormat1Timestamps
+        ? migrateUnsyncedText(stored, deviceId, getLastSyncServerTime(launchState))
+        : stored,
     replaceDamagedSegment: (segmentId, text) =>
       replaceDamagedSegment(storage, syncState, { segmentId, text, copyId: createId() }),
   });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { entitlementSchema } from '@/contracts/entitlement';
-import { countSchema, instantSchema } from '@/contracts/records/primitives';
+import { countSchema, instantSchema, type Instant } from '@/contracts/records/primitives';
 import type { KeyValueStorage } from '@/services/keyValueStorage/KeyValueStorage';
 import { createSerialQueue } from '@/utils/createSerialQueue';
 import { parseJson } from '@/utils/parseJson';
@@ -54,6 +54,11 @@ const INITIAL_SYNC_STATE: SyncState = {
   valueHashesAtLastPull: {},
   deletionNotice: null,
 };
+
+/** Format 1 stored no `lastServerTime`. 0 before the first sync. */
+export function getLastSyncServerTime({ lastSyncedAt, serverTimeOffsetMs }: SyncState): Instant {
+  return lastSyncedAt === null ? 0 : lastSyncedAt + serverTimeOffsetMs;
+}
 
 export interface SyncStateStore {
   getState(): SyncState;

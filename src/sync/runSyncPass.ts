@@ -6,7 +6,7 @@ import type { PullResponse } from '@/contracts/syncProtocol';
 import { takeBatch } from '@/contracts/takeBatch';
 import { parseEnvelope } from '@/contracts/validateRecord';
 import type { Namespace } from '@/storage/openNamespace';
-import type { SyncState } from '@/storage/openSyncState';
+import { getLastSyncServerTime, type SyncState } from '@/storage/openSyncState';
 import { saveInSlices } from '@/storage/records/saveInSlices';
 import { hashValues } from '@/storage/values/hashValues';
 
@@ -53,8 +53,7 @@ function assertNotAborted(signal: AbortSignal): void {
 
 /** Format 1 stored future timestamps as they were. Pushing those records makes the server correct them. */
 async function markFutureRecordsDirty({ records, replica, syncState }: Namespace): Promise<void> {
-  const { lastSyncedAt, serverTimeOffsetMs } = syncState.getState();
-  const lastServerTime = lastSyncedAt === null ? 0 : lastSyncedAt + serverTimeOffsetMs;
+  const lastServerTime = getLastSyncServerTime(syncState.getState());
   const futureRecords = replica
     .listStoredRecords()
     .filter(({ isDirty, isInvalid }) => !isDirty && !isInvalid)

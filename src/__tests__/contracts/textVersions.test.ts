@@ -25,8 +25,6 @@ test('the visible text and the other versions are exactly the texts that no auth
         recordsByDevice[deviceId] = mergeRecords(record, recordsByDevice[mergedDeviceId]);
         continue;
       }
-      // With three of its texts offered, a device reuses the oldest slot.
-      fc.pre(listOtherVersions(record).length < 3);
       expectedTexts.delete(record.fields.notes);
       expectedTexts.add(`Text ${index}`);
       recordsByDevice[deviceId] = writeFields(record, { notes: `Text ${index}` }, { now, deviceId });
@@ -40,7 +38,7 @@ test('the visible text and the other versions are exactly the texts that no auth
   fc.assert(property, { numRuns: 2000 });
 });
 
-test('conflicts that nobody resolves fill at most three slots of a device', () => {
+test('conflicts that nobody resolves keep every replaced text', () => {
   let record = task;
   for (let round = 1; round <= 20; round += 1) {
     const [first, second] = ['a', 'b'].map((deviceId, index) =>
@@ -49,5 +47,16 @@ test('conflicts that nobody resolves fill at most three slots of a device', () =
     record = mergeRecords(first, second);
   }
 
-  expect(listSlots(record).filter((slot) => slot.startsWith('versions.a'))).toHaveLength(3);
+  expect(listOtherVersions(record).map(({ text }) => text)).toEqual(
+    Array.from({ length: 20 }, (_, index) => `a${20 - index}`),
+  );
+});
+
+test('edits without a conflict reuse one slot', () => {
+  let record = task;
+  for (let now = 2; now <= 20; now += 1) {
+    record = writeFields(record, { notes: `Text ${now}` }, { now, deviceId: 'a' });
+  }
+
+  expect(listSlots(record)).toEqual(['versions.base.notes', 'versions.a0.notes']);
 });

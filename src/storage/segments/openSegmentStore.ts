@@ -30,6 +30,8 @@ interface SegmentStoreOptions {
   storage: KeyValueStorage;
   table: RecordTable;
   deviceId: string;
+  /** Converts each record as it is loaded. */
+  migrateStoredRecord: (stored: StoredRecord) => StoredRecord;
   /** Must replace the segment's value with an empty segment. */
   replaceDamagedSegment: (segmentId: SegmentId, text: string) => Promise<void>;
 }
@@ -67,6 +69,7 @@ export async function openSegmentStore({
   storage,
   table,
   deviceId,
+  migrateStoredRecord,
   replaceDamagedSegment,
 }: SegmentStoreOptions): Promise<SegmentStore> {
   const manifest = await readManifest(storage);
@@ -95,7 +98,7 @@ export async function openSegmentStore({
     for (const segmentId of unloadedIds) {
       // A crash between the manifest and the segment leaves no value.
       const text = textsByKey.get(getSegmentKey(segmentId)) ?? serializeSegment([]);
-      const storedRecords = parseSegment(text);
+      const storedRecords = parseSegment(text)?.map(migrateStoredRecord);
       if (!storedRecords) await replaceDamagedSegment(segmentId, text);
       loadedSegments.set(segmentId, storedRecords?.map((stored) => addLoadedRecord(stored, segmentId)) ?? []);
     }

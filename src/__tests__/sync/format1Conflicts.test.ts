@@ -1,0 +1,124 @@
+import { createSyncRecord } from '@/contracts/syncRecord';
+import { serializeSegment } from '@/storage/segments/segmentFormat';
+import { createFakeBackend } from '@test/fakes/createFakeBackend';
+import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
+import { createFakeStorage } from '@test/fakes/createFakeStorage';
+import {
+  createPhone,
+  disposePhones,
+  syncPhones,
+  TEST_CREDENTIALS,
+  updateTask,
+  waitForHistory,
+} from '@test/support/phones';
+
+const CREATED_AT = TEST_NOW - 9000;
+const SYNCED_AT = TEST_NOW - 5000;
+const task = createSyncRecord(
+  'task',
+  'task',
+  { title: 'Report', notes: 'Original', date: TEST_TODAY, order: 0, status: 'open', createdAt: 1 },
+  CREATED_AT,
+);
+
+let clock, backend, user;
+
+beforeEach(() => {
+  clock = createFakeClock();
+  backend = createFakeBackend({ clock });
+  user = backend.createUser(TEST_CREDENTIALS);
+  backend.storeRecords(user.uid, [task]);
+});
+afterEach(disposePhones);
+
+/** A write of format 1, which fills no slot. */
+function setNotes(notes, updatedAt) {
+  return {
+    ...task,
+    updatedAt,
+    fields: { ...task.fields, notes },
+    fieldUpdatedAt: { ...task.fieldUpdatedAt, notes: updatedAt },
+  };
+}
+
+/** Launches offline on format 1 storage that last synced at SYNCED_AT and holds `record` unsynced. */
+async function upgradePhone(record, lastPulledAt = CREATED_AT) {
+  const name = `tidebox/user-${user.uid}/namespace`;
+  const storage = createFakeStorage({
+    'tidebox-registry': JSON.stringify({
+      formatVersion: 1,
+      session: { user },
+      guestTarget: null,
+      namespacesByOwner: { [`user-${user.uid}`]: name },
+    }),
+    [`${name}/manifest`]: JSON.stringify({ dated: 1, later: 0, undated: 0 }),
+    [`${name}/segment/dated-0`]: serializeSegment([{ record, isDirty: true, lastPulledAt }]),
+    [`${name}/sync`]: JSON.stringify({
+      dataEpoch: 0,
+      cursor: 1,
+      serverTimeOffsetMs: 0,
+      lastSyncedAt: SYNCED_AT,
+      entitlement: null,
+      hasDamagedData: false,
+    }),
+  });
+  const phone = createPhone({ clock, backend, storage });
+  await phone.auth.signIn(TEST_CREDENTIALS);
+  phone.connectivity.setOnline(false);
+  await phone.launch();
+  await waitForHistory(phone);
+  return phone;
+}
+
+/** `expectedTexts` are the visible text, then the other versions. */
+async function expectTextsAfterSync(phones, { type, id }, field, expectedTexts) {
+  phones.forEach((phone) => phone.connectivity.setOnline(true));
+  await syncPhones(phones);
+  for (const { records } of phones) {
+    const otherTexts = records.listOtherVersions(type, id).map(({ text }) => text);
+    expect([records.getRecord(type, id)[field], ...otherTexts]).toEqual(expectedTexts);
+  }
+}
+
+test('two unsynced edits of one field are both kept', async () => {
+  const phones = [
+    await upgradePhone(setNotes('Earlier', SYNCED_AT + 1)),
+    await upgradePhone(setNotes('Later', SYNCED_AT + 2)),
+  ];
+
+  await expectTextsAfterSync(phones, task, 'notes', ['Later', 'Earlier']);
+});
+
+test.each([
+  ['earlier', SYNCED_AT + 1, ['Synced', 'Unsynced']],
+  ['later', SYNCED_AT + 3, ['Unsynced', 'Synced']],
+])('an unsynced edit that is %s than a synced one keeps both', async (_order, updatedAt, expectedTexts) => {
+  backend.storeRecords(user.uid, [setNotes('Synced', SYNCED_AT + 2)]);
+  const phone = await upgradePhone(setNotes('Unsynced', updatedAt));
+
+  await expectTextsAfterSync([phone], task, 'notes', expectedTexts);
+});
+
+test('an edit between the upgrade and the first sync keeps the unseen text', async () => {
+  backend.storeRecords(user.uid, [setNotes('Unseen', SYNCED_AT + 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 2));
+  updateTask(phone, task.id, { notes: 'Rewritten' });
+
+  await expectTextsAfterSync([phone], task, 'notes', ['Rewritten', 'Unseen']);
+});
+
+test('an edit does not offer the synced text that it replaced', async () => {
+  backend.storeRecords(user.uid, [setNotes('Seen', SYNCED_AT - 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 1));
+
+  await expectTextsAfterSync([phone], task, 'notes', ['Unsynced']);
+});
+
+test('two unsynced reflections of one day are both kept', async () => {
+  const [earlierPlan, laterPlan] = ['Earlier', 'Later'].map((retroWell, index) =>
+    createSyncRecord('dayPlan', TEST_TODAY, { date: TEST_TODAY, retroWell }, SYNCED_AT + 1 + index),
+  );
+  const phones = [await upgradePhone(earlierPlan, null), await upgradePhone(laterPlan, null)];
+
+  await expectTextsAfterSync(phones, laterPlan, 'retroWell', ['Later', 'Earlier']);
+});
