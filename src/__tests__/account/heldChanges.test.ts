@@ -124,3 +124,10 @@ test('unsent text from after the last sync is erased once the user discards it',
 
   expect(isTextStored(otherPhone, 'Recent thought')).toBe(false);
 });
+
+test('an export includes the held records', async () => {
+  await holdTask('Held');
+  await importText(phone.manager, await exportText(otherPhone.manager));
+
+  expect(listTaskTitles(phone)).toEqual(['Held']);
+});
