@@ -219,6 +219,12 @@ test.each([
   'Call 3pm EST',
   'Watch The Day After Tomorrow',
   'Watch 60 Minutes',
+  'watch 60 minutes',
+  'stream 48 hours with Jo',
+  'Start at 1 and count the stock',
+  'Begin at 10 and count down',
+  'Set the oven dial at 6',
+  'Keep the volume at 4',
   'Cancel USA Today',
   'monday.com account setup',
   'Send Jo friday.pdf',
@@ -236,4 +242,15 @@ test.each([
   ['Vet someday', 'Later'],
 ])('the chip of %j reads %j', (text, label) => {
   expect(describePart(listParts(text, { timeOfDay: '08:10' })[0], today, (time) => time)).toBe(label);
+});
+
+test.each([
+  ['Count the stock at 1', { startTime: '13:00' }],
+  ['Start the essay at 4', { startTime: '16:00' }],
+  ['Start at 1pm and count the stock', { startTime: '13:00' }],
+  ['Set the table at 6', { startTime: '18:00' }],
+  ['watch lecture 60 minutes', { estimateMin: 60 }],
+  ['watch for 60 minutes', { estimateMin: 60 }],
+])('%j is still applied', (text, expectedFields) => {
+  expect(parseDraft(text)).toMatchObject(expectedFields);
 });

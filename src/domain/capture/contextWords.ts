@@ -79,6 +79,13 @@ export const PUBLICATION_PREFIXES = toSet('usa psychology india history physics 
 /** In such a task "at 12" is a price. */
 export const SALE_TASK = /^(?:sell|price|bid) /i;
 
+/** In such a task "at 4" is a level, or the number that a count begins with. */
+export const LEVEL_TASK =
+  /\b(?:(?:start|begin|stop) at \d+,? (?:and |then )*(?:count|number)|(?:dial|volume|thermostat|temperature|limit|counter|numbering) at \d)/i;
+
+/** Such a length is a programme's name, as in "watch 60 minutes". */
+export const PROGRAMME_TASK = /\b(?:(?:re)?watch|stream|listen to) \d+ (?:minutes|hours)\b/i;
+
 /** The number after "for" and one of these is an hour, as in "alarm for 7 tomorrow morning". */
 export const SCHEDULED_NOUNS = toSet('alarm reminder alert meeting appointment');
 

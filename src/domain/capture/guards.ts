@@ -6,12 +6,14 @@ import {
   DETERMINERS,
   LENGTH_PREFIXES,
   LENGTH_SUFFIXES,
+  LEVEL_TASK,
   MEDIA_TASK,
   NUMBERED_NOUNS,
   OBJECT_VERBS,
   ON_VERBS,
   PLANNING_VERBS,
   PREPARATION,
+  PROGRAMME_TASK,
   PUBLICATION_PREFIXES,
   SALE_TASK,
   SCHEDULED_NOUNS,
@@ -161,7 +163,7 @@ function judgeTime(input: GuardInput): Verdict {
       return 'text';
     if (phrase.clarity === 'suggested')
       return toVerdict(isAnchored && previousWord === 'for' && SCHEDULED_NOUNS.has(input.secondPreviousWord));
-    if (!isAnchored && matchesLine(SALE_TASK)) return 'plausible';
+    if (!isAnchored && (matchesLine(SALE_TASK) || matchesLine(LEVEL_TASK))) return 'plausible';
     // Alone, "3:16" and "12.30" are rarely times.
     if (phrase.clarity === 'ambiguous' && !isAnchored)
       return /^\d\d?(?:\.|:\d[^05])/.test(text) ? 'text' : 'plausible';
@@ -203,6 +205,7 @@ function isInName({ phrase, text, previousWord, adjacentKinds, matchesLine }: Gu
   const isReadingLength = phrase.kind === 'duration' && previousWord === 'read';
   if (isReadingLength || adjacentKinds.includes('time')) return false;
   if (text === 'Today' && PUBLICATION_PREFIXES.has(previousWord)) return true;
+  if (/^\d+ (?:minutes|hours)$/i.test(text) && matchesLine(PROGRAMME_TASK)) return true;
   return CAPITALIZED_COMMON_WORD.test(text) && matchesLine(MEDIA_TASK);
 }
 
