@@ -24,7 +24,12 @@ export const pullRequestSchema = versionedRequestSchema.extend({
   sinceRevision: countSchema,
 });
 export const deleteDataRequestSchema = versionedRequestSchema.extend({ dataEpoch: countSchema });
-export const accountStatusRequestSchema = z.object({ uid: z.string().min(1).max(128) });
+export const deletionReceiptRequestSchema = z.object({});
+export const accountStatusRequestSchema = z.object({
+  /** Becomes a document id, so it must not hold a path. */
+  uid: z.string().regex(/^[^/]{1,128}$/),
+  receipt: z.string().min(1).max(128),
+});
 
 /** The `details` of the `failed-precondition` error that answers a stale `dataEpoch`. */
 export const staleEpochDetailsSchema = z.object({ dataEpoch: countSchema, dataDeletedAt: instantSchema });
@@ -35,6 +40,7 @@ type Unversioned<Schema> = Omit<z.infer<Schema>, 'formatVersion'>;
 export type PushRequest = Unversioned<typeof pushRequestSchema>;
 export type PullRequest = Unversioned<typeof pullRequestSchema>;
 export type DeleteDataRequest = Unversioned<typeof deleteDataRequestSchema>;
+export type AccountStatusRequest = z.infer<typeof accountStatusRequestSchema>;
 export type StaleEpochDetails = z.infer<typeof staleEpochDetailsSchema>;
 
 export type RejectionReason = 'invalid' | 'tooLarge' | 'readOnlyType' | 'accountFull';
@@ -72,6 +78,11 @@ export interface PullResponse {
 
 export interface DeleteDataResponse {
   dataEpoch: number;
+}
+
+export interface DeletionReceiptResponse {
+  /** The secret that `getAccountStatus` takes in place of an ID token. */
+  receipt: string;
 }
 
 export interface AccountStatusResponse {

@@ -17,8 +17,8 @@ const registryStateSchema = z.object({
   session: z
     .object({
       user: userSchema.nullable(),
-      /** Delete account has sent its request, and the outcome is not known. */
-      isDeletionPending: z.boolean().optional(),
+      /** Set from the request of Delete account until its outcome is known. */
+      deletionReceipt: z.string().optional(),
     })
     .nullable(),
   /** The account into which the guest's records are being moved. */

@@ -65,6 +65,10 @@ describe.each(FUNCTION_NAMES)('%s', (functionName) => {
   });
 });
 
+test('getDeletionReceipt refuses a call without a token', async () => {
+  expect(await callWithToken('getDeletionReceipt')).toBe('UNAUTHENTICATED');
+});
+
 test('a disabled user’s token is refused', async () => {
   const { uid, token } = await createUserWithToken();
   await getAuth().updateUser(uid, { disabled: true });

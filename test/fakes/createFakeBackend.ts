@@ -31,7 +31,10 @@ export function createFakeBackend({ clock }) {
   let createdUserCount = 0;
 
   const findAccount = (uid) => [...accountsByEmail.values()].find(({ user }) => user.uid === uid);
-  handlers.set('getAccountStatus', (_callerUid, { uid }) => ({ isDeleted: !findAccount(uid) }));
+  handlers.set('getDeletionReceipt', (uid) => ({ receipt: `receipt-${uid}` }));
+  handlers.set('getAccountStatus', (_callerUid, { uid, receipt }) => ({
+    isDeleted: receipt !== `receipt-${uid}` || !findAccount(uid),
+  }));
 
   function createUser({ email, password }) {
     if (!z.email().safeParse(email).success) throw new AuthError('invalidEmail');

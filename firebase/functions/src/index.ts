@@ -6,6 +6,7 @@ export { deleteAccountData } from './sync/deleteAccountData';
 export { eraseDeletedUser } from './sync/eraseDeletedUser';
 export { eraseEndedEpoch } from './sync/eraseEndedEpoch';
 export { getAccountStatus } from './sync/getAccountStatus';
+export { getDeletionReceipt } from './sync/getDeletionReceipt';
 export { pullChanges } from './sync/pullChanges';
 export { pushChanges } from './sync/pushChanges';
 

@@ -66,6 +66,13 @@ test('deletes nothing with a wrong password', async () => {
   expectAllThere();
 });
 
+test('deletes nothing without a receipt', async () => {
+  backend.failFunction('getDeletionReceipt');
+
+  await expect(deleteAccount()).rejects.toMatchObject({ code: 'serverUnreachable' });
+  expectAllThere();
+});
+
 test('deletes nothing when the disk is full', async () => {
   phone.storage.setWritesFailing(true);
 

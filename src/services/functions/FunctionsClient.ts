@@ -1,5 +1,11 @@
 export type FunctionName =
-  'pushChanges' | 'pullChanges' | 'deleteAccountData' | 'getAccountStatus' | 'aiSchedule' | 'generateInsight';
+  | 'pushChanges'
+  | 'pullChanges'
+  | 'deleteAccountData'
+  | 'getDeletionReceipt'
+  | 'getAccountStatus'
+  | 'aiSchedule'
+  | 'generateInsight';
 
 /** The callable protocol's status names. A network failure is `unavailable`. */
 export type FunctionErrorCode =

@@ -14,6 +14,9 @@ export function getRecordsCollection(uid: string, dataEpoch: number): Collection
 }
 
 /** These documents outlive Delete data. */
-export function getPrivateDocument(uid: string, name: 'entitlement' | 'aiUsage'): DocumentReference {
+export function getPrivateDocument(
+  uid: string,
+  name: 'entitlement' | 'aiUsage' | 'deletionReceipt',
+): DocumentReference {
   return getUserDocument(uid).collection('private').doc(name);
 }

@@ -3,13 +3,17 @@ import { onCall } from 'firebase-functions/https';
 import { accountStatusRequestSchema, type AccountStatusResponse } from '@/contracts/syncProtocol';
 
 import { parseRequest } from '../createCallable';
+import { getPrivateDocument } from '../store/references';
 
 /**
- * Needs no token, because a deleted user has none, and Firebase refuses a revoked sign-in in the same way. It
- * reveals only whether a `uid` exists, and a uid is random and known only to its user's devices.
+ * A deleted user has no ID token, so the caller proves ownership with the account's deletion receipt. That is erased
+ * with the account, so a wrong `receipt` gets the answer for a deleted account, whether or not `uid` exists.
  */
 export const getAccountStatus = onCall({ maxInstances: 2 }, async (call): Promise<AccountStatusResponse> => {
-  const { uid } = parseRequest(accountStatusRequestSchema, call);
+  const { uid, receipt } = parseRequest(accountStatusRequestSchema, call);
+  const snapshot = await getPrivateDocument(uid, 'deletionReceipt').get();
+  if (snapshot.get('receipt') !== receipt) return { isDeleted: true };
+  // The documents outlive the user until eraseDeletedUser has run.
   const { users } = await getAuth().getUsers([{ uid }]);
   return { isDeleted: users.length === 0 };
 });
