@@ -1,7 +1,8 @@
-import type { LocalDate, LocalTime, Task } from '@/contracts/records';
+import type { LocalDate, Task } from '@/contracts/records';
+import type { FixedTime } from '@/contracts/records/task';
 import { getDraftInterval } from '@/domain/capture/draftSchedule';
-import { getDurationMinutes } from '@/domain/dates/intervals';
-import { getLocalTime } from '@/domain/dates/wallClock';
+import { getDurationMinutes, isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { getLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
@@ -10,11 +11,6 @@ import { getNextSittingMinutes } from './taskProgress';
 import { listTaskTimeboxDetails } from './timeboxDetails';
 import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
-
-interface FixedTime {
-  startTime: LocalTime;
-  durationMinutes: number;
-}
 
 /** The length of a fixed timebox for `task` while it has none. */
 export function getNewTimeboxMinutes({ records }: WriteContext, task: Task): number {
@@ -41,31 +37,74 @@ export function findFixedTime(context: WriteContext, task: Task): FixedTime | un
   };
 }
 
+function getMinuteRange({ startTime, durationMinutes }: FixedTime): Interval {
+  const start = toMinuteOfDay(startTime);
+  return { start, end: start + durationMinutes };
+}
+
 /**
- * Gives `task` a timebox at its fixed time on `date`. In Later, and when that time has passed, the task keeps
- * it as `fixedTime` for its next move.
+ * Every fixed time of `task`, in clock order. One that overlaps an earlier one is left out, such as the remainder
+ * of a timebox that a session cut short.
+ */
+function listFixedTimes(context: WriteContext, task: Task): FixedTime[] {
+  const plannedTimes = listTaskTimeboxDetails(context, task.id)
+    .filter(({ isOnTaskDay, timebox }) => isOnTaskDay && timebox.isFixed && timebox.status !== 'done')
+    .map(({ timebox }) => ({
+      startTime: getLocalTime(timebox.start, context.clock.getTimeZone()),
+      durationMinutes: getDurationMinutes(timebox),
+    }));
+  const firstTime = findFixedTime(context, task);
+  const fixedTimes = firstTime ? [firstTime] : [];
+  for (const time of [...plannedTimes, ...(task.otherFixedTimes ?? [])]) {
+    const range = getMinuteRange(time);
+    if (!fixedTimes.some((other) => isOverlapping(getMinuteRange(other), range))) fixedTimes.push(time);
+  }
+  return fixedTimes.sort((first, second) => toMinuteOfDay(first.startTime) - toMinuteOfDay(second.startTime));
+}
+
+/**
+ * Gives `task` a timebox at each of its fixed times on `date`. In Later, and when a time has passed, the task keeps
+ * that time for its next move.
  */
 export function getFixedTimeChanges(
   context: WriteContext,
   task: Task,
   date: LocalDate | null,
 ): RecordChange[] {
-  const fixedTime = findFixedTime(context, task);
-  if (!fixedTime) return [];
-  const { startTime, durationMinutes } = fixedTime;
+  const fixedTimes = listFixedTimes(context, task);
+  if (fixedTimes.length === 0) return [];
   const { records, clock } = context;
   const { workingHours } = getSettings(records);
   const timing = { now: clock.getNow(), timeZone: clock.getTimeZone(), workingHours };
-  const draft = { title: task.title, startTime, timeboxMinutes: durationMinutes };
-  const interval = date && getDraftInterval(draft, date, timing);
+  const timeboxChanges: RecordChange[] = [];
+  const keptTimes: FixedTime[] = [];
 
-  if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {
-    const fields = { fixedTime: startTime, fixedMinutes: durationMinutes };
-    return [{ operation: 'update', type: 'task', id: task.id, fields }];
+  for (const { startTime, durationMinutes } of fixedTimes) {
+    const draft = { title: task.title, startTime, timeboxMinutes: durationMinutes };
+    const interval = date && getDraftInterval(draft, date, timing);
+    if (!date || !interval || interval.end <= timing.now || task.status !== 'open') {
+      keptTimes.push({ startTime, durationMinutes });
+      continue;
+    }
+    const placement = {
+      taskId: task.id,
+      date,
+      start: interval.start,
+      durationMinutes,
+      isDurationExact: true,
+    };
+    const reservedIds = timeboxChanges.map(({ id }) => id);
+    timeboxChanges.push(
+      getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' }, reservedIds),
+    );
   }
-  const placement = { taskId: task.id, date, start: interval.start, durationMinutes, isDurationExact: true };
-  return [
-    { operation: 'update', type: 'task', id: task.id, fields: { fixedTime: null, fixedMinutes: null } },
-    getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' }),
-  ];
+
+  // `fixedTime` is read only while the task has no fixed timebox.
+  const firstKeptTime = timeboxChanges.length === 0 ? keptTimes.shift() : undefined;
+  const fields = {
+    fixedTime: firstKeptTime?.startTime ?? null,
+    fixedMinutes: firstKeptTime?.durationMinutes ?? null,
+    otherFixedTimes: keptTimes.length > 0 ? keptTimes : null,
+  };
+  return [{ operation: 'update', type: 'task', id: task.id, fields }, ...timeboxChanges];
 }

@@ -68,7 +68,7 @@ export function setTaskTime(context: WriteContext, task: Task, startTime: LocalT
 export function removeTaskTime(context: WriteContext, task: Task): Undo {
   const timebox = findTaskTimebox(context, task);
   return context.records.write([
-    getTaskChange(task.id, { fixedTime: null, fixedMinutes: null }),
+    getTaskChange(task.id, { fixedTime: null, fixedMinutes: null, otherFixedTimes: null }),
     ...(timebox ? [getRemoveTimeboxChange(timebox.id)] : []),
   ]);
 }

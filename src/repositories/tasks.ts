@@ -78,14 +78,17 @@ function listTasksById(records: LaunchReader, taskIds: readonly string[]): Task[
 function getDoneInLaterChanges(context: WriteContext, { id, date, carriedFrom }: Task): RecordChange[] {
   if (date !== null || !carriedFrom) return [];
   const today = getToday(context);
-  return [getTaskChange(id, { date: today, order: getNextOrder(context.records.listByDate('task', today)) })];
+  const order = getNextOrder(context.records.listByDate('task', today));
+  return [getTaskChange(id, { date: today, doneDate: today, order })];
 }
 
 function getStatusChanges(context: WriteContext, task: Task, status: Task['status']): RecordChange[] {
   if (task.status === status) return [];
   const shouldClearPriority = Boolean(task.priority) && !canHoldPriority({ ...task, status });
+  // The stored `date` differs from `task.date` while `doneDate` outranks it.
+  const fields = { status, date: task.date, doneDate: status === 'done' ? task.date : null };
   return [
-    getTaskChange(task.id, shouldClearPriority ? { status, priority: null } : { status }),
+    getTaskChange(task.id, shouldClearPriority ? { ...fields, priority: null } : fields),
     ...(status === 'done' ? getDoneInLaterChanges(context, task) : []),
     ...getClosedDateChanges(context, task, status),
     ...getTaskStatusTimeboxChanges(context, task, status),
@@ -120,6 +123,7 @@ function getMoveChanges(
     getTaskChange(task.id, {
       date,
       order: firstOrder + index * ORDER_STEP,
+      ...(task.status === 'done' ? { doneDate: date } : {}),
       ...(task.priority ? { priority: priorityByTaskId.get(task.id) ?? null } : {}),
       ...(task.date !== null && isCarried(task) ? { carriedFrom: { [task.date]: true } } : {}),
     }),

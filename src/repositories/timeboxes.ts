@@ -100,17 +100,24 @@ interface NewTimebox {
 }
 
 /** The first id that no timebox has, and that no session of a removed timebox refers to. */
-function findFreeTimeboxId(records: DayReader, taskId: string, date: LocalDate): string {
+function findFreeTimeboxId(
+  records: DayReader,
+  taskId: string,
+  date: LocalDate,
+  reservedIds: readonly string[],
+): string {
   for (let index = 0; ; index += 1) {
     const id = getTaskTimeboxId(taskId, date, index);
+    if (reservedIds.includes(id)) continue;
     if (!records.getRecord('timebox', id) && listTimeboxSessions(records, id).length === 0) return id;
   }
 }
 
-/** One write can hold one such change for each task and date, because the id is read from the stored records. */
+/** The id is read from the stored records, so a write of several for one task passes the earlier ids as `reservedIds`. */
 export function getCreateTimeboxChange(
   { records, clock, createId }: WriteContext,
   { taskId, title, start, date: plannedDate, durationMinutes, isDurationExact, isFixed, source }: NewTimebox,
+  reservedIds: readonly string[] = [],
 ): RecordChange {
   const end = start + (isDurationExact ? durationMinutes : roundUpDuration(durationMinutes)) * MINUTE_MS;
   const preferredDate = plannedDate ?? (taskId ? records.getRecord('task', taskId)?.date : null);
@@ -123,7 +130,7 @@ export function getCreateTimeboxChange(
   return {
     operation: 'upsert',
     type: 'timebox',
-    id: taskId ? findFreeTimeboxId(records, taskId, date) : createId(),
+    id: taskId ? findFreeTimeboxId(records, taskId, date, reservedIds) : createId(),
     fields: {
       taskId: taskId ?? null,
       title: title ?? null,

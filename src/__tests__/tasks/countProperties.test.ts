@@ -29,10 +29,17 @@ function listModelTasks(edits) {
   return Object.values(tasksById).filter((task) => !task.isDeleted);
 }
 
+/** A done task is on the date of its check, and was carried only from earlier dates. */
+function resolveModelTask(task) {
+  if (task.status !== 'done' || !task.doneDate || task.doneDate === task.date) return task;
+  const laterEntries = DATES.filter((date) => date >= task.doneDate).map((date) => [date, false]);
+  return { ...task, ...Object.fromEntries(laterEntries), date: task.doneDate };
+}
+
 function countModelTasks(edits, dates) {
-  const tasks = listModelTasks(edits).filter((task) =>
-    dates.some((date) => task.date === date || task[date]),
-  );
+  const tasks = listModelTasks(edits)
+    .map(resolveModelTask)
+    .filter((task) => dates.some((date) => task.date === date || task[date]));
   return {
     plannedCount: tasks.filter(({ status }) => status !== 'dropped').length,
     doneCount: tasks.filter(({ status, date }) => status === 'done' && dates.includes(date)).length,
@@ -47,13 +54,16 @@ function applyTaskAction(phone, task, { actionName, date }) {
     const checkedStatus = task.status === 'done' ? 'open' : 'done';
     const status = actionName === 'drop' ? 'dropped' : checkedStatus;
     const isCarriedToLater = task.date === null && DATES.some((carriedDate) => task[carriedDate]);
-    const fields = status === 'done' && isCarriedToLater ? { status, date: TEST_TODAY } : { status };
+    const shownDate = status === 'done' && isCarriedToLater ? TEST_TODAY : task.date;
+    const doneDate = status === 'done' ? shownDate : null;
+    const fields = status === task.status ? {} : { status, date: shownDate, doneDate };
     return { undo: setTaskStatus(phone, [task.id], status), fields };
   }
   const undo = (actionName === 'carry' ? carryOverTasks : moveTasks)(phone, [task.id], date);
-  const isCarry =
-    task.date !== null && task.date !== date && (actionName === 'carry' || task.date < TEST_TODAY);
-  return { undo, fields: isCarry ? { date, [task.date]: true } : { date } };
+  if (task.date === date) return { undo, fields: {} };
+  const isCarry = task.date !== null && (actionName === 'carry' || task.date < TEST_TODAY);
+  const doneFields = task.status === 'done' && { doneDate: date };
+  return { undo, fields: { date, ...doneFields, ...(isCarry && { [task.date]: true }) } };
 }
 
 /** `device` is a phone with its model: the known `edits`, and the last action that can be undone. */
@@ -64,9 +74,13 @@ function applyStep(device, step) {
   const task = tasks[step.taskIndex % tasks.length];
   device.lastAction = null;
   if (step.actionName === 'add' || !task) {
-    addEdit(seedTask(phone, { title: 'Task', date: step.date }), { date: step.date, status: 'open' });
+    addEdit(seedTask(phone, { title: 'Task', date: step.date }), {
+      date: step.date,
+      status: 'open',
+      doneDate: null,
+    });
   } else if (step.actionName !== 'undo') {
-    const { undo, fields } = applyTaskAction(phone, task, step);
+    const { undo, fields } = applyTaskAction(phone, resolveModelTask(task), step);
     const changedNames = Object.keys(fields).filter((name) => fields[name] !== task[name]);
     const pickChanged = (source) => Object.fromEntries(changedNames.map((name) => [name, source[name]]));
     addEdit(task.id, pickChanged(fields));

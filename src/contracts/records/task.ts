@@ -21,6 +21,13 @@ const taskStepSchema = z.object({
 
 export type TaskStep = z.infer<typeof taskStepSchema>;
 
+const fixedTimeSchema = z.object({
+  startTime: localTimeSchema,
+  durationMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES),
+});
+
+export type FixedTime = z.infer<typeof fixedTimeSchema>;
+
 export const taskFieldsSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   notes: z.string().max(MAX_NOTES_LENGTH).nullish(),
@@ -28,10 +35,14 @@ export const taskFieldsSchema = z.object({
   date: localDateSchema.nullable(),
   /** The dates that the task was carried from, each of which still counts it as planned. */
   carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
+  /** The day that a done task was checked on. It outranks `date`, which another device can move without seeing the check. */
+  doneDate: localDateSchema.nullish(),
   /** The task's fixed time while no timebox holds it, as in Later. */
   fixedTime: localTimeSchema.nullish(),
   /** The length of the timebox that `fixedTime` was taken from. */
-  fixedMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
+  fixedMinutes: fixedTimeSchema.shape.durationMinutes.nullish(),
+  /** Of a task with several fixed times, the others that no timebox holds. */
+  otherFixedTimes: z.array(fixedTimeSchema).nullish(),
   /** A deadline, apart from the day on which the task is planned. */
   dueDate: localDateSchema.nullish(),
   label: z.string().min(1).max(MAX_LABEL_LENGTH).nullish(),
@@ -53,3 +64,13 @@ export const taskFieldsSchema = z.object({
   status: z.enum(['open', 'done', 'dropped']),
   createdAt: instantSchema,
 });
+
+export type TaskFields = z.infer<typeof taskFieldsSchema>;
+
+/** Returns a done task to its `doneDate`, without the carry-overs that other devices made from that day on. */
+export function resolveDoneDate(task: TaskFields): TaskFields {
+  const { status, date, doneDate, carriedFrom = {} } = task;
+  if (status !== 'done' || !doneDate || doneDate === date) return task;
+  const earlierEntries = Object.entries(carriedFrom).filter(([carriedDate]) => carriedDate < doneDate);
+  return { ...task, date: doneDate, carriedFrom: Object.fromEntries(earlierEntries) };
+}

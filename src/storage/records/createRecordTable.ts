@@ -1,6 +1,7 @@
 import { hasDeletedText } from '@/contracts/deletedText';
 import { nestFields } from '@/contracts/nestedFields';
 import type { Entity, RecordType } from '@/contracts/records';
+import { resolveDoneDate, type TaskFields } from '@/contracts/records/task';
 import { isDeleted } from '@/contracts/syncRecord';
 
 import type { RecordIndex } from './RecordStore';
@@ -48,7 +49,7 @@ const EMPTY_LIST: readonly never[] = [];
 function toEntity({ record, isInvalid }: StoredRecord): AnyEntity | undefined {
   if (isInvalid || isDeleted(record)) return undefined;
   const { deleted: _deleted, ...fields } = nestFields(record.type, record.fields);
-  return { ...fields, id: record.id };
+  return { ...(record.type === 'task' ? resolveDoneDate(fields as TaskFields) : fields), id: record.id };
 }
 
 function setMembership<Member>(set: Set<Member>, member: Member, isMember: boolean): void {

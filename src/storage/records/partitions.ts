@@ -32,7 +32,7 @@ export function getFieldsPartition(type: RecordType, fields: Readonly<Fields>): 
  */
 export function listPartitions({ stored: { record, isInvalid }, entity }: Row): Partition[] {
   if (!isRecordType(record.type) || isInvalid) return [];
-  const partition = getFieldsPartition(record.type, record.fields);
+  const partition = getFieldsPartition(record.type, entity ?? record.fields);
   if (!entity) return isDatePartition(partition) ? [partition] : [];
   const { secondaryPartitionField } = getRecordRules(record.type);
   const secondaryDates = secondaryPartitionField && (entity as Fields)[secondaryPartitionField];
