@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 import { getAutoEndAt } from '@/domain/timers/countdown';
 import { useActivePhaseIndex, useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
-import { recordTimerProgress } from '@/repositories/timers';
+import { recordTimerProgress, timerValue } from '@/repositories/timers';
 import { getTimerTarget, reconcileTimer } from '@/repositories/timerTarget';
 
 /**
@@ -19,8 +20,10 @@ export function useTimerEffect(): void {
   const isDue = useCountdownValue(timer, (now) => timer !== null && now >= getAutoEndAt(timer));
   // After days away, the session and its timebox are outside the records that load first.
   const isHistoryLoaded = useIsHistoryLoaded();
+  // An ended timer is followed too, because an undo can continue it.
+  const [latestTimer] = useLocalValue(timerValue);
   const target = useRecords((records) =>
-    timer?.kind === 'focus' ? getTimerTarget(records, timer) : undefined,
+    latestTimer?.kind === 'focus' ? getTimerTarget(records, latestTimer) : undefined,
   );
 
   useEffect(() => {

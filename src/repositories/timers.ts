@@ -59,16 +59,20 @@ export function recordTimerProgress(context: WriteContext): void {
   updateTimer(context, (timer) => timer);
 }
 
+/** Replaces the ended timer with `timer`, its state from before the end. */
+export function restoreTimer(context: WriteContext, timer: FocusTimer): void {
+  const now = context.clock.getNow();
+  saveTimer(context, endTimerIfDue(timer, now), now);
+}
+
 /** Ends `timer`, the active one. Undo continues it as if it had not ended, unless another timer has started since. */
 export function endFocusSession(context: WriteContext, timer: FocusTimer): Undo {
   updateTimer(context, endTimer);
   const isAvailable = (): boolean => context.localValues.getValue(timerValue)?.id === timer.id;
-  function restoreTimer(): void {
-    if (!isAvailable()) return;
-    const now = context.clock.getNow();
-    saveTimer(context, endTimerIfDue(timer, now), now);
+  function undoEnd(): void {
+    if (isAvailable()) restoreTimer(context, timer);
   }
-  return Object.assign(restoreTimer, { isAvailable });
+  return Object.assign(undoEnd, { isAvailable });
 }
 
 /** Ends the active timer first, since only one runs at a time. */

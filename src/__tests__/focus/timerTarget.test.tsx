@@ -41,6 +41,16 @@ test('checking the task completes its session and cancels the alert', async () =
   expect(listTimerAlerts(services)).toEqual([]);
 });
 
+test('Undo of the check continues the session and restores its alert', async () => {
+  const services = await renderRunningSession();
+  const alerts = listTimerAlerts(services);
+  await pressControl('Done: Essay');
+  await advanceTime(services, 3000);
+  await pressControl('Undo');
+  expect(await listStoredSessions(services)).toMatchObject([{ state: 'running', endedAt: null }]);
+  expect(listTimerAlerts(services)).toEqual(alerts);
+});
+
 test.each([
   ['check', { status: 'done' }, 'completed'],
   ['drop', { status: 'dropped' }, 'abandoned'],

@@ -29,6 +29,8 @@ const timerBaseSchema = countdownSchema.extend({
 
 const focusTimerSchema = timerBaseSchema.extend({
   kind: z.literal('focus'),
+  /** Set when a check or delete of its target ended it. `resumedAt` is the value from before that end. */
+  interruption: z.object({ at: instantSchema, resumedAt: instantSchema.nullable() }).optional(),
   ...focusSessionFieldsSchema.pick({
     taskId: true,
     timeboxId: true,

@@ -2,7 +2,7 @@ import type { Instant } from '@/contracts/records';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 
 import { getAutoEndAt, getCountdownPosition, isPaused } from './countdown';
-import type { Countdown, Phase, Timer } from './timer';
+import type { Countdown, FocusTimer, Phase, Timer } from './timer';
 
 export function createPhase(kind: Phase['kind'], title: string, durationMs: number): Phase {
   return { kind, title, durationMs, isSkipped: false };
@@ -56,4 +56,24 @@ export function endTimer(timer: Timer, now: Instant): Timer {
 /** Ends a timer whose last phase or pause limit has passed, however long ago. */
 export function endTimerIfDue(timer: Timer, now: Instant): Timer {
   return timer.endedAt === null && now >= getAutoEndAt(timer) ? endTimer(timer, now) : timer;
+}
+
+/** Ends `timer` so that `revertInterruption` can continue it. */
+export function interruptTimer(timer: FocusTimer, now: Instant): FocusTimer {
+  const { pastIntervals, resumedAt, endedAt } = endTimer(timer, now);
+  return {
+    ...timer,
+    pastIntervals,
+    resumedAt,
+    endedAt,
+    interruption: { at: now, resumedAt: timer.resumedAt },
+  };
+}
+
+/** Continues an interrupted timer as if it had not ended. */
+export function revertInterruption({ interruption, ...timer }: FocusTimer): FocusTimer {
+  if (!interruption) return timer;
+  const { resumedAt } = interruption;
+  const pastIntervals = resumedAt === null ? timer.pastIntervals : timer.pastIntervals.slice(0, -1);
+  return { ...timer, pastIntervals, resumedAt, endedAt: null, isSummaryDismissed: false };
 }
