@@ -21,7 +21,14 @@ export function toTaskFields(
   { title, estimateMin, priority, notes }: SampleTask,
   fields: Pick<RecordFields<'task'>, 'date' | 'order' | 'status' | 'createdAt'>,
 ): RecordFields<'task'> {
-  return { title, estimateMin, priority: priority ?? null, notes: notes ?? null, ...fields };
+  return {
+    title,
+    estimateMin,
+    isEstimateTyped: true,
+    priority: priority ?? null,
+    notes: notes ?? null,
+    ...fields,
+  };
 }
 
 function createSession(

@@ -5,7 +5,7 @@ import { countDaysBetween } from '@/domain/dates/calendarDates';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
-import { isLongTask } from '@/domain/tasks/taskLength';
+import { getTypedEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
 import type { RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { getCreateTimeboxChange, listUnplacedTasks } from './timeboxes';
@@ -13,10 +13,9 @@ import { addUsualDurations } from './usualDurations';
 import type { WriteContext } from './WriteContext';
 
 function getDifferingEstimate(task: Task & { durationMinutes: number }): number | undefined {
-  if (!task.estimateMin || isLongTask(task)) return undefined;
-  return roundUpDuration(task.estimateMin) === roundUpDuration(task.durationMinutes)
-    ? undefined
-    : task.estimateMin;
+  const typedMinutes = getTypedEstimateMinutes(task);
+  if (!typedMinutes || isLongTask(task)) return undefined;
+  return roundUpDuration(typedMinutes) === roundUpDuration(task.durationMinutes) ? undefined : typedMinutes;
 }
 
 /** The unplaced tasks of `date`, without their notes: priorities first, then by deadline, then in list order. */

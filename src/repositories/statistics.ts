@@ -7,7 +7,7 @@ import {
   type Statistics,
   type TaskTime,
 } from '@/domain/statistics/statistics';
-import { getEstimateMinutes } from '@/domain/tasks/taskLength';
+import { getEstimateMinutes, getTypedEstimateMinutes } from '@/domain/tasks/taskLength';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
 import { listDaySessions } from './focusSessions';
@@ -26,7 +26,7 @@ function getEstimateErrorMinutes({ estimatedMinutes, actualMin }: TaskTime): num
 function listTaskTimes(records: RecordReader, range: DayRange): TaskTime[] {
   return range.days
     .flatMap(({ date }) => records.listByDate('task', date))
-    .filter(({ status, estimateMin }) => status === 'done' && estimateMin)
+    .filter((task) => task.status === 'done' && getTypedEstimateMinutes(task))
     .map((task) => ({
       taskId: task.id,
       title: task.title,

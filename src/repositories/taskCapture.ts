@@ -102,7 +102,7 @@ export function createTasks(
     const status = isDone ? 'done' : 'open';
     const fields: RecordFields<'task'> = { title, date, order, status, createdAt };
     if (notes) fields.notes = notes;
-    if (estimateMin) fields.estimateMin = estimateMin;
+    if (estimateMin) Object.assign(fields, { estimateMin, isEstimateTyped: true });
     if (dueDate) fields.dueDate = dueDate;
     if (label) fields.label = label;
     if (steps.length > 0) {

@@ -4,7 +4,7 @@ import { getDurationMinutes } from '@/domain/dates/intervals';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { getEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
+import { getEstimateMinutes, getTypedEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
 import { getFocusedMinutes } from '@/domain/timeboxes/timeboxSessions';
 import {
   getTimeboxStatus,
@@ -114,7 +114,7 @@ export function getEstimateTimeboxChanges(
   const dayDetails = listTaskTimeboxDetails(context, task.id).filter(({ isOnTaskDay }) => isOnTaskDay);
   const timeboxes = dayDetails.map(({ timebox }) => timebox);
   const [timebox, ...laterTimeboxes] = timeboxes.filter((other) => isTimeboxPending(other, now));
-  if (!timebox || laterTimeboxes.length > 0 || estimateMinutes === task.estimateMin) return [];
+  if (!timebox || laterTimeboxes.length > 0 || estimateMinutes === getTypedEstimateMinutes(task)) return [];
 
   const doneMinutes = sumDurationMinutes(timeboxes.filter(({ status }) => status === 'done'));
   const resizedTask = { ...task, estimateMin: estimateMinutes };

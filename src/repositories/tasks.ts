@@ -167,7 +167,7 @@ export function setTaskEstimate(context: WriteContext, task: Task, estimateMinut
     context.records,
     [task],
     [
-      getTaskChange(task.id, { estimateMin: estimateMinutes, fixedMinutes: null }),
+      getTaskChange(task.id, { estimateMin: estimateMinutes, isEstimateTyped: true, fixedMinutes: null }),
       ...getEstimateTimeboxChanges(context, task, estimateMinutes),
     ],
   );

@@ -14,6 +14,7 @@ export function seedTask(context, fields) {
     date: TEST_TODAY,
     order,
     estimateMin: 30,
+    isEstimateTyped: true,
     status: 'open',
     createdAt: TEST_NOW,
     ...fields,

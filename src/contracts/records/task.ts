@@ -59,8 +59,10 @@ export const taskFieldsSchema = z.object({
   closedDate: localDateSchema.nullish(),
   priority: z.int().min(1).max(MAX_PRIORITY_COUNT).nullish(),
   order: z.int(),
-  /** Stored only when the user sets it. */
+  /** Format 1 also stored the default, so read the user's own through `getTypedEstimateMinutes`. */
   estimateMin: z.int().min(MIN_ESTIMATE_MINUTES).max(MAX_ESTIMATE_MINUTES).nullish(),
+  /** Written with every `estimateMin` since format 2. */
+  isEstimateTyped: z.boolean().nullish(),
   status: z.enum(['open', 'done', 'dropped']),
   createdAt: instantSchema,
 });

@@ -7,7 +7,15 @@ import { taskFieldsSchema } from './task';
 
 /** The template and the schedule of a repeating task. */
 export const taskSeriesFieldsSchema = taskFieldsSchema
-  .pick({ notes: true, label: true, color: true, icon: true, steps: true, estimateMin: true })
+  .pick({
+    notes: true,
+    label: true,
+    color: true,
+    icon: true,
+    steps: true,
+    estimateMin: true,
+    isEstimateTyped: true,
+  })
   .extend({
     /** Null once the series is deleted or stopped. */
     title: taskFieldsSchema.shape.title.nullable(),

@@ -3,7 +3,7 @@ import type { CalendarEvent } from '@/domain/calendar/calendarEvents';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import type { PaletteColor } from '@/domain/palette';
 import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
-import { getSittingMinutes } from '@/domain/tasks/taskLength';
+import { getSittingMinutes, getTypedEstimateMinutes } from '@/domain/tasks/taskLength';
 
 export type UpcomingItem =
   | { kind: 'task'; id: string; task: Task; isStarred: boolean }
@@ -78,7 +78,7 @@ export function buildUpcomingDay(sources: DaySources): UpcomingDay {
     if (event.isBusy) segments.push({ color: 'slate', minutes: getDurationMinutes(partInDay) });
   }
   for (const task of untimedTasks.values()) {
-    if (task.estimateMin)
+    if (getTypedEstimateMinutes(task))
       segments.push({ color: getTaskAppearance(task).color, minutes: getSittingMinutes(task) });
   }
 

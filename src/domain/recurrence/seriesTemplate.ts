@@ -1,6 +1,9 @@
 import type { RecordFields, Task } from '@/contracts/records';
 
-type TaskTemplate = Pick<Task, 'title' | 'notes' | 'label' | 'color' | 'icon' | 'steps' | 'estimateMin'>;
+type TaskTemplate = Pick<
+  Task,
+  'title' | 'notes' | 'label' | 'color' | 'icon' | 'steps' | 'estimateMin' | 'isEstimateTyped'
+>;
 export type TimeTemplate = Pick<RecordFields<'taskSeries'>, 'startTime' | 'timeboxMinutes'>;
 
 /** The values that a series gives to each occurrence. */
@@ -24,6 +27,7 @@ export function getTaskTemplate(source: TaskTemplate): TaskTemplate {
     color,
     icon,
     estimateMin,
+    ...(source.isEstimateTyped && { isEstimateTyped: true }),
     steps: steps.map((step) => ({ id: step.id, title: step.title })),
   };
 }

@@ -5,9 +5,14 @@ import { formatDuration } from '@/domain/dates/formatting';
 const LONG_TASK_THRESHOLD_MINUTES = 180;
 export const MAX_SITTING_MINUTES = 120;
 
-type EstimatedTask = Pick<Task, 'estimateMin'>;
+type EstimatedTask = Pick<Task, 'estimateMin' | 'isEstimateTyped'>;
 
-/** The estimate to schedule with. The default is never stored. */
+/** The length that the user gave, or null. Format 1 stored the default on every task that had none. */
+export function getTypedEstimateMinutes({ estimateMin, isEstimateTyped }: EstimatedTask): number | null {
+  return estimateMin === DEFAULT_ESTIMATE_MINUTES && !isEstimateTyped ? null : (estimateMin ?? null);
+}
+
+/** The estimate to schedule with. */
 export function getEstimateMinutes({ estimateMin }: EstimatedTask): number {
   return estimateMin ?? DEFAULT_ESTIMATE_MINUTES;
 }
@@ -26,8 +31,9 @@ export function getSittingMinutes(task: EstimatedTask, focusedMinutes = 0): numb
 
 /** "45 min", or "2h of 10h" once a long task has focused minutes. Null without an estimate. */
 export function formatLengthProgress(task: EstimatedTask, focusedMinutes: number): string | null {
-  if (!task.estimateMin) return null;
-  const estimate = formatDuration(task.estimateMin);
+  const typedMinutes = getTypedEstimateMinutes(task);
+  if (!typedMinutes) return null;
+  const estimate = formatDuration(typedMinutes);
   return isLongTask(task) && focusedMinutes > 0
     ? `${formatDuration(focusedMinutes)} of ${estimate}`
     : estimate;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Icon, ListRow, SearchField, Sheet, Typography } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
-import { formatDuration } from '@/domain/dates/formatting';
 import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
+import { formatLengthProgress } from '@/domain/tasks/taskLength';
 import { foldText } from '@/domain/text/foldText';
 import { sortTasksByPriority } from '@/domain/tasks/priorities';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -52,7 +52,7 @@ export function TaskPickerSheet({ selectedTaskId, onSelect, onClose }: TaskPicke
             icon={getTaskAppearance(task).icon}
             tone={getTaskAppearance(task).color}
             title={task.title}
-            subtitle={task.estimateMin ? formatDuration(task.estimateMin) : undefined}
+            subtitle={formatLengthProgress(task, 0) ?? undefined}
             isSelected={task.id === selectedTaskId}
             onPress={() => onSelect(task.id)}
           />

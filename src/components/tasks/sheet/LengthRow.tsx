@@ -7,7 +7,12 @@ import { MAX_ESTIMATE_MINUTES, MIN_ESTIMATE_MINUTES } from '@/contracts/limits';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { getDurationMinutes } from '@/domain/dates/intervals';
-import { getEstimateMinutes, isLongTask, MAX_SITTING_MINUTES } from '@/domain/tasks/taskLength';
+import {
+  getEstimateMinutes,
+  getTypedEstimateMinutes,
+  isLongTask,
+  MAX_SITTING_MINUTES,
+} from '@/domain/tasks/taskLength';
 import { formatTaskNames } from '@/domain/tasks/taskMessages';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -30,12 +35,13 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timebox = usePartialRecords(() => findTaskTimebox(context, task));
   const hasSittings = isLongTask(task) && (!timebox || getDurationMinutes(timebox) <= MAX_SITTING_MINUTES);
+  const typedMinutes = getTypedEstimateMinutes(task);
   const estimateText = formatDuration(getEstimateMinutes(task));
   const lengthText = hasSittings ? `${estimateText}, ${SITTINGS_TEXT}` : estimateText;
 
   function selectEstimate(minutes: number): void {
     setIsPickerOpen(false);
-    if (minutes !== task.estimateMin) actions.setEstimate(task, minutes);
+    if (minutes !== typedMinutes) actions.setEstimate(task, minutes);
   }
 
   function removeEstimate(): void {
@@ -47,7 +53,7 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
     return (
       <DurationChips
         presetsMinutes={presetsMinutes}
-        valueMinutes={task.estimateMin ?? 0}
+        valueMinutes={typedMinutes ?? 0}
         onSelect={selectEstimate}
       />
     );
@@ -58,16 +64,16 @@ export function LengthRow({ task }: { task: Task }): ReactElement {
       <PropertyRow
         icon="hourglass-outline"
         title="Length"
-        value={task.estimateMin ? lengthText : 'Not set'}
-        isUnset={!task.estimateMin}
+        value={typedMinutes ? lengthText : 'Not set'}
+        isUnset={!typedMinutes}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <Sheet
           title="Length"
-          subtitle={task.estimateMin ? undefined : `Without one, it’s planned as ${estimateText}`}
+          subtitle={typedMinutes ? undefined : `Without one, it’s planned as ${estimateText}`}
           footer={
-            Boolean(task.estimateMin) && (
+            Boolean(typedMinutes) && (
               <Button label="Remove length" variant="text" size="small" onPress={removeEstimate} />
             )
           }
