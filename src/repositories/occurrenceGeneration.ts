@@ -13,7 +13,7 @@ import {
   type OccurrenceTask,
 } from '@/domain/recurrence/occurrences';
 import { findLatestDate, listDatesBetween } from '@/domain/recurrence/recurrenceDates';
-import type { TimeTemplate } from '@/domain/recurrence/seriesTemplate';
+import { CLEARED_TEXT, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
 import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
@@ -138,7 +138,7 @@ function getRemovalChanges(records: RecordReader, id: string): RecordChange[] {
 }
 
 /**
- * The changes that make the tasks of the series `seriesId` match it within `range`. They change no edited record,
+ * The changes that make the tasks of the series `seriesId` match it within `range`. They change no edited task,
  * and applying them a second time changes nothing. The history must be loaded.
  */
 export function getGenerationChanges(
@@ -197,6 +197,12 @@ export function getGenerationChanges(
     ) {
       changes.push(...getTimeboxChanges(context, series, id, occurrenceDate));
     }
+  }
+
+  // No screen leads to an ended series without tasks, so the user could never delete its text.
+  const hasTasks = generatedIds.size > 0 || listSeriesTasks(records, seriesId).length > 0;
+  if (series?.title && !hasTasks && isAfterSeriesEnd(series, today)) {
+    changes.push({ operation: 'update', type: 'taskSeries', id: seriesId, fields: CLEARED_TEXT });
   }
   return changes;
 }

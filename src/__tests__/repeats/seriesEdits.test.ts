@@ -1,5 +1,5 @@
 import { listDeletedItems, restoreDeletedItem } from '@/repositories/recentlyDeleted';
-import { deleteTask } from '@/repositories/tasks';
+import { deleteTask, deleteTasks } from '@/repositories/tasks';
 import { getTaskRecurrence } from '@/repositories/taskSeries';
 import {
   applyToFollowing,
@@ -138,4 +138,26 @@ test('Restore brings back the fixed time of a task that does not repeat', async 
   deleteTask(phone, 'gym');
   restoreDeletedItem(phone, listDeletedItems(phone.records)[0]);
   expect(listStartTimes(phone, 'gym')).toEqual(['17:30']);
+});
+
+describe('a series that has passed its end date', () => {
+  const getSeriesTitle = () => phone.records.getRecord('taskSeries', 'gym').title;
+
+  beforeEach(async () => {
+    await addGeneratedSeries({ recurrence: { ...DAILY, endDate: '2027-01-13' } });
+    phone.clock.setNow(Date.parse('2027-01-15T09:00Z'));
+    await generateOccurrences(phone);
+  });
+
+  test('keeps its text while one of its tasks exists', async () => {
+    deleteTask(phone, 'gym');
+    await generateOccurrences(phone);
+    expect(getSeriesTitle()).toBe('Gym');
+  });
+
+  test('loses its text with its last task', async () => {
+    deleteTasks(phone, ['gym', 'gym_2027-01-13']);
+    await generateOccurrences(phone);
+    expect(getSeriesTitle()).toBeNull();
+  });
 });
