@@ -23,6 +23,12 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a detached screen keeps its layout. A FlashList that measures zero mounts all of its rows. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+      }
       /* As on a phone, a multiline input grows with its text, and no input has a focus ring. */
       textarea {
         field-sizing: content;

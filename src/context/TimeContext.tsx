@@ -13,6 +13,7 @@ import type { Clock } from '@/services/clock/Clock';
 
 import { useAccountManager } from './AccountContext';
 import { createRequiredContext } from './createRequiredContext';
+import { useScreenSnapshot } from './ScreenActivityContext';
 import { useServices } from './ServicesContext';
 
 interface TimeState {
@@ -90,9 +91,15 @@ export function TimeProvider({ children }: { children: ReactNode }): ReactElemen
   return <TimeContext value={store}>{children}</TimeContext>;
 }
 
-/** Changes once a minute. Event handlers read the clock instead. */
+/** Evaluates `select` once a minute, and re-renders only when its result changes. */
+export function useNowValue<Value>(select: (now: Instant) => Value): Value {
+  const store = useTimeStore();
+  return useScreenSnapshot(store.subscribe, () => select(store.getState().now));
+}
+
+/** Re-renders once a minute. Event handlers read the clock instead. */
 export function useNow(): Instant {
-  return useStore(useTimeStore(), (time) => time.now);
+  return useNowValue((now) => now);
 }
 
 /** The current planning date, which is still yesterday's date during working hours that cross midnight. */

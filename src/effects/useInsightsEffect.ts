@@ -11,7 +11,7 @@ import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/
 import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
 import { useHistoryRecords, useIsHistoryLoaded } from '@/hooks/store/useRecords';
-import { useSyncStatus } from '@/hooks/store/useSyncStatus';
+import { useSyncStatusValue } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { getStatistics } from '@/repositories/statistics';
 
@@ -30,7 +30,7 @@ export function useInsightsEffect(): void {
   const isPro = useIsPro();
   const isOnline = useIsOnline();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const { lastSyncedAt } = useSyncStatus();
+  const lastSyncedAt = useSyncStatusValue((status) => status.lastSyncedAt);
 
   const yesterday = addDaysToDate(today, -1);
   const todayClosedAt = useHistoryRecords((reader) => reader.getRecord('dayPlan', today)?.closedAt);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useNow } from '@/context/TimeContext';
+import { useNowValue } from '@/context/TimeContext';
 import { EMPTY_SNAPSHOT } from '@/domain/widgets/widgetNotices';
 import { dropPastEntries, getCurrentEntry, type WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
@@ -18,7 +18,7 @@ function publishSnapshot({ widgets, reportError }: AppServices, snapshot: Widget
 export function useWidgetsEffect(): void {
   const services = useServices();
   const snapshot = useWidgetSnapshot(useEntitlement());
-  const currentEntryStart = getCurrentEntry(snapshot, useNow()).start;
+  const currentEntryStart = useNowValue((now) => getCurrentEntry(snapshot, now).start);
   // The days after today load with the history.
   const isHistoryLoaded = useIsHistoryLoaded();
 

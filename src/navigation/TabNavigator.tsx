@@ -7,6 +7,7 @@ import { PlanScreen } from '@/screens/PlanScreen/PlanScreen';
 import { RoutinesScreen } from '@/screens/RoutinesScreen/RoutinesScreen';
 import { TodayScreen } from '@/screens/TodayScreen/TodayScreen';
 
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,7 +15,11 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />
       <Tabs.Screen name="Routines" component={RoutinesScreen} />

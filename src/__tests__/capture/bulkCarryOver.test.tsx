@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/dates/wallClock';
 import { pressControl } from '@test/support/interactions';
-import { readStoredRecords, renderApp } from '@test/support/renderApp';
+import { advanceTime, readStoredRecords, renderApp } from '@test/support/renderApp';
 import { seedTask, seedTimebox } from '@test/support/seeds';
 
 import { BRAINSTORM_LINK } from './captureActions';
@@ -72,6 +73,13 @@ describe('in Retrospect', () => {
     await pressControl('Move 1 to tomorrow and end the day');
 
     expect(await listTitles(services, TODAY)).toEqual(['Dentist']);
+  });
+
+  test('an appointment that passes while the screen is open is no longer counted', async () => {
+    const services = await openDay('retrospect', { date: TODAY, time: '09:15' });
+    await advanceTime(services, HOUR_MS);
+
+    expect(screen.getByLabelText('Move 1 to tomorrow and end the day')).toBeOnTheScreen();
   });
 
   test.each([

@@ -17,7 +17,7 @@ export function useBulkMove(moveTasks: MoveTasks): { requestMove: MoveTasks; she
   const [request, setRequest] = useState<BulkMoveRequest | null>(null);
 
   function requestMove(tasks: readonly Task[], date: LocalDate | null): void {
-    const appointments = tasks.filter((task) => isPassedAppointment(context, task));
+    const appointments = tasks.filter((task) => isPassedAppointment(context, task, context.clock.getNow()));
     if (appointments.length === 0) moveTasks(tasks, date);
     else setRequest({ tasks, appointments, date });
   }

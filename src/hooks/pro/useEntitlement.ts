@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAccountManager } from '@/context/AccountContext';
-import { useNow } from '@/context/TimeContext';
+import { useNowValue } from '@/context/TimeContext';
 import { isProActive, type Entitlement } from '@/contracts/entitlement';
 
 export function useEntitlement(): Entitlement | null {
@@ -10,5 +10,6 @@ export function useEntitlement(): Entitlement | null {
 
 /** Turns false within a minute of the expiry, also offline. */
 export function useIsPro(): boolean {
-  return isProActive(useEntitlement(), useNow());
+  const entitlement = useEntitlement();
+  return useNowValue((now) => isProActive(entitlement, now));
 }

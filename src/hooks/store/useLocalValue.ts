@@ -1,12 +1,13 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useAccountManager, useWorkspace } from '@/context/AccountContext';
+import { useScreenSnapshot } from '@/context/ScreenActivityContext';
 import type { LocalValue, LocalValueStore } from '@/storage/values/LocalValueStore';
 
 type ValueState<Value> = [Value, (value: Value) => void];
 
 function useStoredValue<Value>(store: LocalValueStore, localValue: LocalValue<Value>): ValueState<Value> {
-  const value = useSyncExternalStore(store.subscribe, () => store.getValue(localValue));
+  const value = useScreenSnapshot(store.subscribe, () => store.getValue(localValue));
   const setValue = useCallback((next: Value) => store.setValue(localValue, next), [store, localValue]);
   return [value, setValue];
 }

@@ -1,7 +1,8 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useWorkspace } from '@/context/AccountContext';
+import { useScreenSnapshot } from '@/context/ScreenActivityContext';
 import type { LocalDate } from '@/contracts/records';
 import type { DayReader, LaunchReader, RecordReader, RecordStore } from '@/storage/records/RecordStore';
 
@@ -12,7 +13,7 @@ import type { DayReader, LaunchReader, RecordReader, RecordStore } from '@/stora
 function useStoreSelector<Result>(select: (records: RecordStore) => Result): Result {
   const { records } = useWorkspace();
   const selectStable = useShallow(select);
-  return useSyncExternalStore(records.subscribe, () => selectStable(records));
+  return useScreenSnapshot(records.subscribe, () => selectStable(records));
 }
 
 /** Reads what is loaded before the first screen: the settings, routines and habits, or a record by id. */

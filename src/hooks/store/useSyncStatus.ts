@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
-
 import type { AccountManager } from '@/account/AccountManager';
 import { useAccountManager } from '@/context/AccountContext';
+import { useScreenSnapshot } from '@/context/ScreenActivityContext';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
 type SyncActions = Pick<
@@ -9,21 +8,23 @@ type SyncActions = Pick<
   'syncNow' | 'retryRejectedRecord' | 'dismissDamagedDataNotice' | 'listPendingRecords'
 >;
 
-export function useSyncStatus(): SyncStatus {
-  return useStore(useAccountManager().syncStatus);
+/** The status changes with each write, so select only what the caller shows. */
+export function useSyncStatusValue<Value>(select: (status: SyncStatus) => Value): Value {
+  const { syncStatus } = useAccountManager();
+  return useScreenSnapshot(syncStatus.subscribe, () => select(syncStatus.getState()));
 }
 
-/** Unlike `useSyncStatus`, it does not re-render its caller on every write. */
+export function useSyncStatus(): SyncStatus {
+  return useSyncStatusValue((status) => status);
+}
+
 export function useStorageFailure(): SyncStatus['storageFailure'] {
-  return useStore(useAccountManager().syncStatus, (status) => status.storageFailure);
+  return useSyncStatusValue((status) => status.storageFailure);
 }
 
 /** True for an account until its first pull has ended. Until then, a missing record may still arrive. */
 export function useIsFirstSyncPending(): boolean {
-  return useStore(
-    useAccountManager().syncStatus,
-    ({ phase, lastSyncedAt }) => phase !== 'localOnly' && lastSyncedAt === null,
-  );
+  return useSyncStatusValue(({ phase, lastSyncedAt }) => phase !== 'localOnly' && lastSyncedAt === null);
 }
 
 /** The object and its functions are stable. */

@@ -1,5 +1,6 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
+import { useScreenSnapshot } from '@/context/ScreenActivityContext';
 import { useServices } from '@/context/ServicesContext';
 import type { Instant } from '@/contracts/records';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
@@ -37,7 +38,7 @@ export function useCountdownValue<Value extends number | boolean>(
     (listener: () => void) => (countdown ? subscribeToTicks(countdown, clock, listener) : () => {}),
     [countdown, clock],
   );
-  return useSyncExternalStore(subscribe, () => select(clock.getNow()));
+  return useScreenSnapshot(subscribe, () => select(clock.getNow()));
 }
 
 /** Re-renders when the phase changes. */

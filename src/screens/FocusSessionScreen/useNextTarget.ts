@@ -27,7 +27,7 @@ export function useNextTarget(timer: FocusTimer): (FocusTargetIds & { title: str
   );
   const unplacedTask = useDayRecords([today], (records) =>
     listUnplacedTasks(records, today, now).find(
-      (task) => task.id !== timer.taskId && !isPassedAppointment(context, task),
+      (task) => task.id !== timer.taskId && !isPassedAppointment(context, task, now),
     ),
   );
   if (entry) return { timeboxId: entry.id, title: entry.title };

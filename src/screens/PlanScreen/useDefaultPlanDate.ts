@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useNow, useTimeZone } from '@/context/TimeContext';
+import { useNowValue, useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getWorkingInterval } from '@/domain/dates/workingHours';
@@ -13,15 +13,14 @@ import { isDayClosed } from '@/repositories/reflections';
  * only with `today`, so that the end of the working hours does not replace the day that the user is planning.
  */
 export function useDefaultPlanDate(today: LocalDate, isPlanShown: boolean): LocalDate {
-  const now = useNow();
   const timeZone = useTimeZone();
   const { workingHours } = useSettings();
   const isClosed = useDayRecords([today], (records) => isDayClosed(records, today));
-  const isOver = isClosed || now >= getWorkingInterval(today, workingHours, timeZone).end;
-  const date = isOver ? addDaysToDate(today, 1) : today;
+  const isOver = useNowValue((now) => now >= getWorkingInterval(today, workingHours, timeZone).end);
+  const date = isClosed || isOver ? addDaysToDate(today, 1) : today;
 
-  const [shown, setShown] = useState({ today, date });
-  const isStale = shown.today !== today || (!isPlanShown && shown.date !== date);
-  if (isStale) setShown({ today, date });
+  const [shown, setShown] = useState({ today, date, isPlanShown });
+  const isStale = shown.today !== today || shown.isPlanShown !== isPlanShown;
+  if (isStale) setShown({ today, date, isPlanShown });
   return isStale ? date : shown.date;
 }

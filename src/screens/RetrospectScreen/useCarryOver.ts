@@ -18,15 +18,14 @@ export interface CarryOver {
 export function useCarryOver(date: LocalDate): CarryOver {
   const context = useWriteContext();
   const today = useToday();
-  // An appointment can pass while the screen is open.
-  useNow();
+  const now = useNow();
   const openTasks = useDayRecords([date], (records) => listOpenTasks(records, date)) ?? [];
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date));
   const targetDate = date < today ? today : addDaysToDate(date, 1);
   // A repeating task that is due again by `targetDate` would appear twice.
   const movableTasks = usePartialRecords((records) =>
     openTasks.filter(
-      (task) => !isPassedAppointment(context, task) && !isSuperseded(records, task, targetDate),
+      (task) => !isPassedAppointment(context, task, now) && !isSuperseded(records, task, targetDate),
     ),
   );
   return { openTasks, carriedTasks: isClosed ? [] : movableTasks, targetDate };
