@@ -6,13 +6,14 @@ import { Card, Icon, Typography } from '@/components/ui';
 import type { Habit } from '@/contracts/records';
 import { formatDate } from '@/domain/dates/formatting';
 import { useHabitStreak } from '@/components/habits/useHabitStreak';
+import { formatInteger } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
 import { radii, spacing } from '@/theme';
 
 export function HabitSummaryCard({ habit }: { habit: Habit }): ReactElement {
   const { base, tint, onBase } = useHabitTone(habit.color);
   const streak = useHabitStreak(habit.id);
-  const streakText = streak?.toLocaleString('en-US') ?? '…';
+  const streakText = streak === null ? '…' : formatInteger(streak);
   return (
     <Card style={[styles.card, { backgroundColor: base, borderColor: base }]}>
       <View style={styles.text}>

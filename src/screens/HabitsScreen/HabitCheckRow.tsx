@@ -8,6 +8,7 @@ import { useToday } from '@/context/TimeContext';
 import type { Habit } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useHabitStreak } from '@/components/habits/useHabitStreak';
+import { formatInteger } from '@/domain/text/formatCount';
 import { useHabitTone } from '@/hooks/layout/useHabitTone';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -15,7 +16,7 @@ import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
 import { radii, spacing } from '@/theme';
 
 function formatStreak(streak: number, isNew: boolean): string {
-  if (streak > 0) return `${streak.toLocaleString('en-US')}-day streak`;
+  if (streak > 0) return `${formatInteger(streak)}-day streak`;
   return isNew ? 'Start today' : 'Start again today';
 }
 

@@ -4,6 +4,7 @@ import { describeRecord } from '@/components/sync/describeRecord';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useWorkspace } from '@/context/AccountContext';
 import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { formatInteger } from '@/domain/text/formatCount';
 
 const MAX_ROW_COUNT = 20;
 
@@ -13,7 +14,7 @@ export function PendingGroup({ records }: { records: readonly SyncRecord[] }): R
   return (
     <ListGroup
       title="Waiting to sync"
-      footer={hiddenCount > 0 ? `And ${hiddenCount.toLocaleString('en-US')} more.` : undefined}
+      footer={hiddenCount > 0 ? `And ${formatInteger(hiddenCount)} more.` : undefined}
     >
       {records.slice(0, MAX_ROW_COUNT).map((record) => (
         <ListRow

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Chip, Icon, IconButton, PressableArea, Typography, type IconName } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
+import { formatInteger } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, type ToneName } from '@/theme';
 
@@ -76,7 +77,7 @@ export function SelectionBar({ selection, canDrop = false }: SelectionBarProps):
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.count}
         >
-          {tasks.length === 0 ? 'Tap to select' : `${tasks.length.toLocaleString('en')} selected`}
+          {tasks.length === 0 ? 'Tap to select' : `${formatInteger(tasks.length)} selected`}
         </Typography>
         <Chip
           label={areAllSelected ? 'None' : 'All'}

@@ -6,7 +6,7 @@ import {
 } from '@/account/transfer/DataTransfer';
 import { describeRecord } from '@/components/sync/describeRecord';
 import { MAX_TITLE_LENGTH } from '@/contracts/limits';
-import { formatCount } from '@/domain/text/formatCount';
+import { formatCount, formatInteger } from '@/domain/text/formatCount';
 import type { RecordReader } from '@/storage/records/RecordStore';
 
 const ERROR_MESSAGES: Record<ImportErrorCode, string> = {
@@ -31,7 +31,7 @@ function describeErrorCause(error: Error, records: RecordReader): string {
   const name = subtitle
     ? `${subtitle.toLowerCase()} “${title.slice(0, MAX_TITLE_LENGTH)}”`
     : title.toLowerCase();
-  return `Item ${(index + 1).toLocaleString('en-US')} in that export (${name}) is damaged. Try another copy of the file.`;
+  return `Item ${formatInteger(index + 1)} in that export (${name}) is damaged. Try another copy of the file.`;
 }
 
 export function describeImportError(error: Error, records: RecordReader): string {
@@ -42,7 +42,7 @@ export function describeImportError(error: Error, records: RecordReader): string
 export function describeTitles({ count, titles }: { count: number; titles: string[] }): string | undefined {
   if (titles.length === 0) return undefined;
   const otherCount = count - titles.length;
-  return titles.join(', ') + (otherCount > 0 ? ` and ${otherCount.toLocaleString('en-US')} more` : '');
+  return titles.join(', ') + (otherCount > 0 ? ` and ${formatInteger(otherCount)} more` : '');
 }
 
 export function describeImportResult(result: ImportResult): string {

@@ -11,7 +11,7 @@ import type { Task } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
-import { formatCount } from '@/domain/text/formatCount';
+import { formatCount, formatInteger } from '@/domain/text/formatCount';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
@@ -80,7 +80,7 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
   if (!isExpanded && openTasks.length + habits.length === 0 && summary === '') return null;
 
   function getTitle(): string {
-    if (openTasks.length > 0) return `Anytime · ${openTasks.length.toLocaleString('en-US')}`;
+    if (openTasks.length > 0) return `Anytime · ${formatInteger(openTasks.length)}`;
     return isExpanded || hasHabitRow || hasHiddenContent ? 'Anytime' : 'Your day';
   }
 
