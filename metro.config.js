@@ -1,9 +1,9 @@
 require('tsx/cjs');
-const { getDefaultConfig } = require('expo/metro-config');
 
+const { createMetroConfig } = require('./createMetroConfig');
 const { readReleaseSettings } = require('./src/services/readReleaseSettings');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 const { getTransformOptions } = config.transformer;
 
 // Fails a bundle that lacks the variables of .env.example. Metro calls this hook only when it bundles,

@@ -8,7 +8,7 @@ import { createDevServices } from './createDevServices';
 
 // The emulators run on the computer that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-const services = createDevServices(createDeviceServices, hostname, createDevicePersistence());
+const services = createDevServices(createDeviceServices, hostname, createDevicePersistence);
 
 export function DeviceApp(): ReactElement {
   return <App services={services} />;

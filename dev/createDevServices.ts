@@ -12,10 +12,12 @@ export function createDevServices(
     firebase: Pick<AppServices, 'auth' | 'functions'>,
   ) => Omit<AppServices, 'billing' | 'operator'>,
   host: string,
-  persistence: Persistence,
+  getPersistence: () => Persistence,
 ): AppServices {
   const services = createPlatformServices(
-    createFirebaseServices(() => initializeEmulatorClients(DEV_PROJECT, { host, persistence })),
+    createFirebaseServices(() =>
+      initializeEmulatorClients(DEV_PROJECT, { host, persistence: getPersistence() }),
+    ),
   );
   return {
     ...services,

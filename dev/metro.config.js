@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../createMetroConfig');
+
+const config = createMetroConfig(__dirname);
 
 // The app's source is outside this project's root.
 config.watchFolders.push(

@@ -7,7 +7,7 @@ import { createDevServices } from '../createDevServices';
 import { applyInitialState } from './applyInitialState';
 
 export async function createBrowserApp(): Promise<ComponentType> {
-  const services = createDevServices(createBrowserServices, location.hostname, browserLocalPersistence);
+  const services = createDevServices(createBrowserServices, location.hostname, () => browserLocalPersistence);
   await applyInitialState(services);
   return function BrowserApp() {
     return <App services={services} />;

@@ -31,6 +31,7 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<RootParams>();
 
+/** With inline requires, `getComponent` evaluates a screen's modules when it first opens. */
 export function RootNavigator(): ReactElement {
   const screenOptions = useStackOptions();
   const [isSwipingBack, setIsSwipingBack] = useState(false);
@@ -47,28 +48,28 @@ export function RootNavigator(): ReactElement {
         screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Later" component={LaterScreen} />
-        <Stack.Screen name="UnfinishedTasks" component={UnfinishedTasksScreen} />
-        <Stack.Screen name="Upcoming" component={UpcomingScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="BlockList" component={BlockListScreen} />
-        <Stack.Screen name="Retrospect" component={RetrospectScreen} />
-        <Stack.Screen name="Reflections" component={ReflectionsScreen} />
-        <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
-        <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-        <Stack.Screen name="SyncSettings" component={SyncSettingsScreen} />
-        <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Later" getComponent={() => LaterScreen} />
+        <Stack.Screen name="UnfinishedTasks" getComponent={() => UnfinishedTasksScreen} />
+        <Stack.Screen name="Upcoming" getComponent={() => UpcomingScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="BlockList" getComponent={() => BlockListScreen} />
+        <Stack.Screen name="Retrospect" getComponent={() => RetrospectScreen} />
+        <Stack.Screen name="Reflections" getComponent={() => ReflectionsScreen} />
+        <Stack.Screen name="RoutineEditor" getComponent={() => RoutineEditorScreen} />
+        <Stack.Screen name="HabitDetail" getComponent={() => HabitDetailScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+        <Stack.Screen name="SyncSettings" getComponent={() => SyncSettingsScreen} />
+        <Stack.Screen name="CalendarSettings" getComponent={() => CalendarSettingsScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
         <Stack.Group screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}>
-          <Stack.Screen name="Capture" component={CaptureScreen} />
-          <Stack.Screen name="FocusSetup" component={FocusSetupScreen} />
-          <Stack.Screen name="FocusSession" component={FocusSessionScreen} />
-          <Stack.Screen name="RoutineRunner" component={RoutineRunnerScreen} />
-          <Stack.Screen name="MonthRecap" component={MonthRecapScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
+          <Stack.Screen name="FocusSetup" getComponent={() => FocusSetupScreen} />
+          <Stack.Screen name="FocusSession" getComponent={() => FocusSessionScreen} />
+          <Stack.Screen name="RoutineRunner" getComponent={() => RoutineRunnerScreen} />
+          <Stack.Screen name="MonthRecap" getComponent={() => MonthRecapScreen} />
+          <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </SwipeBackContext>

@@ -14,8 +14,8 @@ export function SignedOutNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
     </Stack.Navigator>
   );
 }

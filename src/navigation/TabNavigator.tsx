@@ -21,10 +21,10 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Plan" component={PlanScreen} />
-      <Tabs.Screen name="Routines" component={RoutinesScreen} />
-      <Tabs.Screen name="Habits" component={HabitsScreen} />
-      <Tabs.Screen name="Insights" component={InsightsScreen} />
+      <Tabs.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Tabs.Screen name="Routines" getComponent={() => RoutinesScreen} />
+      <Tabs.Screen name="Habits" getComponent={() => HabitsScreen} />
+      <Tabs.Screen name="Insights" getComponent={() => InsightsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,4 +1,5 @@
-import { addMonths, formatISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
 
 import type { LocalDate } from '@/contracts/records';
 

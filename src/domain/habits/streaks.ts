@@ -1,4 +1,7 @@
-import { getDate, getDaysInMonth, lightFormat, subMonths } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { subMonths } from 'date-fns/subMonths';
 
 import type { LocalDate } from '@/contracts/records';
 

@@ -1,4 +1,4 @@
-import { getDaysInMonth } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { LocalDate } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';

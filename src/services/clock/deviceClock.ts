@@ -1,5 +1,5 @@
-import { format } from 'date-fns';
-import { getTimezoneOffset } from 'date-fns-tz';
+import { format } from 'date-fns/format';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Clock } from './Clock';
