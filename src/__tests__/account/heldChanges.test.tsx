@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { FORMAT_VERSION } from '@/contracts/migrateRecord';
 import { createFakeServices } from '@test/fakes/createFakeServices';
@@ -8,8 +9,8 @@ import { seedTask } from '@test/support/seeds';
 
 const SHEET_TITLE = 'Keep your unsynced changes?';
 
-/** Opens Today on a phone that had two unsynced tasks when another phone used Delete data. */
-async function launchAfterDeletion() {
+/** Opens `link`, or Today, on a phone that had two unsynced tasks when another phone used Delete data. */
+async function launchAfterDeletion(link) {
   const services = createFakeServices();
   const pushChanges = services.backend.registerFunction('pushChanges', (uid, request) =>
     request.records.length > 0 ? Promise.reject(new Error('Injected failure')) : pushChanges(uid, request),
@@ -22,8 +23,12 @@ async function launchAfterDeletion() {
   services.backend.registerFunction('pushChanges', pushChanges);
   const request = { formatVersion: FORMAT_VERSION, dataEpoch: 0 };
   await services.functions.callFunction('deleteAccountData', request, { uid: 'uid1' });
-  return relaunchApp(services);
+  return relaunchApp(services, { link });
 }
+
+const initialWindow = Dimensions.get('window');
+const setFontScale = (fontScale) => act(() => Dimensions.set({ window: { ...initialWindow, fontScale } }));
+afterEach(() => setFontScale(initialWindow.fontScale));
 
 const readTaskTitles = async (services) =>
   (await readStoredRecords(services)).listAll('task').map(({ title }) => title);
@@ -57,4 +62,13 @@ test('a closed sheet opens again from its banner', async () => {
   await pressControl('Unsynced changes need your decision. Review');
 
   expect(screen.getByText(SHEET_TITLE)).toBeOnTheScreen();
+});
+
+test('the selection survives a change of the text size', async () => {
+  await setFontScale(1);
+  await launchAfterDeletion('plan');
+  await pressControl('Keep Call Sam');
+  await setFontScale(3);
+
+  expect(await screen.findByText('Keep 1, delete 1')).toBeOnTheScreen();
 });

@@ -1,13 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
 import { Banner, Button, CheckMark, Divider, PressableArea, Sheet, Typography } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 import { spacing } from '@/theme';
 
 import type { HeldItem } from './listHeldItems';
+
+/** The first key of each unchecked item. It is stored because a change of layout remounts the sheet. */
+const uncheckedKeysValue: LocalValue<string[]> = {
+  key: 'uncheckedHeldKeys',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
 
 interface HeldItemRowProps {
   item: HeldItem;
@@ -52,8 +62,7 @@ interface HeldChangesSheetProps {
 export function HeldChangesSheet({ items, onClose }: HeldChangesSheetProps): ReactElement {
   const accountManager = useAccountManager();
   const showToast = useShowToast();
-  /** Each item by its first key. */
-  const [uncheckedKeys, setUncheckedKeys] = useState<readonly string[]>([]);
+  const [uncheckedKeys, setUncheckedKeys] = useLocalValue(uncheckedKeysValue);
   const isKept = ({ keys: [key = ''] }: HeldItem): boolean => !uncheckedKeys.includes(key);
   const uncheckedItems = items.filter((item) => !isKept(item));
   const keptCount = items.length - uncheckedItems.length;
@@ -62,13 +71,17 @@ export function HeldChangesSheet({ items, onClose }: HeldChangesSheetProps): Rea
     mutationKey: ['resolveHeldChanges'],
     mutationFn: ({ discardedItems }: { discardedItems: readonly HeldItem[]; isKeeping: boolean }) =>
       accountManager.resolveHeldChanges(discardedItems.flatMap(({ keys }) => keys)),
-    onSuccess: (_result, { isKeeping }) =>
-      showToast({ message: isKeeping ? 'Kept what you selected.' : 'Deleted from this phone.' }),
+    onSuccess: (_result, { isKeeping }) => {
+      setUncheckedKeys([]);
+      showToast({ message: isKeeping ? 'Kept what you selected.' : 'Deleted from this phone.' });
+    },
   });
   const isKeeping = resolution.isPending && resolution.variables.isKeeping;
 
   function toggleItem({ keys: [key = ''] }: HeldItem): void {
-    setUncheckedKeys((keys) => (keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key]));
+    setUncheckedKeys(
+      uncheckedKeys.includes(key) ? uncheckedKeys.filter((other) => other !== key) : [...uncheckedKeys, key],
+    );
   }
 
   const footer = (
