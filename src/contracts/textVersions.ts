@@ -58,6 +58,13 @@ function getTimestamp(record: SyncRecord, field: string): Instant {
   return record.fieldUpdatedAt[field] ?? 0;
 }
 
+/** The text of a field or a slot. The step array of format 1 reads as one line for each step. */
+function getText(record: SyncRecord, field: string): string {
+  const value = record.fields[field];
+  if (Array.isArray(value)) return value.map((step) => `${step?.title}, ${step?.minutes} min`).join('\n');
+  return typeof value === 'string' ? value : '';
+}
+
 function setSlot(record: SyncRecord, slot: string, text: unknown, timestamp: Instant): SyncRecord {
   return {
     ...record,
@@ -100,10 +107,10 @@ export function addVersion(
  */
 export function addFormat1Versions(record: SyncRecord, deviceId: string, syncedAt: Instant): SyncRecord {
   const seenAt = Math.max(syncedAt, getCreationTime(record));
-  return listVersionedFields(record.type, record.fields)
+  return listTextFields(record.type, record.fields)
     .filter((field) => getTimestamp(record, field) > seenAt && listFieldSlots(record, field).length === 0)
     .reduce((result, field) => {
-      const version = { field, text: String(record.fields[field] ?? '') };
+      const version = { field, text: getText(record, field) };
       const baseSlot = getSlot(BASE_SLOT_ID, field);
       return addVersion(
         setSlot(result, baseSlot, null, seenAt),
@@ -117,7 +124,7 @@ export function addFormat1Versions(record: SyncRecord, deviceId: string, syncedA
 /** Empties the slots of `field` that hold `text`. Returns `record` itself if none does. */
 export function removeVersion(record: SyncRecord, { field, text }: OtherVersion): SyncRecord {
   return listFieldSlots(record, field)
-    .filter((slot) => record.fields[slot] === text)
+    .filter((slot) => getText(record, slot) === text)
     .reduce((result, slot) => setSlot(result, slot, null, getTimestamp(record, slot)), record);
 }
 
@@ -135,8 +142,8 @@ export function listOtherVersions(record: SyncRecord): OtherVersion[] {
   );
   for (const slot of slots) {
     const field = getSlotField(slot);
-    const text = record.fields[slot];
-    if (typeof text !== 'string' || text === '' || text === record.fields[field]) continue;
+    const text = getText(record, slot);
+    if (text === '' || text === getText(record, field)) continue;
     versionsByKey.set(`${field}:${text}`, { field, text });
   }
   return [...versionsByKey.values()];

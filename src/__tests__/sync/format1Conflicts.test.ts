@@ -122,3 +122,42 @@ test('two unsynced reflections of one day are both kept', async () => {
 
   await expectTextsAfterSync(phones, laterPlan, 'retroWell', ['Later', 'Earlier']);
 });
+
+describe('the step arrays of a routine', () => {
+  const TEA = { id: 'tea', title: 'Tea', minutes: 5 };
+  const routine = createSyncRecord(
+    'routine',
+    'routine',
+    { name: 'Morning', isReminderOn: false, days: [], steps: [TEA], createdAt: 1 },
+    CREATED_AT,
+  );
+
+  function addStep(title, updatedAt) {
+    return {
+      ...routine,
+      updatedAt,
+      fields: { ...routine.fields, steps: [TEA, { id: title, title, minutes: 10 }] },
+      fieldUpdatedAt: { ...routine.fieldUpdatedAt, steps: updatedAt },
+    };
+  }
+
+  test.each([
+    ['earlier', SYNCED_AT + 1, 'Walk', 'Tea, 5 min\nStretch, 10 min'],
+    ['later', SYNCED_AT + 3, 'Stretch', 'Tea, 5 min\nWalk, 10 min'],
+  ])('are both kept if the unsynced one is %s', async (_order, updatedAt, visibleTitle, otherText) => {
+    const syncedRoutine = addStep('Walk', SYNCED_AT + 2);
+    backend.storeRecords(user.uid, [syncedRoutine]);
+    const phone = await upgradePhone(addStep('Stretch', updatedAt));
+
+    const visibleSteps = [TEA, expect.objectContaining({ title: visibleTitle })];
+    await expectTextsAfterSync([phone], routine, 'steps', [visibleSteps, otherText]);
+  });
+
+  test('offer nothing if only one phone changed them', async () => {
+    backend.storeRecords(user.uid, [routine]);
+    const editedRoutine = addStep('Stretch', SYNCED_AT + 1);
+    const phone = await upgradePhone(editedRoutine);
+
+    await expectTextsAfterSync([phone], routine, 'steps', [editedRoutine.fields.steps]);
+  });
+});

@@ -60,3 +60,13 @@ test('the routine editor switches to the other title of a step', async () => {
 
   expect(screen.getByDisplayValue('Tea')).toBeOnTheScreen();
 });
+
+test('the routine editor shows a replaced step array as text, which cannot be applied', async () => {
+  const routine = createRoutineFields();
+  const fields = { ...routine, 'versions.other0.steps': 'Tea, 5 min' };
+  await renderApp({ link: 'routines', seed: (context) => seedRecord(context, 'routine', fields) });
+  await pressControl(`Edit ${routine.name}`);
+
+  expect(screen.getByText('Tea, 5 min')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Use this')).toBeNull();
+});

@@ -45,6 +45,7 @@ interface OtherVersionCardProps extends Pick<OtherVersionsProps, 'onTextChange' 
 function getExplanation({ field }: OtherVersion, currentText: string): string {
   if (['title', 'name', 'label'].includes(field))
     return `Two edits crossed, and this ${field} was set aside.`;
+  if (field === 'steps') return 'Two edits crossed, and these steps were set aside. Copy any that you need.';
   if (!field.includes('.')) return 'Two edits crossed, and this one was set aside.';
   return currentText
     ? `Two edits crossed on the step “${currentText}”.`
@@ -63,6 +64,8 @@ function OtherVersionCard({
   const showUndoToast = useShowUndoToast();
   const joinedText = `${currentText.trimEnd()}\n\n${version.text}`;
   const canJoin = currentText.trim() !== '' && joinedText.length <= (MAX_JOINED_LENGTHS[version.field] ?? 0);
+  // A whole list of steps is kept only as text.
+  const canUse = version.field !== 'steps';
 
   function keepText(text: string, message: string): void {
     const undo = keepOtherVersion(context, owner, version, { text, seenText: currentText });
@@ -99,14 +102,16 @@ function OtherVersionCard({
             onPress={() => keepText(joinedText, 'Kept both versions')}
           />
         )}
-        <Button
-          label="Use this"
-          size="small"
-          tone="event"
-          variant={canJoin ? 'surface' : 'solid'}
-          style={styles.action}
-          onPress={() => keepText(version.text, 'Switched to the other version')}
-        />
+        {canUse && (
+          <Button
+            label="Use this"
+            size="small"
+            tone="event"
+            variant={canJoin ? 'surface' : 'solid'}
+            style={styles.action}
+            onPress={() => keepText(version.text, 'Switched to the other version')}
+          />
+        )}
         <Button
           label="Discard"
           size="small"

@@ -54,7 +54,7 @@ function eraseRecord(record: SyncRecord, origin: WriteOrigin): SyncRecord {
   const clearedText = Object.fromEntries(
     listTextFields(record.type, record.fields).map((field) => [field, null]),
   );
-  // The step array of format 1 has no slots. It keeps its timestamp, so that an unseen later array survives.
+  // The step array of format 1 keeps its timestamp, so that an unseen later array survives.
   const clearedArrays = Object.keys(clearedText)
     .filter((field) => Array.isArray(record.fields[field]))
     .map((field) => [field, null]);
