@@ -22,11 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The preset reports version 1000.0, so @react-navigation/stack reads this deprecated export, which warns.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
 
-// Metro bundles this module from its source; the CommonJS build that Jest resolves loses its worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 // The preset's scroll views have no native tag, which Reanimated warns about.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 

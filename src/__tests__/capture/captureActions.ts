@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { enterText } from '@test/support/interactions';
 import { readStoredRecords, renderApp, settleApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
 export const BRAINSTORM_LINK = 'plan?step=brainstorm';
+const CLOSE_DURATION_MS = 300;
 
 export function openBrainstormWithTasks(tasks, account = 'guest') {
   return renderApp({
@@ -26,10 +28,21 @@ export async function typeText(text) {
   await enterText('Add a task', text);
 }
 
-/** Swipes the only row. */
-export async function swipeRow(direction) {
-  act(() => screen.UNSAFE_getByType(ReanimatedSwipeable).props.onSwipeableWillOpen(direction));
-  await settleApp();
+/** Drags the only row by `translationX`, and releases it. */
+export async function dragRow(translationX, { velocityX = 0, finalState = State.END } = {}) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('task-swipe'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX },
+      { state: finalState, translationX, velocityX },
+    ]),
+  );
+  await settleApp(CLOSE_DURATION_MS);
+}
+
+export function swipeRow(direction) {
+  return dragRow(direction === 'right' ? 140 : -140);
 }
 
 /** FlashList positions each of its cells absolutely, with a `top` style. */

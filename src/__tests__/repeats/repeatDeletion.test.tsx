@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { pressControl } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
@@ -33,14 +32,14 @@ async function deleteAllRows() {
 
 test('a swipe skips only this occurrence', async () => {
   const services = await openWithSeries();
-  await swipeRow(SwipeDirection.LEFT);
+  await swipeRow('left');
   expect(screen.getByText('Skipped “Gym”')).toBeVisible();
   expect((await listOpenDates(services))[0]).toBe('2027-01-13');
 });
 
 test('a swipe deletes only a done occurrence, and says so', async () => {
   const services = await openWithSeries({ isDone: true });
-  await swipeRow(SwipeDirection.LEFT);
+  await swipeRow('left');
   expect(screen.getByText('Deleted “Gym”. It still repeats')).toBeVisible();
   expect(await listStoredTasks(services)).toHaveLength(14);
 });

@@ -5,6 +5,8 @@ import { Icon, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { spacing, type ToneName } from '@/theme';
 
+export type SwipeDirection = 'left' | 'right';
+
 export interface SwipeAction {
   icon: IconName;
   label: string;
@@ -13,17 +15,21 @@ export interface SwipeAction {
 }
 
 interface SwipeActionPanelProps {
-  side: 'left' | 'right';
+  direction: SwipeDirection;
   action: SwipeAction;
 }
 
+/** Lies under a row, with its label on the side that a swipe in `direction` uncovers. */
 export function SwipeActionPanel({
-  side,
+  direction,
   action: { icon, label, tone },
 }: SwipeActionPanelProps): ReactElement {
   const { base, onBase } = useColors()[tone];
   return (
-    <View aria-hidden style={[styles.panel, styles[side], { backgroundColor: base }]}>
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.panel, styles[direction], { backgroundColor: base }]}
+    >
       <Icon name={icon} color={onBase} />
       <Typography variant="calloutStrong" color={onBase}>
         {label}
@@ -33,7 +39,7 @@ export function SwipeActionPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  left: { flexDirection: 'row' },
-  right: { flexDirection: 'row-reverse' },
+  panel: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  left: { flexDirection: 'row-reverse' },
+  right: { flexDirection: 'row' },
 });

@@ -1,58 +1,87 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import ReanimatedSwipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { SwipeActionPanel, type SwipeAction } from './SwipeActionPanel';
+import { MOTION_DURATION_MS } from '@/theme';
 
-const SWIPE_THRESHOLD = 96;
+import { SwipeActionPanel, type SwipeAction, type SwipeDirection } from './SwipeActionPanel';
+
+const ACTIVATION_DISTANCE = 10;
+const MIN_SWIPE_DISTANCE = 96;
+/** A release counts the distance that its velocity covers in this time, so that a short flick is a swipe too. */
+const PROJECTION_SECONDS = 0.05;
+
+function getDirection(translationX: number): SwipeDirection {
+  'worklet';
+  return translationX > 0 ? 'right' : 'left';
+}
 
 interface SwipeableTaskProps {
-  rightSwipeAction: SwipeAction;
-  leftSwipeAction: SwipeAction;
+  getAction: (direction: SwipeDirection) => SwipeAction;
   isEnabled: boolean;
   /** True from the start of a drag until the row has closed. */
   onSwipingChange: (isSwiping: boolean) => void;
+  /** For the view that moves. It needs an opaque background. */
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
+/**
+ * Runs an action on release and never stays open. Gesture Handler's Swipeable would mount two gestures, six
+ * animated views and both actions in every row.
+ */
 export function SwipeableTask({
-  rightSwipeAction,
-  leftSwipeAction,
+  getAction,
   isEnabled,
   onSwipingChange,
+  style,
   children,
 }: SwipeableTaskProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const [activeDirection, setActiveDirection] = useState<SwipeDirection | null>(null);
 
-  function runSwipeAction(direction: SwipeDirection): void {
-    if (direction === SwipeDirection.RIGHT) {
-      swipeableRef.current?.close();
-      rightSwipeAction.run();
-    } else {
-      // The list recycles this view for another task, so it closes without an animation.
-      swipeableRef.current?.reset();
-      // reset() leaves the library's tap gesture enabled, which would cancel presses on the recycled row.
-      swipeableRef.current?.close();
-      onSwipingChange(false);
-      leftSwipeAction.run();
-    }
+  function showAction(direction: SwipeDirection | null): void {
+    setActiveDirection(direction);
+    onSwipingChange(direction !== null);
   }
 
+  function runAction(direction: SwipeDirection): void {
+    getAction(direction).run();
+  }
+
+  const swipe = Gesture.Pan()
+    .withTestId('task-swipe')
+    .enabled(isEnabled)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => {
+      const hasChangedSide = Math.sign(translationX) !== Math.sign(offsetX.get());
+      if (hasChangedSide) scheduleOnRN(showAction, getDirection(translationX));
+      offsetX.set(translationX);
+    })
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const projectedX = translationX + PROJECTION_SECONDS * velocityX;
+      const isSwipe = isCompleted && Math.abs(projectedX) > MIN_SWIPE_DISTANCE;
+      if (isSwipe) scheduleOnRN(runAction, getDirection(projectedX));
+      // After a swipe to the left the list can recycle this view for another task, so it closes at once.
+      const duration = isSwipe && projectedX < 0 ? 0 : MOTION_DURATION_MS;
+      offsetX.set(
+        withTiming(0, { duration }, (isFinished) => {
+          if (isFinished) scheduleOnRN(showAction, null);
+        }),
+      );
+    });
+
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      leftThreshold={SWIPE_THRESHOLD}
-      rightThreshold={SWIPE_THRESHOLD}
-      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableWillOpen={runSwipeAction}
-      onSwipeableClose={() => onSwipingChange(false)}
-      renderLeftActions={() => <SwipeActionPanel side="left" action={rightSwipeAction} />}
-      renderRightActions={() => <SwipeActionPanel side="right" action={leftSwipeAction} />}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View>
+        {activeDirection && (
+          <SwipeActionPanel direction={activeDirection} action={getAction(activeDirection)} />
+        )}
+        <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

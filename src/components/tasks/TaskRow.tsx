@@ -14,7 +14,7 @@ import { spacing } from '@/theme';
 
 import { GroupedRow, type RowPosition } from './GroupedRow';
 import { SwipeableTask } from './SwipeableTask';
-import type { SwipeAction } from './SwipeActionPanel';
+import type { SwipeAction, SwipeDirection } from './SwipeActionPanel';
 import { TaskRowContent } from './TaskRowContent';
 import { useTaskActions } from './useTaskActions';
 import { useTaskTone } from './useTaskTone';
@@ -53,14 +53,15 @@ export const TaskRow = memo(function TaskRow({
   const isOpen = task.status === 'open';
   const isSelecting = contentProps.isSelected !== undefined;
 
-  const rightSwipeAction: SwipeAction = {
-    label: isDone ? 'Reopen' : 'Done',
-    icon: isDone ? 'arrow-undo' : 'checkmark',
-    tone: 'accent',
-    run: () => actions.toggleDone(task),
-  };
-
-  function getLeftSwipeAction(): SwipeAction {
+  function getSwipeAction(direction: SwipeDirection): SwipeAction {
+    if (direction === 'right') {
+      return {
+        label: isDone ? 'Reopen' : 'Done',
+        icon: isDone ? 'arrow-undo' : 'checkmark',
+        tone: 'accent',
+        run: () => actions.toggleDone(task),
+      };
+    }
     if (isOpen && isRepeating) {
       return { label: 'Skip', icon: 'play-skip-forward', tone: 'slate', run: () => actions.skipTask(task) };
     }
@@ -76,32 +77,30 @@ export const TaskRow = memo(function TaskRow({
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <SwipeableTask
-        rightSwipeAction={rightSwipeAction}
-        leftSwipeAction={getLeftSwipeAction()}
+        getAction={getSwipeAction}
         isEnabled={!isSelecting}
         onSwipingChange={(isSwiping) => {
           isSwipingRef.current = isSwiping;
         }}
+        style={styles.row}
       >
-        <View style={styles.row}>
-          {!isSelecting && (
-            <CheckCircle
-              isChecked={isDone}
-              color={tone.base}
-              accessibilityLabel={`Complete ${task.title}`}
-              onToggle={() => actions.toggleDone(task)}
-            />
-          )}
-          <TaskRowContent
-            {...contentProps}
-            isTimeInline={moveDate !== undefined}
-            task={task}
-            accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
-            onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}
-            onLongPress={onToggleSelected && (() => runUnlessSwiping(onToggleSelected))}
+        {!isSelecting && (
+          <CheckCircle
+            isChecked={isDone}
+            color={tone.base}
+            accessibilityLabel={`Complete ${task.title}`}
+            onToggle={() => actions.toggleDone(task)}
           />
-          {moveDate && isOpen && !isSelecting && <MoveChip task={task} date={moveDate} />}
-        </View>
+        )}
+        <TaskRowContent
+          {...contentProps}
+          isTimeInline={moveDate !== undefined}
+          task={task}
+          accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
+          onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}
+          onLongPress={onToggleSelected && (() => runUnlessSwiping(onToggleSelected))}
+        />
+        {moveDate && isOpen && !isSelecting && <MoveChip task={task} date={moveDate} />}
       </SwipeableTask>
     </GroupedRow>
   );
