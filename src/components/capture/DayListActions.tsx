@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Chip } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
@@ -15,9 +15,9 @@ export function DayListActions({ date }: { date: LocalDate }): ReactElement {
   const isNarrow = useIsNarrowWindow();
   const today = useToday();
   const unfinishedCount = usePartialRecords((records) => listUnfinishedTasks(records, date, today).length);
-  const laterCount = usePartialRecords(
-    (records) => records.listByDate('task', null).filter((task) => task.status === 'open').length,
-  );
+  const laterTasks = usePartialRecords((records) => records.listByDate('task', null));
+  // Outside the selector, so that only a write to Later counts them again.
+  const laterCount = useMemo(() => laterTasks.filter((task) => task.status === 'open').length, [laterTasks]);
   return (
     <>
       {unfinishedCount > 0 && (

@@ -1,16 +1,17 @@
 import type { IconName } from '@/components/ui';
-import { useIs24HourClock, useTimeZone } from '@/context/TimeContext';
+import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { formatLocalTime } from '@/domain/dates/formatting';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
+import { getLocalTime } from '@/domain/dates/wallClock';
+import type { WorkingHours } from '@/domain/dates/workingHours';
 import { describeRecurrence } from '@/domain/recurrence/describeRecurrence';
-import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
-import { useSettings } from '@/hooks/store/useSettings';
+import { formatDeadlineAndLength } from '@/domain/tasks/deadlines';
+import { usePartialRecords } from '@/hooks/store/useRecords';
+import { getSettings } from '@/repositories/settings';
+import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
 import { getTaskRecurrence } from '@/repositories/taskSeries';
 import { listTaskTimeboxes } from '@/repositories/timeboxes';
-
-import { useDeadlineAndLength } from './useTaskProgress';
 
 interface RowDetail {
   key: string;
@@ -21,19 +22,17 @@ interface RowDetail {
 }
 
 /** The start of the task's first timebox on its day, else its `fixedTime`. An open task skips its done sittings. */
-function useTaskTime(task: Task): string | undefined {
-  const formatTime = useFormatTime();
+function useTaskTime(task: Task, workingHours: WorkingHours): string | undefined {
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
-  const { workingHours } = useSettings();
   const timeboxes = usePartialRecords((records) => listTaskTimeboxes(records, task.id));
   const timebox = timeboxes.find(
     (candidate) =>
       getTimeboxDate(candidate, workingHours, timeZone) === task.date &&
       (task.status !== 'open' || candidate.status !== 'done'),
   );
-  if (timebox) return formatTime(timebox.start);
-  return task.fixedTime ? formatLocalTime(task.fixedTime, is24HourClock) : undefined;
+  const time = timebox ? getLocalTime(timebox.start, timeZone) : task.fixedTime;
+  return time ? formatLocalTime(time, is24HourClock) : undefined;
 }
 
 /** The values that the user set on `task`. The time is one of the `details` if `isTimeInline`. */
@@ -42,9 +41,15 @@ export function useTaskRowDetails(
   listName: string | undefined,
   isTimeInline: boolean,
 ): { details: RowDetail[]; trailingTime: string | undefined } {
-  const time = useTaskTime(task);
-  const deadlineAndLength = useDeadlineAndLength(task);
-  const recurrence = useRecords((records) => getTaskRecurrence(records, task));
+  const today = useToday();
+  // One subscription, because every mounted row runs its selectors on every write.
+  const { workingHours, focusedMinutes, recurrence } = usePartialRecords((records) => ({
+    workingHours: getSettings(records).workingHours,
+    focusedMinutes: getTaskFocusedMinutes(records, task.id),
+    recurrence: getTaskRecurrence(records, task),
+  }));
+  const time = useTaskTime(task, workingHours);
+  const deadlineAndLength = formatDeadlineAndLength(task, focusedMinutes, today);
   const { status, dueDate, steps = [], label, notes } = task;
 
   const details: RowDetail[] = [];

@@ -1,13 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -17,8 +9,10 @@ import { EmptyRecordsState } from '@/components/sync/EmptyRecordsState';
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
 import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
 import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
+import { TASK_LIST_PROPS } from '@/components/tasks/taskListProps';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { useSearchQuery } from '@/components/tasks/useSearchQuery';
 import { EmptyState, Screen, SearchField, SkeletonRows, StackHeader } from '@/components/ui';
 import { useToday } from '@/context/TimeContext';
 import { sortTasksByOrder } from '@/domain/tasks/order';
@@ -41,7 +35,7 @@ export function LaterScreen(): ReactElement {
   const [labelKey, setLabelKey] = useState<string | null>(null);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [submitCount, setSubmitCount] = useState(0);
-  const query = useDeferredValue(searchText.trim());
+  const query = useSearchQuery(searchText);
   const { tasks, groups, selectedGroup, items } = useLaterItems(labelKey, query);
   const priorityTaskIds = useMemo(() => getPriorityTaskIds(tasks), [tasks]);
   const visibleTasks = useMemo(
@@ -119,13 +113,13 @@ export function LaterScreen(): ReactElement {
       )}
       <View style={styles.list}>
         <FlashList
+          {...TASK_LIST_PROPS}
           ref={listRef}
           data={items}
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
           renderItem={renderItem}
           ListEmptyComponent={renderEmptyState()}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}

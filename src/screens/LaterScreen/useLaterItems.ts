@@ -33,10 +33,10 @@ function listGroupItems(group: LabelGroup, hasHeading: boolean): LaterItem[] {
 }
 
 export function useLaterItems(labelKey: string | null, query: string): LaterItems {
-  // Partial, so that a task added during the load shows at once. Finished tasks would accumulate without end.
-  const tasks = usePartialRecords((records) =>
-    records.listByDate('task', null).filter(({ status }) => status === 'open'),
-  );
+  // Partial, so that a task added during the load shows at once.
+  const laterTasks = usePartialRecords((records) => records.listByDate('task', null));
+  // Finished tasks would accumulate without end.
+  const tasks = useMemo(() => laterTasks.filter(({ status }) => status === 'open'), [laterTasks]);
   const groups = useMemo(() => groupTasksByLabel(sortTasksByOrder(tasks)), [tasks]);
   const selectedGroup = groups.length > 1 ? groups.find(({ key }) => key === labelKey) : undefined;
   const items = useMemo(() => {

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
 import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
 import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
+import { TASK_LIST_PROPS } from '@/components/tasks/taskListProps';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
+import { useSearchQuery } from '@/components/tasks/useSearchQuery';
 import {
   EmptyState,
   Screen,
@@ -32,7 +34,7 @@ export function SearchScreen(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
-  const query = useDeferredValue(text.trim());
+  const query = useSearchQuery(text);
   const allTasks = useHistoryRecords((records) => (query === '' ? [] : records.listAll('task')));
   const { records: store } = useWorkspace();
   const tasks = useMemo(
@@ -70,6 +72,7 @@ export function SearchScreen(): ReactElement {
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <FlashList
+          {...TASK_LIST_PROPS}
           data={tasks}
           keyExtractor={(task) => task.id}
           renderItem={({ item, index }) => (
@@ -85,7 +88,6 @@ export function SearchScreen(): ReactElement {
             />
           )}
           ListEmptyComponent={renderEmptyState()}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{

@@ -7,6 +7,7 @@ import { CarryOverButton } from '@/components/tasks/CarryOverButton';
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
 import { SelectionMenu } from '@/components/tasks/selection/SelectionMenu';
 import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
+import { TASK_LIST_PROPS } from '@/components/tasks/taskListProps';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Button, Screen, ScreenFooter, SkeletonRows, StackHeader, Typography } from '@/components/ui';
@@ -60,6 +61,7 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
         {tasks.length > 0 && <SelectionMenu selection={selection} />}
       </StackHeader>
       <FlashList
+        {...TASK_LIST_PROPS}
         data={tasks}
         keyExtractor={(task) => task.id}
         renderItem={({ item, index }) => (
@@ -76,7 +78,6 @@ export function UnfinishedTasksScreen({ navigation }: RootScreenProps<'Unfinishe
         )}
         ListHeaderComponent={tasks.length > 0 ? header : null}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <ScreenFooter>{renderFooter()}</ScreenFooter>

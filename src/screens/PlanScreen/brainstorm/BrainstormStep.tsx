@@ -13,7 +13,6 @@ import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listDueTasks } from '@/repositories/taskDeadlines';
-import { listDayTasks } from '@/repositories/tasks';
 import { spacing } from '@/theme';
 
 import { DueTasksSheet } from './DueTasksSheet';
@@ -35,7 +34,7 @@ export function BrainstormStep({ date, onNext }: BrainstormStepProps): ReactElem
   const isShortForText = useIsShortForText();
   const today = useToday();
   const dueTasks = usePartialRecords((records) => listDueTasks(records, date, today));
-  const hasTasks = usePartialRecords((records) => listDayTasks(records, date).length > 0);
+  const hasTasks = usePartialRecords((records) => records.listByDate('task', date).length > 0);
   const [isDueSheetOpen, setIsDueSheetOpen] = useState(false);
 
   const banners = (
