@@ -28,15 +28,28 @@ function getDrawnInterval({ entries, axis }: DaySchedule): Interval {
   };
 }
 
-function EntryBlock({
-  entry,
-  left,
-  width,
-}: {
+interface Block {
   entry: ScheduleEntry;
   left: number;
   width: number;
-}): ReactElement {
+}
+
+/** Of the entries that share a position in the bar, only the last would be visible, so it alone gets a block. */
+function listBlocks(entries: readonly ScheduleEntry[], { start, end }: Interval, barWidth: number): Block[] {
+  const getOffset = (instant: number): number =>
+    (clamp(instant, start, end) - start) * (barWidth / (end - start));
+  const blocksByPosition = new Map<string, Block>();
+  for (const entry of entries) {
+    const left = getOffset(entry.start);
+    const width = Math.max(MIN_BLOCK_WIDTH, getOffset(entry.end) - left - BLOCK_GAP);
+    // An event is an outline, which hides no other block.
+    const position = [Math.round(left), Math.round(width), entry.kind === 'event'].join();
+    blocksByPosition.set(position, { entry, left, width });
+  }
+  return [...blocksByPosition.values()];
+}
+
+function EntryBlock({ entry, left, width }: Block): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   if (entry.kind === 'event') return <View style={[styles.block, styles.event, { left, width }]} />;
@@ -64,8 +77,7 @@ export function DayPicture({
   const [barWidth, setBarWidth] = useState(0);
   const { start, end } = getDrawnInterval(schedule);
   const middle = (start + end) / 2;
-  const getOffset = (instant: number): number =>
-    (clamp(instant, start, end) - start) * (barWidth / (end - start));
+  const blocks = barWidth === 0 ? [] : listBlocks(schedule.entries, { start, end }, barWidth);
   return (
     <Card accessible accessibilityLabel={totals.join(', ')} style={styles.card}>
       <View style={styles.totals}>
@@ -81,13 +93,8 @@ export function DayPicture({
             Nothing has a time yet
           </Typography>
         )}
-        {schedule.entries.map((entry) => (
-          <EntryBlock
-            key={entry.id}
-            entry={entry}
-            left={getOffset(entry.start)}
-            width={Math.max(MIN_BLOCK_WIDTH, getOffset(entry.end) - getOffset(entry.start) - BLOCK_GAP)}
-          />
+        {blocks.map((block) => (
+          <EntryBlock key={block.entry.id} {...block} />
         ))}
       </View>
       <View style={styles.times}>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlanReminderRows } from '@/components/reminders/PlanReminderRows';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
+import { TASK_LIST_PROPS } from '@/components/tasks/taskListProps';
 import { Banner, Button, EmptyState, ListGroup, ToastStrip, Typography } from '@/components/ui';
 import { useNow, useToday } from '@/context/TimeContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -22,7 +24,7 @@ import { getDayCounts } from '@/repositories/taskCounts';
 import { listUnplacedTasks } from '@/repositories/timeboxes';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
-import { DayAgenda } from './DayAgenda';
+import { AgendaRow } from './AgendaRow';
 import { DayPicture } from './DayPicture';
 
 export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => void }): ReactElement {
@@ -68,43 +70,60 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
     showToast({ message: `${dayName} is planned.`, action: { label: 'View', onPress: viewDay } });
   }
 
+  const header = (
+    <View style={styles.header}>
+      {isEmpty ? (
+        <EmptyState
+          drawing="palm"
+          isCompact={isShortForText}
+          title="Nothing planned yet"
+          message="Add a few tasks, or finish and keep the day free."
+        >
+          <Button label="Add tasks" variant="tinted" onPress={() => openStep('brainstorm')} />
+        </EmptyState>
+      ) : (
+        <>
+          <View>
+            <Typography variant="title" role="heading">{`${dayName} has a plan`}</Typography>
+            <Typography variant="callout" tone="secondary">
+              {formatLongDate(date)}
+            </Typography>
+          </View>
+          <DayPicture schedule={schedule} totals={totals} />
+        </>
+      )}
+      {unplacedCount > 0 && (
+        <Banner
+          icon="time"
+          tone="accent"
+          message={describeUnplacedCount(unplacedCount)}
+          action={{ label: 'Place', onPress: () => openStep('timebox') }}
+        />
+      )}
+      <ReminderOffer schedule={schedule} />
+      <ListGroup>
+        <PlanReminderRows />
+      </ListGroup>
+      {timeboxes.length > 0 && (
+        <Typography variant="captionStrong" tone="secondary" role="heading" style={styles.agendaTitle}>
+          Your timeboxes
+        </Typography>
+      )}
+    </View>
+  );
   return (
     <>
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-        {isEmpty ? (
-          <EmptyState
-            drawing="palm"
-            isCompact={isShortForText}
-            title="Nothing planned yet"
-            message="Add a few tasks, or finish and keep the day free."
-          >
-            <Button label="Add tasks" variant="tinted" onPress={() => openStep('brainstorm')} />
-          </EmptyState>
-        ) : (
-          <>
-            <View>
-              <Typography variant="title" role="heading">{`${dayName} has a plan`}</Typography>
-              <Typography variant="callout" tone="secondary">
-                {formatLongDate(date)}
-              </Typography>
-            </View>
-            <DayPicture schedule={schedule} totals={totals} />
-          </>
+      <FlashList
+        {...TASK_LIST_PROPS}
+        data={timeboxes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <AgendaRow timebox={item} isFirst={index === 0} isLast={index === timeboxes.length - 1} />
         )}
-        {unplacedCount > 0 && (
-          <Banner
-            icon="time"
-            tone="accent"
-            message={describeUnplacedCount(unplacedCount)}
-            action={{ label: 'Place', onPress: () => openStep('timebox') }}
-          />
-        )}
-        <ReminderOffer schedule={schedule} />
-        <ListGroup>
-          <PlanReminderRows />
-        </ListGroup>
-        {timeboxes.length > 0 && <DayAgenda timeboxes={timeboxes} />}
-      </ScrollView>
+        ListHeaderComponent={header}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
       <ToastStrip />
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         <Button
@@ -118,6 +137,8 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
+  header: { gap: spacing.md },
+  agendaTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
   footer: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });
