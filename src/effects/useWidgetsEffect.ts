@@ -17,10 +17,11 @@ function publishSnapshot({ widgets, reportError }: AppServices, snapshot: Widget
 /** Publishes when the data changes, and when another entry becomes current while the app is open. */
 export function useWidgetsEffect(): void {
   const services = useServices();
-  const snapshot = useWidgetSnapshot(useEntitlement());
-  const currentEntryStart = useNowValue((now) => getCurrentEntry(snapshot, now).start);
-  // The days after today load with the history.
+  const entitlement = useEntitlement();
+  // The days after today load with the history. Until then nothing is published, and a null entitlement reads nothing.
   const isHistoryLoaded = useIsHistoryLoaded();
+  const snapshot = useWidgetSnapshot(isHistoryLoaded ? entitlement : null);
+  const currentEntryStart = useNowValue((now) => getCurrentEntry(snapshot, now).start);
 
   useEffect(() => {
     if (isHistoryLoaded) publishSnapshot(services, dropPastEntries(snapshot, currentEntryStart));

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useIs24HourClock, useTimeZone, useToday } from '@/context/TimeContext';
-import type { Entitlement } from '@/contracts/entitlement';
+import { isProActive, type Entitlement } from '@/contracts/entitlement';
 import { listDates } from '@/domain/dates/calendarDates';
 import {
   buildWidgetSnapshot,
@@ -26,16 +26,18 @@ export function useWidgetSnapshot(entitlement: Entitlement | null): WidgetSnapsh
     () => getSnapshotInterval(today, workingHours, timeZone),
     [today, workingHours, timeZone],
   );
+  // A locked widget shows no record, so a write needs to read none.
+  const isLocked = !isProActive(entitlement, interval.start);
   const timeboxes = usePartialRecords(
-    useDeepSelector((records) => listTitledTimeboxes(records, interval, timeZone)),
+    useDeepSelector((records) => (isLocked ? [] : listTitledTimeboxes(records, interval, timeZone))),
   );
   // The widget shows one only when no timebox is ahead, which is every day's state at `interval.end`.
   const topTasks = usePartialRecords((records) =>
-    listDates(today, SNAPSHOT_DAY_COUNT).flatMap((date) =>
+    (isLocked ? [] : listDates(today, SNAPSHOT_DAY_COUNT)).flatMap((date) =>
       listUnplacedTasks(records, date, interval.end).slice(0, 1),
     ),
   );
-  const habits = useRecords(listActiveHabits);
+  const habits = useRecords((records) => (isLocked ? [] : listActiveHabits(records)));
   const checkedHabitIds = usePartialRecords((records) =>
     habits.map(({ id }) => id).filter((habitId) => isHabitChecked(records, habitId, today)),
   );
