@@ -1,4 +1,6 @@
 const ASCII_ONLY = /^[ -~]*$/;
+/** Finds a character other than ASCII, curly quotes, dashes, Chinese characters and emoji, which never decompose. */
+const POSSIBLY_DECOMPOSABLE = /[^ -~‘’“”–—\u4e00-\u9fff\u{1f300}-\u{1faff}]/u;
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible characters. */
 const IGNORED_CHARACTERS =
   /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]|[\u00ad\u200b-\u200f\u2060\ufeff]|\ufe0f/g;
@@ -24,8 +26,8 @@ const PLAIN_FORM_KEYS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g'
 /** The form in which texts are compared: without case, accents or typographic variants. */
 export function foldText(text: string): string {
   if (ASCII_ONLY.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
+  // On Android, `normalize` crosses into Java.
+  return (POSSIBLY_DECOMPOSABLE.test(text) ? text.normalize('NFKD') : text)
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(PLAIN_FORM_KEYS, (character) => PLAIN_FORMS[character] ?? character);

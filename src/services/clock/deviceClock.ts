@@ -7,14 +7,22 @@ import type { Clock } from './Clock';
 /** These write the month before the day, with the year first or last. */
 const MONTH_FIRST_REGIONS = new Set(['US', 'CA', 'PH', 'PR', 'CN', 'TW', 'JP', 'KR', 'HU', 'LT']);
 
+/** Each miss is an Intl call, which crosses into Java on Android. */
+const supportByTimeZone = new Map<string, boolean>();
+
+/** Intl on iOS rejects some valid names, such as Asia/Kolkata. */
+function isSupportedTimeZone(timeZone: string): boolean {
+  const isSupported = supportByTimeZone.get(timeZone) ?? !Number.isNaN(getTimezoneOffset(timeZone));
+  supportByTimeZone.set(timeZone, isSupported);
+  return isSupported;
+}
+
 export const deviceClock: Clock = {
   getNow: () => Date.now(),
   getTimeZone: () => {
     // Hermes caches the zone of Date, so the system's zone is read each time.
     const { timeZone } = getCalendars()[0];
-    // Intl on iOS rejects some valid names, such as Asia/Kolkata.
-    const isSupported = timeZone !== null && !Number.isNaN(getTimezoneOffset(timeZone));
-    return isSupported ? timeZone : format(new Date(), 'xxx');
+    return timeZone !== null && isSupportedTimeZone(timeZone) ? timeZone : format(new Date(), 'xxx');
   },
   is24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
   getDateOrder: () => (MONTH_FIRST_REGIONS.has(getLocales()[0].regionCode ?? '') ? 'monthFirst' : 'dayFirst'),
