@@ -85,6 +85,7 @@ export async function openNamespace(
   const today = getLocalDate(clock.getNow(), clock.getTimeZone());
   const loadedDates = new Set([today, addDaysToDate(today, -1)]);
   const requestedDates = new Set<LocalDate>();
+  const queuedDates = new Set<LocalDate>();
   let isHistoryLoaded = false;
 
   const syncState = await openSyncState(storage, emitter.emit);
@@ -144,15 +145,26 @@ export async function openNamespace(
     });
   }
 
+  /** Also loads the other queued dates, so that the screens render once for a week and not once for each day. */
+  async function loadWithQueuedDates(firstDate: LocalDate): Promise<void> {
+    const dates = [firstDate, ...queuedDates].filter((date) => !isDayLoaded(date));
+    // After a failed read, each date is tried alone.
+    queuedDates.clear();
+    if (dates.length === 0) return;
+    const timeZone = clock.getTimeZone();
+    await segments.loadPartitions([...new Set(dates.flatMap((date) => listDayPartitions(date, timeZone)))]);
+    dates.forEach((date) => loadedDates.add(date));
+    emitter.emit();
+  }
+
   async function loadDay(date: LocalDate): Promise<void> {
     const isNewRequest = !requestedDates.has(date);
     requestedDates.add(date);
     if (isNewRequest && isHistoryLoaded) emitter.emit();
     if (isDayLoaded(date)) return;
+    queuedDates.add(date);
     try {
-      await queue.enqueue(() => segments.loadPartitions(listDayPartitions(date, clock.getTimeZone())));
-      loadedDates.add(date);
-      emitter.emit();
+      await queue.enqueue(() => loadWithQueuedDates(date));
     } catch (error) {
       reportError(error, 'loadDay');
       // The day then arrives with the history, whose load shows the failure and is retried.
@@ -190,6 +202,8 @@ export async function openNamespace(
       estimateServerTime,
       isDayLoaded,
       isHistoryLoaded: () => isHistoryLoaded,
+      // No term ever decreases, so the sum changes whenever one does.
+      getRevision: () => table.getRevision() + loadedDates.size + Number(isHistoryLoaded),
       loadDay,
       listRequestedDates: () => [...requestedDates],
       flush: saveOperation.runOperation,

@@ -1,3 +1,4 @@
+import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createGuestPhone,
@@ -134,6 +135,28 @@ test('loadDay loads a day ahead of the history', async () => {
   await phone.records.loadDay(OLD_DATE);
 
   expect(phone.records.listByDate('task', OLD_DATE)).toMatchObject([{ title: 'Old' }]);
+});
+
+test('days that are requested together load in one update', async () => {
+  seedHistory();
+  await launchWithoutHistory();
+  const dates = listDates(OLD_DATE, 7);
+  const loadedCounts = [];
+  phone.records.subscribe(() => loadedCounts.push(dates.filter(phone.records.isDayLoaded).length));
+  await Promise.all(dates.map((date) => phone.records.loadDay(date)));
+
+  expect(loadedCounts.filter((count) => count > 0)).toEqual([7]);
+});
+
+test('an unreadable day does not block a day that is requested with it', async () => {
+  const otherDate = addDaysToDate(OLD_DATE, 10);
+  seedHistory();
+  await launchWithoutHistory();
+  storage.setReadsFailing((key) => key.endsWith(`index/${OLD_DATE}`));
+  void phone.records.loadDay(OLD_DATE);
+  await phone.records.loadDay(otherDate);
+
+  expect(phone.records.isDayLoaded(otherDate)).toBe(true);
 });
 
 test('a write to a deterministic id before its segment is loaded updates the stored record', async () => {

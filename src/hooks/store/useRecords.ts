@@ -1,10 +1,17 @@
-import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useEffect, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { useWorkspace } from '@/context/AccountContext';
 import { useScreenSnapshot } from '@/context/ScreenActivityContext';
 import type { LocalDate } from '@/contracts/records';
 import type { DayReader, LaunchReader, RecordReader, RecordStore } from '@/storage/records/RecordStore';
+
+interface Selection<Result> {
+  select: (records: RecordStore) => Result;
+  records: RecordStore;
+  revision: number;
+  result: Result;
+}
 
 /**
  * Re-renders when the result changes by shallow comparison. Wrap a `select` that builds nested objects in
@@ -12,8 +19,20 @@ import type { DayReader, LaunchReader, RecordReader, RecordStore } from '@/stora
  */
 function useStoreSelector<Result>(select: (records: RecordStore) => Result): Result {
   const { records } = useWorkspace();
-  const selectStable = useShallow(select);
-  return useScreenSnapshot(records.subscribe, () => selectStable(records));
+  const selectionRef = useRef<Selection<Result>>(undefined);
+
+  // React reads a snapshot on a write, in each render and again after it, and `select` needs to run only once.
+  return useScreenSnapshot(records.subscribe, () => {
+    const previous = selectionRef.current;
+    const revision = records.getRevision();
+    if (previous?.select === select && previous.records === records && previous.revision === revision) {
+      return previous.result;
+    }
+    const nextResult = select(records);
+    const result = previous && shallow(previous.result, nextResult) ? previous.result : nextResult;
+    selectionRef.current = { select, records, revision, result };
+    return result;
+  });
 }
 
 /** Reads what is loaded before the first screen: the settings, routines and habits, or a record by id. */

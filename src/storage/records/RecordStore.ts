@@ -99,6 +99,8 @@ export interface RecordStore extends RecordReader {
   /** Today, yesterday and the undated records are loaded at launch; the history follows. */
   isDayLoaded(date: LocalDate): boolean;
   isHistoryLoaded(): boolean;
+  /** Increases whenever a record changes or loads, or a day or the history finishes loading. */
+  getRevision(): number;
   /**
    * Applies `changes` in memory at once and persists them in the background. `upsert` creates the record or
    * sets the given fields; `update` and `delete` skip a missing or deleted record. `delete` keeps the text for

@@ -33,6 +33,8 @@ export interface RecordTable {
   getRow(type: string, id: string): Row | undefined;
   /** Inserts or replaces a record, and updates the indexes. */
   setRecord(stored: StoredRecord): Row;
+  /** The number of `setRecord` calls so far. */
+  getRevision(): number;
   listRows(): Row[];
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
   /** Dirty and not rejected. */
@@ -48,8 +50,11 @@ const EMPTY_LIST: readonly never[] = [];
 
 function toEntity({ record, isInvalid }: StoredRecord): AnyEntity | undefined {
   if (isInvalid || isDeleted(record)) return undefined;
-  const { deleted: _deleted, ...fields } = nestFields(record.type, record.fields);
-  return { ...(record.type === 'task' ? resolveDoneDate(fields as TaskFields) : fields), id: record.id };
+  // `nestFields` returns a copy. Each further copy would be made for every record of the history.
+  const entity = nestFields(record.type, record.fields);
+  delete entity.deleted;
+  entity.id = record.id;
+  return (record.type === 'task' ? resolveDoneDate(entity as TaskFields) : entity) as AnyEntity;
 }
 
 function setMembership<Member>(set: Set<Member>, member: Member, isMember: boolean): void {
@@ -64,7 +69,8 @@ function updateIndexEntry(
   isIndexed: boolean,
 ): void {
   if (!entity) return;
-  for (const key of [index.getKey(entity) ?? []].flat()) {
+  const keys = index.getKey(entity) ?? EMPTY_LIST;
+  for (const key of typeof keys === 'string' ? [keys] : keys) {
     const bucket = buckets.get(key) ?? { entities: new Set(), cachedList: null };
     setMembership(bucket.entities, entity, isIndexed);
     bucket.cachedList = null;
@@ -80,6 +86,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   const rejectedRows = new Set<Row>();
   const restorableRows = new Set<Row>();
   const provisionalRows = new Set<Row>();
+  let revision = 0;
 
   function getTypeTable(type: string): TypeTable {
     let table = tablesByType.get(type);
@@ -118,6 +125,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
       setMembership(restorableRows, row, !entity && !stored.isInvalid && hasDeletedText(stored.record));
     }
     row.stored = stored;
+    revision += 1;
     setMembership(pendingRows, row, stored.isDirty && stored.rejectionReason === null);
     setMembership(rejectedRows, row, stored.rejectionReason !== null);
     setMembership(provisionalRows, row, stored.isProvisional === true && row.entity !== undefined);
@@ -142,6 +150,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     listRows: () =>
       ([] as Row[]).concat(...Array.from(tablesByType.values(), ({ rowsById }) => [...rowsById.values()])),
     setRecord,
+    getRevision: () => revision,
     listByIndex,
     pendingRows,
     rejectedRows,

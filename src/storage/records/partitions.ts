@@ -1,7 +1,7 @@
 import type { Instant, LocalDate, RecordType } from '@/contracts/records';
 import type { Fields } from '@/contracts/nestedFields';
 import { getRecordRules, isRecordType } from '@/contracts/recordRules';
-import { DAY_MS } from '@/domain/dates/calendarDates';
+import { DAY_MS, fromEpochDay } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
 import { getDayInterval } from '@/domain/dates/wallClock';
 
@@ -13,8 +13,14 @@ export type Partition = string;
 export const LATER_PARTITION = 'later';
 export const UNDATED_PARTITION = 'undated';
 
-function getUtcDate(instant: Instant): string {
-  return new Date(instant).toISOString().slice(0, 10);
+/** Formatting a Date is slow, and the load asks for the date of each timebox and session twice. */
+const datesByEpochDay = new Map<number, LocalDate>();
+
+function getUtcDate(instant: Instant): LocalDate {
+  const epochDay = Math.floor(instant / DAY_MS);
+  const date = datesByEpochDay.get(epochDay) ?? fromEpochDay(epochDay);
+  datesByEpochDay.set(epochDay, date);
+  return date;
 }
 
 /** An instant belongs to its UTC date, which does not depend on the time zone. */
