@@ -7,7 +7,7 @@ import { createFakeClock } from '@test/fakes/createFakeClock';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl } from '@test/support/interactions';
 import { deleteTask, isTextStored } from '@test/support/phones';
-import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 import { seedRecord, seedTask } from '@test/support/seeds';
 
 import { createRoutineFields } from '../routines/createRoutineFields';
@@ -52,6 +52,13 @@ test('restores a routine with its steps', async () => {
   expect((await readStoredRecords(services)).listAll('routine')).toMatchObject([
     { steps: routineFields.steps },
   ]);
+});
+
+test('counts the days down while the screen stays open', async () => {
+  const services = await openRecentlyDeleted();
+  await suspendApp(services, 2.5 * DAY_MS);
+
+  expect(screen.getAllByText(/28 days/)).toHaveLength(2);
 });
 
 test('erases one item after a confirmation', async () => {

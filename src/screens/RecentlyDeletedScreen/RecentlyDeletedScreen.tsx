@@ -13,10 +13,11 @@ import {
   Typography,
 } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
-import { useToday } from '@/context/TimeContext';
+import { useNowValue, useToday } from '@/context/TimeContext';
 import { useShowUndoToast } from '@/context/ToastContext';
 import { DELETED_TEXT_RETENTION_DAYS } from '@/contracts/limits';
 import { formatRelativeDate } from '@/domain/dates/formatting';
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { useDeepSelector } from '@/hooks/store/useDeepSelector';
 import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -56,7 +57,9 @@ export function RecentlyDeletedScreen(): ReactElement {
   const today = useToday();
   const items = useHistoryRecords(useDeepSelector(listDeletedItems));
   const [itemsToErase, setItemsToErase] = useState<DeletedItem[] | null>(null);
-  const serverTime = context.records.estimateServerTime();
+  const serverTime = useNowValue(
+    () => Math.ceil(context.records.estimateServerTime() / MINUTE_MS) * MINUTE_MS,
+  );
   const hasItems = items !== null && items.length > 0;
 
   function restoreItem(item: DeletedItem): void {
