@@ -1,6 +1,5 @@
 import type { LocalDate, Task } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import { getDurationMinutes } from '@/domain/dates/intervals';
 import { findLastIndexedTask, isOccurrenceTask, type OccurrenceTask } from '@/domain/recurrence/occurrences';
 import {
   CLEARED_TEXT,
@@ -15,8 +14,8 @@ import { findFixedTime } from './fixedTimeChanges';
 import { getCommitChanges, getGenerationChanges, getOccurrenceInterval } from './occurrenceGeneration';
 import { deleteTask, getTaskChange, moveTasks } from './tasks';
 import { getCreateSeriesChanges, getEndSeriesChange, getTaskSeries, listSeriesTasks } from './taskSeries';
-import { findTaskTimebox } from './taskTime';
-import { getCreateTimeboxChange, getMoveTimeboxChanges, getRemoveTimeboxChange } from './timeboxes';
+import { findTaskTimebox, getCreateFixedTimeboxChange } from './taskTime';
+import { getMoveTimeboxChanges, getRemoveTimeboxChange } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
@@ -65,14 +64,7 @@ function getRetimeChanges(context: WriteContext, task: Task, time: TimeTemplate)
   const interval = getOccurrenceInterval(context, time, date);
   if (!interval) return timebox?.isFixed ? [getRemoveTimeboxChange(timebox.id)] : [];
   if (timebox) return getMoveTimeboxChanges(context, timebox.id, interval);
-  const placement = {
-    taskId,
-    date,
-    start: interval.start,
-    durationMinutes: getDurationMinutes(interval),
-    isDurationExact: true,
-  };
-  return [getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' })];
+  return [getCreateFixedTimeboxChange(context, taskId, date, interval)];
 }
 
 /**

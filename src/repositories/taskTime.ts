@@ -3,7 +3,7 @@ import { getPlanningInstant } from '@/domain/dates/planningDate';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
-import type { Undo } from '@/storage/records/RecordStore';
+import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { getNewTimeboxMinutes } from './fixedTimeChanges';
 import { getDraftTiming } from './taskCapture';
@@ -40,25 +40,35 @@ export function getTaskInterval(
   );
 }
 
+export function getCreateFixedTimeboxChange(
+  context: WriteContext,
+  taskId: string,
+  date: LocalDate,
+  interval: Interval,
+): RecordChange {
+  return getCreateTimeboxChange(context, {
+    taskId,
+    date,
+    start: interval.start,
+    durationMinutes: getDurationMinutes(interval),
+    isDurationExact: true,
+    isFixed: true,
+    source: 'manual',
+  });
+}
+
 /** Creates or moves the task's timebox and fixes it. A task in Later keeps `startTime` until it gets a day. */
 export function setTaskTime(context: WriteContext, task: Task, startTime: LocalTime): Undo {
   const { id: taskId, date } = task;
   if (date === null) return context.records.write([getTaskChange(taskId, { fixedTime: startTime })]);
   const timebox = findTaskTimebox(context, task);
   const interval = getTaskInterval(context, task, date, startTime);
-  const placement = {
-    taskId,
-    date,
-    start: interval.start,
-    durationMinutes: getDurationMinutes(interval),
-    isDurationExact: true,
-  };
   const timeboxChanges = timebox
     ? [
         ...getMoveTimeboxChanges(context, timebox.id, interval),
         getTimeboxChange(timebox.id, { isFixed: true }),
       ]
-    : [getCreateTimeboxChange(context, { ...placement, isFixed: true, source: 'manual' })];
+    : [getCreateFixedTimeboxChange(context, taskId, date, interval)];
   return context.records.write([
     getTaskChange(taskId, { fixedTime: null, fixedMinutes: null }),
     ...timeboxChanges,

@@ -1,6 +1,6 @@
 import { MAX_LABEL_LENGTH } from '@/contracts/records/task';
 import type { LocalDate } from '@/contracts/records';
-import { addDaysToDate } from '@/domain/dates/calendarDates';
+import { addDaysToDate, DAYS_PER_WEEK } from '@/domain/dates/calendarDates';
 
 import type { ListItem } from './groupLines';
 import type { LineParser } from './parseLine';
@@ -19,7 +19,6 @@ const FOR_BEFORE_DAY = /\bfor (?=tomorrow\b|[a-z]{2,6}day\b)/i;
 const POSSESSIVE_DAY = /^(tomorrow|[a-z]{2,6}day)['’]s (.+)/i;
 /** A heading with one of these names its week or date itself. */
 const EXPLICIT_WEEK = /\d|\b(?:next|week|days|(?:up)?coming|of)\b/i;
-const DAYS_PER_WEEK = 7;
 const LATER_NAME = /^later$/i;
 const ACTION_VERBS = new Set(
   `apply arrange ask book bring build buy call cancel check clean collect cook do draft email finish fix get make

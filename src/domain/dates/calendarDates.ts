@@ -4,6 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import type { LocalDate } from '@/contracts/records';
 
 export const DAY_MS = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 /** For date-fns arithmetic and formatting only: the result is not an instant in the user's time zone. */
 export function parseLocalDate(date: LocalDate): Date {

@@ -4,8 +4,6 @@ import type { Habit, LocalDate } from '@/contracts/records';
 
 import { listDates, parseLocalDate } from '../dates/calendarDates';
 
-export const DAYS_PER_WEEK = 7;
-
 /**
  * Only an `unchecked` day is a miss. A `pending` day is today before its check, and an `untracked` day is before
  * the habit was created or while it was archived.

@@ -1,7 +1,6 @@
-import { addDaysToDate } from '../dates/calendarDates';
+import { addDaysToDate, DAYS_PER_WEEK } from '../dates/calendarDates';
 import { formatDate } from '../dates/formatting';
 import { getPeakIndex } from '../statistics/chartValues';
-import { DAYS_PER_WEEK } from './monthBoard';
 import type { MonthRecap } from './MonthRecap';
 import { sumRecapTotals } from './recapTotals';
 

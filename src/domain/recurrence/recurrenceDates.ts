@@ -6,13 +6,13 @@ import {
   addDaysToDate,
   addMonthsToDate,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getMonthStart,
   getWeekday,
   getWeekStart,
   parseLocalDate,
 } from '@/domain/dates/calendarDates';
 
-const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
 export function getDayOfMonth(date: LocalDate): number {

@@ -5,6 +5,7 @@ import { localDateSchema } from '@/contracts/records/primitives';
 import {
   addDaysToDate,
   addMonthsToDate,
+  DAYS_PER_WEEK,
   getMonthStart,
   getWeekday,
   getWeekStart,
@@ -13,7 +14,6 @@ import {
 
 import type { DateOrder } from '../shorthand';
 
-const DAYS_PER_WEEK = 7;
 /** The longest wait for a 29 February. */
 const MAX_YEAR_OFFSET = 8;
 

@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { DAYS_PER_WEEK, summarizeMonth } from '@/domain/habits/monthBoard';
+import { DAYS_PER_WEEK } from '@/domain/dates/calendarDates';
+import { summarizeMonth } from '@/domain/habits/monthBoard';
 import type { RecapHabit } from '@/domain/habits/MonthRecap';
 import type { Frame } from '@/domain/habits/tileGrid';
 import { getHabitTone } from '@/theme/habitColors';

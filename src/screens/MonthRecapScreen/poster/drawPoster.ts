@@ -1,5 +1,5 @@
-import { countDaysBetween, getWeekStart } from '@/domain/dates/calendarDates';
-import { DAYS_PER_WEEK, getCheckedFraction } from '@/domain/habits/monthBoard';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '@/domain/dates/calendarDates';
+import { getCheckedFraction } from '@/domain/habits/monthBoard';
 import type { MonthRecap } from '@/domain/habits/MonthRecap';
 import { listRecapFigures } from '@/domain/habits/recapFigures';
 import { sumRecapTotals } from '@/domain/habits/recapTotals';
