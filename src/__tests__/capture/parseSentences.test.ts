@@ -52,6 +52,8 @@ describe('times', () => {
     ['Call at 3', { startTime: '15:00' }],
     ['Call at 6:30', { startTime: '18:30' }],
     ['Call 3.15pm', { startTime: '15:15' }],
+    ['Call 3:30p', { startTime: '15:30' }],
+    ['Call 9:00a-1:30p', { startTime: '09:00', estimateMin: 270, timeboxMinutes: 270 }],
     ['Call at 1430 hrs', { startTime: '14:30' }],
     ['Call at 15h30', { startTime: '15:30' }],
     ['Call at half past three', { startTime: '15:30' }],
@@ -68,6 +70,7 @@ describe('times', () => {
 
   test.each([
     ['Dinner at 7:30', '08:10', undefined, '19:30'],
+    ['parents eve 6:30', '05:10', undefined, '18:30'],
     ['Call at 7:30', '08:10', undefined, '19:30'],
     ['Call at 9:30', '08:10', undefined, '09:30'],
     ['Breakfast at 7:30', '08:10', '2027-01-13', '07:30'],
@@ -120,6 +123,8 @@ describe('repeats', () => {
     ['weekdays 9:30', { frequency: 'weekly', weekdays: [1, 2, 3, 4, 5] }],
     ['every 3 days', { frequency: 'daily', interval: 3 }],
     ['every other week', { frequency: 'weekly', interval: 2 }],
+    ['m-f 8am', { frequency: 'weekly', weekdays: [1, 2, 3, 4, 5] }],
+    ['every school day', { frequency: 'weekly', weekdays: [1, 2, 3, 4, 5] }],
     ['first Monday of the month', { frequency: 'monthly', nthWeekday: { ordinal: 1, weekday: 1 } }],
     ['on the 1st of every month', { frequency: 'monthly', dayOfMonth: 1 }],
     ['5 March every year', { frequency: 'yearly', month: 3, dayOfMonth: 5 }],

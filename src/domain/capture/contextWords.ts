@@ -91,4 +91,4 @@ export const SCHEDULED_NOUNS = toSet('alarm reminder alert meeting appointment')
 
 export const MORNING_TASK = /\b(?:breakfast|brunch|lunch|wake|sunrise|morning|stand-?up)\b/i;
 export const EVENING_TASK =
-  /\b(?:dinner|supper|drinks|pub|party|film|movie|cinema|concert|bed|bedtime|evening|night)\b/i;
+  /\b(?:dinner|supper|drinks|pub|party|film|movie|cinema|concert|bed|bedtime|eve|evening|night)\b/i;

@@ -132,6 +132,8 @@ export const RECURRENCE_RULES: Rule[] = [
     ([, interval, period = '', list, dayPart]) =>
       toValue(getPeriodRecurrence(period, parseInterval(interval), list), 'explicit', dayPart),
   ),
+  createRule(EVERY, `${EVERY} school ?day`, () => toValue(WORKDAYS, 'explicit')),
+  createRule(`${EVERY}|m`, `(?:${EVERY} )?m[-–]f`, () => toValue(WORKDAYS, 'contextual')),
   createRule('annual', 'annual(?= (?:reminder|alarm|alert)\\b)', () => toValue(YEARLY, 'contextual')),
   createRule(EVERY, `${EVERY} (${DAY_PART})`, ([, dayPart]) => toValue(DAILY, 'explicit', dayPart)),
   createRule(EVERY, `${EVERY}(?= (?:${MONTH} (?:the )?\\d|(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}\\b))`, () =>

@@ -14,10 +14,12 @@ const MERIDIEM = '(?: ?[ap]\\.m\\.?| ?[ap] ?m)';
 const OCLOCK = " ?o['’ ]?clock";
 const MINUTE_WORDS: Record<string, number> = { fifteen: 15, thirty: 30, 'forty five': 45 };
 const MINUTE_OFFSETS: Record<string, number> = { 'half past': 30, 'quarter past': 15, 'quarter to': -15 };
-const CLOCK = `(?:(?:12 ?)?(?:noon|midday|midnight)|(?:(?:half past|(?:a )?quarter (?:past|to)) )?(?:\\d\\d?(?:[:.h][0-5]\\d| ?[0-5]\\d(?=${MERIDIEM}))?|${NUMBER_WORD}(?: (?:fifteen|thirty|forty[ -]five))?)(?:${OCLOCK})?${MERIDIEM}?)`;
+/** "3:30p". Other minutes are more likely a verse, as in "John 3:16a". */
+const SHORT_MERIDIEM_CLOCK = '\\d\\d?:[0-5][05][ap]\\b';
+const CLOCK = `(?:${SHORT_MERIDIEM_CLOCK}|(?:12 ?)?(?:noon|midday|midnight)|(?:(?:half past|(?:a )?quarter (?:past|to)) )?(?:\\d\\d?(?:[:.h][0-5]\\d| ?[0-5]\\d(?=${MERIDIEM}))?|${NUMBER_WORD}(?: (?:fifteen|thirty|forty[ -]five))?)(?:${OCLOCK})?${MERIDIEM}?)`;
 const CLOCK_START = `\\d|noon|midday|midnight|half|a|quarter|${NUMBER_WORD}`;
 const CLOCK_FIELDS = new RegExp(
-  `^(?:a )?(?:(half past|quarter past|quarter to) )?(\\d\\d?|${NUMBER_WORD})([:.h ])?(\\d\\d|fifteen|thirty|forty five)?(${OCLOCK})? ?(?:([ap])[. ]?m\\.?)?$`,
+  `^(?:a )?(?:(half past|quarter past|quarter to) )?(\\d\\d?|${NUMBER_WORD})([:.h ])?(\\d\\d|fifteen|thirty|forty five)?(${OCLOCK})? ?(?:([ap])(?:[. ]?m\\.?)?)?$`,
 );
 const DAY_PART_SUFFIX = `(?: (?:in the|at) (${DAY_PART}))?`;
 
