@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CaptureInput } from '@/components/capture/CaptureInput';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { GroupedRow } from '@/components/tasks/GroupedRow';
 import { SwipeActionPanel } from '@/components/tasks/SwipeActionPanel';
@@ -10,6 +11,9 @@ import { pressControl } from '@test/support/interactions';
 import { listRowTitles, openBrainstormWithTasks, typeText } from './captureActions';
 
 // The calls of each wrapped component count its renders. A row has one GroupedRow and one CheckCircle.
+jest.mock('@/components/capture/CaptureInput', () => ({
+  CaptureInput: jest.fn(jest.requireActual('@/components/capture/CaptureInput').CaptureInput),
+}));
 jest.mock('@/components/sync/SyncBanner', () => ({
   SyncBanner: jest.fn(jest.requireActual('@/components/sync/SyncBanner').SyncBanner),
 }));
@@ -23,7 +27,7 @@ jest.mock('@/components/ui/CheckCircle', () => ({
 async function openList(taskCount, account) {
   const tasks = Array.from({ length: taskCount }, (_, index) => ({ title: `Task ${index}` }));
   await openBrainstormWithTasks(tasks, account);
-  [SyncBanner, GroupedRow, CheckCircle].forEach((component) => component.mockClear());
+  [CaptureInput, SyncBanner, GroupedRow, CheckCircle].forEach((component) => component.mockClear());
 }
 
 function listRenderedCheckLabels() {
@@ -51,6 +55,11 @@ describe('with 1,000 rows', () => {
     await pressControl('Complete Task 3');
     expect(GroupedRow).toHaveBeenCalledTimes(1);
     expect(listRenderedCheckLabels()).toEqual(['Complete Task 3']);
+  });
+
+  test('a check does not re-render the input', async () => {
+    await pressControl('Complete Task 3');
+    expect(CaptureInput).not.toHaveBeenCalled();
   });
 });
 

@@ -99,6 +99,15 @@ export function CaptureList({
     return isTyping ? null : emptyState;
   }
 
+  // Outside the expression that reads `selection`, which changes with every task.
+  const input = (
+    <CaptureInput
+      listDate={listDate}
+      placeholder={placeholder}
+      autoFocus={autoFocus}
+      onAdded={() => setSubmitCount((count) => count + 1)}
+    />
+  );
   return (
     <View style={styles.fill}>
       <TaskListSummary tasks={tasks} isLoading={isLoading} selection={selection}>
@@ -139,16 +148,7 @@ export function CaptureList({
       </View>
       <CaptureDock bottomInset={bottomInset}>
         {isFooterDocked && visibleFooter}
-        {selection.isActive ? (
-          <SelectionBar selection={selection} />
-        ) : (
-          <CaptureInput
-            listDate={listDate}
-            placeholder={placeholder}
-            autoFocus={autoFocus}
-            onAdded={() => setSubmitCount((count) => count + 1)}
-          />
-        )}
+        {selection.isActive ? <SelectionBar selection={selection} /> : input}
       </CaptureDock>
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
     </View>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CaptureDock } from '@/components/capture/CaptureDock';
 import { CaptureInput } from '@/components/capture/CaptureInput';
@@ -30,6 +31,7 @@ export function LaterScreen(): ReactElement {
   const date = useViewedDate(useToday());
   const isHistoryLoaded = useIsHistoryLoaded();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<LaterItem>>(null);
   const [searchText, setSearchText] = useState('');
   const [labelKey, setLabelKey] = useState<string | null>(null);
@@ -47,7 +49,8 @@ export function LaterScreen(): ReactElement {
   const scrollToNewestTask = useEffectEvent(() => {
     const newestTaskId = sortTasksByOrder(tasks).at(-1)?.id;
     const index = items.findIndex(({ id }) => id === newestTaskId);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+    if (index >= 0)
+      void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: !isMotionReduced });
   });
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SearchButton } from '@/components/tasks/SearchButton';
 import { useDeferredToday } from '@/components/timeline/useDeferredToday';
 import { Screen, SkeletonRows, TabHeader } from '@/components/ui';
+import type { LocalDate } from '@/contracts/records';
 import { PLAN_STEPS, type PlanStep } from '@/domain/planning/planSteps';
 import { useHardwareBack } from '@/hooks/device/useHardwareBack';
 import { useDayRecords } from '@/hooks/store/useRecords';
@@ -23,12 +24,26 @@ import { StepBar } from './StepBar';
 import { TimeboxStep } from './timebox/TimeboxStep';
 import { useDefaultPlanDate } from './useDefaultPlanDate';
 
-const STEPS = {
-  brainstorm: BrainstormStep,
-  prioritize: PrioritizeStep,
-  timebox: TimeboxStep,
-  done: FinishStep,
-};
+interface StepContentProps {
+  step: PlanStep;
+  date: LocalDate;
+  onNext: () => void;
+}
+
+/** A switch and not a lookup table, which would load the modules of all four steps with the screen. */
+function StepContent({ step, date, onNext }: StepContentProps): ReactElement {
+  switch (step) {
+    case 'brainstorm':
+      // Not keyed by date, so that its input keeps the focus at midnight.
+      return <BrainstormStep date={date} onNext={onNext} />;
+    case 'prioritize':
+      return <PrioritizeStep key={date} date={date} onNext={onNext} />;
+    case 'timebox':
+      return <TimeboxStep key={date} date={date} onNext={onNext} />;
+    case 'done':
+      return <FinishStep key={date} date={date} onNext={onNext} />;
+  }
+}
 
 export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): ReactElement {
   const context = useWriteContext();
@@ -41,7 +56,6 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
   const step = route.params?.step ?? stepReached ?? 'brainstorm';
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isTyping = isFocused && isKeyboardVisible && step === 'brainstorm';
-  const Step = STEPS[step];
   const previousStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) - 1];
   const nextStep = PLAN_STEPS[PLAN_STEPS.indexOf(step) + 1];
 
@@ -81,8 +95,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>): React
         <StepBar currentStep={step} onSelect={openStep} />
       </View>
       {stepReached !== null ? (
-        // Brainstorm is not keyed by date, so that its input keeps the focus at midnight.
-        <Step key={step === 'brainstorm' ? step : date} date={date} onNext={completeStep} />
+        <StepContent step={step} date={date} onNext={completeStep} />
       ) : (
         <View style={styles.skeleton}>
           <SkeletonRows rowCount={5} />

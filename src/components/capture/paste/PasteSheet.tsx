@@ -80,6 +80,8 @@ export function PasteSheet({
           />
         }
         initialNumToRender={14}
+        // In viewport heights. The default of 21 mounts about 150 rows of a long paste.
+        windowSize={5}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
