@@ -1,10 +1,13 @@
 import type { Phrase } from './grammar/rule';
 import { isDeadline, judgePhrase, type GuardInput } from './guards';
 import { listPhraseContexts } from './phraseContext';
+import type { Span } from './removeSpans';
 
 /** A phrase that can become a part. Its offsets include its preposition. */
 export interface Candidate extends Phrase {
   isSure: boolean;
+  /** The offsets of a recurrence's "until 1 March", which a time can separate from it. */
+  endDateSpan?: Span;
 }
 
 const PREPOSITIONS = new Set(['on', 'at', 'for', 'of', 'from', 'to', 'starting']);
@@ -64,7 +67,7 @@ export function listCandidates(line: string, phrases: readonly Phrase[]): Candid
     return lineMatches.get(pattern)!;
   }
 
-  let hasRecurrence = false;
+  let recurrenceCandidate: Candidate | undefined;
   phrases.forEach((phrase, index) => {
     const context = contexts[index]!;
     const nextCharacter = line.charAt(phrase.end);
@@ -73,11 +76,13 @@ export function listCandidates(line: string, phrases: readonly Phrase[]): Candid
     const followsDeadline =
       index > 0 && phrases[index - 1]!.end === phrase.start - 1 && isDeadline(contexts[index - 1]!);
 
-    if (phrase.kind === 'day' && hasRecurrence) {
+    if (phrase.kind === 'day' && recurrenceCandidate) {
       const endDate = phrase.fields?.date;
-      const recurrence = last?.fields?.recurrence;
-      if (endDate && recurrence && findPrefix(line, phrase, END_PREFIX) === last.end + 1) {
-        Object.assign(last, { end: phrase.end, fields: { recurrence: { ...recurrence, endDate } } });
+      const recurrence = recurrenceCandidate.fields?.recurrence;
+      const prefixStart = findPrefix(line, phrase, END_PREFIX);
+      if (endDate && recurrence && last && prefixStart === last.end + 1) {
+        recurrenceCandidate.fields = { recurrence: { ...recurrence, endDate } };
+        recurrenceCandidate.endDateSpan = { start: prefixStart, end: phrase.end };
         return;
       }
       const start = findPrefix(line, phrase, START_PREFIX);
@@ -99,7 +104,7 @@ export function listCandidates(line: string, phrases: readonly Phrase[]): Candid
       candidates.push(toDeadline(phrase, findPrefix(line, phrase, DEADLINE_PREFIX) ?? phrase.start, isSure));
     } else {
       candidates.push({ ...phrase, start: getStartWithPreposition(input), isSure });
-      hasRecurrence ||= phrase.kind === 'recurrence' && isSure;
+      if (phrase.kind === 'recurrence' && isSure) recurrenceCandidate = candidates.at(-1);
     }
   });
   return candidates;

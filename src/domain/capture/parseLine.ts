@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
 
 import { createPhraseFinder } from './grammar/findPhrases';
 import { listCandidates, type Candidate } from './listCandidates';
@@ -8,12 +9,14 @@ import {
   anchorRecurrence,
   getDayPartTime,
   hasTimePassed,
+  isPastMidnight,
   resolveTime,
   type TimeContext,
 } from './resolveSchedule';
 import type { CaptureOptions, ShorthandFields, ShorthandKind, ShorthandPart } from './shorthand';
 
 const FULL_WIDTH_ASCII = /[！-～]/g;
+const TODAY_PHRASE = /^(?:for )?(?:later )?(?:today|this (?:morning|afternoon|evening))/i;
 const TITLE_CHARACTER = /[^ .,;:!?()|·–—-]/;
 
 interface LineInput {
@@ -48,6 +51,18 @@ function selectCandidates(line: string, candidates: readonly Candidate[]): Selec
   // A range has its own length.
   if (selection.time?.isSure && selection.time.fields?.estimateMin) delete selection.duration;
   return selection;
+}
+
+/** Past midnight, "today 3pm" and "this morning" mean the calendar date, which is the next planning day. */
+function resolveCalendarToday(
+  line: string,
+  { day, time }: Selection,
+  options: CaptureOptions,
+): Candidate | undefined {
+  if (!day || !isPastMidnight(options) || !TODAY_PHRASE.test(line.slice(day.start, day.end))) return day;
+  const startTime = time?.fields?.startTime ?? (day.dayPart && getDayPartTime(day.dayPart, options));
+  const isNextPlanningDay = day.dayPart !== 'night' && startTime && hasTimePassed(startTime, options);
+  return isNextPlanningDay ? { ...day, fields: { date: addDaysToDate(options.today, 1) } } : day;
 }
 
 /** Adds the day, the repeat and the time, which depend on each other. */
@@ -102,6 +117,7 @@ export function createLineParser(options: CaptureOptions): LineParser {
     if (phrases.length === 0) return { title: text, fields: {}, parts: [] };
 
     const selection = selectCandidates(line, listCandidates(line, phrases));
+    if (!isDone) selection.day = resolveCalendarToday(line, selection, options);
     const collector = new PartCollector(line, lineNumber, choices);
     const previousTime = startTimes.get(lineNumber - 1);
     addSchedule(
@@ -115,7 +131,9 @@ export function createLineParser(options: CaptureOptions): LineParser {
     }
 
     const { fields, parts, appliedCandidates } = collector;
-    const spans = appliedCandidates.sort((first, second) => first.start - second.start);
+    const spans = appliedCandidates
+      .flatMap((candidate) => (candidate.endDateSpan ? [candidate, candidate.endDateSpan] : [candidate]))
+      .sort((first, second) => first.start - second.start);
     const title = removeSpans(text, spans);
     if (spans.length > 0 && !TITLE_CHARACTER.test(title)) return { title: text, fields: {}, parts: [] };
     startTimes.set(lineNumber, fields.startTime);

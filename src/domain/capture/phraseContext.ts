@@ -33,7 +33,8 @@ function getGap(line: string, first: Phrase | undefined, second: Phrase | undefi
 
 function getWordBefore(line: string, end: number, minStart: number): string {
   if (end - 1 <= minStart || line[end - 1] !== ' ') return '';
-  const word = line.slice(Math.max(minStart, line.lastIndexOf(' ', end - 2) + 1), end - 1);
+  const wordStart = Math.max(minStart, line.lastIndexOf(' ', end - 2) + 1);
+  const word = line.slice(wordStart, end - 1).replace(/^\(/, '');
   // The capital of "vitamin A" is a label, not the article.
   return word === 'A' ? 'A' : word.toLowerCase();
 }

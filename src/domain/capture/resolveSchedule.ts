@@ -35,6 +35,11 @@ function isOvernight(time: LocalTime, workingHours: WorkingHours | undefined): b
   return workingHours !== undefined && isOvernightTime(time, workingHours);
 }
 
+/** True between midnight and the end of working hours that cross it. */
+export function isPastMidnight({ timeOfDay, workingHours }: CaptureOptions): boolean {
+  return timeOfDay !== undefined && isOvernight(timeOfDay, workingHours);
+}
+
 /** True if `time` is over on the current planning day, which can extend past midnight. */
 export function hasTimePassed(time: LocalTime, { timeOfDay, workingHours }: CaptureOptions): boolean {
   const toDayMinute = (value: LocalTime): number =>
@@ -56,13 +61,17 @@ function listReadings(
   startTime: LocalTime,
   dayPart: DayPart | undefined,
   line: string,
+  options: CaptureOptions,
 ): LocalTime[] {
   if (!phrase.isMeridiemOpen) return [startTime];
   const minute = toMinuteOfDay(startTime) % HALF_DAY_MINUTES;
   const [amTime, pmTime] = [toLocalTime(minute), toLocalTime(minute + HALF_DAY_MINUTES)];
   if (dayPart)
     return [dayPart === 'morning' || (dayPart === 'night' && amTime < NIGHT_END) ? amTime : pmTime];
-  if (amTime < NIGHT_END) return [pmTime];
+  if (amTime < NIGHT_END) {
+    const isAheadTonight = isPastMidnight(options) && !hasTimePassed(amTime, options);
+    return isAheadTonight ? [pmTime, amTime] : [pmTime];
+  }
   if (MORNING_TASK.test(line)) return [amTime];
   if (EVENING_TASK.test(line)) return [pmTime];
   return startTime === amTime ? [amTime, pmTime] : [pmTime, amTime];
@@ -77,7 +86,7 @@ export function resolveTime(
   const { today, listDate = null, workingHours } = options;
   const { line, date, recurrence, isDone, previousTime } = context;
   const dayPart = phrase.dayPart ?? context.dayPart;
-  const readings = listReadings(phrase, phrase.fields!.startTime!, dayPart, line);
+  const readings = listReadings(phrase, phrase.fields!.startTime!, dayPart, line, options);
   const baseDate = date ?? (phrase.isFromNow ? today : (listDate ?? today));
   const isLive = baseDate === today && !isDone;
 
