@@ -88,6 +88,16 @@ async function searchTasks(page: Page, query: string): Promise<void> {
   await page.getByLabel('Search all tasks').fill(query);
 }
 
+/** Leaves the mouse pressed, so that the row's action shows. */
+async function startSwipe(page: Page, distance: number): Promise<void> {
+  const row = page.getByLabel('Edit Lunch walk');
+  await row.hover();
+  const box = await row.boundingBox();
+  if (!box) throw new Error('The row to swipe has no bounding box.');
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 10 });
+}
+
 export const scenes: Scene[] = [
   { name: 'brainstorm-empty', link: BRAINSTORM, isMain: true },
   { ...createTextScene('brainstorm', 'Call the bank 20m tomorrow'), isMain: true },
@@ -95,6 +105,8 @@ export const scenes: Scene[] = [
   createTextScene('brainstorm-chips-wrapped', 'Essay next Friday at 8 2h due 28 Oct #uni !'),
   createTextScene('brainstorm-refused', 'A line without an end '.repeat(200)),
   { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
+  { name: 'brainstorm-swipe-right', link: BRAINSTORM, createRecords, prepare: (page) => startSwipe(page, 130) },
+  { name: 'brainstorm-swipe-left', link: BRAINSTORM, createRecords, prepare: (page) => startSwipe(page, -130) },
   {
     name: 'brainstorm-duplicate',
     link: BRAINSTORM,

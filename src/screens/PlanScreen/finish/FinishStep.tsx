@@ -117,8 +117,8 @@ export function FinishStep({ date, onNext }: { date: LocalDate; onNext: () => vo
         {...TASK_LIST_PROPS}
         data={timeboxes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <AgendaRow timebox={item} isFirst={index === 0} isLast={index === timeboxes.length - 1} />
+        renderItem={({ item }) => (
+          <AgendaRow timebox={item} isFirst={item === timeboxes[0]} isLast={item === timeboxes.at(-1)} />
         )}
         ListHeaderComponent={header}
         showsVerticalScrollIndicator={false}
