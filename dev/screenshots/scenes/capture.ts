@@ -105,8 +105,18 @@ export const scenes: Scene[] = [
   createTextScene('brainstorm-chips-wrapped', 'Essay next Friday at 8 2h due 28 Oct #uni !'),
   createTextScene('brainstorm-refused', 'A line without an end '.repeat(200)),
   { name: 'brainstorm-long-titles', link: BRAINSTORM, createRecords: createEdgeCaseRecords },
-  { name: 'brainstorm-swipe-right', link: BRAINSTORM, createRecords, prepare: (page) => startSwipe(page, 130) },
-  { name: 'brainstorm-swipe-left', link: BRAINSTORM, createRecords, prepare: (page) => startSwipe(page, -130) },
+  {
+    name: 'brainstorm-swipe-right',
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => startSwipe(page, 130),
+  },
+  {
+    name: 'brainstorm-swipe-left',
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => startSwipe(page, -130),
+  },
   {
     name: 'brainstorm-duplicate',
     link: BRAINSTORM,
