@@ -38,7 +38,8 @@ export function getCompletedSessionChanges(context: WriteContext, timer: FocusTi
 
   const { id, taskId, title, start, date, isFixed, isDetached, source } = timebox;
   const doneChange = getTimeboxChange(id, { status: 'done' });
-  const remainder = isDetached ? null : getTimeboxRemainder(timebox, timer.endedAt);
+  const session = { start: timer.startedAt, end: timer.endedAt };
+  const remainder = isDetached ? null : getTimeboxRemainder(timebox, session);
   if (!remainder) return [doneChange];
   return [
     doneChange,

@@ -38,7 +38,8 @@ function shiftDay(time) {
 test.each([
   ['hours early leaves the timebox', '09:00-09:15', ['14:00-16:00 planned']],
   ['31 minutes early leaves the timebox', '13:29-13:59', ['14:00-16:00 planned']],
-  ['30 minutes early belongs to the timebox', '13:30-13:55', ['14:00-14:15 done', '14:15-16:00 planned']],
+  ['30 minutes early belongs to the timebox', '13:30-13:55', ['14:00-14:30 done', '14:30-16:00 planned']],
+  ['early and of the full length leaves no remainder', '13:40-15:40', ['14:00-16:00 done']],
   ['on time leaves the remainder planned', '14:00-14:25', ['14:00-14:30 done', '14:30-16:00 planned']],
   ['15 minutes short leaves a remainder', '14:00-15:45', ['14:00-15:45 done', '15:45-16:00 planned']],
   ['14 minutes short leaves no remainder', '14:00-15:46', ['14:00-16:00 done']],

@@ -20,11 +20,12 @@ export function isInSessionWindow(startedAt: Instant, timebox: Interval): boolea
 }
 
 /**
- * The whole grid steps at the end of `timebox` that are left when a session completes at `endedAt`, or null
- * if there is none. The part before them keeps at least MIN_TIMEBOX_MINUTES.
+ * The whole grid steps at the end of `timebox` that a completed `session` leaves, or null if there is none.
+ * The part before them is at least as long as `session`, which can start early, and as MIN_TIMEBOX_MINUTES.
  */
-export function getTimeboxRemainder({ start, end }: Interval, endedAt: Instant): Interval | null {
-  const earliestStart = Math.max(endedAt, start + MIN_TIMEBOX_MINUTES * MINUTE_MS);
+export function getTimeboxRemainder({ start, end }: Interval, session: Interval): Interval | null {
+  const minDoneMs = Math.max(session.end - session.start, MIN_TIMEBOX_MINUTES * MINUTE_MS);
+  const earliestStart = Math.max(session.end, start + minDoneMs);
   const stepMs = GRID_MINUTES * MINUTE_MS;
   const stepCount = Math.floor((end - earliestStart) / stepMs);
   return stepCount > 0 ? { start: end - stepCount * stepMs, end } : null;
