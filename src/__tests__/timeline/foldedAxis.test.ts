@@ -77,6 +77,8 @@ test.each([
   ['09:00-11:00', false, '2h', '09:00'],
   ['00:00-08:00', true, 'Day starts at 08:00', '07:30'],
   ['22:00-23:00', true, 'Day ends', '22:00'],
+  ['02:30-07:00', true, '4h 30m', '02:30'],
+  ['23:00-23:45', true, '45 min', '23:00'],
 ])('describeGap(%s, isFree: %s) reads "%s" and adds at %s', (times, isFree, label, addTime) => {
   expect(describeGap(toRange(times), { workingRange, isFree, is24HourClock: true })).toMatchObject({
     label,

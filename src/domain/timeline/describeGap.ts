@@ -32,5 +32,6 @@ export function describeGap(
   }
   if (startMinute === workingRange.endMinute) return { label: 'Day ends', addMinute, isOffHours: true };
   const length = formatDuration(endMinute - startMinute);
-  return { label: isFree ? `${length} free` : length, addMinute, isOffHours: false };
+  const isOffHours = endMinute < workingRange.startMinute || startMinute > workingRange.endMinute;
+  return { label: isFree && !isOffHours ? `${length} free` : length, addMinute, isOffHours };
 }
