@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/App';
@@ -7,6 +8,9 @@ import { createDevicePersistence } from '@/services/firebase/createDevicePersist
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { initializeFirebase } from '@/services/firebase/initializeFirebase';
 import { readReleaseSettings } from '@/services/readReleaseSettings';
+
+// App hides the splash screen once the records and the fonts have loaded.
+void preventAutoHideAsync();
 
 const { firebaseSettings, operator } = readReleaseSettings();
 const deviceServices = createDeviceServices(

@@ -17,8 +17,6 @@ import { RecoveryScreen } from '@/screens/RecoveryScreen/RecoveryScreen';
 import type { AppServices } from '@/services/AppServices';
 import { fontAssets } from '@/theme/fontAssets';
 
-void SplashScreen.preventAutoHideAsync();
-
 function AppContent(): ReactElement | null {
   const { reportError } = useServices();
   const accountManager = useAccountManager();

@@ -5,6 +5,7 @@ import '../../index';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getApps } from 'firebase/app';
 
 import { mockSystemEvents } from '../support/appState';
@@ -12,8 +13,10 @@ import { pressControl } from '../support/interactions';
 import { settleApp } from '../support/time';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-splash-screen');
 
 const [Root] = jest.mocked(registerRootComponent).mock.lastCall;
+const splashHoldCount = jest.mocked(preventAutoHideAsync).mock.calls.length;
 
 async function launchApp() {
   jest.useFakeTimers();
@@ -22,6 +25,10 @@ async function launchApp() {
   render(<Root />);
   await settleApp();
 }
+
+test('holds the splash screen before the first render', () => {
+  expect(splashHoldCount).toBe(1);
+});
 
 test('opens on the welcome screen', async () => {
   await launchApp();
