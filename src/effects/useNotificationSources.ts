@@ -18,7 +18,7 @@ import {
 } from '@/repositories/reminderSources';
 import { listDayRuns, listRoutines } from '@/repositories/routines';
 import { getSettings } from '@/repositories/settings';
-import { getTimeboxDetails, listTitledTimeboxes } from '@/repositories/timeboxDetails';
+import { listOwnSessions, listTitledTimeboxes } from '@/repositories/timeboxDetails';
 import { timerValue } from '@/repositories/timers';
 import type { DayReader, RecordReader } from '@/storage/records/RecordStore';
 
@@ -58,7 +58,7 @@ export function useNotificationSources(): NotificationSources | null {
       endedTimer: timer ? null : storedTimer,
       openTimeboxes,
       startedTimeboxIds: openTimeboxes
-        .filter((timebox) => getTimeboxDetails(records, timebox, timeZone).sessions.length > 0)
+        .filter((timebox) => listOwnSessions(records, timebox).length > 0)
         .map(({ id }) => id),
       routines: listRoutines(records),
       runOccurrenceIds: runDates

@@ -1,4 +1,4 @@
-import type { Timebox } from '@/contracts/records';
+import type { FocusSession, Task, Timebox } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
 import { isTooEarlyForTimebox } from '@/domain/timeboxes/timeboxSessions';
@@ -12,19 +12,32 @@ import { isPartialSitting } from './taskProgress';
 import { getTimeboxTask, getTimeboxTitle, listTaskTimeboxes, listTimeboxes } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
+function isTimeboxOnTaskDay(
+  records: DayReader,
+  timebox: Timebox,
+  task: Task | undefined,
+  timeZone: string,
+): boolean {
+  return task?.date === getTimeboxDate(timebox, getSettings(records).workingHours, timeZone);
+}
+
+/** A timebox that is moved to a later time leaves its sessions with the task. */
+export function listOwnSessions(records: DayReader, timebox: Timebox): FocusSession[] {
+  return listTimeboxSessions(records, timebox.id).filter(
+    ({ startedAt }) => !isTooEarlyForTimebox(startedAt, timebox),
+  );
+}
+
 export function getTimeboxDetails(records: DayReader, timebox: Timebox, timeZone: string): TimeboxDetails {
   const task = getTimeboxTask(records, timebox);
   const lastTimebox = task && listTaskTimeboxes(records, task.id).at(-1);
   return {
     timebox,
     task,
-    isOnTaskDay: task?.date === getTimeboxDate(timebox, getSettings(records).workingHours, timeZone),
+    isOnTaskDay: isTimeboxOnTaskDay(records, timebox, task, timeZone),
     hasLaterTimebox: lastTimebox !== undefined && lastTimebox.id !== timebox.id,
     isPartialSitting: task !== undefined && isPartialSitting(records, task, timebox),
-    // A timebox that is moved to a later time leaves its sessions with the task.
-    sessions: listTimeboxSessions(records, timebox.id).filter(
-      ({ startedAt }) => !isTooEarlyForTimebox(startedAt, timebox),
-    ),
+    sessions: listOwnSessions(records, timebox),
   };
 }
 
@@ -42,6 +55,9 @@ export function listTaskTimeboxDetails({ records, clock }: WriteContext, taskId:
   );
 }
 
+/** Keeps an unchanged timebox identical between reads, so that a selector neither copies nor compares its fields. */
+const titledByTimebox = new WeakMap<Timebox, { task: Task | undefined; titled: TitledTimebox }>();
+
 /** Like `listTimeboxes`, with the titles. A dropped task's timebox counts as done, so nothing announces it. */
 export function listTitledTimeboxes(
   records: DayReader,
@@ -49,9 +65,22 @@ export function listTitledTimeboxes(
   timeZone: string,
 ): TitledTimebox[] {
   return listTimeboxes(records, interval).map((timebox) => {
-    const details = getTimeboxDetails(records, timebox, timeZone);
-    const status = isTimeboxDone(details) || details.task?.status === 'dropped' ? 'done' : 'planned';
-    const { icon, color } = details.task ?? {};
-    return { ...timebox, title: getTimeboxTitle(records, timebox), icon, color, status };
+    const task = getTimeboxTask(records, timebox);
+    const isOnTaskDay = isTimeboxOnTaskDay(records, timebox, task, timeZone);
+    const status =
+      isTimeboxDone({ timebox, task, isOnTaskDay }) || task?.status === 'dropped' ? 'done' : 'planned';
+    const cached = titledByTimebox.get(timebox);
+    if (cached && cached.task === task && cached.titled.status === status) return cached.titled;
+
+    const { icon, color } = task ?? {};
+    const titled: TitledTimebox = {
+      ...timebox,
+      title: getTimeboxTitle(records, timebox),
+      icon,
+      color,
+      status,
+    };
+    titledByTimebox.set(timebox, { task, titled });
+    return titled;
   });
 }

@@ -8,11 +8,20 @@ jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 
 describe('deviceClock', () => {
-  test('rereads the system time zone', () => {
+  test('rereads the system time zone after a microtask', async () => {
     getCalendars
       .mockReturnValueOnce([{ timeZone: 'Europe/London' }])
       .mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }]);
-    expect([deviceClock.getTimeZone(), deviceClock.getTimeZone()]).toEqual(['Europe/London', 'Asia/Tokyo']);
+    expect(deviceClock.getTimeZone()).toBe('Europe/London');
+    await Promise.resolve();
+    expect(deviceClock.getTimeZone()).toBe('Asia/Tokyo');
+  });
+
+  test('makes one native call in a synchronous run', () => {
+    getCalendars.mockClear().mockReturnValue([{ timeZone: 'Europe/London' }]);
+    deviceClock.getTimeZone();
+    deviceClock.is24HourClock();
+    expect(getCalendars).toHaveBeenCalledTimes(1);
   });
 
   test('uses the UTC offset when Intl rejects the zone name', () => {

@@ -19,7 +19,11 @@ export interface TimeboxDetails {
 }
 
 /** The task counts too, because another device can place it while this one checks it. */
-export function isTimeboxDone({ timebox, task, isOnTaskDay }: TimeboxDetails): boolean {
+export function isTimeboxDone({
+  timebox,
+  task,
+  isOnTaskDay,
+}: Pick<TimeboxDetails, 'timebox' | 'task' | 'isOnTaskDay'>): boolean {
   return timebox.status === 'done' || (task?.status === 'done' && isOnTaskDay && !timebox.isDetached);
 }
 

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { useIsDarkScheme } from '@/context/ThemeContext';
-import { darkColors, lightColors, type Colors } from '@/theme';
+import { useColors } from '@/context/ThemeContext';
+import type { Colors } from '@/theme';
 
-/** Builds the styles once for each colour scheme, and returns a hook that selects the current ones. */
+/** Returns a hook that selects the styles of the current colour scheme. Each scheme's are built at their first use. */
 export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors));
-  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  const stylesByColors = new Map<Colors, Styles>();
   return function useStyles(): Styles {
-    return useIsDarkScheme() ? darkStyles : lightStyles;
+    const colors = useColors();
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    stylesByColors.set(colors, styles);
+    return styles;
   };
 }

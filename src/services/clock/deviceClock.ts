@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, type Calendar } from 'expo-localization';
 
 import type { Clock } from './Clock';
 
@@ -17,13 +17,24 @@ function isSupportedTimeZone(timeZone: string): boolean {
   return isSupported;
 }
 
+let cachedCalendar: Calendar | null = null;
+
+/** One native call serves a whole synchronous run, such as a write that asks for the zone of each of its tasks. */
+function getSystemCalendar(): Calendar {
+  if (cachedCalendar === null) {
+    cachedCalendar = getCalendars()[0];
+    void Promise.resolve().then(() => (cachedCalendar = null));
+  }
+  return cachedCalendar;
+}
+
 export const deviceClock: Clock = {
   getNow: () => Date.now(),
   getTimeZone: () => {
-    // Hermes caches the zone of Date, so the system's zone is read each time.
-    const { timeZone } = getCalendars()[0];
+    // Hermes caches the zone of Date, so the system's zone is read instead.
+    const { timeZone } = getSystemCalendar();
     return timeZone !== null && isSupportedTimeZone(timeZone) ? timeZone : format(new Date(), 'xxx');
   },
-  is24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  is24HourClock: () => getSystemCalendar().uses24hourClock ?? true,
   getDateOrder: () => (MONTH_FIRST_REGIONS.has(getLocales()[0].regionCode ?? '') ? 'monthFirst' : 'dayFirst'),
 };
