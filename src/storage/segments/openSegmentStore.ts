@@ -110,10 +110,18 @@ export async function openSegmentStore({
   }
 
   async function loadLaunchSegments(dayPartitions: readonly Partition[]): Promise<void> {
-    const laterSegmentIds = await index.readSegmentIds([LATER_PARTITION]);
+    const partitions = [UNDATED_PARTITION, ...dayPartitions];
+    const [laterSegmentIds, partitionSegmentIds] = await Promise.all([
+      index.readSegmentIds([LATER_PARTITION]),
+      index.readSegmentIds(partitions),
+    ]);
     const lastSegmentIds = SERIES.flatMap((series) => getLastSegmentId(manifest, series) ?? []);
-    await loadSegments([...laterSegmentIds.slice(-LAUNCH_LATER_SEGMENT_COUNT), ...lastSegmentIds]);
-    await loadPartitions([UNDATED_PARTITION, ...dayPartitions]);
+    await loadSegments([
+      ...laterSegmentIds.slice(-LAUNCH_LATER_SEGMENT_COUNT),
+      ...lastSegmentIds,
+      ...partitionSegmentIds,
+    ]);
+    partitions.forEach((partition) => loadedPartitions.add(partition));
   }
 
   async function loadHistorySlice(): Promise<boolean> {
