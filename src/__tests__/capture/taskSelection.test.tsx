@@ -50,6 +50,16 @@ describe('in Brainstorm', () => {
     expect(await listStoredValues(services, 'date')).toEqual(['2027-01-13', '2027-01-12', '2027-01-13']);
   });
 
+  test('Move after Select all leaves a done task on its day', async () => {
+    await pressControl('Complete Tea');
+    await pressControl('List options');
+    await pressControl('Select all tasks');
+    await pressControl('Move selected tasks');
+    await pressControl('Tomorrow');
+
+    expect(await listStoredValues(services, 'date')).toEqual(['2027-01-13', '2027-01-12', '2027-01-13']);
+  });
+
   test('Complete completes only the selected tasks', async () => {
     await selectTasks('Stamps', 'Tea');
     await pressControl('Complete selected tasks');

@@ -36,7 +36,9 @@ export function SelectionBar({ selection, canDrop = false }: SelectionBarProps):
 
   function moveSelectedTasks(date: LocalDate | null): void {
     setOpenPicker(null);
-    if (selection.usedSelectAll) bulkMove.requestMove(tasks, date);
+    // A done task counts on the day that it is on, so it moves only if the user picked it.
+    const undoneTasks = tasks.filter(({ status }) => status !== 'done');
+    if (selection.usedSelectAll && !areAllDone) bulkMove.requestMove(undoneTasks, date);
     else endAndRun(() => actions.moveTasks(tasks, date));
   }
 
