@@ -47,6 +47,10 @@ describe('days', () => {
   });
 });
 
+test('"coming" is a verb unless "this" or "the" precedes it', () => {
+  expect(parseDraft('plumber coming thursday')).toEqual({ title: 'plumber coming', date: '2027-01-14' });
+});
+
 describe('times', () => {
   test.each([
     ['Call at 3', { startTime: '15:00' }],

@@ -109,8 +109,8 @@ export const DAY_RULES: Rule[] = [
     toDayValue(getWeekdayOfWeek(today, 2, parseWeekday(name)), 'suggested'),
   ),
   createRule(
-    `this|the|next|coming|upcoming|${WEEKDAY}`,
-    `(?:(this|(?:the )?next|(?:this |the )?(?:up)?coming) )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
+    `this|the|next|upcoming|${WEEKDAY}`,
+    `(?:(this|(?:the )?next|(?:this|the) (?:up)?coming|upcoming) )?(${WEEKDAY})${DAY_PART_SUFFIX}`,
     ([, modifier, name = '', dayPart], { today }) => {
       const weekday = parseWeekday(name);
       const isFullName = name.endsWith('day');
