@@ -76,10 +76,14 @@ export function getDeleteTaskTimeboxChanges(context: WriteContext, task: Task): 
   ];
 }
 
-/** A missed timebox stays missed, and one that was already done stays done when the task is unchecked. */
-function getCheckTaskChange(details: TimeboxDetails, now: Instant): RecordChange {
-  const { id, status } = details.timebox;
-  const isFinal = status === 'done' || getTimeboxStatus(details, now) === 'missed';
+/**
+ * A missed timebox stays missed, unless it is fixed and the task's last: an appointment is checked after it has
+ * ended. One that was already done stays done when the task is unchecked.
+ */
+function getCheckTaskChange(details: TimeboxDetails, isLast: boolean, now: Instant): RecordChange {
+  const { id, status, isFixed } = details.timebox;
+  const staysMissed = getTimeboxStatus(details, now) === 'missed' && !(isFixed && isLast);
+  const isFinal = status === 'done' || staysMissed;
   return getTimeboxChange(id, isFinal ? { isDetached: true } : { status: 'done', isDetached: false });
 }
 
@@ -99,9 +103,10 @@ export function getTaskStatusTimeboxChanges(
   const now = context.clock.getNow();
   // `task.date` differs from the stored one when the same write moves the task, which detaches its timeboxes.
   if (task.date !== context.records.getRecord('task', task.id)?.date) return [];
-  return listTaskTimeboxDetails(context, task.id)
-    .filter(({ isOnTaskDay }) => isOnTaskDay)
-    .map((details) => (status === 'done' ? getCheckTaskChange(details, now) : getReopenTaskChange(details)));
+  const dayDetails = listTaskTimeboxDetails(context, task.id).filter(({ isOnTaskDay }) => isOnTaskDay);
+  if (status === 'open') return dayDetails.map(getReopenTaskChange);
+  const lastStart = Math.max(...dayDetails.map(({ timebox }) => timebox.start));
+  return dayDetails.map((details) => getCheckTaskChange(details, details.timebox.start === lastStart, now));
 }
 
 /** Resizes the task's only upcoming timebox to what its done timeboxes leave of `estimateMinutes`, or to one sitting. */

@@ -169,6 +169,19 @@ describe('checks', () => {
     expect(describeTimeboxes(phone)).toEqual(['08:00-08:30 missed']);
   });
 
+  test('checking a task after its fixed time finishes that timebox', () => {
+    seedTimebox(phone, { taskId, time: '08:00', isFixed: true });
+    setTaskStatus(phone, [taskId], 'done');
+    expect(listEntries(phone)).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('a missed fixed time stays missed if the task was placed again', () => {
+    seedTimebox(phone, { taskId, time: '08:00', isFixed: true });
+    placeTask('14:00-14:30');
+    setTaskStatus(phone, [taskId], 'done');
+    expect(listEntries(phone)).toMatchObject([{ status: 'missed' }, { status: 'done' }]);
+  });
+
   test('checking a missed timebox makes it and its task done', () => {
     checkTimebox(phone, placeTask('08:00-08:30')[0]);
     expect([describeTimeboxes(phone), getTask().status]).toEqual([['08:00-08:30 done'], 'done']);
