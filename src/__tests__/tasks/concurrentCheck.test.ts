@@ -57,6 +57,25 @@ describe('a task that one phone checks while another carries it', () => {
   });
 });
 
+describe('a task that one phone checks while another drops it', () => {
+  beforeEach(() => {
+    setTaskStatus(checkingPhone, [taskId], 'done');
+    setTaskStatus(movingPhone, [taskId], 'dropped');
+  });
+
+  test('is done', async () => {
+    await expectDaysAfterSync(['1 of 1 done', null, null]);
+  });
+
+  test.each(['open', 'dropped'])('can then be set to %s', async (status) => {
+    await syncPhones(phones);
+    setTaskStatus(movingPhone, [taskId], status);
+    await syncPhones(phones);
+
+    expect(checkingPhone.records.getRecord('task', taskId).status).toBe(status);
+  });
+});
+
 test('an undone check does not hold the task on its day', async () => {
   const undoCheck = setTaskStatus(checkingPhone, [taskId], 'done');
   undoCheck();

@@ -29,11 +29,12 @@ function listModelTasks(edits) {
   return Object.values(tasksById).filter((task) => !task.isDeleted);
 }
 
-/** A done task is on the date of its check, and was carried only from earlier dates. */
+/** A checked task is done on the date of its check, also after an unseen drop. It was carried only from earlier dates. */
 function resolveModelTask(task) {
-  if (task.status !== 'done' || !task.doneDate || task.doneDate === task.date) return task;
+  if (task.status === 'open' || !task.doneDate) return task;
+  if (task.doneDate === task.date) return { ...task, status: 'done' };
   const laterEntries = DATES.filter((date) => date >= task.doneDate).map((date) => [date, false]);
-  return { ...task, ...Object.fromEntries(laterEntries), date: task.doneDate };
+  return { ...task, ...Object.fromEntries(laterEntries), status: 'done', date: task.doneDate };
 }
 
 function countModelTasks(edits, dates) {

@@ -35,7 +35,7 @@ export const taskFieldsSchema = z.object({
   date: localDateSchema.nullable(),
   /** The dates that the task was carried from, each of which still counts it as planned. */
   carriedFrom: z.record(localDateSchema, z.literal(true).nullable()).optional(),
-  /** The day that a done task was checked on. It outranks `date`, which another device can move without seeing the check. */
+  /** The day that a done task was checked on. It outranks a move or a drop by a device that had not seen the check. */
   doneDate: localDateSchema.nullish(),
   /** The task's fixed time while no timebox holds it, as in Later. */
   fixedTime: localTimeSchema.nullish(),
@@ -69,10 +69,12 @@ export const taskFieldsSchema = z.object({
 
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
-/** Returns a done task to its `doneDate`, without the carry-overs that other devices made from that day on. */
+/** Makes a checked task done on its `doneDate`, without the carry-overs that other devices made from that day on. */
 export function resolveDoneDate(task: TaskFields): TaskFields {
   const { status, date, doneDate, carriedFrom = {} } = task;
-  if (status !== 'done' || !doneDate || doneDate === date) return task;
+  // A drop that has seen the check clears `doneDate`.
+  if (status === 'open' || !doneDate) return task;
+  if (doneDate === date) return status === 'done' ? task : { ...task, status: 'done' };
   const earlierEntries = Object.entries(carriedFrom).filter(([carriedDate]) => carriedDate < doneDate);
-  return { ...task, date: doneDate, carriedFrom: Object.fromEntries(earlierEntries) };
+  return { ...task, status: 'done', date: doneDate, carriedFrom: Object.fromEntries(earlierEntries) };
 }
