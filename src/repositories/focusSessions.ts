@@ -29,9 +29,10 @@ export function listDaySessions(records: DayReader, date: LocalDate, timeZone: s
   const bounds = getPlanningDateBounds(date, getSettings(records).workingHours, timeZone);
   // A timebox can lie outside its date, after travel or past midnight.
   const candidates = listSessions(records, { start: bounds.start - DAY_MS, end: bounds.end + DAY_MS });
-  return candidates.filter(({ timeboxId, startedAt }) => {
+  return candidates.filter(({ timeboxId, startedAt, date: sessionDate }) => {
     const timebox = timeboxId ? records.getRecord('timebox', timeboxId) : undefined;
-    if (timebox?.date) return timebox.date === date;
+    const storedDate = timebox ? timebox.date : sessionDate;
+    if (storedDate) return storedDate === date;
     const start = timebox?.start ?? startedAt;
     return start >= bounds.start && start < bounds.end;
   });

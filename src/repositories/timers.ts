@@ -1,4 +1,5 @@
 import type { Instant, LocalDate, Routine } from '@/contracts/records';
+import { getPlanningDate } from '@/domain/dates/planningDate';
 import { createFocusTimer, getSessionFields, type FocusOptions } from '@/domain/focus/focusTimer';
 import { chooseRunDate } from '@/domain/routines/routineOccurrences';
 import { createRoutineTimer, getRunFields } from '@/domain/routines/routineTimer';
@@ -21,8 +22,11 @@ export const timerValue: LocalValue<Timer | null> = {
 export type TimerTransition = (timer: Timer, now: Instant) => Timer;
 
 function getSessionChanges(context: WriteContext, timer: FocusTimer, now: Instant): RecordChange[] {
-  const blockedAttempts = context.records.getRecord('focusSession', timer.id)?.blockedAttempts ?? 0;
-  const fields = { ...getSessionFields(timer, now), blockedAttempts };
+  const { records, clock } = context;
+  const session = records.getRecord('focusSession', timer.id);
+  const date =
+    session?.date ?? getPlanningDate(timer.startedAt, getSettings(records).workingHours, clock.getTimeZone());
+  const fields = { ...getSessionFields(timer, now), date, blockedAttempts: session?.blockedAttempts ?? 0 };
   return [
     { operation: 'upsert', type: 'focusSession', id: timer.id, fields },
     ...(fields.state === 'completed' ? getCompletedSessionChanges(context, timer) : []),

@@ -5,6 +5,7 @@ import { listDaySessions } from '@/repositories/focusSessions';
 import { updateSettings } from '@/repositories/settings';
 import { getStatistics } from '@/repositories/statistics';
 import { createTimebox, moveTimebox } from '@/repositories/timeboxEdits';
+import { recordTimerProgress, startFocusSession } from '@/repositories/timers';
 import { getToday } from '@/repositories/today';
 import { createGuestPhone, disposePhones } from '@test/support/phones';
 import { seedSession } from '@test/support/proSeeds';
@@ -101,6 +102,16 @@ describe('the focus minutes of Tuesday and Wednesday', () => {
   test('count a session started at 00:05 on the date of its 23:45 timebox', () => {
     const timeboxId = seedTimebox(phone, { title: 'Essay', time: '23:45', durationMinutes: 60 });
     seedSession(phone, `${WEDNESDAY}T00:05`, 25, { timeboxId });
+    expect(listFocusMinutes()).toEqual([25, 0]);
+  });
+
+  test('keep the date of a session when the working hours change', () => {
+    updateSettings(phone, { workingHours: NIGHT_HOURS });
+    phone.clock.setNow(Date.parse(`${WEDNESDAY}T01:00Z`));
+    startFocusSession(phone, { blockEnabled: false, plan: { mode: 'single', minutes: 25 } });
+    updateSettings(phone, { workingHours: DAY_HOURS });
+    phone.clock.setNow(Date.parse(`${WEDNESDAY}T01:25Z`));
+    recordTimerProgress(phone);
     expect(listFocusMinutes()).toEqual([25, 0]);
   });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TITLE_LENGTH, MIN_FOCUS_MINUTES } from '../limits';
-import { countSchema, instantSchema, recordIdSchema } from './primitives';
+import { countSchema, instantSchema, localDateSchema, recordIdSchema } from './primitives';
 
 export const POMODORO_LIMITS = {
   work: { min: MIN_FOCUS_MINUTES, max: 90 },
@@ -23,6 +23,8 @@ export const focusSessionFieldsSchema = z.object({
   blockEnabled: z.boolean(),
   blockedAttempts: countSchema,
   startedAt: instantSchema,
+  /** The planning date of `startedAt`, under the working hours and time zone of that time. Format 1 stored none. */
+  date: localDateSchema.nullish(),
   endedAt: instantSchema.nullish(),
   /** When the timer ends without further input. Other devices stop showing it as in progress then. */
   autoEndAt: instantSchema.nullish(),
