@@ -35,12 +35,9 @@ export function listTimeboxEntries(entries: readonly ScheduleEntry[]): TimeboxEn
   return entries.filter((entry) => entry.kind === 'timebox');
 }
 
-/** The minutes of the timeboxes inside the planning day of `axis`, without those of the previous date's night. */
+/** A timebox counts wholly on its date, as its sessions do. Format 1 stored no date, so its start decides. */
 export function sumPlannedMinutes(entries: readonly ScheduleEntry[], axis: TimeAxis): number {
-  const isOfPreviousNight = ({ timebox, start }: TimeboxEntry): boolean =>
-    start >= axis.start && (timebox.date ?? axis.date) < axis.date;
-  const intervals = listTimeboxEntries(entries)
-    .filter((entry) => entry.end > axis.planningStart && !isOfPreviousNight(entry))
-    .map(({ start, end }) => ({ start: Math.max(start, axis.planningStart), end: Math.min(end, axis.end) }));
-  return sumDurationMinutes(intervals);
+  const isOnAxisDate = ({ timebox, start }: TimeboxEntry): boolean =>
+    timebox.date ? timebox.date === axis.date : start >= axis.planningStart;
+  return sumDurationMinutes(listTimeboxEntries(entries).filter(isOnAxisDate));
 }
