@@ -17,6 +17,14 @@ test.each([
 });
 
 test.each([
+  ['Stats MWF 10-11am', [1, 3, 5]],
+  ['Stats every mwf 10am', [1, 3, 5]],
+  ['Stats TTh at 10am', [2, 4]],
+])('%j repeats on the abbreviated weekdays', (text, weekdays) => {
+  expect(parseDraft(text)).toMatchObject({ title: 'Stats', startTime: '10:00', recurrence: { weekdays } });
+});
+
+test.each([
   ['Essay (due fri)', { dueDate: '2027-01-08' }],
   ['Essay (by Friday)', { dueDate: '2027-01-08' }],
   ['Essay (on Friday)', { date: '2027-01-08' }],

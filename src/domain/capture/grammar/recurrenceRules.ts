@@ -57,10 +57,14 @@ const WEEK_ORDINALS: Record<string, 1 | 2 | 3 | 4 | -1> = {
   last: -1,
 };
 
+/** The weekday abbreviations of a class timetable. */
+const TIMETABLE_WEEKDAYS: Record<string, number[]> = { mwf: [1, 3, 5], tth: [2, 4], tuth: [2, 4] };
+
 const EVERY = '(?:every|each)';
 const INTERVAL = `(?:(other|second|2nd|alternate|${COUNT}) |single )?`;
 const PERIOD = `(${Object.keys(PERIODS).join('|')})`;
 const ADVERB = Object.keys(ADVERB_PERIODS).join('|');
+const TIMETABLE_CODE = Object.keys(TIMETABLE_WEEKDAYS).join('|');
 const WEEK_ORDINAL = Object.keys(WEEK_ORDINALS).join('|');
 const NTH_WEEKDAY = `(${WEEK_ORDINAL}) (${WEEKDAY})`;
 const RANGE_SEPARATOR = ' ?[-–] ?| (?:to|through|thru) ';
@@ -158,6 +162,9 @@ export const RECURRENCE_RULES: Rule[] = [
   ),
   createRule(`${WEEKDAY}s?`, `(${WEEKDAY_LIST}) (?:of )?(?:${EVERY} week|weekly)`, ([, list = '']) =>
     toWeekdaysValue(list, 1, 'explicit'),
+  ),
+  createRule(`${EVERY}|${TIMETABLE_CODE}`, `(?:${EVERY} )?(${TIMETABLE_CODE})`, ([, code = '']) =>
+    toValue({ ...WEEKLY, weekdays: TIMETABLE_WEEKDAYS[code] }, 'contextual'),
   ),
   // "Monday and Friday" can also mean one week only.
   createRule(WEEKDAY, `${WEEKDAY}${NEXT_WEEKDAY}{1,6}`, ([list = '']) =>
