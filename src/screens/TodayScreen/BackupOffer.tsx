@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ExportSheet } from '@/components/transfer/ExportSheet';
 import { ListGroup, ListRow, OfferBanner, Sheet, Typography } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 
@@ -21,6 +22,7 @@ const isOfferAnsweredValue: LocalValue<boolean> = {
 /** Offers a guest an account or an export, until the guest picks one or dismisses it. */
 export function BackupOffer(): ReactElement | null {
   const navigation = useNavigation();
+  const isNarrowForText = useIsNarrowForText();
   const [isAnswered, setIsAnswered] = useLocalValue(isOfferAnsweredValue);
   const [openSheet, setOpenSheet] = useState<'choice' | 'export' | null>(null);
   // Every record of a guest is pending, so this count needs no pass over the history.
@@ -47,7 +49,7 @@ export function BackupOffer(): ReactElement | null {
     <>
       <OfferBanner
         icon="cloud-upload-outline"
-        message="Your plans are only on this phone"
+        message={isNarrowForText ? 'No backup' : 'Your plans are only on this phone'}
         action={{ label: 'Back up', onPress: () => setOpenSheet('choice') }}
         dismissLabel="Dismiss backup suggestion"
         onDismiss={() => setIsAnswered(true)}

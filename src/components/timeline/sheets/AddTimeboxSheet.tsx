@@ -14,6 +14,7 @@ import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
 import { timeboxTitleSchema } from '@/domain/timeboxes/timeboxTitle';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import { getAxisInstant, getMinuteRange, getTimeboxInterval } from '@/domain/timeline/timeAxis';
+import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
@@ -31,6 +32,7 @@ const KIND_OPTIONS = [
   { value: 'task', label: 'Task' },
   { value: 'reservation', label: 'Break or other' },
 ] as const;
+const NARROW_KIND_OPTIONS = [KIND_OPTIONS[0], { value: 'reservation', label: 'Other' }] as const;
 
 const RESERVATION_TITLES = ['Lunch', 'Break', 'Commute'];
 
@@ -46,6 +48,7 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
   const edits = useTimeboxEdits();
   const { records } = useWriteContext();
   const is24HourClock = useIs24HourClock();
+  const isNarrowForText = useIsNarrowForText();
   const [kind, setKind] = useState<'task' | 'reservation'>('task');
   const [task, setTask] = useState<Task | null>(null);
   const [text, setText] = useLocalValue(timeboxTitleDraftValue);
@@ -101,7 +104,12 @@ export function AddTimeboxSheet({ schedule, initialMinute, onClose }: AddTimebox
         />
       }
     >
-      <SegmentedControl isOnSurface options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <SegmentedControl
+        isOnSurface
+        options={isNarrowForText ? NARROW_KIND_OPTIONS : KIND_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
       <TextField
         label={kind === 'task' ? 'New task' : 'Name'}
         placeholder={kind === 'task' ? 'What needs doing?' : 'What is this time for?'}

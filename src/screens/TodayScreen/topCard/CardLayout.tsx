@@ -39,7 +39,7 @@ export function CardLayout(props: CardLayoutProps): ReactElement {
     <>
       {leading ?? badge}
       <View style={styles.text}>
-        <Typography variant="captionStrong" color={colors.accent} {...textProps}>
+        <Typography variant="captionStrong" color={colors.accent} {...textProps} numberOfLines={2}>
           {status}
         </Typography>
         <Typography variant="heading" color={colors.text} adjustsFontSizeToFit={!action} {...textProps}>

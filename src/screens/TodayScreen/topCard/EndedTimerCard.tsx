@@ -10,16 +10,18 @@ import { dismissTimerSummary } from '@/repositories/timers';
 import { TIMER_ROUTES } from '@/components/timers/timerRoutes';
 
 import { CardLayout } from './CardLayout';
+import { useFocusTone } from './useFocusTone';
 
 /** Leads to the summary of a timer that ended while it was minimised or the app was closed. */
 export function EndedTimerCard({ timer }: { timer: Timer }): ReactElement {
   const navigation = useNavigation();
   const context = useWriteContext();
+  const focusTone = useFocusTone(timer.kind === 'focus' ? timer.taskId : null);
   const isRoutine = timer.kind === 'routine';
   const isComplete = timer.kind === 'routine' ? isEveryStepDone(timer) : isCompleted(timer);
   return (
     <CardLayout
-      tone={isRoutine ? 'routine' : 'accent'}
+      tone={isRoutine ? 'routine' : focusTone}
       icon={isComplete ? 'checkmark' : 'flag'}
       status={`${isRoutine ? 'Routine' : 'Session'} ${isComplete ? 'complete' : 'ended'}`}
       title={getTimerTitle(timer)}

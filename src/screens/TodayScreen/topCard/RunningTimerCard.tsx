@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getTaskAppearance } from '@/domain/tasks/taskAppearance';
-import { useRecords } from '@/hooks/store/useRecords';
 import { getPhaseEndAt } from '@/domain/timers/countdown';
 import { getTimerTitle } from '@/domain/timers/formatting';
 import type { Timer } from '@/domain/timers/timer';
@@ -14,13 +12,12 @@ import { PHASE_TONES } from '@/components/timers/phaseTones';
 
 import { CardLayout } from './CardLayout';
 import { CompactCountdownRing } from './CompactCountdownRing';
+import { useFocusTone } from './useFocusTone';
 
 export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel?: string }): ReactElement {
   const navigation = useNavigation();
   const pauseAction = usePauseAction(timer);
-  const task = useRecords((records) =>
-    timer.kind === 'focus' && timer.taskId ? records.getRecord('task', timer.taskId) : undefined,
-  );
+  const focusTone = useFocusTone(timer.kind === 'focus' ? timer.taskId : null);
   const formatTime = useFormatTime();
   const { phase, phaseIndex } = useCurrentPhase(timer);
   const phaseEndAt = getPhaseEndAt(timer, phaseIndex);
@@ -31,7 +28,7 @@ export function RunningTimerCard({ timer, nextLabel }: { timer: Timer; nextLabel
     step: `Step ${phaseIndex + 1} of ${timer.phases.length}`,
   }[phase.kind];
   const isRoutine = timer.kind === 'routine';
-  const tone = task && phase.kind === 'focus' ? getTaskAppearance(task).color : PHASE_TONES[phase.kind];
+  const tone = phase.kind === 'focus' ? focusTone : PHASE_TONES[phase.kind];
   return (
     <CardLayout
       tone={tone}
