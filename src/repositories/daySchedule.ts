@@ -1,9 +1,10 @@
 import type { Instant, LocalDate } from '@/contracts/records';
 import type { TimedEvent } from '@/domain/calendar/calendarEvents';
-import { addDaysToDate, listDates } from '@/domain/dates/calendarDates';
+import { addDaysToDate, DAY_MS, listDates } from '@/domain/dates/calendarDates';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { getDayInterval, getInstant, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 import { getRemainingInterval } from '@/domain/dates/workingHours';
+import { getSessionAutoEndAt } from '@/domain/focus/focusSessions';
 import { createRoutineEntries } from '@/domain/routines/routineRuns';
 import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
 import { getFreeWindows } from '@/domain/scheduling/freeWindows';
@@ -70,6 +71,15 @@ export function getNightTimeboxesEnd(records: DayReader, date: LocalDate, timeZo
     .filter((timebox) => timebox.date === date && timebox.start >= nextDay.start)
     .map(({ end }) => Math.min(end, nextDay.end));
   return Math.max(0, ...ends);
+}
+
+/** When the timeboxes and the sessions end that end inside `interval`, its end included. */
+export function listEndInstants(records: DayReader, { start, end }: Interval): Instant[] {
+  const startInterval = { start: start - DAY_MS, end };
+  return [
+    ...records.listByStart('timebox', startInterval).map((timebox) => timebox.end),
+    ...records.listByStart('focusSession', startInterval).map(getSessionAutoEndAt),
+  ].filter((instant) => instant > start && instant <= end);
 }
 
 /** The schedule of `axis`. `events` is a parameter because calendar events are not records. */

@@ -56,6 +56,8 @@ export const scenes: Scene[] = [
       const error = { status: 'RESOURCE_EXHAUSTED', message: 'Limit', details: DAILY_LIMIT_DETAILS };
       await page.route('**/aiSchedule', (route) => route.fulfill({ status: 429, json: { error } }));
       await openProposal(page);
+      // A small phone lists the lengths in a sheet.
+      if (await page.getByLabel('Lengths').isVisible()) await pressControls(page, 'Lengths');
       await pressControls(page, 'Use 3h for Write thesis');
     },
   },

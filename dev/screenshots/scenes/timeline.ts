@@ -59,6 +59,20 @@ function createOverlappingRecords(day: PreviewDay): SampleRecord[] {
   ];
 }
 
+/** Up to seven at a time, so that some are behind a count. */
+function createCrowdedRecords(day: PreviewDay): SampleRecord[] {
+  const titles = [
+    'Call the bank',
+    'Gym',
+    'Write report',
+    'Read chapter 4',
+    'Email Sam',
+    'Laundry',
+    'Pay rent',
+  ];
+  return titles.flatMap((title, index) => createTaskWithTimebox(day, title, `10:${10 + 5 * index}`, 60));
+}
+
 /** Leaves the mouse button down, so that the image shows the drag in progress. */
 async function startTaskDrag(page: Page): Promise<void> {
   // The suggested times change the cards' layout when they arrive.
@@ -107,6 +121,13 @@ export const scenes: Scene[] = [
         },
       },
     ],
+  },
+  { name: 'today-crowded', createRecords: createCrowdedRecords },
+  {
+    name: 'timebox-crowded-list',
+    link: timeboxStepScene.link,
+    createRecords: createCrowdedRecords,
+    prepare: (page) => pressControls(page, /^3 more from/),
   },
   { name: 'today-missed', createRecords: createMissedTimeboxRecords },
   {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, pressControl } from '@test/support/interactions';
 import { readStoredRecords, renderApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
-import { listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
+import { getTimeY, listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
 
 const renderStep = (seed) => renderApp({ link: 'plan?step=timebox', seed });
 const seedTrayTask = (context) => seedTask(context, { id: 'call', title: 'Call', estimateMin: 20 });
@@ -53,7 +53,9 @@ describe('free time', () => {
 
   test('takes a new task at the tapped time', async () => {
     const services = await renderStep();
-    fireEvent.press(screen.getByTestId('timeline-cell-930', { includeHiddenElements: true }));
+    const cells = screen.getByTestId('timeline-cells', { includeHiddenElements: true });
+    fireEvent(cells, 'pressIn', { nativeEvent: { locationY: getTimeY('15:40') - getTimeY('00:00') } });
+    fireEvent.press(cells);
     await enterText('New task', 'Book dentist');
     await pressControl('Add timebox');
     expect(listTimeboxLabels()).toEqual(['Book dentist, 15:30 – 16:00, planned']);

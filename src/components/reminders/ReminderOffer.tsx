@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { OfferBanner } from '@/components/ui';
-import { useNow } from '@/context/TimeContext';
+import { useNowValue } from '@/context/TimeContext';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
@@ -18,13 +18,14 @@ const isDismissedValue: LocalValue<boolean> = {
 
 /** Gives the reason for the notification permission while `schedule` has a timebox ahead, until it is answered. */
 export function ReminderOffer({ schedule }: { schedule: DaySchedule }): ReactElement | null {
-  const now = useNow();
+  const timeboxes = listTimeboxEntries(schedule.entries);
+  const hasTimeboxAhead = useNowValue((now) =>
+    timeboxes.some(({ status, start }) => status === 'planned' && start > now),
+  );
   const { timeboxReminderOn } = useSettings();
   const { status, requestPermission } = useNotificationPermission();
   const [isDismissed, setIsDismissed] = useDeviceValue(isDismissedValue);
-  if (!timeboxReminderOn || status !== 'undetermined' || isDismissed) return null;
-  const timeboxes = listTimeboxEntries(schedule.entries);
-  if (!timeboxes.some((timebox) => timebox.status === 'planned' && timebox.start > now)) return null;
+  if (!timeboxReminderOn || status !== 'undetermined' || isDismissed || !hasTimeboxAhead) return null;
   return (
     <OfferBanner
       icon="notifications-outline"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
@@ -9,6 +9,7 @@ import { textStyles } from '@/theme';
 
 import { FoldedGap } from './FoldedGap';
 import { TimelineText } from './TimelineText';
+import { useMountedRange } from './useMountedRange';
 import type { TimelineLayout } from './useTimelineLayout';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
@@ -26,6 +27,22 @@ interface FoldedBackgroundProps {
   onAdd: (minute: number) => void;
 }
 
+const TimeLabel = memo(function TimeLabel({
+  minute,
+  centerY,
+}: {
+  minute: number;
+  centerY: number;
+}): ReactElement {
+  const { scale, inset } = useTimelineMetrics();
+  const top = centerY - (textStyles.micro.lineHeight * scale) / 2;
+  return (
+    <TimelineText aria-hidden variant="micro" tone="secondary" style={[styles.label, { left: inset, top }]}>
+      {formatHour(minute, useIs24HourClock())}
+    </TimelineText>
+  );
+});
+
 /** The start time of each row, and the rows of the gaps. */
 export function FoldedBackground({
   axis,
@@ -34,8 +51,8 @@ export function FoldedBackground({
   freeFromMinute,
   onAdd,
 }: FoldedBackgroundProps): ReactElement {
-  const is24HourClock = useIs24HourClock();
-  const { scale, inset } = useTimelineMetrics();
+  const { scale } = useTimelineMetrics();
+  const mountedRange = useMountedRange();
   const workingRange = getMinuteRange(axis, axis.workingInterval);
   const nowY = nowMinute === null ? Infinity : getMinuteY(nowMinute);
   const topByMinute = new Map([
@@ -46,19 +63,12 @@ export function FoldedBackground({
   ]);
   const labels = [...topByMinute]
     .map(([minute, top]) => ({ minute, centerY: top + LABEL_OFFSET * scale }))
+    .filter(({ centerY }) => centerY >= mountedRange.top && centerY <= mountedRange.bottom)
     .filter(({ centerY }) => Math.abs(centerY - nowY) >= LABEL_MARGIN * scale);
   return (
     <>
       {labels.map(({ minute, centerY }) => (
-        <TimelineText
-          key={minute}
-          aria-hidden
-          variant="micro"
-          tone="secondary"
-          style={[styles.label, { left: inset, top: centerY - (textStyles.micro.lineHeight * scale) / 2 }]}
-        >
-          {formatHour(minute, is24HourClock)}
-        </TimelineText>
+        <TimeLabel key={minute} minute={minute} centerY={centerY} />
       ))}
       {gapRows.map((row) => (
         <FoldedGap

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii } from '@/theme';
@@ -14,33 +14,41 @@ interface GridCellsProps {
   onPress: (minute: number) => void;
 }
 
-/** The empty cells that add a timebox. Screen readers use the gap buttons instead. */
-export const GridCells = memo(function GridCells({ endMinute, onPress }: GridCellsProps): ReactElement[] {
+/** The empty half hours that add a timebox, as one view. Screen readers use the gap buttons instead. */
+export function GridCells({ endMinute, onPress }: GridCellsProps): ReactElement {
   const styles = useStyles();
   const { minuteHeight, inset, columnLeft } = useTimelineMetrics();
-  const cellCount = Math.ceil(endMinute / CELL_DURATION_MINUTES);
-  return Array.from({ length: cellCount }, (_, index) => index * CELL_DURATION_MINUTES).map((minute) => (
+  const cellHeight = CELL_DURATION_MINUTES * minuteHeight;
+  const [highlightTop, setHighlightTop] = useState<number | null>(null);
+  // A quick tap calls `onPress` before the state of its `onPressIn` is rendered.
+  const cellIndexRef = useRef(0);
+
+  function selectCell({ nativeEvent }: GestureResponderEvent): void {
+    cellIndexRef.current = Math.floor(nativeEvent.locationY / cellHeight);
+    setHighlightTop(cellIndexRef.current * cellHeight);
+  }
+
+  return (
     <Pressable
-      key={minute}
-      testID={`timeline-cell-${minute}`}
+      testID="timeline-cells"
       aria-hidden
       tabIndex={-1}
-      onPress={() => onPress(minute)}
-      style={({ pressed }) => [
-        styles.cell,
-        {
-          top: getGridY(minute, minuteHeight),
-          height: CELL_DURATION_MINUTES * minuteHeight,
-          left: columnLeft,
-          right: inset,
-        },
-        pressed && styles.pressedCell,
+      onPressIn={selectCell}
+      onPressOut={() => setHighlightTop(null)}
+      onPress={() => onPress(cellIndexRef.current * CELL_DURATION_MINUTES)}
+      style={[
+        styles.cells,
+        { top: getGridY(0, minuteHeight), height: endMinute * minuteHeight, left: columnLeft, right: inset },
       ]}
-    />
-  ));
-});
+    >
+      {highlightTop !== null && (
+        <View style={[styles.highlight, { top: highlightTop, height: cellHeight }]} />
+      )}
+    </Pressable>
+  );
+}
 
 const useStyles = createUseStyles((colors) => ({
-  cell: { position: 'absolute', borderRadius: radii.md },
-  pressedCell: { backgroundColor: colors.divider },
+  cells: { position: 'absolute' },
+  highlight: { borderRadius: radii.md, backgroundColor: colors.divider, pointerEvents: 'none' },
 }));

@@ -23,18 +23,17 @@ const HourLine = memo(function HourLine({
   const styles = useStyles();
   const is24HourClock = useIs24HourClock();
   const { scale, minuteHeight, inset, columnLeft } = useTimelineMetrics();
-  const top = getGridY(minute, minuteHeight) - (textStyles.micro.lineHeight * scale) / 2;
+  const top = getGridY(minute, minuteHeight);
+  const labelTop = top - (textStyles.micro.lineHeight * scale) / 2;
   return (
-    <View style={[styles.hour, { top, left: inset, right: inset }]}>
-      <TimelineText
-        variant="micro"
-        tone="secondary"
-        style={{ width: columnLeft - inset, opacity: isCovered ? 0 : 1 }}
-      >
-        {formatHour(minute, is24HourClock)}
-      </TimelineText>
-      <View style={styles.line} />
-    </View>
+    <>
+      {!isCovered && (
+        <TimelineText variant="micro" tone="secondary" style={[styles.label, { top: labelTop, left: inset }]}>
+          {formatHour(minute, is24HourClock)}
+        </TimelineText>
+      )}
+      <View style={[styles.line, { top, left: columnLeft, right: inset }]} />
+    </>
   );
 });
 
@@ -55,6 +54,6 @@ export function HourLines({
 }
 
 const useStyles = createUseStyles((colors) => ({
-  hour: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
-  line: { flex: 1, height: 1, backgroundColor: colors.divider },
+  label: { position: 'absolute' },
+  line: { position: 'absolute', height: 1, backgroundColor: colors.divider },
 }));

@@ -15,6 +15,8 @@ interface ProposalBarProps {
   canAccept: boolean;
   onAccept: () => void;
   onReject: () => void;
+  /** Shown beside the title. */
+  accessory?: ReactNode;
   /** Shown between the notes and the buttons. */
   children?: ReactNode;
 }
@@ -28,20 +30,24 @@ export function ProposalBar({
   canAccept,
   onAccept,
   onReject,
+  accessory,
   children,
 }: ProposalBarProps): ReactElement {
   useHardwareBack(onReject);
   return (
     <Card isFloating style={styles.bar}>
-      <View aria-live="polite" style={styles.text}>
-        <TimelineText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </TimelineText>
-        {notes.map((note) => (
-          <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={3}>
-            {note}
+      <View style={styles.header}>
+        <View aria-live="polite" style={styles.text}>
+          <TimelineText variant="bodyStrong" numberOfLines={2}>
+            {title}
           </TimelineText>
-        ))}
+          {notes.map((note) => (
+            <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={3}>
+              {note}
+            </TimelineText>
+          ))}
+        </View>
+        {accessory}
       </View>
       {children}
       {canAccept ? (
@@ -64,7 +70,8 @@ export function ProposalBar({
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingVertical: spacing.md },
-  text: { gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

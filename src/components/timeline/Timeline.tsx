@@ -27,7 +27,7 @@ export interface TimelineProposal {
   replacedIds: readonly string[];
 }
 
-interface TimelineProps {
+export interface TimelineProps {
   schedule: DaySchedule;
   /** Folds free time into rows, as on Today. The default is the linear grid. */
   isFolded?: boolean;
@@ -42,8 +42,7 @@ interface TimelineProps {
   onPressTimebox: (timeboxId: string) => void;
 }
 
-/** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
-export function Timeline({
+function LoadedTimeline({
   schedule,
   isFolded = false,
   header,
@@ -53,7 +52,7 @@ export function Timeline({
   refreshControl,
   onPressTimebox,
 }: TimelineProps): ReactElement {
-  const { axis, entries, isLoaded, calendarStatus } = schedule;
+  const { axis, entries, scheduleTime, calendarStatus } = schedule;
   const now = useNow();
   const [newTimeboxMinute, setNewTimeboxMinute] = useState<number | null>(null);
   const resumedAt = useResumeTimestamp();
@@ -68,17 +67,14 @@ export function Timeline({
   const nowMinute = isOnAxis(axis, now) ? getAxisMinute(axis, now) : null;
   const layout = useTimelineLayout(axis, items, { isFolded, nowMinute });
 
-  if (!isLoaded) {
-    return (
-      <TimelinePanel>
-        <View style={styles.skeleton}>
-          <SkeletonRows isOnSurface rowCount={5} />
-        </View>
-      </TimelinePanel>
-    );
-  }
-
   const isFreeTimeKnown = !proposal && calendarStatus === 'ready';
+  const gaps = useMemo(
+    () =>
+      isFreeTimeKnown && !isFolded
+        ? getFreeWindows(getRemainingInterval(axis.workingInterval, scheduleTime), entries)
+        : [],
+    [isFreeTimeKnown, isFolded, axis, scheduleTime, entries],
+  );
   const firstStart = entries.find(({ start }) => start >= axis.start)?.start ?? Infinity;
   const proposalStart = proposal?.timeboxes[0]?.start;
   const initialAnchor =
@@ -88,7 +84,7 @@ export function Timeline({
   const allDayEvents = <AllDayEvents date={axis.date} />;
 
   return (
-    <TimelinePanel>
+    <>
       {!isFolded && allDayEvents}
       <TimelineViewport
         // Android remounts a ScrollView that gains a refreshControl, so the viewport's state must reset too.
@@ -118,22 +114,10 @@ export function Timeline({
             onAdd={setNewTimeboxMinute}
           />
         ) : (
-          <GridBackground
-            axis={axis}
-            gaps={
-              isFreeTimeKnown ? getFreeWindows(getRemainingInterval(axis.workingInterval, now), entries) : []
-            }
-            nowMinute={nowMinute}
-            onAdd={setNewTimeboxMinute}
-          />
+          <GridBackground axis={axis} gaps={gaps} nowMinute={nowMinute} onAdd={setNewTimeboxMinute} />
         )}
         {nowMinute !== null && <NowLine minute={nowMinute} top={layout.getMinuteY(nowMinute)} />}
-        <TimelineEntries
-          schedule={schedule}
-          layout={layout}
-          nowMinute={nowMinute}
-          onPressTimebox={onPressTimebox}
-        />
+        <TimelineEntries schedule={schedule} layout={layout} onPressTimebox={onPressTimebox} />
       </TimelineViewport>
       {newTimeboxMinute !== null && (
         <AddTimeboxSheet
@@ -141,6 +125,21 @@ export function Timeline({
           initialMinute={newTimeboxMinute}
           onClose={() => setNewTimeboxMinute(null)}
         />
+      )}
+    </>
+  );
+}
+
+/** One day, for Today and the Timebox step. A parent is keyed by date, so that each day opens at its own position. */
+export function Timeline(props: TimelineProps): ReactElement {
+  return (
+    <TimelinePanel>
+      {props.schedule.isLoaded ? (
+        <LoadedTimeline {...props} />
+      ) : (
+        <View style={styles.skeleton}>
+          <SkeletonRows isOnSurface rowCount={5} />
+        </View>
       )}
     </TimelinePanel>
   );

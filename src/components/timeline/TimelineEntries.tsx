@@ -2,44 +2,55 @@ import type { ReactElement } from 'react';
 
 import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
-import { listStripedIntervals, type Slot } from '@/domain/timeline/layout';
-import { getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
+import { listStripedIntervals, type PlacedItem, type Slot } from '@/domain/timeline/layout';
+import { listMountedFlags } from '@/domain/timeline/mountedRange';
+import { containsMinute, getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
 import type { BoxOverlays } from './boxes/BoxSurface';
 import { EventBox } from './boxes/EventBox';
+import { OverflowBox } from './boxes/OverflowBox';
 import { ProposalBox } from './boxes/ProposalBox';
 import { RoutineBox } from './boxes/RoutineBox';
-import { BOX_GAP, getSlotFrame } from './slotFrame';
+import { SkeletonBox } from './boxes/SkeletonBox';
+import { BOX_GAP, getSlotFrame, type Frame } from './slotFrame';
 import { TimeboxBox } from './boxes/TimeboxBox';
+import { useOpenItem } from './sheets/useOpenItem';
 import { useOverlapGuard } from './sheets/useOverlapGuard';
-import { useDragController } from './drag/DragContext';
+import { useDragController, useDraggedId } from './drag/DragContext';
+import { useMountedRange } from './useMountedRange';
 import { useStableCallback } from './useStableCallback';
-import type { TimelineItem, TimelineLayout } from './useTimelineLayout';
+import type { DrawnItem, TimelineLayout } from './useTimelineLayout';
 import { useTimeboxEdits } from './useTimeboxEdits';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 interface TimelineEntriesProps {
   schedule: DaySchedule;
   layout: TimelineLayout;
-  /** Null on any day but today. */
-  nowMinute: number | null;
   onPressTimebox: (timeboxId: string) => void;
 }
 
-export function TimelineEntries({
-  schedule,
-  layout: { isFolded, placedItems, getMinuteY },
-  nowMinute,
-  onPressTimebox,
-}: TimelineEntriesProps): ReactElement {
+export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEntriesProps): ReactElement {
   const { axis, busyIntervals } = schedule;
+  const { isFolded, placedItems, currentMinute, getMinuteY } = layout;
+  const mountedRange = useMountedRange();
+  const draggedId = useDraggedId();
   const metrics = useTimelineMetrics();
   const edits = useTimeboxEdits();
   const { requestPlacement, overlapSheet } = useOverlapGuard(busyIntervals);
-  const entries = placedItems.map(({ item }) => item).filter((item) => item.kind !== 'proposal');
+  const entries = placedItems
+    .flatMap(({ item }) => (item.kind === 'overflow' ? item.items : item))
+    .filter((item) => item.kind !== 'proposal');
   const { revealInstant } = useDragController();
-  const openTimebox = useStableCallback(onPressTimebox);
+  const { openItem, itemSheets } = useOpenItem(schedule, layout, onPressTimebox);
+  const boxes = placedItems.map((placed) => ({
+    ...placed,
+    frame: getSlotFrame(placed.slot, metrics, getMinuteY),
+  }));
+  const mountedFlags = listMountedFlags(
+    boxes.map(({ frame }) => frame),
+    mountedRange,
+  );
 
   const dropTimebox = useStableCallback((entry: TimeboxEntry, range: MinuteRange) => {
     const interval = getDropInterval(axis, range, entry);
@@ -52,24 +63,40 @@ export function TimelineEntries({
     else save();
   });
 
-  function getOverlays(entry: ScheduleEntry, slot: Slot): BoxOverlays {
+  function getOverlays(entry: ScheduleEntry, slot: Slot, { width }: Frame): BoxOverlays {
     const getOffset = (minute: number): number =>
       getMinuteY(minute) - getMinuteY(slot.startMinute) - BOX_GAP / 2;
     const stripes = listStripedIntervals(entry, entries).map((interval) => {
       const { startMinute, endMinute } = getMinuteRange(axis, interval);
       return {
         top: getOffset(startMinute),
+        width,
         height: Math.max(getOffset(endMinute) - getOffset(startMinute), 0),
       };
     });
-    const isCurrent = nowMinute !== null && nowMinute >= slot.startMinute && nowMinute < slot.endMinute;
-    return { stripes, elapsedHeight: isCurrent ? Math.max(getOffset(nowMinute), 0) : null };
+    return { stripes, isCurrent: containsMinute(slot, currentMinute) };
   }
 
-  function renderItem({ item, slot }: { item: TimelineItem; slot: Slot }): ReactElement {
-    const position = { range: getMinuteRange(axis, item), frame: getSlotFrame(slot, metrics, getMinuteY) };
+  function renderBox(
+    { item, slot, frame }: PlacedItem<DrawnItem> & { frame: Frame },
+    index: number,
+  ): ReactElement {
+    // The dragged box owns the gesture, so it stays mounted however far the drag scrolls.
+    if (!mountedFlags[index] && item.id !== draggedId) return <SkeletonBox key={item.id} frame={frame} />;
+    if (item.kind === 'overflow') {
+      return (
+        <OverflowBox
+          key={item.id}
+          group={item}
+          startMinute={slot.startMinute}
+          frame={frame}
+          onPress={openItem}
+        />
+      );
+    }
+    const position = { range: getMinuteRange(axis, item), frame };
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
-    const boxProps = { ...position, isFolded, overlays: getOverlays(item, slot) };
+    const boxProps = { ...position, isFolded, overlays: getOverlays(item, slot, frame), onPress: openItem };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
     if (item.kind === 'routine') return <RoutineBox key={item.id} entry={item} {...boxProps} />;
     return (
@@ -77,7 +104,6 @@ export function TimelineEntries({
         key={item.id}
         entry={item}
         {...boxProps}
-        onPress={openTimebox}
         onToggle={edits.toggleChecked}
         onDrop={dropTimebox}
       />
@@ -86,7 +112,8 @@ export function TimelineEntries({
 
   return (
     <>
-      {placedItems.map(renderItem)}
+      {boxes.map(renderBox)}
+      {itemSheets}
       {overlapSheet}
     </>
   );

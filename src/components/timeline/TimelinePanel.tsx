@@ -5,11 +5,17 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii } from '@/theme';
 
 import { usePanelColor } from './usePanelColor';
+import { TimelineMetricsContext, useCreateTimelineMetrics } from './useTimelineMetrics';
 
 /** The solid panel that fills the rest of a screen. */
 export function TimelinePanel({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.panel, { backgroundColor: usePanelColor() }]}>{children}</View>;
+  const metrics = useCreateTimelineMetrics();
+  return (
+    <View style={[styles.panel, { backgroundColor: usePanelColor() }]}>
+      <TimelineMetricsContext value={metrics}>{children}</TimelineMetricsContext>
+    </View>
+  );
 }
 
 const useStyles = createUseStyles((colors) => ({

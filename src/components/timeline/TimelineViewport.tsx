@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ToastStrip } from '@/components/ui';
@@ -14,6 +14,7 @@ import { DropOutline } from './drag/DropOutline';
 import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
 import { UnfoldedGrid } from './drag/UnfoldedGrid';
+import { MountedRangeContext } from './useMountedRange';
 import { usePanelColor } from './usePanelColor';
 import { useTimelineScroll, type TimelineScrollOptions } from './useTimelineScroll';
 
@@ -41,20 +42,27 @@ export function TimelineViewport({
   const { axis, layout } = scrollOptions;
   const panelColor = usePanelColor();
   const tabBarInset = useTabBarInset();
+  const windowHeight = useWindowDimensions().height;
   const { isFolded, getMinuteY } = layout;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   // State, so that a scroll follows the layout of the write that asked for it.
   const [revealRequest, setRevealRequest] = useState<{ instant: Instant }>();
-  const revealInstant = useCallback((instant: Instant) => setRevealRequest({ instant }), []);
+  const revealInstant = (instant: Instant): void => setRevealRequest({ instant });
   const controller = useCreateDragController(axis, isFolded, revealInstant);
+  const nowY = nowMinute === null ? 0 : getMinuteY(nowMinute);
+  useLayoutEffect(() => controller.values.nowY.set(nowY), [controller, nowY]);
   const [measuredDockHeight, setDockHeight] = useState<number>();
-  const dockHeight = measuredDockHeight ?? tabBarInset;
-  const { onScroll, measureHeader, measureVisibleArea } = useTimelineScroll(scrollRef, controller.values, {
-    ...scrollOptions,
-    // The dock's height extends the content, and with it the scroll range.
-    isLayoutPending: scrollOptions.isLayoutPending || measuredDockHeight === undefined,
-    revealRequest,
-  });
+  // The dock's height extends the content. Too much of it, unlike too little, cannot cut the first scroll short.
+  const dockHeight = measuredDockHeight ?? windowHeight;
+  const { isPositioned, mountedRange, onScroll, measureHeader, measureVisibleArea } = useTimelineScroll(
+    scrollRef,
+    controller.values,
+    {
+      ...scrollOptions,
+      isLayoutPending: scrollOptions.isLayoutPending || measuredDockHeight === undefined,
+      revealRequest,
+    },
+  );
   const { visibleTop } = controller.values;
   const headerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: visibleTop.get() }] }));
   const fadeAreaHeight = dockHeight + FADE_HEIGHT - (dock ? 0 : spacing.md);
@@ -63,7 +71,11 @@ export function TimelineViewport({
   return (
     <DragContext value={controller}>
       <View style={styles.viewport}>
-        <View style={StyleSheet.absoluteFill}>
+        <View
+          testID="timeline-scroller"
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, !isPositioned && styles.unpositioned]}
+        >
           <Animated.ScrollView
             ref={scrollRef}
             testID="timeline"
@@ -81,7 +93,7 @@ export function TimelineViewport({
               </Animated.View>
             )}
             <View style={{ height: getMinuteY(axis.endMinute) + TOAST_CLEARANCE + dockHeight }}>
-              {children}
+              <MountedRangeContext value={mountedRange}>{children}</MountedRangeContext>
               {!isFolded && <DropOutline />}
             </View>
           </Animated.ScrollView>
@@ -105,6 +117,7 @@ export function TimelineViewport({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  unpositioned: { opacity: 0 },
   // An empty header keeps the first row clear of the panel's rounded corners.
   header: { zIndex: 1, minHeight: spacing.sm },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { createRequiredContext } from '@/context/createRequiredContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
@@ -35,15 +35,17 @@ export function getMinuteHeight(fontScale: number): number {
   return (HOUR_HEIGHT * getScale(fontScale)) / 60;
 }
 
-export function useTimelineMetrics(): TimelineMetrics {
+/** TimelinePanel provides them, so that the parts of a box do not each subscribe to the window. */
+export const [TimelineMetricsContext, useTimelineMetrics] =
+  createRequiredContext<TimelineMetrics>('TimelineMetricsContext');
+
+export function useCreateTimelineMetrics(): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
   const labelWidth = useIs24HourClock() ? LABEL_WIDTH : TWELVE_HOUR_LABEL_WIDTH;
-  return useMemo(() => {
-    const scale = getScale(fontScale);
-    const inset = isNarrowWindow ? spacing.md : spacing.gutter;
-    const columnLeft = inset + labelWidth * scale;
-    const minuteHeight = getMinuteHeight(fontScale);
-    return { scale, minuteHeight, inset, columnLeft, columnWidth: width - columnLeft - inset };
-  }, [width, fontScale, isNarrowWindow, labelWidth]);
+  const scale = getScale(fontScale);
+  const inset = isNarrowWindow ? spacing.md : spacing.gutter;
+  const columnLeft = inset + labelWidth * scale;
+  const minuteHeight = getMinuteHeight(fontScale);
+  return { scale, minuteHeight, inset, columnLeft, columnWidth: width - columnLeft - inset };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
@@ -10,13 +10,16 @@ import {
 
 import type { Instant } from '@/contracts/records';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
+import { getMountedRange, type VerticalRange } from '@/domain/timeline/mountedRange';
 import { getAlignedScrollY, getHeaderTop } from '@/domain/timeline/scrollPosition';
 import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { TOAST_CLEARANCE } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { BOX_ROW_HEIGHT } from './boxes/BoxContent';
 import type { DragValues } from './drag/DragContext';
 import { BOX_GAP } from './slotFrame';
+import { useRangeTracker } from './useMountedRange';
 import type { TimelineLayout } from './useTimelineLayout';
 import { GRID_PADDING, useTimelineMetrics } from './useTimelineMetrics';
 
@@ -40,6 +43,9 @@ export interface TimelineScrollOptions {
 }
 
 interface TimelineScroll {
+  /** False until the commit that scrolls to `initialAnchor`. Before it the timeline is at 00:00, and must be hidden. */
+  isPositioned: boolean;
+  mountedRange: VerticalRange;
   onScroll: ScrollHandlerProcessed;
   measureHeader: (event: LayoutChangeEvent) => void;
   measureVisibleArea: (event: LayoutChangeEvent) => void;
@@ -67,9 +73,11 @@ export function useTimelineScroll(
   const { scale } = useTimelineMetrics();
   const headerHeight = useSharedValue(0);
   // Only the folded timeline has a header.
-  const [isHeaderMeasured, setIsHeaderMeasured] = useState(!isFolded);
-  const [isAreaMeasured, setIsAreaMeasured] = useState(false);
-  const isMeasured = isHeaderMeasured && isAreaMeasured;
+  const [measuredHeaderHeight, setMeasuredHeaderHeight] = useState(isFolded ? null : 0);
+  const [areaHeight, setAreaHeight] = useState(0);
+  const isPositioned = measuredHeaderHeight !== null && areaHeight > 0;
+  const [mountedRange, setMountedRange] = useRangeTracker(layout, { scrollY, visibleHeight, isPositioned });
+  const contentHeight = getMinuteY(axis.endMinute) + TOAST_CLEARANCE;
 
   function applyOffset(y: number, height: number): void {
     'worklet';
@@ -81,40 +89,46 @@ export function useTimelineScroll(
     applyOffset(contentOffset.y, headerHeight.get()),
   );
 
+  function jumpTo(y: number): void {
+    const nextScrollY = y - (measuredHeaderHeight ?? 0);
+    scrollY.set(nextScrollY);
+    visibleTop.set(y);
+    setMountedRange(getMountedRange(nextScrollY, areaHeight));
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
   /** Jumps, so that the whole header shows, with a row directly under it. */
   function jumpToRow(anchorY: number, viewFraction: number): void {
-    const height = Math.max(visibleHeight.get() - headerHeight.get(), BOX_ROW_HEIGHT);
+    const height = Math.max(areaHeight - (measuredHeaderHeight ?? 0), BOX_ROW_HEIGHT);
     const y = getAlignedScrollY({
       anchorY,
       viewFraction,
       visibleHeight: height,
-      maxScrollY: getMinuteY(axis.endMinute) + TOAST_CLEARANCE - height,
+      maxScrollY: contentHeight - height,
       rowEdges: listRowEdges(layout, scale),
     });
-    visibleTop.set(y);
-    scrollRef.current?.scrollTo({ y, animated: false });
+    jumpTo(y);
   }
 
   const scrollToInitialAnchor = useEffectEvent(() => {
     const { instant, viewFraction } = initialAnchor;
     const anchorY = getMinuteY(getAxisMinute(axis, instant));
     if (isFolded) return jumpToRow(anchorY, viewFraction);
-    const y = anchorY - Math.max(visibleHeight.get() * viewFraction, GRID_PADDING);
-    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+    const y = anchorY - Math.max(areaHeight * viewFraction, GRID_PADDING);
+    jumpTo(clamp(y, 0, Math.max(contentHeight - areaHeight, 0)));
   });
 
   const scrollIntoView = useEffectEvent((instant: Instant | undefined) => {
-    if (instant === undefined || !isMeasured) return;
+    if (instant === undefined || !isPositioned) return;
     const y = getMinuteY(getAxisMinute(axis, instant));
-    const height = visibleHeight.get();
-    if (y >= visibleTop.get() && y <= scrollY.get() + height - BOX_ROW_HEIGHT) return;
+    if (y >= visibleTop.get() && y <= scrollY.get() + areaHeight - BOX_ROW_HEIGHT) return;
     if (isFolded) return jumpToRow(y, REVEAL_VIEW_FRACTION);
-    scrollRef.current?.scrollTo({ y: Math.max(0, y - height * REVEAL_VIEW_FRACTION) });
+    scrollRef.current?.scrollTo({ y: Math.max(0, y - areaHeight * REVEAL_VIEW_FRACTION) });
   });
 
-  useEffect(() => {
-    if (isMeasured) scrollToInitialAnchor();
-  }, [isMeasured, isLayoutPending, scale]);
+  useLayoutEffect(() => {
+    if (isPositioned) scrollToInitialAnchor();
+  }, [isPositioned, isLayoutPending, scale]);
   useEffect(() => scrollIntoView(revealedInstant), [revealedInstant]);
   useEffect(() => scrollIntoView(revealRequest?.instant), [revealRequest]);
 
@@ -124,15 +138,15 @@ export function useTimelineScroll(
     if (width === 0) return;
     applyOffset(scrollY.get() + headerHeight.get(), height);
     headerHeight.set(height);
-    setIsHeaderMeasured(true);
+    setMeasuredHeaderHeight(height);
   }
 
   function measureVisibleArea({ nativeEvent }: LayoutChangeEvent): void {
     const { height } = nativeEvent.layout;
     if (height === 0) return;
     visibleHeight.set(height);
-    setIsAreaMeasured(true);
+    setAreaHeight(height);
   }
 
-  return { onScroll, measureHeader, measureVisibleArea };
+  return { isPositioned, mountedRange, onScroll, measureHeader, measureVisibleArea };
 }

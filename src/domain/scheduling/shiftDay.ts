@@ -69,10 +69,8 @@ function listCandidates(input: ShiftInput): TimeboxEntry[] {
 
 function placeCandidates(input: ShiftInput, candidates: readonly TimeboxEntry[]): ShiftPlan {
   const { entries, now, dayEnd, timerInterval } = input;
-  const candidateIds = candidates.map(({ id }) => id);
-  const stationaryIntervals: Interval[] = entries.filter(
-    ({ id, isBusy }) => isBusy && !candidateIds.includes(id),
-  );
+  const candidateIds = new Set(candidates.map(({ id }) => id));
+  const stationaryIntervals: Interval[] = entries.filter(({ id, isBusy }) => isBusy && !candidateIds.has(id));
   const reservedIntervals: Interval[] = timerInterval ? [timerInterval] : [];
   const moves: ShiftPlan['moves'] = [];
   const removals: TimeboxEntry[] = [];

@@ -1,6 +1,6 @@
 import { GRID_MINUTES } from '@/domain/scheduling/grid';
 
-import type { MinuteRange } from './timeAxis';
+import { containsMinute, type MinuteRange } from './timeAxis';
 
 // Heights are in points at the default font size.
 
@@ -73,10 +73,6 @@ function splitGapAtNow(gap: MinuteRange, nowMinute: number | null): (MinuteRange
   });
 }
 
-function containsMinute({ startMinute, endMinute }: MinuteRange, minute: number | null): boolean {
-  return minute !== null && minute >= startMinute && minute < endMinute;
-}
-
 function getBoxHeight(box: MinuteRange, nowMinute: number | null): number {
   const extraHeight = containsMinute(box, nowMinute) ? CURRENT_BOX_EXTRA_HEIGHT : 0;
   return BOX_BASE_HEIGHT + getLength(box) * BOX_MINUTE_HEIGHT + extraHeight;
@@ -117,8 +113,9 @@ export function foldAxis(input: FoldInput): FoldedAxis {
 
 /** A `minute` outside the axis is at its nearest end. */
 export function getFoldedY({ points }: FoldedAxis, minute: number): number {
-  const previous = points.findLast((point) => point.minute <= minute);
-  const next = points.find((point) => point.minute > minute);
+  const nextIndex = points.findIndex((point) => point.minute > minute);
+  const previous = nextIndex === -1 ? points.at(-1) : points[nextIndex - 1];
+  const next = points[nextIndex];
   if (!previous || !next) return previous?.y ?? 0;
   return previous.y + ((minute - previous.minute) / (next.minute - previous.minute)) * (next.y - previous.y);
 }

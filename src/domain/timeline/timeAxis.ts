@@ -65,6 +65,10 @@ export function isOnAxis(axis: TimeAxis, instant: Instant): boolean {
   return instant >= axis.start && instant < axis.end;
 }
 
+export function containsMinute({ startMinute, endMinute }: MinuteRange, minute: number | null): boolean {
+  return minute !== null && minute >= startMinute && minute < endMinute;
+}
+
 export function getAxisMinute(axis: TimeAxis, instant: Instant): number {
   // Time zone lookups are slow on Hermes, and only a day with a clock change needs them.
   const isLinear =

@@ -6,15 +6,14 @@ import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
-import { Timeline, type TimelineProposal } from '@/components/timeline/Timeline';
+import { Timeline } from '@/components/timeline/Timeline';
 import { TimelinePanel } from '@/components/timeline/TimelinePanel';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
 import { Button } from '@/components/ui';
-import { useNow, useToday } from '@/context/TimeContext';
+import { useToday } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
-import type { ShiftPlan } from '@/domain/scheduling/shiftDay';
 import { formatProgress, NO_PROGRESS, type Progress } from '@/domain/tasks/progress';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
@@ -29,9 +28,8 @@ import { useAnytimeTasks } from './anytime/useAnytimeTasks';
 import { BackupOffer } from './BackupOffer';
 import { EmptyDay } from './EmptyDay';
 import { OtherDayActions } from './OtherDayActions';
-import { ShiftBar } from './ShiftBar';
+import { ShiftPreview } from './ShiftPreview';
 import { TopCard } from './topCard/TopCard';
-import { useDayShift } from './useDayShift';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 const NOW_VIEW_FRACTION = 0.3;
@@ -45,21 +43,6 @@ interface DayViewProps {
   onSelectDate: (date: LocalDate) => void;
 }
 
-function getShiftProposal({ moves, removals }: ShiftPlan): TimelineProposal {
-  return {
-    timeboxes: moves.map(({ entry: { id, title, task, isPriority }, start, end }) => ({
-      kind: 'proposal',
-      id,
-      title,
-      task,
-      isPriority,
-      start,
-      end,
-    })),
-    replacedIds: [...moves.map(({ entry }) => entry.id), ...removals.map(({ id }) => id)],
-  };
-}
-
 /** "1 of 7 done · 23 min focused", or the parts that apply. */
 function formatSummary(progress: Progress, focusedMinutes: number, isStacked: boolean): string {
   const focusText = focusedMinutes > 0 && `${formatDuration(focusedMinutes)} focused`;
@@ -68,7 +51,6 @@ function formatSummary(progress: Progress, focusedMinutes: number, isStacked: bo
 
 export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: DayViewProps): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
   const today = useToday();
   const windowHeight = useWindowDimensions().height;
   const isNarrow = useIsNarrowWindow();
@@ -78,7 +60,6 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   const progress = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
   const focusedMinutes = useFocusMinutes(date);
-  const shiftPlan = useDayShift(schedule, unplacedTasks);
   const summaryRefreshControl = useSyncRefreshControl();
   const timelineRefreshControl = useSyncRefreshControl();
   const [isAnytimeExpanded, setIsAnytimeExpanded] = useState(false);
@@ -91,7 +72,23 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
 
   function renderPanel(): ReactElement {
-    const anytime = !isShifting && (
+    const timelineProps = {
+      isFolded: true,
+      schedule,
+      nowViewFraction: NOW_VIEW_FRACTION,
+      refreshControl: timelineRefreshControl,
+      onPressTimebox: (timeboxId: string) => navigation.navigate('FocusSetup', { timeboxId }),
+    };
+    if (isShifting) {
+      return (
+        <ShiftPreview
+          {...timelineProps}
+          unplacedTasks={unplacedTasks}
+          onClose={() => onShiftingChange(false)}
+        />
+      );
+    }
+    const anytime = (
       <Anytime
         schedule={schedule}
         openTasks={anytimeTasks}
@@ -101,9 +98,9 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
         onEditTask={setEditedTaskId}
       />
     );
-    if (anytime && isAnytimeExpanded) return <TimelinePanel>{anytime}</TimelinePanel>;
-    if (anytime && isEmpty) return <EmptyDay date={date} header={anytime} onPlan={openPlan} />;
-    const header = anytime && (
+    if (isAnytimeExpanded) return <TimelinePanel>{anytime}</TimelinePanel>;
+    if (isEmpty) return <EmptyDay date={date} header={anytime} onPlan={openPlan} />;
+    const header = (
       <>
         {anytime}
         {needsPlan && (
@@ -118,27 +115,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
         )}
       </>
     );
-    const dock = isShifting && (
-      <ShiftBar
-        plan={shiftPlan}
-        calendarStatus={schedule.calendarStatus}
-        onClose={() => onShiftingChange(false)}
-      />
-    );
-    return (
-      <Timeline
-        // A shift changes the height of the panel, so the timeline opens again.
-        key={isShifting ? 'shift' : 'day'}
-        isFolded
-        schedule={schedule}
-        header={header}
-        nowViewFraction={NOW_VIEW_FRACTION}
-        proposal={isShifting ? getShiftProposal(shiftPlan) : null}
-        dock={dock}
-        refreshControl={timelineRefreshControl}
-        onPressTimebox={(timeboxId) => navigation.navigate('FocusSetup', { timeboxId })}
-      />
-    );
+    return <Timeline {...timelineProps} header={header} />;
   }
 
   return (
@@ -157,7 +134,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
               progress={progress}
               focusedMinutes={focusedMinutes}
               topTask={anytimeTasks[0]}
-              overdueCount={shiftPlan.moves.filter(({ entry }) => entry.end <= now).length}
+              unplacedTasks={unplacedTasks}
               onShift={() => onShiftingChange(true)}
             />
           ) : (

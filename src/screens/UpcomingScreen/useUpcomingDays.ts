@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { useTimeZone } from '@/context/TimeContext';
 import type { LocalDate } from '@/contracts/records';
 import { getDayEvents } from '@/domain/calendar/calendarEvents';
+import { DAY_MS } from '@/domain/dates/calendarDates';
 import { getTimeboxDate } from '@/domain/dates/planningDate';
-import { getDayInterval, MINUTE_MS, MINUTES_PER_DAY } from '@/domain/dates/wallClock';
+import { getDayInterval } from '@/domain/dates/wallClock';
 import { buildUpcomingDay, type UpcomingDay } from '@/domain/planning/upcoming';
 import { getPriorityTaskIds, sortTasksByPriority } from '@/domain/tasks/priorities';
 import { listPlannedTasks } from '@/domain/tasks/progress';
@@ -14,8 +15,6 @@ import { useAreDaysLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { useSettings } from '@/hooks/store/useSettings';
 import { listTasksDueOn } from '@/repositories/taskDeadlines';
 import { listTimeboxes } from '@/repositories/timeboxes';
-
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 /** Empty until `dates` are loaded. `dates` must be memoized. */
 export function useUpcomingDays(dates: readonly LocalDate[]): UpcomingDay[] {

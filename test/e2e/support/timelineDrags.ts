@@ -49,7 +49,7 @@ export async function getCenterPoint(locator: Locator) {
 
 /** A point just under the line of `time`, on the timeline that is shown. */
 export async function getTimePoint(page: Page, time: string) {
-  const { x, y, width } = await page.getByTestId('timeline-cell-0').last().boundingBox();
+  const { x, y, width } = await page.getByTestId('timeline-cells').last().boundingBox();
   return { x: x + width / 2, y: y + toMinuteOfDay(time) * MINUTE_HEIGHT + 8 };
 }
 

@@ -15,6 +15,8 @@ export const BADGE_SIZE = 32;
 const MAX_CENTERED_HEIGHT = 64;
 const TALL_BOX_HEIGHT = 88;
 const MIN_BADGE_WIDTH = 190;
+/** A narrower box has only its title. */
+const MIN_DETAIL_WIDTH = 72;
 
 interface BoxContentProps {
   title: string;
@@ -60,16 +62,23 @@ export function BoxContent({
   const isWide = width >= MIN_BADGE_WIDTH * scale;
   const isSingleLine = height < (BOX_ROW_HEIGHT - spacing.sm) * scale;
   const titleLineCount = height >= TALL_BOX_HEIGHT * scale && !hasNowLine ? 2 : 1;
+  const titleText = (
+    <TimelineText
+      variant={isSingleLine || !isWide ? 'captionStrong' : 'calloutStrong'}
+      tone={isChecked || isMuted ? 'secondary' : 'primary'}
+      numberOfLines={titleLineCount}
+      style={[styles.title, isChecked && styles.checkedTitle]}
+    >
+      {title}
+    </TimelineText>
+  );
+  if (width < MIN_DETAIL_WIDTH * scale) {
+    return <View style={[styles.narrowRow, { minHeight: getRowHeight(height, scale) }]}>{titleText}</View>;
+  }
+
   const titleRow = (
     <View style={styles.titleRow}>
-      <TimelineText
-        variant={isSingleLine || !isWide ? 'captionStrong' : 'calloutStrong'}
-        tone={isChecked || isMuted ? 'secondary' : 'primary'}
-        numberOfLines={titleLineCount}
-        style={[styles.title, isChecked && styles.checkedTitle]}
-      >
-        {title}
-      </TimelineText>
+      {titleText}
       {isPriority && <Icon name="star" size={13} tone="priority" />}
     </View>
   );
@@ -121,6 +130,7 @@ export function BoxContent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: BOX_PADDING, paddingHorizontal: BOX_PADDING },
+  narrowRow: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   tallRow: { paddingVertical: spacing.sm },
   smallIcon: { width: BADGE_SIZE, alignItems: 'center' },
   text: { flex: 1 },

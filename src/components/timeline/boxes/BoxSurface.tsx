@@ -1,6 +1,6 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useColors, useIsDarkScheme } from '@/context/ThemeContext';
 import { radii, type ToneName } from '@/theme';
@@ -11,23 +11,37 @@ import { usePanelColor } from '../usePanelColor';
 /** A striped band, in points from the top of the box. */
 export interface Stripe {
   top: number;
+  width: number;
   height: number;
 }
 
 /** What the schedule draws on a box. */
 export interface BoxOverlays {
   stripes: readonly Stripe[];
-  /** Points from the top of the box to the current time, while that time is inside it. */
-  elapsedHeight: number | null;
+  /** True while the current time is inside the box. */
+  isCurrent: boolean;
 }
 
-interface BoxSurfaceProps extends Partial<BoxOverlays> {
+interface BoxSurfaceProps {
+  stripes?: readonly Stripe[];
   tone: ToneName;
   height: number;
   variant?: 'filled' | 'current' | 'missed' | 'event' | 'proposed' | 'dropTarget';
 }
 
-const STRIPE_PERIOD = 9;
+/** The horizontal distance between two diagonal lines. */
+const LINE_SPACING = 13;
+const LINE_WIDTH = 3;
+
+/** Each line overshoots the band, so that its ends are clipped. */
+function getStripePath({ width, height }: Stripe): string {
+  const span = height + 2 * LINE_WIDTH;
+  const lineCount = Math.ceil((width + span) / LINE_SPACING);
+  return Array.from(
+    { length: lineCount },
+    (_, index) => `M${index * LINE_SPACING} ${-LINE_WIDTH}l${-span} ${span}`,
+  ).join('');
+}
 
 export function getBoxRadius(height: number): number {
   return height < BOX_ROW_HEIGHT ? radii.sm - 4 : radii.md;
@@ -39,12 +53,10 @@ export function BoxSurface({
   height,
   variant = 'filled',
   stripes = [],
-  elapsedHeight = null,
 }: BoxSurfaceProps): ReactElement {
   const colors = useColors();
   const panelColor = usePanelColor();
   const missedColor = useIsDarkScheme() ? colors.surface : colors.surfaceSunken;
-  const patternId = useId();
   const { base, tint } = colors[tone];
   const borderRadius = getBoxRadius(height);
   const { backgroundColor, outline } = {
@@ -57,33 +69,17 @@ export function BoxSurface({
   }[variant];
   return (
     <View style={[StyleSheet.absoluteFill, styles.surface, { borderRadius, backgroundColor }]}>
-      {elapsedHeight !== null && (
-        <View style={[styles.elapsed, { height: elapsedHeight, backgroundColor: base }]} />
-      )}
-      {stripes.length > 0 && (
-        <Svg testID="overlap-stripes" width="100%" height={height}>
-          <Defs>
-            <Pattern
-              id={patternId}
-              width={STRIPE_PERIOD}
-              height={STRIPE_PERIOD}
-              patternUnits="userSpaceOnUse"
-              patternTransform="rotate(45)"
-            >
-              <Rect width={STRIPE_PERIOD / 3} height={STRIPE_PERIOD} fill={base} opacity={0.16} />
-            </Pattern>
-          </Defs>
-          {stripes.map((stripe) => (
-            <Rect
-              key={stripe.top}
-              y={stripe.top}
-              width="100%"
-              height={stripe.height}
-              fill={`url(#${patternId})`}
-            />
-          ))}
+      {stripes.map((stripe) => (
+        <Svg
+          key={stripe.top}
+          testID="overlap-stripes"
+          width={stripe.width}
+          height={stripe.height}
+          style={[styles.stripe, { top: stripe.top }]}
+        >
+          <Path d={getStripePath(stripe)} stroke={base} strokeWidth={LINE_WIDTH} strokeOpacity={0.16} />
         </Svg>
-      )}
+      ))}
       {variant === 'event' && <View style={[styles.eventEdge, { backgroundColor: base }]} />}
       {outline && <View style={[StyleSheet.absoluteFill, outline, { borderRadius, borderColor: base }]} />}
     </View>
@@ -92,7 +88,7 @@ export function BoxSurface({
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', pointerEvents: 'none' },
-  elapsed: { position: 'absolute', left: 0, right: 0, opacity: 0.14 },
+  stripe: { position: 'absolute' },
   solidOutline: { borderWidth: 2 },
   eventOutline: { borderWidth: 1, opacity: 0.35 },
   eventEdge: { position: 'absolute', top: 0, bottom: 0, width: 4 },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PressableArea } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
@@ -7,10 +7,9 @@ import { formatLengthOrEnd, formatMinute, formatMinuteRange } from '@/domain/tim
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
-import { BoxNowLine } from './BoxNowLine';
+import { ElapsedOverlay } from './ElapsedOverlay';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { PinnedRow } from './PinnedRow';
-import { EventSheet } from '../sheets/EventSheet';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
@@ -21,6 +20,7 @@ interface EventBoxProps {
   frame: Frame;
   overlays: BoxOverlays;
   isFolded: boolean;
+  onPress: (entry: EventEntry) => void;
 }
 
 export const EventBox = memoDeep(function EventBox({
@@ -29,40 +29,33 @@ export const EventBox = memoDeep(function EventBox({
   frame,
   overlays,
   isFolded,
+  onPress,
 }: EventBoxProps): ReactElement {
-  const { title, isBusy } = entry;
+  const { title } = entry;
   const appearance = getItemAppearance(entry);
   const is24HourClock = useIs24HourClock();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const times = formatMinuteRange(range, is24HourClock);
   const timing = isFolded
     ? formatLengthOrEnd(range, is24HourClock)
     : formatMinute(range.startMinute, is24HourClock);
   return (
-    <>
-      <PressableArea
-        accessibilityLabel={`${title}, ${times}, calendar event`}
-        onPress={() => setIsSheetOpen(true)}
-        style={frame}
-      >
-        <BoxSurface tone={appearance.tone} height={frame.height} variant="event" {...overlays} />
-        {overlays.elapsedHeight !== null && (
-          <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
-        )}
-        <PinnedRow frame={frame}>
-          <BoxContent
-            {...appearance}
-            detail={`${timing} · Calendar`}
-            width={frame.width}
-            height={frame.height}
-            isBadgeTinted
-            hasNowLine={overlays.elapsedHeight !== null}
-          />
-        </PinnedRow>
-      </PressableArea>
-      {isSheetOpen && (
-        <EventSheet title={title} times={times} isBusy={isBusy} onClose={() => setIsSheetOpen(false)} />
-      )}
-    </>
+    <PressableArea
+      accessibilityLabel={`${title}, ${times}, calendar event`}
+      onPress={() => onPress(entry)}
+      style={frame}
+    >
+      <BoxSurface tone={appearance.tone} height={frame.height} variant="event" stripes={overlays.stripes} />
+      {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
+      <PinnedRow frame={frame}>
+        <BoxContent
+          {...appearance}
+          detail={`${timing} · Calendar`}
+          width={frame.width}
+          height={frame.height}
+          isBadgeTinted
+          hasNowLine={overlays.isCurrent}
+        />
+      </PinnedRow>
+    </PressableArea>
   );
 });

@@ -1,26 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useStartRoutine } from '@/components/routines/useStartRoutine';
 import { Icon, PressableArea, type IconName } from '@/components/ui';
-import { useIs24HourClock, useNow, useToday } from '@/context/TimeContext';
+import { useIs24HourClock } from '@/context/TimeContext';
 import { formatRunProgress } from '@/domain/routines/routineLabels';
-import { getRunDate, isOccurrenceNear } from '@/domain/routines/routineOccurrences';
 import { isRunComplete } from '@/domain/routines/routineRuns';
 import type { RoutineEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatCount } from '@/domain/text/formatCount';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
-import { useSettings } from '@/hooks/store/useSettings';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
-import { RoutineSheet } from '../sheets/RoutineSheet';
 import { BoxContent } from './BoxContent';
 import { PinnedControl, PinnedRow } from './PinnedRow';
-import { BoxNowLine } from './BoxNowLine';
+import { ElapsedOverlay } from './ElapsedOverlay';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
 import type { Frame } from '../slotFrame';
+import { useIsRoutineDue } from '../useIsRoutineDue';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 interface RoutineBoxProps {
@@ -29,6 +26,7 @@ interface RoutineBoxProps {
   frame: Frame;
   overlays: BoxOverlays;
   isFolded: boolean;
+  onPress: (entry: RoutineEntry) => void;
 }
 
 function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
@@ -36,28 +34,19 @@ function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
   return canStart ? 'play-circle-outline' : 'ellipsis-horizontal-circle-outline';
 }
 
-/** A tap starts a routine that is due today or within three hours, and shows any other in a sheet. */
 export const RoutineBox = memoDeep(function RoutineBox({
   entry,
   range,
   frame,
   overlays,
   isFolded,
+  onPress,
 }: RoutineBoxProps): ReactElement {
-  const { title, date, routine, run } = entry;
-  const now = useNow();
-  const today = useToday();
-  const { workingHours } = useSettings();
+  const { title, routine, run } = entry;
+  const isDue = useIsRoutineDue(entry);
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
-  const { startRoutine, confirmationSheet } = useStartRoutine();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const isDue =
-    routine !== undefined &&
-    (date === getRunDate(routine, today, workingHours) || isOccurrenceNear(entry, now));
-  const startRun = isDue ? () => startRoutine(routine, date) : undefined;
-  const startOnPress = run ? undefined : startRun;
   const isDone = isRunComplete(run);
   const stepText =
     run && !isDone
@@ -72,38 +61,30 @@ export const RoutineBox = memoDeep(function RoutineBox({
   const hasStateIcon = frame.height >= MIN_TOUCH_SIZE * scale;
   const appearance = getItemAppearance(entry);
   return (
-    <>
-      <PressableArea
-        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-        accessibilityHint={startOnPress ? 'Starts the routine' : 'Shows the details'}
-        onPress={startOnPress ?? (() => setIsSheetOpen(true))}
-        style={frame}
-      >
-        <BoxSurface tone={appearance.tone} height={frame.height} {...overlays} />
-        {overlays.elapsedHeight !== null && (
-          <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
-        )}
-        <PinnedRow frame={frame}>
-          <BoxContent
-            {...appearance}
-            detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
-            width={frame.width}
-            height={frame.height}
-            isChecked={isDone}
-            hasNowLine={overlays.elapsedHeight !== null}
-            hasTrailingControl={hasStateIcon}
-          />
-        </PinnedRow>
-        {hasStateIcon && (
-          <PinnedControl frame={frame}>
-            <Icon name={getStateIcon(entry, isDue)} size={29} tone={appearance.tone} />
-          </PinnedControl>
-        )}
-      </PressableArea>
-      {isSheetOpen && (
-        <RoutineSheet entry={entry} onRunAgain={startRun} onClose={() => setIsSheetOpen(false)} />
+    <PressableArea
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={isDue && !run ? 'Starts the routine' : 'Shows the details'}
+      onPress={() => onPress(entry)}
+      style={frame}
+    >
+      <BoxSurface tone={appearance.tone} height={frame.height} stripes={overlays.stripes} />
+      {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
+      <PinnedRow frame={frame}>
+        <BoxContent
+          {...appearance}
+          detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
+          width={frame.width}
+          height={frame.height}
+          isChecked={isDone}
+          hasNowLine={overlays.isCurrent}
+          hasTrailingControl={hasStateIcon}
+        />
+      </PinnedRow>
+      {hasStateIcon && (
+        <PinnedControl frame={frame}>
+          <Icon name={getStateIcon(entry, isDue)} size={29} tone={appearance.tone} />
+        </PinnedControl>
       )}
-      {confirmationSheet}
-    </>
+    </PressableArea>
   );
 });

@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, radii } from '@/theme';
 import { BoxContent } from './BoxContent';
 import { PinnedControl, PinnedRow } from './PinnedRow';
 import { useTaskNotes } from './useTaskNotes';
-import { BoxNowLine } from './BoxNowLine';
+import { ElapsedOverlay } from './ElapsedOverlay';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { describeTimebox } from './describeTimebox';
 import { useIsDragged } from '../drag/DragContext';
@@ -34,7 +34,7 @@ interface TimeboxBoxProps {
   frame: Frame;
   overlays: BoxOverlays;
   isFolded: boolean;
-  onPress: (timeboxId: string) => void;
+  onPress: (entry: TimeboxEntry) => void;
   onToggle: (entry: TimeboxEntry) => void;
   onDrop: (entry: TimeboxEntry, range: MinuteRange) => void;
 }
@@ -66,7 +66,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
 
   const isChecked = isTimeboxChecked(entry);
   const hasCheck = isTouchSized && frame.width >= MIN_CHECK_WIDTH;
-  const isCurrent = status === 'active' || (status === 'planned' && overlays.elapsedHeight !== null);
+  const isCurrent = status === 'active' || (status === 'planned' && overlays.isCurrent);
   const inactiveVariant = status === 'missed' ? 'missed' : 'filled';
   const { detail, accessibilityLabel } = describeTimebox(entry, range, {
     is24HourClock,
@@ -79,7 +79,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
       <View collapsable={false} style={[frame, isDragged && styles.dragged]}>
         <PressableArea
           accessibilityLabel={accessibilityLabel}
-          onPress={isDragged ? undefined : () => onPress(id)}
+          onPress={isDragged ? undefined : () => onPress(entry)}
           accessibilityHint={[...notes, repeatNote].filter(Boolean).join(', ')}
           style={styles.box}
         >
@@ -87,11 +87,9 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
             tone={appearance.tone}
             height={frame.height}
             variant={isCurrent ? 'current' : inactiveVariant}
-            {...overlays}
+            stripes={overlays.stripes}
           />
-          {overlays.elapsedHeight !== null && (
-            <BoxNowLine frame={frame} elapsedHeight={overlays.elapsedHeight} />
-          )}
+          {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
           <PinnedRow frame={frame}>
             <BoxContent
               {...appearance}
@@ -99,7 +97,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
               repeatNote={repeatNote}
               width={frame.width}
               height={frame.height}
-              hasNowLine={overlays.elapsedHeight !== null}
+              hasNowLine={overlays.isCurrent}
               isChecked={isChecked}
               isMuted={status === 'missed'}
               hasTrailingControl={hasCheck}

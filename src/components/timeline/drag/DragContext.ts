@@ -49,6 +49,8 @@ export interface DragValues {
   isFolded: boolean;
   /** The height of the viewport above the dock. */
   visibleHeight: SharedValue<number>;
+  /** The y of the current time in the day. The current boxes follow it without a render. */
+  nowY: SharedValue<number>;
   minuteHeight: number;
   axisEndMinute: number;
 }
@@ -68,6 +70,10 @@ export function useIsDragging(): boolean {
 
 export function useIsDragged(id: string): boolean {
   return useStore(useDragController().store, ({ subject }) => subject?.id === id);
+}
+
+export function useDraggedId(): string | undefined {
+  return useStore(useDragController().store, ({ subject }) => subject?.id);
 }
 
 export function useDragState(): DragState {

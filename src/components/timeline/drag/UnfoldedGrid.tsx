@@ -6,23 +6,25 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { useIs24HourClock } from '@/context/TimeContext';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
-import type { Slot } from '@/domain/timeline/layout';
+import type { PlacedItem, Slot } from '@/domain/timeline/layout';
+import { isInRange } from '@/domain/timeline/mountedRange';
 
 import { BoxContent } from '../boxes/BoxContent';
 import { BoxSurface } from '../boxes/BoxSurface';
 import { getItemAppearance } from '../boxes/itemAppearance';
+import { SkeletonBox } from '../boxes/SkeletonBox';
 import { HourLines } from '../HourLines';
 import { NowLine } from '../NowLine';
 import { getGridFrame, getGridY } from '../slotFrame';
+import { useRangeTracker } from '../useMountedRange';
 import { usePanelColor } from '../usePanelColor';
-import type { TimelineItem, TimelineLayout } from '../useTimelineLayout';
+import type { DrawnItem, TimelineItem, TimelineLayout } from '../useTimelineLayout';
 import { useTimelineMetrics } from '../useTimelineMetrics';
-import { useDragController } from './DragContext';
+import { useDragController, useDraggedId } from './DragContext';
 import { DropOutline } from './DropOutline';
 
 const UNFOLD_DURATION_MS = 220;
@@ -71,10 +73,28 @@ function GridOverlay({
   draggedId,
 }: UnfoldedGridProps & { draggedId: string }): ReactElement {
   const backgroundColor = usePanelColor();
-  const { gridScrollY, minuteHeight, axisEndMinute } = useDragController().values;
+  const { gridScrollY, visibleHeight, minuteHeight, axisEndMinute } = useDragController().values;
+  const metrics = useTimelineMetrics();
+  const [mountedRange] = useRangeTracker(layout, { scrollY: gridScrollY, visibleHeight, isPositioned: true });
   const unfoldProgress = useSharedValue(0);
   useEffect(() => unfoldProgress.set(withTiming(1, { duration: UNFOLD_DURATION_MS })), [unfoldProgress]);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -gridScrollY.get() }] }));
+
+  function renderBox({ item, slot }: PlacedItem<DrawnItem>): ReactElement {
+    const frame = getGridFrame(slot, metrics);
+    if (item.kind === 'overflow' || !isInRange(frame, mountedRange))
+      return <SkeletonBox key={item.id} frame={frame} />;
+    return (
+      <UnfoldedBox
+        key={item.id}
+        item={item}
+        slot={slot}
+        foldedTop={layout.getMinuteY(slot.startMinute)}
+        unfoldProgress={unfoldProgress}
+      />
+    );
+  }
+
   return (
     <Animated.View
       testID="unfolded-grid"
@@ -84,17 +104,7 @@ function GridOverlay({
       <Animated.View style={[{ height: getGridY(axisEndMinute, minuteHeight) }, scrollStyle]}>
         <HourLines endMinute={axisEndMinute} nowMinute={nowMinute} />
         {nowMinute !== null && <NowLine minute={nowMinute} top={getGridY(nowMinute, minuteHeight)} />}
-        {layout.placedItems
-          .filter(({ item }) => item.id !== draggedId)
-          .map(({ item, slot }) => (
-            <UnfoldedBox
-              key={item.id}
-              item={item}
-              slot={slot}
-              foldedTop={layout.getMinuteY(slot.startMinute)}
-              unfoldProgress={unfoldProgress}
-            />
-          ))}
+        {layout.placedItems.filter(({ item }) => item.id !== draggedId).map(renderBox)}
         <DropOutline />
       </Animated.View>
     </Animated.View>
@@ -106,7 +116,7 @@ function GridOverlay({
  * can be under the finger in the first frame, and the view that owns the gesture stays where it is.
  */
 export function UnfoldedGrid(props: UnfoldedGridProps): ReactElement | null {
-  const draggedId = useStore(useDragController().store, ({ subject }) => subject?.id);
+  const draggedId = useDraggedId();
   return draggedId === undefined ? null : <GridOverlay {...props} draggedId={draggedId} />;
 }
 

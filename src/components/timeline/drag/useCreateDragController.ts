@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
@@ -22,6 +22,11 @@ const ENDED_SESSION: DragSession = {
   maxPointerY: 0,
 };
 
+function isSameRange(first: MinuteRange | null, second: MinuteRange | null | undefined): boolean {
+  'worklet';
+  return first?.startMinute === second?.startMinute && first?.endMinute === second?.endMinute;
+}
+
 export function useCreateDragController(
   axis: TimeAxis,
   isFolded: boolean,
@@ -36,31 +41,19 @@ export function useCreateDragController(
   const unfoldedScrollY = useSharedValue(0);
   const gridScrollY = isFolded ? unfoldedScrollY : scrollY;
   const visibleHeight = useSharedValue(0);
-  const axisEndMinute = axis.endMinute;
-  const values = useMemo(
-    () => ({
-      session,
-      settleProgress,
-      scrollY,
-      visibleTop,
-      gridScrollY,
-      isFolded,
-      visibleHeight,
-      minuteHeight,
-      axisEndMinute,
-    }),
-    [
-      session,
-      settleProgress,
-      scrollY,
-      visibleTop,
-      gridScrollY,
-      isFolded,
-      visibleHeight,
-      minuteHeight,
-      axisEndMinute,
-    ],
-  );
+  const nowY = useSharedValue(0);
+  const values = {
+    session,
+    settleProgress,
+    scrollY,
+    visibleTop,
+    gridScrollY,
+    isFolded,
+    visibleHeight,
+    nowY,
+    minuteHeight,
+    axisEndMinute: axis.endMinute,
+  };
 
   function setSnappedRange(snappedRange: MinuteRange | null): void {
     store.setState({ snappedRange });
@@ -69,13 +62,10 @@ export function useCreateDragController(
   useAnimatedReaction(
     () => (values.session.get().phase === 'dragging' ? getDropRange(values) : undefined),
     (range, previous) => {
-      if (range === undefined) return;
-      if (range?.startMinute !== previous?.startMinute || range?.endMinute !== previous?.endMinute) {
-        scheduleOnRN(setSnappedRange, range);
-      }
+      if (range !== undefined && !isSameRange(range, previous)) scheduleOnRN(setSnappedRange, range);
     },
     [values],
   );
 
-  return useMemo(() => ({ values, store, revealInstant }), [values, store, revealInstant]);
+  return { values, store, revealInstant };
 }

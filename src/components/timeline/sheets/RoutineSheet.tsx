@@ -12,10 +12,11 @@ import { isRunComplete } from '@/domain/routines/routineRuns';
 import type { RoutineEntry } from '@/domain/scheduling/scheduleEntries';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 
+import { useIsRoutineDue } from '../useIsRoutineDue';
+
 interface RoutineSheetProps {
   entry: RoutineEntry;
-  /** Undefined on a day other than today. */
-  onRunAgain?: () => void;
+  onRunAgain: () => void;
   onClose: () => void;
 }
 
@@ -24,6 +25,7 @@ export function RoutineSheet({ entry, onRunAgain, onClose }: RoutineSheetProps):
   const { title, start, end, routine, run } = entry;
   const navigation = useNavigation();
   const now = useNow();
+  const isDue = useIsRoutineDue(entry);
   const timeZone = useTimeZone();
   const formatTime = useFormatTime();
 
@@ -34,7 +36,7 @@ export function RoutineSheet({ entry, onRunAgain, onClose }: RoutineSheetProps):
 
   const footer = routine && (
     <>
-      {onRunAgain && (
+      {isDue && (
         <Button label="Run again" icon="play" tone="routine" onPress={() => closeAndRun(onRunAgain)} />
       )}
       <Button

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TimelineText } from '@/components/timeline/TimelineText';
-import { Chip } from '@/components/ui';
+import { Chip, Sheet } from '@/components/ui';
 import type { LengthChoice } from '@/domain/arrange/lengthChoices';
 import { formatDuration } from '@/domain/dates/formatting';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -26,34 +26,52 @@ function describeChoice({ selection, usualMinutes, typedMinutes }: LengthChoice)
   }[selection];
 }
 
-export function LengthChoiceList({ choices, onToggle }: LengthChoiceListProps): ReactElement | null {
+function ChoiceRows({ choices, onToggle }: LengthChoiceListProps): ReactElement[] {
+  return choices.map((choice) => {
+    const { taskId, title, selection, usualMinutes, typedMinutes } = choice;
+    const label = `Use ${formatDuration(selection === 'usual' ? typedMinutes : usualMinutes)}`;
+    return (
+      <View key={taskId} style={styles.row}>
+        <View style={styles.text}>
+          <TimelineText variant="captionStrong">{title}</TimelineText>
+          <TimelineText variant="caption" tone="secondary" numberOfLines={3}>
+            {describeChoice(choice)}
+          </TimelineText>
+        </View>
+        {selection !== 'onlyTypedFits' && (
+          <Chip
+            label={label}
+            isCompact
+            accessibilityLabel={`${label} for ${title}`}
+            onPress={() => onToggle(taskId)}
+          />
+        )}
+      </View>
+    );
+  });
+}
+
+export function LengthChoiceList(props: LengthChoiceListProps): ReactElement {
   const { height } = useWindowDimensions();
-  if (choices.length === 0) return null;
   return (
     <ScrollView style={{ maxHeight: height * MAX_WINDOW_FRACTION }} persistentScrollbar>
-      {choices.map((choice) => {
-        const { taskId, title, selection, usualMinutes, typedMinutes } = choice;
-        const label = `Use ${formatDuration(selection === 'usual' ? typedMinutes : usualMinutes)}`;
-        return (
-          <View key={taskId} style={styles.row}>
-            <View style={styles.text}>
-              <TimelineText variant="captionStrong">{title}</TimelineText>
-              <TimelineText variant="caption" tone="secondary" numberOfLines={3}>
-                {describeChoice(choice)}
-              </TimelineText>
-            </View>
-            {selection !== 'onlyTypedFits' && (
-              <Chip
-                label={label}
-                isCompact
-                accessibilityLabel={`${label} for ${title}`}
-                onPress={() => onToggle(taskId)}
-              />
-            )}
-          </View>
-        );
-      })}
+      <ChoiceRows {...props} />
     </ScrollView>
+  );
+}
+
+/** Replaces the list in a window where it would cover the proposed timeboxes. */
+export function LengthChoiceButton(props: LengthChoiceListProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip label="Lengths" isCompact onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Lengths" onClose={() => setIsOpen(false)}>
+          <ChoiceRows {...props} />
+        </Sheet>
+      )}
+    </>
   );
 }
 

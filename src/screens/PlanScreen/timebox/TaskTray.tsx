@@ -1,12 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useDragController } from '@/components/timeline/drag/DragContext';
 import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
 import { TimelineText } from '@/components/timeline/TimelineText';
 import { useOverlapGuard } from '@/components/timeline/sheets/useOverlapGuard';
+import { useStableCallback } from '@/components/timeline/useStableCallback';
 import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
+import { useTimelineMetrics } from '@/components/timeline/useTimelineMetrics';
 import { Button, Card } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
@@ -18,6 +21,10 @@ import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import { TrayCard } from './TrayCard';
+
+/** Fills the width of a phone. */
+const INITIAL_CARD_COUNT = 4;
+const HINT_WIDTH = 124;
 
 interface TaskTrayProps {
   schedule: DaySchedule;
@@ -52,20 +59,21 @@ export function TaskTray({
   const { revealInstant } = useDragController();
   const { requestPlacement, overlapSheet } = useOverlapGuard(schedule.busyIntervals);
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
-  const [cardTop, setCardTop] = useState(0);
+  const cardTop = useSharedValue(0);
+  const { scale } = useTimelineMetrics();
   const suggestedIntervals = useSuggestedIntervals(schedule, tasks);
   const { title, hint } = describeTray(
     tasks.length,
     schedule.entries.some(({ kind }) => kind === 'timebox'),
   );
 
-  function dropTask(task: Task, { startMinute, endMinute }: MinuteRange): void {
+  const dropTask = useStableCallback((task: Task, { startMinute, endMinute }: MinuteRange) => {
     const interval = getTimeboxInterval(getAxisInstant(schedule.axis, startMinute), endMinute - startMinute);
     requestPlacement({ title: task.title, interval, save: () => edits.placeTask(task, interval) });
-  }
+  });
 
   const hintText = (
-    <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
+    <TimelineText variant="micro" tone="secondary" numberOfLines={3}>
       {hint}
     </TimelineText>
   );
@@ -85,14 +93,16 @@ export function TaskTray({
         <Button label="Finish" accessibilityLabel="Next: Finish" size="small" onPress={onFinish} />
       </View>
       {tasks.length > 0 && (
-        <View onLayout={({ nativeEvent }) => setCardTop(nativeEvent.layout.y)}>
+        <View onLayout={({ nativeEvent }) => cardTop.set(nativeEvent.layout.y)}>
           <FlatList
             horizontal
             data={tasks}
+            initialNumToRender={INITIAL_CARD_COUNT}
+            windowSize={3}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.cards}
             ListFooterComponent={hintText}
-            ListFooterComponentStyle={styles.hint}
+            ListFooterComponentStyle={[styles.hint, { maxWidth: HINT_WIDTH * scale }]}
             renderItem={({ item: task }) => (
               <TrayCard
                 task={task}
@@ -100,8 +110,8 @@ export function TaskTray({
                 isPriority={priorityTaskIds.includes(task.id)}
                 suggestedInterval={suggestedIntervals[task.id]}
                 top={cardTop}
-                onPress={() => setPickedTask(task)}
-                onDrop={(range) => dropTask(task, range)}
+                onPress={setPickedTask}
+                onDrop={dropTask}
               />
             )}
           />
@@ -136,6 +146,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   text: { flex: 1 },
-  hint: { justifyContent: 'center', maxWidth: 120, paddingHorizontal: spacing.sm },
+  hint: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   cards: { gap: spacing.xs + 2, paddingHorizontal: spacing.sm },
 });

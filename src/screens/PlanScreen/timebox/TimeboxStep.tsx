@@ -11,6 +11,7 @@ import type { LocalDate } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { formatCount } from '@/domain/text/formatCount';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { useDaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useDayRecords } from '@/hooks/store/useRecords';
 import { spacing } from '@/theme';
@@ -18,7 +19,7 @@ import { spacing } from '@/theme';
 import { useAiArrange, type ArrangeProposal } from './useAiArrange';
 import { ArrangeButton } from './ArrangeButton';
 import { CalendarPrompt } from './CalendarPrompt';
-import { LengthChoiceList } from './LengthChoiceList';
+import { LengthChoiceButton, LengthChoiceList } from './LengthChoiceList';
 import { TaskTray } from './TaskTray';
 import { TimeboxSheet } from './TimeboxSheet';
 
@@ -41,8 +42,11 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const unplacedTasks = useUnplacedTasks(date);
   const priorityTaskIds =
     useDayRecords([date], (records) => getPriorityTaskIds(records.listByDate('task', date))) ?? [];
-  const { arrangeTasks, isArranging, proposal, toggleLength, acceptProposal, rejectProposal } =
-    useAiArrange(schedule);
+  const { arrangeTasks, isArranging, proposal, toggleLength, acceptProposal, rejectProposal } = useAiArrange(
+    schedule,
+    unplacedTasks,
+  );
+  const isShortForText = useIsShortForText();
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
   const [openTimeboxId, setOpenTimeboxId] = useState<string | null>(null);
   const openEntry = listTimeboxEntries(schedule.entries).find(({ id }) => id === openTimeboxId);
@@ -53,6 +57,8 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
     return { kind: 'proposal', id: taskId, title: task?.title ?? '', task, start, end, isPriority };
   });
 
+  const lengthChoices = proposal?.lengthChoices ?? [];
+  const hasChoices = lengthChoices.length > 0;
   const dock = proposal ? (
     <ProposalBar
       title={
@@ -66,8 +72,11 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
       canAccept={proposedTimeboxes.length > 0}
       onAccept={acceptProposal}
       onReject={rejectProposal}
+      accessory={
+        hasChoices && isShortForText && <LengthChoiceButton choices={lengthChoices} onToggle={toggleLength} />
+      }
     >
-      <LengthChoiceList choices={proposal.lengthChoices} onToggle={toggleLength} />
+      {hasChoices && !isShortForText && <LengthChoiceList choices={lengthChoices} onToggle={toggleLength} />}
     </ProposalBar>
   ) : (
     <TaskTray

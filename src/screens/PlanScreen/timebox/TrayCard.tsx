@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useNextSittingMinutes } from '@/components/tasks/useTaskProgress';
 import { useDragController, useIsDragged } from '@/components/timeline/drag/DragContext';
@@ -30,13 +31,13 @@ interface TrayCardProps {
   /** Undefined when no free window holds the task. */
   suggestedInterval: Interval | undefined;
   /** The distance from the top of the tray. */
-  top: number;
-  onPress: () => void;
-  onDrop: (range: MinuteRange) => void;
+  top: SharedValue<number>;
+  onPress: (task: Task) => void;
+  onDrop: (task: Task, range: MinuteRange) => void;
 }
 
 /** A task to drag, over its suggested time. In a short window the two are side by side. */
-export function TrayCard({
+export const TrayCard = memo(function TrayCard({
   task,
   date,
   isPriority,
@@ -55,7 +56,7 @@ export function TrayCard({
   const isDragged = useIsDragged(id);
   const gesture = useTrayGesture(
     { id, title, icon, tone, isPriority, startMinute: 0, endMinute: roundUpDuration(sittingMinutes) },
-    { cardTop: top, onDrop },
+    { cardTop: top, onDrop: (range) => onDrop(task, range) },
   );
   const duration = formatDuration(sittingMinutes);
   return (
@@ -67,7 +68,7 @@ export function TrayCard({
           <PressableArea
             accessibilityLabel={`Place ${title}, ${duration}${isPriority ? ', priority' : ''}`}
             accessibilityHint="Picks a time"
-            onPress={isDragged ? undefined : onPress}
+            onPress={isDragged ? undefined : () => onPress(task)}
             style={[styles.text, { minWidth: MIN_TEXT_WIDTH * scale, maxWidth: MAX_TEXT_WIDTH * scale }]}
           >
             <TimelineText variant="captionStrong">{title}</TimelineText>
@@ -100,7 +101,7 @@ export function TrayCard({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.md },

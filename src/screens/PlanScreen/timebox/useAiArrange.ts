@@ -3,18 +3,17 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react
 
 import { useUser } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { useNow } from '@/context/TimeContext';
 import { useShowToast, useShowUndoToast } from '@/context/ToastContext';
+import type { Task } from '@/contracts/records';
 import { arrangeTasks } from '@/domain/arrange/arrangeTasks';
 import { applyTypedLengths, listLengthChoices, type LengthChoice } from '@/domain/arrange/lengthChoices';
 import type { Placement } from '@/domain/arrange/placements';
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
-import { listUnplacedTasks } from '@/repositories/timeboxes';
 import type { CalendarStatus } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useProGate } from '@/hooks/pro/useProGate';
-import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
@@ -49,13 +48,14 @@ function useIsLoadingInputs(calendarStatus: CalendarStatus): boolean {
   return (!isHistoryLoaded && storageFailure === null) || calendarStatus === 'loading';
 }
 
-export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule): AiArrange {
+export function useAiArrange(
+  { axis, freeWindows, calendarStatus }: DaySchedule,
+  unplacedTasks: readonly Task[],
+): AiArrange {
   const { date, timeZone, workingInterval } = axis;
   const services = useServices();
   const context = useWriteContext();
   const uid = useUser()?.uid;
-  const now = useNow();
-  const taskIds = usePartialRecords((records) => listUnplacedTasks(records, date, now).map(({ id }) => id));
   const showToast = useShowToast();
   const showUndoToast = useShowUndoToast();
 
@@ -101,7 +101,8 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
   // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
   const proposal = useMemo(() => {
     if (!arrangement) return null;
-    const tasks = arrangement.tasks.filter(({ id }) => taskIds.includes(id));
+    const unplacedIds = new Set(unplacedTasks.map(({ id }) => id));
+    const tasks = arrangement.tasks.filter(({ id }) => unplacedIds.has(id));
     const placements = arrangeTasks(
       applyTypedLengths(tasks, typedTaskIds),
       arrangement.modelPlacements,
@@ -114,7 +115,7 @@ export function useAiArrange({ axis, freeWindows, calendarStatus }: DaySchedule)
       modelFailure: arrangement.failure,
       hasCalendarError,
     };
-  }, [arrangement, taskIds, typedTaskIds, freeWindows, hasCalendarError]);
+  }, [arrangement, unplacedTasks, typedTaskIds, freeWindows, hasCalendarError]);
 
   function toggleLength(taskId: string): void {
     setTypedTaskIds((ids) => (ids.includes(taskId) ? ids.filter((id) => id !== taskId) : [...ids, taskId]));

@@ -1,4 +1,5 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { GRID_PADDING } from '@/components/timeline/useTimelineMetrics';
@@ -11,7 +12,7 @@ const ACTIVATION_DISTANCE = 10;
 
 interface TrayGestureOptions {
   /** The distance from the top of the dock to the top of the card. */
-  cardTop: number;
+  cardTop: SharedValue<number>;
   onDrop: (range: MinuteRange) => void;
 }
 
@@ -27,7 +28,7 @@ export function useTrayGesture(
     return {
       mode: 'place',
       originContentY: GRID_PADDING + ORIGIN_OFFSET,
-      pointerY: visibleHeight.get() + cardTop + touchY,
+      pointerY: visibleHeight.get() + cardTop.get() + touchY,
     };
   }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Icon, PressableArea, Typography } from '@/components/ui';
 import type { Habit, LocalDate } from '@/contracts/records';
@@ -8,6 +8,9 @@ import { useDayRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+/** Fills the width of a phone. */
+const INITIAL_CHIP_COUNT = 6;
 
 function HabitChip({ habit, date }: { habit: Habit; date: LocalDate }): ReactElement {
   const context = useWriteContext();
@@ -40,16 +43,16 @@ function HabitChip({ habit, date }: { habit: Habit; date: LocalDate }): ReactEle
 
 export function HabitChips({ habits, date }: { habits: readonly Habit[]; date: LocalDate }): ReactElement {
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={habits}
+      initialNumToRender={INITIAL_CHIP_COUNT}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.chips}
-    >
-      {habits.map((habit) => (
-        <HabitChip key={habit.id} habit={habit} date={date} />
-      ))}
-    </ScrollView>
+      renderItem={({ item }) => <HabitChip habit={item} date={date} />}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useNow, useToday } from '@/context/TimeContext';
+import { useToday } from '@/context/TimeContext';
 import type { Task } from '@/contracts/records';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { isDeadlineNear } from '@/domain/tasks/deadlines';
@@ -17,9 +17,11 @@ function compareUnfinishedTasks(first: Task, second: Task): number {
 }
 
 /** `unplacedTasks`, followed on today by the unfinished tasks of earlier days. */
-export function useAnytimeTasks({ axis, entries }: DaySchedule, unplacedTasks: readonly Task[]): Task[] {
+export function useAnytimeTasks(
+  { axis, entries, scheduleTime }: DaySchedule,
+  unplacedTasks: readonly Task[],
+): Task[] {
   const today = useToday();
-  const now = useNow();
   const unfinishedTasks = usePartialRecords((records) =>
     axis.date === today ? listUnfinishedTasks(records, today, today) : [],
   );
@@ -27,7 +29,7 @@ export function useAnytimeTasks({ axis, entries }: DaySchedule, unplacedTasks: r
     // Yesterday's task can have a timebox that runs past midnight.
     const placedTaskIds = new Set(
       listTimeboxEntries(entries)
-        .filter(({ timebox }) => isTimeboxPending(timebox, now))
+        .filter(({ timebox }) => isTimeboxPending(timebox, scheduleTime))
         .map(({ task }) => task?.id),
     );
     const earlierTasks = unfinishedTasks.filter(({ id }) => !placedTaskIds.has(id));
@@ -38,5 +40,5 @@ export function useAnytimeTasks({ axis, entries }: DaySchedule, unplacedTasks: r
         Number(isDueSoon(second)) - Number(isDueSoon(first)) || compareUnfinishedTasks(first, second),
     );
     return [...unplacedTasks, ...earlierTasks];
-  }, [entries, now, today, unplacedTasks, unfinishedTasks]);
+  }, [entries, scheduleTime, today, unplacedTasks, unfinishedTasks]);
 }

@@ -17,6 +17,7 @@ import { useDayRecords } from '@/hooks/store/useRecords';
 import { useIsFirstSyncPending } from '@/hooks/store/useSyncStatus';
 import { isDayClosed } from '@/repositories/reflections';
 
+import { useDayShift } from '../useDayShift';
 import { ActiveTimerCard } from './ActiveTimerCard';
 import { CardLayout } from './CardLayout';
 import { StartCard } from './StartCard';
@@ -27,14 +28,13 @@ interface TopCardProps {
   focusedMinutes: number;
   /** The first task in Anytime. */
   topTask: Task | undefined;
-  /** The ended timeboxes that a shift would move. */
-  overdueCount: number;
+  unplacedTasks: readonly Task[];
   onShift: () => void;
 }
 
 /** The timer, else the next thing to do today. */
 export function TopCard(props: TopCardProps): ReactElement {
-  const { schedule, progress, focusedMinutes, topTask, overdueCount, onShift } = props;
+  const { schedule, progress, focusedMinutes, topTask, unplacedTasks, onShift } = props;
   const { axis, entries } = schedule;
   const { date } = axis;
   const navigation = useNavigation();
@@ -43,7 +43,9 @@ export function TopCard(props: TopCardProps): ReactElement {
   const isFirstSyncPending = useIsFirstSyncPending();
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
   const dayTasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
+  const shiftPlan = useDayShift(schedule, unplacedTasks);
 
+  const overdueCount = shiftPlan.moves.filter((move) => move.entry.end <= now).length;
   const timeboxEntries = listTimeboxEntries(entries);
   const timebox = getCurrentOrNextTimebox(
     timeboxEntries.filter(({ status }) => status !== 'done').map((entry) => entry.timebox),

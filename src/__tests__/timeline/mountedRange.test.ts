@@ -1,0 +1,28 @@
+import { getMountedRange, listMountedFlags } from '@/domain/timeline/mountedRange';
+
+function listMountedTops(tops, range) {
+  const flags = listMountedFlags(
+    tops.map((top) => ({ top, height: 50 })),
+    range,
+  );
+  return tops.filter((_, index) => flags[index]);
+}
+
+test('the range extends beyond both edges of the viewport', () => {
+  expect(getMountedRange(1000, 400)).toEqual({ top: 800, bottom: 1600 });
+});
+
+test('a short scroll keeps the range', () => {
+  expect(getMountedRange(1020, 400)).toEqual(getMountedRange(1000, 400));
+});
+
+test('a range without boxes still mounts the first, the last and the nearest on each side', () => {
+  expect(listMountedTops([0, 100, 200, 1500, 1600, 1700], { top: 500, bottom: 1000 })).toEqual([
+    0, 200, 1500, 1700,
+  ]);
+});
+
+test('a tall box that starts above the range is mounted', () => {
+  const frames = [0, 100, 200, 300].map((top) => ({ top, height: top === 100 ? 900 : 50 }));
+  expect(listMountedFlags(frames, { top: 500, bottom: 1000 })).toEqual([true, true, false, true]);
+});
