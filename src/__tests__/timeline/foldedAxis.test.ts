@@ -33,6 +33,14 @@ describe('foldAxis', () => {
     expect(listRowStarts(['08:00-09:00', '09:45-10:00', '10:30-22:00'])).toEqual(['00:00', '09:00', '22:00']);
   });
 
+  test('splits the gap after a night timebox at the start of the working hours', () => {
+    expect(listRowStarts(['00:00-01:30', '12:00-22:00'])).toEqual(['01:30', '08:00', '22:00']);
+  });
+
+  test('splits the gap before a late timebox at the end of the working hours', () => {
+    expect(listRowStarts(['08:00-20:00', '23:00-23:45'])).toEqual(['00:00', '20:00', '22:00']);
+  });
+
   test('splits a gap at the current time', () => {
     expect(listRowStarts(['08:00-09:00'], '12:10')).toEqual(['00:00', '09:00', '12:10', '22:00']);
   });

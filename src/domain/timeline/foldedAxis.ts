@@ -52,7 +52,7 @@ function splitRange(range: MinuteRange, minute: number | null): MinuteRange[] {
   ];
 }
 
-/** The ranges that no box covers. The first is split at the start of the working hours, and the last at their end. */
+/** The ranges that no box covers, split at the start and the end of the working hours. */
 function listGaps({ boxes, endMinute, workingRange }: FoldInput): MinuteRange[] {
   const gaps: MinuteRange[] = [];
   let cursorMinute = 0;
@@ -61,8 +61,8 @@ function listGaps({ boxes, endMinute, workingRange }: FoldInput): MinuteRange[] 
     cursorMinute = Math.max(cursorMinute, box.endMinute);
   }
   return gaps
-    .flatMap((gap) => splitRange(gap, gap.startMinute === 0 ? workingRange.startMinute : null))
-    .flatMap((gap) => splitRange(gap, gap.endMinute === endMinute ? workingRange.endMinute : null));
+    .flatMap((gap) => splitRange(gap, workingRange.startMinute))
+    .flatMap((gap) => splitRange(gap, workingRange.endMinute));
 }
 
 /** The parts of `gap` on each side of `nowMinute`. A long gap keeps its row while a timebox still fits in it. */
