@@ -5,7 +5,7 @@ import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createServicesAt } from '@test/support/createServicesAt';
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, renderApp, settleApp } from '@test/support/renderApp';
-import { seedRecord, seedTask } from '@test/support/seeds';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 import { listTimeboxLabels } from '@test/support/timeline';
 
 const YESTERDAY = '2027-01-11';
@@ -53,6 +53,19 @@ describe('Anytime', () => {
     await pressControl('Schedule Call at 09:00');
     expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ date: TEST_TODAY }]);
   });
+
+  test.each([YESTERDAY, TEST_TODAY])(
+    'suggests no time for an appointment that passed on %s',
+    async (date) => {
+      await renderApp({
+        seed(context) {
+          const taskId = seedTask(context, { title: 'School run', date });
+          seedTimebox(context, { taskId, date, time: '08:15', isFixed: true });
+        },
+      });
+      expect(screen.queryByLabelText(/^Schedule School run/)).toBeNull();
+    },
+  );
 
   test('checks a habit', async () => {
     const habit = { name: 'Water', color: 'blue', archived: false, createdDate: YESTERDAY, createdAt: 0 };

@@ -42,7 +42,11 @@ export function ContinueOptions({ task, onContinueNow }: ContinueOptionsProps): 
   const schedule = useDaySchedule(today);
   const earliestStart = ceilToGrid(now + MIN_SUGGESTION_DELAY_MS);
   const freeWindows = schedule.freeWindows.map((window) => getRemainingInterval(window, earliestStart));
-  const interval = useSuggestedIntervals({ ...schedule, freeWindows }, [task])[task.id];
+  // The user has just worked on `task`, so it can continue even if its fixed time is over.
+  const intervals = useSuggestedIntervals({ ...schedule, freeWindows }, [task], {
+    includesPassedAppointments: true,
+  });
+  const interval = intervals[task.id];
   const laterEntry = listTimeboxEntries(schedule.entries).find(
     (entry) => entry.task?.id === task.id && entry.status === 'planned' && entry.start > now,
   );
