@@ -86,7 +86,7 @@ export interface AccountManager extends DataTransfer, HeldChangeOperations {
   subscribeToAccountDeletion(listener: (outcome: AccountDeletionOutcome) => void): () => void;
   /** Resolves after a sync pass. It never rejects: `syncStatus` shows the outcome. */
   syncNow: () => Promise<void>;
-  /** The dirty records, oldest first, tombstones included and rejected records excluded. */
+  /** The dirty records that the user edited, oldest first, tombstones included and rejected records excluded. */
   listPendingRecords: () => SyncRecord[];
   retryRejectedRecord: (type: string, id: string) => void;
   dismissDamagedDataNotice: () => void;

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isEditedRecord } from '@/contracts/generatedValues';
+
 import type { AccountManager, AccountServices } from './AccountManager';
 import { createAccountRuntime } from './createAccountRuntime';
 import { createDeleteAccountOperations } from './createDeleteAccountOperations';
@@ -27,7 +29,8 @@ export function createAccountManager(services: AccountServices, queryClient: Que
     ...createTransferOperations(runtime),
     ...createHeldChangeOperations(runtime),
     syncNow: controller.syncNow,
-    listPendingRecords: () => controller.getProfile()?.namespace.replica.listPendingRecords() ?? [],
+    listPendingRecords: () =>
+      controller.getProfile()?.namespace.replica.listPendingRecords().filter(isEditedRecord) ?? [],
     retryRejectedRecord: (type, id) => getProfile().namespace.replica.retryRejectedRecord(type, id),
     dismissDamagedDataNotice() {
       const { syncState } = getProfile().namespace;

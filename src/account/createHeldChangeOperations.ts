@@ -10,7 +10,6 @@ export interface HeldChangeOperations {
   listHeldRecords(): Promise<SyncRecord[]>;
   /** Deletes the held records and the unsent texts whose key is in `discardedKeys`, and keeps all others. */
   resolveHeldChanges(discardedKeys: readonly string[]): Promise<void>;
-  markDeletionNoticeSeen(): Promise<void>;
 }
 
 export function createHeldChangeOperations({ enqueue, getProfile }: AccountRuntime): HeldChangeOperations {
@@ -27,15 +26,8 @@ export function createHeldChangeOperations({ enqueue, getProfile }: AccountRunti
     await syncState.updateState({ deletionNotice: null });
   }
 
-  async function markDeletionNoticeSeen(): Promise<void> {
-    const { syncState } = getProfile().namespace;
-    const { deletionNotice } = syncState.getState();
-    if (deletionNotice) await syncState.updateState({ deletionNotice: { ...deletionNotice, isSeen: true } });
-  }
-
   return {
     listHeldRecords: () => enqueue(() => readHeldRecords(getProfile().namespace.storage)),
     resolveHeldChanges: (discardedKeys) => enqueue(() => resolveHeldChanges(new Set(discardedKeys))),
-    markDeletionNoticeSeen: () => enqueue(markDeletionNoticeSeen),
   };
 }

@@ -44,7 +44,7 @@ function getSyncStatus(namespace: Namespace | undefined, progress: SyncProgress)
   const syncState = namespace?.syncState.getState();
   return {
     ...progress,
-    pendingCount: namespace?.replica.countPendingRecords() ?? 0,
+    pendingCount: namespace?.replica.countPendingEdits() ?? 0,
     rejectedRecords: namespace?.replica.listRejectedRecords() ?? [],
     lastSyncedAt: syncState?.lastSyncedAt ?? null,
     storageFailure: namespace?.getStorageFailure() ?? null,

@@ -1,6 +1,7 @@
+import { isEditedRecord } from '@/contracts/generatedValues';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import type { StaleEpochDetails } from '@/contracts/syncProtocol';
-import { getRecordKey, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
+import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
 import { StaleEpochError } from '@/contracts/syncServer';
 import { HISTORY_INDEXES } from '@/repositories/historyIndexes';
 import { listUnsentTextKeys } from '@/repositories/unsentText';
@@ -10,6 +11,7 @@ import type { SyncApi } from '@/sync/createSyncApi';
 import { fetchEpoch } from '@/sync/fetchEpoch';
 
 import type { Profile } from './createProfileController';
+import { listUnsyncedRecords } from './listUnsyncedRecords';
 import { listValuesAfterDeletion } from './listValuesAfterDeletion';
 import { closeOnFailure, registerProfile, type TransitionContext } from './profileTransitions';
 
@@ -37,12 +39,6 @@ export async function clearProfile(
     profile.namespace.close();
   });
   return nextProfile;
-}
-
-function listUnsyncedRecords({ replica }: Namespace): SyncRecord[] {
-  return replica
-    .listStoredRecords()
-    .flatMap(({ record, isDirty }) => (isDirty && !isDeleted(record) ? record : []));
 }
 
 /** Merges the versions of one record, which a second deletion can hold before the user has decided. */
@@ -74,8 +70,9 @@ export async function migrateToEpoch(
     target.localValues.replaceEntries(listValuesAfterDeletion(source));
     await target.records.flush();
     const unsentTextKeys = listUnsentTextKeys(target.localValues);
+    const heldRecordCount = heldRecords.filter(isEditedRecord).length;
     await target.syncState.updateState({
-      deletionNotice: { id: target.name, heldRecordCount: heldRecords.length, unsentTextKeys, isSeen: false },
+      deletionNotice: { id: target.name, heldRecordCount, unsentTextKeys },
     });
     await context.registry.update({ namespaces: [[profile.user, target.name]] });
 

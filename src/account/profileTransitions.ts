@@ -77,7 +77,7 @@ async function saveBlockList(
   return target.name;
 }
 
-/** Signs out. Keeps the namespace if it holds unsynced records, else only its block list. Resolves to their number. */
+/** Signs out. Keeps the namespace if it holds unsynced edits, else only its block list. Resolves to their number. */
 export async function signOutProfile(context: TransitionContext, profile: Profile): Promise<number> {
   const { namespace } = profile;
   await namespace.loadHistory();
@@ -86,7 +86,7 @@ export async function signOutProfile(context: TransitionContext, profile: Profil
     const { replica, syncState } = namespace;
     const heldRecordCount = syncState.getState().deletionNotice?.heldRecordCount ?? 0;
     const unsyncedCount =
-      replica.countPendingRecords() + replica.listRejectedRecords().length + heldRecordCount;
+      replica.countPendingEdits() + replica.listRejectedRecords().length + heldRecordCount;
     const keptName = unsyncedCount > 0 ? namespace.name : await saveBlockList(context, profile);
     await endProfile(context, profile, keptName, unsyncedCount);
     return unsyncedCount;

@@ -1,3 +1,4 @@
+import { SOURCE_VERSION_FIELD } from './generatedValues';
 import { listTextFields } from './nestedFields';
 import { isDeleted, type SyncRecord } from './syncRecord';
 import { listSlots } from './textVersions';
@@ -20,7 +21,8 @@ export function omitDeletedText(record: SyncRecord): SyncRecord {
   if (!hasDeletedText(record)) return record;
   const fields = { ...record.fields };
   const fieldUpdatedAt = { ...record.fieldUpdatedAt };
-  for (const field of listTextFieldsAndSlots(record)) {
+  // With its source version, the result would replace the generated text of an earlier source with none.
+  for (const field of [...listTextFieldsAndSlots(record), SOURCE_VERSION_FIELD]) {
     delete fields[field];
     delete fieldUpdatedAt[field];
   }

@@ -1,3 +1,4 @@
+import { omitOutdatedValues } from './generatedValues';
 import { listMergeUnitFields } from './recordRules';
 import type { SyncRecord } from './syncRecord';
 import { alignSlots } from './textVersions';
@@ -29,9 +30,11 @@ function mergeFields(current: SyncRecord, incoming: SyncRecord): SyncRecord {
 
 /**
  * Merges two versions of one record: the last write wins per field, and the serialized values break a tie, in
- * which null beats text. Commutative, associative and idempotent. Returns `current` itself if `incoming` has
- * nothing newer.
+ * which null beats text. Generated values yield to those of a later source. Commutative, associative and
+ * idempotent. Returns `current` itself if `incoming` has nothing newer.
  */
 export function mergeRecords(current: SyncRecord, incoming: SyncRecord): SyncRecord {
-  return mergeFields(alignSlots(current, incoming), alignSlots(incoming, current));
+  const first = omitOutdatedValues(current, incoming);
+  const second = omitOutdatedValues(incoming, current);
+  return mergeFields(alignSlots(first, second), alignSlots(second, first));
 }

@@ -32,7 +32,10 @@ function listItems(storedFields: Fields, root: string): ListItem[] {
   }
   return [...itemsById.values()]
     .filter(({ title }) => title !== undefined && title !== REMOVED_ITEM_TITLE)
-    .sort((first, second) => Number(first.order) - Number(second.order) || (first.id < second.id ? -1 : 1));
+    .sort(
+      (first, second) =>
+        Number(first.order ?? 0) - Number(second.order ?? 0) || (first.id < second.id ? -1 : 1),
+    );
 }
 
 /** The stored fields that turn the stored list into `items`. Unchanged values are left out. */

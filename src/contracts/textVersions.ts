@@ -6,6 +6,7 @@
  * loses to the slot's next text, so slots merge like any field. A slot that still holds text, and differs from the
  * field, is an other version.
  */
+import { isGeneratedField } from './generatedValues';
 import { listTextFields, type Fields } from './nestedFields';
 import type { Instant } from './records/primitives';
 import { getCreationTime, type SyncRecord } from './syncRecord';
@@ -79,9 +80,13 @@ export function listVersionedFields(type: string, fields: Fields): string[] {
   return listTextFields(type, fields).filter((field) => !Array.isArray(fields[field]));
 }
 
-/** A field without slots has an implicit base slot, so that unedited text is stored once. This stores it. */
+/**
+ * A field without slots has an implicit base slot, so that unedited text is stored once. This stores it. Generated
+ * text has none, because its source keeps it.
+ */
 export function addBaseSlot(record: SyncRecord, field: string): SyncRecord {
   if (!Object.hasOwn(record.fields, field) || listFieldSlots(record, field).length > 0) return record;
+  if (isGeneratedField(record, field)) return record;
   return setSlot(record, getSlot(BASE_SLOT_ID, field), record.fields[field], getTimestamp(record, field));
 }
 

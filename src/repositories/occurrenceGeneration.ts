@@ -1,5 +1,6 @@
+import { LOWEST_SOURCE_VERSION } from '@/contracts/generatedValues';
 import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
-import type { LocalDate, TaskSeries } from '@/contracts/records';
+import type { Instant, LocalDate, TaskSeries } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
@@ -13,7 +14,7 @@ import {
   type OccurrenceTask,
 } from '@/domain/recurrence/occurrences';
 import { findLatestDate, listDatesBetween } from '@/domain/recurrence/recurrenceDates';
-import { CLEARED_TEXT, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
+import { CLEARED_TEXT, getTaskTemplate, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
 import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
@@ -90,6 +91,21 @@ export function getCommitChanges(records: RecordReader, taskId: string): RecordC
   ];
 }
 
+/** When the time of `series` was last changed. It is the source version of a generated timebox. */
+function getTimeVersion(records: RecordReader, series: TaskSeries): Instant {
+  return records.getFieldsUpdatedAt('taskSeries', series.id, ['startTime', 'timeboxMinutes']);
+}
+
+/** The source version of the task on `date`. The lowest if its committed version has yet to be pulled. */
+function getTemplateVersion(
+  records: RecordReader,
+  series: TaskSeries & { title: string },
+  date: LocalDate,
+): Instant {
+  if (series.templateChangedDate && date <= series.templateChangedDate) return LOWEST_SOURCE_VERSION;
+  return records.getFieldsUpdatedAt('taskSeries', series.id, Object.keys(getTaskTemplate(series)));
+}
+
 /** Gives the occurrence `taskId` the timebox of `series` in the current time zone, unless it has an edited one. */
 function getTimeboxChanges(
   context: WriteContext,
@@ -113,7 +129,13 @@ function getTimeboxChanges(
   } as const;
   return [
     ...discards.filter((change) => change.id !== id),
-    { operation: 'generate', type: 'timebox', id, fields },
+    {
+      operation: 'generate',
+      type: 'timebox',
+      id,
+      fields,
+      sourceVersion: getTimeVersion(context.records, series),
+    },
   ];
 }
 
@@ -123,6 +145,21 @@ function isUsed(records: RecordReader, taskId: string): boolean {
     records.listByParent(focusSessionsByTask, taskId).length > 0 ||
     records.listByParent(timeboxesByTask, taskId).some(({ id }) => records.isEdited('timebox', id))
   );
+}
+
+/** Erases the unused timebox that an offline device committed for `task` after the time of `series` was removed. */
+function getRemovedTimeChanges(
+  records: RecordReader,
+  series: TaskSeries,
+  task: OccurrenceTask,
+): RecordChange[] {
+  const { startTime, timeChangedDate } = series;
+  if (startTime || !timeChangedDate || task.occurrenceDate <= timeChangedDate) return [];
+  if (task.status !== 'open' || isUsed(records, task.id)) return [];
+  return records
+    .listByParent(timeboxesByTask, task.id)
+    .filter(({ id, start }) => records.isStored('timebox', id) && start > getTimeVersion(records, series))
+    .map(({ id }) => ({ operation: 'erase', type: 'timebox', id }));
 }
 
 function getRemovalChanges(records: RecordReader, id: string): RecordChange[] {
@@ -154,13 +191,15 @@ export function getGenerationChanges(
   const generatedIds = new Set<string>();
 
   if (series?.title && !series.deletedFrom) {
+    const titledSeries = { ...series, title: series.title };
     for (const occurrence of listExpectedOccurrences(records, series, range)) {
       const id = getOccurrenceTaskId(seriesId, occurrence);
       const date = occurrence.occurrenceDate;
       if (isAfterSeriesEnd(series, date) || records.isStored('task', id)) continue;
       generatedIds.add(id);
-      const fields = getOccurrenceFields({ ...series, title: series.title }, occurrence);
-      changes.push({ operation: 'generate', type: 'task', id, fields });
+      const fields = getOccurrenceFields(titledSeries, occurrence);
+      const sourceVersion = getTemplateVersion(records, titledSeries, date);
+      changes.push({ operation: 'generate', type: 'task', id, fields, sourceVersion });
       changes.push(...getTimeboxChanges(context, series, id, date));
       if (date < today || isUsed(records, id)) changes.push({ operation: 'commit', type: 'task', id });
       if (date < today)
@@ -182,6 +221,7 @@ export function getGenerationChanges(
   for (const task of listSeriesTasks(records, seriesId)) {
     const { id, date, occurrenceDate, status } = task;
     if (generatedIds.has(id)) continue;
+    if (series) changes.push(...getRemovedTimeChanges(records, series, task));
     if (isObsolete(task)) {
       changes.push(...getRemovalChanges(records, id));
     } else if (records.isProvisional('task', id)) {

@@ -83,9 +83,12 @@ export function applyToFollowing(
   const time = { startTime, timeboxMinutes };
   commitOccurrencesThrough(context, task, hasTimeChange);
 
-  const fields = hasTimeChange
-    ? { ...changedValues, ...time, timeChangedDate: task.occurrenceDate }
-    : changedValues;
+  const previousDate = context.records.getRecord('taskSeries', task.seriesId)?.templateChangedDate ?? '';
+  const fields = {
+    ...changedValues,
+    ...(hasTimeChange && { ...time, timeChangedDate: task.occurrenceDate }),
+    ...(task.occurrenceDate > previousDate && { templateChangedDate: task.occurrenceDate }),
+  };
   return context.records.write([
     { operation: 'update', type: 'taskSeries', id: task.seriesId, fields },
     ...listStoredFollowingTasks(context, task).flatMap((following) => [

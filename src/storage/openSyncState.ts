@@ -15,7 +15,6 @@ const deletionNoticeSchema = z.object({
   heldRecordCount: countSchema,
   /** The local values whose text may predate the deletion. */
   unsentTextKeys: z.array(z.string()),
-  isSeen: z.boolean(),
 });
 
 export type DeletionNotice = z.infer<typeof deletionNoticeSchema>;

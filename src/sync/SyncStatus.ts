@@ -14,7 +14,7 @@ export type SyncPhase =
 
 export interface SyncStatus {
   phase: SyncPhase;
-  /** Dirty records, the rejected ones excluded. */
+  /** Dirty records that the user edited, the rejected ones excluded. */
   pendingCount: number;
   rejectedRecords: readonly RejectedRecord[];
   lastSyncedAt: Instant | null;

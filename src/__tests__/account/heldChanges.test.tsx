@@ -72,3 +72,13 @@ test('the selection survives a change of the text size', async () => {
 
   expect(await screen.findByText('Keep 1, delete 1')).toBeOnTheScreen();
 });
+
+test('a reopened sheet survives a change of the text size', async () => {
+  await setFontScale(1);
+  await launchAfterDeletion('plan');
+  await pressControl('Close');
+  await pressControl('Unsynced changes need your decision. Review');
+  await setFontScale(3);
+
+  expect(await screen.findByText(SHEET_TITLE)).toBeOnTheScreen();
+});

@@ -1,20 +1,32 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import { Banner } from '@/components/ui';
 import { useAccountManager, useWorkspace } from '@/context/AccountContext';
+import { useLocalValue } from '@/hooks/store/useLocalValue';
 import { UNSENT_TEXTS } from '@/repositories/unsentText';
 import type { DeletionNotice } from '@/storage/openSyncState';
+import type { LocalValue } from '@/storage/values/LocalValueStore';
 
 import { HeldChangesSheet } from './HeldChangesSheet';
 import { listHeldItems, type HeldItem } from './listHeldItems';
+
+/** Null until the user opens or closes the sheet. It is stored because a change of layout remounts the banner. */
+const sheetStateValue: LocalValue<{ noticeId: string; isOpen: boolean } | null> = {
+  key: 'heldChangesSheet',
+  schema: z.object({ noticeId: z.string(), isOpen: z.boolean() }).nullable(),
+  defaultValue: null,
+};
 
 /** Opens the sheet by itself once, and stays until the user has decided. */
 export function HeldChangesBanner({ notice }: { notice: DeletionNotice }): ReactElement {
   const accountManager = useAccountManager();
   const { localValues } = useWorkspace();
-  const [isOpen, setIsOpen] = useState<boolean | null>(null);
-  const markSeen = useMutation({ mutationFn: () => accountManager.markDeletionNoticeSeen() });
+  const [sheetState, setSheetState] = useLocalValue(sheetStateValue);
+  const isOpen = sheetState?.noticeId !== notice.id || sheetState.isOpen;
+  const setIsOpen = (isSheetOpen: boolean): void =>
+    setSheetState({ noticeId: notice.id, isOpen: isSheetOpen });
   const {
     data: recordItems,
     isError,
@@ -32,11 +44,6 @@ export function HeldChangesBanner({ notice }: { notice: DeletionNotice }): React
       keys: [key],
     }))
     .filter(({ title }) => title !== '');
-
-  function closeSheet(): void {
-    setIsOpen(false);
-    markSeen.mutate();
-  }
 
   if (isError) {
     const action = { label: 'Try again', onPress: () => void refetch() };
@@ -57,8 +64,8 @@ export function HeldChangesBanner({ notice }: { notice: DeletionNotice }): React
         message="Unsynced changes need your decision"
         action={{ label: 'Review', onPress: () => setIsOpen(true) }}
       />
-      {recordItems && (isOpen ?? !notice.isSeen) && (
-        <HeldChangesSheet items={[...recordItems, ...textItems]} onClose={closeSheet} />
+      {recordItems && isOpen && (
+        <HeldChangesSheet items={[...recordItems, ...textItems]} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -18,7 +18,12 @@ function describePhase({ phase, pendingCount, pulledRecordCount }: SyncStatus): 
     case 'synced':
       return { icon: 'cloud-done-outline', message: 'Everything is synced', severity: 'info' };
     case 'pending':
-      return { icon: 'cloud-upload-outline', message: `${changes} waiting`, severity: 'info' };
+      // Only generated records are pending if `pendingCount` is 0.
+      return {
+        icon: 'cloud-upload-outline',
+        message: pendingCount === 0 ? 'Syncing…' : `${changes} waiting`,
+        severity: 'info',
+      };
     case 'syncing':
       return pulledRecordCount === null
         ? { icon: 'sync-outline', message: 'Syncing…', severity: 'info' }

@@ -24,6 +24,8 @@ export const taskSeriesFieldsSchema = taskFieldsSchema
     timeboxMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
     /** The date of the occurrence on which the time was changed. Only later ones get a generated timebox. */
     timeChangedDate: localDateSchema.nullish(),
+    /** The latest date of an occurrence on which the template was changed. Those up to it are committed. */
+    templateChangedDate: localDateSchema.nullish(),
     recurrence: recurrenceSchema,
     /** The date of the task on which `recurrence` was set. Only later occurrences are generated. */
     startDate: localDateSchema,

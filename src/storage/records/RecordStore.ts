@@ -28,7 +28,8 @@ interface FieldsChange<Type extends WritableRecordType> {
 
 export type RecordChange = {
   [Type in WritableRecordType]:
-    | (FieldsChange<Type> & { operation: 'upsert' | 'generate'; fields: RecordFields<Type> })
+    | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
+    | { operation: 'generate'; type: Type; id: string; fields: RecordFields<Type>; sourceVersion: Instant }
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
     | { operation: 'delete' | 'erase' | 'eraseIfExpired' | 'commit' | 'discard'; type: Type; id: string }
     | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
@@ -65,6 +66,10 @@ export interface LaunchReader {
   ): readonly Entity<Type>[];
   /** The text of a live record that a write replaced without its author having seen it, newest first. */
   listOtherVersions(type: RecordType, id: string): OtherVersion[];
+  /** Like a non-empty `listOtherVersions`, but computed once for each version of the record. */
+  hasOtherVersions(type: RecordType, id: string): boolean;
+  /** The latest timestamp of `fieldNames` and their nested fields, or 0 if the record has none of them. */
+  getFieldsUpdatedAt(type: RecordType, id: string, fieldNames: readonly string[]): Instant;
   /** True until the server has accepted the record's last change. */
   isDirty(type: RecordType, id: string): boolean;
   /** True for a live record that `generate` wrote, until it is edited, pulled or committed. */

@@ -1,8 +1,9 @@
 import { replaceTimestamps } from '@/contracts/futureTimestamps';
+import { hasLaterSource } from '@/contracts/generatedValues';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import type { Instant } from '@/contracts/records';
 import type { RejectedRecord, TimestampCorrection } from '@/contracts/syncProtocol';
-import { getRecordKey, type SyncRecord } from '@/contracts/syncRecord';
+import { getRecordKey, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import { detachForeignSlots } from '@/contracts/textVersions';
 import { findFieldError } from '@/contracts/validateRecord';
 
@@ -14,10 +15,12 @@ export interface RecordReplica {
   getStoredRecord(type: string, id: string): StoredRecord | undefined;
   listStoredRecords(): StoredRecord[];
   countPendingRecords(): number;
+  /** The pending records that the user edited. Every figure on screen uses this. */
+  countPendingEdits(): number;
   /** Oldest first. */
   listPendingRecords(): SyncRecord[];
   listRejectedRecords(): RejectedRecord[];
-  /** Keeps each dirty flag as it is. */
+  /** Keeps each dirty flag as it is. A provisional record with a later source is merged, and becomes dirty. */
   mergePulledRecords(records: readonly SyncRecord[], pulledAt: Instant): void;
   /** Merges records that the server may lack, and returns those that changed, which are now dirty. */
   mergeUnsyncedRecords(records: readonly SyncRecord[]): SyncRecord[];
@@ -37,11 +40,21 @@ export function createRecordReplica(
     return stored?.isProvisional ? undefined : stored;
   }
 
+  /** The provisional version of `incoming`, committed, if it has a later source. Any other is replaced. */
+  function findLaterProvisional(incoming: SyncRecord): StoredRecord | undefined {
+    const stored = table.getRow(incoming.type, incoming.id)?.stored;
+    const isLater = stored?.isProvisional && !isDeleted(incoming) && hasLaterSource(stored.record, incoming);
+    return isLater ? { ...stored, isProvisional: false, isDirty: true } : undefined;
+  }
+
   function mergeIntoTable(records: readonly SyncRecord[], metadata: Partial<StoredRecord>): SyncRecord[] {
     const mergedRecords = new Map<string, StoredRecord>();
     for (const incoming of records) {
       const key = getRecordKey(incoming);
-      const current = mergedRecords.get(key) ?? getStoredRecord(incoming.type, incoming.id);
+      const current =
+        mergedRecords.get(key) ??
+        getStoredRecord(incoming.type, incoming.id) ??
+        findLaterProvisional(incoming);
       const record = current ? mergeRecords(current.record, incoming) : incoming;
       const isFirstPull = metadata.lastPulledAt !== undefined && current?.lastPulledAt === null;
       if (record === current?.record && !isFirstPull) continue;
@@ -66,6 +79,7 @@ export function createRecordReplica(
         .map((row) => row.stored)
         .filter((stored) => !stored.isProvisional),
     countPendingRecords: () => table.pendingRows.size,
+    countPendingEdits: () => table.pendingEditRows.size,
     listPendingRecords: () =>
       Array.from(table.pendingRows, (row) => row.stored.record).sort((a, b) => a.updatedAt - b.updatedAt),
     listRejectedRecords: () =>

@@ -1,4 +1,5 @@
 import { hasDeletedText } from '@/contracts/deletedText';
+import { isEditedRecord } from '@/contracts/generatedValues';
 import { nestFields } from '@/contracts/nestedFields';
 import type { Entity, RecordType } from '@/contracts/records';
 import { resolveDoneDate, type TaskFields } from '@/contracts/records/task';
@@ -39,6 +40,8 @@ export interface RecordTable {
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
   /** Dirty and not rejected. */
   readonly pendingRows: ReadonlySet<Row>;
+  /** Pending, and holding more than generated values. */
+  readonly pendingEditRows: ReadonlySet<Row>;
   readonly rejectedRows: ReadonlySet<Row>;
   /** Deleted, and still holding text. */
   readonly restorableRows: ReadonlySet<Row>;
@@ -83,6 +86,7 @@ function updateIndexEntry(
 export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTable {
   const tablesByType = new Map<string, TypeTable>();
   const pendingRows = new Set<Row>();
+  const pendingEditRows = new Set<Row>();
   const rejectedRows = new Set<Row>();
   const restorableRows = new Set<Row>();
   const provisionalRows = new Set<Row>();
@@ -126,7 +130,9 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     }
     row.stored = stored;
     revision += 1;
-    setMembership(pendingRows, row, stored.isDirty && stored.rejectionReason === null);
+    const isPending = stored.isDirty && stored.rejectionReason === null;
+    setMembership(pendingRows, row, isPending);
+    setMembership(pendingEditRows, row, isPending && isEditedRecord(stored.record));
     setMembership(rejectedRows, row, stored.rejectionReason !== null);
     setMembership(provisionalRows, row, stored.isProvisional === true && row.entity !== undefined);
     return row;
@@ -153,6 +159,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
     getRevision: () => revision,
     listByIndex,
     pendingRows,
+    pendingEditRows,
     rejectedRows,
     restorableRows,
     provisionalRows,

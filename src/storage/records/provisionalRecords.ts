@@ -3,16 +3,15 @@
  * is stored but never pushed or exported, so generation can replace or discard it. An edit, a pulled version or
  * `commit` makes it an ordinary record.
  */
+import { GENERATED_TIMESTAMP, SOURCE_VERSION_FIELD } from '@/contracts/generatedValues';
 import { flattenFields, type Fields } from '@/contracts/nestedFields';
+import type { Instant } from '@/contracts/records';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 
 import type { StoredRecord } from './StoredRecord';
 
-/** Loses to every edit, and is never in the server's future, so no device stamps it again. */
-export const GENERATED_TIMESTAMP = 0;
-
 export type ProvisionalChange = { type: string; id: string } & (
-  { operation: 'generate'; fields: Fields } | { operation: 'commit' | 'discard' }
+  { operation: 'generate'; fields: Fields; sourceVersion: Instant } | { operation: 'commit' | 'discard' }
 );
 
 export function isProvisionalChange(change: { operation: string }): change is ProvisionalChange {
@@ -38,7 +37,11 @@ export function applyProvisionalChange(
   const { type, id } = change;
   if (change.operation === 'generate') {
     const entries = Object.entries(flattenFields(type, change.fields)).filter(([, value]) => value !== null);
-    const fields = { ...Object.fromEntries(entries), deleted: false };
+    const fields = {
+      ...Object.fromEntries(entries),
+      deleted: false,
+      [SOURCE_VERSION_FIELD]: change.sourceVersion,
+    };
     if (JSON.stringify(fields) === JSON.stringify(stored?.record.fields)) return stored;
     return toProvisional(createSyncRecord(type, id, fields, GENERATED_TIMESTAMP));
   }

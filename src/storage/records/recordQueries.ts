@@ -1,11 +1,12 @@
+import { isEditedRecord } from '@/contracts/generatedValues';
 import { RECORD_RULES, RECORD_TYPES } from '@/contracts/recordRules';
 import type { Entity, Instant, RecordType } from '@/contracts/records';
+import type { SyncRecord } from '@/contracts/syncRecord';
 import { listOtherVersions } from '@/contracts/textVersions';
 import { DAY_MS } from '@/domain/dates/calendarDates';
 
 import type { RecordTable } from './createRecordTable';
 import { getFieldsPartition, LATER_PARTITION, listIntervalPartitions } from './partitions';
-import { GENERATED_TIMESTAMP } from './provisionalRecords';
 import type { RecordIndex, RecordReader, TimedRecordType } from './RecordStore';
 
 type IndexByType = { [Type in RecordType]: RecordIndex<Type> };
@@ -32,6 +33,15 @@ function getStart(type: TimedRecordType, fields: Readonly<Record<string, unknown
   return Number(fields[RECORD_RULES[type].partitionField]);
 }
 
+/** Every mounted task row asks on every write. */
+const hasOtherVersionsByRecord = new WeakMap<SyncRecord, boolean>();
+
+function hasOtherVersions(record: SyncRecord): boolean {
+  const result = hasOtherVersionsByRecord.get(record) ?? listOtherVersions(record).length > 0;
+  hasOtherVersionsByRecord.set(record, result);
+  return result;
+}
+
 export function createRecordQueries(table: RecordTable): RecordReader {
   function listAll<Type extends RecordType>(type: Type): readonly Entity<Type>[] {
     return table.listByIndex<Type>(singleBucketIndexes[type], SINGLE_BUCKET_KEY);
@@ -53,8 +63,16 @@ export function createRecordQueries(table: RecordTable): RecordReader {
       const row = table.getRow(type, id);
       return row !== undefined && !row.stored.isProvisional;
     },
-    isEdited: (type, id) =>
-      (table.getRow(type, id)?.stored.record.updatedAt ?? GENERATED_TIMESTAMP) > GENERATED_TIMESTAMP,
+    isEdited(type, id) {
+      const row = table.getRow(type, id);
+      return row !== undefined && isEditedRecord(row.stored.record);
+    },
+    getFieldsUpdatedAt(type, id, fieldNames) {
+      const timestamps = Object.entries(table.getRow(type, id)?.stored.record.fieldUpdatedAt ?? {})
+        .filter(([field]) => fieldNames.includes(field.split('.')[0]!))
+        .map(([, timestamp]) => timestamp);
+      return Math.max(0, ...timestamps);
+    },
     listProvisional: <Type extends RecordType>(type: Type) =>
       [...table.provisionalRows]
         .filter((row) => row.stored.record.type === type)
@@ -62,6 +80,10 @@ export function createRecordQueries(table: RecordTable): RecordReader {
     listOtherVersions(type, id) {
       const row = table.getRow(type, id);
       return row?.entity ? listOtherVersions(row.stored.record) : [];
+    },
+    hasOtherVersions(type, id) {
+      const row = table.getRow(type, id);
+      return row?.entity !== undefined && hasOtherVersions(row.stored.record);
     },
     listRestorableRecords: () => Array.from(table.restorableRows, (row) => row.stored.record),
     listAll,
