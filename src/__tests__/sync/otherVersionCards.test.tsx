@@ -31,6 +31,14 @@ describe('the task sheet', () => {
     expect((await readStoredRecords(services)).getRecord('task', 'task').notes).toBe(expectedNotes);
   });
 
+  test('removes the mark from the task’s row once the version is discarded', async () => {
+    await pressControl('Discard');
+
+    expect(screen.getByLabelText('Edit Report', { includeHiddenElements: true })).not.toHaveTextContent(
+      /Other version/,
+    );
+  });
+
   test('offers the version again after Undo', async () => {
     await pressControl('Use this');
     await pressControl('Undo');
@@ -38,6 +46,13 @@ describe('the task sheet', () => {
     expect(screen.getByLabelText('Notes').props.value).toBe('Visible');
     expect(screen.getByText('Replaced')).toBeOnTheScreen();
   });
+});
+
+test('a task’s row shows that it has an other version', async () => {
+  const fields = { title: 'Report', notes: 'Visible', 'versions.other0.notes': 'Replaced' };
+  await renderApp({ link: 'plan?step=brainstorm', seed: (context) => seedTask(context, fields) });
+
+  expect(screen.getByLabelText('Edit Report')).toHaveTextContent(/Other version/);
 });
 
 test('Retrospect keeps both versions of an answer', async () => {

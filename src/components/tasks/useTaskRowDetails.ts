@@ -43,10 +43,11 @@ export function useTaskRowDetails(
 ): { details: RowDetail[]; trailingTime: string | undefined } {
   const today = useToday();
   // One subscription, because every mounted row runs its selectors on every write.
-  const { workingHours, focusedMinutes, recurrence } = usePartialRecords((records) => ({
+  const { workingHours, focusedMinutes, recurrence, hasOtherVersions } = usePartialRecords((records) => ({
     workingHours: getSettings(records).workingHours,
     focusedMinutes: getTaskFocusedMinutes(records, task.id),
     recurrence: getTaskRecurrence(records, task),
+    hasOtherVersions: records.hasOtherVersions('task', task.id),
   }));
   const time = useTaskTime(task, workingHours);
   const deadlineAndLength = formatDeadlineAndLength(task, focusedMinutes, today);
@@ -68,5 +69,7 @@ export function useTaskRowDetails(
   }
   if (label) details.push({ key: 'label', text: `#${label}` });
   if (notes) details.push({ key: 'notes', icon: 'document-text-outline', hint: 'Has notes' });
+  if (hasOtherVersions)
+    details.push({ key: 'versions', icon: 'git-compare-outline', text: 'Other\u00a0version' });
   return { details, trailingTime: isTimeInline ? undefined : time };
 }
