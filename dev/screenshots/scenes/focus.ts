@@ -74,9 +74,18 @@ export const scenes: Scene[] = [
   { ...createSessionScene('focus-long-title', 3, { title: `${TITLE} 📚 `.repeat(9) }), isMain: true },
   {
     name: 'focus-card-other-device',
-    createRecords: ({ now }) => {
-      const timer = createFocusTimer('remote', { plan: SINGLE, title: TITLE, blockEnabled: false }, now);
+    createRecords: ({ today, now }) => {
+      const timer = createFocusTimer(
+        'remote',
+        { plan: SINGLE, taskId: 'thesis', title: TITLE, blockEnabled: false },
+        now,
+      );
       return [
+        {
+          type: 'task',
+          id: 'thesis',
+          fields: { title: TITLE, date: today, order: 0, status: 'open', createdAt: now },
+        },
         {
           type: 'focusSession',
           id: timer.id,
