@@ -32,6 +32,31 @@ test.each([
   expect(parseDraft(text)).toEqual({ title: 'Essay', ...fields });
 });
 
+test.each([
+  ['Stats every mon 9-10', '09:00', 60],
+  ['Stats every Monday, 2-4', '14:00', 120],
+  ['Stats MWF 11-1 #uni', '11:00', 120],
+  ['Stats mon 9-10', '09:00', 60],
+  ['Stats on Friday 9 to 11', '09:00', 120],
+  ['Stats tomorrow 9.30-10.30', '09:30', 60],
+  ['Stats 15 Jan 14-16', '14:00', 120],
+  ['every mon 9-10 Stats', '09:00', 60],
+  ['Fri 9-10 Stats', '09:00', 60],
+])('%j applies the bare range after its day', (text, startTime, estimateMin) => {
+  expect(parseDraft(text)).toMatchObject({ title: 'Stats', startTime, estimateMin });
+});
+
+test.each([
+  'Drink every day 2-3 litres',
+  'Tomorrow 2-3 apples',
+  'Read pages 10-12 tomorrow',
+  'Do 3-4 every day',
+  'Conference March 3-5',
+  'Essay due fri 9-10',
+])('%j applies no time', (text) => {
+  expect(parseDraft(text).startTime).toBeUndefined();
+});
+
 describe('at 00:30, with working hours that end at 02:00', () => {
   const options = { timeOfDay: '00:30', workingHours: { start: '10:00', end: '02:00' } };
 

@@ -23,6 +23,7 @@ import {
   TIMED_NOUNS,
 } from './contextWords';
 import type { Phrase } from './grammar/rule';
+import { WEEKDAY } from './grammar/vocabulary';
 import type { PhraseContext } from './phraseContext';
 
 /** A phrase is applied, offered, or left as the title's own words. */
@@ -48,6 +49,7 @@ const CAPITALIZED_COMMON_WORD =
 /** In "Lose 5 kg in 2 months" the offset is a target. */
 const GOAL = /^(?:lose|gain|save|learn|reach) .* in /i;
 const QUESTION = /^(?:is|was|are) .*\?$/i;
+const WEEKDAY_NAME = new RegExp(`\\b(?:${WEEKDAY}s?|weekdays?|mwf|tth)\\b`, 'i');
 
 function toVerdict(isSure: boolean): Verdict {
   return isSure ? 'sure' : 'plausible';
@@ -150,12 +152,18 @@ function judgeRecurrence(input: GuardInput): Verdict {
   return toVerdict(isComplete || (isPlural && (previousWord === 'on' || (isLeading && hasTime))));
 }
 
+/** True for the bare range of "Stats every mon 9-10" and "Fri 9-10 Stats". That of "Tomorrow 2-3 apples" is a count. */
+function isRangeOfDay({ phrase, precedingDayText, isComplete, isLeading }: GuardInput): boolean {
+  if (!phrase.fields?.estimateMin || precedingDayText === '') return false;
+  return isComplete || (isLeading && WEEKDAY_NAME.test(precedingDayText));
+}
+
 function judgeTime(input: GuardInput): Verdict {
   const { phrase, text, previousWord, nextWord, isComplete, isLeading, matchesLine } = input;
   const isTimetableEntry = isLeading && text.includes(':');
   const endsClause = isComplete || (/^at /i.test(text) && TASK_VERBS.has(nextWord));
   const isAnchored = isTimetableEntry || (isNextToDay(input) && (endsClause || isLeading));
-  if (phrase.clarity !== 'explicit') {
+  if (phrase.clarity !== 'explicit' && !isRangeOfDay(input)) {
     if (
       NUMBERED_NOUNS.has(previousWord) ||
       (!isComplete && !isAnchored && !(isLeading && /^(?:at|in) /i.test(text)))

@@ -21,6 +21,8 @@ export interface PhraseContext {
   /** No noun follows that it could describe. */
   isComplete: boolean;
   adjacentKinds: ShorthandKind[];
+  /** The day or recurrence directly before it, as typed, or empty. */
+  precedingDayText: string;
   /** One of "Monday or Friday" or "2pm, 4pm". */
   isInSeries: boolean;
 }
@@ -53,7 +55,9 @@ export function listPhraseContexts(line: string, phrases: readonly Phrase[]): Ph
       isInSeries ||= neighbor.kind === phrase.kind && SERIES_GAP.test(gap);
     }
     const gapStart = previous?.end ?? 0;
-    isLeading &&= ADJACENT_GAP.test(line.slice(gapStart, phrase.start));
+    const isAdjacent = ADJACENT_GAP.test(line.slice(gapStart, phrase.start));
+    isLeading &&= isAdjacent;
+    const followsDay = isAdjacent && (previous?.kind === 'day' || previous?.kind === 'recurrence');
     const previousWord = getWordBefore(line, phrase.start, gapStart);
     const followingText = line.slice(
       phrase.end,
@@ -69,6 +73,7 @@ export function listPhraseContexts(line: string, phrases: readonly Phrase[]): Ph
       isLeading,
       isComplete: !/^[\w$£€%"]/.test(nextWord) || CONNECTIVES.has(nextWord),
       adjacentKinds,
+      precedingDayText: followsDay ? line.slice(previous.start, previous.end) : '',
       isInSeries,
     };
   });
