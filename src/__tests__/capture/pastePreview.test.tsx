@@ -22,6 +22,11 @@ describe('the preview', () => {
     expect(await listStoredTasks(services)).toEqual([]);
   });
 
+  test('words a deadline as a task row does', async () => {
+    await pasteText('- Essay due tomorrow\n- Stamps');
+    expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
+  });
+
   test('closes to the text, and Review opens it again', async () => {
     await pasteText(LIST);
     await pressControl('Close');

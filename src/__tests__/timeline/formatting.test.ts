@@ -13,7 +13,7 @@ test.each([
 );
 
 test.each([
-  [1440, true, '24:00'],
+  [1440, true, '00:00'],
   [900, false, '3 PM'],
 ])('labels minute %i (24-hour clock: %s) as %s', (minute, is24HourClock, expected) => {
   expect(formatHour(minute, is24HourClock)).toBe(expected);

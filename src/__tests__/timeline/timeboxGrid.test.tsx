@@ -14,10 +14,9 @@ function seedReportAndTrayTask(context) {
   seedTrayTask(context);
 }
 
-test('the grid runs from 00:00 to 24:00', async () => {
+test('the grid runs from midnight to midnight', async () => {
   await renderStep();
-  expect(screen.getByText('00:00')).toBeOnTheScreen();
-  expect(screen.getByText('24:00')).toBeOnTheScreen();
+  expect(screen.getAllByText('00:00')).toHaveLength(2);
 });
 
 describe('free time', () => {

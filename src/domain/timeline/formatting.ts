@@ -1,5 +1,4 @@
 import { formatDuration, formatLocalTime, formatStartAndLength } from '@/domain/dates/formatting';
-import { MINUTES_PER_DAY } from '@/domain/dates/wallClock';
 
 import { getAxisTime, type MinuteRange } from './timeAxis';
 
@@ -18,8 +17,7 @@ export function formatShortMinute(minute: number, is24HourClock: boolean): strin
 /** "15:00" or "3 PM". */
 export function formatHour(minute: number, is24HourClock: boolean): string {
   const time = formatMinute(minute, is24HourClock);
-  if (!is24HourClock) return time.replace(':00', '');
-  return minute === MINUTES_PER_DAY ? '24:00' : time;
+  return is24HourClock ? time : time.replace(':00', '');
 }
 
 /** "45 min" or "Until 10:45", for a box whose start is in the gutter. */

@@ -10,6 +10,7 @@ import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import type { ShorthandPart } from '@/domain/capture/shorthand';
 import { formatDuration } from '@/domain/dates/formatting';
 import { describeRecurrence } from '@/domain/recurrence/describeRecurrence';
+import { formatDeadline } from '@/domain/tasks/deadlines';
 import { formatListName } from '@/domain/tasks/taskMessages';
 import { formatCount } from '@/domain/text/formatCount';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
@@ -60,7 +61,7 @@ export function PastePreviewRow({
   const details = [
     isDone && 'Done',
     recurrence && describeRecurrence(recurrence),
-    dueDate && `Due ${formatListName(dueDate, today)}`,
+    dueDate && formatDeadline(dueDate, today),
     estimateMin && formatDuration(estimateMin),
     steps.length > 0 && formatCount(steps.length, 'step'),
     label && `#${label}`,
