@@ -18,10 +18,10 @@ function getDifferingEstimate(task: Task & { durationMinutes: number }): number 
   return roundUpDuration(typedMinutes) === roundUpDuration(task.durationMinutes) ? undefined : typedMinutes;
 }
 
-/** The unplaced tasks of `date`, without their notes: priorities first, then by deadline, then in list order. */
+/** The unplaced tasks of `date`, in the same order and without their notes. */
 export function listScheduleTasks(records: RecordReader, date: LocalDate, now: Instant): ArrangeTask[] {
   const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', date));
-  const tasks = addUsualDurations(records, listUnplacedTasks(records, date, now)).map((task) => ({
+  return addUsualDurations(records, listUnplacedTasks(records, date, now)).map((task) => ({
     id: task.id,
     title: task.title,
     priority: priorityTaskIds.includes(task.id) ? priorityTaskIds.indexOf(task.id) + 1 : null,
@@ -29,12 +29,6 @@ export function listScheduleTasks(records: RecordReader, date: LocalDate, now: I
     dueInDays: task.dueDate ? countDaysBetween(date, task.dueDate) : null,
     typedMinutes: getDifferingEstimate(task),
   }));
-  const lastRank = Number.MAX_SAFE_INTEGER;
-  return tasks.sort(
-    (first, second) =>
-      (first.priority ?? lastRank) - (second.priority ?? lastRank) ||
-      (first.dueInDays ?? lastRank) - (second.dueInDays ?? lastRank),
-  );
 }
 
 export function acceptPlacements(context: WriteContext, placements: readonly Placement[]): Undo {

@@ -4,8 +4,9 @@ import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 import { chooseTimeboxDate, getTimeboxDate } from '@/domain/dates/planningDate';
 import { getLocalTime, MINUTE_MS } from '@/domain/dates/wallClock';
 import { roundUpDuration } from '@/domain/scheduling/grid';
-import { sortTasksByPriority } from '@/domain/tasks/priorities';
+import { getPriorityTaskIds, sortTasksByPriority } from '@/domain/tasks/priorities';
 import { isLongTask } from '@/domain/tasks/taskLength';
+import { sortByUrgency } from '@/domain/tasks/urgency';
 import { compareTimeboxes } from '@/domain/timeboxes/currentTimebox';
 import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
@@ -59,14 +60,22 @@ export function listOrphanedTimeboxes(records: DayReader, taskId: string): Timeb
   return records.listByParent(timeboxesByTask, taskId).filter((timebox) => isOrphaned(records, timebox));
 }
 
-/**
- * The open tasks of `date` that have no current or future timebox: priorities first, then in list order, and last the
- * long tasks that have had a sitting on `date`.
- */
-export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Instant): Task[] {
-  const hasDoneSitting = (task: Task): boolean =>
+/** `tasks` by urgency on `date`, except that a long task that has had a sitting on it is last unless it is due. */
+export function sortTasksForScheduling(records: DayReader, tasks: readonly Task[], date: LocalDate): Task[] {
+  const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', date));
+  const isDeferrable = (task: Task): boolean =>
     isLongTask(task) &&
+    (!task.dueDate || task.dueDate > date) &&
     listTaskTimeboxes(records, task.id).some((timebox) => timebox.date === date && timebox.status === 'done');
+  const sortedTasks = sortByUrgency(tasks, ({ id, dueDate }) => ({
+    isPriority: priorityTaskIds.includes(id),
+    dueDate,
+  }));
+  return [...sortedTasks.filter((task) => !isDeferrable(task)), ...sortedTasks.filter(isDeferrable)];
+}
+
+/** The open tasks of `date` that have no current or future timebox, in the order in which they get free time. */
+export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Instant): Task[] {
   const tasks = sortTasksByPriority(records.listByDate('task', date)).filter(
     ({ id, status }) =>
       status === 'open' &&
@@ -74,7 +83,7 @@ export function listUnplacedTasks(records: DayReader, date: LocalDate, now: Inst
         (timebox) => !timebox.isDetached && isTimeboxPending(timebox, now),
       ),
   );
-  return tasks.sort((first, second) => Number(hasDoneSitting(first)) - Number(hasDoneSitting(second)));
+  return sortTasksForScheduling(records, tasks, date);
 }
 
 export function getTimeboxChange(id: string, fields: Partial<RecordFields<'timebox'>>): RecordChange {

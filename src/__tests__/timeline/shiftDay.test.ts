@@ -157,3 +157,31 @@ test('removes nothing when nothing moves', () => {
   const options = { dayEnd: toInstant('11:00'), timerInterval: toInterval('10:05-10:45') };
   expect(shiftDay([createTimeboxEntry('Call', '10:30-11:00')], options)).toEqual({ moves: [], removals: [] });
 });
+
+describe('with deadlines', () => {
+  const createDueEntry = (title, times, dueDate, fields = {}) =>
+    createTimeboxEntry(title, times, { task: { id: title, status: 'open', dueDate }, ...fields });
+  const missedEssay = createDueEntry('Essay', '08:00-09:00', '2027-01-19', { status: 'missed' });
+  const upcomingProblems = createDueEntry('Problems', '10:30-11:30', '2027-01-12');
+
+  test('the missed timebox with the nearest deadline gets the first free time', () => {
+    const problems = createDueEntry('Problems', '09:30-10:00', '2027-01-12', { status: 'missed' });
+    expect(shiftDay([missedEssay, problems]).moves).toEqual(['Problems 10:15-10:45', 'Essay 10:45-11:45']);
+  });
+
+  test('a later deadline never displaces a nearer one', () => {
+    expect(shiftDay([missedEssay, upcomingProblems]).moves).toEqual(['Essay 11:30-12:30']);
+  });
+
+  test('removes the displaced timebox without a deadline first', () => {
+    const entries = [
+      createTimeboxEntry('Thesis', '09:00-10:00', { status: 'missed', isPriority: true }),
+      createTimeboxEntry('Laundry', '10:15-10:30'),
+      upcomingProblems,
+    ];
+    expect(shiftDay(entries, { dayEnd: toInstant('12:15') })).toEqual({
+      moves: ['Thesis 10:15-11:15', 'Problems 11:15-12:15'],
+      removals: ['Laundry'],
+    });
+  });
+});

@@ -1,5 +1,6 @@
 import type { Instant } from '@/contracts/records';
 import { getDurationMinutes, isOverlapping, type Interval } from '@/domain/dates/intervals';
+import { sortByUrgency } from '@/domain/tasks/urgency';
 import { getFocusedMinutes } from '@/domain/timeboxes/timeboxSessions';
 
 import { fillFreeWindows } from './fillFreeWindows';
@@ -60,11 +61,13 @@ function listCandidates(input: ShiftInput): TimeboxEntry[] {
     .filter(isMovable)
     .filter(({ task, start }) => !(task && start <= now && focusedTaskIds.includes(task.id)));
   const overdueEntries = movableEntries.filter((entry) => isOverdue(entry, input));
-  return [
-    ...overdueEntries.filter(({ isPriority }) => isPriority),
-    ...overdueEntries.filter(({ isPriority }) => !isPriority),
-    ...movableEntries.filter((entry) => entry.end > now && !entry.isPriority && !isOverdue(entry, input)),
-  ];
+  const upcomingEntries = movableEntries.filter(
+    (entry) => entry.end > now && !entry.isPriority && !isOverdue(entry, input),
+  );
+  return sortByUrgency([...overdueEntries, ...upcomingEntries], ({ isPriority, task }) => ({
+    isPriority,
+    dueDate: task?.dueDate,
+  }));
 }
 
 function placeCandidates(input: ShiftInput, candidates: readonly TimeboxEntry[]): ShiftPlan {
@@ -101,7 +104,8 @@ function placeCandidates(input: ShiftInput, candidates: readonly TimeboxEntry[])
 
 /**
  * Moves the overdue timeboxes into the free time from now on. An upcoming timebox that is no priority moves
- * only when one before it or the running timer takes its time, and never to an earlier time.
+ * only when one that precedes it in `listCandidates` or the running timer takes its time,
+ * and never to an earlier time.
  */
 export function planDayShift(input: ShiftInput): ShiftPlan {
   return placeCandidates(input, listCandidates(input));

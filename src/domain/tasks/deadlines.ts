@@ -40,7 +40,7 @@ export function describeDueTasks(tasks: readonly Task[], today: LocalDate): stri
 }
 
 /** The nearest deadline first, and the tasks without one last. */
-export function compareByDeadline(first: Task, second: Task): number {
+export function compareByDeadline(first: Pick<Task, 'dueDate'>, second: Pick<Task, 'dueDate'>): number {
   if (!first.dueDate || !second.dueDate) return Number(!first.dueDate) - Number(!second.dueDate);
   return Number(first.dueDate > second.dueDate) - Number(first.dueDate < second.dueDate);
 }

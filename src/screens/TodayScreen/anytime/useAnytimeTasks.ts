@@ -9,6 +9,7 @@ import { isTimeboxPending } from '@/domain/timeboxes/timeboxStatus';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { listUnfinishedTasks } from '@/repositories/tasks';
+import { sortTasksForScheduling } from '@/repositories/timeboxes';
 
 /** The latest day first, and within a day its priorities. */
 function compareUnfinishedTasks(first: Task, second: Task): number {
@@ -16,7 +17,7 @@ function compareUnfinishedTasks(first: Task, second: Task): number {
   return Number(!first.priority) - Number(!second.priority) || compareByCreation(first, second);
 }
 
-/** `unplacedTasks`, followed on today by the unfinished tasks of earlier days. */
+/** `unplacedTasks` and, on today, the unfinished tasks of earlier days. Those follow, unless their deadline is near. */
 export function useAnytimeTasks(
   { axis, entries, scheduleTime }: DaySchedule,
   unplacedTasks: readonly Task[],
@@ -25,20 +26,24 @@ export function useAnytimeTasks(
   const unfinishedTasks = usePartialRecords((records) =>
     axis.date === today ? listUnfinishedTasks(records, today, today) : [],
   );
-  return useMemo(() => {
+  const { leadingTasks, trailingTasks } = useMemo(() => {
     // Yesterday's task can have a timebox that runs past midnight.
     const placedTaskIds = new Set(
       listTimeboxEntries(entries)
         .filter(({ timebox }) => isTimeboxPending(timebox, scheduleTime))
         .map(({ task }) => task?.id),
     );
-    const earlierTasks = unfinishedTasks.filter(({ id }) => !placedTaskIds.has(id));
-    // The collapsed list shows only its first rows, which must not hide a deadline.
+    const earlierTasks = unfinishedTasks
+      .filter(({ id }) => !placedTaskIds.has(id))
+      .sort(compareUnfinishedTasks);
     const isDueSoon = (task: Task): boolean => isDeadlineNear(task, 0, today);
-    earlierTasks.sort(
-      (first, second) =>
-        Number(isDueSoon(second)) - Number(isDueSoon(first)) || compareUnfinishedTasks(first, second),
-    );
-    return [...unplacedTasks, ...earlierTasks];
+    return {
+      leadingTasks: [...unplacedTasks, ...earlierTasks.filter(isDueSoon)],
+      trailingTasks: earlierTasks.filter((task) => !isDueSoon(task)),
+    };
   }, [entries, scheduleTime, today, unplacedTasks, unfinishedTasks]);
+  return usePartialRecords((records) => [
+    ...sortTasksForScheduling(records, leadingTasks, axis.date),
+    ...trailingTasks,
+  ]);
 }
