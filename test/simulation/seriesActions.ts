@@ -62,6 +62,9 @@ export const seriesActions = {
       () => updateTask({ notes: textOracle.createText() }),
       () => ({ operation: 'delete', type: 'task', id: task.id }),
       () => updateSeries({ title: random.pickItem(['Swim', 'Run']) }),
+      () => updateSeries({ steps: random.pickItem([[], [{ id: 'row', title: 'Row' }]]) }),
+      () =>
+        updateSeries({ startTime: random.pickItem(['07:45', null]), timeChangedDate: task.occurrenceDate }),
       () => updateSeries({ recurrence: { frequency: 'daily', interval: 3 } }),
       () => getEndSeriesChange(task),
     ]);
