@@ -95,6 +95,7 @@ export const scenes: Scene[] = [
     createRecords: createTaskConflict,
     prepare: (page) => showOtherVersion(page, 'Edit Book dentist'),
   },
+  { name: 'other-version-row', createRecords: createTaskConflict },
   { name: 'recently-deleted', link: 'settings', account: 'free', isMain: true, prepare: openRecentlyDeleted },
   {
     name: 'recently-deleted-confirm',

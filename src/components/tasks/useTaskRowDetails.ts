@@ -68,8 +68,8 @@ export function useTaskRowDetails(
     details.push({ key: 'steps', icon: 'list', text: `${doneCount}/${steps.length}`, hint });
   }
   if (label) details.push({ key: 'label', text: `#${label}` });
-  if (notes) details.push({ key: 'notes', icon: 'document-text-outline', hint: 'Has notes' });
   if (hasOtherVersions)
     details.push({ key: 'versions', icon: 'git-compare-outline', text: 'Other\u00a0version' });
+  if (notes) details.push({ key: 'notes', icon: 'document-text-outline', hint: 'Has notes' });
   return { details, trailingTime: isTimeInline ? undefined : time };
 }
