@@ -53,9 +53,10 @@ export function ContinueOptions({ task, onContinueNow }: ContinueOptionsProps): 
 
   function getPlannedText(): string | null {
     if (laterEntry) return `Continues today at ${formatTime(laterEntry.start)}`;
-    return task.date !== null && task.date > today
-      ? `Planned for ${formatRelativeDate(task.date, today)}`
-      : null;
+    if (task.date === null || task.date <= today) return null;
+    return task.date === addDaysToDate(today, 1)
+      ? 'Planned for tomorrow'
+      : `Planned for ${formatRelativeDate(task.date, today)}`;
   }
   const plannedText = getPlannedText();
 
