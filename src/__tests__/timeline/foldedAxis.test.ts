@@ -88,7 +88,9 @@ test.each([
   ['02:30-07:00', true, '4h 30m', '02:30'],
   ['23:00-23:45', true, '45 min', '23:00'],
 ])('describeGap(%s, isFree: %s) reads "%s" and adds at %s', (times, isFree, label, addTime) => {
-  expect(describeGap(toRange(times), { workingRange, isFree, is24HourClock: true })).toMatchObject({
+  const range = toRange(times);
+  const durationMinutes = range.endMinute - range.startMinute;
+  expect(describeGap(range, { durationMinutes, workingRange, isFree, is24HourClock: true })).toMatchObject({
     label,
     addMinute: toMinuteOfDay(addTime),
   });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatHour } from '@/domain/timeline/formatting';
-import { getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
+import { getElapsedMinutes, getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { textStyles } from '@/theme';
 
 import { FoldedGap } from './FoldedGap';
@@ -74,6 +74,7 @@ export function FoldedBackground({
         <FoldedGap
           key={row.endMinute}
           row={row}
+          durationMinutes={getElapsedMinutes(axis, row)}
           workingRange={workingRange}
           isFree={row.startMinute >= freeFromMinute}
           onAdd={onAdd}

@@ -18,6 +18,7 @@ import { useTimelineMetrics } from './useTimelineMetrics';
 
 interface FoldedGapProps {
   row: GapRow;
+  durationMinutes: number;
   workingRange: MinuteRange;
   /** False for past time, and while the calendar is unread. */
   isFree: boolean;
@@ -27,6 +28,7 @@ interface FoldedGapProps {
 /** A gap of any length as one row, with a dotted line under the icons of the boxes. */
 export const FoldedGap = memoDeep(function FoldedGap({
   row,
+  durationMinutes,
   workingRange,
   isFree,
   onAdd,
@@ -34,7 +36,12 @@ export const FoldedGap = memoDeep(function FoldedGap({
   const colors = useColors();
   const is24HourClock = useIs24HourClock();
   const { scale, columnLeft, columnWidth } = useTimelineMetrics();
-  const { label, addMinute, isOffHours } = describeGap(row, { workingRange, isFree, is24HourClock });
+  const { label, addMinute, isOffHours } = describeGap(row, {
+    durationMinutes,
+    workingRange,
+    isFree,
+    is24HourClock,
+  });
   const height = GAP_ROW_HEIGHT * scale;
   return (
     <PressableArea

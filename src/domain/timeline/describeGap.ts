@@ -6,6 +6,8 @@ import { formatMinute } from './formatting';
 import type { MinuteRange } from './timeAxis';
 
 interface GapContext {
+  /** The elapsed length, which differs from the wall-clock minutes when the clocks change. */
+  durationMinutes: number;
   workingRange: MinuteRange;
   isFree: boolean;
   is24HourClock: boolean;
@@ -20,7 +22,7 @@ interface GapDescription {
 
 export function describeGap(
   { startMinute, endMinute }: MinuteRange,
-  { workingRange, isFree, is24HourClock }: GapContext,
+  { durationMinutes, workingRange, isFree, is24HourClock }: GapContext,
 ): GapDescription {
   const addMinute = Math.ceil(startMinute / GRID_MINUTES) * GRID_MINUTES;
   if (endMinute === workingRange.startMinute) {
@@ -31,7 +33,7 @@ export function describeGap(
     };
   }
   if (startMinute === workingRange.endMinute) return { label: 'Day ends', addMinute, isOffHours: true };
-  const length = formatDuration(endMinute - startMinute);
+  const length = formatDuration(durationMinutes);
   const isOffHours = endMinute < workingRange.startMinute || startMinute > workingRange.endMinute;
   return { label: isFree && !isOffHours ? `${length} free` : length, addMinute, isOffHours };
 }

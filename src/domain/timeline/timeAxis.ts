@@ -97,6 +97,13 @@ export function getAxisInstant({ date, timeZone }: TimeAxis, minute: number): In
   return getInstant(targetDate, toMinuteOfDay(getAxisTime(minute)), timeZone);
 }
 
+export function getElapsedMinutes(axis: TimeAxis, { startMinute, endMinute }: MinuteRange): number {
+  return getDurationMinutes({
+    start: getAxisInstant(axis, startMinute),
+    end: getAxisInstant(axis, endMinute),
+  });
+}
+
 /**
  * The axis minute of a `time` that is picked for a timebox at `initialMinute`. A night time means the coming night
  * if it is in the working hours or picked from the afternoon. An evening time stays in the previous evening for a
