@@ -6,7 +6,6 @@ import { yieldToEventLoop } from '@/utils/forEachSlice';
 
 import { getGenerationChanges, type GenerationRange } from './occurrenceGeneration';
 import { getTravelChanges, occurrenceTimeZoneValue } from './occurrenceTravel';
-import { getSettings } from './settings';
 import { listSeriesTasks } from './taskSeries';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
@@ -42,7 +41,7 @@ export function createOccurrenceGenerator(context: WriteContext, signal?: AbortS
     const range = getRange();
     const timeZone = clock.getTimeZone();
     const hasTimeZoneChanged = localValues.getValue(occurrenceTimeZoneValue) !== timeZone;
-    const sharedInput = JSON.stringify([range, timeZone, getSettings(records).workingHours]);
+    const sharedInput = JSON.stringify([range, timeZone]);
     const listInputs = (id: string): unknown[] => [
       sharedInput,
       records.getRecord('taskSeries', id),

@@ -1,8 +1,9 @@
-import type { LocalDate, Task } from '@/contracts/records';
+import type { LocalDate, Task, Timebox } from '@/contracts/records';
 import type { FixedTime } from '@/contracts/records/task';
 import { getDraftInterval } from '@/domain/capture/draftSchedule';
 import { getDurationMinutes, isOverlapping, type Interval } from '@/domain/dates/intervals';
-import { getLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
+import { getLocalDate, getLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
+import { isOvernightTime } from '@/domain/dates/workingHours';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { RecordChange } from '@/storage/records/RecordStore';
 
@@ -17,11 +18,22 @@ export function getNewTimeboxMinutes({ records }: WriteContext, task: Task): num
   return task.fixedMinutes ?? roundUpDuration(getNextSittingMinutes(records, task));
 }
 
-/** From the first fixed timebox of the task's day, else from `task.fixedTime`. */
-export function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
-  const timebox = listTaskTimeboxDetails(context, task.id).find(
+function findFixedTimebox(context: WriteContext, task: Task): Timebox | undefined {
+  return listTaskTimeboxDetails(context, task.id).find(
     (details) => details.isOnTaskDay && details.timebox.isFixed,
   )?.timebox;
+}
+
+/** True if the fixed time of `task` is on the calendar date after its day. Without a timebox the working hours decide. */
+export function isFixedTimeAfterMidnight(context: WriteContext, task: Task): boolean {
+  const timebox = findFixedTimebox(context, task);
+  if (timebox && task.date) return getLocalDate(timebox.start, context.clock.getTimeZone()) > task.date;
+  return task.fixedTime ? isOvernightTime(task.fixedTime, getSettings(context.records).workingHours) : false;
+}
+
+/** From the first fixed timebox of the task's day, else from `task.fixedTime`. */
+export function findFixedTime(context: WriteContext, task: Task): FixedTime | undefined {
+  const timebox = findFixedTimebox(context, task);
   if (!timebox) {
     return task.fixedTime
       ? { startTime: task.fixedTime, durationMinutes: getNewTimeboxMinutes(context, task) }

@@ -3,7 +3,7 @@ import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, TaskSeries } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
-import { getPlanningInstant } from '@/domain/dates/planningDate';
+import { getInstant, toMinuteOfDay } from '@/domain/dates/wallClock';
 import {
   findAfterDoneOccurrence,
   getOccurrenceFields,
@@ -19,7 +19,6 @@ import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
 
-import { getSettings } from './settings';
 import { focusSessionsByTask } from './statistics';
 import { listSeriesTasks } from './taskSeries';
 import { timeboxesByTask } from './timeboxes';
@@ -63,12 +62,13 @@ function listExpectedOccurrences(
 
 /** Null for a series without a time. */
 export function getOccurrenceInterval(
-  { records, clock }: WriteContext,
-  { startTime, timeboxMinutes }: TimeTemplate,
+  { clock }: WriteContext,
+  { startTime, timeboxMinutes, isAfterMidnight }: TimeTemplate,
   date: LocalDate,
 ): Interval | null {
   if (!startTime) return null;
-  const start = getPlanningInstant(date, startTime, getSettings(records).workingHours, clock.getTimeZone());
+  const calendarDate = isAfterMidnight ? addDaysToDate(date, 1) : date;
+  const start = getInstant(calendarDate, toMinuteOfDay(startTime), clock.getTimeZone());
   return getTimeboxInterval(start, timeboxMinutes ?? MIN_TIMEBOX_MINUTES);
 }
 
@@ -93,7 +93,11 @@ export function getCommitChanges(records: RecordReader, taskId: string): RecordC
 
 /** When the time of `series` was last changed. It is the source version of a generated timebox. */
 function getTimeVersion(records: RecordReader, series: TaskSeries): Instant {
-  return records.getFieldsUpdatedAt('taskSeries', series.id, ['startTime', 'timeboxMinutes']);
+  return records.getFieldsUpdatedAt('taskSeries', series.id, [
+    'startTime',
+    'timeboxMinutes',
+    'isAfterMidnight',
+  ]);
 }
 
 /** The source version of the task on `date`. The lowest if its committed version has yet to be pulled. */

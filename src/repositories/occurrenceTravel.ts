@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { LocalDate } from '@/contracts/records';
 import { getDurationMinutes } from '@/domain/dates/intervals';
-import { getPlanningInstant } from '@/domain/dates/planningDate';
-import { MINUTE_MS } from '@/domain/dates/wallClock';
+import { getCalendarDate } from '@/domain/dates/planningDate';
+import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, toMinuteOfDay } from '@/domain/dates/wallClock';
 import type { RecordChange } from '@/storage/records/RecordStore';
 import type { LocalValue } from '@/storage/values/LocalValueStore';
 
@@ -22,11 +22,13 @@ export const occurrenceTimeZoneValue: LocalValue<string | null> = {
 
 /** Moves the stored, unused fixed timeboxes of `seriesId` from `today` on to their `startTime` in the current zone. */
 export function getTravelChanges(
-  { records, clock }: WriteContext,
+  { records, localValues, clock }: WriteContext,
   seriesId: string,
   today: LocalDate,
 ): RecordChange[] {
   const { workingHours } = getSettings(records);
+  const timeZone = clock.getTimeZone();
+  const previousTimeZone = localValues.getValue(occurrenceTimeZoneValue) ?? timeZone;
   return listSeriesTasks(records, seriesId)
     .filter(({ status, date }) => status === 'open' && date !== null && date >= today)
     .flatMap(({ id }) => listTaskTimeboxes(records, id))
@@ -36,8 +38,13 @@ export function getTravelChanges(
     )
     .flatMap((timebox) => {
       const { id, date, startTime } = timebox;
-      if (!date || !startTime) return [];
-      const start = getPlanningInstant(date, startTime, workingHours, clock.getTimeZone());
+      if (!date || !startTime || getLocalTime(timebox.start, timeZone) === startTime) return [];
+      // Its calendar date can be the one after `date`. The working hours decide only if it was set in a third zone.
+      const calendarDate =
+        getLocalTime(timebox.start, previousTimeZone) === startTime
+          ? getLocalDate(timebox.start, previousTimeZone)
+          : getCalendarDate(date, startTime, workingHours);
+      const start = getInstant(calendarDate, toMinuteOfDay(startTime), timeZone);
       return getTimeboxChange(id, { start, end: start + getDurationMinutes(timebox) * MINUTE_MS });
     });
 }

@@ -3,6 +3,7 @@ import type { AddedTask } from '@/domain/capture/captureMessages';
 import { getDraftDate, getDraftInterval, type DraftTiming } from '@/domain/capture/draftSchedule';
 import type { ParsedTaskDraft } from '@/domain/capture/parseCapture';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
+import { getLocalDate } from '@/domain/dates/wallClock';
 import { getTaskTemplate } from '@/domain/recurrence/seriesTemplate';
 import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
@@ -115,7 +116,11 @@ export function createTasks(
     if (priority) fields.priority = priority;
     changes.push({ operation: 'upsert', type: 'task', id, fields });
     if (draft.recurrence && date) {
-      const time = interval && { startTime: draft.startTime, timeboxMinutes: getDurationMinutes(interval) };
+      const time = interval && {
+        startTime: draft.startTime,
+        timeboxMinutes: getDurationMinutes(interval),
+        isAfterMidnight: getLocalDate(interval.start, context.clock.getTimeZone()) > date,
+      };
       const template = { ...getTaskTemplate(fields), ...time };
       changes.push(...getCreateSeriesChanges(context, id, template, draft.recurrence, date));
     }

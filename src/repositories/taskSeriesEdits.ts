@@ -10,7 +10,7 @@ import {
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
-import { findFixedTime } from './fixedTimeChanges';
+import { findFixedTime, isFixedTimeAfterMidnight } from './fixedTimeChanges';
 import { getCommitChanges, getGenerationChanges, getOccurrenceInterval } from './occurrenceGeneration';
 import { deleteTask, getTaskChange, moveTasks } from './tasks';
 import { getCreateSeriesChanges, getEndSeriesChange, getTaskSeries, listSeriesTasks } from './taskSeries';
@@ -26,6 +26,7 @@ export function getOccurrenceTemplate(context: WriteContext, task: Task): Series
     ...getTaskTemplate(task),
     startTime: fixedTime?.startTime ?? null,
     timeboxMinutes: fixedTime?.durationMinutes ?? null,
+    isAfterMidnight: isFixedTimeAfterMidnight(context, task),
   };
 }
 
@@ -77,10 +78,16 @@ export function applyToFollowing(
   changedValues: Partial<SeriesTemplate>,
 ): Undo {
   if (!isOccurrenceTask(task)) return context.records.write([]);
-  const { startTime: _startTime, timeboxMinutes: _timeboxMinutes, steps, ...taskFields } = changedValues;
-  const hasTimeChange = 'startTime' in changedValues || 'timeboxMinutes' in changedValues;
-  const { startTime, timeboxMinutes } = getOccurrenceTemplate(context, task);
-  const time = { startTime, timeboxMinutes };
+  const {
+    startTime: _startTime,
+    timeboxMinutes: _timeboxMinutes,
+    isAfterMidnight: _isAfterMidnight,
+    steps,
+    ...taskFields
+  } = changedValues;
+  const { startTime, timeboxMinutes, isAfterMidnight } = getOccurrenceTemplate(context, task);
+  const time = { startTime, timeboxMinutes, isAfterMidnight };
+  const hasTimeChange = Object.keys(time).some((field) => field in changedValues);
   commitOccurrencesThrough(context, task, hasTimeChange);
 
   const previousDate = context.records.getRecord('taskSeries', task.seriesId)?.templateChangedDate ?? '';

@@ -22,6 +22,8 @@ export const taskSeriesFieldsSchema = taskFieldsSchema
     /** The wall-clock start and the length of each occurrence's fixed timebox. */
     startTime: localTimeSchema.nullish(),
     timeboxMinutes: z.int().min(MIN_TIMEBOX_MINUTES).max(MAX_TIMEBOX_MINUTES).nullish(),
+    /** True if `startTime` is on the calendar date after the occurrence's. Later working hours do not change that. */
+    isAfterMidnight: z.boolean().nullish(),
     /** The date of the occurrence on which the time was changed. Only later ones get a generated timebox. */
     timeChangedDate: localDateSchema.nullish(),
     /** The latest date of an occurrence on which the template was changed. Those up to it are committed. */

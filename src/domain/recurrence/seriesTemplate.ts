@@ -4,7 +4,10 @@ type TaskTemplate = Pick<
   Task,
   'title' | 'notes' | 'label' | 'color' | 'icon' | 'steps' | 'estimateMin' | 'isEstimateTyped'
 >;
-export type TimeTemplate = Pick<RecordFields<'taskSeries'>, 'startTime' | 'timeboxMinutes'>;
+export type TimeTemplate = Pick<
+  RecordFields<'taskSeries'>,
+  'startTime' | 'timeboxMinutes' | 'isAfterMidnight'
+>;
 
 /** The values that a series gives to each occurrence. */
 export type SeriesTemplate = TaskTemplate & TimeTemplate;
