@@ -37,8 +37,10 @@ export function getTimeY(time) {
   return GRID_PADDING + getDistance(toMinuteOfDay(time));
 }
 
+/** The y of an absolute view, or of the day's first box. */
 export function getTop(element) {
-  return StyleSheet.flatten(element.props.style)?.top ?? getTop(element.parent);
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.top ?? style?.marginTop ?? getTop(element.parent);
 }
 
 async function dragView(id, { touchY, distance, finalState = State.END }) {

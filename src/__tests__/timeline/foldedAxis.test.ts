@@ -10,9 +10,9 @@ function toRange(times) {
 
 const workingRange = toRange('08:00-22:00');
 
-function foldDay(boxTimes, nowTime) {
+function foldDay(boxTimes, nowTime, scale = 1) {
   const nowMinute = nowTime ? toMinuteOfDay(nowTime) : null;
-  return foldAxis({ boxes: boxTimes.map(toRange), endMinute: 1440, workingRange, nowMinute });
+  return foldAxis({ boxes: boxTimes.map(toRange), endMinute: 1440, workingRange, nowMinute, scale });
 }
 
 function listRowStarts(boxTimes, nowTime) {
@@ -60,6 +60,12 @@ describe('foldAxis', () => {
   test('makes the shortest box tall enough for a check, also inside a longer one', () => {
     const foldedAxis = foldDay(['09:00-11:00', '09:05-09:20']);
     expect(getHeight(foldedAxis, '09:05-09:20')).toBeGreaterThan(MIN_TOUCH_SIZE);
+  });
+
+  test('keeps the height of a box that moves, with large text', () => {
+    const getBoxHeight = (nowTime) =>
+      getHeight(foldDay(['08:00-09:00', '12:00-12:45'], nowTime, 1.35), '12:00-12:45');
+    expect([getBoxHeight('08:59'), getBoxHeight('09:00')]).toEqual([79, 79]);
   });
 
   test('makes a longer box taller', () => {

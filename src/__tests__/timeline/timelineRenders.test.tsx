@@ -62,6 +62,22 @@ describe.each(['today', 'plan?step=timebox'])('a minute tick at %s', (link) => {
   });
 });
 
+test('the end of a timebox renders no box that only moves', async () => {
+  const services = await renderApp({
+    link: 'today',
+    seed(context) {
+      seedDay(context);
+      seedTaskWithTimebox(context, 'Essay', '14:00', { durationMinutes: 120 });
+      seedTaskWithTimebox(context, 'Walk', '18:00', { durationMinutes: 45 });
+    },
+  });
+  await advanceTime(services, 59 * MINUTE_MS);
+  const listRenderedTitles = spyOnBoxRenders();
+  await advanceTime(services, MINUTE_MS);
+  // The distance from Report to Call changes, since the now line is now between them.
+  expect(listRenderedTitles()).toEqual(['Report', 'Call']);
+});
+
 test('a check renders only its box', async () => {
   await renderDay('today');
   const listRenderedTitles = spyOnBoxRenders();

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIs24HourClock } from '@/context/TimeContext';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
@@ -8,6 +8,7 @@ import { getElapsedMinutes, getMinuteRange, type TimeAxis } from '@/domain/timel
 import { textStyles } from '@/theme';
 
 import { FoldedGap } from './FoldedGap';
+import { getMarginTop } from './slotFrame';
 import { TimelineText } from './TimelineText';
 import { useMountedRange } from './useMountedRange';
 import type { TimelineLayout } from './useTimelineLayout';
@@ -17,6 +18,8 @@ import { useTimelineMetrics } from './useTimelineMetrics';
 const LABEL_OFFSET = GAP_ROW_HEIGHT / 2;
 /** The now line's time covers a label whose centre is this close. */
 const LABEL_MARGIN = 18;
+/** Holds one line of a label at any font scale. */
+const LABEL_HEIGHT = 20;
 
 interface FoldedBackgroundProps {
   axis: TimeAxis;
@@ -29,21 +32,32 @@ interface FoldedBackgroundProps {
 
 const TimeLabel = memo(function TimeLabel({
   minute,
-  centerY,
+  marginTop,
 }: {
   minute: number;
-  centerY: number;
+  marginTop: number;
 }): ReactElement {
   const { scale, inset } = useTimelineMetrics();
-  const top = centerY - (textStyles.micro.lineHeight * scale) / 2;
+  const style = { marginTop, marginLeft: inset, height: LABEL_HEIGHT * scale };
   return (
-    <TimelineText aria-hidden variant="micro" tone="secondary" style={[styles.label, { left: inset, top }]}>
+    <TimelineText aria-hidden variant="micro" tone="secondary" style={[styles.label, style]}>
       {formatHour(minute, useIs24HourClock())}
     </TimelineText>
   );
 });
 
-/** The start time of each row, and the rows of the gaps. */
+/** Adds the margin that puts each of `rows`, which are all `height` tall, at its `top` in a column. */
+function addMarginTops<Row extends { top: number }>(
+  rows: readonly Row[],
+  height: number,
+): (Row & { marginTop: number })[] {
+  return rows.map((row, index) => {
+    const previous = rows[index - 1];
+    return { ...row, marginTop: getMarginTop(row.top, previous && { top: previous.top, height }) };
+  });
+}
+
+/** The start time of each row, and the rows of the gaps. Each kind is a column, so a row that only moves does not render. */
 export function FoldedBackground({
   axis,
   layout: { placedItems, gapRows, getMinuteY },
@@ -61,27 +75,37 @@ export function FoldedBackground({
       .filter((row) => row.startMinute !== nowMinute)
       .map((row) => [row.startMinute, row.top] as const),
   ]);
+  const labelOffset = LABEL_OFFSET * scale;
   const labels = [...topByMinute]
-    .map(([minute, top]) => ({ minute, centerY: top + LABEL_OFFSET * scale }))
-    .filter(({ centerY }) => centerY >= mountedRange.top && centerY <= mountedRange.bottom)
-    .filter(({ centerY }) => Math.abs(centerY - nowY) >= LABEL_MARGIN * scale);
+    .map(([minute, top]) => ({ minute, top }))
+    .filter(({ top }) => top + labelOffset >= mountedRange.top && top + labelOffset <= mountedRange.bottom)
+    .filter(({ top }) => Math.abs(top + labelOffset - nowY) >= LABEL_MARGIN * scale)
+    .sort((first, second) => first.top - second.top);
   return (
     <>
-      {labels.map(({ minute, centerY }) => (
-        <TimeLabel key={minute} minute={minute} centerY={centerY} />
-      ))}
-      {gapRows.map((row) => (
-        <FoldedGap
-          key={row.endMinute}
-          row={row}
-          durationMinutes={getElapsedMinutes(axis, row)}
-          workingRange={workingRange}
-          isFree={row.startMinute >= freeFromMinute}
-          onAdd={onAdd}
-        />
-      ))}
+      <View style={[styles.column, { top: labelOffset - (textStyles.micro.lineHeight * scale) / 2 }]}>
+        {addMarginTops(labels, LABEL_HEIGHT * scale).map(({ minute, marginTop }) => (
+          <TimeLabel key={minute} minute={minute} marginTop={marginTop} />
+        ))}
+      </View>
+      <View style={styles.column}>
+        {addMarginTops(gapRows, GAP_ROW_HEIGHT * scale).map(({ startMinute, endMinute, marginTop }) => (
+          <FoldedGap
+            key={endMinute}
+            range={{ startMinute, endMinute }}
+            marginTop={marginTop}
+            durationMinutes={getElapsedMinutes(axis, { startMinute, endMinute })}
+            workingRange={workingRange}
+            isFree={startMinute >= freeFromMinute}
+            onAdd={onAdd}
+          />
+        ))}
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  column: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  label: { alignSelf: 'flex-start' },
+});

@@ -5,7 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { Icon, PressableArea } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
-import { GAP_ROW_HEIGHT, type GapRow } from '@/domain/timeline/foldedAxis';
+import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatMinute } from '@/domain/timeline/formatting';
 import { describeGap } from '@/domain/timeline/describeGap';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
@@ -17,7 +17,9 @@ import { TimelineText } from './TimelineText';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 interface FoldedGapProps {
-  row: GapRow;
+  range: MinuteRange;
+  /** From the row of the previous gap. */
+  marginTop: number;
   durationMinutes: number;
   workingRange: MinuteRange;
   /** False for past time, and while the calendar is unread. */
@@ -27,7 +29,8 @@ interface FoldedGapProps {
 
 /** A gap of any length as one row, with a dotted line under the icons of the boxes. */
 export const FoldedGap = memoDeep(function FoldedGap({
-  row,
+  range,
+  marginTop,
   durationMinutes,
   workingRange,
   isFree,
@@ -36,7 +39,7 @@ export const FoldedGap = memoDeep(function FoldedGap({
   const colors = useColors();
   const is24HourClock = useIs24HourClock();
   const { scale, columnLeft, columnWidth } = useTimelineMetrics();
-  const { label, addMinute, isOffHours } = describeGap(row, {
+  const { label, addMinute, isOffHours } = describeGap(range, {
     durationMinutes,
     workingRange,
     isFree,
@@ -47,7 +50,7 @@ export const FoldedGap = memoDeep(function FoldedGap({
     <PressableArea
       accessibilityLabel={`Add at ${formatMinute(addMinute, is24HourClock)}, ${label}`}
       onPress={() => onAdd(addMinute)}
-      style={[styles.row, { top: row.top, left: columnLeft, width: columnWidth, height }]}
+      style={[styles.row, { marginTop, marginLeft: columnLeft, width: columnWidth, height }]}
     >
       <Svg width={BADGE_SIZE} height={height}>
         <Line
@@ -79,7 +82,6 @@ export const FoldedGap = memoDeep(function FoldedGap({
 
 const styles = StyleSheet.create({
   row: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

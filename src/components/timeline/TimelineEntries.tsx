@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 
 import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
@@ -13,7 +13,7 @@ import { OverflowBox } from './boxes/OverflowBox';
 import { ProposalBox } from './boxes/ProposalBox';
 import { RoutineBox } from './boxes/RoutineBox';
 import { SkeletonBox } from './boxes/SkeletonBox';
-import { BOX_GAP, getSlotFrame, type Frame } from './slotFrame';
+import { BOX_GAP, getFlowFrame, getSlotFrame, type Frame, type FlowFrame } from './slotFrame';
 import { TimeboxBox } from './boxes/TimeboxBox';
 import { useOpenItem } from './sheets/useOpenItem';
 import { useOverlapGuard } from './sheets/useOverlapGuard';
@@ -30,6 +30,7 @@ interface TimelineEntriesProps {
   onPressTimebox: (timeboxId: string) => void;
 }
 
+/** The boxes are in the flow of their parent, so that the layout engine moves them when a row above changes its height. */
 export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEntriesProps): ReactElement {
   const { axis, busyIntervals } = schedule;
   const { isFolded, placedItems, currentMinute, getMinuteY } = layout;
@@ -41,7 +42,7 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
   const entries = placedItems
     .flatMap(({ item }) => (item.kind === 'overflow' ? item.items : item))
     .filter((item) => item.kind !== 'proposal');
-  const { revealInstant } = useDragController();
+  const { revealInstant, values } = useDragController();
   const { openItem, itemSheets } = useOpenItem(schedule, layout, onPressTimebox);
   const boxes = placedItems.map((placed) => ({
     ...placed,
@@ -51,6 +52,10 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
     boxes.map(({ frame }) => frame),
     mountedRange,
   );
+
+  useLayoutEffect(() => {
+    values.boxTops.set(Object.fromEntries(boxes.map(({ item, frame }) => [item.id, frame.top])));
+  }, [values, boxes]);
 
   const dropTimebox = useStableCallback((entry: TimeboxEntry, range: MinuteRange) => {
     const interval = getDropInterval(axis, range, entry);
@@ -63,7 +68,7 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
     else save();
   });
 
-  function getOverlays(entry: ScheduleEntry, slot: Slot, { width }: Frame): BoxOverlays {
+  function getOverlays(entry: ScheduleEntry, slot: Slot, { width }: FlowFrame): BoxOverlays {
     const getOffset = (minute: number): number =>
       getMinuteY(minute) - getMinuteY(slot.startMinute) - BOX_GAP / 2;
     const stripes = listStripedIntervals(entry, entries).map((interval) => {
@@ -78,9 +83,10 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
   }
 
   function renderBox(
-    { item, slot, frame }: PlacedItem<DrawnItem> & { frame: Frame },
+    { item, slot, frame: absoluteFrame }: PlacedItem<DrawnItem> & { frame: Frame },
     index: number,
   ): ReactElement {
+    const frame = getFlowFrame(absoluteFrame, boxes[index - 1]?.frame);
     // The dragged box owns the gesture, so it stays mounted however far the drag scrolls.
     if (!mountedFlags[index] && item.id !== draggedId) return <SkeletonBox key={item.id} frame={frame} />;
     if (item.kind === 'overflow') {

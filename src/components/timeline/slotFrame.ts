@@ -14,6 +14,23 @@ export interface Frame {
   height: number;
 }
 
+/** A frame relative to the previous sibling. It stays equal when both move by the same distance. */
+export interface FlowFrame {
+  marginTop: number;
+  marginLeft: number;
+  width: number;
+  height: number;
+}
+
+/** The margin that puts a view at `top`, after its `previous` sibling in a column. Negative where they overlap. */
+export function getMarginTop(top: number, previous = { top: 0, height: 0 }): number {
+  return top - previous.top - previous.height;
+}
+
+export function getFlowFrame({ top, left, width, height }: Frame, previous: Frame | undefined): FlowFrame {
+  return { marginTop: getMarginTop(top, previous), marginLeft: left, width, height };
+}
+
 /** The y of `minute` on the linear grid. */
 export function getGridY(minute: number, minuteHeight: number): number {
   'worklet';

@@ -46,8 +46,9 @@ export function useTimelineLayout(
       endMinute: axis.endMinute,
       workingRange: getMinuteRange(axis, axis.workingInterval),
       nowMinute: foldMinute,
+      scale,
     });
-    const toContentY = (foldedY: number): number => FOLDED_PADDING + foldedY * scale;
+    const toContentY = (foldedY: number): number => FOLDED_PADDING + foldedY;
     return {
       ...boxes,
       gapRows: foldedAxis.gapRows.map((row) => ({ ...row, top: toContentY(row.top) })),

@@ -38,6 +38,8 @@ interface FoldInput {
   endMinute: number;
   workingRange: MinuteRange;
   nowMinute: number | null;
+  /** The font scale, by which each height is multiplied. */
+  scale: number;
 }
 
 function getLength({ startMinute, endMinute }: MinuteRange): number {
@@ -80,7 +82,9 @@ function getBoxHeight(box: MinuteRange, nowMinute: number | null): number {
 
 /** Each long gap becomes one row, and each box gets at least the height for its duration, also where boxes overlap. */
 export function foldAxis(input: FoldInput): FoldedAxis {
-  const { boxes, nowMinute } = input;
+  const { boxes, nowMinute, scale } = input;
+  // Whole points, so that a row has the same height at any y.
+  const scaleHeight = (height: number): number => Math.round(height * scale);
   const freeNowMinute = boxes.some((box) => containsMinute(box, nowMinute)) ? null : nowMinute;
   const gaps = listGaps(input).flatMap((gap) => splitGapAtNow(gap, nowMinute));
   const minutes = [...new Set([...boxes, ...gaps].flatMap((range) => [range.startMinute, range.endMinute]))];
@@ -92,18 +96,18 @@ export function foldAxis(input: FoldInput): FoldedAxis {
   for (const endMinute of minutes.sort((first, second) => first - second).slice(1)) {
     const gap = gaps.find((candidate) => candidate.endMinute === endMinute);
     if (gap) {
-      const topMargin = startMinute === freeNowMinute ? NOW_LINE_MARGIN : 0;
-      const margins = topMargin + (endMinute === freeNowMinute ? NOW_LINE_MARGIN : 0);
+      const topMargin = startMinute === freeNowMinute ? scaleHeight(NOW_LINE_MARGIN) : 0;
+      const margins = topMargin + (endMinute === freeNowMinute ? scaleHeight(NOW_LINE_MARGIN) : 0);
       // Beside the now line a short gap is only its margin, so that the boxes below do not move each minute.
       const shortGapHeight = margins > 0 ? 0 : getLength(gap) * SHORT_GAP_MINUTE_HEIGHT;
       if (gap.isRow) gapRows.push({ startMinute, endMinute, top: y + topMargin });
-      y += margins + (gap.isRow ? GAP_ROW_HEIGHT : shortGapHeight);
+      y += margins + scaleHeight(gap.isRow ? GAP_ROW_HEIGHT : shortGapHeight);
     } else {
       const boxBottoms = boxes
         .filter((box) => box.endMinute === endMinute)
-        .map((box) => (yByMinute.get(box.startMinute) ?? 0) + getBoxHeight(box, nowMinute));
+        .map((box) => (yByMinute.get(box.startMinute) ?? 0) + scaleHeight(getBoxHeight(box, nowMinute)));
       const segmentHeight = Math.max((endMinute - startMinute) * BOX_MINUTE_HEIGHT, MIN_LABEL_DISTANCE);
-      y = Math.max(y + segmentHeight, ...boxBottoms);
+      y = Math.max(y + scaleHeight(segmentHeight), ...boxBottoms);
     }
     yByMinute.set(endMinute, y);
     startMinute = endMinute;

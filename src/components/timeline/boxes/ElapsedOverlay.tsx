@@ -6,26 +6,35 @@ import { useColors } from '@/context/ThemeContext';
 import type { ToneName } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
-import { useDragController } from '../drag/DragContext';
+import { getOffsetInBox, useDragController } from '../drag/DragContext';
 import { NOW_LINE_HEIGHT } from '../NowLine';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { getBoxRadius } from './BoxSurface';
 import { getMaxPinOffset } from './PinnedRow';
 
 const TEXT_AREA_HEIGHT = 48;
 
+interface ElapsedOverlayProps {
+  boxId: string;
+  frame: FlowFrame;
+  tone: ToneName;
+}
+
 /** Shades the elapsed part of a current box, down to the now line. It follows the clock without a render. */
-export function ElapsedOverlay({ frame, tone }: { frame: Frame; tone: ToneName }): ReactElement {
+export function ElapsedOverlay({ boxId, frame, tone }: ElapsedOverlayProps): ReactElement {
   const colors = useColors();
   const { scale } = useTimelineMetrics();
-  const { visibleTop, nowY } = useDragController().values;
-  const { top, height } = frame;
+  const { visibleTop, nowY, boxTops } = useDragController().values;
+  const { height } = frame;
   const maxPinOffset = getMaxPinOffset(frame, scale);
-  const shadeStyle = useAnimatedStyle(() => ({ height: Math.max(nowY.get() - top, 0) }));
+  const shadeStyle = useAnimatedStyle(() => ({
+    height: Math.max(getOffsetInBox(nowY.get(), boxId, boxTops.get()), 0),
+  }));
   const lineStyle = useAnimatedStyle(() => {
-    const elapsedHeight = nowY.get() - top;
-    const textBottom = clamp(visibleTop.get() - top, 0, maxPinOffset) + TEXT_AREA_HEIGHT * scale;
+    const elapsedHeight = getOffsetInBox(nowY.get(), boxId, boxTops.get());
+    const hiddenHeight = getOffsetInBox(visibleTop.get(), boxId, boxTops.get());
+    const textBottom = clamp(hiddenHeight, 0, maxPinOffset) + TEXT_AREA_HEIGHT * scale;
     // Through the title, the line would read as a strike-through.
     return {
       opacity: elapsedHeight > textBottom ? 1 : 0,

@@ -12,12 +12,12 @@ import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { PinnedRow } from './PinnedRow';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 
 interface EventBoxProps {
   entry: EventEntry;
   range: MinuteRange;
-  frame: Frame;
+  frame: FlowFrame;
   overlays: BoxOverlays;
   isFolded: boolean;
   onPress: (entry: EventEntry) => void;
@@ -45,8 +45,8 @@ export const EventBox = memoDeep(function EventBox({
       style={frame}
     >
       <BoxSurface tone={appearance.tone} height={frame.height} variant="event" stripes={overlays.stripes} />
-      {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
-      <PinnedRow frame={frame}>
+      {overlays.isCurrent && <ElapsedOverlay boxId={entry.id} frame={frame} tone={appearance.tone} />}
+      <PinnedRow boxId={entry.id} frame={frame}>
         <BoxContent
           {...appearance}
           detail={`${timing} · Calendar`}

@@ -9,7 +9,7 @@ import type { OverflowGroup } from '@/domain/timeline/overflow';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme';
 
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 import { TimelineText } from '../TimelineText';
 import type { TimelineItem } from '../useTimelineLayout';
 import { getBoxRadius } from './BoxSurface';
@@ -17,7 +17,7 @@ import { getBoxRadius } from './BoxSurface';
 interface OverflowBoxProps {
   group: OverflowGroup<TimelineItem>;
   startMinute: number;
-  frame: Frame;
+  frame: FlowFrame;
   onPress: (group: OverflowGroup<TimelineItem>) => void;
 }
 

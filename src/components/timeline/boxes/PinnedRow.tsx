@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
-import { useDragController } from '../drag/DragContext';
-import type { Frame } from '../slotFrame';
+import { getOffsetInBox, useDragController } from '../drag/DragContext';
+import type { FlowFrame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { getRowHeight } from './BoxContent';
 
@@ -14,25 +14,26 @@ import { getRowHeight } from './BoxContent';
 const MAX_ROW_HEIGHT = 74;
 
 /** How far the row of a box at `frame` can follow the scroll. */
-export function getMaxPinOffset(frame: Frame, scale: number): number {
+export function getMaxPinOffset(frame: FlowFrame, scale: number): number {
   return Math.max(frame.height - MAX_ROW_HEIGHT * scale, 0);
 }
 
 interface PinnedRowProps {
-  frame: Frame;
+  boxId: string;
+  frame: FlowFrame;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 function ScrollFollower({
-  frame: { top },
+  boxId,
   maxOffset,
   style,
   children,
 }: PinnedRowProps & { maxOffset: number }): ReactElement {
-  const { visibleTop } = useDragController().values;
+  const { visibleTop, boxTops } = useDragController().values;
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: clamp(visibleTop.get() - top, 0, maxOffset) }],
+    transform: [{ translateY: clamp(getOffsetInBox(visibleTop.get(), boxId, boxTops.get()), 0, maxOffset) }],
   }));
   return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
 }
@@ -45,10 +46,10 @@ export function PinnedRow(props: PinnedRowProps): ReactElement {
 }
 
 /** The control at the right edge of a box, level with its title. */
-export function PinnedControl({ frame, children }: Omit<PinnedRowProps, 'style'>): ReactElement {
+export function PinnedControl({ boxId, frame, children }: Omit<PinnedRowProps, 'style'>): ReactElement {
   const height = getRowHeight(frame.height, useTimelineMetrics().scale);
   return (
-    <PinnedRow frame={frame} style={[styles.control, { height }]}>
+    <PinnedRow boxId={boxId} frame={frame} style={[styles.control, { height }]}>
       {children}
     </PinnedRow>
   );

@@ -11,7 +11,7 @@ import { BoxContent } from './BoxContent';
 import { BoxSurface } from './BoxSurface';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 
 export interface ProposedTimebox extends Interval {
   kind: 'proposal';
@@ -25,7 +25,7 @@ export interface ProposedTimebox extends Interval {
 interface ProposalBoxProps {
   proposal: ProposedTimebox;
   range: MinuteRange;
-  frame: Frame;
+  frame: FlowFrame;
 }
 
 export const ProposalBox = memoDeep(function ProposalBox({

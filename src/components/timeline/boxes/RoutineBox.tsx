@@ -16,14 +16,14 @@ import { ElapsedOverlay } from './ElapsedOverlay';
 import { BoxSurface, type BoxOverlays } from './BoxSurface';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 import { useIsRoutineDue } from '../useIsRoutineDue';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 interface RoutineBoxProps {
   entry: RoutineEntry;
   range: MinuteRange;
-  frame: Frame;
+  frame: FlowFrame;
   overlays: BoxOverlays;
   isFolded: boolean;
   onPress: (entry: RoutineEntry) => void;
@@ -68,8 +68,8 @@ export const RoutineBox = memoDeep(function RoutineBox({
       style={frame}
     >
       <BoxSurface tone={appearance.tone} height={frame.height} stripes={overlays.stripes} />
-      {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
-      <PinnedRow frame={frame}>
+      {overlays.isCurrent && <ElapsedOverlay boxId={entry.id} frame={frame} tone={appearance.tone} />}
+      <PinnedRow boxId={entry.id} frame={frame}>
         <BoxContent
           {...appearance}
           detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
@@ -81,7 +81,7 @@ export const RoutineBox = memoDeep(function RoutineBox({
         />
       </PinnedRow>
       {hasStateIcon && (
-        <PinnedControl frame={frame}>
+        <PinnedControl boxId={entry.id} frame={frame}>
           <Icon name={getStateIcon(entry, isDue)} size={29} tone={appearance.tone} />
         </PinnedControl>
       )}

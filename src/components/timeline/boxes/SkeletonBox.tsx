@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
 
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame, Frame } from '../slotFrame';
 import { getBoxRadius } from './BoxSurface';
 
 /** Stands for a box outside the mounted range, so that a fling that outruns React shows no blank area. */
-export const SkeletonBox = memoDeep(function SkeletonBox({ frame }: { frame: Frame }): ReactElement {
+export const SkeletonBox = memoDeep(function SkeletonBox({
+  frame,
+}: {
+  frame: Frame | FlowFrame;
+}): ReactElement {
   const backgroundColor = useColors().divider;
   return (
     <View

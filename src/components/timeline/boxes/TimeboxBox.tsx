@@ -20,7 +20,7 @@ import { useIsDragged } from '../drag/DragContext';
 import { useBoxGesture } from '../drag/useBoxGesture';
 import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { Frame } from '../slotFrame';
+import type { FlowFrame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 /** A narrower box omits the check, so that its title stays readable. */
@@ -31,7 +31,7 @@ interface TimeboxBoxProps {
   entry: TimeboxEntry;
   /** Not clipped to the day. */
   range: MinuteRange;
-  frame: Frame;
+  frame: FlowFrame;
   overlays: BoxOverlays;
   isFolded: boolean;
   onPress: (entry: TimeboxEntry) => void;
@@ -89,8 +89,8 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
             variant={isCurrent ? 'current' : inactiveVariant}
             stripes={overlays.stripes}
           />
-          {overlays.isCurrent && <ElapsedOverlay frame={frame} tone={appearance.tone} />}
-          <PinnedRow frame={frame}>
+          {overlays.isCurrent && <ElapsedOverlay boxId={id} frame={frame} tone={appearance.tone} />}
+          <PinnedRow boxId={id} frame={frame}>
             <BoxContent
               {...appearance}
               detail={[detail, ...notes].join(' · ')}
@@ -106,7 +106,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox({
           {isResizable && status !== 'done' && <View style={[styles.grip, { backgroundColor: color }]} />}
         </PressableArea>
         {hasCheck && (
-          <PinnedControl frame={frame}>
+          <PinnedControl boxId={id} frame={frame}>
             <CheckCircle
               isChecked={isChecked}
               accessibilityLabel={`Done: ${title}`}

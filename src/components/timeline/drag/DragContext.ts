@@ -36,6 +36,14 @@ export interface DragSession extends DragOrigin {
   maxPointerY: number;
 }
 
+export type BoxTops = Partial<Record<string, number>>;
+
+/** How far `y` is below the top of a box. It is 0 until the commit that mounts the box. */
+export function getOffsetInBox(y: number, boxId: string, boxTops: BoxTops): number {
+  'worklet';
+  return y - (boxTops[boxId] ?? y);
+}
+
 /** Everything that the worklets read. */
 export interface DragValues {
   session: SharedValue<DragSession>;
@@ -51,6 +59,8 @@ export interface DragValues {
   visibleHeight: SharedValue<number>;
   /** The y of the current time in the day. The current boxes follow it without a render. */
   nowY: SharedValue<number>;
+  /** The y of each box in the day, by item id. It is not a prop, so that a box that only moves does not render. */
+  boxTops: SharedValue<BoxTops>;
   minuteHeight: number;
   axisEndMinute: number;
 }

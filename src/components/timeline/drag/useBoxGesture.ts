@@ -2,14 +2,14 @@ import type { PanGesture } from 'react-native-gesture-handler';
 
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
-import { BOX_GAP, getGridY, type Frame } from '../slotFrame';
+import { BOX_GAP, getGridY, type FlowFrame } from '../slotFrame';
 import { useDragController, type DragSubject } from './DragContext';
 import { LONG_PRESS_MS, useDragGesture, type DragOrigin } from './useDragGesture';
 
 const MAX_RESIZE_ZONE_HEIGHT = 28;
 
 interface BoxGestureOptions {
-  frame: Frame;
+  frame: FlowFrame;
   isResizable: boolean;
   onDrop: (range: MinuteRange) => void;
 }
@@ -19,14 +19,16 @@ export function useBoxGesture(
   subject: DragSubject,
   { frame, isResizable, onDrop }: BoxGestureOptions,
 ): PanGesture {
-  const { scrollY, isFolded, minuteHeight, axisEndMinute } = useDragController().values;
-  const { top, height } = frame;
+  const { scrollY, boxTops, isFolded, minuteHeight, axisEndMinute } = useDragController().values;
+  const { id } = subject;
+  const { height } = frame;
   const resizeZoneTop = height - Math.min(MAX_RESIZE_ZONE_HEIGHT, height / 3);
   const gridTop = getGridY(Math.max(subject.startMinute, 0), minuteHeight) + BOX_GAP / 2;
   const gridBottom = getGridY(Math.min(subject.endMinute, axisEndMinute), minuteHeight) - BOX_GAP / 2;
 
   function getDragOrigin(touchY: number): DragOrigin {
     'worklet';
+    const top = boxTops.get()[id] ?? 0;
     const pointerY = top + touchY - scrollY.get();
     const mode = isResizable && touchY >= resizeZoneTop ? 'resize' : 'move';
     if (!isFolded) return { mode, pointerY, originContentY: top + touchY };
@@ -37,5 +39,5 @@ export function useBoxGesture(
   }
 
   const createGesture = useDragGesture(subject, { getDragOrigin, onDrop });
-  return createGesture().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${subject.id}`);
+  return createGesture().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${id}`);
 }

@@ -6,7 +6,7 @@ import { createStore } from 'zustand';
 import type { MinuteRange, TimeAxis } from '@/domain/timeline/timeAxis';
 
 import { useTimelineMetrics } from '../useTimelineMetrics';
-import { NO_DRAG, type DragController, type DragSession } from './DragContext';
+import { NO_DRAG, type BoxTops, type DragController, type DragSession } from './DragContext';
 import { getDropRange } from './dragRanges';
 
 const ENDED_SESSION: DragSession = {
@@ -42,6 +42,7 @@ export function useCreateDragController(
   const gridScrollY = isFolded ? unfoldedScrollY : scrollY;
   const visibleHeight = useSharedValue(0);
   const nowY = useSharedValue(0);
+  const boxTops = useSharedValue<BoxTops>({});
   const values = {
     session,
     settleProgress,
@@ -51,6 +52,7 @@ export function useCreateDragController(
     isFolded,
     visibleHeight,
     nowY,
+    boxTops,
     minuteHeight,
     axisEndMinute: axis.endMinute,
   };
