@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -27,6 +27,25 @@ interface FoldedGapProps {
   onAdd: (minute: number) => void;
 }
 
+const DottedLine = memo(function DottedLine({ height }: { height: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <Svg width={BADGE_SIZE} height={height}>
+      <Line
+        x1={BADGE_SIZE / 2}
+        x2={BADGE_SIZE / 2}
+        y1={spacing.xs}
+        y2={height - 2}
+        stroke={colors.textSecondary}
+        strokeOpacity={0.45}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeDasharray={[0.1, 5]}
+      />
+    </Svg>
+  );
+});
+
 /** A gap of any length as one row, with a dotted line under the icons of the boxes. */
 export const FoldedGap = memoDeep(function FoldedGap({
   range,
@@ -36,7 +55,6 @@ export const FoldedGap = memoDeep(function FoldedGap({
   isFree,
   onAdd,
 }: FoldedGapProps): ReactElement {
-  const colors = useColors();
   const is24HourClock = useIs24HourClock();
   const { scale, columnLeft, columnWidth } = useTimelineMetrics();
   const { label, addMinute, isOffHours } = describeGap(range, {
@@ -52,19 +70,7 @@ export const FoldedGap = memoDeep(function FoldedGap({
       onPress={() => onAdd(addMinute)}
       style={[styles.row, { marginTop, marginLeft: columnLeft, width: columnWidth, height }]}
     >
-      <Svg width={BADGE_SIZE} height={height}>
-        <Line
-          x1={BADGE_SIZE / 2}
-          x2={BADGE_SIZE / 2}
-          y1={spacing.xs}
-          y2={height - 2}
-          stroke={colors.textSecondary}
-          strokeOpacity={0.45}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeDasharray={[0.1, 5]}
-        />
-      </Svg>
+      <DottedLine height={height} />
       <TimelineText variant="caption" tone="secondary" style={styles.label}>
         {label}
       </TimelineText>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { usePanelColor } from '@/components/timeline/usePanelColor';
 import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
@@ -125,11 +124,12 @@ export function Anytime(props: AnytimeProps): ReactElement | null {
       {!isExpanded && collapsedTasks.map(renderTask)}
       {hasHabitRow && <HabitChips habits={habits} date={date} />}
       {isExpanded && (
-        <FlashList
+        // FlashList renders in several measuring passes, which made this list slower to open.
+        <FlatList
           data={[...openTasks, ...doneTasks]}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderTask(item)}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={3}
           ListFooterComponent={footer}
           contentContainerStyle={{ paddingBottom: tabBarInset + TOAST_CLEARANCE }}
         />
