@@ -67,6 +67,17 @@ describe('Anytime', () => {
     },
   );
 
+  test('the top card skips an appointment that has passed', async () => {
+    await renderApp({
+      seed(context) {
+        const taskId = seedTask(context, { title: 'School run', priority: 1 });
+        seedTimebox(context, { taskId, time: '08:15', isFixed: true });
+        seedTask(context, { title: 'Buy stamps' });
+      },
+    });
+    expect(screen.getByLabelText(/^Start .*Buy stamps/)).toBeOnTheScreen();
+  });
+
   test('checks a habit', async () => {
     const habit = { name: 'Water', color: 'blue', archived: false, createdDate: YESTERDAY, createdAt: 0 };
     const services = await renderApp({ seed: (context) => seedRecord(context, 'habit', habit) });

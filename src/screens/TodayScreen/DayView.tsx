@@ -133,7 +133,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
               schedule={schedule}
               progress={progress}
               focusedMinutes={focusedMinutes}
-              topTask={anytimeTasks[0]}
+              anytimeTasks={anytimeTasks}
               unplacedTasks={unplacedTasks}
               onShift={() => onShiftingChange(true)}
             />

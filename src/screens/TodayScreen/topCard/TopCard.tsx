@@ -13,8 +13,10 @@ import { getDayPrompt } from '@/domain/timeline/dayPrompt';
 import { getNextEntryLabel } from '@/domain/timeline/nextEntryLabel';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
-import { useDayRecords } from '@/hooks/store/useRecords';
+import { useDayRecords, usePartialRecords } from '@/hooks/store/useRecords';
 import { useIsFirstSyncPending } from '@/hooks/store/useSyncStatus';
+import { useWriteContext } from '@/hooks/store/useWriteContext';
+import { isPassedAppointment } from '@/repositories/passedAppointments';
 import { isDayClosed } from '@/repositories/reflections';
 
 import { useDayShift } from '../useDayShift';
@@ -26,15 +28,14 @@ interface TopCardProps {
   schedule: DaySchedule;
   progress: Progress;
   focusedMinutes: number;
-  /** The first task in Anytime. */
-  topTask: Task | undefined;
+  anytimeTasks: readonly Task[];
   unplacedTasks: readonly Task[];
   onShift: () => void;
 }
 
 /** The timer, else the next thing to do today. */
 export function TopCard(props: TopCardProps): ReactElement {
-  const { schedule, progress, focusedMinutes, topTask, unplacedTasks, onShift } = props;
+  const { schedule, progress, focusedMinutes, anytimeTasks, unplacedTasks, onShift } = props;
   const { axis, entries } = schedule;
   const { date } = axis;
   const navigation = useNavigation();
@@ -43,6 +44,10 @@ export function TopCard(props: TopCardProps): ReactElement {
   const isFirstSyncPending = useIsFirstSyncPending();
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
   const dayTasks = useDayRecords([date], (records) => records.listByDate('task', date)) ?? [];
+  const context = useWriteContext();
+  const topTask = usePartialRecords(() =>
+    anytimeTasks.find((task) => !isPassedAppointment(context, task, now)),
+  );
   const shiftPlan = useDayShift(schedule, unplacedTasks);
 
   const overdueCount = shiftPlan.moves.filter((move) => move.entry.end <= now).length;
