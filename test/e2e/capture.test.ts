@@ -73,8 +73,11 @@ test.each([
 test('the rows that remain after swipes open on a tap', async () => {
   const page = await openBrainstorm(['Stamps', 'Tea']);
   await swipeRow(page, 'Stamps', -140);
+  await page.getByText('Moved “Stamps” to Later').waitFor();
   await swipeRow(page, 'Tea', 140);
   await page.getByText('Completed “Tea”').waitFor();
+  // A row ignores taps until it has closed over its action.
+  await page.getByText('Reopen', { exact: true }).waitFor({ state: 'detached' });
   await page.getByLabel('Edit Tea').click();
 
   expect(await page.getByLabel('Title').inputValue()).toBe('Tea');

@@ -156,8 +156,8 @@ export const scenes: Scene[] = [
     hasHistory: true,
     link: 'habits',
     async prepare(page) {
-      // The habit screen formats its streak during a render.
-      await page.evaluate(`Number.prototype.toLocaleString = () => { throw new Error('Injected failure'); }`);
+      // The habit screen formats its start date during a render.
+      await page.evaluate(`Date.prototype.getFullYear = () => { throw new Error('Injected failure'); }`);
       await pressControls(page, /^Stretch, .* days$/);
       await page.getByText('Something went wrong').waitFor();
     },
