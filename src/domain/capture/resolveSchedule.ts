@@ -1,9 +1,9 @@
 import type { LocalDate, LocalTime } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import { addDaysToDate, getWeekday } from '@/domain/dates/calendarDates';
+import {addDaysToDate, getDayOfMonth, getWeekday} from '@/domain/dates/calendarDates';
 import { MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
 import { isOvernightTime, type WorkingHours } from '@/domain/dates/workingHours';
-import { getDayOfMonth, getFirstDate, getMonth } from '@/domain/recurrence/recurrenceDates';
+import { getFirstDate, getMonth } from '@/domain/recurrence/recurrenceDates';
 
 import { EVENING_TASK, MORNING_TASK } from './contextWords';
 import type { DayPart, Phrase } from './grammar/rule';

@@ -43,6 +43,10 @@ export function getWeekStart(date: LocalDate): LocalDate {
   return addDaysToDate(date, -((getWeekday(date) + 6) % 7));
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
 }

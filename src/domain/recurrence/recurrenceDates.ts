@@ -2,22 +2,9 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { LocalDate } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import {
-  addDaysToDate,
-  addMonthsToDate,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getMonthStart,
-  getWeekday,
-  getWeekStart,
-  parseLocalDate,
-} from '@/domain/dates/calendarDates';
+import {addDaysToDate, addMonthsToDate, countDaysBetween, DAYS_PER_WEEK, getDayOfMonth, getMonthStart, getWeekday, getWeekStart, parseLocalDate} from '@/domain/dates/calendarDates';
 
 const MONTHS_PER_YEAR = 12;
-
-export function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(8));
-}
 
 /** 1 is January. */
 export function getMonth(date: LocalDate): number {

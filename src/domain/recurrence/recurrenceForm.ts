@@ -1,8 +1,8 @@
 import type { LocalDate } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import { addDaysToDate, getWeekday } from '@/domain/dates/calendarDates';
+import {addDaysToDate, getDayOfMonth, getWeekday} from '@/domain/dates/calendarDates';
 
-import { addPeriods, getDayOfMonth, getMonth, listNextDates } from './recurrenceDates';
+import { addPeriods, getMonth, listNextDates } from './recurrenceDates';
 
 export const LAST_DAY_OF_MONTH = 31;
 const PREVIEW_DATE_COUNT = 3;
