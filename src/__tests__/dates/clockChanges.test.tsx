@@ -30,6 +30,12 @@ test.each([
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('the free time counts from the second pass of a repeated hour', async () => {
+  const services = await renderNightHours(AUTUMN_DATE, [{ title: 'Lecture', startTime: '10:00' }]);
+  await suspendApp(services, 14 * 3_600_000);
+  expect(screen.getByText('1h free')).toBeOnTheScreen();
+});
+
 test('a repeat at a skipped time stays in the coming night', async () => {
   const services = await renderNightHours(SPRING_DATE, [
     { title: 'Pills', recurrence: DAILY, startTime: '01:30' },

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIs24HourClock } from '@/context/TimeContext';
+import { useIs24HourClock, useNow } from '@/context/TimeContext';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatHour } from '@/domain/timeline/formatting';
 import { getElapsedMinutes, getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
@@ -66,6 +66,7 @@ export function FoldedBackground({
   onAdd,
 }: FoldedBackgroundProps): ReactElement {
   const { scale } = useTimelineMetrics();
+  const now = useNow();
   const mountedRange = useMountedRange();
   const workingRange = getMinuteRange(axis, axis.workingInterval);
   const nowY = nowMinute === null ? Infinity : getMinuteY(nowMinute);
@@ -94,7 +95,7 @@ export function FoldedBackground({
             key={endMinute}
             range={{ startMinute, endMinute }}
             marginTop={marginTop}
-            durationMinutes={getElapsedMinutes(axis, { startMinute, endMinute })}
+            durationMinutes={getElapsedMinutes(axis, { startMinute, endMinute }, now)}
             workingRange={workingRange}
             isFree={startMinute >= freeFromMinute}
             onAdd={onAdd}

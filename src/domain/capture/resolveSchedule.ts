@@ -1,6 +1,6 @@
 import type { LocalDate, LocalTime } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import {addDaysToDate, getDayOfMonth, getWeekday} from '@/domain/dates/calendarDates';
+import { addDaysToDate, getDayOfMonth, getWeekday } from '@/domain/dates/calendarDates';
 import { MINUTES_PER_DAY, toLocalTime, toMinuteOfDay } from '@/domain/dates/wallClock';
 import { isOvernightTime, type WorkingHours } from '@/domain/dates/workingHours';
 import { getFirstDate, getMonth } from '@/domain/recurrence/recurrenceDates';

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/contracts/records';
 
-import {addDaysToDate, getDayOfMonth, getMonthStart} from '../dates/calendarDates';
+import { addDaysToDate, getDayOfMonth, getMonthStart } from '../dates/calendarDates';
 
 /** Lists one habit's checked days in `month`, given as `YYYY-MM`, in any order. */
 export type ListMonthChecks = (month: string) => readonly { date: LocalDate }[];

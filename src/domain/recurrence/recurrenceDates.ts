@@ -2,7 +2,17 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { LocalDate } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import {addDaysToDate, addMonthsToDate, countDaysBetween, DAYS_PER_WEEK, getDayOfMonth, getMonthStart, getWeekday, getWeekStart, parseLocalDate} from '@/domain/dates/calendarDates';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getMonthStart,
+  getWeekday,
+  getWeekStart,
+  parseLocalDate,
+} from '@/domain/dates/calendarDates';
 
 const MONTHS_PER_YEAR = 12;
 

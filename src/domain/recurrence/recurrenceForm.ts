@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/contracts/records';
 import type { Recurrence } from '@/contracts/records/recurrence';
-import {addDaysToDate, getDayOfMonth, getWeekday} from '@/domain/dates/calendarDates';
+import { addDaysToDate, getDayOfMonth, getWeekday } from '@/domain/dates/calendarDates';
 
 import { addPeriods, getMonth, listNextDates } from './recurrenceDates';
 

@@ -97,11 +97,16 @@ export function getAxisInstant({ date, timeZone }: TimeAxis, minute: number): In
   return getInstant(targetDate, toMinuteOfDay(getAxisTime(minute)), timeZone);
 }
 
-export function getElapsedMinutes(axis: TimeAxis, { startMinute, endMinute }: MinuteRange): number {
-  return getDurationMinutes({
-    start: getAxisInstant(axis, startMinute),
-    end: getAxisInstant(axis, endMinute),
-  });
+/** A range that starts in the minute of `now` starts at `now`, which can be the second pass of a repeated hour. */
+export function getElapsedMinutes(
+  axis: TimeAxis,
+  { startMinute, endMinute }: MinuteRange,
+  now: Instant,
+): number {
+  const end = getAxisInstant(axis, endMinute);
+  const startsNow = now < end && getAxisMinute(axis, now) === startMinute;
+  const start = startsNow ? now - (now % MINUTE_MS) : getAxisInstant(axis, startMinute);
+  return getDurationMinutes({ start, end });
 }
 
 /**
