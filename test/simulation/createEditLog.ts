@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 
 import { isFutureTimestamp } from '@/contracts/futureTimestamps';
+import { isGeneratedField } from '@/contracts/generatedValues';
 import { getRecordKey } from '@/contracts/syncRecord';
 import { isSlot } from '@/contracts/textVersions';
 
@@ -24,7 +25,10 @@ export function createEditLog(clock) {
    */
   function addEdits(record, fields, details) {
     // Slots and the step array of format 1 change without a timestamp. The text oracle covers them.
-    const userFields = fields.filter((field) => !isSlot(field) && field !== 'steps');
+    // An imported record can hold generated values, which a later version of their series replaces.
+    const userFields = fields.filter(
+      (field) => !isSlot(field) && field !== 'steps' && !isGeneratedField(record, field),
+    );
     return userFields.map((field) => {
       const key = getRecordKey(record);
       const time = record.fieldUpdatedAt[field];
