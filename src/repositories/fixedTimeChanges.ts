@@ -13,6 +13,23 @@ import { listTaskTimeboxDetails } from './timeboxDetails';
 import { getCreateTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
+export function getCreateFixedTimeboxChange(
+  context: WriteContext,
+  taskId: string,
+  date: LocalDate,
+  interval: Interval,
+): RecordChange {
+  return getCreateTimeboxChange(context, {
+    taskId,
+    date,
+    start: interval.start,
+    durationMinutes: getDurationMinutes(interval),
+    isDurationExact: true,
+    isFixed: true,
+    source: 'manual',
+  });
+}
+
 /** The length of a fixed timebox for `task` while it has none. */
 export function getNewTimeboxMinutes({ records }: WriteContext, task: Task): number {
   return task.fixedMinutes ?? roundUpDuration(getNextSittingMinutes(records, task));

@@ -9,10 +9,11 @@ import { getNextOrder, ORDER_STEP } from '@/domain/tasks/order';
 import { listFreePriorities } from '@/domain/tasks/priorities';
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
+import { getCreateFixedTimeboxChange } from './fixedTimeChanges';
 import { getSettings } from './settings';
 import { findOpenTaskByTitle } from './tasks';
 import { getCreateSeriesChanges } from './taskSeries';
-import { getCreateTimeboxChange, listTaskTimeboxes } from './timeboxes';
+import { listTaskTimeboxes } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';
 
@@ -29,15 +30,7 @@ function getTimeboxChanges(
   interval: Interval,
   isDone: boolean,
 ): RecordChange[] {
-  const change = getCreateTimeboxChange(context, {
-    taskId,
-    date,
-    start: interval.start,
-    durationMinutes: getDurationMinutes(interval),
-    isDurationExact: true,
-    isFixed: true,
-    source: 'manual',
-  });
+  const change = getCreateFixedTimeboxChange(context, taskId, date, interval);
   if (!isDone) return [change];
   return [change, { operation: 'update', type: 'timebox', id: change.id, fields: { status: 'done' } }];
 }

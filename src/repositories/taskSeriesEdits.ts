@@ -10,11 +10,11 @@ import {
 import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
-import { findFixedTime, isFixedTimeAfterMidnight } from './fixedTimeChanges';
+import { findFixedTime, isFixedTimeAfterMidnight, getCreateFixedTimeboxChange } from './fixedTimeChanges';
 import { getCommitChanges, getGenerationChanges, getOccurrenceInterval } from './occurrenceGeneration';
 import { deleteTask, getTaskChange, moveTasks } from './tasks';
 import { getCreateSeriesChanges, getEndSeriesChange, getTaskSeries, listSeriesTasks } from './taskSeries';
-import { findTaskTimebox, getCreateFixedTimeboxChange } from './taskTime';
+import { findTaskTimebox } from './taskTime';
 import { getMoveTimeboxChanges, getRemoveTimeboxChange } from './timeboxes';
 import { getToday } from './today';
 import type { WriteContext } from './WriteContext';

@@ -3,18 +3,13 @@ import { getPlanningInstant } from '@/domain/dates/planningDate';
 import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import { getDurationMinutes, type Interval } from '@/domain/dates/intervals';
 import { isTimeboxDone } from '@/domain/timeboxes/timeboxStatus';
-import type { RecordChange, Undo } from '@/storage/records/RecordStore';
+import type { Undo } from '@/storage/records/RecordStore';
 
-import { getNewTimeboxMinutes } from './fixedTimeChanges';
+import { getCreateFixedTimeboxChange, getNewTimeboxMinutes } from './fixedTimeChanges';
 import { getDraftTiming } from './taskCapture';
 import { getTaskChange } from './tasks';
 import { listTaskTimeboxDetails } from './timeboxDetails';
-import {
-  getCreateTimeboxChange,
-  getMoveTimeboxChanges,
-  getRemoveTimeboxChange,
-  getTimeboxChange,
-} from './timeboxes';
+import { getMoveTimeboxChanges, getRemoveTimeboxChange, getTimeboxChange } from './timeboxes';
 import type { WriteContext } from './WriteContext';
 
 /** The timebox that holds the time of `task`: of those on its day that are not done, the first fixed one, else the first. */
@@ -38,23 +33,6 @@ export function getTaskInterval(
     getPlanningInstant(date, startTime, workingHours, timeZone),
     timebox ? getDurationMinutes(timebox) : getNewTimeboxMinutes(context, task),
   );
-}
-
-export function getCreateFixedTimeboxChange(
-  context: WriteContext,
-  taskId: string,
-  date: LocalDate,
-  interval: Interval,
-): RecordChange {
-  return getCreateTimeboxChange(context, {
-    taskId,
-    date,
-    start: interval.start,
-    durationMinutes: getDurationMinutes(interval),
-    isDurationExact: true,
-    isFixed: true,
-    source: 'manual',
-  });
 }
 
 /** Creates or moves the task's timebox and fixes it. A task in Later keeps `startTime` until it gets a day. */
