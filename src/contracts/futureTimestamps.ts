@@ -1,4 +1,5 @@
 /** A timestamp from a fast clock would win every conflict until that time arrives, so the server stores none. */
+import { getSourceVersion, SOURCE_VERSION_FIELD } from './generatedValues';
 import type { Instant } from './records/primitives';
 import type { SyncRecord } from './syncRecord';
 
@@ -18,9 +19,10 @@ export function isFutureTimestamp(timestamp: Instant, serverTime: Instant): bool
   return timestamp > serverTime + TIMESTAMP_TOLERANCE_MS;
 }
 
-/** Distinct and ascending. */
+/** Those of the fields, and the source version. Distinct and ascending. */
 function listTimestamps(record: SyncRecord): Instant[] {
-  return [...new Set(Object.values(record.fieldUpdatedAt))].sort((a, b) => a - b);
+  const timestamps = new Set([...Object.values(record.fieldUpdatedAt), getSourceVersion(record)]);
+  return [...timestamps].sort((a, b) => a - b);
 }
 
 /** Replaces by value, so that fields which shared a timestamp still do. */
@@ -32,7 +34,10 @@ export function replaceTimestamps(
   const fieldUpdatedAt = Object.fromEntries(
     Object.entries(record.fieldUpdatedAt).map(([field, time]) => [field, nextByPrevious.get(time) ?? time]),
   );
-  return { ...record, updatedAt: Math.max(...Object.values(fieldUpdatedAt)), fieldUpdatedAt };
+  const sourceVersion = nextByPrevious.get(getSourceVersion(record));
+  const fields =
+    sourceVersion === undefined ? record.fields : { ...record.fields, [SOURCE_VERSION_FIELD]: sourceVersion };
+  return { ...record, updatedAt: Math.max(...Object.values(fieldUpdatedAt)), fields, fieldUpdatedAt };
 }
 
 function shiftTimestamps(timestamps: readonly Instant[], shiftMs: number): TimestampReplacement[] {
@@ -61,7 +66,7 @@ export function repairTimestamps(
  * whose values would otherwise be stamped again and replace every edit since.
  */
 export function backdateFutureTimestamps(record: SyncRecord, serverTime: Instant): SyncRecord {
-  if (!isFutureTimestamp(record.updatedAt, serverTime)) return record;
+  if (!isFutureTimestamp(Math.max(record.updatedAt, getSourceVersion(record)), serverTime)) return record;
   const timestamps = listTimestamps(record);
   const futureTimestamps = timestamps.filter((timestamp) => isFutureTimestamp(timestamp, serverTime));
   const latestPastTimestamp = timestamps[timestamps.length - futureTimestamps.length - 1] ?? 0;

@@ -20,8 +20,10 @@ export function isGeneratedField(record: SyncRecord, field: string): boolean {
   return record.fieldUpdatedAt[field] === GENERATED_TIMESTAMP;
 }
 
-function getSourceVersion({ fields }: SyncRecord): Instant {
-  return Number(fields[SOURCE_VERSION_FIELD] ?? LOWEST_SOURCE_VERSION);
+/** A timestamp of the source, so a fast clock's is replaced like any other; see `futureTimestamps.ts`. */
+export function getSourceVersion({ fields }: SyncRecord): Instant {
+  const sourceVersion = fields[SOURCE_VERSION_FIELD];
+  return typeof sourceVersion === 'number' ? sourceVersion : LOWEST_SOURCE_VERSION;
 }
 
 export function hasLaterSource(record: SyncRecord, other: SyncRecord): boolean {

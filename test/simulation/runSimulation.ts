@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 import { isFutureTimestamp } from '@/contracts/futureTimestamps';
+import { getSourceVersion } from '@/contracts/generatedValues';
 
 import { createFakeBackend } from '../fakes/createFakeBackend';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -108,9 +109,10 @@ function createSimulation(seed) {
   const errors = [];
   const pushChanges = backend.registerFunction('pushChanges', (uid, request) => {
     const response = pushChanges(uid, request);
-    for (const { id, updatedAt } of request.records) {
+    for (const record of request.records) {
+      const { id, updatedAt } = record;
       const isStored = !response.corrections.some((correction) => correction.id === id);
-      if (isStored && isFutureTimestamp(updatedAt, clock.getNow()))
+      if (isStored && isFutureTimestamp(Math.max(updatedAt, getSourceVersion(record)), clock.getNow()))
         errors.push(new Error(`${id} was stored with a future timestamp`));
     }
     return response;
