@@ -14,8 +14,11 @@ const versionedRequestSchema = z.object({ formatVersion: z.literal(FORMAT_VERSIO
 export const pushRequestSchema = versionedRequestSchema.extend({
   dataEpoch: countSchema.nullable(),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
-  /** The device has not synced since its upgrade, so `records` can hold timestamps that the server has repaired. */
-  hasFormat1Timestamps: z.boolean().optional(),
+  /**
+   * The pull cursor of a device that has not synced since its upgrade. Its `records` can hold timestamps that the
+   * server has repaired, and text that does not say what it replaced.
+   */
+  format1Cursor: countSchema.nullish(),
   /** Asks for the first pull page after the merge, which saves a call to `pullChanges`. */
   sinceRevision: countSchema.optional(),
 });

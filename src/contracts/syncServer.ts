@@ -14,6 +14,7 @@ import type { Instant } from './records';
 import type { PullResponse, RejectedRecord, StaleEpochDetails, TimestampCorrection } from './syncProtocol';
 import { countJsonBytes, getRecordKey, type SyncRecord } from './syncRecord';
 import { takeBatch } from './takeBatch';
+import { removeSeenText } from './textVersions';
 import { validateRecord } from './validateRecord';
 
 /** What the server stores per account, beside its records. */
@@ -36,7 +37,7 @@ export interface ServerRecord {
 export interface PushedBatch {
   records: readonly SyncRecord[];
   serverTime: Instant;
-  hasFormat1Timestamps?: boolean;
+  format1Cursor?: number | null;
 }
 
 export interface ValidatedBatch {
@@ -114,7 +115,7 @@ function exceedsQuota(
 /** Merges `records` into `storedRecords`, their stored versions, and gives each change the next revision. */
 export function applyBatch(
   state: AccountSyncState,
-  { records, serverTime, hasFormat1Timestamps }: PushedBatch,
+  { records, serverTime, format1Cursor = null }: PushedBatch,
   storedRecords: readonly ServerRecord[],
 ): AppliedBatch {
   const storedRecordsByKey = new Map(storedRecords.map((stored) => [getRecordKey(stored.record), stored]));
@@ -129,7 +130,7 @@ export function applyBatch(
     const replacements = listTimestampReplacements(record, {
       serverTime,
       storedUpdatedAt: storedRecord?.updatedAt ?? 0,
-      repair: hasFormat1Timestamps ? stored?.repair : undefined,
+      repair: format1Cursor === null ? undefined : stored?.repair,
     });
     if (replacements.length > 0) {
       corrections.push({ type: record.type, id: record.id, replacements });
@@ -141,7 +142,10 @@ export function applyBatch(
       continue;
     }
 
-    const mergedRecord = storedRecord ? mergeRecords(storedRecord, record) : record;
+    const isSeenInFormat1 = stored && format1Cursor !== null && stored.revision <= format1Cursor;
+    const mergedRecord = storedRecord
+      ? mergeRecords(isSeenInFormat1 ? removeSeenText(storedRecord, record) : storedRecord, record)
+      : record;
     if (mergedRecord === storedRecord) continue;
 
     const recordBytes = countJsonBytes(mergedRecord);

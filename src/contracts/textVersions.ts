@@ -8,6 +8,7 @@
  */
 import { isGeneratedField } from './generatedValues';
 import { listTextFields, type Fields } from './nestedFields';
+import { getRecordRules } from './recordRules';
 import type { Instant } from './records/primitives';
 import { getCreationTime, type SyncRecord } from './syncRecord';
 
@@ -107,23 +108,30 @@ export function addVersion(
 }
 
 /**
- * Gives the text that format 1 wrote after `syncedAt` the slots of a current write: one of `deviceId`, and a base
- * slot that is emptied as of `syncedAt`, so that the text which its author had seen is not offered.
+ * Gives the text that format 1 had not synced a slot of `deviceId`: that of the last write, and of any after
+ * `syncedAt`. Format 1 did not record which text a write replaced, so only that of the record's creation counts as
+ * seen until `removeSeenText`. Each device creates a shared record for itself, so there none does.
  */
 export function addFormat1Versions(record: SyncRecord, deviceId: string, syncedAt: Instant): SyncRecord {
-  const seenAt = Math.max(syncedAt, getCreationTime(record));
-  return listTextFields(record.type, record.fields)
-    .filter((field) => getTimestamp(record, field) > seenAt && listFieldSlots(record, field).length === 0)
-    .reduce((result, field) => {
-      const version = { field, text: getText(record, field) };
-      const baseSlot = getSlot(BASE_SLOT_ID, field);
-      return addVersion(
-        setSlot(result, baseSlot, null, seenAt),
-        version,
-        deviceId,
-        getTimestamp(record, field),
-      );
-    }, record);
+  const createdAt = getCreationTime(record);
+  const { isShared } = getRecordRules(record.type);
+  let result = record;
+  for (const field of listTextFields(record.type, record.fields)) {
+    const timestamp = getTimestamp(record, field);
+    const isUnsynced = timestamp > createdAt && (timestamp > syncedAt || timestamp === record.updatedAt);
+    if (!isUnsynced || listFieldSlots(record, field).length > 0) continue;
+    if (!isShared) result = setSlot(result, getSlot(BASE_SLOT_ID, field), null, createdAt);
+    result = addVersion(result, { field, text: getText(record, field) }, deviceId, timestamp);
+  }
+  return result;
+}
+
+/** Empties each implicit base slot of `seenRecord` whose text `record` replaces. Its author had pulled `seenRecord`. */
+export function removeSeenText(seenRecord: SyncRecord, record: SyncRecord): SyncRecord {
+  const alignedRecord = alignSlots(seenRecord, record);
+  return listSlots(alignedRecord)
+    .filter((slot) => !Object.hasOwn(seenRecord.fields, slot) && !record.fields[slot])
+    .reduce((result, slot) => setSlot(result, slot, null, getTimestamp(alignedRecord, slot)), seenRecord);
 }
 
 /** Empties the slots of `field` that hold `text`. Returns `record` itself if none does. */

@@ -77,7 +77,7 @@ async function pushPendingRecords(context: SyncPassContext): Promise<PushResult>
     const { rejectedRecords, corrections, page } = await api.pushChanges({
       dataEpoch,
       records,
-      hasFormat1Timestamps,
+      format1Cursor: hasFormat1Timestamps ? cursor : null,
       ...(pendingRecords.length === 0 && { sinceRevision: cursor }),
     });
     assertNotAborted(signal);

@@ -69,7 +69,7 @@ export function createDevice(simulation, name: string) {
       functions: {
         callFunction(functionName, request, options) {
           if (request.sinceRevision !== undefined) appProcess.pulledEpoch = request.dataEpoch;
-          if (functionName === 'pullChanges' || request.hasFormat1Timestamps === false) {
+          if (functionName === 'pullChanges' || request.format1Cursor === null) {
             device.hasFormat1Timestamps = false;
           }
           return faultyFunctions.callFunction(functionName, request, options).catch((error) => {

@@ -6,6 +6,9 @@ import { serializeSegment } from '@/storage/segments/segmentFormat';
 import { TEST_NOW, TEST_TODAY } from '../fakes/createFakeClock';
 import { findTexts } from './createTextOracle';
 
+/** From the creation of the records to the phone's last sync. */
+const SYNC_DELAY_MS = 10_000;
+
 /** The write rule of format 1: no version slots, and a routine's steps are one field. */
 function setField(record, field, value, now) {
   const updatedAt = Math.max(now, record.updatedAt + 1);
@@ -58,6 +61,8 @@ export function createFormat1Phone(
     createRecord('dayPlan', TEST_TODAY, { date: TEST_TODAY, retroNote: createText() }),
     createRecord('settings', 'settings', { workingHours: { start: '07:00', end: '19:00' } }),
   ];
+  const createdAt = clock.getNow();
+  clock.setNow(createdAt + SYNC_DELAY_MS);
   const [task, routine, dayPlan, settings] = syncedRecords.map((record) => ({
     record,
     isDirty: false,
@@ -73,11 +78,12 @@ export function createFormat1Phone(
   };
   syncedRecords.forEach(storeRecord);
 
-  // Another format 1 phone has renamed the task since this one's last pull.
+  // Another format 1 phone has pushed an edit since this one's last pull. It made the edit before or at that pull.
   if (random.getBoolean()) {
-    const renamedTask = setField(task.record, 'title', createText(), clock.getNow());
-    textOracle.releaseTexts([task.record.fields.title]);
-    storeRecord(renamedTask);
+    const field = random.pickItem(['title', 'notes']);
+    const editedAt = random.pickItem([createdAt, clock.getNow()]);
+    textOracle.releaseTexts([task.record.fields[field]]);
+    storeRecord(setField(task.record, field, createText(), editedAt));
   }
 
   function editRecord() {

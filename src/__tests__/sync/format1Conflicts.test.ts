@@ -1,3 +1,4 @@
+import { mergeRecords } from '@/contracts/mergeRecords';
 import { createSyncRecord } from '@/contracts/syncRecord';
 import { serializeSegment } from '@/storage/segments/segmentFormat';
 import { createFakeBackend } from '@test/fakes/createFakeBackend';
@@ -42,7 +43,7 @@ function setNotes(notes, updatedAt) {
 }
 
 /** Launches offline on format 1 storage that last synced at SYNCED_AT and holds `record` unsynced. */
-async function upgradePhone(record, lastPulledAt = CREATED_AT) {
+async function upgradePhone(record, { lastPulledAt = CREATED_AT, cursor = 1 } = {}) {
   const name = `tidebox/user-${user.uid}/namespace`;
   const storage = createFakeStorage({
     'tidebox-registry': JSON.stringify({
@@ -55,7 +56,7 @@ async function upgradePhone(record, lastPulledAt = CREATED_AT) {
     [`${name}/segment/dated-0`]: serializeSegment([{ record, isDirty: true, lastPulledAt }]),
     [`${name}/sync`]: JSON.stringify({
       dataEpoch: 0,
-      cursor: 1,
+      cursor,
       serverTimeOffsetMs: 0,
       lastSyncedAt: SYNCED_AT,
       entitlement: null,
@@ -109,18 +110,61 @@ test('an edit between the upgrade and the first sync keeps the unseen text', asy
 
 test('an edit does not offer the synced text that it replaced', async () => {
   backend.storeRecords(user.uid, [setNotes('Seen', SYNCED_AT - 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 1), { cursor: 2 });
+
+  await expectTextsAfterSync([phone], task, 'notes', ['Unsynced']);
+});
+
+test('a repeated push does not offer the synced text that it replaced', async () => {
+  backend.storeRecords(user.uid, [setNotes('Seen', SYNCED_AT - 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 1), { cursor: 2 });
+  backend.dropNextResponse('pushChanges');
+
+  await expectTextsAfterSync([phone, phone], task, 'notes', ['Unsynced']);
+});
+
+test('an edit does not offer the original text of a task that another phone has checked', async () => {
+  backend.storeRecords(user.uid, [createSyncRecord('task', 'task', { status: 'done' }, SYNCED_AT + 2)]);
   const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 1));
 
   await expectTextsAfterSync([phone], task, 'notes', ['Unsynced']);
+});
+
+test('text that was written before the last sync and pushed after it is kept', async () => {
+  backend.storeRecords(user.uid, [setNotes('Unseen', SYNCED_AT - 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT + 1));
+
+  await expectTextsAfterSync([phone], task, 'notes', ['Unsynced', 'Unseen']);
+});
+
+test('an edit that was made during the last sync is kept', async () => {
+  backend.storeRecords(user.uid, [setNotes('Synced', SYNCED_AT + 1)]);
+  const phone = await upgradePhone(setNotes('Unsynced', SYNCED_AT - 1));
+
+  await expectTextsAfterSync([phone], task, 'notes', ['Synced', 'Unsynced']);
 });
 
 test('two unsynced reflections of one day are both kept', async () => {
   const [earlierPlan, laterPlan] = ['Earlier', 'Later'].map((retroWell, index) =>
     createSyncRecord('dayPlan', TEST_TODAY, { date: TEST_TODAY, retroWell }, SYNCED_AT + 1 + index),
   );
-  const phones = [await upgradePhone(earlierPlan, null), await upgradePhone(laterPlan, null)];
+  const phones = [
+    await upgradePhone(earlierPlan, { lastPulledAt: null }),
+    await upgradePhone(laterPlan, { lastPulledAt: null }),
+  ];
 
   await expectTextsAfterSync(phones, laterPlan, 'retroWell', ['Later', 'Earlier']);
+});
+
+test('a reflection that is older than this phone’s day plan and was pushed after its last sync is kept', async () => {
+  const createPlan = (fields, updatedAt) => createSyncRecord('dayPlan', TEST_TODAY, fields, updatedAt);
+  const plan = createPlan({ date: TEST_TODAY }, CREATED_AT);
+  backend.storeRecords(user.uid, [plan]);
+  backend.storeRecords(user.uid, [createPlan({ date: TEST_TODAY, retroWell: 'Unseen' }, CREATED_AT - 1)]);
+  const editedPlan = mergeRecords(plan, createPlan({ retroWell: 'Unsynced' }, SYNCED_AT + 1));
+  const phone = await upgradePhone(editedPlan, { cursor: 2 });
+
+  await expectTextsAfterSync([phone], plan, 'retroWell', ['Unsynced', 'Unseen']);
 });
 
 describe('the step arrays of a routine', () => {

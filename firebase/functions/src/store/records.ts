@@ -35,7 +35,7 @@ function toServerRecords(snapshots: readonly DocumentSnapshot[]): ServerRecord[]
 export function mergeIntoAccount(
   uid: string,
   dataEpoch: number | null,
-  { records, hasFormat1Timestamps }: Omit<PushedBatch, 'serverTime'>,
+  { records, format1Cursor }: Omit<PushedBatch, 'serverTime'>,
 ): Promise<AppliedBatch> {
   return getFirestore().runTransaction(async (transaction) => {
     const state = await readSyncState(uid, transaction);
@@ -46,7 +46,7 @@ export function mergeIntoAccount(
 
     const batch = applyBatch(
       state,
-      { records, hasFormat1Timestamps, serverTime: Date.now() },
+      { records, format1Cursor, serverTime: Date.now() },
       toServerRecords(snapshots),
     );
     for (const changedRecord of batch.changedRecords) {

@@ -9,7 +9,7 @@ export const pushChanges = createCallable(pushRequestSchema, async (uid, request
   const validatedBatch = validateBatch(request.records);
   const appliedBatch = await mergeIntoAccount(uid, request.dataEpoch, {
     records: validatedBatch.records,
-    hasFormat1Timestamps: request.hasFormat1Timestamps,
+    format1Cursor: request.format1Cursor,
   });
   const { dataEpoch } = appliedBatch.state;
   const { sinceRevision } = request;
