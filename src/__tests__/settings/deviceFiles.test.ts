@@ -24,6 +24,12 @@ jest.mock('expo-file-system', () => {
     delete() {
       [...contents.keys()].filter((uri) => uri.startsWith(this.uri)).forEach((uri) => contents.delete(uri));
     }
+    async move(directory) {
+      const [text, name] = [contents.get(this.uri), this.uri.split('/').at(-1)];
+      this.delete();
+      this.uri = `${directory.uri}/${name}`;
+      contents.set(this.uri, text);
+    }
     write(text, { append = false } = {}) {
       contents.set(this.uri, append ? contents.get(this.uri) + text : text);
     }
@@ -44,8 +50,19 @@ jest.mock('expo-file-system', () => {
       return contents.get(this.uri);
     }
   }
-  return { File: MemoryFile, Directory: MemoryFile, FileMode: {}, Paths: { cache: 'file:///cache' } };
+  class MemoryDirectory extends MemoryFile {
+    create() {}
+  }
+  return {
+    File: MemoryFile,
+    Directory: MemoryDirectory,
+    FileMode: {},
+    Paths: { cache: 'file:///cache' },
+    listContents: () => [...contents.values()],
+  };
 });
+
+const { listContents } = jest.requireMock('expo-file-system');
 
 function shareText(...textParts) {
   const file = createDeviceFiles().createJsonFile('export.json');
@@ -97,7 +114,13 @@ describe('a picked file', () => {
 
   test('is deleted from the cache once released', async () => {
     (await pickFile()).release();
-    expect(new File(PICKED_URI).exists).toBe(false);
+    expect(listContents()).not.toContain('picked');
+  });
+
+  test('is deleted with the shared files if it was never released', async () => {
+    await pickFile();
+    await createDeviceFiles().deleteSharedFiles();
+    expect(listContents()).not.toContain('picked');
   });
 });
 

@@ -15,7 +15,7 @@ export interface PickedFile {
 export interface Files {
   /** Creates an empty JSON file, in place of an earlier one of that name. */
   createJsonFile(name: string): OutgoingFile;
-  /** Deletes the phone's copies of the shared files. */
+  /** Deletes the phone's copies of the shared and the picked files. */
   deleteSharedFiles(): Promise<void>;
   /** Opens the system's file picker, and returns null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

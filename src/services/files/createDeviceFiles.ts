@@ -4,14 +4,15 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from './Files';
 
-function getExportsDirectory(): Directory {
+/** Holds the app's copies of the exported and the picked files. */
+function getCopiesDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
 export function createDeviceFiles(): Files {
   return {
     createJsonFile(name) {
-      const file = new File(getExportsDirectory(), name);
+      const file = new File(getCopiesDirectory(), name);
       file.create({ overwrite: true, intermediates: true });
       return {
         appendText: (text) => file.write(text, { append: true }),
@@ -19,7 +20,7 @@ export function createDeviceFiles(): Files {
       };
     },
     async deleteSharedFiles() {
-      const directory = getExportsDirectory();
+      const directory = getCopiesDirectory();
       if (directory.exists) directory.delete();
     },
     async pickFile() {
@@ -27,8 +28,11 @@ export function createDeviceFiles(): Files {
       const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
       const uri = assets?.[0]?.uri;
       if (uri === undefined) return null;
-      // The picker's copy in the cache, not the user's own file.
+      // The picker's copy in the cache, not the user's own file. It is moved so that none outlives a killed import.
       const file = new File(uri);
+      const directory = getCopiesDirectory();
+      directory.create({ idempotent: true });
+      await file.move(directory);
       const handle = file.open(FileMode.ReadOnly);
       return {
         sizeBytes: file.size,
@@ -38,7 +42,7 @@ export function createDeviceFiles(): Files {
         },
         release() {
           handle.close();
-          file.delete();
+          if (file.exists) file.delete();
         },
       };
     },
