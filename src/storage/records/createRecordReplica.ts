@@ -73,11 +73,7 @@ export function createRecordReplica(
 
   return {
     getStoredRecord,
-    listStoredRecords: () =>
-      table
-        .listRows()
-        .map((row) => row.stored)
-        .filter((stored) => !stored.isProvisional),
+    listStoredRecords: table.listCommittedRecords,
     countPendingRecords: () => table.pendingRows.size,
     countPendingEdits: () => table.pendingEditRows.size,
     listPendingRecords: () =>

@@ -18,6 +18,8 @@ export interface Row {
   entity: AnyEntity | undefined;
   /** Null until the first save. */
   segmentId: string | null;
+  /** The number of rows that the table had before this one. */
+  readonly index: number;
 }
 
 interface Bucket {
@@ -36,7 +38,8 @@ export interface RecordTable {
   setRecord(stored: StoredRecord): Row;
   /** The number of `setRecord` calls so far. */
   getRevision(): number;
-  listRows(): Row[];
+  /** A snapshot of the records that are not provisional, in the order of their rows. */
+  listCommittedRecords(): StoredRecord[];
   listByIndex<Type extends RecordType>(index: RecordIndex<Type>, key: string): readonly Entity<Type>[];
   /** Dirty and not rejected. */
   readonly pendingRows: ReadonlySet<Row>;
@@ -85,6 +88,8 @@ function updateIndexEntry(
 /** `eagerIndexes` are maintained from the start; any other index is built on its first use. */
 export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTable {
   const tablesByType = new Map<string, TypeTable>();
+  // Null for a provisional record. A snapshot then reads no row, which would block the thread on a long history.
+  const committedRecordsByRowIndex: (StoredRecord | null)[] = [];
   const pendingRows = new Set<Row>();
   const pendingEditRows = new Set<Row>();
   const rejectedRows = new Set<Row>();
@@ -115,7 +120,12 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   function setRecord(stored: StoredRecord): Row {
     const { rowsById, bucketsByIndex } = getTypeTable(stored.record.type);
     const existingRow = rowsById.get(stored.record.id);
-    const row = existingRow ?? { stored, entity: undefined, segmentId: null };
+    const row = existingRow ?? {
+      stored,
+      entity: undefined,
+      segmentId: null,
+      index: committedRecordsByRowIndex.length,
+    };
     if (!existingRow) rowsById.set(stored.record.id, row);
 
     // A change of metadata keeps the entity, so that nothing renders again.
@@ -129,6 +139,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
       setMembership(restorableRows, row, !entity && !stored.isInvalid && hasDeletedText(stored.record));
     }
     row.stored = stored;
+    committedRecordsByRowIndex[row.index] = stored.isProvisional ? null : stored;
     revision += 1;
     const isPending = stored.isDirty && stored.rejectionReason === null;
     setMembership(pendingRows, row, isPending);
@@ -152,9 +163,7 @@ export function createRecordTable(eagerIndexes: readonly AnyIndex[]): RecordTabl
   eagerIndexes.forEach(getBuckets);
   return {
     getRow: (type, id) => tablesByType.get(type)?.rowsById.get(id),
-    // `flatMap` is several times slower on a long history.
-    listRows: () =>
-      ([] as Row[]).concat(...Array.from(tablesByType.values(), ({ rowsById }) => [...rowsById.values()])),
+    listCommittedRecords: () => committedRecordsByRowIndex.filter((stored) => stored !== null),
     setRecord,
     getRevision: () => revision,
     listByIndex,
