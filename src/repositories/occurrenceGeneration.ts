@@ -3,7 +3,7 @@ import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, TaskSeries } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
-import { getInstant, toMinuteOfDay } from '@/domain/dates/wallClock';
+import { getInstant, getLocalDate, toMinuteOfDay } from '@/domain/dates/wallClock';
 import {
   findAfterDoneOccurrence,
   getOccurrenceFields,
@@ -110,6 +110,27 @@ function getTemplateVersion(
   return records.getFieldsUpdatedAt('taskSeries', series.id, Object.keys(getTaskTemplate(series)));
 }
 
+/**
+ * Passes the last change of the template on to the open occurrences that an offline device stored without it. It
+ * skips the days before that change, which are history, and before `firstDate`.
+ */
+function getRegenerationChanges(
+  { records, clock }: WriteContext,
+  series: TaskSeries & { title: string },
+  firstDate: LocalDate,
+): RecordChange[] {
+  if (!series.templateChangedDate) return [];
+  return listSeriesTasks(records, series.id)
+    .filter(({ status, occurrenceDate }) => status === 'open' && occurrenceDate >= firstDate)
+    .filter((task) => records.isStored('task', task.id) && task.id === getOccurrenceTaskId(series.id, task))
+    .flatMap(({ id, occurrenceDate, occurrenceIndex }): RecordChange[] => {
+      const sourceVersion = getTemplateVersion(records, series, occurrenceDate);
+      if (occurrenceDate < getLocalDate(sourceVersion, clock.getTimeZone())) return [];
+      const fields = getOccurrenceFields(series, { occurrenceDate, occurrenceIndex });
+      return [{ operation: 'regenerate', type: 'task', id, fields, sourceVersion }];
+    });
+}
+
 /** Gives the occurrence `taskId` the timebox of `series` in the current time zone, unless it has an edited one. */
 function getTimeboxChanges(
   context: WriteContext,
@@ -179,7 +200,7 @@ function getRemovalChanges(records: RecordReader, id: string): RecordChange[] {
 }
 
 /**
- * The changes that make the tasks of the series `seriesId` match it within `range`. They change no edited task,
+ * The changes that make the tasks of the series `seriesId` match it within `range`. They change no edited value,
  * and applying them a second time changes nothing. The history must be loaded.
  */
 export function getGenerationChanges(
@@ -196,6 +217,7 @@ export function getGenerationChanges(
 
   if (series?.title && !series.deletedFrom) {
     const titledSeries = { ...series, title: series.title };
+    changes.push(...getRegenerationChanges(context, titledSeries, firstRecheckDate));
     for (const occurrence of listExpectedOccurrences(records, series, range)) {
       const id = getOccurrenceTaskId(seriesId, occurrence);
       const date = occurrence.occurrenceDate;

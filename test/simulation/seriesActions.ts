@@ -61,7 +61,8 @@ export const seriesActions = {
       () => updateTask({ status: 'done' }),
       () => updateTask({ notes: textOracle.createText() }),
       () => ({ operation: 'delete', type: 'task', id: task.id }),
-      () => updateSeries({ title: random.pickItem(['Swim', 'Run']) }),
+      () =>
+        updateSeries({ title: random.pickItem(['Swim', 'Run']), templateChangedDate: task.occurrenceDate }),
       () => updateSeries({ steps: random.pickItem([[], [{ id: 'row', title: 'Row' }]]) }),
       () =>
         updateSeries({ startTime: random.pickItem(['07:45', null]), timeChangedDate: task.occurrenceDate }),

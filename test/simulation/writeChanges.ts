@@ -53,7 +53,7 @@ async function logWrite(simulation, device, write) {
 /** The texts that the user sees and removes with `change`, and those that it adds. */
 function diffTexts(records, { operation, type, id, fields, version }) {
   if (operation === 'discardVersion') return { removedTexts: [version.text], addedTexts: [] };
-  if (operation === 'generate') return { removedTexts: [], addedTexts: [] };
+  if (operation === 'generate' || operation === 'regenerate') return { removedTexts: [], addedTexts: [] };
   if (operation === 'erase') {
     const record = records.listRestorableRecords().find((candidate) => candidate.id === id);
     return { removedTexts: findTexts(record), addedTexts: [] };

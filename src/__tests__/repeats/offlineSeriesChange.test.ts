@@ -125,6 +125,43 @@ test('an occurrence before the change keeps its title if the series arrives firs
   expect(listThursdayValues('title')).toEqual(['Gym', 'Gym']);
 });
 
+describe('an occurrence that only the offline phone has generated', () => {
+  const DISTANT_DATE = '2027-02-20';
+  const DISTANT_ID = `gym_${DISTANT_DATE}`;
+
+  beforeEach(async () => {
+    await offlinePhone.records.loadDay(DISTANT_DATE);
+    await generateOccurrences(offlinePhone);
+  });
+
+  test('gets the new title and keeps its edit', async () => {
+    updateTask(offlinePhone, DISTANT_ID, { notes: 'New shoes' });
+    await changeValuesFromWednesday({ title: 'Aerobics', notes: 'Mat' });
+    await reconnectOnSaturday();
+
+    const expectedTask = { title: 'Aerobics', notes: 'New shoes' };
+    expect(phones.map((device) => getTask(device, DISTANT_ID))).toMatchObject([expectedTask, expectedTask]);
+  });
+
+  test('gets the new title if it passed while the other phone was closed', async () => {
+    await changeValuesFromWednesday({ title: 'Aerobics' });
+    setDate(phone, '2027-02-22');
+    await generateOccurrences(...phones);
+    offlinePhone.connectivity.setOnline(true);
+    await syncPhones([offlinePhone, phone]);
+    await generateOccurrences(...phones);
+
+    expect(phones.map((device) => getTask(device, DISTANT_ID).title)).toEqual(['Aerobics', 'Aerobics']);
+  });
+});
+
+test('a change from a past occurrence leaves the days before the change as they were', async () => {
+  setDate(phone, SATURDAY);
+  await generateOccurrences(phone);
+  await changeValuesFromWednesday({ title: 'Aerobics' });
+  expect(getTask(phone, THURSDAY_ID).title).toBe('Gym');
+});
+
 describe('after days offline without an edit', () => {
   beforeEach(async () => {
     setDate(offlinePhone, SATURDAY);

@@ -29,7 +29,13 @@ interface FieldsChange<Type extends WritableRecordType> {
 export type RecordChange = {
   [Type in WritableRecordType]:
     | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
-    | { operation: 'generate'; type: Type; id: string; fields: RecordFields<Type>; sourceVersion: Instant }
+    | {
+        operation: 'generate' | 'regenerate';
+        type: Type;
+        id: string;
+        fields: RecordFields<Type>;
+        sourceVersion: Instant;
+      }
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
     | { operation: 'delete' | 'erase' | 'eraseIfExpired' | 'commit' | 'discard'; type: Type; id: string }
     | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
@@ -111,7 +117,8 @@ export interface RecordStore extends RecordReader {
    * sets the given fields; `update` and `delete` skip a missing or deleted record. `delete` keeps the text for
    * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing,
    * if a record would fail its schema.
-   * `generate`, `commit` and `discard` apply only to provisional or missing records, and have no undo.
+   * `generate`, `commit` and `discard` apply only to provisional or missing records. `regenerate` replaces the
+   * generated values of any other record, if they have an earlier source version. These four have no undo.
    */
   write(changes: readonly RecordChange[]): Undo;
   /** The clock of the records' timestamps. For a guest it is the device's. */

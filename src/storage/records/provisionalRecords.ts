@@ -3,19 +3,27 @@
  * is stored but never pushed or exported, so generation can replace or discard it. An edit, a pulled version or
  * `commit` makes it an ordinary record.
  */
-import { GENERATED_TIMESTAMP, SOURCE_VERSION_FIELD } from '@/contracts/generatedValues';
+import { GENERATED_TIMESTAMP, getSourceVersion, SOURCE_VERSION_FIELD } from '@/contracts/generatedValues';
+import { mergeRecords } from '@/contracts/mergeRecords';
 import { flattenFields, type Fields } from '@/contracts/nestedFields';
 import type { Instant } from '@/contracts/records';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 
 import type { StoredRecord } from './StoredRecord';
 
-export type ProvisionalChange = { type: string; id: string } & (
-  { operation: 'generate'; fields: Fields; sourceVersion: Instant } | { operation: 'commit' | 'discard' }
-);
+interface GenerationChange {
+  operation: 'generate' | 'regenerate';
+  type: string;
+  id: string;
+  fields: Fields;
+  sourceVersion: Instant;
+}
+
+export type ProvisionalChange =
+  GenerationChange | { operation: 'commit' | 'discard'; type: string; id: string };
 
 export function isProvisionalChange(change: { operation: string }): change is ProvisionalChange {
-  return ['generate', 'commit', 'discard'].includes(change.operation);
+  return ['generate', 'regenerate', 'commit', 'discard'].includes(change.operation);
 }
 
 /** A discarded record counts as missing. Its row remains in memory, and the next save leaves it out. */
@@ -28,25 +36,33 @@ function toProvisional(record: SyncRecord): StoredRecord {
   return { record, ...metadata, isProvisional: true };
 }
 
+function createGeneratedRecord({ type, id, fields, sourceVersion }: GenerationChange): SyncRecord {
+  const entries = Object.entries(flattenFields(type, fields)).filter(([, value]) => value !== null);
+  const storedFields = {
+    ...Object.fromEntries(entries),
+    deleted: false,
+    [SOURCE_VERSION_FIELD]: sourceVersion,
+  };
+  return createSyncRecord(type, id, storedFields, GENERATED_TIMESTAMP);
+}
+
 /** Returns `stored` itself if `change` does not apply or changes nothing. */
 export function applyProvisionalChange(
   stored: StoredRecord | undefined,
   change: ProvisionalChange,
 ): StoredRecord | undefined {
-  if (stored && !stored.isProvisional) return stored;
-  const { type, id } = change;
-  if (change.operation === 'generate') {
-    const entries = Object.entries(flattenFields(type, change.fields)).filter(([, value]) => value !== null);
-    const fields = {
-      ...Object.fromEntries(entries),
-      deleted: false,
-      [SOURCE_VERSION_FIELD]: change.sourceVersion,
-    };
-    if (JSON.stringify(fields) === JSON.stringify(stored?.record.fields)) return stored;
-    return toProvisional(createSyncRecord(type, id, fields, GENERATED_TIMESTAMP));
+  if (stored && !stored.isProvisional) {
+    if (change.operation !== 'regenerate' || change.sourceVersion <= getSourceVersion(stored.record))
+      return stored;
+    return { ...stored, record: mergeRecords(stored.record, createGeneratedRecord(change)), isDirty: true };
+  }
+  if (change.operation === 'generate' || change.operation === 'regenerate') {
+    const record = createGeneratedRecord(change);
+    const isUnchanged = JSON.stringify(record.fields) === JSON.stringify(stored?.record.fields);
+    return isUnchanged ? stored : toProvisional(record);
   }
   if (!stored) return undefined;
   return change.operation === 'commit'
     ? { ...stored, isProvisional: false, isDirty: true }
-    : toProvisional(createSyncRecord(type, id, { deleted: true }, GENERATED_TIMESTAMP));
+    : toProvisional(createSyncRecord(change.type, change.id, { deleted: true }, GENERATED_TIMESTAMP));
 }
