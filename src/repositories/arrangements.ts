@@ -6,8 +6,9 @@ import { getDurationMinutes } from '@/domain/dates/intervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { getTypedEstimateMinutes, isLongTask } from '@/domain/tasks/taskLength';
-import type { RecordReader, Undo } from '@/storage/records/RecordStore';
+import type { Undo } from '@/storage/records/RecordStore';
 
+import { isPassedAppointment } from './passedAppointments';
 import { getCreateTimeboxChange, listUnplacedTasks } from './timeboxes';
 import { addUsualDurations } from './usualDurations';
 import type { WriteContext } from './WriteContext';
@@ -18,10 +19,14 @@ function getDifferingEstimate(task: Task & { durationMinutes: number }): number 
   return roundUpDuration(typedMinutes) === roundUpDuration(task.durationMinutes) ? undefined : typedMinutes;
 }
 
-/** The unplaced tasks of `date`, in the same order and without their notes. */
-export function listScheduleTasks(records: RecordReader, date: LocalDate, now: Instant): ArrangeTask[] {
+/** The unplaced tasks of `date` except passed appointments, in the same order and without their notes. */
+export function listScheduleTasks(context: WriteContext, date: LocalDate, now: Instant): ArrangeTask[] {
+  const { records } = context;
   const priorityTaskIds = getPriorityTaskIds(records.listByDate('task', date));
-  return addUsualDurations(records, listUnplacedTasks(records, date, now)).map((task) => ({
+  const tasks = listUnplacedTasks(records, date, now).filter(
+    (task) => !isPassedAppointment(context, task, now),
+  );
+  return addUsualDurations(records, tasks).map((task) => ({
     id: task.id,
     title: task.title,
     priority: priorityTaskIds.includes(task.id) ? priorityTaskIds.indexOf(task.id) + 1 : null,

@@ -164,6 +164,16 @@ test('a placement that a synced timebox takes moves after it', async () => {
   expect(listProposedTimeboxes()).toEqual(['Write, 09:00 – 09:30', 'Read, 15:00 – 15:30']);
 });
 
+test('a proposal whose tasks are completed on another phone does not claim a lack of room', async () => {
+  const services = await renderStep();
+  await pressControl('AI arrange');
+  for (const id of ['write', 'read'])
+    services.backend.writeServerRecord('uid1', 'task', id, { status: 'done' });
+  await advanceTime(services, 65_000);
+  expect(screen.getByText('Nothing left to arrange')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Shorten a task/)).toBeNull();
+});
+
 test('the local fill follows the clock while it is shown', async () => {
   const services = await renderStep();
   services.backend.registerFunction('aiSchedule', () => Promise.reject(new Error('Model failure')));

@@ -59,7 +59,7 @@ test.each([
 test('a task to schedule has its priority and its usual duration rounded up, and no notes', () => {
   seedSessions('Write', [50]);
   const id = seedTask(phone, { title: 'Write report', notes: 'Private', priority: 1, estimateMin: null });
-  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toEqual([
+  expect(listScheduleTasks(phone, TEST_TODAY, TEST_NOW)).toEqual([
     { id, title: 'Write report', priority: 1, durationMinutes: 60, dueInDays: null },
   ]);
 });
@@ -69,7 +69,7 @@ test('tasks are ordered by priority, then by deadline', () => {
   seedTask(phone, { title: 'Due later', dueDate: '2027-01-20' });
   seedTask(phone, { title: 'Overdue', dueDate: '2027-01-11' });
   seedTask(phone, { title: 'Priority', priority: 1 });
-  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([
+  expect(listScheduleTasks(phone, TEST_TODAY, TEST_NOW)).toMatchObject([
     { title: 'Priority' },
     { title: 'Overdue', dueInDays: -1 },
     { title: 'Due later', dueInDays: 8 },
@@ -80,7 +80,7 @@ test('tasks are ordered by priority, then by deadline', () => {
 test('a long task gets one sitting instead of its usual duration', () => {
   seedSessions('Write', [45]);
   seedTask(phone, { title: 'Write thesis', estimateMin: 600 });
-  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([
+  expect(listScheduleTasks(phone, TEST_TODAY, TEST_NOW)).toMatchObject([
     { durationMinutes: 120, typedMinutes: undefined },
   ]);
 });

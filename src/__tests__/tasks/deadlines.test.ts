@@ -81,7 +81,7 @@ describe('sittings', () => {
 
   test('arranging asks for one sitting, whatever the usual duration is', () => {
     seedEssay({ estimateMin: 600 }, 25);
-    expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([{ durationMinutes: 120 }]);
+    expect(listScheduleTasks(phone, TEST_TODAY, TEST_NOW)).toMatchObject([{ durationMinutes: 120 }]);
   });
 
   test.each([

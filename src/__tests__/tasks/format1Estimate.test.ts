@@ -46,7 +46,7 @@ test('AI arrange does not quote the default estimate of format 1', () => {
     blockedAttempts: 0,
   });
 
-  expect(listScheduleTasks(phone.records, TEST_TODAY, TEST_NOW)).toMatchObject([
+  expect(listScheduleTasks(phone, TEST_TODAY, TEST_NOW)).toMatchObject([
     { durationMinutes: 60, typedMinutes: undefined },
   ]);
 });

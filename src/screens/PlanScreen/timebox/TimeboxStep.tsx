@@ -26,14 +26,23 @@ import { TimeboxSheet } from './TimeboxSheet';
 /** Planning looks ahead, so the current time opens near the top. */
 const NOW_VIEW_FRACTION = 0.1;
 
+function getProposalTitle({ placements, unplacedCount }: ArrangeProposal): string {
+  if (placements.length > 0) return `${formatCount(placements.length, 'task')} arranged`;
+  // Sync can place or complete every task while the proposal is shown.
+  return unplacedCount > 0 ? 'No room found' : 'Nothing left to arrange';
+}
+
 function listProposalNotes(proposal: ArrangeProposal): string[] {
-  const { placements, unplacedCount, modelFailure, hasCalendarError } = proposal;
+  const { placements, unplacedCount, passedAppointmentCount, modelFailure, hasCalendarError } = proposal;
   const notes: string[] = [];
   if (modelFailure === 'unreachable') notes.push('Arranged offline');
   if (modelFailure === 'dailyLimit') notes.push('Daily AI limit reached, so this is in order of priority');
   if (hasCalendarError) notes.push('Your calendar couldn’t be read, so check for clashes');
   if (unplacedCount > 0) notes.push(`${formatCount(unplacedCount, 'task')} did not fit`);
-  if (placements.length === 0) notes.push('Shorten a task, or extend your working hours in Settings');
+  if (unplacedCount > 0 && placements.length === 0)
+    notes.push('Shorten a task, or extend your working hours in Settings');
+  if (passedAppointmentCount > 0)
+    notes.push(`${formatCount(passedAppointmentCount, 'passed appointment')} left out`);
   return notes;
 }
 
@@ -61,11 +70,7 @@ export function TimeboxStep({ date, onNext }: { date: LocalDate; onNext: () => v
   const hasChoices = lengthChoices.length > 0;
   const dock = proposal ? (
     <ProposalBar
-      title={
-        proposedTimeboxes.length > 0
-          ? `${formatCount(proposedTimeboxes.length, 'task')} arranged`
-          : 'No room found'
-      }
+      title={getProposalTitle(proposal)}
       notes={listProposalNotes(proposal)}
       acceptLabel="Accept"
       rejectLabel="Reject"

@@ -10,21 +10,21 @@ import { applyTypedLengths, listLengthChoices, type LengthChoice } from '@/domai
 import type { Placement } from '@/domain/arrange/placements';
 import { formatCount } from '@/domain/text/formatCount';
 import { acceptPlacements, listScheduleTasks } from '@/repositories/arrangements';
+import { isPassedAppointment } from '@/repositories/passedAppointments';
 import type { CalendarStatus } from '@/hooks/schedule/useCalendarEvents';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useProGate } from '@/hooks/pro/useProGate';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
+import { useIsHistoryLoaded, usePartialRecords } from '@/hooks/store/useRecords';
 import { useStorageFailure } from '@/hooks/store/useSyncStatus';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 
 import { requestArrangement, type Arrangement, type ArrangeRequest } from './requestArrangement';
 
-const NO_TASKS_MESSAGE = 'Every task already has a time';
-const NO_TIME_MESSAGE = 'No free time left in your working hours';
-
 export interface ArrangeProposal {
   placements: Placement[];
   unplacedCount: number;
+  /** These stay in the tray, because only the user can give an appointment another time. */
+  passedAppointmentCount: number;
   lengthChoices: LengthChoice[];
   modelFailure: Arrangement['failure'];
   /** True when the placements can overlap events that could not be read. */
@@ -48,8 +48,17 @@ function useIsLoadingInputs(calendarStatus: CalendarStatus): boolean {
   return (!isHistoryLoaded && storageFailure === null) || calendarStatus === 'loading';
 }
 
+/** Why `request`, which has no task or no free window, was not sent. */
+function describeEmptyRequest(request: ArrangeRequest, trayTaskCount: number): string {
+  if (request.tasks.length > 0) return 'No free time left in your working hours';
+  if (trayTaskCount === 0) return 'No tasks left to arrange';
+  return trayTaskCount === 1
+    ? 'This appointment has passed. Tap it to pick a new time'
+    : 'These appointments have passed. Tap one to pick a new time';
+}
+
 export function useAiArrange(
-  { axis, freeWindows, calendarStatus }: DaySchedule,
+  { axis, freeWindows, calendarStatus, scheduleTime }: DaySchedule,
   unplacedTasks: readonly Task[],
 ): AiArrange {
   const { date, timeZone, workingInterval } = axis;
@@ -78,12 +87,12 @@ export function useAiArrange(
         ? requestArrangement(services, uid, request)
         : null,
     onMutate: () => setIsQueued(false),
-    onSuccess(result, { tasks }) {
-      if (result === null) showToast({ message: tasks.length === 0 ? NO_TASKS_MESSAGE : NO_TIME_MESSAGE });
+    onSuccess(result, request) {
+      if (result === null) showToast({ message: describeEmptyRequest(request, unplacedTasks.length) });
     },
   });
   const sendRequest = useEffectEvent(() => {
-    const tasks = listScheduleTasks(context.records, date, services.clock.getNow());
+    const tasks = listScheduleTasks(context, date, services.clock.getNow());
     mutate({ tasks, freeWindows, workingHours: workingInterval, timeZone });
   });
   useEffect(() => {
@@ -98,11 +107,14 @@ export function useAiArrange(
   // A proposal belongs to one day and one workspace, so the cleanup discards it.
   useEffect(() => rejectProposal, [rejectProposal, date, context]);
 
+  const arrangeableTasks = usePartialRecords(() =>
+    arrangement ? unplacedTasks.filter((task) => !isPassedAppointment(context, task, scheduleTime)) : [],
+  );
   // Follows the current schedule, because time passes and sync adds timeboxes while the proposal is shown.
   const proposal = useMemo(() => {
     if (!arrangement) return null;
-    const unplacedIds = new Set(unplacedTasks.map(({ id }) => id));
-    const tasks = arrangement.tasks.filter(({ id }) => unplacedIds.has(id));
+    const arrangeableIds = new Set(arrangeableTasks.map(({ id }) => id));
+    const tasks = arrangement.tasks.filter(({ id }) => arrangeableIds.has(id));
     const placements = arrangeTasks(
       applyTypedLengths(tasks, typedTaskIds),
       arrangement.modelPlacements,
@@ -111,11 +123,12 @@ export function useAiArrange(
     return {
       placements,
       unplacedCount: tasks.length - placements.length,
+      passedAppointmentCount: unplacedTasks.length - arrangeableTasks.length,
       lengthChoices: listLengthChoices(tasks, typedTaskIds, placements),
       modelFailure: arrangement.failure,
       hasCalendarError,
     };
-  }, [arrangement, unplacedTasks, typedTaskIds, freeWindows, hasCalendarError]);
+  }, [arrangement, unplacedTasks, arrangeableTasks, typedTaskIds, freeWindows, hasCalendarError]);
 
   function toggleLength(taskId: string): void {
     setTypedTaskIds((ids) => (ids.includes(taskId) ? ids.filter((id) => id !== taskId) : [...ids, taskId]));
