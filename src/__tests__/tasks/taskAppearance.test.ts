@@ -64,7 +64,7 @@ const TITLES_BY_ICON = {
   walk: ['Lunch walk', 'Hike with Jo', '10,000 steps'],
   paw: ['Walk the dog', 'Vet appointment'],
   car: ['School run', 'Pick up the kids', 'Driving lesson', 'Change tyres'],
-  medkit: ['Book dentist', 'Ask Dr Lee about results', 'Eye exam', 'Take meds', 'Iron supplement'],
+  medkit: ['Book dentist', 'Dr appointment', 'Eye exam', 'Take meds', 'Iron supplement'],
   restaurant: ['No sugar', 'Lunch with Sam', 'Meal prep', 'Learn to make bread', 'Boil eggs'],
   cafe: ['Coffee with Ana', 'Break'],
   people: ['Team meeting', 'Stand-up', 'Job interview', 'Sync with Priya'],
@@ -112,6 +112,69 @@ test.each([
   '会議の準備',
 ])('"%s" has the default appearance', (title) => {
   expect(getTaskAppearance({ title })).toEqual({ icon: 'bookmark', color: 'slate' });
+});
+
+describe.each([
+  [
+    'a compound is not read as its words',
+    [
+      ['Hot dog buns', 'bookmark'],
+      ['CAT scan', 'bookmark'],
+      ['Food bank donation', 'bookmark'],
+      ['Cling film', 'bookmark'],
+      ['Tea towels', 'bookmark'],
+      ['Plant cell diagram', 'bookmark'],
+      ['Half term break', 'bookmark'],
+      ['Baby shower', 'gift'],
+      ['Office hours', 'school'],
+    ],
+  ],
+  [
+    'the rest of the title decides beside a compound',
+    [
+      ['Buy hot dog buns', 'cart'],
+      ['Hot dogs for the party', 'gift'],
+      ['Walk-in clinic', 'medkit'],
+      ['Book fair money', 'card'],
+    ],
+  ],
+  [
+    'a leading noun is not read as a verb',
+    [
+      ['Ring binder', 'bookmark'],
+      ['Post-its', 'bookmark'],
+      ['Book bag', 'bookmark'],
+      ['Iron levels test', 'bookmark'],
+      ['Drive backup', 'bookmark'],
+      ['Phone repair', 'hammer'],
+    ],
+  ],
+  [
+    'the last noun outranks those before it',
+    [
+      ['Pharmacy exam', 'school'],
+      ['Therapy essay', 'document-text'],
+      ['School trip form', 'document-text'],
+      ['Lunch money', 'card'],
+    ],
+  ],
+  [
+    'a word in another sense is no keyword',
+    [
+      ['Vet the babysitter', 'bookmark'],
+      ['Litter pick with Cubs', 'bookmark'],
+      ['Tummy bug', 'bookmark'],
+      ['Practise letters', 'bookmark'],
+      ['Report broken streetlight', 'bookmark'],
+      ['Express milk', 'bookmark'],
+      ['Do the rest', 'bookmark'],
+      ['Meet Dr Shah', 'people'],
+    ],
+  ],
+])('%s', (_rule, cases) => {
+  test.each(cases)('"%s" has the icon %s', (title, expected) => {
+    expect(getTaskAppearance({ title }).icon).toBe(expected);
+  });
 });
 
 test('a stored icon overrides the keywords and sets the default colour', () => {

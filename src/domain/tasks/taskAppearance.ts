@@ -2,7 +2,7 @@ import { PALETTE_COLORS, type PaletteColor } from '@/domain/palette';
 import { foldText } from '@/domain/text/foldText';
 
 import { TASK_ICONS, type TaskIcon } from './taskIcons';
-import { TITLE_KEYWORDS } from './titleKeywords';
+import { MISLEADING_COMPOUNDS, TITLE_KEYWORDS } from './titleKeywords';
 
 const DEFAULT_ICON: TaskIcon = 'bookmark';
 
@@ -24,8 +24,10 @@ function isTaskIcon(icon: string): icon is TaskIcon {
 
 function findKeywordIcon(title: string): TaskIcon | undefined {
   // Leading emoji and punctuation would hide the first word from the patterns that start with `^`.
-  const text = foldText(title).replace(/^[^a-z0-9]+|[^a-z0-9]+$/g, '');
-  return TITLE_KEYWORDS.find(([, pattern]) => pattern.test(text))?.[0];
+  const text = foldText(title)
+    .replace(/^[^a-z0-9]+|[^a-z0-9]+$/g, '')
+    .replace(MISLEADING_COMPOUNDS, '_');
+  return TITLE_KEYWORDS.find(({ pattern }) => pattern.test(text))?.icon;
 }
 
 /** A stored `icon` or `color` wins over the title's keywords, unless only a newer version knows it. */
