@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSyncRecord } from '@/contracts/syncRecord';
+import { addEmailBreakPoints } from '@/domain/text/addEmailBreakPoints';
 import { TEST_NOW } from '@test/fakes/createFakeClock';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { enterText, pressControl } from '@test/support/interactions';
@@ -178,7 +179,7 @@ describe('creating an account', () => {
     });
 
     test('moves the task into the account', async () => {
-      expect(screen.getByText(TEST_CREDENTIALS.email)).toBeOnTheScreen();
+      expect(screen.getByText(addEmailBreakPoints(TEST_CREDENTIALS.email))).toBeOnTheScreen();
       expect((await readStoredRecords(services)).listAll('task')).toMatchObject([{ title: 'Book dentist' }]);
     });
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Chip, ConfirmSheet, ListGroup, ListRow } from '@/components/ui';
 import { useAccountManager } from '@/context/AccountContext';
 import { useShowToast } from '@/context/ToastContext';
+import { addEmailBreakPoints } from '@/domain/text/addEmailBreakPoints';
 import { formatCount } from '@/domain/text/formatCount';
 import type { KeptCopy } from '@/storage/openRegistry';
 
@@ -38,7 +39,7 @@ function EraseKeptCopySheet({ copy, onClose }: { copy: KeptCopy; onClose: () => 
       onConfirm={() => erasure.mutate()}
       onCancel={onClose}
     >
-      <ListRow icon="archive-outline" title={content} subtitle={owner} />
+      <ListRow icon="archive-outline" title={content} subtitle={addEmailBreakPoints(owner)} />
     </ConfirmSheet>
   );
 }
@@ -57,7 +58,7 @@ export function KeptCopiesGroup(): ReactElement | null {
             <ListRow
               key={copy.ownerKey}
               title={content}
-              subtitle={owner}
+              subtitle={addEmailBreakPoints(owner)}
               trailing={
                 <Chip
                   label="Erase"

@@ -5,6 +5,7 @@ import { KeptCopiesGroup } from '@/components/account/KeptCopiesGroup';
 import { describeSyncStatus } from '@/components/sync/describeSyncStatus';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useUser } from '@/context/AccountContext';
+import { addEmailBreakPoints } from '@/domain/text/addEmailBreakPoints';
 import { useSyncStatus } from '@/hooks/store/useSyncStatus';
 
 import { SignOutSheet } from './SignOutSheet';
@@ -22,7 +23,7 @@ export function AccountGroup(): ReactElement {
           <ListRow
             icon="person"
             title={syncStatus.phase === 'signInRequired' ? 'No longer signed in' : 'Signed in'}
-            subtitle={user.email}
+            subtitle={addEmailBreakPoints(user.email)}
           />
         ) : (
           <ListRow

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { PasswordField } from '@/components/account/PasswordField';
 import { ConfirmSheet } from '@/components/ui';
@@ -13,6 +14,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const accountManager = useAccountManager();
   const isSignInRefused = useSyncStatus().phase === 'signInRequired';
   const [password, setPassword] = useState('');
+  const passwordField = useRef<TextInput>(null);
   const deletion = useMutation({
     mutationFn: async (submittedPassword: string) => {
       if (submittedPassword === '') throw new AuthError('invalidCredentials');
@@ -26,6 +28,10 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     [accountManager, error, reset],
   );
   const isPasswordWrong = error instanceof AuthError && error.code === 'invalidCredentials';
+  // With large text the field can be out of view, and focus scrolls to it.
+  useEffect(() => {
+    if (isPasswordWrong) passwordField.current?.focus();
+  }, [isPasswordWrong, error]);
   const wrongPasswordMessage = isSignInRefused
     ? 'That password isn’t right, or the account has already been deleted.'
     : 'That password isn’t right.';
@@ -33,7 +39,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message="This erases your account and everything in it. It can’t be undone, and it doesn’t cancel a subscription in your app store. Your other phones keep their copies until you erase them there."
+      message="This erases your account and its data for good. It doesn’t cancel an app store subscription or erase copies on your other phones."
       confirmLabel="Delete my account"
       // After an unanswered request, "Cancel" would promise to stop it.
       cancelLabel={deletion.isError ? 'Back to Settings' : undefined}
@@ -44,6 +50,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       onCancel={onClose}
     >
       <PasswordField
+        ref={passwordField}
         value={password}
         error={isPasswordWrong ? passwordError : undefined}
         onChangeText={setPassword}

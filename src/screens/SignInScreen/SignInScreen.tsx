@@ -17,6 +17,8 @@ import {
   Typography,
 } from '@/components/ui';
 import { useAccountState, useUser } from '@/context/AccountContext';
+import { addEmailBreakPoints } from '@/domain/text/addEmailBreakPoints';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Credentials } from '@/services/auth/Auth';
 import { spacing } from '@/theme';
@@ -48,6 +50,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const user = useUser();
   const isGuest = !isSignedOut && user === null;
   const continueAsGuest = useContinueAsGuest();
+  const isShortForText = useIsShortForText();
   const [mode, setMode] = useState<SignInMode>(route.params?.mode ?? 'signIn');
   const submission = useSubmitCredentials(mode);
   const form = useForm<Credentials>({
@@ -56,6 +59,8 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   });
   const { title, message, submitLabel } = TEXTS_BY_MODE[mode];
   const isReset = mode === 'resetPassword';
+  // The introduction would push the password field out of view.
+  const hasIntroduction = isReset || !isShortForText;
 
   function submitForm(): void {
     if (!submission.isPending) void form.handleSubmit((credentials) => submission.mutate(credentials))();
@@ -69,14 +74,16 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
 
   return (
     <Screen>
-      <StackHeader title="" />
+      <StackHeader title={hasIntroduction ? '' : title} />
       <ScreenScrollView>
-        <View style={styles.introduction}>
-          <Typography variant="display" role="heading">
-            {title}
-          </Typography>
-          <Typography tone="secondary">{message}</Typography>
-        </View>
+        {hasIntroduction && (
+          <View style={styles.introduction}>
+            <Typography variant="display" role="heading">
+              {title}
+            </Typography>
+            <Typography tone="secondary">{message}</Typography>
+          </View>
+        )}
         {submission.error && (
           <Banner
             icon="alert-circle"
@@ -88,7 +95,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
           <Banner
             icon="mail"
             tone="accent"
-            message={`If ${submission.variables.email} has an account, a reset link is on its way.`}
+            message={`If ${addEmailBreakPoints(submission.variables.email)} has an account, a reset link is on its way.`}
           />
         )}
         <Card style={styles.fields}>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconBadge, Typography, type IconName } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
+import { useIsShortForText } from '@/hooks/layout/useIsShortForText';
 import { radii, spacing, type ToneName } from '@/theme';
 
 const STEPS: { title: string; caption: string; icon: IconName; tone: ToneName }[] = [
@@ -17,19 +18,24 @@ const STEPS: { title: string; caption: string; icon: IconName; tone: ToneName }[
 export function DayPreview(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  // Enlarged captions would leave room for only two of the steps.
+  const isCompact = useIsShortForText() && fontScale > 1;
   return (
-    <Card isFloating style={styles.card}>
-      <View style={styles.rail} />
+    <Card isFloating style={[styles.card, isCompact && styles.compactCard]}>
+      <View style={[styles.rail, isCompact && styles.compactRail]} />
       {STEPS.map(({ title, caption, icon, tone }) => (
         <View key={title} accessible style={styles.row}>
           <View style={[styles.railDot, { backgroundColor: colors[tone].base }]} />
-          <View style={[styles.box, { backgroundColor: colors[tone].tint }]}>
-            <IconBadge name={icon} tone={tone} variant="solid" size={32} />
+          <View style={[styles.box, isCompact && styles.compactBox, { backgroundColor: colors[tone].tint }]}>
+            <IconBadge name={icon} tone={tone} variant="solid" size={isCompact ? 24 : 32} />
             <View style={styles.text}>
               <Typography variant="calloutStrong">{title}</Typography>
-              <Typography variant="caption" tone="secondary">
-                {caption}
-              </Typography>
+              {!isCompact && (
+                <Typography variant="caption" tone="secondary">
+                  {caption}
+                </Typography>
+              )}
             </View>
           </View>
         </View>
@@ -42,6 +48,7 @@ const RAIL_DOT_SIZE = 10;
 
 const useStyles = createUseStyles((colors) => ({
   card: { gap: spacing.sm, borderRadius: radii.xl },
+  compactCard: { gap: spacing.xs, paddingVertical: spacing.md },
   rail: {
     position: 'absolute',
     top: 44,
@@ -50,6 +57,7 @@ const useStyles = createUseStyles((colors) => ({
     width: 2,
     backgroundColor: colors.divider,
   },
+  compactRail: { top: 28, bottom: 28 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   railDot: { width: RAIL_DOT_SIZE, height: RAIL_DOT_SIZE, borderRadius: radii.pill },
   box: {
@@ -61,5 +69,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
+  compactBox: { paddingVertical: spacing.xs },
   text: { flex: 1 },
 }));
