@@ -9,8 +9,9 @@ export const syncRecordSchema = z.object({
   id: recordIdSchema,
   /** The maximum of `fieldUpdatedAt`. */
   updatedAt: instantSchema,
-  fields: z.record(z.string(), z.unknown()),
-  fieldUpdatedAt: z.record(z.string(), instantSchema),
+  // Faster than `z.record`, which also parses each key.
+  fields: z.looseObject({}),
+  fieldUpdatedAt: z.object({}).catchall(instantSchema),
 });
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;

@@ -1,3 +1,5 @@
+import { TransferAbortedError } from '@/account/transfer/DataTransfer';
+import { readExportFile } from '@/account/transfer/readExportFile';
 import { MAX_RECORD_BYTES } from '@/contracts/limits';
 import { blockRulesValue } from '@/repositories/blockList';
 import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
@@ -12,7 +14,7 @@ import {
   updateTask,
 } from '@test/support/phones';
 import { seedTask } from '@test/support/seeds';
-import { exportText, getCounts, importText } from '@test/support/transfer';
+import { createPickedFile, exportText, getCounts, importText } from '@test/support/transfer';
 
 let oldPhone, newPhone, taskId, fileText;
 
@@ -97,6 +99,28 @@ test('a file of many slices keeps every character', async () => {
   await importText(newPhone.manager, await exportText(oldPhone.manager));
 
   expect(newPhone.records.listAll('task')).toEqual(oldPhone.records.listAll('task'));
+});
+
+test('a slow read yields, so that it can be stopped', async () => {
+  for (let index = 0; index < 50; index += 1) seedTask(oldPhone);
+  const file = createPickedFile(await exportText(oldPhone.manager));
+  let elapsedMs = 0;
+  const nowSpy = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 10));
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 0);
+
+  await expect(readExportFile(file, { signal: controller.signal })).rejects.toThrow(TransferAbortedError);
+  nowSpy.mockRestore();
+});
+
+test('an export holds the records as they were when it started', async () => {
+  const taskIds = Array.from({ length: 300 }, () => seedTask(oldPhone));
+  const textParts = [];
+  await oldPhone.manager.exportData((text) => textParts.push(text), {
+    onProgress: () => updateTask(oldPhone, taskIds.at(-1), { title: 'Renamed' }),
+  });
+
+  expect(textParts.join('')).not.toContain('Renamed');
 });
 
 test('an export without records can be imported', async () => {

@@ -6,7 +6,9 @@ import { yieldToEventLoop } from '@/utils/forEachSlice';
 import { throwIfAborted, type ProgressOptions } from './DataTransfer';
 
 /** Even, so that a chunk holds whole UTF-16 code units. */
-const CHUNK_BYTES = 16_384;
+const CHUNK_BYTES = 4096;
+/** A slice is bounded by time, because parsing is several times slower while the garbage collector marks. */
+const SLICE_DURATION_MS = 8;
 
 interface StreamedFile {
   /** The top-level values that were read, apart from the records. */
@@ -51,8 +53,12 @@ export async function streamExportFile(
   };
 
   let isUtf16File = false;
+  let sliceStartedAt = performance.now();
   for (let offset = 0; offset < file.sizeBytes && !result.syntaxError; offset += CHUNK_BYTES) {
-    if (offset > 0) await yieldToEventLoop();
+    if (performance.now() - sliceStartedAt >= SLICE_DURATION_MS) {
+      await yieldToEventLoop();
+      sliceStartedAt = performance.now();
+    }
     throwIfAborted(signal);
     const chunk = await file.readBytes(offset, CHUNK_BYTES);
     if (offset === 0) isUtf16File = isUtf16(chunk);
