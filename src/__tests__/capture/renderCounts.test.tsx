@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CaptureInput } from '@/components/capture/CaptureInput';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -7,8 +7,9 @@ import { SwipeActionPanel } from '@/components/tasks/SwipeActionPanel';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { addTask } from '@test/support/addTask';
 import { pressControl } from '@test/support/interactions';
+import { settleApp } from '@test/support/renderApp';
 
-import { listRowTitles, openBrainstormWithTasks, typeText } from './captureActions';
+import { getInput, listRowTitles, openBrainstormWithTasks, typeText } from './captureActions';
 
 // The calls of each wrapped component count its renders. A row has one GroupedRow and one CheckCircle.
 jest.mock('@/components/capture/CaptureInput', () => ({
@@ -44,6 +45,12 @@ describe('with 1,000 rows', () => {
 
   test('no swipe action is mounted before a swipe', () => {
     expect(screen.UNSAFE_queryAllByType(SwipeActionPanel)).toEqual([]);
+  });
+
+  test('focusing the input mounts the last row, which the next task will follow', async () => {
+    fireEvent(getInput(), 'focus');
+    await settleApp(1000);
+    expect(listRowTitles().at(-1)).toBe('Task 999');
   });
 
   test('a keystroke re-renders no row', async () => {

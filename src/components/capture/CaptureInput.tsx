@@ -24,11 +24,18 @@ interface CaptureInputProps {
   listDate: LocalDate | null;
   placeholder: string;
   autoFocus: boolean;
+  onFocus?: () => void;
   onAdded: () => void;
 }
 
 /** Owns the draft, so that a keystroke re-renders nothing outside it. */
-export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: CaptureInputProps): ReactElement {
+export function CaptureInput({
+  listDate,
+  placeholder,
+  autoFocus,
+  onFocus,
+  onAdded,
+}: CaptureInputProps): ReactElement {
   const styles = useStyles();
   const inputColors = useInputColors();
   const { fontScale } = useWindowDimensions();
@@ -95,7 +102,10 @@ export function CaptureInput({ listDate, placeholder, autoFocus, onAdded }: Capt
           value={text}
           onChangeText={actions.changeText}
           onSubmitEditing={actions.submitText}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => setIsFocused(false)}
           {...inputColors}
           style={[styles.input, getInputDirectionStyle(text), { maxHeight }]}

@@ -1,36 +1,20 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { SelectionBar } from '@/components/tasks/selection/SelectionBar';
 import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
-import { TASK_LIST_PROPS } from '@/components/tasks/taskListProps';
-import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { Chip, SkeletonRows } from '@/components/ui';
-import type { LocalDate, Task } from '@/contracts/records';
+import type { LocalDate } from '@/contracts/records';
 import { sortTasksByOrder } from '@/domain/tasks/order';
-import { getPriorityTaskIds } from '@/domain/tasks/priorities';
 import { useIsNarrowForText } from '@/hooks/layout/useIsNarrowForText';
 import { useAreDaysLoaded, usePartialRecords } from '@/hooks/store/useRecords';
-import { spacing, TOAST_CLEARANCE } from '@/theme';
 
-import { TaskListSummary } from './TaskListSummary';
 import { CaptureDock } from './CaptureDock';
 import { CaptureInput } from './CaptureInput';
-
-/** A longer scroll jumps, because an animation would render every row that it passes. */
-const MAX_ANIMATED_ROW_COUNT = 5;
+import { CaptureRows } from './CaptureRows';
+import { TaskListSummary } from './TaskListSummary';
 
 interface CaptureListProps {
   listDate: LocalDate;
@@ -58,40 +42,16 @@ export function CaptureList({
   const placeholder = useIsNarrowForText() ? 'Add a task' : 'Add a task or paste a list';
   const isLoading = !useAreDaysLoaded([listDate]);
   // Partial, so that a task added during the load shows at once.
-  const unsortedTasks = usePartialRecords((records) => records.listByDate('task', listDate));
-  const tasks = useMemo(() => sortTasksByOrder(unsortedTasks), [unsortedTasks]);
+  const tasks = sortTasksByOrder(usePartialRecords((records) => records.listByDate('task', listDate)));
   const selection = useTaskSelection(tasks);
-  // `renderItem` depends only on these, which a check leaves equal, so that it re-renders no other cell.
-  const { getRowProps } = selection;
-  const priorityTaskIds = usePartialRecords((records) =>
-    getPriorityTaskIds(records.listByDate('task', listDate)),
-  );
-  const firstTaskId = tasks[0]?.id;
-  const lastTaskId = tasks.at(-1)?.id;
-  const isMotionReduced = useReducedMotion();
-  const listRef = useRef<FlashListRef<Task>>(null);
-  const listHeightRef = useRef(0);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
-  const [submitCount, setSubmitCount] = useState(0);
+  const [scrollRequestCount, setScrollRequestCount] = useState(0);
   const isTyping =
     useKeyboardState((keyboard) => keyboard.isVisible) && editedTaskId === null && !selection.isActive;
   const visibleFooter = isTyping || selection.isActive || tasks.length === 0 ? null : footer;
 
-  const scrollToNewestTask = useEffectEvent(() => {
-    const list = listRef.current;
-    if (!list) return;
-    const hiddenRowCount = tasks.length - 1 - list.computeVisibleIndices().endIndex;
-    list.scrollToEnd({ animated: !isMotionReduced && hiddenRowCount <= MAX_ANIMATED_ROW_COUNT });
-  });
-  useEffect(() => {
-    if (submitCount > 0) scrollToNewestTask();
-  }, [submitCount]);
-
-  // The list grows while the user drags the keyboard down, and must not scroll during that gesture.
-  function keepNewestRowsVisible({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hasShrunk = layout.height < listHeightRef.current;
-    listHeightRef.current = layout.height;
-    if (isTyping && hasShrunk) listRef.current?.scrollToEnd({ animated: false });
+  function scrollToLastRow(): void {
+    setScrollRequestCount((count) => count + 1);
   }
 
   function renderEmptyState(): ReactElement | null {
@@ -105,7 +65,8 @@ export function CaptureList({
       listDate={listDate}
       placeholder={placeholder}
       autoFocus={autoFocus}
-      onAdded={() => setSubmitCount((count) => count + 1)}
+      onFocus={scrollToLastRow}
+      onAdded={scrollToLastRow}
     />
   );
   return (
@@ -122,30 +83,16 @@ export function CaptureList({
           summaryActions
         )}
       </TaskListSummary>
-      <View onLayout={keepNewestRowsVisible} style={styles.fill}>
-        <FlashList
-          {...TASK_LIST_PROPS}
-          ref={listRef}
-          data={tasks}
-          keyExtractor={(task) => task.id}
-          renderItem={({ item }) => (
-            <TaskRow
-              {...getRowProps(item)}
-              task={item}
-              isStarred={priorityTaskIds.includes(item.id)}
-              isFirst={item.id === firstTaskId}
-              isLast={item.id === lastTaskId}
-              onEdit={setEditedTaskId}
-            />
-          )}
-          ListHeaderComponent={isTyping ? null : header}
-          ListEmptyComponent={renderEmptyState()}
-          ListFooterComponent={isFooterDocked ? null : visibleFooter}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          contentContainerStyle={styles.content}
-        />
-      </View>
+      <CaptureRows
+        listDate={listDate}
+        isTyping={isTyping}
+        scrollRequestCount={scrollRequestCount}
+        header={isTyping ? null : header}
+        footer={isFooterDocked ? null : visibleFooter}
+        emptyState={renderEmptyState()}
+        getRowProps={selection.getRowProps}
+        onEdit={setEditedTaskId}
+      />
       <CaptureDock bottomInset={bottomInset}>
         {isFooterDocked && visibleFooter}
         {selection.isActive ? <SelectionBar selection={selection} /> : input}
@@ -157,5 +104,4 @@ export function CaptureList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE },
 });

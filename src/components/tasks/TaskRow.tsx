@@ -19,7 +19,7 @@ import { TaskRowContent } from './TaskRowContent';
 import { useTaskActions } from './useTaskActions';
 import { useTaskTone } from './useTaskTone';
 
-interface TaskRowProps extends RowPosition {
+interface TaskRowBodyProps {
   task: Task;
   onEdit: (taskId: string) => void;
   isStarred?: boolean;
@@ -34,16 +34,22 @@ interface TaskRowProps extends RowPosition {
   onToggleSelected?: (taskId: string) => void;
 }
 
+export function TaskRow({ isFirst, isLast, ...bodyProps }: TaskRowBodyProps & RowPosition): ReactElement {
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <TaskRowBody {...bodyProps} />
+    </GroupedRow>
+  );
+}
+
 /** Every prop is a primitive or a stable reference, so that a change to one task re-renders one row. */
-export const TaskRow = memo(function TaskRow({
+const TaskRowBody = memo(function TaskRowBody({
   task,
   onEdit,
   moveDate,
-  isFirst,
-  isLast,
   onToggleSelected,
   ...contentProps
-}: TaskRowProps): ReactElement {
+}: TaskRowBodyProps): ReactElement {
   const styles = useStyles();
   const actions = useTaskActions();
   const tone = useTaskTone(task);
@@ -75,34 +81,32 @@ export const TaskRow = memo(function TaskRow({
   }
 
   return (
-    <GroupedRow isFirst={isFirst} isLast={isLast}>
-      <SwipeableTask
-        getAction={getSwipeAction}
-        isEnabled={!isSelecting}
-        onSwipingChange={(isSwiping) => {
-          isSwipingRef.current = isSwiping;
-        }}
-        style={styles.row}
-      >
-        {!isSelecting && (
-          <CheckCircle
-            isChecked={isDone}
-            color={tone.base}
-            accessibilityLabel={`Complete ${task.title}`}
-            onToggle={() => actions.toggleDone(task)}
-          />
-        )}
-        <TaskRowContent
-          {...contentProps}
-          isTimeInline={moveDate !== undefined}
-          task={task}
-          accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
-          onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}
-          onLongPress={onToggleSelected && (() => runUnlessSwiping(onToggleSelected))}
+    <SwipeableTask
+      getAction={getSwipeAction}
+      isEnabled={!isSelecting}
+      onSwipingChange={(isSwiping) => {
+        isSwipingRef.current = isSwiping;
+      }}
+      style={styles.row}
+    >
+      {!isSelecting && (
+        <CheckCircle
+          isChecked={isDone}
+          color={tone.base}
+          accessibilityLabel={`Complete ${task.title}`}
+          onToggle={() => actions.toggleDone(task)}
         />
-        {moveDate && isOpen && !isSelecting && <MoveChip task={task} date={moveDate} />}
-      </SwipeableTask>
-    </GroupedRow>
+      )}
+      <TaskRowContent
+        {...contentProps}
+        isTimeInline={moveDate !== undefined}
+        task={task}
+        accessibilityLabel={`${isSelecting ? 'Select' : 'Edit'} ${task.title}`}
+        onPress={() => runUnlessSwiping(isSelecting ? onToggleSelected : onEdit)}
+        onLongPress={onToggleSelected && (() => runUnlessSwiping(onToggleSelected))}
+      />
+      {moveDate && isOpen && !isSelecting && <MoveChip task={task} date={moveDate} />}
+    </SwipeableTask>
   );
 });
 
