@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -20,45 +21,60 @@ const TAB_ICONS: Record<keyof TabParams, { selected: IconName; unselected: IconN
   Insights: { selected: 'stats-chart', unselected: 'stats-chart-outline' },
 };
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface TabButtonProps {
+  navigation: BottomTabBarProps['navigation'];
+  route: Route<string>;
+  isSelected: boolean;
+}
+
+function TabButton({ navigation, route, isSelected }: TabButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
+  const icons = TAB_ICONS[route.name as keyof TabParams];
+  return (
+    <PressableArea
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityLabel={route.name}
+      // A second tap clears the params, which returns the tab to today.
+      onPress={() => navigation.navigate(route.name, isSelected ? undefined : route.params)}
+      style={styles.tab}
+    >
+      <View style={[styles.iconField, isSelected && styles.selectedIconField]}>
+        <Icon
+          name={isSelected ? icons.selected : icons.unselected}
+          color={isSelected ? colors.accent.onBase : colors.textSecondary}
+        />
+      </View>
+      <Typography
+        variant={isSelected ? 'microStrong' : 'micro'}
+        tone={isSelected ? 'primary' : 'secondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE_LIMIT}
+      >
+        {route.name}
+      </Typography>
+    </PressableArea>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const bottom = useTabBarOffset();
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.row, isNarrow && styles.narrowRow, { bottom }]}>
       <Card isFloating role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const isSelected = index === state.index;
-          const icons = TAB_ICONS[route.name as keyof TabParams];
-          return (
-            <PressableArea
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              accessibilityLabel={route.name}
-              // A second tap clears the params, which returns the tab to today.
-              onPress={() => navigation.navigate(route.name, isSelected ? undefined : route.params)}
-              style={styles.tab}
-            >
-              <View style={[styles.iconField, isSelected && styles.selectedIconField]}>
-                <Icon
-                  name={isSelected ? icons.selected : icons.unselected}
-                  color={isSelected ? colors.accent.onBase : colors.textSecondary}
-                />
-              </View>
-              <Typography
-                variant={isSelected ? 'microStrong' : 'micro'}
-                tone={isSelected ? 'primary' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={isNarrow ? 1 : COMPACT_FONT_SCALE_LIMIT}
-              >
-                {route.name}
-              </Typography>
-            </PressableArea>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            navigation={navigation}
+            route={route}
+            isSelected={index === state.index}
+          />
+        ))}
       </Card>
       <AddButton route={state.routes[state.index]} />
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
 import { textStyles, type Colors, type TextVariant, type ToneName } from '@/theme';
@@ -35,12 +35,14 @@ export function Typography({
     <Text
       {...textProps}
       style={[
-        textStyles[variant],
+        styles[variant],
         { color: color ?? getTextColor(colors, tone) },
         getTextDirectionStyle(textProps.children),
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });
