@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { HabitsScreen } from '@/screens/HabitsScreen/HabitsScreen';
 import { InsightsScreen } from '@/screens/InsightsScreen/InsightsScreen';
 import { PlanScreen } from '@/screens/PlanScreen/PlanScreen';
@@ -14,6 +15,8 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  // Plan mounts behind Today once the launch is over. The deferred render yields to any touch.
+  const isPlanPreloaded = useDeferredValue(useIsHistoryLoaded(), false);
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -21,7 +24,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Tabs.Screen name="Plan" getComponent={() => PlanScreen} options={{ lazy: !isPlanPreloaded }} />
       <Tabs.Screen name="Routines" getComponent={() => RoutinesScreen} />
       <Tabs.Screen name="Habits" getComponent={() => HabitsScreen} />
       <Tabs.Screen name="Insights" getComponent={() => InsightsScreen} />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Instant } from '@/contracts/records';
@@ -13,8 +13,12 @@ const MIN_BLUR_DURATION_MS = 15 * MINUTE_MS;
 export function useResumeTimestamp(): Instant | undefined {
   const { clock } = useServices();
   const [resumedAt, setResumedAt] = useState<Instant>();
-  const blurredAtRef = useRef(Infinity);
+  const blurredAtRef = useRef(0);
 
+  // A preloaded screen is hidden from its mount.
+  useEffect(() => {
+    blurredAtRef.current = clock.getNow();
+  }, [clock]);
   useOnForeground(() => setResumedAt(clock.getNow()));
   useFocusEffect(
     useCallback(() => {
