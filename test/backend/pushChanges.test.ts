@@ -5,6 +5,7 @@ import {
   MAX_RECORD_BYTES,
 } from '@/contracts/limits';
 import { createSyncRecord } from '@/contracts/syncRecord';
+import { addFormat1Versions, listOtherVersions } from '@/contracts/textVersions';
 
 import { getRecordsCollection, getUserDocument } from '../../firebase/functions/src/store/references';
 import { createTestUser } from './support/createTestUser';
@@ -67,6 +68,21 @@ describe('a timestamp that is a year ahead', () => {
 
     expect((await user.pullRecords()).records).toMatchObject([{ fields: { title: 'Later' } }]);
   });
+});
+
+test.each([
+  ['keeps the text that it had not pulled', 1, [{ field: 'title', text: 'Synced' }]],
+  ['replaces the text that it had pulled', 2, []],
+])('a format 1 edit %s', async (_description, format1Cursor, expectedVersions) => {
+  const task = createTaskRecord('a');
+  const syncedAt = task.updatedAt + 2;
+  await user.pushRecords([task]);
+  await user.pushRecords([editRecord(task, { title: 'Synced' }, syncedAt - 1)]);
+  const record = addFormat1Versions(editRecord(task, { title: 'Unsynced' }, syncedAt + 1), 'phone', syncedAt);
+
+  await user.callFunction('pushChanges', { dataEpoch: 0, records: [record], format1Cursor });
+
+  expect((await user.pullRecords()).records.flatMap(listOtherVersions)).toEqual(expectedVersions);
 });
 
 test('writes nothing for an empty push', async () => {

@@ -102,7 +102,7 @@ test('a file of many slices keeps every character', async () => {
 });
 
 test('a slow read yields, so that it can be stopped', async () => {
-  for (let index = 0; index < 50; index += 1) seedTask(oldPhone);
+  for (let index = 0; index < 50; index += 1) seedTask(oldPhone, { title: 'Read' });
   const file = createPickedFile(await exportText(oldPhone.manager));
   let elapsedMs = 0;
   const nowSpy = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 10));
@@ -114,7 +114,7 @@ test('a slow read yields, so that it can be stopped', async () => {
 });
 
 test('an export holds the records as they were when it started', async () => {
-  const taskIds = Array.from({ length: 300 }, () => seedTask(oldPhone));
+  const taskIds = Array.from({ length: 300 }, () => seedTask(oldPhone, { title: 'Read' }));
   const textParts = [];
   await oldPhone.manager.exportData((text) => textParts.push(text), {
     onProgress: () => updateTask(oldPhone, taskIds.at(-1), { title: 'Renamed' }),
