@@ -43,6 +43,13 @@ export function getTop(element) {
   return style?.top ?? style?.marginTop ?? getTop(element.parent);
 }
 
+/** Lays the timeline out tall enough for the whole day, which mounts all of its content. */
+export function showWholeDay() {
+  fireEvent(screen.getByTestId('timeline-visible-area'), 'layout', {
+    nativeEvent: { layout: { height: VISIBLE_HEIGHT } },
+  });
+}
+
 async function dragView(id, { touchY, distance, finalState = State.END }) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId(`drag-${id}`), [
@@ -69,8 +76,6 @@ export function resizeTimebox(id, { fromMinutes, toMinutes }) {
 
 /** Drops a task from the tray on `time`, or back on the tray when `time` is null. */
 export function dragTaskFromTray(taskId, time) {
-  fireEvent(screen.getByTestId('timeline-visible-area'), 'layout', {
-    nativeEvent: { layout: { height: VISIBLE_HEIGHT } },
-  });
+  showWholeDay();
   return dragView(taskId, { touchY: 0, distance: time === null ? 20 : getTimeY(time) - VISIBLE_HEIGHT });
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { pressControl } from '@test/support/interactions';
 import { readStoredRecords, renderApp } from '@test/support/renderApp';
-import { seedRecord, seedTask } from '@test/support/seeds';
+import { seedRecord, seedTask, seedTimebox } from '@test/support/seeds';
 
 import { createRoutineFields } from '../routines/createRoutineFields';
 
@@ -53,6 +53,16 @@ test('a task’s row shows that it has an other version', async () => {
   await renderApp({ link: 'plan?step=brainstorm', seed: (context) => seedTask(context, fields) });
 
   expect(screen.getByLabelText('Edit Report')).toHaveTextContent(/Other version/);
+});
+
+test('a timebox shows that its task has an other version', async () => {
+  const fields = { title: 'Report', notes: 'Visible', 'versions.other0.notes': 'Replaced' };
+  await renderApp({
+    link: 'today',
+    seed: (context) => seedTimebox(context, { taskId: seedTask(context, fields), time: '10:00' }),
+  });
+
+  expect(screen.getByHintText('Other version')).toHaveAccessibleName(/^Report, 10:00/);
 });
 
 test('Retrospect keeps both versions of an answer', async () => {

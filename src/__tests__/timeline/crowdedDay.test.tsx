@@ -5,7 +5,8 @@ import { toLocalTime } from '@/domain/dates/wallClock';
 import { pressControl } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 import { seedTimebox } from '@test/support/seeds';
-import { listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
+import { settleApp } from '@test/support/time';
+import { listTimeboxLabels, seedTaskWithTimebox, showWholeDay } from '@test/support/timeline';
 
 const link = 'plan?step=timebox';
 
@@ -35,6 +36,35 @@ test('a timeline is hidden until it has scrolled to the current time', async () 
   measureVisibleArea();
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(1);
   expect(screen.getByTestId('timeline')).toBeVisible();
+});
+
+describe('a short day', () => {
+  beforeEach(async () => {
+    await renderApp({
+      link,
+      seed(context) {
+        seedTaskWithTimebox(context, 'Report', '10:00');
+        seedTaskWithTimebox(context, 'Walk', '20:00');
+      },
+    });
+    measureVisibleArea();
+  });
+
+  test('opens with the content of the boxes near the current time', () => {
+    expect(screen.getByText('Report')).toBeOnTheScreen();
+    expect(screen.queryByText('Walk')).not.toBeOnTheScreen();
+  });
+
+  test('has a labelled button for a box without content', async () => {
+    await pressControl('Walk, 20:00 – 20:30, planned');
+    expect(screen.getByRole('heading', { name: 'Walk' })).toBeOnTheScreen();
+  });
+
+  test('mounts the content of every box once the viewport leaves the initial range', async () => {
+    showWholeDay();
+    await settleApp(100);
+    expect(screen.getByText('Walk')).toBeOnTheScreen();
+  });
 });
 
 test('a long day mounts the boxes near the current time, its first and its last', async () => {

@@ -1,4 +1,4 @@
-import { getMountedRange, listMountedFlags } from '@/domain/timeline/mountedRange';
+import { getInitialRange, getMountedRange, listMountedFlags } from '@/domain/timeline/mountedRange';
 
 function listMountedTops(tops, range) {
   const flags = listMountedFlags(
@@ -7,6 +7,15 @@ function listMountedTops(tops, range) {
   );
   return tops.filter((_, index) => flags[index]);
 }
+
+test.each([
+  ['the middle', 1000, { top: 852, bottom: 1348 }],
+  ['the start', 20, { top: -48, bottom: 448 }],
+  ['the end', 1980, { top: 1552, bottom: 2048 }],
+])('the initial range covers the estimated viewport at %s of the day', (_name, anchorY, expectedRange) => {
+  const position = { anchorY, viewFraction: 0.25, contentHeight: 2000, windowHeight: 770 };
+  expect(getInitialRange(position)).toEqual(expectedRange);
+});
 
 test('the range extends beyond both edges of the viewport', () => {
   expect(getMountedRange(1000, 400)).toEqual({ top: 800, bottom: 1600 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, pressControl } from '@test/support/interactions';
 import { readStoredRecords, renderApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
-import { getTimeY, listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
+import { getTimeY, listTimeboxLabels, seedTaskWithTimebox, showWholeDay } from '@test/support/timeline';
 
 const renderStep = (seed) => renderApp({ link: 'plan?step=timebox', seed });
 const seedTrayTask = (context) => seedTask(context, { id: 'call', title: 'Call', estimateMin: 20 });
@@ -16,6 +16,7 @@ function seedReportAndTrayTask(context) {
 
 test('the grid runs from midnight to midnight', async () => {
   await renderStep();
+  showWholeDay();
   expect(screen.getAllByText('00:00')).toHaveLength(2);
 });
 

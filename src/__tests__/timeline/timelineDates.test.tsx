@@ -11,6 +11,7 @@ import {
   getTop,
   listTimeboxLabels,
   seedTaskWithTimebox,
+  showWholeDay,
 } from '@test/support/timeline';
 
 import { toInstant } from './fixtures';
@@ -92,6 +93,7 @@ test('times follow a 12-hour clock', async () => {
     seed: (context) => seedTaskWithTimebox(context, 'Lunch', '11:30', { durationMinutes: 60 }),
   });
   expect(listTimeboxLabels()).toEqual(['Lunch, 11:30 AM – 12:30 PM, planned']);
+  showWholeDay();
   expect(screen.getByText('3 PM')).toBeOnTheScreen();
 });
 

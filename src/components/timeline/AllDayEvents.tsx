@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Icon } from '@/components/ui';
+import { Icon, Typography } from '@/components/ui';
 import type { LocalDate } from '@/contracts/records';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { useCalendarEvents } from '@/hooks/schedule/useCalendarEvents';
 import { radii, spacing } from '@/theme';
 
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 export function AllDayEvents({ date }: { date: LocalDate }): ReactElement | null {
@@ -17,14 +17,21 @@ export function AllDayEvents({ date }: { date: LocalDate }): ReactElement | null
   if (allDayEvents.length === 0) return null;
   return (
     <View style={styles.row}>
-      <TimelineText variant="micro" tone="secondary" style={{ width: columnLeft, paddingLeft: inset }}>
+      <Typography
+        {...TIMELINE_TEXT_PROPS}
+        variant="micro"
+        tone="secondary"
+        style={{ width: columnLeft, paddingLeft: inset }}
+      >
         All day
-      </TimelineText>
+      </Typography>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.events}>
         {allDayEvents.map(({ id, title }) => (
           <View key={id} style={styles.event}>
             <Icon name="calendar" size={14} tone="slate" />
-            <TimelineText variant="captionStrong">{title}</TimelineText>
+            <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong">
+              {title}
+            </Typography>
           </View>
         ))}
       </ScrollView>

@@ -1,15 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Typography } from '@/components/ui';
 import { useIs24HourClock, useNow } from '@/context/TimeContext';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatHour } from '@/domain/timeline/formatting';
+import { isInRange } from '@/domain/timeline/mountedRange';
 import { getElapsedMinutes, getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { textStyles } from '@/theme';
 
 import { FoldedGap } from './FoldedGap';
 import { getMarginTop } from './slotFrame';
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useMountedRange } from './useMountedRange';
 import type { TimelineLayout } from './useTimelineLayout';
 import { useTimelineMetrics } from './useTimelineMetrics';
@@ -40,9 +42,15 @@ const TimeLabel = memo(function TimeLabel({
   const { scale, inset } = useTimelineMetrics();
   const style = { marginTop, marginLeft: inset, height: LABEL_HEIGHT * scale };
   return (
-    <TimelineText aria-hidden variant="micro" tone="secondary" style={[styles.label, style]}>
+    <Typography
+      {...TIMELINE_TEXT_PROPS}
+      aria-hidden
+      variant="micro"
+      tone="secondary"
+      style={[styles.label, style]}
+    >
       {formatHour(minute, useIs24HourClock())}
-    </TimelineText>
+    </Typography>
   );
 });
 
@@ -79,7 +87,7 @@ export function FoldedBackground({
   const labelOffset = LABEL_OFFSET * scale;
   const labels = [...topByMinute]
     .map(([minute, top]) => ({ minute, top }))
-    .filter(({ top }) => top + labelOffset >= mountedRange.top && top + labelOffset <= mountedRange.bottom)
+    .filter(({ top }) => isInRange({ top, height: GAP_ROW_HEIGHT * scale }, mountedRange))
     .filter(({ top }) => Math.abs(top + labelOffset - nowY) >= LABEL_MARGIN * scale)
     .sort((first, second) => first.top - second.top);
   return (
@@ -90,7 +98,7 @@ export function FoldedBackground({
         ))}
       </View>
       <View style={styles.column}>
-        {addMarginTops(gapRows, GAP_ROW_HEIGHT * scale).map(({ startMinute, endMinute, marginTop }) => (
+        {addMarginTops(gapRows, GAP_ROW_HEIGHT * scale).map(({ startMinute, endMinute, top, marginTop }) => (
           <FoldedGap
             key={endMinute}
             range={{ startMinute, endMinute }}
@@ -98,6 +106,7 @@ export function FoldedBackground({
             durationMinutes={getElapsedMinutes(axis, { startMinute, endMinute }, now)}
             workingRange={workingRange}
             isFree={startMinute >= freeFromMinute}
+            hasContent={isInRange({ top, height: GAP_ROW_HEIGHT * scale }, mountedRange)}
             onAdd={onAdd}
           />
         ))}

@@ -1,19 +1,17 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
-import { Icon, PressableArea } from '@/components/ui';
-import { useColors } from '@/context/ThemeContext';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
 import { formatMinute } from '@/domain/timeline/formatting';
 import { describeGap } from '@/domain/timeline/describeGap';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
-import { spacing } from '@/theme';
 
 import { BADGE_SIZE, BOX_PADDING } from './boxes/BoxContent';
+import { DottedLine } from './DottedLine';
 import { memoDeep } from './memoDeep';
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 interface FoldedGapProps {
@@ -24,27 +22,10 @@ interface FoldedGapProps {
   workingRange: MinuteRange;
   /** False for past time, and while the calendar is unread. */
   isFree: boolean;
+  /** False outside the mounted range, where the row is an empty button that a screen reader can still reach. */
+  hasContent: boolean;
   onAdd: (minute: number) => void;
 }
-
-const DottedLine = memo(function DottedLine({ height }: { height: number }): ReactElement {
-  const colors = useColors();
-  return (
-    <Svg width={BADGE_SIZE} height={height}>
-      <Line
-        x1={BADGE_SIZE / 2}
-        x2={BADGE_SIZE / 2}
-        y1={spacing.xs}
-        y2={height - 2}
-        stroke={colors.textSecondary}
-        strokeOpacity={0.45}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeDasharray={[0.1, 5]}
-      />
-    </Svg>
-  );
-});
 
 /** A gap of any length as one row, with a dotted line under the icons of the boxes. */
 export const FoldedGap = memoDeep(function FoldedGap({
@@ -53,6 +34,7 @@ export const FoldedGap = memoDeep(function FoldedGap({
   durationMinutes,
   workingRange,
   isFree,
+  hasContent,
   onAdd,
 }: FoldedGapProps): ReactElement {
   const is24HourClock = useIs24HourClock();
@@ -70,16 +52,20 @@ export const FoldedGap = memoDeep(function FoldedGap({
       onPress={() => onAdd(addMinute)}
       style={[styles.row, { marginTop, marginLeft: columnLeft, width: columnWidth, height }]}
     >
-      <DottedLine height={height} />
-      <TimelineText variant="caption" tone="secondary" style={styles.label}>
-        {label}
-      </TimelineText>
-      {isFree && !isOffHours && (
+      {hasContent && (
+        <>
+          <DottedLine centerX={BOX_PADDING + BADGE_SIZE / 2} length={height} />
+          <Typography {...TIMELINE_TEXT_PROPS} variant="caption" tone="secondary" style={styles.label}>
+            {label}
+          </Typography>
+        </>
+      )}
+      {hasContent && isFree && !isOffHours && (
         <>
           <Icon name="add" size={15} tone="accent" />
-          <TimelineText variant="captionStrong" tone="accent">
+          <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong" tone="accent">
             Add
-          </TimelineText>
+          </Typography>
         </>
       )}
     </PressableArea>
@@ -93,5 +79,5 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: BOX_PADDING,
   },
-  label: { flex: 1, marginLeft: BOX_PADDING - 2 },
+  label: { flex: 1, marginLeft: BADGE_SIZE + BOX_PADDING },
 });

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { Icon, PressableArea } from '@/components/ui';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatDuration } from '@/domain/dates/formatting';
 import { formatMinute } from '@/domain/timeline/formatting';
+import { isInRange } from '@/domain/timeline/mountedRange';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { radii, spacing } from '@/theme';
 
 import { useIsDragging } from './drag/DragContext';
 import { getGridFrame } from './slotFrame';
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
+import { useMountedRange } from './useMountedRange';
 import { usePanelColor } from './usePanelColor';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
@@ -31,16 +33,21 @@ export function FreeGap({ range, onPress }: { range: MinuteRange; onPress: () =>
     columnCount: 1,
   };
   const frame = getGridFrame(slot, metrics);
+  const hasContent = isInRange(frame, useMountedRange());
   return (
     <PressableArea
       accessibilityLabel={`Add at ${formatMinute(startMinute, useIs24HourClock())}, ${label}`}
       onPress={onPress}
       style={[frame, styles.gap, { backgroundColor }, isDragging && styles.hidden]}
     >
-      <Icon name="add" size={16} tone="accent" />
-      <TimelineText variant="captionStrong" tone="accent">
-        {label}
-      </TimelineText>
+      {hasContent && (
+        <>
+          <Icon name="add" size={16} tone="accent" />
+          <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong" tone="accent">
+            {label}
+          </Typography>
+        </>
+      )}
     </PressableArea>
   );
 }

@@ -6,6 +6,7 @@ import { getMinuteRange, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { FreeGap, GAP_BUTTON_DURATION_MINUTES } from './FreeGap';
 import { GridCells } from './GridCells';
 import { HourLines } from './HourLines';
+import { useMountedRange } from './useMountedRange';
 
 interface GridBackgroundProps {
   axis: TimeAxis;
@@ -16,9 +17,10 @@ interface GridBackgroundProps {
 
 /** The linear grid, with a button at the start of each of `gaps`. */
 export function GridBackground({ axis, gaps, nowMinute, onAdd }: GridBackgroundProps): ReactElement {
+  const mountedRange = useMountedRange();
   return (
     <>
-      <HourLines endMinute={axis.endMinute} nowMinute={nowMinute} />
+      <HourLines endMinute={axis.endMinute} nowMinute={nowMinute} range={mountedRange} />
       <GridCells endMinute={axis.endMinute} onPress={onAdd} />
       {gaps
         .filter((gap) => getDurationMinutes(gap) >= GAP_BUTTON_DURATION_MINUTES)

@@ -1,13 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Typography } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatHour } from '@/domain/timeline/formatting';
+import { isInRange, type VerticalRange } from '@/domain/timeline/mountedRange';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { textStyles } from '@/theme';
 
 import { getGridY } from './slotFrame';
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 /** The now line's time covers an hour label that is this close. */
@@ -28,29 +30,41 @@ const HourLine = memo(function HourLine({
   return (
     <>
       {!isCovered && (
-        <TimelineText variant="micro" tone="secondary" style={[styles.label, { top: labelTop, left: inset }]}>
+        <Typography
+          {...TIMELINE_TEXT_PROPS}
+          variant="micro"
+          tone="secondary"
+          style={[styles.label, { top: labelTop, left: inset }]}
+        >
           {formatHour(minute, is24HourClock)}
-        </TimelineText>
+        </Typography>
       )}
       <View style={[styles.line, { top, left: columnLeft, right: inset }]} />
     </>
   );
 });
 
-export function HourLines({
-  endMinute,
-  nowMinute,
-}: {
+interface HourLinesProps {
   endMinute: number;
   nowMinute: number | null;
-}): ReactElement[] {
-  return Array.from({ length: Math.floor(endMinute / 60) + 1 }, (_, hour) => (
-    <HourLine
-      key={hour}
-      minute={hour * 60}
-      isCovered={nowMinute !== null && Math.abs(hour * 60 - nowMinute) <= LABEL_MARGIN_MINUTES}
-    />
-  ));
+  /** Only the lines in this range are mounted. */
+  range: VerticalRange;
+}
+
+export function HourLines({ endMinute, nowMinute, range }: HourLinesProps): ReactElement[] {
+  const { scale, minuteHeight } = useTimelineMetrics();
+  const labelHeight = textStyles.micro.lineHeight * scale;
+  return Array.from({ length: Math.floor(endMinute / 60) + 1 }, (_, hour) => hour * 60)
+    .filter((minute) =>
+      isInRange({ top: getGridY(minute, minuteHeight) - labelHeight / 2, height: labelHeight }, range),
+    )
+    .map((minute) => (
+      <HourLine
+        key={minute}
+        minute={minute}
+        isCovered={nowMinute !== null && Math.abs(minute - nowMinute) <= LABEL_MARGIN_MINUTES}
+      />
+    ));
 }
 
 const useStyles = createUseStyles((colors) => ({

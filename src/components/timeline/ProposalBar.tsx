@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card } from '@/components/ui';
+import { Button, Card, Typography } from '@/components/ui';
 import { useHardwareBack } from '@/hooks/device/useHardwareBack';
 import { spacing } from '@/theme';
 
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 
 interface ProposalBarProps {
   title: string;
@@ -38,13 +38,19 @@ export function ProposalBar({
     <Card isFloating style={styles.bar}>
       <View style={styles.header}>
         <View aria-live="polite" style={styles.text}>
-          <TimelineText variant="bodyStrong" numberOfLines={2}>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="bodyStrong" numberOfLines={2}>
             {title}
-          </TimelineText>
+          </Typography>
           {notes.map((note) => (
-            <TimelineText key={note} variant="caption" tone="secondary" numberOfLines={3}>
+            <Typography
+              {...TIMELINE_TEXT_PROPS}
+              key={note}
+              variant="caption"
+              tone="secondary"
+              numberOfLines={3}
+            >
               {note}
-            </TimelineText>
+            </Typography>
           ))}
         </View>
         {accessory}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, PressableArea } from '@/components/ui';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import type { LocalDate, Task } from '@/contracts/records';
 import type { Interval } from '@/domain/dates/intervals';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
@@ -9,7 +9,7 @@ import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { useFormatTime } from '@/hooks/schedule/useFormatTime';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useTimeboxEdits } from './useTimeboxEdits';
 
 interface SuggestedTimeChipProps {
@@ -43,9 +43,14 @@ export function SuggestedTimeChip({ task, date, interval, onPlaced }: SuggestedT
     >
       <View style={styles.chip}>
         {!isCompact && <Icon name="add" size={15} tone="accent" />}
-        <TimelineText variant="captionStrong" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        <Typography
+          {...TIMELINE_TEXT_PROPS}
+          variant="captionStrong"
+          tone="accent"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {time}
-        </TimelineText>
+        </Typography>
       </View>
     </PressableArea>
   );

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatShortMinute } from '@/domain/timeline/formatting';
 import { radii, spacing, type ToneName } from '@/theme';
 
-import { TimelineText } from './TimelineText';
+import { TIMELINE_TEXT_PROPS } from './timelineTextProps';
 import { useTimelineMetrics } from './useTimelineMetrics';
 
 const MARKER_HEIGHT = 20;
@@ -20,9 +21,9 @@ export function TimeMarker({ minute, tone }: { minute: number; tone: ToneName })
   const width = columnLeft - left - spacing.sm;
   return (
     <View style={[styles.marker, { top: -height / 2, left, width, height, backgroundColor: base }]}>
-      <TimelineText variant="microStrong" color={onBase}>
+      <Typography {...TIMELINE_TEXT_PROPS} variant="microStrong" color={onBase}>
         {formatShortMinute(minute, useIs24HourClock())}
-      </TimelineText>
+      </Typography>
     </View>
   );
 }

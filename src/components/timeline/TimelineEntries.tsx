@@ -1,15 +1,15 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 
-import type { ScheduleEntry, TimeboxEntry } from '@/domain/scheduling/scheduleEntries';
+import { listTimeboxEntries, type ScheduleEntry } from '@/domain/scheduling/scheduleEntries';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
 import { listStripedIntervals, type PlacedItem, type Slot } from '@/domain/timeline/layout';
-import { listMountedFlags } from '@/domain/timeline/mountedRange';
+import { isInRange, listMountedFlags } from '@/domain/timeline/mountedRange';
 import { containsMinute, getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 
-import type { BoxOverlays } from './boxes/BoxSurface';
 import { EventBox } from './boxes/EventBox';
 import { OverflowBox } from './boxes/OverflowBox';
+import type { Stripe } from './boxes/OverlapStripes';
 import { ProposalBox } from './boxes/ProposalBox';
 import { RoutineBox } from './boxes/RoutineBox';
 import { SkeletonBox } from './boxes/SkeletonBox';
@@ -18,7 +18,7 @@ import { TimeboxBox } from './boxes/TimeboxBox';
 import { useOpenItem } from './sheets/useOpenItem';
 import { useOverlapGuard } from './sheets/useOverlapGuard';
 import { useDragController, useDraggedId } from './drag/DragContext';
-import { useMountedRange } from './useMountedRange';
+import { isShortDay, useMountedRange } from './useMountedRange';
 import { useStableCallback } from './useStableCallback';
 import type { DrawnItem, TimelineLayout } from './useTimelineLayout';
 import { useTimeboxEdits } from './useTimeboxEdits';
@@ -57,21 +57,23 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
     values.boxTops.set(Object.fromEntries(boxes.map(({ item, frame }) => [item.id, frame.top])));
   }, [values, boxes]);
 
-  const dropTimebox = useStableCallback((entry: TimeboxEntry, range: MinuteRange) => {
+  const dropTimebox = useStableCallback((timeboxId: string, range: MinuteRange) => {
+    const entry = listTimeboxEntries(schedule.entries).find(({ id }) => id === timeboxId);
+    if (!entry) return;
     const interval = getDropInterval(axis, range, entry);
-    function save(): void {
+    const save = (): void => {
       edits.moveTimebox(entry, interval);
       // The axis folds again, which can take the box out of view.
       if (isFolded && interval.start !== entry.start) revealInstant(interval.start);
-    }
+    };
     if (entry.isBusy) requestPlacement({ title: entry.title, interval, movedTimebox: entry, save });
     else save();
   });
 
-  function getOverlays(entry: ScheduleEntry, slot: Slot, { width }: FlowFrame): BoxOverlays {
+  function listStripes(entry: ScheduleEntry, slot: Slot, { width }: FlowFrame): Stripe[] {
     const getOffset = (minute: number): number =>
       getMinuteY(minute) - getMinuteY(slot.startMinute) - BOX_GAP / 2;
-    const stripes = listStripedIntervals(entry, entries).map((interval) => {
+    return listStripedIntervals(entry, entries).map((interval) => {
       const { startMinute, endMinute } = getMinuteRange(axis, interval);
       return {
         top: getOffset(startMinute),
@@ -79,7 +81,6 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
         height: Math.max(getOffset(endMinute) - getOffset(startMinute), 0),
       };
     });
-    return { stripes, isCurrent: containsMinute(slot, currentMinute) };
   }
 
   function renderBox(
@@ -88,7 +89,9 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
   ): ReactElement {
     const frame = getFlowFrame(absoluteFrame, boxes[index - 1]?.frame);
     // The dragged box owns the gesture, so it stays mounted however far the drag scrolls.
-    if (!mountedFlags[index] && item.id !== draggedId) return <SkeletonBox key={item.id} frame={frame} />;
+    const hasContent = isInRange(absoluteFrame, mountedRange) || item.id === draggedId;
+    if (!hasContent && !isShortDay(layout) && !mountedFlags[index])
+      return <SkeletonBox key={item.id} frame={frame} />;
     if (item.kind === 'overflow') {
       return (
         <OverflowBox
@@ -102,7 +105,14 @@ export function TimelineEntries({ schedule, layout, onPressTimebox }: TimelineEn
     }
     const position = { range: getMinuteRange(axis, item), frame };
     if (item.kind === 'proposal') return <ProposalBox key={item.id} proposal={item} {...position} />;
-    const boxProps = { ...position, isFolded, overlays: getOverlays(item, slot, frame), onPress: openItem };
+    const boxProps = {
+      ...position,
+      stripes: listStripes(item, slot, frame),
+      hasNowLine: containsMinute(slot, currentMinute),
+      hasContent,
+      isFolded,
+      onPress: openItem,
+    };
     if (item.kind === 'event') return <EventBox key={item.id} entry={item} {...boxProps} />;
     if (item.kind === 'routine') return <RoutineBox key={item.id} entry={item} {...boxProps} />;
     return (

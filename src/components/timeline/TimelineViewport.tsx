@@ -1,25 +1,28 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { ToastStrip } from '@/components/ui';
+import { createRequiredContext } from '@/context/createRequiredContext';
 import type { Instant } from '@/contracts/records';
 import { useTabBarInset } from '@/hooks/layout/useTabBarInset';
-import { spacing, TOAST_CLEARANCE } from '@/theme';
+import { spacing } from '@/theme';
 
-import { DragContext } from './drag/DragContext';
-import { DragPreview } from './drag/DragPreview';
+import { DragContext, useDragController } from './drag/DragContext';
+import { DragLayer } from './drag/DragLayer';
 import { DropOutline } from './drag/DropOutline';
-import { useAutoScroll } from './drag/useAutoScroll';
 import { useCreateDragController } from './drag/useCreateDragController';
 import { UnfoldedGrid } from './drag/UnfoldedGrid';
 import { MountedRangeContext } from './useMountedRange';
 import { usePanelColor } from './usePanelColor';
 import { useTimelineScroll, type TimelineScrollOptions } from './useTimelineScroll';
 
-/** The timeline fades out over this height, and is hidden from the top edge of the dock or the tab bar. */
+/** The timeline fades out over this height, and ends at the top edge of the dock or the tab bar. */
 const FADE_HEIGHT = spacing.xl;
+/** The part of the tab bar's inset that is above the bar. */
+const TAB_BAR_MARGIN = spacing.md;
 
 interface TimelineViewportProps extends TimelineScrollOptions {
   nowMinute: number | null;
@@ -30,7 +33,27 @@ interface TimelineViewportProps extends TimelineScrollOptions {
   children: ReactNode;
 }
 
-/** Scrolls the timeline, floats the dock above the tab bar, and hosts the drags between the two. */
+const [ScrollContentContext, useScrollContent] = createRequiredContext<ReactElement>('ScrollContentContext');
+
+/** The content reaches the scroll view through a context, so that a write or a minute tick skips its wrappers. */
+function ScrollContent(): ReactElement {
+  return useScrollContent();
+}
+
+function TimelineHeader(props: Pick<ViewProps, 'onLayout' | 'children'>): ReactElement {
+  const backgroundColor = usePanelColor();
+  const { visibleTop } = useDragController().values;
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: visibleTop.get() }] }));
+  return (
+    <Animated.View
+      {...props}
+      testID="timeline-header"
+      style={[styles.header, { backgroundColor }, offsetStyle]}
+    />
+  );
+}
+
+/** Scrolls the timeline, holds the dock above the tab bar, and hosts the drags between the two. */
 export function TimelineViewport({
   nowMinute,
   header,
@@ -42,74 +65,55 @@ export function TimelineViewport({
   const { axis, layout } = scrollOptions;
   const panelColor = usePanelColor();
   const tabBarInset = useTabBarInset();
-  const windowHeight = useWindowDimensions().height;
   const { isFolded, getMinuteY } = layout;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   // State, so that a scroll follows the layout of the write that asked for it.
   const [revealRequest, setRevealRequest] = useState<{ instant: Instant }>();
   const revealInstant = (instant: Instant): void => setRevealRequest({ instant });
   const controller = useCreateDragController(axis, isFolded, revealInstant);
+  const isDragging = useStore(controller.store, ({ subject }) => subject !== null);
   const nowY = nowMinute === null ? 0 : getMinuteY(nowMinute);
   useLayoutEffect(() => controller.values.nowY.set(nowY), [controller, nowY]);
-  const [measuredDockHeight, setDockHeight] = useState<number>();
-  // The dock's height extends the content. Too much of it, unlike too little, cannot cut the first scroll short.
-  const dockHeight = measuredDockHeight ?? windowHeight;
-  const { isPositioned, mountedRange, onScroll, measureHeader, measureVisibleArea } = useTimelineScroll(
-    scrollRef,
-    controller.values,
-    {
-      ...scrollOptions,
-      isLayoutPending: scrollOptions.isLayoutPending || measuredDockHeight === undefined,
-      revealRequest,
-    },
+  const { isPositioned, contentHeight, mountedRange, onScroll, measureHeader, measureVisibleArea } =
+    useTimelineScroll(scrollRef, controller.values, { ...scrollOptions, revealRequest });
+  const overhang = dock ? 0 : TAB_BAR_MARGIN;
+  const content = (
+    <>
+      {isFolded && <TimelineHeader onLayout={measureHeader}>{header}</TimelineHeader>}
+      <View style={{ height: contentHeight + overhang }}>
+        <MountedRangeContext value={mountedRange}>{children}</MountedRangeContext>
+        {!isFolded && isDragging && <DropOutline />}
+      </View>
+    </>
   );
-  const { visibleTop } = controller.values;
-  const headerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: visibleTop.get() }] }));
-  const fadeAreaHeight = dockHeight + FADE_HEIGHT - (dock ? 0 : spacing.md);
-  useAutoScroll(scrollRef, controller);
 
   return (
     <DragContext value={controller}>
       <View style={styles.viewport}>
-        <View
-          testID="timeline-scroller"
-          collapsable={false}
-          style={[StyleSheet.absoluteFill, !isPositioned && styles.unpositioned]}
-        >
-          <Animated.ScrollView
-            ref={scrollRef}
-            testID="timeline"
-            showsVerticalScrollIndicator={false}
-            refreshControl={refreshControl}
-            onScroll={onScroll}
+        <View testID="timeline-visible-area" onLayout={measureVisibleArea} style={styles.visibleArea}>
+          <View
+            testID="timeline-scroller"
+            collapsable={false}
+            style={[styles.scroller, { bottom: -overhang }, !isPositioned && styles.unpositioned]}
           >
-            {isFolded && (
-              <Animated.View
-                testID="timeline-header"
-                onLayout={measureHeader}
-                style={[styles.header, { backgroundColor: panelColor }, headerStyle]}
+            <ScrollContentContext value={content}>
+              <Animated.ScrollView
+                ref={scrollRef}
+                testID="timeline"
+                showsVerticalScrollIndicator={false}
+                refreshControl={refreshControl}
+                onScroll={onScroll}
               >
-                {header}
-              </Animated.View>
-            )}
-            <View style={{ height: getMinuteY(axis.endMinute) + TOAST_CLEARANCE + dockHeight }}>
-              <MountedRangeContext value={mountedRange}>{children}</MountedRangeContext>
-              {!isFolded && <DropOutline />}
-            </View>
-          </Animated.ScrollView>
+                <ScrollContent />
+              </Animated.ScrollView>
+            </ScrollContentContext>
+            {isFolded && isDragging && <UnfoldedGrid layout={layout} nowMinute={nowMinute} />}
+            <LinearGradient colors={[`${panelColor}00`, panelColor]} style={styles.fade} />
+          </View>
         </View>
-        {isFolded && <UnfoldedGrid layout={layout} nowMinute={nowMinute} />}
-        <LinearGradient
-          colors={[`${panelColor}00`, panelColor]}
-          locations={[0, FADE_HEIGHT / fadeAreaHeight]}
-          style={[styles.fade, { height: fadeAreaHeight }]}
-        />
-        <View testID="timeline-visible-area" onLayout={measureVisibleArea} style={styles.visibleArea} />
-        <View onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)} style={styles.dock}>
-          {dock && <ToastStrip style={{ backgroundColor: panelColor }} />}
-          <View style={[styles.dockContent, { paddingBottom: tabBarInset }]}>{dock}</View>
-        </View>
-        <DragPreview />
+        {dock && <ToastStrip style={{ backgroundColor: panelColor }} />}
+        <View style={[styles.dock, { paddingBottom: tabBarInset }]}>{dock}</View>
+        {isDragging && <DragLayer scrollRef={scrollRef} />}
       </View>
     </DragContext>
   );
@@ -117,11 +121,11 @@ export function TimelineViewport({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  visibleArea: { flex: 1 },
+  scroller: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
   unpositioned: { opacity: 0 },
   // An empty header keeps the first row clear of the panel's rounded corners.
   header: { zIndex: 1, minHeight: spacing.sm },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  visibleArea: { flex: 1, pointerEvents: 'none' },
-  dock: { pointerEvents: 'box-none' },
-  dockContent: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT, pointerEvents: 'none' },
+  dock: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedScrollHandler,
@@ -10,7 +10,7 @@ import {
 
 import type { Instant } from '@/contracts/records';
 import { GAP_ROW_HEIGHT } from '@/domain/timeline/foldedAxis';
-import { getMountedRange, type VerticalRange } from '@/domain/timeline/mountedRange';
+import { getInitialRange, type VerticalRange } from '@/domain/timeline/mountedRange';
 import { getAlignedScrollY, getHeaderTop } from '@/domain/timeline/scrollPosition';
 import { getAxisMinute, type TimeAxis } from '@/domain/timeline/timeAxis';
 import { TOAST_CLEARANCE } from '@/theme';
@@ -45,6 +45,8 @@ export interface TimelineScrollOptions {
 interface TimelineScroll {
   /** False until the commit that scrolls to `initialAnchor`. Before it the timeline is at 00:00, and must be hidden. */
   isPositioned: boolean;
+  /** The day and the space for a toast, without the header. */
+  contentHeight: number;
   mountedRange: VerticalRange;
   onScroll: ScrollHandlerProcessed;
   measureHeader: (event: LayoutChangeEvent) => void;
@@ -76,8 +78,17 @@ export function useTimelineScroll(
   const [measuredHeaderHeight, setMeasuredHeaderHeight] = useState(isFolded ? null : 0);
   const [areaHeight, setAreaHeight] = useState(0);
   const isPositioned = measuredHeaderHeight !== null && areaHeight > 0;
-  const [mountedRange, setMountedRange] = useRangeTracker(layout, { scrollY, visibleHeight, isPositioned });
   const contentHeight = getMinuteY(axis.endMinute) + TOAST_CLEARANCE;
+  const anchorY = getMinuteY(getAxisMinute(axis, initialAnchor.instant));
+  const { viewFraction: anchorViewFraction } = initialAnchor;
+  const windowHeight = useWindowDimensions().height;
+  const [mountedRange, reportViewport] = useRangeTracker(layout, {
+    initialRange: getInitialRange({ anchorY, viewFraction: anchorViewFraction, contentHeight, windowHeight }),
+    scrollY,
+    visibleTop,
+    visibleHeight,
+    isPositioned,
+  });
 
   function applyOffset(y: number, height: number): void {
     'worklet';
@@ -93,15 +104,15 @@ export function useTimelineScroll(
     const nextScrollY = y - (measuredHeaderHeight ?? 0);
     scrollY.set(nextScrollY);
     visibleTop.set(y);
-    setMountedRange(getMountedRange(nextScrollY, areaHeight));
+    reportViewport({ top: y, bottom: nextScrollY + areaHeight });
     scrollRef.current?.scrollTo({ y, animated: false });
   }
 
   /** Jumps, so that the whole header shows, with a row directly under it. */
-  function jumpToRow(anchorY: number, viewFraction: number): void {
+  function jumpToRow(targetY: number, viewFraction: number): void {
     const height = Math.max(areaHeight - (measuredHeaderHeight ?? 0), BOX_ROW_HEIGHT);
     const y = getAlignedScrollY({
-      anchorY,
+      anchorY: targetY,
       viewFraction,
       visibleHeight: height,
       maxScrollY: contentHeight - height,
@@ -111,10 +122,8 @@ export function useTimelineScroll(
   }
 
   const scrollToInitialAnchor = useEffectEvent(() => {
-    const { instant, viewFraction } = initialAnchor;
-    const anchorY = getMinuteY(getAxisMinute(axis, instant));
-    if (isFolded) return jumpToRow(anchorY, viewFraction);
-    const y = anchorY - Math.max(areaHeight * viewFraction, GRID_PADDING);
+    if (isFolded) return jumpToRow(anchorY, anchorViewFraction);
+    const y = anchorY - Math.max(areaHeight * anchorViewFraction, GRID_PADDING);
     jumpTo(clamp(y, 0, Math.max(contentHeight - areaHeight, 0)));
   });
 
@@ -148,5 +157,5 @@ export function useTimelineScroll(
     setAreaHeight(height);
   }
 
-  return { isPositioned, mountedRange, onScroll, measureHeader, measureVisibleArea };
+  return { isPositioned, contentHeight, mountedRange, onScroll, measureHeader, measureVisibleArea };
 }

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ReminderOffer } from '@/components/reminders/ReminderOffer';
-import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TaskSheet } from '@/components/tasks/TaskSheet';
-import { CalendarErrorBanner } from '@/components/timeline/CalendarErrorBanner';
 import { Timeline } from '@/components/timeline/Timeline';
 import { TimelinePanel } from '@/components/timeline/TimelinePanel';
 import { useUnplacedTasks } from '@/components/timeline/useUnplacedTasks';
@@ -25,7 +22,7 @@ import { spacing } from '@/theme';
 
 import { Anytime } from './anytime/Anytime';
 import { useAnytimeTasks } from './anytime/useAnytimeTasks';
-import { BackupOffer } from './BackupOffer';
+import { DaySummary } from './DaySummary';
 import { EmptyDay } from './EmptyDay';
 import { OtherDayActions } from './OtherDayActions';
 import { ShiftPreview } from './ShiftPreview';
@@ -33,8 +30,6 @@ import { TopCard } from './topCard/TopCard';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 const NOW_VIEW_FRACTION = 0.3;
-/** With banners or large text the summary scrolls, so that the panel keeps its share of the screen. */
-const SUMMARY_HEIGHT_FRACTION = 0.28;
 
 interface DayViewProps {
   date: LocalDate;
@@ -52,7 +47,6 @@ function formatSummary(progress: Progress, focusedMinutes: number, isStacked: bo
 export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: DayViewProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const windowHeight = useWindowDimensions().height;
   const isNarrow = useIsNarrowWindow();
   const schedule = useDaySchedule(date);
   const unplacedTasks = useUnplacedTasks(date);
@@ -60,8 +54,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   const progress = useDayRecords([date], (records) => getDayCounts(records, date)) ?? NO_PROGRESS;
   const isClosed = useDayRecords([date], (records) => isDayClosed(records, date)) ?? false;
   const focusedMinutes = useFocusMinutes(date);
-  const summaryRefreshControl = useSyncRefreshControl();
-  const timelineRefreshControl = useSyncRefreshControl();
+  const refreshControl = useSyncRefreshControl();
   const [isAnytimeExpanded, setIsAnytimeExpanded] = useState(false);
   const [editedTaskId, setEditedTaskId] = useState<string | null>(null);
 
@@ -70,14 +63,17 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   const needsPlan =
     date === today && !isClosed && progress.plannedCount + listTimeboxEntries(schedule.entries).length === 0;
   const openPlan = (): void => navigation.navigate('Tabs', { screen: 'Plan', params: { date } });
+  const openTimebox = (timeboxId: string): void => navigation.navigate('FocusSetup', { timeboxId });
+  const toggleAnytime = (): void => setIsAnytimeExpanded(!isAnytimeExpanded);
+  const startShift = (): void => onShiftingChange(true);
 
   function renderPanel(): ReactElement {
     const timelineProps = {
       isFolded: true,
       schedule,
       nowViewFraction: NOW_VIEW_FRACTION,
-      refreshControl: timelineRefreshControl,
-      onPressTimebox: (timeboxId: string) => navigation.navigate('FocusSetup', { timeboxId }),
+      refreshControl,
+      onPressTimebox: openTimebox,
     };
     if (isShifting) {
       return (
@@ -94,7 +90,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
         openTasks={anytimeTasks}
         summary={formatSummary(progress, focusedMinutes, isNarrow)}
         isExpanded={isAnytimeExpanded}
-        onToggle={() => setIsAnytimeExpanded(!isAnytimeExpanded)}
+        onToggle={toggleAnytime}
         onEditTask={setEditedTaskId}
       />
     );
@@ -121,13 +117,7 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
   return (
     <>
       {!isShifting && (
-        <ScrollView
-          testID="day-summary"
-          refreshControl={summaryRefreshControl}
-          showsVerticalScrollIndicator={false}
-          style={[styles.summary, { maxHeight: windowHeight * SUMMARY_HEIGHT_FRACTION }]}
-          contentContainerStyle={styles.summaryContent}
-        >
+        <DaySummary schedule={schedule}>
           {date === today ? (
             <TopCard
               schedule={schedule}
@@ -135,16 +125,12 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
               focusedMinutes={focusedMinutes}
               anytimeTasks={anytimeTasks}
               unplacedTasks={unplacedTasks}
-              onShift={() => onShiftingChange(true)}
+              onShift={startShift}
             />
           ) : (
             <OtherDayActions date={date} isEmpty={isEmpty} onPlan={openPlan} onSelectDate={onSelectDate} />
           )}
-          {schedule.calendarStatus === 'failed' && <CalendarErrorBanner />}
-          <SyncBanner />
-          <ReminderOffer schedule={schedule} />
-          <BackupOffer />
-        </ScrollView>
+        </DaySummary>
       )}
       {renderPanel()}
       {editedTaskId !== null && <TaskSheet taskId={editedTaskId} onClose={() => setEditedTaskId(null)} />}
@@ -153,7 +139,5 @@ export function DayView({ date, isShifting, onShiftingChange, onSelectDate }: Da
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 0, flexShrink: 0 },
   planButton: { marginHorizontal: spacing.gutter, marginTop: spacing.lg, marginBottom: spacing.xs },
-  summaryContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm + 2 },
 });

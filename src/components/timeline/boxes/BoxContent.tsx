@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconBadge, type IconName } from '@/components/ui';
+import { Icon, IconBadge, Typography, type IconName } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing, type ToneName } from '@/theme';
 
-import { TimelineText } from '../TimelineText';
+import { TIMELINE_TEXT_PROPS } from '../timelineTextProps';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 
 /** The height of a 30-minute box, which holds a title and a detail line. */
@@ -28,6 +28,8 @@ interface BoxContentProps {
   width: number;
   height: number;
   isPriority?: boolean;
+  /** Marks a task that has another version, after a sync conflict. */
+  hasOtherVersions?: boolean;
   isChecked?: boolean;
   isMuted?: boolean;
   isBadgeTinted?: boolean;
@@ -52,6 +54,7 @@ export function BoxContent({
   width,
   height,
   isPriority = false,
+  hasOtherVersions = false,
   isChecked = false,
   isMuted = false,
   isBadgeTinted = isMuted,
@@ -63,25 +66,30 @@ export function BoxContent({
   const isSingleLine = height < (BOX_ROW_HEIGHT - spacing.sm) * scale;
   const titleLineCount = height >= TALL_BOX_HEIGHT * scale && !hasNowLine ? 2 : 1;
   const titleText = (
-    <TimelineText
+    <Typography
+      {...TIMELINE_TEXT_PROPS}
       variant={isSingleLine || !isWide ? 'captionStrong' : 'calloutStrong'}
       tone={isChecked || isMuted ? 'secondary' : 'primary'}
       numberOfLines={titleLineCount}
       style={[styles.title, isChecked && styles.checkedTitle]}
     >
       {title}
-    </TimelineText>
+    </Typography>
   );
   if (width < MIN_DETAIL_WIDTH * scale) {
     return <View style={[styles.narrowRow, { minHeight: getRowHeight(height, scale) }]}>{titleText}</View>;
   }
 
-  const titleRow = (
-    <View style={styles.titleRow}>
-      {titleText}
-      {isPriority && <Icon name="star" size={13} tone="priority" />}
-    </View>
-  );
+  const titleRow =
+    isPriority || hasOtherVersions ? (
+      <View style={styles.titleRow}>
+        {titleText}
+        {isPriority && <Icon name="star" size={13} tone="priority" />}
+        {hasOtherVersions && <Icon name="git-compare-outline" size={13} tone="secondary" />}
+      </View>
+    ) : (
+      titleText
+    );
 
   if (isSingleLine) {
     return (
@@ -93,9 +101,9 @@ export function BoxContent({
         )}
         <View style={styles.text}>{titleRow}</View>
         {isWide && (
-          <TimelineText variant="micro" tone="secondary" style={styles.inlineDetail}>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="micro" tone="secondary" style={styles.inlineDetail}>
             {detail}
-          </TimelineText>
+          </Typography>
         )}
       </View>
     );
@@ -114,7 +122,7 @@ export function BoxContent({
       )}
       <View style={styles.text}>
         {titleRow}
-        <TimelineText variant="micro" tone="secondary">
+        <Typography {...TIMELINE_TEXT_PROPS} variant="micro" tone="secondary">
           {detail}
           {repeatNote !== undefined && (
             <>
@@ -122,7 +130,7 @@ export function BoxContent({
               <Icon name="repeat" size={12} tone="secondary" /> {repeatNote}
             </>
           )}
-        </TimelineText>
+        </Typography>
       </View>
     </View>
   );

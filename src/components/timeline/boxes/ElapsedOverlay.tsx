@@ -8,26 +8,24 @@ import { clamp } from '@/utils/clamp';
 
 import { getOffsetInBox, useDragController } from '../drag/DragContext';
 import { NOW_LINE_HEIGHT } from '../NowLine';
-import type { FlowFrame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
-import { getBoxRadius } from './BoxSurface';
+import { getBoxRadius } from './useSurfaceStyle';
 import { getMaxPinOffset } from './PinnedRow';
 
 const TEXT_AREA_HEIGHT = 48;
 
 interface ElapsedOverlayProps {
   boxId: string;
-  frame: FlowFrame;
+  boxHeight: number;
   tone: ToneName;
 }
 
 /** Shades the elapsed part of a current box, down to the now line. It follows the clock without a render. */
-export function ElapsedOverlay({ boxId, frame, tone }: ElapsedOverlayProps): ReactElement {
+export function ElapsedOverlay({ boxId, boxHeight, tone }: ElapsedOverlayProps): ReactElement {
   const colors = useColors();
   const { scale } = useTimelineMetrics();
   const { visibleTop, nowY, boxTops } = useDragController().values;
-  const { height } = frame;
-  const maxPinOffset = getMaxPinOffset(frame, scale);
+  const maxPinOffset = getMaxPinOffset(boxHeight, scale);
   const shadeStyle = useAnimatedStyle(() => ({
     height: Math.max(getOffsetInBox(nowY.get(), boxId, boxTops.get()), 0),
   }));
@@ -42,7 +40,7 @@ export function ElapsedOverlay({ boxId, frame, tone }: ElapsedOverlayProps): Rea
     };
   });
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, { borderRadius: getBoxRadius(height) }]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { borderRadius: getBoxRadius(boxHeight) }]}>
       <Animated.View
         testID="elapsed-shade"
         style={[styles.shade, { backgroundColor: colors[tone].base }, shadeStyle]}

@@ -4,35 +4,24 @@ import { PressableArea } from '@/components/ui';
 import { useIs24HourClock } from '@/context/TimeContext';
 import type { EventEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatLengthOrEnd, formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
-import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
-import { BoxContent } from './BoxContent';
-import { ElapsedOverlay } from './ElapsedOverlay';
-import { BoxSurface, type BoxOverlays } from './BoxSurface';
-import { PinnedRow } from './PinnedRow';
-import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { FlowFrame } from '../slotFrame';
+import { BoxContent } from './BoxContent';
+import { BoxOutline } from './BoxOutline';
+import type { EntryBoxProps } from './boxProps';
+import { ElapsedOverlay } from './ElapsedOverlay';
+import { getItemAppearance } from './itemAppearance';
+import { OverlapStripes } from './OverlapStripes';
+import { PinnedRow } from './PinnedRow';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
-interface EventBoxProps {
-  entry: EventEntry;
-  range: MinuteRange;
-  frame: FlowFrame;
-  overlays: BoxOverlays;
-  isFolded: boolean;
-  onPress: (entry: EventEntry) => void;
-}
-
-export const EventBox = memoDeep(function EventBox({
-  entry,
-  range,
-  frame,
-  overlays,
-  isFolded,
-  onPress,
-}: EventBoxProps): ReactElement {
-  const { title } = entry;
+export const EventBox = memoDeep(function EventBox(props: EntryBoxProps<EventEntry>): ReactElement {
+  const { entry, range, frame, stripes, hasNowLine, hasContent, isFolded, onPress } = props;
+  const { id, title } = entry;
+  const { width, height } = frame;
   const appearance = getItemAppearance(entry);
+  const { tone } = appearance;
+  const surfaceStyle = useSurfaceStyle(tone, height, 'outlined');
   const is24HourClock = useIs24HourClock();
   const times = formatMinuteRange(range, is24HourClock);
   const timing = isFolded
@@ -42,20 +31,25 @@ export const EventBox = memoDeep(function EventBox({
     <PressableArea
       accessibilityLabel={`${title}, ${times}, calendar event`}
       onPress={() => onPress(entry)}
-      style={frame}
+      style={[frame, surfaceStyle]}
     >
-      <BoxSurface tone={appearance.tone} height={frame.height} variant="event" stripes={overlays.stripes} />
-      {overlays.isCurrent && <ElapsedOverlay boxId={entry.id} frame={frame} tone={appearance.tone} />}
-      <PinnedRow boxId={entry.id} frame={frame}>
-        <BoxContent
-          {...appearance}
-          detail={`${timing} · Calendar`}
-          width={frame.width}
-          height={frame.height}
-          isBadgeTinted
-          hasNowLine={overlays.isCurrent}
-        />
-      </PinnedRow>
+      {hasContent && (
+        <>
+          {stripes.length > 0 && <OverlapStripes stripes={stripes} tone={tone} boxHeight={height} />}
+          <BoxOutline tone={tone} height={height} variant="event" />
+          {hasNowLine && <ElapsedOverlay boxId={id} boxHeight={height} tone={tone} />}
+          <PinnedRow boxId={id} boxHeight={height}>
+            <BoxContent
+              {...appearance}
+              detail={`${timing} · Calendar`}
+              width={width}
+              height={height}
+              isBadgeTinted
+              hasNowLine={hasNowLine}
+            />
+          </PinnedRow>
+        </>
+      )}
     </PressableArea>
   );
 });

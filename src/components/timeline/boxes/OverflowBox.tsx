@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PressableArea } from '@/components/ui';
+import { PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import { useIs24HourClock } from '@/context/TimeContext';
 import { formatMinute } from '@/domain/timeline/formatting';
@@ -10,9 +10,9 @@ import { COMPACT_FONT_SCALE_LIMIT } from '@/theme';
 
 import { memoDeep } from '../memoDeep';
 import type { FlowFrame } from '../slotFrame';
-import { TimelineText } from '../TimelineText';
+import { TIMELINE_TEXT_PROPS } from '../timelineTextProps';
 import type { TimelineItem } from '../useTimelineLayout';
-import { getBoxRadius } from './BoxSurface';
+import { getBoxRadius } from './useSurfaceStyle';
 
 interface OverflowBoxProps {
   group: OverflowGroup<TimelineItem>;
@@ -36,9 +36,14 @@ export const OverflowBox = memoDeep(function OverflowBox({
       onPress={() => onPress(group)}
       style={[frame, styles.box, { backgroundColor, borderRadius: getBoxRadius(frame.height) }]}
     >
-      <TimelineText variant="captionStrong" tone="slate" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+      <Typography
+        {...TIMELINE_TEXT_PROPS}
+        variant="captionStrong"
+        tone="slate"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {`+${itemCount}`}
-      </TimelineText>
+      </Typography>
     </PressableArea>
   );
 });

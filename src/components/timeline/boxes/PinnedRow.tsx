@@ -6,31 +6,31 @@ import { MIN_TOUCH_SIZE } from '@/theme';
 import { clamp } from '@/utils/clamp';
 
 import { getOffsetInBox, useDragController } from '../drag/DragContext';
-import type { FlowFrame } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { getRowHeight } from './BoxContent';
 
 /** The height of a row with a title of two lines. */
 const MAX_ROW_HEIGHT = 74;
 
-/** How far the row of a box at `frame` can follow the scroll. */
-export function getMaxPinOffset(frame: FlowFrame, scale: number): number {
-  return Math.max(frame.height - MAX_ROW_HEIGHT * scale, 0);
+/** How far the row of a box can follow the scroll. */
+export function getMaxPinOffset(boxHeight: number, scale: number): number {
+  return Math.max(boxHeight - MAX_ROW_HEIGHT * scale, 0);
 }
 
-interface PinnedRowProps {
+interface PinnedProps {
   boxId: string;
-  frame: FlowFrame;
+  boxHeight: number;
+  children: ReactNode;
+}
+
+interface ScrollFollowerProps {
+  boxId: string;
+  maxOffset: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-function ScrollFollower({
-  boxId,
-  maxOffset,
-  style,
-  children,
-}: PinnedRowProps & { maxOffset: number }): ReactElement {
+function ScrollFollower({ boxId, maxOffset, style, children }: ScrollFollowerProps): ReactElement {
   const { visibleTop, boxTops } = useDragController().values;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: clamp(getOffsetInBox(visibleTop.get(), boxId, boxTops.get()), 0, maxOffset) }],
@@ -39,19 +39,26 @@ function ScrollFollower({
 }
 
 /** Keeps `children` in view while the top of a tall box scrolls out. A short box runs no worklet. */
-export function PinnedRow(props: PinnedRowProps): ReactElement {
-  const maxOffset = getMaxPinOffset(props.frame, useTimelineMetrics().scale);
-  if (maxOffset === 0) return <View style={props.style}>{props.children}</View>;
-  return <ScrollFollower {...props} maxOffset={maxOffset} />;
+export function PinnedRow({ boxId, boxHeight, children }: PinnedProps): ReactNode {
+  const maxOffset = getMaxPinOffset(boxHeight, useTimelineMetrics().scale);
+  if (maxOffset === 0) return children;
+  return (
+    <ScrollFollower boxId={boxId} maxOffset={maxOffset}>
+      {children}
+    </ScrollFollower>
+  );
 }
 
 /** The control at the right edge of a box, level with its title. */
-export function PinnedControl({ boxId, frame, children }: Omit<PinnedRowProps, 'style'>): ReactElement {
-  const height = getRowHeight(frame.height, useTimelineMetrics().scale);
+export function PinnedControl({ boxId, boxHeight, children }: PinnedProps): ReactElement {
+  const { scale } = useTimelineMetrics();
+  const maxOffset = getMaxPinOffset(boxHeight, scale);
+  const style = [styles.control, { height: getRowHeight(boxHeight, scale) }];
+  if (maxOffset === 0) return <View style={style}>{children}</View>;
   return (
-    <PinnedRow boxId={boxId} frame={frame} style={[styles.control, { height }]}>
+    <ScrollFollower boxId={boxId} maxOffset={maxOffset} style={style}>
       {children}
-    </PinnedRow>
+    </ScrollFollower>
   );
 }
 

@@ -8,8 +8,9 @@ import { formatMinuteRange } from '@/domain/timeline/formatting';
 import type { MinuteRange } from '@/domain/timeline/timeAxis';
 
 import { BoxContent } from './BoxContent';
-import { BoxSurface } from './BoxSurface';
+import { BoxOutline } from './BoxOutline';
 import { getItemAppearance } from './itemAppearance';
+import { useSurfaceStyle } from './useSurfaceStyle';
 import { memoDeep } from '../memoDeep';
 import type { FlowFrame } from '../slotFrame';
 
@@ -35,9 +36,14 @@ export const ProposalBox = memoDeep(function ProposalBox({
 }: ProposalBoxProps): ReactElement {
   const times = formatMinuteRange(range, useIs24HourClock());
   const appearance = getItemAppearance(proposal);
+  const surfaceStyle = useSurfaceStyle(appearance.tone, frame.height, 'outlined');
   return (
-    <View accessible accessibilityLabel={`${proposal.title}, ${times}, proposed`} style={frame}>
-      <BoxSurface tone={appearance.tone} height={frame.height} variant="proposed" />
+    <View
+      accessible
+      accessibilityLabel={`${proposal.title}, ${times}, proposed`}
+      style={[frame, surfaceStyle]}
+    >
+      <BoxOutline tone={appearance.tone} height={frame.height} variant="dashed" />
       <BoxContent {...appearance} detail={times} width={frame.width} height={frame.height} />
     </View>
   );

@@ -7,42 +7,28 @@ import { isRunComplete } from '@/domain/routines/routineRuns';
 import type { RoutineEntry } from '@/domain/scheduling/scheduleEntries';
 import { formatCount } from '@/domain/text/formatCount';
 import { formatMinute, formatMinuteRange } from '@/domain/timeline/formatting';
-import type { MinuteRange } from '@/domain/timeline/timeAxis';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
-import { BoxContent } from './BoxContent';
-import { PinnedControl, PinnedRow } from './PinnedRow';
-import { ElapsedOverlay } from './ElapsedOverlay';
-import { BoxSurface, type BoxOverlays } from './BoxSurface';
-import { getItemAppearance } from './itemAppearance';
 import { memoDeep } from '../memoDeep';
-import type { FlowFrame } from '../slotFrame';
 import { useIsRoutineDue } from '../useIsRoutineDue';
 import { useTimelineMetrics } from '../useTimelineMetrics';
-
-interface RoutineBoxProps {
-  entry: RoutineEntry;
-  range: MinuteRange;
-  frame: FlowFrame;
-  overlays: BoxOverlays;
-  isFolded: boolean;
-  onPress: (entry: RoutineEntry) => void;
-}
+import { BoxContent } from './BoxContent';
+import type { EntryBoxProps } from './boxProps';
+import { ElapsedOverlay } from './ElapsedOverlay';
+import { getItemAppearance } from './itemAppearance';
+import { OverlapStripes } from './OverlapStripes';
+import { PinnedControl, PinnedRow } from './PinnedRow';
+import { useSurfaceStyle } from './useSurfaceStyle';
 
 function getStateIcon({ run }: RoutineEntry, canStart: boolean): IconName {
   if (run) return isRunComplete(run) ? 'checkmark-circle' : 'contrast';
   return canStart ? 'play-circle-outline' : 'ellipsis-horizontal-circle-outline';
 }
 
-export const RoutineBox = memoDeep(function RoutineBox({
-  entry,
-  range,
-  frame,
-  overlays,
-  isFolded,
-  onPress,
-}: RoutineBoxProps): ReactElement {
-  const { title, routine, run } = entry;
+export const RoutineBox = memoDeep(function RoutineBox(props: EntryBoxProps<RoutineEntry>): ReactElement {
+  const { entry, range, frame, stripes, hasNowLine, hasContent, isFolded, onPress } = props;
+  const { id, title, routine, run } = entry;
+  const { width, height } = frame;
   const isDue = useIsRoutineDue(entry);
   const is24HourClock = useIs24HourClock();
   const { scale } = useTimelineMetrics();
@@ -58,32 +44,38 @@ export const RoutineBox = memoDeep(function RoutineBox({
     'routine',
     run && (isDone ? 'done' : stepText),
   ];
-  const hasStateIcon = frame.height >= MIN_TOUCH_SIZE * scale;
+  const hasStateIcon = height >= MIN_TOUCH_SIZE * scale;
   const appearance = getItemAppearance(entry);
+  const { tone } = appearance;
+  const surfaceStyle = useSurfaceStyle(tone, height, 'filled');
   return (
     <PressableArea
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={isDue && !run ? 'Starts the routine' : 'Shows the details'}
       onPress={() => onPress(entry)}
-      style={frame}
+      style={[frame, surfaceStyle]}
     >
-      <BoxSurface tone={appearance.tone} height={frame.height} stripes={overlays.stripes} />
-      {overlays.isCurrent && <ElapsedOverlay boxId={entry.id} frame={frame} tone={appearance.tone} />}
-      <PinnedRow boxId={entry.id} frame={frame}>
-        <BoxContent
-          {...appearance}
-          detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
-          width={frame.width}
-          height={frame.height}
-          isChecked={isDone}
-          hasNowLine={overlays.isCurrent}
-          hasTrailingControl={hasStateIcon}
-        />
-      </PinnedRow>
-      {hasStateIcon && (
-        <PinnedControl boxId={entry.id} frame={frame}>
-          <Icon name={getStateIcon(entry, isDue)} size={29} tone={appearance.tone} />
-        </PinnedControl>
+      {hasContent && (
+        <>
+          {stripes.length > 0 && <OverlapStripes stripes={stripes} tone={tone} boxHeight={height} />}
+          {hasNowLine && <ElapsedOverlay boxId={id} boxHeight={height} tone={tone} />}
+          <PinnedRow boxId={id} boxHeight={height}>
+            <BoxContent
+              {...appearance}
+              detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
+              width={width}
+              height={height}
+              isChecked={isDone}
+              hasNowLine={hasNowLine}
+              hasTrailingControl={hasStateIcon}
+            />
+          </PinnedRow>
+          {hasStateIcon && (
+            <PinnedControl boxId={id} boxHeight={height}>
+              <Icon name={getStateIcon(entry, isDue)} size={29} tone={tone} />
+            </PinnedControl>
+          )}
+        </>
       )}
     </PressableArea>
   );

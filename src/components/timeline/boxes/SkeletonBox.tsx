@@ -5,7 +5,7 @@ import { useColors } from '@/context/ThemeContext';
 
 import { memoDeep } from '../memoDeep';
 import type { FlowFrame, Frame } from '../slotFrame';
-import { getBoxRadius } from './BoxSurface';
+import { getBoxRadius } from './useSurfaceStyle';
 
 /** Stands for a box outside the mounted range, so that a fling that outruns React shows no blank area. */
 export const SkeletonBox = memoDeep(function SkeletonBox({

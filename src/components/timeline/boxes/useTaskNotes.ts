@@ -3,7 +3,7 @@ import type { Task } from '@/contracts/records';
 import { describeRecurrence } from '@/domain/recurrence/describeRecurrence';
 import { formatDeadline } from '@/domain/tasks/deadlines';
 import { formatLengthProgress, isLongTask } from '@/domain/tasks/taskLength';
-import { usePartialRecords, useRecords } from '@/hooks/store/useRecords';
+import { usePartialRecords } from '@/hooks/store/useRecords';
 import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
 import { getTaskRecurrence } from '@/repositories/taskSeries';
 
@@ -11,14 +11,16 @@ interface TaskNotes {
   /** The deadline and a long task's progress, while the task is open. */
   notes: string[];
   repeatNote: string | undefined;
+  hasOtherVersions: boolean;
 }
 
 export function useTaskNotes(task: Task | undefined): TaskNotes {
   const today = useToday();
-  const recurrence = useRecords((records) => task && getTaskRecurrence(records, task));
-  const focusedMinutes = usePartialRecords((records) =>
-    task && isLongTask(task) ? getTaskFocusedMinutes(records, task.id) : 0,
-  );
+  const { recurrence, focusedMinutes, hasOtherVersions } = usePartialRecords((records) => ({
+    recurrence: task && getTaskRecurrence(records, task),
+    focusedMinutes: task && isLongTask(task) ? getTaskFocusedMinutes(records, task.id) : 0,
+    hasOtherVersions: task !== undefined && records.hasOtherVersions('task', task.id),
+  }));
   const notes =
     task?.status === 'open'
       ? [
@@ -29,5 +31,6 @@ export function useTaskNotes(task: Task | undefined): TaskNotes {
   return {
     notes: notes.filter((note) => typeof note === 'string'),
     repeatNote: recurrence && describeRecurrence(recurrence),
+    hasOtherVersions,
   };
 }

@@ -8,7 +8,7 @@ import { createUseStyles } from '@/hooks/layout/createUseStyles';
 import { spacing } from '@/theme';
 
 import { BoxContent } from '../boxes/BoxContent';
-import { getBoxRadius } from '../boxes/BoxSurface';
+import { getBoxRadius } from '../boxes/useSurfaceStyle';
 import { BOX_GAP, getGridY } from '../slotFrame';
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { useDragController, useDragState } from './DragContext';

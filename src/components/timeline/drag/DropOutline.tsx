@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { BoxSurface } from '../boxes/BoxSurface';
+import { BoxOutline } from '../boxes/BoxOutline';
 import { getGridY } from '../slotFrame';
 import { TimeMarker } from '../TimeMarker';
 import { useTimelineMetrics } from '../useTimelineMetrics';
@@ -30,11 +30,7 @@ export function DropOutline(): ReactElement | null {
   return (
     <Animated.View style={[styles.outline, positionStyle]}>
       <View style={[styles.box, { marginLeft: columnLeft, marginRight: inset }]}>
-        <BoxSurface
-          tone={subject.tone}
-          height={(endMinute - startMinute) * minuteHeight}
-          variant="dropTarget"
-        />
+        <BoxOutline tone={subject.tone} height={(endMinute - startMinute) * minuteHeight} variant="dashed" />
       </View>
       <View style={[styles.marker, isResizing ? styles.bottomMarker : styles.topMarker]}>
         <TimeMarker minute={isResizing ? endMinute : startMinute} tone="accent" />

@@ -11,16 +11,17 @@ import { useIs24HourClock } from '@/context/TimeContext';
 import { isTimeboxChecked } from '@/domain/timeboxes/timeboxStatus';
 import { formatMinuteRange } from '@/domain/timeline/formatting';
 import type { PlacedItem, Slot } from '@/domain/timeline/layout';
-import { isInRange } from '@/domain/timeline/mountedRange';
+import { EMPTY_RANGE, isInRange, WHOLE_DAY } from '@/domain/timeline/mountedRange';
 
 import { BoxContent } from '../boxes/BoxContent';
-import { BoxSurface } from '../boxes/BoxSurface';
+import { BoxOutline } from '../boxes/BoxOutline';
 import { getItemAppearance } from '../boxes/itemAppearance';
 import { SkeletonBox } from '../boxes/SkeletonBox';
+import { useSurfaceStyle } from '../boxes/useSurfaceStyle';
 import { HourLines } from '../HourLines';
 import { NowLine } from '../NowLine';
 import { getGridFrame, getGridY } from '../slotFrame';
-import { useRangeTracker } from '../useMountedRange';
+import { isShortDay, useRangeTracker } from '../useMountedRange';
 import { usePanelColor } from '../usePanelColor';
 import type { DrawnItem, TimelineItem, TimelineLayout } from '../useTimelineLayout';
 import { useTimelineMetrics } from '../useTimelineMetrics';
@@ -52,9 +53,10 @@ function UnfoldedBox({ item, slot, foldedTop, unfoldProgress }: UnfoldedBoxProps
     return { transform: [{ translateY: distance * (1 - unfoldProgress.get()) }] };
   });
   const isEvent = item.kind === 'event';
+  const surfaceStyle = useSurfaceStyle(appearance.tone, height, isEvent ? 'outlined' : 'filled');
   return (
-    <Animated.View style={[frame, offsetStyle]}>
-      <BoxSurface tone={appearance.tone} height={height} variant={isEvent ? 'event' : 'filled'} />
+    <Animated.View style={[frame, surfaceStyle, offsetStyle]}>
+      {isEvent && <BoxOutline tone={appearance.tone} height={height} variant="event" />}
       <BoxContent
         {...appearance}
         detail={formatMinuteRange(slot, useIs24HourClock())}
@@ -67,15 +69,23 @@ function UnfoldedBox({ item, slot, foldedTop, unfoldProgress }: UnfoldedBoxProps
   );
 }
 
-function GridOverlay({
-  layout,
-  nowMinute,
-  draggedId,
-}: UnfoldedGridProps & { draggedId: string }): ReactElement {
+/**
+ * The linear grid that covers a folded timeline during a drag. It scrolls by a transform, so the dragged time
+ * can be under the finger in the first frame, and the view that owns the gesture stays where it is.
+ */
+export function UnfoldedGrid({ layout, nowMinute }: UnfoldedGridProps): ReactElement {
+  const draggedId = useDraggedId();
   const backgroundColor = usePanelColor();
   const { gridScrollY, visibleHeight, minuteHeight, axisEndMinute } = useDragController().values;
   const metrics = useTimelineMetrics();
-  const [mountedRange] = useRangeTracker(layout, { scrollY: gridScrollY, visibleHeight, isPositioned: true });
+  const [mountedRange] = useRangeTracker(layout, {
+    // A short day's boxes all slide from their folded positions, wherever they end.
+    initialRange: isShortDay(layout) ? WHOLE_DAY : EMPTY_RANGE,
+    scrollY: gridScrollY,
+    visibleTop: gridScrollY,
+    visibleHeight,
+    isPositioned: true,
+  });
   const unfoldProgress = useSharedValue(0);
   useEffect(() => unfoldProgress.set(withTiming(1, { duration: UNFOLD_DURATION_MS })), [unfoldProgress]);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -gridScrollY.get() }] }));
@@ -102,22 +112,13 @@ function GridOverlay({
       style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor }]}
     >
       <Animated.View style={[{ height: getGridY(axisEndMinute, minuteHeight) }, scrollStyle]}>
-        <HourLines endMinute={axisEndMinute} nowMinute={nowMinute} />
+        <HourLines range={WHOLE_DAY} endMinute={axisEndMinute} nowMinute={nowMinute} />
         {nowMinute !== null && <NowLine minute={nowMinute} top={getGridY(nowMinute, minuteHeight)} />}
         {layout.placedItems.filter(({ item }) => item.id !== draggedId).map(renderBox)}
         <DropOutline />
       </Animated.View>
     </Animated.View>
   );
-}
-
-/**
- * The linear grid that covers a folded timeline during a drag. It scrolls by a transform, so the dragged time
- * can be under the finger in the first frame, and the view that owns the gesture stays where it is.
- */
-export function UnfoldedGrid(props: UnfoldedGridProps): ReactElement | null {
-  const draggedId = useDraggedId();
-  return draggedId === undefined ? null : <GridOverlay {...props} draggedId={draggedId} />;
 }
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import type Animated from 'react-native-reanimated';
 import { scrollTo, useFrameCallback, type AnimatedRef } from 'react-native-reanimated';
 
@@ -7,7 +6,7 @@ import { clamp } from '@/utils/clamp';
 
 import { getGridY } from '../slotFrame';
 import { GRID_PADDING } from '../useTimelineMetrics';
-import type { DragController } from './DragContext';
+import type { DragValues } from './DragContext';
 
 /** The finger must move this far towards an edge, so that a drag that starts near one does not scroll. */
 const MIN_APPROACH_DISTANCE = 12;
@@ -15,14 +14,11 @@ const MIN_APPROACH_DISTANCE = 12;
 const MAX_FRAME_MS = 50;
 
 /** Scrolls on the UI thread while a drag is near the top or bottom of the visible timeline. */
-export function useAutoScroll(
-  scrollRef: AnimatedRef<Animated.ScrollView>,
-  { values, store }: DragController,
-): void {
+export function useAutoScroll(scrollRef: AnimatedRef<Animated.ScrollView>, values: DragValues): void {
   const { session, gridScrollY, isFolded, visibleHeight, minuteHeight, axisEndMinute } = values;
   const contentHeight = getGridY(axisEndMinute, minuteHeight) + GRID_PADDING;
 
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+  useFrameCallback(({ timeSincePreviousFrame }) => {
     const { phase, mode, pointerY, minPointerY, maxPointerY } = session.get();
     const height = visibleHeight.get();
     if (phase !== 'dragging' || (mode === 'place' && pointerY > height)) return;
@@ -39,13 +35,5 @@ export function useAutoScroll(
     );
     gridScrollY.set(nextScrollY);
     if (!isFolded) scrollTo(scrollRef, 0, nextScrollY, false);
-  }, false);
-
-  useEffect(
-    () =>
-      store.subscribe(({ subject }, previous) => {
-        if (subject !== previous.subject) frameCallback.setActive(subject !== null);
-      }),
-    [store, frameCallback],
-  );
+  });
 }

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useSharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
-import type { MinuteRange, TimeAxis } from '@/domain/timeline/timeAxis';
+import type { TimeAxis } from '@/domain/timeline/timeAxis';
 
 import { useTimelineMetrics } from '../useTimelineMetrics';
 import { NO_DRAG, type BoxTops, type DragController, type DragSession } from './DragContext';
-import { getDropRange } from './dragRanges';
 
 const ENDED_SESSION: DragSession = {
   id: '',
@@ -21,11 +19,6 @@ const ENDED_SESSION: DragSession = {
   minPointerY: 0,
   maxPointerY: 0,
 };
-
-function isSameRange(first: MinuteRange | null, second: MinuteRange | null | undefined): boolean {
-  'worklet';
-  return first?.startMinute === second?.startMinute && first?.endMinute === second?.endMinute;
-}
 
 export function useCreateDragController(
   axis: TimeAxis,
@@ -56,18 +49,6 @@ export function useCreateDragController(
     minuteHeight,
     axisEndMinute: axis.endMinute,
   };
-
-  function setSnappedRange(snappedRange: MinuteRange | null): void {
-    store.setState({ snappedRange });
-  }
-
-  useAnimatedReaction(
-    () => (values.session.get().phase === 'dragging' ? getDropRange(values) : undefined),
-    (range, previous) => {
-      if (range !== undefined && !isSameRange(range, previous)) scheduleOnRN(setSnappedRange, range);
-    },
-    [values],
-  );
 
   return { values, store, revealInstant };
 }

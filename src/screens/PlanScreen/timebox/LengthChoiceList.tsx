@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TimelineText } from '@/components/timeline/TimelineText';
-import { Chip, Sheet } from '@/components/ui';
+import { TIMELINE_TEXT_PROPS } from '@/components/timeline/timelineTextProps';
+import { Chip, Sheet, Typography } from '@/components/ui';
 import type { LengthChoice } from '@/domain/arrange/lengthChoices';
 import { formatDuration } from '@/domain/dates/formatting';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -33,10 +33,12 @@ function ChoiceRows({ choices, onToggle }: LengthChoiceListProps): ReactElement[
     return (
       <View key={taskId} style={styles.row}>
         <View style={styles.text}>
-          <TimelineText variant="captionStrong">{title}</TimelineText>
-          <TimelineText variant="caption" tone="secondary" numberOfLines={3}>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong">
+            {title}
+          </Typography>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="caption" tone="secondary" numberOfLines={3}>
             {describeChoice(choice)}
-          </TimelineText>
+          </Typography>
         </View>
         {selection !== 'onlyTypedFits' && (
           <Chip

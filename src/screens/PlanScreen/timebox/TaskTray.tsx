@@ -1,16 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useDragController } from '@/components/timeline/drag/DragContext';
 import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
-import { TimelineText } from '@/components/timeline/TimelineText';
+import { TIMELINE_TEXT_PROPS } from '@/components/timeline/timelineTextProps';
 import { useOverlapGuard } from '@/components/timeline/sheets/useOverlapGuard';
 import { useStableCallback } from '@/components/timeline/useStableCallback';
 import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { useTimelineMetrics } from '@/components/timeline/useTimelineMetrics';
-import { Button, Card } from '@/components/ui';
+import { Button, Card, Typography } from '@/components/ui';
 import type { Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
 import { sumDurationMinutes } from '@/domain/scheduling/freeWindows';
@@ -20,10 +20,8 @@ import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
-import { TrayCard } from './TrayCard';
+import { MAX_TEXT_WIDTH, TrayCard } from './TrayCard';
 
-/** Fills the width of a phone. */
-const INITIAL_CARD_COUNT = 4;
 const HINT_WIDTH = 124;
 
 interface TaskTrayProps {
@@ -61,6 +59,8 @@ export function TaskTray({
   const [pickedTask, setPickedTask] = useState<Task | null>(null);
   const cardTop = useSharedValue(0);
   const { scale } = useTimelineMetrics();
+  const windowWidth = useWindowDimensions().width;
+  const [hasScrolled, setHasScrolled] = useState(false);
   const suggestedIntervals = useSuggestedIntervals(schedule, tasks);
   const { title, hint } = describeTray(
     tasks.length,
@@ -73,20 +73,20 @@ export function TaskTray({
   });
 
   const hintText = (
-    <TimelineText variant="micro" tone="secondary" numberOfLines={3}>
+    <Typography {...TIMELINE_TEXT_PROPS} variant="micro" tone="secondary" numberOfLines={3}>
       {hint}
-    </TimelineText>
+    </Typography>
   );
   return (
     <Card isFloating style={styles.tray}>
       <View style={styles.header}>
         <View aria-live="polite" style={styles.text}>
-          <TimelineText variant="calloutStrong" numberOfLines={2}>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="calloutStrong" numberOfLines={2}>
             {title}
-          </TimelineText>
-          <TimelineText variant="micro" tone="secondary" numberOfLines={2}>
+          </Typography>
+          <Typography {...TIMELINE_TEXT_PROPS} variant="micro" tone="secondary" numberOfLines={2}>
             {formatPlannedTime(schedule, isNarrowWindow && tasks.length > 0 ? '\n' : ' · ')}
-          </TimelineText>
+          </Typography>
           {tasks.length === 0 && hintText}
         </View>
         {tasks.length > 0 && arrangeButton}
@@ -97,8 +97,10 @@ export function TaskTray({
           <FlatList
             horizontal
             data={tasks}
-            initialNumToRender={INITIAL_CARD_COUNT}
-            windowSize={3}
+            initialNumToRender={Math.ceil(windowWidth / (MAX_TEXT_WIDTH * scale))}
+            // Only the visible cards are mounted until the first scroll.
+            windowSize={hasScrolled ? 3 : 1}
+            onScroll={() => setHasScrolled(true)}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.cards}
             ListFooterComponent={hintText}

@@ -6,9 +6,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useNextSittingMinutes } from '@/components/tasks/useTaskProgress';
 import { useDragController, useIsDragged } from '@/components/timeline/drag/DragContext';
 import { SuggestedTimeChip } from '@/components/timeline/SuggestedTimeChip';
-import { TimelineText } from '@/components/timeline/TimelineText';
+import { TIMELINE_TEXT_PROPS } from '@/components/timeline/timelineTextProps';
 import { useTimelineMetrics } from '@/components/timeline/useTimelineMetrics';
-import { Icon, PressableArea } from '@/components/ui';
+import { Icon, PressableArea, Typography } from '@/components/ui';
 import { useColors } from '@/context/ThemeContext';
 import type { LocalDate, Task } from '@/contracts/records';
 import { formatDuration } from '@/domain/dates/formatting';
@@ -22,7 +22,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { useTrayGesture } from './useTrayGesture';
 
 const MIN_TEXT_WIDTH = 104;
-const MAX_TEXT_WIDTH = 132;
+export const MAX_TEXT_WIDTH = 132;
 
 interface TrayCardProps {
   task: Task;
@@ -71,19 +71,21 @@ export const TrayCard = memo(function TrayCard({
             onPress={isDragged ? undefined : () => onPress(task)}
             style={[styles.text, { minWidth: MIN_TEXT_WIDTH * scale, maxWidth: MAX_TEXT_WIDTH * scale }]}
           >
-            <TimelineText variant="captionStrong">{title}</TimelineText>
+            <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong">
+              {title}
+            </Typography>
             <View style={styles.details}>
               <Icon name={icon} size={13} tone={tone} />
-              <TimelineText variant="micro" tone="secondary">
+              <Typography {...TIMELINE_TEXT_PROPS} variant="micro" tone="secondary">
                 {duration}
-              </TimelineText>
+              </Typography>
               {isPriority && <Icon name="star" size={12} tone="priority" />}
             </View>
             {!suggestedInterval && !isShortWindow && (
               <View style={styles.pickHint}>
-                <TimelineText variant="captionStrong" tone="accent">
+                <Typography {...TIMELINE_TEXT_PROPS} variant="captionStrong" tone="accent">
                   Pick a time
-                </TimelineText>
+                </Typography>
               </View>
             )}
           </PressableArea>
