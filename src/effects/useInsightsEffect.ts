@@ -8,9 +8,8 @@ import { addDaysToDate } from '@/domain/dates/calendarDates';
 import { getInstant } from '@/domain/dates/wallClock';
 import { createInsightRequest, shouldGenerateInsight } from '@/domain/insights/insightRequests';
 import { addPeriods, getComparedRanges, getPeriod, type Period } from '@/domain/insights/periods';
-import { useIsPro } from '@/hooks/pro/useEntitlement';
 import { useInsightQueryOptions } from '@/hooks/pro/useInsightQueryOptions';
-import { useHistoryRecords, useIsHistoryLoaded } from '@/hooks/store/useRecords';
+import { useHistoryRecords } from '@/hooks/store/useRecords';
 import { useSyncStatusValue } from '@/hooks/store/useSyncStatus';
 import { getInsight } from '@/repositories/insights';
 import { getStatistics } from '@/repositories/statistics';
@@ -19,7 +18,7 @@ function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
-/** Generates the insight of a day that has been closed, and last week's from Monday on. */
+/** Generates the insight of a day that has been closed, and last week's from Monday on. It needs Pro and the history. */
 export function useInsightsEffect(): void {
   const { records } = useWorkspace();
   const queryClient = useQueryClient();
@@ -27,9 +26,7 @@ export function useInsightsEffect(): void {
   const today = useToday();
   const timeZone = useTimeZone();
   const is24HourClock = useIs24HourClock();
-  const isPro = useIsPro();
   const isOnline = useIsOnline();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const lastSyncedAt = useSyncStatusValue((status) => status.lastSyncedAt);
 
   const yesterday = addDaysToDate(today, -1);
@@ -37,7 +34,7 @@ export function useInsightsEffect(): void {
   const yesterdayClosedAt = useHistoryRecords((reader) => reader.getRecord('dayPlan', yesterday)?.closedAt);
   // Before the day's first sync, this device may lack another's sessions and insights.
   const midnight = useMemo(() => getInstant(today, 0, timeZone), [today, timeZone]);
-  const canGenerate = isPro && isOnline && isHistoryLoaded && (lastSyncedAt ?? 0) >= midnight;
+  const canGenerate = isOnline && (lastSyncedAt ?? 0) >= midnight;
 
   /** An insight from after `endedAt` is kept; InsightCard updates it when its period is opened. */
   const generateInsight = useEffectEvent((period: Period, endedAt: Instant) => {

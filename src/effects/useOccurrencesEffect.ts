@@ -2,20 +2,17 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useTimeZone, useToday } from '@/context/TimeContext';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { createOccurrenceGenerator } from '@/repositories/createOccurrenceGenerator';
 
-/** Generates the occurrences of repeating tasks. It waits for the history, which tells which of them exist. */
+/** Generates the occurrences of repeating tasks. It needs the history, which tells which of them exist. */
 export function useOccurrencesEffect(): void {
   const context = useWriteContext();
   const { reportError } = useServices();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const today = useToday();
   const timeZone = useTimeZone();
 
   useEffect(() => {
-    if (!isHistoryLoaded) return undefined;
     const controller = new AbortController();
     const generateOccurrences = createOccurrenceGenerator(context, controller.signal);
     let isRunning = false;
@@ -40,5 +37,5 @@ export function useOccurrencesEffect(): void {
       controller.abort();
       unsubscribe();
     };
-  }, [context, reportError, isHistoryLoaded, today, timeZone]);
+  }, [context, reportError, today, timeZone]);
 }

@@ -5,7 +5,6 @@ import { useAccountManager, useUser, useWorkspace } from '@/context/AccountConte
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/context/TimeContext';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { mergeGuestHabits } from '@/repositories/guestHabits';
 import { eraseExpiredText } from '@/repositories/recentlyDeleted';
 
@@ -18,13 +17,12 @@ export function useRecordCleanupEffect(): void {
   const { records } = useWorkspace();
   const lastSyncedAt = useStore(useAccountManager().syncStatus, (status) => status.lastSyncedAt);
   const isGuest = useUser() === null;
-  const isHistoryLoaded = useIsHistoryLoaded();
   const today = useToday();
 
   useEffect(() => {
     const hasJustSynced = lastSyncedAt !== null && Math.abs(clock.getNow() - lastSyncedAt) < MINUTE_MS;
-    if (!isHistoryLoaded || !(isGuest || hasJustSynced)) return;
+    if (!isGuest && !hasJustSynced) return;
     eraseExpiredText(records);
     if (!isGuest) mergeGuestHabits(records);
-  }, [clock, records, lastSyncedAt, isGuest, isHistoryLoaded, today]);
+  }, [clock, records, lastSyncedAt, isGuest, today]);
 }

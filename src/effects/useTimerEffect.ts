@@ -4,22 +4,21 @@ import { getAutoEndAt } from '@/domain/timers/countdown';
 import { useActivePhaseIndex, useActiveTimer } from '@/hooks/timers/useActiveTimer';
 import { useCountdownValue } from '@/hooks/timers/useCountdownValue';
 import { useLocalValue } from '@/hooks/store/useLocalValue';
-import { useIsHistoryLoaded, useRecords } from '@/hooks/store/useRecords';
+import { useRecords } from '@/hooks/store/useRecords';
 import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { recordTimerProgress, timerValue } from '@/repositories/timers';
 import { getTimerTarget, reconcileTimer } from '@/repositories/timerTarget';
 
 /**
  * Records each phase end and the end of the timer, also those that passed while the app was closed. A focus
- * timer follows a check, delete or rename of its task, from this device or from sync.
+ * timer follows a check, delete or rename of its task, from this device or from sync. It needs the history,
+ * because after days away the session and its timebox are outside the records that load first.
  */
 export function useTimerEffect(): void {
   const context = useWriteContext();
   const timer = useActiveTimer();
   const phaseIndex = useActivePhaseIndex();
   const isDue = useCountdownValue(timer, (now) => timer !== null && now >= getAutoEndAt(timer));
-  // After days away, the session and its timebox are outside the records that load first.
-  const isHistoryLoaded = useIsHistoryLoaded();
   // An ended timer is followed too, because an undo can continue it.
   const [latestTimer] = useLocalValue(timerValue);
   const target = useRecords((records) =>
@@ -27,10 +26,10 @@ export function useTimerEffect(): void {
   );
 
   useEffect(() => {
-    if (isHistoryLoaded && (isDue || phaseIndex > 0)) recordTimerProgress(context);
-  }, [context, isHistoryLoaded, isDue, phaseIndex]);
+    if (isDue || phaseIndex > 0) recordTimerProgress(context);
+  }, [context, isDue, phaseIndex]);
 
   useEffect(() => {
-    if (isHistoryLoaded && target) reconcileTimer(context);
-  }, [context, isHistoryLoaded, target]);
+    if (target) reconcileTimer(context);
+  }, [context, target]);
 }

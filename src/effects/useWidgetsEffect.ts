@@ -5,7 +5,6 @@ import { useNowValue } from '@/context/TimeContext';
 import { EMPTY_SNAPSHOT } from '@/domain/widgets/widgetNotices';
 import { dropPastEntries, getCurrentEntry, type WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
-import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 import { useWidgetSnapshot } from '@/hooks/device/useWidgetSnapshot';
 import type { AppServices } from '@/services/AppServices';
 
@@ -14,18 +13,18 @@ function publishSnapshot({ widgets, reportError }: AppServices, snapshot: Widget
   widgets.updateSnapshot(snapshot).catch((error: unknown) => reportError(error, 'updateWidgetSnapshot'));
 }
 
-/** Publishes when the data changes, and when another entry becomes current while the app is open. */
+/**
+ * Publishes when the data changes, and when another entry becomes current while the app is open. It needs the
+ * history, with which the days after today load.
+ */
 export function useWidgetsEffect(): void {
   const services = useServices();
-  const entitlement = useEntitlement();
-  // The days after today load with the history. Until then nothing is published, and a null entitlement reads nothing.
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const snapshot = useWidgetSnapshot(isHistoryLoaded ? entitlement : null);
+  const snapshot = useWidgetSnapshot(useEntitlement());
   const currentEntryStart = useNowValue((now) => getCurrentEntry(snapshot, now).start);
 
   useEffect(() => {
-    if (isHistoryLoaded) publishSnapshot(services, dropPastEntries(snapshot, currentEntryStart));
-  }, [services, snapshot, currentEntryStart, isHistoryLoaded]);
+    publishSnapshot(services, dropPastEntries(snapshot, currentEntryStart));
+  }, [services, snapshot, currentEntryStart]);
 }
 
 export function useClearWidgetsEffect(): void {

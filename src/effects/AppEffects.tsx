@@ -1,7 +1,9 @@
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 
 import { WorkspaceContext } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { useIsPro } from '@/hooks/pro/useEntitlement';
+import { useIsHistoryLoaded } from '@/hooks/store/useRecords';
 
 import { useBlockerEffect, useClearBlockerEffect } from './useBlockerEffect';
 import { useDataDeletedEffect } from './useDataDeletedEffect';
@@ -25,21 +27,51 @@ function useDeleteExportsEffect(): void {
   }, [files, reportError, workspace]);
 }
 
-/** Keeps the device equal to the stored state. It is mounted once navigation is ready. */
-export function WorkspaceEffects(): null {
-  useStorageFailureEffect();
+// An effect that follows the tasks has a component of its own, so that a write renders only the effects it concerns.
+function NotificationsEffect(): null {
+  useNotificationsEffect();
+  return null;
+}
+
+function WidgetsEffect(): null {
+  useWidgetsEffect();
+  return null;
+}
+
+function InsightsEffect(): null {
+  useInsightsEffect();
+  return null;
+}
+
+/** These need the whole history, so they are mounted only once it has loaded. */
+function HistoryEffects(): ReactElement {
   useOccurrencesEffect();
   useTimerEffect();
-  useNotificationsEffect();
+  useRecordCleanupEffect();
+  const isPro = useIsPro();
+  return (
+    <>
+      <WidgetsEffect />
+      {isPro && <InsightsEffect />}
+    </>
+  );
+}
+
+/** Keeps the device equal to the stored state. It is mounted once navigation is ready. */
+export function WorkspaceEffects(): ReactElement {
+  useStorageFailureEffect();
   useNotificationResponseEffect();
   useBlockerEffect();
-  useWidgetsEffect();
-  useInsightsEffect();
   useIncomingShareEffect();
   useDeleteExportsEffect();
   useDataDeletedEffect();
-  useRecordCleanupEffect();
-  return null;
+  const isHistoryLoaded = useIsHistoryLoaded();
+  return (
+    <>
+      {isHistoryLoaded && <HistoryEffects />}
+      <NotificationsEffect />
+    </>
+  );
 }
 
 /** Removes what the last account left outside the app. */
