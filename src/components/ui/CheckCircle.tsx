@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii } from '@/theme';
+import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
+import { EnteringView } from './EnteringView';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 
-// Reanimated skips entering animations under Reduce Motion.
-const CHECK_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
+const ZOOM_IN = { from: { transform: [{ scale: 0 }] }, to: { transform: [{ scale: 1 }] } };
 
 interface CheckMarkProps {
   isChecked: boolean;
@@ -35,13 +34,10 @@ export function CheckMark({ isChecked, size = 24, color }: CheckMarkProps): Reac
   if (!isChecked && !wasUnchecked) setWasUnchecked(true);
   const borderColor = color ?? (isChecked ? colors.accent.base : colors.textSecondary);
   const backgroundColor = isChecked ? borderColor : 'transparent';
+  const icon = <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />;
   return (
     <View style={[styles.circle, { width: size, height: size, borderColor, backgroundColor }]}>
-      {isChecked && (
-        <Animated.View entering={wasUnchecked ? CHECK_ANIMATION : undefined}>
-          <Icon name="checkmark" size={Math.round(size * 0.65)} color={colors.accent.onBase} />
-        </Animated.View>
-      )}
+      {isChecked && (wasUnchecked ? <EnteringView keyframes={ZOOM_IN}>{icon}</EnteringView> : icon)}
     </View>
   );
 }

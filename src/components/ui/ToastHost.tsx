@@ -1,18 +1,19 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useColors } from '@/context/ThemeContext';
 import { useToastStore, type ToastLayer } from '@/context/ToastContext';
 import { createUseStyles } from '@/hooks/layout/createUseStyles';
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing, TOAST_HEIGHT } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, TOAST_HEIGHT } from '@/theme';
 
+import { EnteringView } from './EnteringView';
 import { PressableArea } from './PressableArea';
 import { Typography } from './Typography';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
+const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 interface ToastHostProps {
   layer: ToastLayer;
@@ -42,7 +43,7 @@ export function ToastHost({ layer, style }: ToastHostProps): ReactElement | null
   const { message, action } = toast;
   return (
     <View testID="toast" style={[styles.host, style]}>
-      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
+      <EnteringView keyframes={FADE_IN} style={styles.toast}>
         <PressableArea
           accessibilityLabel="Hide message"
           accessibilityHint={message}
@@ -67,7 +68,7 @@ export function ToastHost({ layer, style }: ToastHostProps): ReactElement | null
             </Typography>
           </PressableArea>
         )}
-      </Animated.View>
+      </EnteringView>
     </View>
   );
 }
