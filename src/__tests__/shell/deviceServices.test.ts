@@ -1,25 +1,39 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
 
 import { deviceClock } from '@/services/clock/deviceClock';
 import { createDeviceConnectivity } from '@/services/connectivity/createDeviceConnectivity';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn(() => ({ remove() {} })) } }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 
 describe('deviceClock', () => {
-  test('rereads the system time zone after a microtask', async () => {
-    getCalendars
-      .mockReturnValueOnce([{ timeZone: 'Europe/London' }])
-      .mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }]);
-    expect(deviceClock.getTimeZone()).toBe('Europe/London');
-    await Promise.resolve();
+  beforeAll(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 12) }));
+  afterAll(() => jest.useRealTimers());
+  beforeEach(() => {
+    jest.advanceTimersByTime(60_000);
+    getCalendars.mockClear().mockReturnValue([{ timeZone: 'Europe/London' }]);
+  });
+
+  test('rereads the system time zone in a new minute', () => {
+    deviceClock.getTimeZone();
+    getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+    jest.advanceTimersByTime(60_000);
     expect(deviceClock.getTimeZone()).toBe('Asia/Tokyo');
   });
 
-  test('makes one native call in a synchronous run', () => {
-    getCalendars.mockClear().mockReturnValue([{ timeZone: 'Europe/London' }]);
+  test('rereads the system time zone on resume', () => {
     deviceClock.getTimeZone();
+    getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+    AppState.addEventListener.mock.lastCall[1]('active');
+    expect(deviceClock.getTimeZone()).toBe('Asia/Tokyo');
+  });
+
+  test('makes one native call in a minute', () => {
+    deviceClock.getTimeZone();
+    jest.advanceTimersByTime(30_000);
     deviceClock.is24HourClock();
     expect(getCalendars).toHaveBeenCalledTimes(1);
   });

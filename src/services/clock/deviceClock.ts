@@ -1,6 +1,9 @@
 import { format } from 'date-fns/format';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { getCalendars, getLocales, type Calendar } from 'expo-localization';
+import { AppState, type NativeEventSubscription } from 'react-native';
+
+import { MINUTE_MS } from '@/domain/dates/wallClock';
 
 import type { Clock } from './Clock';
 
@@ -17,15 +20,15 @@ function isSupportedTimeZone(timeZone: string): boolean {
   return isSupported;
 }
 
-let cachedCalendar: Calendar | null = null;
+let cache: { minute: number; calendar: Calendar } | null = null;
+let appStateSubscription: NativeEventSubscription | undefined;
 
-/** One native call serves a whole synchronous run, such as a write that asks for the zone of each of its tasks. */
+/** Every write asks for the zone, so the native call is repeated only in a new minute or a new app state. */
 function getSystemCalendar(): Calendar {
-  if (cachedCalendar === null) {
-    cachedCalendar = getCalendars()[0];
-    void Promise.resolve().then(() => (cachedCalendar = null));
-  }
-  return cachedCalendar;
+  appStateSubscription ??= AppState.addEventListener('change', () => (cache = null));
+  const minute = Math.floor(Date.now() / MINUTE_MS);
+  if (cache?.minute !== minute) cache = { minute, calendar: getCalendars()[0] };
+  return cache.calendar;
 }
 
 export const deviceClock: Clock = {
