@@ -12,6 +12,7 @@ import { AppProviders } from '@/context/AppProviders';
 import { useServices } from '@/context/ServicesContext';
 import { useIsDarkScheme } from '@/context/ThemeContext';
 import { useAccountDeletionEffect } from '@/effects/useAccountDeletionEffect';
+import { usePreloadPermissions } from '@/hooks/device/usePermission';
 import { SignedOutNavigation, WorkspaceNavigation } from '@/navigation/AppNavigation';
 import { RecoveryScreen } from '@/screens/RecoveryScreen/RecoveryScreen';
 import type { AppServices } from '@/services/AppServices';
@@ -25,6 +26,7 @@ function AppContent(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isLoading = account.status === 'loading' || (!areFontsLoaded && fontError === null);
 
+  usePreloadPermissions();
   useAccountDeletionEffect();
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -13,17 +13,30 @@ export interface PermissionState {
   requestPermission: () => Promise<boolean>;
 }
 
-/** The status is read again on each resume, because the user can change it in the system settings. */
-export function usePermission(serviceName: 'notifier' | 'calendar'): PermissionState {
-  const { reportError } = useServices();
+type ServiceName = 'notifier' | 'calendar';
+
+function useStatusQuery(serviceName: ServiceName): UseQueryResult<PermissionStatus> {
   const service = useServices()[serviceName];
-  const queryClient = useQueryClient();
-  const { data: status, isLoadingError } = useQuery({
+  return useQuery({
     queryKey: ['permission', serviceName],
     queryFn: () => service.getPermissionStatus(),
     networkMode: 'always',
     refetchOnMount: false,
   });
+}
+
+/** Reads the statuses while the records load, so that Today's first render has them. */
+export function usePreloadPermissions(): void {
+  useStatusQuery('notifier');
+  useStatusQuery('calendar');
+}
+
+/** The status is read again on each resume, because the user can change it in the system settings. */
+export function usePermission(serviceName: ServiceName): PermissionState {
+  const { reportError } = useServices();
+  const service = useServices()[serviceName];
+  const queryClient = useQueryClient();
+  const { data: status, isLoadingError } = useStatusQuery(serviceName);
   const requestPermission = useCallback(async () => {
     try {
       const nextStatus = await service.requestPermission();

@@ -13,6 +13,7 @@ import {
 } from '@/domain/calendar/calendarEvents';
 import { listDates } from '@/domain/dates/calendarDates';
 import { usePermission } from '@/hooks/device/usePermission';
+import type { PermissionStatus } from '@/services/permissions/Permission';
 import { withTimeout } from '@/utils/withTimeout';
 
 import { useHiddenCalendarIds } from './useHiddenCalendarIds';
@@ -23,31 +24,33 @@ const READ_TIMEOUT_MS = 8000;
 /** `ready` also without the permission, when there are no events to wait for. */
 export type CalendarStatus = 'loading' | 'ready' | 'failed';
 
-/** The events are read again on each resume, because they are edited in other apps. */
-function useEventsQueryOptions(): (date: LocalDate) => UseQueryOptions<CalendarEvent[]> {
+/** None without the permission. The events are read again on each resume, because they are edited in other apps. */
+function useEventQueries(
+  dates: readonly LocalDate[],
+  permissionStatus: PermissionStatus | undefined,
+): UseQueryOptions<CalendarEvent[]>[] {
   const { calendar } = useServices();
   const timeZone = useTimeZone();
-  const { status } = usePermission('calendar');
-  return (date) => ({
-    queryKey: [CALENDAR_EVENTS_QUERY_KEY, date, timeZone, status],
+  if (permissionStatus !== 'granted') return [];
+  return dates.map((date) => ({
+    queryKey: [CALENDAR_EVENTS_QUERY_KEY, date, timeZone],
     queryFn: () =>
       withTimeout(
         calendar.listEvents(date, timeZone),
         READ_TIMEOUT_MS,
         () => new Error(`listEvents timed out after ${READ_TIMEOUT_MS} ms`),
       ),
-    enabled: status === 'granted',
     networkMode: 'always',
     retry: false,
-  });
+  }));
 }
 
 /** The events of the chosen calendars, or none without the permission. */
 export function useVisibleEvents(dates: readonly LocalDate[]): CalendarEvent[] {
-  const getQueryOptions = useEventsQueryOptions();
+  const queries = useEventQueries(dates, usePermission('calendar').status);
   const [hiddenCalendarIds] = useHiddenCalendarIds();
   const events = useQueries({
-    queries: dates.map(getQueryOptions),
+    queries,
     combine: (results) => results.flatMap(({ data }) => data ?? []),
   });
   // An event that crosses midnight is listed for both dates, and one can be in several calendars.
@@ -76,9 +79,8 @@ export function useTimedEvents(dates: readonly LocalDate[]): TimedEvent[] {
 
 /** Unless it is `ready`, the schedule of `date` can lack events. */
 export function useCalendarStatus(date: LocalDate): CalendarStatus {
-  const getQueryOptions = useEventsQueryOptions();
   const permission = usePermission('calendar');
-  const results = useQueries({ queries: listEventDates([date]).map(getQueryOptions) });
+  const results = useQueries({ queries: useEventQueries(listEventDates([date]), permission.status) });
   if (permission.isLoadingError || results.some(({ isError }) => isError)) return 'failed';
   return permission.status === undefined || results.some(({ isLoading }) => isLoading) ? 'loading' : 'ready';
 }
