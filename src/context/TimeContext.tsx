@@ -3,7 +3,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { AccountManager, AccountState } from '@/account/AccountManager';
 import type { Instant, LocalDate } from '@/contracts/records';
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { getPlanningDate } from '@/domain/dates/planningDate';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import type { WorkingHours } from '@/domain/dates/workingHours';

@@ -1,18 +1,19 @@
 import type { z } from 'zod';
 
+import { SETTINGS_ID } from './defaultSettings';
 import { dayPlanFieldsSchema } from './records/dayPlan';
 import { focusSessionFieldsSchema } from './records/focusSession';
 import { habitCheckFieldsSchema, habitFieldsSchema } from './records/habit';
 import { insightFieldsSchema } from './records/insight';
 import { routineFieldsSchema, routineRunFieldsSchema } from './records/routine';
-import { SETTINGS_ID, settingsFieldsSchema } from './records/settings';
+import { settingsFieldsSchema } from './records/settings';
 import { taskFieldsSchema } from './records/task';
 import { taskSeriesFieldsSchema } from './records/taskSeries';
 import { timeboxFieldsSchema } from './records/timebox';
 
 export interface RecordRules {
-  /** The fields of a live record, as the app reads them. */
-  schema: z.ZodType;
+  /** The fields of a live record, as the app reads them. A function, so that launch builds no schema for it. */
+  getSchema: () => z.ZodType;
   /** The fields that hold user-entered text. Of a list field, that is each item's `title`. */
   textFields?: readonly string[];
   /** The text field that a live record cannot lack. */
@@ -37,7 +38,7 @@ export interface RecordRules {
 /** Every rule of a record type outside the interface. A new type is one entry. */
 export const RECORD_RULES = {
   task: {
-    schema: taskFieldsSchema,
+    getSchema: () => taskFieldsSchema,
     titleField: 'title',
     textFields: ['title', 'notes', 'label', 'steps'],
     listFields: ['steps'],
@@ -46,51 +47,55 @@ export const RECORD_RULES = {
     secondaryPartitionField: 'carriedFrom',
   },
   taskSeries: {
-    schema: taskSeriesFieldsSchema,
+    getSchema: () => taskSeriesFieldsSchema,
     textFields: ['title', 'notes', 'label', 'steps'],
     listFields: ['steps'],
     mergeUnits: [['recurrence', 'startDate']],
   },
   timebox: {
-    schema: timeboxFieldsSchema,
+    getSchema: () => timeboxFieldsSchema,
     textFields: ['title'],
     mergeUnits: [['start', 'end', 'date', 'startTime']],
     partitionField: 'start',
   },
-  focusSession: { schema: focusSessionFieldsSchema, textFields: ['title'], partitionField: 'startedAt' },
+  focusSession: {
+    getSchema: () => focusSessionFieldsSchema,
+    textFields: ['title'],
+    partitionField: 'startedAt',
+  },
   routine: {
-    schema: routineFieldsSchema,
+    getSchema: () => routineFieldsSchema,
     titleField: 'name',
     textFields: ['name', 'steps'],
     listFields: ['steps'],
   },
-  routineRun: { schema: routineRunFieldsSchema, textFields: ['name'], partitionField: 'date' },
+  routineRun: { getSchema: () => routineRunFieldsSchema, textFields: ['name'], partitionField: 'date' },
   habit: {
-    schema: habitFieldsSchema,
+    getSchema: () => habitFieldsSchema,
     titleField: 'name',
     textFields: ['name'],
     objectFields: ['mergedFrom'],
   },
   habitCheck: {
-    schema: habitCheckFieldsSchema,
+    getSchema: () => habitCheckFieldsSchema,
     partitionField: 'date',
     getId: (habitId, date) => `${habitId}_${date}`,
   },
   dayPlan: {
-    schema: dayPlanFieldsSchema,
+    getSchema: () => dayPlanFieldsSchema,
     textFields: ['retroWell', 'retroImprove', 'retroNote'],
     partitionField: 'date',
     getId: (date) => date,
     isShared: true,
   },
   settings: {
-    schema: settingsFieldsSchema,
+    getSchema: () => settingsFieldsSchema,
     objectFields: ['pomodoro', 'workingHours'],
     getId: () => SETTINGS_ID,
     isShared: true,
   },
   insight: {
-    schema: insightFieldsSchema,
+    getSchema: () => insightFieldsSchema,
     partitionField: 'periodStart',
     getId: (period, periodStart) => `${period}_${periodStart}`,
     isServerWritten: true,

@@ -49,7 +49,7 @@ function isClearedText(record: SyncRecord, { path: [field] }: z.core.$ZodIssue):
 export function findFieldError(record: SyncRecord): string | null {
   if (!isRecordType(record.type)) return null;
   if (typeof (record.fields.deleted ?? false) !== 'boolean') return 'deleted must be a boolean';
-  const { error } = RECORD_RULES[record.type].schema.safeParse(nestFields(record.type, record.fields));
+  const { error } = RECORD_RULES[record.type].getSchema().safeParse(nestFields(record.type, record.fields));
   const issues = error?.issues.filter((issue) => !isClearedText(record, issue)) ?? [];
   return issues.length > 0 ? z.prettifyError({ issues }) : null;
 }

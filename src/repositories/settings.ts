@@ -1,5 +1,6 @@
 import type { Entity, RecordFields } from '@/contracts/records';
-import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS, SETTINGS_ID } from '@/contracts/defaultSettings';
+import type { Settings } from '@/contracts/records/settings';
 import type { LaunchReader } from '@/storage/records/RecordStore';
 
 import type { WriteContext } from './WriteContext';

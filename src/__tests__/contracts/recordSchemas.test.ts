@@ -17,7 +17,7 @@ const VALID_FIELDS = {
 };
 
 function isFieldValid(type, field, value) {
-  return RECORD_RULES[type].schema.safeParse({ ...VALID_FIELDS[type], [field]: value }).success;
+  return RECORD_RULES[type].getSchema().safeParse({ ...VALID_FIELDS[type], [field]: value }).success;
 }
 
 test.each([

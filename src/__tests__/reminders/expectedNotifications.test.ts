@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { getExpectedNotifications } from '@/domain/reminders/expectedNotifications';
 

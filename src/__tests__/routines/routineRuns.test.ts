@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { MINUTE_MS } from '@/domain/dates/wallClock';
 import { formatTodayRun } from '@/domain/routines/routineLabels';
 import { createTimeAxis } from '@/domain/timeline/timeAxis';

@@ -50,7 +50,7 @@ describe('storage format 1', () => {
 
   test.each(RECORD_TYPES)('has %s records that the current schema accepts', (type) => {
     expect(
-      z.array(RECORD_RULES[type].schema).min(1).safeParse(phone.records.listAll(type)).error,
+      z.array(RECORD_RULES[type].getSchema()).min(1).safeParse(phone.records.listAll(type)).error,
     ).toBeUndefined();
   });
 

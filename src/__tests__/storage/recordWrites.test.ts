@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, SETTINGS_ID } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS, SETTINGS_ID } from '@/contracts/defaultSettings';
 import { TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {
   createGuestPhone,

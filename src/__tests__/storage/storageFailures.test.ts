@@ -1,4 +1,4 @@
-import { SETTINGS_ID } from '@/contracts/records/settings';
+import { SETTINGS_ID } from '@/contracts/defaultSettings';
 import { STORAGE_RETRY_DELAY_MS } from '@/utils/createRetryingOperation';
 import {
   createAccountPhones,

@@ -1,4 +1,4 @@
-import { SETTINGS_ID } from '@/contracts/records/settings';
+import { SETTINGS_ID } from '@/contracts/defaultSettings';
 import { HOUR_MS } from '@/domain/dates/wallClock';
 import { createFakeClock, TEST_NOW, TEST_TODAY } from '@test/fakes/createFakeClock';
 import {

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { createTimeAxis } from '@/domain/timeline/timeAxis';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 

@@ -1,6 +1,6 @@
 import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { createTimeAxis } from '@/domain/timeline/timeAxis';
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { createTimebox } from '@/repositories/timeboxEdits';
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createGuestPhone, disposePhones } from '@test/support/phones';

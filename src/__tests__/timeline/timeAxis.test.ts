@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { getDurationMinutes } from '@/domain/dates/intervals';
 import { getDropInterval } from '@/domain/timeline/dropInterval';
 import { createTimeAxis, getAxisInstant, getAxisMinute, getPickedMinute } from '@/domain/timeline/timeAxis';

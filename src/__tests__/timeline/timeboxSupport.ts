@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { listTimeboxEntries } from '@/domain/scheduling/scheduleEntries';
 import { createTimeAxis } from '@/domain/timeline/timeAxis';
 import { getDaySchedule } from '@/repositories/daySchedule';

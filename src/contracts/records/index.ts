@@ -5,7 +5,9 @@ import type { RECORD_RULES, RecordType } from '../recordRules';
 export type { RecordType, WritableRecordType } from '../recordRules';
 export type { Instant, LocalDate, LocalTime } from './primitives';
 
-export type RecordFields<Type extends RecordType> = z.infer<(typeof RECORD_RULES)[Type]['schema']>;
+export type RecordFields<Type extends RecordType> = z.infer<
+  ReturnType<(typeof RECORD_RULES)[Type]['getSchema']>
+>;
 
 /** A live record as the app reads it: immutable, and replaced on each change. */
 export type Entity<Type extends RecordType> = Readonly<RecordFields<Type> & { id: string }>;

@@ -4,8 +4,6 @@ import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '../limits';
 import { POMODORO_LIMITS } from './focusSession';
 import { localTimeSchema } from './primitives';
 
-export const SETTINGS_ID = 'settings';
-
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {
   return z.int().min(min).max(max);
 }
@@ -38,16 +36,3 @@ export const settingsFieldsSchema = settingsSchema
     workingHours: settingsSchema.shape.workingHours.partial(),
   })
   .partial();
-
-export const DEFAULT_SETTINGS: Settings = {
-  planReminderOn: false,
-  planReminderTime: '08:00',
-  timeboxReminderOn: true,
-  timeboxReminderLeadMin: 0,
-  timeboxNudgeOn: true,
-  dayStartReminderOn: false,
-  deadlineReminderOn: false,
-  defaultFocusMin: 25,
-  pomodoro: { work: 25, break: 5, cycles: 4 },
-  workingHours: { start: '08:00', end: '22:00' },
-};

@@ -2,7 +2,7 @@ import { DELETED_TEXT_RETENTION_MS } from '@/contracts/limits';
 import { flattenFields, listTextFields, nestFields, type Fields } from '@/contracts/nestedFields';
 import { getRecordRules } from '@/contracts/recordRules';
 import type { WritableRecordType } from '@/contracts/records';
-import { DEFAULT_SETTINGS } from '@/contracts/records/settings';
+import { DEFAULT_SETTINGS } from '@/contracts/defaultSettings';
 import { createSyncRecord, isDeleted, type SyncRecord } from '@/contracts/syncRecord';
 import {
   addVersion,
