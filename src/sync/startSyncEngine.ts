@@ -50,6 +50,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const queryKey = ['sync', namespace.name];
   const { getState, setState, subscribe } = createStore(() => INITIAL_ENGINE_STATE);
   const observer = new QueryObserver(queryClient, getQueryOptions());
+  let unsubscribeFromAuth: (() => void) | undefined;
 
   function getQueryOptions(): QueryObserverOptions<null> {
     return {
@@ -106,12 +107,20 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     setState({ hasPendingRecords: namespace.replica.countPendingRecords() > 0 });
   }
 
+  /** It starts the Firebase SDK, so like every pass it waits for the history, and Today does not wait for it. */
+  function subscribeToAuth(): void {
+    if (unsubscribeFromAuth || !namespace.records.isHistoryLoaded()) return;
+    unsubscribeFromAuth = services.auth.subscribe((user) =>
+      setState({ isSignInRequired: user?.uid !== uid }),
+    );
+  }
+
   const unsubscribers = [
     subscribe(applyState),
     services.connectivity.subscribe((isOnline) => {
       if (isOnline !== getState().isOnline) setState({ isOnline, failureCount: 0 });
     }),
-    services.auth.subscribe((user) => setState({ isSignInRequired: user?.uid !== uid })),
+    namespace.records.subscribe(subscribeToAuth),
     namespace.records.subscribe(updatePendingRecords),
     // Android stops timers in the background, so pending records are pushed without the delay.
     focusManager.subscribe((isFocused) => {
@@ -121,11 +130,13 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     observer.subscribe(({ isFetching }) => setState({ isSyncing: isFetching })),
   ];
   updatePendingRecords();
+  subscribeToAuth();
 
   return {
     syncNow,
     stop() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribeFromAuth?.();
       setState({ isStopped: true });
       queryClient.removeQueries({ queryKey });
     },
