@@ -30,8 +30,11 @@ export function diffNotifications(
   const isUpcoming = ({ fireAt }: LocalNotification): boolean => fireAt > now + MIN_LEAD_MS;
   const upcoming = expected.filter(isUpcoming);
   const upcomingIds = new Set(upcoming.map(({ id }) => id));
-  const isPending = (notification: LocalNotification): boolean =>
-    pending.some((other) => isSameNotification(notification, other));
+  const pendingById = new Map(pending.map((notification) => [notification.id, notification]));
+  function isPending(notification: LocalNotification): boolean {
+    const other = pendingById.get(notification.id);
+    return other !== undefined && isSameNotification(notification, other);
+  }
   return {
     idsToCancel: pending
       .filter((notification) => isUpcoming(notification) && !upcomingIds.has(notification.id))
