@@ -1,5 +1,5 @@
 import { createAccountPhones, disposePhones, waitForHistory } from '@test/support/phones';
-import { seedTasks } from '@test/support/seeds';
+import { seedTasks } from '@test/support/seedTasks';
 
 let phone, subscribeToAuth;
 
