@@ -21,6 +21,13 @@ function createLongTaskRecords({ today, now, toInstant }: PreviewDay): SampleRec
   ];
 }
 
+function createOtherVersionRecords(day: PreviewDay): SampleRecord[] {
+  const versionFields = { notes: 'Cite the 1919 treaty', 'versions.other0.notes': 'Ask about sources' };
+  return createLongTaskRecords(day).map((record) =>
+    record.type === 'task' ? { ...record, fields: { ...record.fields, ...versionFields } } : record,
+  );
+}
+
 /** Leaves the mouse button down, so that the image shows the drag in progress. */
 async function startTimeboxDrag(page: Page): Promise<void> {
   await page.getByText('Research seminar', { exact: true }).waitFor();
@@ -47,6 +54,7 @@ export const scenes: Scene[] = [
     prepare: startTimeboxDrag,
   },
   { name: 'folded-tall-box', time: '14:20', createRecords: createLongTaskRecords, isMain: true },
+  { name: 'folded-other-version', time: '14:20', createRecords: createOtherVersionRecords },
   { name: 'tray-suggestions', link: 'plan?step=timebox', createRecords: createTrayRecords, isMain: true },
   { name: 'tray-no-free-time', link: 'plan?step=timebox', time: '21:20', createRecords: createTrayRecords },
 ];

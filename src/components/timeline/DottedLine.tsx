@@ -23,7 +23,13 @@ export const DottedLine = memo(function DottedLine({
   const color = useColors().textSecondary;
   const position = { left: centerX - length / 2, top: (length - LINE_HEIGHT) / 2, width: length };
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.dots, position, { color }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      style={[styles.dots, position, { color }]}
+    >
       {'·'.repeat(Math.floor(length / DOT_SPACING - 0.5))}
     </Text>
   );

@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
   smallIcon: { width: BADGE_SIZE, alignItems: 'center' },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, alignSelf: 'flex-start' },
   checkedTitle: { textDecorationLine: 'line-through' },
   inlineDetail: { maxWidth: '45%' },
 });

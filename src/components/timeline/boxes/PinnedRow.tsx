@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,6 +15,13 @@ const MAX_ROW_HEIGHT = 74;
 /** How far the row of a box can follow the scroll. */
 export function getMaxPinOffset(boxHeight: number, scale: number): number {
   return Math.max(boxHeight - MAX_ROW_HEIGHT * scale, 0);
+}
+
+/** Null for a short box, which runs no worklet. A box that mounted tall gets 0, so that its content does not remount. */
+function useMaxPinOffset(boxHeight: number): number | null {
+  const maxOffset = getMaxPinOffset(boxHeight, useTimelineMetrics().scale);
+  const [wasTall] = useState(maxOffset > 0);
+  return wasTall || maxOffset > 0 ? maxOffset : null;
 }
 
 interface PinnedProps {
@@ -38,10 +45,10 @@ function ScrollFollower({ boxId, maxOffset, style, children }: ScrollFollowerPro
   return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
 }
 
-/** Keeps `children` in view while the top of a tall box scrolls out. A short box runs no worklet. */
+/** Keeps `children` in view while the top of a tall box scrolls out. */
 export function PinnedRow({ boxId, boxHeight, children }: PinnedProps): ReactNode {
-  const maxOffset = getMaxPinOffset(boxHeight, useTimelineMetrics().scale);
-  if (maxOffset === 0) return children;
+  const maxOffset = useMaxPinOffset(boxHeight);
+  if (maxOffset === null) return children;
   return (
     <ScrollFollower boxId={boxId} maxOffset={maxOffset}>
       {children}
@@ -52,9 +59,9 @@ export function PinnedRow({ boxId, boxHeight, children }: PinnedProps): ReactNod
 /** The control at the right edge of a box, level with its title. */
 export function PinnedControl({ boxId, boxHeight, children }: PinnedProps): ReactElement {
   const { scale } = useTimelineMetrics();
-  const maxOffset = getMaxPinOffset(boxHeight, scale);
+  const maxOffset = useMaxPinOffset(boxHeight);
   const style = [styles.control, { height: getRowHeight(boxHeight, scale) }];
-  if (maxOffset === 0) return <View style={style}>{children}</View>;
+  if (maxOffset === null) return <View style={style}>{children}</View>;
   return (
     <ScrollFollower boxId={boxId} maxOffset={maxOffset} style={style}>
       {children}
