@@ -1,1 +1,0 @@
-module.exports = { extends: '../babel.config.js' };
