@@ -38,10 +38,16 @@ export function isDayClosed(records: DayReader, date: LocalDate): boolean {
   return Boolean(records.getRecord('dayPlan', date)?.closedAt);
 }
 
-/** The dates whose draft holds text, in order. */
+/** True if `draft` holds text for the answer `name`, or empties the text that the form showed. */
+function hasAnswerEdit(draft: ReflectionDraft, name: keyof Reflection): boolean {
+  return name in draft && Boolean(draft[name]?.trim() || draft.seenAnswers?.[name]?.trim());
+}
+
+/** The dates whose draft holds an edit, in order. */
 export function listDraftDates(drafts: Record<LocalDate, ReflectionDraft>): LocalDate[] {
-  return Object.keys(drafts)
-    .filter((date) => ANSWER_NAMES.some((name) => drafts[date]?.[name]?.trim()))
+  return Object.entries(drafts)
+    .filter(([, draft]) => ANSWER_NAMES.some((name) => hasAnswerEdit(draft, name)))
+    .map(([date]) => date)
     .sort();
 }
 
@@ -57,15 +63,14 @@ export function discardReflectionDraft(context: WriteContext, date: LocalDate): 
   return () => setDraft(context, date, draft);
 }
 
-/**
- * Removes the answers that an abandoned edit emptied or left equal to the saved ones. An emptied answer would
- * look unanswered, and the next save would erase its saved text.
- */
+/** Removes the answers of the draft that change nothing, so that they cannot hide the edit of another device. */
 export function pruneReflectionDraft(context: WriteContext, date: LocalDate): void {
   const draft = context.localValues.getValue(reflectionDraftsValue)[date];
   if (!draft) return;
   const plan = context.records.getRecord('dayPlan', date);
-  const names = ANSWER_NAMES.filter((name) => draft[name]?.trim() && draft[name].trim() !== plan?.[name]);
+  const names = ANSWER_NAMES.filter(
+    (name) => hasAnswerEdit(draft, name) && draft[name]?.trim() !== (plan?.[name] ?? ''),
+  );
   const pickAnswers = (answers: Partial<Reflection> = {}): Partial<Reflection> =>
     Object.fromEntries(names.filter((name) => name in answers).map((name) => [name, answers[name]]));
   const prunedDraft = { ...pickAnswers(draft), seenAnswers: pickAnswers(draft.seenAnswers) };

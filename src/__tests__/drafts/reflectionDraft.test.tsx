@@ -20,11 +20,23 @@ async function saveReflection() {
   return (await readStoredRecords(services)).getRecord('dayPlan', TEST_TODAY);
 }
 
-test('an answer that was emptied and abandoned survives a later save', async () => {
+test('an emptied answer stays empty through process death', async () => {
   await enterText(PROMPT, '');
   await relaunchApp(services, { link: LINK });
+  expect(screen.getByLabelText(PROMPT)).toHaveDisplayValue('');
+});
+
+test('an emptied answer is a draft that can be discarded', async () => {
+  await enterText(PROMPT, '');
+  await relaunchApp(services, { link: LINK });
+  await pressControl('Draft, not saved yet. Discard');
+  expect(screen.getByLabelText(PROMPT)).toHaveDisplayValue('Started early');
+});
+
+test('an answer that was typed and emptied again is no draft', async () => {
   await enterText('A note for yourself', 'Sleep');
-  expect(await saveReflection()).toMatchObject({ retroWell: 'Started early', retroNote: 'Sleep' });
+  await enterText('A note for yourself', '');
+  expect(screen.queryByLabelText('Draft, not saved yet. Discard')).toBeNull();
 });
 
 test('an answer that is emptied and saved is removed', async () => {
