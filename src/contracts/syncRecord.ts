@@ -22,7 +22,7 @@ export function getRecordKey({ type, id }: Pick<SyncRecord, 'type' | 'id'>): str
 }
 
 /** True once a later write has cleared the title, even if another device restored the record meanwhile. */
-function isErased(record: SyncRecord): boolean {
+export function isErased(record: SyncRecord): boolean {
   const { titleField } = getRecordRules(record.type);
   if (!titleField || record.fields[titleField] !== null) return false;
   return record.fieldUpdatedAt[titleField] !== getCreationTime(record);

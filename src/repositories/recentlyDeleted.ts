@@ -5,12 +5,14 @@ import type { Instant } from '@/contracts/records';
 import type { SyncRecord } from '@/contracts/syncRecord';
 import { listOtherVersions } from '@/contracts/textVersions';
 import type { AppearanceSource } from '@/domain/tasks/taskAppearance';
-import type { RecordChange, RecordReader, RecordStore, Undo } from '@/storage/records/RecordStore';
+import type { RecordChange, RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
+import { getTitleCopyChanges } from './erasedTitles';
 import { getFixedTimeChanges } from './fixedTimeChanges';
 import { resolveRestoredPriority } from './taskPriorities';
 import { getResumeSeriesChanges } from './taskSeries';
+import { timerValue } from './timers';
 import type { WriteContext } from './WriteContext';
 
 export interface DeletedItem extends AppearanceSource {
@@ -72,17 +74,42 @@ export function restoreDeletedItem(context: WriteContext, { type, id, title }: D
   return { undo, isPriorityLost };
 }
 
-export function eraseDeletedItems({ records }: WriteContext, items: readonly DeletedItem[]): void {
-  // Another device can restore an item while the user confirms.
-  const deletedItems = items.filter(({ type, id }) => !records.getRecord(type, id));
-  records.write(deletedItems.map(({ type, id }) => ({ operation: 'erase', type, id })));
+/** An ended timer stays stored, with its title, until the next one starts. */
+function clearEndedTimer({ records, localValues }: WriteContext): void {
+  const timer = localValues.getValue(timerValue);
+  if (!timer?.endedAt) return;
+  const isErased =
+    timer.kind === 'routine'
+      ? records.isErased('routine', timer.routineId)
+      : Boolean(timer.taskId && records.isErased('task', timer.taskId));
+  if (isErased) localValues.setValue(timerValue, null);
 }
 
-/** Clears the text of every record, of any type, that was deleted DELETED_TEXT_RETENTION_MS ago. */
-export function eraseExpiredText(records: RecordStore): void {
-  records.write(
-    records
-      .listRestorableRecords()
-      .map(({ type, id }) => ({ operation: 'eraseIfExpired', type, id }) as RecordChange),
+function eraseRecords(context: WriteContext, targets: readonly Pick<SyncRecord, 'type' | 'id'>[]): void {
+  const { records } = context;
+  const taskIds = new Set<unknown>(targets.filter(({ type }) => type === 'task').map(({ id }) => id));
+  const deletedChildren = records.listRestorableRecords().filter(({ fields }) => taskIds.has(fields.taskId));
+  records.write([
+    ...targets.flatMap((target) => getTitleCopyChanges(records, target)),
+    ...[...deletedChildren, ...targets].map(
+      ({ type, id }) => ({ operation: 'erase', type, id }) as RecordChange,
+    ),
+  ]);
+  clearEndedTimer(context);
+}
+
+export function eraseDeletedItems(context: WriteContext, items: readonly DeletedItem[]): void {
+  // Another device can restore an item while the user confirms.
+  eraseRecords(
+    context,
+    items.filter(({ type, id }) => !context.records.getRecord(type, id)),
   );
+}
+
+/** Clears the text of every record, of any type, that was deleted DELETED_TEXT_RETENTION_MS before `now`. */
+export function eraseExpiredText(context: WriteContext, now: Instant): void {
+  const expiredRecords = context.records
+    .listRestorableRecords()
+    .filter(({ updatedAt }) => now - updatedAt >= DELETED_TEXT_RETENTION_MS);
+  eraseRecords(context, expiredRecords);
 }

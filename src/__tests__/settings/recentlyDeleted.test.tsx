@@ -95,3 +95,10 @@ test('counts the days by the server’s time once the phone’s clock is a year 
 
   expect(screen.getByText('Task · 30 days left')).toBeOnTheScreen();
 });
+
+test('marks the items of a guest as expired while the clock is not trusted', async () => {
+  const services = await openRecentlyDeleted();
+  await suspendApp(services, 365 * DAY_MS);
+
+  expect(screen.getByText('Task · Expired')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { listHabits } from '@/repositories/habits';
 import { DAY_MS } from '@/domain/dates/calendarDates';
 import { deleteTask, isTextStored } from '@test/support/phones';
-import { readStoredRecords, relaunchApp, renderApp } from '@test/support/renderApp';
+import { readStoredRecords, relaunchApp, renderApp, suspendApp } from '@test/support/renderApp';
 import { seedTask } from '@test/support/seeds';
 
 import { seedHabit } from '../habits/seedHabit';
@@ -21,15 +21,34 @@ test('a launch after 29 days keeps the deleted text', async () => {
   expect(isTextStored(services, 'Secret')).toBe(true);
 });
 
-test.each(['guest', 'free'])(
-  'a launch after 30 days clears the deleted text of a %s user',
-  async (account) => {
-    const services = await renderWithDeletedTask(account);
-    await relaunchApp(services, { afterMs: 30 * DAY_MS + 1000 });
+test('a launch after 30 days clears the deleted text of an account', async () => {
+  const services = await renderWithDeletedTask('free');
+  await relaunchApp(services, { afterMs: 30 * DAY_MS + 1000 });
 
-    expect(isTextStored(services, 'Secret')).toBe(false);
-  },
-);
+  expect(isTextStored(services, 'Secret')).toBe(false);
+});
+
+test('a guest in regular use loses the deleted text on the 30th day', async () => {
+  const services = await renderWithDeletedTask('guest');
+  for (let day = 2; day <= 30; day += 2) await suspendApp(services, 2 * DAY_MS + 1000);
+
+  expect(isTextStored(services, 'Secret')).toBe(false);
+});
+
+test('a guest keeps the deleted text when the clock is set a year ahead', async () => {
+  const services = await renderWithDeletedTask('guest');
+  await relaunchApp(services, { afterMs: 365 * DAY_MS });
+
+  expect(isTextStored(services, 'Secret')).toBe(true);
+});
+
+test('a guest who was away for 30 days loses the deleted text 3 days after returning', async () => {
+  const services = await renderWithDeletedTask('guest');
+  await relaunchApp(services, { afterMs: 30 * DAY_MS });
+  await relaunchApp(services, { afterMs: 3 * DAY_MS });
+
+  expect(isTextStored(services, 'Secret')).toBe(false);
+});
 
 test('an account that cannot sync keeps the text, since another phone may have restored it', async () => {
   const services = await renderWithDeletedTask('free');

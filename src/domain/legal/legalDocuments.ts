@@ -77,7 +77,7 @@ export function createPrivacyPolicy({ name, contactEmail, modelProvider }: Opera
       },
       {
         heading: 'Deleting a task or routine',
-        text: 'It stays in Settings, under Recently deleted, for 30 days, on your phones and in your account. Its text is erased the first time Tidebox opens, or with an account syncs, after that, or when you choose Delete for good. Exports leave that text out. Past timeboxes and focus sessions keep a task’s title.',
+        text: 'It stays in Settings, under Recently deleted, for 30 days, on your phones and in your account. Its text is erased the first time Tidebox opens, or with an account syncs, after that, or when you choose Delete for good. Without an account, this can take a few more days if Tidebox hasn’t been opened for a while. Past timeboxes, focus sessions and routine runs keep its title until then, and only their times afterwards. Exports leave the rest of that text out.',
       },
       {
         heading: 'Deleting your data',

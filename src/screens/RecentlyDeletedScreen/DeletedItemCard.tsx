@@ -27,6 +27,7 @@ export function DeletedItemCard({
   const label = isTask ? 'Task' : 'Routine';
   const dayCount = Math.min(Math.ceil((item.expiresAt - serverTime) / DAY_MS), DELETED_TEXT_RETENTION_DAYS);
   const isLastDay = dayCount <= 1;
+  const timeLeft = isLastDay ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -36,7 +37,7 @@ export function DeletedItemCard({
             {item.title}
           </Typography>
           <Typography variant="caption" tone={isLastDay ? 'danger' : 'secondary'}>
-            {`${label} · ${isLastDay ? 'Last day' : `${formatCount(dayCount, 'day')} left`}`}
+            {`${label} · ${dayCount > 0 ? timeLeft : 'Expired'}`}
           </Typography>
         </View>
       </View>

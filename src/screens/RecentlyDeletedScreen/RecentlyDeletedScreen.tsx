@@ -38,7 +38,7 @@ function EraseSheet({ items, onClose }: { items: DeletedItem[]; onClose: () => v
   return (
     <ConfirmSheet
       title="Delete for good?"
-      message={`${subject} will be erased ${scope}. This can’t be undone.`}
+      message={`${subject} will be erased ${scope}. Time already spent stays in your history, without the name. This can’t be undone.`}
       confirmLabel="Delete for good"
       isDestructive
       onConfirm={() => {

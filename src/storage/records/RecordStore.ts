@@ -37,7 +37,7 @@ export type RecordChange = {
         sourceVersion: Instant;
       }
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
-    | { operation: 'delete' | 'erase' | 'eraseIfExpired' | 'commit' | 'discard'; type: Type; id: string }
+    | { operation: 'delete' | 'erase' | 'commit' | 'discard'; type: Type; id: string }
     | { operation: 'discardVersion'; type: Type; id: string; version: OtherVersion };
 }[WritableRecordType];
 
@@ -82,6 +82,8 @@ export interface LaunchReader {
   isProvisional(type: RecordType, id: string): boolean;
   /** True for a live or deleted record that is not provisional. */
   isStored(type: RecordType, id: string): boolean;
+  /** True for a deleted record whose title was cleared. */
+  isErased(type: RecordTypeWith<{ titleField: string }>, id: string): boolean;
   /** True for a live or deleted record that holds more than generated values. */
   isEdited(type: RecordType, id: string): boolean;
 }

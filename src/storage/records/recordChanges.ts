@@ -1,4 +1,3 @@
-import { DELETED_TEXT_RETENTION_MS } from '@/contracts/limits';
 import { flattenFields, listTextFields, nestFields, type Fields } from '@/contracts/nestedFields';
 import { getRecordRules } from '@/contracts/recordRules';
 import type { WritableRecordType } from '@/contracts/records';
@@ -25,7 +24,7 @@ interface FieldsChange {
 /** A RecordChange, or an undo: `revert` for an update, with `fields` in stored form, and `addVersion` for `discardVersion`. */
 export type Change = { type: WritableRecordType; id: string } & (
   | FieldsChange
-  | { operation: 'delete' | 'erase' | 'eraseIfExpired' }
+  | { operation: 'delete' | 'erase' }
   | { operation: 'discardVersion' | 'addVersion'; version: OtherVersion }
 );
 
@@ -115,10 +114,6 @@ export function applyChange(
       return isDeleted(record) ? record : writeFields(record, { deleted: true }, origin);
     case 'erase':
       return eraseRecord(record, origin);
-    case 'eraseIfExpired':
-      return isDeleted(record) && origin.now - record.updatedAt >= DELETED_TEXT_RETENTION_MS
-        ? eraseRecord(record, origin)
-        : record;
     case 'discardVersion':
       return removeVersion(record, change.version);
     case 'addVersion':

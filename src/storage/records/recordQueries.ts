@@ -1,7 +1,7 @@
 import { isEditedRecord } from '@/contracts/generatedValues';
 import { RECORD_RULES, RECORD_TYPES } from '@/contracts/recordRules';
 import type { Entity, Instant, RecordType } from '@/contracts/records';
-import type { SyncRecord } from '@/contracts/syncRecord';
+import { isErased, type SyncRecord } from '@/contracts/syncRecord';
 import { listOtherVersions } from '@/contracts/textVersions';
 import { DAY_MS } from '@/domain/dates/calendarDates';
 
@@ -62,6 +62,10 @@ export function createRecordQueries(table: RecordTable): RecordReader {
     isStored(type, id) {
       const row = table.getRow(type, id);
       return row !== undefined && !row.stored.isProvisional;
+    },
+    isErased(type, id) {
+      const row = table.getRow(type, id);
+      return row !== undefined && isErased(row.stored.record);
     },
     isEdited(type, id) {
       const row = table.getRow(type, id);
