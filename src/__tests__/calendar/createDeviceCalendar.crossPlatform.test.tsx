@@ -6,6 +6,7 @@ import { getDayInterval } from '@/domain/dates/wallClock';
 import { createDeviceCalendar } from '@/services/calendar/createDeviceCalendar';
 
 jest.mock('expo-calendar', () => ({
+  AttendeeStatus: { DECLINED: 'declined' },
   Availability: { FREE: 'free' },
   EntityTypes: { EVENT: 'event' },
   EventStatus: { CANCELED: 'canceled' },
@@ -99,6 +100,32 @@ test.each([
 test('a cancelled event is left out', async () => {
   setDeviceEvents([{ ...MORNING, status: 'canceled' }]);
   expect((await readDayEvents('2027-05-12')).timedEvents).toEqual([]);
+});
+
+test.each([
+  ['declined', 'accepted', 0],
+  ['accepted', 'declined', 1],
+  ['pending', 'declined', 1],
+])(
+  'an invitation with the own status %s and another guest’s %s gives %i events',
+  async (ownStatus, otherStatus, eventCount) => {
+    const getAttendees = async () => [
+      { isCurrentUser: false, status: otherStatus },
+      { isCurrentUser: true, status: ownStatus },
+    ];
+    setDeviceEvents([{ ...MORNING, organizer: { isCurrentUser: false }, getAttendees }]);
+    expect((await readDayEvents('2027-05-12')).timedEvents).toHaveLength(eventCount);
+  },
+);
+
+test('the attendees of the user’s own events are not read', async () => {
+  const getAttendees = jest.fn();
+  setDeviceEvents([
+    { ...MORNING, getAttendees },
+    { ...MORNING, organizer: { isCurrentUser: true }, getAttendees },
+  ]);
+  await readDayEvents('2027-05-12');
+  expect(getAttendees).not.toHaveBeenCalled();
 });
 
 test('an event without a title gets a neutral one', async () => {

@@ -29,6 +29,16 @@ function toCalendarEvent(event: ExpoCalendar.ExpoCalendarEvent, timeZone: string
   };
 }
 
+/** Only iOS sets `organizer`. On Android the library's patch leaves declined invitations out of the query. */
+async function isDeclined(event: ExpoCalendar.ExpoCalendarEvent): Promise<boolean> {
+  const { organizer } = event;
+  if (!organizer || organizer.isCurrentUser) return false;
+  const attendees = await event.getAttendees();
+  return (
+    attendees.find(({ isCurrentUser }) => isCurrentUser)?.status === ExpoCalendar.AttendeeStatus.DECLINED
+  );
+}
+
 async function listCalendars(): Promise<DeviceCalendar[]> {
   // Without the entity type, iOS also demands access to Reminders.
   const calendars = await ExpoCalendar.getCalendars(ExpoCalendar.EntityTypes.EVENT);
@@ -47,20 +57,23 @@ export function createDeviceCalendar(reportError: ReportError): Calendar {
     async listEvents(date, timeZone) {
       const calendarIds = (await listCalendars()).map(({ id }) => id);
       // A day on each side covers Android's all-day events in every time zone.
-      const rangeStart = new Date(getInstant(addDaysToDate(date, -1), 0, timeZone));
-      const rangeEnd = new Date(getInstant(addDaysToDate(date, 2), 0, timeZone));
+      const marginDayCount = Platform.OS === 'android' ? 1 : 0;
+      const rangeStart = new Date(getInstant(addDaysToDate(date, -marginDayCount), 0, timeZone));
+      const rangeEnd = new Date(getInstant(addDaysToDate(date, 1 + marginDayCount), 0, timeZone));
       const events = await ExpoCalendar.listEvents(calendarIds, rangeStart, rangeEnd);
-      return events
-        .filter(({ status }) => status !== ExpoCalendar.EventStatus.CANCELED)
-        .flatMap((event) => {
+      const results = await Promise.all(
+        events.map(async (event) => {
           try {
+            if (event.status === ExpoCalendar.EventStatus.CANCELED || (await isDeclined(event))) return [];
             return [toCalendarEvent(event, timeZone)];
           } catch (error) {
             // One unreadable event must not hide the others.
             reportError(error, 'toCalendarEvent');
             return [];
           }
-        });
+        }),
+      );
+      return results.flat();
     },
   };
 }
