@@ -1,16 +1,20 @@
 import { MAX_TITLE_LENGTH, MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate } from '@/contracts/records';
+import { addDaysToDate } from '@/domain/dates/calendarDates';
 import type { Interval } from '@/domain/dates/intervals';
 import { getPlanningInstant } from '@/domain/dates/planningDate';
-import { MINUTE_MS } from '@/domain/dates/wallClock';
-import { getFirstDate } from '@/domain/recurrence/recurrenceDates';
-import { listOverlaps, type BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { getLocalDate, MINUTE_MS } from '@/domain/dates/wallClock';
+import { getFirstDate, listDatesBetween } from '@/domain/recurrence/recurrenceDates';
+import { listOverlaps, type BusyInterval, type Overlap } from '@/domain/scheduling/busyIntervals';
 import { roundUpDuration } from '@/domain/scheduling/grid';
 import type { WorkingHours } from '@/domain/dates/workingHours';
 import { getSittingMinutes } from '@/domain/tasks/taskLength';
 import { truncateText } from '@/domain/text/truncateText';
 
 import type { Capture, ParsedTaskDraft } from './parseCapture';
+
+/** How many days after its first date a repeating draft is checked for overlaps. */
+const SERIES_CHECK_DAY_COUNT = 14;
 
 /** A time needs a day, so a timed draft typed into Later goes to `today`. So does a repeating one, up to its first date. */
 export function getDraftDate(
@@ -23,8 +27,12 @@ export function getDraftDate(
   return draft.date ?? listDate ?? (draft.startTime ? today : null);
 }
 
-function getTimedDate(draft: ParsedTaskDraft, defaultDate: LocalDate): LocalDate {
-  return getDraftDate(draft, defaultDate, defaultDate) ?? defaultDate;
+/** The date of the draft's timebox, then those of its next occurrences. */
+function listDraftDates(draft: ParsedTaskDraft, defaultDate: LocalDate): LocalDate[] {
+  const firstDate = getDraftDate(draft, defaultDate, defaultDate) ?? defaultDate;
+  if (!draft.recurrence || draft.recurrence.isAfterDone) return [firstDate];
+  const lastDate = addDaysToDate(firstDate, SERIES_CHECK_DAY_COUNT);
+  return [firstDate, ...listDatesBetween(draft.recurrence, firstDate, addDaysToDate(firstDate, 1), lastDate)];
 }
 
 export interface DraftTiming {
@@ -47,7 +55,9 @@ export function getDraftInterval(
 /** The days on which `drafts` create timeboxes. */
 export function listTimedDates(drafts: readonly ParsedTaskDraft[], defaultDate: LocalDate): LocalDate[] {
   return [
-    ...new Set(drafts.filter((draft) => draft.startTime).map((draft) => getTimedDate(draft, defaultDate))),
+    ...new Set(
+      drafts.filter((draft) => draft.startTime).flatMap((draft) => listDraftDates(draft, defaultDate)),
+    ),
   ];
 }
 
@@ -55,7 +65,21 @@ export interface TimeConflict {
   title: string;
   /** The id of the draft's time part. */
   partId: string;
-  overlaps: BusyInterval[];
+  overlaps: Overlap[];
+}
+
+/** "9:00-9:10" does not conflict with 9:10, although its timebox has the minimum length. */
+function getTypedInterval(draft: ParsedTaskDraft, date: LocalDate, timing: DraftTiming): Interval | null {
+  const timebox = getDraftInterval(draft, date, timing);
+  if (!timebox || !draft.timeboxMinutes) return timebox;
+  return { ...timebox, end: timebox.start + draft.timeboxMinutes * MINUTE_MS };
+}
+
+/** Keeps the first overlap with each title, so that a daily routine is listed once, and adds its date. */
+function summarizeSeriesOverlaps(overlaps: readonly BusyInterval[], timeZone: string): Overlap[] {
+  return overlaps
+    .filter(({ title }, index) => overlaps.findIndex((other) => other.title === title) === index)
+    .map((busy) => ({ ...busy, shownDate: getLocalDate(busy.start, timeZone) }));
 }
 
 /** Lists the open drafts whose time overlaps `busyIntervals` or an earlier draft that fits. */
@@ -68,15 +92,21 @@ export function listTimeConflicts(
   const occupiedIntervals = [...busyIntervals];
   return drafts.flatMap((draft, index) => {
     const partId = draftParts[index]?.find(({ kind, isSuggestion }) => kind === 'time' && !isSuggestion)?.id;
-    const timebox = getDraftInterval(draft, getTimedDate(draft, defaultDate), timing);
-    if (!partId || !timebox || draft.isDone) return [];
-    // "9:00-9:10" does not conflict with 9:10, although its timebox has the minimum length.
-    const interval = draft.timeboxMinutes
-      ? { ...timebox, end: timebox.start + draft.timeboxMinutes * MINUTE_MS }
-      : timebox;
-    const overlaps = listOverlaps(interval, occupiedIntervals);
-    if (overlaps.length > 0) return { title: draft.title, partId, overlaps };
-    occupiedIntervals.push({ ...interval, kind: 'timebox', id: partId, title: draft.title });
+    if (!partId || draft.isDone) return [];
+    const { title, recurrence } = draft;
+    const intervals = listDraftDates(draft, defaultDate).flatMap(
+      (date) => getTypedInterval(draft, date, timing) ?? [],
+    );
+    const overlaps = intervals.flatMap((interval) => listOverlaps(interval, occupiedIntervals));
+    if (overlaps.length > 0) {
+      return {
+        title,
+        partId,
+        overlaps: recurrence ? summarizeSeriesOverlaps(overlaps, timing.timeZone) : overlaps,
+      };
+    }
+    for (const interval of intervals)
+      occupiedIntervals.push({ ...interval, kind: 'timebox', id: partId, title });
     return [];
   });
 }

@@ -1,4 +1,4 @@
-import type { Routine, Task } from '@/contracts/records';
+import type { LocalDate, Routine, Task } from '@/contracts/records';
 import { isOverlapping, type Interval } from '@/domain/dates/intervals';
 
 /** A calendar event, a routine or a timebox that takes up time. */
@@ -8,6 +8,11 @@ export interface BusyInterval extends Interval {
   title: string;
   task?: Task;
   routine?: Routine;
+}
+
+export interface Overlap extends BusyInterval {
+  /** Set if what is being placed repeats, so that the time alone does not tell the day. */
+  shownDate?: LocalDate;
 }
 
 /**

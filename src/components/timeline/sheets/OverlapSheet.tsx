@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmSheet, ListRow } from '@/components/ui';
-import type { BusyInterval } from '@/domain/scheduling/busyIntervals';
+import { formatDate } from '@/domain/dates/formatting';
+import type { Overlap } from '@/domain/scheduling/busyIntervals';
 import { useFormatInterval } from '@/hooks/schedule/useFormatTime';
 
 import { getItemAppearance } from '../boxes/itemAppearance';
@@ -10,7 +11,7 @@ import { getItemAppearance } from '../boxes/itemAppearance';
 interface OverlapSheetProps {
   /** The title of the timebox that is being placed. */
   title: string;
-  overlaps: readonly BusyInterval[];
+  overlaps: readonly Overlap[];
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
@@ -29,13 +30,14 @@ export function OverlapSheet({ title, overlaps, ...confirmProps }: OverlapSheetP
       <View>
         {overlaps.map((busy) => {
           const { icon, tone } = getItemAppearance(busy);
+          const datePrefix = busy.shownDate ? `${formatDate(busy.shownDate, 'EEE d MMM')} · ` : '';
           return (
             <ListRow
               key={busy.id}
               icon={icon}
               tone={tone}
               title={busy.title}
-              subtitle={formatInterval(busy)}
+              subtitle={datePrefix + formatInterval(busy)}
             />
           );
         })}
