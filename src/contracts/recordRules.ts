@@ -50,6 +50,7 @@ export const RECORD_RULES = {
     getSchema: () => taskSeriesFieldsSchema,
     textFields: ['title', 'notes', 'label', 'steps'],
     listFields: ['steps'],
+    objectFields: ['valueChangedDates'],
     mergeUnits: [['recurrence', 'startDate']],
   },
   timebox: {

@@ -1,9 +1,6 @@
 import { LOWEST_SOURCE_VERSION } from '@/contracts/generatedValues';
-import { MIN_TIMEBOX_MINUTES } from '@/contracts/limits';
 import type { Instant, LocalDate, TaskSeries } from '@/contracts/records';
 import { addDaysToDate } from '@/domain/dates/calendarDates';
-import type { Interval } from '@/domain/dates/intervals';
-import { getInstant, getLocalDate, toMinuteOfDay } from '@/domain/dates/wallClock';
 import {
   findAfterDoneOccurrence,
   getOccurrenceFields,
@@ -14,12 +11,18 @@ import {
   type OccurrenceTask,
 } from '@/domain/recurrence/occurrences';
 import { findLatestDate, listDatesBetween } from '@/domain/recurrence/recurrenceDates';
-import { CLEARED_TEXT, getTaskTemplate, type TimeTemplate } from '@/domain/recurrence/seriesTemplate';
+import { CLEARED_TEXT } from '@/domain/recurrence/seriesTemplate';
 import { getTaskTimeboxId } from '@/domain/timeboxes/timeboxId';
-import { getTimeboxInterval } from '@/domain/timeline/timeAxis';
 import type { RecordChange, RecordReader } from '@/storage/records/RecordStore';
 
-import { focusSessionsByTask } from './statistics';
+import { getStoredTaskChanges, getStoredTimeboxChanges } from './occurrenceRegeneration';
+import {
+  getOccurrenceInterval,
+  getTemplateVersion,
+  getTimeVersion,
+  isUsed,
+  type TitledSeries,
+} from './occurrenceSources';
 import { listSeriesTasks } from './taskSeries';
 import { timeboxesByTask } from './timeboxes';
 import type { WriteContext } from './WriteContext';
@@ -60,18 +63,6 @@ function listExpectedOccurrences(
     .map((occurrenceDate) => ({ occurrenceDate }));
 }
 
-/** Null for a series without a time. */
-export function getOccurrenceInterval(
-  { clock }: WriteContext,
-  { startTime, timeboxMinutes, isAfterMidnight }: TimeTemplate,
-  date: LocalDate,
-): Interval | null {
-  if (!startTime) return null;
-  const calendarDate = isAfterMidnight ? addDaysToDate(date, 1) : date;
-  const start = getInstant(calendarDate, toMinuteOfDay(startTime), clock.getTimeZone());
-  return getTimeboxInterval(start, timeboxMinutes ?? MIN_TIMEBOX_MINUTES);
-}
-
 function getChangesOfTimeboxes(
   records: RecordReader,
   taskId: string,
@@ -91,44 +82,11 @@ export function getCommitChanges(records: RecordReader, taskId: string): RecordC
   ];
 }
 
-/** When the time of `series` was last changed. It is the source version of a generated timebox. */
-function getTimeVersion(records: RecordReader, series: TaskSeries): Instant {
-  return records.getFieldsUpdatedAt('taskSeries', series.id, [
-    'startTime',
-    'timeboxMinutes',
-    'isAfterMidnight',
-  ]);
-}
-
 /** The source version of the task on `date`. The lowest if its committed version has yet to be pulled. */
-function getTemplateVersion(
-  records: RecordReader,
-  series: TaskSeries & { title: string },
-  date: LocalDate,
-): Instant {
-  if (series.templateChangedDate && date <= series.templateChangedDate) return LOWEST_SOURCE_VERSION;
-  return records.getFieldsUpdatedAt('taskSeries', series.id, Object.keys(getTaskTemplate(series)));
-}
-
-/**
- * Passes the last change of the template on to the open occurrences that an offline device stored without it. It
- * skips the days before that change, which are history, and before `firstDate`.
- */
-function getRegenerationChanges(
-  { records, clock }: WriteContext,
-  series: TaskSeries & { title: string },
-  firstDate: LocalDate,
-): RecordChange[] {
-  if (!series.templateChangedDate) return [];
-  return listSeriesTasks(records, series.id)
-    .filter(({ status, occurrenceDate }) => status === 'open' && occurrenceDate >= firstDate)
-    .filter((task) => records.isStored('task', task.id) && task.id === getOccurrenceTaskId(series.id, task))
-    .flatMap(({ id, occurrenceDate, occurrenceIndex }): RecordChange[] => {
-      const sourceVersion = getTemplateVersion(records, series, occurrenceDate);
-      if (occurrenceDate < getLocalDate(sourceVersion, clock.getTimeZone())) return [];
-      const fields = getOccurrenceFields(series, { occurrenceDate, occurrenceIndex });
-      return [{ operation: 'regenerate', type: 'task', id, fields, sourceVersion }];
-    });
+function getTaskVersion(records: RecordReader, series: TitledSeries, date: LocalDate): Instant {
+  const changedDates = Object.values(series.valueChangedDates ?? {});
+  const isCommitted = changedDates.some((changedDate) => changedDate && date <= changedDate);
+  return isCommitted ? LOWEST_SOURCE_VERSION : getTemplateVersion(records, series);
 }
 
 /** Gives the occurrence `taskId` the timebox of `series` in the current time zone, unless it has an edited one. */
@@ -164,29 +122,6 @@ function getTimeboxChanges(
   ];
 }
 
-/** True if the user changed a timebox of the task or focused on it, which leaves the task itself unedited. */
-function isUsed(records: RecordReader, taskId: string): boolean {
-  return (
-    records.listByParent(focusSessionsByTask, taskId).length > 0 ||
-    records.listByParent(timeboxesByTask, taskId).some(({ id }) => records.isEdited('timebox', id))
-  );
-}
-
-/** Erases the unused timebox that an offline device committed for `task` after the time of `series` was removed. */
-function getRemovedTimeChanges(
-  records: RecordReader,
-  series: TaskSeries,
-  task: OccurrenceTask,
-): RecordChange[] {
-  const { startTime, timeChangedDate } = series;
-  if (startTime || !timeChangedDate || task.occurrenceDate <= timeChangedDate) return [];
-  if (task.status !== 'open' || isUsed(records, task.id)) return [];
-  return records
-    .listByParent(timeboxesByTask, task.id)
-    .filter(({ id, start }) => records.isStored('timebox', id) && start > getTimeVersion(records, series))
-    .map(({ id }) => ({ operation: 'erase', type: 'timebox', id }));
-}
-
 function getRemovalChanges(records: RecordReader, id: string): RecordChange[] {
   const operation = records.isProvisional('task', id) ? 'discard' : 'erase';
   return [
@@ -217,14 +152,14 @@ export function getGenerationChanges(
 
   if (series?.title && !series.deletedFrom) {
     const titledSeries = { ...series, title: series.title };
-    changes.push(...getRegenerationChanges(context, titledSeries, firstRecheckDate));
+    changes.push(...getStoredTaskChanges(context, titledSeries, firstRecheckDate));
     for (const occurrence of listExpectedOccurrences(records, series, range)) {
       const id = getOccurrenceTaskId(seriesId, occurrence);
       const date = occurrence.occurrenceDate;
       if (isAfterSeriesEnd(series, date) || records.isStored('task', id)) continue;
       generatedIds.add(id);
       const fields = getOccurrenceFields(titledSeries, occurrence);
-      const sourceVersion = getTemplateVersion(records, titledSeries, date);
+      const sourceVersion = getTaskVersion(records, titledSeries, date);
       changes.push({ operation: 'generate', type: 'task', id, fields, sourceVersion });
       changes.push(...getTimeboxChanges(context, series, id, date));
       if (date < today || isUsed(records, id)) changes.push({ operation: 'commit', type: 'task', id });
@@ -247,7 +182,7 @@ export function getGenerationChanges(
   for (const task of listSeriesTasks(records, seriesId)) {
     const { id, date, occurrenceDate, status } = task;
     if (generatedIds.has(id)) continue;
-    if (series) changes.push(...getRemovedTimeChanges(records, series, task));
+    if (series) changes.push(...getStoredTimeboxChanges(context, series, task));
     if (isObsolete(task)) {
       changes.push(...getRemovalChanges(records, id));
     } else if (records.isProvisional('task', id)) {

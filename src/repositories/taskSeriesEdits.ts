@@ -11,7 +11,8 @@ import type { RecordChange, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
 import { findFixedTime, isFixedTimeAfterMidnight, getCreateFixedTimeboxChange } from './fixedTimeChanges';
-import { getCommitChanges, getGenerationChanges, getOccurrenceInterval } from './occurrenceGeneration';
+import { getCommitChanges, getGenerationChanges } from './occurrenceGeneration';
+import { getOccurrenceInterval } from './occurrenceSources';
 import { deleteTask, getTaskChange, moveTasks } from './tasks';
 import { getCreateSeriesChanges, getEndSeriesChange, getTaskSeries, listSeriesTasks } from './taskSeries';
 import { findTaskTimebox } from './taskTime';
@@ -90,11 +91,11 @@ export function applyToFollowing(
   const hasTimeChange = Object.keys(time).some((field) => field in changedValues);
   commitOccurrencesThrough(context, task, hasTimeChange);
 
-  const previousDate = context.records.getRecord('taskSeries', task.seriesId)?.templateChangedDate ?? '';
+  const changedNames = [...Object.keys(taskFields), ...(steps ? ['steps'] : [])];
   const fields = {
     ...changedValues,
     ...(hasTimeChange && { ...time, timeChangedDate: task.occurrenceDate }),
-    ...(task.occurrenceDate > previousDate && { templateChangedDate: task.occurrenceDate }),
+    valueChangedDates: Object.fromEntries(changedNames.map((name) => [name, task.occurrenceDate])),
   };
   return context.records.write([
     { operation: 'update', type: 'taskSeries', id: task.seriesId, fields },

@@ -62,8 +62,15 @@ export const seriesActions = {
       () => updateTask({ notes: textOracle.createText() }),
       () => ({ operation: 'delete', type: 'task', id: task.id }),
       () =>
-        updateSeries({ title: random.pickItem(['Swim', 'Run']), templateChangedDate: task.occurrenceDate }),
-      () => updateSeries({ steps: random.pickItem([[], [{ id: 'row', title: 'Row' }]]) }),
+        updateSeries({
+          title: random.pickItem(['Swim', 'Run']),
+          valueChangedDates: { title: task.occurrenceDate },
+        }),
+      () =>
+        updateSeries({
+          steps: random.pickItem([[], [{ id: 'row', title: 'Row' }]]),
+          valueChangedDates: { steps: task.occurrenceDate },
+        }),
       () =>
         updateSeries({ startTime: random.pickItem(['07:45', null]), timeChangedDate: task.occurrenceDate }),
       () => updateSeries({ recurrence: { frequency: 'daily', interval: 3 } }),

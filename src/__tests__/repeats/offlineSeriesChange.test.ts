@@ -116,13 +116,80 @@ test('an occurrence that was deleted offline stays deleted', async () => {
 
 test('an occurrence before the change keeps its title if the series arrives first', async () => {
   applyToFollowing(phone, getTask(phone, 'gym_2027-01-15'), { title: 'Swim' });
-  const { title, templateChangedDate } = phone.records.getRecord('taskSeries', 'gym');
+  const { title, valueChangedDates } = phone.records.getRecord('taskSeries', 'gym');
   offlinePhone.records.write([
-    { operation: 'update', type: 'taskSeries', id: 'gym', fields: { title, templateChangedDate } },
+    { operation: 'update', type: 'taskSeries', id: 'gym', fields: { title, valueChangedDates } },
   ]);
   await generateOccurrences(offlinePhone);
   await reconnectOnSaturday();
   expect(listThursdayValues('title')).toEqual(['Gym', 'Gym']);
+});
+
+describe('two phones that change different values', () => {
+  const FRIDAY_ID = 'gym_2027-01-15';
+
+  async function changeInTurn(...changes) {
+    for (const [device, taskId, values] of changes) {
+      phone.clock.setNow(phone.clock.getNow() + 60_000);
+      updateTask(device, taskId, values);
+      applyToFollowing(device, getTask(device, taskId), values);
+      await generateOccurrences(device);
+    }
+  }
+
+  test('both reach an occurrence that the later phone committed', async () => {
+    await changeInTurn(
+      [phone, WEDNESDAY_ID, { title: 'Swim' }],
+      [offlinePhone, WEDNESDAY_ID, { notes: 'Mat' }],
+    );
+    await reconnectOnSaturday();
+    expect([...listThursdayValues('title'), ...listThursdayValues('notes')]).toEqual([
+      'Swim',
+      'Swim',
+      'Mat',
+      'Mat',
+    ]);
+  });
+
+  test('both reach an occurrence that the later phone edited', async () => {
+    await changeInTurn(
+      [phone, WEDNESDAY_ID, { title: 'Swim' }],
+      [offlinePhone, WEDNESDAY_ID, { notes: 'Mat' }],
+    );
+    updateTask(offlinePhone, THURSDAY_ID, { label: 'Health' });
+    await generateOccurrences(offlinePhone);
+    await reconnectOnSaturday();
+    expect(getTask(phone, THURSDAY_ID)).toMatchObject({ title: 'Swim', notes: 'Mat', label: 'Health' });
+  });
+
+  test.each(['earlier', 'later'])('a day before the %s change gets only the other one', async (order) => {
+    const changes = [
+      [phone, FRIDAY_ID, { title: 'Swim' }],
+      [offlinePhone, WEDNESDAY_ID, { notes: 'Mat' }],
+    ];
+    await changeInTurn(...(order === 'earlier' ? changes : changes.reverse()));
+    await reconnectOnSaturday();
+    expect([...listThursdayValues('title'), ...listThursdayValues('notes')]).toEqual([
+      'Gym',
+      'Gym',
+      'Mat',
+      'Mat',
+    ]);
+  });
+
+  test('a day before the earlier change keeps its title if the phones sync on the same day', async () => {
+    await changeInTurn([phone, FRIDAY_ID, { title: 'Swim' }], [offlinePhone, WEDNESDAY_ID, { notes: 'Mat' }]);
+    offlinePhone.connectivity.setOnline(true);
+    await syncPhones(phones);
+    await generateOccurrences(...phones);
+    await syncPhones(phones);
+    expect([...listThursdayValues('title'), ...listThursdayValues('notes')]).toEqual([
+      'Gym',
+      'Gym',
+      'Mat',
+      'Mat',
+    ]);
+  });
 });
 
 describe('an occurrence that only the offline phone has generated', () => {
@@ -141,6 +208,17 @@ describe('an occurrence that only the offline phone has generated', () => {
 
     const expectedTask = { title: 'Aerobics', notes: 'New shoes' };
     expect(phones.map((device) => getTask(device, DISTANT_ID))).toMatchObject([expectedTask, expectedTask]);
+  });
+
+  test('gets the new time if it passed while the other phone was closed', async () => {
+    await changeTimeFromWednesday('07:45');
+    setDate(phone, '2027-02-22');
+    await generateOccurrences(...phones);
+    offlinePhone.connectivity.setOnline(true);
+    await syncPhones([offlinePhone, phone]);
+    await generateOccurrences(...phones);
+
+    expect(phones.map((device) => listStartTimes(device, DISTANT_ID))).toEqual([['07:45'], ['07:45']]);
   });
 
   test('gets the new title if it passed while the other phone was closed', async () => {

@@ -26,8 +26,8 @@ export const taskSeriesFieldsSchema = taskFieldsSchema
     isAfterMidnight: z.boolean().nullish(),
     /** The date of the occurrence on which the time was changed. Only later ones get a generated timebox. */
     timeChangedDate: localDateSchema.nullish(),
-    /** The latest date of an occurrence on which the template was changed. Those up to it are committed. */
-    templateChangedDate: localDateSchema.nullish(),
+    /** For each changed value of the task, the date of the occurrence on which it was changed. Those up to it are committed. */
+    valueChangedDates: z.record(z.string(), localDateSchema.nullable()).optional(),
     recurrence: recurrenceSchema,
     /** The date of the task on which `recurrence` was set. Only later occurrences are generated. */
     startDate: localDateSchema,

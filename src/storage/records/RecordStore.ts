@@ -29,11 +29,12 @@ interface FieldsChange<Type extends WritableRecordType> {
 export type RecordChange = {
   [Type in WritableRecordType]:
     | (FieldsChange<Type> & { operation: 'upsert'; fields: RecordFields<Type> })
+    | { operation: 'generate'; type: Type; id: string; fields: RecordFields<Type>; sourceVersion: Instant }
     | {
-        operation: 'generate' | 'regenerate';
+        operation: 'regenerate';
         type: Type;
         id: string;
-        fields: RecordFields<Type>;
+        fields: Partial<RecordFields<Type>>;
         sourceVersion: Instant;
       }
     | (FieldsChange<Type> & { operation: 'update' | 'restore'; fields: Partial<RecordFields<Type>> })
@@ -120,7 +121,7 @@ export interface RecordStore extends RecordReader {
    * `restore`; `erase` also clears it, and has no undo. Throws, and applies nothing,
    * if a record would fail its schema.
    * `generate`, `commit` and `discard` apply only to provisional or missing records. `regenerate` replaces the
-   * generated values of any other record, if they have an earlier source version. These four have no undo.
+   * given generated values of any other record, unless it has a later source version. These four have no undo.
    */
   write(changes: readonly RecordChange[]): Undo;
   /** The clock of the records' timestamps. For a guest it is the device's. */

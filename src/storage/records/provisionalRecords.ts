@@ -3,7 +3,12 @@
  * is stored but never pushed or exported, so generation can replace or discard it. An edit, a pulled version or
  * `commit` makes it an ordinary record.
  */
-import { GENERATED_TIMESTAMP, getSourceVersion, SOURCE_VERSION_FIELD } from '@/contracts/generatedValues';
+import {
+  GENERATED_TIMESTAMP,
+  getSourceVersion,
+  isGeneratedField,
+  SOURCE_VERSION_FIELD,
+} from '@/contracts/generatedValues';
 import { mergeRecords } from '@/contracts/mergeRecords';
 import { flattenFields, type Fields } from '@/contracts/nestedFields';
 import type { Instant } from '@/contracts/records';
@@ -36,14 +41,38 @@ function toProvisional(record: SyncRecord): StoredRecord {
   return { record, ...metadata, isProvisional: true };
 }
 
-function createGeneratedRecord({ type, id, fields, sourceVersion }: GenerationChange): SyncRecord {
-  const entries = Object.entries(flattenFields(type, fields)).filter(([, value]) => value !== null);
-  const storedFields = {
-    ...Object.fromEntries(entries),
-    deleted: false,
-    [SOURCE_VERSION_FIELD]: sourceVersion,
+function getStoredValues({ type, fields }: GenerationChange): Fields {
+  return Object.fromEntries(
+    Object.entries(flattenFields(type, fields)).filter(([, value]) => value !== null),
+  );
+}
+
+function createGeneratedRecord(change: GenerationChange): SyncRecord {
+  const fields = { ...getStoredValues(change), deleted: false, [SOURCE_VERSION_FIELD]: change.sourceVersion };
+  return createSyncRecord(change.type, change.id, fields, GENERATED_TIMESTAMP);
+}
+
+/**
+ * Replaces the generated values of `change.fields`. Two devices that changed different values of a source can have
+ * the same version with other values, so the result always gets a later one. Returns `record` itself if its version
+ * is later or no value changes.
+ */
+function regenerateRecord(record: SyncRecord, change: GenerationChange): SyncRecord {
+  const storedVersion = getSourceVersion(record);
+  if (change.sourceVersion < storedVersion) return record;
+  const keptEntries = Object.entries(record.fields).filter(
+    ([field]) => isGeneratedField(record, field) && !(field.split('.')[0]! in change.fields),
+  );
+  const fields = {
+    ...Object.fromEntries(keptEntries),
+    ...getStoredValues(change),
+    [SOURCE_VERSION_FIELD]: Math.max(change.sourceVersion, storedVersion + 1),
   };
-  return createSyncRecord(type, id, storedFields, GENERATED_TIMESTAMP);
+  const result = mergeRecords(record, createSyncRecord(record.type, record.id, fields, GENERATED_TIMESTAMP));
+  const hasChanged = Object.keys({ ...record.fields, ...result.fields }).some(
+    (field) => field !== SOURCE_VERSION_FIELD && result.fields[field] !== record.fields[field],
+  );
+  return hasChanged ? result : record;
 }
 
 /** Returns `stored` itself if `change` does not apply or changes nothing. */
@@ -52,11 +81,12 @@ export function applyProvisionalChange(
   change: ProvisionalChange,
 ): StoredRecord | undefined {
   if (stored && !stored.isProvisional) {
-    if (change.operation !== 'regenerate' || change.sourceVersion <= getSourceVersion(stored.record))
-      return stored;
-    return { ...stored, record: mergeRecords(stored.record, createGeneratedRecord(change)), isDirty: true };
+    if (change.operation !== 'regenerate') return stored;
+    const record = regenerateRecord(stored.record, change);
+    return record === stored.record ? stored : { ...stored, record, isDirty: true };
   }
-  if (change.operation === 'generate' || change.operation === 'regenerate') {
+  if (change.operation === 'regenerate') return stored;
+  if (change.operation === 'generate') {
     const record = createGeneratedRecord(change);
     const isUnchanged = JSON.stringify(record.fields) === JSON.stringify(stored?.record.fields);
     return isUnchanged ? stored : toProvisional(record);
