@@ -29,10 +29,18 @@ function createRecords({ toInstant }) {
   });
 }
 
+/** The first boxes mount while the timeline is still hidden, before its initial scroll. */
+async function openLongDay(link) {
+  const page = await openApp({ link, createRecords });
+  const scroller = await page.getByTestId('timeline-scroller').elementHandle();
+  await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', scroller);
+  return page;
+}
+
 test.each(['today', 'plan?step=timebox'])(
   'a scroll at %s mounts the boxes that come into view',
   async (link) => {
-    const page = await openApp({ link, createRecords });
+    const page = await openLongDay(link);
     await page.getByLabel(/^At 10:00, 10:00/).waitFor();
     expect(await page.getByLabel(/^At 20:00, /).count()).toBe(0);
     await page.getByTestId('timeline').evaluate((element) => element.scrollBy({ top: element.scrollHeight }));
@@ -42,7 +50,7 @@ test.each(['today', 'plan?step=timebox'])(
 );
 
 test('a dragged box stays mounted while the drag scrolls to the end of the day', async () => {
-  const page = await openApp({ link: 'plan?step=timebox', createRecords });
+  const page = await openLongDay('plan?step=timebox');
   const pointer = createMousePointer(page);
   const point = await getCenterPoint(page.getByLabel(/^At 10:00, 10:00/));
   const { y, height } = await page.getByTestId('timeline-visible-area').boundingBox();
