@@ -54,6 +54,18 @@ export function removeDraft(localValues: LocalValueStore, target: DraftTarget): 
   if (draft) localValues.setValue(draftsValue, otherDrafts);
 }
 
+/** Removes every draft of `targets`, those of single fields included. */
+export function removeRecordDrafts(
+  localValues: LocalValueStore,
+  targets: readonly { type: string; id: string }[],
+): void {
+  const drafts = Object.entries(localValues.getValue(draftsValue));
+  const keptDrafts = drafts.filter(
+    ([, { target }]) => !targets.some(({ type, id }) => type === target.type && id === target.id),
+  );
+  if (keptDrafts.length < drafts.length) localValues.setValue(draftsValue, Object.fromEntries(keptDrafts));
+}
+
 /** A deleted habit cannot be restored, so its draft becomes that of a new habit, unless there is one already. */
 export function adoptDeletedHabitDraft({ records, localValues }: WriteContext): void {
   const drafts = localValues.getValue(draftsValue);

@@ -8,6 +8,7 @@ import type { AppearanceSource } from '@/domain/tasks/taskAppearance';
 import type { RecordChange, RecordReader, Undo } from '@/storage/records/RecordStore';
 
 import { combineUndos } from './combineUndos';
+import { removeRecordDrafts } from './drafts';
 import { getTitleCopyChanges } from './erasedTitles';
 import { getFixedTimeChanges } from './fixedTimeChanges';
 import { resolveRestoredPriority } from './taskPriorities';
@@ -96,6 +97,7 @@ function eraseRecords(context: WriteContext, targets: readonly Pick<SyncRecord, 
     ),
   ]);
   clearEndedTimer(context);
+  removeRecordDrafts(context.localValues, targets);
 }
 
 export function eraseDeletedItems(context: WriteContext, items: readonly DeletedItem[]): void {

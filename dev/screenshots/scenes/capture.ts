@@ -124,6 +124,12 @@ export const scenes: Scene[] = [
     prepare: (page) => submitLines(page, ['renew passport']),
   },
   {
+    name: 'brainstorm-overlap-series',
+    link: BRAINSTORM,
+    createRecords,
+    prepare: (page) => submitLines(page, ['Dentist tomorrow at 21:00', 'Gym every day at 21:00']),
+  },
+  {
     name: 'brainstorm-overlap',
     link: BRAINSTORM,
     prepare: (page) => submitLines(page, ['Gym 3pm 1h', 'Dentist at 15:30']),

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/domain/dates/calendarDates';
 import { getDayInterval, MINUTE_MS } from '@/domain/dates/wallClock';
 import { endTimer } from '@/domain/timers/transitions';
+import { draftsValue, getStepDraftTarget, saveDraft } from '@/repositories/drafts';
 import { eraseLateTitleCopies } from '@/repositories/erasedTitles';
 import { eraseDeletedItems, eraseExpiredText, listDeletedItems } from '@/repositories/recentlyDeleted';
 import { deleteRoutine } from '@/repositories/routines';
@@ -69,6 +70,13 @@ test('a past timebox stays on the timeline under a neutral title', () => {
   expect(listTimeboxes(phone.records, getDayInterval(TEST_TODAY, 'UTC'))).toMatchObject([
     { title: 'Deleted task' },
   ]);
+});
+
+test('Delete for good removes the drafts of the task, and no others', () => {
+  for (const id of [taskId, 'other'])
+    saveDraft(phone.localValues, getStepDraftTarget(id), { baseValues: {}, values: { text: 'Step' } });
+  deleteForGood();
+  expect(Object.values(phone.localValues.getValue(draftsValue))).toMatchObject([{ target: { id: 'other' } }]);
 });
 
 test('a session keeps its minutes', () => {
