@@ -74,5 +74,5 @@ test('a session on a task that is already done keeps running', async () => {
       startFocusSession(context, { plan: SINGLE, taskId, title: 'Essay', blockEnabled: false });
     },
   });
-  expect(await listStoredSessions(services)).toMatchObject([{ state: 'running', title: 'Essay' }]);
+  expect(await listStoredSessions(services)).toMatchObject([{ state: 'running', title: null }]);
 });

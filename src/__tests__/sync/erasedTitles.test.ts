@@ -79,6 +79,12 @@ test('Delete for good removes the drafts of the task, and no others', () => {
   expect(Object.values(phone.localValues.getValue(draftsValue))).toMatchObject([{ target: { id: 'other' } }]);
 });
 
+test('a session that started after its task was closed holds no title', async () => {
+  focusOn(phone, { taskId });
+  deleteForGood();
+  expect(await isSecretOnServer()).toBe(false);
+});
+
 test('a session keeps its minutes', () => {
   deleteForGood();
   expect(phone.records.listAll('focusSession')).toMatchObject([{ actualMin: 20, title: null }]);

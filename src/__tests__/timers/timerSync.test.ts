@@ -8,6 +8,7 @@ import {
   disposePhones,
   syncPhones,
 } from '@test/support/phones';
+import { seedTask } from '@test/support/seeds';
 
 const SESSION = { plan: { mode: 'single', minutes: 25 }, title: 'Essay', blockEnabled: true };
 
@@ -15,7 +16,7 @@ afterEach(disposePhones);
 
 test('a session syncs from its start', async () => {
   const { clock, phones } = await createAccountPhones(2);
-  startFocusSession(phones[0], SESSION);
+  startFocusSession(phones[0], { ...SESSION, taskId: seedTask(phones[0], { title: 'Essay' }) });
   await syncPhones(phones);
   expect(findRemoteSession(phones[1].records, clock.getNow(), undefined)).toMatchObject({ title: 'Essay' });
 });

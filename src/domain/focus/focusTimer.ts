@@ -73,7 +73,8 @@ export function getSessionFields(timer: FocusTimer, now: Instant): SessionFields
   return {
     taskId: taskId ?? null,
     timeboxId: timeboxId ?? null,
-    title: title ?? null,
+    // Without a task or a timebox, no erase would find this copy of the title.
+    title: taskId || timeboxId ? (title ?? null) : null,
     mode,
     plannedMin,
     blockEnabled,
