@@ -1,18 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import { useColors } from '@/context/ThemeContext';
-import { fontFamilies } from '@/theme';
+import { spacing } from '@/theme';
 
+const DOT_SIZE = 2;
 const DOT_SPACING = 5;
-/** The advance of one dot of `styles.dots`, without its letter spacing. */
-const DOT_WIDTH = 3.2;
-const LINE_HEIGHT = 18;
 
-/**
- * A vertical line from the top of its parent. It is one rotated row of dots, because iOS draws no dotted border on a
- * single side, and an SVG would load react-native-svg at launch.
- */
+/** A vertical line from the top of its parent. It is an SVG, because iOS draws no dotted border on a single side. */
 export const DottedLine = memo(function DottedLine({
   centerX,
   length,
@@ -20,30 +16,22 @@ export const DottedLine = memo(function DottedLine({
   centerX: number;
   length: number;
 }): ReactElement {
-  const color = useColors().textSecondary;
-  const position = { left: centerX - length / 2, top: (length - LINE_HEIGHT) / 2, width: length };
+  const colors = useColors();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      numberOfLines={1}
-      ellipsizeMode="clip"
-      style={[styles.dots, position, { color }]}
-    >
-      {'·'.repeat(Math.floor(length / DOT_SPACING - 0.5))}
-    </Text>
+    <Svg width={2 * centerX} height={length} style={styles.line}>
+      <Line
+        x1={centerX}
+        x2={centerX}
+        y1={spacing.xs}
+        y2={length - DOT_SIZE}
+        stroke={colors.textSecondary}
+        strokeOpacity={0.45}
+        strokeWidth={DOT_SIZE}
+        strokeLinecap="round"
+        strokeDasharray={[0.1, DOT_SPACING]}
+      />
+    </Svg>
   );
 });
 
-const styles = StyleSheet.create({
-  dots: {
-    position: 'absolute',
-    fontFamily: fontFamilies.bold,
-    fontSize: 13,
-    lineHeight: LINE_HEIGHT,
-    letterSpacing: DOT_SPACING - DOT_WIDTH,
-    textAlign: 'center',
-    opacity: 0.45,
-    transform: [{ rotate: '90deg' }],
-  },
-});
+const styles = StyleSheet.create({ line: { position: 'absolute', top: 0, left: 0 } });
