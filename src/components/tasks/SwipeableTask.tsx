@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { MOTION_DURATION_MS } from '@/theme';
 
 import { SwipeActionPanel, type SwipeAction, type SwipeDirection } from './SwipeActionPanel';
@@ -48,9 +49,8 @@ export function SwipeableTask({
     onSwipingChange(direction !== null);
   }
 
-  function runAction(direction: SwipeDirection): void {
-    getAction(direction).run();
-  }
+  // Stable, so that a check or a recycled row does not send a new gesture to the UI thread.
+  const runAction = useStableCallback((direction: SwipeDirection) => getAction(direction).run());
 
   const swipe = Gesture.Pan()
     .withTestId('task-swipe')

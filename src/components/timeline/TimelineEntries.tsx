@@ -6,6 +6,7 @@ import { listStripedIntervals, type PlacedItem, type Slot } from '@/domain/timel
 import { isInRange, listMountedFlags } from '@/domain/timeline/mountedRange';
 import { containsMinute, getMinuteRange, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { EventBox } from './boxes/EventBox';
 import { OverflowBox } from './boxes/OverflowBox';
@@ -19,7 +20,6 @@ import { useOpenItem } from './sheets/useOpenItem';
 import { useOverlapGuard } from './sheets/useOverlapGuard';
 import { useDragController, useDraggedId } from './drag/DragContext';
 import { isShortDay, useMountedRange } from './useMountedRange';
-import { useStableCallback } from './useStableCallback';
 import type { DrawnItem, TimelineLayout } from './useTimelineLayout';
 import { useTimeboxEdits } from './useTimeboxEdits';
 import { useTimelineMetrics } from './useTimelineMetrics';

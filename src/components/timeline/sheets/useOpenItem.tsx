@@ -9,8 +9,8 @@ import { formatMinuteRange } from '@/domain/timeline/formatting';
 import { getMinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useSettings } from '@/hooks/store/useSettings';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
-import { useStableCallback } from '../useStableCallback';
 import type { DrawnItem, TimelineLayout } from '../useTimelineLayout';
 import { EventSheet } from './EventSheet';
 import { OverflowSheet } from './OverflowSheet';

@@ -6,7 +6,6 @@ import { useDragController } from '@/components/timeline/drag/DragContext';
 import { PlaceTaskSheet } from '@/components/timeline/sheets/PlaceTaskSheet';
 import { TIMELINE_TEXT_PROPS } from '@/components/timeline/timelineTextProps';
 import { useOverlapGuard } from '@/components/timeline/sheets/useOverlapGuard';
-import { useStableCallback } from '@/components/timeline/useStableCallback';
 import { useSuggestedIntervals } from '@/components/timeline/useSuggestedIntervals';
 import { useTimeboxEdits } from '@/components/timeline/useTimeboxEdits';
 import { useTimelineMetrics } from '@/components/timeline/useTimelineMetrics';
@@ -18,6 +17,7 @@ import { sumPlannedMinutes } from '@/domain/scheduling/scheduleEntries';
 import { getAxisInstant, getTimeboxInterval, type MinuteRange } from '@/domain/timeline/timeAxis';
 import type { DaySchedule } from '@/hooks/schedule/useDaySchedule';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme';
 
 import { MAX_TEXT_WIDTH, TrayCard } from './TrayCard';
