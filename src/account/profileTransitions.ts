@@ -20,7 +20,10 @@ export async function openProfile(
   const { partialCopy } = registry.getState();
   const partialCopyName = user && partialCopy?.uid === user.uid ? partialCopy.name : undefined;
   const name = registry.getNamespaceName(user) ?? partialCopyName ?? registry.createNamespaceName(user);
-  return { user, namespace: await openNamespace(services, name, HISTORY_INDEXES) };
+  return {
+    user,
+    namespace: await openNamespace(services, name, HISTORY_INDEXES, { isGuest: user === null }),
+  };
 }
 
 export async function closeOnFailure<Result>(

@@ -66,6 +66,7 @@ export async function openNamespace(
   services: StorageServices,
   name: string,
   indexes: readonly AnyRecordIndex[],
+  { isGuest = false }: { isGuest?: boolean } = {},
 ): Promise<Namespace> {
   const { clock, createId, reportError } = services;
   const storage = scopeStorage(services.storage, name);
@@ -90,14 +91,14 @@ export async function openNamespace(
 
   const syncState = await openSyncState(storage, emitter.emit);
   const launchState = syncState.getState();
+  // Format 1 stored no sync state before the first response, so an account that never pulled can hold its text too.
+  const canHoldFormat1Text = launchState.hasFormat1Timestamps || (!isGuest && launchState.cursor === 0);
   const segments = await openSegmentStore({
     storage,
     table,
     deviceId,
     migrateStoredRecord: (stored) =>
-      launchState.hasFormat1Timestamps
-        ? migrateUnsyncedText(stored, deviceId, getLastSyncServerTime(launchState))
-        : stored,
+      canHoldFormat1Text ? migrateUnsyncedText(stored, deviceId, getLastSyncServerTime(launchState)) : stored,
     replaceDamagedSegment: (segmentId, text) =>
       replaceDamagedSegment(storage, syncState, { segmentId, text, copyId: createId() }),
   });

@@ -43,7 +43,7 @@ function setNotes(notes, updatedAt) {
 }
 
 /** Launches offline on format 1 storage that last synced at SYNCED_AT and holds `record` unsynced. */
-async function upgradePhone(record, { lastPulledAt = CREATED_AT, cursor = 1 } = {}) {
+async function upgradePhone(record, { lastPulledAt = CREATED_AT, cursor = 1, hasSyncState = true } = {}) {
   const name = `tidebox/user-${user.uid}/namespace`;
   const storage = createFakeStorage({
     'tidebox-registry': JSON.stringify({
@@ -63,6 +63,7 @@ async function upgradePhone(record, { lastPulledAt = CREATED_AT, cursor = 1 } = 
       hasDamagedData: false,
     }),
   });
+  if (!hasSyncState) await storage.multiRemove([`${name}/sync`]);
   const phone = createPhone({ clock, backend, storage });
   await phone.auth.signIn(TEST_CREDENTIALS);
   phone.connectivity.setOnline(false);
@@ -151,6 +152,18 @@ test('two unsynced reflections of one day are both kept', async () => {
   const phones = [
     await upgradePhone(earlierPlan, { lastPulledAt: null }),
     await upgradePhone(laterPlan, { lastPulledAt: null }),
+  ];
+
+  await expectTextsAfterSync(phones, laterPlan, 'retroWell', ['Later', 'Earlier']);
+});
+
+test('the reflections of two phones that never synced in format 1 are both kept', async () => {
+  const [earlierPlan, laterPlan] = ['Earlier', 'Later'].map((retroWell, index) =>
+    createSyncRecord('dayPlan', TEST_TODAY, { date: TEST_TODAY, retroWell }, CREATED_AT + index),
+  );
+  const phones = [
+    await upgradePhone(earlierPlan, { lastPulledAt: null, hasSyncState: false }),
+    await upgradePhone(laterPlan, { lastPulledAt: null, hasSyncState: false }),
   ];
 
   await expectTextsAfterSync(phones, laterPlan, 'retroWell', ['Later', 'Earlier']);
