@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { pressControl } from '@test/support/interactions';
@@ -65,15 +65,42 @@ test('a timebox shows that its task has an other version', async () => {
   expect(screen.getByHintText('Other version')).toHaveAccessibleName(/^Report, 10:00/);
 });
 
-test('Retrospect keeps both versions of an answer', async () => {
-  const fields = { id: TEST_TODAY, date: TEST_TODAY, retroWell: 'Ran', 'versions.other0.retroWell': 'Read' };
-  await renderApp({
-    link: `retrospect?date=${TEST_TODAY}`,
-    seed: (context) => seedRecord(context, 'dayPlan', fields),
-  });
-  await pressControl('Keep both');
+describe('Retrospect', () => {
+  const DRAFT_MESSAGE = 'Draft, not saved yet';
 
-  expect(screen.getByLabelText('What went well?').props.value).toBe('Ran\n\nRead');
+  beforeEach(async () => {
+    const fields = {
+      id: TEST_TODAY,
+      date: TEST_TODAY,
+      retroWell: 'Ran',
+      'versions.other0.retroWell': 'Read',
+    };
+    await renderApp({
+      link: `retrospect?date=${TEST_TODAY}`,
+      seed: (context) => seedRecord(context, 'dayPlan', fields),
+    });
+  });
+
+  test('keeps both versions of an answer', async () => {
+    await pressControl('Keep both');
+
+    expect(screen.getByLabelText('What went well?').props.value).toBe('Ran\n\nRead');
+  });
+
+  test.each(['Keep both', 'Use this'])('does not call the result of %s a draft', async (label) => {
+    await pressControl(label);
+
+    expect(screen.queryByText(DRAFT_MESSAGE)).toBeNull();
+  });
+
+  test('returns to a typed draft after Undo', async () => {
+    await fireEvent.changeText(screen.getByLabelText('What went well?'), 'Ran far');
+    await pressControl('Keep both');
+    await pressControl('Undo');
+
+    expect(screen.getByLabelText('What went well?').props.value).toBe('Ran far');
+    expect(screen.getByText(DRAFT_MESSAGE)).toBeOnTheScreen();
+  });
 });
 
 test('the routine editor switches to the other title of a step', async () => {

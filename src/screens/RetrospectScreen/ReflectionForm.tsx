@@ -87,6 +87,12 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
     form.setValue(name, answer, { shouldValidate: true });
   }
 
+  /** A chosen version is already stored, so it leaves no draft. Its Undo can return to one. */
+  function applyVersion(name: keyof Reflection, answer: string): void {
+    changeAnswer(name, answer);
+    pruneReflectionDraft(context, date);
+  }
+
   return (
     <>
       <ScreenScrollView ref={scrollViewRef}>
@@ -114,7 +120,7 @@ export function ReflectionForm({ date, header }: ReflectionFormProps): ReactElem
                     field={name}
                     editorText={field.value}
                     cardStyle={styles.otherVersion}
-                    onTextChange={(answer) => changeAnswer(name, answer)}
+                    onTextChange={(answer) => applyVersion(name, answer)}
                   />
                 </View>
               )}
