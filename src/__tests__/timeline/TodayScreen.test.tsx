@@ -4,7 +4,7 @@ import { TEST_TODAY } from '@test/fakes/createFakeClock';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { pressControl, TRANSITION_DURATION_MS } from '@test/support/interactions';
 import { advanceTime, openLink, renderApp, settleApp, suspendApp } from '@test/support/renderApp';
-import { seedRecord } from '@test/support/seeds';
+import { seedRecord, seedTask } from '@test/support/seeds';
 import { dragTimebox, listTimeboxLabels, seedTaskWithTimebox } from '@test/support/timeline';
 
 import { toInterval } from './fixtures';
@@ -202,6 +202,16 @@ describe('another day', () => {
     await pressControl('Back to today');
     expect(screen.getByText('Tue 12 Jan')).toBeOnTheScreen();
   });
+});
+
+test('a finished day speaks only of today’s list, because earlier tasks can be open', async () => {
+  await renderApp({
+    seed(context) {
+      seedTask(context, { title: 'Bank', date: '2027-01-11' });
+      seedTask(context, { title: 'Bake', status: 'done' });
+    },
+  });
+  expect(screen.getByLabelText('Close the day')).toHaveTextContent(/Today’s list is clear/);
 });
 
 test('the evening offers the reflection', async () => {

@@ -100,7 +100,7 @@ export function TopCard(props: TopCardProps): ReactElement {
           <CardLayout
             tone="routine"
             icon="moon"
-            status={progress.doneCount > 0 && openCount === 0 ? 'Nothing left to do' : 'Time to look back'}
+            status={progress.doneCount > 0 && openCount === 0 ? 'Today’s list is clear' : 'Time to look back'}
             title="Close the day"
             detail={openCount > 0 ? `${openCount} from today still open` : 'See how it went'}
             onPress={() => navigation.navigate('Retrospect', { date })}
