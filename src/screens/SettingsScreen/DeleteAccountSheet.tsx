@@ -38,7 +38,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const passwordError = deletion.variables === '' ? 'Enter your password.' : wrongPasswordMessage;
   return (
     <ConfirmSheet
-      title="Delete your account?"
+      title="Delete account?"
       message="This erases your account and its data for good. It doesn’t cancel an app store subscription or erase copies on your other phones."
       confirmLabel="Delete my account"
       // After an unanswered request, "Cancel" would promise to stop it.
