@@ -25,7 +25,7 @@ export function ElapsedOverlay({ boxId, boxHeight, tone }: ElapsedOverlayProps):
   const colors = useColors();
   const { scale } = useTimelineMetrics();
   const { visibleTop, nowY, boxTops } = useDragController().values;
-  const maxPinOffset = getMaxPinOffset(boxHeight, scale);
+  const maxPinOffset = getMaxPinOffset({ boxHeight, hasNowLine: true }, scale);
   const shadeStyle = useAnimatedStyle(() => ({
     height: Math.max(getOffsetInBox(nowY.get(), boxId, boxTops.get()), 0),
   }));

@@ -38,7 +38,7 @@ export const EventBox = memoDeep(function EventBox(props: EntryBoxProps<EventEnt
           {stripes.length > 0 && <OverlapStripes stripes={stripes} tone={tone} boxHeight={height} />}
           <BoxOutline tone={tone} height={height} variant="event" />
           {hasNowLine && <ElapsedOverlay boxId={id} boxHeight={height} tone={tone} />}
-          <PinnedRow boxId={id} boxHeight={height}>
+          <PinnedRow boxId={id} boxHeight={height} hasNowLine={hasNowLine}>
             <BoxContent
               {...appearance}
               detail={`${timing} · Calendar`}

@@ -12,21 +12,27 @@ import { getRowHeight } from './BoxContent';
 /** The height of a row with a title of two lines. */
 const MAX_ROW_HEIGHT = 74;
 
+interface PinnedBox {
+  boxHeight: number;
+  /** The title then has one line, so the row is shorter. */
+  hasNowLine: boolean;
+}
+
 /** How far the row of a box can follow the scroll. */
-export function getMaxPinOffset(boxHeight: number, scale: number): number {
-  return Math.max(boxHeight - MAX_ROW_HEIGHT * scale, 0);
+export function getMaxPinOffset({ boxHeight, hasNowLine }: PinnedBox, scale: number): number {
+  const rowHeight = hasNowLine ? getRowHeight(boxHeight, scale) : MAX_ROW_HEIGHT * scale;
+  return Math.max(boxHeight - rowHeight, 0);
 }
 
 /** Null for a short box, which runs no worklet. A box that mounted tall gets 0, so that its content does not remount. */
-function useMaxPinOffset(boxHeight: number): number | null {
-  const maxOffset = getMaxPinOffset(boxHeight, useTimelineMetrics().scale);
+function useMaxPinOffset(box: PinnedBox): number | null {
+  const maxOffset = getMaxPinOffset(box, useTimelineMetrics().scale);
   const [wasTall] = useState(maxOffset > 0);
   return wasTall || maxOffset > 0 ? maxOffset : null;
 }
 
-interface PinnedProps {
+interface PinnedProps extends PinnedBox {
   boxId: string;
-  boxHeight: number;
   children: ReactNode;
 }
 
@@ -46,8 +52,8 @@ function ScrollFollower({ boxId, maxOffset, style, children }: ScrollFollowerPro
 }
 
 /** Keeps `children` in view while the top of a tall box scrolls out. */
-export function PinnedRow({ boxId, boxHeight, children }: PinnedProps): ReactNode {
-  const maxOffset = useMaxPinOffset(boxHeight);
+export function PinnedRow({ boxId, children, ...box }: PinnedProps): ReactNode {
+  const maxOffset = useMaxPinOffset(box);
   if (maxOffset === null) return children;
   return (
     <ScrollFollower boxId={boxId} maxOffset={maxOffset}>
@@ -57,10 +63,10 @@ export function PinnedRow({ boxId, boxHeight, children }: PinnedProps): ReactNod
 }
 
 /** The control at the right edge of a box, level with its title. */
-export function PinnedControl({ boxId, boxHeight, children }: PinnedProps): ReactElement {
+export function PinnedControl({ boxId, children, ...box }: PinnedProps): ReactElement {
   const { scale } = useTimelineMetrics();
-  const maxOffset = useMaxPinOffset(boxHeight);
-  const style = [styles.control, { height: getRowHeight(boxHeight, scale) }];
+  const maxOffset = useMaxPinOffset(box);
+  const style = [styles.control, { height: getRowHeight(box.boxHeight, scale) }];
   if (maxOffset === null) return <View style={style}>{children}</View>;
   return (
     <ScrollFollower boxId={boxId} maxOffset={maxOffset} style={style}>

@@ -59,7 +59,7 @@ export const RoutineBox = memoDeep(function RoutineBox(props: EntryBoxProps<Rout
         <>
           {stripes.length > 0 && <OverlapStripes stripes={stripes} tone={tone} boxHeight={height} />}
           {hasNowLine && <ElapsedOverlay boxId={id} boxHeight={height} tone={tone} />}
-          <PinnedRow boxId={id} boxHeight={height}>
+          <PinnedRow boxId={id} boxHeight={height} hasNowLine={hasNowLine}>
             <BoxContent
               {...appearance}
               detail={`${isFolded ? 'Routine' : formatMinute(range.startMinute, is24HourClock)} · ${stepText}`}
@@ -71,7 +71,7 @@ export const RoutineBox = memoDeep(function RoutineBox(props: EntryBoxProps<Rout
             />
           </PinnedRow>
           {hasStateIcon && (
-            <PinnedControl boxId={id} boxHeight={height}>
+            <PinnedControl boxId={id} boxHeight={height} hasNowLine={hasNowLine}>
               <Icon name={getStateIcon(entry, isDue)} size={29} tone={tone} />
             </PinnedControl>
           )}

@@ -59,7 +59,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox(props: TimeboxBoxProps): 
   });
 
   const text = (
-    <PinnedRow boxId={id} boxHeight={height}>
+    <PinnedRow boxId={id} boxHeight={height} hasNowLine={hasNowLine}>
       <BoxContent
         {...appearance}
         detail={[detail, ...notes].join(' · ')}
@@ -75,7 +75,7 @@ export const TimeboxBox = memoDeep(function TimeboxBox(props: TimeboxBoxProps): 
     </PinnedRow>
   );
   const check = (
-    <PinnedControl boxId={id} boxHeight={height}>
+    <PinnedControl boxId={id} boxHeight={height} hasNowLine={hasNowLine}>
       <CheckCircle
         isChecked={isChecked}
         accessibilityLabel={`Done: ${title}`}
