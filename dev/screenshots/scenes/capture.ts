@@ -68,7 +68,12 @@ function createTextScene(name: string, text: string): Scene {
     name,
     link: BRAINSTORM,
     createRecords,
-    prepare: (page) => page.getByLabel('Add a task').fill(text),
+    async prepare(page) {
+      // The list scrolls on focus, before a user's text can make the field taller.
+      await page.getByLabel('Add a task').focus();
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.getByLabel('Add a task').fill(text);
+    },
   };
 }
 
