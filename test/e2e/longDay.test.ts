@@ -8,6 +8,7 @@ import {
   getTimePoint,
   listTimeboxLabels,
   startDrag,
+  waitForInitialScroll,
 } from './support/timelineDrags';
 
 /** 40 timeboxes of 15 minutes, each half hour from 02:00, that are named after their start. */
@@ -29,11 +30,9 @@ function createRecords({ toInstant }) {
   });
 }
 
-/** The first boxes mount while the timeline is still hidden, before its initial scroll. */
 async function openLongDay(link) {
   const page = await openApp({ link, createRecords });
-  const scroller = await page.getByTestId('timeline-scroller').elementHandle();
-  await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', scroller);
+  await waitForInitialScroll(page);
   return page;
 }
 

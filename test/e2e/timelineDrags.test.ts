@@ -10,6 +10,7 @@ import {
   MINUTE_HEIGHT,
   performDrag,
   startDrag,
+  waitForInitialScroll,
 } from './support/timelineDrags';
 
 const REPORT_LABEL = 'Report, 10:00 – 11:00, planned';
@@ -96,16 +97,23 @@ test('a timebox stays under the finger when Today unfolds', async () => {
 });
 
 describe('Today on a small phone', () => {
+  /** The header follows a scroll event by a frame or two. */
+  async function waitForStableHeader(page) {
+    await (await page.getByTestId('timeline-header').elementHandle()).waitForElementState('stable');
+  }
+
   async function scrollBy(page, distance) {
     await page.getByTestId('timeline').evaluate((element, top) => element.scrollBy({ top }), distance);
-    // The header follows the scroll event by a frame or two.
-    await (await page.getByTestId('timeline-header').elementHandle()).waitForElementState('stable');
+    await waitForStableHeader(page);
   }
   const getHeaderY = async (page) => (await page.getByTestId('timeline-header').boundingBox()).y;
 
   async function openToday() {
     const page = await openApp({ createRecords }, SMALL_PHONE);
-    await page.getByLabel(/^Schedule Call/).click({ trial: true });
+    // Not a trial click, whose retries scroll the timeline.
+    await page.getByLabel(/^Schedule Call/).waitFor();
+    await waitForInitialScroll(page);
+    await waitForStableHeader(page);
     return page;
   }
 

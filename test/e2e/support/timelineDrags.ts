@@ -41,6 +41,12 @@ export async function createTouchPointer(page: Page) {
   };
 }
 
+/** The first boxes mount while the timeline is still hidden, before its initial scroll. */
+export async function waitForInitialScroll(page: Page) {
+  const scroller = await page.getByTestId('timeline-scroller').elementHandle();
+  await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', scroller);
+}
+
 export async function getCenterPoint(locator: Locator) {
   await locator.hover({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
