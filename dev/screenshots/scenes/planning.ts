@@ -1,6 +1,6 @@
 import { addDaysToDate } from '@/domain/dates/calendarDates';
 
-import { pressControls } from '../../playwright/pressControls';
+import { pressControls, TRANSITION_DURATION_MS } from '../../playwright/pressControls';
 import type { PreviewDay } from '../../playwright/PreviewOptions';
 import type { SampleRecord } from '../../seed/SampleRecord';
 import type { Scene } from '../Scene';
@@ -58,7 +58,10 @@ export const scenes: Scene[] = [
     name: 'reflections',
     hasHistory: true,
     link: 'retrospect',
-    prepare: (page) => page.getByLabel('Earlier reflections').click(),
+    async prepare(page) {
+      await pressControls(page, 'Earlier reflections');
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+    },
   },
   {
     name: 'reflections-empty',
