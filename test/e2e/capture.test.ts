@@ -70,6 +70,14 @@ test.each([
   expect(await page.getByLabel('Title', { exact: true }).count()).toBe(0);
 });
 
+test('a swipe to the left opens no sheet for the task that reuses its row', async () => {
+  const page = await openBrainstorm(Array.from({ length: 30 }, (_, index) => `Task ${index} of 30`));
+  await swipeRow(page, 'Task 1 of 30', -140);
+
+  await page.getByText('Moved “Task 1 of 30” to Later').waitFor();
+  expect(await page.getByLabel('Title', { exact: true }).count()).toBe(0);
+});
+
 test('the rows that remain after swipes open on a tap', async () => {
   const page = await openBrainstorm(['Stamps', 'Tea']);
   await swipeRow(page, 'Stamps', -140);

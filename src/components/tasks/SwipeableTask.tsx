@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -17,6 +17,11 @@ const PROJECTION_SECONDS = 0.05;
 function getDirection(translationX: number): SwipeDirection {
   'worklet';
   return translationX > 0 ? 'right' : 'left';
+}
+
+function jumpToEnd(): number {
+  'worklet';
+  return 1;
 }
 
 interface SwipeableTaskProps {
@@ -65,10 +70,11 @@ export function SwipeableTask({
       const projectedX = translationX + PROJECTION_SECONDS * velocityX;
       const isSwipe = isCompleted && Math.abs(projectedX) > MIN_SWIPE_DISTANCE;
       if (isSwipe) scheduleOnRN(runAction, getDirection(projectedX));
-      // After a swipe to the left the list can recycle this view for another task, so it closes at once.
-      const duration = isSwipe && projectedX < 0 ? 0 : MOTION_DURATION_MS;
+      // After a swipe to the left the list can recycle this view for another task, so it jumps back. The swipe
+      // still lasts the whole duration, so that its release is not taken for a press.
+      const easing = isSwipe && projectedX < 0 ? jumpToEnd : Easing.inOut(Easing.quad);
       offsetX.set(
-        withTiming(0, { duration }, (isFinished) => {
+        withTiming(0, { duration: MOTION_DURATION_MS, easing }, (isFinished) => {
           if (isFinished) scheduleOnRN(showAction, null);
         }),
       );
