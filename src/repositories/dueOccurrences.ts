@@ -1,5 +1,5 @@
 import type { LocalDate, Task, TaskSeries } from '@/contracts/records';
-import { isScheduledOccurrence } from '@/domain/recurrence/occurrences';
+import { isOpenCalendarOccurrence, isScheduledOccurrence } from '@/domain/recurrence/occurrences';
 import { findLatestDate } from '@/domain/recurrence/recurrenceDates';
 import type { RecordIndex, RecordReader } from '@/storage/records/RecordStore';
 
@@ -30,11 +30,13 @@ function findDueDate(records: RecordReader, series: TaskSeries, date: LocalDate)
   return latestDates.get(date) ?? startDate;
 }
 
-/** True for a missed occurrence whose series has a later one up to `date`. */
+/** True for an open occurrence whose series has a later one up to `date`, also after any day that it was moved to. */
 export function isSuperseded(records: RecordReader, task: Task, date: LocalDate): boolean {
-  if (!isScheduledOccurrence(task) || task.occurrenceDate >= date) return false;
+  if (!isOpenCalendarOccurrence(task) || task.date === null) return false;
+  const lastDate = task.date > task.occurrenceDate ? task.date : task.occurrenceDate;
+  if (lastDate >= date) return false;
   const series = records.getRecord('taskSeries', task.seriesId);
-  return series !== undefined && task.occurrenceDate < (findDueDate(records, series, date) ?? '');
+  return series !== undefined && lastDate < (findDueDate(records, series, date) ?? '');
 }
 
 /** At most one task of each series: its last open occurrence before `date`, unless that is superseded. */

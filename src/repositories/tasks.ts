@@ -13,7 +13,7 @@ import type {
   RecordReader,
 } from '@/storage/records/RecordStore';
 
-import { listMissedOccurrences } from './dueOccurrences';
+import { isSuperseded, listMissedOccurrences } from './dueOccurrences';
 import { isDayClosed } from './reflections';
 import { getSettings } from './settings';
 import { assignFreePriorities, writeTaskChanges, type TaskUndo } from './taskPriorities';
@@ -56,10 +56,17 @@ export function listOpenTasks(records: DayReader, date: LocalDate | null): Task[
 /** The open tasks of the days before `date` that are over, in no defined order. A closed today is over. */
 export function listUnfinishedTasks(records: RecordReader, date: LocalDate, today: LocalDate): Task[] {
   const firstOpenDate = isDayClosed(records, today) ? addDaysToDate(today, 1) : today;
+  const latestDate = date > today ? date : today;
   return records
     .listByIndex(openDatedTasksIndex, 'open')
-    .concat(listMissedOccurrences(records, date > today ? date : today))
-    .filter((task) => task.date !== null && task.date < date && task.date < firstOpenDate);
+    .concat(listMissedOccurrences(records, latestDate))
+    .filter(
+      (task) =>
+        task.date !== null &&
+        task.date < date &&
+        task.date < firstOpenDate &&
+        !isSuperseded(records, task, latestDate),
+    );
 }
 
 export function findOpenTaskByTitle(records: RecordReader, title: string): Task | undefined {

@@ -105,6 +105,35 @@ test('only the latest occurrence is offered after months without a launch', asyn
   expect(listUnfinishedDates(phone)).toEqual(['2027-06-01']);
 });
 
+describe('an occurrence of every third day', () => {
+  async function createPhoneWithMove(taskId, date) {
+    const phone = await createPhoneWithSeries({ recurrence: { ...DAILY, interval: 3 } });
+    moveTasks(phone, [taskId], date);
+    return phone;
+  }
+
+  test('that was carried is offered until the next is due', async () => {
+    const phone = await createPhoneWithMove('gym', '2027-01-13');
+    await openOn(phone, '2027-01-14');
+    expect(listUnfinishedDates(phone)).toEqual(['2027-01-13']);
+    await openOn(phone, '2027-01-15');
+    expect(listUnfinishedDates(phone)).toEqual([]);
+  });
+
+  test('that was moved past the next one is still offered', async () => {
+    const phone = await createPhoneWithMove('gym', '2027-01-16');
+    setTaskStatus(phone, ['gym_2027-01-15'], 'done');
+    await openOn(phone, '2027-01-17');
+    expect(listUnfinishedDates(phone)).toEqual(['2027-01-16']);
+  });
+
+  test('that was moved earlier is still offered on its own date', async () => {
+    const phone = await createPhoneWithMove('gym_2027-01-15', '2027-01-14');
+    await openOn(phone, '2027-01-15');
+    expect(listUnfinishedDates(phone)).toEqual(['2027-01-14']);
+  });
+});
+
 test('deleting the offered occurrence does not offer the one before it', async () => {
   const phone = await createPhoneWithSeries({ recurrence: MONTHLY_ON_THE_FIRST });
   await openOn(phone, '2027-03-05');

@@ -20,10 +20,14 @@ export function getOccurrenceTaskId(seriesId: string, occurrence: Occurrence): s
   return `${seriesId}_${occurrence.occurrenceIndex ?? occurrence.occurrenceDate}`;
 }
 
-/** True for an open task that is still on the date that a calendar rule gave it. The next one supersedes it. */
+/** True for an open task that a calendar rule generated. The next one supersedes it. */
+export function isOpenCalendarOccurrence(task: Task): task is OccurrenceTask {
+  return isOccurrenceTask(task) && task.status === 'open' && (task.occurrenceIndex ?? null) === null;
+}
+
+/** True for an open task that is still on the date that a calendar rule gave it. */
 export function isScheduledOccurrence(task: Task): task is OccurrenceTask {
-  const { status, date, occurrenceDate, occurrenceIndex = null } = task;
-  return isOccurrenceTask(task) && status === 'open' && date === occurrenceDate && occurrenceIndex === null;
+  return isOpenCalendarOccurrence(task) && task.date === task.occurrenceDate;
 }
 
 export function isAfterSeriesEnd({ deletedFrom, recurrence }: TaskSeries, date: LocalDate): boolean {
