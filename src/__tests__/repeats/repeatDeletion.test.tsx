@@ -37,6 +37,13 @@ test('a swipe skips only this occurrence', async () => {
   expect((await listOpenDates(services))[0]).toBe('2027-01-13');
 });
 
+test('the sheet of a skipped occurrence says that it was skipped', async () => {
+  await openWithSeries();
+  await swipeRow('left');
+  await pressControl('Edit Gym');
+  expect(screen.getByText('Skipped')).toBeVisible();
+});
+
 test('a swipe deletes only a done occurrence, and says so', async () => {
   const services = await openWithSeries({ isDone: true });
   await swipeRow('left');

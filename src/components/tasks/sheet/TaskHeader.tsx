@@ -9,6 +9,7 @@ import { STATUS_VERBS } from '@/domain/tasks/taskMessages';
 import { useIsNarrowWindow } from '@/hooks/layout/useIsNarrowWindow';
 import { usePartialRecords } from '@/hooks/store/useRecords';
 import { getTaskFocusedMinutes } from '@/repositories/taskProgress';
+import { getTaskSeries } from '@/repositories/taskSeries';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '@/theme';
 
 import { TaskBadge } from '../TaskBadge';
@@ -31,7 +32,11 @@ export function TaskHeader({ task, isDeleted, title, onClose }: TaskHeaderProps)
   const focusedMinutes = usePartialRecords((records) => getTaskFocusedMinutes(records, task.id));
   const progress =
     isLongTask(task) && focusedMinutes > 0 && `${formatLengthProgress(task, focusedMinutes)} done`;
-  const subtitle = task.status === 'open' ? progress : STATUS_VERBS[task.status];
+  const isSkipped = usePartialRecords(
+    (records) => task.status === 'dropped' && getTaskSeries(records, task) !== undefined,
+  );
+  const statusText = isSkipped ? 'Skipped' : STATUS_VERBS[task.status];
+  const subtitle = task.status === 'open' ? progress : statusText;
   const { fontScale } = useWindowDimensions();
   const lineHeight = textStyles.heading.lineHeight * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
   // Padding makes the input 44 pt tall. Above a subtitle all of it is on top, so that long titles cannot overlap it.
