@@ -62,12 +62,12 @@ export const TITLE_KEYWORDS: readonly { icon: TaskIcon; pattern: RegExp }[] = [
   { icon: 'walk', pattern: /\b\d[\d,]{3,} steps\b|\b\d+k steps\b/ },
   { icon: 'paw', pattern: /\b(dog|cat|puppy|kitten|kitty|vet(?! the\b)|litter(?! pick))s?\b/ },
   { icon: 'medkit', pattern: /\b((blood|eye) tests?|eye exam|check-?up|flu (jab|shot))\b/ },
-  { icon: 'home', pattern: /\b(spring clean(ing)?|(make|change) (the )?(bed|sheets))\b/ },
+  { icon: 'home', pattern: /\b(spring clean(ing)?|(make|change) (the )?(beds?|sheets))\b/ },
   {
     icon: 'code-slash',
     pattern: /\b(pull request|unit tests?|(run|write) (the )?tests|code review|review (the )?prs?)\b/,
   },
-  { icon: 'hammer', pattern: /^paint the (\w*room|fence|walls?|ceiling|door|shed|kitchen|hall)\b/ },
+  { icon: 'hammer', pattern: /^paint the (\w*room|fence|walls?|ceiling|door|shed|kitchen|hall(way)?)\b/ },
   { icon: 'hammer', pattern: /^(change|replace) .*\b(batter(y|ies)|(light ?)?bulbs?|filter|fuse)$/ },
   { icon: 'card', pattern: /\b(cancel .*membership|standing order|direct debit)\b/ },
   { icon: 'barbell', pattern: /\b((spin|dance|fitness|boxing) class|(push|pull|sit)[ -]ups)\b/ },
@@ -124,7 +124,8 @@ export const TITLE_KEYWORDS: readonly { icon: TaskIcon; pattern: RegExp }[] = [
   },
   {
     icon: 'restaurant',
-    pattern: /\b(breakfast|brunch|lunch|dinner|supper|cook|cooking|bake|baking|meal|recipe|defrost|eat)s?\b/,
+    pattern:
+      /\b(breakfast|brunch|lunch(es)?|dinner|supper|cook|cooking|bake|baking|meal|recipe|defrost|eat)s?\b/,
   },
   {
     icon: 'school',
