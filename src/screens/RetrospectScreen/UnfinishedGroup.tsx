@@ -54,6 +54,7 @@ export function UnfinishedGroup({ openTasks, carriedTasks, targetDate }: CarryOv
           <TaskRowContent
             task={task}
             isStarred={Boolean(task.priority)}
+            isTimeInline={!isStacked}
             accessibilityLabel={`Edit ${task.title}`}
             onPress={() => setEditedTaskId(task.id)}
           />
