@@ -35,7 +35,7 @@ describe('adding a habit', () => {
     await enterText('Name', '  Floss ');
     await pressControl('pink');
     await pressControl('Add habit');
-    expect(screen.getByLabelText('Floss, Start today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Floss, Start a streak today')).toBeOnTheScreen();
     expect(await readHabits(services)).toMatchObject([{ name: 'Floss', color: 'pink' }]);
   });
 
@@ -118,7 +118,7 @@ describe('editing a habit', () => {
 
   test('archiving keeps the misses of a month without a check', async () => {
     await renderHabits([{ name: 'Read', createdDate: '2026-12-01' }]);
-    await pressControl('Read, Start again today');
+    await pressControl('Read, Start a streak today');
     await pressControl('Archive habit');
     await pressControl('Previous month');
     expect(screen.getByLabelText('Read (archived), 0 of 31 days')).toBeOnTheScreen();
@@ -157,7 +157,7 @@ describe('a name that another habit has', () => {
 
   test('is refused as a new name', async () => {
     await renderHabits([{ name: 'Read' }, { name: 'Floss' }]);
-    await pressControl('Floss, Start again today');
+    await pressControl('Floss, Start a streak today');
     await pressControl('Edit habit');
     await enterText('Name', 'Read');
     await pressControl('Save');
@@ -186,7 +186,7 @@ describe('a name that another habit has', () => {
     await pressControl('Tuesday, 12 January');
     await pressControl('Back');
     expect(screen.getByLabelText('Read, 2-day streak')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Read, Start again today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, Start a streak today')).toBeOnTheScreen();
   });
 });
 
@@ -246,7 +246,7 @@ describe('dates', () => {
     const services = await renderHabits([habit], { dateTime: '2027-01-14T08:00Z' });
     expect(screen.getByLabelText('Read, 3-day streak')).toBeOnTheScreen();
     await suspendApp(services, 24 * 60 * MINUTE_MS);
-    expect(screen.getByLabelText('Read, Start again today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read, Start a streak today')).toBeOnTheScreen();
   });
 
   test('a check at 20:30 on 3 February in Los Angeles is stored and drawn on 3 February', async () => {

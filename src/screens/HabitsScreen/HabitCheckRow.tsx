@@ -15,9 +15,8 @@ import { useWriteContext } from '@/hooks/store/useWriteContext';
 import { isHabitChecked, setHabitChecked } from '@/repositories/habits';
 import { radii, spacing } from '@/theme';
 
-function formatStreak(streak: number, isNew: boolean): string {
-  if (streak > 0) return `${formatInteger(streak)}-day streak`;
-  return isNew ? 'Start today' : 'Start again today';
+function formatStreak(streak: number): string {
+  return streak > 0 ? `${formatInteger(streak)}-day streak` : 'Start a streak today';
 }
 
 export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Habit }): ReactElement {
@@ -28,7 +27,7 @@ export const HabitCheckRow = memo(function HabitCheckRow({ habit }: { habit: Hab
   const tone = useHabitTone(habit.color);
   const streak = useHabitStreak(habit.id);
   const isChecked = useDayRecords([today], (records) => isHabitChecked(records, habit.id, today)) ?? false;
-  const streakText = streak === null ? null : formatStreak(streak, habit.createdDate >= today);
+  const streakText = streak === null ? null : formatStreak(streak);
 
   return (
     <View style={styles.row}>
