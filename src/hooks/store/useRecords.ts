@@ -13,6 +13,13 @@ interface Selection<Result> {
   result: Result;
 }
 
+/** `shallow` alone would copy each array into a Map, and a list can hold thousands of records. */
+function isShallowEqual(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
+  if (!Array.isArray(first) || !Array.isArray(second)) return shallow(first, second);
+  return first.length === second.length && first.every((item, index) => Object.is(item, second[index]));
+}
+
 /**
  * Re-renders when the result changes by shallow comparison. Wrap a `select` that builds nested objects in
  * `useDeepSelector`.
@@ -29,7 +36,7 @@ function useStoreSelector<Result>(select: (records: RecordStore) => Result): Res
       return previous.result;
     }
     const nextResult = select(records);
-    const result = previous && shallow(previous.result, nextResult) ? previous.result : nextResult;
+    const result = previous && isShallowEqual(previous.result, nextResult) ? previous.result : nextResult;
     selectionRef.current = { select, records, revision, result };
     return result;
   });
