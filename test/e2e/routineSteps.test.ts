@@ -4,6 +4,8 @@ import { waitForDragStart, waitForRowLayout, waitUntilAbove } from './support/so
 
 test('dragging a step by its handle reorders the saved routine', async () => {
   const page = await openApp({ link: 'routines' });
+  // Plan's preload would stall the editor's transition, during which the handle seems to be at rest.
+  await page.getByLabel('Step 1: Brainstorm').waitFor({ state: 'attached' });
   await pressControls(page, 'Morning reset');
   const firstHandle = page.getByTestId('step-handle-0');
   const thirdHandle = page.getByTestId('step-handle-2');
